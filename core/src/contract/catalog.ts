@@ -1,0 +1,59 @@
+import * as v from 'valibot';
+import { ALLERGENS, SECTIONS } from '../rules/catalog.ts';
+import { LIMITS } from '../rules/limits.ts';
+import { Count, Id, integer, line, Name, ParisDate, VatRate } from './fields.ts';
+import type { OperationGroup } from './operation.ts';
+import { Shop } from './shops.ts';
+
+/** An empty list says "none"; null says "not stated". */
+export const Allergens = v.nullable(v.pipe(v.array(v.picklist(ALLERGENS)), v.maxLength(ALLERGENS.length)));
+
+export const BoxContent = v.object({
+  label: Name,
+  measure: v.picklist(['pieces', 'grams']),
+  perGuest: integer(1, LIMITS.grams),
+});
+export type BoxContent = v.InferOutput<typeof BoxContent>;
+
+const CatalogItem = v.object({
+  id: Id,
+  name: v.string(),
+  description: v.nullable(v.string()),
+  photoUrl: v.nullable(v.string()),
+  vatRate: VatRate,
+  allergens: Allergens,
+  /** The one day on which it cannot be collected. */
+  soldOutOn: v.nullable(ParisDate),
+  visible: v.boolean(),
+});
+
+export const Product = v.object({
+  ...CatalogItem.entries,
+  section: v.picklist(SECTIONS),
+  pricingMode: v.picklist(['unit', 'weight']),
+  /** Zero for a weighed product, which has a price per kilogram instead. */
+  unitPriceCents: Count,
+  pricePerKgCents: v.nullable(Count),
+  minGrams: v.nullable(Count),
+  pieceGrams: v.nullable(Count),
+  origin: v.nullable(v.string()),
+});
+export type Product = v.InferOutput<typeof Product>;
+
+export const Box = v.object({
+  ...CatalogItem.entries,
+  pricePerGuestCents: Count,
+  minGuests: Count,
+  maxGuests: Count,
+  contents: v.array(BoxContent),
+});
+export type Box = v.InferOutput<typeof Box>;
+
+export const catalogOperations = {
+  get_shop: {
+    summary: 'An approved shop with its visible products and boxes.',
+    access: 'public',
+    input: v.object({ qrSlug: v.pipe(line(1, 200), v.toLowerCase()) }),
+    output: v.object({ today: ParisDate, shop: Shop, products: v.array(Product), boxes: v.array(Box) }),
+  },
+} satisfies OperationGroup;

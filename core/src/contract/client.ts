@@ -1,0 +1,39 @@
+import { ApiError, ERROR_STATUS, type ErrorBody } from './errors.ts';
+import type { InputOf, OperationName, OutputOf } from './operations.ts';
+
+const TIMEOUT_MS = 15_000;
+
+export type Call = <Name extends OperationName>(name: Name, input: InputOf<Name>) => Promise<OutputOf<Name>>;
+
+function failureOf(body: Partial<ErrorBody> | null): ApiError {
+  // A proxy or a captive portal may answer in our server's place.
+  if (!body?.error || !(body.error.code in ERROR_STATUS)) return new ApiError('unreachable');
+  const { code, ...details } = body.error;
+  return new ApiError(code, details);
+}
+
+/** The typed client. It fails only with an `ApiError`. Without a token, the browser's cookie speaks. */
+export function createClient(serverUrl: string, getToken: () => string | null): Call {
+  return async <Name extends OperationName>(name: Name, input: InputOf<Name>) => {
+    const token = getToken();
+    const deadline = new AbortController();
+    const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
+    try {
+      const response = await fetch(`${serverUrl}/api/${name}`, {
+        method: 'POST',
+        headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) },
+        body: JSON.stringify(input),
+        credentials: 'include',
+        signal: deadline.signal,
+      });
+      const body: unknown = await response.json();
+      if (!response.ok) throw failureOf(body as Partial<ErrorBody> | null);
+      return body as OutputOf<Name>;
+    } catch (error) {
+      if (error instanceof ApiError) throw error;
+      throw new ApiError(deadline.signal.aborted ? 'timeout' : 'unreachable');
+    } finally {
+      clearTimeout(timer);
+    }
+  };
+}

@@ -1,0 +1,72 @@
+import * as v from 'valibot';
+import { LIMITS } from '../rules/limits.ts';
+import { Allergens } from './catalog.ts';
+import { cents, Count, Id, integer, Name, Note, orBlank, Price, SixDigits, VatRate } from './fields.ts';
+import type { Operation, OperationGroup } from './operation.ts';
+import { BasketLine, linesOf } from './order-lines.ts';
+import { AboutOrder, AboutOrderVersion, Order } from './orders.ts';
+
+export const FreeLine = v.object({ label: Name, priceCents: Price, vatRate: VatRate, allergens: Allergens });
+
+const ProposalLine = v.variant('source', [
+  v.object({ source: v.literal('catalog'), ...BasketLine.entries }),
+  v.object({ source: v.literal('free'), ...FreeLine.entries }),
+]);
+export type ProposalLine = v.InferOutput<typeof ProposalLine>;
+
+export const FinalGrams = integer(1, LIMITS.finalGrams);
+
+/** `revision` is the one that the person saw: it is refused if a colleague has since entered something else. */
+const Weighing = v.object({
+  lineId: Id,
+  revision: Count,
+  finalGrams: v.nullish(FinalGrams, null),
+  unavailable: v.optional(v.boolean(), false),
+});
+export type Weighing = v.InferOutput<typeof Weighing>;
+
+const Weights = v.object({
+  ...AboutOrderVersion.entries,
+  lines: v.pipe(v.array(Weighing), v.maxLength(LIMITS.basketLines)),
+});
+
+const onOrder = <Input extends Operation['input']>(
+  summary: string,
+  input: Input,
+): { summary: string; access: 'account'; input: Input; output: typeof Order } => ({
+  summary,
+  access: 'account',
+  input,
+  output: Order,
+});
+
+/** What a shop does to one of its orders. */
+export const counterOperations = {
+  send_proposal: onOrder(
+    'Answer a request with lines and a note, or revise the proposal until it is accepted.',
+    v.object({ ...AboutOrderVersion.entries, lines: linesOf(ProposalLine), note: orBlank(Note) }),
+  ),
+  reject_request: onOrder('Turn a request down.', v.object({ orderId: Id, reason: Note })),
+  mark_seen: onOrder('Record that somebody at the shop has looked at the order.', AboutOrder),
+  start_preparing: onOrder('Start preparing: the customer can no longer edit or cancel.', AboutOrder),
+  save_weights: onOrder('Keep draft weights. The first one starts preparing.', Weights),
+  finalize_order: onOrder(
+    'Confirm the weights, then capture the final amount or ask for a supplement.',
+    Weights,
+  ),
+  waive_supplement: onOrder('Give up the supplement and capture the hold.', AboutOrderVersion),
+  mark_ready: onOrder('Tell the customer that the fully paid order is ready.', AboutOrder),
+  collect_order: onOrder(
+    'Hand the order over against its pickup code.',
+    v.object({ orderId: Id, pickupCode: SixDigits }),
+  ),
+  mark_uncollected: onOrder(
+    'Close a ready order from the day after its slot, keeping the money.',
+    AboutOrder,
+  ),
+  refund_order: onOrder(
+    'Refund part or all of what was taken.',
+    v.object({ ...AboutOrderVersion.entries, amountCents: cents(1, 2 * LIMITS.orderCents), reason: Note }),
+  ),
+  notify: onOrder('Repeat the order’s current notice to its customer.', AboutOrder),
+} satisfies OperationGroup;

@@ -1,0 +1,101 @@
+import * as v from 'valibot';
+import { LIMITS } from '../rules/limits.ts';
+import { cents, Count, Guests, Id, Instant, Note, orBlank, ParisDate, text } from './fields.ts';
+import type { OperationGroup } from './operation.ts';
+import { BasketLine, linesOf, Quantity } from './order-lines.ts';
+import { AboutOrder, AboutOrderAs, AboutOrderVersion, Order, OrderSummary } from './orders.ts';
+import { CardPayment } from './payments.ts';
+
+/** After the bank's challenge at `actionUrl`, the client sends the same request again. */
+const PaymentOutcome = v.variant('status', [
+  v.object({ status: v.literal('done'), order: Order }),
+  v.object({ status: v.literal('action_required'), actionUrl: v.string() }),
+]);
+export type PaymentOutcome = v.InferOutput<typeof PaymentOutcome>;
+
+export const Budget = cents(100, LIMITS.orderCents);
+export const CustomRequest = v.object({
+  requestText: text(LIMITS.requestMinLength, LIMITS.noteLength),
+  guests: Guests,
+  preferences: orBlank(Note),
+  budgetCents: v.nullish(Budget, null),
+});
+
+/** The client names its basket or form with `draftId`: however often it is sent, it makes one order. */
+const NewOrder = v.object({ draftId: Id, shopId: Id, slotStart: Instant });
+
+export const orderingOperations = {
+  create_order: {
+    summary: 'Price a basket, take a place in its slot, hold the amount on the card and create the order.',
+    access: 'account',
+    input: v.object({ ...NewOrder.entries, lines: linesOf(BasketLine), payment: CardPayment }),
+    output: PaymentOutcome,
+  },
+  abandon_payment: {
+    summary: 'Give up a payment that awaits 3-D Secure, and free its place.',
+    access: 'account',
+    input: v.object({ sessionId: Id }),
+    output: v.object({}),
+  },
+  create_request: {
+    summary: 'Ask a shop for a proposal.',
+    access: 'account',
+    input: v.object({ ...NewOrder.entries, ...CustomRequest.entries }),
+    output: Order,
+  },
+  list_orders: {
+    summary: 'The caller’s orders, newest first, 20 at a time.',
+    access: 'account',
+    input: v.object({ before: v.optional(Id) }),
+    output: v.object({ today: ParisDate, orders: v.array(OrderSummary), nextBefore: v.nullable(Id) }),
+  },
+  get_order: {
+    summary: 'One order, as its customer or its shop sees it.',
+    access: 'account',
+    input: AboutOrderAs,
+    output: Order,
+  },
+  cancel_order: {
+    summary: 'Cancel an order, release its hold and refund what was taken. A shop must give a reason.',
+    access: 'account',
+    input: v.object({ ...AboutOrderAs.entries, reason: orBlank(Note) }),
+    output: Order,
+  },
+  edit_order: {
+    summary:
+      'Change the slot or the quantities; lines left out are removed. Fails with payment_needed if it takes a new hold.',
+    access: 'account',
+    input: v.object({
+      ...AboutOrderVersion.entries,
+      slotStart: v.optional(Instant),
+      lines: v.optional(linesOf(v.object({ lineId: Id, quantity: Quantity }))),
+      payment: v.optional(CardPayment),
+    }),
+    output: PaymentOutcome,
+  },
+  accept_proposal: {
+    summary: 'Accept the proposal at the estimate that the customer saw.',
+    access: 'account',
+    input: v.object({ ...AboutOrderVersion.entries, estimateCents: Count }),
+    output: Order,
+  },
+  decline_proposal: { summary: 'Decline the proposal.', access: 'account', input: AboutOrder, output: Order },
+  pay_order: {
+    summary: 'Hold the amount of an accepted proposal, in a new slot if its own is too near.',
+    access: 'account',
+    input: v.object({ orderId: Id, slotStart: v.optional(Instant), payment: CardPayment }),
+    output: PaymentOutcome,
+  },
+  approve_supplement: {
+    summary: 'Pay the supplement, after which the hold is captured.',
+    access: 'account',
+    input: v.object({ orderId: Id, payment: CardPayment }),
+    output: PaymentOutcome,
+  },
+  refuse_supplement: {
+    summary: 'Refuse the supplement, so that the shop cuts less or waives it.',
+    access: 'account',
+    input: AboutOrder,
+    output: Order,
+  },
+} satisfies OperationGroup;

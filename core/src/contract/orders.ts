@@ -1,0 +1,125 @@
+import * as v from 'valibot';
+import { CLOSED_STATES, OPEN_STATES } from '../rules/order-states.ts';
+import { Count, Id, Moment, ParisDate, Side } from './fields.ts';
+import { OrderLine } from './order-lines.ts';
+import { Seller } from './shops.ts';
+
+const OrderState = v.picklist([...OPEN_STATES, ...CLOSED_STATES]);
+
+/** Each is the name of the operation that does it. */
+const OrderAction = v.picklist([
+  'cancel_order',
+  'edit_order',
+  'accept_proposal',
+  'decline_proposal',
+  'pay_order',
+  'approve_supplement',
+  'refuse_supplement',
+  'send_proposal',
+  'reject_request',
+  'start_preparing',
+  'save_weights',
+  'finalize_order',
+  'waive_supplement',
+  'mark_ready',
+  'collect_order',
+  'mark_uncollected',
+  'refund_order',
+  'notify',
+]);
+export type OrderAction = v.InferOutput<typeof OrderAction>;
+
+const OrderEvent = v.object({
+  /** A state that was entered, or something that happened within one. */
+  type: v.picklist([
+    ...OrderState.options,
+    'edited',
+    'slot_changed',
+    'weighed',
+    'line_unavailable',
+    'supplement_needed',
+    'supplement_refused',
+    'supplement_paid',
+    'supplement_waived',
+    'captured',
+    'hold_lapsed',
+    'refund_granted',
+    'refunded',
+    'refund_failed',
+  ]),
+  /** Null when nobody acted: a timer, or the bank. */
+  side: v.nullable(Side),
+  at: Moment,
+  note: v.nullable(v.string()),
+  /** Why an order was cancelled without anybody asking for it. */
+  cause: v.nullable(
+    v.picklist(['unanswered', 'unpaid', 'not_prepared', 'shop_suspended', 'nothing_to_charge']),
+  ),
+  amountCents: v.nullable(Count),
+});
+export type OrderEvent = v.InferOutput<typeof OrderEvent>;
+
+export const OrderSummary = v.object({
+  id: Id,
+  /** Counts from 1 in each shop. */
+  number: Count,
+  kind: v.picklist(['catalog', 'box', 'custom']),
+  state: OrderState,
+  shop: v.object({ id: Id, qrSlug: v.string(), name: v.string() }),
+  /** Null once the account is deleted. */
+  customerName: v.nullable(v.string()),
+  slotStart: Moment,
+  guests: v.nullable(Count),
+  estimateCents: Count,
+  finalCents: v.nullable(Count),
+  supplementCents: v.nullable(Count),
+  supplementStatus: v.nullable(v.picklist(['pending', 'refused', 'paid', 'waived'])),
+  lines: v.array(
+    v.pick(OrderLine, ['label', 'pricingMode', 'pieceGrams', 'qty', 'grams', 'estimateCents', 'unavailable']),
+  ),
+  unreadMessages: Count,
+  /** Whether anybody at the shop has looked since the customer last needed it to. */
+  seen: v.boolean(),
+  /** Its slot has begun and it is not ready. */
+  late: v.boolean(),
+  /** What the side that asked may do now. */
+  actions: v.array(OrderAction),
+});
+export type OrderSummary = v.InferOutput<typeof OrderSummary>;
+
+export const Order = v.object({
+  ...OrderSummary.entries,
+  /** Counts the changes to its lines and amounts. A change made from an older version is refused. */
+  version: Count,
+  today: ParisDate,
+  shop: v.object({ ...OrderSummary.entries.shop.entries, ...Seller.entries }),
+  customerPhone: v.nullable(v.string()),
+  requestText: v.nullable(v.string()),
+  preferences: v.nullable(v.string()),
+  budgetCents: v.nullable(Count),
+  proposalNote: v.nullable(v.string()),
+  authorizedCents: Count,
+  /** What the live hold and the money already taken cover together. */
+  coveredCents: Count,
+  takenCents: Count,
+  waivedCents: Count,
+  /** Refunds granted, and how much of them the bank has confirmed. */
+  refundDueCents: Count,
+  refundedCents: Count,
+  /** The gateway has not answered the latest money operation yet. */
+  paymentInProgress: v.boolean(),
+  /** Paying now needs another slot first. */
+  needsNewSlot: v.boolean(),
+  lines: v.array(OrderLine),
+  events: v.array(OrderEvent),
+  receipts: v.array(
+    v.object({ id: Id, kind: v.picklist(['receipt', 'credit_note']), number: Count, totalCents: Count }),
+  ),
+  /** For the customer only. */
+  pickupCode: v.nullable(v.string()),
+});
+export type Order = v.InferOutput<typeof Order>;
+
+export const AboutOrder = v.object({ orderId: Id });
+export const AboutOrderAs = v.object({ orderId: Id, side: v.optional(Side, 'customer') });
+export const AboutOrderVersion = v.object({ orderId: Id, version: Count });

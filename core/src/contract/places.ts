@@ -1,0 +1,3 @@
+import type { OperationGroup } from './operation.ts';
+
+export const placeOperations = {} satisfies OperationGroup;

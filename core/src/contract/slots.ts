@@ -1,0 +1,27 @@
+import * as v from 'valibot';
+import { Id, integer, Moment, ParisDate } from './fields.ts';
+import type { OperationGroup } from './operation.ts';
+import { OpeningPeriod } from './shops.ts';
+
+export const SlotTemplate = v.object({
+  ...OpeningPeriod.entries,
+  lengthMin: v.picklist([15, 30]),
+  capacity: integer(1, 999),
+});
+export type SlotTemplate = v.InferOutput<typeof SlotTemplate>;
+
+const Slot = v.object({ ...Moment.entries, full: v.boolean() });
+export type Slot = v.InferOutput<typeof Slot>;
+
+export const slotOperations = {
+  list_slots: {
+    summary:
+      'The slots of the next 7 days, from today. The order named, if any, does not count against them.',
+    access: 'public',
+    input: v.object({ shopId: Id, orderId: v.optional(Id) }),
+    output: v.object({
+      today: ParisDate,
+      days: v.array(v.object({ date: ParisDate, slots: v.array(Slot) })),
+    }),
+  },
+} satisfies OperationGroup;

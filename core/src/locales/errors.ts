@@ -1,0 +1,110 @@
+import { ApiError, type ErrorCode, type ErrorDetails } from '../contract/errors.ts';
+import { LIMITS } from '../rules/limits.ts';
+import { formats } from './formats.ts';
+import { defineText, type Language } from './text.ts';
+
+const { fr, en } = formats;
+
+const errorText = defineText<Record<ErrorCode, string | ((details: ErrorDetails) => string)>>({
+  fr: {
+    invalid_input: 'Une information n’est pas acceptée. Vérifiez votre saisie.',
+    signed_out: 'Votre session a pris fin. Reconnectez-vous.',
+    not_allowed: 'Accès refusé',
+    not_found: 'Cette page n’existe pas.',
+    too_large: 'C’est trop volumineux pour être envoyé.',
+    rate_limited: 'Trop de demandes d’affilée. Réessayez dans un quart d’heure.',
+    limit_reached: ({ limit = 0 }) => `La limite de ${limit} est atteinte.`,
+    wrong_code: 'Ce n’est pas le bon code. Vérifiez le dernier e-mail reçu.',
+    code_expired: 'Ce code n’est plus valable. Demandez-en un nouveau.',
+    passkey_refused: 'La clé d’accès n’a pas fonctionné. Le code par e-mail reste possible.',
+    account_has_open_orders: 'Une commande est encore en cours. Terminez-la ou annulez-la d’abord.',
+    account_has_open_refund:
+      'Un paiement ou un remboursement est encore en cours. Réessayez une fois qu’il sera terminé.',
+    shop_unavailable: 'Cette boucherie n’est pas disponible',
+    shop_paused: 'Cette boucherie ne prend pas de nouvelles commandes pour le moment.',
+    item_unavailable: 'Un article vient d’être retiré de la vente. Vérifiez la commande.',
+    sold_out: 'Un article est épuisé pour aujourd’hui. Choisissez un autre jour ou retirez-le.',
+    price_changed: 'Le montant vient de changer et rien n’a été débité. Vérifiez le nouveau montant.',
+    amount_too_small: `Le minimum de commande est de ${fr.euros(LIMITS.minChargeCents)}.`,
+    amount_too_large: `Une commande ne peut pas dépasser ${fr.euros(LIMITS.orderCents)}.`,
+    slot_full: 'Ce créneau vient d’être pris, choisissez-en un autre',
+    slot_unavailable: 'Ce créneau n’est plus proposé, choisissez-en un autre',
+    too_many_requests_open: `Vous avez déjà ${LIMITS.openRequests} demandes en cours. Attendez une réponse ou annulez-en une.`,
+    too_many_checkouts: 'Plusieurs paiements sont restés en suspens. Réessayez dans dix minutes.',
+    already_ordered:
+      'Votre paiement précédent a abouti : la commande est déjà passée. Rien de plus n’a été débité.',
+    payment_declined: ({ providerMessage }) =>
+      providerMessage ?? 'Le paiement n’a pas abouti. Essayez une autre carte.',
+    payment_needed: 'Ce changement demande une nouvelle autorisation de votre carte.',
+    payment_session_expired: 'La page de paiement a expiré et rien n’a été débité. Recommencez.',
+    payment_in_progress: 'Un paiement attend la réponse de la banque. Réessayez dans une minute.',
+    order_changed: 'La commande vient d’être modifiée par quelqu’un d’autre. Vérifiez-la avant de continuer.',
+    below_amount_paid: ({ amountCents = 0 }) =>
+      `Le total ne peut pas être inférieur aux ${fr.euros(amountCents)} déjà payés.`,
+    wrong_pickup_code: 'Ce n’est pas le bon code de retrait.',
+    pickup_code_locked: 'Cinq codes erronés : réessayez dans 15 minutes.',
+    chat_closed: 'Cette conversation est fermée.',
+    unsupported_photo: ({ format }) =>
+      `${format ? `Le format ${format}` : 'Ce fichier'} ne peut pas être lu. Envoyez une photo JPEG, PNG ou WebP.`,
+    photo_too_large: 'Cette photo est trop grande : 5 Mo et 50 millions de pixels au plus.',
+    server_error: 'Un problème est survenu de notre côté. Réessayez.',
+    unreachable: 'Pas de connexion. Vérifiez votre réseau, puis réessayez.',
+    gateway_unavailable: 'Le paiement par carte est momentanément indisponible. Réessayez.',
+    payment_unconfirmed: 'La banque n’a pas encore répondu. Réessayez : vous ne paierez pas deux fois.',
+    sign_in_unavailable: 'Connexion indisponible, réessayez',
+    timeout: 'La réponse tarde à venir. Réessayez.',
+  },
+  en: {
+    invalid_input: 'Something was not accepted. Check what you entered.',
+    signed_out: 'Your session has ended. Sign in again.',
+    not_allowed: 'Not allowed',
+    not_found: 'This page does not exist.',
+    too_large: 'This is too large to send.',
+    rate_limited: 'Too many tries in a row. Try again in a quarter of an hour.',
+    limit_reached: ({ limit = 0 }) => `The limit of ${limit} has been reached.`,
+    wrong_code: 'That is not the right code. Check the latest e-mail.',
+    code_expired: 'This code no longer works. Ask for a new one.',
+    passkey_refused: 'The passkey did not work. You can still use a code by e-mail.',
+    account_has_open_orders: 'An order is still open. Finish it or cancel it first.',
+    account_has_open_refund: 'A payment or a refund is still under way. Try again once it is done.',
+    shop_unavailable: 'This shop is not available',
+    shop_paused: 'This shop is not taking new orders at the moment.',
+    item_unavailable: 'An item has just been withdrawn. Check the order.',
+    sold_out: 'An item is sold out for today. Pick another day or remove it.',
+    price_changed: 'The amount has just changed and nothing was charged. Check the new amount.',
+    amount_too_small: `The smallest order is ${en.euros(LIMITS.minChargeCents)}.`,
+    amount_too_large: `An order cannot exceed ${en.euros(LIMITS.orderCents)}.`,
+    slot_full: 'Slot just filled, pick another',
+    slot_unavailable: 'This slot is no longer offered, pick another',
+    too_many_requests_open: `You already have ${LIMITS.openRequests} open requests. Wait for an answer or cancel one.`,
+    too_many_checkouts: 'Several payments were left unfinished. Try again in ten minutes.',
+    already_ordered:
+      'Your earlier payment went through: the order is already placed. Nothing more was charged.',
+    payment_declined: ({ providerMessage }) =>
+      providerMessage ?? 'The payment did not go through. Try another card.',
+    payment_needed: 'This change needs a new authorization on your card.',
+    payment_session_expired: 'The payment page expired and nothing was charged. Start again.',
+    payment_in_progress: 'A payment is waiting for the bank’s answer. Try again in a minute.',
+    order_changed: 'Somebody else has just changed this order. Check it before you go on.',
+    below_amount_paid: ({ amountCents = 0 }) =>
+      `The total cannot be less than the ${en.euros(amountCents)} already paid.`,
+    wrong_pickup_code: 'That is not the right pickup code.',
+    pickup_code_locked: 'Five wrong codes: try again in 15 minutes.',
+    chat_closed: 'This conversation is closed.',
+    unsupported_photo: ({ format }) =>
+      `${format ? `The ${format} format` : 'This file'} cannot be read. Send a JPEG, PNG or WebP photo.`,
+    photo_too_large: 'This photo is too large: at most 5 MB and 50 million pixels.',
+    server_error: 'Something went wrong on our side. Try again.',
+    unreachable: 'No connection. Check your network, then try again.',
+    gateway_unavailable: 'Card payment is unavailable just now. Try again.',
+    payment_unconfirmed: 'The bank has not answered yet. Try again: you will not pay twice.',
+    sign_in_unavailable: 'Sign-in unavailable, retry',
+    timeout: 'This is taking too long. Try again.',
+  },
+});
+
+export function describeError(error: Error, language: Language): string {
+  const { code, details } = error instanceof ApiError ? error : new ApiError('server_error');
+  const wording = errorText[language][code];
+  return typeof wording === 'string' ? wording : wording(details);
+}

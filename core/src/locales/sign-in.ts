@@ -1,0 +1,43 @@
+import { defineText } from './text.ts';
+
+export const signInText = defineText({
+  fr: {
+    title: 'Connexion',
+    lead: 'Pas de mot de passe : nous vous envoyons un code par e-mail. La première fois, cela crée votre compte.',
+    email: 'Adresse e-mail',
+    sendCode: 'Recevoir mon code',
+    usePasskey: 'Utiliser une clé d’accès',
+    codeSent: (email: string) =>
+      `Nous avons envoyé un code à ${email}. Pensez à regarder dans les courriers indésirables.`,
+    code: 'Code à 6 chiffres',
+    signIn: 'Me connecter',
+    resend: 'Renvoyer un code',
+    resent: 'Un nouveau code est parti.',
+    changeEmail: 'Changer d’adresse',
+    welcome: 'Bienvenue ! Une dernière question.',
+    name: 'Votre nom',
+    nameHint: 'Celui que l’on appellera au comptoir.',
+    role: 'Vous venez pour',
+    roles: { customer: 'Commander', butcher: 'Inscrire ma boucherie' },
+    createAccount: 'Créer mon compte',
+  },
+  en: {
+    title: 'Sign in',
+    lead: 'No password: we send you a code by e-mail. The first time, this creates your account.',
+    email: 'E-mail address',
+    sendCode: 'Send me a code',
+    usePasskey: 'Use a passkey',
+    codeSent: (email) => `We have sent a code to ${email}. Look in your junk mail too.`,
+    code: '6-digit code',
+    signIn: 'Sign in',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way.',
+    changeEmail: 'Use another address',
+    welcome: 'Welcome! One last question.',
+    name: 'Your name',
+    nameHint: 'The one to call out at the counter.',
+    role: 'You are here to',
+    roles: { customer: 'Order', butcher: 'Register my shop' },
+    createAccount: 'Create my account',
+  },
+});

@@ -1,0 +1,21 @@
+/** Every stated limit on orders and text, for forms, the server and the docs alike. */
+export const LIMITS = {
+  basketLines: 50,
+  pieces: 99,
+  gramStep: 50,
+  grams: 10_000,
+  finalGrams: 50_000,
+  guests: 50,
+  priceCents: 200_000,
+  /** Card networks refuse anything smaller. */
+  minChargeCents: 50,
+  orderCents: 1_000_000,
+  openRequests: 3,
+  unfinishedCheckouts: 3,
+  unusedPaymentSessions: 30,
+  nameLength: 100,
+  lineNoteLength: 200,
+  noteLength: 1000,
+  requestMinLength: 10,
+  bodyBytes: 256 * 1024,
+} as const;

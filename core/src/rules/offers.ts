@@ -1,0 +1,79 @@
+import type { Box, Product } from '../contract/catalog.ts';
+import type { Measure, Offer } from '../contract/order-lines.ts';
+import { LIMITS } from './limits.ts';
+import { divideUp } from './money.ts';
+
+type Measured = Pick<Offer, 'pricingMode' | 'pieceGrams'>;
+type Range = Pick<Offer, 'minQuantity' | 'maxQuantity'>;
+
+/** What an offer's stepper counts. A weighed product with a typical piece weight counts pieces. */
+export function measureOf({ pricingMode, pieceGrams }: Measured): Measure {
+  if (pricingMode === 'guest') return 'guests';
+  return pricingMode === 'weight' && pieceGrams === null ? 'grams' : 'pieces';
+}
+
+export const stepOf = (offer: Measured): number => (measureOf(offer) === 'grams' ? LIMITS.gramStep : 1);
+
+export const allowsQuantity = (offer: Measured & Range, quantity: number): boolean =>
+  quantity >= offer.minQuantity && quantity <= offer.maxQuantity && quantity % stepOf(offer) === 0;
+
+/** The stepper's value for a line that is already priced. */
+export const quantityOf = (line: Measured & { qty: number; grams: number | null }): number =>
+  measureOf(line) === 'grams' && line.grams !== null ? line.grams : line.qty;
+
+function rangeOf({ pricingMode, pieceGrams, minGrams }: Product): Range {
+  if (pricingMode === 'unit') return { minQuantity: 1, maxQuantity: LIMITS.pieces };
+  const leastGrams = Math.max(minGrams ?? 0, LIMITS.gramStep);
+  if (pieceGrams === null) {
+    return {
+      minQuantity: divideUp(leastGrams, LIMITS.gramStep) * LIMITS.gramStep,
+      maxQuantity: LIMITS.grams,
+    };
+  }
+  const maxQuantity = Math.min(LIMITS.pieces, Math.floor(LIMITS.grams / pieceGrams));
+  return { minQuantity: Math.min(divideUp(leastGrams, pieceGrams), maxQuantity), maxQuantity };
+}
+
+export const offerOfProduct = (product: Product): Offer => ({
+  productId: product.id,
+  boxId: null,
+  label: product.name,
+  pricingMode: product.pricingMode,
+  priceCents: product.pricePerKgCents ?? product.unitPriceCents,
+  pieceGrams: product.pieceGrams,
+  vatRate: product.vatRate,
+  allergens: product.allergens,
+  contents: null,
+  ...rangeOf(product),
+});
+
+export const offerOfBox = (box: Box): Offer => ({
+  productId: null,
+  boxId: box.id,
+  label: box.name,
+  pricingMode: 'guest',
+  priceCents: box.pricePerGuestCents,
+  pieceGrams: null,
+  vatRate: box.vatRate,
+  allergens: box.allergens,
+  contents: box.contents,
+  minQuantity: box.minGuests,
+  maxQuantity: box.maxGuests,
+});
+
+/** A proposal's free line: one of it, at a fixed price. */
+export const offerOfFreeLine = (
+  line: Pick<Offer, 'label' | 'priceCents' | 'vatRate' | 'allergens'>,
+): Offer => ({
+  productId: null,
+  boxId: null,
+  label: line.label,
+  pricingMode: 'unit',
+  priceCents: line.priceCents,
+  pieceGrams: null,
+  vatRate: line.vatRate,
+  allergens: line.allergens,
+  contents: null,
+  minQuantity: 1,
+  maxQuantity: 1,
+});

@@ -1,0 +1,21 @@
+export const UNPAID_STATES = ['requested', 'proposed', 'awaiting_payment'] as const;
+export const OPEN_STATES = [...UNPAID_STATES, 'paid', 'preparing', 'ready'] as const;
+export const CLOSED_STATES = ['collected', 'uncollected', 'cancelled', 'declined'] as const;
+export type OrderState = (typeof OPEN_STATES)[number] | (typeof CLOSED_STATES)[number];
+
+export const isOpen = (state: OrderState): boolean => OPEN_STATES.some((open) => open === state);
+
+export const isUnpaid = (state: OrderState): boolean => UNPAID_STATES.some((unpaid) => unpaid === state);
+
+export const NEXT_STATES: Record<OrderState, readonly OrderState[]> = {
+  requested: ['proposed', 'declined', 'cancelled'],
+  proposed: ['proposed', 'awaiting_payment', 'declined', 'cancelled'],
+  awaiting_payment: ['paid', 'cancelled'],
+  paid: ['preparing', 'cancelled'],
+  preparing: ['ready', 'cancelled'],
+  ready: ['collected', 'uncollected', 'cancelled'],
+  uncollected: ['collected', 'cancelled'],
+  collected: ['cancelled'],
+  cancelled: [],
+  declined: [],
+};

@@ -1,0 +1,34 @@
+import { allocate, divideHalfUp, sum } from './money.ts';
+
+/** In hundredths of a percent: food, food to eat at once, alcohol. */
+export const VAT_RATES = [550, 1000, 2000] as const;
+export type VatRate = (typeof VAT_RATES)[number];
+
+/** The part of an amount, VAT included, that falls under one rate. */
+export interface VatShare {
+  rate: VatRate;
+  cents: number;
+}
+
+export const vatIncluded = ({ rate, cents }: VatShare): number => divideHalfUp(cents * rate, 10_000 + rate);
+
+export const totalOf = (shares: readonly VatShare[]): number => sum(shares.map((share) => share.cents));
+
+/** One share for each rate: what `added` holds less what `removed` holds. */
+export function netShares(added: readonly VatShare[], removed: readonly VatShare[] = []): VatShare[] {
+  return VAT_RATES.map((rate) => {
+    const atRate = (share: VatShare): boolean => share.rate === rate;
+    return { rate, cents: totalOf(added.filter(atRate)) - totalOf(removed.filter(atRate)) };
+  }).filter((share) => share.cents !== 0);
+}
+
+/** Splits `cents` over the rates in proportion to `outstanding`. Taking all of it leaves each rate at zero. */
+export function splitOverRates(cents: number, outstanding: readonly VatShare[]): VatShare[] {
+  if (cents === totalOf(outstanding)) return [...outstanding];
+  const owing = outstanding.filter((share) => share.cents > 0);
+  const parts = allocate(
+    cents,
+    owing.map((share) => share.cents),
+  );
+  return netShares(owing.map(({ rate }, index) => ({ rate, cents: parts[index] ?? 0 })));
+}

@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{core,server,production,dev,test}/**/*.test.ts'],
+    // Each file has a server of its own, and PostgreSQL allows 100 connections unless told otherwise.
+    maxWorkers: 3,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
