@@ -1,0 +1,34 @@
+import type { boardOperations } from '@butcher/core/contract/board';
+import { sql } from 'kysely';
+import { requireRole } from '../db/access.ts';
+import { precompile } from '../db/precompile.ts';
+import type { Handlers } from '../http/handlers.ts';
+import { orderSummaries, summaryOf } from '../orders/views.ts';
+import { addDays, parisDate, parisInstant } from '../time/paris.ts';
+
+const selectBoard = precompile((_, { shopId, since, until }: { shopId: string; since: Date; until: Date }) =>
+  orderSummaries
+    // Two index ranges, so that a shop's past orders are never read.
+    .where(
+      sql<boolean>`id = any (array(
+        select id from orders where shop_id = ${shopId} and closed_at is null
+        union all
+        select id from orders
+        where shop_id = ${shopId} and slot_start >= ${since} and slot_start < ${until} and state = 'collected'
+      ))`,
+    )
+    .orderBy('slotStart')
+    .orderBy('number'),
+);
+
+export const boardHandlers: Handlers<typeof boardOperations> = {
+  async get_board({ shopId }, { db, caller, clock }) {
+    const now = clock.now();
+    const today = parisDate(now);
+    const day = { since: parisInstant(today), until: parisInstant(addDays(today, 1)) };
+    const [rows] = await db.asUser(caller, (tx) =>
+      Promise.all([tx.rows(selectBoard({ shopId, ...day })), requireRole(tx, shopId, 'staff')]),
+    );
+    return { today, orders: rows.map((row) => summaryOf(row, 'shop', now)) };
+  },
+};

@@ -1,0 +1,29 @@
+const ITEM_COLUMNS = [
+  'id',
+  'name',
+  'description',
+  'photoUrl',
+  'vatRate',
+  'allergens',
+  'soldOutOn',
+  'visible',
+] as const;
+
+export const PRODUCT_COLUMNS = [
+  ...ITEM_COLUMNS,
+  'section',
+  'pricingMode',
+  'unitPriceCents',
+  'pricePerKgCents',
+  'minGrams',
+  'pieceGrams',
+  'origin',
+] as const;
+
+export const BOX_COLUMNS = [
+  ...ITEM_COLUMNS,
+  'pricePerGuestCents',
+  'minGuests',
+  'maxGuests',
+  'contents',
+] as const;

@@ -1,0 +1,99 @@
+import type { Operations } from '@butcher/core/contract/operations';
+import type { FastifyInstance } from 'fastify';
+import { accountHandlers } from './accounts/handlers.ts';
+import { boardHandlers } from './board/handlers.ts';
+import { catalogHandlers } from './catalog/handlers.ts';
+import { chatHandlers } from './chat/handlers.ts';
+import { openDatabase } from './db/database.ts';
+import { migrate } from './db/migrate.ts';
+import { createHttp } from './http/create-http.ts';
+import type { Handlers } from './http/handlers.ts';
+import { serveOperations } from './http/operations.ts';
+import { serveWebApp } from './http/web-app.ts';
+import { deleteExpiredRows } from './jobs/expired-rows.ts';
+import { drainJobs, startJobs } from './jobs/runner.ts';
+import { notificationHandlers } from './notifications/handlers.ts';
+import { orderHandlers } from './orders/handlers.ts';
+import { cancelOrdersOfSuspendedShops, fireOrderTimers } from './orders/timer-job.ts';
+import { recheckOperation, recoverPayments } from './orders/money/recovery.ts';
+import { paymentHandlers } from './payments/sessions.ts';
+import { photoHandlers } from './photos/handlers.ts';
+import { placeHandlers } from './places/handlers.ts';
+import { serveSockets } from './realtime/sockets.ts';
+import { receiptHandlers } from './receipts/handlers.ts';
+import type { Dependencies, Services } from './services.ts';
+import { shopSettingsHandlers } from './shop-settings/handlers.ts';
+import { shopHandlers } from './shops/listing.ts';
+import { signInHandlers } from './sign-in/handlers.ts';
+import { freeExpiredPlaces } from './slots/bookings.ts';
+import { slotHandlers } from './slots/handlers.ts';
+
+const handlers: Handlers<Operations> = {
+  get_service_info: (_, { settings: { publicUrl, mapTiles, operator } }) =>
+    Promise.resolve({ publicUrl, mapTiles, operator }),
+  ...signInHandlers,
+  ...accountHandlers,
+  ...placeHandlers,
+  ...shopHandlers,
+  ...shopSettingsHandlers,
+  ...catalogHandlers,
+  ...slotHandlers,
+  ...paymentHandlers,
+  ...orderHandlers,
+  ...boardHandlers,
+  ...receiptHandlers,
+  ...chatHandlers,
+  ...photoHandlers,
+  ...notificationHandlers,
+};
+
+const jobs = [
+  freeExpiredPlaces,
+  recoverPayments,
+  cancelOrdersOfSuspendedShops,
+  fireOrderTimers,
+  deleteExpiredRows,
+];
+
+export interface Server {
+  /** Not yet listening, so that an entry point can add its own routes. */
+  http: FastifyInstance;
+  /** Keeps the background jobs running until the server is closed. */
+  startJobs: () => void;
+  /** Does all the background work that is due now. */
+  runDueJobs: () => Promise<void>;
+  /** For a provider's webhook: asks the gateway again about the operation with this key. */
+  recheckPayment: (key: string) => Promise<void>;
+  /** Finishes the requests and jobs in hand, then lets go of the database. */
+  close: () => Promise<void>;
+}
+
+export async function createServer(dependencies: Dependencies): Promise<Server> {
+  const { settings, clock } = dependencies;
+  await migrate(settings.databaseUrl);
+
+  const http = await createHttp(dependencies);
+  const db = openDatabase(settings, clock, (err) => http.log.warn({ err }, 'database connection lost'));
+  const services: Services = { ...dependencies, db, log: http.log };
+
+  await serveSockets(http, services);
+  serveOperations(http, services, handlers);
+  await serveWebApp(http, settings.webDir);
+  http.get('/health', (_, reply) =>
+    db.asUser(null, () => ({ status: 'ok' })).catch(() => reply.status(503).send({ status: 'no_database' })),
+  );
+
+  let stopJobs: (() => Promise<void>) | undefined;
+  return {
+    http,
+    startJobs: () => {
+      stopJobs ??= startJobs(jobs, services);
+    },
+    runDueJobs: () => drainJobs(jobs, services),
+    recheckPayment: (key) => recheckOperation(services, key),
+    close: async () => {
+      await Promise.all([http.close(), stopJobs?.()]);
+      await db.close();
+    },
+  };
+}

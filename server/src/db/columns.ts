@@ -1,0 +1,75 @@
+// The types of the text and JSON columns, which the generated schema cannot infer.
+import type { BoxContent } from '@butcher/core/contract/catalog';
+import type { ErrorBody } from '@butcher/core/contract/errors';
+import type { Side } from '@butcher/core/contract/fields';
+import type { NotificationEvent } from '@butcher/core/contract/notifications';
+import type { OrderLine } from '@butcher/core/contract/order-lines';
+import type { Order, OrderEvent } from '@butcher/core/contract/orders';
+import type { OpeningPeriod, Seller, ShopStatus } from '@butcher/core/contract/shops';
+import type { Account } from '@butcher/core/contract/sign-in';
+import type { Language } from '@butcher/core/locales/text';
+import type { Allergen, Section } from '@butcher/core/rules/catalog';
+import type { VatRate, VatShare } from '@butcher/core/rules/vat';
+import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
+
+/** Written as text, because pg would send an array as an SQL array. */
+type Json<Value, Written = string> = ColumnType<Value, Written, Written>;
+
+/** What an order is to become once its new hold is granted. */
+export interface HoldIntent {
+  /** The state and version that the order must still have. Null for a checkout, which has no order yet. */
+  from: Pick<Order, 'state' | 'version'> | null;
+  slotStart: string;
+  lines: OrderLine[];
+}
+
+export type ReceiptLine = Pick<
+  OrderLine,
+  'label' | 'pricingMode' | 'priceCents' | 'qty' | 'finalGrams' | 'finalCents' | 'vatRate'
+>;
+
+/** Keyed by table and column, as SQL spells them. */
+export interface Columns {
+  'profiles.role': Account['role'];
+  'profiles.language': Language;
+  'shops.status': Generated<ShopStatus>;
+  'shops.hours': Json<OpeningPeriod[], string | undefined>;
+  'products.section': Section;
+  'products.pricing_mode': 'unit' | 'weight';
+  'products.vat_rate': Generated<VatRate>;
+  'products.allergens': Allergen[] | null;
+  'boxes.contents': Json<BoxContent[]>;
+  'boxes.vat_rate': Generated<VatRate>;
+  'boxes.allergens': Allergen[] | null;
+  'slot_templates.length_min': 15 | 30;
+  'orders.kind': Order['kind'];
+  'orders.state': Order['state'];
+  'orders.supplement_status': Order['supplementStatus'];
+  'orders.closed_at': GeneratedAlways<Date | null>;
+  'order_lines.pricing_mode': OrderLine['pricingMode'];
+  'order_lines.vat_rate': VatRate;
+  'order_lines.allergens': Allergen[] | null;
+  'order_lines.contents': Json<BoxContent[] | null, string | null>;
+  'order_events.type': OrderEvent['type'];
+  'order_events.side': Side | null;
+  'order_events.cause': OrderEvent['cause'];
+  'payment_sessions.kind': 'hold' | 'sale';
+  'payment_operations.kind': 'hold' | 'sale' | 'capture' | 'void' | 'refund';
+  /**
+   * In flight: `pending` is to be sent, `waiting` is up to the customer or the bank, `stuck` is too old to send.
+   * Ended: `succeeded`, `failed`, and `refused` for a refund that the operator must look into.
+   */
+  'payment_operations.status': 'pending' | 'waiting' | 'stuck' | 'succeeded' | 'failed' | 'refused';
+  'payment_operations.language': Language | null;
+  'payment_operations.intent': HoldIntent | null;
+  'payment_operations.failure': ErrorBody['error'] | null;
+  'ledger.kind': 'hold' | 'capture' | 'sale' | 'void' | 'lapse' | 'refund' | 'refund_failed' | 'waiver';
+  'ledger.vat': Json<VatShare[]>;
+  'receipts.kind': 'receipt' | 'credit_note';
+  'receipts.vat': Json<VatShare[]>;
+  'receipts.seller': Seller;
+  'receipts.lines': Json<ReceiptLine[]>;
+  'notifications.side': Side;
+  'notifications.event': NotificationEvent;
+  'messages.side': Side;
+}

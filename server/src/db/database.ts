@@ -1,0 +1,107 @@
+import { ApiError } from '@butcher/core/contract/errors';
+import { CompiledQuery, NoResultError } from 'kysely';
+import pg from 'pg';
+import type { Clock } from '../ports/clock.ts';
+import type { Settings } from '../settings.ts';
+import { SECOND } from '../time/durations.ts';
+import { Transaction } from './transaction.ts';
+
+/** Who a verified token says is asking. Whether that session still stands is checked by each transaction. */
+export interface Caller {
+  profileId: string;
+  sessionId: string;
+  expiresAt: Date;
+}
+
+type Work<Result> = (tx: Transaction) => Promise<Result> | Result;
+
+/** Each method runs its work in one transaction. */
+export interface Database {
+  /** Under the row rules, as that person or as a visitor. */
+  asUser: <Result>(caller: Caller | null, work: Work<Result>) => Promise<Result>;
+  /** Under the same row rules, with the right to write that person's orders and their money. */
+  asClerk: <Result>(caller: Caller, work: Work<Result>) => Promise<Result>;
+  /** Past the row rules: for jobs, and for sign-in. Given a caller, it still checks the session. */
+  asOwner: <Result>(caller: Caller | null, work: Work<Result>) => Promise<Result>;
+  close: () => Promise<void>;
+}
+
+const BEGIN = CompiledQuery.raw('begin');
+const COMMIT = CompiledQuery.raw('commit');
+const ROLLBACK = CompiledQuery.raw('rollback');
+const SESSION_ENDED = 'BO401';
+const INSUFFICIENT_PRIVILEGE = '42501';
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.DATE, String);
+types.setTypeParser(pg.types.builtins.INT8, Number);
+
+/** Row rules hide silently, so a row that is missing and one that is refused give the same answer. */
+function refusalOf(error: unknown): ApiError | undefined {
+  const code = error instanceof pg.DatabaseError ? error.code : undefined;
+  if (code === SESSION_ENDED) return new ApiError('signed_out');
+  if (code === INSUFFICIENT_PRIVILEGE || error instanceof NoResultError) return new ApiError('not_allowed');
+  return undefined;
+}
+
+export function openDatabase(
+  { databaseUrl, poolSize }: Pick<Settings, 'databaseUrl' | 'poolSize'>,
+  clock: Clock,
+  onConnectionLost: (error: Error) => void,
+): Database {
+  const openPool = (role: string): pg.Pool =>
+    new pg.Pool({
+      connectionString: databaseUrl,
+      max: poolSize,
+      pipeline: true,
+      types,
+      keepAlive: true,
+      connectionTimeoutMillis: 10 * SECOND,
+      statement_timeout: 15 * SECOND,
+      idle_in_transaction_session_timeout: 30 * SECOND,
+      // JIT takes longer to compile these queries than they take to run.
+      options: `-c jit=off -c role=${role}`,
+    })
+      .on('error', onConnectionLost)
+      .on('connect', (client) => client.on('error', onConnectionLost));
+
+  const pools = { user: openPool('butcher_user'), clerk: openPool('butcher_clerk'), owner: openPool('none') };
+
+  async function transact<Result>(pool: pg.Pool, caller: Caller | null, work: Work<Result>): Promise<Result> {
+    const client = await pool.connect();
+    const tx = new Transaction(client);
+    let ending = ROLLBACK;
+    try {
+      try {
+        tx.queue(BEGIN);
+        if (caller) {
+          tx.queue(
+            CompiledQuery.raw('select app.enter($1, $2, $3)', [
+              caller.profileId,
+              caller.sessionId,
+              clock.now(),
+            ]),
+          );
+        }
+        const result = await work(tx);
+        ending = COMMIT;
+        return result;
+      } finally {
+        await tx.end(ending);
+      }
+    } catch (error) {
+      throw refusalOf(error) ?? error;
+    } finally {
+      client.release();
+    }
+  }
+
+  return {
+    asUser: (caller, work) => transact(pools.user, caller, work),
+    asClerk: (caller, work) => transact(pools.clerk, caller, work),
+    asOwner: (caller, work) => transact(pools.owner, caller, work),
+    close: async () => {
+      await Promise.all(Object.values(pools).map((pool) => pool.end()));
+    },
+  };
+}

@@ -1,0 +1,116 @@
+import {
+  CamelCasePlugin,
+  DummyDriver,
+  Kysely,
+  PostgresAdapter,
+  PostgresIntrospector,
+  PostgresQueryCompiler,
+  sql,
+  type Compilable,
+  type CompiledQuery,
+  type DatabaseConnection,
+  type Driver,
+  type KyselyConfig,
+  type QueryResult,
+  type RawBuilder,
+} from 'kysely';
+import type { ClientBase } from 'pg';
+import type { DB } from './schema.generated.ts';
+
+const MAX_PREPARED_STATEMENTS = 500;
+const MAX_PREPARED_PARAMETERS = 300;
+
+const plugins = [new CamelCasePlugin()];
+
+const configFor = (driver: Driver): KyselyConfig => ({
+  plugins,
+  dialect: {
+    createDriver: () => driver,
+    createAdapter: () => new PostgresAdapter(),
+    createIntrospector: (db) => new PostgresIntrospector(db),
+    createQueryCompiler: () => new PostgresQueryCompiler(),
+  },
+});
+
+/** Builds queries and cannot run them. */
+export const queryBuilder = new Kysely<DB>(configFor(new DummyDriver()));
+
+const statementNames = new Map<string, string>();
+
+/** A named statement is planned once for each connection. Bulk inserts, never twice alike, stay unnamed. */
+function statementNameOf({ sql: text, parameters }: CompiledQuery): string | undefined {
+  const hasRoom =
+    statementNames.size < MAX_PREPARED_STATEMENTS && parameters.length <= MAX_PREPARED_PARAMETERS;
+  if (hasRoom && !statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
+  return statementNames.get(text);
+}
+
+/** Kysely's own transactions wait for each answer before the next query leaves. This one does not. */
+class Pipeline extends DummyDriver implements DatabaseConnection {
+  #client: ClientBase | null;
+
+  constructor(client: ClientBase) {
+    super();
+    this.#client = client;
+  }
+
+  override acquireConnection(): Promise<DatabaseConnection> {
+    return Promise.resolve(this);
+  }
+
+  async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
+    // By now the connection may be serving somebody else.
+    if (!this.#client) throw new Error('The transaction has ended');
+    const { rows, rowCount } = await this.#client.query({
+      name: statementNameOf(query),
+      text: query.sql,
+      values: [...query.parameters],
+    });
+    return { rows: rows as Row[], numAffectedRows: BigInt(rowCount ?? 0) };
+  }
+
+  streamQuery(): never {
+    throw new Error('A pipelined connection cannot stream');
+  }
+
+  close(): void {
+    this.#client = null;
+  }
+}
+
+export class Transaction extends Kysely<DB> {
+  readonly #pipeline: Pipeline;
+  readonly #queued: Promise<unknown>[] = [];
+  #failure: Error | undefined;
+
+  constructor(client: ClientBase) {
+    const pipeline = new Pipeline(client);
+    super(configFor(pipeline));
+    this.#pipeline = pipeline;
+  }
+
+  /** Sends a statement now, ahead of all that follows, without waiting. If it fails, the transaction does. */
+  queue(statement: CompiledQuery | Compilable | RawBuilder<unknown>): void {
+    const query = 'compile' in statement ? statement.compile(this) : statement;
+    this.#queued.push(
+      this.#pipeline.executeQuery(query).catch((error: unknown) => (this.#failure ??= error as Error)),
+    );
+  }
+
+  /** What follows runs alone among the transactions that lock this name, on any server. */
+  lock(name: string): void {
+    this.queue(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+  }
+
+  async rows<Row>(query: CompiledQuery<Row>): Promise<Row[]> {
+    return (await this.executeQuery(query)).rows;
+  }
+
+  /** Throws the first failure among the queued statements, which is the cause of any that came after. */
+  async end(statement: CompiledQuery): Promise<void> {
+    this.queue(statement);
+    this.#pipeline.close();
+    await Promise.all(this.#queued);
+    if (this.#failure) throw this.#failure;
+  }
+}

@@ -1,0 +1,29 @@
+import { ApiError, ERROR_STATUS, type ErrorBody } from '@butcher/core/contract/errors';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { clearSessionCookie } from './credentials.ts';
+
+function apiErrorOf(error: FastifyError, request: FastifyRequest): ApiError {
+  const { statusCode = 500 } = error;
+  if (error instanceof ApiError) return error;
+  if (statusCode === 413) return new ApiError('too_large', { limit: request.routeOptions.bodyLimit });
+  if (statusCode < 500) return new ApiError('invalid_input');
+  request.log.error({ err: error }, 'request failed');
+  return new ApiError('server_error');
+}
+
+export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): ErrorBody {
+  const { code, details } = apiErrorOf(error, request);
+  if (code === 'signed_out') clearSessionCookie(reply);
+  reply.status(ERROR_STATUS[code]);
+  return { error: { code, ...details } };
+}
+
+/** Errors from PostgreSQL and from providers carry rows and request bodies, which must stay out of the logs. */
+export const loggableError = (
+  error: FastifyError,
+): { type: string; code: string; message: string; stack: string } => ({
+  type: error.name,
+  code: error.code,
+  message: error.message,
+  stack: error.stack ?? '',
+});

@@ -1,0 +1,42 @@
+import { ApiError } from '@butcher/core/contract/errors';
+import type { Operation } from '@butcher/core/contract/operation';
+import { operations, type OperationName, type Operations } from '@butcher/core/contract/operations';
+import { problemsOf } from '@butcher/core/contract/problems';
+import type { FastifyInstance } from 'fastify';
+import * as v from 'valibot';
+import type { Services } from '../services.ts';
+import type { Handlers, PublicContext } from './handlers.ts';
+
+type AnyHandler = (input: unknown, context: PublicContext) => Promise<unknown>;
+
+export function parseInput<Output>(schema: v.GenericSchema<unknown, Output>, input: unknown): Output {
+  const parsed = v.safeParse(schema, input, { abortPipeEarly: true });
+  if (!parsed.success)
+    throw new ApiError('invalid_input', { fields: problemsOf(parsed.issues.slice(0, 100)) });
+  return parsed.output;
+}
+
+export function serveOperations(
+  http: FastifyInstance,
+  services: Services,
+  handlers: Handlers<Operations>,
+): void {
+  for (const [name, operation] of Object.entries<Operation>(operations)) {
+    const handler = handlers[name as OperationName] as AnyHandler;
+    const isPublic = operation.access === 'public';
+
+    http.post(`/api/${name}`, { bodyLimit: operation.bodyBytes }, async (request, reply) => {
+      const caller = await request.identify();
+      if (!caller && !isPublic) throw new ApiError('signed_out');
+      const input = parseInput(operation.input, request.body);
+      const context = { ...services, log: request.log, caller, callerAddress: request.ip, reply };
+      try {
+        return await handler(input, context);
+      } catch (error) {
+        const isNowVisitor = isPublic && error instanceof ApiError && error.code === 'signed_out';
+        if (!isNowVisitor) throw error;
+        return handler(input, { ...context, caller: null });
+      }
+    });
+  }
+}

@@ -1,0 +1,32 @@
+import { hash } from 'node:crypto';
+import { ApiError } from '@butcher/core/contract/errors';
+import { sql } from 'kysely';
+import type { Services } from '../services.ts';
+import { after } from '../time/durations.ts';
+
+export interface RateLimit {
+  name: string;
+  uses: number;
+  perMs: number;
+}
+
+/** Counts one use by `subject`, in the database so that the limit holds across servers. */
+export async function spend({ db, clock }: Services, limit: RateLimit, subject: string): Promise<void> {
+  const now = clock.now();
+  const expiresAt = after(now, limit.perMs);
+  const isRunning = sql`rate_limits.expires_at > ${now}`;
+  const { uses } = await db.asOwner(null, (tx) =>
+    tx
+      .insertInto('private.rateLimits')
+      .values({ key: `${limit.name} ${hash('sha256', subject)}`, uses: 1, expiresAt })
+      .onConflict((conflict) =>
+        conflict.column('key').doUpdateSet({
+          uses: sql`case when ${isRunning} then rate_limits.uses + 1 else 1 end`,
+          expiresAt: sql`case when ${isRunning} then rate_limits.expires_at else excluded.expires_at end`,
+        }),
+      )
+      .returning('uses')
+      .executeTakeFirstOrThrow(),
+  );
+  if (uses > limit.uses) throw new ApiError('rate_limited');
+}

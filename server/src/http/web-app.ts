@@ -1,0 +1,28 @@
+import { ApiError } from '@butcher/core/contract/errors';
+import staticFiles from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+
+/** Expo puts a hash of the content in these files' names. */
+const NEVER_CHANGES = /[.-][0-9a-f]{32}[.@]/;
+
+/** Serves the exported browser app, and its page at every address that the app itself routes. */
+export async function serveWebApp(http: FastifyInstance, webDir: string | null): Promise<void> {
+  if (webDir) {
+    await http.register(staticFiles, {
+      root: webDir,
+      preCompressed: true,
+      cacheControl: false,
+      setHeaders: (reply, path) => {
+        reply.header(
+          'cache-control',
+          NEVER_CHANGES.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+        );
+      },
+    });
+  }
+  http.setNotFoundHandler((request, reply) => {
+    const wantsPage = request.method === 'GET' && !/^\/(api|photos)\/|^[^?]*\./.test(request.url);
+    if (!webDir || !wantsPage) throw new ApiError('not_found');
+    return reply.sendFile('index.html');
+  });
+}

@@ -1,0 +1,21 @@
+import { MINUTE } from '../time/durations.ts';
+import type { Job } from './runner.ts';
+
+const EXPIRING_TABLES = [
+  'private.sessions',
+  'private.signInCodes',
+  'private.passkeyChallenges',
+  'private.rateLimits',
+  'paymentSessions',
+] as const;
+
+export const deleteExpiredRows: Job = {
+  name: 'delete expired rows',
+  everyMs: 10 * MINUTE,
+  async run({ db, clock }) {
+    for (const table of EXPIRING_TABLES) {
+      await db.asOwner(null, (tx) => tx.deleteFrom(table).where('expiresAt', '<=', clock.now()).execute());
+    }
+    return false;
+  },
+};

@@ -1,0 +1,52 @@
+import type { counterOperations } from '@butcher/core/contract/counter';
+import type { orderingOperations } from '@butcher/core/contract/ordering';
+import type { Handlers } from '../http/handlers.ts';
+import { act } from './act.ts';
+import { listOrders } from './history.ts';
+import { abandonPayment } from './pay-by-card.ts';
+import { createOrder } from './steps/checkout.ts';
+import { editOrder } from './steps/editing.ts';
+import { cancelOrder, refundOrder } from './steps/giving-back.ts';
+import { collectOrder, markReady, markUncollected, remindCustomer } from './steps/pickup.ts';
+import {
+  acceptProposal,
+  createRequest,
+  declineProposal,
+  payOrder,
+  rejectRequest,
+  sendProposal,
+} from './steps/proposals.ts';
+import { approveSupplement, refuseSupplement, waiveSupplement } from './steps/supplements.ts';
+import { finalizeOrder, saveWeights, startPreparing } from './steps/weighing.ts';
+import { viewOrder } from './views.ts';
+
+export const orderHandlers: Handlers<typeof orderingOperations & typeof counterOperations> = {
+  list_orders: listOrders,
+  get_order: ({ orderId, side }, context) => viewOrder(context, orderId, side),
+  create_order: createOrder,
+  abandon_payment: abandonPayment,
+  edit_order: editOrder,
+
+  create_request: createRequest,
+  send_proposal: sendProposal,
+  reject_request: rejectRequest,
+  accept_proposal: acceptProposal,
+  decline_proposal: declineProposal,
+  pay_order: payOrder,
+
+  // Whatever a shop does to an order marks it as seen, so this has nothing more to do.
+  mark_seen: ({ orderId }, context) => act(context, { orderId, side: 'shop', action: null }, () => undefined),
+  start_preparing: startPreparing,
+  save_weights: saveWeights,
+  finalize_order: finalizeOrder,
+  approve_supplement: approveSupplement,
+  refuse_supplement: refuseSupplement,
+  waive_supplement: waiveSupplement,
+
+  mark_ready: markReady,
+  notify: remindCustomer,
+  collect_order: collectOrder,
+  mark_uncollected: markUncollected,
+  cancel_order: cancelOrder,
+  refund_order: refundOrder,
+};

@@ -1,0 +1,29 @@
+import { sql } from 'kysely';
+import { precompile } from '../db/precompile.ts';
+import type { Handler } from '../http/handlers.ts';
+import { parisDate } from '../time/paris.ts';
+import { orderSummaries, summaryOf } from './views.ts';
+
+const PAGE_SIZE = 20;
+
+const newestFirst = orderSummaries
+  .where(sql<boolean>`customer_id = app.user_id()`)
+  .orderBy('createdAt', 'desc')
+  .orderBy('orders.id', 'desc')
+  .limit(sql.lit(PAGE_SIZE + 1));
+
+const firstPage = newestFirst.compile();
+
+const pageBefore = precompile((_, { before }: { before: string }) =>
+  newestFirst.where(
+    sql<boolean>`(created_at, id) < (select created_at, id from orders where id = ${before})`,
+  ),
+);
+
+export const listOrders: Handler<'list_orders'> = async ({ before }, { db, caller, clock }) => {
+  const rows = await db.asUser(caller, (tx) => tx.rows(before ? pageBefore({ before }) : firstPage));
+  const now = clock.now();
+  const orders = rows.slice(0, PAGE_SIZE).map((row) => summaryOf(row, 'customer', now));
+  const last = orders.at(-1);
+  return { today: parisDate(now), orders, nextBefore: last && rows.length > PAGE_SIZE ? last.id : null };
+};

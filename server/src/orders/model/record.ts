@@ -1,0 +1,68 @@
+import type { OrderLine } from '@butcher/core/contract/order-lines';
+import type { Selectable } from 'kysely';
+import { v5 as uuidFromName } from 'uuid';
+import type { Orders } from '../../db/schema.generated.ts';
+import type { MoneyGoal } from '../../payments/ledger.ts';
+
+export type OrderRecord = Omit<Selectable<Orders>, 'number' | 'closedAt'>;
+
+/** The same draft always names the same order, and no customer can choose an id that is another's. */
+export const orderIdOf = (customerId: string, draft: { shopId: string; draftId: string }): string =>
+  uuidFromName(`${draft.shopId} ${draft.draftId}`, customerId);
+
+type Essentials = 'id' | 'customerId' | 'shopId' | 'kind' | 'state' | 'slotStart';
+
+export const newRecord = (
+  fields: Pick<OrderRecord, Essentials> & Partial<OrderRecord>,
+  now: Date,
+): OrderRecord => ({
+  version: 1,
+  requestText: null,
+  guests: null,
+  budgetCents: null,
+  preferences: null,
+  estimateCents: 0,
+  authorizedCents: 0,
+  finalCents: null,
+  supplementCents: null,
+  supplementStatus: null,
+  takenCents: 0,
+  waivedCents: 0,
+  refundDueCents: 0,
+  refundedCents: 0,
+  paymentRef: null,
+  holdExpiresAt: null,
+  unseenSince: now,
+  firedTimers: [],
+  dueAt: null,
+  stateSince: now,
+  createdAt: now,
+  updatedAt: now,
+  ...fields,
+});
+
+export const kindOfBasket = (lines: readonly OrderLine[]): OrderRecord['kind'] =>
+  lines.every((line) => line.boxId) ? 'box' : 'catalog';
+
+export const hasOpenSupplement = ({ supplementStatus }: Pick<OrderRecord, 'supplementStatus'>): boolean =>
+  supplementStatus === 'pending' || supplementStatus === 'refused';
+
+type Amounts = Pick<OrderRecord, 'finalCents' | 'takenCents' | 'waivedCents'>;
+
+export const isPaidInFull = (order: Amounts): boolean =>
+  order.takenCents + order.waivedCents === order.finalCents;
+
+/** What is still to be taken. Nothing is until the weights are confirmed. */
+export const dueCentsOf = ({ finalCents, takenCents, waivedCents }: Amounts): number =>
+  finalCents === null ? 0 : finalCents - takenCents - waivedCents;
+
+export const liveHoldCents = (
+  order: Pick<OrderRecord, 'holdExpiresAt' | 'authorizedCents'>,
+  now: Date,
+): number => (order.holdExpiresAt && order.holdExpiresAt > now ? order.authorizedCents : 0);
+
+export const moneyGoalOf = (order: OrderRecord): MoneyGoal => ({
+  holdRef: order.holdExpiresAt && order.paymentRef,
+  captureCents: hasOpenSupplement(order) ? 0 : dueCentsOf(order),
+  refundDueCents: order.refundDueCents,
+});

@@ -1,0 +1,36 @@
+import { isOpen, isUnpaid } from '@butcher/core/rules/order-states';
+import { after, before, DAY, HOUR, MINUTE } from '../../time/durations.ts';
+import type { OrderRecord } from './record.ts';
+
+export type TimerName = 'expiry' | 'hold_lapse' | 'hold_warning' | 'unseen' | 'reminder';
+
+export interface Timer {
+  name: TimerName;
+  at: Date;
+  /** Includes the time, so that a timer fires afresh for a new slot or a new hold. */
+  key: string;
+}
+
+function expiryOf({ state, slotStart, stateSince }: OrderRecord): Date | null {
+  if (state === 'requested') return slotStart;
+  if (state === 'proposed' || state === 'awaiting_payment') return after(stateSince, 48 * HOUR);
+  return state === 'paid' ? after(slotStart, DAY) : null;
+}
+
+/** The timers yet to fire, soonest first. They follow from the order, so none is ever scheduled or cancelled. */
+export function pendingTimers(order: OrderRecord, isMoneyInFlight: boolean): Timer[] {
+  if (!isOpen(order.state)) return [];
+  const { holdExpiresAt, unseenSince } = order;
+  const times: [TimerName, Date | null][] = [
+    ['expiry', expiryOf(order)],
+    // A capture whose reply is late may have beaten the lapse.
+    ['hold_lapse', isMoneyInFlight ? null : holdExpiresAt],
+    ['hold_warning', order.state === 'preparing' && holdExpiresAt ? before(holdExpiresAt, DAY) : null],
+    ['unseen', unseenSince && after(unseenSince, 10 * MINUTE)],
+    ['reminder', isUnpaid(order.state) ? null : before(order.slotStart, HOUR)],
+  ];
+  return times
+    .flatMap(([name, at]) => (at ? [{ name, at, key: `${name} ${at.getTime()}` }] : []))
+    .filter((timer) => !order.firedTimers.includes(timer.key))
+    .sort((a, b) => a.at.getTime() - b.at.getTime());
+}

@@ -1,0 +1,54 @@
+import { ApiError } from '@butcher/core/contract/errors';
+import type { HoldIntent } from '../../db/columns.ts';
+import type { PaymentOperation } from '../../payments/operation.ts';
+import { randomSixDigits } from '../../random-code.ts';
+import { requireApprovedShop } from '../../shops/storefront.ts';
+import { keepPlace } from '../../slots/bookings.ts';
+import { adjust } from '../model/adjustment.ts';
+import { OrderChange, type OrderDesk } from '../model/order-change.ts';
+import { newRecord, type OrderRecord } from '../model/record.ts';
+
+type Hold = Pick<OrderRecord, 'paymentRef' | 'authorizedCents' | 'holdExpiresAt'>;
+
+/**
+ * Does what a granted hold was asked for: creates the order, pays a proposal or applies an edit.
+ * If the world has moved on since, it throws before changing anything.
+ */
+export async function applyHold(
+  desk: OrderDesk,
+  { orderId, customerId, shopId, createdAt }: PaymentOperation,
+  intent: HoldIntent,
+  hold: Hold,
+): Promise<void> {
+  const { tx, now, stored } = desk;
+  const slotStart = new Date(intent.slotStart);
+  if (stored?.order.state !== intent.from?.state || stored?.order.version !== intent.from?.version) {
+    throw new ApiError('order_changed');
+  }
+  const isEdit = stored?.order.state === 'paid';
+  if (slotStart <= now && !isEdit) throw new ApiError('slot_unavailable');
+  await requireApprovedShop(tx, shopId);
+  await keepPlace(tx, { orderId, customerId, shopId, slotStart }, createdAt);
+
+  const fresh = newRecord(
+    { id: orderId, customerId, shopId, kind: 'catalog', state: 'awaiting_payment', slotStart },
+    now,
+  );
+  const change = new OrderChange(
+    { ...desk, actor: { side: 'customer', profileId: customerId } },
+    stored ?? { order: fresh, lines: [] },
+  );
+  change.update(hold);
+  if (isEdit) {
+    adjust(change, slotStart, intent.lines);
+  } else {
+    change.setLines(intent.lines);
+    change.update({ slotStart, unseenSince: now });
+    change.moveTo('paid', { amountCents: hold.authorizedCents });
+    change.notify('customer', 'order_confirmed');
+    change.notify('shop', 'new_order');
+  }
+  await change.save();
+  if (!isEdit)
+    tx.queue(tx.insertInto('pickupCodes').values({ orderId, customerId, code: randomSixDigits() }));
+}

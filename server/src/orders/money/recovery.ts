@@ -1,0 +1,63 @@
+import { validate as isUuid } from 'uuid';
+import { nextTry } from '../../jobs/retry.ts';
+import type { Job } from '../../jobs/runner.ts';
+import { REPEATABLE_FOR } from '../../payments/gateway-calls.ts';
+import type { Services } from '../../services.ts';
+import { before, SECOND } from '../../time/durations.ts';
+import { sendOperation } from './send.ts';
+
+const BATCH = 20;
+
+/** Finishes the operations whose reply was lost, whose server died, or that wait on somebody else. */
+export const recoverPayments: Job = {
+  name: 'recover payments',
+  everyMs: SECOND,
+  async run(services) {
+    const now = services.clock.now();
+    const claimed = await services.db.asOwner(null, (tx) => {
+      const due = tx
+        .selectFrom('paymentOperations')
+        .select('id')
+        .where('endedAt', 'is', null)
+        .where('dueAt', '<=', now)
+        .orderBy('dueAt')
+        .limit(BATCH)
+        .forUpdate()
+        .skipLocked();
+      return tx
+        .updateTable('paymentOperations')
+        .set((eb) => ({
+          dueAt: nextTry(now),
+          status: eb
+            .case()
+            .when(eb('status', '=', 'pending').and('createdAt', '<=', before(now, REPEATABLE_FOR)))
+            .then('stuck' as const)
+            .else(eb.ref('status'))
+            .end(),
+        }))
+        .where('id', 'in', due)
+        .returningAll()
+        .execute();
+    });
+    await Promise.all(
+      claimed.map((operation) =>
+        sendOperation(services, operation).catch((err: unknown) => {
+          services.log.error({ err, operationId: operation.id }, 'a payment’s outcome was not recorded');
+        }),
+      ),
+    );
+    return claimed.length === BATCH;
+  },
+};
+
+/** Throws if the gateway gives no answer, so that the provider sends its webhook again. */
+export async function recheckOperation(services: Services, key: string): Promise<void> {
+  if (!isUuid(key)) return;
+  const operation = await services.db.asOwner(null, (tx) =>
+    tx.selectFrom('paymentOperations').selectAll().where('id', '=', key).executeTakeFirst(),
+  );
+  const canStillChange = operation && (!operation.endedAt || operation.kind === 'refund');
+  if (canStillChange && (await sendOperation(services, operation)) === operation) {
+    throw new Error('The gateway gave no answer');
+  }
+}

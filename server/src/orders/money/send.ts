@@ -1,0 +1,41 @@
+import { askGateway } from '../../payments/gateway-calls.ts';
+import type { PaymentOperation } from '../../payments/operation.ts';
+import type { Services } from '../../services.ts';
+import { openDesk } from '../model/order-change.ts';
+import { recordOutcome } from './outcomes.ts';
+
+/**
+ * Sends a committed operation with no lock or transaction open, records the answer, and goes on to any
+ * operation that follows from it. Returns the first as it then stands: unchanged if no answer came, in
+ * which case the recovery job takes over. Any number of servers may do this at once; one records it.
+ */
+export async function sendOperation(
+  services: Services,
+  operation: PaymentOperation,
+): Promise<PaymentOperation> {
+  const { db, gateway, clock, log } = services;
+  const outcome = await askGateway(gateway, operation, clock.now()).catch((err: unknown) => {
+    log.warn({ err, operationId: operation.id, kind: operation.kind }, 'the gateway gave no answer');
+  });
+  if (!outcome) return operation;
+
+  const { recorded, next } = await db.asOwner(null, async (tx) => {
+    const desk = await openDesk(tx, operation.orderId, null, clock.now());
+    const { inFlight } = desk.books;
+    const current =
+      inFlight?.id === operation.id
+        ? inFlight
+        : await tx
+            .selectFrom('paymentOperations')
+            .selectAll()
+            .where('id', '=', operation.id)
+            .executeTakeFirstOrThrow();
+    const isNews = !current.endedAt || (current.status === 'succeeded' && outcome.type === 'refund_refused');
+    return {
+      recorded: isNews ? await recordOutcome(desk, current, outcome) : current,
+      next: desk.books.toSend,
+    };
+  });
+  if (next) await sendOperation(services, next);
+  return recorded;
+}

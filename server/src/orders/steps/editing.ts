@@ -1,0 +1,73 @@
+import { ApiError } from '@butcher/core/contract/errors';
+import type { ValidInputOf } from '@butcher/core/contract/operations';
+import type { OrderLine } from '@butcher/core/contract/order-lines';
+import { quantityOf } from '@butcher/core/rules/offers';
+import { readOffers } from '../../catalog/offers.ts';
+import type { Handler } from '../../http/handlers.ts';
+import { requireApprovedShop } from '../../shops/storefront.ts';
+import { keepPlace } from '../../slots/bookings.ts';
+import { parisDate } from '../../time/paris.ts';
+import { act, beginChange } from '../act.ts';
+import { adjust, areSameQuantities } from '../model/adjustment.ts';
+import { priceLines } from '../model/lines.ts';
+import type { OrderChange } from '../model/order-change.ts';
+import { holdToCover, payByCard, refuseCharge } from '../pay-by-card.ts';
+
+type Edit = ValidInputOf<'edit_order'>;
+
+/** The order's own lines, at the prices that they were ordered at, in their new quantities. */
+function editedLines(lines: readonly OrderLine[], wanted: Edit['lines']): OrderLine[] {
+  if (!wanted) return [...lines];
+  const kept = lines.flatMap((line) => {
+    const quantity = wanted.find(({ lineId }) => lineId === line.id)?.quantity;
+    return quantity ? [{ offer: line, quantity, note: line.note }] : [];
+  });
+  if (kept.length !== wanted.length) throw new ApiError('order_changed');
+  return priceLines(kept);
+}
+
+async function readEdit(change: OrderChange, edit: Edit): Promise<{ slotStart: Date; lines: OrderLine[] }> {
+  const { order, desk } = change;
+  const slotStart = new Date(edit.slotStart ?? order.slotStart);
+  const lines = editedLines(change.lines, edit.lines);
+  await requireApprovedShop(desk.tx, order.shopId);
+
+  // What is sold out on a day can stay in an order for that day, but not be added to it.
+  const isOtherDay = parisDate(slotStart) !== parisDate(order.slotStart);
+  const hasGrown = (line: OrderLine): boolean =>
+    change.lines.some((before) => before.id === line.id && quantityOf(before) < quantityOf(line));
+  const itemIds = lines
+    .filter((line) => isOtherDay || hasGrown(line))
+    .flatMap((line) => line.productId ?? line.boxId ?? []);
+  await readOffers(desk.tx, { shopId: order.shopId, itemIds }, slotStart);
+  return { slotStart, lines };
+}
+
+function needsNewHold(change: OrderChange, slotStart: Date, lines: readonly OrderLine[]): boolean {
+  const { state, holdExpiresAt } = change.order;
+  const wouldLapse = !holdExpiresAt || holdExpiresAt < slotStart;
+  return state === 'paid' && (wouldLapse || !areSameQuantities(change.lines, lines));
+}
+
+export const editOrder: Handler<'edit_order'> = async (edit, context) => {
+  const request = { ...edit, side: 'customer', action: 'edit_order' } as const;
+  if (edit.payment) {
+    return payByCard(context, edit.orderId, edit.payment, async (desk) => {
+      const change = beginChange(desk, request);
+      if (change.order.state !== 'paid') throw new ApiError('order_changed');
+      const { slotStart, lines } = await readEdit(change, edit);
+      return holdToCover(desk, change.order.shopId, slotStart, lines);
+    });
+  }
+
+  const order = await act(context, request, async (change) => {
+    const { desk, parties } = change;
+    const { slotStart, lines } = await readEdit(change, edit);
+    if (needsNewHold(change, slotStart, lines)) {
+      refuseCharge('payment_needed', holdToCover(desk, parties.shopId, slotStart, lines));
+    }
+    await keepPlace(desk.tx, { ...parties, slotStart }, desk.now);
+    adjust(change, slotStart, lines);
+  });
+  return { status: 'done', order };
+};

@@ -1,0 +1,106 @@
+import { isUnpaid, UNPAID_STATES } from '@butcher/core/rules/order-states';
+import { sql } from 'kysely';
+import type { Job } from '../jobs/runner.ts';
+import type { Services } from '../services.ts';
+import { after, SECOND } from '../time/durations.ts';
+import { cancel } from './model/cancellation.ts';
+import { openDesk, OrderChange } from './model/order-change.ts';
+import { loseHold, settle } from './model/settlement.ts';
+import { pendingTimers, type TimerName } from './model/timers.ts';
+import { sendOperation } from './money/send.ts';
+
+const BATCH = 20;
+const LEASE = 30 * SECOND;
+
+const EFFECTS: Record<TimerName, (change: OrderChange) => void> = {
+  expiry(change) {
+    const { state } = change.order;
+    if (state === 'paid') cancel(change, { cause: 'not_prepared' });
+    else cancel(change, { cause: state === 'awaiting_payment' ? 'unpaid' : 'unanswered' });
+  },
+  hold_lapse(change) {
+    loseHold(change);
+    settle(change);
+  },
+  hold_warning: (change) => change.notify('shop', 'hold_lapsing'),
+  unseen: (change) => change.notify('shop', 'order_unseen'),
+  reminder(change) {
+    if (change.desk.now < change.order.slotStart) change.notify('customer', 'pickup_reminder');
+  },
+};
+
+function fireDueTimers(change: OrderChange): void {
+  const [timer] = pendingTimers(change.order, change.desk.books.inFlight !== undefined);
+  if (!timer || timer.at > change.desk.now) return;
+  change.update({ firedTimers: [...change.order.firedTimers, timer.key] });
+  EFFECTS[timer.name](change);
+  fireDueTimers(change);
+}
+
+async function attendTo(
+  services: Services,
+  orderId: string,
+  effect: (change: OrderChange) => void,
+): Promise<void> {
+  try {
+    const toSend = await services.db.asOwner(null, async (tx) => {
+      const desk = await openDesk(tx, orderId, null, services.clock.now());
+      if (!desk.stored) return undefined;
+      const change = new OrderChange(desk, desk.stored);
+      effect(change);
+      await change.save();
+      return desk.books.toSend;
+    });
+    if (toSend) await sendOperation(services, toSend);
+  } catch (err) {
+    services.log.error({ err, orderId }, 'an order’s timer failed');
+  }
+}
+
+export const fireOrderTimers: Job = {
+  name: 'fire order timers',
+  everyMs: SECOND,
+  async run(services) {
+    const now = services.clock.now();
+    const claimed = await services.db.asOwner(null, (tx) => {
+      const due = tx
+        .selectFrom('orders')
+        .select('id')
+        .where('dueAt', '<=', now)
+        .orderBy('dueAt')
+        .limit(BATCH);
+      return tx
+        .updateTable('orders')
+        .set({ dueAt: after(now, LEASE) })
+        .where('id', 'in', due.forNoKeyUpdate().skipLocked())
+        .returning('id')
+        .execute();
+    });
+    await Promise.all(claimed.map(({ id }) => attendTo(services, id, fireDueTimers)));
+    return claimed.length === BATCH;
+  },
+};
+
+/** The operator suspends a shop in SQL, so no request is there to cancel its unpaid orders. */
+export const cancelOrdersOfSuspendedShops: Job = {
+  name: 'cancel the unpaid orders of suspended shops',
+  everyMs: 5 * SECOND,
+  async run(services) {
+    const stranded = await services.db.asOwner(null, (tx) =>
+      tx
+        .selectFrom('shops')
+        .innerJoin('orders', 'orders.shopId', 'shops.id')
+        .select('orders.id')
+        .where(sql<boolean>`shops.status = 'suspended'`)
+        .where('closedAt', 'is', null)
+        .where('state', 'in', UNPAID_STATES)
+        .execute(),
+    );
+    for (const { id } of stranded) {
+      await attendTo(services, id, (change) => {
+        if (isUnpaid(change.order.state)) cancel(change, { cause: 'shop_suspended' });
+      });
+    }
+    return false;
+  },
+};

@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import type { OrderLine } from '@butcher/core/contract/order-lines';
+import { netShares, totalOf } from '@butcher/core/rules/vat';
+import type { ReceiptLine } from '../db/columns.ts';
+import type { Transaction } from '../db/transaction.ts';
+import { recordNotices } from '../notifications/record.ts';
+import { refundedShares, takenShares, type LedgerEntry } from '../payments/ledger.ts';
+import type { Parties } from '../payments/operation.ts';
+import { SELLER_COLUMNS } from '../shops/storefront.ts';
+
+/** What the money paid for. An order that was cancelled part-paid has nothing to list. */
+interface Goods {
+  lines: readonly OrderLine[];
+  waivedCents: number;
+}
+
+export const NO_GOODS: Goods = { lines: [], waivedCents: 0 };
+
+function receiptLineOf(line: OrderLine): ReceiptLine {
+  const { label, pricingMode, priceCents, qty, finalGrams, finalCents, vatRate } = line;
+  return { label, pricingMode, priceCents, qty, finalGrams, finalCents, vatRate };
+}
+
+/** Issues a receipt for the money taken, and a credit note for the money refunded, that none covers yet. */
+export async function issueReceipts(
+  tx: Transaction,
+  parties: Parties,
+  { entries, goods, now }: { entries: readonly LedgerEntry[]; goods: Goods; now: Date },
+): Promise<void> {
+  const [issued, seller] = await Promise.all([
+    tx.selectFrom('receipts').select(['kind', 'vat']).where('orderId', '=', parties.orderId).execute(),
+    tx.selectFrom('shops').select(SELLER_COLUMNS).where('id', '=', parties.shopId).executeTakeFirstOrThrow(),
+  ]);
+  const documents = [
+    { kind: 'receipt', moved: takenShares(entries), ...goods },
+    { kind: 'credit_note', moved: refundedShares(entries), ...NO_GOODS },
+  ] as const;
+
+  for (const { kind, moved, lines, waivedCents } of documents) {
+    const covered = issued.filter((each) => each.kind === kind).flatMap((each) => each.vat);
+    const vat = netShares(moved, covered);
+    if (totalOf(vat) <= 0) continue;
+    const id = randomUUID();
+    tx.queue(
+      tx.insertInto('receipts').values({
+        ...parties,
+        id,
+        kind,
+        totalCents: totalOf(vat),
+        vat: JSON.stringify(vat),
+        seller,
+        lines: JSON.stringify(lines.filter((line) => !line.unavailable).map(receiptLineOf)),
+        waivedCents,
+        issuedAt: now,
+      }),
+    );
+    recordNotices(tx, parties, [{ side: 'customer', event: 'receipt_issued', receiptId: id }], now);
+  }
+}

@@ -1,0 +1,4 @@
+import type { shopSettingsOperations } from '@butcher/core/contract/shop-settings';
+import type { Handlers } from '../http/handlers.ts';
+
+export const shopSettingsHandlers: Handlers<typeof shopSettingsOperations> = {};

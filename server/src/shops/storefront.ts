@@ -1,0 +1,58 @@
+import { ApiError } from '@butcher/core/contract/errors';
+import type { OpeningPeriod } from '@butcher/core/contract/shops';
+import { sql } from 'kysely';
+import { precompile } from '../db/precompile.ts';
+import type { Transaction } from '../db/transaction.ts';
+import type { PaymentGateway } from '../ports/payment-gateway.ts';
+import { weekdayOf } from '../time/paris.ts';
+
+/** A literal, because a parameter would keep a prepared statement off the partial indexes. */
+export const IS_APPROVED = sql<boolean>`shops.status = 'approved'`;
+
+export const STOREFRONT_COLUMNS = [
+  'shops.id',
+  'qrSlug',
+  'name',
+  'addressText',
+  'lat',
+  'lng',
+  'photoUrl',
+] as const;
+
+export const SELLER_COLUMNS = [
+  'shops.name',
+  'shops.addressText',
+  'shops.legalName',
+  'shops.registrationNumber',
+  'shops.phone',
+  'shops.email',
+] as const;
+
+interface Till {
+  paused: boolean;
+  paymentAccount: string | null;
+}
+
+export const takesOrders = ({ paused, paymentAccount }: Till, gateway: PaymentGateway): boolean =>
+  !paused && (paymentAccount !== null || !gateway.needsPaymentAccount);
+
+export const hoursOn = (date: string, hours: OpeningPeriod[], isClosed: boolean): OpeningPeriod[] =>
+  isClosed ? [] : hours.filter(({ weekday }) => weekday === weekdayOf(date));
+
+const selectTill = precompile((db, { shopId }: { shopId: string }) =>
+  db.selectFrom('shops').select(['paused', 'paymentAccount']).where('id', '=', shopId).where(IS_APPROVED),
+);
+
+export async function requireApprovedShop(tx: Transaction, shopId: string): Promise<Till> {
+  const [shop] = await tx.rows(selectTill({ shopId }));
+  if (!shop) throw new ApiError('shop_unavailable');
+  return shop;
+}
+
+export async function requireShopTakingOrders(
+  tx: Transaction,
+  shopId: string,
+  gateway: PaymentGateway,
+): Promise<void> {
+  if (!takesOrders(await requireApprovedShop(tx, shopId), gateway)) throw new ApiError('shop_paused');
+}

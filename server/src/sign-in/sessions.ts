@@ -1,0 +1,69 @@
+import type { Account, SignedIn } from '@butcher/core/contract/sign-in';
+import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Caller } from '../db/database.ts';
+import { clearSessionCookie, setSessionCookie } from '../http/credentials.ts';
+import type { Handler, PublicContext } from '../http/handlers.ts';
+import { signToken } from '../http/tokens.ts';
+import type { Services } from '../services.ts';
+import { after, DAY, SECOND } from '../time/durations.ts';
+
+const SESSION_LIFETIME = 90 * DAY;
+
+export const readAccount = ({ db }: Services, caller: Caller): Promise<Account> =>
+  db.asUser(caller, (tx) =>
+    tx
+      .selectFrom('profiles')
+      .innerJoin('identities', 'identities.profileId', 'profiles.id')
+      .select(['id', 'email', 'role', 'displayName', 'phone', 'language', 'pushEnabled'])
+      .select(
+        jsonArrayFrom(
+          tx
+            .selectFrom('shops')
+            .select(['id as shopId', 'name', 'qrSlug', 'status'])
+            .select(
+              sql<'owner' | 'staff'>`case owner_id when app.user_id() then 'owner' else 'staff' end`.as(
+                'role',
+              ),
+            )
+            .where(sql<boolean>`app.works_at(id)`)
+            .orderBy('status')
+            .orderBy('name'),
+        ).as('memberships'),
+      )
+      .where('id', '=', caller.profileId)
+      .executeTakeFirstOrThrow(),
+  );
+
+export async function openSession(
+  context: PublicContext,
+  profileId: string,
+  keepIn: 'cookie' | 'token',
+): Promise<SignedIn> {
+  const { db, clock, settings, reply } = context;
+  const expiresAt = after(clock.now(), SESSION_LIFETIME);
+  const session = await db.asOwner(null, (tx) =>
+    tx
+      .insertInto('private.sessions')
+      .values({ profileId, expiresAt })
+      .returning('id')
+      .executeTakeFirstOrThrow(),
+  );
+  const caller = { profileId, sessionId: session.id, expiresAt };
+  const token = await signToken(settings.secret, caller);
+  if (keepIn === 'cookie') setSessionCookie(reply, settings, token, SESSION_LIFETIME / SECOND);
+  return {
+    status: 'signed_in',
+    account: await readAccount(context, caller),
+    token: keepIn === 'token' ? token : null,
+    lifetimeMs: SESSION_LIFETIME,
+  };
+}
+
+export const signOut: Handler<'sign_out'> = async (_, { db, caller, reply }) => {
+  await db.asOwner(caller, (tx) =>
+    tx.deleteFrom('private.sessions').where('id', '=', caller.sessionId).execute(),
+  );
+  clearSessionCookie(reply);
+  return {};
+};

@@ -1,0 +1,75 @@
+import type { Moment } from '@butcher/core/contract/fields';
+import type { OpeningPeriod } from '@butcher/core/contract/shops';
+import type { SlotTemplate } from '@butcher/core/contract/slots';
+import { sum } from '@butcher/core/rules/money';
+import { after, DAY, HOUR, MINUTE } from '../time/durations.ts';
+import { datesBetween, parisDate, parisInstant, parisMoment, weekdayOf } from '../time/paris.ts';
+
+export const earliestSlot = (now: Date): Date => after(now, 2 * HOUR);
+export const latestSlot = (now: Date): Date => after(now, 7 * DAY);
+export const bookingDates = (now: Date): string[] => datesBetween(parisDate(now), parisDate(latestSlot(now)));
+
+export interface Schedule {
+  hours: OpeningPeriod[];
+  /** In order of start. */
+  templates: SlotTemplate[];
+  closedDates: string[];
+}
+
+export interface CalendarSlot {
+  start: Date;
+  end: Date;
+  moment: Moment;
+  capacity: number;
+}
+
+export interface PlacesTaken {
+  slotStart: string;
+  places: number;
+}
+
+const minutesOf = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+
+/** The slots of one day that lie wholly inside opening hours. */
+export function* slotsOn(date: string, { hours, templates, closedDates }: Schedule): Generator<CalendarSlot> {
+  if (closedDates.includes(date)) return;
+  const weekday = weekdayOf(date);
+  const isOpen = (from: number, to: number): boolean =>
+    hours.some(
+      (open) => open.weekday === weekday && minutesOf(open.start) <= from && to <= minutesOf(open.end),
+    );
+
+  for (const template of templates.filter((each) => each.weekday === weekday)) {
+    const { lengthMin, capacity } = template;
+    for (
+      let from = minutesOf(template.start);
+      from + lengthMin <= minutesOf(template.end);
+      from += lengthMin
+    ) {
+      if (!isOpen(from, from + lengthMin)) continue;
+      const start = parisInstant(date, from);
+      const moment = parisMoment(start);
+      // The hour that the clocks skip in March has no slots.
+      if (minutesOf(moment.time) === from)
+        yield { start, end: after(start, lengthMin * MINUTE), moment, capacity };
+    }
+  }
+}
+
+/** Lazily and in order, so that finding the first free one does not cost a whole week. */
+export function* bookableSlots(
+  schedule: Schedule,
+  now: Date,
+  dates = bookingDates(now),
+): Generator<CalendarSlot> {
+  const [earliest, latest] = [earliestSlot(now), latestSlot(now)];
+  for (const date of dates) {
+    yield* slotsOn(date, schedule).filter(({ start }) => start >= earliest && start <= latest);
+  }
+}
+
+/** Bookings made under an earlier template count against the slot in which they now fall. */
+export function isFull({ start, end, capacity }: CalendarSlot, taken: readonly PlacesTaken[]): boolean {
+  const inside = taken.filter(({ slotStart }) => new Date(slotStart) >= start && new Date(slotStart) < end);
+  return sum(inside.map(({ places }) => places)) >= capacity;
+}

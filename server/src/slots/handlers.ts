@@ -1,0 +1,39 @@
+import { ApiError } from '@butcher/core/contract/errors';
+import type { slotOperations } from '@butcher/core/contract/slots';
+import type { Handlers } from '../http/handlers.ts';
+import { parisDate } from '../time/paris.ts';
+import { bookableSlots, bookingDates, isFull } from './calendar.ts';
+import { placesTakenAhead, SCHEDULE_COLUMNS } from './schedule.ts';
+
+export const slotHandlers: Handlers<typeof slotOperations> = {
+  async list_slots({ shopId, orderId }, { db, caller, clock }) {
+    const now = clock.now();
+    const [shop, ownPlaces] = await db.asUser(caller, (tx) =>
+      Promise.all([
+        tx
+          .selectFrom('shops')
+          .select([...SCHEDULE_COLUMNS, placesTakenAhead(now).as('taken')])
+          .where('id', '=', shopId)
+          .where('status', '=', 'approved')
+          .executeTakeFirstOrThrow(() => new ApiError('shop_unavailable')),
+        orderId
+          ? tx.selectFrom('slotBookings').select('slotStart').where('orderId', '=', orderId).execute()
+          : [],
+      ]),
+    );
+    const taken = [
+      ...shop.taken,
+      ...ownPlaces.map((own) => ({ slotStart: own.slotStart.toISOString(), places: -1 })),
+    ];
+    return {
+      today: parisDate(now),
+      days: bookingDates(now).map((date) => ({
+        date,
+        slots: [...bookableSlots(shop, now, [date])].map((slot) => ({
+          ...slot.moment,
+          full: isFull(slot, taken),
+        })),
+      })),
+    };
+  },
+};

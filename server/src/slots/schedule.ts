@@ -1,0 +1,34 @@
+import { expressionBuilder, sql, type Expression, type RawBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { DB } from '../db/schema.generated.ts';
+import type { PlacesTaken } from './calendar.ts';
+
+const ofShop = expressionBuilder<DB, 'shops'>();
+
+/** Selected from `shops`, these make a `Schedule`. */
+export const SCHEDULE_COLUMNS = [
+  'shops.hours',
+  jsonArrayFrom(
+    ofShop
+      .selectFrom('slotTemplates')
+      .select(['weekday', 'lengthMin', 'capacity'])
+      .select([sql<string>`left(start::text, 5)`.as('start'), sql<string>`left("end"::text, 5)`.as('end')])
+      .whereRef('shopId', '=', 'shops.id')
+      .orderBy('start'),
+  ).as('templates'),
+  sql<string[]>`array(
+    select date::text from slot_closures where shop_id = shops.id order by date
+  )`.as('closedDates'),
+] as const;
+
+/** Counts every customer's bookings, which the row rules would hide. */
+export const placesTaken = (
+  shopId: string | Expression<unknown>,
+  since: Date,
+  until: Date | Expression<unknown>,
+): RawBuilder<PlacesTaken[]> =>
+  sql`(select coalesce(json_agg(taken), '[]') from app.places_taken(${shopId}, ${since}, ${until}) taken)`;
+
+/** Selected from `shops`: the places taken in every slot that can be booked now. */
+export const placesTakenAhead = (now: Date): RawBuilder<PlacesTaken[]> =>
+  placesTaken(sql`shops.id`, now, sql`'infinity'`);

@@ -1,0 +1,45 @@
+import type { Moment } from '@butcher/core/contract/fields';
+import dayjs from 'dayjs';
+import timezone from 'dayjs/plugin/timezone.js';
+import utc from 'dayjs/plugin/utc.js';
+import { LRUCache } from 'lru-cache';
+import { DAY, HOUR, MINUTE } from './durations.ts';
+
+dayjs.extend(utc);
+dayjs.extend(timezone);
+
+// Asking dayjs is slow, and the offset only changes on the hour.
+const offsets = new LRUCache<number, number>({
+  max: 20_000,
+  memoMethod: (hour) =>
+    dayjs(hour * HOUR)
+      .tz('Europe/Paris')
+      .utcOffset() * MINUTE,
+});
+const offsetAt = (time: number): number => offsets.memo(Math.floor(time / HOUR));
+
+/** Takes a string too, because that is what an instant becomes inside JSON that SQL built. */
+export function parisMoment(instant: Date | string): Moment {
+  const at = new Date(instant);
+  const wallClock = new Date(at.getTime() + offsetAt(at.getTime())).toISOString();
+  return { at: at.toISOString(), date: wallClock.slice(0, 10), time: wallClock.slice(11, 16) };
+}
+
+export const parisDate = (instant: Date): string => parisMoment(instant).date;
+
+/** The instant at which Paris clocks show `minutes` past midnight on `date`. */
+export function parisInstant(date: string, minutes = 0): Date {
+  const wallClock = Date.parse(date) + minutes * MINUTE;
+  return new Date(wallClock - offsetAt(wallClock - offsetAt(wallClock)));
+}
+
+export const addDays = (date: string, days: number): string =>
+  new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
+
+/** Both ends included. */
+export function datesBetween(first: string, last: string): string[] {
+  const length = (Date.parse(last) - Date.parse(first)) / DAY + 1;
+  return Array.from({ length }, (_, index) => addDays(first, index));
+}
+
+export const weekdayOf = (date: string): number => new Date(date).getUTCDay();
