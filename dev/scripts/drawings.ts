@@ -1,0 +1,36 @@
+// Copies the drawings that the app uses out of the game-icons collection (CC BY 3.0).
+import { writeFile } from 'node:fs/promises';
+import { icons } from '@iconify-json/game-icons';
+
+const NAMES = [
+  'steak',
+  'sausage',
+  'sliced-sausage',
+  'roast-chicken',
+  'chicken-leg',
+  'ham-shank',
+  'bacon',
+  'barbecue',
+  'meat',
+  'cooking-pot',
+  'wine-bottle',
+  'basket',
+  'raw-egg',
+  'meat-cleaver',
+];
+
+function pathOf(name: string): string {
+  const path = / d="([^"]+)"/.exec(icons.icons[name]?.body ?? '')?.[1];
+  if (!path) throw new Error(`game-icons has no drawing named ${name}`);
+  return path;
+}
+
+const paths = Object.fromEntries(NAMES.map((name) => [name, pathOf(name)]));
+await writeFile(
+  new URL('../../app/src/ui/drawings.generated.ts', import.meta.url),
+  `// From game-icons.net, CC BY 3.0. Made by \`npm run generate:drawings\`.\nexport const DRAWINGS = ${JSON.stringify(paths, null, 2)};\n`,
+);
+await writeFile(
+  new URL('../../app/public/favicon.svg', import.meta.url),
+  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-64 -64 640 640"><rect x="-64" y="-64" width="640" height="640" rx="120" fill="#7a1f23"/><path fill="#faf4e8" d="${pathOf('meat-cleaver')}"/></svg>\n`,
+);

@@ -1,0 +1,46 @@
+import { defineText } from '@butcher/core/locales/text';
+
+export const cardPageText = defineText({
+  fr: {
+    title: 'Paiement d’essai',
+    number: 'Numéro de carte',
+    save: 'Garder cette carte pour cette boucherie',
+    hold: (amount: string) => `Autoriser ${amount}`,
+    sale: (amount: string) => `Payer ${amount}`,
+    useSaved: (lastFour: string) => `Utiliser ma carte •••• ${lastFour}`,
+    unknownCard: 'Saisissez l’une des cartes d’essai ci-dessous.',
+    testCards: 'Cartes d’essai : aucun argent ne circule.',
+    behaviours: {
+      approve: 'acceptée',
+      decline: 'refusée',
+      challenge: '3-D Secure',
+      lose_reply: 'réponse perdue',
+    },
+    challengeTitle: 'Votre banque demande une confirmation',
+    confirm: 'Confirmer le paiement',
+    refuse: 'Refuser le paiement',
+    declined: 'Votre carte a été refusée : provision insuffisante.',
+    spentToken: 'Cette saisie de carte a déjà servi.',
+  },
+  en: {
+    title: 'Test payment',
+    number: 'Card number',
+    save: 'Save this card for this shop',
+    hold: (amount) => `Authorize ${amount}`,
+    sale: (amount) => `Pay ${amount}`,
+    useSaved: (lastFour) => `Use my card •••• ${lastFour}`,
+    unknownCard: 'Enter one of the test cards below.',
+    testCards: 'Test cards: no money moves.',
+    behaviours: {
+      approve: 'approved',
+      decline: 'declined',
+      challenge: '3-D Secure',
+      lose_reply: 'reply lost',
+    },
+    challengeTitle: 'Your bank asks you to confirm',
+    confirm: 'Confirm the payment',
+    refuse: 'Refuse the payment',
+    declined: 'Your card was declined: insufficient funds.',
+    spentToken: 'This card entry has already been used.',
+  },
+});
