@@ -2,7 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { migrate } from '@butcher/server/db/migrate';
-import { generate, PostgresDialect } from 'kysely-codegen';
+import { generate, getDialect } from 'kysely-codegen';
 import { createThrowawayDatabase } from '../databases.ts';
 
 const folder = new URL('../../server/src/db/', import.meta.url);
@@ -11,7 +11,7 @@ const refinedColumns = (await readFile(new URL('columns.ts', folder), 'utf8')).m
 const database = await createThrowawayDatabase();
 try {
   await migrate(database.url);
-  const dialect = new PostgresDialect({ dateParser: 'string' });
+  const dialect = getDialect('postgres', { dateParser: 'string' });
   const db = await dialect.introspector.connect({ connectionString: database.url, dialect });
   await generate({
     db,

@@ -1,7 +1,7 @@
 import type { FastifyReply } from 'fastify';
 
 const STYLE = `
-  body { margin: 0; background: #fffdf8; color: #211a17; font: 17px/1.4 system-ui, sans-serif }
+  body { margin: 0; background: #fffdf8; color: #211a17; font: 17px/1.4 -apple-system, 'Segoe UI', Roboto, Arial, sans-serif }
   main { max-width: 560px; margin: auto; padding: 4px 20px 20px }
   h1 { font-size: 20px; margin: 12px 0 }
   label { display: block; margin: 12px 0; font-weight: 600 }

@@ -26,7 +26,7 @@ export function createClient(serverUrl: string, getToken: () => string | null): 
         credentials: 'include',
         signal: deadline.signal,
       });
-      const body: unknown = await response.json();
+      const body = await response.json();
       if (!response.ok) throw failureOf(body as Partial<ErrorBody> | null);
       return body as OutputOf<Name>;
     } catch (error) {

@@ -48,11 +48,11 @@ const typedAs =
   (schema: v.GenericSchema<number>): v.GenericSchema<string, number> =>
     v.pipe(
       v.string(),
-      v.rawTransform(({ dataset, addIssue, NEVER }) => {
+      v.rawTransform(({ dataset, addIssue }) => {
         const parsed = parse(dataset.value);
         if ('value' in parsed) return parsed.value;
         addIssue({ message: rule(parsed.problem) });
-        return NEVER;
+        return Number.NaN;
       }),
       schema,
     );

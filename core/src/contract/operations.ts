@@ -1,8 +1,8 @@
 import type { InferInput, InferOutput } from 'valibot';
 import { accountOperations } from './account.ts';
 import { boardOperations } from './board.ts';
-import { catalogOperations } from './catalog.ts';
 import { catalogEditingOperations } from './catalog-editing.ts';
+import { catalogOperations } from './catalog.ts';
 import { chatOperations } from './chat.ts';
 import { counterOperations } from './counter.ts';
 import { notificationOperations } from './notifications.ts';

@@ -102,7 +102,7 @@ function createFormats(language: Language): Formats {
     },
     time: say.time,
     hours: (periods) =>
-      periods.map(({ start, end }) => `${say.time(start)}\u00a0–\u00a0${say.time(end)}`).join(', ') ||
+      periods.map(({ start, end }) => `${say.time(start)}\u00a0–\u2060\u00a0${say.time(end)}`).join(', ') ||
       say.closed,
     weekday: (index) => weekday(A_SUNDAY + index * DAY_MS),
     date: (date) => say.ordinalDay(fullDate(date)),

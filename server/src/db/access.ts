@@ -3,10 +3,10 @@ import type { Side } from '@butcher/core/contract/fields';
 import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from './transaction.ts';
 
-/** Row rules show an order to both its parties. This narrows a query on `table` to the side that is acting. */
-export const onSide = (table: string, side: Side): RawBuilder<boolean> =>
+/** Row rules show an order to both its parties. This narrows a query on `table` to the side acting, if any. */
+export const onSide = (table: string, side: Side | null): RawBuilder<boolean> =>
   sql`case ${side}::text when 'customer' then ${sql.ref(`${table}.customerId`)} = app.user_id()
-      else app.works_at(${sql.ref(`${table}.shopId`)}) end`;
+      when 'shop' then app.works_at(${sql.ref(`${table}.shopId`)}) else true end`;
 
 /** For lists and settings, where the row rules alone would give a stranger an empty answer and no refusal. */
 export async function requireRole(tx: Transaction, shopId: string, role: 'staff' | 'owner'): Promise<void> {

@@ -1,7 +1,7 @@
-import { isUnpaid } from '@butcher/core/rules/order-states';
 import { ApiError } from '@butcher/core/contract/errors';
 import type { Side } from '@butcher/core/contract/fields';
 import type { Order, OrderSummary } from '@butcher/core/contract/orders';
+import { isUnpaid } from '@butcher/core/rules/order-states';
 import { expressionBuilder, sql, type InferResult } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { onSide } from '../db/access.ts';

@@ -1,6 +1,6 @@
 import type { Side } from '@butcher/core/contract/fields';
 import { OrderLine } from '@butcher/core/contract/order-lines';
-import { expressionBuilder, sql } from 'kysely';
+import { expressionBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { keyof } from 'valibot';
 import { onSide } from '../../db/access.ts';
@@ -30,7 +30,7 @@ const selectOrder = precompile((db, { orderId, side }: { orderId: string; side: 
     .selectAll()
     .select(WHOLE_LINES)
     .where('id', '=', orderId)
-    .where(sql<boolean>`(${side}::text is null or ${onSide('orders', side as Side)})`),
+    .where(onSide('orders', side)),
 );
 
 export async function readOrder(

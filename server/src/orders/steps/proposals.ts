@@ -1,7 +1,7 @@
-import { UNPAID_STATES } from '@butcher/core/rules/order-states';
 import { ApiError } from '@butcher/core/contract/errors';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { offerOfFreeLine } from '@butcher/core/rules/offers';
+import { UNPAID_STATES } from '@butcher/core/rules/order-states';
 import { offerFor, readOffers } from '../../catalog/offers.ts';
 import type { Handler } from '../../http/handlers.ts';
 import { requireApprovedShop, requireShopTakingOrders } from '../../shops/storefront.ts';

@@ -1,0 +1,41 @@
+<!doctype html>
+<html lang="fr">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <link rel="icon" href="/favicon.svg" />
+    <title>Mon Boucher</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: light-dark(#faf4e8, #1b1513);
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 3px solid light-dark(#211a17, #f5ede0);
+        outline-offset: 2px;
+      }
+      input:focus-visible,
+      textarea:focus-visible {
+        outline-width: 2px;
+        outline-offset: -1px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Activez JavaScript pour commander. Turn on JavaScript to order.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

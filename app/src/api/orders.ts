@@ -1,0 +1,30 @@
+import type { Side } from '@butcher/core/contract/fields';
+import type { OperationName, OutputOf } from '@butcher/core/contract/operations';
+import type { Order } from '@butcher/core/contract/orders';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { queryClient } from './cache';
+import { operationQuery, useRead, useWrite, type Write } from './hooks';
+
+type OrderWrite = { [Name in OperationName]: OutputOf<Name> extends Order ? Name : never }[OperationName];
+
+export const useOrder = (orderId: string, side: Side): UseQueryResult<Order> =>
+  useRead('get_order', { orderId, side }, { live: true, kept: true });
+
+export function rememberOrder(order: Order, side: Side): void {
+  queryClient.setQueryData(operationQuery('get_order', { orderId: order.id, side }).queryKey, order);
+}
+
+/** A write that answers with the order, which then shows at once. They go out one at a time, in order. */
+export function useOrderWrite<Name extends OrderWrite>(
+  name: Name,
+  side: Side,
+  onDone?: (order: Order) => void,
+): Write<Name> {
+  return useWrite(name, {
+    scope: { id: 'orders' },
+    onSuccess(order) {
+      rememberOrder(order, side);
+      onDone?.(order);
+    },
+  });
+}

@@ -1,0 +1,5 @@
+declare module '*.ttf' {
+  /** An asset's number on phones, and its address in browsers. */
+  const asset: string;
+  export default asset;
+}

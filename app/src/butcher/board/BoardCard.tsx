@@ -1,0 +1,57 @@
+import type { OrderSummary } from '@butcher/core/contract/orders';
+import { counterText } from '@butcher/core/locales/counter';
+import { capitalize } from '@butcher/core/locales/formats';
+import { orderText } from '@butcher/core/locales/order';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { useFormats, useText } from '../../device/language';
+import { contentsOf } from '../../order-parts/status';
+import { Card, Row } from '../../ui/layout';
+import { Tappable } from '../../ui/Tappable';
+import { Text } from '../../ui/Text';
+import { space, themedStyles } from '../../ui/theme';
+import { StatusBadges } from '../order/StatusBadges';
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: { padding: space.m },
+  unseen: { borderWidth: 2, borderColor: colors.accent },
+}));
+
+export const BoardCard = memo(function BoardCard({
+  order,
+  today,
+}: {
+  order: OrderSummary;
+  today: string;
+}): ReactNode {
+  const styles = useStyles();
+  const say = useText(orderText);
+  const { deletedCustomer } = useText(counterText);
+  const format = useFormats();
+  const navigation = useNavigation();
+  const { date, time } = order.slotStart;
+  return (
+    <Tappable onPress={() => navigation.navigate('CounterOrder', { orderId: order.id })}>
+      <Card gap="xs" style={[styles.card, !order.seen && styles.unseen]}>
+        <Row spread wrap gap="xs">
+          <Text variant="figure">{format.time(time)}</Text>
+          <Text variant="figure" color="accent">
+            {say.number(order.number)}
+          </Text>
+        </Row>
+        {date !== today && (
+          <Text variant="label" color="muted">
+            {capitalize(format.day(date, today))}
+          </Text>
+        )}
+        <Text variant="strong" numberOfLines={2}>
+          {order.customerName ?? deletedCustomer}
+        </Text>
+        <Text variant="detail" numberOfLines={2}>
+          {contentsOf(order, format) || format.quantity('guests', order.guests ?? 0)}
+        </Text>
+        <StatusBadges order={order} />
+      </Card>
+    </Tappable>
+  );
+});

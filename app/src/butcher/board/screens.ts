@@ -1,0 +1,6 @@
+import { onDemand, type Screens } from '../../navigation/screens';
+
+export const boardScreens = {
+  Board: onDemand(async () => (await import('./BoardScreen')).BoardScreen),
+  CounterOrder: onDemand(async () => (await import('../order/CounterOrderScreen')).CounterOrderScreen),
+} satisfies Partial<Screens>;

@@ -1,0 +1,3 @@
+import type { Screens } from '../../navigation/screens';
+
+export const catalogScreens = {} satisfies Partial<Screens>;

@@ -1,0 +1,41 @@
+import { SixDigits } from '@butcher/core/contract/fields';
+import type { Order } from '@butcher/core/contract/orders';
+import { counterText } from '@butcher/core/locales/counter';
+import { describeError } from '@butcher/core/locales/errors';
+import type { ReactNode } from 'react';
+import * as v from 'valibot';
+import { useOrderWrite } from '../../api/orders';
+import { useLanguage, useText } from '../../device/language';
+import { OrderLines } from '../../order-parts/OrderLines';
+import { Button } from '../../ui/Button';
+import { FormField, useSchemaForm } from '../../ui/form';
+import { OrderFrame } from './OrderFrame';
+
+const CodeForm = v.object({ pickupCode: SixDigits });
+
+export function Handover({ order }: { order: Order }): ReactNode {
+  const say = useText(counterText);
+  const language = useLanguage();
+  const form = useSchemaForm(CodeForm, { pickupCode: '' });
+  const collect = useOrderWrite('collect_order', 'shop');
+  const submit = form.submit((code) => collect.mutate({ orderId: order.id, ...code }));
+  return (
+    <OrderFrame
+      order={order}
+      footer={<Button label={say.handOver} writes busy={collect.isPending} onPress={submit} />}
+    >
+      <FormField
+        control={form.control}
+        name="pickupCode"
+        label={say.pickupCode}
+        large
+        inputMode="numeric"
+        autoComplete="off"
+        selectTextOnFocus
+        error={collect.error ? describeError(collect.error, language) : undefined}
+        onSubmitEditing={submit}
+      />
+      <OrderLines order={order} />
+    </OrderFrame>
+  );
+}

@@ -1,0 +1,75 @@
+import type { Order } from '@butcher/core/contract/orders';
+import { counterText } from '@butcher/core/locales/counter';
+import { capitalize } from '@butcher/core/locales/formats';
+import { orderText } from '@butcher/core/locales/order';
+import Bell from 'lucide-react-native/icons/bell';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { useFormats, useText } from '../../device/language';
+import { OrderLinks } from '../../order-parts/OrderLinks';
+import { RequestCard } from '../../order-parts/RequestCard';
+import { Timeline } from '../../order-parts/Timeline';
+import { CallButton } from '../../storefront/Seller';
+import { Row, Stack, TwoPanes } from '../../ui/layout';
+import { Fact } from '../../ui/rows';
+import { Screen } from '../../ui/Screen';
+import { showToast } from '../../ui/toasts';
+import { ActionButton } from './ActionButton';
+import { GivingBack } from './GivingBack';
+import { StatusBadges } from './StatusBadges';
+
+/** What the order screen shows at every step. Its children are the step's own work. */
+export function OrderFrame({
+  order,
+  footer,
+  children,
+}: {
+  order: Order;
+  footer: ReactNode;
+  children: ReactNode;
+}): ReactNode {
+  const say = useText(counterText);
+  const { number } = useText(orderText);
+  const format = useFormats();
+  const aside = (
+    <>
+      <OrderLinks order={order} side="shop" />
+      <Stack gap="none">
+        <CallButton phone={order.customerPhone} />
+        <ActionButton
+          order={order}
+          action="notify"
+          look="quiet"
+          glyph={Bell}
+          label={say.remind}
+          onDone={() => showToast(say.reminded)}
+        />
+        <ActionButton
+          order={order}
+          action="mark_uncollected"
+          look="quiet"
+          label={say.uncollected.confirm}
+          question={say.uncollected}
+        />
+        <GivingBack order={order} />
+      </Stack>
+      <Timeline order={order} side="shop" />
+    </>
+  );
+  return (
+    <Screen
+      title={`${number(order.number)} · ${order.customerName ?? say.deletedCustomer}`}
+      wide
+      footer={footer}
+    >
+      <TwoPanes aside={aside}>
+        <Row wrap spread gap="s">
+          <Fact glyph={Clock} strong text={capitalize(format.moment(order.slotStart, order.today))} />
+          <StatusBadges order={order} />
+        </Row>
+        <RequestCard order={order} />
+        {children}
+      </TwoPanes>
+    </Screen>
+  );
+}

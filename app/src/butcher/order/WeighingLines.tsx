@@ -1,0 +1,116 @@
+import { counterText } from '@butcher/core/locales/counter';
+import { orderText } from '@butcher/core/locales/order';
+import { describeProblem } from '@butcher/core/locales/problems';
+import Scissors from 'lucide-react-native/icons/scissors';
+import { useRef, useState, type ReactNode } from 'react';
+import { BoxContents } from '../../catalog/OfferDetails';
+import { useFormats, useLanguage, useText } from '../../device/language';
+import { Chip } from '../../ui/Choices';
+import { Field, type FieldHandle, type FieldProps } from '../../ui/Field';
+import { Card, Row, Ruled, Stack } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { Text } from '../../ui/Text';
+import type { Scale, ScaleLine } from './use-scale';
+
+interface WeighingProps {
+  scale: Scale;
+  /** Set once somebody has tried to confirm: an empty field is then a problem too. */
+  showsMissing: boolean;
+}
+
+function Line({
+  entry,
+  scale,
+  showsMissing,
+  field,
+}: WeighingProps & { entry: ScaleLine; field: Partial<FieldProps> }): ReactNode {
+  const say = useText(counterText);
+  const { quoted } = useText(orderText);
+  const format = useFormats();
+  const language = useLanguage();
+  const [isTyping, setTyping] = useState(false);
+  const {
+    line,
+    cents,
+    weighing: { unavailable },
+  } = entry;
+  // "0," is no weight, but it is on its way to being one.
+  const problem =
+    isTyping && !showsMissing
+      ? undefined
+      : (entry.problem ?? (showsMissing && cents === null ? { rule: 'required' as const } : undefined));
+
+  return (
+    <Stack gap="s">
+      <Row spread wrap gap="s">
+        <Text variant="figure" struck={unavailable}>
+          {line.label}
+        </Text>
+        {cents !== null && <Text variant="figure">{format.euros(cents)}</Text>}
+      </Row>
+      <Text>
+        <Text variant="strong">{format.ordered(line)}</Text> · {format.unitPrice(line)}
+      </Text>
+      <BoxContents contents={line.contents} guests={line.qty} />
+      {line.note !== null && <Notice tone="warn" glyph={Scissors} text={quoted(line.note)} />}
+      {entry.isOvertaken && <Notice tone="bad" text={say.overtaken} />}
+      <Row wrap top>
+        <Stack basis={140}>
+          {line.pricingMode === 'weight' && !unavailable && (
+            <Field
+              {...field}
+              label={say.weightOf(line.label)}
+              hideLabel
+              placeholder={say.weight}
+              unit={/^\d{0,2}[.,]/.test(entry.typed) ? 'kg' : 'g'}
+              large
+              inputMode="decimal"
+              selectTextOnFocus
+              value={entry.typed}
+              error={problem && describeProblem(problem, language)}
+              onChangeText={(typed) => scale.type(entry, typed)}
+              onFocus={() => setTyping(true)}
+              onBlur={() => {
+                setTyping(false);
+                scale.save(entry);
+              }}
+            />
+          )}
+        </Stack>
+        <Chip
+          role="checkbox"
+          label={say.markUnavailable}
+          aria-label={say.markUnavailableNamed(line.label)}
+          chosen={unavailable}
+          onPress={() => scale.save(entry, !unavailable)}
+        />
+      </Row>
+    </Stack>
+  );
+}
+
+/** The return key moves to the next weight, and after the last one calls `onDone`. */
+export function WeighingLines({ onDone, ...weighing }: WeighingProps & { onDone: () => void }): ReactNode {
+  const fields = useRef(new Map<string, FieldHandle | null>());
+  const { lines } = weighing.scale;
+  const toWeigh = lines.filter(
+    ({ line, weighing: { unavailable } }) => line.pricingMode === 'weight' && !unavailable,
+  );
+
+  return (
+    <Card>
+      <Ruled>
+        {lines.map((entry) => {
+          const next = toWeigh[toWeigh.indexOf(entry) + 1];
+          const field: Partial<FieldProps> = {
+            ref: (handle) => void fields.current.set(entry.line.id, handle),
+            enterKeyHint: next ? 'next' : 'done',
+            submitBehavior: next ? 'submit' : 'blurAndSubmit',
+            onSubmitEditing: next ? () => fields.current.get(next.line.id)?.focus() : onDone,
+          };
+          return <Line key={entry.line.id} {...weighing} entry={entry} field={field} />;
+        })}
+      </Ruled>
+    </Card>
+  );
+}

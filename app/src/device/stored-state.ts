@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as v from 'valibot';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+const PERSONAL = 'personal:';
+
+export const personalKey = (name: string): string => PERSONAL + name;
+
+const resets: (() => void)[] = [];
+
+export type StoredState<State> = UseBoundStore<StoreApi<State>> & {
+  /** Settles once what was stored has been read. */
+  restored: Promise<void>;
+};
+
+/** State that survives a restart. What does not fit `schema` is dropped, and so is a `personalKey` at sign-out. */
+export function createStoredState<State extends object>(
+  key: string,
+  schema: v.GenericSchema<unknown, State>,
+  initial: NoInfer<State>,
+): StoredState<State> {
+  const store = create<State>()(
+    persist(() => initial, {
+      name: key,
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+      merge: (stored, current) => {
+        const parsed = v.safeParse(schema, stored);
+        return parsed.success ? parsed.output : current;
+      },
+    }),
+  );
+  if (key.startsWith(PERSONAL)) resets.push(() => store.setState(initial, true));
+  return Object.assign(store, { restored: Promise.resolve(store.persist.rehydrate()) });
+}
+
+export async function wipePersonalState(): Promise<void> {
+  for (const reset of resets) reset();
+  // By key as well, for the state of screens that have not been loaded since the start.
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(PERSONAL)));
+}

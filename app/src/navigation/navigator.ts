@@ -1,0 +1,21 @@
+import type { Account } from '@butcher/core/contract/sign-in';
+import { createNavigationContainerRef } from '@react-navigation/native';
+import type { RootParams } from './routes';
+
+/** Navigates from outside a screen. Inside one, `useNavigation` does. */
+export const navigator = createNavigationContainerRef<RootParams>();
+
+export const homeOf = (account: Account | null): 'Customer' | 'Counter' =>
+  account?.memberships.length ? 'Counter' : 'Customer';
+
+/** Starts afresh on the first tab of the customer's side or of the shop's. */
+export const goHome = (name: 'Customer' | 'Counter'): void => navigator.resetRoot({ routes: [{ name }] });
+
+/** Shows a new order with only the list of orders behind it, so that Back cannot return to a paid checkout. */
+export const showNewOrder = (orderId: string): void =>
+  navigator.resetRoot({
+    routes: [
+      { name: 'Customer', state: { routes: [{ name: 'Orders' }] } },
+      { name: 'Order', params: { orderId } },
+    ],
+  });

@@ -1,0 +1,117 @@
+import type { Moment } from '@butcher/core/contract/fields';
+import type { Order, OrderAction } from '@butcher/core/contract/orders';
+import { checkoutText } from '@butcher/core/locales/checkout';
+import { myOrdersText } from '@butcher/core/locales/my-orders';
+import { orderText } from '@butcher/core/locales/order';
+import { isOpen } from '@butcher/core/rules/order-states';
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { useOrder } from '../api/orders';
+import { HoldSummary } from '../checkout/HoldSummary';
+import { Pickup } from '../checkout/Pickup';
+import { SlotPicker } from '../checkout/SlotPicker';
+import { useFormats, useText } from '../device/language';
+import type { ScreenProps } from '../navigation/routes';
+import { NotificationTip } from '../notifications/NotificationTip';
+import { OrderLines } from '../order-parts/OrderLines';
+import { OrderLinks } from '../order-parts/OrderLinks';
+import { RequestCard } from '../order-parts/RequestCard';
+import { statusOf } from '../order-parts/status';
+import { Timeline } from '../order-parts/Timeline';
+import { CallButton, SoldBy } from '../storefront/Seller';
+import { Button } from '../ui/Button';
+import { Stack } from '../ui/layout';
+import { Notice } from '../ui/Notice';
+import { PendingScreen, Screen } from '../ui/Screen';
+import { shownData } from '../ui/states';
+import { Heading, Text } from '../ui/Text';
+import { AnswerProposal, AnswerSupplement, PayProposal, Refusal } from './OrderActions';
+import { canOrderAgain, OrderAgain } from './OrderAgain';
+import { PickupCode } from './PickupCode';
+
+function Standing({ order }: { order: Order }): ReactNode {
+  const say = useText(myOrdersText);
+  const { quoted, causes } = useText(orderText);
+  const { euros } = useFormats();
+  const { name, help } = say.statuses[statusOf(order)];
+  const { note, cause } = order.events.find(({ type }) => type === 'cancelled' || type === 'declined') ?? {};
+  return (
+    <Stack gap="s" aria-live="polite">
+      <Heading variant="title" color="accent">
+        {name}
+      </Heading>
+      <Text>{help}</Text>
+      {cause && <Notice text={causes[cause]} />}
+      {typeof note === 'string' && <Notice text={quoted(note)} />}
+      {order.actions.includes('approve_supplement') && (
+        <Notice
+          tone="warn"
+          text={say.supplement(
+            euros(order.finalCents ?? 0),
+            euros(order.coveredCents),
+            euros(order.supplementCents ?? 0),
+          )}
+        />
+      )}
+    </Stack>
+  );
+}
+
+function OrderDetail({ order }: { order: Order }): ReactNode {
+  const say = useText(myOrdersText);
+  const { title } = useText(orderText);
+  const { terms } = useText(checkoutText);
+  const navigation = useNavigation();
+  const [newSlot, setNewSlot] = useState<Moment | null>(null);
+  const can = (action: OrderAction): boolean => order.actions.includes(action);
+  const isEstimated = isOpen(order.state) && order.finalCents === null;
+
+  const mainAction =
+    (can('accept_proposal') && <AnswerProposal order={order} />) ||
+    (can('pay_order') && <PayProposal order={order} newSlot={newSlot} />) ||
+    (can('approve_supplement') && <AnswerSupplement order={order} />) ||
+    (canOrderAgain(order) && <OrderAgain orderId={order.id} />);
+
+  return (
+    <Screen title={title(order.number)} footer={mainAction}>
+      <Standing order={order} />
+      <Pickup slot={newSlot ?? order.slotStart} shop={order.shop} today={order.today} />
+      {can('pay_order') && order.needsNewSlot && (
+        <>
+          <Notice tone="warn" text={say.newSlotNeeded} />
+          <SlotPicker shopId={order.shop.id} orderId={order.id} value={newSlot} onChange={setNewSlot} />
+        </>
+      )}
+      <PickupCode order={order} />
+      {isOpen(order.state) && <NotificationTip />}
+      <OrderLinks order={order} side="customer" />
+      <OrderLines
+        order={order}
+        totals={isEstimated ? <HoldSummary estimateCents={order.estimateCents} /> : undefined}
+      />
+      {can('pay_order') && <Text variant="detail">{terms}</Text>}
+      <RequestCard order={order} />
+      {can('edit_order') && (
+        <Button
+          label={say.edit}
+          look="outline"
+          glyph={Pencil}
+          writes
+          onPress={() => navigation.navigate('EditOrder', { orderId: order.id })}
+        />
+      )}
+      <Refusal order={order} action="cancel_order" />
+      <Timeline order={order} side="customer" />
+      <CallButton phone={order.shop.phone} />
+      <SoldBy seller={order.shop} />
+    </Screen>
+  );
+}
+
+export function OrderScreen({ orderId }: ScreenProps<'Order'>): ReactNode {
+  const { untitled } = useText(orderText);
+  const reading = useOrder(orderId, 'customer');
+  const order = shownData(reading);
+  return order ? <OrderDetail order={order} /> : <PendingScreen title={untitled} reading={reading} />;
+}

@@ -1,0 +1,3 @@
+import type { Screens } from '../navigation/screens';
+
+export const receiptScreens = {} satisfies Partial<Screens>;

@@ -1,0 +1,38 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { cacheRestored, queryClient } from '../api/cache';
+import { restoreSession } from '../api/session';
+import { basketRestored } from '../basket/basket';
+import { languageRestored } from '../device/language';
+import { ToastHost } from '../ui/toasts';
+import { loadTypeface } from '../ui/typeface';
+import { Navigation } from './Navigation';
+import { Themed } from './Themed';
+import { watchConnection } from './watch-connection';
+
+export function App(): ReactNode {
+  const [isRestored, setRestored] = useState(false);
+  useEffect(() => {
+    const restoring = [
+      cacheRestored.finally(restoreSession),
+      basketRestored,
+      languageRestored,
+      loadTypeface(),
+    ];
+    void Promise.allSettled(restoring).then(() => setRestored(true));
+    return watchConnection();
+  }, []);
+
+  return (
+    <SafeAreaProvider>
+      <QueryClientProvider client={queryClient}>
+        <Themed side="customer">
+          <StatusBar style="auto" />
+          <ToastHost>{isRestored && <Navigation />}</ToastHost>
+        </Themed>
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,61 @@
+import { commonText } from '@butcher/core/locales/common';
+import { reloadAppAsync } from 'expo';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { Suspense, type ComponentType, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useAccount } from '../api/session';
+import { useText } from '../device/language';
+import { goHome } from '../navigation/navigator';
+import { audienceOf, type ScreenName } from '../navigation/routes';
+import { onDemand } from '../navigation/screens';
+import { useChosenMembership, Workplace } from '../navigation/workplace';
+import { Button } from '../ui/Button';
+import { Screen } from '../ui/Screen';
+import { Empty, Loading } from '../ui/states';
+import { screens } from './screens';
+import { Themed } from './Themed';
+
+const SignIn = onDemand(async () => (await import('../sign-in/SignIn')).SignIn);
+
+function Obstacle({ kind, onPress }: { kind: 'notStaff' | 'broken'; onPress: () => void }): ReactNode {
+  const say = useText(commonText)[kind];
+  return (
+    <Screen title={say.title}>
+      <Empty glyph={CircleAlert} title={say.text}>
+        <Button label={say.action} onPress={onPress} />
+      </Empty>
+    </Screen>
+  );
+}
+
+function StaffOnly({ children }: { children: ReactNode }): ReactNode {
+  const membership = useChosenMembership();
+  if (!membership) return <Obstacle kind="notStaff" onPress={() => goHome('Customer')} />;
+  return (
+    <Workplace key={membership.shopId} value={membership}>
+      <Themed side="counter">{children}</Themed>
+    </Workplace>
+  );
+}
+
+/** Sign-in stands in a screen's place and at its address, so the person is where they meant to be afterwards. */
+function Admitted({ name, children }: { name: ScreenName; children: ReactNode }): ReactNode {
+  const account = useAccount();
+  const audience = audienceOf(name);
+  if (audience !== 'anybody' && !account) return <SignIn />;
+  return audience === 'staff' ? <StaffOnly>{children}</StaffOnly> : children;
+}
+
+export function GuardedScreen({ route }: { route: { name: string; params?: object } }): ReactNode {
+  const name = route.name as ScreenName;
+  const Content = screens[name] as ComponentType;
+  return (
+    <ErrorBoundary fallback={<Obstacle kind="broken" onPress={() => void reloadAppAsync()} />}>
+      <Suspense fallback={<Loading />}>
+        <Admitted name={name}>
+          <Content key={JSON.stringify(route.params)} {...route.params} />
+        </Admitted>
+      </Suspense>
+    </ErrorBoundary>
+  );
+}

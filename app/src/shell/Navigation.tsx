@@ -1,0 +1,48 @@
+import { APP_NAME } from '@butcher/core/locales/text';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Suspense, useEffect, useMemo, type ReactNode } from 'react';
+import { useAccount } from '../api/session';
+import { useLanguage } from '../device/language';
+import { declareLanguage } from '../device/page-language';
+import { homeOf, navigator } from '../navigation/navigator';
+import { STACK_PATHS } from '../navigation/routes';
+import { onDemand } from '../navigation/screens';
+import { useTheme } from '../ui/theme';
+import { GuardedScreen } from './GuardedScreen';
+import { linkingFor } from './linking';
+import { Tabs } from './Tabs';
+
+const { Navigator, Screen } = createNativeStackNavigator();
+const WhileSignedIn = onDemand(async () => (await import('./WhileSignedIn')).WhileSignedIn);
+
+const documentTitle = {
+  formatter: (options?: { title?: string }): string =>
+    options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME,
+};
+
+export function Navigation(): ReactNode {
+  const account = useAccount();
+  const language = useLanguage();
+  const { colors } = useTheme();
+  const home = homeOf(account);
+  const linking = useMemo(() => linkingFor(home), [home]);
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.paper } }),
+    [colors],
+  );
+  useEffect(() => declareLanguage(language), [language]);
+
+  return (
+    <NavigationContainer ref={navigator} linking={linking} theme={theme} documentTitle={documentTitle}>
+      <Navigator initialRouteName={home} screenOptions={{ headerShown: false }}>
+        <Screen name="Customer" component={Tabs} />
+        <Screen name="Counter" component={Tabs} />
+        {Object.keys(STACK_PATHS).map((name) => (
+          <Screen key={name} name={name} component={GuardedScreen} />
+        ))}
+      </Navigator>
+      <Suspense>{account && <WhileSignedIn key={account.id} />}</Suspense>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,90 @@
+import { commonText } from '@butcher/core/locales/common';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import Beef from 'lucide-react-native/icons/beef';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Store from 'lucide-react-native/icons/store';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useText } from '../device/language';
+import { COUNTER_TAB_PATHS, CUSTOMER_TAB_PATHS } from '../navigation/routes';
+import { Icon, type Glyph } from '../ui/Icon';
+import { Tappable } from '../ui/Tappable';
+import { Text } from '../ui/Text';
+import { radius, space, themedStyles, width } from '../ui/theme';
+import { GuardedScreen } from './GuardedScreen';
+
+type TabName = keyof typeof CUSTOMER_TAB_PATHS | keyof typeof COUNTER_TAB_PATHS;
+
+const GLYPHS: Record<TabName, Glyph> = {
+  Shops: Store,
+  Orders: ClipboardList,
+  Account: UserRound,
+  Board: ClipboardList,
+  Catalog: Beef,
+  Slots: CalendarClock,
+  ShopHome: Store,
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+  bar: { alignItems: 'center', borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: width.column },
+  tab: { flexGrow: 1, alignItems: 'center', paddingVertical: 6 },
+  pill: { paddingHorizontal: 18, paddingVertical: space.xs, borderRadius: radius.round },
+  current: { backgroundColor: colors.tint },
+  // Like the platforms' own tab bars, it keeps its size: four labels must fit side by side.
+  label: { fontSize: 16, lineHeight: 22 },
+}));
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  const { tabs } = useText(commonText);
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => {
+          const isCurrent = index === state.index;
+          const color = isCurrent ? 'accent' : 'muted';
+          return (
+            <Tappable
+              key={key}
+              role="tab"
+              aria-selected={isCurrent}
+              style={styles.tab}
+              onPress={() => navigation.navigate(name)}
+            >
+              <View style={[styles.pill, isCurrent && styles.current]}>
+                <Icon glyph={GLYPHS[name as TabName]} color={color} size={24} />
+              </View>
+              <Text
+                variant={isCurrent ? 'label' : 'detail'}
+                color={color}
+                allowFontScaling={false}
+                style={styles.label}
+              >
+                {tabs[name as TabName]}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const { Navigator, Screen } = createBottomTabNavigator();
+
+export function Tabs({ route }: { route: { name: string } }): ReactNode {
+  return (
+    <Navigator
+      backBehavior="fullHistory"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      {Object.keys(route.name === 'Counter' ? COUNTER_TAB_PATHS : CUSTOMER_TAB_PATHS).map((name) => (
+        <Screen key={name} name={name} component={GuardedScreen} />
+      ))}
+    </Navigator>
+  );
+}

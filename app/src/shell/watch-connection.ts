@@ -1,0 +1,30 @@
+import { addEventListener as onNetworkChange } from '@react-native-community/netinfo';
+import { focusManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { call } from '../api/call';
+import { setOnline, useIsOnline } from '../api/connection';
+
+const PROBE_MS = 3000;
+
+/** The call itself records whether the server answered. */
+const probe = (): void => void call('get_service_info', {}).catch(() => undefined);
+
+/** Notices going offline, coming back, and returning from the background. */
+export function watchConnection(): () => void {
+  const probeIfOffline = (): void => {
+    if (!useIsOnline.getState()) probe();
+  };
+  const probing = setInterval(probeIfOffline, PROBE_MS);
+  const stopWatchingNetwork = onNetworkChange(({ isConnected }) => {
+    if (isConnected === false) setOnline(false);
+    probeIfOffline();
+  });
+  const appState = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
+  return () => {
+    clearInterval(probing);
+    stopWatchingNetwork();
+    appState.remove();
+  };
+}

@@ -1,0 +1,5 @@
+import { ApiError } from '@butcher/core/contract/errors';
+
+/** Whatever keeps the server from answering reads the same to somebody signing in. */
+export const signInErrorOf = (error: ApiError | null): ApiError | null =>
+  error?.temporary ? new ApiError('sign_in_unavailable') : error;

@@ -1,0 +1,100 @@
+import { useId, type ComponentProps, type ComponentRef, type ReactNode } from 'react';
+import { TextInput } from 'react-native';
+import { Icon, type Glyph } from './Icon';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+import { radius, space, themedStyles, useTheme } from './theme';
+import { textSize } from './typeface';
+
+const useStyles = themedStyles(({ colors, target }) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: Math.max(target, 52),
+    padding: space.m,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+    color: colors.ink,
+    fontSize: textSize(18),
+  },
+  multiline: { minHeight: 112, textAlignVertical: 'top' },
+  large: {
+    paddingVertical: space.s,
+    fontSize: textSize(28),
+    fontWeight: '700',
+    fontVariant: ['tabular-nums'],
+  },
+  wrong: { borderWidth: 2, borderColor: colors.bad },
+  afterGlyph: { paddingLeft: 44 },
+  glyph: { position: 'absolute', left: space.m, pointerEvents: 'none' },
+}));
+
+export type FieldHandle = ComponentRef<typeof TextInput>;
+
+export interface FieldProps extends ComponentProps<typeof TextInput> {
+  label: string;
+  /** For a field that its surroundings explain. A screen reader still gets the label. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string;
+  /** Shown after it: "€", "g". */
+  unit?: string;
+  glyph?: Glyph;
+  /** For codes and weights. */
+  large?: boolean;
+}
+
+export function Field({
+  label,
+  hideLabel,
+  hint,
+  error,
+  unit,
+  glyph,
+  large,
+  ...props
+}: FieldProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const helpId = useId();
+  const help = error ?? hint;
+  return (
+    <Stack gap="xs">
+      {!hideLabel && <Text variant="label">{label}</Text>}
+      <Row gap="s">
+        <TextInput
+          aria-label={label}
+          aria-invalid={error !== undefined}
+          aria-describedby={help && helpId}
+          placeholderTextColor={colors.muted}
+          style={[
+            styles.input,
+            props.multiline && styles.multiline,
+            large && styles.large,
+            glyph && styles.afterGlyph,
+            error !== undefined && styles.wrong,
+          ]}
+          {...props}
+        />
+        {glyph && (
+          <Stack style={styles.glyph}>
+            <Icon glyph={glyph} color="muted" />
+          </Stack>
+        )}
+        {unit !== undefined && <Text variant="strong">{unit}</Text>}
+      </Row>
+      {help !== undefined && (
+        <Text
+          id={helpId}
+          variant={error ? 'label' : 'detail'}
+          color={error ? 'bad' : 'muted'}
+          role={error ? 'alert' : undefined}
+        >
+          {help}
+        </Text>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme, type Color } from './theme';
+
+/** Import each from `lucide-react-native/icons/<name>`: the package's index would ship them all. */
+export type Glyph = LucideIcon;
+
+export function Icon({
+  glyph: Shape,
+  color = 'accent',
+  size = 22,
+}: {
+  glyph: Glyph;
+  color?: Color;
+  size?: number;
+}): ReactNode {
+  return (
+    <View aria-hidden>
+      <Shape color={useTheme().colors[color]} size={size} />
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import { commonText } from '@butcher/core/locales/common';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { useText } from '../device/language';
+import { Button } from './Button';
+import { SCREEN_LIST } from './Screen';
+import { Failure, Loaded } from './states';
+import { space } from './theme';
+
+interface PagedListProps<Page> {
+  reading: UseInfiniteQueryResult<{ pages: Page[] }>;
+  /** Keyed elements: cards, and any headings between them. Only those in sight are drawn. */
+  rowsOf: (pages: Page[]) => ReactElement[];
+  empty: ReactElement;
+}
+
+/** A screen's list of cards, which asks for the next page on reaching its end. */
+export function PagedList<Page>({ reading, rowsOf, empty }: PagedListProps<Page>): ReactNode {
+  const say = useText(commonText);
+  const showMore = (): void => {
+    if (reading.hasNextPage && !reading.isFetching) void reading.fetchNextPage();
+  };
+  return (
+    <Loaded reading={reading}>
+      {({ pages }) => (
+        <FlatList
+          {...SCREEN_LIST}
+          contentContainerStyle={[SCREEN_LIST.contentContainerStyle, { gap: space.m }]}
+          data={rowsOf(pages)}
+          keyExtractor={(row) => String(row.key)}
+          renderItem={({ item }) => item}
+          onEndReached={reading.isError ? undefined : showMore}
+          ListEmptyComponent={empty}
+          ListFooterComponent={
+            <>
+              {reading.isFetchNextPageError && <Failure error={reading.error} />}
+              {reading.hasNextPage && (
+                <Button
+                  label={say.showMore}
+                  look="quiet"
+                  busy={reading.isFetchingNextPage}
+                  onPress={showMore}
+                />
+              )}
+            </>
+          }
+        />
+      )}
+    </Loaded>
+  );
+}

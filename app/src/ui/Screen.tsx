@@ -1,0 +1,126 @@
+import { commonText } from '@butcher/core/locales/common';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { use, useEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOnline } from '../api/connection';
+import { useText } from '../device/language';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { Row, Stack } from './layout';
+import { Pending, type Reading } from './states';
+import { Heading, Text } from './Text';
+import { space, themedStyles, width } from './theme';
+
+const frame = StyleSheet.create({
+  column: { width: '100%', maxWidth: width.column, alignSelf: 'center' },
+  wide: { maxWidth: 1400 },
+  padded: { flexGrow: 1, padding: space.l, paddingTop: space.s },
+});
+
+/** Spread on a list that does a screen's scrolling itself, inside `<Screen scrolls={false}>`. */
+export const SCREEN_LIST = {
+  contentContainerStyle: [frame.column, frame.padded],
+  keyboardShouldPersistTaps: 'handled',
+} as const;
+
+const useStyles = themedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.paper },
+  header: { minHeight: 64, paddingVertical: space.xs, paddingLeft: space.l, paddingRight: space.s },
+  back: { marginLeft: -space.m },
+  offline: { justifyContent: 'center', padding: space.s, backgroundColor: colors.ink },
+  footer: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
+  footerContent: { paddingHorizontal: space.l, paddingVertical: space.m },
+}));
+
+interface ScreenProps {
+  title: string;
+  /** Buttons beside the title. */
+  actions?: ReactNode;
+  /** Stays within thumb reach and above the keyboard: the main action. */
+  footer?: ReactNode;
+  /** False when the children scroll by themselves. */
+  scrolls?: boolean;
+  /** Uses a tablet's whole width. */
+  wide?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of every screen: title, way back, offline banner, safe areas, keyboard and scrolling. */
+export function Screen({ title, actions, footer, scrolls = true, wide, children }: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const say = useText(commonText);
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const isTab = use(TabBarLayoutContext) !== undefined;
+  const column = [frame.column, wide && frame.wide];
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      {!isOnline && (
+        <Row role="status" gap="s" style={styles.offline}>
+          <Icon glyph={WifiOff} color="paper" size={20} />
+          <Text variant="label" color="paper">
+            {say.offline}
+          </Text>
+        </Row>
+      )}
+      <Row gap="xs" style={[column, styles.header]}>
+        {!isTab && (
+          <IconButton
+            label={say.back}
+            glyph={ArrowLeft}
+            style={styles.back}
+            onPress={() => navigation.goBack()}
+          />
+        )}
+        <Stack fill>
+          <Heading level={1} variant={isTab ? 'title' : 'heading'} numberOfLines={2}>
+            {title}
+          </Heading>
+        </Stack>
+        {actions}
+      </Row>
+      {scrolls ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[column, frame.padded, { gap: space.l }]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <Stack fill gap="none" style={wide && column}>
+          {children}
+        </Stack>
+      )}
+      <View style={[Boolean(footer) && styles.footer, { paddingBottom: isTab ? 0 : insets.bottom }]}>
+        {Boolean(footer) && (
+          <Stack gap="s" style={[frame.column, styles.footerContent]}>
+            {footer}
+          </Stack>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A screen whose data is not there. */
+export function PendingScreen({ title, reading }: { title: string; reading: Reading<unknown> }): ReactNode {
+  return (
+    <Screen title={title}>
+      <Pending reading={reading} />
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { commonText } from '@butcher/core/locales/common';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useText } from '../device/language';
+import { IconButton } from './Button';
+import { Row, Stack } from './layout';
+import { Heading } from './Text';
+import { space, themedStyles, width } from './theme';
+
+const useStyles = themedStyles(({ colors }) => ({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  centered: { justifyContent: 'center' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    overflow: 'hidden',
+    borderTopLeftRadius: 20,
+    borderTopRightRadius: 20,
+    backgroundColor: colors.card,
+  },
+  floating: { marginBottom: space.xl, borderRadius: 20 },
+  tall: { height: 640 },
+  header: { padding: space.s, paddingLeft: 20 },
+  content: { gap: space.l, padding: 20, paddingTop: space.xs },
+}));
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** False for a child that fills the sheet and scrolls by itself. */
+  scrolls?: boolean;
+  children: ReactNode;
+}
+
+/** Shown for as long as it is rendered: from the bottom on a phone, in the middle of anything wider. */
+export function Sheet({ title, onClose, scrolls = true, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const floats = useWindowDimensions().width > width.column;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, floats && styles.centered, { paddingTop: insets.top + space.xl }]}
+      >
+        <View
+          style={[
+            styles.sheet,
+            floats ? styles.floating : { paddingBottom: insets.bottom },
+            !scrolls && styles.tall,
+          ]}
+        >
+          <Row style={styles.header}>
+            <Stack fill>
+              <Heading>{title}</Heading>
+            </Stack>
+            <IconButton label={useText(commonText).close} glyph={X} color="ink" onPress={onClose} />
+          </Row>
+          {scrolls ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

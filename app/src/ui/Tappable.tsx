@@ -1,0 +1,30 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { Pressable, type View } from 'react-native';
+import { themedStyles } from './theme';
+
+const useStyles = themedStyles(({ target }) => ({
+  target: { minHeight: target, minWidth: target, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
+}));
+
+export type TappableProps = Omit<ComponentProps<typeof Pressable>, 'style' | 'onPress'> &
+  Pick<ComponentProps<typeof View>, 'style'> & { onPress: () => void };
+
+/** Whatever is tapped: large enough for a thumb, and visibly pressed. */
+export function Tappable({ style, role = 'button', onPress, ...props }: TappableProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role={role}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,114 @@
+import type { ApiError } from '@butcher/core/contract/errors';
+import { commonText } from '@butcher/core/locales/common';
+import { describeError } from '@butcher/core/locales/errors';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useLanguage, useText } from '../device/language';
+import { goHome } from '../navigation/navigator';
+import { Button } from './Button';
+import { Icon, type Glyph } from './Icon';
+import { Stack } from './layout';
+import { Notice } from './Notice';
+import { Text } from './Text';
+import { radius, space, themedStyles, useTheme } from './theme';
+
+const useStyles = themedStyles(({ colors }) => ({
+  middle: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: space.xxl,
+    paddingHorizontal: space.l,
+  },
+  medallion: { padding: space.xl, borderRadius: radius.round, backgroundColor: colors.tint },
+}));
+
+export function Loading(): ReactNode {
+  return (
+    <Stack style={useStyles().middle}>
+      <ActivityIndicator
+        size="large"
+        color={useTheme().colors.accent}
+        aria-label={useText(commonText).loading}
+      />
+    </Stack>
+  );
+}
+
+/** Stands where there is nothing to show. Its children are what to do next. */
+export function Empty({
+  glyph,
+  title,
+  text,
+  children,
+}: {
+  glyph: Glyph;
+  title: string;
+  text?: string;
+  children?: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <Stack gap="l" style={styles.middle}>
+      <Stack style={styles.medallion}>
+        <Icon glyph={glyph} size={36} />
+      </Stack>
+      <Text variant="heading" centered>
+        {title}
+      </Text>
+      {text !== undefined && (
+        <Text color="muted" centered>
+          {text}
+        </Text>
+      )}
+      {children}
+    </Stack>
+  );
+}
+
+/** A failed write, said beside the button that tried it. */
+export function Failure({ error }: { error: ApiError | null | undefined }): ReactNode {
+  const language = useLanguage();
+  return error && <Notice tone="bad" text={describeError(error, language)} />;
+}
+
+export interface Reading<Data> {
+  data: Data | undefined;
+  error: ApiError | null;
+  isFetching: boolean;
+  refetch: () => unknown;
+}
+
+/** What was last read stays in sight through a passing failure, but not past a refusal. */
+export const shownData = <Data,>({ data, error }: Reading<Data>): Data | undefined =>
+  error?.temporary === false ? undefined : data;
+
+/** What stands in for data that is not there: a spinner, or the reason with a way on. */
+export function Pending({ reading }: { reading: Reading<unknown> }): ReactNode {
+  const say = useText(commonText);
+  const language = useLanguage();
+  const { error } = reading;
+  if (!error || reading.isFetching) return <Loading />;
+  return (
+    <Empty glyph={CircleAlert} title={describeError(error, language)}>
+      {error.temporary ? (
+        <Button label={say.retry} onPress={() => void reading.refetch()} />
+      ) : (
+        <Button label={say.seeShops} onPress={() => goHome('Customer')} />
+      )}
+    </Empty>
+  );
+}
+
+/** For a part of a screen. A whole screen uses `PendingScreen`. */
+export function Loaded<Data>({
+  reading,
+  children,
+}: {
+  reading: Reading<Data>;
+  children: (data: Data) => ReactNode;
+}): ReactNode {
+  const data = shownData(reading);
+  return data === undefined ? <Pending reading={reading} /> : children(data);
+}

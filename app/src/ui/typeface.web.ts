@@ -1,0 +1,12 @@
+import fraunces from '@expo-google-fonts/fraunces/600SemiBold/Fraunces_600SemiBold.ttf';
+
+export const SERIF = 'Fraunces, Georgia, serif';
+
+/** Does not hold the page back: headings show in the fallback until the face arrives. */
+export function loadTypeface(): Promise<void> {
+  document.fonts.add(new FontFace('Fraunces', `url("${fraunces}")`, { display: 'swap' }));
+  return Promise.resolve();
+}
+
+/** In rem, which follows the browser's text size. react-native-web takes it, though the types do not. */
+export const textSize = (points: number): number => `${points / 16}rem` as unknown as number;

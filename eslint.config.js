@@ -1,0 +1,77 @@
+import js from '@eslint/js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['test/**', 'app/test/**', '**/*.test.*', '*.config.*'];
+const inside = (root, folders) => folders.map((folder) => `${root}/${folder}`);
+
+/** These folders import each other, but nothing else under their root. */
+const foundation = (root, folders, files = []) => ({
+  target: inside(root, folders),
+  from: root,
+  except: [...folders, ...files],
+});
+
+const importRules = [
+  { target: 'core', from: ['server', 'app'] },
+  { target: 'server', from: 'app' },
+  { target: 'app/src', from: 'server' },
+  { target: ['core', 'server', 'app/src'], from: ['production', 'dev', 'test', 'bench'] },
+  { target: 'production', from: ['dev', 'test', 'bench'] },
+  foundation('app/src', ['ui', 'device', 'api', 'navigation']),
+  foundation('server/src', ['ports', 'db', 'http', 'jobs', 'time'], ['services.ts', 'settings.ts']),
+  {
+    target: inside('server/src', ['payments', 'slots', 'catalog', 'notifications']),
+    from: 'server/src/orders',
+  },
+];
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', '**/*.generated.ts', 'test-results', '.data']),
+  js.configs.recommended,
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: importRules }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/order': [
+        'error',
+        {
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          groups: ['builtin', ['external', 'internal'], 'parent', 'sibling'],
+        },
+      ],
+      // The compiler checks these, and far sooner.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    extends: [typescript.configs.strictTypeChecked, typescript.configs.stylisticTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      // A schema and its type share a name.
+      '@typescript-eslint/no-redeclare': 'off',
+      // Some operations take nothing, or give nothing.
+      '@typescript-eslint/no-generated-empty-object-type': 'off',
+      '@typescript-eslint/no-confusing-void-expression': 'off',
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+    },
+  },
+  {
+    files: ['core/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: ['node:*', 'react', 'react-*'] }] },
+  },
+  {
+    files: TESTS,
+    // Fixtures name what they need by destructuring, even when that is nothing.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+);

@@ -1,0 +1,62 @@
+import { expect } from '@playwright/test';
+import { expectText, field, heading, signInByCode, tap } from '../support/gestures.ts';
+import { test } from '../support/journey.ts';
+import { placeOrder } from '../support/ordering.ts';
+
+const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+test('a passkey, added once the address is proved, signs in', async ({ open, world }) => {
+  const page = await open(null, '/sign-in');
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('WebAuthn.enable');
+  await devtools.send('WebAuthn.addVirtualAuthenticator', {
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
+  });
+  await signInByCode(page, world, 'odette@example.com', { name: 'Odette Martin' });
+  await expect(heading(page, 'Shops')).toBeVisible();
+  await openTab(page, 'Account');
+  await tap(page, 'Add a passkey');
+  await expectText(page, 'Passkey added');
+  await tap(page, 'Sign out');
+  await expect(heading(page, 'Shops')).toBeVisible();
+
+  await openTab(page, 'Orders');
+  await tap(page, 'Use a passkey');
+  await expectText(page, 'No orders yet');
+  expect(world.mailer.mails).toHaveLength(1);
+});
+
+test('whoever signs in next finds nothing of the last person’s', async ({ open, world, shop, customer }) => {
+  const order = await placeOrder(customer, shop);
+  const page = await open(customer, `/s/${shop.qrSlug}`);
+  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  await tap(page, 'Add Bavette');
+  await page.goto('/orders');
+  await expect.poll(stored).toContain(order.id);
+
+  await openTab(page, 'Account');
+  await tap(page, 'Sign out');
+  await expect(heading(page, 'Shops')).toBeVisible();
+  await openTab(page, 'Orders');
+  await signInByCode(page, world, 'next@example.com', { name: 'Bernard' });
+  await expectText(page, 'No orders yet');
+  expect(await stored()).not.toMatch(new RegExp(`${order.id}|${customer.email}|Bavette`));
+  await page.goto('/basket');
+  await expectText(page, 'Your basket is empty');
+});
+
+test('an unreachable server says "Sign-in unavailable, retry" and keeps the address', async ({ open }) => {
+  const page = await open(null, '/sign-in');
+  await page.route('**/api/request_code', (route) => route.abort(), { times: 1 });
+  await field(page, 'E-mail address').fill('odette@example.com');
+  await tap(page, 'Send me a code');
+  await expectText(page, 'Sign-in unavailable, retry');
+  await tap(page, 'Send me a code');
+  await expectText(page, 'We have sent a code to odette@example.com');
+});

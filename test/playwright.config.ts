@@ -1,0 +1,25 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from './support/chromium.ts';
+
+export default defineConfig({
+  testDir: 'journeys',
+  testMatch: '*.journey.ts',
+  outputDir: '../test-results',
+  globalSetup: './support/build-web-app.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: chromiumOptions(),
+    actionTimeout: 15_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    // Not Paris, so that any time-zone arithmetic in the app would show.
+    timezoneId: 'Europe/London',
+    serviceWorkers: 'block',
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,90 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { WEB_DIR } from './build-web-app.ts';
+import { signUp, type Person } from './people.ts';
+import { openShop, type TestShop } from './shops.ts';
+import { startWorld, type World } from './world.ts';
+
+export const TABLET = { viewport: { width: 1180, height: 820 } };
+
+/** Chromium's own lines about a request that was refused or cut off, which journeys cause on purpose. */
+const NETWORK_REPORT =
+  /^Failed to load resource: (net::ERR_|.* status of (4\d\d|503))|^WebSocket connection to/;
+
+/** Opens `path` in a browser of its own, as that person or as a visitor. */
+type Open = (
+  person: Pick<Person, 'token' | 'call'> | null,
+  path: string,
+  options?: BrowserContextOptions,
+) => Promise<Page>;
+
+async function signedInState(world: World, { token, call }: Pick<Person, 'token' | 'call'>) {
+  const session = {
+    state: { account: await call('get_account', {}), expiresAt: Number.MAX_SAFE_INTEGER },
+    version: 0,
+  };
+  return {
+    cookies: [
+      {
+        name: 'session',
+        value: token,
+        domain: 'localhost',
+        path: '/',
+        expires: -1,
+        httpOnly: true,
+        secure: false,
+        sameSite: 'Lax' as const,
+      },
+    ],
+    origins: [
+      { origin: world.url, localStorage: [{ name: 'personal:session', value: JSON.stringify(session) }] },
+    ],
+  };
+}
+
+/** Each journey has its own database and server, and fails on any error in a page's console. */
+export const test = base.extend<{ world: World; shop: TestShop; customer: Person; open: Open }>({
+  world: async ({}, provide) => {
+    const world = await startWorld({ webDir: WEB_DIR });
+    world.server.startJobs();
+    await provide(world);
+    await world.stop();
+  },
+  shop: async ({ world }, provide) => provide(await openShop(world)),
+  customer: async ({ world }, provide) => provide(await signUp(world)),
+  open: async ({ browser, world }, provide) => {
+    const errors: string[] = [];
+    await provide(async (person, path, options) => {
+      const storageState = person ? await signedInState(world, person) : undefined;
+      const context = await browser.newContext({ baseURL: world.url, storageState, ...options });
+      context.on('weberror', (error) => errors.push(String(error.error().stack)));
+      context.on('console', (message) => {
+        const isMissingFile = message.text().includes('404') && !message.location().url.includes('/api/');
+        if (message.type() === 'error' && (isMissingFile || !NETWORK_REPORT.test(message.text())))
+          errors.push(message.text());
+      });
+      const page = await context.newPage();
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(browser.contexts().map((context) => context.close()));
+    expect(errors).toEqual([]);
+  },
+});
+
+/** Checks the page against WCAG 2.2 AA. With SCREENSHOTS set to a folder, also saves it there as `name`. */
+export async function inspect(page: Page, name: string) {
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  if (process.env.SCREENSHOTS) await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}.png` });
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ iframes: false })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    .analyze();
+  expect
+    .soft(
+      violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`)),
+      name,
+    )
+    .toEqual([]);
+}
