@@ -1,6 +1,6 @@
 import type { Operations } from '@butcher/core/contract/operations';
 import type { FastifyInstance } from 'fastify';
-import { accountHandlers } from './accounts/handlers.ts';
+import { accountHandlers, accountJobs } from './accounts/handlers.ts';
 import { boardHandlers } from './board/handlers.ts';
 import { catalogHandlers } from './catalog/handlers.ts';
 import { chatHandlers } from './chat/handlers.ts';
@@ -12,12 +12,12 @@ import { serveOperations } from './http/operations.ts';
 import { serveWebApp } from './http/web-app.ts';
 import { deleteExpiredRows } from './jobs/expired-rows.ts';
 import { drainJobs, startJobs } from './jobs/runner.ts';
-import { notificationHandlers } from './notifications/handlers.ts';
+import { notificationHandlers, notificationJobs } from './notifications/handlers.ts';
 import { orderHandlers } from './orders/handlers.ts';
 import { recheckOperation, recoverPayments } from './orders/money/recovery.ts';
 import { cancelOrdersOfSuspendedShops, fireOrderTimers } from './orders/timer-job.ts';
 import { paymentHandlers } from './payments/sessions.ts';
-import { photoHandlers } from './photos/handlers.ts';
+import { photoHandlers, photoJobs, servePhotos } from './photos/handlers.ts';
 import { placeHandlers } from './places/handlers.ts';
 import { serveSockets } from './realtime/sockets.ts';
 import { receiptHandlers } from './receipts/handlers.ts';
@@ -52,6 +52,9 @@ const jobs = [
   recoverPayments,
   cancelOrdersOfSuspendedShops,
   fireOrderTimers,
+  ...notificationJobs,
+  ...accountJobs,
+  ...photoJobs,
   deleteExpiredRows,
 ];
 
@@ -78,6 +81,7 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
 
   await serveSockets(http, services);
   serveOperations(http, services, handlers);
+  await servePhotos(http, services);
   await serveWebApp(http, settings.webDir);
   http.get('/health', (_, reply) =>
     db.asUser(null, () => ({ status: 'ok' })).catch(() => reply.status(503).send({ status: 'no_database' })),
