@@ -1,6 +1,6 @@
 import type { Order, OrderSummary } from '@butcher/core/contract/orders';
 import { myOrdersText } from '@butcher/core/locales/my-orders';
-import { measureOf, quantityOf } from '@butcher/core/rules/offers';
+import { itemIdOf, measureOf, quantityOf } from '@butcher/core/rules/offers';
 import { isOpen } from '@butcher/core/rules/order-states';
 import { useNavigation } from '@react-navigation/native';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -16,7 +16,7 @@ export const canOrderAgain = ({ state, kind }: OrderSummary): boolean => !isOpen
 
 /** The basket then does the rest: it prices the lines afresh and says what is gone or dearer. */
 function refillBasket({ shop, lines }: Order): void {
-  const byItem = [...new Map(lines.map((line) => [line.productId ?? line.boxId ?? line.id, line]))];
+  const byItem = [...new Map(lines.map((line) => [itemIdOf(line) ?? line.id, line]))];
   startBasket(shop, {
     lines: byItem.map(([itemId, line]) => ({
       itemId,

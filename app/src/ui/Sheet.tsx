@@ -24,19 +24,27 @@ const useStyles = themedStyles(({ colors }) => ({
   floating: { marginBottom: space.xl, borderRadius: 20 },
   tall: { height: 640 },
   header: { padding: space.s, paddingLeft: 20 },
-  content: { gap: space.l, padding: 20, paddingTop: space.xs },
+  footer: { paddingHorizontal: 20, paddingVertical: space.m, borderTopWidth: 1, borderColor: colors.line },
 }));
+
+/** Spread on a list that does a sheet's scrolling itself. */
+export const SHEET_LIST = {
+  contentContainerStyle: { gap: space.l, padding: 20, paddingTop: space.xs },
+  keyboardShouldPersistTaps: 'handled',
+} as const;
 
 interface SheetProps {
   title: string;
   onClose: () => void;
   /** False for a child that fills the sheet and scrolls by itself. */
   scrolls?: boolean;
+  /** Stays in sight under a long content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Shown for as long as it is rendered: from the bottom on a phone, in the middle of anything wider. */
-export function Sheet({ title, onClose, scrolls = true, children }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, scrolls = true, footer, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const floats = useWindowDimensions().width > width.column;
@@ -66,12 +74,11 @@ export function Sheet({ title, onClose, scrolls = true, children }: SheetProps):
             </Stack>
             <IconButton label={useText(commonText).close} glyph={X} color="ink" onPress={onClose} />
           </Row>
-          {scrolls ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            children
+          {scrolls ? <ScrollView {...SHEET_LIST}>{children}</ScrollView> : children}
+          {Boolean(footer) && (
+            <Stack gap="s" style={styles.footer}>
+              {footer}
+            </Stack>
           )}
         </View>
       </KeyboardAvoidingView>

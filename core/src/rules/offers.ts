@@ -12,6 +12,9 @@ export function measureOf({ pricingMode, pieceGrams }: Measured): Measure {
   return pricingMode === 'weight' && pieceGrams === null ? 'grams' : 'pieces';
 }
 
+/** Null for a proposal's free line. */
+export const itemIdOf = ({ productId, boxId }: Offer): string | null => productId ?? boxId;
+
 export const stepOf = (offer: Measured): number => (measureOf(offer) === 'grams' ? LIMITS.gramStep : 1);
 
 export const allowsQuantity = (offer: Measured & Range, quantity: number): boolean =>

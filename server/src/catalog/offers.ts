@@ -1,6 +1,6 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { BasketLine, Offer } from '@butcher/core/contract/order-lines';
-import { measureOf, offerOfBox, offerOfProduct } from '@butcher/core/rules/offers';
+import { itemIdOf, measureOf, offerOfBox, offerOfProduct } from '@butcher/core/rules/offers';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { precompile } from '../db/precompile.ts';
@@ -32,9 +32,7 @@ export async function readOffers(tx: Transaction, items: Items, pickup: Date): P
 
 /** An item that is now counted another way is not the one that was chosen: 4 pieces are not 4 grams. */
 export function offerFor({ itemId, measure }: BasketLine, offers: readonly Offer[]): Offer {
-  const offer = offers.find(
-    (each) => (each.productId ?? each.boxId) === itemId && measureOf(each) === measure,
-  );
+  const offer = offers.find((each) => itemIdOf(each) === itemId && measureOf(each) === measure);
   if (!offer) throw new ApiError('item_unavailable', { itemIds: [itemId] });
   return offer;
 }

@@ -1,7 +1,7 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { ValidInputOf } from '@butcher/core/contract/operations';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
-import { quantityOf } from '@butcher/core/rules/offers';
+import { itemIdOf, quantityOf } from '@butcher/core/rules/offers';
 import { readOffers } from '../../catalog/offers.ts';
 import type { Handler } from '../../http/handlers.ts';
 import { requireApprovedShop } from '../../shops/storefront.ts';
@@ -38,7 +38,7 @@ async function readEdit(change: OrderChange, edit: Edit): Promise<{ slotStart: D
     change.lines.some((before) => before.id === line.id && quantityOf(before) < quantityOf(line));
   const itemIds = lines
     .filter((line) => isOtherDay || hasGrown(line))
-    .flatMap((line) => line.productId ?? line.boxId ?? []);
+    .flatMap((line) => itemIdOf(line) ?? []);
   await readOffers(desk.tx, { shopId: order.shopId, itemIds }, slotStart);
   return { slotStart, lines };
 }

@@ -1,0 +1,52 @@
+import { FreeLine } from '@butcher/core/contract/counter';
+import { Price, typedEuros } from '@butcher/core/contract/fields';
+import type { Offer } from '@butcher/core/contract/order-lines';
+import { proposalText } from '@butcher/core/locales/proposal';
+import { offerOfFreeLine } from '@butcher/core/rules/offers';
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import * as v from 'valibot';
+import { AllergenPicker } from '../../catalog/AllergenPicker';
+import { VatPicker } from '../../catalog/VatPicker';
+import { useText } from '../../device/language';
+import { Button } from '../../ui/Button';
+import { FormField, useSchemaForm } from '../../ui/form';
+import { Sheet } from '../../ui/Sheet';
+
+const TypedFreeLine = v.object({ ...FreeLine.entries, priceCents: typedEuros(Price) });
+
+export function FreeLineSheet({
+  onAdd,
+  onClose,
+}: {
+  onAdd: (offer: Offer) => void;
+  onClose: () => void;
+}): ReactNode {
+  const say = useText(proposalText);
+  const { control, submit } = useSchemaForm(TypedFreeLine, {
+    label: '',
+    priceCents: '',
+    vatRate: 550,
+    allergens: null,
+  });
+  const add = submit((line) => {
+    onAdd(offerOfFreeLine(line));
+    onClose();
+  });
+  return (
+    <Sheet title={say.freeLine} onClose={onClose} footer={<Button label={say.addLine} onPress={add} />}>
+      <FormField control={control} name="label" label={say.label} />
+      <FormField control={control} name="priceCents" label={say.price} unit="€" inputMode="decimal" />
+      <Controller
+        control={control}
+        name="vatRate"
+        render={({ field }) => <VatPicker value={field.value} onChange={field.onChange} />}
+      />
+      <Controller
+        control={control}
+        name="allergens"
+        render={({ field }) => <AllergenPicker value={field.value} onChange={field.onChange} />}
+      />
+    </Sheet>
+  );
+}
