@@ -1,4 +1,7 @@
 import type { receiptOperations } from '@butcher/core/contract/receipts';
 import type { Handlers } from '../http/handlers.ts';
+import { readReceipt } from './read.ts';
 
-export const receiptHandlers: Handlers<typeof receiptOperations> = {};
+export const receiptHandlers: Handlers<typeof receiptOperations> = {
+  get_receipt: ({ receiptId }, { db, caller }) => db.asUser(caller, (tx) => readReceipt(tx, receiptId)),
+};

@@ -1,0 +1,28 @@
+import { describeReceipt, type ReceiptRow } from '@butcher/core/locales/receipt';
+import type { Language } from '@butcher/core/locales/text';
+import type { Transaction } from '../db/transaction.ts';
+import type { MailBlock } from '../mail/compose.ts';
+import { readReceipt } from './read.ts';
+
+const tableOf = (rows: ReceiptRow[]): MailBlock => ({
+  rows: rows.map(({ label, detail, amount }) => [detail ? `${label} (${detail})` : label, amount]),
+});
+
+/** The whole receipt, not a link to it: the mail must outlast the account. */
+export async function receiptMail(
+  tx: Transaction,
+  receiptId: string,
+  language: Language,
+): Promise<{ subject: string; blocks: MailBlock[] }> {
+  const receipt = describeReceipt(await readReceipt(tx, receiptId), language);
+  return {
+    subject: `${receipt.title} · ${receipt.shopName}`,
+    blocks: [
+      receipt.references.join('\n'),
+      tableOf([...receipt.goods, receipt.total]),
+      receipt.vatTitle,
+      tableOf(receipt.vat),
+      { smallPrint: receipt.seller.join('\n') },
+    ],
+  };
+}

@@ -1,0 +1,23 @@
+import type { Receipt } from '@butcher/core/contract/receipts';
+import { sql } from 'kysely';
+import type { Transaction } from '../db/transaction.ts';
+import { parisMoment } from '../time/paris.ts';
+
+const CORRECTED_RECEIPTS = sql<number[]>`array(
+  select earlier.number from receipts earlier
+  where receipts.kind = 'credit_note' and earlier.kind = 'receipt'
+    and earlier.order_id = receipts.order_id and earlier.issued_at <= receipts.issued_at
+  order by earlier.number
+)`;
+
+export async function readReceipt(tx: Transaction, receiptId: string): Promise<Receipt> {
+  const receipt = await tx
+    .selectFrom('receipts')
+    .innerJoin('orders', 'orders.id', 'receipts.orderId')
+    .select(['receipts.kind', 'receipts.number', 'issuedAt', 'orders.number as orderNumber'])
+    .select(['seller', 'lines', 'receipts.waivedCents', 'totalCents', 'vat'])
+    .select(CORRECTED_RECEIPTS.as('corrects'))
+    .where('receipts.id', '=', receiptId)
+    .executeTakeFirstOrThrow();
+  return { ...receipt, issuedAt: parisMoment(receipt.issuedAt) };
+}
