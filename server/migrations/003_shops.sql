@@ -40,6 +40,23 @@ grant update (name, address_text, lat, lng, photo_url, hours, phone, email, lega
 create policy listed on shops for select to butcher_user using (status = 'approved' or app.works_at(id));
 create policy owner_edits on shops for update to butcher_user using (owner_id = app.user_id());
 
+-- Printed posters carry the slug.
+create function private.refuse_new_slug() returns trigger language plpgsql as $$
+begin
+  raise insufficient_privilege using message = 'a shop''s slug never changes';
+end $$;
+create trigger slug_never_changes before update on shops
+for each row when (new.qr_slug <> old.qr_slug) execute function private.refuse_new_slug();
+
+-- A function, because a row rule that let staff pause the shop would let them edit its other columns too.
+create function app.pause_shop(shop uuid, is_paused boolean) returns void
+language plpgsql security definer set search_path = '' as $$
+begin
+  update public.shops set paused = is_paused where id = shop and app.works_at(shop);
+  if not found then raise insufficient_privilege; end if;
+end $$;
+grant execute on function app.pause_shop to butcher_user;
+
 create function app.owns(shop_id uuid) returns boolean language sql stable
 return exists (select from shops where id = shop_id and owner_id = app.user_id());
 grant execute on function app.owns to butcher_user;
@@ -52,13 +69,40 @@ create table shop_members (
 );
 create index on shop_members (shop_id);
 alter table shop_members enable row level security;
-grant select on shop_members to butcher_user;
+grant select, delete on shop_members to butcher_user;
 create policy colleagues on shop_members for select to butcher_user using (app.works_at(shop_id));
+create policy owner_removes_others on shop_members for delete to butcher_user
+using (profile_id <> app.user_id() and app.owns(shop_id));
+create policy staff_leave on shop_members for delete to butcher_user
+using (profile_id = app.user_id() and not app.owns(shop_id));
 
 create function private.members_of(shop uuid) returns uuid[] language plpgsql stable as $$
 begin
   return array(select profile_id from public.shop_members where shop_id = shop);
 end $$;
+
+create function private.announce_accounts(audience uuid[]) returns void language sql
+return private.announce(audience, '{"type": "account_changed"}');
+
+create function private.announce_shop() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  perform private.announce_accounts(private.members_of(new.id));
+  return null;
+end $$;
+create trigger announce after update of name, status, paused, payment_account on shops
+for each row execute function private.announce_shop();
+
+create function private.announce_membership() returns trigger
+language plpgsql security definer set search_path = '' as $$
+declare
+  member public.shop_members = coalesce(new, old);
+begin
+  perform private.announce_accounts(private.members_of(member.shop_id) || member.profile_id);
+  return null;
+end $$;
+create trigger announce after insert or delete on shop_members
+for each row execute function private.announce_membership();
 
 -- Opens a request: checks that the session still stands, then tells the row rules who is asking.
 create function app.enter(profile uuid, session uuid, at timestamptz) returns void

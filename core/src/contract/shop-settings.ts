@@ -1,3 +1,33 @@
+import * as v from 'valibot';
+import { Id, Nothing } from './fields.ts';
 import type { OperationGroup } from './operation.ts';
+import { ShopStatus } from './shops.ts';
+import { staffOperations } from './staff.ts';
 
-export const shopSettingsOperations = {} satisfies OperationGroup;
+export const SET_UP_STEPS = ['profile', 'hours', 'slots', 'catalog'] as const;
+export type SetUpStep = (typeof SET_UP_STEPS)[number];
+
+const ShopStanding = v.object({
+  status: ShopStatus,
+  paused: v.boolean(),
+  /** The operator has yet to record the account that the shop's payments go to. */
+  awaitsPaymentAccount: v.boolean(),
+  stepsLeft: v.array(v.picklist(SET_UP_STEPS)),
+});
+export type ShopStanding = v.InferOutput<typeof ShopStanding>;
+
+export const shopSettingsOperations = {
+  get_shop_standing: {
+    summary: 'Whether the shop takes orders, and what is left to set up.',
+    access: 'account',
+    input: v.object({ shopId: Id }),
+    output: ShopStanding,
+  },
+  pause_shop: {
+    summary: 'Pause or resume new orders. Any member may.',
+    access: 'account',
+    input: v.object({ shopId: Id, paused: v.boolean() }),
+    output: Nothing,
+  },
+  ...staffOperations,
+} satisfies OperationGroup;

@@ -1,0 +1,72 @@
+import type { ShopStanding } from '@butcher/core/contract/shop-settings';
+import { shopStatusText } from '@butcher/core/locales/shop-status';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { useRead, useWrite } from '../../api/hooks';
+import { useText } from '../../device/language';
+import { useWorkplace } from '../../navigation/workplace';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { Failure } from '../../ui/states';
+
+type Reason = keyof typeof shopStatusText.fr.reasons;
+
+function reasonForNoOrders({ status, paused, awaitsPaymentAccount, stepsLeft }: ShopStanding): Reason | null {
+  if (status !== 'approved') return status;
+  if (awaitsPaymentAccount) return 'paymentAccount';
+  if (paused) return 'paused';
+  return stepsLeft.includes('slots') ? 'noSlots' : null;
+}
+
+function ContactOperator(): ReactNode {
+  const say = useText(shopStatusText);
+  const email = useRead('get_service_info', {}).data?.operator?.contactEmail;
+  return (
+    email && (
+      <Button label={say.contact} look="link" onPress={() => void Linking.openURL(`mailto:${email}`)} />
+    )
+  );
+}
+
+function Resume(): ReactNode {
+  const { shopId } = useWorkplace();
+  const pause = useWrite('pause_shop');
+  return (
+    <>
+      <Failure error={pause.error} />
+      <Button
+        label={useText(shopStatusText).resume}
+        look="link"
+        writes
+        busy={pause.isPending}
+        onPress={() => pause.mutate({ shopId, paused: false })}
+      />
+    </>
+  );
+}
+
+/** Why no new order can come, with the way on. Nothing while orders can. */
+export function ShopStatusNotice(): ReactNode {
+  const say = useText(shopStatusText);
+  const navigation = useNavigation();
+  // The Shop tab has the set-up list and the pause switch just below.
+  const isShopTab = useRoute().name === 'ShopHome';
+  const { shopId, role } = useWorkplace();
+  const { data: standing } = useRead('get_shop_standing', { shopId }, { kept: true });
+  const reason = standing && reasonForNoOrders(standing);
+  if (!reason) return null;
+
+  const canSetUp = role === 'owner' && reason !== 'suspended' && standing.stepsLeft.length > 0;
+  function wayOn(): ReactNode {
+    if (reason === 'paused') return !isShopTab && <Resume />;
+    if (!canSetUp) return reason !== 'noSlots' && <ContactOperator />;
+    const showShopTab = (): void => navigation.navigate('Counter', { screen: 'ShopHome' });
+    return !isShopTab && <Button label={say.setUp} look="link" onPress={showShopTab} />;
+  }
+  return (
+    <Notice tone={reason === 'suspended' ? 'bad' : 'warn'} text={say.reasons[reason]}>
+      {wayOn()}
+    </Notice>
+  );
+}

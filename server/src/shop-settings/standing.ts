@@ -1,0 +1,45 @@
+import { ApiError } from '@butcher/core/contract/errors';
+import { SET_UP_STEPS, type SetUpStep } from '@butcher/core/contract/shop-settings';
+import { sql } from 'kysely';
+import { precompile } from '../db/precompile.ts';
+import type { Handler } from '../http/handlers.ts';
+import { takesOrders } from '../shops/storefront.ts';
+import { bookingDates, slotsOn } from '../slots/calendar.ts';
+import { SCHEDULE_COLUMNS } from '../slots/schedule.ts';
+
+const selectStanding = precompile((db, { shopId }: { shopId: string }) =>
+  db
+    .selectFrom('shops')
+    .select(['status', 'paused', 'paymentAccount', ...SCHEDULE_COLUMNS])
+    .select([
+      sql<boolean>`num_nulls(lat, phone, email, legal_name, registration_number) = 0`.as('hasProfile'),
+      sql<boolean>`exists (select from products where shop_id = ${shopId} and visible)
+        or exists (select from boxes where shop_id = ${shopId} and visible)`.as('hasCatalog'),
+    ])
+    .where('id', '=', shopId)
+    .where(sql<boolean>`app.works_at(id)`),
+);
+
+export const getShopStanding: Handler<'get_shop_standing'> = async (input, context) => {
+  const { db, caller, clock, gateway } = context;
+  const [shop] = await db.asUser(caller, (tx) => tx.rows(selectStanding(input)));
+  if (!shop) throw new ApiError('not_allowed');
+  const usualWeek = { ...shop, closedDates: [] };
+  const isDone: Record<SetUpStep, boolean> = {
+    profile: shop.hasProfile,
+    hours: shop.hours.length > 0,
+    slots: bookingDates(clock.now()).some((date) => !slotsOn(date, usualWeek).next().done),
+    catalog: shop.hasCatalog,
+  };
+  return {
+    status: shop.status,
+    paused: shop.paused,
+    awaitsPaymentAccount: !takesOrders({ ...shop, paused: false }, gateway),
+    stepsLeft: SET_UP_STEPS.filter((step) => !isDone[step]),
+  };
+};
+
+export const pauseShop: Handler<'pause_shop'> = async ({ shopId, paused }, { db, caller }) => {
+  await db.asUser(caller, (tx) => tx.queue(sql`select app.pause_shop(${shopId}, ${paused})`));
+  return {};
+};

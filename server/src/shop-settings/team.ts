@@ -1,0 +1,49 @@
+import type { Team, TeamMember } from '@butcher/core/contract/staff';
+import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Transaction } from '../db/transaction.ts';
+import type { Handler } from '../http/handlers.ts';
+import { readAccount } from '../sign-in/sessions.ts';
+
+/** For the owner only. One statement, so that somebody who is accepting is counted exactly once. */
+export const readTeam = (tx: Transaction, shopId: string, now: Date): Promise<Team> =>
+  tx
+    .selectFrom('shops')
+    .select([
+      jsonArrayFrom(
+        sql<TeamMember>`(
+          select * from app.team_of(shops.id) order by profile_id <> owner_id, display_name collate french
+        )`,
+      ).as('members'),
+      sql<string[]>`array(
+        select email from shop_invitations where shop_id = shops.id and expires_at > ${now} order by email
+      )`.as('invitedEmails'),
+    ])
+    .where('id', '=', shopId)
+    .where(sql<boolean>`owner_id = app.user_id()`)
+    .executeTakeFirstOrThrow();
+
+const endMembership = (tx: Transaction, shopId: string, profileId: string): Promise<unknown> =>
+  tx
+    .deleteFrom('shopMembers')
+    .where('shopId', '=', shopId)
+    .where('profileId', '=', profileId)
+    .returning('shopId')
+    .executeTakeFirstOrThrow();
+
+export const removeStaff: Handler<'remove_staff'> = async ({ shopId, email }, { db, caller, clock }) => {
+  await db.asUser(caller, async (tx) => {
+    // First, so that an acceptance under way is either stopped or waited for.
+    tx.queue(tx.deleteFrom('shopInvitations').where('shopId', '=', shopId).where('email', '=', email));
+    const { members } = await readTeam(tx, shopId, clock.now());
+    const member = members.find((each) => each.email === email);
+    if (member) await endMembership(tx, shopId, member.profileId);
+  });
+  return {};
+};
+
+export const leaveShop: Handler<'leave_shop'> = async ({ shopId }, context) => {
+  const { db, caller } = context;
+  await db.asUser(caller, (tx) => endMembership(tx, shopId, caller.profileId));
+  return readAccount(context, caller);
+};
