@@ -60,6 +60,22 @@ grant insert, update (
 ) on orders to butcher_clerk;
 create policy parties on orders to butcher_user using (app.is_party(customer_id, shop_id));
 
+create policy placed_by_customer on orders as restrictive for insert to butcher_clerk
+with check (customer_id = app.user_id());
+
+-- Whether a new row names its order's true parties. Before the order exists, only its customer may add one.
+create function app.fits_order(wanted_order uuid, customer uuid, shop uuid) returns boolean
+language plpgsql stable security definer set search_path = '' as $$
+begin
+  return coalesce(
+    (select customer_id = customer and shop_id = shop from public.orders where id = wanted_order),
+    customer = app.user_id()
+  );
+end $$;
+grant execute on function app.fits_order to butcher_user;
+create policy fits_order on slot_bookings as restrictive for insert to butcher_clerk
+with check (app.fits_order(order_id, customer_id, shop_id));
+
 -- An order keeps each party readable to the other, even once the shop is suspended.
 create function app.shares_order(customer uuid, shops uuid[]) returns boolean
 language plpgsql stable security definer set search_path = '' cost 1000 as $$
@@ -127,6 +143,8 @@ alter table order_lines enable row level security;
 grant select on order_lines to butcher_user;
 grant insert, delete on order_lines to butcher_clerk;
 create policy parties on order_lines to butcher_user using (app.is_party(customer_id, shop_id));
+create policy fits_order on order_lines as restrictive for insert to butcher_clerk
+with check (app.fits_order(order_id, customer_id, shop_id));
 
 create table order_events (
   id bigint generated always as identity,
@@ -147,6 +165,8 @@ alter table order_events enable row level security;
 grant select on order_events to butcher_user;
 grant insert on order_events to butcher_clerk;
 create policy parties on order_events to butcher_user using (app.is_party(customer_id, shop_id));
+create policy fits_order on order_events as restrictive for insert to butcher_clerk
+with check (app.fits_order(order_id, customer_id, shop_id));
 
 create table pickup_codes (
   order_id uuid primary key references orders,

@@ -44,6 +44,8 @@ alter table payment_operations enable row level security;
 grant select (id, order_id, customer_id, shop_id, kind, status, ended_at) on payment_operations to butcher_user;
 grant select, insert, update (abandoned, due_at) on payment_operations to butcher_clerk;
 create policy parties on payment_operations to butcher_user using (app.is_party(customer_id, shop_id));
+create policy fits_order on payment_operations as restrictive for insert to butcher_clerk
+with check (app.fits_order(order_id, customer_id, shop_id));
 
 create table ledger (
   id bigint generated always as identity,
@@ -68,3 +70,5 @@ alter table ledger enable row level security;
 grant select on ledger to butcher_user;
 grant insert on ledger to butcher_clerk;
 create policy parties on ledger to butcher_user using (app.is_party(customer_id, shop_id));
+create policy fits_order on ledger as restrictive for insert to butcher_clerk
+with check (app.fits_order(order_id, customer_id, shop_id) and kind = 'waiver' and app.works_at(shop_id));

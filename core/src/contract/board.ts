@@ -1,13 +1,38 @@
 import * as v from 'valibot';
-import { Id, ParisDate } from './fields.ts';
+import { Count, Id, line, ParisDate } from './fields.ts';
 import type { OperationGroup } from './operation.ts';
+import { OrderLine } from './order-lines.ts';
 import { OrderSummary } from './orders.ts';
+
+const Board = v.object({ today: ParisDate, orders: v.array(OrderSummary) });
+export type Board = v.InferOutput<typeof Board>;
+
+const OrderToCut = v.object({ ...OrderSummary.entries, lines: v.array(OrderLine) });
+export type OrderToCut = v.InferOutput<typeof OrderToCut>;
 
 export const boardOperations = {
   get_board: {
     summary: 'A shop’s open orders and those collected for today, by pickup time.',
     access: 'account',
     input: v.object({ shopId: Id }),
-    output: v.object({ today: ParisDate, orders: v.array(OrderSummary) }),
+    output: Board,
+  },
+  find_orders: {
+    summary: 'Any order of a shop by its number, or one of its latest thousand by the customer’s name.',
+    access: 'account',
+    input: v.object({ shopId: Id, query: line(1, 100) }),
+    output: Board,
+  },
+  get_cutting_list: {
+    summary:
+      'The paid orders still in the shop for one day, which is the next that has any unless it is given.',
+    access: 'account',
+    input: v.object({ shopId: Id, date: v.optional(ParisDate) }),
+    output: v.object({
+      today: ParisDate,
+      date: ParisDate,
+      days: v.array(v.object({ date: ParisDate, orderCount: Count })),
+      orders: v.array(OrderToCut),
+    }),
   },
 } satisfies OperationGroup;

@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 import { ALLERGENS, SECTIONS } from '../rules/catalog.ts';
 import { LIMITS } from '../rules/limits.ts';
-import { Count, Id, integer, line, Name, ParisDate, VatRate } from './fields.ts';
+import { Count, Id, integer, line, listOf, Name, ParisDate, VatRate } from './fields.ts';
 import type { OperationGroup } from './operation.ts';
 import { Shop } from './shops.ts';
 
 /** An empty list says "none"; null says "not stated". */
-export const Allergens = v.nullable(v.pipe(v.array(v.picklist(ALLERGENS)), v.maxLength(ALLERGENS.length)));
+export const Allergens = v.nullable(listOf(v.picklist(ALLERGENS), 0, ALLERGENS.length));
 
 export const BoxContent = v.object({
   label: Name,

@@ -1,7 +1,19 @@
 import * as v from 'valibot';
 import { LIMITS } from '../rules/limits.ts';
 import { Allergens } from './catalog.ts';
-import { cents, Count, Id, integer, Name, Note, orBlank, Price, SixDigits, VatRate } from './fields.ts';
+import {
+  cents,
+  Count,
+  Id,
+  integer,
+  listOf,
+  Name,
+  Note,
+  orBlank,
+  Price,
+  SixDigits,
+  VatRate,
+} from './fields.ts';
 import type { Operation, OperationGroup } from './operation.ts';
 import { BasketLine, linesOf } from './order-lines.ts';
 import { AboutOrder, AboutOrderVersion, Order } from './orders.ts';
@@ -27,7 +39,7 @@ export type Weighing = v.InferOutput<typeof Weighing>;
 
 const Weights = v.object({
   ...AboutOrderVersion.entries,
-  lines: v.pipe(v.array(Weighing), v.maxLength(LIMITS.basketLines)),
+  lines: listOf(Weighing, 0, LIMITS.basketLines),
 });
 
 const onOrder = <Input extends Operation['input']>(

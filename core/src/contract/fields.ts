@@ -37,6 +37,20 @@ export const orBlank = <Output>(
     null,
   );
 
+/** The length is checked before any item is, so that a huge list is refused at once. */
+export const listOf = <Input, Output>(
+  item: v.GenericSchema<Input, Output>,
+  min: number,
+  max: number,
+): v.GenericSchema<Input[], Output[]> =>
+  v.lazy((input) =>
+    v.pipe(
+      v.array(Array.isArray(input) && input.length > max ? v.any() : item),
+      v.minLength(min),
+      v.maxLength(max),
+    ),
+  );
+
 export const integer = (min: number, max: number): v.GenericSchema<number> =>
   v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 

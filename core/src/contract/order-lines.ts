@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { LIMITS } from '../rules/limits.ts';
 import { Allergens, BoxContent } from './catalog.ts';
-import { Count, Id, integer, line, orBlank, VatRate } from './fields.ts';
+import { Count, Id, integer, line, listOf, orBlank, VatRate } from './fields.ts';
 
 const Measure = v.picklist(['pieces', 'grams', 'guests']);
 export type Measure = v.InferOutput<typeof Measure>;
@@ -49,5 +49,4 @@ export type BasketLine = v.InferOutput<typeof BasketLine>;
 
 export const linesOf = <Input, Output>(
   schema: v.GenericSchema<Input, Output>,
-): v.GenericSchema<Input[], Output[]> =>
-  v.pipe(v.array(schema), v.minLength(1), v.maxLength(LIMITS.basketLines));
+): v.GenericSchema<Input[], Output[]> => listOf(schema, 1, LIMITS.basketLines);

@@ -1,8 +1,13 @@
-import { defineText } from './text.ts';
+import { countEn, countFr, defineText } from './text.ts';
 
 export const boardText = defineText({
   fr: {
     title: 'Commandes',
+    search: 'Numéro ou nom du client',
+    nothingFound: 'Aucune commande à ce numéro ou à ce nom.',
+    cuttingList: 'Liste de découpe',
+    seeNew: (count: number) => `Voir ${countFr(count, 'nouvelle commande', 'nouvelles commandes')}`,
+    tapForSound: 'Touchez l’écran pour activer la sonnerie.',
     columns: {
       requests: { name: 'Demandes', short: 'Demandes', empty: 'Aucune demande en attente.' },
       toPrepare: {
@@ -16,6 +21,11 @@ export const boardText = defineText({
   },
   en: {
     title: 'Orders',
+    search: 'Number or customer’s name',
+    nothingFound: 'No order by that number or name.',
+    cuttingList: 'Cutting list',
+    seeNew: (count) => `See ${countEn(count, 'new order')}`,
+    tapForSound: 'Touch the screen to turn the ring on.',
     columns: {
       requests: { name: 'Requests', short: 'Requests', empty: 'No request is waiting.' },
       toPrepare: {

@@ -4,7 +4,9 @@ import { requireRole } from '../db/access.ts';
 import { precompile } from '../db/precompile.ts';
 import type { Handlers } from '../http/handlers.ts';
 import { orderSummaries, summaryOf } from '../orders/views.ts';
-import { addDays, parisDate, parisInstant } from '../time/paris.ts';
+import { parisDate, parisDay } from '../time/paris.ts';
+import { getCuttingList } from './cutting-list.ts';
+import { findOrders } from './search.ts';
 
 const selectBoard = precompile((_, { shopId, since, until }: { shopId: string; since: Date; until: Date }) =>
   orderSummaries
@@ -22,12 +24,13 @@ const selectBoard = precompile((_, { shopId, since, until }: { shopId: string; s
 );
 
 export const boardHandlers: Handlers<typeof boardOperations> = {
+  find_orders: findOrders,
+  get_cutting_list: getCuttingList,
   async get_board({ shopId }, { db, caller, clock }) {
     const now = clock.now();
     const today = parisDate(now);
-    const day = { since: parisInstant(today), until: parisInstant(addDays(today, 1)) };
     const [rows] = await db.asUser(caller, (tx) =>
-      Promise.all([tx.rows(selectBoard({ shopId, ...day })), requireRole(tx, shopId, 'staff')]),
+      Promise.all([tx.rows(selectBoard({ shopId, ...parisDay(today) })), requireRole(tx, shopId, 'staff')]),
     );
     return { today, orders: rows.map((row) => summaryOf(row, 'shop', now)) };
   },

@@ -7,7 +7,7 @@ import { openDesk, OrderChange, type OrderDesk } from './model/order-change.ts';
 import { sendOperation } from './money/send.ts';
 import { viewOrder } from './views.ts';
 
-interface Request {
+export interface ActionRequest {
   orderId: string;
   side: Side;
   /** Null for what is allowed in every state. */
@@ -19,7 +19,7 @@ interface Request {
 /** Begins a change, provided that the order is the actor's and stands as they think it does. */
 export function beginChange(
   desk: OrderDesk,
-  { action, version }: Pick<Request, 'action' | 'version'>,
+  { action, version }: Pick<ActionRequest, 'action' | 'version'>,
 ): OrderChange {
   const { stored, actor, now } = desk;
   if (!stored || !actor) throw new ApiError('not_allowed');
@@ -35,7 +35,7 @@ export function beginChange(
 /** The way of every action on an order: lock, check, change, commit; then move any money, and answer. */
 export async function act(
   context: Context,
-  request: Request,
+  request: ActionRequest,
   apply: (change: OrderChange) => Promise<void> | void,
 ): Promise<Order> {
   const { db, caller, clock } = context;

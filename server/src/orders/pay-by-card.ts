@@ -41,12 +41,15 @@ export function refuseCharge(
   throw new ApiError(code, { amountCents, ...(intent && { estimateCents: estimateOf(intent.lines) }) });
 }
 
-async function abandonChallenge(context: Context, column: 'id' | 'orderId', id: string): Promise<boolean> {
+async function abandonChallenge(
+  context: Context,
+  which: { orderId: string } | { id: string; customerId: string },
+): Promise<boolean> {
   const abandoned = await context.db.asClerk(context.caller, (tx) =>
     tx
       .updateTable('paymentOperations')
       .set({ abandoned: true })
-      .where(column, '=', id)
+      .where((eb) => eb.and(which))
       .where('endedAt', 'is', null)
       .where('status', '=', 'waiting')
       .where('kind', 'in', CARD_KINDS)
@@ -58,7 +61,7 @@ async function abandonChallenge(context: Context, column: 'id' | 'orderId', id: 
 }
 
 export const abandonPayment: Handler<'abandon_payment'> = async ({ sessionId }, context) => {
-  await abandonChallenge(context, 'id', sessionId);
+  await abandonChallenge(context, { id: sessionId, customerId: context.caller.profileId });
   return {};
 };
 
@@ -72,7 +75,7 @@ export async function pastChallenge<Result>(
     return await attempt();
   } catch (error) {
     const isBlocked = error instanceof ApiError && error.code === 'payment_in_progress';
-    if (isBlocked && (await abandonChallenge(context, 'orderId', orderId))) return attempt();
+    if (isBlocked && (await abandonChallenge(context, { orderId }))) return attempt();
     throw error;
   }
 }

@@ -19,6 +19,10 @@ import { linesOfOrder, WHOLE_LINES } from './model/store.ts';
 const ofOrder = expressionBuilder<DB, 'orders'>();
 const shopOfOrder = ofOrder.selectFrom('shops').whereRef('shops.id', '=', 'orders.shopId');
 
+const SHOP_NAME = jsonObjectFrom(shopOfOrder.select(['shops.id', 'qrSlug', 'name']))
+  .$notNull()
+  .as('shop');
+
 const headlines = queryBuilder
   .selectFrom('orders')
   .select(['orders.id', 'number', 'kind', 'state', 'slotStart', 'guests', 'estimateCents', 'finalCents'])
@@ -41,9 +45,7 @@ const headlines = queryBuilder
 
 /** The start of every list of orders: add a filter and an order, run it with `tx.rows`, map with `summaryOf`. */
 export const orderSummaries = headlines.select([
-  jsonObjectFrom(shopOfOrder.select(['shops.id', 'qrSlug', 'name']))
-    .$notNull()
-    .as('shop'),
+  SHOP_NAME,
   jsonArrayFrom(
     linesOfOrder.select([
       'label',
@@ -56,6 +58,8 @@ export const orderSummaries = headlines.select([
     ]),
   ).as('lines'),
 ]);
+
+export const ordersWithWholeLines = headlines.select([SHOP_NAME, WHOLE_LINES]);
 
 export const summaryOf = (
   row: InferResult<typeof orderSummaries>[number],

@@ -1,11 +1,10 @@
 import pTimeout from 'p-timeout';
 import type { GatewayCall, Payment, PaymentGateway } from '../ports/payment-gateway.ts';
-import { after, HOUR, MINUTE, SECOND } from '../time/durations.ts';
+import { after, HOUR, SECOND } from '../time/durations.ts';
 import type { PaymentOperation } from './operation.ts';
 
 /** A provider may forget a key after 24 hours, and a repeat would then charge again. */
 export const REPEATABLE_FOR = 12 * HOUR;
-const CHALLENGE_LIFETIME = 30 * MINUTE;
 
 /** Two calls in a row still fit in the 15 seconds that the app waits. */
 export const withDeadline = <Answer>(call: Promise<Answer>): Promise<Answer> =>
@@ -39,8 +38,7 @@ async function charge(gateway: PaymentGateway, operation: PaymentOperation, now:
     ? gateway[kind === 'hold' ? 'authorize' : 'sale']({ ...call, amountCents, method, language })
     : lookUp(gateway, operation));
 
-  const isGivenUp = operation.abandoned || now >= after(operation.createdAt, CHALLENGE_LIFETIME);
-  if (payment?.status === 'action_required' && isGivenUp) {
+  if (payment?.status === 'action_required' && operation.abandoned) {
     payment = await gateway.void({ ...call, key: `${call.key}:abandon`, paymentId: payment.id });
   }
 

@@ -36,6 +36,11 @@ export function parisInstant(date: string, minutes = 0): Date {
 export const addDays = (date: string, days: number): string =>
   new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
 
+export const parisDay = (date: string): { since: Date; until: Date } => ({
+  since: parisInstant(date),
+  until: parisInstant(addDays(date, 1)),
+});
+
 /** Both ends included. */
 export function datesBetween(first: string, last: string): string[] {
   const length = (Date.parse(last) - Date.parse(first)) / DAY + 1;

@@ -16,7 +16,7 @@ type Hold = Pick<OrderRecord, 'paymentRef' | 'authorizedCents' | 'holdExpiresAt'
  */
 export async function applyHold(
   desk: OrderDesk,
-  { orderId, customerId, shopId, createdAt }: PaymentOperation,
+  { orderId, customerId, shopId, createdAt, abandoned }: PaymentOperation,
   intent: HoldIntent,
   hold: Hold,
 ): Promise<void> {
@@ -25,6 +25,8 @@ export async function applyHold(
   if (stored?.order.state !== intent.from?.state || stored?.order.version !== intent.from?.version) {
     throw new ApiError('order_changed');
   }
+  // Whoever gave it up may be voiding it at this very moment.
+  if (abandoned) throw new ApiError('payment_session_expired');
   const isEdit = stored?.order.state === 'paid';
   if (slotStart <= now && !isEdit) throw new ApiError('slot_unavailable');
   await requireApprovedShop(tx, shopId);

@@ -1,12 +1,14 @@
+import { sql } from 'kysely';
 import { validate as isUuid } from 'uuid';
 import { nextTry } from '../../jobs/retry.ts';
 import type { Job } from '../../jobs/runner.ts';
 import { REPEATABLE_FOR } from '../../payments/gateway-calls.ts';
 import type { Services } from '../../services.ts';
-import { before, SECOND } from '../../time/durations.ts';
+import { before, MINUTE, SECOND } from '../../time/durations.ts';
 import { sendOperation } from './send.ts';
 
 const BATCH = 20;
+const CHALLENGE_LIFETIME = 30 * MINUTE;
 
 /** Finishes the operations whose reply was lost, whose server died, or that wait on somebody else. */
 export const recoverPayments: Job = {
@@ -28,6 +30,7 @@ export const recoverPayments: Job = {
         .updateTable('paymentOperations')
         .set((eb) => ({
           dueAt: nextTry(now),
+          abandoned: sql<boolean>`abandoned or (action_url is not null and created_at <= ${before(now, CHALLENGE_LIFETIME)})`,
           status: eb
             .case()
             .when(eb('status', '=', 'pending').and('createdAt', '<=', before(now, REPEATABLE_FOR)))

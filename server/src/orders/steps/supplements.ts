@@ -1,19 +1,19 @@
 import { ApiError } from '@butcher/core/contract/errors';
-import type { Order, OrderAction } from '@butcher/core/contract/orders';
+import type { Order } from '@butcher/core/contract/orders';
 import type { Context, Handler } from '../../http/handlers.ts';
-import { act, beginChange } from '../act.ts';
+import { act, beginChange, type ActionRequest } from '../act.ts';
 import type { OrderChange } from '../model/order-change.ts';
 import { settle } from '../model/settlement.ts';
 import { pastChallenge, payByCard } from '../pay-by-card.ts';
 
-/** A shop's action that changes what is due, which cannot happen while the customer is paying it. */
-export const changeAmountDue = (
+/** An action on what is due, which cannot happen while the customer may be paying it. */
+export const actOnAmountDue = (
   context: Context,
-  request: { orderId: string; version: number; action: OrderAction },
+  request: ActionRequest,
   apply: (change: OrderChange) => void,
 ): Promise<Order> =>
   pastChallenge(context, request.orderId, () =>
-    act(context, { ...request, side: 'shop' }, (change) => {
+    act(context, request, (change) => {
       if (change.desk.books.inFlight?.kind === 'sale') throw new ApiError('payment_in_progress');
       apply(change);
     }),
@@ -26,15 +26,14 @@ export const approveSupplement: Handler<'approve_supplement'> = ({ orderId, paym
   });
 
 export const refuseSupplement: Handler<'refuse_supplement'> = ({ orderId }, context) =>
-  act(context, { orderId, side: 'customer', action: 'refuse_supplement' }, (change) => {
-    change.desk.books.abandonCardPayment();
+  actOnAmountDue(context, { orderId, side: 'customer', action: 'refuse_supplement' }, (change) => {
     change.update({ supplementStatus: 'refused' });
     change.record('supplement_refused', { amountCents: change.order.supplementCents });
     change.notify('shop', 'supplement_refused');
   });
 
 export const waiveSupplement: Handler<'waive_supplement'> = (input, context) =>
-  changeAmountDue(context, { ...input, action: 'waive_supplement' }, (change) => {
+  actOnAmountDue(context, { ...input, side: 'shop', action: 'waive_supplement' }, (change) => {
     const amountCents = change.order.supplementCents ?? 0;
     change.revise({ supplementStatus: 'waived', waivedCents: change.order.waivedCents + amountCents });
     change.record('supplement_waived', { amountCents });

@@ -9,7 +9,7 @@ import { act } from '../act.ts';
 import { cancel } from '../model/cancellation.ts';
 import type { OrderChange } from '../model/order-change.ts';
 import { settle } from '../model/settlement.ts';
-import { changeAmountDue } from './supplements.ts';
+import { actOnAmountDue } from './supplements.ts';
 
 function weighed(lines: readonly OrderLine[], weighings: readonly Weighing[]): OrderLine[] {
   if (weighings.some(({ lineId }) => !lines.some((line) => line.id === lineId)))
@@ -47,7 +47,7 @@ function priced(line: OrderLine, index: number): OrderLine & { finalCents: numbe
 }
 
 export const finalizeOrder: Handler<'finalize_order'> = (input, context) =>
-  changeAmountDue(context, { ...input, action: 'finalize_order' }, (change) => {
+  actOnAmountDue(context, { ...input, side: 'shop', action: 'finalize_order' }, (change) => {
     const drafts = weighed(change.lines, input.lines);
     const lines = drafts.map(priced);
     const finalCents = sum(lines.map((line) => line.finalCents));

@@ -1,0 +1,45 @@
+import { sql } from 'kysely';
+import { requireRole } from '../db/access.ts';
+import { precompile } from '../db/precompile.ts';
+import type { Handler } from '../http/handlers.ts';
+import { ordersWithWholeLines, summaryOf } from '../orders/views.ts';
+import { parisDate, parisDay } from '../time/paris.ts';
+
+const IS_PAID_AND_IN_SHOP = sql<boolean>`closed_at is null and state in ('paid', 'preparing', 'ready')`;
+
+const selectDay = precompile((_, { shopId, since, until }: { shopId: string; since: Date; until: Date }) =>
+  ordersWithWholeLines
+    .where('shopId', '=', shopId)
+    .where('slotStart', '>=', since)
+    .where('slotStart', '<', until)
+    .where(IS_PAID_AND_IN_SHOP)
+    .orderBy('slotStart')
+    .orderBy('number'),
+);
+
+export const getCuttingList: Handler<'get_cutting_list'> = ({ shopId, ...asked }, { db, caller, clock }) =>
+  db.asUser(caller, async (tx) => {
+    const now = clock.now();
+    const today = parisDate(now);
+    const [pickups] = await Promise.all([
+      tx
+        .selectFrom('orders')
+        .select('slotStart')
+        .where('shopId', '=', shopId)
+        .where(IS_PAID_AND_IN_SHOP)
+        .orderBy('slotStart')
+        .execute(),
+      requireRole(tx, shopId, 'staff'),
+    ]);
+    const days = [...Map.groupBy(pickups, ({ slotStart }) => parisDate(slotStart))].map(
+      ([date, { length }]) => ({ date, orderCount: length }),
+    );
+    const date = asked.date ?? days.find((day) => day.date >= today)?.date ?? today;
+    const rows = await tx.rows(selectDay({ shopId, ...parisDay(date) }));
+    return {
+      today,
+      date,
+      days,
+      orders: rows.map((row) => ({ ...summaryOf(row, 'shop', now), lines: row.lines })),
+    };
+  });
