@@ -1,7 +1,16 @@
 import type { notificationOperations } from '@butcher/core/contract/notifications';
 import type { Handlers } from '../http/handlers.ts';
 import type { Job } from '../jobs/runner.ts';
+import { registerDevice, setPushEnabled, unregisterDevice } from './devices.ts';
+import { listNotifications, listUnreadNotifications, markNotificationsRead } from './inbox.ts';
 
-export const notificationHandlers: Handlers<typeof notificationOperations> = {};
+export const notificationHandlers: Handlers<typeof notificationOperations> = {
+  list_notifications: listNotifications,
+  list_unread_notifications: listUnreadNotifications,
+  mark_notifications_read: markNotificationsRead,
+  set_push_enabled: setPushEnabled,
+  register_device: registerDevice,
+  unregister_device: unregisterDevice,
+};
 
 export const notificationJobs: Job[] = [];

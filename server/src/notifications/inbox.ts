@@ -1,0 +1,95 @@
+import { MOST_UNREAD_LISTED, type Notification } from '@butcher/core/contract/notifications';
+import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
+import { precompile } from '../db/precompile.ts';
+import type { Context, Handler } from '../http/handlers.ts';
+import { parisDate, parisMoment } from '../time/paris.ts';
+
+const PAGE_SIZE = 30;
+const OWN_INBOXES = sql`app.shop_ids() || app.user_id()`;
+
+// The gateway's answer, which has no actor, is what makes these two.
+const OWN_DOING = sql<boolean>`app.user_id() is not distinct from
+  case when event in ('new_order', 'supplement_approved') then orders.customer_id else actor_id end`;
+
+type Row = Omit<Notification, 'at'> & { createdAt: Date };
+
+const newest = (
+  limit: number,
+  filter: RawBuilder<unknown>,
+): ((page: { before: number }) => CompiledQuery<Row>) =>
+  precompile((db, { before }: { before: number }) =>
+    db
+      .selectFrom('notifications')
+      .innerJoin('orders', 'orders.id', 'orderId')
+      .select([
+        'notifications.id',
+        'event',
+        'side',
+        'orderId',
+        'number as orderNumber',
+        'notifications.createdAt',
+      ])
+      .select([
+        sql<string>`(select name from shops where id = orders.shop_id)`.as('shopName'),
+        sql<string>`(select display_name from profiles where id = orders.customer_id)`.as('customerName'),
+        sql<boolean>`read_at is not null`.as('read'),
+        OWN_DOING.as('ownDoing'),
+      ])
+      // One short index range for each inbox, however long its past.
+      .where(
+        sql<boolean>`notifications.id = any (array(
+          select id from unnest(${OWN_INBOXES}) as inbox, lateral (
+            select id from notifications where inbox_id = inbox and id < ${before} and ${filter}
+            order by id desc limit ${sql.lit(limit)}
+          ) as latest
+          order by id desc limit ${sql.lit(limit)}
+        ))`,
+      )
+      .orderBy('notifications.id', 'desc'),
+  );
+
+const selectPage = newest(PAGE_SIZE + 1, sql`true`);
+const selectUnread = newest(MOST_UNREAD_LISTED, sql`read_at is null`)({ before: Number.MAX_SAFE_INTEGER });
+
+async function read({ db, caller }: Context, query: CompiledQuery<Row>): Promise<Notification[]> {
+  const rows = await db.asUser(caller, (tx) => tx.rows(query));
+  return rows.map(({ createdAt, ...row }) => ({ ...row, at: parisMoment(createdAt) }));
+}
+
+export const listNotifications: Handler<'list_notifications'> = async (
+  { before = Number.MAX_SAFE_INTEGER },
+  context,
+) => {
+  const rows = await read(context, selectPage({ before }));
+  const notifications = rows.slice(0, PAGE_SIZE);
+  const last = notifications.at(-1);
+  const nextBefore = last && rows.length > PAGE_SIZE ? last.id : null;
+  return { today: parisDate(context.clock.now()), notifications, nextBefore };
+};
+
+export const listUnreadNotifications: Handler<'list_unread_notifications'> = async (_, context) => ({
+  notifications: await read(context, selectUnread),
+});
+
+export const markNotificationsRead: Handler<'mark_notifications_read'> = async (
+  { ids },
+  { db, caller, clock },
+) => {
+  await db.asUser(caller, (tx) => {
+    // Locked in the same order as by the delivery job, so that the two cannot deadlock.
+    const unread = tx
+      .selectFrom('notifications')
+      .select('id')
+      .where(sql<boolean>`inbox_id = any (${OWN_INBOXES}) and inbox_id is not null and read_at is null`)
+      .$if(ids !== undefined, (query) => query.where(sql<boolean>`id = any (${ids})`))
+      .orderBy('id')
+      .forNoKeyUpdate();
+    tx.queue(
+      tx
+        .updateTable('notifications')
+        .set({ readAt: clock.now() })
+        .where(sql<boolean>`id = any (array${unread})`),
+    );
+  });
+  return {};
+};
