@@ -1,12 +1,11 @@
 import type { photoOperations } from '@butcher/core/contract/photos';
 import type { Handlers } from '../http/handlers.ts';
 import type { Job } from '../jobs/runner.ts';
-import type { FastifyInstance } from 'fastify';
-import type { Services } from '../services.ts';
+import { deleteUnusedPhotos, removeDeletedPhotoFiles } from './sweep.ts';
+import { uploadPhoto } from './upload.ts';
 
-export const photoHandlers: Handlers<typeof photoOperations> = {};
+export const photoHandlers: Handlers<typeof photoOperations> = { upload_photo: uploadPhoto };
 
-export const photoJobs: Job[] = [];
+export const photoJobs: Job[] = [deleteUnusedPhotos, removeDeletedPhotoFiles];
 
-export const servePhotos: (http: FastifyInstance, services: Services) => Promise<void> = () =>
-  Promise.resolve();
+export { servePhotos } from './serve.ts';

@@ -1,0 +1,38 @@
+import type { Side } from '@butcher/core/contract/fields';
+import { CHAT_LIMITS } from '@butcher/core/rules/chat';
+import { onSide } from '../db/access.ts';
+import type { Transaction } from '../db/transaction.ts';
+import type { Parties } from '../payments/operation.ts';
+import { after, DAY } from '../time/durations.ts';
+
+interface Conversation {
+  parties: Parties;
+  /** False a week after the order ended, or once its customer has deleted their account. */
+  isOpen: boolean;
+}
+
+/** Refuses whoever is not on that side of the order. A null side stands for either. */
+export async function findConversation(
+  tx: Transaction,
+  { orderId, side }: { orderId: string; side: Side | null },
+  now: Date,
+): Promise<Conversation> {
+  const { closedAt, deletedAt, ...parties } = await tx
+    .selectFrom('orders')
+    .select((eb) => [
+      'id as orderId',
+      'customerId',
+      'shopId',
+      'closedAt',
+      eb
+        .selectFrom('profiles')
+        .select('deletedAt')
+        .whereRef('profiles.id', '=', 'customerId')
+        .as('deletedAt'),
+    ])
+    .where('id', '=', orderId)
+    .where(onSide('orders', side))
+    .executeTakeFirstOrThrow();
+  const isOver = closedAt !== null && after(closedAt, CHAT_LIMITS.daysOpenAfterOrder * DAY) <= now;
+  return { parties, isOpen: !isOver && deletedAt === null };
+}

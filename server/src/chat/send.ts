@@ -1,0 +1,54 @@
+import { ApiError } from '@butcher/core/contract/errors';
+import type { ValidInputOf } from '@butcher/core/contract/operations';
+import { CHAT_LIMITS } from '@butcher/core/rules/chat';
+import type { Transaction } from '../db/transaction.ts';
+import type { Handler } from '../http/handlers.ts';
+import { recordNotices } from '../notifications/record.ts';
+import { requireChatPhoto } from '../photos/references.ts';
+import { before, MINUTE } from '../time/durations.ts';
+import { findConversation } from './conversation.ts';
+import { MESSAGE_COLUMNS, messageOf } from './messages.ts';
+
+type NewMessage = ValidInputOf<'send_message'> & { senderId: string; createdAt: Date };
+
+/** Counts stored messages rather than calls, so that trying again on a bad connection costs nothing. */
+async function requireRoom(tx: Transaction, message: NewMessage): Promise<void> {
+  const { orderId, side, senderId, createdAt } = message;
+  const counting = tx.selectFrom('messages').select(({ fn }) => fn.countAll<number>().as('count'));
+  const [fromSide, lately] = await Promise.all([
+    counting.where('orderId', '=', orderId).where('side', '=', side).executeTakeFirstOrThrow(),
+    counting
+      .where('senderId', '=', senderId)
+      .where('createdAt', '>', before(createdAt, 15 * MINUTE))
+      .executeTakeFirstOrThrow(),
+  ]);
+  const limit = CHAT_LIMITS.messagesPerSide;
+  if (fromSide.count >= limit) throw new ApiError('limit_reached', { limit });
+  if (lately.count >= CHAT_LIMITS.messagesPerQuarterHour) throw new ApiError('rate_limited');
+}
+
+export const sendMessage: Handler<'send_message'> = (input, { db, caller, clock }) =>
+  db.asClerk(caller, async (tx) => {
+    const { id, orderId, side } = input;
+    // One at a time, so that no message appears behind one that has already been read.
+    tx.lock(`chat ${orderId}`);
+    const [{ parties, isOpen }, earlier] = await Promise.all([
+      findConversation(tx, input, clock.now()),
+      tx
+        .selectFrom('messages')
+        .select(MESSAGE_COLUMNS)
+        .where((eb) => eb.and({ orderId, id }))
+        .executeTakeFirst(),
+    ]);
+    if (earlier?.senderId === caller.profileId) return messageOf(earlier);
+    if (earlier) throw new ApiError('invalid_input', { fields: { id: { rule: 'duplicate' } } });
+    if (!isOpen) throw new ApiError('chat_closed');
+
+    const message = { ...input, ...parties, senderId: caller.profileId, createdAt: clock.now() };
+    await Promise.all([requireRoom(tx, message), requireChatPhoto(tx, message)]);
+    const addressee = side === 'shop' ? 'customer' : 'shop';
+    recordNotices(tx, parties, [{ side: addressee, event: 'new_message' }], message.createdAt);
+    return messageOf(
+      await tx.insertInto('messages').values(message).returning(MESSAGE_COLUMNS).executeTakeFirstOrThrow(),
+    );
+  });

@@ -1,0 +1,57 @@
+import { sql } from 'kysely';
+import type { Job } from '../jobs/runner.ts';
+import { before, DAY, MINUTE } from '../time/durations.ts';
+import { removePhoto } from './files.ts';
+import { lockPhoto } from './references.ts';
+
+const BATCH = 100;
+
+/** Time to finish the form or the message that a photo was uploaded for. */
+const GRACE = DAY;
+
+const isUnused = sql<boolean>`not exists (
+  select from messages where order_id = photos.order_id and image_url = photos.url
+  union all select from shops where id = photos.shop_id and photo_url = photos.url
+  union all select from products where shop_id = photos.shop_id and photo_url = photos.url
+  union all select from boxes where shop_id = photos.shop_id and photo_url = photos.url
+)`;
+
+export const deleteUnusedPhotos: Job = {
+  name: 'delete unused photos',
+  everyMs: MINUTE,
+  async run({ db, clock }) {
+    const doubtful = await db.asOwner(null, (tx) =>
+      tx
+        .selectFrom('photos')
+        .select('url')
+        .where(sql<boolean>`may_be_unused`)
+        .where('createdAt', '<=', before(clock.now(), GRACE))
+        .limit(BATCH)
+        .execute(),
+    );
+    for (const { url } of doubtful) {
+      await db.asOwner(null, (tx) => {
+        lockPhoto(tx, url);
+        // This waits for anybody who is letting go of the photo, so that the next statement sees it.
+        tx.queue(tx.updateTable('photos').set({ mayBeUnused: false }).where('url', '=', url));
+        tx.queue(tx.deleteFrom('photos').where('url', '=', url).where(isUnused));
+      });
+    }
+    return doubtful.length === BATCH;
+  },
+};
+
+export const removeDeletedPhotoFiles: Job = {
+  name: 'remove the files of deleted photos',
+  everyMs: MINUTE,
+  async run({ db, settings }) {
+    const deleted = await db.asOwner(null, (tx) =>
+      tx.selectFrom('private.deletedPhotos').select('id').limit(BATCH).execute(),
+    );
+    for (const { id } of deleted) {
+      await removePhoto(settings.photoDir, id);
+      await db.asOwner(null, (tx) => tx.deleteFrom('private.deletedPhotos').where('id', '=', id).execute());
+    }
+    return deleted.length === BATCH;
+  },
+};
