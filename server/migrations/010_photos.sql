@@ -17,12 +17,10 @@ alter table photos enable row level security;
 grant select on photos to butcher_user;
 grant insert (shop_id, order_id, customer_id, sender_id, created_at) on photos to butcher_clerk;
 create policy parties on photos for select to butcher_user using (app.is_party(customer_id, shop_id));
-create policy uploader on photos for insert to butcher_clerk with check (
-  case when order_id is null then app.works_at(shop_id)
-  else sender_id = app.user_id()
-    and (customer_id, shop_id) = (select customer_id, shop_id from orders where id = order_id)
-  end
-);
+create policy uploader on photos for insert to butcher_clerk
+with check (app.is_party(customer_id, shop_id) and (sender_id is null or sender_id = app.user_id()));
+create policy fits_order on photos as restrictive for insert to butcher_user
+with check (order_id is null or app.fits_order(order_id, customer_id, shop_id));
 
 create function private.release_photo() returns trigger
 language plpgsql security definer set search_path = '' as $$

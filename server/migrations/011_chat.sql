@@ -1,10 +1,3 @@
--- Whether the person asking is on that side of the order, and these are really its two parties.
-create function app.speaks_for(side text, wanted_order uuid, customer uuid, shop uuid) returns boolean
-language sql stable
-return (customer, shop) = (select customer_id, shop_id from orders where id = wanted_order)
-  and case side when 'customer' then customer = app.user_id() else app.works_at(shop) end;
-grant execute on function app.speaks_for to butcher_clerk;
-
 create table messages (
   -- Made by the client, so that sending twice stores once.
   id uuid not null,
@@ -30,8 +23,12 @@ grant select on messages to butcher_user;
 grant insert (id, order_id, customer_id, shop_id, sender_id, side, body, image_url, created_at), update (read_at)
   on messages to butcher_clerk;
 create policy parties on messages for select to butcher_user using (app.is_party(customer_id, shop_id));
-create policy sender on messages for insert to butcher_clerk
-with check (sender_id = app.user_id() and app.speaks_for(side, order_id, customer_id, shop_id));
+create policy sender on messages for insert to butcher_clerk with check (
+  sender_id = app.user_id()
+  and case side when 'customer' then customer_id = app.user_id() else app.works_at(shop_id) end
+);
+create policy fits_order on messages as restrictive for insert to butcher_user
+with check (app.fits_order(order_id, customer_id, shop_id));
 create policy addressee on messages for update to butcher_clerk
 using (case side when 'shop' then customer_id = app.user_id() else app.works_at(shop_id) end);
 
@@ -65,8 +62,12 @@ create index on conversation_reports (reporter_id);
 alter table conversation_reports enable row level security;
 grant insert (order_id, customer_id, shop_id, reporter_id, side, reason, created_at)
   on conversation_reports to butcher_clerk;
-create policy reporter on conversation_reports for insert to butcher_clerk
-with check (reporter_id = app.user_id() and app.speaks_for(side, order_id, customer_id, shop_id));
+create policy reporter on conversation_reports for insert to butcher_clerk with check (
+  reporter_id = app.user_id()
+  and case side when 'customer' then customer_id = app.user_id() else app.works_at(shop_id) end
+);
+create policy fits_order on conversation_reports as restrictive for insert to butcher_user
+with check (app.fits_order(order_id, customer_id, shop_id));
 
 create view private.reported_conversations as
 select
