@@ -1,0 +1,36 @@
+import { fold } from '@butcher/core/rules/search';
+
+const IN_FULL = new Map([
+  ['st', 'saint'],
+  ['ste', 'sainte'],
+]);
+
+const DISTRICT = /\b(paris|lyon|marseille) ?0?([1-9]|1\d|20) ?(?:i?er|i?eme?|e)?(?: arr[a-z]*)?\b/;
+const POSTCODE = /\b(\d\d) ?(\d{3})\b/;
+const START_OF_POSTCODE = /\b\d+\b/;
+
+/** A name as it is compared, with "St" and "Ste" written out. Words hold only letters and digits. */
+export const wordsOf = (name: string): string[] =>
+  fold(name)
+    .split(' ')
+    .map((word) => IN_FULL.get(word) ?? word);
+
+export interface TypedPlace {
+  /** The town's words run together. */
+  letters: string;
+  /** A postcode or its start, such as a department's number. */
+  digits: string;
+}
+
+/** Reads "St-Étienne", "69 003", "Lyon 3ème", "Valence (26)" or the last line of an address. */
+export function readTypedPlace(query: string): TypedPlace {
+  const typed = fold(query.replace(/,\s*france$/i, '').replace(/\bs\//i, 'sur ')).replace(/ cedex\b.*/, '');
+  const postcode = POSTCODE.exec(typed)?.slice(1).join('');
+  const town = typed
+    .replace(POSTCODE, '')
+    .replace(DISTRICT, (_, city: string, rank: string) => `${city} ${rank}${rank === '1' ? 'er' : 'e'}`);
+  return {
+    letters: wordsOf(town.replace(START_OF_POSTCODE, '')).join(''),
+    digits: postcode ?? START_OF_POSTCODE.exec(town)?.[0] ?? '',
+  };
+}
