@@ -1,14 +1,12 @@
 import type { Offer } from '@butcher/core/contract/order-lines';
-import { catalogText } from '@butcher/core/locales/catalog';
+import { describeAllergens } from '@butcher/core/locales/catalog';
 import type { ReactNode } from 'react';
-import { useFormats, useText } from '../device/language';
+import { useFormats, useLanguage } from '../device/language';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/Text';
 
 export function AllergenLine({ allergens }: Pick<Offer, 'allergens'>): ReactNode {
-  const say = useText(catalogText);
-  const listed = allergens?.map((allergen) => say.allergens[allergen]).join(', ') ?? say.allergensNotStated;
-  return <Text variant="detail">{say.containing(listed || say.noAllergens)}</Text>;
+  return <Text variant="detail">{describeAllergens(allergens, useLanguage())}</Text>;
 }
 
 export function BoxContents({ contents, guests }: Pick<Offer, 'contents'> & { guests: number }): ReactNode {

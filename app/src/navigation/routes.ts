@@ -23,6 +23,7 @@ export const STACK_PATHS = {
   Chat: 'orders/:orderId/chat',
   Receipt: 'receipts/:receiptId',
   Notifications: 'notifications',
+  Invitation: 'invitation',
   DeleteAccount: 'account/delete',
 
   CounterOrder: 'counter/orders/:orderId',

@@ -11,7 +11,7 @@ import { onDemand } from '../navigation/screens';
 import { useTheme } from '../ui/theme';
 import { GuardedScreen } from './GuardedScreen';
 import { linkingFor } from './linking';
-import { Tabs } from './Tabs';
+import { CounterTabs, CustomerTabs } from './Tabs';
 
 const { Navigator, Screen } = createNativeStackNavigator();
 const WhileSignedIn = onDemand(async () => (await import('./WhileSignedIn')).WhileSignedIn);
@@ -36,8 +36,8 @@ export function Navigation(): ReactNode {
   return (
     <NavigationContainer ref={navigator} linking={linking} theme={theme} documentTitle={documentTitle}>
       <Navigator initialRouteName={home} screenOptions={{ headerShown: false }}>
-        <Screen name="Customer" component={Tabs} />
-        <Screen name="Counter" component={Tabs} />
+        <Screen name="Customer" component={CustomerTabs} />
+        <Screen name="Counter" component={CounterTabs} />
         {Object.keys(STACK_PATHS).map((name) => (
           <Screen key={name} name={name} component={GuardedScreen} />
         ))}

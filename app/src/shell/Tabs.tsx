@@ -5,10 +5,12 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Store from 'lucide-react-native/icons/store';
 import UserRound from 'lucide-react-native/icons/user-round';
-import type { ReactNode } from 'react';
+import { Suspense, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useText } from '../device/language';
 import { COUNTER_TAB_PATHS, CUSTOMER_TAB_PATHS } from '../navigation/routes';
+import { onDemand } from '../navigation/screens';
+import { useChosenMembership } from '../navigation/workplace';
 import { Icon, type Glyph } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
@@ -75,16 +77,30 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 
 const { Navigator, Screen } = createBottomTabNavigator();
 
-export function Tabs({ route }: { route: { name: string } }): ReactNode {
+const Ringer = onDemand(async () => (await import('../butcher/board/Ringer')).Ringer);
+
+function Tabs({ paths }: { paths: object }): ReactNode {
   return (
     <Navigator
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
-      {Object.keys(route.name === 'Counter' ? COUNTER_TAB_PATHS : CUSTOMER_TAB_PATHS).map((name) => (
+      {Object.keys(paths).map((name) => (
         <Screen key={name} name={name} component={GuardedScreen} />
       ))}
     </Navigator>
+  );
+}
+
+export const CustomerTabs = (): ReactNode => <Tabs paths={CUSTOMER_TAB_PATHS} />;
+
+export function CounterTabs(): ReactNode {
+  const membership = useChosenMembership();
+  return (
+    <>
+      <Tabs paths={COUNTER_TAB_PATHS} />
+      <Suspense>{membership && <Ringer key={membership.shopId} shopId={membership.shopId} />}</Suspense>
+    </>
   );
 }

@@ -25,6 +25,7 @@ const RULES = [
   'overlap',
   'below_minimum',
   'registration_number',
+  'check_digit',
   'outside_france',
 ] as const;
 export type Rule = (typeof RULES)[number];

@@ -1,4 +1,5 @@
-import { defineText } from './text.ts';
+import type { Allergen } from '../rules/catalog.ts';
+import { defineText, type Language } from './text.ts';
 
 export const catalogText = defineText({
   fr: {
@@ -66,3 +67,9 @@ export const catalogText = defineText({
     soldOut: 'Sold out today',
   },
 });
+
+export function describeAllergens(allergens: readonly Allergen[] | null, language: Language): string {
+  const say = catalogText[language];
+  const listed = allergens?.map((allergen) => say.allergens[allergen]).join(', ') ?? say.allergensNotStated;
+  return say.containing(listed || say.noAllergens);
+}

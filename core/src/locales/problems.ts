@@ -28,6 +28,7 @@ const problemText = defineText<Record<Rule, string | ((limit: number) => string)
     overlap: 'Deux plages se chevauchent.',
     below_minimum: 'Le maximum est inférieur au minimum.',
     registration_number: 'Un SIRET a 14 chiffres, un SIREN 9. Vérifiez-les.',
+    check_digit: 'Ce numéro n’existe pas : un chiffre est sans doute mal saisi.',
     outside_france: 'Placez le repère en France métropolitaine.',
   },
   en: {
@@ -55,6 +56,7 @@ const problemText = defineText<Record<Rule, string | ((limit: number) => string)
     overlap: 'Two periods overlap.',
     below_minimum: 'The maximum is below the minimum.',
     registration_number: 'A SIRET has 14 digits and a SIREN 9. Check them.',
+    check_digit: 'This number does not exist: a digit is probably mistyped.',
     outside_france: 'Put the pin in metropolitan France.',
   },
 });

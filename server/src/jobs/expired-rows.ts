@@ -7,6 +7,7 @@ const EXPIRING_TABLES = [
   'private.passkeyChallenges',
   'private.rateLimits',
   'paymentSessions',
+  'shopInvitations',
 ] as const;
 
 export const deleteExpiredRows: Job = {

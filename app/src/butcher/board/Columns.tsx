@@ -1,4 +1,4 @@
-import type { OutputOf } from '@butcher/core/contract/operations';
+import type { Board } from '@butcher/core/contract/board';
 import type { OrderSummary } from '@butcher/core/contract/orders';
 import { boardText } from '@butcher/core/locales/board';
 import { isUnpaid } from '@butcher/core/rules/order-states';
@@ -10,8 +10,6 @@ import { Segments } from '../../ui/Segments';
 import { Heading, Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { BoardCard } from './BoardCard';
-
-type Board = OutputOf<'get_board'>;
 
 const COLUMNS = {
   requests: ({ state }) => isUnpaid(state),

@@ -2,10 +2,15 @@ import type { Order } from '@butcher/core/contract/orders';
 import { counterText } from '@butcher/core/locales/counter';
 import { capitalize } from '@butcher/core/locales/formats';
 import { orderText } from '@butcher/core/locales/order';
+import { cuttingText } from '@butcher/core/locales/cutting';
+import { isOpen } from '@butcher/core/rules/order-states';
+import Tags from 'lucide-react-native/icons/tags';
+import { printTickets } from '../cutting/printouts';
+import { Button } from '../../ui/Button';
 import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { useFormats, useText } from '../../device/language';
+import { useFormats, useLanguage, useText } from '../../device/language';
 import { OrderLinks } from '../../order-parts/OrderLinks';
 import { RequestCard } from '../../order-parts/RequestCard';
 import { Timeline } from '../../order-parts/Timeline';
@@ -30,11 +35,20 @@ export function OrderFrame({
 }): ReactNode {
   const say = useText(counterText);
   const { number } = useText(orderText);
+  const language = useLanguage();
   const format = useFormats();
   const aside = (
     <>
       <OrderLinks order={order} side="shop" />
       <Stack gap="none">
+        {order.authorizedCents > 0 && isOpen(order.state) && (
+          <Button
+            label={cuttingText[language].printTicket}
+            look="quiet"
+            glyph={Tags}
+            onPress={() => void printTickets([order], language)}
+          />
+        )}
         <CallButton phone={order.customerPhone} />
         <ActionButton
           order={order}

@@ -1,0 +1,94 @@
+import { cuttingText } from '@butcher/core/locales/cutting';
+import { capitalize } from '@butcher/core/locales/formats';
+import { cutsOf, type Cut } from '@butcher/core/rules/cutting';
+import Printer from 'lucide-react-native/icons/printer';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Tags from 'lucide-react-native/icons/tags';
+import { useState, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { useRead } from '../../api/hooks';
+import { BoxContents } from '../../catalog/OfferDetails';
+import { useFormats, useLanguage, useText } from '../../device/language';
+import { useWorkplace } from '../../navigation/workplace';
+import { Button, IconButton } from '../../ui/Button';
+import { Choices } from '../../ui/Choices';
+import { Card, Row, Stack } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { PendingScreen, Screen, SCREEN_LIST } from '../../ui/Screen';
+import { Empty, shownData } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { notesOf, printCuttingList, printTickets } from './printouts';
+
+function CutCard({ cut }: { cut: Cut }): ReactNode {
+  const format = useFormats();
+  const notes = notesOf(cut, useLanguage());
+  return (
+    <Card gap="s" role="group" aria-label={cut.label} style={{ marginTop: space.s }}>
+      <Row spread wrap gap="s">
+        <Text variant="strong">{cut.label}</Text>
+        <Text variant="figure">{format.ordered(cut)}</Text>
+      </Row>
+      <BoxContents contents={cut.contents} guests={cut.qty} />
+      {notes.length > 0 && <Notice tone="warn" glyph={Scissors} text={notes.join('\n')} />}
+    </Card>
+  );
+}
+
+export function CuttingListScreen(): ReactNode {
+  const say = useText(cuttingText);
+  const format = useFormats();
+  const language = useLanguage();
+  const [chosenDate, chooseDate] = useState<string>();
+  const reading = useRead(
+    'get_cutting_list',
+    { shopId: useWorkplace().shopId, date: chosenDate },
+    { live: true },
+  );
+  const list = shownData(reading);
+  if (!list) return <PendingScreen title={say.title} reading={reading} />;
+
+  const { today, date, days, orders } = list;
+  const cuts = cutsOf(orders);
+  const weighed = orders.filter((order) => order.finalCents !== null).length;
+  const options = days.map((day) => ({
+    value: day.date,
+    label: capitalize(format.day(day.date, today)),
+    detail: say.orders(day.orderCount),
+  }));
+  return (
+    <Screen
+      title={say.title}
+      scrolls={false}
+      actions={
+        cuts.length > 0 && (
+          <IconButton
+            label={say.printList}
+            glyph={Printer}
+            onPress={() => void printCuttingList(date, cuts, language)}
+          />
+        )
+      }
+      footer={
+        orders.length > 0 && (
+          <Button label={say.printTickets} glyph={Tags} onPress={() => void printTickets(orders, language)} />
+        )
+      }
+    >
+      <FlatList
+        {...SCREEN_LIST}
+        data={cuts}
+        renderItem={({ item }) => <CutCard cut={item} />}
+        ListHeaderComponent={
+          <Stack gap="s">
+            {days.length > 0 && (
+              <Choices label={say.day} options={options} value={date} onChange={chooseDate} />
+            )}
+            {weighed > 0 && <Text variant="detail">{say.alreadyWeighed(weighed)}</Text>}
+          </Stack>
+        }
+        ListEmptyComponent={<Empty glyph={Scissors} title={say.empty} text={say.emptyHelp} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+declare const asset: string;
+export default asset;
