@@ -20,6 +20,8 @@ const useStyles = themedStyles(({ colors, target }) => ({
     fontSize: textSize(18),
   },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
+  // Phones grow a multiline field by themselves; browsers have to be told.
+  growing: { maxHeight: 148, fieldSizing: 'content' },
   large: {
     paddingVertical: space.s,
     fontSize: textSize(28),
@@ -44,6 +46,8 @@ export interface FieldProps extends ComponentProps<typeof TextInput> {
   glyph?: Glyph;
   /** For codes and weights. */
   large?: boolean;
+  /** Starts at one line and grows with its text. */
+  growing?: boolean;
 }
 
 export function Field({
@@ -68,10 +72,12 @@ export function Field({
           aria-label={label}
           aria-invalid={error !== undefined}
           aria-describedby={help && helpId}
+          multiline={growing}
           placeholderTextColor={colors.muted}
           style={[
             styles.input,
             props.multiline && styles.multiline,
+            growing && styles.growing,
             large && styles.large,
             glyph && styles.afterGlyph,
             error !== undefined && styles.wrong,

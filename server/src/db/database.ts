@@ -49,6 +49,10 @@ export function openDatabase(
   clock: Clock,
   onConnectionLost: (error: Error) => void,
 ): Database {
+  // pg would let them replace ours, and every request would then run past the row rules.
+  if (new URL(databaseUrl).searchParams.has('options'))
+    throw new Error('The database address may not carry "options"');
+
   const openPool = (role: string): pg.Pool =>
     new pg.Pool({
       connectionString: databaseUrl,
