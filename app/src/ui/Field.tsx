@@ -58,6 +58,7 @@ export function Field({
   unit,
   glyph,
   large,
+  growing,
   ...props
 }: FieldProps): ReactNode {
   const styles = useStyles();
