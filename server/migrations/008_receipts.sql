@@ -22,6 +22,8 @@ alter table receipts enable row level security;
 grant select on receipts to butcher_user;
 grant insert on receipts to butcher_clerk;
 create policy parties on receipts to butcher_user using (app.is_party(customer_id, shop_id));
+create policy fits_order on receipts as restrictive for insert to butcher_clerk
+with check (app.fits_order(order_id, customer_id, shop_id));
 
 create function private.number_receipt() returns trigger
 language plpgsql security definer set search_path = '' as $$

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
-import { Count, Id, Moment, VatRate } from './fields.ts';
+import { Count, Id, Language, Moment, ParisDate, VatRate } from './fields.ts';
 import type { OperationGroup } from './operation.ts';
 import { OrderLine } from './order-lines.ts';
+import { rule } from './problems.ts';
 import { Seller } from './shops.ts';
 
 const Receipt = v.object({
@@ -23,11 +24,44 @@ const Receipt = v.object({
 });
 export type Receipt = v.InferOutput<typeof Receipt>;
 
+const Month = v.pipe(v.string(), v.regex(/^2\d{3}-(0[1-9]|1[0-2])$/, rule('date')));
+
+/** In Paris: today, this week from Monday, this month, or a month such as `2027-01`. */
+const Period = v.union([v.picklist(['today', 'week', 'month']), Month]);
+const AboutPeriod = v.object({ shopId: Id, period: Period });
+
+const Flow = v.object({ takenCents: Count, refundedCents: Count, netCents: Count });
+export type Flow = v.InferOutput<typeof Flow>;
+
+const Takings = v.object({
+  ...Flow.entries,
+  firstDate: ParisDate,
+  lastDate: ParisDate,
+  /** `vatCents` is the VAT within the net amount. */
+  rates: v.array(v.object({ ...Flow.entries, rate: VatRate, vatCents: Count })),
+  days: v.array(v.object({ date: ParisDate, netCents: Count })),
+  /** Back from last month to the one in which the shop first took money. */
+  earlierMonths: v.array(Month),
+});
+export type Takings = v.InferOutput<typeof Takings>;
+
 export const receiptOperations = {
   get_receipt: {
     summary: 'A receipt or a credit note, for either side of its order.',
     access: 'account',
     input: v.object({ receiptId: Id }),
     output: Receipt,
+  },
+  get_takings: {
+    summary: 'For a shop’s owner: the money taken and refunded in a period, by VAT rate and by day.',
+    access: 'account',
+    input: AboutPeriod,
+    output: Takings,
+  },
+  export_takings: {
+    summary: 'For a shop’s owner: each movement of a period, as a CSV file for French spreadsheets.',
+    access: 'account',
+    input: v.object({ ...AboutPeriod.entries, language: Language }),
+    output: v.object({ fileName: v.string(), csv: v.string() }),
   },
 } satisfies OperationGroup;

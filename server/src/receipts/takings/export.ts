@@ -1,0 +1,75 @@
+import { formats } from '@butcher/core/locales/formats';
+import { orderText } from '@butcher/core/locales/order';
+import { takingsFileText } from '@butcher/core/locales/takings-file';
+import type { Language } from '@butcher/core/locales/text';
+import { totalOf, VAT_RATES } from '@butcher/core/rules/vat';
+import { sql } from 'kysely';
+import Papa from 'papaparse';
+import { requireRole } from '../../db/access.ts';
+import type { Transaction } from '../../db/transaction.ts';
+import type { Handler } from '../../http/handlers.ts';
+import { parisDate } from '../../time/paris.ts';
+import { centsAt, readMovements, type Movement } from './movements.ts';
+import { spanOf } from './periods.ts';
+
+interface OrderOutline {
+  number: number;
+  products: string[];
+}
+
+async function readOutlines(tx: Transaction, movements: Movement[]): Promise<Map<string, OrderOutline>> {
+  const products = sql<string[]>`array(
+    select label from order_lines where order_id = orders.id and not unavailable order by position
+  )`;
+  const orders = await tx
+    .selectFrom('orders')
+    .select(['id', 'number', products.as('products')])
+    .where(sql<boolean>`id = any (${movements.map(({ orderId }) => orderId)})`)
+    .execute();
+  return new Map(orders.map((order) => [order.id, order]));
+}
+
+/**
+ * A spreadsheet runs `=1+1`, and turns `1/2` into a date, unless an apostrophe comes first.
+ * Papa Parse's own escaping would do the same to negative amounts, which must stay numbers.
+ */
+const asText = (typed: string): string => (/^[=+@-]|^\P{L}*$/u.test(typed) ? `'${typed}` : typed);
+
+function headingsIn(language: Language): string[] {
+  const say = takingsFileText[language];
+  return [...say.columns, ...VAT_RATES.flatMap((rate) => say.rateColumns(formats[language].vatRate(rate)))];
+}
+
+function rowOf(movement: Movement, order: OrderOutline | undefined, language: Language): unknown[] {
+  const { at, kind, vouchers, shares, tax } = movement;
+  const byRate = VAT_RATES.flatMap((rate) => {
+    const [totalCents, vatCents] = [centsAt(rate, shares), centsAt(rate, tax)];
+    return [totalCents - vatCents, vatCents, totalCents];
+  });
+  return [
+    at.date.split('-').reverse().join('/'),
+    at.time,
+    takingsFileText[language].movements[kind],
+    order?.number,
+    vouchers.map((voucher) => orderText[language].receipts[voucher.kind](voucher.number)).join(', '),
+    order?.products.map(asText).join(', '),
+    ...[totalOf(shares), ...byRate].map(formats.fr.typedEuros),
+  ];
+}
+
+/** The words follow the reader's language. Numbers and dates are French, as is the shop's accountant. */
+export const exportTakings: Handler<'export_takings'> = async (input, { db, caller, clock }) => {
+  const { shopId, period, language } = input;
+  const span = spanOf(period, parisDate(clock.now()));
+  const rows = await db.asUser(caller, async (tx) => {
+    await requireRole(tx, shopId, 'owner');
+    const movements = await readMovements(tx, shopId, span);
+    const orders = await readOutlines(tx, movements);
+    return movements.map((movement) => rowOf(movement, orders.get(movement.orderId), language));
+  });
+  const dates = new Set([span.firstDate, span.lastDate]);
+  return {
+    fileName: `${[takingsFileText[language].name, ...dates].join('_')}.csv`,
+    csv: Papa.BYTE_ORDER_MARK + Papa.unparse([headingsIn(language), ...rows], { delimiter: ';' }),
+  };
+};

@@ -1,0 +1,74 @@
+import type { Moment } from '@butcher/core/contract/fields';
+import { netShares, totalOf, type VatRate, type VatShare } from '@butcher/core/rules/vat';
+import { sql } from 'kysely';
+import type { Transaction } from '../../db/transaction.ts';
+import { addDays, parisDate, parisInstant, parisMoment } from '../../time/paris.ts';
+import type { Span } from './periods.ts';
+import { reconcile, type Reconciled } from './reconcile.ts';
+
+/** A ledger entry that moved money. Its amounts are negative where the money left the shop. */
+export interface Movement extends Reconciled {
+  kind: 'capture' | 'sale' | 'refund' | 'refund_failed';
+  orderId: string;
+  at: Moment;
+}
+
+/** Literals, because parameters would keep a prepared statement off the partial index. */
+const MOVES_MONEY = sql<boolean>`kind in ('capture', 'sale', 'refund', 'refund_failed')`;
+
+export const isTaking = ({ kind }: Pick<Movement, 'kind'>): boolean => kind === 'capture' || kind === 'sale';
+
+export const centsAt = (rate: VatRate, shares: readonly VatShare[]): number =>
+  totalOf(shares.filter((share) => share.rate === rate));
+
+export async function readFirstTakingDate(tx: Transaction, shopId: string): Promise<string | undefined> {
+  const first = await tx
+    .selectFrom('ledger')
+    .select('createdAt')
+    .where('shopId', '=', shopId)
+    .where(MOVES_MONEY)
+    .orderBy('createdAt')
+    .limit(1)
+    .executeTakeFirst();
+  return first && parisDate(first.createdAt);
+}
+
+/** Oldest first. Each order's whole history is read, since a voucher's entries can straddle a month end. */
+export async function readMovements(tx: Transaction, shopId: string, span: Span): Promise<Movement[]> {
+  const [start, end] = [parisInstant(span.firstDate), parisInstant(addDays(span.lastDate, 1))];
+  const isOfSpan = sql<boolean>`order_id = any (array(
+    select order_id from ledger
+    where shop_id = ${shopId} and ${MOVES_MONEY} and created_at >= ${start} and created_at < ${end}
+  ))`;
+  const [entries, vouchers] = await Promise.all([
+    tx
+      .selectFrom('ledger')
+      .select(['id', 'orderId', 'kind', 'vat', 'operationId', 'createdAt'])
+      .where(isOfSpan)
+      .where(MOVES_MONEY)
+      .$narrowType<Pick<Movement, 'kind'>>()
+      .orderBy('id')
+      .execute(),
+    tx
+      .selectFrom('receipts')
+      .select(['orderId', 'kind', 'number', 'vat'])
+      .where(isOfSpan)
+      .orderBy('number')
+      .execute(),
+  ]);
+
+  const vouchersOf = Map.groupBy(vouchers, ({ kind, orderId }) => `${kind} ${orderId}`);
+  const series = Map.groupBy(
+    entries,
+    (each) => `${isTaking(each) ? 'receipt' : 'credit_note'} ${each.orderId}`,
+  );
+  return [...series]
+    .flatMap(([key, ofSeries]) => reconcile(ofSeries, vouchersOf.get(key) ?? []))
+    .filter(({ createdAt }) => createdAt >= start && createdAt < end)
+    .sort((a, b) => a.id - b.id)
+    .map((entry) => ({
+      ...entry,
+      at: parisMoment(entry.createdAt),
+      ...(!isTaking(entry) && { shares: netShares([], entry.shares), tax: netShares([], entry.tax) }),
+    }));
+}
