@@ -13,6 +13,15 @@ alter table profiles enable row level security;
 grant select, update (display_name, phone, language, push_enabled) on profiles to butcher_user;
 create policy own on profiles to butcher_user using (id = app.user_id());
 
+create function private.announce_profile() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  perform private.announce(array[new.id], json_build_object('type', 'account_changed'));
+  return null;
+end $$;
+create trigger announce after update of display_name, phone, push_enabled on profiles
+for each row when (new.deleted_at is null) execute function private.announce_profile();
+
 -- Apart from profiles because a shop sees its customers' names but not their addresses.
 create table identities (
   profile_id uuid primary key references profiles,

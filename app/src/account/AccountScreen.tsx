@@ -1,58 +1,59 @@
-import { ApiError } from '@butcher/core/contract/errors';
+import type { Account } from '@butcher/core/contract/sign-in';
 import { accountText } from '@butcher/core/locales/account';
-import { useMutation } from '@tanstack/react-query';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { call } from '../api/call';
 import { useWrite } from '../api/hooks';
 import { forgetSession, useAccount } from '../api/session';
+import { Invitations } from '../butcher/shop/Invitations';
 import { useText } from '../device/language';
-import { createPasskey, hasPasskeys } from '../device/passkeys';
 import { goHome } from '../navigation/navigator';
+import { NotificationSetting } from '../notifications/NotificationSetting';
 import { SignIn } from '../sign-in/SignIn';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/layout';
 import { Screen } from '../ui/Screen';
 import { Failure } from '../ui/states';
-import { Heading, Text } from '../ui/Text';
-import { showToast } from '../ui/toasts';
+import { AboutService } from './AboutService';
+import { Details } from './Details';
+import { LanguageChoice } from './LanguageChoice';
+import { OtherSides } from './OtherSides';
+import { Passkeys } from './Passkeys';
 
-async function addPasskey(): Promise<void> {
-  const { challengeId, options } = await call('start_passkey_registration', {});
-  const credential = await createPasskey(options);
-  if (!credential) throw new ApiError('passkey_refused');
-  await call('finish_passkey_registration', { challengeId, credential });
-}
-
-export function AccountScreen(): ReactNode {
+function OwnAccount({ account }: { account: Account }): ReactNode {
   const say = useText(accountText);
-  const account = useAccount();
-  const passkey = useMutation({ mutationFn: addPasskey, onSuccess: () => showToast(say.passkeyAdded) });
+  const navigation = useNavigation();
   const signOut = useWrite('sign_out', { onSuccess: () => forgetSession().then(() => goHome('Customer')) });
-  if (!account) return <SignIn leadsHome />;
-
   return (
     <Screen title={say.title}>
-      <Card gap="xs">
-        <Heading>{account.displayName}</Heading>
-        <Text variant="detail">{account.email}</Text>
+      <Invitations />
+      <Details account={account} />
+      <OtherSides memberships={account.memberships} />
+      <Card>
+        <NotificationSetting />
       </Card>
-      {hasPasskeys() && (
-        <Button
-          label={say.addPasskey}
-          look="outline"
-          writes
-          busy={passkey.isPending}
-          onPress={passkey.mutate}
-        />
-      )}
-      <Failure error={passkey.error ?? signOut.error} />
+      <LanguageChoice />
+      <Passkeys />
+      <AboutService />
+      <Failure error={signOut.error} />
       <Button
         label={say.signOut}
-        look="quiet"
+        look="outline"
         writes
         busy={signOut.isPending}
         onPress={() => signOut.mutate({})}
       />
+      <Button label={say.deleteAccount} look="danger" onPress={() => navigation.navigate('DeleteAccount')} />
     </Screen>
+  );
+}
+
+export function AccountScreen(): ReactNode {
+  const account = useAccount();
+  if (account) return <OwnAccount account={account} />;
+  return (
+    <SignIn leadsHome>
+      <LanguageChoice />
+      <AboutService />
+    </SignIn>
   );
 }

@@ -1,7 +1,10 @@
 import { onDemand, type Screens } from '../navigation/screens';
 
+const Account = onDemand(async () => (await import('./AccountScreen')).AccountScreen);
+
 export const accountScreens = {
-  Account: onDemand(async () => (await import('./AccountScreen')).AccountScreen),
-  CounterAccount: onDemand(async () => (await import('./AccountScreen')).AccountScreen),
+  Account,
+  CounterAccount: Account,
+  DeleteAccount: onDemand(async () => (await import('./DeleteAccountScreen')).DeleteAccountScreen),
   SignIn: onDemand(async () => (await import('../sign-in/SignIn')).SignInScreen),
 } satisfies Partial<Screens>;

@@ -1,7 +1,62 @@
 import type { accountOperations } from '@butcher/core/contract/account';
 import type { Handlers } from '../http/handlers.ts';
 import type { Job } from '../jobs/runner.ts';
+import { readAccount } from '../sign-in/sessions.ts';
+import { parisMoment } from '../time/paris.ts';
+import { deleteAccount } from './deletion.ts';
+import { forgetSavedCards } from './saved-cards.ts';
 
-export const accountHandlers: Handlers<typeof accountOperations> = {};
+export const accountHandlers: Handlers<typeof accountOperations> = {
+  async update_account(details, context) {
+    const { db, caller } = context;
+    await db.asUser(caller, (tx) =>
+      tx
+        .updateTable('profiles')
+        .set(details)
+        .where('id', '=', caller.profileId)
+        // A save that overlaps the account's deletion must not write the name back.
+        .where('deletedAt', 'is', null)
+        .execute(),
+    );
+    return readAccount(context, caller);
+  },
 
-export const accountJobs: Job[] = [];
+  async set_language({ language }, { db, caller }) {
+    await db.asUser(caller, (tx) =>
+      tx
+        .updateTable('profiles')
+        .set({ language })
+        .where('id', '=', caller.profileId)
+        .where('language', '<>', language)
+        .execute(),
+    );
+    return {};
+  },
+
+  async list_passkeys(_, { db, caller }) {
+    const passkeys = await db.asUser(caller, (tx) =>
+      tx
+        .selectFrom('passkeys')
+        .select(['id', 'createdAt', 'lastUsedAt'])
+        .where('profileId', '=', caller.profileId)
+        .orderBy('createdAt')
+        .execute(),
+    );
+    return {
+      passkeys: passkeys.map(({ id, createdAt, lastUsedAt }) => ({
+        id,
+        createdAt: parisMoment(createdAt),
+        lastUsedAt: lastUsedAt && parisMoment(lastUsedAt),
+      })),
+    };
+  },
+
+  async remove_passkey({ passkeyId }, { db, caller }) {
+    await db.asUser(caller, (tx) => tx.deleteFrom('passkeys').where('id', '=', passkeyId).execute());
+    return {};
+  },
+
+  delete_account: deleteAccount,
+};
+
+export const accountJobs: Job[] = [forgetSavedCards];

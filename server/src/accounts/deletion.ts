@@ -1,0 +1,80 @@
+import { sql } from 'kysely';
+import type { Transaction } from '../db/transaction.ts';
+import { clearSessionCookie } from '../http/credentials.ts';
+import type { Handler } from '../http/handlers.ts';
+import { requireNoOpenBusiness } from './open-business.ts';
+import { giveUpSavedCards } from './saved-cards.ts';
+
+interface Person {
+  id: string;
+  email: string;
+  phone: string | null;
+}
+
+/** Orders stay, as billing records, without a word that the person wrote on them. */
+function eraseFromOrders(tx: Transaction, { id }: Person): void {
+  const ownOrders = tx.selectFrom('orders').select('id').where('customerId', '=', id);
+  tx.queue(
+    tx
+      .updateTable('orders')
+      .set({ requestText: null, preferences: null })
+      .where('customerId', '=', id)
+      .where('kind', '=', 'custom'),
+  );
+  tx.queue(
+    tx
+      .updateTable('orderLines')
+      .set({ note: null })
+      .where('orderId', 'in', ownOrders)
+      .where('note', 'is not', null),
+  );
+  tx.queue(
+    tx.updateTable('orderEvents').set({ note: null }).where('actorId', '=', id).where('note', 'is not', null),
+  );
+}
+
+/** The shop keeps its own details for its customers' orders, but none that were also its owner's. */
+function suspendOwnedShop(tx: Transaction, { id, email, phone }: Person): void {
+  tx.queue(
+    tx
+      .updateTable('shops')
+      .set({ status: 'suspended', email: sql`nullif(email, ${email})`, phone: sql`nullif(phone, ${phone})` })
+      .where('ownerId', '=', id),
+  );
+}
+
+/** Sessions, passkeys, memberships, messages, chat photos and device tokens go with the identity. */
+function eraseIdentity(tx: Transaction, { id, email }: Person, now: Date): void {
+  tx.queue(
+    tx
+      .updateTable('profiles')
+      .set({ displayName: '', phone: null, pushEnabled: false, deletedAt: now })
+      .where('id', '=', id),
+  );
+  tx.queue(tx.deleteFrom('private.signInCodes').where('email', '=', email));
+  tx.queue(tx.deleteFrom('identities').where('profileId', '=', id));
+}
+
+export const deleteAccount: Handler<'delete_account'> = async (_, { db, caller, clock, reply }) => {
+  await db.asOwner(caller, async (tx) => {
+    // Checkouts and requests take these two locks, so none can begin between the check and the commit.
+    tx.lock(`customer ${caller.profileId}`);
+    const person = await tx
+      .selectFrom('profiles')
+      .innerJoin('identities', 'identities.profileId', 'profiles.id')
+      .leftJoin('shops', 'shops.ownerId', 'profiles.id')
+      .select(['profiles.id', 'identities.email', 'profiles.phone', 'shops.id as shopId'])
+      .where('profiles.id', '=', caller.profileId)
+      .executeTakeFirstOrThrow();
+    if (person.shopId) tx.lock(`bookings ${person.shopId}`);
+    await requireNoOpenBusiness(tx, person.id, person.shopId);
+
+    const now = clock.now();
+    eraseFromOrders(tx, person);
+    suspendOwnedShop(tx, person);
+    giveUpSavedCards(tx, person.id, now);
+    eraseIdentity(tx, person, now);
+  });
+  clearSessionCookie(reply);
+  return {};
+};

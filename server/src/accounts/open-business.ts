@@ -1,0 +1,31 @@
+import { ApiError } from '@butcher/core/contract/errors';
+import { sql } from 'kysely';
+import type { Transaction } from '../db/transaction.ts';
+
+/**
+ * Refuses while this person, or the shop that they own, has an order open or money on its way.
+ * The refusal names an order only if it is the person's own.
+ */
+export async function requireNoOpenBusiness(
+  tx: Transaction,
+  profileId: string,
+  ownedShopId: string | null,
+): Promise<void> {
+  const isTheirs = sql<boolean>`(customer_id = ${profileId} or shop_id = ${ownedShopId})`;
+  const orders = tx.selectFrom('orders').select('id').where(isTheirs);
+  const openOrders = orders.where('closedAt', 'is', null);
+  const payments = tx.selectFrom('paymentOperations').select('id').where(isTheirs);
+
+  // One statement sees one instant, so a checkout is seen either as its payment or as its order.
+  const open = await tx
+    .selectNoFrom(({ exists }) => [
+      exists(openOrders).as('hasOrder'),
+      openOrders.where('customerId', '=', profileId).limit(1).as('ownOrderId'),
+      exists(payments.where('endedAt', 'is', null)).as('hasPayment'),
+      exists(orders.whereRef('refundedCents', '<', 'refundDueCents')).as('hasRefund'),
+    ])
+    .executeTakeFirstOrThrow();
+
+  if (open.hasOrder) throw new ApiError('account_has_open_orders', { orderId: open.ownOrderId ?? undefined });
+  if (open.hasPayment || open.hasRefund) throw new ApiError('account_has_open_refund');
+}

@@ -1,0 +1,49 @@
+import type { Transaction } from '../db/transaction.ts';
+import type { Job } from '../jobs/runner.ts';
+import { withDeadline } from '../payments/gateway-calls.ts';
+import { after, MINUTE, SECOND } from '../time/durations.ts';
+
+const BATCH = 20;
+const RETRY_AFTER = 10 * MINUTE;
+
+/** Commits with the deletion. The job below then asks the gateway until it has answered. */
+export function giveUpSavedCards(tx: Transaction, customerId: string, now: Date): void {
+  tx.queue(
+    tx.updateTable('private.gatewayCustomers').set({ dueAt: now }).where('customerId', '=', customerId),
+  );
+}
+
+export const forgetSavedCards: Job = {
+  name: 'forget the saved cards of deleted accounts',
+  everyMs: 5 * SECOND,
+  async run({ db, clock, gateway, log }) {
+    const now = clock.now();
+    const claimed = await db.asOwner(null, (tx) => {
+      const due = tx
+        .selectFrom('private.gatewayCustomers')
+        .select('id')
+        .where('dueAt', '<=', now)
+        .orderBy('dueAt')
+        .limit(BATCH);
+      return tx
+        .updateTable('private.gatewayCustomers')
+        .set({ dueAt: after(now, RETRY_AFTER) })
+        .where('id', 'in', due.forUpdate().skipLocked())
+        .returning(['id', 'customerId', 'shopId', 'paymentAccount'])
+        .execute();
+    });
+    await Promise.all(
+      claimed.map(async ({ id, ...parties }) => {
+        try {
+          await withDeadline(gateway.forgetCustomer(parties));
+          await db.asOwner(null, (tx) =>
+            tx.deleteFrom('private.gatewayCustomers').where('id', '=', id).execute(),
+          );
+        } catch (err) {
+          log.warn({ err, shopId: parties.shopId }, 'saved cards were not forgotten');
+        }
+      }),
+    );
+    return claimed.length === BATCH;
+  },
+};
