@@ -34,6 +34,8 @@ create policy addressee on notifications to butcher_user
 using (case side when 'customer' then customer_id = app.user_id() else app.works_at(shop_id) end);
 create policy parties_write on notifications for insert to butcher_clerk
 with check (app.is_party(customer_id, shop_id));
+create policy fits_order on notifications as restrictive for insert to butcher_user
+with check (app.fits_order(order_id, customer_id, shop_id));
 
 create function private.announce_notification() returns trigger
 language plpgsql security definer set search_path = '' as $$

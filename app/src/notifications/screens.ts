@@ -1,3 +1,5 @@
-import type { Screens } from '../navigation/screens';
+import { onDemand, type Screens } from '../navigation/screens';
 
-export const notificationScreens = {} satisfies Partial<Screens>;
+export const notificationScreens = {
+  Notifications: onDemand(async () => (await import('./NotificationsScreen')).NotificationsScreen),
+} satisfies Partial<Screens>;

@@ -1,0 +1,129 @@
+import { describeNotification } from '@butcher/core/locales/notifications';
+import type { Language } from '@butcher/core/locales/text';
+import { sql } from 'kysely';
+import { precompile } from '../db/precompile.ts';
+import type { Transaction } from '../db/transaction.ts';
+import type { Push, PushResult } from '../ports/push-sender.ts';
+import type { Services } from '../services.ts';
+import { SECOND } from '../time/durations.ts';
+import { FollowUp } from './follow-up.ts';
+import { newsQuery, type News } from './news.ts';
+import { idAmong, queueJob } from './queue.ts';
+import { routeOf, worthSending } from './rules.ts';
+
+interface Reader {
+  id: string;
+  language: Language;
+  devices: { id: string; token: string }[];
+}
+
+/** One notification on its way to one person. */
+interface Delivery {
+  news: News;
+  reader: Reader;
+}
+
+const selectNews = precompile((_, { ids, now }: { ids: number[]; now: Date }) =>
+  newsQuery
+    .select(
+      sql<Reader[]>`to_json(array(
+        select json_build_object('id', reader.id, 'language', reader.language, 'devices', array(
+          select json_build_object('id', device.id, 'token', device.token)
+          from private.device_tokens as device join private.sessions on sessions.id = device.session_id
+          where device.profile_id = reader.id and reader.push_enabled and sessions.expires_at > ${now}
+        ))
+        from profiles as reader
+        where reader.deleted_at is null and reader.id <> all (served_ids) and reader.id = any (
+          case side when 'customer' then array[orders.customer_id] else private.members_of(orders.shop_id) end
+        )
+      ))`.as('readers'),
+    )
+    .where(idAmong(ids, 'notifications.id'))
+    .orderBy('notifications.id'),
+);
+
+function pushesOf({ news, reader }: Delivery): Push[] {
+  const { event, orderId, shopName, side } = news;
+  const words = describeNotification(news, reader.language);
+  return reader.devices.map(({ token }) => ({ token, ...words, data: { event, orderId, shopName, side } }));
+}
+
+async function send(pushes: Push[], { push, log }: Services): Promise<PushResult[]> {
+  if (pushes.length === 0) return [];
+  return push.send(pushes).catch((err: unknown) => {
+    log.warn({ err }, 'pushes were not sent');
+    return pushes.map(() => ({ status: 'failed' }));
+  });
+}
+
+/** Takes one result for each of the reader's devices, and says whether that person is done with. */
+function conclude({ news, reader }: Delivery, results: PushResult[], followUp: FollowUp): boolean {
+  const tries = reader.devices.map(({ id }, index) => ({ deviceId: id, ...results[index] }));
+  const having = (status: PushResult['status']): typeof tries =>
+    tries.filter((each) => each.status === status);
+  const accepted = having('ok');
+  followUp.dropDevices(having('dead_token').map(({ deviceId }) => deviceId));
+  followUp.awaitReceipts(
+    news,
+    reader.id,
+    accepted.flatMap(({ deviceId, receiptId }) => (receiptId ? [{ deviceId, receiptId }] : [])),
+  );
+
+  const route = routeOf(news);
+  const isMailed = route === 'push_or_mail' ? accepted.length === 0 : route !== 'push';
+  if (isMailed) followUp.mail(news, reader.id);
+  return isMailed || accepted.length > 0 || having('failed').length === 0;
+}
+
+function recordProgress(
+  tx: Transaction,
+  ids: number[],
+  outcomes: (Delivery & { isServed: boolean })[],
+): void {
+  const unfinished = new Set(outcomes.filter(({ isServed }) => !isServed).map(({ news }) => news.id));
+  // Locked in the same order as by somebody marking them read, so that the two cannot deadlock.
+  tx.queue(tx.selectFrom('notifications').select('id').where(idAmong(ids)).orderBy('id').forNoKeyUpdate());
+  tx.queue(
+    tx
+      .updateTable('notifications')
+      .set({ dueAt: null })
+      .where(idAmong(ids.filter((id) => !unfinished.has(id)))),
+  );
+  for (const { news, reader } of outcomes.filter((each) => each.isServed && unfinished.has(each.news.id))) {
+    tx.queue(
+      tx
+        .updateTable('notifications')
+        .set({ servedIds: sql`served_ids || ${reader.id}::uuid` })
+        .where('id', '=', news.id),
+    );
+  }
+}
+
+/** Pushes what was recorded and queues its mails, which have a job of their own so that they delay no push. */
+export const deliverNotifications = queueJob({
+  name: 'deliver notifications',
+  everyMs: SECOND,
+  table: 'notifications',
+  batch: 200,
+  async work(ids, services) {
+    const now = services.clock.now();
+    const batch = await services.db.asOwner(null, (tx) => tx.rows(selectNews({ ids, now })));
+    const deliveries = worthSending(batch, services).flatMap((news) =>
+      news.readers.map((reader) => ({
+        news,
+        reader: routeOf(news) === 'mail' ? { ...reader, devices: [] } : reader,
+      })),
+    );
+    const results = await send(deliveries.flatMap(pushesOf), services);
+
+    const followUp = new FollowUp(now);
+    const outcomes = deliveries.map((delivery) => ({
+      ...delivery,
+      isServed: conclude(delivery, results.splice(0, delivery.reader.devices.length), followUp),
+    }));
+    await services.db.asOwner(null, (tx) => {
+      recordProgress(tx, ids, outcomes);
+      followUp.save(tx);
+    });
+  },
+});

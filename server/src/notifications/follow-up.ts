@@ -1,0 +1,69 @@
+import { sql } from 'kysely';
+import type { Transaction } from '../db/transaction.ts';
+import { after, MINUTE } from '../time/durations.ts';
+import type { News } from './news.ts';
+import { idAmong } from './queue.ts';
+
+const RECEIPT_DELAY = 15 * MINUTE;
+/** Somebody who has the app open reads a message within this time, and then needs no mail. */
+const MESSAGE_MAIL_DELAY = 5 * MINUTE;
+
+interface Pending {
+  notification_id: number;
+  profile_id: string;
+  created_at: Date;
+  due_at: Date;
+}
+
+/** Collects what a batch of pushes or receipts leads to, so that each kind takes one statement. */
+export class FollowUp {
+  readonly #now: Date;
+  readonly #mails: Pending[] = [];
+  readonly #pushes: (Pending & { device_ids: string[]; receipt_ids: string[] })[] = [];
+  readonly #deadDeviceIds: string[] = [];
+
+  constructor(now: Date) {
+    this.#now = now;
+  }
+
+  #pending(news: News, profileId: string, delay: number): Pending {
+    return {
+      notification_id: news.id,
+      profile_id: profileId,
+      created_at: this.#now,
+      due_at: after(this.#now, delay),
+    };
+  }
+
+  mail(news: News, profileId: string): void {
+    this.#mails.push(this.#pending(news, profileId, news.event === 'new_message' ? MESSAGE_MAIL_DELAY : 0));
+  }
+
+  awaitReceipts(news: News, profileId: string, tickets: { deviceId: string; receiptId: string }[]): void {
+    if (tickets.length === 0) return;
+    this.#pushes.push({
+      ...this.#pending(news, profileId, RECEIPT_DELAY),
+      device_ids: tickets.map(({ deviceId }) => deviceId),
+      receipt_ids: tickets.map(({ receiptId }) => receiptId),
+    });
+  }
+
+  dropDevices(ids: string[]): void {
+    this.#deadDeviceIds.push(...ids);
+  }
+
+  save(tx: Transaction): void {
+    for (const [name, rows] of Object.entries({ pendingMails: this.#mails, pendingPushes: this.#pushes })) {
+      if (!rows[0]) continue;
+      const table = sql.table(`private.${name}`);
+      const columns = sql.join(Object.keys(rows[0]).map((column) => sql.ref(column)));
+      tx.queue(sql`
+        insert into ${table} (${columns})
+        select ${columns} from json_populate_recordset(null::${table}, ${JSON.stringify(rows)})
+        on conflict do nothing`);
+    }
+    if (this.#deadDeviceIds.length > 0) {
+      tx.queue(tx.deleteFrom('private.deviceTokens').where(idAmong(this.#deadDeviceIds)));
+    }
+  }
+}

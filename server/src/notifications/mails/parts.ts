@@ -1,0 +1,53 @@
+import { describeAllergens } from '@butcher/core/locales/allergens';
+import { checkoutText } from '@butcher/core/locales/checkout';
+import { formats } from '@butcher/core/locales/formats';
+import { myOrdersText } from '@butcher/core/locales/my-orders';
+import { orderText } from '@butcher/core/locales/order';
+import { orderMailText } from '@butcher/core/locales/order-mails';
+import type { Language } from '@butcher/core/locales/text';
+import { holdFor } from '@butcher/core/rules/pricing';
+import type { MailBlock, MailRow } from '../../mail/compose.ts';
+import { parisMoment } from '../../time/paris.ts';
+import type { Letter } from './letter.ts';
+
+/** Never "tomorrow": a mail may be read on any day. */
+export const momentIn = (language: Language, instant: Date): string =>
+  formats[language].moment(parisMoment(instant));
+
+function rowOf(line: Letter['lines'][number], language: Language): MailRow {
+  const format = formats[language];
+  const details = [
+    `${format.ordered(line)} · ${format.unitPrice(line)}`,
+    ...(line.contents ?? []).map(
+      ({ label, measure, perGuest }) => `${label}, ${format.quantity(measure, perGuest * line.qty)}`,
+    ),
+    describeAllergens(line.allergens, language),
+    ...(line.note === null ? [] : [orderText[language].quoted(line.note)]),
+  ];
+  return [line.label, format.euros(line.estimateCents), details.join('\n')];
+}
+
+/** The lines, their estimate and its hold, as Checkout shows them. */
+export function estimate({ lines, estimateCents, language }: Letter): MailBlock[] {
+  const say = checkoutText[language];
+  const { euros } = formats[language];
+  const rows = lines.map((line) => rowOf(line, language));
+  return [
+    { rows: [...rows, [say.estimate, euros(estimateCents)], [say.hold, euros(holdFor(estimateCents))]] },
+    { smallPrint: `${say.holdExplained} ${orderMailText[language].vatIncluded}` },
+  ];
+}
+
+export function pickup({ slotStart, seller, side, language }: Letter): MailBlock {
+  const when = orderMailText[language].pickup(momentIn(language, slotStart));
+  return side === 'shop' ? when : `${when}\n${seller.name}, ${seller.addressText}`;
+}
+
+export const code = ({ pickupCode, language }: Letter): MailBlock[] =>
+  pickupCode === null ? [] : [{ code: pickupCode, label: myOrdersText[language].pickupCode }];
+
+/** The butcher's note on a proposal, or why the order was declined or cancelled. */
+export function lastWord({ lastWord: word, language }: Letter): MailBlock[] {
+  const { causes, quoted } = orderText[language];
+  return [...(word?.cause ? [causes[word.cause]] : []), ...(word?.note ? [quoted(word.note)] : [])];
+}

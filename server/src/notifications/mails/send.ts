@@ -1,0 +1,44 @@
+import type { Mail } from '../../ports/mailer.ts';
+import type { Services } from '../../services.ts';
+import { SECOND } from '../../time/durations.ts';
+import { idAmong, queueJob } from '../queue.ts';
+import { worthSending } from '../rules.ts';
+import { selectLetters } from './letter.ts';
+import { writeMail } from './write.ts';
+
+/** Says whether the mail is done with, which one that was refused for good is too. */
+async function post(mail: Mail, orderId: string, { mailer, log }: Services): Promise<boolean> {
+  try {
+    if ((await mailer.send(mail)) === 'refused') log.warn({ orderId }, 'a mail was refused');
+    return true;
+  } catch (err) {
+    log.warn({ err, orderId }, 'a mail was not sent');
+    return false;
+  }
+}
+
+export const sendMails = queueJob({
+  name: 'send order mails',
+  everyMs: SECOND,
+  table: 'private.pendingMails',
+  batch: 50,
+  async work(ids, services) {
+    const { db, settings } = services;
+    const written = await db.asOwner(null, async (tx) => {
+      const letters = worthSending(await tx.rows(selectLetters({ ids })), services);
+      return Promise.all(
+        letters.map(async (letter) => ({ letter, mail: await writeMail(tx, letter, settings.publicUrl) })),
+      );
+    });
+
+    const doneIds = new Set(ids);
+    await Promise.all(
+      written.map(async ({ letter, mail }) => {
+        if (!(await post(mail, letter.orderId, services))) doneIds.delete(letter.pendingId);
+      }),
+    );
+    await db.asOwner(null, (tx) =>
+      tx.queue(tx.deleteFrom('private.pendingMails').where(idAmong([...doneIds]))),
+    );
+  },
+});

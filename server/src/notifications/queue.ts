@@ -1,0 +1,50 @@
+import { sql, type RawBuilder } from 'kysely';
+import { nextTry } from '../jobs/retry.ts';
+import type { Job } from '../jobs/runner.ts';
+import type { Services } from '../services.ts';
+import { SECOND } from '../time/durations.ts';
+
+const RENEW_EVERY = 5 * SECOND;
+
+/** Unlike `in`, it is the same statement for any number of ids, so it is planned once. */
+export const idAmong = (ids: readonly (number | string)[], column = 'id'): RawBuilder<boolean> =>
+  sql`${sql.ref(column)} = any (${ids})`;
+
+interface Queue extends Omit<Job, 'run'> {
+  table: 'notifications' | 'private.pendingPushes' | 'private.pendingMails';
+  batch: number;
+  /** Runs with no transaction open. A row that it leaves in the queue comes back later. */
+  work: (ids: number[], services: Services) => Promise<void>;
+}
+
+/** A job that claims a table's due rows, and keeps them from other servers for as long as it works on them. */
+export function queueJob({ table, batch, work, ...job }: Queue): Job {
+  async function lease({ db, clock }: Services, which: RawBuilder<unknown>): Promise<number[]> {
+    const { rows } = await db.asOwner(null, (tx) =>
+      sql<{ id: number }>`
+        update ${sql.table(table)} set due_at = ${nextTry(clock.now())}
+        where id = any (array(select id from ${sql.table(table)} where ${which} for no key update skip locked))
+        returning id`.execute(tx),
+    );
+    return rows.map(({ id }) => id);
+  }
+
+  return {
+    ...job,
+    async run(services) {
+      const ids = await lease(
+        services,
+        sql`due_at <= ${services.clock.now()} order by due_at limit ${sql.lit(batch)}`,
+      );
+      if (ids.length === 0) return false;
+      // Giving up on a slow send would not stop it, and the next try would double it.
+      const renewing = setInterval(() => {
+        lease(services, sql`${idAmong(ids)} and due_at is not null`).catch((err: unknown) => {
+          services.log.warn({ err, job: job.name }, 'a lease was not renewed');
+        });
+      }, RENEW_EVERY);
+      await work(ids, services).finally(() => clearInterval(renewing));
+      return ids.length === batch;
+    },
+  };
+}
