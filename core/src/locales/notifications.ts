@@ -3,7 +3,7 @@ import { defineText, type Language } from './text.ts';
 
 const words = defineText<{ number: (number: number) => string; events: Record<NotificationEvent, string> }>({
   fr: {
-    number: (number) => `N° ${number}`,
+    number: (number) => `N° ${number}`,
     events: {
       order_confirmed: 'Commande confirmée',
       proposal_sent: 'Votre proposition est arrivée',

@@ -1,0 +1,176 @@
+import { DAY, HOUR, MINUTE } from '@butcher/server/time/durations';
+import { expect, vi } from 'vitest';
+import { test } from '../support/api-test.ts';
+import { cutOff } from '../support/interference.ts';
+import { addPhone, headlinesTo, mailsTo, mailText } from '../support/notifications.ts';
+import {
+  about,
+  finalize,
+  freeSlots,
+  grams,
+  guests,
+  makeReady,
+  pieces,
+  placeOrder,
+  propose,
+  sendRequest,
+} from '../support/ordering.ts';
+import { signUp } from '../support/people.ts';
+import { addProduct, hireStaff, openShop } from '../support/shops.ts';
+
+function expectAll(text, phrases) {
+  for (const phrase of phrases) expect(text).toContain(phrase);
+}
+
+test('the confirmation holds the whole order, even for somebody who has the app', async ({ world, shop }) => {
+  const customer = await signUp(world, { language: 'fr' });
+  await addPhone(world, customer);
+  const pie = await addProduct(world, shop.id, {
+    name: 'Pâté croûte',
+    unitPriceCents: 600,
+    allergens: ['gluten', 'eggs'],
+  });
+  const lines = [{ ...grams(shop.beef, 500), note: 'Tranches fines' }, pieces(pie, 2), guests(shop.box, 4)];
+  const order = await placeOrder(customer, shop, { lines });
+  await world.pass(0);
+  expectAll(mailText(world, customer, 'Commande confirmée'), [
+    'confirmée le 12 janvier 2027',
+    'Retrait le mardi 12 janvier à 9 h\nMaison Vernay, 14 rue d’Austerlitz, 69004 Lyon',
+    `Code de retrait — ${order.pickupCode}`,
+    'Bavette — 15,00 €\n  500 g · 30,00 €/kg\n  Allergènes : non précisés\n  « Tranches fines »',
+    'Pâté croûte — 12,00 €\n  2 pièces · 6,00 € la pièce\n  Allergènes : gluten, œufs',
+    'Merguez, 8 pièces\n  Travers de porc, 800 g',
+    'Total estimé — 65,00 €\nRéservé sur votre carte — 74,75 €',
+    'pas de droit de rétractation',
+    'Vernay SARL · 14 rue d’Austerlitz, 69004 Lyon · SIRET 00000000000000 · 04 65 71 20 10 · shop@example.com',
+    `${world.url}/orders/${order.id}`,
+  ]);
+});
+
+test('a change of slot is confirmed again, and the shop is told', async ({ world, shop, customer }) => {
+  const order = await placeOrder(customer, shop);
+  await world.pass(0);
+  await customer.call('edit_order', { ...about(order), slotStart: (await freeSlots(customer, shop))[2] });
+  await world.pass(0);
+  expect(mailText(world, customer, 'Order confirmed')).toContain('Tuesday 12 January at 10:00');
+  expect(mailText(world, shop.owner, 'Order changed')).toContain('Tuesday 12 January at 10:00');
+});
+
+test('a browser customer is mailed each step from the scale to pickup', async ({ world, shop, customer }) => {
+  const order = await placeOrder(customer, shop, { lines: [grams(shop.beef, 500), grams(shop.pork, 50)] });
+  const weighed = await finalize(shop, order, 700, 'unavailable');
+  await world.pass(0);
+  await shop.owner.call('mark_ready', about(await shop.owner.call('waive_supplement', about(weighed))));
+  await world.pass(0);
+  await shop.owner.call('notify', { orderId: order.id });
+  await world.pass(2 * HOUR);
+  await world.pass(DAY);
+  await shop.owner.call('mark_uncollected', { orderId: order.id });
+  await world.pass(0);
+
+  expect(headlinesTo(world, customer)).toEqual([
+    'Order confirmed',
+    'An item is unavailable',
+    'A supplement needs your approval',
+    'Receipt no. 1',
+    'Your order is ready',
+    'Your order is ready',
+    'Your pickup is coming up',
+    'Your order was not collected',
+  ]);
+  expect(mailText(world, customer, 'An item')).toContain('charged for:\n\nRôti de porc\n');
+  expect(mailText(world, customer, 'A supplement')).toContain(
+    '€21.00. Your card covers €18.40, which leaves a supplement of €2.60',
+  );
+  expect(mailText(world, customer, 'Receipt')).toContain('€18.40');
+  for (const headline of ['Your order is ready', 'Your pickup', 'Your order was not']) {
+    expect(mailText(world, customer, headline)).toContain(`Pickup code — ${order.pickupCode}`);
+  }
+});
+
+test('a proposal, its expiry and a rejection each say why', async ({ world, shop, customer }) => {
+  await propose(shop, await sendRequest(customer, shop));
+  await shop.owner.call('reject_request', {
+    ...about(await sendRequest(customer, shop)),
+    reason: 'No game this week',
+  });
+  await world.pass(0);
+  await world.pass(2 * DAY);
+  expectAll(mailText(world, customer, 'Your proposal'), [
+    '“Forty minutes in a hot oven.”',
+    'Rôti de veau Orloff — €42.00',
+    'Allergens: milk',
+    'by Thursday 14 January at 06:0',
+  ]);
+  expect(mailText(world, customer, 'Your request was declined')).toContain('“No game this week”');
+  expect(mailText(world, customer, 'Order cancelled')).toContain('It got no answer.');
+});
+
+test('the shop’s people are mailed about an unseen order and a lapsing hold, never with the code', async ({
+  world,
+  shop,
+  customer,
+}) => {
+  const staff = await hireStaff(world, shop);
+  const phone = await addPhone(world, shop.owner);
+  const [order, seen] = [await placeOrder(customer, shop), await placeOrder(customer, shop)];
+  await makeReady(shop, seen);
+  await world.pass(10 * MINUTE);
+  await shop.owner.call('start_preparing', about(order));
+  await world.pass(6 * DAY);
+
+  expect(phone.events()).toEqual(['new_order', 'new_order', 'order_unseen', 'hold_lapsing']);
+  for (const person of [shop.owner, staff]) {
+    expect(headlinesTo(world, person)).toEqual([
+      'An order is waiting to be opened',
+      'The card hold is about to expire',
+    ]);
+    for (const { text } of mailsTo(world, person)) {
+      expect(text).toContain(`/counter/orders/${order.id}`);
+      expect(text).not.toContain(order.pickupCode);
+    }
+  }
+});
+
+test('mail waits out an outage, and only what is still true then goes', async ({ world, shop, customer }) => {
+  const leaver = await hireStaff(world, shop);
+  const restore = cutOff(world.mailer, 'send');
+  const order = await placeOrder(customer, shop);
+  await sendRequest(customer, shop);
+  await makeReady(shop, order);
+  await world.pass(10 * MINUTE);
+  await shop.owner.call('collect_order', { orderId: order.id, pickupCode: order.pickupCode });
+  await world.sql('delete from shop_members where profile_id = $1', [leaver.id]);
+
+  restore();
+  await world.pass(MINUTE);
+  await world.pass(HOUR);
+  expect(headlinesTo(world, customer)).toEqual(['Order confirmed', 'Receipt no. 1']);
+  expect(headlinesTo(world, shop.owner)).toEqual(['An order is waiting to be opened']);
+  expect(headlinesTo(world, leaver)).toEqual([]);
+});
+
+test('a refused mail is not tried again, and a failing one for a day', async ({ world, shop, customer }) => {
+  const unknown = await signUp(world);
+  for (const person of [customer, unknown]) await placeOrder(person, shop);
+  world.mailer.send = vi.fn(({ to }) =>
+    to === unknown.email ? Promise.resolve('refused') : Promise.reject(new Error('busy')),
+  );
+  for (const wait of [0, MINUTE, DAY, HOUR]) await world.pass(wait);
+  const tries = ({ email }) => world.mailer.send.mock.calls.filter(([{ to }]) => to === email).length;
+  expect([tries(unknown), tries(customer)]).toEqual([1, 2]);
+  expect(await world.sql('select from private.pending_mails where profile_id = $1', [customer.id])).toEqual(
+    [],
+  );
+});
+
+test('what people typed stays text', async ({ world }) => {
+  const shop = await openShop(world, { name: '<b>Chez</b> "Paul" & fils' });
+  const customer = await signUp(world, { displayName: '<img src=x>' });
+  await placeOrder(customer, shop, { lines: [{ ...grams(shop.beef, 500), note: '</td><script>' }] });
+  await world.pass(0);
+  const [{ subject, html }] = mailsTo(world, customer);
+  expect(subject).toBe('Order confirmed · No. 1 · <b>Chez</b> "Paul" & fils');
+  expect(html).toContain('&lt;/td&gt;&lt;script&gt;');
+  expect(html).not.toMatch(/<(b|img|script)[ >]/);
+});
