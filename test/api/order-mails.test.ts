@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '@butcher/server/time/durations';
 import { expect, vi } from 'vitest';
 import { test } from '../support/api-test.ts';
@@ -130,6 +131,33 @@ test('the shop’s people are mailed about an unseen order and a lapsing hold, n
       expect(text).not.toContain(order.pickupCode);
     }
   }
+});
+
+test('a run of messages left unread makes one mail, and those read in time none', async ({
+  world,
+  shop,
+  customer,
+}) => {
+  const { id: orderId } = await sendRequest(customer, shop);
+  async function write(body) {
+    const message = await shop.owner.call('send_message', { orderId, side: 'shop', id: randomUUID(), body });
+    await world.pass(MINUTE);
+    return message;
+  }
+  await customer.call('mark_messages_read', { orderId, upTo: (await write('Hello')).id });
+  await world.pass(5 * MINUTE);
+  await write('No veal left.');
+  await write('Would pork do?');
+  await world.pass(5 * MINUTE);
+  expect(headlinesTo(world, customer)).toEqual(['New message']);
+  expectAll(mailText(world, customer, 'New message'), [
+    '“No veal left.”\n\n“Would pork do?”',
+    `/orders/${orderId}/chat`,
+  ]);
+
+  await write('Or lamb?');
+  await world.pass(5 * MINUTE);
+  expect(mailText(world, customer, 'New message')).toContain('“Or lamb?”');
 });
 
 test('mail waits out an outage, and only what is still true then goes', async ({ world, shop, customer }) => {

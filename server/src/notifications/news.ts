@@ -16,7 +16,7 @@ export const newsQuery = queryBuilder
   .select(['state', 'slotStart', 'supplementStatus', 'holdExpiresAt', 'unseenSince'])
   .select([
     sql<string>`(select display_name from profiles where id = orders.customer_id)`.as('customerName'),
-    sql<Date | null>`(select min(messages.created_at) from ${UNREAD_MESSAGES})`.as('unreadSince'),
+    sql<Date | null>`(select max(messages.created_at) from ${UNREAD_MESSAGES})`.as('lastUnreadAt'),
     sql<boolean>`event = 'line_unavailable'
       and (select bool_or(unavailable) from order_lines where order_id = orders.id)`.as('hasUnavailableLine'),
   ]);

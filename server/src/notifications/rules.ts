@@ -42,13 +42,11 @@ const RULES: Record<NotificationEvent, [Route, Condition]> = {
   hold_lapsing: ['push_and_mail', (news) => news.holdExpiresAt !== null],
 
   order_cancelled: ['push_or_mail', always],
-  new_message: ['push_or_mail', (news) => news.unreadSince !== null && news.unreadSince <= news.createdAt],
+  // A later message has a notification of its own, so a run of them makes one mail.
+  new_message: ['push_or_mail', (news) => news.lastUnreadAt?.getTime() === news.createdAt.getTime()],
 };
 
-export function routeOf({ event, unreadSince, createdAt }: News): Route {
-  // A run of unread messages gets one mail, which goes with its first.
-  return unreadSince && unreadSince < createdAt ? 'push' : RULES[event][0];
-}
+export const routeOf = ({ event }: News): Route => RULES[event][0];
 
 export const isTooOld = (news: News, now: Date): boolean => now >= after(news.createdAt, DAY);
 

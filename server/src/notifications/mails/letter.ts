@@ -43,8 +43,8 @@ const letters = newsQuery
       where order_id = orders.id and type in ('proposed', 'declined', 'cancelled') order by id desc limit 1
     )`.as('lastWord'),
     sql<string[]>`array(
-      select body from ${UNREAD_MESSAGES} order by messages.created_at limit ${sql.lit(MESSAGES_QUOTED)}
-    )`.as('messages'),
+      select body from ${UNREAD_MESSAGES} order by messages.created_at desc limit ${sql.lit(MESSAGES_QUOTED)}
+    )`.as('latestMessages'),
   ]);
 
 /** All that a mail to one person can draw on. */

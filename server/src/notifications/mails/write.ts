@@ -59,8 +59,8 @@ const BODIES: Partial<Record<NotificationEvent, Body>> = {
     holdExpiresAt ? [say.holdLapsing(momentIn(language, holdExpiresAt))] : [],
   supplement_approved: (letter, say) => [say.supplementApproved, pickup(letter)],
   supplement_refused: (letter, say) => [say.supplementRefused, pickup(letter)],
-  new_message: ({ messages, language }, say) =>
-    messages.map((body) => (body ? orderText[language].quoted(body) : say.photo)),
+  new_message: ({ latestMessages, language }, say) =>
+    latestMessages.toReversed().map((body) => (body ? orderText[language].quoted(body) : say.photo)),
 };
 
 function linkOf({ event, side, orderId, language }: Letter, publicUrl: string): MailBlock {
