@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import { Id, Nothing } from './fields.ts';
 import type { OperationGroup } from './operation.ts';
+import { scheduleOperations } from './schedule.ts';
+import { shopProfileOperations } from './shop-profile.ts';
 import { ShopStatus } from './shops.ts';
 import { staffOperations } from './staff.ts';
 
@@ -29,5 +31,7 @@ export const shopSettingsOperations = {
     input: v.object({ shopId: Id, paused: v.boolean() }),
     output: Nothing,
   },
+  ...shopProfileOperations,
+  ...scheduleOperations,
   ...staffOperations,
 } satisfies OperationGroup;

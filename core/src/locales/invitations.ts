@@ -4,7 +4,7 @@ export const invitationText = defineText({
   fr: {
     title: 'Invitation',
     invites: (owner: string, shop: string) =>
-      `${owner} vous invite à rejoindre ${shop ? `l’équipe « ${shop} »` : 'son équipe'}.`,
+      `${owner} vous invite à rejoindre ${shop ? `l’équipe «\u00a0${shop}\u00a0»` : 'son équipe'}.`,
     role: 'Vous pourrez préparer les commandes et tenir le catalogue à jour.',
     accept: 'Rejoindre l’équipe',
     decline: 'Refuser l’invitation',

@@ -4,8 +4,8 @@ import { sql } from 'kysely';
 import { precompile } from '../db/precompile.ts';
 import type { Handler } from '../http/handlers.ts';
 import { takesOrders } from '../shops/storefront.ts';
-import { bookingDates, slotsOn } from '../slots/calendar.ts';
 import { SCHEDULE_COLUMNS } from '../slots/schedule.ts';
+import { slotCountsOf } from './schedule-view.ts';
 
 const selectStanding = precompile((db, { shopId }: { shopId: string }) =>
   db
@@ -20,15 +20,13 @@ const selectStanding = precompile((db, { shopId }: { shopId: string }) =>
     .where(sql<boolean>`app.works_at(id)`),
 );
 
-export const getShopStanding: Handler<'get_shop_standing'> = async (input, context) => {
-  const { db, caller, clock, gateway } = context;
+export const getShopStanding: Handler<'get_shop_standing'> = async (input, { db, caller, gateway }) => {
   const [shop] = await db.asUser(caller, (tx) => tx.rows(selectStanding(input)));
   if (!shop) throw new ApiError('not_allowed');
-  const usualWeek = { ...shop, closedDates: [] };
   const isDone: Record<SetUpStep, boolean> = {
     profile: shop.hasProfile,
     hours: shop.hours.length > 0,
-    slots: bookingDates(clock.now()).some((date) => !slotsOn(date, usualWeek).next().done),
+    slots: slotCountsOf(shop).some((count) => count > 0),
     catalog: shop.hasCatalog,
   };
   return {

@@ -1,0 +1,80 @@
+import type { Closure, ShopSchedule, StrandedBooking } from '@butcher/core/contract/schedule';
+import { SHOP_LIMITS } from '@butcher/core/rules/shop-limits';
+import { sql } from 'kysely';
+import type { Transaction } from '../db/transaction.ts';
+import { slotsOn, type Schedule } from '../slots/calendar.ts';
+import { SCHEDULE_COLUMNS } from '../slots/schedule.ts';
+import { addDays, datesBetween, parisDate, parisInstant, parisMoment } from '../time/paris.ts';
+
+type Booking = Omit<StrandedBooking, 'reason'>;
+
+/** Any week from Sunday to Saturday in which the clocks do not change. */
+const ORDINARY_WEEK = datesBetween('2023-01-01', '2023-01-07');
+
+export const slotCountsOf = (schedule: Schedule): number[] =>
+  ORDINARY_WEEK.map((date) => [...slotsOn(date, schedule)].length);
+
+export const lastClosableDate = (today: string): string => addDays(today, SHOP_LIMITS.closureDaysAhead);
+
+/** Joins consecutive dates, which come sorted. */
+function closuresOf(dates: string[]): Closure[] {
+  const closures: Closure[] = [];
+  for (const date of dates) {
+    const latest = closures.at(-1);
+    if (latest?.to === addDays(date, -1)) latest.to = date;
+    else closures.push({ from: date, to: date });
+  }
+  return closures;
+}
+
+function strandedOn(date: string, bookings: Booking[], schedule: Schedule): StrandedBooking[] {
+  const slots = [...slotsOn(date, schedule)];
+  const bySlot = Map.groupBy(bookings, ({ slot }) => {
+    const at = new Date(slot.at);
+    return slots.find(({ start, end }) => start <= at && at < end);
+  });
+  const withoutSlot = schedule.closedDates.includes(date) ? 'closed' : 'no_slot';
+  return [...bySlot]
+    .filter(([slot, inside]) => inside.length > (slot?.capacity ?? 0))
+    .flatMap(([slot, inside]) =>
+      inside.map((booking): StrandedBooking => ({
+        ...booking,
+        reason: slot ? 'over_capacity' : withoutSlot,
+      })),
+    )
+    .sort((a, b) => a.slot.at.localeCompare(b.slot.at));
+}
+
+export async function readSchedule(tx: Transaction, shopId: string, now: Date): Promise<ShopSchedule> {
+  const today = parisDate(now);
+  const [schedule, orders] = await Promise.all([
+    tx
+      .selectFrom('shops')
+      .select(SCHEDULE_COLUMNS)
+      .where('id', '=', shopId)
+      .where(sql<boolean>`app.works_at(id)`)
+      .executeTakeFirstOrThrow(),
+    tx
+      .selectFrom('orders')
+      .select(['orders.id as orderId', 'number', 'slotStart'])
+      .select(sql<string>`(select display_name from profiles where id = customer_id)`.as('customerName'))
+      .where('shopId', '=', shopId)
+      .where('slotStart', '>=', parisInstant(today))
+      .where('closedAt', 'is', null)
+      .orderBy('slotStart')
+      .orderBy('number')
+      .execute(),
+  ]);
+  const bookings = orders.map(({ slotStart, ...order }) => ({ ...order, slot: parisMoment(slotStart) }));
+  return {
+    today,
+    lastClosableDate: lastClosableDate(today),
+    hours: schedule.hours,
+    templates: schedule.templates,
+    slotCounts: slotCountsOf(schedule),
+    closures: closuresOf(schedule.closedDates.filter((date) => date >= today)),
+    stranded: [...Map.groupBy(bookings, ({ slot }) => slot.date)].flatMap(([date, ofDay]) =>
+      strandedOn(date, ofDay, schedule),
+    ),
+  };
+}
