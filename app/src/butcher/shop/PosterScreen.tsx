@@ -1,0 +1,79 @@
+import { posterText } from '@butcher/core/locales/poster';
+import { useMutation } from '@tanstack/react-query';
+import Printer from 'lucide-react-native/icons/printer';
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
+import { useRead } from '../../api/hooks';
+import { useLanguage, useText } from '../../device/language';
+import { printHtml } from '../../device/print';
+import { shareText } from '../../device/share-text';
+import { useWorkplace } from '../../navigation/workplace';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { PendingScreen, Screen } from '../../ui/Screen';
+import { Heading, Text } from '../../ui/Text';
+import { radius } from '../../ui/theme';
+import { showToast } from '../../ui/toasts';
+import { posterOf } from './poster';
+import { drawQrCode } from './qr-drawing';
+
+const styles = StyleSheet.create({
+  // Black on white in the dark theme too: not every camera reads an inverted code.
+  code: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 280,
+    aspectRatio: 1,
+    borderRadius: radius.control,
+    backgroundColor: 'white',
+  },
+});
+
+function Poster({ link }: { link: string }): ReactNode {
+  const say = useText(posterText);
+  const language = useLanguage();
+  const { name, status } = useWorkplace();
+  const { viewBox, path } = drawQrCode(link);
+  const print = useMutation({ mutationFn: () => printHtml(posterOf(name, link, language)) });
+  const share = useMutation({
+    mutationFn: () => shareText(link),
+    onSuccess: (outcome) => outcome === 'copied' && showToast(say.copied),
+  });
+  return (
+    <Screen
+      title={say.title}
+      footer={
+        <>
+          {print.isError && <Notice tone="bad" text={say.notPrinted} />}
+          <Button label={say.print} glyph={Printer} busy={print.isPending} onPress={print.mutate} />
+        </>
+      }
+    >
+      {status !== 'approved' && <Notice tone="warn" text={say.notOpen} />}
+      <Card>
+        {name !== '' && <Heading centered>{name}</Heading>}
+        <View accessible role="img" aria-label={say.code} style={styles.code}>
+          <Svg width="100%" height="100%" viewBox={viewBox}>
+            <Path d={path} fill="black" />
+          </Svg>
+        </View>
+        <Text variant="detail" centered selectable>
+          {link}
+        </Text>
+        <Button label={say.share} look="quiet" glyph={Share2} onPress={share.mutate} />
+      </Card>
+      <Text color="muted">{say.lead}</Text>
+    </Screen>
+  );
+}
+
+export function PosterScreen(): ReactNode {
+  const say = useText(posterText);
+  const { qrSlug } = useWorkplace();
+  const reading = useRead('get_service_info', {}, { kept: true });
+  if (!reading.data) return <PendingScreen title={say.title} reading={reading} />;
+  return <Poster link={`${reading.data.publicUrl}/s/${qrSlug}`} />;
+}

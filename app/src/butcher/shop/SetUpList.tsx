@@ -1,0 +1,33 @@
+import type { SetUpStep, ShopStanding } from '@butcher/core/contract/shop-settings';
+import { shopHomeText } from '@butcher/core/locales/shop-home';
+import { useNavigation } from '@react-navigation/native';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import type { ReactNode } from 'react';
+import { useText } from '../../device/language';
+import { Card, Ruled } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { LinkRow } from '../../ui/rows';
+import { Heading } from '../../ui/Text';
+
+export function SetUpList({ standing: { status, stepsLeft } }: { standing: ShopStanding }): ReactNode {
+  const say = useText(shopHomeText);
+  const navigation = useNavigation();
+  if (stepsLeft.length === 0) return status === 'pending' && <Notice tone="good" text={say.allSet} />;
+
+  const begin: Record<SetUpStep, () => void> = {
+    profile: () => navigation.navigate('ShopProfile'),
+    hours: () => navigation.navigate('OpeningHours'),
+    slots: () => navigation.navigate('Counter', { screen: 'Slots' }),
+    catalog: () => navigation.navigate('Counter', { screen: 'Catalog' }),
+  };
+  return (
+    <Card gap="xs">
+      <Heading>{say.setUp}</Heading>
+      <Ruled>
+        {stepsLeft.map((step) => (
+          <LinkRow key={step} glyph={CircleDashed} {...say.steps[step]} onPress={begin[step]} />
+        ))}
+      </Ruled>
+    </Card>
+  );
+}

@@ -1,0 +1,98 @@
+import { shopHomeText } from '@butcher/core/locales/shop-home';
+import { useNavigation } from '@react-navigation/native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Clock from 'lucide-react-native/icons/clock';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Store from 'lucide-react-native/icons/store';
+import UserRound from 'lucide-react-native/icons/user-round';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactNode } from 'react';
+import { useRead, useWrite } from '../../api/hooks';
+import { rememberAccount, useAccount } from '../../api/session';
+import { useText } from '../../device/language';
+import { goHome, homeOf } from '../../navigation/navigator';
+import { chooseWorkplace, useWorkplace } from '../../navigation/workplace';
+import { Choices } from '../../ui/Choices';
+import { ConfirmButton } from '../../ui/confirm';
+import { Card, Ruled } from '../../ui/layout';
+import { LinkRow } from '../../ui/rows';
+import { Screen } from '../../ui/Screen';
+import { Failure, Loaded } from '../../ui/states';
+import { PauseSwitch } from './PauseSwitch';
+import { SetUpList } from './SetUpList';
+import { ShopStatusNotice } from './ShopStatusNotice';
+
+const LINKS = [
+  { screen: 'Takings', glyph: ChartColumn, forStaff: false },
+  { screen: 'ShopProfile', glyph: Store, forStaff: false },
+  { screen: 'OpeningHours', glyph: Clock, forStaff: false },
+  { screen: 'Poster', glyph: QrCode, forStaff: true },
+  { screen: 'Staff', glyph: UsersRound, forStaff: false },
+  { screen: 'CounterAccount', glyph: UserRound, forStaff: true },
+] as const;
+
+function LeaveTeam(): ReactNode {
+  const question = useText(shopHomeText).leave;
+  const { shopId } = useWorkplace();
+  const leave = useWrite('leave_shop', {
+    onSuccess(account) {
+      rememberAccount(account);
+      goHome(homeOf(account));
+    },
+  });
+  return (
+    <>
+      <Failure error={leave.error} />
+      <ConfirmButton
+        label={question.confirm}
+        look="danger"
+        question={question}
+        busy={leave.isPending}
+        onPress={() => leave.mutate({ shopId })}
+      />
+    </>
+  );
+}
+
+export function ShopHomeScreen(): ReactNode {
+  const say = useText(shopHomeText);
+  const navigation = useNavigation();
+  const { shopId, name, role } = useWorkplace();
+  const memberships = useAccount()?.memberships ?? [];
+  const reading = useRead('get_shop_standing', { shopId }, { kept: true });
+  const isOwner = role === 'owner';
+  return (
+    <Screen title={name || say.unnamed}>
+      {memberships.length > 1 && (
+        <Choices
+          label={say.myShops}
+          options={memberships.map((each) => ({ value: each.shopId, label: each.name || say.unnamed }))}
+          value={shopId}
+          onChange={chooseWorkplace}
+        />
+      )}
+      <ShopStatusNotice />
+      <Loaded reading={reading}>
+        {(standing) => (
+          <>
+            {isOwner && <SetUpList standing={standing} />}
+            {standing.status === 'approved' && <PauseSwitch paused={standing.paused} />}
+          </>
+        )}
+      </Loaded>
+      <Card gap="xs">
+        <Ruled>
+          {LINKS.filter(({ forStaff }) => isOwner || forStaff).map(({ screen, glyph }) => (
+            <LinkRow
+              key={screen}
+              glyph={glyph}
+              label={say.links[screen]}
+              onPress={() => navigation.navigate(screen)}
+            />
+          ))}
+        </Ruled>
+      </Card>
+      {!isOwner && <LeaveTeam />}
+    </Screen>
+  );
+}

@@ -1,0 +1,131 @@
+import { ProfileFields, type ShopProfile } from '@butcher/core/contract/shop-profile';
+import { Position } from '@butcher/core/contract/shops';
+import { commonText } from '@butcher/core/locales/common';
+import { shopProfileText } from '@butcher/core/locales/shop-profile';
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import * as v from 'valibot';
+import { operationQuery, useWrite } from '../../api/hooks';
+import { useText } from '../../device/language';
+import { useWorkplace } from '../../navigation/workplace';
+import { PhotoField } from '../../photos/PhotoField';
+import { Button } from '../../ui/Button';
+import { UnsavedGuard } from '../../ui/confirm';
+import { FormField, useSchemaForm } from '../../ui/form';
+import { Stack } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { PendingScreen, Screen } from '../../ui/Screen';
+import { Failure, shownData } from '../../ui/states';
+import { Heading, Text } from '../../ui/Text';
+import { showToast } from '../../ui/toasts';
+import { PinField } from './PinField';
+
+const TypedProfile = v.object({
+  ...ProfileFields.entries,
+  pin: v.pipe(v.nullable(Position), ProfileFields.entries.pin),
+});
+
+function ProfileForm({ profile }: { profile: ShopProfile }): ReactNode {
+  const say = useText(shopProfileText);
+  const common = useText(commonText);
+  const navigation = useNavigation();
+  const { shopId } = useWorkplace();
+  const { control, submit, formState, showRefusal } = useSchemaForm(TypedProfile, {
+    ...profile,
+    phone: profile.phone ?? '',
+    email: profile.email ?? '',
+    legalName: profile.legalName ?? '',
+    registrationNumber: profile.registrationNumber ?? '',
+  });
+  const save = useWrite('save_shop_profile', {
+    onSuccess: () => showToast(common.saved),
+    onError: showRefusal,
+  });
+  // In an effect, so that the guard below has already let go.
+  useEffect(() => {
+    if (save.isSuccess) navigation.goBack();
+  }, [save.isSuccess, navigation]);
+  const hasProblems = Object.keys(formState.errors).length > 0;
+
+  return (
+    <Screen
+      title={say.title}
+      footer={
+        <>
+          {hasProblems ? <Notice tone="bad" text={say.checkFields} /> : <Failure error={save.error} />}
+          <Button
+            label={common.save}
+            writes
+            busy={save.isPending}
+            onPress={submit((fields) => save.mutate({ ...fields, shopId }))}
+          />
+        </>
+      }
+    >
+      <FormField control={control} name="name" label={say.name} autoCapitalize="words" />
+      <Controller
+        control={control}
+        name="photoUrl"
+        render={({ field: { value = null, onChange } }) => (
+          <PhotoField
+            label={say.photo}
+            shopId={shopId}
+            drawing="meat-cleaver"
+            value={value}
+            onChange={onChange}
+          />
+        )}
+      />
+      <FormField
+        control={control}
+        name="addressText"
+        label={say.address}
+        hint={say.addressHint}
+        autoComplete="street-address"
+      />
+      <Controller
+        control={control}
+        name="pin"
+        render={({ field: { value, onChange }, fieldState: { error } }) => (
+          <PinField
+            value={value}
+            onChange={onChange}
+            error={error && (value ? error.message : say.pinMissing)}
+          />
+        )}
+      />
+      <Stack gap="xs">
+        <Heading>{say.legal}</Heading>
+        <Text variant="detail">{say.legalHint}</Text>
+      </Stack>
+      <FormField control={control} name="phone" label={say.phone} inputMode="tel" />
+      <FormField
+        control={control}
+        name="email"
+        label={say.email}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormField control={control} name="legalName" label={say.legalName} />
+      <FormField
+        control={control}
+        name="registrationNumber"
+        label={say.registrationNumber}
+        inputMode="numeric"
+      />
+      <UnsavedGuard when={formState.isDirty && !save.isSuccess} />
+    </Screen>
+  );
+}
+
+export function ShopProfileScreen(): ReactNode {
+  const say = useText(shopProfileText);
+  const { shopId } = useWorkplace();
+  // Never from the cache: a form that started from an old profile would save it back.
+  const reading = useQuery({ ...operationQuery('get_shop_profile', { shopId }), gcTime: 0 });
+  const profile = shownData(reading);
+  return profile ? <ProfileForm profile={profile} /> : <PendingScreen title={say.title} reading={reading} />;
+}

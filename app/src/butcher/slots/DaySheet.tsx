@@ -1,0 +1,141 @@
+import type { ApiError } from '@butcher/core/contract/errors';
+import { Weekday } from '@butcher/core/contract/fields';
+import { periodsOf, TypedTime } from '@butcher/core/contract/schedule';
+import { commonText } from '@butcher/core/locales/common';
+import { capitalize } from '@butcher/core/locales/formats';
+import { scheduleText } from '@butcher/core/locales/schedule';
+import { SHOP_LIMITS } from '@butcher/core/rules/shop-limits';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import * as v from 'valibot';
+import { useFormats, useText } from '../../device/language';
+import { Button, IconButton } from '../../ui/Button';
+import { ConfirmSheet } from '../../ui/confirm';
+import { FormField, useSchemaForm } from '../../ui/form';
+import { Row, Ruled, Stack } from '../../ui/layout';
+import { Sheet } from '../../ui/Sheet';
+import { Failure } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { OtherDays } from './OtherDays';
+import { TypedPace, type Pace, type Period } from './periods';
+import { SlotLength } from './SlotLength';
+
+const TypedPeriod = v.object({
+  weekday: Weekday,
+  start: TypedTime,
+  end: TypedTime,
+  ...v.partial(TypedPace).entries,
+});
+const TypedDay = v.object({ periods: periodsOf(TypedPeriod) });
+
+export interface DayEditing {
+  /** For the slot template: the pace of a new period. Opening hours have none. */
+  pace?: Pace;
+  /** Says what a day without periods means. */
+  emptyDay: string;
+  saving: { isPending: boolean; error: ApiError | null; reset: () => void };
+}
+
+interface DaySheetProps extends DayEditing {
+  weekday: number;
+  periods: Period[];
+  onSave: (weekdays: number[], periods: Period[]) => void;
+  onClose: () => void;
+}
+
+export function DaySheet({
+  weekday,
+  periods,
+  pace,
+  emptyDay,
+  saving,
+  onSave,
+  onClose,
+}: DaySheetProps): ReactNode {
+  const say = useText(scheduleText).day;
+  const format = useFormats();
+  const common = useText(commonText);
+  const [isLeaving, setLeaving] = useState(false);
+  const [otherDays, setOtherDays] = useState<number[]>([]);
+  const asTyped = ({ start, end, capacity, ...rest }: Period): v.InferInput<typeof TypedPeriod> => ({
+    ...rest,
+    start: format.time(start),
+    end: format.time(end),
+    capacity: capacity?.toString(),
+  });
+  const blank = asTyped({ weekday, start: '', end: '', ...pace });
+  const { control, submit, getValues, formState } = useSchemaForm(TypedDay, {
+    periods: periods.length > 0 ? periods.map(asTyped) : [blank],
+  });
+  const { fields, append, remove } = useFieldArray({ control, name: 'periods' });
+
+  function save(): void {
+    const blankRows = getValues('periods').flatMap(({ start, end }, index) =>
+      (start + end).trim() ? [] : [index],
+    );
+    remove(blankRows);
+    submit((day) => onSave([weekday, ...otherDays], day.periods))();
+  }
+
+  return (
+    <Sheet
+      title={capitalize(format.weekday(weekday))}
+      onClose={formState.isDirty ? () => setLeaving(true) : onClose}
+      footer={
+        <>
+          <Failure error={saving.error} />
+          <Button label={common.save} writes busy={saving.isPending} onPress={save} />
+        </>
+      }
+    >
+      {fields.length > 0 ? <Text variant="detail">{say.timeHint}</Text> : <Text>{emptyDay}</Text>}
+      <Ruled>
+        {fields.map(({ id }, index) => (
+          <Stack key={id} role="group" aria-label={say.period(index + 1)}>
+            <Row gap="s" top wrap>
+              {(['start', 'end'] as const).map((edge) => (
+                <Stack key={edge} basis={100}>
+                  <FormField
+                    control={control}
+                    name={`periods.${index}.${edge}`}
+                    label={say[edge]}
+                    keyboardType="numbers-and-punctuation"
+                    autoCorrect={false}
+                    selectTextOnFocus
+                  />
+                </Stack>
+              ))}
+              <IconButton
+                label={say.remove(index + 1)}
+                glyph={Trash}
+                style={{ alignSelf: 'flex-end' }}
+                onPress={() => remove(index)}
+              />
+            </Row>
+            {pace && (
+              <>
+                <SlotLength control={control} name={`periods.${index}.lengthMin`} />
+                <FormField
+                  control={control}
+                  name={`periods.${index}.capacity`}
+                  label={say.capacity}
+                  inputMode="numeric"
+                  selectTextOnFocus
+                />
+              </>
+            )}
+          </Stack>
+        ))}
+      </Ruled>
+      {fields.length < SHOP_LIMITS.periodsPerDay && (
+        <Button label={say.add} look="outline" glyph={Plus} onPress={() => append(blank)} />
+      )}
+      <OtherDays weekday={weekday} chosen={otherDays} onChange={setOtherDays} />
+      {isLeaving && (
+        <ConfirmSheet question={common.leaveUnsaved} onConfirm={onClose} onClose={() => setLeaving(false)} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ShopSchedule } from '@butcher/core/contract/schedule';
+import { scheduleText } from '@butcher/core/locales/schedule';
+import { useState, type ReactNode } from 'react';
+import { useText } from '../../device/language';
+import { useWorkplace } from '../../navigation/workplace';
+import { TwoPanes, useIsTablet } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Segments } from '../../ui/Segments';
+import { Loaded } from '../../ui/states';
+import { Heading } from '../../ui/Text';
+import { Closures } from './Closures';
+import { SlotWeek } from './SlotWeek';
+import { StrandedBookings } from './StrandedBookings';
+import { useSchedule } from './use-schedule';
+
+function WeekAndClosures({ schedule }: { schedule: ShopSchedule }): ReactNode {
+  const say = useText(scheduleText);
+  const [part, setPart] = useState<'week' | 'closures'>('week');
+  const parts = { week: <SlotWeek schedule={schedule} />, closures: <Closures schedule={schedule} /> };
+  if (useIsTablet()) {
+    const aside = (
+      <>
+        <Heading>{say.closures.title}</Heading>
+        {parts.closures}
+      </>
+    );
+    return (
+      <TwoPanes aside={aside}>
+        <Heading>{say.slots.week}</Heading>
+        {parts.week}
+      </TwoPanes>
+    );
+  }
+  return (
+    <>
+      <Segments
+        label={say.slots.title}
+        options={[
+          { value: 'week', label: say.slots.week },
+          { value: 'closures', label: say.closures.title },
+        ]}
+        value={part}
+        onChange={setPart}
+      />
+      {parts[part]}
+    </>
+  );
+}
+
+export function SlotsScreen(): ReactNode {
+  const say = useText(scheduleText).slots;
+  const { role } = useWorkplace();
+  return (
+    <Screen title={say.title} wide={useIsTablet()}>
+      <Loaded reading={useSchedule()}>
+        {(schedule) => (
+          <>
+            {role !== 'owner' && <Notice text={say.ownerOnly} />}
+            <StrandedBookings schedule={schedule} />
+            <WeekAndClosures schedule={schedule} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { scheduleOperations, ShopSchedule } from '@butcher/core/contract/schedule';
+import { commonText } from '@butcher/core/locales/common';
+import { scheduleText } from '@butcher/core/locales/schedule';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { queryClient } from '../../api/cache';
+import { operationQuery, useRead, useWrite, type Write } from '../../api/hooks';
+import { useText } from '../../device/language';
+import { useWorkplace } from '../../navigation/workplace';
+import { showToast } from '../../ui/toasts';
+
+export const useSchedule = (): UseQueryResult<ShopSchedule> =>
+  useRead('get_schedule', { shopId: useWorkplace().shopId }, { live: true, kept: true });
+
+/** Shows the answer at once, so that the next day is edited from the week just saved. */
+export function useScheduleWrite<Name extends keyof typeof scheduleOperations>(name: Name): Write<Name> {
+  const { shopId } = useWorkplace();
+  const { saved } = useText(commonText);
+  const { lead } = useText(scheduleText).stranded;
+  return useWrite(name, {
+    onSuccess(schedule: ShopSchedule) {
+      queryClient.setQueryData(operationQuery('get_schedule', { shopId }).queryKey, schedule);
+      // The notice at the top of the screen may be scrolled out of sight.
+      const { length } = schedule.stranded;
+      if (length > 0) showToast(saved, { description: lead(length) });
+    },
+  });
+}
