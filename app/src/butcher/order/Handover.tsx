@@ -31,7 +31,7 @@ export function Handover({ order }: { order: Order }): ReactNode {
         large
         inputMode="numeric"
         autoComplete="off"
-        selectTextOnFocus
+        selectTextOnFocus={collect.isError}
         error={collect.error ? describeError(collect.error, language) : undefined}
         onSubmitEditing={submit}
       />

@@ -65,7 +65,8 @@ function Line({
               unit={/^\d{0,2}[.,]/.test(entry.typed) ? 'kg' : 'g'}
               large
               inputMode="decimal"
-              selectTextOnFocus
+              // A browser selects a moment late, which in an empty field would swallow the first digit.
+              selectTextOnFocus={entry.typed !== '' && !isTyping}
               value={entry.typed}
               error={problem && describeProblem(problem, language)}
               onChangeText={(typed) => scale.type(entry, typed)}

@@ -1,0 +1,41 @@
+import { expect, test } from '@jest/globals';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { stage, startApp } from './start-app';
+
+const tap = async (name, role = 'button') => userEvent.press(await screen.findByRole(role, { name }));
+
+test('check 11: the counter’s link starts the app on that shop', async () => {
+  await startApp(null, `/s/${stage.shop.qrSlug}`);
+  expect(await screen.findByRole('heading', { name: 'Maison Vernay' })).toBeOnTheScreen();
+  await tap('Back');
+  expect(await screen.findByRole('heading', { name: 'Shops' })).toBeOnTheScreen();
+});
+
+test('an unknown shop’s link says so', async () => {
+  await startApp(null, '/s/nobody');
+  expect(await screen.findByText('This shop is not available')).toBeOnTheScreen();
+});
+
+test('an order is paid through the WebView, which is believed only from the gateway’s origin', async () => {
+  await startApp(stage.customer, `/s/${stage.shop.qrSlug}`);
+  await tap('Add Bavette');
+  await tap(/^Basket/);
+  await tap('Choose a pickup time');
+  await tap('11:00', 'radio');
+  await tap('Order with obligation to pay');
+
+  await screen.findByRole('heading', { name: 'Secure payment' });
+  const webView = screen.getAllByLabelText('Secure payment').find(({ type }) => type === 'WebView');
+  const url = webView.props.source.uri;
+  const card = {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: '{"number":"4242424242424242"}',
+  };
+  const data = await (await fetch(url, card)).text();
+
+  await fireEvent(webView, 'message', { nativeEvent: { url: 'https://elsewhere.example/', data } });
+  expect(webView).toBeOnTheScreen();
+  await fireEvent(webView, 'message', { nativeEvent: { url, data } });
+  expect(await screen.findByRole('heading', { name: 'Confirmed' })).toBeOnTheScreen();
+});
