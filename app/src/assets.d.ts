@@ -3,3 +3,8 @@ declare module '*.ttf' {
   const asset: string;
   export default asset;
 }
+
+declare module '*.wasm' {
+  const address: string;
+  export default address;
+}

@@ -1,12 +1,15 @@
 import type { Position } from '@butcher/core/contract/shops';
-import * as Location from 'expo-location';
 
 const RECENT_MS = 5 * 60_000;
 
-/** Asks for permission if it has not been given. Null when it is denied or no position can be had. */
-export async function locateDevice(): Promise<Position | null> {
+/** Null when permission is denied or no position can be had. It stays pending while a prompt is unanswered. */
+export async function locateDevice({ mayAsk = true } = {}): Promise<Position | null> {
   try {
-    const { granted } = await Location.requestForegroundPermissionsAsync();
+    // Several screens locate the device, so a plain import would put this in every visitor's first script.
+    const Location = await import('expo-location');
+    const { granted } = await (mayAsk
+      ? Location.requestForegroundPermissionsAsync()
+      : Location.getForegroundPermissionsAsync());
     if (!granted) return null;
     const { coords } =
       (await Location.getLastKnownPositionAsync({ maxAge: RECENT_MS })) ??

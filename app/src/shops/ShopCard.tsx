@@ -1,40 +1,70 @@
 import type { ShopListing } from '@butcher/core/contract/shops';
 import { shopsText } from '@butcher/core/locales/shops';
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useFormats, useText } from '../device/language';
 import { TodayHours } from '../storefront/ShopHeader';
+import { Icon } from '../ui/Icon';
 import { Card, Row, Stack } from '../ui/layout';
 import { Badge } from '../ui/Notice';
-import { Picture } from '../ui/Picture';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
+import { space } from '../ui/theme';
+import { Shopfront, ShopPicture } from './Shopfront';
 
-export function ShopCard({ shop, today }: { shop: ShopListing; today: string }): ReactNode {
+const styles = StyleSheet.create({
+  card: { padding: 0, overflow: 'hidden' },
+  facts: { padding: space.m },
+});
+
+/** As on an envelope: the street, then the postcode and town. */
+const onTwoLines = (address: string): string => address.replace(/,?\s+(?=\d{5}\s)/, '\n');
+
+function NextSlot({ shop: { nextSlot }, today }: { shop: ShopListing; today: string }): ReactNode {
   const say = useText(shopsText);
+  const format = useFormats();
+  if (!nextSlot) return <Badge text={say.noSlot} />;
+  return <Badge tone="good" glyph={ShoppingBag} text={say.nextSlot(format.moment(nextSlot, today))} />;
+}
+
+interface ShopCardProps {
+  shop: ShopListing;
+  /** Without it, the hours and the next slot are left out. */
+  today: string | undefined;
+  /** Leaves room for the map. */
+  isCompact?: boolean;
+}
+
+export const ShopCard = memo(function ShopCard({ shop, today, isCompact }: ShopCardProps): ReactNode {
   const format = useFormats();
   const navigation = useNavigation();
   return (
     <Tappable onPress={() => navigation.navigate('Shop', { qrSlug: shop.qrSlug })}>
-      <Card>
-        <Row top>
-          <Picture photoUrl={shop.photoUrl} drawing="meat-cleaver" size={76} />
-          <Stack gap="none" fill>
-            <Text variant="heading">{shop.name}</Text>
-            <Text variant="detail">{shop.addressText}</Text>
-            {shop.distanceMeters !== null && (
-              <Text variant="label">{format.distance(shop.distanceMeters)}</Text>
-            )}
-          </Stack>
-        </Row>
-        <TodayHours todayHours={shop.todayHours} />
-        {shop.nextSlot ? (
-          <Badge tone="good" glyph={ShoppingBag} text={say.nextSlot(format.moment(shop.nextSlot, today))} />
-        ) : (
-          <Badge text={say.noSlot} />
-        )}
+      <Card gap="none" style={styles.card}>
+        {!isCompact && <Shopfront shop={shop} />}
+        <Stack gap="s" style={styles.facts}>
+          <Row>
+            <ShopPicture shop={shop} size={isCompact ? 56 : 76} />
+            <Stack gap="none" fill>
+              {isCompact && (
+                <Text variant="heading" numberOfLines={2}>
+                  {shop.name}
+                </Text>
+              )}
+              {shop.distanceMeters !== null && (
+                <Text variant="strong">{format.distance(shop.distanceMeters)}</Text>
+              )}
+              {!isCompact && <Text variant="detail">{onTwoLines(shop.addressText)}</Text>}
+            </Stack>
+            <Icon glyph={ChevronRight} color="muted" />
+          </Row>
+          {today !== undefined && !isCompact && <TodayHours todayHours={shop.todayHours} />}
+          {today !== undefined && <NextSlot shop={shop} today={today} />}
+        </Stack>
       </Card>
     </Tappable>
   );
-}
+});

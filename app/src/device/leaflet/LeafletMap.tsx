@@ -1,5 +1,4 @@
 import 'leaflet/dist/leaflet.css';
-import './map.css';
 import type { ServiceInfo } from '@butcher/core/contract/service';
 import { mapText } from '@butcher/core/locales/map';
 import escapeHtml from 'escape-html';
@@ -7,7 +6,7 @@ import * as Leaflet from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useText } from '../language';
 import { boundsAround, type MapProps, type Pin } from '../map-model';
-import { isActivation, originMarker, pinMarker } from './markers';
+import { isActivation, originMarker, PIN_SIZE, pinMarker, STYLE_SHEET } from './markers';
 
 type LeafletMapProps = MapProps & { tiles: ServiceInfo['mapTiles'] };
 
@@ -45,7 +44,10 @@ function Layers(props: LeafletMapProps & { map: Leaflet.Map }): ReactNode {
   const { south, north, west, east } = boundsAround(focus);
 
   useEffect(() => {
-    map.fitBounds(Leaflet.latLngBounds([south, west], [north, east]), { animate: false });
+    map.fitBounds(Leaflet.latLngBounds([south, west], [north, east]), {
+      animate: false,
+      paddingTopLeft: [0, PIN_SIZE],
+    });
   }, [map, south, north, west, east]);
 
   useEffect(() => {
@@ -104,6 +106,7 @@ export function LeafletMap(props: LeafletMapProps): ReactNode {
 
   return (
     <>
+      <style>{STYLE_SHEET}</style>
       <div ref={container} role="region" aria-label={props.label} style={{ flex: 1, zIndex: 0 }} />
       {map && <Layers {...props} map={map} />}
     </>
