@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
+import { prepareOfflineStart } from './src/device/offline-start';
 import { App } from './src/shell/App';
 
 registerRootComponent(App);
+prepareOfflineStart();

@@ -7,7 +7,10 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#faf4e8" />
+    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#1b1513" />
     <link rel="icon" href="/favicon.svg" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <title>Mon Boucher</title>
     <style>
       html,

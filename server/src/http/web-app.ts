@@ -1,9 +1,13 @@
+import { basename } from 'node:path';
 import { ApiError } from '@butcher/core/contract/errors';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
 /** Expo puts a hash of the content in these files' names. */
 const NEVER_CHANGES = /[.-][0-9a-f]{32}[.@]/;
+
+/** The server's own addresses, and any with a dot, which names a file. */
+const NOT_A_SCREEN = /^\/(api|photos)\/|^[^?]*\./;
 
 /** Serves the exported browser app, and its page at every address that the app itself routes. */
 export async function serveWebApp(http: FastifyInstance, webDir: string | null): Promise<void> {
@@ -15,13 +19,13 @@ export async function serveWebApp(http: FastifyInstance, webDir: string | null):
       setHeaders: (reply, path) => {
         reply.header(
           'cache-control',
-          NEVER_CHANGES.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+          NEVER_CHANGES.test(basename(path)) ? 'public, max-age=31536000, immutable' : 'no-cache',
         );
       },
     });
   }
   http.setNotFoundHandler((request, reply) => {
-    const wantsPage = request.method === 'GET' && !/^\/(api|photos)\/|^[^?]*\./.test(request.url);
+    const wantsPage = ['GET', 'HEAD'].includes(request.method) && !NOT_A_SCREEN.test(request.url);
     if (!webDir || !wantsPage) throw new ApiError('not_found');
     return reply.sendFile('index.html');
   });
