@@ -49,6 +49,7 @@ test('with location denied, a typed town sorts the shops and is remembered', asy
   await page.context().setGeolocation(IN_LYON.geolocation);
   await page.context().grantPermissions(IN_LYON.permissions);
   await tap(page, 'Use my location');
+  await tap(page, 'List');
   await expect(cards(page)).toHaveText([/^Maison Vernay0\.0\skm/, /^Au Bœuf/, /^Étal/]);
 });
 
