@@ -1,0 +1,168 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { createClient } from '@butcher/core/contract/client';
+import { CLOSED_SIGNED_OUT } from '@butcher/core/contract/realtime';
+import { codeIn } from '@butcher/dev/stand-ins/mailbox';
+import { test as base, expect } from 'vitest';
+import { deploy, type Deployment } from '../support/deployment.ts';
+import { listenAs } from '../support/sockets.ts';
+import { deliverWebhook } from '../support/stripe/world.ts';
+
+const SOON = { timeout: 15_000 };
+const ODETTE = { email: 'odette@example.com', language: 'fr' } as const;
+
+const test = base.extend<{ unbuilt: Deployment; deployment: Deployment }>({
+  unbuilt: async ({}, provide) => {
+    const deployment = await deploy();
+    await provide(deployment);
+    await deployment.remove();
+  },
+  // The real build is the journey's business.
+  deployment: async ({ unbuilt }, provide) => {
+    for (const built of ['app/dist/index.html', 'production/stripe/browser/dist/page.js']) {
+      await mkdir(dirname(join(unbuilt.folder, built)), { recursive: true });
+      await writeFile(join(unbuilt.folder, built), built);
+    }
+    await provide(unbuilt);
+  },
+});
+
+test('it does not start with bad settings, which it names all at once, nor without a build', async ({
+  unbuilt,
+}) => {
+  const server = await unbuilt.start({ SECRET: 'hunter2', SMTP_URL: undefined, STRIPE_WEBHOOK_SECRET: '' });
+  expect(await server.exitCode).toBe(1);
+  expect(server.complaints.join('\n')).toMatch(
+    /SECRET must be at least 32.*\n +SMTP_URL is missing\n +STRIPE_WEBHOOK_SECRET is missing/,
+  );
+  expect((await unbuilt.start()).complaints.join()).toContain('npm run build');
+});
+
+test('it names the setting whose database, folder or port it cannot use', async ({ deployment }) => {
+  const unusable = {
+    DATABASE_URL: `${deployment.database.url}_x`,
+    PHOTO_DIR: join(deployment.folder, 'app/dist/index.html/photos'),
+    PORT: new URL(deployment.smtp.url).port,
+  };
+  for (const [name, value] of Object.entries(unusable)) {
+    const server = await deployment.start({ [name]: value });
+    expect(await server.exitCode).toBe(1);
+    expect(server.complaints).toEqual([
+      'The server cannot start:',
+      expect.stringContaining(`${name} cannot be used`),
+    ]);
+  }
+});
+
+test('two servers migrate one empty database together, then act as one', async ({ deployment }) => {
+  const [first, second] = await Promise.all([deployment.start(), deployment.start()]);
+  expect([...first.complaints, ...second.complaints]).toEqual([]);
+
+  await first.call('request_code', ODETTE);
+  const code = codeIn(deployment.smtp.mails[0]);
+  const profile = { role: 'butcher', displayName: 'Odette', language: 'fr' };
+  const { token } = await second.call('verify_code', { ...ODETTE, code, profile });
+  const socket = await listenAs(first, { token });
+  const call = createClient(second.url, () => token);
+  expect(await call('get_account', {})).toMatchObject({ displayName: 'Odette' });
+  expect(await call('list_shops', { near: { lat: 45.76, lng: 4.83 } })).toMatchObject({ shops: [] });
+  await call('sign_out', {});
+  expect(await socket.closeCode).toBe(CLOSED_SIGNED_OUT);
+
+  expect(await Promise.all([first.stop(), second.stop()])).toEqual([0, 0]);
+  const lines = [...first.logs, ...second.logs];
+  const entries = lines.map((line) => JSON.parse(line));
+  const { reqId } = entries.find(({ req }) => req?.url === '/api/verify_code');
+  expect(entries.filter((entry) => entry.reqId === reqId)).toMatchObject([
+    { req: {} },
+    { res: { statusCode: 200 } },
+  ]);
+  expect(entries.filter(({ level }) => level > 30)).toEqual([]);
+  for (const secret of [token, `"${code}"`, ODETTE.email]) expect(lines.join()).not.toContain(secret);
+});
+
+test('on SIGTERM it takes nothing new, finishes the request in hand and ends', async ({ deployment }) => {
+  const server = await deployment.start();
+  const held = deployment.smtp.holdNext();
+  const inHand = server.call('request_code', ODETTE);
+  const release = await held;
+
+  const exitCode = server.stop();
+  await expect.poll(() => fetch(`${server.url}/health`).catch(() => 'closed'), SOON).toBe('closed');
+  release();
+  expect(await inHand).toEqual({});
+  expect(await exitCode).toBe(0);
+});
+
+test('/health follows the database down and up again', async ({ deployment }) => {
+  const { url } = await deployment.start();
+  const health = async () => (await fetch(`${url}/health`)).status;
+  expect(await health()).toBe(200);
+  await deployment.database.setReachable(false);
+  expect(await health()).toBe(503);
+  await deployment.database.setReachable(true);
+  await expect.poll(health, SOON).toBe(200);
+});
+
+test('the limit on codes counts the real caller, whatever X-Forwarded-For claims', async ({ deployment }) => {
+  const [behindProxy, reachedDirectly] = await Promise.all([
+    deployment.start({ TRUSTED_PROXIES: '127.0.0.1' }),
+    deployment.start({ TRUSTED_PROXIES: '10.0.0.0/8' }),
+  ]);
+  const askForCode = async ({ url }, forwardedFor: string) => {
+    const headers = { 'content-type': 'application/json', 'x-forwarded-for': forwardedFor };
+    const body = JSON.stringify({ email: `${crypto.randomUUID()}@example.com`, language: 'fr' });
+    return (await fetch(`${url}/api/request_code`, { method: 'POST', headers, body })).status;
+  };
+  const refusalsAmong61 = async (ask) =>
+    (await Promise.all(Array.from({ length: 61 }, (_, n) => ask(`198.51.100.${n}`)))).filter(
+      (status) => status !== 200,
+    );
+
+  // A proxy adds the address that it saw after whatever the caller wrote.
+  expect(await refusalsAmong61((forged) => askForCode(behindProxy, `${forged}, 203.0.113.7`))).toEqual([429]);
+  expect(await askForCode(behindProxy, '203.0.113.8')).toBe(200);
+  expect(await refusalsAmong61((forged) => askForCode(reachedDirectly, forged))).toEqual([429]);
+});
+
+test('one origin serves the app, the operator’s links, Stripe’s routes and the phones’ files', async ({
+  deployment,
+}) => {
+  const fingerprint = Array(32).fill('FA').join(':');
+  const server = await deployment.start({
+    APP_ID: 'fr.example.boucher',
+    APPLE_TEAM_ID: 'ABCDE12345',
+    ANDROID_CERT_FINGERPRINTS: fingerprint.toLowerCase(),
+  });
+  const wellKnown = async (name: string) => {
+    const response = await fetch(`${server.url}/.well-known/${name}`, { redirect: 'error' });
+    expect(response.headers.get('content-type')).toContain('application/json');
+    return response.json();
+  };
+
+  expect(await (await fetch(`${server.url}/s/maison-vernay`)).text()).toBe('app/dist/index.html');
+  expect((await server.call('get_service_info', {})).operator).toEqual({
+    termsUrl: 'https://example.com/terms',
+    privacyUrl: 'https://example.com/privacy',
+    contactEmail: 'contact@example.com',
+  });
+  expect(await deliverWebhook(server, {}, { secret: deployment.settings.STRIPE_WEBHOOK_SECRET })).toBe(200);
+
+  const apps = ['ABCDE12345.fr.example.boucher'];
+  expect(await wellKnown('apple-app-site-association')).toEqual({
+    applinks: {
+      details: [{ appIDs: apps, components: [{ '/': '/s/*' }, { '/': '/orders/*' }, { '/': '/counter/*' }] }],
+    },
+    webcredentials: { apps },
+  });
+  expect(await wellKnown('assetlinks.json')).toEqual([
+    {
+      relation: ['delegate_permission/common.handle_all_urls', 'delegate_permission/common.get_login_creds'],
+      target: {
+        namespace: 'android_app',
+        package_name: 'fr.example.boucher',
+        sha256_cert_fingerprints: [fingerprint],
+      },
+    },
+  ]);
+});
