@@ -1,3 +1,6 @@
-import type { Screens } from '../navigation/screens';
+import { onDemand, type Screens } from '../navigation/screens';
 
-export const chatScreens = {} satisfies Partial<Screens>;
+export const chatScreens = {
+  Chat: onDemand(async () => (await import('./ChatScreen')).CustomerChatScreen),
+  CounterChat: onDemand(async () => (await import('./ChatScreen')).CounterChatScreen),
+} satisfies Partial<Screens>;
