@@ -43,13 +43,7 @@ export const listOf = <Input, Output>(
   min: number,
   max: number,
 ): v.GenericSchema<Input[], Output[]> =>
-  v.lazy((input) =>
-    v.pipe(
-      v.array(Array.isArray(input) && input.length > max ? v.any() : item),
-      v.minLength(min),
-      v.maxLength(max),
-    ),
-  );
+  v.pipe(v.array(v.any()), v.minLength(min), v.maxLength(max), v.array(item));
 
 export const integer = (min: number, max: number): v.GenericSchema<number> =>
   v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));

@@ -1,6 +1,6 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { JsonText, jsonTextOf } from '../db/json-text.ts';
 import { precompile } from '../db/precompile.ts';
 import type { Handler } from '../http/handlers.ts';
 import {
@@ -23,10 +23,14 @@ const selectShopPage = precompile((db, { qrSlug, today }: { qrSlug: string; toda
       sql<boolean>`exists (select from slot_closures where shop_id = shops.id and date = ${today})`.as(
         'isClosedToday',
       ),
-      jsonArrayFrom(db.selectFrom('products').select(PRODUCT_COLUMNS).where(IS_ON_SALE).orderBy('name')).as(
-        'products',
-      ),
-      jsonArrayFrom(db.selectFrom('boxes').select(BOX_COLUMNS).where(IS_ON_SALE).orderBy('name')).as('boxes'),
+      jsonTextOf(
+        PRODUCT_COLUMNS,
+        db.selectFrom('products').select(PRODUCT_COLUMNS).where(IS_ON_SALE).orderBy('name'),
+      ).as('products'),
+      jsonTextOf(
+        BOX_COLUMNS,
+        db.selectFrom('boxes').select(BOX_COLUMNS).where(IS_ON_SALE).orderBy('name'),
+      ).as('boxes'),
     ])
     .where('qrSlug', '=', qrSlug)
     .where(IS_APPROVED),
@@ -34,7 +38,7 @@ const selectShopPage = precompile((db, { qrSlug, today }: { qrSlug: string; toda
 
 export const getShop: Handler<'get_shop'> = async ({ qrSlug }, { db, caller, clock, gateway }) => {
   const today = parisDate(clock.now());
-  const [row] = await db.asUser(caller, (tx) => tx.rows(selectShopPage({ qrSlug, today })));
+  const [row] = await db.read(caller, selectShopPage({ qrSlug, today }));
   if (!row) throw new ApiError('shop_unavailable');
   const { products, boxes, isClosedToday, paused, paymentAccount, ...shop } = row;
   return {
@@ -44,7 +48,7 @@ export const getShop: Handler<'get_shop'> = async ({ qrSlug }, { db, caller, clo
       todayHours: hoursOn(today, shop.hours, isClosedToday),
       takesOrders: takesOrders({ paused, paymentAccount }, gateway),
     },
-    products,
-    boxes,
+    products: new JsonText(products),
+    boxes: new JsonText(boxes),
   };
 };

@@ -19,6 +19,8 @@ type Work<Result> = (tx: Transaction) => Promise<Result> | Result;
 export interface Database {
   /** Under the row rules, as that person or as a visitor. */
   asUser: <Result>(caller: Caller | null, work: Work<Result>) => Promise<Result>;
+  /** `asUser` for a single query, which then takes a single round trip. */
+  read: <Row>(caller: Caller | null, query: CompiledQuery<Row>) => Promise<Row[]>;
   /** Under the same row rules, with the right to write that person's orders and their money. */
   asClerk: <Result>(caller: Caller, work: Work<Result>) => Promise<Result>;
   /** Past the row rules: for jobs, and for sign-in. Given a caller, it still checks the session. */
@@ -27,6 +29,7 @@ export interface Database {
 }
 
 const BEGIN = CompiledQuery.raw('begin');
+const ENTER = CompiledQuery.raw('select app.enter($1, $2, $3)');
 const COMMIT = CompiledQuery.raw('commit');
 const ROLLBACK = CompiledQuery.raw('rollback');
 const SESSION_ENDED = 'BO401';
@@ -79,13 +82,7 @@ export function openDatabase(
       try {
         tx.queue(BEGIN);
         if (caller) {
-          tx.queue(
-            CompiledQuery.raw('select app.enter($1, $2, $3)', [
-              caller.profileId,
-              caller.sessionId,
-              clock.now(),
-            ]),
-          );
+          tx.queue({ ...ENTER, parameters: [caller.profileId, caller.sessionId, clock.now()] });
         }
         const result = await work(tx);
         ending = COMMIT;
@@ -102,6 +99,15 @@ export function openDatabase(
 
   return {
     asUser: (caller, work) => transact(pools.user, caller, work),
+    async read(caller, query) {
+      // Wrapped, so that the commit leaves without waiting for the rows.
+      const { reading } = await transact(pools.user, caller, (tx) => ({
+        reading: Promise.allSettled([tx.rows(query)]),
+      }));
+      const [read] = await reading;
+      if (read.status === 'rejected') throw read.reason;
+      return read.value;
+    },
     asClerk: (caller, work) => transact(pools.clerk, caller, work),
     asOwner: (caller, work) => transact(pools.owner, caller, work),
     close: async () => {

@@ -5,25 +5,27 @@ import {
   PostgresAdapter,
   PostgresIntrospector,
   PostgresQueryCompiler,
-  sql,
+  CompiledQuery,
   type Compilable,
-  type CompiledQuery,
   type DatabaseConnection,
   type Driver,
   type KyselyConfig,
   type QueryResult,
   type RawBuilder,
+  type UnknownRow,
 } from 'kysely';
-import type { ClientBase } from 'pg';
+import type { PoolClient } from 'pg';
 import type { DB } from './schema.generated.ts';
 
 const MAX_PREPARED_STATEMENTS = 500;
 const MAX_PREPARED_PARAMETERS = 300;
 
-const plugins = [new CamelCasePlugin()];
+const LOCK = CompiledQuery.raw('select pg_advisory_xact_lock(hashtextextended($1, 0))');
+
+const camelCase = new CamelCasePlugin();
 
 const configFor = (driver: Driver): KyselyConfig => ({
-  plugins,
+  plugins: [camelCase],
   dialect: {
     createDriver: () => driver,
     createAdapter: () => new PostgresAdapter(),
@@ -47,9 +49,9 @@ function statementNameOf({ sql: text, parameters }: CompiledQuery): string | und
 
 /** Kysely's own transactions wait for each answer before the next query leaves. This one does not. */
 class Pipeline extends DummyDriver implements DatabaseConnection {
-  #client: ClientBase | null;
+  #client: PoolClient | null;
 
-  constructor(client: ClientBase) {
+  constructor(client: PoolClient) {
     super();
     this.#client = client;
   }
@@ -61,6 +63,12 @@ class Pipeline extends DummyDriver implements DatabaseConnection {
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
     // By now the connection may be serving somebody else.
     if (!this.#client) throw new Error('The transaction has ended');
+    // Statements sent in one turn leave in one packet: the writes cost more than anything else here.
+    const { stream } = this.#client.connection;
+    if (!stream.writableCorked) {
+      stream.cork();
+      process.nextTick(() => stream.uncork());
+    }
     const { rows, rowCount } = await this.#client.query({
       name: statementNameOf(query),
       text: query.sql,
@@ -83,7 +91,7 @@ export class Transaction extends Kysely<DB> {
   readonly #queued: Promise<unknown>[] = [];
   #failure: Error | undefined;
 
-  constructor(client: ClientBase) {
+  constructor(client: PoolClient) {
     const pipeline = new Pipeline(client);
     super(configFor(pipeline));
     this.#pipeline = pipeline;
@@ -99,11 +107,13 @@ export class Transaction extends Kysely<DB> {
 
   /** What follows runs alone among the transactions that lock this name, on any server. */
   lock(name: string): void {
-    this.queue(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+    this.queue({ ...LOCK, parameters: [name] });
   }
 
+  /** Sends a compiled query now, and waits for its rows. */
   async rows<Row>(query: CompiledQuery<Row>): Promise<Row[]> {
-    return (await this.executeQuery(query)).rows;
+    const result = await this.#pipeline.executeQuery<UnknownRow>(query);
+    return (await camelCase.transformResult({ result, queryId: query.queryId })).rows as Row[];
   }
 
   /** Throws the first failure among the queued statements, which is the cause of any that came after. */

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@butcher/core/rules/limits';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Dependencies } from '../services.ts';
 import { MINUTE } from '../time/durations.ts';
 import { readCredentials } from './credentials.ts';
@@ -21,7 +21,8 @@ export async function createHttp(dependencies: Dependencies): Promise<FastifyIns
 
   await readCredentials(http, dependencies);
   await http.register(cors, { origin: settings.webOrigins, credentials: true, maxAge: 7200 });
-  await http.register(helmet, {
+  // Fastify's own plugin for helmet works the headers out again on every request.
+  const setSecurityHeaders = helmet({
     crossOriginResourcePolicy: { policy: 'same-site' },
     contentSecurityPolicy: {
       useDefaults: false,
@@ -40,5 +41,8 @@ export async function createHttp(dependencies: Dependencies): Promise<FastifyIns
       },
     },
   });
+  http.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   return http;
 }

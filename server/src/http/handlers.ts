@@ -1,6 +1,7 @@
 import type { OperationName, Operations, OutputOf, ValidInputOf } from '@butcher/core/contract/operations';
 import type { FastifyReply } from 'fastify';
 import type { Caller } from '../db/database.ts';
+import type { JsonText } from '../db/json-text.ts';
 import type { Services } from '../services.ts';
 
 export interface PublicContext extends Services {
@@ -13,10 +14,12 @@ export interface Context extends PublicContext {
   caller: Caller;
 }
 
+type Answer<Output> = { [Key in keyof Output]: Output[Key] | JsonText<Output[Key]> };
+
 export type Handler<Name extends OperationName> = (
   input: ValidInputOf<Name>,
   context: Operations[Name]['access'] extends 'public' ? PublicContext : Context,
-) => Promise<OutputOf<Name>>;
+) => Promise<Answer<OutputOf<Name>>>;
 
 /** One handler for each operation of a group of the contract. */
 export type Handlers<Group> = { [Name in keyof Group & OperationName]: Handler<Name> };

@@ -4,10 +4,11 @@ import { operations, type OperationName, type Operations } from '@butcher/core/c
 import { problemsOf } from '@butcher/core/contract/problems';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
+import { stringifyAnswer } from '../db/json-text.ts';
 import type { Services } from '../services.ts';
 import type { Handlers, PublicContext } from './handlers.ts';
 
-type AnyHandler = (input: unknown, context: PublicContext) => Promise<unknown>;
+type AnyHandler = (input: unknown, context: PublicContext) => Promise<object>;
 
 export function parseInput<Output>(schema: v.GenericSchema<unknown, Output>, input: unknown): Output {
   const parsed = v.safeParse(schema, input, { abortPipeEarly: true });
@@ -30,13 +31,13 @@ export function serveOperations(
       if (!caller && !isPublic) throw new ApiError('signed_out');
       const input = parseInput(operation.input, request.body);
       const context = { ...services, log: request.log, caller, callerAddress: request.ip, reply };
-      try {
-        return await handler(input, context);
-      } catch (error) {
+      const answer = await handler(input, context).catch((error: unknown) => {
         const isNowVisitor = isPublic && error instanceof ApiError && error.code === 'signed_out';
         if (!isNowVisitor) throw error;
         return handler(input, { ...context, caller: null });
-      }
+      });
+      reply.type('application/json; charset=utf-8');
+      return stringifyAnswer(answer);
     });
   }
 }

@@ -21,7 +21,7 @@ const pageBefore = precompile((_, { before }: { before: string }) =>
 );
 
 export const listOrders: Handler<'list_orders'> = async ({ before }, { db, caller, clock }) => {
-  const rows = await db.asUser(caller, (tx) => tx.rows(before ? pageBefore({ before }) : firstPage));
+  const rows = await db.read(caller, before ? pageBefore({ before }) : firstPage);
   const now = clock.now();
   const orders = rows.slice(0, PAGE_SIZE).map((row) => summaryOf(row, 'customer', now));
   const last = orders.at(-1);

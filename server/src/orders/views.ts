@@ -127,7 +127,7 @@ const selectOrder = precompile((db, { orderId, side }: { orderId: string; side: 
 );
 
 export async function viewOrder({ db, caller, clock }: Context, orderId: string, side: Side): Promise<Order> {
-  const [row] = await db.asUser(caller, (tx) => tx.rows(selectOrder({ orderId, side })));
+  const [row] = await db.read(caller, selectOrder({ orderId, side }));
   if (!row) throw new ApiError('not_allowed');
   const now = clock.now();
   return {

@@ -1,3 +1,4 @@
+import { insertion, updateById } from '../db/writes.ts';
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { precompile } from '../db/precompile.ts';
@@ -60,7 +61,7 @@ export class Books {
       vat: JSON.stringify(entry.vat),
       createdAt: this.#now,
     };
-    this.#tx.queue(this.#tx.insertInto('ledger').values(row));
+    this.#tx.queue(insertion('ledger', row));
   }
 
   begin({ orderId, customerId, shopId }: Parties, step: Step & Partial<CardDetails>): PaymentOperation {
@@ -81,13 +82,13 @@ export class Books {
       createdAt: this.#now,
       endedAt: null,
     };
-    this.#tx.queue(this.#tx.insertInto('paymentOperations').values(operation));
+    this.#tx.queue(insertion('paymentOperations', operation));
     this.inFlight = this.toSend = operation;
     return operation;
   }
 
   amend(operation: PaymentOperation, changes: Partial<PaymentOperation>): PaymentOperation {
-    this.#tx.queue(this.#tx.updateTable('paymentOperations').set(changes).where('id', '=', operation.id));
+    this.#tx.queue(updateById('paymentOperations', operation.id, changes));
     const amended = { ...operation, ...changes };
     if (this.inFlight?.id === operation.id) this.inFlight = amended.endedAt ? undefined : amended;
     return amended;

@@ -1,3 +1,4 @@
+import { insertion } from '../db/writes.ts';
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@butcher/core/contract/errors';
 import type { CardPayment, paymentOperations } from '@butcher/core/contract/payments';
@@ -39,9 +40,7 @@ export const paymentHandlers: Handlers<typeof paymentOperations> = {
       if (gateway.needsPaymentAccount && !payee.paymentAccount) throw new ApiError('shop_paused');
       if (payee.unusedSessions >= LIMITS.unusedPaymentSessions) throw new ApiError('rate_limited');
       tx.queue(
-        tx
-          .insertInto('paymentSessions')
-          .values({ ...session, id: key, expiresAt: after(now, SESSION_LIFETIME) }),
+        insertion('paymentSessions', { ...session, id: key, expiresAt: after(now, SESSION_LIFETIME) }),
       );
       return payee;
     });

@@ -1,3 +1,4 @@
+import { insertion } from '../db/writes.ts';
 import { ApiError } from '@butcher/core/contract/errors';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { precompile } from '../db/precompile.ts';
@@ -47,23 +48,34 @@ export async function holdPlace(tx: Transaction, place: Place, askedAt: Date): P
   const [occupancy] = await tx.rows(selectOccupancy({ ...place, ...slot }));
   if (!occupancy || isFull(slot, occupancy.taken)) throw new ApiError('slot_full');
   if (occupancy.unfinished >= LIMITS.unfinishedCheckouts) throw new ApiError('too_many_checkouts');
-  tx.queue(tx.insertInto('slotBookings').values({ ...place, heldUntil: after(askedAt, HELD_FOR) }));
+  tx.queue(insertion('slotBookings', { ...place, heldUntil: after(askedAt, HELD_FOR) }));
 }
+
+const keepOnly = precompile((db, { orderId, slotStart }: Place) =>
+  db
+    .with('kept', (cte) =>
+      cte
+        .updateTable('slotBookings')
+        .set({ heldUntil: null })
+        .where('orderId', '=', orderId)
+        .where('slotStart', '=', slotStart)
+        .returning('orderId'),
+    )
+    .with('left', (cte) =>
+      cte
+        .deleteFrom('slotBookings')
+        .where('orderId', '=', cte.selectFrom('kept').select('orderId'))
+        .where('slotStart', '<>', slotStart),
+    )
+    .selectFrom('kept')
+    .select('orderId'),
+);
 
 /** Makes this the order's one place, for good. Unless it is still held, the slot must have room. */
 export async function keepPlace(tx: Transaction, place: Place, askedAt: Date): Promise<void> {
-  const { orderId, slotStart } = place;
-  const keep = tx
-    .updateTable('slotBookings')
-    .set({ heldUntil: null })
-    .where('orderId', '=', orderId)
-    .where('slotStart', '=', slotStart);
-  const { numUpdatedRows } = await keep.executeTakeFirst();
-  if (numUpdatedRows === 0n) {
-    await holdPlace(tx, place, askedAt);
-    tx.queue(keep);
-  }
-  tx.queue(tx.deleteFrom('slotBookings').where('orderId', '=', orderId).where('slotStart', '<>', slotStart));
+  if ((await tx.rows(keepOnly(place))).length > 0) return;
+  await holdPlace(tx, place, askedAt);
+  tx.queue(keepOnly(place));
 }
 
 export function freeHeldPlace(tx: Transaction, orderId: string): void {

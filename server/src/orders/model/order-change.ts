@@ -1,3 +1,4 @@
+import { insertion } from '../../db/writes.ts';
 import type { Side } from '@butcher/core/contract/fields';
 import type { NotificationEvent } from '@butcher/core/contract/notifications';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
@@ -116,8 +117,7 @@ export class OrderChange {
 
     writeOrder(tx, parties, { order, lines: this.#lines }, stored);
     const author = { side: actor?.side ?? null, actorId: actor?.profileId ?? null, createdAt: now };
-    for (const event of this.#events)
-      tx.queue(tx.insertInto('orderEvents').values({ ...parties, ...author, ...event }));
+    for (const event of this.#events) tx.queue(insertion('orderEvents', { ...parties, ...author, ...event }));
     recordNotices(tx, parties, this.#notices, now);
 
     if (order.takenCents > 0 && (isPaidInFull(order) || order.state === 'cancelled')) {

@@ -1,3 +1,4 @@
+import { insertion, updateById } from '../../db/writes.ts';
 import type { Side } from '@butcher/core/contract/fields';
 import { OrderLine } from '@butcher/core/contract/order-lines';
 import { expressionBuilder } from 'kysely';
@@ -56,10 +57,10 @@ export function writeOrder(
       ([column, value]) => value !== stored.order[column as keyof OrderRecord],
     );
     if (changes.length > 0) {
-      tx.queue(tx.updateTable('orders').set(Object.fromEntries(changes)).where('id', '=', parties.orderId));
+      tx.queue(updateById('orders', parties.orderId, Object.fromEntries(changes)));
     }
   } else {
-    tx.queue(tx.insertInto('orders').values(current.order));
+    tx.queue(insertion('orders', current.order));
   }
 
   if (current.lines === stored?.lines || current.lines.length === 0) return;
@@ -70,5 +71,5 @@ export function writeOrder(
     position,
     contents: line.contents && JSON.stringify(line.contents),
   }));
-  tx.queue(tx.insertInto('orderLines').values(rows));
+  tx.queue(insertion('orderLines', ...rows));
 }

@@ -1,3 +1,4 @@
+import { insertion } from '../../db/writes.ts';
 import { ApiError } from '@butcher/core/contract/errors';
 import type { HoldIntent } from '../../db/columns.ts';
 import type { PaymentOperation } from '../../payments/operation.ts';
@@ -51,6 +52,5 @@ export async function applyHold(
     change.notify('shop', 'new_order');
   }
   await change.save();
-  if (!isEdit)
-    tx.queue(tx.insertInto('pickupCodes').values({ orderId, customerId, code: randomSixDigits() }));
+  if (!isEdit) tx.queue(insertion('pickupCodes', { orderId, customerId, code: randomSixDigits() }));
 }
