@@ -2,8 +2,9 @@ import { ApiError } from '@butcher/core/contract/errors';
 import type { Operation } from '@butcher/core/contract/operation';
 import { operations, type OperationName, type Operations } from '@butcher/core/contract/operations';
 import { problemsOf } from '@butcher/core/contract/problems';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
+import type { Caller } from '../db/database.ts';
 import { stringifyAnswer } from '../db/json-text.ts';
 import type { Services } from '../services.ts';
 import type { Handlers, PublicContext } from './handlers.ts';
@@ -17,6 +18,13 @@ export function parseInput<Output>(schema: v.GenericSchema<unknown, Output>, inp
   return parsed.output;
 }
 
+/** Also runs before the body is read, so that a visitor cannot make the server take in a large one. */
+async function requireToken(request: FastifyRequest): Promise<Caller> {
+  const caller = await request.identify();
+  if (!caller) throw new ApiError('signed_out');
+  return caller;
+}
+
 export function serveOperations(
   http: FastifyInstance,
   services: Services,
@@ -26,18 +34,21 @@ export function serveOperations(
     const handler = handlers[name as OperationName] as AnyHandler;
     const isPublic = operation.access === 'public';
 
-    http.post(`/api/${name}`, { bodyLimit: operation.bodyBytes }, async (request, reply) => {
-      const caller = await request.identify();
-      if (!caller && !isPublic) throw new ApiError('signed_out');
-      const input = parseInput(operation.input, request.body);
-      const context = { ...services, log: request.log, caller, callerAddress: request.ip, reply };
-      const answer = await handler(input, context).catch((error: unknown) => {
-        const isNowVisitor = isPublic && error instanceof ApiError && error.code === 'signed_out';
-        if (!isNowVisitor) throw error;
-        return handler(input, { ...context, caller: null });
-      });
-      reply.type('application/json; charset=utf-8');
-      return stringifyAnswer(answer);
-    });
+    http.post(
+      `/api/${name}`,
+      { bodyLimit: operation.bodyBytes, onRequest: isPublic ? [] : [requireToken] },
+      async (request, reply) => {
+        const caller = await (isPublic ? request.identify() : requireToken(request));
+        const input = parseInput(operation.input, request.body);
+        const context = { ...services, log: request.log, caller, callerAddress: request.ip, reply };
+        const answer = await handler(input, context).catch((error: unknown) => {
+          const isNowVisitor = isPublic && error instanceof ApiError && error.code === 'signed_out';
+          if (!isNowVisitor) throw error;
+          return handler(input, { ...context, caller: null });
+        });
+        reply.type('application/json; charset=utf-8');
+        return stringifyAnswer(answer);
+      },
+    );
   }
 }

@@ -76,7 +76,13 @@ export async function serveSockets(http: FastifyInstance, services: Services): P
     socket.send(HEARTBEAT);
   }
 
-  await http.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
+  await http.register(websocket, {
+    options: { maxPayload: MAX_FRAME_BYTES },
+    errorHandler(err, socket, request) {
+      request.log.info({ err }, 'a socket failed');
+      socket.terminate();
+    },
+  });
   http.get(SOCKET_PATH, { websocket: true }, async (socket, request) => {
     try {
       await admit(socket, await request.identify());

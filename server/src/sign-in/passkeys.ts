@@ -51,10 +51,11 @@ async function takeChallenge(
     tx
       .deleteFrom('private.passkeyChallenges')
       .where('id', '=', challengeId)
+      .where('profileId', 'is not distinct from', profileId)
       .returningAll()
       .executeTakeFirst(),
   );
-  if (taken?.profileId !== profileId || taken.expiresAt <= clock.now()) refuse();
+  if (!taken || taken.expiresAt <= clock.now()) refuse();
   return {
     expectedChallenge: taken.challenge,
     expectedOrigin: [...settings.webOrigins, ...settings.phoneOrigins],
