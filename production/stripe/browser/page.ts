@@ -47,8 +47,8 @@ function appearance(): Appearance {
 async function submitCard(stripe: Stripe, elements: StripeElements): Promise<void> {
   part('submit').toggleAttribute('disabled', true);
   part('problem').textContent = '';
-  const checked = await elements.submit();
-  const result = checked.error ? checked : await stripe.createConfirmationToken({ elements });
+  const { error } = await elements.submit();
+  const result = error ? { error } : await stripe.createConfirmationToken({ elements });
   if (!result.error) return tellApp('payment_method', result.confirmationToken.id);
   part('problem').textContent = result.error.message ?? '';
   part('submit').toggleAttribute('disabled', false);
