@@ -8,7 +8,6 @@ import { useWrite } from '../api/hooks';
 import { rememberAccount } from '../api/session';
 import { useText } from '../device/language';
 import { Button } from '../ui/Button';
-import { ConfirmSheet } from '../ui/confirm';
 import { FormField, useSchemaForm } from '../ui/form';
 import { Card } from '../ui/layout';
 import { Sheet } from '../ui/Sheet';
@@ -17,63 +16,57 @@ import { Heading, Text } from '../ui/Text';
 import { space } from '../ui/theme';
 import { showToast } from '../ui/toasts';
 
-function DetailsSheet({ account, onClose }: { account: Account; onClose: () => void }): ReactNode {
+/** The form outlives its sheet, so closing that by mistake loses nothing. */
+function DetailsCard({ account: { displayName, email, phone } }: { account: Account }): ReactNode {
   const say = useText(accountText);
   const common = useText(commonText);
   const { name, nameHint } = useText(signInText);
-  const [isLeaving, setLeaving] = useState(false);
-  const form = useSchemaForm(ContactDetails, {
-    displayName: account.displayName,
-    phone: account.phone ?? '',
-  });
+  const [isEditing, setEditing] = useState(false);
+  const { control, submit, showRefusal } = useSchemaForm(ContactDetails, { displayName, phone: phone ?? '' });
   const update = useWrite('update_account', {
-    onError: form.showRefusal,
-    onSuccess(updated) {
-      rememberAccount(updated);
-      onClose();
+    onError: showRefusal,
+    onSuccess(account) {
+      setEditing(false);
+      rememberAccount(account);
       showToast(common.saved);
     },
   });
-  const save = form.submit(update.mutate);
+  const save = submit(update.mutate);
 
   return (
-    <Sheet title={say.details} onClose={form.formState.isDirty ? () => setLeaving(true) : onClose}>
-      <FormField
-        control={form.control}
-        name="displayName"
-        label={name}
-        hint={nameHint}
-        autoComplete="name"
-        onSubmitEditing={save}
-      />
-      <FormField
-        control={form.control}
-        name="phone"
-        label={say.phone}
-        hint={say.phoneHint}
-        inputMode="tel"
-        autoComplete="tel"
-        onSubmitEditing={save}
-      />
-      <Failure error={update.error} />
-      <Button label={common.save} writes busy={update.isPending} onPress={save} />
-      {isLeaving && (
-        <ConfirmSheet question={common.leaveUnsaved} onConfirm={onClose} onClose={() => setLeaving(false)} />
+    <Card gap="xs" style={{ paddingBottom: space.xs }}>
+      <Heading>{displayName}</Heading>
+      <Text variant="detail">{email}</Text>
+      {phone !== null && <Text variant="detail">{phone}</Text>}
+      <Button label={say.editDetails} look="link" onPress={() => setEditing(true)} />
+      {isEditing && (
+        <Sheet title={say.details} onClose={() => setEditing(false)}>
+          <FormField
+            control={control}
+            name="displayName"
+            label={name}
+            hint={nameHint}
+            autoComplete="name"
+            onSubmitEditing={save}
+          />
+          <FormField
+            control={control}
+            name="phone"
+            label={say.phone}
+            hint={say.phoneHint}
+            inputMode="tel"
+            autoComplete="tel"
+            onSubmitEditing={save}
+          />
+          <Failure error={update.error} />
+          <Button label={common.save} writes busy={update.isPending} onPress={save} />
+        </Sheet>
       )}
-    </Sheet>
+    </Card>
   );
 }
 
+/** Starts afresh whenever the saved details change, here or on another device. */
 export function Details({ account }: { account: Account }): ReactNode {
-  const say = useText(accountText);
-  const [isEditing, setEditing] = useState(false);
-  return (
-    <Card gap="xs" style={{ paddingBottom: space.xs }}>
-      <Heading>{account.displayName}</Heading>
-      <Text variant="detail">{account.email}</Text>
-      {account.phone !== null && <Text variant="detail">{account.phone}</Text>}
-      <Button label={say.editDetails} look="link" onPress={() => setEditing(true)} />
-      {isEditing && <DetailsSheet account={account} onClose={() => setEditing(false)} />}
-    </Card>
-  );
+  return <DetailsCard key={[account.displayName, account.phone].join()} account={account} />;
 }

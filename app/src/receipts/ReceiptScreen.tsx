@@ -17,7 +17,7 @@ function Entry({ label, detail, amount, isTotal }: ReceiptRow & { isTotal?: bool
   return (
     <Stack gap="none">
       <Row wrap gap="s" top={!isTotal}>
-        <Stack basis={160}>
+        <Stack basis={180}>
           <Text variant="strong">{label}</Text>
         </Stack>
         <Text variant={isTotal ? 'figure' : 'strong'} style={{ marginLeft: 'auto' }}>

@@ -21,6 +21,7 @@ export const deletionText = defineText({
       text: 'Vous ne pourrez pas revenir en arrière.',
       confirm: 'Supprimer définitivement',
     },
+    refused: 'Pas encore possible',
     seeOrder: 'Voir la commande',
     seeShopOrders: 'Voir les commandes de ma boucherie',
     deleted: 'Votre compte est supprimé.',
@@ -41,6 +42,7 @@ export const deletionText = defineText({
     shopSuspended:
       'Your shop will be suspended: it will get no more orders. Export its takings before you go.',
     question: { title: 'Delete your account?', text: 'This cannot be undone.', confirm: 'Delete for good' },
+    refused: 'It cannot be deleted yet',
     seeOrder: 'See the order',
     seeShopOrders: 'See my shop’s orders',
     deleted: 'Your account is deleted.',

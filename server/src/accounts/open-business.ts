@@ -18,11 +18,11 @@ export async function requireNoOpenBusiness(
 
   // One statement sees one instant, so a checkout is seen either as its payment or as its order.
   const open = await tx
-    .selectNoFrom(({ exists }) => [
-      exists(openOrders).as('hasOrder'),
+    .selectNoFrom((eb) => [
+      eb.exists(openOrders).as('hasOrder'),
       openOrders.where('customerId', '=', profileId).limit(1).as('ownOrderId'),
-      exists(payments.where('endedAt', 'is', null)).as('hasPayment'),
-      exists(orders.whereRef('refundedCents', '<', 'refundDueCents')).as('hasRefund'),
+      eb.exists(payments.where('endedAt', 'is', null)).as('hasPayment'),
+      eb.exists(orders.whereRef('refundedCents', '<', 'refundDueCents')).as('hasRefund'),
     ])
     .executeTakeFirstOrThrow();
 

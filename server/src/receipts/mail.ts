@@ -5,7 +5,7 @@ import type { MailBlock } from '../mail/compose.ts';
 import { readReceipt } from './read.ts';
 
 const tableOf = (rows: ReceiptRow[]): MailBlock => ({
-  rows: rows.map(({ label, detail, amount }) => [detail ? `${label} (${detail})` : label, amount]),
+  rows: rows.map(({ label, detail, amount }) => [label, amount, detail]),
 });
 
 /** The whole receipt, not a link to it: the mail must outlast the account. */
