@@ -16,7 +16,7 @@ import {
 } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
 import { filesOf, uploadPhoto } from '../support/photos.ts';
-import { bounceRefund, refund, retryRefunds } from '../support/refunds.ts';
+import { bounceRefund, refund } from '../support/refunds.ts';
 import { hireStaff, openShop } from '../support/shops.ts';
 
 const leave = (person) => codeOf(person.call('delete_account', {}));
@@ -158,9 +158,9 @@ test('money on its way holds back both: a checkout, a hold to release, a refund 
   await world.pass(HOUR);
 
   const order = await refund(shop, await collect(shop, await placeOrder(customer, shop)), 300);
-  await bounceRefund(world, order, 300);
+  const retry = await bounceRefund(world, order, 300);
   await expectBoth('account_has_open_refund');
-  await retryRefunds(world, order);
+  await retry();
   await expectBoth('ok');
 });
 
@@ -184,7 +184,7 @@ test.for([
   ['owner', 'checkout', 'not_allowed'],
   ['owner', 'request', 'not_allowed'],
 ])(
-  'the deletion of a %s stops a %s that was already let in',
+  'the %s’s deletion stops a %s that was already let in',
   async ([who, what, refusal], { world, shop, customer }) => {
     const [person, lock] =
       who === 'owner' ? [shop.owner, `bookings ${shop.id}`] : [customer, `customer ${customer.id}`];

@@ -4,7 +4,7 @@ import { DAY } from '@butcher/server/time/durations';
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { about, finalize, grams, makeReady, paySupplement, pieces, placeOrder } from '../support/ordering.ts';
-import { bounceRefund, refund, retryRefunds } from '../support/refunds.ts';
+import { bounceRefund, refund } from '../support/refunds.ts';
 import { addProduct, hireStaff, openShop } from '../support/shops.ts';
 
 const takingsOf = (shop, period = 'month') => shop.owner.call('get_takings', { shopId: shop.id, period });
@@ -109,11 +109,11 @@ test('a refund that the bank sends back is undone, and its repeat keeps its cred
   const order = await makeReady(shop, await placeOrder(customer, shop));
   await refund(shop, order, 300);
   await refund(shop, order, 205);
-  await bounceRefund(world, order, 300);
+  const retry = await bounceRefund(world, order, 300);
   expect(await takingsOf(shop)).toMatchObject({ takenCents: 1500, refundedCents: 205, netCents: 1295 });
 
   await refund(shop, order, 110);
-  await retryRefunds(world, order);
+  await retry();
   expect((await rowsOf(shop)).map((row) => [row.Pièce, row['Montant TTC'], row['TVA 5,5 %']])).toEqual([
     ['Reçu n° 1', '15,00', '0,78'],
     ['Avoir n° 1', '-3,00', '-0,16'],

@@ -1,4 +1,5 @@
 import type { Order } from '@butcher/core/contract/orders';
+import { operate } from './operator.ts';
 import { about } from './ordering.ts';
 import type { TestShop } from './shops.ts';
 import type { World } from './world.ts';
@@ -8,7 +9,7 @@ export async function refund(shop: TestShop, order: Order, amountCents: number, 
   return shop.owner.call('refund_order', { ...about(current), amountCents, reason });
 }
 
-/** The bank sends back a refund of that amount which it had accepted. */
+/** The bank sends back the refund of that amount. The function returned is the operator's retry. */
 export async function bounceRefund(world: World, order: Order, amountCents: number) {
   const [{ id }] = await world.sql(
     `select id from payment_operations where order_id = $1 and kind = 'refund' and amount_cents = $2`,
@@ -21,14 +22,8 @@ export async function bounceRefund(world: World, order: Order, amountCents: numb
     [id],
   );
   await world.server.recheckPayment(id);
-}
-
-/** What the operator does once the bank's reason is dealt with. */
-export async function retryRefunds(world: World, order: Order) {
-  await world.sql(
-    `update payment_operations set status = 'failed' where order_id = $1 and status = 'refused'`,
-    [order.id],
-  );
-  await world.sql('update orders set due_at = $2 where id = $1', [order.id, world.clock.now()]);
-  await world.pass(0);
+  return async () => {
+    await operate(world, 'Retry a refused refund', { operation: id });
+    await world.pass(0);
+  };
 }
