@@ -21,7 +21,7 @@ export async function tapToPrint(page: Page, name: string | RegExp) {
 
   const paper = await page.context().newPage();
   await paper.setViewportSize(A4);
-  await paper.emulateMedia({ media: 'print' });
+  await paper.emulateMedia({ media: 'print', colorScheme: 'light' });
   await paper.setContent(markup);
   return paper;
 }

@@ -23,7 +23,7 @@ export const scheduleText = defineText({
       replace: 'Remplacer les créneaux',
       pace: (minutes: number, capacity: number) => `${countFr(capacity, 'commande')} par ${minutes}\u00a0min`,
       noPickups: 'Pas de retrait',
-      clipped: 'En partie hors des horaires d’ouverture',
+      clipped: 'En partie hors des horaires',
       unusable: 'Aucun créneau ne tient dans les horaires d’ouverture',
       ownerOnly: 'Seule la personne responsable de la boutique modifie les créneaux.',
     },

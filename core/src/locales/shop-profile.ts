@@ -19,7 +19,7 @@ export const shopProfileText = defineText({
     email: 'E-mail de la boutique',
     legalName: 'Raison sociale',
     registrationNumber: 'SIRET ou SIREN',
-    checkFields: 'Rien n’est enregistré : corrigez ce qui est signalé en rouge.',
+    checkFields: 'Corrigez ce qui est en rouge.',
   },
   en: {
     title: 'Shop profile',
@@ -39,6 +39,6 @@ export const shopProfileText = defineText({
     email: 'Shop e-mail',
     legalName: 'Legal name',
     registrationNumber: 'SIRET or SIREN',
-    checkFields: 'Nothing is saved: correct what is marked in red.',
+    checkFields: 'Correct what is marked in red.',
   },
 });

@@ -59,7 +59,7 @@ export function ShopHomeScreen(): ReactNode {
   const navigation = useNavigation();
   const { shopId, name, role } = useWorkplace();
   const memberships = useAccount()?.memberships ?? [];
-  const reading = useRead('get_shop_standing', { shopId }, { kept: true });
+  const reading = useRead('get_shop_standing', { shopId }, { live: true, kept: true });
   const isOwner = role === 'owner';
   return (
     <Screen title={name || say.unnamed}>

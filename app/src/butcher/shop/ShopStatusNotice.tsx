@@ -53,7 +53,7 @@ export function ShopStatusNotice(): ReactNode {
   // The Shop tab has the set-up list and the pause switch just below.
   const isShopTab = useRoute().name === 'ShopHome';
   const { shopId, role } = useWorkplace();
-  const { data: standing } = useRead('get_shop_standing', { shopId }, { kept: true });
+  const { data: standing } = useRead('get_shop_standing', { shopId }, { live: true, kept: true });
   const reason = standing && reasonForNoOrders(standing);
   if (!reason) return null;
 

@@ -9,6 +9,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 import * as v from 'valibot';
 import { useFormats, useText } from '../../device/language';
 import { Button, IconButton } from '../../ui/Button';
@@ -18,6 +19,8 @@ import { Row, Ruled, Stack } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { Failure } from '../../ui/states';
 import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { textSize } from '../../ui/typeface';
 import { OtherDays } from './OtherDays';
 import { TypedPace, type Pace, type Period } from './periods';
 import { SlotLength } from './SlotLength';
@@ -57,6 +60,7 @@ export function DaySheet({
   const say = useText(scheduleText).day;
   const format = useFormats();
   const common = useText(commonText);
+  const timeWidth = textSize(100 * useWindowDimensions().fontScale);
   const [isLeaving, setLeaving] = useState(false);
   const [otherDays, setOtherDays] = useState<number[]>([]);
   const asTyped = ({ start, end, capacity, ...rest }: Period): v.InferInput<typeof TypedPeriod> => ({
@@ -96,7 +100,7 @@ export function DaySheet({
           <Stack key={id} role="group" aria-label={say.period(index + 1)}>
             <Row gap="s" top wrap>
               {(['start', 'end'] as const).map((edge) => (
-                <Stack key={edge} basis={100}>
+                <Stack key={edge} basis={timeWidth}>
                   <FormField
                     control={control}
                     name={`periods.${index}.${edge}`}
@@ -110,7 +114,7 @@ export function DaySheet({
               <IconButton
                 label={say.remove(index + 1)}
                 glyph={Trash}
-                style={{ alignSelf: 'flex-end' }}
+                style={{ marginTop: space.xl }}
                 onPress={() => remove(index)}
               />
             </Row>

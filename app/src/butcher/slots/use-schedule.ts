@@ -18,10 +18,12 @@ export function useScheduleWrite<Name extends keyof typeof scheduleOperations>(n
   const { lead } = useText(scheduleText).stranded;
   return useWrite(name, {
     onSuccess(schedule: ShopSchedule) {
-      queryClient.setQueryData(operationQuery('get_schedule', { shopId }).queryKey, schedule);
+      const { queryKey } = operationQuery('get_schedule', { shopId });
+      const known = queryClient.getQueryData<ShopSchedule>(queryKey)?.stranded.length ?? 0;
+      queryClient.setQueryData(queryKey, schedule);
       // The notice at the top of the screen may be scrolled out of sight.
       const { length } = schedule.stranded;
-      if (length > 0) showToast(saved, { description: lead(length) });
+      if (length > known) showToast(saved, { description: lead(length) });
     },
   });
 }

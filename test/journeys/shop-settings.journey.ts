@@ -1,0 +1,87 @@
+import { expect } from '@playwright/test';
+import jsQR from 'jsqr';
+import sharp from 'sharp';
+import { button, expectText, field, heading, signInByCode, tap, tapAndConfirm } from '../support/gestures.ts';
+import { test } from '../support/journey.ts';
+import { placeOrder } from '../support/ordering.ts';
+import { tapToPrint } from '../support/printing.ts';
+import { openShop } from '../support/shops.ts';
+
+async function scan(page) {
+  const shown = await page.getByRole('img', { name: 'The shop’s QR code' }).screenshot();
+  const { data, info } = await sharp(shown).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  return jsQR(new Uint8ClampedArray(data), info.width, info.height, { inversionAttempts: 'dontInvert' })
+    ?.data;
+}
+
+test('check 11: the QR code on the butcher’s screen and poster opens that shop', async ({ open, world }) => {
+  const name =
+    'Vernay <i>père & fils</i>, boucherie, charcuterie, volaille, traiteur à la Croix-Rousse depuis 1952';
+  const shop = await openShop(world, { name });
+  await openShop(world, { name: 'Chez Augustin' });
+  const page = await open(shop.owner, '/counter/shop', { colorScheme: 'dark' });
+  await tap(page, 'QR code and poster');
+  const link = await scan(page);
+  expect(link).toBe(`${world.url}/s/${shop.qrSlug}`);
+
+  const phone = await open(null, link);
+  await expect(heading(phone, name)).toBeVisible();
+  await expect(button(phone, 'Add Bavette')).toBeVisible();
+
+  const poster = await tapToPrint(page, 'Print the poster');
+  await expect(heading(poster, name)).toBeVisible();
+  expect(await scan(poster)).toBe(link);
+  const sheets = (await poster.pdf({ preferCSSPageSize: true })).toString('latin1').match(/\/Type \/Page\b/g);
+  expect(sheets).toHaveLength(1);
+});
+
+test('shop day: a colleague is invited, pauses new orders, and is removed', async ({
+  open,
+  world,
+  shop,
+  customer,
+}) => {
+  await placeOrder(customer, shop);
+  const owner = await open(shop.owner, '/counter/shop/staff');
+  await field(owner, 'E-mail of the person to invite').fill('Karim@example.com ');
+  await tap(owner, 'Send the invitation');
+  await expectText(owner, 'Invitation sent');
+
+  const [link] = world.mailer.mails.find(({ to }) => to === 'karim@example.com').text.match(/http\S+/);
+  const karim = await open(null, link);
+  await signInByCode(karim, world, 'karim@example.com', { name: 'Karim Saïdi' });
+  await tap(karim, 'Join the team');
+  await expect(button(karim, /Odette Martin/)).toBeVisible();
+  await karim.getByRole('tab', { name: 'Shop' }).click();
+  await karim.getByRole('switch', { name: 'Pause new orders' }).click();
+  await expect(karim.getByRole('switch', { name: 'Pause new orders' })).toBeChecked();
+  await expect(button(karim, /Takings|Staff|Shop profile|Opening hours/)).toHaveCount(0);
+  await expectText(await open(customer, `/s/${shop.qrSlug}`), 'not taking new orders');
+
+  await karim.getByRole('tab', { name: 'Orders' }).click();
+  await tap(karim, 'Resume orders');
+  await expect(button(karim, 'Resume orders')).toBeHidden();
+  expect((await placeOrder(customer, shop)).state).toBe('paid');
+
+  await tapAndConfirm(owner, 'Remove Karim Saïdi', 'Remove from the team');
+  await expectText(karim, 'This page is for a shop’s staff.');
+});
+
+test('shop day: a butcher who helps at a second shop switches between them, then leaves', async ({
+  open,
+  world,
+  shop,
+}) => {
+  const other = await openShop(world, { name: 'Chez Augustin' });
+  await other.owner.call('invite_staff', { shopId: other.id, email: shop.owner.email });
+  await shop.owner.call('answer_invitation', { shopId: other.id, accepts: true });
+  const page = await open(shop.owner, '/counter/shop');
+  await page.getByRole('radio', { name: 'Maison Vernay' }).click();
+  await expect(button(page, 'Takings')).toBeVisible();
+  await page.getByRole('radio', { name: 'Chez Augustin' }).click();
+  await tapAndConfirm(page, 'Leave the team');
+  await expect(heading(page, 'Orders')).toBeVisible();
+  await page.getByRole('tab', { name: 'Shop' }).click();
+  await expect(heading(page, 'Maison Vernay')).toBeVisible();
+  await expect(page.getByRole('radio')).toHaveCount(0);
+});
