@@ -71,20 +71,20 @@ test('a browser customer is mailed each step from the scale to pickup', async ({
 
   expect(headlinesTo(world, customer)).toEqual([
     'Order confirmed',
-    'An item is unavailable',
-    'A supplement needs your approval',
+    'Item unavailable',
+    'Supplement to approve',
     'Receipt no. 1',
-    'Your order is ready',
-    'Your order is ready',
-    'Your pickup is coming up',
-    'Your order was not collected',
+    'Order ready',
+    'Order ready',
+    'Pickup coming up',
+    'Order not collected',
   ]);
-  expect(mailText(world, customer, 'An item')).toContain('charged for:\n\nRôti de porc\n');
-  expect(mailText(world, customer, 'A supplement')).toContain(
+  expect(mailText(world, customer, 'Item unavailable')).toContain('charged for:\n\nRôti de porc\n');
+  expect(mailText(world, customer, 'Supplement')).toContain(
     '€21.00. Your card covers €18.40, which leaves a supplement of €2.60',
   );
   expect(mailText(world, customer, 'Receipt')).toContain('€18.40');
-  for (const headline of ['Your order is ready', 'Your pickup', 'Your order was not']) {
+  for (const headline of ['Order ready', 'Pickup', 'Order not collected']) {
     expect(mailText(world, customer, headline)).toContain(`Pickup code — ${order.pickupCode}`);
   }
 });
@@ -97,13 +97,13 @@ test('a proposal, its expiry and a rejection each say why', async ({ world, shop
   });
   await world.pass(0);
   await world.pass(2 * DAY);
-  expectAll(mailText(world, customer, 'Your proposal'), [
+  expectAll(mailText(world, customer, 'Proposal'), [
     '“Forty minutes in a hot oven.”',
     'Rôti de veau Orloff — €42.00',
     'Allergens: milk',
     'by Thursday 14 January at 06:0',
   ]);
-  expect(mailText(world, customer, 'Your request was declined')).toContain('“No game this week”');
+  expect(mailText(world, customer, 'Request declined')).toContain('“No game this week”');
   expect(mailText(world, customer, 'Order cancelled')).toContain('It got no answer.');
 });
 
@@ -122,10 +122,7 @@ test('the shop’s people are mailed about an unseen order and a lapsing hold, n
 
   expect(phone.events()).toEqual(['new_order', 'new_order', 'order_unseen', 'hold_lapsing']);
   for (const person of [shop.owner, staff]) {
-    expect(headlinesTo(world, person)).toEqual([
-      'An order is waiting to be opened',
-      'The card hold is about to expire',
-    ]);
+    expect(headlinesTo(world, person)).toEqual(['Order still unopened', 'Card hold ends soon']);
     for (const { text } of mailsTo(world, person)) {
       expect(text).toContain(`/counter/orders/${order.id}`);
       expect(text).not.toContain(order.pickupCode);
@@ -174,7 +171,7 @@ test('mail waits out an outage, and only what is still true then goes', async ({
   await world.pass(MINUTE);
   await world.pass(HOUR);
   expect(headlinesTo(world, customer)).toEqual(['Order confirmed', 'Receipt no. 1']);
-  expect(headlinesTo(world, shop.owner)).toEqual(['An order is waiting to be opened']);
+  expect(headlinesTo(world, shop.owner)).toEqual(['Order still unopened']);
   expect(headlinesTo(world, leaver)).toEqual([]);
 });
 

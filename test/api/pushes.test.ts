@@ -37,7 +37,7 @@ test('a push goes once to the customer or to all the shop’s people, each in th
   expect(phone.events()).toEqual(['payment_captured', 'order_ready']);
   expect(phone.pushes()[1]).toEqual({
     token: phone.token,
-    title: 'Votre commande est prête',
+    title: 'Commande prête',
     body: 'N°\u00a01 · Maison Vernay',
     data: { event: 'order_ready', orderId: order.id, shopName: 'Maison Vernay', side: 'customer' },
   });
@@ -70,7 +70,7 @@ for (const [parting, part] of Object.entries(PARTINGS)) {
     await propose(shop, request);
     await world.pass(0);
     expect(phone.events()).toEqual([]);
-    expect(headlinesTo(world, customer)).toEqual(['Your proposal has arrived']);
+    expect(headlinesTo(world, customer)).toEqual(['Proposal received']);
   });
 }
 
@@ -120,7 +120,7 @@ test('with the push service down, the order goes on and its news is mailed', asy
   const restore = cutOff(world.push, 'send');
   expect(await makeReady(shop, await placeOrder(customer, shop))).toMatchObject({ state: 'ready' });
   await world.pass(0);
-  expect(headlinesTo(world, customer)).toContain('Your order is ready');
+  expect(headlinesTo(world, customer)).toContain('Order ready');
 
   restore();
   await world.pass(MINUTE);
@@ -154,10 +154,10 @@ test('a dead token is dropped, and the news mailed', async ({ world, shop, custo
   await propose(shop, await sendRequest(customer, shop));
   await world.pass(0);
   expect(await world.sql('select from private.device_tokens where token = $1', [token])).toEqual([]);
-  expect(headlinesTo(world, customer)).toEqual(['Your proposal has arrived']);
+  expect(headlinesTo(world, customer)).toEqual(['Proposal received']);
 });
 
-for (const [tablet, mails] of Object.entries({ ok: [], failed: ['Your proposal has arrived'] })) {
+for (const [tablet, mails] of Object.entries({ ok: [], failed: ['Proposal received'] })) {
   test(`receipts are read after 15 minutes: a dead phone, and a tablet that says ${tablet}`, async ({
     world,
     shop,

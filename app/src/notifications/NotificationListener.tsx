@@ -1,7 +1,6 @@
 import type { Notification } from '@butcher/core/contract/notifications';
 import { focusManager, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 import { refresh } from '../api/cache';
 import { call } from '../api/call';
 import { operationQuery } from '../api/hooks';
@@ -48,7 +47,7 @@ function Arrivals({ unread, place }: { unread: Notification[]; place: Place | un
 
 /** Announces news as it comes, and marks as read what the screen in sight already shows. */
 export function NotificationListener(): ReactNode {
-  const place = useSyncExternalStore(onNavigation, useShallow<void, Place | undefined>(currentPlace));
+  const place = useSyncExternalStore(onNavigation, currentPlace);
   const isInFront = useSyncExternalStore(onFocusChange, () => focusManager.isFocused());
   const unread = useQuery(operationQuery('list_unread_notifications', {}, { live: true })).data
     ?.notifications;

@@ -43,7 +43,7 @@ export function NotificationToast({ notification, place, onDone }: NotificationT
   const edges = {
     top: insets.top + space.xs,
     left: insets.left + (place && place.name in STACK_PATHS ? BUTTON_ROOM : space.s),
-    right: insets.right + BUTTON_ROOM,
+    right: insets.right + BUTTON_ROOM * (place?.name === 'Board' ? 2 : 1),
   };
 
   useEffect(() => {
@@ -57,7 +57,7 @@ export function NotificationToast({ notification, place, onDone }: NotificationT
       <Tappable role="link" style={styles.toast} onPress={() => openTopic(notification)}>
         <Row gap="none">
           <Stack gap="none" fill>
-            <Text variant="label" color="paper" numberOfLines={1}>
+            <Text variant="label" color="paper" numberOfLines={2}>
               {title}
             </Text>
             <Text variant="detail" color="paper" numberOfLines={1}>

@@ -5,27 +5,27 @@ export const orderMailText = defineText({
   fr: {
     greeting: (name: string) => `Bonjour ${name},`,
     confirmed: (date: string) =>
-      `Merci ! Voici votre commande, telle que confirmée le ${date}. Conservez ce message.`,
+      `Merci\u00a0! Voici votre commande, telle que confirmée le ${date}. Conservez ce message.`,
     pickup: (moment: string) => `Retrait le ${moment}`,
     vatIncluded: 'Les prix sont TTC.',
     proposal: 'Voici ce que la boucherie vous propose. Vous ne payez que si vous acceptez.',
     answerBy: (moment: string) => `Sans suite de votre part avant le ${moment}, la demande sera annulée.`,
     rejected: 'La boucherie ne peut pas donner suite à votre demande.',
-    unavailable: 'La boucherie ne peut pas fournir ce qui suit, qui ne vous sera pas facturé :',
+    unavailable: 'La boucherie ne peut pas fournir ce qui suit, qui ne vous sera pas facturé\u00a0:',
     ready:
       'Votre commande vous attend. Donnez ce code au comptoir, ou transmettez-le à la personne qui passera.',
     reminder: 'C’est bientôt l’heure de retirer votre commande. Donnez ce code au comptoir.',
     cancelled: (moment: string) => `La commande prévue le ${moment} est annulée.`,
     unseen: 'Personne à la boucherie n’a ouvert cette commande depuis que le client l’a envoyée ou modifiée.',
     holdLapsing: (moment: string) =>
-      `Confirmez la pesée avant le ${moment}. Ensuite, la somme ne sera plus réservée et le client devra présenter sa carte à nouveau.`,
+      `Encaissez cette commande avant le ${moment}. Ensuite, la somme ne sera plus réservée et le client devra présenter sa carte à nouveau.`,
     supplementApproved: 'Le client a payé le complément. Il reste à marquer la commande comme prête.',
     supplementRefused: 'Le client refuse le complément. Réduisez les quantités, ou offrez-le-lui.',
     photo: '(photo)',
     open: 'Voir la commande',
     answer: 'Donner ma réponse',
     reply: 'Lire et répondre',
-    noReply: 'Ce message est automatique : une réponse par e-mail ne serait pas lue.',
+    noReply: 'Ce message est automatique\u00a0: une réponse par e-mail ne serait pas lue.',
   },
   en: {
     greeting: (name) => `Hello ${name},`,
@@ -41,7 +41,7 @@ export const orderMailText = defineText({
     cancelled: (moment) => `The order for ${moment} is cancelled.`,
     unseen: 'Nobody at the shop has opened this order since the customer sent or changed it.',
     holdLapsing: (moment) =>
-      `Confirm the weights before ${moment}. After that the amount is no longer held, and the customer has to enter their card again.`,
+      `Charge this order before ${moment}. After that the amount is no longer held, and the customer has to enter their card again.`,
     supplementApproved: 'The customer has paid the supplement. The order still has to be marked ready.',
     supplementRefused: 'The customer refuses the supplement. Cut less, or waive it.',
     photo: '(photo)',

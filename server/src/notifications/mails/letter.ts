@@ -18,7 +18,7 @@ const letters = newsQuery
     'reader.language',
     'reader.displayName as readerName',
   ])
-  .select(['receiptId', 'stateSince', 'estimateCents', 'finalCents', 'supplementCents'])
+  .select(['receiptId', 'stateSince', 'estimateCents', 'authorizedCents', 'finalCents', 'supplementCents'])
   .select((eb) => [
     jsonObjectFrom(eb.selectFrom('shops').select(SELLER_COLUMNS).whereRef('shops.id', '=', 'orders.shopId'))
       .$notNull()

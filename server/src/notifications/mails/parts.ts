@@ -5,7 +5,6 @@ import { myOrdersText } from '@butcher/core/locales/my-orders';
 import { orderText } from '@butcher/core/locales/order';
 import { orderMailText } from '@butcher/core/locales/order-mails';
 import type { Language } from '@butcher/core/locales/text';
-import { holdFor } from '@butcher/core/rules/pricing';
 import type { MailBlock, MailRow } from '../../mail/compose.ts';
 import { parisMoment } from '../../time/paris.ts';
 import type { Letter } from './letter.ts';
@@ -27,14 +26,22 @@ function rowOf(line: Letter['lines'][number], language: Language): MailRow {
   return [line.label, format.euros(line.estimateCents), details.join('\n')];
 }
 
-/** The lines, their estimate and its hold, as Checkout shows them. */
-export function estimate({ lines, estimateCents, language }: Letter): MailBlock[] {
-  const say = checkoutText[language];
-  const { euros } = formats[language];
-  const rows = lines.map((line) => rowOf(line, language));
+export function estimate({ lines, estimateCents, language }: Letter, ...moreRows: MailRow[]): MailBlock {
+  const total: MailRow = [
+    checkoutText[language].estimate,
+    formats[language].euros(estimateCents),
+    orderMailText[language].vatIncluded,
+  ];
+  return { rows: [...lines.map((line) => rowOf(line, language)), total, ...moreRows] };
+}
+
+/** What Checkout showed above its button. */
+export function contract(letter: Letter): MailBlock[] {
+  const { hold, holdExplained, terms } = checkoutText[letter.language];
   return [
-    { rows: [...rows, [say.estimate, euros(estimateCents)], [say.hold, euros(holdFor(estimateCents))]] },
-    { smallPrint: `${say.holdExplained} ${orderMailText[language].vatIncluded}` },
+    estimate(letter, [hold, formats[letter.language].euros(letter.authorizedCents)]),
+    { smallPrint: holdExplained },
+    { smallPrint: terms },
   ];
 }
 

@@ -1,5 +1,4 @@
 import type { NotificationEvent } from '@butcher/core/contract/notifications';
-import { checkoutText } from '@butcher/core/locales/checkout';
 import { formats } from '@butcher/core/locales/formats';
 import { myOrdersText } from '@butcher/core/locales/my-orders';
 import { describeNotification } from '@butcher/core/locales/notifications';
@@ -15,7 +14,7 @@ import { receiptMail } from '../../receipts/mail.ts';
 import { after, HOUR } from '../../time/durations.ts';
 import { parisDate } from '../../time/paris.ts';
 import type { Letter } from './letter.ts';
-import { code, estimate, lastWord, momentIn, pickup } from './parts.ts';
+import { code, contract, estimate, lastWord, momentIn, pickup } from './parts.ts';
 
 type Body = (letter: Letter, say: (typeof orderMailText)['fr']) => MailBlock[];
 
@@ -25,13 +24,12 @@ const BODIES: Partial<Record<NotificationEvent, Body>> = {
     say.confirmed(formats[letter.language].date(parisDate(letter.createdAt))),
     pickup(letter),
     ...code(letter),
-    ...estimate(letter),
-    { smallPrint: checkoutText[letter.language].terms },
+    ...contract(letter),
   ],
   proposal_sent: (letter, say) => [
     say.proposal,
     ...lastWord(letter),
-    ...estimate(letter),
+    estimate(letter),
     pickup(letter),
     say.answerBy(momentIn(letter.language, after(letter.stateSince, HOURS_TO_ANSWER * HOUR))),
   ],
