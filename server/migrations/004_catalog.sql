@@ -25,7 +25,10 @@ create table products (
 );
 create index on products (shop_id, name);
 alter table products enable row level security;
-grant select, insert, update, delete on products to butcher_user;
+grant select, insert, delete, update (
+  name, section, pricing_mode, unit_price_cents, price_per_kg_cents, min_grams, piece_grams, vat_rate,
+  description, origin, allergens, photo_url, sold_out_on, visible
+) on products to butcher_user;
 create policy staff on products to butcher_user using (app.works_at(shop_id));
 -- A scalar subquery, because the planner may answer EXISTS by hashing every shop in the country.
 create policy on_sale on products for select to butcher_user
@@ -48,7 +51,10 @@ create table boxes (
 );
 create index on boxes (shop_id, name);
 alter table boxes enable row level security;
-grant select, insert, update, delete on boxes to butcher_user;
+grant select, insert, delete, update (
+  name, description, price_per_guest_cents, min_guests, max_guests, contents, vat_rate, allergens,
+  photo_url, sold_out_on, visible
+) on boxes to butcher_user;
 create policy staff on boxes to butcher_user using (app.works_at(shop_id));
 create policy on_sale on boxes for select to butcher_user
 using (visible and (select status = 'approved' from shops where id = shop_id));

@@ -1,3 +1,144 @@
+import * as v from 'valibot';
+import { CATALOG_LIMITS } from '../rules/catalog-limits.ts';
+import { SECTIONS } from '../rules/catalog.ts';
+import { LIMITS } from '../rules/limits.ts';
+import { Allergens, Box, BoxContent, Product } from './catalog.ts';
+import { Count, Guests, Id, integer, line, listOf, Moment, Name, Nothing, orBlank, ParisDate, Price, text, VatRate } from './fields.ts';
 import type { OperationGroup } from './operation.ts';
+import { OrderLine } from './order-lines.ts';
+import { PhotoUrl } from './photos.ts';
+import { rule } from './problems.ts';
 
-export const catalogEditingOperations = {} satisfies OperationGroup;
+export const Description = orBlank(text(1, CATALOG_LIMITS.descriptionLength));
+export const Origin = orBlank(line(1, CATALOG_LIMITS.originLength));
+export const MinGrams = integer(LIMITS.gramStep, LIMITS.grams);
+export const PieceGrams = integer(CATALOG_LIMITS.minPieceGrams, LIMITS.grams);
+
+/** What the editors of products and of boxes both ask for. */
+export const ItemDetails = v.object({
+  name: Name,
+  description: Description,
+  photoUrl: v.nullish(PhotoUrl, null),
+  vatRate: VatRate,
+  allergens: Allergens,
+  visible: v.boolean(),
+});
+
+export const ProductDetails = v.object({ ...ItemDetails.entries, section: v.picklist(SECTIONS), origin: Origin });
+
+export const boxContents = <Typed>(
+  content: v.GenericSchema<Typed, BoxContent>,
+): v.GenericSchema<Typed[], BoxContent[]> =>
+  listOf(content, 1, CATALOG_LIMITS.boxContents);
+
+type GuestRange = Pick<Box, 'minGuests' | 'maxGuests'>;
+
+/** Adds the rule that a box's two guest counts come in order. */
+export const withGuestsInOrder = <Typed, Valid extends GuestRange>(
+  box: v.GenericSchema<Typed, Valid>,
+): v.GenericSchema<Typed, Valid> =>
+  v.pipe(
+    box,
+    v.rawCheck(({ dataset, addIssue }) => {
+      if (!dataset.typed) return;
+      const { value: input } = dataset;
+      if (input.maxGuests < input.minGuests) {
+        addIssue({
+          message: rule('below_minimum'),
+          path: [{ type: 'unknown', origin: 'value', input, key: 'maxGuests', value: input.maxGuests }],
+        });
+      }
+    }),
+  );
+
+/** The client makes a new item's id, so that sending it twice makes one item. */
+const InShop = v.object({ shopId: Id, id: Id });
+
+const ItemRef = v.object({ ...InShop.entries, kind: v.picklist(['product', 'box']) });
+export type ItemRef = v.InferOutput<typeof ItemRef>;
+
+const PricedProduct = v.object({ ...InShop.entries, ...ProductDetails.entries, priceCents: Price });
+
+const CatalogEntry = v.union([Product, Box]);
+export type CatalogEntry = v.InferOutput<typeof CatalogEntry>;
+
+/** A line that is still to be prepared for today, of an item that is sold out. */
+const SoldOutLine = v.object({
+  ...v.pick(OrderLine, ['id', 'pricingMode', 'pieceGrams', 'qty', 'grams']).entries,
+  itemId: Id,
+  orderId: Id,
+  orderNumber: Count,
+  customerName: v.string(),
+  slot: Moment,
+});
+export type SoldOutLine = v.InferOutput<typeof SoldOutLine>;
+
+export const catalogEditingOperations = {
+  get_catalog: {
+    summary: 'All of a shop’s products and boxes, hidden ones included, by name.',
+    access: 'account',
+    input: v.object({ shopId: Id }),
+    output: v.object({ today: ParisDate, products: v.array(Product), boxes: v.array(Box) }),
+  },
+  get_product: { summary: 'One product, to be edited.', access: 'account', input: InShop, output: Product },
+  get_box: { summary: 'One box, to be edited.', access: 'account', input: InShop, output: Box },
+  save_product: {
+    summary: 'Creates the product with this id, or replaces it. The price is for a piece or a kilogram.',
+    access: 'account',
+    input: v.variant('pricingMode', [
+      v.object({ ...PricedProduct.entries, pricingMode: v.literal('unit') }),
+      v.object({
+        ...PricedProduct.entries,
+        pricingMode: v.literal('weight'),
+        minGrams: v.nullish(MinGrams, null),
+        pieceGrams: v.nullish(PieceGrams, null),
+      }),
+    ]),
+    output: Product,
+  },
+  save_box: {
+    summary: 'Creates the box with this id, or replaces it.',
+    access: 'account',
+    input: withGuestsInOrder(
+      v.object({
+        ...InShop.entries,
+        ...ItemDetails.entries,
+        pricePerGuestCents: Price,
+        minGuests: Guests,
+        maxGuests: Guests,
+        contents: boxContents(BoxContent),
+      }),
+    ),
+    output: Box,
+  },
+  set_item_price: {
+    summary: 'Changes a price alone. It is refused if the item is no longer sold the way that the caller saw.',
+    access: 'account',
+    input: v.object({ ...InShop.entries, pricingMode: OrderLine.entries.pricingMode, priceCents: Price }),
+    output: CatalogEntry,
+  },
+  set_item_sold_out: {
+    summary: 'Marks an item as sold out until midnight in Paris, or as available again.',
+    access: 'account',
+    input: v.object({ ...ItemRef.entries, soldOut: v.boolean() }),
+    output: CatalogEntry,
+  },
+  set_item_visible: {
+    summary: 'Shows an item to customers, or hides it.',
+    access: 'account',
+    input: v.object({ ...ItemRef.entries, visible: v.boolean() }),
+    output: CatalogEntry,
+  },
+  delete_item: {
+    summary: 'Deletes a product or a box, if it is still there. Orders keep their own copy of it.',
+    access: 'account',
+    input: ItemRef,
+    output: Nothing,
+  },
+  list_sold_out_lines: {
+    summary: 'The lines of sold-out items in orders that are due by tonight and not yet weighed.',
+    access: 'account',
+    input: v.object({ shopId: Id }),
+    output: v.object({ lines: v.array(SoldOutLine) }),
+  },
+} satisfies OperationGroup;

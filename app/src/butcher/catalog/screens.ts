@@ -1,3 +1,7 @@
-import type { Screens } from '../../navigation/screens';
+import { onDemand, type Screens } from '../../navigation/screens';
 
-export const catalogScreens = {} satisfies Partial<Screens>;
+export const catalogScreens = {
+  Catalog: onDemand(async () => (await import('./all-screens')).CatalogScreen),
+  ProductEditor: onDemand(async () => (await import('./all-screens')).ProductEditorScreen),
+  BoxEditor: onDemand(async () => (await import('./all-screens')).BoxEditorScreen),
+} satisfies Partial<Screens>;

@@ -1,0 +1,74 @@
+import type { CatalogEntry, SoldOutLine } from '@butcher/core/contract/catalog-editing';
+import { catalogText } from '@butcher/core/locales/catalog';
+import { catalogListText } from '@butcher/core/locales/catalog-list';
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { memo, type ReactNode } from 'react';
+import { drawingOf } from '../../../catalog/items';
+import { useFormats, useText } from '../../../device/language';
+import { Icon } from '../../../ui/Icon';
+import { Row, Stack } from '../../../ui/layout';
+import { Badge } from '../../../ui/Notice';
+import { Picture } from '../../../ui/Picture';
+import { Tappable } from '../../../ui/Tappable';
+import { Text } from '../../../ui/Text';
+import { space, themedStyles } from '../../../ui/theme';
+import { useTextWidth } from '../../../ui/text-width';
+import { Availability } from './Availability';
+import { isBox, offerOf, sectionOf } from './entries';
+import { PriceField } from './PriceField';
+import { TouchedOrders } from './TouchedOrders';
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: { paddingVertical: space.m, borderBottomWidth: 1, borderColor: colors.line },
+  cells: { columnGap: space.l },
+}));
+
+interface CatalogRowProps {
+  entry: CatalogEntry;
+  today: string;
+  soldOutLines: SoldOutLine[] | undefined;
+}
+
+/** One line on a tablet, two on a phone. A refresh keeps unchanged entries, so an edit redraws one row. */
+export const CatalogRow = memo(function CatalogRow({ entry, today, soldOutLines }: CatalogRowProps): ReactNode {
+  const say = useText(catalogListText);
+  const { pieceOf } = useText(catalogText);
+  const format = useFormats();
+  const styles = useStyles();
+  const textWidth = useTextWidth();
+  const navigation = useNavigation();
+  const offer = offerOf(entry);
+  const ownLines = soldOutLines?.filter((line) => line.itemId === entry.id) ?? [];
+  const edit = (): void =>
+    isBox(entry) ? navigation.navigate('BoxEditor', { boxId: entry.id }) : navigation.navigate('ProductEditor', { productId: entry.id });
+
+  return (
+    <Stack gap="s" role="group" aria-label={entry.name} style={styles.row}>
+      <Row wrap top gap="s" style={styles.cells}>
+        <Stack basis={textWidth(520)} style={{ flexGrow: 10 }}>
+          <Tappable aria-label={say.edit(entry.name)} onPress={edit}>
+            <Row>
+              <Picture photoUrl={entry.photoUrl} drawing={drawingOf({ label: entry.name, section: sectionOf(entry) })} size={56} />
+              <Stack gap="none" fill>
+                <Text variant="strong" color={entry.visible ? 'ink' : 'muted'}>
+                  {entry.name}
+                </Text>
+                {offer.pieceGrams !== null && <Text variant="detail">{pieceOf(format.weight(offer.pieceGrams))}</Text>}
+                {!entry.visible && <Badge text={say.hidden} />}
+              </Stack>
+              <Icon glyph={Pencil} color="muted" />
+            </Row>
+          </Tappable>
+        </Stack>
+        <Stack basis={textWidth(148)}>
+          <PriceField id={entry.id} offer={offer} />
+        </Stack>
+        <Stack basis={textWidth(164)}>
+          <Availability entry={entry} today={today} />
+        </Stack>
+      </Row>
+      {ownLines.length > 0 && <TouchedOrders lines={ownLines} today={today} />}
+    </Stack>
+  );
+});

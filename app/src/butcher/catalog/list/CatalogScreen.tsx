@@ -1,0 +1,105 @@
+import { catalogText } from '@butcher/core/locales/catalog';
+import { catalogListText } from '@butcher/core/locales/catalog-list';
+import { SECTIONS } from '@butcher/core/rules/catalog';
+import { matcherFor } from '@butcher/core/rules/search';
+import { useNavigation } from '@react-navigation/native';
+import Beef from 'lucide-react-native/icons/beef';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Search from 'lucide-react-native/icons/search';
+import { useDeferredValue, useEffect, useMemo, type ReactNode } from 'react';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { useRead } from '../../../api/hooks';
+import { useText } from '../../../device/language';
+import { useWorkplace } from '../../../navigation/workplace';
+import { Button } from '../../../ui/Button';
+import { Row, Stack } from '../../../ui/layout';
+import { Screen, SCREEN_LIST } from '../../../ui/Screen';
+import { SearchField } from '../../../ui/SearchField';
+import { Segments } from '../../../ui/Segments';
+import { Empty, Loaded } from '../../../ui/states';
+import { searchCatalog, showSection, useCatalogView } from '../catalog-view';
+import { CatalogRow } from './CatalogRow';
+import { sectionOf, type Catalog } from './entries';
+
+const styles = StyleSheet.create({ fullWidth: { maxWidth: '100%' }, grow: { flexGrow: 1 } });
+
+function CatalogList({ today, products, boxes }: Catalog): ReactNode {
+  const say = useText(catalogListText);
+  const { sections } = useText(catalogText);
+  const { shopId } = useWorkplace();
+  const { section, query } = useCatalogView();
+  const soldOutLines = useRead('list_sold_out_lines', { shopId }, { live: true }).data?.lines;
+  const sought = useDeferredValue(query.trim());
+  const entries = useMemo(() => [...boxes, ...products], [boxes, products]);
+  const shown = useMemo(() => {
+    const matches = matcherFor(sought);
+    return entries.filter((entry) => (sought ? matches(entry.name) : sectionOf(entry) === section));
+  }, [entries, sought, section]);
+  // The next person or shop starts from a clean view.
+  useEffect(() => () => showSection('everyday'), []);
+
+  return (
+    <FlatList
+      {...SCREEN_LIST}
+      contentContainerStyle={[SCREEN_LIST.contentContainerStyle, styles.fullWidth]}
+      windowSize={7}
+      data={shown}
+      renderItem={({ item }) => (
+        <CatalogRow entry={item} today={today} soldOutLines={item.soldOutOn === today ? soldOutLines : undefined} />
+      )}
+      ListHeaderComponent={
+        <Stack gap="s">
+          <SearchField label={say.search} value={query} onChangeText={searchCatalog} />
+          {!sought && (
+            <Segments
+              label={say.sections}
+              options={SECTIONS.map((value) => ({
+                value,
+                label: sections[value],
+                count: entries.filter((entry) => sectionOf(entry) === value).length,
+              }))}
+              value={section}
+              onChange={showSection}
+            />
+          )}
+        </Stack>
+      }
+      ListEmptyComponent={sought ? <Empty glyph={Search} {...say.nothingFound} /> : <Empty glyph={Beef} {...say.emptySection} />}
+    />
+  );
+}
+
+export function CatalogScreen(): ReactNode {
+  const say = useText(catalogListText);
+  const navigation = useNavigation();
+  const reading = useRead('get_catalog', { shopId: useWorkplace().shopId });
+  const startImport = (): void => navigation.navigate('PriceListImport');
+  return (
+    <Screen
+      title={say.title}
+      wide
+      scrolls={false}
+      actions={<Button label={say.import} look="quiet" glyph={FileUp} onPress={startImport} />}
+      footer={
+        <Row wrap gap="s">
+          <Button label={say.newBox} look="quiet" style={styles.grow} onPress={() => navigation.navigate('BoxEditor')} />
+          <Button label={say.newProduct} style={styles.grow} onPress={() => navigation.navigate('ProductEditor')} />
+        </Row>
+      }
+    >
+      <Loaded reading={reading}>
+        {(catalog) =>
+          catalog.products.length + catalog.boxes.length > 0 ? (
+            <CatalogList {...catalog} />
+          ) : (
+            <ScrollView {...SCREEN_LIST}>
+              <Empty glyph={Beef} title={say.empty.title} text={say.empty.text}>
+                <Button label={say.empty.action} look="outline" glyph={FileUp} onPress={startImport} />
+              </Empty>
+            </ScrollView>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { requireRole } from '../db/access.ts';
+import type { Transaction } from '../db/transaction.ts';
+import type { Context } from '../http/handlers.ts';
+
+/** Runs `work` under the row rules, and refuses a caller who does not work at the shop. */
+export async function asStaff<Result>(
+  { db, caller }: Context,
+  shopId: string,
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const [, result] = await db.asUser(caller, (tx) => Promise.all([requireRole(tx, shopId, 'staff'), work(tx)]));
+  return result;
+}
+
+/** Comes before adding or renaming items, so that names stay distinct and within the shop's limit. */
+export async function lockCatalog(tx: Transaction, shopId: string): Promise<void> {
+  await requireRole(tx, shopId, 'staff');
+  tx.lock(`catalog ${shopId}`);
+}

@@ -1,0 +1,30 @@
+import { precompile } from '../db/precompile.ts';
+import type { Handler } from '../http/handlers.ts';
+import { parisDate } from '../time/paris.ts';
+import { asStaff } from './as-staff.ts';
+import { BOX_COLUMNS, PRODUCT_COLUMNS } from './columns.ts';
+
+export const selectProducts = precompile((db, { shopId }: { shopId: string }) =>
+  db.selectFrom('products').select(PRODUCT_COLUMNS).where('shopId', '=', shopId).orderBy('name'),
+);
+
+const selectBoxes = precompile((db, { shopId }: { shopId: string }) =>
+  db.selectFrom('boxes').select(BOX_COLUMNS).where('shopId', '=', shopId).orderBy('name'),
+);
+
+export const getCatalog: Handler<'get_catalog'> = async ({ shopId }, context) => {
+  const [products, boxes] = await asStaff(context, shopId, (tx) =>
+    Promise.all([tx.rows(selectProducts({ shopId })), tx.rows(selectBoxes({ shopId }))]),
+  );
+  return { today: parisDate(context.clock.now()), products, boxes };
+};
+
+export const getProduct: Handler<'get_product'> = (item, context) =>
+  asStaff(context, item.shopId, (tx) =>
+    tx.selectFrom('products').select(PRODUCT_COLUMNS).where((eb) => eb.and(item)).executeTakeFirstOrThrow(),
+  );
+
+export const getBox: Handler<'get_box'> = (item, context) =>
+  asStaff(context, item.shopId, (tx) =>
+    tx.selectFrom('boxes').select(BOX_COLUMNS).where((eb) => eb.and(item)).executeTakeFirstOrThrow(),
+  );
