@@ -1,18 +1,14 @@
 import * as v from 'valibot';
 import { CATALOG_LIMITS } from '../rules/catalog-limits.ts';
 import { SECTIONS } from '../rules/catalog.ts';
-import { LIMITS } from '../rules/limits.ts';
+import { Description, MinGrams, Origin, PieceGrams } from './catalog-fields.ts';
 import { Allergens, Box, BoxContent, Product } from './catalog.ts';
-import { Count, Guests, Id, integer, line, listOf, Moment, Name, Nothing, orBlank, ParisDate, Price, text, VatRate } from './fields.ts';
+import { Count, Guests, Id, listOf, Moment, Name, Nothing, ParisDate, Price, VatRate } from './fields.ts';
 import type { OperationGroup } from './operation.ts';
 import { OrderLine } from './order-lines.ts';
 import { PhotoUrl } from './photos.ts';
+import { priceListOperations } from './price-lists.ts';
 import { rule } from './problems.ts';
-
-export const Description = orBlank(text(1, CATALOG_LIMITS.descriptionLength));
-export const Origin = orBlank(line(1, CATALOG_LIMITS.originLength));
-export const MinGrams = integer(LIMITS.gramStep, LIMITS.grams);
-export const PieceGrams = integer(CATALOG_LIMITS.minPieceGrams, LIMITS.grams);
 
 /** What the editors of products and of boxes both ask for. */
 export const ItemDetails = v.object({
@@ -24,12 +20,15 @@ export const ItemDetails = v.object({
   visible: v.boolean(),
 });
 
-export const ProductDetails = v.object({ ...ItemDetails.entries, section: v.picklist(SECTIONS), origin: Origin });
+export const ProductDetails = v.object({
+  ...ItemDetails.entries,
+  section: v.picklist(SECTIONS),
+  origin: Origin,
+});
 
 export const boxContents = <Typed>(
   content: v.GenericSchema<Typed, BoxContent>,
-): v.GenericSchema<Typed[], BoxContent[]> =>
-  listOf(content, 1, CATALOG_LIMITS.boxContents);
+): v.GenericSchema<Typed[], BoxContent[]> => listOf(content, 1, CATALOG_LIMITS.boxContents);
 
 type GuestRange = Pick<Box, 'minGuests' | 'maxGuests'>;
 
@@ -112,7 +111,8 @@ export const catalogEditingOperations = {
     output: Box,
   },
   set_item_price: {
-    summary: 'Changes a price alone. It is refused if the item is no longer sold the way that the caller saw.',
+    summary:
+      'Changes a price alone. It is refused if the item is no longer sold the way that the caller saw.',
     access: 'account',
     input: v.object({ ...InShop.entries, pricingMode: OrderLine.entries.pricingMode, priceCents: Price }),
     output: CatalogEntry,
@@ -141,4 +141,5 @@ export const catalogEditingOperations = {
     input: v.object({ shopId: Id }),
     output: v.object({ lines: v.array(SoldOutLine) }),
   },
+  ...priceListOperations,
 } satisfies OperationGroup;

@@ -8,7 +8,9 @@ export async function asStaff<Result>(
   shopId: string,
   work: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const [, result] = await db.asUser(caller, (tx) => Promise.all([requireRole(tx, shopId, 'staff'), work(tx)]));
+  const [, result] = await db.asUser(caller, (tx) =>
+    Promise.all([requireRole(tx, shopId, 'staff'), work(tx)]),
+  );
   return result;
 }
 

@@ -16,14 +16,23 @@ function update(
 ): Promise<CatalogEntry> {
   const query =
     kind === 'box'
-      ? tx.updateTable('boxes').set(change).where((eb) => eb.and({ shopId, id })).returning(BOX_COLUMNS)
-      : tx.updateTable('products').set(change).where((eb) => eb.and({ shopId, id })).returning(PRODUCT_COLUMNS);
+      ? tx
+          .updateTable('boxes')
+          .set(change)
+          .where((eb) => eb.and({ shopId, id }))
+          .returning(BOX_COLUMNS)
+      : tx
+          .updateTable('products')
+          .set(change)
+          .where((eb) => eb.and({ shopId, id }))
+          .returning(PRODUCT_COLUMNS);
   return query.executeTakeFirstOrThrow();
 }
 
 export const setItemPrice: Handler<'set_item_price'> = ({ pricingMode, priceCents, ...item }, context) =>
   asStaff(context, item.shopId, async (tx) => {
-    if (pricingMode === 'guest') return update(tx, { ...item, kind: 'box' }, { pricePerGuestCents: priceCents });
+    if (pricingMode === 'guest')
+      return update(tx, { ...item, kind: 'box' }, { pricePerGuestCents: priceCents });
     const current = await tx
       .selectFrom('products')
       .select('pricingMode')
@@ -35,14 +44,19 @@ export const setItemPrice: Handler<'set_item_price'> = ({ pricingMode, priceCent
   });
 
 export const setItemSoldOut: Handler<'set_item_sold_out'> = ({ soldOut, ...item }, context) =>
-  asStaff(context, item.shopId, (tx) => update(tx, item, { soldOutOn: soldOut ? parisDate(context.clock.now()) : null }));
+  asStaff(context, item.shopId, (tx) =>
+    update(tx, item, { soldOutOn: soldOut ? parisDate(context.clock.now()) : null }),
+  );
 
 export const setItemVisible: Handler<'set_item_visible'> = ({ visible, ...item }, context) =>
   asStaff(context, item.shopId, (tx) => update(tx, item, { visible }));
 
 export const deleteItem: Handler<'delete_item'> = async ({ kind, ...item }, context) => {
   await asStaff(context, item.shopId, (tx) =>
-    tx.deleteFrom(kind === 'box' ? 'boxes' : 'products').where((eb) => eb.and(item)).execute(),
+    tx
+      .deleteFrom(kind === 'box' ? 'boxes' : 'products')
+      .where((eb) => eb.and(item))
+      .execute(),
   );
   return {};
 };

@@ -21,10 +21,18 @@ export const getCatalog: Handler<'get_catalog'> = async ({ shopId }, context) =>
 
 export const getProduct: Handler<'get_product'> = (item, context) =>
   asStaff(context, item.shopId, (tx) =>
-    tx.selectFrom('products').select(PRODUCT_COLUMNS).where((eb) => eb.and(item)).executeTakeFirstOrThrow(),
+    tx
+      .selectFrom('products')
+      .select(PRODUCT_COLUMNS)
+      .where((eb) => eb.and(item))
+      .executeTakeFirstOrThrow(),
   );
 
 export const getBox: Handler<'get_box'> = (item, context) =>
   asStaff(context, item.shopId, (tx) =>
-    tx.selectFrom('boxes').select(BOX_COLUMNS).where((eb) => eb.and(item)).executeTakeFirstOrThrow(),
+    tx
+      .selectFrom('boxes')
+      .select(BOX_COLUMNS)
+      .where((eb) => eb.and(item))
+      .executeTakeFirstOrThrow(),
   );

@@ -4,28 +4,38 @@ import type { Handler } from '../http/handlers.ts';
 import { addDays, parisDate, parisInstant, parisMoment } from '../time/paris.ts';
 import { asStaff } from './as-staff.ts';
 
-const selectLines = precompile((db, { shopId, today, midnight }: { shopId: string; today: string; midnight: Date }) =>
-  db
-    .selectFrom('orders')
-    .innerJoin('orderLines as line', 'line.orderId', 'orders.id')
-    .select(['line.id', 'pricingMode', 'pieceGrams', 'qty', 'grams', 'orderId', 'number as orderNumber', 'slotStart'])
-    .select([
-      sql<string>`coalesce(product_id, box_id)`.as('itemId'),
-      sql<string>`(select display_name from profiles where id = orders.customer_id)`.as('customerName'),
-    ])
-    .where('orders.shopId', '=', shopId)
-    .where('closedAt', 'is', null)
-    .where('orders.finalCents', 'is', null)
-    // As an expression, so that the planner reads the open orders and not all the shop's past slots.
-    .where(sql<boolean>`(slot_start < ${midnight}) is true`)
-    .where(
-      sql<boolean>`not unavailable and ${today}::date = coalesce(
+const selectLines = precompile(
+  (db, { shopId, today, midnight }: { shopId: string; today: string; midnight: Date }) =>
+    db
+      .selectFrom('orders')
+      .innerJoin('orderLines as line', 'line.orderId', 'orders.id')
+      .select([
+        'line.id',
+        'pricingMode',
+        'pieceGrams',
+        'qty',
+        'grams',
+        'orderId',
+        'number as orderNumber',
+        'slotStart',
+      ])
+      .select([
+        sql<string>`coalesce(product_id, box_id)`.as('itemId'),
+        sql<string>`(select display_name from profiles where id = orders.customer_id)`.as('customerName'),
+      ])
+      .where('orders.shopId', '=', shopId)
+      .where('closedAt', 'is', null)
+      .where('orders.finalCents', 'is', null)
+      // As an expression, so that the planner reads the open orders and not all the shop's past slots.
+      .where(sql<boolean>`(slot_start < ${midnight}) is true`)
+      .where(
+        sql<boolean>`not unavailable and ${today}::date = coalesce(
         (select sold_out_on from products where id = product_id),
         (select sold_out_on from boxes where id = box_id)
       )`,
-    )
-    .orderBy('slotStart')
-    .orderBy('number'),
+      )
+      .orderBy('slotStart')
+      .orderBy('number'),
 );
 
 export const listSoldOutLines: Handler<'list_sold_out_lines'> = async ({ shopId }, context) => {

@@ -35,7 +35,13 @@ function BoxForm({ itemKey, box }: { itemKey: ItemKey; box: Box | undefined }): 
     <FormProvider {...form}>
       <EditorFrame item={{ ...itemKey, kind: 'box' }} savedName={box?.name} saving={saving} onSave={save}>
         <FormField control={control} name="name" label={say.name} />
-        <FormField control={control} name="pricePerGuestCents" label={say.pricePerGuest} unit="€" inputMode="decimal" />
+        <FormField
+          control={control}
+          name="pricePerGuestCents"
+          label={say.pricePerGuest}
+          unit="€"
+          inputMode="decimal"
+        />
         <Row wrap top>
           {(['minGuests', 'maxGuests'] as const).map((name) => (
             <Stack key={name} basis={170}>

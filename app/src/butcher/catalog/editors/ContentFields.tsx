@@ -24,19 +24,31 @@ export function ContentFields({ control }: { control: BoxControl }): ReactNode {
           <FormField control={control} name={`contents.${index}.label`} label={say.content(index + 1)} />
           <Row wrap top>
             <Stack basis={80}>
-              <FormField control={control} name={`contents.${index}.perGuest`} label={say.perGuest} inputMode="decimal" />
+              <FormField
+                control={control}
+                name={`contents.${index}.perGuest`}
+                label={say.perGuest}
+                inputMode="decimal"
+              />
             </Stack>
             <Stack basis={190}>
               <Controller
                 control={control}
                 name={`contents.${index}.measure`}
                 render={({ field }) => (
-                  <Choices label={say.measure} options={measures} value={field.value} onChange={field.onChange} />
+                  <Choices
+                    label={say.measure}
+                    options={measures}
+                    value={field.value}
+                    onChange={field.onChange}
+                  />
                 )}
               />
             </Stack>
           </Row>
-          {fields.length > 1 && <Button label={say.removeContent(index + 1)} look="link" onPress={() => remove(index)} />}
+          {fields.length > 1 && (
+            <Button label={say.removeContent(index + 1)} look="link" onPress={() => remove(index)} />
+          )}
         </Card>
       ))}
       {fields.length < CATALOG_LIMITS.boxContents && (

@@ -31,7 +31,9 @@ export function EditorFrame({ item, savedName, saving, onSave, children }: Edito
   const { save } = useText(commonText);
   const { isDirty, errors } = useFormState();
   const deletion = useWrite('delete_item');
-  const outcome = deletion.isSuccess ? say.deleted(savedName ?? '') : saving.data && say.saved(saving.data.name);
+  const outcome = deletion.isSuccess
+    ? say.deleted(savedName ?? '')
+    : saving.data && say.saved(saving.data.name);
 
   useEffect(() => {
     if (outcome) showToast(outcome);

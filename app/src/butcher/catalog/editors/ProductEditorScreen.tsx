@@ -1,5 +1,6 @@
 import type { Product } from '@butcher/core/contract/catalog';
-import { MinGrams, PieceGrams, ProductDetails } from '@butcher/core/contract/catalog-editing';
+import { ProductDetails } from '@butcher/core/contract/catalog-editing';
+import { MinGrams, PieceGrams } from '@butcher/core/contract/catalog-fields';
 import { orBlank, Price, typedEuros, typedGrams } from '@butcher/core/contract/fields';
 import { catalogText } from '@butcher/core/locales/catalog';
 import { catalogEditorText } from '@butcher/core/locales/catalog-editors';
@@ -22,7 +23,10 @@ import { useEditedItem, type ItemKey } from './use-edited-item';
 const SALES = ['weight', 'weighedPiece', 'unit'] as const;
 
 /** A field that is out of sight keeps its text, which then counts for nothing. */
-const Unused = v.pipe(v.string(), v.transform(() => null));
+const Unused = v.pipe(
+  v.string(),
+  v.transform(() => null),
+);
 
 const typed = {
   ...ProductDetails.entries,
@@ -65,7 +69,12 @@ function ProductForm({ itemKey, product }: { itemKey: ItemKey; product: Product 
 
   return (
     <FormProvider {...form}>
-      <EditorFrame item={{ ...itemKey, kind: 'product' }} savedName={product?.name} saving={saving} onSave={save}>
+      <EditorFrame
+        item={{ ...itemKey, kind: 'product' }}
+        savedName={product?.name}
+        saving={saving}
+        onSave={save}
+      >
         <FormField control={control} name="name" label={say.name} />
         <Choices
           label={say.sale}
@@ -80,7 +89,9 @@ function ProductForm({ itemKey, product }: { itemKey: ItemKey; product: Product 
           unit="€"
           inputMode="decimal"
         />
-        {sale.value === 'weighedPiece' && <FormField {...weight} name="pieceGrams" label={say.pieceGrams} hint={say.inGrams} />}
+        {sale.value === 'weighedPiece' && (
+          <FormField {...weight} name="pieceGrams" label={say.pieceGrams} hint={say.inGrams} />
+        )}
         {sale.value !== 'unit' && <FormField {...weight} name="minGrams" label={say.minGrams} />}
         <Choices
           label={say.section}
@@ -99,6 +110,7 @@ function ProductForm({ itemKey, product }: { itemKey: ItemKey; product: Product 
 export function ProductEditorScreen({ productId }: ScreenProps<'ProductEditor'>): ReactNode {
   const say = useText(catalogEditorText);
   const { itemKey, reading } = useEditedItem('get_product', productId);
-  if (productId && !reading.data) return <PendingScreen title={say.titles.product.existing} reading={reading} />;
+  if (productId && !reading.data)
+    return <PendingScreen title={say.titles.product.existing} reading={reading} />;
   return <ProductForm itemKey={itemKey} product={reading.data} />;
 }

@@ -11,7 +11,11 @@ const TypedContent = v.variant('measure', [
   v.object({ label, measure: v.literal('grams'), perGuest: typedGrams(perGuest) }),
 ]);
 
-export const BLANK_CONTENT: v.InferInput<typeof TypedContent> = { label: '', measure: 'pieces', perGuest: '' };
+export const BLANK_CONTENT: v.InferInput<typeof TypedContent> = {
+  label: '',
+  measure: 'pieces',
+  perGuest: '',
+};
 
 export const TypedBox = withGuestsInOrder(
   v.object({

@@ -16,7 +16,11 @@ export function Availability({ entry, today }: { entry: CatalogEntry; today: str
   const say = useText(catalogListText);
   const { soldOut: soldOutLabel } = useText(catalogText);
   const isOnline = useIsOnline();
-  const item = { shopId: useWorkplace().shopId, id: entry.id, kind: isBox(entry) ? 'box' : 'product' } as const;
+  const item = {
+    shopId: useWorkplace().shopId,
+    id: entry.id,
+    kind: isBox(entry) ? 'box' : 'product',
+  } as const;
   const sellingOut = useWrite('set_item_sold_out', { onSuccess: showChanged });
   const showing = useWrite('set_item_visible', { onSuccess: showChanged });
   return (
@@ -29,7 +33,11 @@ export function Availability({ entry, today }: { entry: CatalogEntry; today: str
           onChange={(soldOut) => sellingOut.mutate({ ...item, soldOut })}
         />
       ) : (
-        <Chip label={say.show} disabled={!isOnline || showing.isPending} onPress={() => showing.mutate({ ...item, visible: true })} />
+        <Chip
+          label={say.show}
+          disabled={!isOnline || showing.isPending}
+          onPress={() => showing.mutate({ ...item, visible: true })}
+        />
       )}
       <Failure error={entry.visible ? sellingOut.error : showing.error} />
     </>

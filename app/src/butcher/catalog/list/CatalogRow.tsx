@@ -31,7 +31,11 @@ interface CatalogRowProps {
 }
 
 /** One line on a tablet, two on a phone. A refresh keeps unchanged entries, so an edit redraws one row. */
-export const CatalogRow = memo(function CatalogRow({ entry, today, soldOutLines }: CatalogRowProps): ReactNode {
+export const CatalogRow = memo(function CatalogRow({
+  entry,
+  today,
+  soldOutLines,
+}: CatalogRowProps): ReactNode {
   const say = useText(catalogListText);
   const { pieceOf } = useText(catalogText);
   const format = useFormats();
@@ -41,7 +45,9 @@ export const CatalogRow = memo(function CatalogRow({ entry, today, soldOutLines 
   const offer = offerOf(entry);
   const ownLines = soldOutLines?.filter((line) => line.itemId === entry.id) ?? [];
   const edit = (): void =>
-    isBox(entry) ? navigation.navigate('BoxEditor', { boxId: entry.id }) : navigation.navigate('ProductEditor', { productId: entry.id });
+    isBox(entry)
+      ? navigation.navigate('BoxEditor', { boxId: entry.id })
+      : navigation.navigate('ProductEditor', { productId: entry.id });
 
   return (
     <Stack gap="s" role="group" aria-label={entry.name} style={styles.row}>
@@ -49,12 +55,18 @@ export const CatalogRow = memo(function CatalogRow({ entry, today, soldOutLines 
         <Stack basis={textWidth(520)} style={{ flexGrow: 10 }}>
           <Tappable aria-label={say.edit(entry.name)} onPress={edit}>
             <Row>
-              <Picture photoUrl={entry.photoUrl} drawing={drawingOf({ label: entry.name, section: sectionOf(entry) })} size={56} />
+              <Picture
+                photoUrl={entry.photoUrl}
+                drawing={drawingOf({ label: entry.name, section: sectionOf(entry) })}
+                size={56}
+              />
               <Stack gap="none" fill>
                 <Text variant="strong" color={entry.visible ? 'ink' : 'muted'}>
                   {entry.name}
                 </Text>
-                {offer.pieceGrams !== null && <Text variant="detail">{pieceOf(format.weight(offer.pieceGrams))}</Text>}
+                {offer.pieceGrams !== null && (
+                  <Text variant="detail">{pieceOf(format.weight(offer.pieceGrams))}</Text>
+                )}
                 {!entry.visible && <Badge text={say.hidden} />}
               </Stack>
               <Icon glyph={Pencil} color="muted" />

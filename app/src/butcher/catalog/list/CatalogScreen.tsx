@@ -45,7 +45,11 @@ function CatalogList({ today, products, boxes }: Catalog): ReactNode {
       windowSize={7}
       data={shown}
       renderItem={({ item }) => (
-        <CatalogRow entry={item} today={today} soldOutLines={item.soldOutOn === today ? soldOutLines : undefined} />
+        <CatalogRow
+          entry={item}
+          today={today}
+          soldOutLines={item.soldOutOn === today ? soldOutLines : undefined}
+        />
       )}
       ListHeaderComponent={
         <Stack gap="s">
@@ -64,7 +68,9 @@ function CatalogList({ today, products, boxes }: Catalog): ReactNode {
           )}
         </Stack>
       }
-      ListEmptyComponent={sought ? <Empty glyph={Search} {...say.nothingFound} /> : <Empty glyph={Beef} {...say.emptySection} />}
+      ListEmptyComponent={
+        sought ? <Empty glyph={Search} {...say.nothingFound} /> : <Empty glyph={Beef} {...say.emptySection} />
+      }
     />
   );
 }
@@ -82,8 +88,17 @@ export function CatalogScreen(): ReactNode {
       actions={<Button label={say.import} look="quiet" glyph={FileUp} onPress={startImport} />}
       footer={
         <Row wrap gap="s">
-          <Button label={say.newBox} look="quiet" style={styles.grow} onPress={() => navigation.navigate('BoxEditor')} />
-          <Button label={say.newProduct} style={styles.grow} onPress={() => navigation.navigate('ProductEditor')} />
+          <Button
+            label={say.newBox}
+            look="quiet"
+            style={styles.grow}
+            onPress={() => navigation.navigate('BoxEditor')}
+          />
+          <Button
+            label={say.newProduct}
+            style={styles.grow}
+            onPress={() => navigation.navigate('ProductEditor')}
+          />
         </Row>
       }
     >

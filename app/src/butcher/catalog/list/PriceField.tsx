@@ -38,7 +38,8 @@ export function PriceField({ id, offer }: { id: string; offer: Offer }): ReactNo
       showChanged(entry, sent);
       showToast(say.priceSaved(label, format.unitPrice(sent)));
     },
-    onError: (failure) => refuse(failure.code === 'price_changed' ? say.soldAnotherWay : describeError(failure, language)),
+    onError: (failure) =>
+      refuse(failure.code === 'price_changed' ? say.soldAnotherWay : describeError(failure, language)),
   });
 
   function save(): void {
@@ -46,7 +47,8 @@ export function PriceField({ id, offer }: { id: string; offer: Offer }): ReactNo
     const price = v.safeParse(TypedPrice, draft, { abortPipeEarly: true });
     setError(undefined);
     if (!price.success) {
-      for (const problem of Object.values(problemsOf(price.issues))) refuse(describeProblem(problem, language));
+      for (const problem of Object.values(problemsOf(price.issues)))
+        refuse(describeProblem(problem, language));
     } else if (price.output === offer.priceCents && !write.isPending) setDraft(undefined);
     else {
       write.mutate(

@@ -13,7 +13,8 @@ export const isBox = (entry: CatalogEntry): entry is Box => 'contents' in entry;
 
 export const sectionOf = (entry: CatalogEntry): Section => (isBox(entry) ? 'gift' : entry.section);
 
-export const offerOf = (entry: CatalogEntry): Offer => (isBox(entry) ? offerOfBox(entry) : offerOfProduct(entry));
+export const offerOf = (entry: CatalogEntry): Offer =>
+  isBox(entry) ? offerOfBox(entry) : offerOfProduct(entry);
 
 /** Shows the server's answer in the list at once, ahead of the refresh that follows every write. */
 export function showChanged(changed: CatalogEntry, { shopId }: { shopId: string }): void {
@@ -21,6 +22,7 @@ export function showChanged(changed: CatalogEntry, { shopId }: { shopId: string 
     entries.map((entry) => (entry.id === changed.id ? { ...entry, ...changed } : entry));
   queryClient.setQueryData<Catalog>(
     operationQuery('get_catalog', { shopId }).queryKey,
-    (catalog) => catalog && { ...catalog, products: replace(catalog.products), boxes: replace(catalog.boxes) },
+    (catalog) =>
+      catalog && { ...catalog, products: replace(catalog.products), boxes: replace(catalog.boxes) },
   );
 }

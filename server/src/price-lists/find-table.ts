@@ -1,0 +1,85 @@
+import type { FileLine, PriceTable } from '@butcher/core/contract/price-lists';
+import { PRICE_LIST_LIMITS } from '@butcher/core/rules/catalog-limits';
+import { amountIn } from '@butcher/core/rules/price-lists/amounts';
+import { isHeading, modeOf, saysBuying } from '@butcher/core/rules/price-lists/words';
+import { guessColumns } from './guess-columns.ts';
+import { FileRefused } from './refusal.ts';
+import { HEADER_LINES, type Sheet } from './sheet.ts';
+import { namesPrice, namesRole } from './titles.ts';
+
+type Grid = Pick<PriceTable, 'preamble' | 'titles' | 'lines'>;
+
+const filled = ({ cells }: FileLine): string[] => cells.filter(Boolean);
+
+const holdsAmount = (line: FileLine): boolean => filled(line).length > 1 && line.cells.some(amountIn);
+
+function headerIndexOf(top: FileLine[]): number {
+  const named = top.findIndex(
+    (line) => filled(line).length > 1 && line.cells.some((cell) => namesRole(cell, 'name')),
+  );
+  if (named >= 0) return named;
+  const aboveAmounts = top.slice(0, Math.max(top.findIndex(holdsAmount), 0));
+  return aboveAmounts.findLastIndex(
+    (line) => filled(line).length > 1 && line.cells.some((cell) => namesPrice(cell) || saysBuying(cell)),
+  );
+}
+
+/** "HT" and "TTC" under a merged "Prix". */
+const isSubheader = (line: FileLine): boolean =>
+  filled(line).length > 1 &&
+  filled(line).every((cell) => namesPrice(cell) || saysBuying(cell) || modeOf(cell));
+
+const joinTitles = (upper: string[], lower: string[]): string[] =>
+  Array.from({ length: Math.max(upper.length, lower.length) }, (_, index) =>
+    lower[index]
+      ? `${upper.slice(0, index + 1).findLast(Boolean) ?? ''} ${lower[index]}`
+      : (upper[index] ?? ''),
+  );
+
+function splitAtHeader(lines: FileLine[]): Grid {
+  const top = lines.slice(0, HEADER_LINES);
+  const index = headerIndexOf(top);
+  const [header, next] = [lines[index], lines[index + 1]];
+  if (!header) {
+    const start = Math.max(
+      top.findIndex((line) => filled(line).length > 1 || filled(line).some(isHeading)),
+      0,
+    );
+    return { preamble: lines.slice(0, start), titles: [], lines: lines.slice(start) };
+  }
+  const preamble = lines.slice(0, index);
+  return next && isSubheader(next)
+    ? { preamble, titles: joinTitles(header.cells, next.cells), lines: lines.slice(index + 2) }
+    : { preamble, titles: header.cells, lines: lines.slice(index + 1) };
+}
+
+/** A list laid out for printing has several side by side. Each goes under the one before, with its own header. */
+function stacked(grid: Grid): Grid {
+  const { titles, lines } = grid;
+  const starts = [...titles.keys()].filter((index) => titles[index] === titles.find(Boolean));
+  const blocks = starts.map((start, block) => (cells: string[]) => cells.slice(start, starts[block + 1]));
+  const [first] = blocks;
+  if (!first || blocks.length === 1 || !blocks.every((cut) => cut(titles).some(namesPrice))) return grid;
+
+  const header = { row: (lines[0]?.row ?? 1) - 1, cells: titles };
+  const wording = (cut: typeof first): string => cut(titles).filter(Boolean).join();
+  const sameTitles = blocks.every((cut) => wording(cut) === wording(first));
+  return {
+    ...grid,
+    titles: first(titles),
+    lines: blocks
+      .flatMap((cut) =>
+        (sameTitles || cut === first ? lines : [header, ...lines]).map(({ row, cells }) => ({
+          row,
+          cells: cut(cells),
+        })),
+      )
+      .filter((line) => filled(line).length > 0),
+  };
+}
+
+export function findTable({ name, lines }: Sheet): PriceTable {
+  const table = { sheet: name, ...stacked(splitAtHeader(lines)) };
+  if (table.lines.length > PRICE_LIST_LIMITS.rows) throw new FileRefused('too_many_rows');
+  return { ...table, guessedColumns: guessColumns(table) };
+}
