@@ -39,7 +39,9 @@ const push = createExpoPush(env.EXPO_ACCESS_TOKEN, (err) => {
   server.http.log.warn({ err }, 'a push was not delivered');
 });
 const stripe = await connectStripe(env).catch(blame('DATABASE_URL'));
-const server = await createServer({ settings, gateway: stripe.gateway, push, mailer, clock });
+const server = await createServer({ settings, gateway: stripe.gateway, push, mailer, clock }).catch(
+  blame('DATABASE_URL'),
+);
 await stripe.serve(server);
 servePhoneLinks(server.http, env);
 

@@ -5,8 +5,12 @@ import { CLOSED_SIGNED_OUT } from '@butcher/core/contract/realtime';
 import { codeIn } from '@butcher/dev/stand-ins/mailbox';
 import { test as base, expect } from 'vitest';
 import { deploy, type Deployment } from '../support/deployment.ts';
+import { placeOrder } from '../support/ordering.ts';
+import { signUp } from '../support/people.ts';
+import { openShop } from '../support/shops.ts';
 import { listenAs } from '../support/sockets.ts';
 import { deliverWebhook } from '../support/stripe/world.ts';
+import { startWorld } from '../support/world.ts';
 
 const SOON = { timeout: 15_000 };
 const ODETTE = { email: 'odette@example.com', language: 'fr' } as const;
@@ -81,17 +85,44 @@ test('two servers migrate one empty database together, then act as one', async (
   for (const secret of [token, `"${code}"`, ODETTE.email]) expect(lines.join()).not.toContain(secret);
 });
 
+/** Lets the held mail go on only once the server has closed its door. */
+async function terminateWhile(release: () => void, server) {
+  const exitCode = server.stop();
+  await expect.poll(() => fetch(`${server.url}/health`).catch(() => 'closed'), SOON).toBe('closed');
+  release();
+  expect(await exitCode).toBe(0);
+}
+
 test('on SIGTERM it takes nothing new, finishes the request in hand and ends', async ({ deployment }) => {
   const server = await deployment.start();
   const held = deployment.smtp.holdNext();
   const inHand = server.call('request_code', ODETTE);
-  const release = await held;
-
-  const exitCode = server.stop();
-  await expect.poll(() => fetch(`${server.url}/health`).catch(() => 'closed'), SOON).toBe('closed');
-  release();
+  await terminateWhile(await held, server);
   expect(await inHand).toEqual({});
-  expect(await exitCode).toBe(0);
+});
+
+test('a job sends a deferred mail again, and SIGTERM lets it finish', async ({
+  deployment,
+  onTestFinished,
+}) => {
+  const world = await startWorld();
+  onTestFinished(world.stop);
+  world.clock.set(new Date().toISOString());
+  const customer = await signUp(world, { language: 'fr' });
+  await placeOrder(customer, await openShop(world));
+  deployment.smtp.refuseNext(451, '4.7.1 Try again later');
+  const server = await deployment.start({ DATABASE_URL: world.settings.databaseUrl });
+  const unsent = () => world.sql('select from private.pending_mails');
+  await expect.poll(() => server.logs.join(), SOON).toContain('Try again later');
+  await expect.poll(unsent, SOON).toHaveLength(1);
+
+  const held = deployment.smtp.holdNext();
+  await world.sql('update private.pending_mails set due_at = created_at');
+  await terminateWhile(await held, server);
+  expect(await unsent()).toEqual([]);
+  expect(deployment.smtp.mails.filter(({ recipients }) => recipients.includes(customer.email))).toMatchObject(
+    [{ text: expect.stringContaining('Bavette'), html: expect.stringContaining('<html lang="fr">') }],
+  );
 });
 
 test('/health follows the database down and up again', async ({ deployment }) => {

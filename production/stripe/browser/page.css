@@ -24,7 +24,10 @@ body {
   background: var(--card);
   color: var(--ink);
   font:
-    1.0625rem/1.4 system-ui,
+    1.0625rem/1.4 -apple-system,
+    'Segoe UI',
+    Roboto,
+    Arial,
     sans-serif;
 }
 button {
