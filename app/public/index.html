@@ -10,6 +10,7 @@
     <meta name="theme-color" media="(prefers-color-scheme: light)" content="#faf4e8" />
     <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#1b1513" />
     <link rel="icon" href="/favicon.svg" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
     <title>Mon Boucher</title>
     <style>

@@ -9,7 +9,8 @@ const WORKER = 'service-worker.js';
  * Workbox copies these functions into the worker as text: they can use nothing from this file.
  */
 const PAGES: RuntimeCaching = {
-  urlPattern: ({ request, url }) => request.mode === 'navigate' && !/^\/(api|photos)\//.test(url.pathname),
+  urlPattern: ({ request, url }) =>
+    request.mode === 'navigate' && !/^\/(api|photos|\.well-known)\//.test(url.pathname),
   handler: 'NetworkOnly',
   options: {
     precacheFallback: { fallbackURL: '/index.html' },
