@@ -43,8 +43,8 @@ function search(towns: Towns, { letters, digits }: TypedPlace, isExact: boolean)
 /** Every exact match, since more typing would not tell them apart, then the largest towns that start alike. */
 function suggest(towns: Towns, typed: TypedPlace): Place[] {
   if (!typed.letters && !typed.digits) return [];
-  const canBeExact = typed.letters !== '' || typed.digits.length === POSTCODE_LENGTH;
-  const exact = canBeExact ? search(towns, typed, true).toArray() : [];
+  if (!typed.letters && typed.digits.length === POSTCODE_LENGTH) return search(towns, typed, true).toArray();
+  const exact = typed.letters ? search(towns, typed, true).toArray() : [];
   const others = search(towns, typed, false)
     .filter((place) => !exact.some(({ name }) => name === place.name))
     .take(Math.max(0, SUGGESTIONS - exact.length));
