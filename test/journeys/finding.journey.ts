@@ -103,8 +103,14 @@ test('one’s own shops come first, the others in pages, and a basket can be tak
   await tap(page, /^Maison Vernay/);
   await tap(page, 'Add Bavette');
   await tap(page, 'Back');
-  await tap(page, /^My basket · 1\sitem$/);
+  await tap(page, 'My basket (1)');
   await expect(button(page, 'Choose a pickup time')).toBeVisible();
+
+  await tap(page, 'Back');
+  await tap(page, 'Map');
+  await typePlace(page, '69003\n');
+  await tap(page, 'More shops');
+  await expect(button(page, 'Étal 22 bis')).toBeInViewport();
 });
 
 test('accessibility: the list, the map and the town search, in French', async ({ open, world }) => {

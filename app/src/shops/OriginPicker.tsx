@@ -22,7 +22,7 @@ import { PlaceSearch } from './PlaceSearch';
 const useStyles = themedStyles(({ colors }) => ({
   picker: {
     flexGrow: 100,
-    maxWidth: '100%',
+    flexBasis: 190,
     paddingHorizontal: space.m,
     borderRadius: radius.control,
     borderWidth: 1,

@@ -18,7 +18,7 @@ import { ShopMap } from './ShopMap';
 import { useShopList } from './use-shop-list';
 
 const useStyles = themedStyles(({ colors }) => ({
-  scan: { marginRight: space.s, backgroundColor: colors.tint },
+  scan: { right: space.s, backgroundColor: colors.tint },
   bar: {
     width: '100%',
     maxWidth: width.column,

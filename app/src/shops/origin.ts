@@ -11,7 +11,10 @@ const Origin = v.object({
   /** The town that was chosen, or null when the position is the device's. */
   town: v.nullable(v.string()),
   /** What was typed and not found. It is forgotten at the next start. */
-  unknownPlace: v.fallback(v.null(), null) as v.GenericSchema<unknown, string | null>,
+  unknownPlace: v.pipe(
+    v.unknown(),
+    v.transform((): string | null => null),
+  ),
 });
 type Origin = v.InferOutput<typeof Origin>;
 

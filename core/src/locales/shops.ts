@@ -1,4 +1,4 @@
-import { countEn, countFr, defineText } from './text.ts';
+import { defineText } from './text.ts';
 
 export const shopsText = defineText({
   fr: {
@@ -22,7 +22,7 @@ export const shopsText = defineText({
     byName: 'De A à Z',
     nextSlot: (moment: string) => `Retrait dès ${moment}`,
     noSlot: 'Aucun créneau libre pour le moment',
-    resumeBasket: (count: number) => `Mon panier · ${countFr(count, 'article')}`,
+    resumeBasket: (count: number) => `Mon panier (${count})`,
     empty: 'Aucune boucherie pour l’instant',
     emptyHelp: 'Les boucheries partenaires apparaîtront ici dès leur ouverture.',
   },
@@ -45,7 +45,7 @@ export const shopsText = defineText({
     byName: 'From A to Z',
     nextSlot: (moment) => `Next pickup ${moment}`,
     noSlot: 'No free slot at the moment',
-    resumeBasket: (count) => `My basket · ${countEn(count, 'item')}`,
+    resumeBasket: (count) => `My basket (${count})`,
     empty: 'No shops yet',
     emptyHelp: 'Partner shops will show here as soon as they open.',
   },
