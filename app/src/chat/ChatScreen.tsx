@@ -2,14 +2,13 @@ import { chatText } from '@butcher/core/locales/chat';
 import { orderText } from '@butcher/core/locales/order';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useMemo, useRef, type ReactNode } from 'react';
-import type { FlatList } from 'react-native';
 import { useReadPages } from '../api/hooks';
 import { useOrder } from '../api/orders';
 import { useText } from '../device/language';
 import type { ScreenProps } from '../navigation/routes';
 import { PendingScreen, Screen } from '../ui/Screen';
 import { Empty, shownData } from '../ui/states';
-import type { BubbleProps } from './Bubble';
+import type { ThreadHandle } from '../ui/ThreadList';
 import { Composer } from './Composer';
 import type { Conversation } from './conversation';
 import { MessageList } from './MessageList';
@@ -21,7 +20,7 @@ function ChatScreen(conversation: Conversation): ReactNode {
   const { orderId, side } = conversation;
   const say = useText(chatText);
   const sayOfOrder = useText(orderText);
-  const list = useRef<FlatList<BubbleProps>>(null);
+  const list = useRef<ThreadHandle>(null);
 
   const order = shownData(useOrder(orderId, side));
   const name = order && (side === 'customer' ? order.shop.name : (order.customerName ?? say.deletedCustomer));
@@ -45,13 +44,7 @@ function ChatScreen(conversation: Conversation): ReactNode {
       title={order && name ? `${sayOfOrder.number(order.number)} · ${name}` : say.title}
       actions={messages.length > 0 && <ReportButton {...conversation} />}
       scrolls={isEmpty}
-      footer={
-        <Composer
-          {...conversation}
-          isOpen={isOpen}
-          onQueued={() => list.current?.scrollToOffset({ offset: 0, animated: false })}
-        />
-      }
+      footer={<Composer {...conversation} isOpen={isOpen} onQueued={() => list.current?.showNewest()} />}
     >
       {isEmpty ? (
         <Empty glyph={MessageCircle} title={say.empty} text={isOpen ? say.invitation[side] : undefined} />

@@ -1,16 +1,13 @@
 import { chatText } from '@butcher/core/locales/chat';
 import { commonText } from '@butcher/core/locales/common';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { FlatList } from 'react-native';
+import type { ReactNode, Ref } from 'react';
 import { useText } from '../device/language';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import { SCREEN_LIST } from '../ui/Screen';
 import { Failure, Loading } from '../ui/states';
+import { ThreadList, type ThreadHandle } from '../ui/ThreadList';
 import { Bubble, type BubbleProps } from './Bubble';
-
-const renderBubble = ({ item }: { item: BubbleProps }): ReactElement => <Bubble {...item} />;
 
 /** What stands above the oldest message shown. */
 function Earlier({ reading }: { reading: UseInfiniteQueryResult }): ReactNode {
@@ -40,7 +37,7 @@ function Earlier({ reading }: { reading: UseInfiniteQueryResult }): ReactNode {
 }
 
 interface MessageListProps {
-  ref: Ref<FlatList<BubbleProps>>;
+  ref: Ref<ThreadHandle>;
   reading: UseInfiniteQueryResult;
   /** Newest first. */
   bubbles: BubbleProps[];
@@ -50,19 +47,16 @@ interface MessageListProps {
 export function MessageList({ ref, reading, bubbles }: MessageListProps): ReactNode {
   const canAskEarlier = reading.hasNextPage && !reading.isFetching && !reading.isError;
   return (
-    <FlatList
-      {...SCREEN_LIST}
+    <ThreadList
       ref={ref}
-      inverted
-      role="log"
-      aria-label={useText(chatText).title}
-      tabIndex={0}
-      data={bubbles}
-      renderItem={renderBubble}
-      ListFooterComponent={<Earlier reading={reading} />}
-      windowSize={7}
-      onEndReached={canAskEarlier ? () => void reading.fetchNextPage() : undefined}
-      maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 80 }}
+      label={useText(chatText).title}
+      newestFirst={bubbles.map((bubble) => (
+        <Bubble key={bubble.id} {...bubble} />
+      ))}
+      top={<Earlier reading={reading} />}
+      onNearTop={() => {
+        if (canAskEarlier) void reading.fetchNextPage();
+      }}
     />
   );
 }
