@@ -1,0 +1,42 @@
+// npm run soak -- --seed 1 --orders 10000
+import { parseArgs } from 'node:util';
+import { soak } from './soak.ts';
+
+/** The same violation in two orders differs only in its ids and figures. */
+const kindOf = (violation: string) => violation.replace(/[\da-f-]{36}|\d+/g, '');
+
+const { values } = parseArgs({
+  options: { seed: { type: 'string', default: '1' }, orders: { type: 'string', default: '1000' } },
+});
+if (!/^\d+$/.test(values.seed) || !/^[1-9]\d*$/.test(values.orders)) {
+  console.error('--seed and --orders take whole numbers, as in: npm run soak -- --seed 1 --orders 10000');
+  process.exit(2);
+}
+
+// Ctrl-C still ends the servers and drops the database.
+const interruption = new AbortController();
+for (const name of ['SIGINT', 'SIGTERM']) process.on(name, () => interruption.abort());
+
+const seed = Number(values.seed);
+const { orders, kills, faults, outcomes, violations } = await soak({
+  seed,
+  orders: Number(values.orders),
+  signal: interruption.signal,
+  onProgress: console.log,
+});
+
+console.log('Faults:', faults);
+console.log('Outcomes:', outcomes);
+for (const alike of Map.groupBy(violations, kindOf).values())
+  console.log(`${alike.length} like: ${alike[0]}`);
+console.log(
+  JSON.stringify({
+    seed,
+    orders,
+    kills,
+    faults: Object.values(faults).reduce((total, count) => total + count, 0),
+    violations: violations.length,
+    seconds: Math.round(process.uptime()),
+  }),
+);
+process.exitCode = violations.length > 0 || interruption.signal.aborted ? 1 : 0;

@@ -1,0 +1,53 @@
+// One server process. It loads its code and then waits, so that it can replace a killed one at once.
+import { once } from 'node:events';
+import type { Socket } from 'node:net';
+import { createLocalGateway, openGatewayRecords } from '@butcher/dev/stand-ins/local-gateway';
+import { createMailbox } from '@butcher/dev/stand-ins/mailbox';
+import { createPushLog } from '@butcher/dev/stand-ins/push-log';
+import { createServer } from '@butcher/server/create-server';
+import type { Settings } from '@butcher/server/settings';
+import { createDice } from '../dice.ts';
+import { timeBy, type ClockSetting } from './clock.ts';
+import { injectFaults } from './faulty-services.ts';
+
+export interface StartMessage {
+  settings: Settings;
+  /** The gateway is an outside service: cutting a server's connections leaves its own alone. */
+  gateway: { databaseUrl: string; pageOrigin: string };
+  clock: ClockSetting;
+  /** Null for a server whose services all work. */
+  faultSeed: number | null;
+}
+
+export type Report = { url: string } | { fault: string };
+
+const report = (message: Report) => process.send!(message);
+
+process.on('disconnect', () => process.exit(1));
+const [start] = (await once(process, 'message')) as [StartMessage];
+
+const clock = { now: () => timeBy(start.clock) };
+const records = await openGatewayRecords(start.gateway.databaseUrl, start.settings.poolSize);
+const services = {
+  clock,
+  gateway: createLocalGateway(records, clock, start.gateway.pageOrigin),
+  mailer: createMailbox(),
+  push: createPushLog(() => undefined),
+};
+if (start.faultSeed !== null) {
+  injectFaults(services, records, createDice(start.faultSeed), (fault) => report({ fault }));
+}
+const server = await createServer({ settings: start.settings, ...services });
+
+const sockets = new Set<Socket>();
+server.http.server.on('connection', (socket) =>
+  sockets.add(socket.on('close', () => sockets.delete(socket))),
+);
+process.on('message', function cutSockets() {
+  for (const socket of sockets) socket.resetAndDestroy();
+});
+
+process.on('SIGTERM', () => server.close().then(() => process.exit()));
+
+server.startJobs();
+report({ url: await server.http.listen({ host: '127.0.0.1', port: 0 }) });

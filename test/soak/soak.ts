@@ -1,0 +1,75 @@
+import { startWorld } from '../support/world.ts';
+import { findViolations } from './checks/index.ts';
+import { overbookedSlots } from './checks/slots.ts';
+import { createDice } from './dice.ts';
+import { Journal } from './journal.ts';
+import { Fleet } from './servers/fleet.ts';
+import { recover } from './servers/recovery.ts';
+import { keepListening } from './town/listening.ts';
+import { buildTown, type Town } from './town/town.ts';
+import { trade } from './town/trade.ts';
+
+const ORDERS_PER_DAY = 400;
+/** Even a short run sees nights pass, and a long one ends before its sessions expire. */
+const DAYS = { min: 3, max: 60 };
+
+interface Plan {
+  seed: number;
+  orders: number;
+  signal?: AbortSignal;
+  onProgress?: (line: string) => void;
+}
+
+/** What goes wrong, and after how many orders. Counting orders keeps it the same on any machine. */
+function scheduleOf({ world, fleet, journal }: Town, ordersPerDay: number, { onProgress }: Plan) {
+  const kill = async () => {
+    await fleet.killOne();
+    // A later cancellation could hide an overbooking from the last check.
+    journal.report(await overbookedSlots(world));
+  };
+  const night = async () => {
+    onProgress?.(`Day ${fleet.day}: ${journal.orders} orders, ${journal.kills} kills`);
+    await fleet.passNight();
+  };
+  return [
+    { every: 47, strike: () => fleet.cutSockets() },
+    { every: 71, strike: () => fleet.cutDatabase() },
+    { every: Math.min(163, Math.ceil(ordersPerDay * 0.7)), strike: kill },
+    { every: ordersPerDay, strike: night },
+  ];
+}
+
+/** Trades through two failing servers, lets them recover, and checks what they left. */
+export async function soak(plan: Plan) {
+  const days = Math.min(Math.max(plan.orders / ORDERS_PER_DAY, DAYS.min), DAYS.max);
+  const ordersPerDay = Math.ceil(plan.orders / days);
+  const dice = createDice(plan.seed);
+  const journal = new Journal();
+
+  // Its own server only signs people up. It runs no job, and takes no request once trade begins.
+  const world = await startWorld({ poolSize: 2 });
+  await using cleanUp = new AsyncDisposableStack();
+  cleanUp.defer(world.stop);
+  const fleet = new Fleet(world, dice, journal);
+  cleanUp.defer(() => fleet.stop());
+  const town = await buildTown({ world, fleet, dice, journal }, ordersPerDay);
+  await fleet.start();
+  keepListening(town);
+
+  await trade(town, { ...plan, schedule: scheduleOf(town, ordersPerDay, plan) });
+  await recover(world, fleet, journal);
+  journal.report(await findViolations({ world, journal, now: fleet.now() }));
+
+  const outcomes = await world.sql<{ name: string; count: number }>(
+    `select type as name, count(*)::integer from order_events group by type
+     union all select 'messages', count(*)::integer from messages
+     union all select 'receipts', count(*)::integer from receipts order by 2 desc`,
+  );
+  return {
+    orders: journal.orders,
+    kills: journal.kills,
+    faults: journal.faults,
+    outcomes: Object.fromEntries(outcomes.map(({ name, count }) => [name, count])),
+    violations: [...journal.violations],
+  };
+}

@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import type { Call } from '@butcher/core/contract/client';
+import { ApiError } from '@butcher/core/contract/errors';
+import type { InputOf } from '@butcher/core/contract/operations';
+import type { Order } from '@butcher/core/contract/orders';
+import { holdFor } from '@butcher/core/rules/pricing';
+import { about, orderOf, weightsOf } from '../../support/ordering.ts';
+import type { Deal } from '../journal.ts';
+import { someBasket, someQuantity, someSlot } from './opening.ts';
+import { approve, pay } from './paying.ts';
+import type { Town } from './town.ts';
+
+interface Scene {
+  town: Town;
+  deal: Deal;
+  /** As it was last seen, which may be out of date. */
+  order: Order;
+  customer: Call;
+  butcher: Call;
+}
+
+async function edit({ town, deal, order, customer }: Scene, changes: Partial<InputOf<'edit_order'>>) {
+  const wanted = { ...about(order), ...changes };
+  try {
+    return orderOf(await customer('edit_order', wanted));
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'payment_needed')) throw error;
+    const card = await approve(town, deal, 'hold', error.details.amountCents!);
+    return pay(town, deal, card, (payment) => customer('edit_order', { ...wanted, payment }));
+  }
+}
+
+/** Each weighed line comes out at between 90% and `mostPercent` of what was ordered. */
+const weights = ({ town: { dice }, order }: Scene, mostPercent: number) =>
+  weightsOf(
+    order,
+    ...order.lines.map(({ grams }) =>
+      dice.chance(0.03) ? 'unavailable' : grams && Math.ceil((grams * dice.between(90, mostPercent)) / 100),
+    ),
+  );
+
+async function write({ deal, order }: Scene, call: Call, side: 'customer' | 'shop') {
+  const id = randomUUID();
+  const body = `Bonjour ${id}`;
+  await call('send_message', { orderId: order.id, side, id, body });
+  deal.messages.add(body);
+  return undefined;
+}
+
+/** All that the two sides do to an order. A move gives the order as the answer showed it, if one did. */
+export const MOVES = {
+  look: ({ order, customer }) => customer('get_order', about(order)),
+  ask: (scene) => write(scene, scene.customer, 'customer'),
+  changeSlot: async (scene) => edit(scene, { slotStart: await someSlot(scene.town, scene.deal) }),
+  changeQuantities: (scene) =>
+    edit(scene, {
+      lines: scene.order.lines.map((line) => ({
+        lineId: line.id,
+        quantity: someQuantity(scene.town.dice, line),
+      })),
+    }),
+  withdraw: ({ order, customer }) => customer('cancel_order', about(order)),
+  accept: ({ order, customer }) =>
+    customer('accept_proposal', { ...about(order), estimateCents: order.estimateCents }),
+  decline: ({ order, customer }) => customer('decline_proposal', about(order)),
+  async payProposal({ town, deal, order, customer }) {
+    const slotStart = order.needsNewSlot || town.dice.chance(0.2) ? await someSlot(town, deal) : undefined;
+    const card = await approve(town, deal, 'hold', holdFor(order.estimateCents));
+    return pay(town, deal, card, (payment) => customer('pay_order', { ...about(order), slotStart, payment }));
+  },
+  async paySupplement({ town, deal, order, customer }) {
+    const card = await approve(town, deal, 'sale', order.supplementCents!);
+    return pay(town, deal, card, (payment) => customer('approve_supplement', { ...about(order), payment }));
+  },
+  refuseSupplement: ({ order, customer }) => customer('refuse_supplement', about(order)),
+
+  reply: (scene) => write(scene, scene.butcher, 'shop'),
+  propose: ({ town: { dice }, deal, order, butcher }) =>
+    butcher('send_proposal', {
+      ...about(order),
+      lines: [
+        ...someBasket(dice, deal.shop).map((line) => ({ source: 'catalog' as const, ...line })),
+        { source: 'free', label: 'Farce', priceCents: dice.between(1, 2000), vatRate: 1000, allergens: [] },
+      ],
+    }),
+  reject: ({ order, butcher }) => butcher('reject_request', { ...about(order), reason: 'Complet' }),
+  start: ({ order, butcher }) => butcher('start_preparing', about(order)),
+  draftWeights: (scene) => scene.butcher('save_weights', weights(scene, 115)),
+  weigh: (scene) => scene.butcher('finalize_order', weights(scene, 118)),
+  overweigh: (scene) => scene.butcher('finalize_order', weights(scene, 220)),
+  waive: ({ order, butcher }) => butcher('waive_supplement', about(order)),
+  ready: ({ order, butcher }) => butcher('mark_ready', about(order)),
+  handOver: ({ deal: { pickupCode }, order, customer, butcher }) =>
+    pickupCode
+      ? butcher('collect_order', { ...about(order), pickupCode })
+      : customer('get_order', about(order)),
+  giveUp: ({ order, butcher }) => butcher('mark_uncollected', about(order)),
+  cancel: ({ order, butcher }) => butcher('cancel_order', { ...about(order), side: 'shop', reason: 'Panne' }),
+  async refund({ town, deal, order, butcher }) {
+    const reason = `Geste ${randomUUID()}`;
+    const amountCents = town.dice.between(1, Math.max(1, order.takenCents - order.refundDueCents));
+    const refunded = await butcher('refund_order', { ...about(order), amountCents, reason });
+    deal.refunds.set(reason, amountCents);
+    return refunded;
+  },
+} satisfies Record<string, (scene: Scene) => Promise<Order | undefined>>;
