@@ -1,0 +1,69 @@
+import { placeOrder } from '../../support/ordering.ts';
+import { addProduct } from '../../support/shops.ts';
+import { TEAM, type Scene } from '../cast.ts';
+import { inShop, type Rows } from './row.ts';
+
+const DETAILS = { name: 'Onglet', description: 'À saisir', vatRate: 550 } as const;
+const PRODUCT = {
+  ...DETAILS,
+  section: 'grill',
+  origin: 'France',
+  pricingMode: 'weight',
+  priceCents: 3200,
+} as const;
+const SHOWN = { photoUrl: null, allergens: ['milk' as const], visible: true };
+
+const beef = ({ shop }: Scene) => ({ shopId: shop.id, id: shop.beef });
+const box = ({ shop }: Scene) => ({ shopId: shop.id, id: shop.box });
+
+export const catalogCalls: Rows = {
+  get_catalog: { allowed: TEAM, input: inShop() },
+  get_product: { allowed: TEAM, input: beef },
+  get_box: { allowed: TEAM, input: box },
+  save_product: {
+    allowed: TEAM,
+    input: (scene) => ({ ...beef(scene), ...PRODUCT, ...SHOWN, minGrams: 200, pieceGrams: 180 }),
+  },
+  save_box: {
+    allowed: TEAM,
+    input: (scene) => ({
+      ...box(scene),
+      ...DETAILS,
+      ...SHOWN,
+      pricePerGuestCents: 900,
+      minGuests: 2,
+      maxGuests: 8,
+      contents: [{ label: 'Merguez', measure: 'pieces', perGuest: 2 }],
+    }),
+  },
+  set_item_price: {
+    allowed: TEAM,
+    input: (scene) => ({ ...beef(scene), pricingMode: 'weight', priceCents: 3100 }),
+  },
+  set_item_sold_out: {
+    allowed: TEAM,
+    input: (scene) => ({ ...beef(scene), kind: 'product', soldOut: true }),
+  },
+  set_item_visible: { allowed: TEAM, input: (scene) => ({ ...box(scene), kind: 'box', visible: false }) },
+  delete_item: {
+    allowed: TEAM,
+    input: async ({ world, shop }) => ({
+      shopId: shop.id,
+      id: await addProduct(world, shop.id, { name: 'Terrine', unitPriceCents: 600 }),
+      kind: 'product',
+    }),
+  },
+  list_sold_out_lines: {
+    allowed: TEAM,
+    async input(scene) {
+      const mark = (soldOut: boolean) =>
+        scene.owner.call('set_item_sold_out', { ...beef(scene), kind: 'product', soldOut });
+      await mark(false);
+      await placeOrder(scene.customer, scene.shop);
+      await mark(true);
+      return { shopId: scene.shop.id };
+    },
+  },
+  read_price_list: { allowed: TEAM, input: inShop({ base64: btoa('Produit;Prix au kilo\nOnglet;32,00\n') }) },
+  import_products: { allowed: TEAM, input: inShop({ products: [PRODUCT] }) },
+};

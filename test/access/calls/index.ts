@@ -1,0 +1,16 @@
+import { accountCalls } from './accounts.ts';
+import { catalogCalls } from './catalog.ts';
+import { chatCalls } from './chat.ts';
+import { orderCalls } from './orders.ts';
+import type { Rows } from './row.ts';
+import { shopCalls } from './shops.ts';
+
+/** An operation that either side of an order may call has a row for each. */
+const TABLES: Rows[] = [accountCalls, shopCalls, catalogCalls, ...orderCalls, ...chatCalls];
+
+/** Who may call an operation, and a valid call of it. An operation that has no row fails its tests here. */
+export function rowsOf(name: keyof Rows) {
+  const rows = TABLES.flatMap((table) => table[name] ?? []);
+  if (rows.length === 0) throw new Error(`Add a row for ${name} under test/access/calls`);
+  return rows;
+}
