@@ -1,0 +1,68 @@
+import { MINUTE } from '@butcher/server/time/durations';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { codeOf } from '../support/api-test.ts';
+import { chatOf } from '../support/chat.ts';
+import { around } from '../support/interference.ts';
+import { makeReady, orderOf, prepareCheckout } from '../support/ordering.ts';
+import { codeMailedTo, signUp } from '../support/people.ts';
+import { openShop } from '../support/shops.ts';
+import { listenAs } from '../support/sockets.ts';
+import { startWorld } from '../support/world.ts';
+
+const MESSAGE = 'La clé est sous le paillasson';
+const DEVICE_TOKEN = 'ExponentPushToken[odette]';
+
+test('logs hold no code, token, address or message text, even of what fails', async () => {
+  const stdout = vi.spyOn(process.stdout, 'write').mockReturnValue(true);
+  onTestFinished(() => stdout.mockRestore());
+  const world = await startWorld({ logLevel: 'info' });
+  onTestFinished(world.stop);
+
+  const [shop, customer] = [await openShop(world), await signUp(world)];
+  const signInCode = codeMailedTo(world, customer.email);
+  await listenAs(world, customer);
+  await customer.call('register_device', { token: DEVICE_TOKEN, platform: 'ios' });
+  const checkout = await prepareCheckout(customer, shop, { card: 'lose_reply' });
+  expect(await codeOf(customer.call('create_order', checkout))).toBe('payment_unconfirmed');
+  const order = orderOf(await customer.call('create_order', checkout));
+  await makeReady(shop, order);
+  await chatOf(shop.owner, order, 'shop').send(MESSAGE);
+
+  // Providers' libraries hang the request on their errors.
+  const failure = Object.assign(new Error('unreachable'), {
+    request: [customer.email, DEVICE_TOKEN, MESSAGE],
+  });
+  const repairs = [world.mailer, world.push].map((sender) =>
+    around(sender, 'send', () => Promise.reject(failure)),
+  );
+  expect(await codeOf(world.visitor.call('request_code', customer))).toBe('sign_in_unavailable');
+  await world.pass(MINUTE);
+  for (const repair of repairs) repair();
+  await world.pass(MINUTE);
+  await shop.owner.call('collect_order', { orderId: order.id, pickupCode: order.pickupCode! });
+
+  // PostgreSQL quotes the whole of a row that it refuses, and JSON.parse the text that it cannot read.
+  await world.sql('alter table messages add check (false) not valid');
+  expect(await codeOf(chatOf(customer, order).send(MESSAGE))).toBe('server_error');
+  await fetch(`${world.url}/api/send_message`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', origin: world.url, cookie: `session=${customer.token}` },
+    body: `{"body":${MESSAGE}}`,
+  });
+
+  const log = stdout.mock.calls.map(([line]) => String(line)).join('');
+  for (const line of ['/api/verify_code', '/api/events', 'the gateway gave no answer', 'request failed']) {
+    expect(log).toContain(line);
+  }
+  for (const secret of [
+    customer.token,
+    customer.email,
+    checkout.payment.methodToken,
+    DEVICE_TOKEN,
+    'La clé',
+    world.settings.secret,
+  ]) {
+    expect(log).not.toContain(secret);
+  }
+  expect(log).not.toMatch(new RegExp(`\\b(${signInCode}|${order.pickupCode})\\b`));
+});
