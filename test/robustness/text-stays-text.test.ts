@@ -70,9 +70,9 @@ async function tradeIn(world: World, text: string) {
   await world.pass(MINUTE);
   await makeReady(shop, paid);
   const message = await chatOf(customer, paid).send(text);
-  await world.pass(HOUR);
-  const cancelled = await owner.call('cancel_order', { ...order, side: 'shop', reason: text });
   await world.pass(MINUTE);
+  const cancelled = await owner.call('cancel_order', { ...order, side: 'shop', reason: text });
+  await world.pass(HOUR);
   return {
     cancelled,
     message,
