@@ -90,7 +90,8 @@ export class Fleet {
 
   async stop(signal?: NodeJS.Signals) {
     this.#isStopped = true;
-    await Promise.all(this.#posts.flatMap(({ onDuty, relief }) => [onDuty?.kill(signal), relief.kill()]));
+    const servers = new Set(this.#posts.flatMap(({ onDuty, relief }) => [onDuty, relief]));
+    await Promise.all(servers.values().map((server) => server?.kill(signal)));
   }
 
   async #restartAfter(ms: number) {
