@@ -18,7 +18,7 @@ type Open = (
   options?: BrowserContextOptions,
 ) => Promise<Page>;
 
-async function signedInState(world: World, { token, call }: Pick<Person, 'token' | 'call'>) {
+export async function signedInState(world: World, { token, call }: Pick<Person, 'token' | 'call'>) {
   const session = {
     state: { account: await call('get_account', {}), expiresAt: Number.MAX_SAFE_INTEGER },
     version: 0,
