@@ -1,12 +1,13 @@
 import { APP_NAME } from '@butcher/core/locales/text';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense, useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useAccount } from '../api/session';
 import { useLanguage } from '../device/language';
 import { declareLanguage } from '../device/page-language';
 import { homeOf, navigator } from '../navigation/navigator';
 import { STACK_PATHS } from '../navigation/routes';
+import { Background } from '../ui/Background';
 import { onDemand } from '../navigation/screens';
 import { useTheme } from '../ui/theme';
 import { GuardedScreen } from './GuardedScreen';
@@ -42,7 +43,7 @@ export function Navigation(): ReactNode {
           <Screen key={name} name={name} component={GuardedScreen} />
         ))}
       </Navigator>
-      <Suspense>{account && <WhileSignedIn key={account.id} />}</Suspense>
+      <Background>{account && <WhileSignedIn key={account.id} />}</Background>
     </NavigationContainer>
   );
 }

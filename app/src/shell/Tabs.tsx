@@ -5,10 +5,11 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Store from 'lucide-react-native/icons/store';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { Suspense, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useText } from '../device/language';
 import { COUNTER_TAB_PATHS, CUSTOMER_TAB_PATHS } from '../navigation/routes';
+import { Background } from '../ui/Background';
 import { onDemand } from '../navigation/screens';
 import { useChosenMembership } from '../navigation/workplace';
 import { Icon, type Glyph } from '../ui/Icon';
@@ -100,7 +101,7 @@ export function CounterTabs(): ReactNode {
   return (
     <>
       <Tabs paths={COUNTER_TAB_PATHS} />
-      <Suspense>{membership && <Ringer key={membership.shopId} shopId={membership.shopId} />}</Suspense>
+      <Background>{membership && <Ringer key={membership.shopId} shopId={membership.shopId} />}</Background>
     </>
   );
 }

@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import { SERVER_URL } from '../device/server-url';
+import { CoverPhoto } from './CoverPhoto';
 import { DRAWINGS } from './drawings.generated';
 import { radius, themedStyles, useTheme } from './theme';
 
@@ -35,13 +35,7 @@ export function Picture({ photoUrl, drawing, size, banner = false }: PictureProp
       <Svg width={size * 0.62} height={size * 0.62} viewBox="0 0 512 512">
         <Path d={DRAWINGS[drawing]} fill={colors.accent} />
       </Svg>
-      {photoUrl !== null && (
-        <Image
-          source={`${SERVER_URL}${photoUrl}${banner ? '' : '/thumbnail'}`}
-          alt=""
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {photoUrl !== null && <CoverPhoto url={`${SERVER_URL}${photoUrl}${banner ? '' : '/thumbnail'}`} />}
     </View>
   );
 }

@@ -1,29 +1,24 @@
-import { commonText } from '@butcher/core/locales/common';
-import type { ReactNode } from 'react';
-import { toast, Toaster } from 'sonner';
-import { useText } from '../device/language';
-import { useTheme } from './theme';
+import { lazy, type ReactNode } from 'react';
+import { create } from 'zustand';
+import { Background } from './Background';
 import type { ToastOptions } from './toasts';
+import type { Toast } from './WebToaster';
+
+// Most visits see no toast, so the library waits for the first one.
+const WebToaster = lazy(async () => ({ default: (await import('./WebToaster')).WebToaster }));
+
+const useLatest = create<{ latest?: Toast }>(() => ({}));
 
 export function showToast(text: string, options?: ToastOptions): void {
-  toast(text, options);
+  useLatest.setState({ latest: { text, options } });
 }
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
-  const { target } = useTheme();
+  const { latest } = useLatest();
   return (
     <>
       {children}
-      <Toaster
-        theme="dark"
-        position="top-center"
-        duration={6000}
-        customAriaLabel={useText(commonText).alerts}
-        toastOptions={{
-          style: { fontSize: '1rem' },
-          actionButtonStyle: { height: target, padding: '0 16px', fontSize: '1rem' },
-        }}
-      />
+      <Background>{latest && <WebToaster latest={latest} />}</Background>
     </>
   );
 }

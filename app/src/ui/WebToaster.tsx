@@ -1,0 +1,40 @@
+import { commonText } from '@butcher/core/locales/common';
+import { useEffect, type ReactNode } from 'react';
+import { toast, Toaster } from 'sonner';
+import { useText } from '../device/language';
+import { useTheme } from './theme';
+import type { ToastOptions } from './toasts';
+
+export interface Toast {
+  text: string;
+  options: ToastOptions | undefined;
+}
+
+export function WebToaster({ latest }: { latest: Toast }): ReactNode {
+  const { target, colors } = useTheme();
+  useEffect(() => void toast(latest.text, latest.options), [latest]);
+  return (
+    <Toaster
+      theme="dark"
+      position="top-center"
+      duration={6000}
+      customAriaLabel={useText(commonText).alerts}
+      toastOptions={{
+        // Taps go through to the screen underneath, apart from those on the toast's own button.
+        style: {
+          fontSize: '1rem',
+          pointerEvents: 'none',
+          background: '#211a17',
+          borderColor: colors.outline,
+        },
+        actionButtonStyle: {
+          height: target,
+          padding: '0 16px',
+          borderRadius: 10,
+          fontSize: '1rem',
+          pointerEvents: 'auto',
+        },
+      }}
+    />
+  );
+}
