@@ -20,6 +20,8 @@ declare module '@tanstack/react-query' {
 }
 
 const KEPT_FOR_MS = 14 * 24 * 3_600_000;
+/** They share one stored value, which Android cannot read back past 2 MB. */
+const ANSWERS_KEPT = 60;
 
 // Calls are always tried and never repeated unasked: a failure shows at once, with its own way to retry.
 export const queryClient = new QueryClient({
@@ -36,14 +38,40 @@ const [, restoring] = persistQueryClient({
     storage: AsyncStorage,
     key: personalKey('cache'),
     throttleTime: 250,
+    serialize({ clientState, ...stamp }) {
+      const latest = [...clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+      return JSON.stringify({
+        ...stamp,
+        clientState: { mutations: [], queries: latest.slice(0, ANSWERS_KEPT) },
+      });
+    },
   }),
   dehydrateOptions: {
     shouldDehydrateQuery: ({ meta, state }) => meta?.kept === true && state.data !== undefined,
   },
 });
 
+/** An answer from another day would call that day "today". Its `today` is blanked until it is read again. */
+export function forgetPastDays(): void {
+  for (const { queryKey, state, meta } of queryClient.getQueryCache().getAll()) {
+    if (
+      !meta?.kept ||
+      !state.data ||
+      new Date(state.dataUpdatedAt).toDateString() === new Date().toDateString()
+    )
+      continue;
+    queryClient.setQueryData(
+      queryKey,
+      JSON.parse(JSON.stringify(state.data), (key, value: unknown) => (key === 'today' ? '' : value)),
+    );
+    void queryClient.invalidateQueries({ queryKey });
+  }
+}
+
 /** What was kept is shown at once, but never trusted, however recent. */
-export const cacheRestored: Promise<void> = restoring.then(() => queryClient.invalidateQueries());
+export const cacheRestored: Promise<void> = restoring
+  .then(forgetPastDays)
+  .then(() => queryClient.invalidateQueries());
 
 /** An answer already on its way may predate the change, so it is dropped and asked for again. */
 export function refresh(predicate: (query: Query) => boolean = () => true): void {

@@ -1,6 +1,7 @@
 import { addEventListener as onNetworkChange } from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { forgetPastDays } from '../api/cache';
 import { call } from '../api/call';
 import { setOnline, useIsOnline } from '../api/connection';
 
@@ -9,12 +10,15 @@ const PROBE_MS = 3000;
 /** The call itself records whether the server answered. */
 const probe = (): void => void call('get_service_info', {}).catch(() => undefined);
 
-/** Notices going offline, coming back, and returning from the background. */
+/** Notices going offline, coming back, returning from the background, and midnight. */
 export function watchConnection(): () => void {
   const probeIfOffline = (): void => {
     if (!useIsOnline.getState()) probe();
   };
-  const probing = setInterval(probeIfOffline, PROBE_MS);
+  const probing = setInterval(() => {
+    probeIfOffline();
+    forgetPastDays();
+  }, PROBE_MS);
   const stopWatchingNetwork = onNetworkChange(({ isConnected }) => {
     if (isConnected === false) setOnline(false);
     probeIfOffline();

@@ -33,7 +33,7 @@ function NextSlot({ shop: { nextSlot }, today }: { shop: ShopListing; today: str
 interface ShopCardProps {
   shop: ShopListing;
   /** Without it, the hours and the next slot are left out. */
-  today: string | undefined;
+  today: string;
   /** Leaves room for the map. */
   isCompact?: boolean;
 }
@@ -61,8 +61,8 @@ export const ShopCard = memo(function ShopCard({ shop, today, isCompact }: ShopC
             </Stack>
             <Icon glyph={ChevronRight} color="muted" />
           </Row>
-          {today !== undefined && !isCompact && <TodayHours todayHours={shop.todayHours} />}
-          {today !== undefined && <NextSlot shop={shop} today={today} />}
+          {today !== '' && !isCompact && <TodayHours todayHours={shop.todayHours} />}
+          {today !== '' && <NextSlot shop={shop} today={today} />}
         </Stack>
       </Card>
     </Tappable>

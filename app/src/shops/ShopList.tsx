@@ -9,12 +9,12 @@ import { Empty } from '../ui/states';
 import { Heading } from '../ui/Text';
 import { useOrigin } from './origin';
 import { ShopCard } from './ShopCard';
-import { shopsIn, todayOf, type ShopListReading, type ShopPages } from './use-shop-list';
+import { shopsIn, type ShopListReading, type ShopPages } from './use-shop-list';
 
 export function ShopList({ reading }: { reading: ShopListReading }): ReactNode {
   const say = useText(shopsText);
   const { unknownPlace } = useOrigin();
-  const today = todayOf(reading);
+  const today = reading.data?.pages[0]?.today ?? '';
 
   function section(title: string, shops: ShopListing[]): ReactElement[] {
     const cards = shops.map((shop) => <ShopCard key={shop.id} shop={shop} today={today} />);

@@ -9,7 +9,7 @@ import { Loaded } from '../ui/states';
 import { space, width } from '../ui/theme';
 import { useOrigin } from './origin';
 import { ShopCard } from './ShopCard';
-import { shopsIn, todayOf, type ShopListReading, type ShopPages } from './use-shop-list';
+import { shopsIn, type ShopListReading, type ShopPages } from './use-shop-list';
 
 /** The map opens on the nearest shop and on those that are not much further. */
 const DETOUR_METERS = 5000;
@@ -58,7 +58,7 @@ function PinnedShops({ reading, pages }: { reading: ShopListReading; pages: Shop
       </Stack>
       {chosen && (
         <ScrollView style={styles.chosen} contentContainerStyle={styles.padded}>
-          <ShopCard isCompact shop={chosen} today={todayOf(reading)} />
+          <ShopCard isCompact shop={chosen} today={reading.data?.pages[0]?.today ?? ''} />
         </ScrollView>
       )}
     </>

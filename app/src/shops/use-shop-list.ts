@@ -37,7 +37,3 @@ export function shopsIn(pages: ShopPages): { usual: ShopListing[]; others: ShopL
   for (const { id } of usual) others.delete(id);
   return { usual, others: [...others.values()] };
 }
-
-/** Nothing for a list kept from another day, whose "today" and next slots would mislead. */
-export const todayOf = ({ data, dataUpdatedAt }: ShopListReading): string | undefined =>
-  new Date(dataUpdatedAt).toDateString() === new Date().toDateString() ? data?.pages[0]?.today : undefined;

@@ -25,7 +25,7 @@ export function TodayHours({ todayHours }: Pick<Shop, 'todayHours'>): ReactNode 
   );
 }
 
-export function ShopHeader({ shop }: { shop: Shop }): ReactNode {
+export function ShopHeader({ shop, today }: { shop: Shop; today: string }): ReactNode {
   const say = useText(storefrontText);
   const language = useLanguage();
   const navigation = useNavigation();
@@ -36,7 +36,7 @@ export function ShopHeader({ shop }: { shop: Shop }): ReactNode {
       )}
       <Stack gap="xs">
         <Fact glyph={MapPin} text={shop.addressText} />
-        <TodayHours todayHours={shop.todayHours} />
+        {today !== '' && <TodayHours todayHours={shop.todayHours} />}
       </Stack>
       {shop.takesOrders ? (
         <Button

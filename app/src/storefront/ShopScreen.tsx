@@ -85,7 +85,7 @@ function Storefront({ shop, items, today }: ShopPage): ReactNode {
         renderItem={({ item }) => <ItemRow item={item} today={today} onChange={onChange} />}
         ListHeaderComponent={
           <Stack>
-            <ShopHeader shop={shop} />
+            <ShopHeader shop={shop} today={today} />
             <WithdrawnNotice />
             <SearchField label={say.search} value={query} onChangeText={setQuery} />
             {!isSearching && (
