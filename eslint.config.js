@@ -43,6 +43,8 @@ export default defineConfig(
           groups: ['builtin', ['external', 'internal'], 'parent', 'sibling'],
         },
       ],
+      // French sets a no-break space before some of its punctuation.
+      'no-irregular-whitespace': ['error', { skipTemplates: true }],
       // The compiler checks these, and far sooner.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

@@ -4,7 +4,7 @@ import { measureOf, stepOf } from '@butcher/core/rules/offers';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormats, useText } from '../device/language';
 import { IconButton } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -12,6 +12,7 @@ import { Row } from '../ui/layout';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { radius, space, themedStyles } from '../ui/theme';
+import { QuantitySheet } from './QuantitySheet';
 
 const useStyles = themedStyles(({ colors }) => ({
   frame: {
@@ -22,7 +23,8 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.accent,
   },
   filled: { backgroundColor: colors.tint },
-  quantity: { minWidth: 72 },
+  quantity: { flexShrink: 1, minWidth: 72 },
+  underlined: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
   more: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.m },
 }));
 
@@ -39,6 +41,8 @@ export function Stepper({ offer, quantity, onChange }: StepperProps): ReactNode 
   const say = useText(catalogText);
   const format = useFormats();
   const { label, minQuantity, maxQuantity } = offer;
+  const [isChoosing, setChoosing] = useState(false);
+  const shown = format.quantity(measureOf(offer), quantity);
   const isLeast = quantity <= minQuantity;
   return (
     <Row gap="none" style={[styles.frame, quantity > 0 && styles.filled]}>
@@ -49,9 +53,23 @@ export function Stepper({ offer, quantity, onChange }: StepperProps): ReactNode 
             glyph={isLeast ? Trash : Minus}
             onPress={() => onChange(isLeast ? 0 : quantity - stepOf(offer))}
           />
-          <Text variant="strong" centered aria-live="polite" style={styles.quantity}>
-            {format.quantity(measureOf(offer), quantity)}
-          </Text>
+          <Tappable
+            aria-label={`${label}, ${shown}`}
+            style={styles.quantity}
+            onPress={() => setChoosing(true)}
+          >
+            <Text variant="strong" centered aria-live="polite" style={styles.underlined}>
+              {shown}
+            </Text>
+          </Tappable>
+          {isChoosing && (
+            <QuantitySheet
+              offer={offer}
+              quantity={quantity}
+              onChange={onChange}
+              onClose={() => setChoosing(false)}
+            />
+          )}
         </>
       )}
       {/* "Add" and "+" are one button, so that neither a thumb nor the keyboard's focus has to move. */}

@@ -11,7 +11,7 @@ import { EditableLine } from '../catalog/EditableLine';
 import { useFormats, useText } from '../device/language';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
-import { Card, Ruled } from '../ui/layout';
+import { Card, Row, Ruled } from '../ui/layout';
 import { Badge, Notice } from '../ui/Notice';
 import { AmountRow } from '../ui/rows';
 import { Screen } from '../ui/Screen';
@@ -22,9 +22,10 @@ import { WithBasket, type PricedBasket } from './WithBasket';
 
 function Line({ line: { item, quantity, note }, today }: { line: PricedLine; today: string }): ReactNode {
   const say = useText(checkoutText);
-  const { soldOut } = useText(catalogText);
+  const { soldOut, removeLine } = useText(catalogText);
   const format = useFormats();
   const [isNoting, setNoting] = useState(false);
+  const hasNote = isNoting || note !== null;
   const formerCents =
     useBasket(({ repriced }) => repriced.find(({ itemId }) => itemId === item.id)?.formerCents) ??
     item.priceCents;
@@ -38,7 +39,7 @@ function Line({ line: { item, quantity, note }, today }: { line: PricedLine; tod
       {formerCents !== item.priceCents && (
         <Badge tone="warn" text={say.repriced(format.unitPrice({ ...item, priceCents: formerCents }))} />
       )}
-      {isNoting || note !== null ? (
+      {hasNote && (
         <Field
           label={say.note(item.label)}
           placeholder={say.noteExample}
@@ -47,9 +48,18 @@ function Line({ line: { item, quantity, note }, today }: { line: PricedLine; tod
           value={note ?? ''}
           onChangeText={(typed) => amendLine(item.id, { note: typed })}
         />
-      ) : (
-        <Button label={say.addNote} look="link" glyph={Pencil} onPress={() => setNoting(true)} />
       )}
+      <Row wrap>
+        {!hasNote && (
+          <Button label={say.addNote} look="link" glyph={Pencil} onPress={() => setNoting(true)} />
+        )}
+        <Button
+          label={removeLine}
+          look="link"
+          style={{ marginLeft: 'auto' }}
+          onPress={() => amendLine(item.id, { quantity: 0 })}
+        />
+      </Row>
     </EditableLine>
   );
 }

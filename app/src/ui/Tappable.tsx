@@ -14,10 +14,19 @@ export type TappableProps = Omit<ComponentProps<typeof Pressable>, 'style' | 'on
 /** Whatever is tapped: large enough for a thumb, and visibly pressed. */
 export function Tappable({ style, role = 'button', onPress, ...props }: TappableProps): ReactNode {
   const styles = useStyles();
+
+  /** Browsers give the space bar to buttons only, and people expect it of radios and switches too. */
+  function pressOnSpace(event: { nativeEvent: { key: string }; preventDefault: () => void }): void {
+    if (event.nativeEvent.key !== ' ') return;
+    event.preventDefault();
+    onPress();
+  }
+
   return (
     <Pressable
       role={role}
       onPress={() => onPress()}
+      {...(role !== 'button' && !props.disabled && { onKeyDown: pressOnSpace })}
       style={({ pressed }) => [
         styles.target,
         style,

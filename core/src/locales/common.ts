@@ -23,7 +23,7 @@ export const commonText = defineText({
     alerts: 'Alertes',
     seeShops: 'Voir les boucheries',
     leaveUnsaved: {
-      title: 'Quitter cette page ?',
+      title: 'Quitter cette page ?',
       text: 'Ce que vous avez saisi sera perdu.',
       confirm: 'Quitter quand même',
     },

@@ -23,32 +23,32 @@ export const counterText = defineText({
     compose: 'Faire une proposition',
     revise: 'Modifier la proposition',
     startPreparing: 'Commencer la préparation',
-    weightOf: (label: string) => `Poids : ${label}`,
+    weightOf: (label: string) => `Poids : ${label}`,
     weight: 'Poids',
     markUnavailable: 'Indisponible',
-    markUnavailableNamed: (label: string) => `Indisponible : ${label}`,
+    markUnavailableNamed: (label: string) => `Indisponible : ${label}`,
     total: 'Total pesé',
     covered: (covered: string) => `La carte couvre ${covered}`,
     overBy: (covered: string, over: string) => `Dépasse de ${over} les ${covered} couverts`,
     confirmWeights: 'Valider la pesée',
-    confirmTitle: 'Valider la pesée ?',
+    confirmTitle: 'Valider la pesée ?',
     willCharge: (amount: string) => `La carte du client sera débitée de ${amount}.`,
     willWaive: (amount: string) =>
-      `Les ${amount} restants sont offerts : une carte ne peut pas être débitée de si peu.`,
+      `Les ${amount} restants sont offerts : une carte ne peut pas être débitée de si peu.`,
     willAsk: (amount: string) =>
       `Le client devra accepter un complément de ${amount}. Rien n’est débité d’ici là.`,
-    willCancel: 'Il ne reste rien à facturer : la commande sera annulée.',
+    willCancel: 'Il ne reste rien à facturer : la commande sera annulée.',
     charge: (amount: string) => `Débiter ${amount}`,
     ask: 'Demander le complément',
     surprising: (label: string, weighed: string, ordered: string) =>
-      `${label} : ${weighed} pour ${ordered} commandés. Êtes-vous sûr ?`,
+      `${label} : ${weighed} pour ${ordered} commandés. Êtes-vous sûr ?`,
     overtaken: 'Un collègue vient de modifier cette ligne.',
     supplementPending: (amount: string) =>
       `Le client doit accepter un complément de ${amount}. Vous pouvez aussi réduire les poids, ou l’offrir.`,
     supplementRefused: (amount: string) =>
       `Le client a refusé le complément de ${amount}. Réduisez les poids, ou offrez-le.`,
     waive: (amount: string) => ({
-      title: 'Offrir le complément ?',
+      title: 'Offrir le complément ?',
       text: `Vous renoncez à ${amount}. Ce que la carte couvre est débité.`,
       confirm: `Offrir ${amount}`,
     }),
@@ -60,7 +60,7 @@ export const counterText = defineText({
     remind: 'Relancer le client',
     reminded: 'Le client a été relancé.',
     uncollected: {
-      title: 'Classer comme non retirée ?',
+      title: 'Classer comme non retirée ?',
       text: 'Le paiement vous reste acquis. Le code de retrait reste valable.',
       confirm: 'Classer non retirée',
     },

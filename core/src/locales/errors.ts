@@ -32,7 +32,7 @@ const errorText = defineText<Record<ErrorCode, string | ((details: ErrorDetails)
     too_many_requests_open: `Vous avez déjà ${LIMITS.openRequests} demandes en cours. Attendez une réponse ou annulez-en une.`,
     too_many_checkouts: 'Plusieurs paiements sont restés en suspens. Réessayez dans dix minutes.',
     already_ordered:
-      'Votre paiement précédent a abouti : la commande est déjà passée. Rien de plus n’a été débité.',
+      'Votre paiement précédent a abouti : la commande est déjà passée. Rien de plus n’a été débité.',
     payment_declined: ({ providerMessage }) =>
       providerMessage ?? 'Le paiement n’a pas abouti. Essayez une autre carte.',
     payment_needed: 'Ce changement demande une nouvelle autorisation de votre carte.',
@@ -42,15 +42,15 @@ const errorText = defineText<Record<ErrorCode, string | ((details: ErrorDetails)
     below_amount_paid: ({ amountCents = 0 }) =>
       `Le total ne peut pas être inférieur aux ${fr.euros(amountCents)} déjà payés.`,
     wrong_pickup_code: 'Ce n’est pas le bon code de retrait.',
-    pickup_code_locked: 'Cinq codes erronés : réessayez dans 15 minutes.',
+    pickup_code_locked: 'Cinq codes erronés : réessayez dans 15 minutes.',
     chat_closed: 'Cette conversation est fermée.',
     unsupported_photo: ({ format }) =>
       `${format ? `Le format ${format}` : 'Ce fichier'} ne peut pas être lu. Envoyez une photo JPEG, PNG ou WebP.`,
-    photo_too_large: 'Cette photo est trop grande : 5 Mo et 50 millions de pixels au plus.',
+    photo_too_large: 'Cette photo est trop grande : 5 Mo et 50 millions de pixels au plus.',
     server_error: 'Un problème est survenu de notre côté. Réessayez.',
     unreachable: 'Pas de connexion. Vérifiez votre réseau, puis réessayez.',
     gateway_unavailable: 'Le paiement par carte est momentanément indisponible. Réessayez.',
-    payment_unconfirmed: 'La banque n’a pas encore répondu. Réessayez : vous ne paierez pas deux fois.',
+    payment_unconfirmed: 'La banque n’a pas encore répondu. Réessayez : vous ne paierez pas deux fois.',
     sign_in_unavailable: 'Connexion indisponible, réessayez',
     timeout: 'La réponse tarde à venir. Réessayez.',
   },

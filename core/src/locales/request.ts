@@ -4,7 +4,7 @@ export const requestText = defineText({
   fr: {
     title: 'Demander une proposition',
     lead: (shop: string) =>
-      `Décrivez votre repas : ${shop} vous répond avec une proposition chiffrée. Vous ne payez que si vous l’acceptez.`,
+      `Décrivez votre repas : ${shop} vous répond avec une proposition chiffrée. Vous ne payez que si vous l’acceptez.`,
     meal: 'Votre repas',
     mealExample: 'Un déjeuner d’anniversaire, plutôt une pièce à rôtir…',
     guests: 'Nombre de personnes',

@@ -3,7 +3,7 @@ import { defineText } from './text.ts';
 export const signInMailText = defineText({
   fr: {
     subject: 'Votre code de connexion',
-    lead: 'Voici le code à saisir pour vous connecter :',
+    lead: 'Voici le code à saisir pour vous connecter :',
     validity: (minutes: number) =>
       `Il est valable ${minutes} minutes et ne sert qu’une fois. Si vous n’avez rien demandé, ignorez ce message.`,
   },

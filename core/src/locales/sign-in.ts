@@ -3,7 +3,7 @@ import { defineText } from './text.ts';
 export const signInText = defineText({
   fr: {
     title: 'Connexion',
-    lead: 'Pas de mot de passe : nous vous envoyons un code par e-mail. La première fois, cela crée votre compte.',
+    lead: 'Pas de mot de passe : nous vous envoyons un code par e-mail. La première fois, cela crée votre compte.',
     email: 'Adresse e-mail',
     sendCode: 'Recevoir mon code',
     usePasskey: 'Utiliser une clé d’accès',
@@ -14,7 +14,7 @@ export const signInText = defineText({
     resend: 'Renvoyer un code',
     resent: 'Un nouveau code est parti.',
     changeEmail: 'Changer d’adresse',
-    welcome: 'Bienvenue ! Une dernière question.',
+    welcome: 'Bienvenue ! Une dernière question.',
     name: 'Votre nom',
     nameHint: 'Celui que l’on appellera au comptoir.',
     role: 'Vous venez pour',

@@ -3,7 +3,7 @@ import { countEn, countFr, defineText } from './text.ts';
 export const storefrontText = defineText({
   fr: {
     title: 'Boucherie',
-    today: (hours: string) => `Aujourd’hui : ${hours}`,
+    today: (hours: string) => `Aujourd’hui : ${hours}`,
     closedToday: 'Fermé aujourd’hui',
     about: 'Horaires et contact',
     call: (phone: string) => `Appeler le ${phone}`,
@@ -14,13 +14,13 @@ export const storefrontText = defineText({
     nothingFound: 'Aucun produit à ce nom',
     emptySection: 'Rien dans ce rayon pour le moment',
     askInstead: 'Le boucher peut tout de même vous faire une proposition.',
-    contentsFor: (guests: string) => `Pour ${guests} :`,
+    contentsFor: (guests: string) => `Pour ${guests} :`,
     seeBasket: (count: number, total: string) => `Panier · ${countFr(count, 'article')} · ${total}`,
     basketFull: (lines: number) => `Un panier contient au plus ${lines} articles différents.`,
-    withdrawn: (labels: string) => `N’est plus en vente et a été retiré du panier : ${labels}.`,
+    withdrawn: (labels: string) => `N’est plus en vente et a été retiré du panier : ${labels}.`,
     understood: 'Compris',
     otherShop: (shop: string) => ({
-      title: 'Vider le panier ?',
+      title: 'Vider le panier ?',
       text: `Votre panier contient des articles de ${shop}. Un panier ne concerne qu’une boucherie.`,
       confirm: 'Vider le panier et ajouter',
     }),

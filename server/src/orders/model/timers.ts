@@ -1,4 +1,5 @@
 import { isOpen, isUnpaid } from '@butcher/core/rules/order-states';
+import { HOURS_TO_ANSWER } from '@butcher/core/rules/proposals';
 import { after, before, DAY, HOUR, MINUTE } from '../../time/durations.ts';
 import type { OrderRecord } from './record.ts';
 
@@ -13,7 +14,7 @@ export interface Timer {
 
 function expiryOf({ state, slotStart, stateSince }: OrderRecord): Date | null {
   if (state === 'requested') return slotStart;
-  if (state === 'proposed' || state === 'awaiting_payment') return after(stateSince, 48 * HOUR);
+  if (state === 'proposed' || state === 'awaiting_payment') return after(stateSince, HOURS_TO_ANSWER * HOUR);
   return state === 'paid' ? after(slotStart, DAY) : null;
 }
 

@@ -1,0 +1,13 @@
+import { readdirSync } from 'node:fs';
+import { expect, test } from 'vitest';
+
+const wordsIn = (text) =>
+  typeof text === 'object' ? Object.values(text).flatMap(wordsIn) : [typeof text === 'string' ? text : ''];
+
+test('French never lets a line start with its punctuation', async () => {
+  const files = readdirSync(import.meta.dirname).filter((file) => !file.endsWith('.test.ts'));
+  const modules = await Promise.all(files.map((file) => import(`${import.meta.dirname}/${file}`)));
+  const french = modules.flatMap((module) => Object.values(module).flatMap((text) => wordsIn(text.fr ?? {})));
+  expect(french.length).toBeGreaterThan(500);
+  expect(french.filter((words) => / [:;?!»%]|« |\w'\w/.test(words))).toEqual([]);
+});
