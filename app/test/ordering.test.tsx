@@ -1,6 +1,13 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { drawingOf } from '../src/catalog/items';
 import { stage, startApp } from './start-app';
+
+// Each row of a shop asks for its drawing once whenever it is drawn.
+jest.mock('../src/catalog/items', () => {
+  const items = jest.requireActual('../src/catalog/items');
+  return { ...items, drawingOf: jest.fn(items.drawingOf) };
+});
 
 const tap = async (name, role = 'button') => userEvent.press(await screen.findByRole(role, { name }));
 
@@ -38,4 +45,14 @@ test('an order is paid through the WebView, which is believed only from the gate
   expect(webView).toBeOnTheScreen();
   await fireEvent(webView, 'message', { nativeEvent: { url, data } });
   expect(await screen.findByRole('heading', { name: 'Confirmed' })).toBeOnTheScreen();
+});
+
+test('a tap on a stepper redraws its own row and no other', async () => {
+  await startApp(null, `/s/${stage.shop.qrSlug}`);
+  await tap('Family meals', 'tab');
+  await screen.findByText('Rôti de porc');
+  drawingOf.mockClear();
+  await tap('Add Poulet rôti');
+  await tap('More: Poulet rôti');
+  expect(drawingOf.mock.calls.map(([item]) => item.label)).toEqual(['Poulet rôti', 'Poulet rôti']);
 });

@@ -13,6 +13,11 @@ const orders = {
   ready: await makeReady(shop, await placeOrder(customer, shop)),
   proposed: await propose(shop, await sendRequest(customer, shop)),
 };
+await customer.call('send_message', {
+  orderId: orders.proposed.id,
+  id: crypto.randomUUID(),
+  body: 'Boned, please',
+});
 
 process.on('disconnect', () => void world.stop());
 process.send?.({ url: world.url, shop, customer, orders });

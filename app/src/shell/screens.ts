@@ -11,7 +11,7 @@ import { receiptScreens } from '../receipts/screens';
 import { finderScreens } from '../shops/screens';
 import { ShopScreen } from '../storefront/ShopScreen';
 
-export const screens: Partial<Screens> = {
+export const screens: Screens = {
   // A counter's QR code opens this one, so it alone comes with the first script.
   Shop: ShopScreen,
   ...finderScreens,
