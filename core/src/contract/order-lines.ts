@@ -41,7 +41,7 @@ export const OrderLine = v.object({
 export type OrderLine = v.InferOutput<typeof OrderLine>;
 
 export const Quantity = integer(1, LIMITS.grams);
-export const CuttingNote = orBlank(line(1, LIMITS.lineNoteLength));
+const CuttingNote = orBlank(line(1, LIMITS.lineNoteLength));
 
 /** `itemId` is a box when the measure is guests, and otherwise a product. */
 export const BasketLine = v.object({ itemId: Id, measure: Measure, quantity: Quantity, note: CuttingNote });

@@ -41,8 +41,8 @@ const SignedIn = v.object({
 export type SignedIn = v.InferOutput<typeof SignedIn>;
 
 /** WebAuthn's own JSON, which its libraries write and check on both sides. */
-export const PasskeyChallenge = v.object({ challengeId: Id, options: v.unknown() });
-export const PasskeyAnswer = v.object({ challengeId: Id, credential: v.looseObject({ id: text(1, 1400) }) });
+const PasskeyChallenge = v.object({ challengeId: Id, options: v.unknown() });
+const PasskeyAnswer = v.object({ challengeId: Id, credential: v.looseObject({ id: text(1, 1400) }) });
 
 export const signInOperations = {
   request_code: {

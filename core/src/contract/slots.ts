@@ -11,7 +11,6 @@ export const SlotTemplate = v.object({
 export type SlotTemplate = v.InferOutput<typeof SlotTemplate>;
 
 const Slot = v.object({ ...Moment.entries, full: v.boolean() });
-export type Slot = v.InferOutput<typeof Slot>;
 
 export const slotOperations = {
   list_slots: {

@@ -1,4 +1,4 @@
-export type NumberProblem = 'required' | 'not_a_number' | 'too_many_decimals' | 'whole_number';
+type NumberProblem = 'required' | 'not_a_number' | 'too_many_decimals' | 'whole_number';
 export type TypedNumber = { value: number } | { problem: NumberProblem };
 
 const NUMBER = /^(\d{1,3}(?:\s\d{3})+|\d{0,9})(?:[.,](\d*))?$/;

@@ -5,7 +5,7 @@ import type { Services } from '../services.ts';
 import { SECOND } from '../time/durations.ts';
 
 /** What the database's triggers send. */
-export type Announcement = { audience: string[] } & ({ event: RealtimeEvent } | { endedSession: string });
+type Announcement = { audience: string[] } & ({ event: RealtimeEvent } | { endedSession: string });
 
 interface Subscriber {
   onAnnouncement: (announcement: Announcement) => void;

@@ -6,7 +6,7 @@ import { after, DAY, HOUR, MINUTE } from '../time/durations.ts';
 import { datesBetween, parisDate, parisInstant, parisMoment, weekdayOf } from '../time/paris.ts';
 
 export const earliestSlot = (now: Date): Date => after(now, 2 * HOUR);
-export const latestSlot = (now: Date): Date => after(now, 7 * DAY);
+const latestSlot = (now: Date): Date => after(now, 7 * DAY);
 export const bookingDates = (now: Date): string[] => datesBetween(parisDate(now), parisDate(latestSlot(now)));
 
 export interface Schedule {
