@@ -29,3 +29,15 @@ where operations.status = 'refused' or (
     or (operations.status = 'pending' and operations.created_at < now() - interval '15 minutes')
   )
 );
+
+-- Under the order's lock: a change to the order at the same moment would overwrite due_at.
+create function private.retry_refund(operation uuid) returns boolean language plpgsql as $$
+declare
+  refused_order uuid = (select order_id from public.payment_operations where id = operation);
+begin
+  perform pg_advisory_xact_lock(hashtextextended('order ' || refused_order, 0));
+  update public.payment_operations set status = 'failed' where id = operation and status = 'refused';
+  if not found then return false; end if;
+  update public.orders set due_at = created_at where id = refused_order;
+  return true;
+end $$;

@@ -108,8 +108,9 @@ test('a refused refund waits for the operator, and is then sent once', async ({ 
   const [refusal] = await rowsAbout(world, 'See stuck payments', shop);
   expect(refusal).toMatchObject({ kind: 'refund', status: 'refused', customer_email: customer.email });
 
-  for (let time = 0; time < 2; time++) {
-    await operate(world, 'Retry a refused refund', { operation: refusal.operation });
+  for (const isRetried of [true, false]) {
+    const [answer] = await operate(world, 'Retry a refused refund', { operation: refusal.operation });
+    expect(answer.retry_refund).toBe(isRetried);
     await world.pass(MINUTE);
   }
   expect(await world.paymentsAt(shop)).toMatchObject([{ captured: 1500, refunded: 1500 }]);
