@@ -74,9 +74,7 @@ test('accessibility: slots, closures, staff and poster, in French', async ({
   await inspect(page, 'staff');
   await tap(page, 'Retour');
   await tap(page, 'QR code et affiche');
-  const paper = await tapToPrint(page, 'Imprimer l’affiche');
-  await inspect(paper, 'poster-printed');
-  await paper.close();
+  await inspect(await tapToPrint(page, 'Imprimer l’affiche'), 'poster-printed');
   await inspect(page, 'poster');
   await tap(page, 'Retour');
 

@@ -19,9 +19,9 @@ export async function tapToPrint(page: Page, name: string | RegExp) {
   await tap(page, name);
   const markup = await job.evaluate(({ promise }) => promise);
 
-  const paper = await page.context().newPage();
-  await paper.setViewportSize(A4);
-  await paper.emulateMedia({ media: 'print', colorScheme: 'light' });
+  // In a window of its own: a second tab would put the app in the background, where it crawls.
+  const paper = await page.context().browser()!.newPage({ viewport: A4 });
+  await paper.emulateMedia({ media: 'print' });
   await paper.setContent(markup);
   return paper;
 }
