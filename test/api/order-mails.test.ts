@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '@butcher/server/time/durations';
 import { expect, vi } from 'vitest';
 import { test } from '../support/api-test.ts';
+import { chatOf } from '../support/chat.ts';
 import { cutOff } from '../support/interference.ts';
 import { addPhone, headlinesTo, mailsTo, mailText } from '../support/notifications.ts';
 import {
@@ -137,7 +137,7 @@ test('a run of messages left unread makes one mail, and those read in time none'
 }) => {
   const { id: orderId } = await sendRequest(customer, shop);
   async function write(body) {
-    const message = await shop.owner.call('send_message', { orderId, side: 'shop', id: randomUUID(), body });
+    const message = await chatOf(shop.owner, { id: orderId }, 'shop').send(body);
     await world.pass(MINUTE);
     return message;
   }

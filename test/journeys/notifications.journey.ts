@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { HOUR } from '@butcher/server/time/durations';
 import { expect } from '@playwright/test';
+import { chatOf } from '../support/chat.ts';
 import { button, expectText, field, heading, payWith, sheet, tap } from '../support/gestures.ts';
 import { inspect, TABLET, test } from '../support/journey.ts';
 import { headlinesTo, mailsTo, mailText } from '../support/notifications.ts';
@@ -43,7 +43,7 @@ test('check 5: a proposal of €42 notifies the customer, who can accept it', as
   await tap(sheet(counter), 'Add the line');
   await tap(counter, 'Send the proposal');
 
-  await expect(toast(phone)).toHaveText(/Your proposal has arrived.*Maison Vernay/);
+  await expect(toast(phone)).toHaveText(/Proposal received.*Maison Vernay/);
   await expect(button(phone, /^Notifications, 1\snew$/)).toBeVisible();
   await toast(phone).click();
   await expect(heading(phone, 'Proposed')).toBeVisible();
@@ -67,7 +67,7 @@ test('shop day: a customer without the app follows an order by e-mail', async ({
   await finalize(shop, order, 950);
   expect(await arrival('Order confirmed')).toContain('Rôti de porc — €15.00');
 
-  const page = await open(customer, linkIn(await arrival('A supplement needs your approval')));
+  const page = await open(customer, linkIn(await arrival('Supplement to approve')));
   await expectText(page, 'news reaches you by e-mail');
   await tap(page, 'Approve and pay €1.75');
   await payWith(page, 'approve');
@@ -75,8 +75,8 @@ test('shop day: a customer without the app follows an order by e-mail', async ({
 
   await shop.owner.call('mark_ready', { orderId: order.id });
   world.clock.advance(2 * HOUR);
-  expect(await arrival('Your order is ready')).toContain(order.pickupCode);
-  expect(await arrival('Your pickup is coming up')).toContain('Tuesday 12 January at 09:00');
+  expect(await arrival('Order ready')).toContain(order.pickupCode);
+  expect(await arrival('Pickup coming up')).toContain('Tuesday 12 January at 09:00');
   // The order was in sight all along.
   await expect(heading(page, 'Ready')).toBeVisible();
   expect(await toast(page).count()).toBe(0);
@@ -96,14 +96,22 @@ test('a message about another order leads to its chat, and back to the weights b
     .toHaveLength(1);
   expect(await toast(page).count()).toBe(0);
 
-  await customer.call('send_message', { orderId: other.id, id: randomUUID(), body: 'Thin slices, please' });
+  await chatOf(customer, other).send('Thin slices, please');
   await expect(toast(page)).toHaveText(/New message.*No\. 2 · Odette Martin/);
   await button(page, 'Back').click({ trial: true });
+  await inspect(page, 'toast-while-weighing');
   await toast(page).click();
   await expect(page).toHaveURL(`/counter/orders/${other.id}/chat`);
   await expectText(page, 'Thin slices, please');
   await tap(page, 'Back');
   await expect(field(page, 'Weight: Bavette')).toHaveValue('510');
+
+  await page.goto('/counter');
+  await expect(button(page, /^Notifications, 1/)).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await customer.call('cancel_order', { orderId: other.id });
+  await expect(toast(page)).toContainText('Order cancelled');
+  await inspect(page, 'toast-on-board');
 });
 
 test('accessibility: notifications and order mails', async ({ open, world }) => {
@@ -124,11 +132,11 @@ test('accessibility: notifications and order mails', async ({ open, world }) => 
   await propose(shop, await sendRequest(customer, shop));
   await page.setViewportSize({ width: 360, height: 640 });
   await finalize(shop, await placeOrder(customer, shop), 700);
-  await expect(toast(page)).toContainText('omplément');
+  await expect(toast(page)).toContainText('Complément à valider');
   await button(page, /^Notifications, 4/).click({ trial: true });
   await inspect(page, 'notification-toast');
   await tap(page, /^Notifications, 4/);
-  await expectText(page, 'Votre commande est prête');
+  await expectText(page, 'Commande prête');
   await inspect(page, 'notifications');
   await page.addStyleTag({ content: 'html { font-size: 200% }' });
   await inspect(page, 'notifications-large-text');

@@ -1,21 +1,18 @@
 import type { Notification } from '@butcher/core/contract/notifications';
-import { focusManager, useQuery } from '@tanstack/react-query';
-import { useCallback, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { refresh } from '../api/cache';
 import { call } from '../api/call';
 import { operationQuery } from '../api/hooks';
-import { navigator } from '../navigation/navigator';
+import { useIsInFront } from '../device/in-front';
 import { NotificationToast } from './NotificationToast';
-import { currentPlace, isShownAt, type Place } from './topics';
+import { isShownAt, usePlace, type Place } from './topics';
 import { usePush } from './use-push';
 
-const onNavigation = (listener: () => void): (() => void) => navigator.addListener('state', listener);
-const onFocusChange = (listener: () => void): (() => void) => focusManager.subscribe(listener);
-
-function isWorthToast(notification: Notification, place: Place | undefined): boolean {
+function isWorthToast(notification: Notification, place: Place): boolean {
   const { event, ownDoing } = notification;
-  const isRinging = place?.name === 'Board' && (event === 'new_order' || event === 'new_request');
-  return !ownDoing && !isRinging && place?.name !== 'Notifications' && !isShownAt(place, notification);
+  const isRinging = place.name === 'Board' && (event === 'new_order' || event === 'new_request');
+  return !ownDoing && !isRinging && place.name !== 'Notifications' && !isShownAt(place, notification);
 }
 
 /** If it fails they stay unread, and are marked when the order is next looked at. */
@@ -31,7 +28,7 @@ function markRead(notifications: Notification[]): void {
 }
 
 /** Shows the latest to arrive, but none of those that were there at first. */
-function Arrivals({ unread, place }: { unread: Notification[]; place: Place | undefined }): ReactNode {
+function Arrivals({ unread, place }: { unread: Notification[]; place: Place }): ReactNode {
   const newestId = unread[0]?.id ?? 0;
   const [knownId, setKnownId] = useState(newestId);
   const [shown, setShown] = useState<Notification>();
@@ -47,8 +44,8 @@ function Arrivals({ unread, place }: { unread: Notification[]; place: Place | un
 
 /** Announces news as it comes, and marks as read what the screen in sight already shows. */
 export function NotificationListener(): ReactNode {
-  const place = useSyncExternalStore(onNavigation, currentPlace);
-  const isInFront = useSyncExternalStore(onFocusChange, () => focusManager.isFocused());
+  const place = usePlace();
+  const isInFront = useIsInFront();
   const unread = useQuery(operationQuery('list_unread_notifications', {}, { live: true })).data
     ?.notifications;
   usePush(place, isInFront);

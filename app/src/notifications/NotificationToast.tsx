@@ -31,7 +31,7 @@ const useStyles = themedStyles(({ colors }) => ({
 
 interface NotificationToastProps {
   notification: Notification;
-  place: Place | undefined;
+  place: Place;
   onDone: () => void;
 }
 
@@ -42,8 +42,8 @@ export function NotificationToast({ notification, place, onDone }: NotificationT
   const { title, body } = describeNotification(notification, useLanguage());
   const edges = {
     top: insets.top + space.xs,
-    left: insets.left + (place && place.name in STACK_PATHS ? BUTTON_ROOM : space.s),
-    right: insets.right + BUTTON_ROOM * (place?.name === 'Board' ? 2 : 1),
+    left: insets.left + (place.name && place.name in STACK_PATHS ? BUTTON_ROOM : space.s),
+    right: insets.right + BUTTON_ROOM * (place.name === 'Board' ? 2 : 1),
   };
 
   useEffect(() => {

@@ -1,5 +1,6 @@
 import type { NotificationTopic } from '@butcher/core/contract/notifications';
 import { StackActions } from '@react-navigation/native';
+import { useMemo, useSyncExternalStore } from 'react';
 import { navigator } from '../navigation/navigator';
 import type { ScreenName } from '../navigation/routes';
 
@@ -8,16 +9,27 @@ function screenOf({ event, side }: NotificationTopic): ScreenName {
   return side === 'shop' ? 'CounterOrder' : 'Order';
 }
 
+/** The screen in sight. It has no name until the navigator is ready. */
 export interface Place {
-  name: string;
-  params?: { orderId?: string };
+  name: string | undefined;
+  orderId: string | undefined;
 }
 
-export const currentPlace = (): Place | undefined =>
-  navigator.isReady() ? (navigator.getCurrentRoute() as Place | undefined) : undefined;
+function currentPlace(): Place {
+  const route = navigator.isReady() ? navigator.getCurrentRoute() : undefined;
+  return { name: route?.name, orderId: (route?.params as Partial<Place> | undefined)?.orderId };
+}
 
-export const isShownAt = (place: Place | undefined, topic: NotificationTopic): boolean =>
-  place?.name === screenOf(topic) && place.params?.orderId === topic.orderId;
+const onNavigation = (listener: () => void): (() => void) => navigator.addListener('state', listener);
+
+export function usePlace(): Place {
+  const name = useSyncExternalStore(onNavigation, () => currentPlace().name);
+  const orderId = useSyncExternalStore(onNavigation, () => currentPlace().orderId);
+  return useMemo(() => ({ name, orderId }), [name, orderId]);
+}
+
+export const isShownAt = (place: Place, topic: NotificationTopic): boolean =>
+  place.name === screenOf(topic) && place.orderId === topic.orderId;
 
 /** On top of what is showing, which may be another order with weights half typed. */
 export function openTopic(topic: NotificationTopic): void {

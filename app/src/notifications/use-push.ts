@@ -8,14 +8,14 @@ import { push, useIsPushAllowed } from '../device/push';
 import { openTopic, type Place } from './topics';
 
 /** Keeps the server told of this phone's token, and opens the pushes that are tapped. */
-export function usePush(place: Place | undefined, isInFront: boolean): void {
+export function usePush(place: Place, isInFront: boolean): void {
   const { channel } = useText(pushSettingText);
   const isAllowed = useIsPushAllowed();
   const isOnline = useIsOnline();
   const isWanted = useAccount()?.pushEnabled;
-  const canNavigate = place !== undefined;
+  const canNavigate = place.name !== undefined;
   // Where it is plain what the notifications will be about.
-  const isGoodMoment = place?.name === 'Order' || place?.name === 'Board';
+  const isGoodMoment = place.name === 'Order' || place.name === 'Board';
   const reported = useRef<boolean>(null);
 
   useEffect(() => void push?.nameChannel(channel), [channel]);
