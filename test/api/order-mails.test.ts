@@ -41,7 +41,8 @@ test('the confirmation holds the whole order, even for somebody who has the app'
     'Bavette — 15,00 €\n  500 g · 30,00 €/kg\n  Allergènes : non précisés\n  « Tranches fines »',
     'Pâté croûte — 12,00 €\n  2 pièces · 6,00 € la pièce\n  Allergènes : gluten, œufs',
     'Merguez, 8 pièces\n  Travers de porc, 800 g',
-    'Total estimé — 65,00 €\nRéservé sur votre carte — 74,75 €',
+    'Total estimé — 65,00 €',
+    'Réservé sur votre carte — 74,75 €',
     'pas de droit de rétractation',
     'Vernay SARL · 14 rue d’Austerlitz, 69004 Lyon · SIRET 00000000000000 · 04 65 71 20 10 · shop@example.com',
     `${world.url}/orders/${order.id}`,
@@ -184,6 +185,23 @@ test('a refused mail is not tried again, and a failing one for a day', async ({ 
   for (const wait of [0, MINUTE, DAY, HOUR]) await world.pass(wait);
   const tries = ({ email }) => world.mailer.send.mock.calls.filter(([{ to }]) => to === email).length;
   expect([tries(unknown), tries(customer)]).toEqual([1, 2]);
+  expect(await world.sql('select from private.pending_mails where profile_id = $1', [customer.id])).toEqual(
+    [],
+  );
+});
+
+test('nothing reaches an account that is deleted while its mail waits', async ({ world, shop, customer }) => {
+  const phone = await addPhone(world, customer);
+  const restore = cutOff(world.mailer, 'send');
+  const order = await placeOrder(customer, shop);
+  await world.pass(0);
+  await makeReady(shop, order);
+  await shop.owner.call('collect_order', { orderId: order.id, pickupCode: order.pickupCode });
+  await customer.call('delete_account', {});
+
+  restore();
+  await world.pass(MINUTE);
+  expect([phone.events(), headlinesTo(world, customer)]).toEqual([[], []]);
   expect(await world.sql('select from private.pending_mails where profile_id = $1', [customer.id])).toEqual(
     [],
   );

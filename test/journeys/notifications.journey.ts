@@ -69,6 +69,7 @@ test('shop day: a customer without the app follows an order by e-mail', async ({
 
   const page = await open(customer, linkIn(await arrival('Supplement to approve')));
   await expectText(page, 'news reaches you by e-mail');
+  await inspect(page, 'notification-tip');
   await tap(page, 'Approve and pay €1.75');
   await payWith(page, 'approve');
   expect(await arrival('Receipt no. 1')).toContain('€19.00');
@@ -111,6 +112,8 @@ test('a message about another order leads to its chat, and back to the weights b
   await page.waitForLoadState('networkidle');
   await customer.call('cancel_order', { orderId: other.id });
   await expect(toast(page)).toContainText('Order cancelled');
+  await button(page, 'Cutting list').click({ trial: true });
+  await page.setViewportSize(TABLET.viewport);
   await inspect(page, 'toast-on-board');
 });
 
@@ -142,6 +145,13 @@ test('accessibility: notifications and order mails', async ({ open, world }) => 
   await inspect(page, 'notifications-large-text');
   await tap(page, 'Tout marquer comme lu');
   await expect(page.getByText('Non lue')).toHaveCount(0);
+
+  await page.goto('/account');
+  const setting = page.getByRole('switch', { name: /^Notifications/ });
+  await setting.click();
+  await expect.poll(() => customer.call('get_account', {})).toMatchObject({ pushEnabled: false });
+  await expect(setting).not.toBeChecked();
+  await inspect(page, 'notification-setting');
 
   await expect.poll(() => mailsTo(world, customer)).toHaveLength(6);
   const reader = await page.context().newPage();
