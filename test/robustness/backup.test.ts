@@ -14,12 +14,14 @@ import { signUp } from '../support/people.ts';
 import { fetchPhoto, uploadPhoto } from '../support/photos.ts';
 import { LYON } from '../support/shops.ts';
 
+const ROOT = join(import.meta.dirname, '../..');
+
 /** Runs the first block of commands under that heading of the manual, as it stands there. */
-async function followManual(heading: string, cwd: string, { databaseUrl, photoDir }) {
-  const page = await readFile(new URL('../../docs/reliability.md', import.meta.url), 'utf8');
+async function followManual(heading: string, backup: string, { databaseUrl, photoDir }) {
+  const page = await readFile(join(ROOT, 'docs/reliability.md'), 'utf8');
   const [, commands] = new RegExp(`^### ${heading}$[^]*?\`\`\`sh\n([^]*?)\`\`\``, 'm').exec(page)!;
-  const env = { ...process.env, DATABASE_URL: databaseUrl, PHOTO_DIR: photoDir };
-  await promisify(execFile)('sh', ['-ec', commands!], { cwd, env });
+  const env = { ...process.env, BACKUP: backup, DATABASE_URL: databaseUrl, PHOTO_DIR: photoDir };
+  await promisify(execFile)('sh', ['-ec', commands!], { cwd: ROOT, env });
 }
 
 test('a backup restores into a new database, which serves the same orders and carries on', async ({
