@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { ApiError } from '@butcher/core/contract/errors';
+import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 import type { Services } from '../services.ts';
 import { after } from '../time/durations.ts';
@@ -8,6 +9,13 @@ export interface RateLimit {
   name: string;
   uses: number;
   perMs: number;
+}
+
+/** One IPv6 household has every address of its /64, so that is what counts as one caller. */
+export function networkOf(address: string): string {
+  if (!ipaddr.isValid(address)) return address;
+  const ip = ipaddr.process(address);
+  return 'parts' in ip ? ip.parts.slice(0, 4).join(':') : ip.toString();
 }
 
 /** Counts one use by `subject`, in the database so that the limit holds across servers. */

@@ -4,7 +4,7 @@ import type { ValidInputOf } from '@butcher/core/contract/operations';
 import { signInMailText } from '@butcher/core/locales/sign-in-mail';
 import type { Transaction } from '../db/transaction.ts';
 import type { Handler } from '../http/handlers.ts';
-import { spend, type RateLimit } from '../http/rate-limits.ts';
+import { networkOf, spend, type RateLimit } from '../http/rate-limits.ts';
 import { composeMail } from '../mail/compose.ts';
 import { randomSixDigits } from '../random-code.ts';
 import { after, DAY, MINUTE } from '../time/durations.ts';
@@ -21,7 +21,7 @@ const hashOf = (secret: string, email: string, code: string): string =>
 
 export const requestCode: Handler<'request_code'> = async ({ email, language }, context) => {
   const { db, clock, mailer, settings, log } = context;
-  await spend(context, CODES_PER_CALLER, context.callerAddress);
+  await spend(context, CODES_PER_CALLER, networkOf(context.callerAddress));
   await spend(context, CODES_PER_ADDRESS, email);
   await spend(context, DAILY_CODES_PER_ADDRESS, email);
 

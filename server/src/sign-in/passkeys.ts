@@ -9,7 +9,7 @@ import {
   type RegistrationResponseJSON,
 } from '@simplewebauthn/server';
 import type { Handler, PublicContext } from '../http/handlers.ts';
-import { spend, type RateLimit } from '../http/rate-limits.ts';
+import { networkOf, spend, type RateLimit } from '../http/rate-limits.ts';
 import type { Settings } from '../settings.ts';
 import { after, MINUTE } from '../time/durations.ts';
 import { openSession, readAccount } from './sessions.ts';
@@ -29,7 +29,7 @@ async function saveChallenge(
   profileId: string | null,
   options: { challenge: string },
 ): Promise<{ challengeId: string; options: unknown }> {
-  await spend(context, CHALLENGES_PER_CALLER, context.callerAddress);
+  await spend(context, CHALLENGES_PER_CALLER, networkOf(context.callerAddress));
   const expiresAt = after(context.clock.now(), CHALLENGE_LIFETIME);
   const { id } = await context.db.asOwner(null, (tx) =>
     tx
