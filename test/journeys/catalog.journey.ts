@@ -39,7 +39,7 @@ test('shop day: selling as a butcher sells', async ({ open, world, shop, custome
   };
 
   await test.step('150 products are imported', async () => {
-    await tap(page, 'Import');
+    await tap(page, 'Import a price list');
     await giveFile(page, 'Choose a file', 'tarifs.csv', SHOP_PRICE_LIST);
     await expect(row(page, 'Côte de bœuf bio')).toContainText('€10.90/kg');
     await tapAndConfirm(page, 'Import 150 products');
@@ -159,7 +159,7 @@ test('accessibility: importing a price list that leaves questions open', async (
   const page = await open(butcher, '/counter/catalog', { locale: 'fr-FR' });
   await expectText(page, 'Votre catalogue est vide');
   await inspect(page, 'catalog-empty');
-  await tap(page, 'Importer un tarif');
+  await button(page, 'Importer un tarif').last().click();
   await giveFile(page, 'Choisir un fichier', 'tarif.pdf', '%PDF-1.7');
   await expectText(page, 'Un PDF ne peut pas être importé.');
   await inspect(page, 'import-refused');

@@ -52,7 +52,7 @@ export const priceListText = defineText({
     isNew: 'Nouveau',
     samePrice: 'Prix inchangé',
     was: (price: string) => `Avant : ${price}`,
-    answerFirst: 'Répondez d’abord à la question en haut de la page.',
+    answerFirst: 'Une question attend votre réponse.',
     save: (count: number) => `Importer ${countFr(count, 'produit')}`,
     confirmTitle: 'Mettre ces prix en vente ?',
     effect: (created: number, updated: number) =>
@@ -109,7 +109,7 @@ export const priceListText = defineText({
     isNew: 'New',
     samePrice: 'Same price',
     was: (price) => `Was ${price}`,
-    answerFirst: 'First answer the question at the top of the page.',
+    answerFirst: 'A question above needs your answer.',
     save: (count) => `Import ${countEn(count, 'product')}`,
     confirmTitle: 'Put these prices on sale?',
     effect: (created, updated) =>

@@ -5,6 +5,8 @@ import { Sheet } from './sheet.ts';
 
 const SEPARATORS = [';', '\t', '|', ','];
 const SAMPLE_ROWS = 200;
+/** Markup, or a first line that is not text. */
+const NOT_A_TABLE = /^(?:\s*[<{]|.*\0)/;
 
 /** Papa's own guess is misled by titles and by decimal commas, so the comma comes last. */
 function separatorOf(text: string): string {
@@ -18,7 +20,7 @@ function separatorOf(text: string): string {
 
 export function readCsv(bytes: Uint8Array): Sheet {
   const text = new TextDecoder(chardet.detect(bytes) ?? undefined).decode(bytes).replace(/\r\n?/g, '\n');
-  if (text.includes('\0') || /^\s*[<{]/.test(text)) throw new FileRefused('other_format');
+  if (NOT_A_TABLE.test(text)) throw new FileRefused('other_format');
   const sheet = new Sheet('');
   Papa.parse<string[]>(text, {
     delimiter: separatorOf(text),

@@ -11,17 +11,14 @@ type Grid = Pick<PriceTable, 'preamble' | 'titles' | 'lines'>;
 
 const filled = ({ cells }: FileLine): string[] => cells.filter(Boolean);
 
-const holdsAmount = (line: FileLine): boolean => filled(line).length > 1 && line.cells.some(amountIn);
+const namesMoney = ({ cells }: FileLine): boolean =>
+  cells.some((cell) => namesPrice(cell) || saysBuying(cell));
 
-function headerIndexOf(top: FileLine[]): number {
-  const named = top.findIndex(
-    (line) => filled(line).length > 1 && line.cells.some((cell) => namesRole(cell, 'name')),
-  );
-  if (named >= 0) return named;
-  const aboveAmounts = top.slice(0, Math.max(top.findIndex(holdsAmount), 0));
-  return aboveAmounts.findLastIndex(
-    (line) => filled(line).length > 1 && line.cells.some((cell) => namesPrice(cell) || saysBuying(cell)),
-  );
+function headerOf(top: FileLine[]): FileLine | undefined {
+  const wide = top.filter((line) => filled(line).length > 1);
+  const named = wide.filter(({ cells }) => cells.some((cell) => namesRole(cell, 'name')));
+  const firstAmount = wide.findIndex(({ cells }) => cells.some(amountIn));
+  return named.find(namesMoney) ?? named[0] ?? wide.slice(0, Math.max(firstAmount, 0)).findLast(namesMoney);
 }
 
 /** "HT" and "TTC" under a merged "Prix". */
@@ -38,8 +35,7 @@ const joinTitles = (upper: string[], lower: string[]): string[] =>
 
 function splitAtHeader(lines: FileLine[]): Grid {
   const top = lines.slice(0, HEADER_LINES);
-  const index = headerIndexOf(top);
-  const [header, next] = [lines[index], lines[index + 1]];
+  const header = headerOf(top);
   if (!header) {
     const start = Math.max(
       top.findIndex((line) => filled(line).length > 1 || filled(line).some(isHeading)),
@@ -47,6 +43,8 @@ function splitAtHeader(lines: FileLine[]): Grid {
     );
     return { preamble: lines.slice(0, start), titles: [], lines: lines.slice(start) };
   }
+  const index = lines.indexOf(header);
+  const next = lines[index + 1];
   const preamble = lines.slice(0, index);
   return next && isSubheader(next)
     ? { preamble, titles: joinTitles(header.cells, next.cells), lines: lines.slice(index + 2) }

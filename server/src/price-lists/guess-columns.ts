@@ -14,7 +14,7 @@ import {
   saysWithVat,
 } from '@butcher/core/rules/price-lists/words';
 import { fold } from '@butcher/core/rules/search';
-import { namesOtherMoney, namesPrice, sellingScore, TITLES } from './titles.ts';
+import { namesOtherMoney, namesPrice, namesQuantity, sellingScore, TITLES } from './titles.ts';
 
 type Table = Omit<PriceTable, 'guessedColumns'>;
 
@@ -48,6 +48,16 @@ const isWording = (cell: string): boolean =>
 function mostVaried(columns: Column[]): Column | undefined {
   const variety = ({ cells }: Column): number => new Set(cells).size;
   return columns.toSorted((a, b) => variety(b) - variety(a))[0];
+}
+
+function guessUnit(columns: Column[]): Column | undefined {
+  const unit =
+    titled(columns, 'unit') ??
+    columns.find((column) => holdsMostly(column, (cell) => !amountIn(cell) && modeOf(cell)));
+  const before = unit && columns[unit.index - 1];
+  // In "Colis; 5; kg; 60 €", the kilo is the unit of the quantity and not of the price.
+  const measuresQuantity = before && namesQuantity(before.title) && before.cells.some((cell) => cell !== '1');
+  return measuresQuantity ? undefined : unit;
 }
 
 function priceRoleOf({ title }: Column): PriceRole {
@@ -100,9 +110,7 @@ export function guessColumns(table: Table): Columns {
     all.filter((column) => holdsMostly(column, vatRateIn)),
     'vatRate',
   );
-  const unit =
-    titled(all, 'unit') ??
-    all.find((column) => holdsMostly(column, (cell) => !amountIn(cell) && modeOf(cell)));
+  const unit = guessUnit(all);
   const rest = all.filter((column) => ![section, origin, vatRate, unit].includes(column));
   const worded = rest.filter((column) => holdsMostly(column, isWording));
   const name = titled(worded, 'name') ?? mostVaried(worded) ?? titled(rest, 'name');

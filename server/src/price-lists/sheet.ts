@@ -11,7 +11,7 @@ const CELL_LENGTH = 2 * CATALOG_LIMITS.descriptionLength;
 const tidy = (cell: string): string =>
   cell
     .replace(/[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, '')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\0]+/g, ' ')
     .trim()
     .slice(0, CELL_LENGTH)
     // How exports keep a spreadsheet from reinterpreting a value.

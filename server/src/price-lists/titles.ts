@@ -35,6 +35,9 @@ export const namesPrice = (title: string): boolean =>
   (mentionsPrice(title) ||
     /^(?:vente|(?:au|le|par|per) (?:kg|kilo)|(?:a la|la|par|per) piece)$/.test(fold(title)));
 
+export const namesQuantity = (title: string): boolean =>
+  /^(?:quantite|qte|poids(?: net)?|contenance|quantity|qty|weight)$/.test(fold(title));
+
 /** Money, but not what a customer pays today. */
 export const namesOtherMoney = (title: string): boolean =>
   saysBuying(title) ||

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type { ColumnRole } from '../../contract/price-lists.ts';
 import { problemsOf, type FieldProblem } from '../../contract/problems.ts';
 
-export type ListRule = 'other_quantity' | 'unknown_vat' | 'split_price' | 'other_price';
+type ListRule = 'other_quantity' | 'unknown_vat' | 'split_price' | 'other_price';
 
 export interface CellProblem {
   column: ColumnRole;

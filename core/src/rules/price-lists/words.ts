@@ -2,19 +2,24 @@
 import type { Product } from '../../contract/catalog.ts';
 import type { Section } from '../catalog.ts';
 import { fold } from '../search.ts';
+import { amountIn } from './amounts.ts';
 
 export type Mode = Product['pricingMode'];
 export const MODES: readonly Mode[] = ['weight', 'unit'];
 
 const FILLER =
-  /\b(?:prix|price|vendue?s?|vente|a|au|aux|du|de|en|l|le|la|par|per|by|the|e|eur|euros?|ttc|t t c|ht|h t|1)\b/g;
+  /\b(?:prix|price|vendue?s?|vente|a|au|aux|du|de|en|l|le|la|les|par|per|by|the|e|eur|euros?|ttc|t t c|ht|h t)\b/g;
 const UNITS: Record<Mode, RegExp> = {
-  weight: /^1?(?:k|kgs?|kilos?|kilogram(?:me)?s?|poids|pesee?|vrac|weight)$/,
+  weight: /^(?:k|kgs?|kilos?|kilogram(?:me)?s?|poids|pesee?|vrac|weight)$/,
   unit: /^(?:u|un|uni|unites?|units?|pieces?|pces?|pcs?|each|ea|item|barquette|bocal|boite|bouteille|part|pot|sachet|tranche)$/,
 };
 
 /** What is left of a cell once the words around a unit are gone: "kg" for "€ TTC le kg". */
-export const bareUnit = (text: string): string => fold(text).replace(FILLER, '').trim();
+export const bareUnit = (text: string): string =>
+  fold(text)
+    .replace(FILLER, '')
+    .trim()
+    .replace(/^1 ?(?=[a-z])/, '');
 
 /** For text that is a unit and nothing else. */
 export function modeOf(text: string): Mode | undefined {
@@ -70,7 +75,8 @@ export const mentionsPrice = (text: string): boolean => text.includes('€') || 
 /** "Prix à la pièce" is a title wherever it stands; "prix selon arrivage" is not. */
 export function isPriceTitle(text: string): boolean {
   const rest = fold(text).replace(PRICE_WORD, '');
-  return mentionsPrice(text) && !/\d/.test(text) && (bareUnit(rest) === '' || modeOf(rest) !== undefined);
+  const namesUnitOnly = /^(?:\d+ ?gr?)?$/.test(bareUnit(rest)) || modeOf(rest) !== undefined;
+  return mentionsPrice(text) && !amountIn(text) && namesUnitOnly;
 }
 
 export const isTotal = (text: string): boolean =>

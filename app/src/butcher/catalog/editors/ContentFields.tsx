@@ -10,10 +10,12 @@ import { Choices } from '../../../ui/Choices';
 import { FormField } from '../../../ui/form';
 import { Card, Row, Stack } from '../../../ui/layout';
 import { Heading } from '../../../ui/Text';
+import { useTextWidth } from '../../../ui/text-width';
 import { BLANK_CONTENT, type BoxControl } from './typed-box';
 
 export function ContentFields({ control }: { control: BoxControl }): ReactNode {
   const say = useText(catalogEditorText);
+  const textWidth = useTextWidth();
   const { fields, append, remove } = useFieldArray({ control, name: 'contents' });
   const measures = BoxContent.entries.measure.options.map((value) => ({ value, label: say.measures[value] }));
   return (
@@ -23,7 +25,7 @@ export function ContentFields({ control }: { control: BoxControl }): ReactNode {
         <Card key={id} role="group" aria-label={say.content(index + 1)}>
           <FormField control={control} name={`contents.${index}.label`} label={say.content(index + 1)} />
           <Row wrap top>
-            <Stack basis={80}>
+            <Stack basis={textWidth(80)}>
               <FormField
                 control={control}
                 name={`contents.${index}.perGuest`}
@@ -31,7 +33,7 @@ export function ContentFields({ control }: { control: BoxControl }): ReactNode {
                 inputMode="decimal"
               />
             </Stack>
-            <Stack basis={190}>
+            <Stack basis={textWidth(190)}>
               <Controller
                 control={control}
                 name={`contents.${index}.measure`}

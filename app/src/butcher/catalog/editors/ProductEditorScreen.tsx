@@ -14,6 +14,7 @@ import { useFormats, useText } from '../../../device/language';
 import type { ScreenProps } from '../../../navigation/routes';
 import { Choices } from '../../../ui/Choices';
 import { FormField, useSchemaForm } from '../../../ui/form';
+import { useIsTablet } from '../../../ui/layout';
 import { PendingScreen } from '../../../ui/Screen';
 import { showSection, useCatalogView } from '../catalog-view';
 import { EditorFrame } from './EditorFrame';
@@ -45,6 +46,7 @@ function ProductForm({ itemKey, product }: { itemKey: ItemKey; product: Product 
   const say = useText(catalogEditorText);
   const { sections } = useText(catalogText);
   const format = useFormats();
+  const isTablet = useIsTablet();
   const shownSection = useCatalogView((view) => view.section);
   const form = useSchemaForm(TypedProduct, {
     ...typedDetailsOf(product),
@@ -81,6 +83,7 @@ function ProductForm({ itemKey, product }: { itemKey: ItemKey; product: Product 
           options={SALES.map((value) => ({ value, ...say.sales[value] }))}
           value={sale.value}
           onChange={sale.onChange}
+          columns={isTablet ? undefined : 1}
         />
         <FormField
           control={control}

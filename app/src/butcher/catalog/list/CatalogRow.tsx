@@ -21,7 +21,8 @@ import { TouchedOrders } from './TouchedOrders';
 
 const useStyles = themedStyles(({ colors }) => ({
   row: { paddingVertical: space.m, borderBottomWidth: 1, borderColor: colors.line },
-  cells: { columnGap: space.l },
+  name: { flexGrow: 10, paddingRight: space.s },
+  availability: { paddingLeft: space.s, borderLeftWidth: 1, borderColor: colors.line },
 }));
 
 interface CatalogRowProps {
@@ -44,6 +45,7 @@ export const CatalogRow = memo(function CatalogRow({
   const navigation = useNavigation();
   const offer = offerOf(entry);
   const ownLines = soldOutLines?.filter((line) => line.itemId === entry.id) ?? [];
+  const orderCount = new Set(ownLines.map((line) => line.orderId)).size;
   const edit = (): void =>
     isBox(entry)
       ? navigation.navigate('BoxEditor', { boxId: entry.id })
@@ -51,8 +53,8 @@ export const CatalogRow = memo(function CatalogRow({
 
   return (
     <Stack gap="s" role="group" aria-label={entry.name} style={styles.row}>
-      <Row wrap top gap="s" style={styles.cells}>
-        <Stack basis={textWidth(520)} style={{ flexGrow: 10 }}>
+      <Row wrap top gap="s">
+        <Stack basis={textWidth(520)} style={styles.name}>
           <Tappable aria-label={say.edit(entry.name)} onPress={edit}>
             <Row>
               <Picture
@@ -68,15 +70,16 @@ export const CatalogRow = memo(function CatalogRow({
                   <Text variant="detail">{pieceOf(format.weight(offer.pieceGrams))}</Text>
                 )}
                 {!entry.visible && <Badge text={say.hidden} />}
+                {orderCount > 0 && <Badge tone="warn" text={say.ordersTouched(orderCount)} />}
               </Stack>
               <Icon glyph={Pencil} color="muted" />
             </Row>
           </Tappable>
         </Stack>
-        <Stack basis={textWidth(148)}>
+        <Stack basis={textWidth(152)}>
           <PriceField id={entry.id} offer={offer} />
         </Stack>
-        <Stack basis={textWidth(164)}>
+        <Stack basis={textWidth(168)} style={styles.availability}>
           <Availability entry={entry} today={today} />
         </Stack>
       </Row>

@@ -11,12 +11,12 @@ import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { useRead } from '../../../api/hooks';
 import { useText } from '../../../device/language';
 import { useWorkplace } from '../../../navigation/workplace';
-import { Button } from '../../../ui/Button';
-import { Row, Stack } from '../../../ui/layout';
+import { Button, IconButton } from '../../../ui/Button';
+import { Row, Stack, useIsTablet } from '../../../ui/layout';
 import { Screen, SCREEN_LIST } from '../../../ui/Screen';
 import { SearchField } from '../../../ui/SearchField';
 import { Segments } from '../../../ui/Segments';
-import { Empty, Loaded } from '../../../ui/states';
+import { Empty, Failure, Loaded } from '../../../ui/states';
 import { searchCatalog, showSection, useCatalogView } from '../catalog-view';
 import { CatalogRow } from './CatalogRow';
 import { sectionOf, type Catalog } from './entries';
@@ -28,7 +28,7 @@ function CatalogList({ today, products, boxes }: Catalog): ReactNode {
   const { sections } = useText(catalogText);
   const { shopId } = useWorkplace();
   const { section, query } = useCatalogView();
-  const soldOutLines = useRead('list_sold_out_lines', { shopId }, { live: true }).data?.lines;
+  const soldOut = useRead('list_sold_out_lines', { shopId }, { live: true });
   const sought = useDeferredValue(query.trim());
   const entries = useMemo(() => [...boxes, ...products], [boxes, products]);
   const shown = useMemo(() => {
@@ -48,11 +48,12 @@ function CatalogList({ today, products, boxes }: Catalog): ReactNode {
         <CatalogRow
           entry={item}
           today={today}
-          soldOutLines={item.soldOutOn === today ? soldOutLines : undefined}
+          soldOutLines={item.soldOutOn === today ? soldOut.data?.lines : undefined}
         />
       )}
       ListHeaderComponent={
         <Stack gap="s">
+          <Failure error={soldOut.error} />
           <SearchField label={say.search} value={query} onChangeText={searchCatalog} />
           {!sought && (
             <Segments
@@ -79,13 +80,18 @@ export function CatalogScreen(): ReactNode {
   const say = useText(catalogListText);
   const navigation = useNavigation();
   const reading = useRead('get_catalog', { shopId: useWorkplace().shopId });
-  const startImport = (): void => navigation.navigate('PriceListImport');
+  const isTablet = useIsTablet();
+  const importing = {
+    label: say.import,
+    glyph: FileUp,
+    onPress: () => navigation.navigate('PriceListImport'),
+  };
   return (
     <Screen
       title={say.title}
       wide
       scrolls={false}
-      actions={<Button label={say.import} look="quiet" glyph={FileUp} onPress={startImport} />}
+      actions={isTablet ? <Button {...importing} look="quiet" /> : <IconButton {...importing} />}
       footer={
         <Row wrap gap="s">
           <Button
@@ -108,8 +114,8 @@ export function CatalogScreen(): ReactNode {
             <CatalogList {...catalog} />
           ) : (
             <ScrollView {...SCREEN_LIST}>
-              <Empty glyph={Beef} title={say.empty.title} text={say.empty.text}>
-                <Button label={say.empty.action} look="outline" glyph={FileUp} onPress={startImport} />
+              <Empty glyph={Beef} {...say.empty}>
+                <Button {...importing} look="outline" />
               </Empty>
             </ScrollView>
           )

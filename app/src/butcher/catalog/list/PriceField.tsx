@@ -4,7 +4,7 @@ import { problemsOf } from '@butcher/core/contract/problems';
 import { catalogListText } from '@butcher/core/locales/catalog-list';
 import { describeError } from '@butcher/core/locales/errors';
 import { describeProblem } from '@butcher/core/locales/problems';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { useIsOnline } from '../../../api/connection';
 import { useWrite } from '../../../api/hooks';
@@ -26,6 +26,7 @@ export function PriceField({ id, offer }: { id: string; offer: Offer }): ReactNo
   const { label, pricingMode } = offer;
   const [draft, setDraft] = useState<string>();
   const [error, setError] = useState<string>();
+  const isTyping = useRef(false);
 
   // By now the row may be out of sight, so a toast says it too.
   function refuse(reason: string): void {
@@ -43,6 +44,7 @@ export function PriceField({ id, offer }: { id: string; offer: Offer }): ReactNo
   });
 
   function save(): void {
+    isTyping.current = false;
     if (draft === undefined) return;
     const price = v.safeParse(TypedPrice, draft, { abortPipeEarly: true });
     setError(undefined);
@@ -58,6 +60,12 @@ export function PriceField({ id, offer }: { id: string; offer: Offer }): ReactNo
     }
   }
 
+  // On a phone, turning to another section removes the row without taking the focus from it first.
+  const saveIfTyping = useEffectEvent(() => {
+    if (isTyping.current) save();
+  });
+  useEffect(() => () => saveIfTyping(), []);
+
   return (
     <Field
       label={say.price(label)}
@@ -71,7 +79,10 @@ export function PriceField({ id, offer }: { id: string; offer: Offer }): ReactNo
       aria-busy={write.isPending}
       value={draft ?? format.typedEuros(offer.priceCents)}
       error={error}
-      onChangeText={setDraft}
+      onChangeText={(typed) => {
+        isTyping.current = true;
+        setDraft(typed);
+      }}
       onBlur={save}
     />
   );

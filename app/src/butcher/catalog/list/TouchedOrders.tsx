@@ -12,9 +12,8 @@ export function TouchedOrders({ lines, today }: { lines: SoldOutLine[]; today: s
   const say = useText(catalogListText);
   const format = useFormats();
   const navigation = useNavigation();
-  const count = new Set(lines.map((line) => line.orderId)).size;
   return (
-    <Notice tone="warn" text={`${say.ordersTouched(count)}. ${say.whatToDo}`}>
+    <Notice tone="warn" text={say.whatToDo}>
       {lines.map((line) => (
         <LinkRow
           key={line.orderId + line.id}
