@@ -25,6 +25,8 @@ test.each([
   ['no header, a title and codes', 'Maison Vernay\n101;Merguez;14,90;kg\n102;Poulet rôti;12;pièce'],
   ['tabs and old Mac line ends', 'Nom\tPrix\tUnité\rMerguez\t14,90\tkg\rPoulet rôti\t12,00\tU'],
   ['quoted decimal commas', 'Name,Price,Unit\nMerguez,"14,90",per kg\nPoulet rôti,€12.00,each'],
+  ['no separator', 'Nos prix\nMerguez : 14,90 €/kg\nPoulet rôti ..... 12,00 la pièce'],
+  ['prices in cents', 'name,price_cents,unit\nMerguez,1490,kg\nPoulet rôti,1200,piece'],
   ['padding', 'Nom;Prix;Unité\nMerguez\0\0;="14,900";kg\n Poulet  rôti ;12.-;pce\n\x1a'],
   ['the unit in the price', 'Article;Tarif\nMerguez;14,90 €/kg\nPoulet rôti;12 euros la pièce'],
   ['kilo and piece columns', 'Produit;Prix au kg;Prix pièce\nMerguez;14,90;-\nPoulet rôti;;12'],
@@ -111,6 +113,11 @@ describe('money is never guessed', () => {
 
   test('a price cut in two by its comma is not read as whole euros', async () => {
     expect(await read('Nom,Prix/kg\nMerguez,14,90')).toMatchObject({ rows: [], problems: ['2 split_price'] });
+  });
+
+  test('nor is it once its column is chosen in a file with no header', async () => {
+    const { problems } = await read('Merguez,14,90,kg', { columns: { name: 0, price: 1, unit: 3 } });
+    expect(problems).toEqual(['1 split_price']);
   });
 
   test('a repeated name counts once, unless its prices differ', async () => {

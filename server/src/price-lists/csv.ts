@@ -3,19 +3,25 @@ import Papa from 'papaparse';
 import { FileRefused } from './refusal.ts';
 import { Sheet } from './sheet.ts';
 
-const SEPARATORS = [';', '\t', '|', ','];
 const SAMPLE_ROWS = 200;
 /** Markup, or a first line that is not text. */
 const NOT_A_TABLE = /^(?:\s*[<{]|.*\0)/;
 
+const rowsSplitBy = (delimiter: string, sample: string): number =>
+  Papa.parse<string[]>(sample, { delimiter }).data.filter((cells) => cells.length > 1).length;
+
+/** False for plain lines whose commas are those of "Merguez, maison 14,90 €". */
+function commasSeparate(sample: string): boolean {
+  const withoutPrices = sample.replace(/ \d+,\d\d?(?![\d.,])/g, '');
+  return /,\S/.test(withoutPrices) || rowsSplitBy(',', withoutPrices) > rowsSplitBy(',', sample) / 2;
+}
+
 /** Papa's own guess is misled by titles and by decimal commas, so the comma comes last. */
 function separatorOf(text: string): string {
-  const splitRows = SEPARATORS.map(
-    (delimiter) =>
-      Papa.parse<string[]>(text, { delimiter, preview: SAMPLE_ROWS }).data.filter((cells) => cells.length > 1)
-        .length,
-  );
-  return SEPARATORS[splitRows.findIndex((count) => count > Math.max(...splitRows) * 0.6)] ?? ';';
+  const sample = text.split('\n', SAMPLE_ROWS).join('\n');
+  const separators = [';', '\t', '|', ...(commasSeparate(sample) ? [','] : [])];
+  const counts = separators.map((separator) => rowsSplitBy(separator, sample));
+  return separators[counts.findIndex((count) => count > Math.max(...counts) * 0.6)] ?? ';';
 }
 
 export function readCsv(bytes: Uint8Array): Sheet {

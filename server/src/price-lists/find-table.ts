@@ -76,8 +76,20 @@ function stacked(grid: Grid): Grid {
   };
 }
 
+const NAME_THEN_PRICE =
+  /^([^€]*[^€\d .:…–-])[ .:…–-]* (\d+(?:[.,]\d+)? ?(?:€|eur).*|\d+[.,]\d\d(?: ?\/.*| l[ea] .*)?)$/i;
+
+/** A list typed as plain text has one column: "Merguez : 14,90 €/kg". */
+function withPricesApart(lines: FileLine[]): FileLine[] {
+  if (lines.some(({ cells }) => cells.length > 1)) return lines;
+  return lines.map(({ row, cells }) => ({
+    row,
+    cells: NAME_THEN_PRICE.exec(cells.join())?.slice(1) ?? cells,
+  }));
+}
+
 export function findTable({ name, lines }: Sheet): PriceTable {
-  const table = { sheet: name, ...stacked(splitAtHeader(lines)) };
+  const table = { sheet: name, ...stacked(splitAtHeader(withPricesApart(lines))) };
   if (table.lines.length > PRICE_LIST_LIMITS.rows) throw new FileRefused('too_many_rows');
   return { ...table, guessedColumns: guessColumns(table) };
 }

@@ -12,6 +12,7 @@ import {
   modeInTitle,
   modeOf,
   saysBeforeVat,
+  saysCents,
   saysWithVat,
   type Mode,
 } from './words.ts';
@@ -38,7 +39,7 @@ export interface ListedPrice {
 /** In a file separated by commas, an unquoted 14,90 arrives as 14 and 90. */
 function isSplit({ cells }: ProductLine, column: number, { titles, columns }: Layout): boolean {
   const next = column + 1;
-  const spills = titles.length > 0 && cells.length > titles.length;
+  const spills = titles.length > 0 ? cells.length > titles.length : !Object.values(columns).includes(next);
   const expectsText = [
     columns.name,
     columns.unit,
@@ -67,7 +68,8 @@ function listedPrice(line: ProductLine, role: PriceRole, layout: Layout): Listed
   if (!amount || (bareUnit(amount.suffix) && !modeOf(amount.suffix)))
     throw new RowRefused(role, cell, { rule: 'not_a_number' });
 
-  const { micros, suffix } = amount;
+  const { suffix } = amount;
+  const micros = saysCents(title) ? divideHalfUp(amount.micros, 100) : amount.micros;
   const vatMention = [suffix, title].find((text) => saysWithVat(text) || saysBeforeVat(text));
   const isBeforeVat = vatMention === undefined ? layout.isBeforeVat : saysBeforeVat(vatMention);
   const isWholeCents = (micros + NOISE_MICROS) % MICROS_PER_CENT <= 2 * NOISE_MICROS;

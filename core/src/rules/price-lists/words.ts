@@ -60,6 +60,8 @@ export const saysBeforeVat = (text: string): boolean =>
     fold(text),
   );
 
+export const saysCents = (text: string): boolean => /(?:\b|price|prix)cent(?:ime)?s\b/.test(fold(text));
+
 export const saysSelling = (text: string): boolean =>
   /\b(?:vente|pv|p v|pvc|pvht|pvttc|public|selling|retail)\b/.test(fold(text));
 
@@ -68,7 +70,7 @@ export const saysBuying = (text: string): boolean =>
     fold(text),
   );
 
-const PRICE_WORD = /\b(?:prix(?:ht|ttc)?|tarifs?|prices?|p ?[uv](?:c|ht|ttc)?|ttc|ht|eur|euros?)\b/;
+const PRICE_WORD = /\b(?:prix\w*|tarifs?|prices?|p ?[uv](?:c|ht|ttc)?|ttc|ht|eur|euros?)\b/;
 
 export const mentionsPrice = (text: string): boolean => text.includes('€') || PRICE_WORD.test(fold(text));
 

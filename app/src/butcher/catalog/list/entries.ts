@@ -1,7 +1,7 @@
 import type { Box } from '@butcher/core/contract/catalog';
 import type { CatalogEntry } from '@butcher/core/contract/catalog-editing';
-import type { Offer } from '@butcher/core/contract/order-lines';
 import type { OutputOf } from '@butcher/core/contract/operations';
+import type { Offer } from '@butcher/core/contract/order-lines';
 import type { Section } from '@butcher/core/rules/catalog';
 import { offerOfBox, offerOfProduct } from '@butcher/core/rules/offers';
 import { queryClient } from '../../../api/cache';
