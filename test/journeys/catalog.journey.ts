@@ -116,7 +116,7 @@ test('accessibility: the catalog and its editors', async ({ open, shop, customer
   await expectText(page, '1 commande concernée');
   await inspect(page, 'catalog');
 
-  await tap(page, 'Modifier Bavette');
+  await tap(page, /^Bavette.*Modifier$/);
   await field(page, 'Commande minimale (facultatif)').fill('20');
   await tap(page, 'Enregistrer');
   await expectText(page, 'Au moins 50.');
@@ -145,7 +145,7 @@ test('accessibility: the catalog and its editors', async ({ open, shop, customer
   await inspect(page, 'box-editor');
   await field(page, 'Personnes, au plus').fill('8');
   await tap(page, 'Enregistrer');
-  await tap(page, 'Modifier Colis raclette');
+  await tap(page, 'Colis raclette Modifier');
   await expect(field(row(page, 'Article 2'), 'Quantité')).toHaveValue('60');
   await tap(page, 'Supprimer');
   await inspect(page, 'delete-item');

@@ -55,7 +55,7 @@ export const CatalogRow = memo(function CatalogRow({
     <Stack gap="s" role="group" aria-label={entry.name} style={styles.row}>
       <Row wrap top gap="s">
         <Stack basis={textWidth(520)} style={styles.name}>
-          <Tappable aria-label={say.edit(entry.name)} onPress={edit}>
+          <Tappable onPress={edit}>
             <Row>
               <Picture
                 photoUrl={entry.photoUrl}
@@ -72,7 +72,9 @@ export const CatalogRow = memo(function CatalogRow({
                 {!entry.visible && <Badge text={say.hidden} />}
                 {orderCount > 0 && <Badge tone="warn" text={say.ordersTouched(orderCount)} />}
               </Stack>
-              <Icon glyph={Pencil} color="muted" />
+              <Stack role="img" aria-label={say.edit}>
+                <Icon glyph={Pencil} color="muted" />
+              </Stack>
             </Row>
           </Tappable>
         </Stack>
