@@ -2,6 +2,8 @@ import { ApiError, ERROR_STATUS, type ErrorBody } from './errors.ts';
 import type { InputOf, OperationName, OutputOf } from './operations.ts';
 
 const TIMEOUT_MS = 15_000;
+/** A photo on a poor line needs time to leave, on top of the wait for its answer. */
+const SLOWEST_BYTES_PER_MS = 25;
 
 export type Call = <Name extends OperationName>(name: Name, input: InputOf<Name>) => Promise<OutputOf<Name>>;
 
@@ -16,19 +18,20 @@ function failureOf(body: Partial<ErrorBody> | null): ApiError {
 export function createClient(serverUrl: string, getToken: () => string | null): Call {
   return async <Name extends OperationName>(name: Name, input: InputOf<Name>) => {
     const token = getToken();
+    const body = JSON.stringify(input);
     const deadline = new AbortController();
-    const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
+    const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS + body.length / SLOWEST_BYTES_PER_MS);
     try {
       const response = await fetch(`${serverUrl}/api/${name}`, {
         method: 'POST',
         headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) },
-        body: JSON.stringify(input),
+        body,
         credentials: 'include',
         signal: deadline.signal,
       });
       const body = await response.json();
-      if (!response.ok) throw failureOf(body as Partial<ErrorBody> | null);
-      return body as OutputOf<Name>;
+      if (!response.ok) throw failureOf(answer as Partial<ErrorBody> | null);
+      return answer as OutputOf<Name>;
     } catch (error) {
       if (error instanceof ApiError) throw error;
       throw new ApiError(deadline.signal.aborted ? 'timeout' : 'unreachable');
