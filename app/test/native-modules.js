@@ -2,6 +2,9 @@
 import { jest } from '@jest/globals';
 import 'react-native-gesture-handler/jestSetup';
 
+// Node has it, and phones do not.
+delete globalThis.MessageEvent;
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -5,7 +5,8 @@ import {
   SOCKET_PROTOCOL,
   type RealtimeEvent,
 } from '@butcher/core/contract/realtime';
-import ReconnectingWebSocket from 'partysocket/ws';
+import { focusManager } from '@tanstack/react-query';
+import { ReconnectingSocket } from '../device/reconnecting-socket';
 import { SERVER_URL } from '../device/server-url';
 import { getToken } from '../device/session-token';
 import { refresh, refreshLive } from './cache';
@@ -15,10 +16,14 @@ import { forgetSession } from './session';
 const POLL_MS = 30_000;
 const SILENCE_MS = 2.5 * HEARTBEAT_MS;
 
+/** Whatever an event could have been about while none arrived. */
+const refreshMissed = (): void =>
+  refresh(({ meta, queryKey }) => meta?.live === true || queryKey[0] === 'get_account');
+
 /** Keeps live queries fresh until the function returned is called. */
 export function followChanges(): () => void {
   const token = getToken();
-  const socket = new ReconnectingWebSocket(
+  const socket = new ReconnectingSocket(
     SERVER_URL.replace(/^http/, 'ws') + SOCKET_PATH,
     token ? [SOCKET_PROTOCOL, token] : [],
   );
@@ -27,7 +32,7 @@ export function followChanges(): () => void {
 
   function replaceDeadSocket(): void {
     isLive = false;
-    refreshLive();
+    refreshMissed();
     socket.reconnect();
   }
 
@@ -36,7 +41,7 @@ export function followChanges(): () => void {
     silence = setTimeout(replaceDeadSocket, SILENCE_MS);
     const event = JSON.parse(data) as RealtimeEvent;
     if (event.type === 'account_changed') refresh();
-    else if (!isLive) refreshLive();
+    else if (!isLive) refreshMissed();
     else if (event.type !== 'heartbeat') refreshLive(event.orderId);
     isLive = true;
   };
@@ -46,16 +51,19 @@ export function followChanges(): () => void {
   };
 
   const polling = setInterval(() => {
-    if (!isLive) refreshLive();
+    if (!isLive) refreshMissed();
   }, POLL_MS);
-  const stopWatchingNetwork = useIsOnline.subscribe((isOnline) => {
-    if (isOnline && !isLive) socket.reconnect();
-  });
+  const skipBackoff = (isBack: boolean): void => {
+    if (isBack && !isLive) socket.reconnect();
+  };
+  const stopWatchingNetwork = useIsOnline.subscribe(skipBackoff);
+  const stopWatchingFocus = focusManager.subscribe(skipBackoff);
 
   return () => {
     clearTimeout(silence);
     clearInterval(polling);
     stopWatchingNetwork();
+    stopWatchingFocus();
     socket.close();
   };
 }
