@@ -3,11 +3,12 @@ import type { ApiError } from '@butcher/core/contract/errors';
 import { SERVER_URL } from '../device/server-url';
 import { getToken } from '../device/session-token';
 import { setOnline } from './connection';
-import { forgetSession } from './session';
+import { currentSession, forgetSession } from './session';
 
 const send = createClient(SERVER_URL, getToken);
 
 export const call: Call = async (name, input) => {
+  const session = currentSession();
   try {
     const output = await send(name, input);
     setOnline(true);
@@ -15,7 +16,8 @@ export const call: Call = async (name, input) => {
   } catch (error) {
     const { code } = error as ApiError;
     if (code !== 'timeout') setOnline(code !== 'unreachable');
-    if (code === 'signed_out') void forgetSession();
+    // A slow refusal says nothing of a session that has begun since.
+    if (code === 'signed_out' && session === currentSession()) void forgetSession();
     throw error;
   }
 };

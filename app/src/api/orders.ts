@@ -4,6 +4,7 @@ import type { Order } from '@butcher/core/contract/orders';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { queryClient } from './cache';
 import { operationQuery, useRead, useWrite, type Write } from './hooks';
+import { currentSession } from './session';
 
 type OrderWrite = { [Name in OperationName]: OutputOf<Name> extends Order ? Name : never }[OperationName];
 
@@ -11,6 +12,8 @@ export const useOrder = (orderId: string, side: Side): UseQueryResult<Order> =>
   useRead('get_order', { orderId, side }, { live: true, kept: true });
 
 export function rememberOrder(order: Order, side: Side): void {
+  // A write may answer after its author has signed out.
+  if (currentSession() === null) return;
   queryClient.setQueryData(operationQuery('get_order', { orderId: order.id, side }).queryKey, order);
 }
 

@@ -13,6 +13,12 @@ const useSession = createStoredState(
 /** Null for a visitor. It is known offline too, until the session expires. */
 export const useAccount = (): Account | null => useSession(({ account }) => account);
 
+/** Differs from one sign-in to the next, and is null for a visitor. */
+export function currentSession(): number | null {
+  const { account, expiresAt } = useSession.getState();
+  return account && expiresAt;
+}
+
 export async function beginSession({ account, token, lifetimeMs }: SignedIn): Promise<void> {
   await keepToken(token);
   useSession.setState({ account, expiresAt: Date.now() + lifetimeMs });
@@ -35,5 +41,8 @@ export function rememberAccount(account: Account): void {
 
 export async function restoreSession(): Promise<void> {
   await useSession.restored;
-  if (useSession.getState().expiresAt <= Date.now()) await forgetSession();
+  const { account, expiresAt } = useSession.getState();
+  // The iOS keychain outlives the app, so a fresh install may find the last person's token.
+  if (!account) await keepToken(null);
+  else if (expiresAt <= Date.now()) await forgetSession();
 }

@@ -1,0 +1,69 @@
+import { SOCKET_PATH, SOCKET_PROTOCOL } from '@butcher/core/contract/realtime';
+import { afterEach, expect, jest, test } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { QueryObserver } from '@tanstack/react-query';
+import * as SecureStore from 'expo-secure-store';
+import { queryClient } from '../src/api/cache';
+import { call } from '../src/api/call';
+import { setOnline } from '../src/api/connection';
+import { rememberOrder } from '../src/api/orders';
+import { beginSession, forgetSession, restoreSession } from '../src/api/session';
+import { ReconnectingSocket } from '../src/device/reconnecting-socket';
+import { keepToken } from '../src/device/session-token';
+
+const { url, customer, orders } = JSON.parse(process.env.STAGE);
+
+const signIn = () => beginSession({ account: customer, token: customer.token, lifetimeMs: 3_600_000 });
+
+afterEach(async () => {
+  jest.useRealTimers();
+  await forgetSession();
+  queryClient.clear();
+});
+
+test('the socket delivers messages, although a phone has no MessageEvent', async () => {
+  const address = url.replace('http', 'ws') + SOCKET_PATH;
+  const socket = new ReconnectingSocket(address, [SOCKET_PROTOCOL, customer.token]);
+  const { data } = await new Promise((resolve) => socket.addEventListener('message', resolve));
+  socket.close();
+  expect(JSON.parse(data)).toEqual({ type: 'heartbeat' });
+});
+
+test('a token that the keychain kept through a reinstall is dropped at the start', async () => {
+  await keepToken(customer.token);
+  await restoreSession();
+  expect(SecureStore.getItem('session')).toBeNull();
+  await expect(call('get_account', {})).rejects.toMatchObject({ code: 'signed_out' });
+});
+
+test('the refusal of a call made before signing in does not end the new session', async () => {
+  const late = call('get_account', {});
+  await signIn();
+  await expect(late).rejects.toMatchObject({ code: 'signed_out' });
+  expect(await call('get_account', {})).toMatchObject({ id: customer.id });
+});
+
+test('an order that answers after signing out is not kept', async () => {
+  await signIn();
+  await forgetSession();
+  rememberOrder(orders.paid, 'customer');
+  expect(queryClient.getQueryCache().getAll()).toEqual([]);
+  expect(await AsyncStorage.getItem('personal:session')).toBeNull();
+});
+
+test('a flickering connection is caught up with at once, then once more', async () => {
+  jest.useFakeTimers();
+  const queryFn = jest.fn(async () => 'answer');
+  const stop = new QueryObserver(queryClient, { queryKey: ['shown'], queryFn }).subscribe(() => undefined);
+  await jest.advanceTimersByTimeAsync(10);
+  queryFn.mockClear();
+  for (let flicker = 0; flicker < 20; flicker++) {
+    setOnline(false);
+    setOnline(true);
+    await jest.advanceTimersByTimeAsync(50);
+  }
+  expect(queryFn).toHaveBeenCalledTimes(1);
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(queryFn).toHaveBeenCalledTimes(2);
+  stop();
+});
