@@ -15,7 +15,7 @@ if (serverUrl && !/^https?:\/\/[^/]+$/.test(serverUrl)) {
 const domain = serverUrl?.startsWith('https:') ? new URL(serverUrl).hostname : undefined;
 
 /** QR codes and the links in mails. iOS takes the same list from the server. */
-const LINKED_PATHS = ['/s/', '/orders/', '/counter/'];
+const LINKED_PATHS = ['/s/', '/orders/', '/counter/', '/invitation'];
 
 const OXBLOOD = '#7a1f23';
 

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Environment } from './environment.ts';
 
 /** QR codes and the links in mails. Android takes the same list from the app's configuration. */
-const APP_PATHS = ['/s/*', '/orders/*', '/counter/*'];
+const APP_PATHS = ['/s/*', '/orders/*', '/counter/*', '/invitation'];
 
 /** The origin that passkeys name in an Android app signed with this certificate. */
 export const androidOriginOf = (fingerprint: string): string =>

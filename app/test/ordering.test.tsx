@@ -1,5 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { drawingOf } from '../src/catalog/items';
 import { stage, startApp } from './start-app';
 
@@ -16,6 +17,14 @@ test('check 11: the counter’s link starts the app on that shop', async () => {
   expect(await screen.findByRole('heading', { name: 'Maison Vernay' })).toBeOnTheScreen();
   await tap('Back');
   expect(await screen.findByRole('heading', { name: 'Shops' })).toBeOnTheScreen();
+});
+
+test('a link opens its shop in an app that is already running', async () => {
+  await startApp(null, '/shops');
+  await screen.findByRole('heading', { name: 'Shops' });
+  const [, onLink] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  await act(() => onLink({ url: `monboucher://s/${stage.shop.qrSlug}` }));
+  expect(await screen.findByRole('heading', { name: 'Maison Vernay' })).toBeOnTheScreen();
 });
 
 test('an unknown shop’s link says so', async () => {

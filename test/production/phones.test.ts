@@ -69,6 +69,7 @@ test('Android verifies its links, and has the keys to maps and pushes', () => {
     'https boucher.example.fr /s/',
     'https boucher.example.fr /orders/',
     'https boucher.example.fr /counter/',
+    'https boucher.example.fr /invitation',
   ]);
   expect(attributesOf(application['meta-data'])).toContainEqual({
     'android:name': 'com.google.android.geo.API_KEY',
