@@ -29,7 +29,7 @@ export function createClient(serverUrl: string, getToken: () => string | null): 
         credentials: 'include',
         signal: deadline.signal,
       });
-      const body = await response.json();
+      const answer = await response.json();
       if (!response.ok) throw failureOf(answer as Partial<ErrorBody> | null);
       return answer as OutputOf<Name>;
     } catch (error) {
