@@ -8,6 +8,8 @@ const useSession = createStoredState(
   personalKey('session'),
   v.object({ account: v.nullable(Account), expiresAt: v.number() }),
   { account: null, expiresAt: 0 },
+  // A change of account must go through `forgetSession`, which empties this tab's cache.
+  { followsOtherTabs: false },
 );
 
 /** Null for a visitor. It is known offline too, until the session expires. */

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { onStoredElsewhere } from './other-tabs';
 
 const PERSONAL = 'personal:';
 
@@ -19,6 +20,7 @@ export function createStoredState<State extends object>(
   key: string,
   schema: v.GenericSchema<unknown, State>,
   initial: NoInfer<State>,
+  { followsOtherTabs = true } = {},
 ): StoredState<State> {
   const store = create<State>()(
     persist(() => initial, {
@@ -32,6 +34,7 @@ export function createStoredState<State extends object>(
     }),
   );
   if (key.startsWith(PERSONAL)) resets.push(() => store.setState(initial, true));
+  if (followsOtherTabs) onStoredElsewhere(key, () => void store.persist.rehydrate());
   return Object.assign(store, { restored: Promise.resolve(store.persist.rehydrate()) });
 }
 

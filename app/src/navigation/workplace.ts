@@ -4,9 +4,13 @@ import * as v from 'valibot';
 import { useAccount } from '../api/session';
 import { createStoredState, personalKey } from '../device/stored-state';
 
-const useChoice = createStoredState(personalKey('workplace'), v.object({ shopId: v.nullable(v.string()) }), {
-  shopId: null,
-});
+const useChoice = createStoredState(
+  personalKey('workplace'),
+  v.object({ shopId: v.nullable(v.string()) }),
+  { shopId: null },
+  // Each tab may stand at its own shop's counter.
+  { followsOtherTabs: false },
+);
 
 export const chooseWorkplace = (shopId: string): void => useChoice.setState({ shopId });
 
