@@ -1,19 +1,18 @@
 import type { Order } from '@butcher/core/contract/orders';
 import { counterText } from '@butcher/core/locales/counter';
-import { orderText } from '@butcher/core/locales/order';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useOrder, useOrderWrite } from '../../api/orders';
 import { useText } from '../../device/language';
 import type { ScreenProps } from '../../navigation/routes';
 import { OrderLines } from '../../order-parts/OrderLines';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
-import { PendingScreen } from '../../ui/Screen';
 import { shownData } from '../../ui/states';
 import { ActionButton } from './ActionButton';
 import { Handover } from './Handover';
 import { OrderFrame } from './OrderFrame';
+import { UnreadOrder } from './UnreadOrder';
 import { Weighing } from './Weighing';
 
 function NextStep({ order }: { order: Order }): ReactNode {
@@ -39,8 +38,21 @@ function NextStep({ order }: { order: Order }): ReactNode {
   );
 }
 
+function CurrentStep({ order }: { order: Order }): ReactNode {
+  // Whoever opens one of today's ready orders has its customer in front of them. Whoever marks it ready has not.
+  const [isPickup] = useState(
+    order.state === 'ready' && order.slotStart.date === order.today && order.unreadMessages === 0,
+  );
+  if (order.actions.includes('finalize_order')) return <Weighing order={order} />;
+  if (order.actions.includes('collect_order')) return <Handover order={order} startsFocused={isPickup} />;
+  return (
+    <OrderFrame order={order} footer={<NextStep order={order} />}>
+      <OrderLines order={order} />
+    </OrderFrame>
+  );
+}
+
 export function CounterOrderScreen({ orderId }: ScreenProps<'CounterOrder'>): ReactNode {
-  const { untitled } = useText(orderText);
   const reading = useOrder(orderId, 'shop');
   const order = shownData(reading);
   const { mutate: markSeen } = useOrderWrite('mark_seen', 'shop');
@@ -49,12 +61,5 @@ export function CounterOrderScreen({ orderId }: ScreenProps<'CounterOrder'>): Re
     if (isUnseen) markSeen({ orderId });
   }, [isUnseen, markSeen, orderId]);
 
-  if (!order) return <PendingScreen title={untitled} reading={reading} />;
-  if (order.actions.includes('finalize_order')) return <Weighing order={order} />;
-  if (order.actions.includes('collect_order')) return <Handover order={order} />;
-  return (
-    <OrderFrame order={order} footer={<NextStep order={order} />}>
-      <OrderLines order={order} />
-    </OrderFrame>
-  );
+  return order ? <CurrentStep order={order} /> : <UnreadOrder orderId={orderId} reading={reading} />;
 }

@@ -13,7 +13,7 @@ import { OrderFrame } from './OrderFrame';
 
 const CodeForm = v.object({ pickupCode: SixDigits });
 
-export function Handover({ order }: { order: Order }): ReactNode {
+export function Handover({ order, startsFocused }: { order: Order; startsFocused: boolean }): ReactNode {
   const say = useText(counterText);
   const language = useLanguage();
   const form = useSchemaForm(CodeForm, { pickupCode: '' });
@@ -29,6 +29,7 @@ export function Handover({ order }: { order: Order }): ReactNode {
         name="pickupCode"
         label={say.pickupCode}
         large
+        autoFocus={startsFocused}
         inputMode="numeric"
         autoComplete="off"
         selectTextOnFocus={collect.isError}

@@ -13,6 +13,7 @@ import { ActionButton } from './ActionButton';
 import { ConfirmWeights } from './ConfirmWeights';
 import { OrderFrame } from './OrderFrame';
 import { useScale } from './use-scale';
+import { useWeightFields } from './use-weight-fields';
 import { WeighingLines } from './WeighingLines';
 
 function OpenSupplement({ order }: { order: Order }): ReactNode {
@@ -40,6 +41,9 @@ export function Weighing({ order }: { order: Order }): ReactNode {
   const say = useText(counterText);
   const { euros } = useFormats();
   const scale = useScale(order);
+  // Only for work already begun: a keyboard would hide an order that somebody has come to read.
+  const [isResumed] = useState(order.state === 'preparing' && order.unreadMessages === 0);
+  const fields = useWeightFields(scale, isResumed);
   const finalize = useOrderWrite('finalize_order', 'shop');
   const [step, setStep] = useState<'weighing' | 'incomplete' | 'confirming'>('weighing');
 
@@ -47,8 +51,9 @@ export function Weighing({ order }: { order: Order }): ReactNode {
   const hasNothingNew = hasSupplement && !scale.lines.some((entry) => entry.isChanged);
   const overCents = scale.totalCents - order.coveredCents;
   function review(): void {
-    if (!hasNothingNew)
-      setStep(scale.lines.every((entry) => entry.cents !== null) ? 'confirming' : 'incomplete');
+    if (hasNothingNew) return;
+    setStep(scale.lines.every((entry) => entry.cents !== null) ? 'confirming' : 'incomplete');
+    fields.focusMissing();
   }
 
   const footer = (
@@ -75,8 +80,18 @@ export function Weighing({ order }: { order: Order }): ReactNode {
   return (
     <OrderFrame order={order} footer={footer}>
       {hasSupplement && <OpenSupplement order={order} />}
-      <WeighingLines scale={scale} showsMissing={step === 'incomplete'} onDone={review} />
-      <ActionButton order={order} action="start_preparing" look="outline" label={say.startPreparing} />
+      <WeighingLines
+        scale={scale}
+        showsMissing={step === 'incomplete'}
+        fieldOf={(entry) => fields.propsOf(entry, review)}
+      />
+      <ActionButton
+        order={order}
+        action="start_preparing"
+        look="outline"
+        label={say.startPreparing}
+        onDone={fields.focusMissing}
+      />
       {step === 'confirming' && (
         <ConfirmWeights
           order={order}

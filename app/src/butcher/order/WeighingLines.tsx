@@ -2,14 +2,15 @@ import { counterText } from '@butcher/core/locales/counter';
 import { orderText } from '@butcher/core/locales/order';
 import { describeProblem } from '@butcher/core/locales/problems';
 import Scissors from 'lucide-react-native/icons/scissors';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { BoxContents } from '../../catalog/OfferDetails';
 import { useFormats, useLanguage, useText } from '../../device/language';
 import { Chip } from '../../ui/Choices';
-import { Field, type FieldHandle, type FieldProps } from '../../ui/Field';
+import { Field, type FieldProps } from '../../ui/Field';
 import { Card, Row, Ruled, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
+import { useTextWidth } from '../../ui/text-width';
 import type { Scale, ScaleLine } from './use-scale';
 
 interface WeighingProps {
@@ -28,6 +29,7 @@ function Line({
   const { quoted } = useText(orderText);
   const format = useFormats();
   const language = useLanguage();
+  const textWidth = useTextWidth();
   const [isTyping, setTyping] = useState(false);
   const {
     line,
@@ -55,7 +57,7 @@ function Line({
       {line.note !== null && <Notice tone="warn" glyph={Scissors} text={quoted(line.note)} />}
       {entry.isOvertaken && <Notice tone="bad" text={say.overtaken} />}
       <Row wrap top>
-        <Stack basis={140}>
+        <Stack basis={textWidth(140)}>
           {line.pricingMode === 'weight' && !unavailable && (
             <Field
               {...field}
@@ -90,27 +92,16 @@ function Line({
   );
 }
 
-/** The return key moves to the next weight, and after the last one calls `onDone`. */
-export function WeighingLines({ onDone, ...weighing }: WeighingProps & { onDone: () => void }): ReactNode {
-  const fields = useRef(new Map<string, FieldHandle | null>());
-  const { lines } = weighing.scale;
-  const toWeigh = lines.filter(
-    ({ line, weighing: { unavailable } }) => line.pricingMode === 'weight' && !unavailable,
-  );
-
+export function WeighingLines({
+  fieldOf,
+  ...weighing
+}: WeighingProps & { fieldOf: (entry: ScaleLine) => Partial<FieldProps> }): ReactNode {
   return (
     <Card>
       <Ruled>
-        {lines.map((entry) => {
-          const next = toWeigh[toWeigh.indexOf(entry) + 1];
-          const field: Partial<FieldProps> = {
-            ref: (handle) => void fields.current.set(entry.line.id, handle),
-            enterKeyHint: next ? 'next' : 'done',
-            submitBehavior: next ? 'submit' : 'blurAndSubmit',
-            onSubmitEditing: next ? () => fields.current.get(next.line.id)?.focus() : onDone,
-          };
-          return <Line key={entry.line.id} {...weighing} entry={entry} field={field} />;
-        })}
+        {weighing.scale.lines.map((entry) => (
+          <Line key={entry.line.id} {...weighing} entry={entry} field={fieldOf(entry)} />
+        ))}
       </Ruled>
     </Card>
   );
