@@ -66,21 +66,18 @@ test('a new butcher goes from sign-up, through approval, to a first collected or
   const page = await open(null, '/account');
   await signInByCode(page, world, 'lea@example.com', { name: 'Léa Morel', isButcher: true });
   await expectText(page, 'Your shop is pending approval');
-  await tap(page, 'Set up my shop');
   await describeShop(page);
   await giveHours(page);
   await tap(page, 'Set the pickup slots');
   await tap(page, 'Fill from the opening hours');
   await expect(button(page, /^Friday/)).toContainText('4 orders per 30 min');
 
-  const shopTab = page.getByRole('tab', { name: 'Shop' });
-  await shopTab.click();
-  await tap(page, /^Add products/);
+  await tap(page, 'Next step');
   await tap(page, 'New product');
   await field(page, 'Name').fill('Bavette');
   await field(page, /^Price per kilo/).fill('30');
   await tap(page, 'Save');
-  await shopTab.click();
+  await page.getByRole('tab', { name: 'Shop' }).click();
   await expectText(page, 'All is ready on your side');
 
   const pending = await operate(world, 'List pending shops');

@@ -50,12 +50,20 @@ test('shop day: three lines are weighed and ready in three numbers and three tap
     lines: [grams(shop.beef, 500), grams(shop.pork, 750), pieces(shop.chops, 4)],
   });
   const page = await open(shop.owner, `/counter/orders/${order.id}`, TABLET);
-  await field(page, 'Weight: Bavette').click();
+  await expect(field(page, 'Weight: Bavette')).not.toBeFocused();
+  await tap(page, 'Start preparing');
+  await expect(field(page, 'Weight: Bavette')).toBeFocused();
   await page.keyboard.type('510\n760\n380\n');
   await tap(sheet(page), 'Charge €41.86');
   await tap(page, 'Mark ready');
-  await expect(field(page, 'Customer’s pickup code')).toBeVisible();
+  await expect(field(page, 'Customer’s pickup code')).not.toBeFocused();
   expect(await world.paymentsAt(shop)).toMatchObject([{ captured: 4186 }]);
+
+  await tap(page, 'Back');
+  await tap(page.getByRole('group', { name: 'Ready' }), /Odette Martin/);
+  await expect(field(page, 'Customer’s pickup code')).toBeFocused();
+  await page.keyboard.type(`${order.pickupCode}\n`);
+  await expectText(page, /^Collected$/);
 });
 
 test('shop day: two people on one order never overwrite each other unawares', async ({
@@ -123,5 +131,12 @@ test('shop day: sixty pickups stay readable, are found, totalled and ticketed', 
     await expect(tickets.getByRole('article')).toHaveCount(60);
     await expect(tickets.getByRole('article').nth(19)).toContainText(/<b>Zoé<\/b>.*<i>Tranches<\/i>/s);
     if (size === 'phone') await inspect(await tapToPrint(page, 'Imprimer la liste'), 'cutting-list-printed');
+
+    await tap(page, 'Retour');
+    await expect(page.getByRole('searchbox')).toHaveValue('');
+    await page.context().setOffline(true);
+    await page.getByRole('searchbox').fill('n° 54');
+    await tap(page, /N°\s54 Luc Roy/);
+    await expect(page.getByRole('main')).toContainText(/Bavette500\sg.*retour de la connexion/);
   }
 });

@@ -3,8 +3,11 @@ import { countEn, countFr, defineText } from './text.ts';
 export const boardText = defineText({
   fr: {
     title: 'Commandes',
+    welcome: 'Bienvenue',
     search: 'Numéro ou nom du client',
     nothingFound: 'Aucune commande à ce numéro ou à ce nom.',
+    searching: 'Recherche…',
+    nothingOnBoard: 'Aucune commande en cours ne correspond. Les plus anciennes demandent une connexion.',
     cuttingList: 'Liste de découpe',
     seeNew: (count: number) => `Voir ${countFr(count, 'nouvelle commande', 'nouvelles commandes')}`,
     tapForSound: 'Touchez l’écran pour activer la sonnerie.',
@@ -21,8 +24,11 @@ export const boardText = defineText({
   },
   en: {
     title: 'Orders',
+    welcome: 'Welcome',
     search: 'Number or customer’s name',
     nothingFound: 'No order by that number or name.',
+    searching: 'Searching…',
+    nothingOnBoard: 'No open order matches. Older ones need a connection.',
     cuttingList: 'Cutting list',
     seeNew: (count) => `See ${countEn(count, 'new order')}`,
     tapForSound: 'Touch the screen to turn the ring on.',

@@ -4,7 +4,7 @@ export const proposalText = defineText({
   fr: {
     title: 'Proposition',
     empty: 'Ajoutez des produits du catalogue, ou une ligne libre à prix fixe.',
-    fromCatalog: 'Ajouter du catalogue',
+    fromCatalog: 'Choisir dans le catalogue',
     done: 'Terminé',
     freeLine: 'Ajouter une ligne libre',
     label: 'Désignation',

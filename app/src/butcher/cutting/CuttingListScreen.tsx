@@ -43,7 +43,7 @@ export function CuttingListScreen(): ReactNode {
   const reading = useRead(
     'get_cutting_list',
     { shopId: useWorkplace().shopId, date: chosenDate },
-    { live: true },
+    { live: true, kept: true },
   );
   const list = shownData(reading);
   if (!list) return <PendingScreen title={say.title} reading={reading} />;

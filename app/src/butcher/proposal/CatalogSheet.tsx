@@ -13,6 +13,7 @@ import { SearchField } from '../../ui/SearchField';
 import { Sheet, SHEET_LIST } from '../../ui/Sheet';
 import { Loaded } from '../../ui/states';
 import { Text } from '../../ui/Text';
+import { useTextWidth } from '../../ui/text-width';
 
 interface CatalogSheetProps {
   qrSlug: string;
@@ -25,6 +26,7 @@ export function CatalogSheet({ qrSlug, quantityOf, onChange, onClose }: CatalogS
   const say = useText(proposalText);
   const { search, nothingFound } = useText(storefrontText);
   const format = useFormats();
+  const textWidth = useTextWidth();
   const [query, setQuery] = useState('');
   const matches = matcherFor(query);
   return (
@@ -43,7 +45,7 @@ export function CatalogSheet({ qrSlug, quantityOf, onChange, onClose }: CatalogS
             ListEmptyComponent={<Text color="muted">{nothingFound}</Text>}
             renderItem={({ item }) => (
               <Row wrap gap="s">
-                <Stack gap="none" basis={110}>
+                <Stack gap="none" basis={textWidth(110)}>
                   <Text variant="strong">{item.label}</Text>
                   <Text variant="detail">{format.unitPrice(item)}</Text>
                 </Stack>

@@ -7,7 +7,7 @@ import Store from 'lucide-react-native/icons/store';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
-import { useRead, useWrite } from '../../api/hooks';
+import { useWrite } from '../../api/hooks';
 import { rememberAccount, useAccount } from '../../api/session';
 import { useText } from '../../device/language';
 import { goHome, homeOf } from '../../navigation/navigator';
@@ -21,6 +21,7 @@ import { Failure, Loaded } from '../../ui/states';
 import { PauseSwitch } from './PauseSwitch';
 import { SetUpList } from './SetUpList';
 import { ShopStatusNotice } from './ShopStatusNotice';
+import { useStanding } from './use-standing';
 
 const LINKS = [
   { screen: 'Takings', glyph: ChartColumn, forStaff: false },
@@ -59,7 +60,7 @@ export function ShopHomeScreen(): ReactNode {
   const navigation = useNavigation();
   const { shopId, name, role } = useWorkplace();
   const memberships = useAccount()?.memberships ?? [];
-  const reading = useRead('get_shop_standing', { shopId }, { live: true, kept: true });
+  const reading = useStanding();
   const isOwner = role === 'owner';
   return (
     <Screen title={name || say.unnamed}>
@@ -71,7 +72,7 @@ export function ShopHomeScreen(): ReactNode {
           onChange={chooseWorkplace}
         />
       )}
-      <ShopStatusNotice />
+      <ShopStatusNotice besideRemedies />
       <Loaded reading={reading}>
         {(standing) => (
           <>

@@ -1,6 +1,6 @@
 import type { ShopStanding } from '@butcher/core/contract/shop-settings';
 import { shopStatusText } from '@butcher/core/locales/shop-status';
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useRead, useWrite } from '../../api/hooks';
@@ -9,6 +9,7 @@ import { useWorkplace } from '../../navigation/workplace';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Failure } from '../../ui/states';
+import { useStanding } from './use-standing';
 
 type Reason = keyof typeof shopStatusText.fr.reasons;
 
@@ -46,23 +47,26 @@ function Resume(): ReactNode {
   );
 }
 
+interface ShopStatusNoticeProps {
+  /** The set-up list or the pause switch is just below, so no link leads to them. */
+  besideRemedies?: boolean;
+}
+
 /** Why no new order can come, with the way on. Nothing while orders can. */
-export function ShopStatusNotice(): ReactNode {
+export function ShopStatusNotice({ besideRemedies }: ShopStatusNoticeProps): ReactNode {
   const say = useText(shopStatusText);
   const navigation = useNavigation();
-  // The Shop tab has the set-up list and the pause switch just below.
-  const isShopTab = useRoute().name === 'ShopHome';
-  const { shopId, role } = useWorkplace();
-  const { data: standing } = useRead('get_shop_standing', { shopId }, { live: true, kept: true });
+  const { role } = useWorkplace();
+  const { data: standing } = useStanding();
   const reason = standing && reasonForNoOrders(standing);
   if (!reason) return null;
 
   const canSetUp = role === 'owner' && reason !== 'suspended' && standing.stepsLeft.length > 0;
   function wayOn(): ReactNode {
-    if (reason === 'paused') return !isShopTab && <Resume />;
+    if (reason === 'paused') return !besideRemedies && <Resume />;
     if (!canSetUp) return reason !== 'noSlots' && <ContactOperator />;
     const showShopTab = (): void => navigation.navigate('Counter', { screen: 'ShopHome' });
-    return !isShopTab && <Button label={say.setUp} look="link" onPress={showShopTab} />;
+    return !besideRemedies && <Button label={say.setUp} look="link" onPress={showShopTab} />;
   }
   return (
     <Notice tone={reason === 'suspended' ? 'bad' : 'warn'} text={say.reasons[reason]}>

@@ -16,6 +16,7 @@ import { Badge, Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Failure, Loaded } from '../../ui/states';
 import { Text } from '../../ui/Text';
+import { useTextWidth } from '../../ui/text-width';
 import { showToast } from '../../ui/toasts';
 
 const InvitationForm = v.object({ email: Email });
@@ -67,11 +68,12 @@ interface PersonProps {
 function Person({ name, detail, email, question }: PersonProps): ReactNode {
   const say = useText(staffText);
   const { shopId } = useWorkplace();
+  const textWidth = useTextWidth();
   const remove = useWrite('remove_staff');
   return (
     <>
       <Row wrap gap="s">
-        <Stack gap="none" basis={190}>
+        <Stack gap="none" basis={textWidth(190)}>
           <Text variant="strong">{name}</Text>
           <Text variant="detail">{detail}</Text>
         </Stack>

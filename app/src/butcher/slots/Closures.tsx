@@ -11,6 +11,7 @@ import { Card, Row, Ruled, Stack } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { Failure } from '../../ui/states';
 import { Text } from '../../ui/Text';
+import { useTextWidth } from '../../ui/text-width';
 import { Calendar } from './Calendar';
 import { useScheduleWrite } from './use-schedule';
 
@@ -39,7 +40,6 @@ function ClosureSheet({ schedule, onClose }: { schedule: ShopSchedule; onClose: 
       onClose={onClose}
       footer={
         <>
-          {' '}
           <Failure error={close.error} />
           <Button
             label={isRange ? say.closeDays : say.closeDay}
@@ -70,6 +70,7 @@ export function Closures({ schedule }: { schedule: ShopSchedule }): ReactNode {
   const say = useText(scheduleText).closures;
   const inWords = useClosureWords();
   const { shopId, role } = useWorkplace();
+  const textWidth = useTextWidth();
   const [isAdding, setAdding] = useState(false);
   const reopen = useScheduleWrite('reopen_dates');
   return (
@@ -79,7 +80,7 @@ export function Closures({ schedule }: { schedule: ShopSchedule }): ReactNode {
         <Ruled>
           {schedule.closures.map((closure) => (
             <Row key={closure.from} wrap gap="s">
-              <Stack basis={180}>
+              <Stack basis={textWidth(180)}>
                 <Text variant="strong">{capitalize(inWords(closure))}</Text>
               </Stack>
               {role === 'owner' && (

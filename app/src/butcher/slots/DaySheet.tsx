@@ -9,7 +9,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { useWindowDimensions } from 'react-native';
 import * as v from 'valibot';
 import { useFormats, useText } from '../../device/language';
 import { Button, IconButton } from '../../ui/Button';
@@ -19,8 +18,8 @@ import { Row, Ruled, Stack } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { Failure } from '../../ui/states';
 import { Text } from '../../ui/Text';
+import { useTextWidth } from '../../ui/text-width';
 import { space } from '../../ui/theme';
-import { textSize } from '../../ui/typeface';
 import { OtherDays } from './OtherDays';
 import { TypedPace, type Pace, type Period } from './periods';
 import { SlotLength } from './SlotLength';
@@ -60,7 +59,7 @@ export function DaySheet({
   const say = useText(scheduleText).day;
   const format = useFormats();
   const common = useText(commonText);
-  const timeWidth = textSize(100 * useWindowDimensions().fontScale);
+  const timeWidth = useTextWidth()(100);
   const [isLeaving, setLeaving] = useState(false);
   const [otherDays, setOtherDays] = useState<number[]>([]);
   const asTyped = ({ start, end, capacity, ...rest }: Period): v.InferInput<typeof TypedPeriod> => ({

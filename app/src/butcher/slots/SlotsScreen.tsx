@@ -9,6 +9,8 @@ import { Screen } from '../../ui/Screen';
 import { Segments } from '../../ui/Segments';
 import { Loaded } from '../../ui/states';
 import { Heading } from '../../ui/Text';
+import { NextSetUpStep } from '../shop/SetUpList';
+import { useStanding } from '../shop/use-standing';
 import { Closures } from './Closures';
 import { SlotWeek } from './SlotWeek';
 import { StrandedBookings } from './StrandedBookings';
@@ -51,8 +53,10 @@ function WeekAndClosures({ schedule }: { schedule: ShopSchedule }): ReactNode {
 export function SlotsScreen(): ReactNode {
   const say = useText(scheduleText).slots;
   const { role } = useWorkplace();
+  const stepsLeft = useStanding().data?.stepsLeft ?? [];
+  const nextStep = role === 'owner' && !stepsLeft.includes('slots') && stepsLeft[0];
   return (
-    <Screen title={say.title} wide={useIsTablet()}>
+    <Screen title={say.title} wide={useIsTablet()} footer={nextStep && <NextSetUpStep step={nextStep} />}>
       <Loaded reading={useSchedule()}>
         {(schedule) => (
           <>

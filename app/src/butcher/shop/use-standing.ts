@@ -1,0 +1,7 @@
+import type { ShopStanding } from '@butcher/core/contract/shop-settings';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useRead } from '../../api/hooks';
+import { useWorkplace } from '../../navigation/workplace';
+
+export const useStanding = (): UseQueryResult<ShopStanding> =>
+  useRead('get_shop_standing', { shopId: useWorkplace().shopId }, { live: true, kept: true });
