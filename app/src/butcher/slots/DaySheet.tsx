@@ -12,7 +12,6 @@ import { useFieldArray } from 'react-hook-form';
 import * as v from 'valibot';
 import { useFormats, useText } from '../../device/language';
 import { Button, IconButton } from '../../ui/Button';
-import { ConfirmSheet } from '../../ui/confirm';
 import { FormField, useSchemaForm } from '../../ui/form';
 import { Row, Ruled, Stack } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
@@ -82,6 +81,18 @@ export function DaySheet({
     submit((day) => onSave([weekday, ...otherDays], day.periods))();
   }
 
+  // In the same sheet: iOS cannot close two stacked ones at once.
+  if (isLeaving) {
+    return (
+      <Sheet title={common.leaveUnsaved.title} onClose={() => setLeaving(false)}>
+        <Text>{common.leaveUnsaved.text}</Text>
+        <Stack gap="s">
+          <Button label={common.leaveUnsaved.confirm} onPress={onClose} />
+          <Button label={common.goBack} look="quiet" onPress={() => setLeaving(false)} />
+        </Stack>
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       title={capitalize(format.weekday(weekday))}
@@ -136,9 +147,6 @@ export function DaySheet({
         <Button label={say.add} look="outline" glyph={Plus} onPress={() => append(blank)} />
       )}
       <OtherDays weekday={weekday} chosen={otherDays} onChange={setOtherDays} />
-      {isLeaving && (
-        <ConfirmSheet question={common.leaveUnsaved} onConfirm={onClose} onClose={() => setLeaving(false)} />
-      )}
     </Sheet>
   );
 }
