@@ -1,8 +1,8 @@
 import { onDemand, type Screens } from '../../navigation/screens';
 
 export const boardScreens = {
-  Board: onDemand(async () => (await import('./BoardScreen')).BoardScreen),
-  CounterOrder: onDemand(async () => (await import('../order/CounterOrderScreen')).CounterOrderScreen),
-  Proposal: onDemand(async () => (await import('../proposal/ProposalScreen')).ProposalScreen),
-  CuttingList: onDemand(async () => (await import('../cutting/CuttingListScreen')).CuttingListScreen),
+  Board: onDemand(async () => (await import('../on-demand')).BoardScreen),
+  CounterOrder: onDemand(async () => (await import('../on-demand')).CounterOrderScreen),
+  Proposal: onDemand(async () => (await import('../on-demand')).ProposalScreen),
+  CuttingList: onDemand(async () => (await import('../on-demand')).CuttingListScreen),
 } satisfies Partial<Screens>;

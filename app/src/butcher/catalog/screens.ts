@@ -1,8 +1,8 @@
 import { onDemand, type Screens } from '../../navigation/screens';
 
 export const catalogScreens = {
-  Catalog: onDemand(async () => (await import('./all-screens')).CatalogScreen),
-  ProductEditor: onDemand(async () => (await import('./all-screens')).ProductEditorScreen),
-  BoxEditor: onDemand(async () => (await import('./all-screens')).BoxEditorScreen),
-  PriceListImport: onDemand(async () => (await import('./all-screens')).PriceListImportScreen),
+  Catalog: onDemand(async () => (await import('../on-demand')).CatalogScreen),
+  ProductEditor: onDemand(async () => (await import('../on-demand')).ProductEditorScreen),
+  BoxEditor: onDemand(async () => (await import('../on-demand')).BoxEditorScreen),
+  PriceListImport: onDemand(async () => (await import('../on-demand')).PriceListImportScreen),
 } satisfies Partial<Screens>;
