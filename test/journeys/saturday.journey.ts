@@ -1,12 +1,16 @@
+import { holdFor } from '@butcher/core/rules/pricing';
 import { expect } from '@playwright/test';
 import { button, expectText, field, heading, sheet, tap } from '../support/gestures.ts';
 import { inspect, TABLET, test } from '../support/journey.ts';
 import {
+  about,
+  enterCard,
   freeSlots,
   grams,
   makeReady,
   pieces,
   placeOrder,
+  propose,
   sendRequest,
   weightsOf,
 } from '../support/ordering.ts';
@@ -38,6 +42,20 @@ test('shop day: the board rings for a new order until somebody has seen it', asy
   const ringsWhenSeen = rings;
   await page.clock.runFor(20_000);
   expect(rings).toBe(ringsWhenSeen);
+
+  await test.step('and for a proposal that is paid while its screen was left open', async () => {
+    const proposal = await propose(shop, await sendRequest(customer, shop));
+    const opened = page.waitForResponse('/api/mark_seen');
+    await tap(page, /Proposal pending/);
+    await opened;
+    const accepted = await customer.call('accept_proposal', about(proposal));
+    const payment = await enterCard(customer, shop, holdFor(accepted.estimateCents));
+    await customer.call('pay_order', { ...about(accepted), payment });
+    await expect.poll(() => rings).toBeGreaterThan(ringsWhenSeen);
+    await expectText(page, 'Confirm the weights');
+    await tap(page, 'Seen');
+    await expect(button(page, 'Seen')).toBeHidden();
+  });
 });
 
 test('shop day: three lines are weighed and ready in three numbers and three taps', async ({

@@ -1,8 +1,9 @@
 import type { Order } from '@butcher/core/contract/orders';
 import { counterText } from '@butcher/core/locales/counter';
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useOrder, useOrderWrite } from '../../api/orders';
+import { useIsInFront } from '../../device/in-front';
 import { useText } from '../../device/language';
 import type { ScreenProps } from '../../navigation/routes';
 import { OrderLines } from '../../order-parts/OrderLines';
@@ -55,11 +56,15 @@ function CurrentStep({ order }: { order: Order }): ReactNode {
 export function CounterOrderScreen({ orderId }: ScreenProps<'CounterOrder'>): ReactNode {
   const reading = useOrder(orderId, 'shop');
   const order = shownData(reading);
-  const { mutate: markSeen } = useOrderWrite('mark_seen', 'shop');
-  const isUnseen = order?.seen === false;
-  useEffect(() => {
-    if (isUnseen) markSeen({ orderId });
-  }, [isUnseen, markSeen, orderId]);
+  const isInFront = useIsInFront();
+  const { mutate: markSeen, isIdle, isPending } = useOrderWrite('mark_seen', 'shop');
+  // Only on coming to the order: news that reaches a screen left open must still ring.
+  useFocusEffect(
+    useCallback(() => {
+      if (isInFront) markSeen({ orderId });
+    }, [isInFront, markSeen, orderId]),
+  );
 
-  return order ? <CurrentStep order={order} /> : <UnreadOrder orderId={orderId} reading={reading} />;
+  if (!order) return <UnreadOrder orderId={orderId} reading={reading} />;
+  return <CurrentStep order={{ ...order, seen: order.seen || isIdle || isPending }} />;
 }

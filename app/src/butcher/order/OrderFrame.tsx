@@ -8,6 +8,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactNode } from 'react';
+import { useOrderWrite } from '../../api/orders';
 import { useFormats, useLanguage, useText } from '../../device/language';
 import { OrderLinks } from '../../order-parts/OrderLinks';
 import { RequestCard } from '../../order-parts/RequestCard';
@@ -15,13 +16,32 @@ import { Timeline } from '../../order-parts/Timeline';
 import { CallButton } from '../../storefront/Seller';
 import { Button } from '../../ui/Button';
 import { Row, Stack, TwoPanes } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
 import { Fact } from '../../ui/rows';
 import { Screen } from '../../ui/Screen';
+import { Failure } from '../../ui/states';
 import { showToast } from '../../ui/toasts';
 import { printTickets } from '../cutting/printouts';
 import { ActionButton } from './ActionButton';
 import { GivingBack } from './GivingBack';
 import { StatusBadges } from './StatusBadges';
+
+function News({ orderId }: { orderId: string }): ReactNode {
+  const say = useText(counterText);
+  const seeing = useOrderWrite('mark_seen', 'shop');
+  return (
+    <Notice tone="bad" glyph={Bell} text={say.hasNews}>
+      <Failure error={seeing.error} />
+      <Button
+        label={say.seen}
+        look="outline"
+        writes
+        busy={seeing.isPending}
+        onPress={() => seeing.mutate({ orderId })}
+      />
+    </Notice>
+  );
+}
 
 /** What the order screen shows at every step. Its children are the step's own work. */
 export function OrderFrame({
@@ -77,8 +97,11 @@ export function OrderFrame({
       footer={footer}
     >
       <TwoPanes aside={aside}>
+        {!order.seen && <News orderId={order.id} />}
         <Row wrap spread gap="s">
-          <Fact glyph={Clock} strong text={capitalize(format.moment(order.slotStart, order.today))} />
+          <Stack style={{ maxWidth: '100%' }}>
+            <Fact glyph={Clock} strong text={capitalize(format.moment(order.slotStart, order.today))} />
+          </Stack>
           <StatusBadges order={order} />
         </Row>
         <RequestCard order={order} />
