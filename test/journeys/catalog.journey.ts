@@ -130,6 +130,7 @@ test('accessibility: the catalog and its editors', async ({ open, shop, customer
   await tap(page, 'Remettre en vente');
   await expect(row(page, 'Bavette')).not.toContainText('Masqué');
 
+  await page.getByRole('tab', { name: /Colis/ }).click();
   await tap(page, 'Nouveau colis');
   await field(page, 'Nom').fill('Colis raclette');
   await field(page, 'Prix par personne, TTC').fill('7,5');

@@ -4,7 +4,7 @@ export const boardText = defineText({
   fr: {
     title: 'Commandes',
     welcome: 'Bienvenue',
-    search: 'Numéro ou nom du client',
+    search: 'Nom ou numéro',
     nothingFound: 'Aucune commande à ce numéro ou à ce nom.',
     searching: 'Recherche…',
     nothingOnBoard: 'Aucune commande en cours ne correspond. Les plus anciennes demandent une connexion.',
@@ -25,7 +25,7 @@ export const boardText = defineText({
   en: {
     title: 'Orders',
     welcome: 'Welcome',
-    search: 'Number or customer’s name',
+    search: 'Name or number',
     nothingFound: 'No order by that number or name.',
     searching: 'Searching…',
     nothingOnBoard: 'No open order matches. Older ones need a connection.',

@@ -13,7 +13,7 @@ export const shopHomeText = defineText({
     nextStep: 'Étape suivante',
     allSet: 'Tout est prêt de votre côté. La boutique ouvrira dès que nous l’aurons validée.',
     pause: 'Mettre les commandes en pause',
-    pauseDetail: 'Aucune nouvelle commande n’arrive. Celles déjà passées sont maintenues.',
+    pauseDetail: 'Celles déjà passées sont maintenues.',
     links: {
       ShopProfile: 'Fiche de la boutique',
       OpeningHours: 'Horaires d’ouverture',
@@ -41,7 +41,7 @@ export const shopHomeText = defineText({
     nextStep: 'Next step',
     allSet: 'All is ready on your side. The shop opens as soon as we have approved it.',
     pause: 'Pause new orders',
-    pauseDetail: 'No new order comes in. Those already placed stand.',
+    pauseDetail: 'Those already placed stand.',
     links: {
       ShopProfile: 'Shop profile',
       OpeningHours: 'Opening hours',

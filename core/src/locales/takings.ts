@@ -10,7 +10,7 @@ export const takingsText = defineText({
     title: 'Recettes',
     ownerOnly: 'Les recettes sont réservées au responsable de la boucherie.',
     period: 'Période',
-    periods: { today: 'Aujourd’hui', week: 'Cette semaine', month: 'Ce mois-ci', earlier: 'Un autre mois' },
+    periods: { today: 'Ce jour', week: 'Cette semaine', month: 'Ce mois', earlier: 'Un autre mois' },
     month: monthIn('fr-FR'),
     span: (first: string, last: string) => `Du ${first} au ${last}`,
     taken: 'Encaissé',

@@ -23,8 +23,13 @@ const print = (title: string, body: Html | Html[], language: Language): Promise<
               sans-serif;
           }
           h1,
+          h2,
           p {
             margin: 0 0 2mm;
+          }
+          h2 {
+            font-size: 15pt;
+            overflow-wrap: anywhere;
           }
           table {
             width: 100%;
@@ -110,7 +115,8 @@ export function printTickets(orders: OrderToCut[], language: Language): Promise<
     (order) =>
       html`<article>
         <p>${order.shop.name}</p>
-        <h1>${orderText[language].number(order.number)}<br />${order.customerName}</h1>
+        <h1>${orderText[language].number(order.number)}</h1>
+        <h2>${order.customerName}</h2>
         <p><b>${capitalize(formats[language].moment(order.slotStart))}</b></p>
         <table>
           ${order.lines.map((line) => ticketRowOf(line, language))}

@@ -20,7 +20,7 @@ export function StatusBadges({ order }: { order: OrderSummary }): ReactNode {
   const say = useText(counterText);
   const status = statusOf(order);
   return (
-    <Row wrap gap="xs">
+    <Row wrap gap="xs" style={{ maxWidth: '100%' }}>
       {!order.seen && <Badge tone="bad" glyph={BellRing} text={say.isNew} />}
       <Badge tone={TONES[status]} text={say.statuses[status]} />
       {order.late && <Badge tone="bad" text={say.late} />}

@@ -41,6 +41,12 @@ function Line({
     isTyping && !showsMissing
       ? undefined
       : (entry.problem ?? (showsMissing && cents === null ? { rule: 'required' as const } : undefined));
+  const isWeighed = line.pricingMode === 'weight';
+  const ordered = (
+    <Text>
+      <Text variant="strong">{format.ordered(line)}</Text> · {format.unitPrice(line)}
+    </Text>
+  );
 
   return (
     <Stack gap="s">
@@ -50,15 +56,14 @@ function Line({
         </Text>
         {cents !== null && <Text variant="figure">{format.euros(cents)}</Text>}
       </Row>
-      <Text>
-        <Text variant="strong">{format.ordered(line)}</Text> · {format.unitPrice(line)}
-      </Text>
+      {isWeighed && ordered}
       <BoxContents contents={line.contents} guests={line.qty} />
       {line.note !== null && <Notice tone="warn" glyph={Scissors} text={quoted(line.note)} />}
       {entry.isOvertaken && <Notice tone="bad" text={say.overtaken} />}
-      <Row wrap top>
+      <Row wrap top={isWeighed}>
         <Stack basis={textWidth(140)}>
-          {line.pricingMode === 'weight' && !unavailable && (
+          {!isWeighed && ordered}
+          {isWeighed && !unavailable && (
             <Field
               {...field}
               label={say.weightOf(line.label)}

@@ -16,37 +16,30 @@ import { SlotWeek } from './SlotWeek';
 import { StrandedBookings } from './StrandedBookings';
 import { useSchedule } from './use-schedule';
 
+/** One tree for both widths, so that turning a tablet keeps an open sheet and what is typed in it. */
 function WeekAndClosures({ schedule }: { schedule: ShopSchedule }): ReactNode {
   const say = useText(scheduleText);
+  const isTablet = useIsTablet();
   const [part, setPart] = useState<'week' | 'closures'>('week');
-  const parts = { week: <SlotWeek schedule={schedule} />, closures: <Closures schedule={schedule} /> };
-  if (useIsTablet()) {
-    const aside = (
-      <>
-        <Heading>{say.closures.title}</Heading>
-        {parts.closures}
-      </>
-    );
-    return (
-      <TwoPanes aside={aside}>
-        <Heading>{say.slots.week}</Heading>
-        {parts.week}
-      </TwoPanes>
-    );
-  }
-  return (
+  const options = [
+    { value: 'week', label: say.slots.week },
+    { value: 'closures', label: say.closures.title },
+  ] as const;
+  const aside = (
     <>
-      <Segments
-        label={say.slots.title}
-        options={[
-          { value: 'week', label: say.slots.week },
-          { value: 'closures', label: say.closures.title },
-        ]}
-        value={part}
-        onChange={setPart}
-      />
-      {parts[part]}
+      {isTablet && <Heading>{say.closures.title}</Heading>}
+      {(isTablet || part === 'closures') && <Closures schedule={schedule} />}
     </>
+  );
+  return (
+    <TwoPanes aside={aside}>
+      {isTablet ? (
+        <Heading>{say.slots.week}</Heading>
+      ) : (
+        <Segments label={say.slots.title} options={options} value={part} onChange={setPart} />
+      )}
+      {(isTablet || part === 'week') && <SlotWeek schedule={schedule} />}
+    </TwoPanes>
   );
 }
 

@@ -54,7 +54,7 @@ export const CatalogRow = memo(function CatalogRow({
   return (
     <Stack gap="s" role="group" aria-label={entry.name} style={styles.row}>
       <Row wrap top gap="s">
-        <Stack basis={textWidth(520)} style={styles.name}>
+        <Stack basis={textWidth(300)} style={styles.name}>
           <Tappable onPress={edit}>
             <Row>
               <Picture
@@ -78,12 +78,14 @@ export const CatalogRow = memo(function CatalogRow({
             </Row>
           </Tappable>
         </Stack>
-        <Stack basis={textWidth(152)}>
-          <PriceField id={entry.id} offer={offer} />
-        </Stack>
-        <Stack basis={textWidth(168)} style={styles.availability}>
-          <Availability entry={entry} today={today} />
-        </Stack>
+        <Row wrap top gap="s" basis={textWidth(328)}>
+          <Stack basis={textWidth(152)}>
+            <PriceField id={entry.id} offer={offer} />
+          </Stack>
+          <Stack basis={textWidth(168)} style={styles.availability}>
+            <Availability entry={entry} today={today} />
+          </Stack>
+        </Row>
       </Row>
       {ownLines.length > 0 && <TouchedOrders lines={ownLines} today={today} />}
     </Stack>

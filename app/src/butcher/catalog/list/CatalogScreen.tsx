@@ -5,6 +5,7 @@ import { matcherFor } from '@butcher/core/rules/search';
 import { useNavigation } from '@react-navigation/native';
 import Beef from 'lucide-react-native/icons/beef';
 import FileUp from 'lucide-react-native/icons/file-up';
+import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useEffect, useMemo, type ReactNode } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
@@ -12,7 +13,7 @@ import { useRead } from '../../../api/hooks';
 import { useText } from '../../../device/language';
 import { useWorkplace } from '../../../navigation/workplace';
 import { Button, IconButton } from '../../../ui/Button';
-import { Row, Stack, useIsTablet } from '../../../ui/layout';
+import { Stack, useIsTablet } from '../../../ui/layout';
 import { Screen, SCREEN_LIST } from '../../../ui/Screen';
 import { SearchField } from '../../../ui/SearchField';
 import { Segments } from '../../../ui/Segments';
@@ -21,7 +22,15 @@ import { searchCatalog, showSection, useCatalogView } from '../catalog-view';
 import { CatalogRow } from './CatalogRow';
 import { sectionOf, type Catalog } from './entries';
 
-const styles = StyleSheet.create({ fullWidth: { maxWidth: '100%' }, grow: { flexGrow: 1 } });
+const styles = StyleSheet.create({ fullWidth: { maxWidth: '100%' } });
+
+function NewBox(): ReactNode {
+  const navigation = useNavigation();
+  const { newBox } = useText(catalogListText);
+  return (
+    <Button label={newBox} look="outline" glyph={Plus} onPress={() => navigation.navigate('BoxEditor')} />
+  );
+}
 
 function CatalogList({ today, products, boxes }: Catalog): ReactNode {
   const say = useText(catalogListText);
@@ -53,7 +62,7 @@ function CatalogList({ today, products, boxes }: Catalog): ReactNode {
       )}
       ListHeaderComponent={
         <Stack gap="s">
-          <Failure error={soldOut.error} />
+          {entries.some(({ soldOutOn }) => soldOutOn === today) && <Failure error={soldOut.error} />}
           <SearchField label={say.search} value={query} onChangeText={searchCatalog} />
           {!sought && (
             <Segments
@@ -67,6 +76,7 @@ function CatalogList({ today, products, boxes }: Catalog): ReactNode {
               onChange={showSection}
             />
           )}
+          {!sought && section === 'gift' && <NewBox />}
         </Stack>
       }
       ListEmptyComponent={
@@ -92,21 +102,7 @@ export function CatalogScreen(): ReactNode {
       wide
       scrolls={false}
       actions={isTablet ? <Button {...importing} look="quiet" /> : <IconButton {...importing} />}
-      footer={
-        <Row wrap gap="s">
-          <Button
-            label={say.newBox}
-            look="quiet"
-            style={styles.grow}
-            onPress={() => navigation.navigate('BoxEditor')}
-          />
-          <Button
-            label={say.newProduct}
-            style={styles.grow}
-            onPress={() => navigation.navigate('ProductEditor')}
-          />
-        </Row>
-      }
+      footer={<Button label={say.newProduct} onPress={() => navigation.navigate('ProductEditor')} />}
     >
       <Loaded reading={reading}>
         {(catalog) =>
@@ -116,6 +112,7 @@ export function CatalogScreen(): ReactNode {
             <ScrollView {...SCREEN_LIST}>
               <Empty glyph={Beef} {...say.empty}>
                 <Button {...importing} look="outline" />
+                <NewBox />
               </Empty>
             </ScrollView>
           )
