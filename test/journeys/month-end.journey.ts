@@ -30,7 +30,7 @@ test('shop day: month end, from a receipt to the accountant’s file', async ({
   await tap(staff, /^Credit note no.\s1/);
   await expectText(staff, 'Refund on receipt no. 1');
   await staff.goto('/counter/shop/takings');
-  await expectText(staff, 'Only the shop’s owner sees the takings.');
+  await expectText(staff, 'This page is for the shop’s owner only.');
 
   world.clock.set('2027-02-01T08:00:00Z');
   const owner = await open(shop.owner, '/counter/shop/takings');

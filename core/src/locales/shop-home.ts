@@ -22,6 +22,7 @@ export const shopHomeText = defineText({
       Takings: 'Recettes',
       CounterAccount: 'Mon compte',
     },
+    ownerOnly: 'Cette page est réservée au responsable de la boutique.',
     myShops: 'Mes boutiques',
     leave: {
       title: 'Quitter l’équipe ?',
@@ -50,6 +51,7 @@ export const shopHomeText = defineText({
       Takings: 'Takings',
       CounterAccount: 'My account',
     },
+    ownerOnly: 'This page is for the shop’s owner only.',
     myShops: 'My shops',
     leave: {
       title: 'Leave the team?',

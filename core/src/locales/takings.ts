@@ -8,7 +8,6 @@ const monthIn =
 export const takingsText = defineText({
   fr: {
     title: 'Recettes',
-    ownerOnly: 'Les recettes sont réservées au responsable de la boucherie.',
     period: 'Période',
     periods: { today: 'Ce jour', week: 'Cette semaine', month: 'Ce mois', earlier: 'Un autre mois' },
     month: monthIn('fr-FR'),
@@ -31,7 +30,6 @@ export const takingsText = defineText({
   },
   en: {
     title: 'Takings',
-    ownerOnly: 'Only the shop’s owner sees the takings.',
     period: 'Period',
     periods: { today: 'Today', week: 'This week', month: 'This month', earlier: 'Another month' },
     month: monthIn('en-GB'),

@@ -20,6 +20,7 @@ import { PendingScreen, Screen } from '../../ui/Screen';
 import { Failure, shownData } from '../../ui/states';
 import { Heading, Text } from '../../ui/Text';
 import { showToast } from '../../ui/toasts';
+import { forOwner } from './for-owner';
 import { PinField } from './PinField';
 
 const TypedProfile = v.object({
@@ -121,7 +122,7 @@ function ProfileForm({ profile }: { profile: ShopProfile }): ReactNode {
   );
 }
 
-export function ShopProfileScreen(): ReactNode {
+function CurrentProfile(): ReactNode {
   const say = useText(shopProfileText);
   const { shopId } = useWorkplace();
   // Never from the cache: a form that started from an old profile would save it back.
@@ -129,3 +130,5 @@ export function ShopProfileScreen(): ReactNode {
   const profile = shownData(reading);
   return profile ? <ProfileForm profile={profile} /> : <PendingScreen title={say.title} reading={reading} />;
 }
+
+export const ShopProfileScreen = forOwner('ShopProfile', CurrentProfile);

@@ -18,6 +18,7 @@ import { Failure, Loaded } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { useTextWidth } from '../../ui/text-width';
 import { showToast } from '../../ui/toasts';
+import { forOwner } from './for-owner';
 
 const InvitationForm = v.object({ email: Email });
 
@@ -129,7 +130,7 @@ function Staff({ members, invitedEmails }: Team): ReactNode {
   );
 }
 
-export function StaffScreen(): ReactNode {
+function ShopTeam(): ReactNode {
   const { shopId } = useWorkplace();
   return (
     <Screen title={useText(staffText).title}>
@@ -137,3 +138,5 @@ export function StaffScreen(): ReactNode {
     </Screen>
   );
 }
+
+export const StaffScreen = forOwner('Staff', ShopTeam);

@@ -1,17 +1,18 @@
 import { takingsText } from '@butcher/core/locales/takings';
-import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { useRead } from '../../api/hooks';
 import { useText } from '../../device/language';
 import { useWorkplace } from '../../navigation/workplace';
 import { Screen } from '../../ui/Screen';
-import { Empty, Loaded, shownData } from '../../ui/states';
+import { Loaded, shownData } from '../../ui/states';
+import { forOwner } from '../shop/for-owner';
 import { ExportButton } from './ExportButton';
 import { Figures } from './Figures';
 import { PeriodChoice } from './PeriodChoice';
 
-function OwnersTakings({ shopId }: { shopId: string }): ReactNode {
+function ShopTakings(): ReactNode {
   const say = useText(takingsText);
+  const { shopId } = useWorkplace();
   const [period, setPeriod] = useState('month');
   const reading = useRead('get_takings', { shopId, period });
   // From the first period shown, so that the choices hold still while another loads.
@@ -25,13 +26,4 @@ function OwnersTakings({ shopId }: { shopId: string }): ReactNode {
   );
 }
 
-export function TakingsScreen(): ReactNode {
-  const say = useText(takingsText);
-  const { shopId, role } = useWorkplace();
-  if (role === 'owner') return <OwnersTakings shopId={shopId} />;
-  return (
-    <Screen title={say.title}>
-      <Empty glyph={Lock} title={say.ownerOnly} />
-    </Screen>
-  );
-}
+export const TakingsScreen = forOwner('Takings', ShopTakings);

@@ -1,0 +1,20 @@
+import { shopHomeText } from '@butcher/core/locales/shop-home';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ComponentType, ReactNode } from 'react';
+import { useText } from '../../device/language';
+import { useWorkplace } from '../../navigation/workplace';
+import { Screen } from '../../ui/Screen';
+import { Empty } from '../../ui/states';
+
+/** Staff who follow a link to this screen are told whose it is, rather than shown the server's refusal. */
+export function forOwner(name: keyof typeof shopHomeText.fr.links, Content: ComponentType): ComponentType {
+  return function OwnerOnly(): ReactNode {
+    const say = useText(shopHomeText);
+    if (useWorkplace().role === 'owner') return <Content />;
+    return (
+      <Screen title={say.links[name]}>
+        <Empty glyph={Lock} title={say.ownerOnly} />
+      </Screen>
+    );
+  };
+}
