@@ -48,10 +48,11 @@ test('shop day: the board rings for a new order until somebody has seen it', asy
     const opened = page.waitForResponse('/api/mark_seen');
     await tap(page, /Proposal pending/);
     await opened;
-    const accepted = await customer.call('accept_proposal', about(proposal));
-    const payment = await enterCard(customer, shop, holdFor(accepted.estimateCents));
-    await customer.call('pay_order', { ...about(accepted), payment });
-    await expect.poll(() => rings).toBeGreaterThan(ringsWhenSeen);
+    await customer.call('accept_proposal', { ...about(proposal), estimateCents: proposal.estimateCents });
+    const payment = await enterCard(customer, shop, holdFor(proposal.estimateCents));
+    const ringsBeforePayment = rings;
+    await customer.call('pay_order', { orderId: proposal.id, payment });
+    await expect.poll(() => rings).toBeGreaterThan(ringsBeforePayment);
     await expectText(page, 'Confirm the weights');
     await tap(page, 'Seen');
     await expect(button(page, 'Seen')).toBeHidden();

@@ -18,17 +18,27 @@ const styles = StyleSheet.create({
   columns: { alignItems: 'stretch' },
 });
 
-interface LayoutProps {
+interface BoardOrdersProps {
   board: Board;
+  /** Shown where there is room for it: on a tablet. */
+  besideSearch: ReactNode;
+}
+
+interface LayoutProps extends BoardOrdersProps {
   search: OrderSearch;
 }
 
-function SideBySide({ board, search: { field, found } }: LayoutProps): ReactNode {
+function SideBySide({ board, besideSearch, search: { field, found } }: LayoutProps): ReactNode {
   const { columns } = useText(boardText);
   return (
     <>
       <ShopStatusNotice />
-      <SearchField {...field} />
+      <Row gap="l">
+        <Stack fill>
+          <SearchField {...field} />
+        </Stack>
+        {besideSearch}
+      </Row>
       {found ? (
         <Cards {...found} today={board.today} across={COLUMN_NAMES.length} />
       ) : (
@@ -72,12 +82,12 @@ function OneAtATime({ board, search: { field, found } }: LayoutProps): ReactNode
   return <Cards {...list} today={board.today} across={across} header={header} />;
 }
 
-export function BoardOrders({ board }: { board: Board }): ReactNode {
-  const search = useOrderSearch(board);
+export function BoardOrders(props: BoardOrdersProps): ReactNode {
+  const search = useOrderSearch(props.board);
   const Layout = useIsTablet() ? SideBySide : OneAtATime;
   return (
     <Stack fill style={styles.board}>
-      <Layout board={board} search={search} />
+      <Layout {...props} search={search} />
     </Stack>
   );
 }

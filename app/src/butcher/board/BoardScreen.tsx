@@ -55,14 +55,13 @@ export function BoardScreen(): ReactNode {
   } satisfies ButtonProps;
   const actions = (
     <>
-      {isTablet && seeNew}
       {isTablet ? <Button {...cuttingList} look="quiet" /> : <IconButton {...cuttingList} />}
       <NotificationsButton />
     </>
   );
   return (
     <Screen title={say.title} actions={actions} footer={!isTablet && seeNew} wide scrolls={false}>
-      <Loaded reading={reading}>{(board) => <BoardOrders board={board} />}</Loaded>
+      <Loaded reading={reading}>{(board) => <BoardOrders board={board} besideSearch={seeNew} />}</Loaded>
       {/* Last, so that nothing moves under the finger that makes it go. */}
       {needsTapForSound && <Notice tone="warn" glyph={BellRing} text={say.tapForSound} />}
     </Screen>

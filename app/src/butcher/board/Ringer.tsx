@@ -8,20 +8,22 @@ const RING_EVERY_MS = 15_000;
 
 /** Rings, on any of the shop's screens, for as long as an order or a request has not been seen. */
 export function Ringer({ shopId }: { shopId: string }): ReactNode {
-  const { data, isFetchedAfterMount } = useQuery(
-    operationQuery('get_board', { shopId }, { live: true, kept: true }),
-  );
-  const unseen = isFetchedAfterMount ? data?.orders.filter((order) => !order.seen).length : undefined;
+  const { data, isFetchedAfterMount } = useQuery({
+    ...operationQuery('get_board', { shopId }, { live: true, kept: true }),
+    // A kept board never rings, and this is how a fresh one is told from it.
+    refetchOnMount: 'always',
+  });
+  const unseen = data?.orders.filter((order) => !order.seen).length;
   const unseenBefore = useRef(unseen);
 
   useEffect(() => {
     const hasGrown = unseen !== undefined && unseen > (unseenBefore.current ?? Infinity);
     unseenBefore.current = unseen;
-    if (!unseen) return undefined;
+    if (!unseen || !isFetchedAfterMount) return undefined;
     if (hasGrown) void chime();
     const ringing = setInterval(() => void chime(), RING_EVERY_MS);
     return () => clearInterval(ringing);
-  }, [unseen]);
+  }, [unseen, isFetchedAfterMount]);
 
   // A tablet that has gone to sleep cannot ring. A browser may refuse, which changes nothing else.
   useEffect(() => {
