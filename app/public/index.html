@@ -30,6 +30,12 @@
       :focus-visible {
         outline: 3px solid light-dark(#211a17, #f5ede0);
         outline-offset: 2px;
+        /* The second ring shows on a shop's painted sign, where the first may not. */
+        box-shadow: 0 0 0 2px light-dark(#faf4e8, #1b1513);
+      }
+      h1:focus-visible {
+        outline: none;
+        box-shadow: none;
       }
       input:focus-visible,
       textarea:focus-visible {

@@ -10,18 +10,22 @@ import { Card, Row, Ruled, Stack } from '../ui/layout';
 import { Badge } from '../ui/Notice';
 import { AmountRow } from '../ui/rows';
 import { Text } from '../ui/Text';
+import { useTextWidth } from '../ui/text-width';
 
 function Line({ line, showsAllergens }: { line: OrderLine; showsAllergens: boolean }): ReactNode {
   const say = useText(orderText);
   const format = useFormats();
+  const textWidth = useTextWidth();
   // Until the weights are confirmed they are the butcher's drafts.
   const isFinal = line.finalCents !== null;
   return (
     <Stack gap="none">
-      <Row spread wrap gap="s">
-        <Text variant="strong" struck={isFinal && line.unavailable}>
-          {line.label}
-        </Text>
+      <Row top wrap gap="s">
+        <Stack basis={textWidth(150)}>
+          <Text variant="strong" struck={isFinal && line.unavailable}>
+            {line.label}
+          </Text>
+        </Stack>
         {isFinal && line.unavailable ? (
           <Badge tone="warn" text={say.unavailable} />
         ) : (

@@ -5,7 +5,7 @@ import { orderText } from '@butcher/core/locales/order';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormats, useText } from '../device/language';
-import { Card } from '../ui/layout';
+import { Stack } from '../ui/layout';
 import { Heading, Text } from '../ui/Text';
 import { radius, space, themedStyles } from '../ui/theme';
 
@@ -36,7 +36,7 @@ export function Timeline({
   const authorOf = (side: Side): string =>
     side === 'customer' && reader === side ? say.byYou : say.by[side];
   return (
-    <Card>
+    <Stack>
       <Heading>{say.timeline}</Heading>
       <View role="list">
         {events.map(({ type, at, side, note, cause, amountCents }, index) => (
@@ -56,6 +56,6 @@ export function Timeline({
           </View>
         ))}
       </View>
-    </Card>
+    </Stack>
   );
 }

@@ -9,54 +9,25 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useOrder } from '../api/orders';
 import { HoldSummary } from '../checkout/HoldSummary';
-import { Pickup } from '../checkout/Pickup';
 import { SlotPicker } from '../checkout/SlotPicker';
-import { useFormats, useText } from '../device/language';
+import { useText } from '../device/language';
 import type { ScreenProps } from '../navigation/routes';
 import { NotificationTip } from '../notifications/NotificationTip';
 import { OrderLines } from '../order-parts/OrderLines';
 import { OrderLinks } from '../order-parts/OrderLinks';
 import { RequestCard } from '../order-parts/RequestCard';
-import { statusOf } from '../order-parts/status';
 import { Timeline } from '../order-parts/Timeline';
 import { CallButton, SoldBy } from '../storefront/Seller';
 import { Button } from '../ui/Button';
-import { Stack } from '../ui/layout';
+import { Rule, Stack } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 import { PendingScreen, Screen } from '../ui/Screen';
 import { shownData } from '../ui/states';
-import { Heading, Text } from '../ui/Text';
+import { Text } from '../ui/Text';
 import { AnswerProposal, AnswerSupplement, PayProposal, Refusal } from './OrderActions';
 import { canOrderAgain, OrderAgain } from './OrderAgain';
-import { PickupCode } from './PickupCode';
-
-function Standing({ order }: { order: Order }): ReactNode {
-  const say = useText(myOrdersText);
-  const { quoted, causes } = useText(orderText);
-  const { euros } = useFormats();
-  const { name, help } = say.statuses[statusOf(order)];
-  const { note, cause } = order.events.find(({ type }) => type === 'cancelled' || type === 'declined') ?? {};
-  return (
-    <Stack gap="s" aria-live="polite">
-      <Heading variant="title" color="accent">
-        {name}
-      </Heading>
-      <Text>{help}</Text>
-      {cause && <Notice text={causes[cause]} />}
-      {typeof note === 'string' && <Notice text={quoted(note)} />}
-      {order.actions.includes('approve_supplement') && (
-        <Notice
-          tone="warn"
-          text={say.supplement(
-            euros(order.finalCents ?? 0),
-            euros(order.coveredCents),
-            euros(order.supplementCents ?? 0),
-          )}
-        />
-      )}
-    </Stack>
-  );
-}
+import { PickupTicket } from './PickupTicket';
+import { Standing } from './Standing';
 
 function OrderDetail({ order }: { order: Order }): ReactNode {
   const say = useText(myOrdersText);
@@ -73,25 +44,27 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
     (can('approve_supplement') && <AnswerSupplement order={order} />) ||
     (canOrderAgain(order) && <OrderAgain orderId={order.id} />);
 
+  const lines = (
+    <OrderLines order={order} totals={isEstimated ? <HoldSummary estimateCents={order.estimateCents} /> : undefined} />
+  );
+  const awaitsAnswer = can('accept_proposal') || can('approve_supplement');
+
   return (
     <Screen title={title(order.number)} footer={mainAction}>
       <Standing order={order} />
-      <Pickup slot={newSlot ?? order.slotStart} shop={order.shop} today={order.today} />
+      {awaitsAnswer && lines}
+      <PickupTicket order={order} slot={newSlot ?? order.slotStart} />
       {can('pay_order') && order.needsNewSlot && (
         <>
           <Notice tone="warn" text={say.newSlotNeeded} />
           <SlotPicker shopId={order.shop.id} orderId={order.id} value={newSlot} onChange={setNewSlot} />
         </>
       )}
-      <PickupCode order={order} />
-      {isOpen(order.state) && <NotificationTip />}
       <OrderLinks order={order} side="customer" />
-      <OrderLines
-        order={order}
-        totals={isEstimated ? <HoldSummary estimateCents={order.estimateCents} /> : undefined}
-      />
+      {!awaitsAnswer && lines}
       {can('pay_order') && <Text variant="detail">{terms}</Text>}
       <RequestCard order={order} />
+      {isOpen(order.state) && <NotificationTip />}
       {can('edit_order') && (
         <Button
           label={say.edit}
@@ -103,8 +76,11 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
       )}
       <Refusal order={order} action="cancel_order" />
       <Timeline order={order} side="customer" />
-      <CallButton phone={order.shop.phone} />
-      <SoldBy seller={order.shop} />
+      <Rule />
+      <Stack gap="none">
+        <CallButton phone={order.shop.phone} />
+        <SoldBy seller={order.shop} />
+      </Stack>
     </Screen>
   );
 }

@@ -2,6 +2,30 @@ import { getStateFromPath, type LinkingOptions } from '@react-navigation/native'
 import { SERVER_URL } from '../device/server-url';
 import { COUNTER_TAB_PATHS, CUSTOMER_TAB_PATHS, STACK_PATHS, type RootParams } from '../navigation/routes';
 
+interface Place {
+  name: string;
+  params?: object;
+}
+
+/** The screen that each is opened from, which has the same parameters. */
+const OPENERS: Partial<Record<string, keyof typeof STACK_PATHS>> = {
+  Request: 'Shop',
+  Slot: 'Basket',
+  Checkout: 'Slot',
+  EditOrder: 'Order',
+  Chat: 'Order',
+};
+
+function withOpeners(place: Place): Place[] {
+  const name = OPENERS[place.name];
+  return name ? [...withOpeners({ name, params: place.params }), place] : [place];
+}
+
+function tabsBehind(path: string): Place & { state?: { routes: Place[] } } {
+  if (/^\/?orders/.test(path)) return { name: 'Customer', state: { routes: [{ name: 'Orders' }] } };
+  return { name: /^\/?counter/.test(path) ? 'Counter' : 'Customer' };
+}
+
 /** `home` is where the bare address leads this person. */
 export const linkingFor = (home: 'Customer' | 'Counter'): LinkingOptions<RootParams> => ({
   prefixes: [SERVER_URL, 'monboucher://'],
@@ -15,8 +39,7 @@ export const linkingFor = (home: 'Customer' | 'Counter'): LinkingOptions<RootPar
   getStateFromPath(path, config) {
     const target = getStateFromPath(path, config)?.routes[0];
     if (!target) return { routes: [{ name: home }] };
-    // A screen opened by its address gets its tabs behind it, so that Back always leads somewhere.
-    const tabs = { name: /^\/?counter/.test(path) ? 'Counter' : 'Customer' };
-    return { routes: target.name in STACK_PATHS ? [tabs, target] : [target] };
+    // After a reload or a pasted link, Back leads where it would have led.
+    return { routes: target.name in STACK_PATHS ? [tabsBehind(path), ...withOpeners(target)] : [target] };
   },
 });

@@ -6,17 +6,19 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormats, useText } from '../device/language';
+import { Shopfront, specialityOf } from '../storefront/Shopfront';
 import { TodayHours } from '../storefront/ShopHeader';
 import { Icon } from '../ui/Icon';
 import { Card, Row, Stack } from '../ui/layout';
 import { Badge } from '../ui/Notice';
+import { Picture } from '../ui/Picture';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
-import { Shopfront, ShopPicture } from './Shopfront';
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
+  name: { paddingHorizontal: space.l, paddingVertical: space.m },
   facts: { padding: space.m },
 });
 
@@ -44,10 +46,10 @@ export const ShopCard = memo(function ShopCard({ shop, today, isCompact }: ShopC
   return (
     <Tappable onPress={() => navigation.navigate('Shop', { qrSlug: shop.qrSlug })}>
       <Card gap="none" style={styles.card}>
-        {!isCompact && <Shopfront shop={shop} />}
+        {!isCompact && <Shopfront shop={shop}><Text variant="heading" centered style={styles.name}>{shop.name}</Text></Shopfront>}
         <Stack gap="s" style={styles.facts}>
           <Row>
-            <ShopPicture shop={shop} size={isCompact ? 56 : 76} />
+            <Picture photoUrl={shop.photoUrl} drawing={specialityOf(shop)} size={isCompact ? 56 : 76} />
             <Stack gap="none" fill>
               {isCompact && (
                 <Text variant="heading" numberOfLines={2}>

@@ -13,7 +13,8 @@ import { FormField, useSchemaForm } from '../ui/form';
 import { Stack } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 import { Failure } from '../ui/states';
-import { Text } from '../ui/Text';
+import { Welcome } from '../ui/Welcome';
+import { usePurpose } from './Reason';
 import { signInErrorOf } from './sign-in-error';
 
 const CodeForm = v.object({ code: SixDigits });
@@ -29,6 +30,7 @@ interface CodeStepProps {
 export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): ReactNode {
   const say = useText(signInText);
   const language = useLanguage();
+  const isOrdering = ['checkout', 'request'].includes(usePurpose());
   const [provenCode, setProvenCode] = useState<string | null>(null);
   const codeForm = useSchemaForm(CodeForm, { code: '' });
   const profileForm = useSchemaForm(ProfileForm, { displayName: '', role: 'customer' });
@@ -47,7 +49,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
     );
     return (
       <>
-        <Text>{say.welcome}</Text>
+        <Welcome {...say.welcome} />
         <FormField
           key="name"
           control={profileForm.control}
@@ -57,14 +59,15 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
           autoComplete="name"
           autoCapitalize="words"
           autoFocus
+ onSubmitEditing={isOrdering ? create : undefined}
         />
-        <Controller
+        {!isOrdering && <Controller
           control={profileForm.control}
           name="role"
           render={({ field }) => (
             <Choices label={say.role} options={roles} value={field.value} onChange={field.onChange} />
           )}
-        />
+        />}
         {failure}
         <Button label={say.createAccount} busy={verify.isPending} onPress={create} />
       </>
@@ -74,7 +77,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
   const submit = codeForm.submit(({ code }) => verify.mutate({ email, code, keepIn: KEEP_SESSION_IN }));
   return (
     <>
-      <Text>{say.codeSent(email)}</Text>
+      <Welcome title={say.checkMail} text={say.codeSent(email)} />
       <FormField
         key="code"
         control={codeForm.control}

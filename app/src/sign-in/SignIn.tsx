@@ -5,8 +5,10 @@ import { beginSession } from '../api/session';
 import { useText } from '../device/language';
 import { goHome, homeOf } from '../navigation/navigator';
 import { Screen } from '../ui/Screen';
+import { awaitCode, stopAwaitingCode, useAwaitedCode } from './awaited-code';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
+import { Reason } from './Reason';
 
 interface SignInProps {
   /** Opened by itself, and not in the place of a screen that needs an account. */
@@ -15,26 +17,28 @@ interface SignInProps {
 }
 
 export function SignIn({ leadsHome = false, children }: SignInProps): ReactNode {
-  const [email, setEmail] = useState('');
-  const [isSent, setSent] = useState(false);
+  const { email, sentAt } = useAwaitedCode();
+  const [typedBefore, setTypedBefore] = useState('');
 
   async function onSignedIn(session: SignedIn): Promise<void> {
     await beginSession(session);
+    stopAwaitingCode();
     if (leadsHome) goHome(homeOf(session.account));
   }
 
-  function onSent(address: string): void {
-    setEmail(address);
-    setSent(true);
+  function changeEmail(): void {
+    setTypedBefore(email);
+    stopAwaitingCode();
   }
 
   return (
     <Screen title={useText(signInText).title}>
-      {isSent ? (
-        <CodeStep email={email} onChangeEmail={() => setSent(false)} onSignedIn={onSignedIn} />
+      {sentAt !== null ? (
+        <CodeStep email={email} onChangeEmail={changeEmail} onSignedIn={onSignedIn} />
       ) : (
         <>
-          <EmailStep typedBefore={email} onSent={onSent} onSignedIn={onSignedIn} />
+          <Reason />
+<EmailStep typedBefore={typedBefore} onSent={awaitCode} onSignedIn={onSignedIn} />
           {children}
         </>
       )}

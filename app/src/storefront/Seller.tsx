@@ -18,5 +18,5 @@ export function CallButton({ phone }: { phone: string | null }): ReactNode {
   // A tablet cannot call, and then the number on the button is all that it has to offer.
   const dial = (): void =>
     void Linking.openURL(`tel:${phone.replace(/\(0\)|[^\d+]/g, '')}`).catch(() => undefined);
-  return <Button label={say.call(phone)} look="quiet" glyph={Phone} onPress={dial} />;
+  return <Button label={say.call(phone)} look="link" glyph={Phone} onPress={dial} />;
 }

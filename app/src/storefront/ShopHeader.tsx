@@ -13,6 +13,8 @@ import { Stack } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 import { Picture } from '../ui/Picture';
 import { Fact } from '../ui/rows';
+import { Welcome } from '../ui/Welcome';
+import { specialityOf } from './Shopfront';
 
 export function TodayHours({ todayHours }: Pick<Shop, 'todayHours'>): ReactNode {
   const say = useText(storefrontText);
@@ -32,8 +34,9 @@ export function ShopHeader({ shop, today }: { shop: Shop; today: string }): Reac
   return (
     <>
       {shop.photoUrl !== null && (
-        <Picture banner photoUrl={shop.photoUrl} drawing="meat-cleaver" size={150} />
+        <Picture banner photoUrl={shop.photoUrl} drawing={specialityOf(shop)} size={140} />
       )}
+      {shop.takesOrders && <Welcome drawing={shop.photoUrl === null ? specialityOf(shop) : undefined} {...say.welcome} />}
       <Stack gap="xs">
         <Fact glyph={MapPin} text={shop.addressText} />
         {today !== '' && <TodayHours todayHours={shop.todayHours} />}

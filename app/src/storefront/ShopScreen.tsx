@@ -1,14 +1,9 @@
-import { catalogText } from '@butcher/core/locales/catalog';
 import { storefrontText } from '@butcher/core/locales/storefront';
-import { SECTIONS, type Section } from '@butcher/core/rules/catalog';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { estimateOf } from '@butcher/core/rules/pricing';
-import { matcherFor } from '@butcher/core/rules/search';
 import { useNavigation } from '@react-navigation/native';
-import Search from 'lucide-react-native/icons/search';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { useCallback, useState, type ReactNode } from 'react';
 import { priceBasket, setQuantity, useBasket } from '../basket/basket';
 import { useShop, type ShopPage } from '../basket/use-shop';
 import { WithdrawnNotice } from '../basket/WithdrawnNotice';
@@ -17,14 +12,11 @@ import { useFormats, useText } from '../device/language';
 import type { ScreenProps } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/confirm';
-import { Stack } from '../ui/layout';
-import { PendingScreen, Screen, SCREEN_LIST } from '../ui/Screen';
-import { SearchField } from '../ui/SearchField';
-import { Segments } from '../ui/Segments';
-import { Empty } from '../ui/states';
+import { PendingScreen, Screen } from '../ui/Screen';
 import { showToast } from '../ui/toasts';
 import { AboutShop } from './AboutShop';
-import { ItemRow } from './ItemRow';
+import { Shelves } from './Shelves';
+import { Shopfront } from './Shopfront';
 import { ShopHeader } from './ShopHeader';
 
 function BasketBar({ items }: { items: Item[] }): ReactNode {
@@ -43,21 +35,8 @@ function BasketBar({ items }: { items: Item[] }): ReactNode {
 
 function Storefront({ shop, items, today }: ShopPage): ReactNode {
   const say = useText(storefrontText);
-  const { sections } = useText(catalogText);
-  const [query, setQuery] = useState('');
-  const [section, setSection] = useState<Section>(
-    () => SECTIONS.find((each) => items.some((item) => item.section === each)) ?? 'everyday',
-  );
   const [clash, setClash] = useState<{ otherShop: string; add: () => void } | null>(null);
   const hasBasket = useBasket((basket) => basket.shop?.id === shop.id && basket.lines.length > 0);
-
-  const isSearching = query.trim() !== '';
-  const shown = useMemo(() => {
-    const matches = matcherFor(query);
-    return items.filter((item) =>
-      isSearching ? matches(`${item.label} ${item.description ?? ''}`) : item.section === section,
-    );
-  }, [items, query, isSearching, section]);
 
   const onChange = useCallback(
     (item: Item, quantity: number) => {
@@ -76,36 +55,14 @@ function Storefront({ shop, items, today }: ShopPage): ReactNode {
     <Screen
       title={shop.name}
       actions={<AboutShop shop={shop} />}
+      sign={(header) => <Shopfront shop={shop}>{header}</Shopfront>}
       scrolls={false}
       footer={hasBasket && <BasketBar items={items} />}
     >
-      <FlatList
-        {...SCREEN_LIST}
-        data={shown}
-        renderItem={({ item }) => <ItemRow item={item} today={today} onChange={onChange} />}
-        ListHeaderComponent={
-          <Stack>
-            <ShopHeader shop={shop} today={today} />
-            <WithdrawnNotice />
-            <SearchField label={say.search} value={query} onChangeText={setQuery} />
-            {!isSearching && (
-              <Segments
-                label={say.sections}
-                options={SECTIONS.map((value) => ({ value, label: sections[value] }))}
-                value={section}
-                onChange={setSection}
-              />
-            )}
-          </Stack>
-        }
-        ListEmptyComponent={
-          <Empty
-            glyph={Search}
-            title={isSearching ? say.nothingFound : say.emptySection}
-            text={say.askInstead}
-          />
-        }
-      />
+      <Shelves items={items} today={today} onChange={onChange}>
+        <ShopHeader shop={shop} today={today} />
+        <WithdrawnNotice />
+      </Shelves>
       {clash && (
         <ConfirmSheet
           question={say.otherShop(clash.otherShop)}

@@ -3,16 +3,18 @@ import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { use, useEffect, type ReactNode } from 'react';
+import { use, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../api/connection';
 import { useText } from '../device/language';
 import { IconButton } from './Button';
+import { Footer } from './Footer';
 import { Icon } from './Icon';
 import { Row, Stack } from './layout';
+import { useArrivalFocus } from './navigation-habits';
 import { Pending, type Reading } from './states';
-import { Heading, Text } from './Text';
+import { ScreenTitle, Text } from './Text';
 import { space, themedStyles, width } from './theme';
 
 const frame = StyleSheet.create({
@@ -32,14 +34,16 @@ const useStyles = themedStyles(({ colors }) => ({
   header: { minHeight: 64, paddingVertical: space.xs, paddingLeft: space.l, paddingRight: space.s },
   back: { marginLeft: -space.m },
   offline: { justifyContent: 'center', padding: space.s, backgroundColor: colors.ink },
-  footer: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
-  footerContent: { paddingHorizontal: space.l, paddingVertical: space.m },
+  footer: { backgroundColor: colors.card },
+  footerContent: { paddingHorizontal: space.l },
 }));
 
 interface ScreenProps {
   title: string;
   /** Buttons beside the title. */
   actions?: ReactNode;
+  /** Dresses the row that holds the title. */
+  sign?: (header: ReactNode) => ReactNode;
   /** Stays within thumb reach and above the keyboard: the main action. */
   footer?: ReactNode;
   /** False when the children scroll by themselves. */
@@ -50,7 +54,7 @@ interface ScreenProps {
 }
 
 /** The frame of every screen: title, way back, offline banner, safe areas, keyboard and scrolling. */
-export function Screen({ title, actions, footer, scrolls = true, wide, children }: ScreenProps): ReactNode {
+export function Screen({ title, actions, sign, footer, scrolls = true, wide, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const say = useText(commonText);
   const navigation = useNavigation();
@@ -59,6 +63,20 @@ export function Screen({ title, actions, footer, scrolls = true, wide, children 
   const isTab = use(TabBarLayoutContext) !== undefined;
   const column = [frame.column, wide && frame.wide];
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  const titleBox = useRef<ComponentRef<typeof View>>(null);
+  useArrivalFocus(titleBox);
+
+  const header = (
+    <Row gap="xs" style={[column, styles.header]}>
+      {!isTab && (
+        <IconButton label={say.back} glyph={ArrowLeft} style={styles.back} onPress={() => navigation.goBack()} />
+      )}
+      <Stack ref={titleBox} fill>
+        <ScreenTitle isLarge={isTab}>{title}</ScreenTitle>
+      </Stack>
+      {actions}
+    </Row>
+  );
 
   return (
     <KeyboardAvoidingView
@@ -77,22 +95,7 @@ export function Screen({ title, actions, footer, scrolls = true, wide, children 
           </Text>
         </Row>
       )}
-      <Row gap="xs" style={[column, styles.header]}>
-        {!isTab && (
-          <IconButton
-            label={say.back}
-            glyph={ArrowLeft}
-            style={styles.back}
-            onPress={() => navigation.goBack()}
-          />
-        )}
-        <Stack fill>
-          <Heading level={1} variant={isTab ? 'title' : 'heading'} numberOfLines={2}>
-            {title}
-          </Heading>
-        </Stack>
-        {actions}
-      </Row>
+      {sign ? sign(header) : header}
       {scrolls ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -106,11 +109,7 @@ export function Screen({ title, actions, footer, scrolls = true, wide, children 
         </Stack>
       )}
       <View style={[Boolean(footer) && styles.footer, { paddingBottom: isTab ? 0 : insets.bottom }]}>
-        {Boolean(footer) && (
-          <Stack gap="s" style={[frame.column, styles.footerContent]}>
-            {footer}
-          </Stack>
-        )}
+        <Footer style={[frame.column, styles.footerContent]}>{footer}</Footer>
       </View>
     </KeyboardAvoidingView>
   );

@@ -5,7 +5,9 @@ import { KeyboardAvoidingView, Modal, ScrollView, useWindowDimensions, View } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../device/language';
 import { IconButton } from './Button';
+import { Footer } from './Footer';
 import { Row, Stack } from './layout';
+import { useBackToClose } from './navigation-habits';
 import { Heading } from './Text';
 import { space, themedStyles, width } from './theme';
 
@@ -24,7 +26,7 @@ const useStyles = themedStyles(({ colors }) => ({
   floating: { marginBottom: space.xl, borderRadius: 20 },
   tall: { height: 640 },
   header: { padding: space.s, paddingLeft: 20 },
-  footer: { paddingHorizontal: 20, paddingVertical: space.m, borderTopWidth: 1, borderColor: colors.line },
+  footer: { paddingHorizontal: 20 },
 }));
 
 /** Spread on a list that does a sheet's scrolling itself. */
@@ -48,6 +50,7 @@ export function Sheet({ title, onClose, scrolls = true, footer, children }: Shee
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const floats = useWindowDimensions().width > width.column;
+  useBackToClose(onClose);
   return (
     <Modal
       transparent
@@ -75,11 +78,7 @@ export function Sheet({ title, onClose, scrolls = true, footer, children }: Shee
             <IconButton label={useText(commonText).close} glyph={X} color="ink" onPress={onClose} />
           </Row>
           {scrolls ? <ScrollView {...SHEET_LIST}>{children}</ScrollView> : children}
-          {Boolean(footer) && (
-            <Stack gap="s" style={styles.footer}>
-              {footer}
-            </Stack>
-          )}
+          <Footer style={styles.footer}>{footer}</Footer>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -6,6 +6,7 @@ import { Icon, type Glyph } from './Icon';
 import { Row, Stack } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useTextWidth } from './text-width';
 
 const styles = StyleSheet.create({ amount: { marginLeft: 'auto' } });
 
@@ -20,7 +21,7 @@ export function AmountRow({
 }): ReactNode {
   return (
     <Row wrap gap="s">
-      <Stack basis={120}>
+      <Stack basis={useTextWidth()(120)}>
         <Text variant={isTotal ? 'strong' : 'body'}>{label}</Text>
       </Stack>
       <Text variant={isTotal ? 'figure' : 'body'} style={styles.amount}>

@@ -6,4 +6,4 @@ export const SERIF = 'Fraunces';
 export const loadTypeface = (): Promise<void> => loadAsync({ [SERIF]: fraunces });
 
 /** Phones scale points by the system's text size themselves. */
-export const textSize = (points: number): number => points;
+export const textSize = (points: number, _mostGrowth?: number): number => points;

@@ -9,4 +9,7 @@ export function loadTypeface(): Promise<void> {
 }
 
 /** In rem, which follows the browser's text size. react-native-web takes it, though the types do not. */
-export const textSize = (points: number): number => `${points / 16}rem` as unknown as number;
+export function textSize(points: number, mostGrowth?: number): number {
+  const size = `${points / 16}rem`;
+  return (mostGrowth ? `min(${size}, ${points * mostGrowth}px)` : size) as unknown as number;
+}

@@ -5,7 +5,7 @@ export const myOrdersText = defineText({
   fr: {
     title: 'Commandes',
     current: 'En cours',
-    past: 'Passées',
+    past: 'Terminées',
     empty: 'Aucune commande pour l’instant',
     emptyHelp: 'Choisissez une boucherie, et retrouvez ici vos commandes et leur code de retrait.',
     statuses: {
@@ -31,6 +31,7 @@ export const myOrdersText = defineText({
       cancelled: { name: 'Annulée', help: 'Toute somme réservée ou débitée vous est rendue.' },
       declined: { name: 'Sans suite', help: 'Cette demande est close.' },
     },
+    steps: { request: 'Demande', proposal: 'Proposition', payment: 'Paiement', order: 'Commande', preparation: 'Préparation', pickup: 'Retrait' },
     pickupCode: 'Code de retrait',
     pickupCodeHelp: 'À donner au comptoir.',
     shareCode: 'Envoyer le code à un proche',
@@ -90,6 +91,7 @@ export const myOrdersText = defineText({
       cancelled: { name: 'Cancelled', help: 'Anything held or charged goes back to you.' },
       declined: { name: 'Declined', help: 'This request is closed.' },
     },
+    steps: { request: 'Request', proposal: 'Proposal', payment: 'Payment', order: 'Order', preparation: 'Preparation', pickup: 'Pickup' },
     pickupCode: 'Pickup code',
     pickupCodeHelp: 'Give it at the counter.',
     shareCode: 'Send the code to someone',

@@ -1,16 +1,28 @@
+import type { Moment } from '@butcher/core/contract/fields';
 import type { Order } from '@butcher/core/contract/orders';
 import { myOrdersText } from '@butcher/core/locales/my-orders';
 import { orderText } from '@butcher/core/locales/order';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Pickup } from '../checkout/Pickup';
 import { useFormats, useText } from '../device/language';
 import { shareText } from '../device/share-text';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/layout';
+import { Row, Stack } from '../ui/layout';
 import { Text } from '../ui/Text';
+import { radius, space, themedStyles } from '../ui/theme';
 import { showToast } from '../ui/toasts';
 
-export function PickupCode({ order }: { order: Order }): ReactNode {
+const useStyles = themedStyles(({ colors }) => ({
+  ticket: { padding: space.l, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.tint },
+  tear: { marginHorizontal: -space.l - 10, marginBottom: space.s },
+  notch: { width: 20, height: 20, borderRadius: radius.round, backgroundColor: colors.paper },
+  fold: { flex: 1, height: 2, backgroundColor: colors.paper },
+}));
+
+function PickupCode({ order }: { order: Order }): ReactNode {
+  const styles = useStyles();
   const say = useText(myOrdersText);
   const { title } = useText(orderText);
   const format = useFormats();
@@ -28,7 +40,7 @@ export function PickupCode({ order }: { order: Order }): ReactNode {
   }
 
   return (
-    <Card gap="none" role="group" aria-label={say.pickupCode}>
+    <Stack gap="none" role="group" aria-label={say.pickupCode}>
       <Text variant="label" centered>
         {say.pickupCode}
       </Text>
@@ -39,6 +51,21 @@ export function PickupCode({ order }: { order: Order }): ReactNode {
         {say.pickupCodeHelp}
       </Text>
       <Button label={say.shareCode} look="quiet" glyph={Share} onPress={() => void share()} />
-    </Card>
+      <Row gap="none" style={styles.tear}>
+        <View style={styles.notch} />
+        <View style={styles.fold} />
+        <View style={styles.notch} />
+      </Row>
+    </Stack>
+  );
+}
+
+/** All that a pickup takes, as on a counter's paper ticket: the code, when and where. */
+export function PickupTicket({ order, slot }: { order: Order; slot: Moment }): ReactNode {
+  return (
+    <View style={useStyles().ticket}>
+      <PickupCode order={order} />
+      <Pickup slot={slot} shop={order.shop} today={order.today} />
+    </View>
   );
 }

@@ -1,0 +1,42 @@
+import type { Order } from '@butcher/core/contract/orders';
+import { myOrdersText } from '@butcher/core/locales/my-orders';
+import { orderText } from '@butcher/core/locales/order';
+import type { ReactNode } from 'react';
+import { useFormats, useText } from '../device/language';
+import { statusOf } from '../order-parts/status';
+import { Stack } from '../ui/layout';
+import { Notice } from '../ui/Notice';
+import { Heading, Text } from '../ui/Text';
+import { Progress } from './Progress';
+
+/** Where the order stands, and why. */
+export function Standing({ order }: { order: Order }): ReactNode {
+  const say = useText(myOrdersText);
+  const { quoted, causes } = useText(orderText);
+  const { euros } = useFormats();
+  const { name, help } = say.statuses[statusOf(order)];
+  const { note, cause } = order.events.find(({ type }) => type === 'cancelled' || type === 'declined') ?? {};
+  return (
+    <Stack aria-live="polite">
+      <Stack gap="xs">
+        <Heading variant="title" color="accent" centered>
+          {name}
+        </Heading>
+        <Text centered>{help}</Text>
+      </Stack>
+      <Progress state={order.state} />
+      {cause && <Notice text={causes[cause]} />}
+      {typeof note === 'string' && <Notice text={quoted(note)} />}
+      {order.actions.includes('approve_supplement') && (
+        <Notice
+          tone="warn"
+          text={say.supplement(
+            euros(order.finalCents ?? 0),
+            euros(order.coveredCents),
+            euros(order.supplementCents ?? 0),
+          )}
+        />
+      )}
+    </Stack>
+  );
+}

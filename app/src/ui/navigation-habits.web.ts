@@ -1,0 +1,47 @@
+import { NavigationContext, useFocusEffect } from '@react-navigation/native';
+import { use, useCallback, useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+
+/** Gives the focus to a new screen's title and, on the way back, to the button that led away. */
+export function useArrivalFocus(header: RefObject<HTMLElement | null>): void {
+  const lastButton = useRef<HTMLButtonElement>(null);
+  useFocusEffect(
+    useCallback(() => {
+      const screen = header.current?.closest('main');
+      if (!screen) return;
+      const { activeElement, body } = document;
+      // A tab that was just chosen, or a field that asked for the focus, keeps it.
+      if (activeElement === body || !activeElement?.getClientRects().length) {
+        const target = lastButton.current?.isConnected ? lastButton.current : screen.querySelector('h1');
+        target?.focus({ preventScroll: true });
+      }
+      const remember = ({ target }: Event): void => {
+        lastButton.current = target instanceof HTMLButtonElement ? target : null;
+      };
+      screen.addEventListener('focusin', remember);
+      return () => screen.removeEventListener('focusin', remember);
+    }, [header]),
+  );
+}
+
+/** The browser's Back closes the sheet and stays on its screen, as Android's does. */
+export function useBackToClose(onClose: () => void): void {
+  const navigation = use(NavigationContext);
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    let back: Event | undefined;
+    const noteBack = (event: Event): void => void (back = event);
+    window.addEventListener('popstate', noteBack, { capture: true });
+    const stopHolding = navigation?.addListener('beforeRemove', (leaving) => {
+      // An event has a phase only while it is being handled. Otherwise the app itself is leaving.
+      if (!back?.eventPhase) return;
+      leaving.preventDefault();
+      close();
+    });
+    const stopFollowing = navigation?.addListener('blur', () => close());
+    return () => {
+      window.removeEventListener('popstate', noteBack, { capture: true });
+      stopHolding?.();
+      stopFollowing?.();
+    };
+  }, [navigation]);
+}
