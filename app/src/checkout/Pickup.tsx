@@ -13,7 +13,7 @@ export function Pickup({ slot, shop, today }: { slot: Moment; shop: Seller; toda
   return (
     <Stack gap="xs">
       <Fact glyph={Clock} strong text={capitalize(useFormats().moment(slot, today))} />
-      <Fact glyph={MapPin} text={`${shop.name}, ${shop.addressText}`} />
+      <Fact glyph={MapPin} text={`${shop.name}\n${shop.addressText}`} />
     </Stack>
   );
 }

@@ -52,7 +52,6 @@ export function AnswerProposal({ order }: { order: Order }): ReactNode {
         busy={accept.isPending}
         onPress={() => accept.mutate({ orderId, version, estimateCents })}
       />
-      <Refusal order={order} action="decline_proposal" />
     </>
   );
 }
@@ -74,15 +73,12 @@ export function AnswerSupplement({ order }: { order: Order }): ReactNode {
   const say = useText(myOrdersText);
   const amountCents = order.supplementCents ?? 0;
   return (
-    <>
-      <PayButton
-        label={say.approveSupplement(useFormats().euros(amountCents))}
-        shopId={order.shop.id}
-        kind="sale"
-        amountCents={amountCents}
-        pay={(payment) => call('approve_supplement', { orderId: order.id, payment })}
-      />
-      <Refusal order={order} action="refuse_supplement" />
-    </>
+    <PayButton
+      label={say.approveSupplement(useFormats().euros(amountCents))}
+      shopId={order.shop.id}
+      kind="sale"
+      amountCents={amountCents}
+      pay={(payment) => call('approve_supplement', { orderId: order.id, payment })}
+    />
   );
 }

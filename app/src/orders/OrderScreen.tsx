@@ -45,14 +45,24 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
     (canOrderAgain(order) && <OrderAgain orderId={order.id} />);
 
   const lines = (
-    <OrderLines order={order} totals={isEstimated ? <HoldSummary estimateCents={order.estimateCents} /> : undefined} />
+    <OrderLines
+      order={order}
+      totals={isEstimated ? <HoldSummary estimateCents={order.estimateCents} /> : undefined}
+    />
   );
-  const awaitsAnswer = can('accept_proposal') || can('approve_supplement');
+  // The amounts come first when they are to be agreed to, or when there will be no pickup.
+  const leadsWithLines =
+    can('accept_proposal') ||
+    can('approve_supplement') ||
+    (can('pay_order') && !order.needsNewSlot) ||
+    ['cancelled', 'declined'].includes(order.state);
 
   return (
     <Screen title={title(order.number)} footer={mainAction}>
       <Standing order={order} />
-      {awaitsAnswer && lines}
+      {leadsWithLines && lines}
+      <Refusal order={order} action="decline_proposal" />
+      <Refusal order={order} action="refuse_supplement" />
       <PickupTicket order={order} slot={newSlot ?? order.slotStart} />
       {can('pay_order') && order.needsNewSlot && (
         <>
@@ -61,7 +71,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
         </>
       )}
       <OrderLinks order={order} side="customer" />
-      {!awaitsAnswer && lines}
+      {!leadsWithLines && lines}
       {can('pay_order') && <Text variant="detail">{terms}</Text>}
       <RequestCard order={order} />
       {isOpen(order.state) && <NotificationTip />}

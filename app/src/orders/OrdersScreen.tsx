@@ -6,6 +6,7 @@ import { myOrdersText } from '@butcher/core/locales/my-orders';
 import { orderText } from '@butcher/core/locales/order';
 import { isOpen } from '@butcher/core/rules/order-states';
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useReadPages } from '../api/hooks';
@@ -14,6 +15,7 @@ import { NotificationsButton } from '../notifications/NotificationsButton';
 import { UnreadBadge } from '../order-parts/OrderLinks';
 import { contentsOf, statusOf } from '../order-parts/status';
 import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
 import { Card, Row, Stack } from '../ui/layout';
 import { Badge } from '../ui/Notice';
 import { PagedList } from '../ui/PagedList';
@@ -38,7 +40,12 @@ function OrderCard({ order, today }: { order: OrderSummary; today: string }): Re
             <Badge tone={CUSTOMER_TONES[status]} text={statuses[status].name} />
             <Text variant="detail">{say.number(order.number)}</Text>
           </Row>
-          <Text variant="heading">{order.shop.name}</Text>
+          <Row spread>
+            <Text variant="heading" numberOfLines={3}>
+              {order.shop.name}
+            </Text>
+            <Icon glyph={ChevronRight} color="muted" />
+          </Row>
           <Text variant="detail" numberOfLines={2}>
             {contentsOf(order, format) || say.customRequest}
           </Text>

@@ -69,9 +69,20 @@ export function Progress({ state }: Pick<Order, 'state'>): ReactNode {
                 <Icon glyph={GLYPHS[step]} color={index < reached ? 'accent' : 'muted'} />
               )}
             </View>
-            <View style={[styles.thread, index + 1 < reached && styles.done, step === steps.at(-1) && styles.loose]} />
+            <View
+              style={[
+                styles.thread,
+                index + 1 < reached && styles.done,
+                step === steps.at(-1) && styles.loose,
+              ]}
+            />
           </Row>
-          <Text variant={index === reached - 1 ? 'label' : 'detail'} centered allowFontScaling={false} style={styles.label}>
+          <Text
+            variant={index === reached - 1 ? 'label' : 'detail'}
+            centered
+            allowFontScaling={false}
+            style={styles.label}
+          >
             {say.steps[step]}
           </Text>
         </Stack>

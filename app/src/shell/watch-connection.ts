@@ -1,4 +1,4 @@
-import { addEventListener as onNetworkChange } from '@react-native-community/netinfo';
+import { addEventListener as onNetworkChange, configure } from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { forgetPastDays } from '../api/cache';
@@ -6,6 +6,9 @@ import { call } from '../api/call';
 import { setOnline, useIsOnline } from '../api/connection';
 
 const PROBE_MS = 3000;
+
+// Only our own server's answer counts. Left alone, the library would call Google from every iPhone.
+configure({ reachabilityShouldRun: () => false });
 
 /** The call itself records whether the server answered. */
 const probe = (): void => void call('get_service_info', {}).catch(() => undefined);

@@ -84,7 +84,7 @@ export function OriginPicker(): ReactNode {
       >
         <Row gap="s">
           <Icon glyph={name ? MapPin : Search} />
-          <Text variant={name ? 'strong' : 'body'} numberOfLines={1}>
+          <Text variant={name ? 'strong' : 'body'} numberOfLines={2}>
             {name ?? say.townOrPostcode}
           </Text>
           {name !== null && <Icon glyph={ChevronDown} color="muted" />}

@@ -46,7 +46,13 @@ export const ShopCard = memo(function ShopCard({ shop, today, isCompact }: ShopC
   return (
     <Tappable onPress={() => navigation.navigate('Shop', { qrSlug: shop.qrSlug })}>
       <Card gap="none" style={styles.card}>
-        {!isCompact && <Shopfront shop={shop}><Text variant="heading" centered style={styles.name}>{shop.name}</Text></Shopfront>}
+        {!isCompact && (
+          <Shopfront shop={shop}>
+            <Text variant="heading" centered style={styles.name}>
+              {shop.name}
+            </Text>
+          </Shopfront>
+        )}
         <Stack gap="s" style={styles.facts}>
           <Row>
             <Picture photoUrl={shop.photoUrl} drawing={specialityOf(shop)} size={isCompact ? 56 : 76} />

@@ -59,15 +59,17 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
           autoComplete="name"
           autoCapitalize="words"
           autoFocus
- onSubmitEditing={isOrdering ? create : undefined}
+          onSubmitEditing={isOrdering ? create : undefined}
         />
-        {!isOrdering && <Controller
-          control={profileForm.control}
-          name="role"
-          render={({ field }) => (
-            <Choices label={say.role} options={roles} value={field.value} onChange={field.onChange} />
-          )}
-        />}
+        {!isOrdering && (
+          <Controller
+            control={profileForm.control}
+            name="role"
+            render={({ field }) => (
+              <Choices label={say.role} options={roles} value={field.value} onChange={field.onChange} />
+            )}
+          />
+        )}
         {failure}
         <Button label={say.createAccount} busy={verify.isPending} onPress={create} />
       </>

@@ -14,7 +14,6 @@ import { KEEP_SESSION_IN } from '../device/session-token';
 import { Button } from '../ui/Button';
 import { FormField, useSchemaForm } from '../ui/form';
 import { Failure } from '../ui/states';
-import { Text } from '../ui/Text';
 import { signInErrorOf } from './sign-in-error';
 
 const EmailForm = v.object({ email: Email });
@@ -45,11 +44,11 @@ export function EmailStep({ typedBefore, onSent, onSignedIn }: EmailStepProps): 
 
   return (
     <>
-      <Text>{say.lead}</Text>
       <FormField
         control={form.control}
         name="email"
         label={say.email}
+        hint={say.lead}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -38,7 +38,7 @@ export function SignIn({ leadsHome = false, children }: SignInProps): ReactNode 
       ) : (
         <>
           <Reason />
-<EmailStep typedBefore={typedBefore} onSent={awaitCode} onSignedIn={onSignedIn} />
+          <EmailStep typedBefore={typedBefore} onSent={awaitCode} onSignedIn={onSignedIn} />
           {children}
         </>
       )}

@@ -1,38 +1,31 @@
 import type { Shop } from '@butcher/core/contract/shops';
 import { capitalize, MONDAY_FIRST } from '@butcher/core/locales/formats';
 import { storefrontText } from '@butcher/core/locales/storefront';
-import Info from 'lucide-react-native/icons/info';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFormats, useText } from '../device/language';
-import { IconButton } from '../ui/Button';
 import { Row, Stack } from '../ui/layout';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { CallButton, SoldBy } from './Seller';
 
-export function AboutShop({ shop }: { shop: Shop }): ReactNode {
+export function AboutShop({ shop, onClose }: { shop: Shop; onClose: () => void }): ReactNode {
   const say = useText(storefrontText);
   const format = useFormats();
-  const [isOpen, setOpen] = useState(false);
   return (
-    <>
-      <IconButton label={say.about} glyph={Info} onPress={() => setOpen(true)} />
-      {isOpen && (
-        <Sheet title={say.about} onClose={() => setOpen(false)}>
-          <Stack gap="s">
-            {MONDAY_FIRST.map((weekday) => (
-              <Row key={weekday} gap="xs" spread wrap>
-                <Text variant="label">{capitalize(format.weekday(weekday))}</Text>
-                <Text variant="detail">
-                  {format.hours(shop.hours.filter((period) => period.weekday === weekday))}
-                </Text>
-              </Row>
-            ))}
-          </Stack>
-          <CallButton phone={shop.phone} />
-          <SoldBy seller={shop} />
-        </Sheet>
-      )}
-    </>
+    <Sheet title={say.about} onClose={onClose}>
+      <Text variant="strong">{shop.name}</Text>
+      <Stack gap="s">
+        {MONDAY_FIRST.map((weekday) => (
+          <Row key={weekday} gap="xs" spread wrap>
+            <Text variant="label">{capitalize(format.weekday(weekday))}</Text>
+            <Text variant="detail">
+              {format.hours(shop.hours.filter((period) => period.weekday === weekday))}
+            </Text>
+          </Row>
+        ))}
+      </Stack>
+      <CallButton phone={shop.phone} />
+      <SoldBy seller={shop} />
+    </Sheet>
   );
 }

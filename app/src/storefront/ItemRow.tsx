@@ -11,6 +11,7 @@ import { Row, Stack } from '../ui/layout';
 import { Badge } from '../ui/Notice';
 import { Picture } from '../ui/Picture';
 import { Text } from '../ui/Text';
+import { useTextWidth } from '../ui/text-width';
 import { space, themedStyles } from '../ui/theme';
 
 const useStyles = themedStyles(({ colors }) => ({
@@ -29,13 +30,14 @@ export const ItemRow = memo(function ItemRow({ item, today, onChange }: ItemRowP
   const sayOfShop = useText(storefrontText);
   const format = useFormats();
   const quantity = useBasket(({ lines }) => lines.find((line) => line.itemId === item.id)?.quantity ?? 0);
+  const textWidth = useTextWidth();
   const guests = quantity || item.minQuantity;
 
   return (
     <Stack gap="s" role="group" aria-label={item.label} style={useStyles().row}>
-      <Row top>
+      <Row top wrap>
         <Picture photoUrl={item.photoUrl} drawing={drawingOf(item)} size={72} />
-        <Stack gap="none" fill>
+        <Stack gap="none" basis={textWidth(140)}>
           <Text variant="strong">{item.label}</Text>
           {item.description !== null && <Text variant="detail">{item.description}</Text>}
           {item.origin !== null && <Text variant="detail">{item.origin}</Text>}
@@ -50,7 +52,7 @@ export const ItemRow = memo(function ItemRow({ item, today, onChange }: ItemRowP
         </Stack>
       )}
       <Row wrap gap="s">
-        <Stack gap="none" basis={110}>
+        <Stack gap="none" basis={textWidth(110)}>
           {quantity > 0 && (
             <Text variant="strong" color="accent">
               {format.euros(priceLine(item, quantity).estimateCents)}

@@ -8,8 +8,15 @@ import { useText } from '../device/language';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
+/** Keeps a phone number on one line. */
+const withWholeNumbers = (text: string): string => text.replace(/(\d) (?=\d)/g, '$1\u00a0');
+
 export function SoldBy({ seller }: { seller: Seller }): ReactNode {
-  return <Text variant="detail">{useText(storefrontText).soldBy(identityOf(seller).join(' · '))}</Text>;
+  return (
+    <Text variant="detail">
+      {useText(storefrontText).soldBy(identityOf(seller).map(withWholeNumbers).join(' · '))}
+    </Text>
+  );
 }
 
 export function CallButton({ phone }: { phone: string | null }): ReactNode {

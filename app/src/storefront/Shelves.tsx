@@ -12,7 +12,7 @@ import { SCREEN_LIST } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
 import { Segments } from '../ui/Segments';
 import { Empty } from '../ui/states';
-import { useTheme } from '../ui/theme';
+import { space, useTheme } from '../ui/theme';
 import { ItemRow } from './ItemRow';
 
 /** Large text wraps the tabs. Taller than this they scroll away, or they would hide the products. */
@@ -42,7 +42,9 @@ export function Shelves({ items, today, onChange, children }: ShelvesProps): Rea
   const isSearching = query.trim() !== '';
   const matches = matcherFor(query);
   const rows = items
-    .filter((item) => (isSearching ? matches(`${item.label} ${item.description ?? ''}`) : item.section === section))
+    .filter((item) =>
+      isSearching ? matches(`${item.label} ${item.description ?? ''}`) : item.section === section,
+    )
     .map((item) => <ItemRow key={item.id} item={item} today={today} onChange={onChange} />);
 
   function showFromItsTop(next: Section): void {
@@ -68,13 +70,19 @@ export function Shelves({ items, today, onChange, children }: ShelvesProps): Rea
     </View>
   );
   const nothing = (
-    <Empty key="nothing" glyph={Search} title={isSearching ? say.nothingFound : say.emptySection} text={say.askInstead} />
+    <Empty
+      key="nothing"
+      glyph={Search}
+      title={isSearching ? say.nothingFound : say.emptySection}
+      text={say.askInstead}
+    />
   );
 
   return (
     <FlatList
       {...SCREEN_LIST}
       ref={list}
+      contentContainerStyle={[SCREEN_LIST.contentContainerStyle, { paddingTop: 0 }]}
       data={[tabs, ...(rows.length > 0 ? rows : [nothing])]}
       keyExtractor={(row) => String(row.key)}
       renderItem={({ item }) => item}
@@ -82,7 +90,10 @@ export function Shelves({ items, today, onChange, children }: ShelvesProps): Rea
       stickyHeaderIndices={pinsTabs ? [1] : []}
       onScroll={({ nativeEvent }) => void (offsets.current.scrolled = nativeEvent.contentOffset.y)}
       ListHeaderComponent={
-        <Stack onLayout={({ nativeEvent }) => void (offsets.current.tabs = nativeEvent.layout.height)}>
+        <Stack
+          style={{ paddingTop: space.m }}
+          onLayout={({ nativeEvent }) => void (offsets.current.tabs = nativeEvent.layout.height)}
+        >
           {children}
           <SearchField label={say.search} value={query} onChangeText={setQuery} />
         </Stack>

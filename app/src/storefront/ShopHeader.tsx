@@ -36,7 +36,9 @@ export function ShopHeader({ shop, today }: { shop: Shop; today: string }): Reac
       {shop.photoUrl !== null && (
         <Picture banner photoUrl={shop.photoUrl} drawing={specialityOf(shop)} size={140} />
       )}
-      {shop.takesOrders && <Welcome drawing={shop.photoUrl === null ? specialityOf(shop) : undefined} {...say.welcome} />}
+      {shop.takesOrders && (
+        <Welcome drawing={shop.photoUrl === null ? specialityOf(shop) : undefined} {...say.welcome} />
+      )}
       <Stack gap="xs">
         <Fact glyph={MapPin} text={shop.addressText} />
         {today !== '' && <TodayHours todayHours={shop.todayHours} />}

@@ -2,6 +2,7 @@ import { storefrontText } from '@butcher/core/locales/storefront';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { estimateOf } from '@butcher/core/rules/pricing';
 import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useCallback, useState, type ReactNode } from 'react';
 import { priceBasket, setQuantity, useBasket } from '../basket/basket';
@@ -10,7 +11,7 @@ import { WithdrawnNotice } from '../basket/WithdrawnNotice';
 import type { Item } from '../catalog/items';
 import { useFormats, useText } from '../device/language';
 import type { ScreenProps } from '../navigation/routes';
-import { Button } from '../ui/Button';
+import { Button, IconButton } from '../ui/Button';
 import { ConfirmSheet } from '../ui/confirm';
 import { PendingScreen, Screen } from '../ui/Screen';
 import { showToast } from '../ui/toasts';
@@ -35,6 +36,7 @@ function BasketBar({ items }: { items: Item[] }): ReactNode {
 
 function Storefront({ shop, items, today }: ShopPage): ReactNode {
   const say = useText(storefrontText);
+  const [showsAbout, setShowsAbout] = useState(false);
   const [clash, setClash] = useState<{ otherShop: string; add: () => void } | null>(null);
   const hasBasket = useBasket((basket) => basket.shop?.id === shop.id && basket.lines.length > 0);
 
@@ -54,7 +56,7 @@ function Storefront({ shop, items, today }: ShopPage): ReactNode {
   return (
     <Screen
       title={shop.name}
-      actions={<AboutShop shop={shop} />}
+      actions={<IconButton label={say.about} glyph={Info} onPress={() => setShowsAbout(true)} />}
       sign={(header) => <Shopfront shop={shop}>{header}</Shopfront>}
       scrolls={false}
       footer={hasBasket && <BasketBar items={items} />}
@@ -63,6 +65,7 @@ function Storefront({ shop, items, today }: ShopPage): ReactNode {
         <ShopHeader shop={shop} today={today} />
         <WithdrawnNotice />
       </Shelves>
+      {showsAbout && <AboutShop shop={shop} onClose={() => setShowsAbout(false)} />}
       {clash && (
         <ConfirmSheet
           question={say.otherShop(clash.otherShop)}

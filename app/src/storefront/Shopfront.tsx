@@ -6,7 +6,14 @@ import { ThemeContext, THEMES, type Theme } from '../ui/theme';
 
 // Paint and canvas keep their colours after dark.
 const DAYLIGHT = THEMES.light.customer;
-const { accent: oxblood, ink: black, paper: cream, tint: linen } = DAYLIGHT.colors;
+const {
+  accent: oxblood,
+  ink: black,
+  paper: cream,
+  tint: linen,
+  line: canvas,
+  muted: walnut,
+} = DAYLIGHT.colors;
 
 const painted = (ground: string, letters: string): Theme => ({
   ...DAYLIGHT,
@@ -17,7 +24,7 @@ const PAINTS = [
   { sign: painted(oxblood, cream), stripe: oxblood },
   { sign: painted(linen, oxblood), stripe: oxblood },
   { sign: painted(black, cream), stripe: oxblood },
-  { sign: painted(linen, black), stripe: black },
+  { sign: painted(linen, black), stripe: walnut },
 ] as const;
 const STRIPE_WIDTHS = [16, 21, 28] as const;
 const SPECIALITIES = [
@@ -53,7 +60,10 @@ export function Shopfront({ shop, children }: { shop: Identity; children: ReactN
       </View>
       <View style={styles.awning}>
         {Array.from({ length: stripes }, (_, index) => (
-          <View key={index} style={[styles.stripe, { width, backgroundColor: index % 2 ? linen : stripe }]} />
+          <View
+            key={index}
+            style={[styles.stripe, { width, backgroundColor: index % 2 ? canvas : stripe }]}
+          />
         ))}
       </View>
     </View>

@@ -67,7 +67,7 @@ export function Button({
       ) : (
         glyph && <Icon glyph={glyph} color={INKS[look]} />
       )}
-      <Text variant="strong" color={INKS[look]} centered>
+      <Text variant="strong" color={INKS[look]} centered={look !== 'link'}>
         {label}
       </Text>
     </Tappable>

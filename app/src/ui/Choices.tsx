@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Row, Stack } from './layout';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
@@ -15,6 +16,9 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  grid: { alignItems: 'stretch', marginHorizontal: -space.xs, marginBottom: -space.s },
+  cell: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.xs },
+  inCell: { flexGrow: 1, marginBottom: space.s },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accent },
   unavailable: { borderColor: colors.line, backgroundColor: colors.line },
 }));
@@ -67,18 +71,20 @@ export function Choices<Value extends string | number>({
   onChange,
   columns,
 }: ChoicesProps<Value>): ReactNode {
+  const styles = useStyles();
+  const cell = [styles.cell, columns !== undefined && ({ minWidth: `${99.9 / columns}%` } as const)];
   return (
     <Stack gap="xs">
       {!hideLabel && <Text variant="label">{label}</Text>}
-      <Row role="radiogroup" aria-label={label} gap="s" wrap style={{ alignItems: 'stretch' }}>
+      <Row role="radiogroup" aria-label={label} gap="none" wrap style={styles.grid}>
         {options.map(({ value: each, ...option }) => (
-          <Chip
-            key={each}
-            {...option}
-            chosen={each === value}
-            onPress={() => onChange(each)}
-            style={columns ? { minWidth: `${(100 - 3 * (columns - 1)) / columns}%` } : { flexGrow: 1 }}
-          />
+          <View key={each} style={cell}>
+            <Chip {...option} chosen={each === value} onPress={() => onChange(each)} style={styles.inCell} />
+          </View>
+        ))}
+        {/* Empty cells keep a short last line from stretching. */}
+        {Array.from({ length: (columns ?? 1) - 1 }, (_, index) => (
+          <View key={index} style={cell} />
         ))}
       </Row>
     </Stack>

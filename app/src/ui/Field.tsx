@@ -1,5 +1,6 @@
 import { useId, type ComponentProps, type ComponentRef, type ReactNode } from 'react';
 import { TextInput } from 'react-native';
+import { useAnnouncement } from '../device/announce';
 import { Icon, type Glyph } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
@@ -65,6 +66,7 @@ export function Field({
   const { colors } = useTheme();
   const helpId = useId();
   const help = error ?? hint;
+  useAnnouncement(error);
   return (
     <Stack gap="xs">
       {!hideLabel && <Text variant="label">{label}</Text>}
@@ -83,6 +85,8 @@ export function Field({
             glyph && styles.afterGlyph,
             error !== undefined && styles.wrong,
           ]}
+          // iOS's number pads have no return key to close or submit them.
+          inputAccessoryViewButtonLabel="OK"
           {...props}
         />
         {glyph && (

@@ -3,7 +3,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, type Glyph } from './Icon';
+import { useAnnouncement } from '../device/announce';
+import { Icon, LineIcon, type Glyph } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { radius, space, TONES, useTheme, type Tone } from './theme';
@@ -36,10 +37,11 @@ export function Notice({
 }: NoticeProps & { children?: ReactNode }): ReactNode {
   const { ink, ground } = TONES[tone];
   const backgroundColor = useTheme().colors[ground];
+  useAnnouncement(tone === 'bad' ? text : undefined);
   return (
     <Stack gap="s" style={[styles.notice, { backgroundColor }]}>
       <Row gap="s" top role={tone === 'bad' ? 'alert' : undefined}>
-        <Icon glyph={glyph} color={ink} />
+        <LineIcon glyph={glyph} color={ink} />
         <Text variant="detail" color={ink}>
           {text}
         </Text>

@@ -54,7 +54,15 @@ interface ScreenProps {
 }
 
 /** The frame of every screen: title, way back, offline banner, safe areas, keyboard and scrolling. */
-export function Screen({ title, actions, sign, footer, scrolls = true, wide, children }: ScreenProps): ReactNode {
+export function Screen({
+  title,
+  actions,
+  sign,
+  footer,
+  scrolls = true,
+  wide,
+  children,
+}: ScreenProps): ReactNode {
   const styles = useStyles();
   const say = useText(commonText);
   const navigation = useNavigation();
@@ -69,10 +77,17 @@ export function Screen({ title, actions, sign, footer, scrolls = true, wide, chi
   const header = (
     <Row gap="xs" style={[column, styles.header]}>
       {!isTab && (
-        <IconButton label={say.back} glyph={ArrowLeft} style={styles.back} onPress={() => navigation.goBack()} />
+        <IconButton
+          label={say.back}
+          glyph={ArrowLeft}
+          style={styles.back}
+          onPress={() => navigation.goBack()}
+        />
       )}
       <Stack ref={titleBox} fill>
-        <ScreenTitle isLarge={isTab}>{title}</ScreenTitle>
+        <ScreenTitle variant={isTab ? 'tabTitle' : 'barTitle'} numberOfLines={sign ? 3 : 2}>
+          {title}
+        </ScreenTitle>
       </Stack>
       {actions}
     </Row>
@@ -82,6 +97,8 @@ export function Screen({ title, actions, sign, footer, scrolls = true, wide, chi
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
+      // The keyboard covers the home bar, whose inset would otherwise count twice.
+      keyboardVerticalOffset={isTab ? 0 : -insets.bottom}
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },

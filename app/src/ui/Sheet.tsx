@@ -62,6 +62,7 @@ export function Sheet({ title, onClose, scrolls = true, footer, children }: Shee
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={floats ? 0 : -insets.bottom}
         style={[styles.scrim, floats && styles.centered, { paddingTop: insets.top + space.xl }]}
       >
         <View

@@ -3,7 +3,11 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 import { useTheme, type Color } from './theme';
 import { SERIF, textSize } from './typeface';
 
-const sized = (points: number, leading: number, mostGrowth?: number): { fontSize: number; lineHeight: number } => ({
+const sized = (
+  points: number,
+  leading: number,
+  mostGrowth?: number,
+): { fontSize: number; lineHeight: number } => ({
   fontSize: textSize(points, mostGrowth),
   lineHeight: textSize(leading, mostGrowth),
 });
@@ -69,10 +73,6 @@ export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3
 /** Lets a browser put the focus on the title without making it a stop for Tab. */
 const FOCUS_TARGET: object = { tabIndex: -1 };
 
-export function ScreenTitle({ isLarge, children }: { isLarge: boolean; children: string }): ReactNode {
-  return (
-    <Heading level={1} variant={isLarge ? 'tabTitle' : 'barTitle'} numberOfLines={3} {...FOCUS_TARGET}>
-      {children}
-    </Heading>
-  );
+export function ScreenTitle(props: TextProps): ReactNode {
+  return <Heading level={1} {...FOCUS_TARGET} {...props} />;
 }

@@ -5,7 +5,15 @@ import { Text } from './Text';
 import { useTextWidth } from './text-width';
 
 /** Opens a screen by saying what it is for. */
-export function Welcome({ drawing, title, text }: { drawing?: Drawing; title: string; text: string }): ReactNode {
+export function Welcome({
+  drawing,
+  title,
+  text,
+}: {
+  drawing?: Drawing;
+  title: string;
+  text: string;
+}): ReactNode {
   const textWidth = useTextWidth();
   return (
     <Row wrap>

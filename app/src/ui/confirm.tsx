@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useText } from '../device/language';
 import { Button, type ButtonProps } from './Button';
 import { Stack } from './layout';
+import { useAskBeforeReload } from './navigation-habits';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -62,6 +63,7 @@ export function UnsavedGuard({ when }: { when: boolean }): ReactNode {
   const say = useText(commonText);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(when, ({ data }) => setLeaving(data.action));
+  useAskBeforeReload(when);
   return (
     leaving && (
       <ConfirmSheet

@@ -6,3 +6,6 @@ export function useArrivalFocus(_header: RefObject<ComponentRef<typeof View> | n
 
 /** Android's Back goes to the open sheet by itself, and iOS has none. */
 export function useBackToClose(_onClose: () => void): void {}
+
+/** Only a browser reloads. */
+export function useAskBeforeReload(_when: boolean): void {}

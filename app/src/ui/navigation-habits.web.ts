@@ -45,3 +45,12 @@ export function useBackToClose(onClose: () => void): void {
     };
   }, [navigation]);
 }
+
+export function useAskBeforeReload(when: boolean): void {
+  useEffect(() => {
+    if (!when) return;
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [when]);
+}

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormats } from '../device/language';
-import { Icon, type Glyph } from './Icon';
+import { Icon, LineIcon, type Glyph } from './Icon';
 import { Row, Stack } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -21,7 +21,7 @@ export function AmountRow({
 }): ReactNode {
   return (
     <Row wrap gap="s">
-      <Stack basis={useTextWidth()(120)}>
+      <Stack basis={useTextWidth()(95)}>
         <Text variant={isTotal ? 'strong' : 'body'}>{label}</Text>
       </Stack>
       <Text variant={isTotal ? 'figure' : 'body'} style={styles.amount}>
@@ -43,7 +43,7 @@ export function Fact({
 }): ReactNode {
   return (
     <Row gap="s" top>
-      <Icon glyph={glyph} color={strong ? 'accent' : 'muted'} size={strong ? 22 : 20} />
+      <LineIcon glyph={glyph} color={strong ? 'accent' : 'muted'} size={strong ? 22 : 20} />
       <Text variant={strong ? 'strong' : 'detail'}>{text}</Text>
     </Row>
   );

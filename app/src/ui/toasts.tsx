@@ -1,7 +1,14 @@
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { FullWindowOverlay } from 'react-native-screens';
 import { toast, Toaster } from 'sonner-native';
 import { useTheme } from './theme';
+
+/** The library's own overlay hides the whole app from VoiceOver while a toast shows. */
+const Overlay = ({ children }: { children: ReactNode }): ReactNode => (
+  <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay>
+);
 
 export interface ToastOptions {
   description?: string;
@@ -19,6 +26,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
     <GestureHandlerRootView>
       {children}
       <Toaster
+        ToasterOverlayWrapper={Platform.OS === 'ios' ? Overlay : undefined}
         duration={6000}
         toastOptions={{ style: { backgroundColor: colors.ink }, titleStyle: text, descriptionStyle: text }}
       />

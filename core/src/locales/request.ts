@@ -25,7 +25,7 @@ export const requestText = defineText({
     budget: 'Budget (optional)',
     preferences: 'Preferences and exclusions (optional)',
     preferencesExample: 'No pork, nut allergy…',
-    slot: 'Wanted pickup',
+    slot: 'Preferred pickup time',
     slotMissing: 'Choose a pickup time.',
     send: 'Send the request',
   },

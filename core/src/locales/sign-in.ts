@@ -4,17 +4,29 @@ export const signInText = defineText({
   fr: {
     title: 'Connexion',
     reasons: {
-      checkout: { title: 'À qui est cette commande ?', text: 'Votre e-mail sert à vous prévenir quand elle est prête. Votre panier est conservé.' },
-      request: { title: 'Où vous répondre ?', text: 'Laissez votre e-mail, puis décrivez votre repas au boucher.' },
+      checkout: {
+        title: 'À qui est cette commande ?',
+        text: 'Votre e-mail sert à vous prévenir quand elle est prête. Votre panier est conservé.',
+      },
+      request: {
+        title: 'Où vous répondre ?',
+        text: 'Laissez votre e-mail, puis décrivez votre repas au boucher.',
+      },
       orders: { title: 'Retrouvez vos commandes', text: 'Indiquez l’e-mail avec lequel vous avez commandé.' },
-      counter: { title: 'Passez derrière le comptoir', text: 'Indiquez l’e-mail que connaît votre boucherie.' },
-      account: { title: 'Bonjour !', text: 'Un seul compte pour commander ou pour inscrire votre boucherie.' },
+      counter: {
+        title: 'Passez derrière le comptoir',
+        text: 'Indiquez l’e-mail que connaît votre boucherie.',
+      },
+      account: {
+        title: 'Bonjour !',
+        text: 'Un seul compte pour commander ou pour inscrire votre boucherie.',
+      },
     },
     lead: 'Pas de mot de passe : nous vous envoyons un code par e-mail. La première fois, cela crée votre compte.',
     email: 'Adresse e-mail',
     sendCode: 'Recevoir mon code',
     usePasskey: 'Utiliser une clé d’accès',
-    checkMail: 'Regardez vos e-mails',
+    checkMail: 'Ouvrez votre messagerie',
     codeSent: (email: string) =>
       `Nous avons envoyé un code à ${email}. Pensez à regarder dans les courriers indésirables.`,
     code: 'Code à 6 chiffres',
@@ -32,8 +44,14 @@ export const signInText = defineText({
   en: {
     title: 'Sign in',
     reasons: {
-      checkout: { title: 'Who is this order for?', text: 'We use your e-mail to tell you when to come. Your basket is kept.' },
-      request: { title: 'Where shall we reply?', text: 'Leave your e-mail, then describe your meal to the butcher.' },
+      checkout: {
+        title: 'Who is this order for?',
+        text: 'We use your e-mail to tell you when to come. Your basket is kept.',
+      },
+      request: {
+        title: 'Where shall we reply?',
+        text: 'Leave your e-mail, then describe your meal to the butcher.',
+      },
       orders: { title: 'Find your orders', text: 'Give the e-mail that you ordered with.' },
       counter: { title: 'Step behind the counter', text: 'Give the e-mail that your shop knows you by.' },
       account: { title: 'Hello!', text: 'One account, to order or to register your shop.' },

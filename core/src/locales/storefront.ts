@@ -3,7 +3,7 @@ import { countEn, countFr, defineText } from './text.ts';
 export const storefrontText = defineText({
   fr: {
     title: 'Boucherie',
-    welcome: { title: 'Commandez ici, retirez au comptoir', text: 'Vous payez le juste poids.' },
+    welcome: { title: 'Commandez ici,\nretirez au comptoir', text: 'Vous payez le juste poids.' },
     today: (hours: string) => `Aujourd’hui : ${hours}`,
     closedToday: 'Fermé aujourd’hui',
     about: 'Horaires et contact',
@@ -28,7 +28,7 @@ export const storefrontText = defineText({
   },
   en: {
     title: 'Shop',
-    welcome: { title: 'Order here, collect at the counter', text: 'You pay for the real weight.' },
+    welcome: { title: 'Order here,\ncollect at the counter', text: 'You pay for the real weight.' },
     today: (hours) => `Today: ${hours}`,
     closedToday: 'Closed today',
     about: 'Hours and contact',

@@ -1,0 +1,51 @@
+import { expect } from '@playwright/test';
+import { button, expectText, field, goToCheckout, heading, tap } from '../support/gestures.ts';
+import { test } from '../support/journey.ts';
+import { placeOrder } from '../support/ordering.ts';
+import { codeMailedTo } from '../support/people.ts';
+
+test('Back, reload and the focus follow a visitor to the checkout', async ({ open, world, shop }) => {
+  const page = await open(null, `/s/${shop.qrSlug}`);
+  await tap(page, 'Add Bavette');
+  await tap(page, /^Basket/);
+  await expect(heading(page, 'Basket')).toBeFocused();
+
+  await tap(page, /^Bavette, /);
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.evaluate(() => history.back());
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(heading(page, 'Basket')).toBeVisible();
+  await expect(page).toHaveURL('/basket');
+  await page.goBack();
+  await expect(button(page, /^Basket/)).toBeFocused();
+
+  await goToCheckout(page);
+  await expectText(page, 'Who is this order for?');
+  await field(page, 'E-mail address').fill('odette@example.com');
+  await tap(page, 'Send me a code');
+  await expect(field(page, '6-digit code')).toBeFocused();
+  await page.reload();
+  await field(page, '6-digit code').fill(codeMailedTo(world, 'odette@example.com'));
+  await tap(page, 'Sign in');
+  await field(page, 'Your name').fill('Odette');
+  await expect(page.getByRole('radio', { name: 'Register my shop' })).toBeHidden();
+  await page.keyboard.press('Enter');
+  await expect(heading(page, 'Checkout')).toBeFocused();
+  await tap(page, 'Back');
+  await expect(heading(page, 'Pickup time')).toBeFocused();
+  await expect(page).toHaveURL('/basket/slot');
+});
+
+test('a pasted link to a chat leads back to its order, then to the orders', async ({
+  open,
+  shop,
+  customer,
+}) => {
+  const order = await placeOrder(customer, shop);
+  const page = await open(customer, `/orders/${order.id}/chat`);
+  await expect(page.getByRole('textbox')).toBeVisible();
+  await tap(page, 'Back');
+  await expect(heading(page, 'Confirmed')).toBeVisible();
+  await tap(page, 'Back');
+  await expect(heading(page, 'Orders')).toBeFocused();
+});
