@@ -134,13 +134,22 @@ test('a request is answered from the catalog and a free line, accepted late and 
   expect(await world.paymentsAt(shop)).toMatchObject([{ status: 'authorized', amount: 4830 }]);
 });
 
-test('a proposal can be declined, and a request rejected with a reason', async ({ open, shop, customer }) => {
+test('a proposal can be declined, and a request moved, then rejected with a reason', async ({
+  open,
+  shop,
+  customer,
+}) => {
   const proposal = await propose(shop, await sendRequest(customer, shop));
   const page = await open(customer, `/orders/${proposal.id}`);
   await tapAndConfirm(page, 'Decline the proposal');
   await expect(heading(page, 'Declined')).toBeVisible();
 
   const request = await sendRequest(customer, shop, (await freeSlots(customer, shop))[3]);
+  await page.goto(`/orders/${request.id}/edit`);
+  await page.getByRole('radio', { name: '16:00' }).click();
+  await tap(page, 'Save');
+  await expectText(page, 'Today at 16:00');
+
   const counter = await open(shop.owner, `/counter/orders/${request.id}`);
   await tap(counter, 'Reject the request');
   await field(counter, /^Reason/).fill('No game this week');

@@ -10,6 +10,7 @@ import { useShop } from '../basket/use-shop';
 import { useText } from '../device/language';
 import { showNewOrder } from '../navigation/navigator';
 import type { ScreenProps } from '../navigation/routes';
+import { SlotPicker } from '../order-parts/SlotPicker';
 import { Button } from '../ui/Button';
 import { UnsavedGuard } from '../ui/confirm';
 import { FormField, useSchemaForm } from '../ui/form';
@@ -17,7 +18,6 @@ import { Notice } from '../ui/Notice';
 import { PendingScreen, Screen } from '../ui/Screen';
 import { Failure } from '../ui/states';
 import { Heading, Text } from '../ui/Text';
-import { SlotPicker } from './SlotPicker';
 
 const TypedRequest = v.object({
   ...CustomRequest.entries,

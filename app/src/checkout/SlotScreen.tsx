@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useBasket } from '../basket/basket';
 import { useText } from '../device/language';
+import { SlotPicker } from '../order-parts/SlotPicker';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
-import { SlotPicker } from './SlotPicker';
 import { WithBasket, type PricedBasket } from './WithBasket';
 
 export function SlotChoice({ shop, lines, today }: PricedBasket): ReactNode {

@@ -1,4 +1,5 @@
 import { ApiError } from '@butcher/core/contract/errors';
+import type { Moment } from '@butcher/core/contract/fields';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import type { Order } from '@butcher/core/contract/orders';
 import { checkoutText } from '@butcher/core/locales/checkout';
@@ -13,11 +14,11 @@ import { call } from '../api/call';
 import { useWrite } from '../api/hooks';
 import { useOrder } from '../api/orders';
 import { EditableLine } from '../catalog/EditableLine';
-import { HoldSummary } from '../checkout/HoldSummary';
-import { PayButton } from '../checkout/PayButton';
-import { SlotPicker } from '../checkout/SlotPicker';
 import { useText } from '../device/language';
 import type { ScreenProps } from '../navigation/routes';
+import { HoldSummary } from '../order-parts/HoldSummary';
+import { PayButton } from '../order-parts/PayButton';
+import { SlotPicker } from '../order-parts/SlotPicker';
 import { Button } from '../ui/Button';
 import { Card, Ruled, Stack } from '../ui/layout';
 import { PendingScreen, Screen } from '../ui/Screen';
@@ -29,22 +30,25 @@ function Editor({ order }: { order: Order }): ReactNode {
   const { save: saveLabel } = useText(commonText);
   const { slotTitle } = useText(checkoutText);
   const navigation = useNavigation();
-  const [slot, setSlot] = useState(order.slotStart);
+  const [slot, setSlot] = useState<Moment>();
   const [quantities, setQuantities] = useState<Record<string, number>>({});
   const showOrder = (): void => navigation.dispatch(StackActions.popTo('Order', { orderId: order.id }));
   const save = useWrite('edit_order', { onSuccess: showOrder });
 
   const wanted = (line: OrderLine): number => quantities[line.id] ?? quantityOf(line);
   const estimateCents = estimateOf(order.lines.map((line) => priceLine(line, wanted(line))));
-  const refusal = refusalOfEstimate(estimateCents);
   const isRequantified = order.lines.some((line) => wanted(line) !== quantityOf(line));
+  const isMoved = slot !== undefined && slot.at !== order.slotStart.at;
+  const refusal = isRequantified && refusalOfEstimate(estimateCents);
   // Only the server knows whether the hold would lapse before a new slot.
   const needsCard = (isRequantified && order.authorizedCents > 0) || save.error?.code === 'payment_needed';
   const edit = {
     orderId: order.id,
     version: order.version,
-    slotStart: slot.at,
-    lines: order.lines.filter(wanted).map((line) => ({ lineId: line.id, quantity: wanted(line) })),
+    slotStart: isMoved ? slot.at : undefined,
+    lines: isRequantified
+      ? order.lines.filter(wanted).map((line) => ({ lineId: line.id, quantity: wanted(line) }))
+      : undefined,
   };
 
   const footer = needsCard ? (
@@ -65,7 +69,7 @@ function Editor({ order }: { order: Order }): ReactNode {
       <Button
         label={saveLabel}
         writes
-        disabled={!isRequantified && slot.at === order.slotStart.at}
+        disabled={!isRequantified && !isMoved}
         busy={save.isPending}
         onPress={() => save.mutate(edit)}
       />
@@ -74,24 +78,31 @@ function Editor({ order }: { order: Order }): ReactNode {
 
   return (
     <Screen title={say.edit} footer={refusal ? <Failure error={new ApiError(refusal)} /> : footer}>
-      <Card>
-        <Ruled>
-          <Heading>{say.quantities}</Heading>
-          {order.lines.map((line) => (
-            <EditableLine
-              key={line.id}
-              offer={line}
-              quantity={wanted(line)}
-              onChange={(quantity) => setQuantities({ ...quantities, [line.id]: quantity })}
-            />
-          ))}
-          <Stack gap="s">
-            <HoldSummary estimateCents={estimateCents} />
-          </Stack>
-        </Ruled>
-      </Card>
+      {order.lines.length > 0 && (
+        <Card>
+          <Ruled>
+            <Heading>{say.quantities}</Heading>
+            {order.lines.map((line) => (
+              <EditableLine
+                key={line.id}
+                offer={line}
+                quantity={wanted(line)}
+                onChange={(quantity) => setQuantities({ ...quantities, [line.id]: quantity })}
+              />
+            ))}
+            <Stack gap="s">
+              <HoldSummary estimateCents={estimateCents} />
+            </Stack>
+          </Ruled>
+        </Card>
+      )}
       <Heading>{slotTitle}</Heading>
-      <SlotPicker shopId={order.shop.id} orderId={order.id} value={slot} onChange={setSlot} />
+      <SlotPicker
+        shopId={order.shop.id}
+        orderId={order.id}
+        value={slot ?? order.slotStart}
+        onChange={setSlot}
+      />
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ export function Standing({ order }: { order: Order }): ReactNode {
   const { euros } = useFormats();
   const { name, help } = say.statuses[statusOf(order)];
   const { note, cause } = order.events.find(({ type }) => type === 'cancelled' || type === 'declined') ?? {};
+  const due = euros(order.supplementCents ?? 0);
   return (
     <Stack aria-live="polite">
       <Stack gap="xs">
@@ -30,11 +31,11 @@ export function Standing({ order }: { order: Order }): ReactNode {
       {order.actions.includes('approve_supplement') && (
         <Notice
           tone="warn"
-          text={say.supplement(
-            euros(order.finalCents ?? 0),
-            euros(order.coveredCents),
-            euros(order.supplementCents ?? 0),
-          )}
+          text={
+            order.coveredCents === 0
+              ? say.holdLapsed(due)
+              : say.supplement(euros(order.finalCents ?? 0), euros(order.coveredCents), due)
+          }
         />
       )}
     </Stack>

@@ -47,6 +47,8 @@ export const myOrdersText = defineText({
     copied: 'Copié. Collez-le dans un message.',
     supplement: (final: string, covered: string, supplement: string) =>
       `Après pesée, la commande revient à ${final}. Votre carte couvre ${covered} : il reste un complément de ${supplement}.`,
+    holdLapsed: (amount: string) =>
+      `La réservation sur votre carte a expiré et rien n’a été débité : il reste ${amount} à régler.`,
     approveSupplement: (amount: string) => `Accepter et payer ${amount}`,
     refuseSupplement: {
       title: 'Refuser le complément ?',
@@ -114,6 +116,8 @@ export const myOrdersText = defineText({
     copied: 'Copied. Paste it into a message.',
     supplement: (final, covered, supplement) =>
       `Once weighed, the order comes to ${final}. Your card covers ${covered}, which leaves a supplement of ${supplement}.`,
+    holdLapsed: (amount) =>
+      `The hold on your card has expired and nothing was charged, which leaves ${amount} to pay.`,
     approveSupplement: (amount) => `Approve and pay ${amount}`,
     refuseSupplement: {
       title: 'Refuse the supplement?',

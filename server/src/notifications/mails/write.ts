@@ -39,10 +39,12 @@ const BODIES: Partial<Record<NotificationEvent, Body>> = {
     lines.flatMap(({ label, unavailable }) => (unavailable ? [label] : [])).join('\n'),
   ],
   supplement_needed: ({ language, finalCents, supplementCents }) => {
-    const { supplement, statuses } = myOrdersText[language];
+    const { supplement, holdLapsed, statuses } = myOrdersText[language];
     const { euros } = formats[language];
     const [final, due] = [finalCents ?? 0, supplementCents ?? 0];
-    return [supplement(euros(final), euros(final - due), euros(due)), statuses.supplement_pending.help];
+    const reason =
+      due === final ? holdLapsed(euros(due)) : supplement(euros(final), euros(final - due), euros(due));
+    return [reason, statuses.supplement_pending.help];
   },
   order_ready: (letter, say) => [say.ready, ...code(letter), pickup(letter)],
   pickup_reminder: (letter, say) => [say.reminder, ...code(letter), pickup(letter)],
