@@ -60,9 +60,9 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
   return (
     <Screen title={title(order.number)} footer={mainAction}>
       <Standing order={order} />
+      <Refusal order={order} action="refuse_supplement" />
       {leadsWithLines && lines}
       <Refusal order={order} action="decline_proposal" />
-      <Refusal order={order} action="refuse_supplement" />
       <PickupTicket order={order} slot={newSlot ?? order.slotStart} />
       {can('pay_order') && order.needsNewSlot && (
         <>

@@ -23,14 +23,15 @@ export function useArrivalFocus(header: RefObject<HTMLElement | null>): void {
   );
 }
 
+// Heard from the start, so as to come before React Navigation's own listener.
+let back: Event | undefined;
+window.addEventListener('popstate', (event) => void (back = event));
+
 /** The browser's Back closes the sheet and stays on its screen, as Android's does. */
 export function useBackToClose(onClose: () => void): void {
   const navigation = use(NavigationContext);
   const close = useEffectEvent(onClose);
   useEffect(() => {
-    let back: Event | undefined;
-    const noteBack = (event: Event): void => void (back = event);
-    window.addEventListener('popstate', noteBack, { capture: true });
     const stopHolding = navigation?.addListener('beforeRemove', (leaving) => {
       // An event has a phase only while it is being handled. Otherwise the app itself is leaving.
       if (!back?.eventPhase) return;
@@ -39,7 +40,6 @@ export function useBackToClose(onClose: () => void): void {
     });
     const stopFollowing = navigation?.addListener('blur', () => close());
     return () => {
-      window.removeEventListener('popstate', noteBack, { capture: true });
       stopHolding?.();
       stopFollowing?.();
     };
