@@ -75,3 +75,23 @@ test('a slot beyond the hold’s life takes a new hold', async ({ world, shop, c
   });
   expect(orderOf(moved).slotStart.at).toBe(edit.slotStart);
 });
+
+test('an edit rings again, and cannot add what is withdrawn or burden a paused shop', async ({
+  world,
+  shop,
+  customer,
+}) => {
+  const [first, second, third] = await freeSlots(customer, shop);
+  const order = await shop.owner.call(
+    'mark_seen',
+    about(await placeOrder(customer, shop, { slotStart: second })),
+  );
+  await world.sql('delete from products where id = $1', [shop.beef]);
+  expect(await codeOf(payFor800g(customer, order))).toBe('item_unavailable');
+
+  await world.sql('update shops set paused = true where id = $1', [shop.id]);
+  expect(await codeOf(customer.call('edit_order', { ...about(order), slotStart: first }))).toBe(
+    'shop_paused',
+  );
+  expect(orderOf(await customer.call('edit_order', { ...about(order), slotStart: third })).seen).toBe(false);
+});

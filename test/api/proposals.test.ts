@@ -117,3 +117,23 @@ test('suspending a shop cancels what is unpaid and lets the rest be finished', a
     shop: { name: shop.name },
   });
 });
+
+test('a revised proposal keeps its prices, and is not paid for on a day when it is sold out', async ({
+  world,
+  shop,
+  customer,
+}) => {
+  const lines = [{ source: 'catalog', itemId: shop.beef, measure: 'grams', quantity: 1400 }];
+  const request = await sendRequest(customer, shop, (await freeSlots(customer, shop))[0]);
+  const first = await shop.owner.call('send_proposal', { ...about(request), lines });
+  await world.sql(`update products set price_per_kg_cents = 9900 where id = $1`, [shop.beef]);
+  const revised = await shop.owner.call('send_proposal', { ...about(first), lines });
+  expect(revised.estimateCents).toBe(4200);
+  await shop.owner.call('set_item_sold_out', {
+    shopId: shop.id,
+    id: shop.beef,
+    kind: 'product',
+    soldOut: true,
+  });
+  expect(await codeOf(pay(customer, await accept(customer, revised)))).toBe('sold_out');
+});

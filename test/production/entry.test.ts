@@ -182,7 +182,12 @@ test('one origin serves the app, the operator’s links, Stripe’s routes and t
   const apps = ['ABCDE12345.fr.example.boucher'];
   expect(await wellKnown('apple-app-site-association')).toEqual({
     applinks: {
-      details: [{ appIDs: apps, components: [{ '/': '/s/*' }, { '/': '/orders/*' }, { '/': '/counter/*' }] }],
+      details: [
+        {
+          appIDs: apps,
+          components: [{ '/': '/s/*' }, { '/': '/orders/*' }, { '/': '/counter/*' }, { '/': '/invitation' }],
+        },
+      ],
     },
     webcredentials: { apps },
   });

@@ -27,6 +27,7 @@ export const NotificationEvent = v.picklist([
   'hold_lapsing',
   // To either
   'order_cancelled',
+  'refund_failed',
   'new_message',
 ]);
 export type NotificationEvent = v.InferOutput<typeof NotificationEvent>;

@@ -50,6 +50,8 @@ export interface Formats {
   quantity: (measure: Measure, quantity: number) => string;
   /** "500 g", "6 guests" or "4 pieces (about 360 g)". */
   ordered: (line: Pick<OrderLine, 'pricingMode' | 'pieceGrams' | 'qty' | 'grams'>) => string;
+  /** One phrase for each thing in a box, scaled to its guests. */
+  boxContents: (line: Pick<OrderLine, 'contents' | 'qty'>) => string[];
   time: (time: string) => string;
   hours: (periods: readonly OpeningPeriod[]) => string;
   weekday: (weekday: number) => string;
@@ -100,6 +102,10 @@ function createFormats(language: Language): Formats {
         ? `${quantity} (${say.about} ${format.weight(line.grams)})`
         : quantity;
     },
+    boxContents: ({ contents, qty }) =>
+      (contents ?? []).map(
+        ({ label, measure, perGuest }) => `${label}, ${format.quantity(measure, perGuest * qty)}`,
+      ),
     time: say.time,
     hours: (periods) =>
       periods.map(({ start, end }) => `${say.time(start)}\u00a0–\u2060\u00a0${say.time(end)}`).join(', ') ||

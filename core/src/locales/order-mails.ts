@@ -19,6 +19,8 @@ export const orderMailText = defineText({
     unseen: 'Personne à la boucherie n’a ouvert cette commande depuis que le client l’a envoyée ou modifiée.',
     holdLapsing: (moment: string) =>
       `Encaissez cette commande avant le ${moment}. Ensuite, la somme ne sera plus réservée et le client devra présenter sa carte à nouveau.`,
+    refundFailed:
+      'La banque a rejeté un remboursement. La somme reste due au client, et l’exploitant du service la voit dans ses paiements à reprendre.',
     supplementApproved: 'Le client a payé le complément. Il reste à marquer la commande comme prête.',
     supplementRefused: 'Le client refuse le complément. Réduisez les quantités, ou offrez-le-lui.',
     photo: '(photo)',
@@ -42,6 +44,8 @@ export const orderMailText = defineText({
     unseen: 'Nobody at the shop has opened this order since the customer sent or changed it.',
     holdLapsing: (moment) =>
       `Charge this order before ${moment}. After that the amount is no longer held, and the customer has to enter their card again.`,
+    refundFailed:
+      'The bank rejected a refund. The customer is still owed the money, and the service’s operator sees it among the payments to put right.',
     supplementApproved: 'The customer has paid the supplement. The order still has to be marked ready.',
     supplementRefused: 'The customer refuses the supplement. Cut less, or waive it.',
     photo: '(photo)',

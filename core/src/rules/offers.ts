@@ -15,6 +15,9 @@ export function measureOf({ pricingMode, pieceGrams }: Measured): Measure {
 /** Null for a proposal's free line. */
 export const itemIdOf = ({ productId, boxId }: Offer): string | null => productId ?? boxId;
 
+export const itemIdsOf = (offers: readonly Offer[]): string[] =>
+  offers.flatMap((offer) => itemIdOf(offer) ?? []);
+
 export const stepOf = (offer: Measured): number => (measureOf(offer) === 'grams' ? LIMITS.gramStep : 1);
 
 export const allowsQuantity = (offer: Measured & Range, quantity: number): boolean =>

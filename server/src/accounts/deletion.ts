@@ -29,7 +29,13 @@ function eraseFromOrders(tx: Transaction, { id }: Person): void {
       .where('note', 'is not', null),
   );
   tx.queue(
-    tx.updateTable('orderEvents').set({ note: null }).where('actorId', '=', id).where('note', 'is not', null),
+    tx
+      .updateTable('orderEvents')
+      .set({ note: null })
+      .where('actorId', '=', id)
+      .where('note', 'is not', null)
+      // That note is the product's name.
+      .where('type', '<>', 'line_unavailable'),
   );
 }
 

@@ -1,3 +1,4 @@
+import { longestDue } from '../jobs/claims.ts';
 import type { Transaction } from '../db/transaction.ts';
 import type { Job } from '../jobs/runner.ts';
 import { withDeadline } from '../payments/gateway-calls.ts';
@@ -18,20 +19,14 @@ export const forgetSavedCards: Job = {
   everyMs: 5 * SECOND,
   async run({ db, clock, gateway, log }) {
     const now = clock.now();
-    const claimed = await db.asOwner(null, (tx) => {
-      const due = tx
-        .selectFrom('private.gatewayCustomers')
-        .select('id')
-        .where('dueAt', '<=', now)
-        .orderBy('dueAt')
-        .limit(BATCH);
-      return tx
+    const claimed = await db.asOwner(null, (tx) =>
+      tx
         .updateTable('private.gatewayCustomers')
         .set({ dueAt: after(now, RETRY_AFTER) })
-        .where('id', 'in', due.forUpdate().skipLocked())
+        .where(longestDue('private.gatewayCustomers', now, BATCH))
         .returning(['id', 'customerId', 'shopId', 'paymentAccount'])
-        .execute();
-    });
+        .execute(),
+    );
     await Promise.all(
       claimed.map(async ({ id, ...parties }) => {
         try {

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { requireRole } from '../db/access.ts';
+import { asStaff } from '../shops/as-staff.ts';
 import { precompile } from '../db/precompile.ts';
 import type { Handler } from '../http/handlers.ts';
 import { ordersWithWholeLines, summaryOf } from '../orders/views.ts';
@@ -17,20 +17,17 @@ const selectDay = precompile((_, { shopId, since, until }: { shopId: string; sin
     .orderBy('number'),
 );
 
-export const getCuttingList: Handler<'get_cutting_list'> = ({ shopId, ...asked }, { db, caller, clock }) =>
-  db.asUser(caller, async (tx) => {
-    const now = clock.now();
+export const getCuttingList: Handler<'get_cutting_list'> = ({ shopId, ...asked }, context) =>
+  asStaff(context, shopId, async (tx) => {
+    const now = context.clock.now();
     const today = parisDate(now);
-    const [pickups] = await Promise.all([
-      tx
-        .selectFrom('orders')
-        .select('slotStart')
-        .where('shopId', '=', shopId)
-        .where(IS_PAID_AND_IN_SHOP)
-        .orderBy('slotStart')
-        .execute(),
-      requireRole(tx, shopId, 'staff'),
-    ]);
+    const pickups = await tx
+      .selectFrom('orders')
+      .select('slotStart')
+      .where('shopId', '=', shopId)
+      .where(IS_PAID_AND_IN_SHOP)
+      .orderBy('slotStart')
+      .execute();
     const days = [...Map.groupBy(pickups, ({ slotStart }) => parisDate(slotStart))].map(
       ([date, { length }]) => ({ date, orderCount: length }),
     );

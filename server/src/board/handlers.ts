@@ -1,6 +1,6 @@
 import type { boardOperations } from '@butcher/core/contract/board';
 import { sql } from 'kysely';
-import { requireRole } from '../db/access.ts';
+import { asStaff } from '../shops/as-staff.ts';
 import { precompile } from '../db/precompile.ts';
 import type { Handlers } from '../http/handlers.ts';
 import { orderSummaries, summaryOf } from '../orders/views.ts';
@@ -26,12 +26,10 @@ const selectBoard = precompile((_, { shopId, since, until }: { shopId: string; s
 export const boardHandlers: Handlers<typeof boardOperations> = {
   find_orders: findOrders,
   get_cutting_list: getCuttingList,
-  async get_board({ shopId }, { db, caller, clock }) {
-    const now = clock.now();
+  async get_board({ shopId }, context) {
+    const now = context.clock.now();
     const today = parisDate(now);
-    const [rows] = await db.asUser(caller, (tx) =>
-      Promise.all([tx.rows(selectBoard({ shopId, ...parisDay(today) })), requireRole(tx, shopId, 'staff')]),
-    );
+    const rows = await asStaff(context, shopId, (tx) => tx.rows(selectBoard({ shopId, ...parisDay(today) })));
     return { today, orders: rows.map((row) => summaryOf(row, 'shop', now)) };
   },
 };

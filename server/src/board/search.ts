@@ -1,6 +1,7 @@
+import { CUSTOMER_NAME } from '../db/fragments.ts';
 import { matcherFor } from '@butcher/core/rules/search';
 import { sql } from 'kysely';
-import { requireRole } from '../db/access.ts';
+import { asStaff } from '../shops/as-staff.ts';
 import type { Transaction } from '../db/transaction.ts';
 import type { Handler } from '../http/handlers.ts';
 import { orderSummaries, summaryOf } from '../orders/views.ts';
@@ -20,29 +21,23 @@ async function numbersMatching(tx: Transaction, shopId: string, query: string): 
     .orderBy('number', 'desc')
     .limit(ORDERS_SEARCHED_BY_NAME);
   const customers = await tx
-    .selectFrom(latest.as('latest'))
-    .select([
-      sql<string>`(select display_name from profiles where id = customer_id)`.as('name'),
-      sql<number[]>`array_agg(number)`.as('numbers'),
-    ])
+    .selectFrom(latest.as('orders'))
+    .select([CUSTOMER_NAME, sql<number[]>`array_agg(number)`.as('numbers')])
     .groupBy('customerId')
     .execute();
   const matches = matcherFor(query);
-  return customers.flatMap(({ name, numbers }) => (matches(name) ? numbers : []));
+  return customers.flatMap(({ customerName, numbers }) => (matches(customerName) ? numbers : []));
 }
 
-export const findOrders: Handler<'find_orders'> = ({ shopId, query }, { db, caller, clock }) =>
-  db.asUser(caller, async (tx) => {
-    const [numbers] = await Promise.all([
-      numbersMatching(tx, shopId, query),
-      requireRole(tx, shopId, 'staff'),
-    ]);
+export const findOrders: Handler<'find_orders'> = ({ shopId, query }, context) =>
+  asStaff(context, shopId, async (tx) => {
+    const numbers = await numbersMatching(tx, shopId, query);
     const found = orderSummaries
       .where('shopId', '=', shopId)
       .where(sql<boolean>`number = any (${numbers})`)
       .orderBy(sql`closed_at is not null, number desc`)
       .limit(MAX_FOUND);
-    const now = clock.now();
+    const now = context.clock.now();
     return {
       today: parisDate(now),
       orders: (await tx.rows(found.compile())).map((row) => summaryOf(row, 'shop', now)),

@@ -4,7 +4,7 @@ import { nameKey } from '@butcher/core/rules/item-names';
 import type { Transaction } from '../db/transaction.ts';
 import type { Handler } from '../http/handlers.ts';
 import { requireShopPhoto } from '../photos/references.ts';
-import { lockCatalog } from './as-staff.ts';
+import { lockCatalog } from './lock.ts';
 import { BOX_COLUMNS, PRODUCT_COLUMNS } from './columns.ts';
 import { NO_WEIGHTS, priceColumns } from './prices.ts';
 

@@ -1,8 +1,9 @@
+import { CUSTOMER_NAME } from '../db/fragments.ts';
 import { sql } from 'kysely';
 import { precompile } from '../db/precompile.ts';
 import type { Handler } from '../http/handlers.ts';
 import { addDays, parisDate, parisInstant, parisMoment } from '../time/paris.ts';
-import { asStaff } from './as-staff.ts';
+import { asStaff } from '../shops/as-staff.ts';
 
 const selectLines = precompile(
   (db, { shopId, today, midnight }: { shopId: string; today: string; midnight: Date }) =>
@@ -19,10 +20,7 @@ const selectLines = precompile(
         'number as orderNumber',
         'slotStart',
       ])
-      .select([
-        sql<string>`coalesce(product_id, box_id)`.as('itemId'),
-        sql<string>`(select display_name from profiles where id = orders.customer_id)`.as('customerName'),
-      ])
+      .select([sql<string>`coalesce(product_id, box_id)`.as('itemId'), CUSTOMER_NAME])
       .where('orders.shopId', '=', shopId)
       .where('closedAt', 'is', null)
       .where('orders.finalCents', 'is', null)

@@ -1,3 +1,4 @@
+import { pageOf } from '../db/paging.ts';
 import type { chatOperations } from '@butcher/core/contract/chat';
 import { sql, type RawBuilder } from 'kysely';
 import type { Handlers } from '../http/handlers.ts';
@@ -29,13 +30,13 @@ export const chatHandlers: Handlers<typeof chatOperations> = {
       const page = before ? newest.where('position', '<', positionOf(orderId, before)) : newest;
       return Promise.all([findConversation(tx, { orderId, side }, now), page.execute()]);
     });
-    const messages = rows.slice(0, PAGE_SIZE).map(messageOf);
-    const last = messages.at(-1);
+    const { page, nextBefore } = pageOf(rows, PAGE_SIZE);
+    const messages = page.map(messageOf);
     return {
       today: parisDate(now),
       isOpen,
       messages,
-      nextBefore: last && rows.length > PAGE_SIZE ? last.id : null,
+      nextBefore,
     };
   },
 

@@ -1,3 +1,5 @@
+import { queueJob } from '../jobs/queue.ts';
+import { idAmong } from '../db/fragments.ts';
 import { describeNotification } from '@butcher/core/locales/notifications';
 import type { Language } from '@butcher/core/locales/text';
 import { sql } from 'kysely';
@@ -8,7 +10,6 @@ import type { Services } from '../services.ts';
 import { SECOND } from '../time/durations.ts';
 import { FollowUp } from './follow-up.ts';
 import { newsQuery, type News } from './news.ts';
-import { idAmong, queueJob } from './queue.ts';
 import { routeOf, worthSending } from './rules.ts';
 
 interface Reader {

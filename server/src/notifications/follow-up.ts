@@ -1,8 +1,8 @@
+import { idAmong } from '../db/fragments.ts';
 import { sql } from 'kysely';
 import type { Transaction } from '../db/transaction.ts';
 import { after, MINUTE } from '../time/durations.ts';
 import type { News } from './news.ts';
-import { idAmong } from './queue.ts';
 
 const RECEIPT_DELAY = 15 * MINUTE;
 /** Somebody who has the app open reads a message within this time, and then needs no mail. */

@@ -1,3 +1,5 @@
+import { pageOf } from '../db/paging.ts';
+import { CUSTOMER_NAME } from '../db/fragments.ts';
 import { MOST_UNREAD_LISTED, type Notification } from '@butcher/core/contract/notifications';
 import { CompiledQuery, sql, type RawBuilder } from 'kysely';
 import { precompile } from '../db/precompile.ts';
@@ -32,7 +34,7 @@ const newest = (
       ])
       .select([
         sql<string>`(select name from shops where id = orders.shop_id)`.as('shopName'),
-        sql<string>`(select display_name from profiles where id = orders.customer_id)`.as('customerName'),
+        CUSTOMER_NAME,
         sql<boolean>`read_at is not null`.as('read'),
         OWN_DOING.as('ownDoing'),
       ])
@@ -66,9 +68,7 @@ export const listNotifications: Handler<'list_notifications'> = async (
   context,
 ) => {
   const rows = await read(context, selectPage({ before }));
-  const notifications = rows.slice(0, PAGE_SIZE);
-  const last = notifications.at(-1);
-  const nextBefore = last && rows.length > PAGE_SIZE ? last.id : null;
+  const { page: notifications, nextBefore } = pageOf(rows, PAGE_SIZE);
   return { today: parisDate(context.clock.now()), notifications, nextBefore };
 };
 

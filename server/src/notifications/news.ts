@@ -1,3 +1,4 @@
+import { CUSTOMER_NAME } from '../db/fragments.ts';
 import { sql, type InferResult } from 'kysely';
 import { queryBuilder } from '../db/transaction.ts';
 
@@ -15,7 +16,7 @@ export const newsQuery = queryBuilder
   .select(['number as orderNumber', 'shops.name as shopName'])
   .select(['state', 'slotStart', 'supplementStatus', 'holdExpiresAt', 'unseenSince'])
   .select([
-    sql<string>`(select display_name from profiles where id = orders.customer_id)`.as('customerName'),
+    CUSTOMER_NAME,
     sql<Date | null>`(select max(messages.created_at) from ${UNREAD_MESSAGES})`.as('lastUnreadAt'),
     sql<boolean>`event = 'line_unavailable'
       and (select bool_or(unavailable) from order_lines where order_id = orders.id)`.as('hasUnavailableLine'),

@@ -1,8 +1,9 @@
+import { queueJob } from '../jobs/queue.ts';
+import { idAmong } from '../db/fragments.ts';
 import { precompile } from '../db/precompile.ts';
 import { MINUTE } from '../time/durations.ts';
 import { FollowUp } from './follow-up.ts';
 import { newsQuery } from './news.ts';
-import { idAmong, queueJob } from './queue.ts';
 import { isTooOld, routeOf } from './rules.ts';
 
 const selectPushes = precompile((_, { ids }: { ids: number[] }) =>

@@ -42,6 +42,7 @@ const RULES: Record<NotificationEvent, [Route, Condition]> = {
   hold_lapsing: ['push_and_mail', (news) => news.holdExpiresAt !== null],
 
   order_cancelled: ['push_or_mail', always],
+  refund_failed: ['push_and_mail', always],
   // A later message has a notification of its own, so a run of them makes one mail.
   new_message: ['push_or_mail', (news) => news.lastUnreadAt?.getTime() === news.createdAt.getTime()],
 };

@@ -1,3 +1,4 @@
+import { pageOf } from '../db/paging.ts';
 import { sql } from 'kysely';
 import { precompile } from '../db/precompile.ts';
 import type { Handler } from '../http/handlers.ts';
@@ -23,7 +24,6 @@ const pageBefore = precompile((_, { before }: { before: string }) =>
 export const listOrders: Handler<'list_orders'> = async ({ before }, { db, caller, clock }) => {
   const rows = await db.read(caller, before ? pageBefore({ before }) : firstPage);
   const now = clock.now();
-  const orders = rows.slice(0, PAGE_SIZE).map((row) => summaryOf(row, 'customer', now));
-  const last = orders.at(-1);
-  return { today: parisDate(now), orders, nextBefore: last && rows.length > PAGE_SIZE ? last.id : null };
+  const { page, nextBefore } = pageOf(rows, PAGE_SIZE);
+  return { today: parisDate(now), orders: page.map((row) => summaryOf(row, 'customer', now)), nextBefore };
 };

@@ -1,3 +1,4 @@
+import { longestDue } from '../jobs/claims.ts';
 import { isUnpaid, UNPAID_STATES } from '@butcher/core/rules/order-states';
 import { sql } from 'kysely';
 import type { Job } from '../jobs/runner.ts';
@@ -25,8 +26,12 @@ const EFFECTS: Record<TimerName, (change: OrderChange) => void> = {
   hold_warning: (change) => change.notify('shop', 'hold_lapsing'),
   unseen: (change) => change.notify('shop', 'order_unseen'),
   reminder(change) {
-    if (change.desk.now < change.order.slotStart) change.notify('customer', 'pickup_reminder');
+    const { slotStart, supplementStatus } = change.order;
+    if (change.desk.now >= slotStart) return;
+    change.notify('customer', supplementStatus === 'pending' ? 'supplement_needed' : 'pickup_reminder');
   },
+  // Firing announces the order, and the board then flags it.
+  late: () => undefined,
 };
 
 function fireDueTimers(change: OrderChange): void {
@@ -62,20 +67,14 @@ export const fireOrderTimers: Job = {
   everyMs: SECOND,
   async run(services) {
     const now = services.clock.now();
-    const claimed = await services.db.asOwner(null, (tx) => {
-      const due = tx
-        .selectFrom('orders')
-        .select('id')
-        .where('dueAt', '<=', now)
-        .orderBy('dueAt')
-        .limit(BATCH);
-      return tx
+    const claimed = await services.db.asOwner(null, (tx) =>
+      tx
         .updateTable('orders')
         .set({ dueAt: after(now, LEASE) })
-        .where('id', 'in', due.forNoKeyUpdate().skipLocked())
+        .where(longestDue('orders', now, BATCH))
         .returning('id')
-        .execute();
-    });
+        .execute(),
+    );
     await Promise.all(claimed.map(({ id }) => attendTo(services, id, fireDueTimers)));
     return claimed.length === BATCH;
   },

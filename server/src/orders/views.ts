@@ -1,3 +1,4 @@
+import { CUSTOMER_NAME } from '../db/fragments.ts';
 import { ApiError } from '@butcher/core/contract/errors';
 import type { Side } from '@butcher/core/contract/fields';
 import type { Order, OrderSummary } from '@butcher/core/contract/orders';
@@ -35,9 +36,7 @@ const headlines = queryBuilder
     'unseenSince',
   ])
   .select([
-    sql<string | null>`(select nullif(display_name, '') from profiles where id = orders.customer_id)`.as(
-      'customerName',
-    ),
+    CUSTOMER_NAME,
     sql<Side[]>`array(select side from messages where order_id = orders.id and read_at is null)`.as(
       'unreadFrom',
     ),
@@ -71,7 +70,7 @@ export const summaryOf = (
   kind: row.kind,
   state: row.state,
   shop: row.shop,
-  customerName: row.customerName,
+  customerName: row.customerName || null,
   slotStart: parisMoment(row.slotStart),
   guests: row.guests,
   estimateCents: row.estimateCents,

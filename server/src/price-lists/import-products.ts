@@ -5,7 +5,7 @@ import type { ImportedProduct } from '@butcher/core/contract/price-lists';
 import { CATALOG_LIMITS } from '@butcher/core/rules/catalog-limits';
 import { nameKey } from '@butcher/core/rules/item-names';
 import { VAT_RATES } from '@butcher/core/rules/vat';
-import { lockCatalog } from '../catalog/as-staff.ts';
+import { lockCatalog } from '../catalog/lock.ts';
 import { NO_WEIGHTS, priceColumns } from '../catalog/prices.ts';
 import { selectProducts } from '../catalog/reading.ts';
 import type { Handler } from '../http/handlers.ts';

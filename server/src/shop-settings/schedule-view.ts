@@ -1,3 +1,4 @@
+import { CUSTOMER_NAME } from '../db/fragments.ts';
 import type { Closure, ShopSchedule, StrandedBooking } from '@butcher/core/contract/schedule';
 import { SHOP_LIMITS } from '@butcher/core/rules/shop-limits';
 import { sql } from 'kysely';
@@ -57,7 +58,7 @@ export async function readSchedule(tx: Transaction, shopId: string, now: Date): 
     tx
       .selectFrom('orders')
       .select(['orders.id as orderId', 'number', 'slotStart'])
-      .select(sql<string>`(select display_name from profiles where id = customer_id)`.as('customerName'))
+      .select(CUSTOMER_NAME)
       .where('shopId', '=', shopId)
       .where('slotStart', '>=', parisInstant(today))
       .where('closedAt', 'is', null)

@@ -1,10 +1,10 @@
+import { idAmong } from '../../db/fragments.ts';
 import type { OrderEvent } from '@butcher/core/contract/orders';
 import { sql, type InferResult } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { precompile } from '../../db/precompile.ts';
 import { SELLER_COLUMNS } from '../../shops/storefront.ts';
 import { newsQuery, UNREAD_MESSAGES } from '../news.ts';
-import { idAmong } from '../queue.ts';
 
 const MESSAGES_QUOTED = 10;
 

@@ -17,9 +17,7 @@ function rowOf(line: Letter['lines'][number], language: Language): MailRow {
   const format = formats[language];
   const details = [
     `${format.ordered(line)} · ${format.unitPrice(line)}`,
-    ...(line.contents ?? []).map(
-      ({ label, measure, perGuest }) => `${label}, ${format.quantity(measure, perGuest * line.qty)}`,
-    ),
+    ...format.boxContents(line),
     describeAllergens(line.allergens, language),
     ...(line.note === null ? [] : [orderText[language].quoted(line.note)]),
   ];

@@ -1,7 +1,8 @@
+import { queueJob } from '../../jobs/queue.ts';
+import { idAmong } from '../../db/fragments.ts';
 import type { Mail } from '../../ports/mailer.ts';
 import type { Services } from '../../services.ts';
 import { SECOND } from '../../time/durations.ts';
-import { idAmong, queueJob } from '../queue.ts';
 import { worthSending } from '../rules.ts';
 import { selectLetters } from './letter.ts';
 import { writeMail } from './write.ts';

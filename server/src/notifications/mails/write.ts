@@ -59,6 +59,7 @@ const BODIES: Partial<Record<NotificationEvent, Body>> = {
     holdExpiresAt ? [say.holdLapsing(momentIn(language, holdExpiresAt))] : [],
   supplement_approved: (letter, say) => [say.supplementApproved, pickup(letter)],
   supplement_refused: (letter, say) => [say.supplementRefused, pickup(letter)],
+  refund_failed: (_, say) => [say.refundFailed],
   new_message: ({ latestMessages, language }, say) =>
     latestMessages.toReversed().map((body) => (body ? orderText[language].quoted(body) : say.photo)),
 };

@@ -19,7 +19,7 @@ export function adjust(change: OrderChange, slotStart: Date, lines: OrderLine[])
     change.record('edited', { amountCents: change.order.estimateCents });
   }
   if (isMoved || isEdited) {
-    change.revise();
+    change.revise({ unseenSince: change.order.unseenSince ?? change.desk.now });
     change.notify('shop', 'order_edited');
     // The confirmation that the customer keeps must say what is now agreed.
     if (change.order.state === 'paid') change.notify('customer', 'order_confirmed');

@@ -5,7 +5,8 @@ import { allowsQuantity } from '@butcher/core/rules/offers';
 import { estimateOf, priceLine, refusalOfEstimate } from '@butcher/core/rules/pricing';
 
 export interface WantedLine {
-  /** An order's own line serves as an offer too, and then keeps its id. */
+  /** Given for a line that the order already has. */
+  id?: string;
   offer: Offer;
   quantity: number;
   note: string | null;
@@ -13,12 +14,12 @@ export interface WantedLine {
 
 /** Prices the lines of a basket, a proposal or an edit, and refuses a total that cannot be charged. */
 export function priceLines(wanted: readonly WantedLine[]): OrderLine[] {
-  const lines = wanted.map(({ offer, quantity, note }, index): OrderLine => {
+  const lines = wanted.map(({ id = randomUUID(), offer, quantity, note }, index): OrderLine => {
     if (!allowsQuantity(offer, quantity)) {
       throw new ApiError('invalid_input', { fields: { [`lines.${index}.quantity`]: { rule: 'quantity' } } });
     }
     const unweighed = { finalGrams: null, finalCents: null, unavailable: false, revision: 0 };
-    return { id: randomUUID(), ...offer, ...priceLine(offer, quantity), ...unweighed, note };
+    return { ...offer, ...priceLine(offer, quantity), ...unweighed, id, note };
   });
 
   const refusal = refusalOfEstimate(estimateOf(lines));

@@ -3,7 +3,7 @@ import { HOURS_TO_ANSWER } from '@butcher/core/rules/proposals';
 import { after, before, DAY, HOUR, MINUTE } from '../../time/durations.ts';
 import type { OrderRecord } from './record.ts';
 
-export type TimerName = 'expiry' | 'hold_lapse' | 'hold_warning' | 'unseen' | 'reminder';
+export type TimerName = 'expiry' | 'hold_lapse' | 'hold_warning' | 'unseen' | 'reminder' | 'late';
 
 export interface Timer {
   name: TimerName;
@@ -27,6 +27,7 @@ export function pendingTimers(order: OrderRecord, isMoneyInFlight: boolean): Tim
     // A capture whose reply is late may have beaten the lapse.
     ['hold_lapse', isMoneyInFlight ? null : holdExpiresAt],
     ['hold_warning', order.state === 'preparing' && holdExpiresAt ? before(holdExpiresAt, DAY) : null],
+    ['late', order.state === 'paid' || order.state === 'preparing' ? order.slotStart : null],
     ['unseen', unseenSince && after(unseenSince, 10 * MINUTE)],
     ['reminder', isUnpaid(order.state) ? null : before(order.slotStart, HOUR)],
   ];

@@ -52,6 +52,8 @@ function recordRefusedRefund(change: OrderChange, operation: PaymentOperation): 
     change.update({ refundedCents: change.order.refundedCents - amountCents });
   }
   change.record('refund_failed', { amountCents });
+  change.notify('customer', 'refund_failed');
+  change.notify('shop', 'refund_failed');
 }
 
 type Ending = Exclude<Outcome, { type: 'waiting' }>;

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { validate as isUuid } from 'uuid';
-import { nextTry } from '../../jobs/retry.ts';
+import { longestDue, nextTry } from '../../jobs/claims.ts';
 import type { Job } from '../../jobs/runner.ts';
 import { REPEATABLE_FOR } from '../../payments/gateway-calls.ts';
 import type { Services } from '../../services.ts';
@@ -16,17 +16,8 @@ export const recoverPayments: Job = {
   everyMs: SECOND,
   async run(services) {
     const now = services.clock.now();
-    const claimed = await services.db.asOwner(null, (tx) => {
-      const due = tx
-        .selectFrom('paymentOperations')
-        .select('id')
-        .where('endedAt', 'is', null)
-        .where('dueAt', '<=', now)
-        .orderBy('dueAt')
-        .limit(BATCH)
-        .forUpdate()
-        .skipLocked();
-      return tx
+    const claimed = await services.db.asOwner(null, (tx) =>
+      tx
         .updateTable('paymentOperations')
         .set((eb) => ({
           dueAt: nextTry(now),
@@ -38,10 +29,10 @@ export const recoverPayments: Job = {
             .else(eb.ref('status'))
             .end(),
         }))
-        .where('id', 'in', due)
+        .where(longestDue('paymentOperations', now, BATCH))
         .returningAll()
-        .execute();
-    });
+        .execute(),
+    );
     await Promise.all(
       claimed.map((operation) =>
         sendOperation(services, operation).catch((err: unknown) => {

@@ -1,7 +1,7 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { ValidInputOf } from '@butcher/core/contract/operations';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
-import { itemIdOf, quantityOf } from '@butcher/core/rules/offers';
+import { itemIdsOf, quantityOf } from '@butcher/core/rules/offers';
 import { readOffers } from '../../catalog/offers.ts';
 import type { Handler } from '../../http/handlers.ts';
 import { requireApprovedShop } from '../../shops/storefront.ts';
@@ -20,7 +20,7 @@ function editedLines(lines: readonly OrderLine[], wanted: Edit['lines']): OrderL
   if (!wanted) return [...lines];
   const kept = lines.flatMap((line) => {
     const quantity = wanted.find(({ lineId }) => lineId === line.id)?.quantity;
-    return quantity ? [{ offer: line, quantity, note: line.note }] : [];
+    return quantity ? [{ id: line.id, offer: line, quantity, note: line.note }] : [];
   });
   if (kept.length !== wanted.length) throw new ApiError('order_changed');
   return priceLines(kept);
@@ -30,16 +30,21 @@ async function readEdit(change: OrderChange, edit: Edit): Promise<{ slotStart: D
   const { order, desk } = change;
   const slotStart = new Date(edit.slotStart ?? order.slotStart);
   const lines = editedLines(change.lines, edit.lines);
-  await requireApprovedShop(desk.tx, order.shopId);
+  const grown = lines.filter((line) =>
+    change.lines.some((before) => before.id === line.id && quantityOf(before) < quantityOf(line)),
+  );
+  const { paused } = await requireApprovedShop(desk.tx, order.shopId);
+  if (paused && (grown.length > 0 || slotStart < order.slotStart)) throw new ApiError('shop_paused');
 
-  // What is sold out on a day can stay in an order for that day, but not be added to it.
+  // What is withdrawn, or sold out on the order's day, can stay in it but not be added to it.
   const isOtherDay = parisDate(slotStart) !== parisDate(order.slotStart);
-  const hasGrown = (line: OrderLine): boolean =>
-    change.lines.some((before) => before.id === line.id && quantityOf(before) < quantityOf(line));
-  const itemIds = lines
-    .filter((line) => isOtherDay || hasGrown(line))
-    .flatMap((line) => itemIdOf(line) ?? []);
-  await readOffers(desk.tx, { shopId: order.shopId, itemIds }, slotStart);
+  const offers = await readOffers(
+    desk.tx,
+    { shopId: order.shopId, itemIds: itemIdsOf(isOtherDay ? lines : grown) },
+    slotStart,
+  );
+  const withdrawn = itemIdsOf(grown).filter((itemId) => !itemIdsOf(offers).includes(itemId));
+  if (withdrawn.length > 0) throw new ApiError('item_unavailable', { itemIds: withdrawn });
   return { slotStart, lines };
 }
 

@@ -1,6 +1,6 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { LIMITS } from '@butcher/core/rules/limits';
-import { offerOfFreeLine } from '@butcher/core/rules/offers';
+import { itemIdsOf, offerOfFreeLine } from '@butcher/core/rules/offers';
 import { UNPAID_STATES } from '@butcher/core/rules/order-states';
 import { offerFor, readOffers } from '../../catalog/offers.ts';
 import type { Handler } from '../../http/handlers.ts';
@@ -54,9 +54,10 @@ export const sendProposal: Handler<'send_proposal'> = (input, context) =>
     const { shopId, slotStart } = change.order;
     const itemIds = input.lines.flatMap((line) => (line.source === 'catalog' ? [line.itemId] : []));
     const offers = await readOffers(change.desk.tx, { shopId, itemIds }, slotStart);
+    // A line that is already in the proposal keeps the price that the butcher sees on it.
     const wanted = input.lines.map((line) =>
       line.source === 'catalog'
-        ? { ...line, offer: offerFor(line, offers) }
+        ? { ...line, offer: offerFor(line, [...change.lines, ...offers]) }
         : { offer: offerOfFreeLine(line), quantity: 1, note: null },
     );
     change.setLines(priceLines(wanted));
@@ -91,5 +92,6 @@ export const payOrder: Handler<'pay_order'> = (input, context) =>
     const slotStart = new Date(input.slotStart ?? order.slotStart);
     if (slotStart < earliestSlot(desk.now)) throw new ApiError('slot_unavailable');
     await requireApprovedShop(desk.tx, order.shopId);
+    await readOffers(desk.tx, { shopId: order.shopId, itemIds: itemIdsOf(lines) }, slotStart);
     return holdToCover(desk, order.shopId, slotStart, [...lines]);
   });

@@ -1,14 +1,11 @@
 import { sql, type RawBuilder } from 'kysely';
-import { nextTry } from '../jobs/retry.ts';
-import type { Job } from '../jobs/runner.ts';
+import { idAmong } from '../db/fragments.ts';
+import { longestDue, nextTry, unclaimed } from './claims.ts';
+import type { Job } from './runner.ts';
 import type { Services } from '../services.ts';
 import { SECOND } from '../time/durations.ts';
 
 const RENEW_EVERY = 5 * SECOND;
-
-/** Unlike `in`, it is the same statement for any number of ids, so it is planned once. */
-export const idAmong = (ids: readonly (number | string)[], column = 'id'): RawBuilder<boolean> =>
-  sql`${sql.ref(column)} = any (${ids})`;
 
 interface Queue extends Omit<Job, 'run'> {
   table: 'notifications' | 'private.pendingPushes' | 'private.pendingMails';
@@ -23,7 +20,7 @@ export function queueJob({ table, batch, work, ...job }: Queue): Job {
     const { rows } = await db.asOwner(null, (tx) =>
       sql<{ id: number }>`
         update ${sql.table(table)} set due_at = ${nextTry(clock.now())}
-        where id = any (array(select id from ${sql.table(table)} where ${which} for no key update skip locked))
+        where ${which}
         returning id`.execute(tx),
     );
     return rows.map(({ id }) => id);
@@ -32,16 +29,15 @@ export function queueJob({ table, batch, work, ...job }: Queue): Job {
   return {
     ...job,
     async run(services) {
-      const ids = await lease(
-        services,
-        sql`due_at <= ${services.clock.now()} order by due_at limit ${sql.lit(batch)}`,
-      );
+      const ids = await lease(services, longestDue(table, services.clock.now(), batch));
       if (ids.length === 0) return false;
       // Giving up on a slow send would not stop it, and the next try would double it.
       const renewing = setInterval(() => {
-        lease(services, sql`${idAmong(ids)} and due_at is not null`).catch((err: unknown) => {
-          services.log.warn({ err, job: job.name }, 'a lease was not renewed');
-        });
+        lease(services, unclaimed(table, sql`${idAmong(ids)} and due_at is not null`)).catch(
+          (err: unknown) => {
+            services.log.warn({ err, job: job.name }, 'a lease was not renewed');
+          },
+        );
       }, RENEW_EVERY);
       await work(ids, services).finally(() => clearInterval(renewing));
       return ids.length === batch;

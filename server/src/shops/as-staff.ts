@@ -13,9 +13,3 @@ export async function asStaff<Result>(
   );
   return result;
 }
-
-/** Comes before adding or renaming items, so that names stay distinct and within the shop's limit. */
-export async function lockCatalog(tx: Transaction, shopId: string): Promise<void> {
-  await requireRole(tx, shopId, 'staff');
-  tx.lock(`catalog ${shopId}`);
-}

@@ -1,0 +1,8 @@
+import { requireRole } from '../db/access.ts';
+import type { Transaction } from '../db/transaction.ts';
+
+/** Comes before adding or renaming items, so that names stay distinct and within the shop's limit. */
+export async function lockCatalog(tx: Transaction, shopId: string): Promise<void> {
+  await requireRole(tx, shopId, 'staff');
+  tx.lock(`catalog ${shopId}`);
+}

@@ -1,0 +1,9 @@
+import { sql, type RawBuilder } from 'kysely';
+
+/** Unlike `in`, it is the same statement for any number of ids, so it is planned once. */
+export const idAmong = (ids: readonly (number | string)[], column = 'id'): RawBuilder<boolean> =>
+  sql`${sql.ref(column)} = any (${ids})`;
+
+/** Selected from `orders`. Empty once the account is deleted. */
+export const CUSTOMER_NAME =
+  sql<string>`(select display_name from profiles where id = orders.customer_id)`.as('customerName');
