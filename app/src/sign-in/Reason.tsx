@@ -3,8 +3,8 @@ import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useText } from '../device/language';
 import { audienceOf, type ScreenName } from '../navigation/routes';
-import { Welcome } from '../ui/Welcome';
 import type { Drawing } from '../ui/Picture';
+import { Welcome } from '../ui/Welcome';
 
 const DRAWINGS = {
   checkout: 'basket',

@@ -1,11 +1,14 @@
 import type { ComponentRef, RefObject } from 'react';
 import type { View } from 'react-native';
 
-/** A phone's screen reader moves to each new screen by itself. */
-export function useArrivalFocus(_header: RefObject<ComponentRef<typeof View> | null>): void {}
+export function useArrivalFocus(_titleRef: RefObject<ComponentRef<typeof View> | null>): void {
+  // A phone's screen reader moves to each new screen by itself.
+}
 
-/** Android's Back goes to the open sheet by itself, and iOS has none. */
-export function useBackToClose(_onClose: () => void): void {}
+export function useBackToClose(_onClose: () => void): void {
+  // Android's Back goes to the open sheet by itself, and iOS has none.
+}
 
-/** Only a browser reloads. */
-export function useAskBeforeReload(_when: boolean): void {}
+export function useAskBeforeReload(_when: boolean): void {
+  // Only a browser reloads.
+}

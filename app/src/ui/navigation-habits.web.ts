@@ -2,11 +2,11 @@ import { NavigationContext, useFocusEffect } from '@react-navigation/native';
 import { use, useCallback, useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 
 /** Gives the focus to a new screen's title and, on the way back, to the button that led away. */
-export function useArrivalFocus(header: RefObject<HTMLElement | null>): void {
+export function useArrivalFocus(titleRef: RefObject<HTMLElement | null>): void {
   const lastButton = useRef<HTMLButtonElement>(null);
   useFocusEffect(
     useCallback(() => {
-      const screen = header.current?.closest('main');
+      const screen = titleRef.current?.closest('main');
       if (!screen) return;
       const { activeElement, body } = document;
       // A tab that was just chosen, or a field that asked for the focus, keeps it.
@@ -19,7 +19,7 @@ export function useArrivalFocus(header: RefObject<HTMLElement | null>): void {
       };
       screen.addEventListener('focusin', remember);
       return () => screen.removeEventListener('focusin', remember);
-    }, [header]),
+    }, [titleRef]),
   );
 }
 
