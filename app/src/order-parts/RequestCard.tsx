@@ -4,10 +4,12 @@ import type { ReactNode } from 'react';
 import { useFormats, useText } from '../device/language';
 import { Card, Row, Stack } from '../ui/layout';
 import { Heading, Text } from '../ui/Text';
+import { useTextWidth } from '../ui/text-width';
 
 export function RequestCard({ order }: { order: Order }): ReactNode {
   const say = useText(orderText);
   const format = useFormats();
+  const textWidth = useTextWidth();
   if (order.kind !== 'custom') return null;
   const facts = [
     [say.guests, order.guests && format.quantity('guests', order.guests)],
@@ -22,7 +24,7 @@ export function RequestCard({ order }: { order: Order }): ReactNode {
         {facts
           .filter(([, value]) => value)
           .map(([label, value]) => (
-            <Stack key={label} gap="none" basis={130}>
+            <Stack key={label} gap="none" basis={textWidth(130)}>
               <Text variant="detail">{label}</Text>
               <Text variant="strong">{value}</Text>
             </Stack>
