@@ -67,9 +67,7 @@ const print = (title: string, body: Html | Html[], language: Language): Promise<
   );
 
 function rowOf(line: OrderLine, quantity: string, remarks: string[], language: Language): Html {
-  const contents = (line.contents ?? []).map(
-    ({ label, measure, perGuest }) => `${label}, ${formats[language].quantity(measure, perGuest * line.qty)}`,
-  );
+  const contents = formats[language].boxContents(line);
   return html`<tr>
     <td><b>${line.label}</b>${[...contents, ...remarks].map((remark) => html`<small>${remark}</small>`)}</td>
     <td>${quantity}</td>
