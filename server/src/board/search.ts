@@ -1,3 +1,4 @@
+import { orderNumberIn } from '@butcher/core/rules/order-numbers';
 import { CUSTOMER_NAME } from '../db/fragments.ts';
 import { matcherFor } from '@butcher/core/rules/search';
 import { sql } from 'kysely';
@@ -11,8 +12,8 @@ const ORDERS_SEARCHED_BY_NAME = 1000;
 const MAX_FOUND = 30;
 
 async function numbersMatching(tx: Transaction, shopId: string, query: string): Promise<number[]> {
-  const typedNumber = /^(?:n[°o.]*|#)?\s*(\d{1,9})$/i.exec(query)?.[1];
-  if (typedNumber) return [Number(typedNumber)];
+  const typedNumber = orderNumberIn(query);
+  if (typedNumber !== null) return [typedNumber];
 
   const latest = tx
     .selectFrom('orders')
