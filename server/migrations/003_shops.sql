@@ -25,6 +25,7 @@ create table shops (
   -- The shop's own account with the payment provider, recorded by the operator.
   payment_account text,
   paused boolean not null default false,
+  catalog_stamp text not null default '',
   created_at timestamptz not null default now(),
   constraint pin_is_whole check ((lat is null) = (lng is null)),
   constraint approved_shop_has_name_and_pin check (status <> 'approved' or (name <> '' and lat is not null))

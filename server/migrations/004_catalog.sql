@@ -58,3 +58,17 @@ grant select, insert, delete, update (
 create policy staff on boxes to butcher_user using (app.works_at(shop_id));
 create policy on_sale on boxes for select to butcher_user
 using (visible and (select status = 'approved' from shops where id = shop_id));
+
+-- Servers keep a catalog's JSON for as long as its stamp stands. The stamp is the last writer's transaction.
+create function private.stamp_catalog() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  update public.shops set catalog_stamp = now() || ' ' || pg_current_xact_id()
+  where id in (old.shop_id, new.shop_id) and catalog_stamp <> now() || ' ' || pg_current_xact_id();
+  return null;
+end $$;
+-- At commit, once the items' own locks are all taken, so that two writers cannot deadlock over the shop.
+create constraint trigger stamp after insert or update or delete on products
+initially deferred for each row execute function private.stamp_catalog();
+create constraint trigger stamp after insert or update or delete on boxes
+initially deferred for each row execute function private.stamp_catalog();

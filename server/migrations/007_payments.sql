@@ -40,7 +40,8 @@ create table payment_operations (
 create unique index one_operation_in_flight on payment_operations (order_id) where ended_at is null;
 create index on payment_operations (customer_id, shop_id);
 create index on payment_operations (due_at) where due_at is not null;
-create index on payment_operations (order_id) where status = 'refused';
+create index on payment_operations (order_id);
+create index on payment_operations (created_at) where status = 'refused';
 alter table payment_operations enable row level security;
 grant select (id, order_id, customer_id, shop_id, kind, status, ended_at) on payment_operations to butcher_user;
 grant select, insert, update (abandoned, due_at) on payment_operations to butcher_clerk;

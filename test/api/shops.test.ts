@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { placeOrder } from '../support/ordering.ts';
+import { signUp } from '../support/people.ts';
 import { addProduct, openShop } from '../support/shops.ts';
 
 const LILLE = { lat: 50.63, lng: 3.06 };
@@ -58,4 +59,38 @@ test('order history comes newest first, twenty at a time', async ({ shop, custom
   expect(second).toMatchObject({ orders: [{ number: 2 }, { number: 1 }], nextBefore: null });
   const board = await shop.owner.call('get_board', { shopId: shop.id });
   expect(board.orders[0]).toMatchObject({ number: 1, customerName: 'Odette Martin', seen: false });
+});
+
+test('a catalog that was just served shows the very next change, whoever makes it', async ({
+  world,
+  shop,
+}) => {
+  const after = async (statement) => {
+    await world.sql(`${statement} where shop_id = $1`, [shop.id]);
+    return world.visitor.call('get_shop', { qrSlug: shop.qrSlug });
+  };
+  expect((await after('select from products')).products).toHaveLength(5);
+  expect((await after(`update products set origin = 'Aubrac'`)).products[0].origin).toBe('Aubrac');
+  expect((await after('update boxes set max_guests = 9')).boxes[0].maxGuests).toBe(9);
+  expect((await after('delete from products')).products).toEqual([]);
+  await addProduct(world, shop.id, { name: 'Chapon', unitPriceCents: 4500 });
+  expect((await after('select from products')).products).toHaveLength(1);
+});
+
+test('reads that share a connection each see their own caller’s rows, even beside one that fails', async ({
+  world,
+  shop,
+}) => {
+  const [ended, ...people] = await Promise.all([1, 2, 3, 4].map(() => signUp(world)));
+  const orders = await Promise.all(people.map((person) => placeOrder(person, shop)));
+  await ended.call('sign_out', {});
+  const idsOf = async ({ token }) => {
+    const headers = { authorization: `Bearer ${token}` };
+    const answer = (
+      await world.server.http.inject({ method: 'POST', url: '/api/list_orders', payload: {}, headers })
+    ).json();
+    return answer.orders?.map((order) => order.id) ?? answer.error.code;
+  };
+  const answers = await Promise.all([people[0], ended, people[1], people[2]].map(idsOf));
+  expect(answers).toEqual([[orders[0].id], 'signed_out', [orders[1].id], [orders[2].id]]);
 });

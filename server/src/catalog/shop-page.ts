@@ -1,8 +1,11 @@
+import type { Box, Product } from '@butcher/core/contract/catalog';
 import { ApiError } from '@butcher/core/contract/errors';
 import { sql } from 'kysely';
-import { JsonText, jsonTextOf } from '../db/json-text.ts';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { LRUCache } from 'lru-cache';
 import { precompile } from '../db/precompile.ts';
-import type { Handler } from '../http/handlers.ts';
+import type { Handler, PublicContext } from '../http/handlers.ts';
+import { EncodedJson } from '../http/encoded-json.ts';
 import {
   hoursOn,
   IS_APPROVED,
@@ -15,32 +18,73 @@ import { BOX_COLUMNS, PRODUCT_COLUMNS } from './columns.ts';
 
 const IS_ON_SALE = sql<boolean>`shop_id = shops.id and visible`;
 
-const selectShopPage = precompile((db, { qrSlug, today }: { qrSlug: string; today: string }) =>
+const selectShop = precompile((db, { qrSlug, today }: { qrSlug: string; today: string }) =>
   db
     .selectFrom('shops')
-    .select([...STOREFRONT_COLUMNS, ...SELLER_COLUMNS, 'hours', 'paused', 'paymentAccount'])
     .select([
+      ...new Set([...STOREFRONT_COLUMNS, ...SELLER_COLUMNS]),
+      'hours',
+      'paused',
+      'paymentAccount',
+      'catalogStamp',
+    ])
+    .select(
       sql<boolean>`exists (select from slot_closures where shop_id = shops.id and date = ${today})`.as(
         'isClosedToday',
       ),
-      jsonTextOf(
-        PRODUCT_COLUMNS,
-        db.selectFrom('products').select(PRODUCT_COLUMNS).where(IS_ON_SALE).orderBy('name'),
-      ).as('products'),
-      jsonTextOf(
-        BOX_COLUMNS,
-        db.selectFrom('boxes').select(BOX_COLUMNS).where(IS_ON_SALE).orderBy('name'),
-      ).as('boxes'),
-    ])
+    )
     .where('qrSlug', '=', qrSlug)
     .where(IS_APPROVED),
 );
 
-export const getShop: Handler<'get_shop'> = async ({ qrSlug }, { db, caller, clock, gateway }) => {
-  const today = parisDate(clock.now());
-  const [row] = await db.read(caller, selectShopPage({ qrSlug, today }));
+const selectItems = precompile((db, { id }: { id: string }) =>
+  db
+    .selectFrom('shops')
+    .select([
+      'catalogStamp',
+      jsonArrayFrom(db.selectFrom('products').select(PRODUCT_COLUMNS).where(IS_ON_SALE).orderBy('name')).as(
+        'products',
+      ),
+      jsonArrayFrom(db.selectFrom('boxes').select(BOX_COLUMNS).where(IS_ON_SALE).orderBy('name')).as('boxes'),
+    ])
+    .where('id', '=', id)
+    .where(IS_APPROVED),
+);
+
+interface Items {
+  catalogStamp: string;
+  products: EncodedJson<Product[]>;
+  boxes: EncodedJson<Box[]>;
+}
+
+/** Never stale: each request reads the shop's stamp, which any change to its items replaces as it commits. */
+const itemsByShop = new LRUCache<string, Items>({
+  maxSize: 16_000_000,
+  sizeCalculation: ({ products, boxes }) => products.bytes.length + boxes.bytes.length,
+});
+
+async function itemsOf({ db }: PublicContext, id: string, catalogStamp: string): Promise<Items> {
+  const known = itemsByShop.get(id);
+  if (known?.catalogStamp === catalogStamp) return known;
+  // As a visitor, since everybody will be shown what is read here.
+  const [row] = await db.read(null, selectItems({ id }));
   if (!row) throw new ApiError('shop_unavailable');
-  const { products, boxes, isClosedToday, paused, paymentAccount, ...shop } = row;
+  const items = {
+    ...row,
+    products: new EncodedJson<Product[]>(row.products),
+    boxes: new EncodedJson<Box[]>(row.boxes),
+  };
+  itemsByShop.set(id, items);
+  return items;
+}
+
+export const getShop: Handler<'get_shop'> = async ({ qrSlug }, context) => {
+  const { db, caller, clock, gateway } = context;
+  const today = parisDate(clock.now());
+  const [row] = await db.read(caller, selectShop({ qrSlug, today }));
+  if (!row) throw new ApiError('shop_unavailable');
+  const { isClosedToday, paused, paymentAccount, catalogStamp, ...shop } = row;
+  const { products, boxes } = await itemsOf(context, shop.id, catalogStamp);
   return {
     today,
     shop: {
@@ -48,7 +92,7 @@ export const getShop: Handler<'get_shop'> = async ({ qrSlug }, { db, caller, clo
       todayHours: hoursOn(today, shop.hours, isClosedToday),
       takesOrders: takesOrders({ paused, paymentAccount }, gateway),
     },
-    products: new JsonText(products),
-    boxes: new JsonText(boxes),
+    products,
+    boxes,
   };
 };

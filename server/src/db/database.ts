@@ -4,6 +4,7 @@ import pg from 'pg';
 import type { Clock } from '../ports/clock.ts';
 import type { Settings } from '../settings.ts';
 import { SECOND } from '../time/durations.ts';
+import { sharing, type Share } from './sharing.ts';
 import { Transaction } from './transaction.ts';
 
 /** Who a verified token says is asking. Whether that session still stands is checked by each transaction. */
@@ -23,6 +24,8 @@ export interface Database {
   read: <Row>(caller: Caller | null, query: CompiledQuery<Row>) => Promise<Row[]>;
   /** Under the same row rules, with the right to write that person's orders and their money. */
   asClerk: <Result>(caller: Caller, work: Work<Result>) => Promise<Result>;
+  /** `asClerk` for a single statement, likewise. */
+  writeAsClerk: <Row>(caller: Caller, query: CompiledQuery<Row>) => Promise<Row[]>;
   /** Past the row rules: for jobs, and for sign-in. Given a caller, it still checks the session. */
   asOwner: <Result>(caller: Caller | null, work: Work<Result>) => Promise<Result>;
   close: () => Promise<void>;
@@ -40,11 +43,11 @@ types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
 /** Row rules hide silently, so a row that is missing and one that is refused give the same answer. */
-function refusalOf(error: unknown): ApiError | undefined {
+function asRefusal(error: unknown): never {
   const code = error instanceof pg.DatabaseError ? error.code : undefined;
-  if (code === SESSION_ENDED) return new ApiError('signed_out');
-  if (code === INSUFFICIENT_PRIVILEGE || error instanceof NoResultError) return new ApiError('not_allowed');
-  return undefined;
+  if (code === SESSION_ENDED) throw new ApiError('signed_out');
+  if (code === INSUFFICIENT_PRIVILEGE || error instanceof NoResultError) throw new ApiError('not_allowed');
+  throw error;
 }
 
 export function openDatabase(
@@ -74,42 +77,44 @@ export function openDatabase(
 
   const pools = { user: openPool('butcher_user'), clerk: openPool('butcher_clerk'), owner: openPool('none') };
 
+  function begin(client: pg.PoolClient, caller: Caller | null): Transaction {
+    const tx = new Transaction(client);
+    tx.queue(BEGIN);
+    if (caller) tx.queue({ ...ENTER, parameters: [caller.profileId, caller.sessionId, clock.now()] });
+    return tx;
+  }
+
   async function transact<Result>(pool: pg.Pool, caller: Caller | null, work: Work<Result>): Promise<Result> {
     const client = await pool.connect();
-    const tx = new Transaction(client);
+    const tx = begin(client, caller);
     let ending = ROLLBACK;
     try {
-      try {
-        tx.queue(BEGIN);
-        if (caller) {
-          tx.queue({ ...ENTER, parameters: [caller.profileId, caller.sessionId, clock.now()] });
-        }
-        const result = await work(tx);
-        ending = COMMIT;
-        return result;
-      } finally {
-        await tx.end(ending);
-      }
-    } catch (error) {
-      throw refusalOf(error) ?? error;
+      const result = await work(tx);
+      ending = COMMIT;
+      return result;
     } finally {
-      client.release();
+      await tx.end(ending).finally(() => client.release());
     }
   }
 
+  const inOneTrip =
+    (share: Share): Database['read'] =>
+    (caller, query) =>
+      share((client) => {
+        const tx = begin(client, caller);
+        const rows = tx.rows(query);
+        const ended = tx.end(COMMIT);
+        return Promise.allSettled([rows, ended])
+          .then(() => ended)
+          .then(() => rows);
+      }).catch(asRefusal);
+
   return {
-    asUser: (caller, work) => transact(pools.user, caller, work),
-    async read(caller, query) {
-      // Wrapped, so that the commit leaves without waiting for the rows.
-      const { reading } = await transact(pools.user, caller, (tx) => ({
-        reading: Promise.allSettled([tx.rows(query)]),
-      }));
-      const [read] = await reading;
-      if (read.status === 'rejected') throw read.reason;
-      return read.value;
-    },
-    asClerk: (caller, work) => transact(pools.clerk, caller, work),
-    asOwner: (caller, work) => transact(pools.owner, caller, work),
+    asUser: (caller, work) => transact(pools.user, caller, work).catch(asRefusal),
+    read: inOneTrip(sharing(pools.user)),
+    writeAsClerk: inOneTrip(sharing(pools.clerk)),
+    asClerk: (caller, work) => transact(pools.clerk, caller, work).catch(asRefusal),
+    asOwner: (caller, work) => transact(pools.owner, caller, work).catch(asRefusal),
     close: async () => {
       await Promise.all(Object.values(pools).map((pool) => pool.end()));
     },

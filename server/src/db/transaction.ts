@@ -1,5 +1,4 @@
 import {
-  CamelCasePlugin,
   DummyDriver,
   Kysely,
   PostgresAdapter,
@@ -12,17 +11,21 @@ import {
   type KyselyConfig,
   type QueryResult,
   type RawBuilder,
-  type UnknownRow,
 } from 'kysely';
-import type { PoolClient } from 'pg';
+import type { PoolClient, QueryArrayConfig } from 'pg';
+import { CamelCaseRows } from './camel-case.ts';
 import type { DB } from './schema.generated.ts';
 
 const MAX_PREPARED_STATEMENTS = 500;
 const MAX_PREPARED_PARAMETERS = 300;
 
-const LOCK = CompiledQuery.raw('select pg_advisory_xact_lock(hashtextextended($1, 0))');
+const LOCK = CompiledQuery.raw(
+  'select pg_advisory_xact_lock(hashtextextended(name, 0)) from unnest($1::text[]) name',
+);
 
-const camelCase = new CamelCasePlugin();
+// Shared, because every transaction is a Kysely of its own and a compiler is slow to make.
+const compiler = new PostgresQueryCompiler();
+const camelCase = new CamelCaseRows();
 
 const configFor = (driver: Driver): KyselyConfig => ({
   plugins: [camelCase],
@@ -30,21 +33,26 @@ const configFor = (driver: Driver): KyselyConfig => ({
     createDriver: () => driver,
     createAdapter: () => new PostgresAdapter(),
     createIntrospector: (db) => new PostgresIntrospector(db),
-    createQueryCompiler: () => new PostgresQueryCompiler(),
+    createQueryCompiler: () => compiler,
   },
 });
 
 /** Builds queries and cannot run them. */
 export const queryBuilder = new Kysely<DB>(configFor(new DummyDriver()));
 
-const statementNames = new Map<string, string>();
+const statements = new Map<string, QueryArrayConfig>();
 
 /** A named statement is planned once for each connection. Bulk inserts, never twice alike, stay unnamed. */
-function statementNameOf({ sql: text, parameters }: CompiledQuery): string | undefined {
-  const hasRoom =
-    statementNames.size < MAX_PREPARED_STATEMENTS && parameters.length <= MAX_PREPARED_PARAMETERS;
-  if (hasRoom && !statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
-  return statementNames.get(text);
+function statementOf({ sql: text, parameters }: CompiledQuery): QueryArrayConfig {
+  const known = statements.get(text);
+  if (known) return known;
+  const unnamed = { text, rowMode: 'array' } as const;
+  if (statements.size >= MAX_PREPARED_STATEMENTS || parameters.length > MAX_PREPARED_PARAMETERS)
+    return unnamed;
+  // pg copies a statement's own properties on every call, and inherited ones not at all.
+  const statement = Object.create({ ...unnamed, name: `s${statements.size}` }) as QueryArrayConfig;
+  statements.set(text, statement);
+  return statement;
 }
 
 /** Kysely's own transactions wait for each answer before the next query leaves. This one does not. */
@@ -69,12 +77,8 @@ class Pipeline extends DummyDriver implements DatabaseConnection {
       stream.cork();
       process.nextTick(() => stream.uncork());
     }
-    const { rows, rowCount } = await this.#client.query({
-      name: statementNameOf(query),
-      text: query.sql,
-      values: [...query.parameters],
-    });
-    return { rows: rows as Row[], numAffectedRows: BigInt(rowCount ?? 0) };
+    const { fields, rows, rowCount } = await this.#client.query(statementOf(query), [...query.parameters]);
+    return { rows: camelCase.objectsOf(fields, rows) as Row[], numAffectedRows: BigInt(rowCount ?? 0) };
   }
 
   streamQuery(): never {
@@ -105,15 +109,14 @@ export class Transaction extends Kysely<DB> {
     );
   }
 
-  /** What follows runs alone among the transactions that lock this name, on any server. */
-  lock(name: string): void {
-    this.queue({ ...LOCK, parameters: [name] });
+  /** What follows runs alone among the transactions that lock one of these names, on any server. */
+  lock(...names: string[]): void {
+    this.queue({ ...LOCK, parameters: [names] });
   }
 
   /** Sends a compiled query now, and waits for its rows. */
   async rows<Row>(query: CompiledQuery<Row>): Promise<Row[]> {
-    const result = await this.#pipeline.executeQuery<UnknownRow>(query);
-    return (await camelCase.transformResult({ result, queryId: query.queryId })).rows as Row[];
+    return (await this.#pipeline.executeQuery<Row>(query)).rows;
   }
 
   /** Throws the first failure among the queued statements, which is the cause of any that came after. */

@@ -1,7 +1,7 @@
 import type { OperationName, Operations, OutputOf, ValidInputOf } from '@butcher/core/contract/operations';
 import type { FastifyReply } from 'fastify';
 import type { Caller } from '../db/database.ts';
-import type { JsonText } from '../db/json-text.ts';
+import type { EncodedJson } from './encoded-json.ts';
 import type { Services } from '../services.ts';
 
 export interface PublicContext extends Services {
@@ -14,7 +14,7 @@ export interface Context extends PublicContext {
   caller: Caller;
 }
 
-type Answer<Output> = { [Key in keyof Output]: Output[Key] | JsonText<Output[Key]> };
+type Answer<Output> = { [Key in keyof Output]: Output[Key] | EncodedJson<Output[Key]> };
 
 export type Handler<Name extends OperationName> = (
   input: ValidInputOf<Name>,

@@ -5,7 +5,7 @@ import { problemsOf } from '@butcher/core/contract/problems';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import type { Caller } from '../db/database.ts';
-import { stringifyAnswer } from '../db/json-text.ts';
+import { encodeAnswer } from './encoded-json.ts';
 import type { Services } from '../services.ts';
 import type { Handlers, PublicContext } from './handlers.ts';
 
@@ -47,7 +47,7 @@ export function serveOperations(
           return handler(input, { ...context, caller: null });
         });
         reply.type('application/json; charset=utf-8');
-        return stringifyAnswer(answer);
+        return encodeAnswer(answer);
       },
     );
   }

@@ -1,6 +1,7 @@
 import type { Side } from '@butcher/core/contract/fields';
 import type { NotificationEvent } from '@butcher/core/contract/notifications';
 import type { Transaction } from '../db/transaction.ts';
+import { insertion } from '../db/writes.ts';
 import type { Parties } from '../payments/operation.ts';
 
 export interface Notice {
@@ -16,11 +17,13 @@ export function recordNotices(
   notices: readonly Notice[],
   now: Date,
 ): void {
-  for (const { side, event, receiptId = null } of notices) {
-    tx.queue(
-      tx
-        .insertInto('notifications')
-        .values({ ...parties, side, event, receiptId, createdAt: now, dueAt: now }),
-    );
-  }
+  const rows = notices.map(({ side, event, receiptId = null }) => ({
+    ...parties,
+    side,
+    event,
+    receiptId,
+    createdAt: now,
+    dueAt: now,
+  }));
+  if (rows.length > 0) tx.queue(insertion('notifications', ...rows));
 }

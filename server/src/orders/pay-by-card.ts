@@ -4,7 +4,6 @@ import type { PaymentOutcome } from '@butcher/core/contract/ordering';
 import type { CardPayment } from '@butcher/core/contract/payments';
 import { estimateOf, holdFor } from '@butcher/core/rules/pricing';
 import type { HoldIntent } from '../db/columns.ts';
-import { precompile } from '../db/precompile.ts';
 import type { Context, Handler } from '../http/handlers.ts';
 import { CARD_KINDS, type PaymentOperation } from '../payments/operation.ts';
 import { spendSession } from '../payments/sessions.ts';
@@ -80,10 +79,6 @@ export async function pastChallenge<Result>(
   }
 }
 
-const selectOperation = precompile((db, { sessionId }: CardPayment) =>
-  db.selectFrom('paymentOperations').selectAll().where('id', '=', sessionId),
-);
-
 /** Commits the intent to charge, or finds the operation that this payment already began. */
 function beginPayment(
   { db, caller, clock }: Context,
@@ -94,11 +89,12 @@ function beginPayment(
   const customerId = caller.profileId;
   return db.asClerk(caller, async (tx) => {
     const now = clock.now();
-    const [desk, [earlier]] = await Promise.all([
+    const [desk, session] = await Promise.all([
       openDesk(tx, orderId, { side: 'customer', profileId: customerId }, now),
-      tx.rows(selectOperation(payment)),
+      spendSession(tx, payment.sessionId, now),
     ]);
-    if (earlier?.orderId === orderId && earlier.customerId === customerId) return earlier;
+    const earlier = desk.books.earlierOperations.find(({ id }) => id === payment.sessionId);
+    if (earlier?.customerId === customerId) return earlier;
 
     const charge = await price(desk);
     const { shopId, amountCents, intent } = charge;
@@ -107,7 +103,9 @@ function beginPayment(
 
     const kind = intent ? 'hold' : 'sale';
     const parties = { orderId, customerId, shopId };
-    const session = await spendSession(tx, { ...payment, shopId, kind, now });
+    if (session?.shopId !== shopId || session.kind !== kind || session.amountCents !== amountCents) {
+      throw new ApiError('payment_session_expired');
+    }
     if (intent && intent.slotStart !== desk.stored?.order.slotStart.toISOString()) {
       await holdPlace(tx, { ...parties, slotStart: new Date(intent.slotStart) }, now);
     }
@@ -115,8 +113,6 @@ function beginPayment(
     return desk.books.begin(parties, {
       ...session,
       id,
-      kind,
-      amountCents,
       methodToken,
       intent,
       paymentRef: null,

@@ -1,6 +1,6 @@
 import { insertion, updateById } from '../db/writes.ts';
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { precompile } from '../db/precompile.ts';
 import type { Transaction } from '../db/transaction.ts';
 import { after, SECOND } from '../time/durations.ts';
@@ -13,21 +13,22 @@ const RECOVERY_DELAY = 15 * SECOND;
 type CardDetails = Pick<PaymentOperation, 'id' | 'methodToken' | 'language' | 'intent'>;
 type Ending = Pick<PaymentOperation, 'status'> & Partial<Pick<PaymentOperation, 'paymentRef' | 'failure'>>;
 
-const selectEntries = precompile((db, { orderId }: { orderId: string }) =>
-  db.selectFrom('ledger').select(ENTRY_COLUMNS).where('orderId', '=', orderId).orderBy('id'),
-);
-
-const selectUnresolved = precompile((db, { orderId }: { orderId: string }) =>
-  db
-    .selectFrom('paymentOperations')
-    .selectAll()
-    .where('orderId', '=', orderId)
-    .where(sql<boolean>`(ended_at is null or status = 'refused')`),
+const selectBooks = precompile((db, { orderId }: { orderId: string }) =>
+  db.selectNoFrom([
+    jsonArrayFrom(
+      db.selectFrom('ledger').select(ENTRY_COLUMNS).where('orderId', '=', orderId).orderBy('id'),
+    ).as('entries'),
+    jsonArrayFrom(db.selectFrom('paymentOperations').selectAll().where('orderId', '=', orderId)).as(
+      'operations',
+    ),
+  ]),
 );
 
 /** One order's ledger and its operation in flight, inside a transaction that holds the order's lock. */
 export class Books {
   readonly entries: LedgerEntry[];
+  /** As they stood when the books were opened. */
+  readonly earlierOperations: readonly PaymentOperation[];
   inFlight: PaymentOperation | undefined;
   /** What this transaction leaves to be sent to the gateway once it has committed. */
   toSend: PaymentOperation | undefined;
@@ -36,19 +37,25 @@ export class Books {
   readonly #now: Date;
 
   static async open(tx: Transaction, orderId: string, now: Date): Promise<Books> {
-    const [entries, unresolved] = await Promise.all([
-      tx.rows(selectEntries({ orderId })),
-      tx.rows(selectUnresolved({ orderId })),
-    ]);
-    return new Books(tx, now, entries, unresolved);
+    const [{ entries, operations } = { entries: [], operations: [] }] = await tx.rows(
+      selectBooks({ orderId }),
+    );
+    const dated = operations.map(({ createdAt, dueAt, endedAt, ...operation }) => ({
+      ...operation,
+      createdAt: new Date(createdAt),
+      dueAt: dueAt ? new Date(dueAt) : null,
+      endedAt: endedAt ? new Date(endedAt) : null,
+    }));
+    return new Books(tx, now, entries, dated);
   }
 
-  private constructor(tx: Transaction, now: Date, entries: LedgerEntry[], unresolved: PaymentOperation[]) {
+  private constructor(tx: Transaction, now: Date, entries: LedgerEntry[], operations: PaymentOperation[]) {
     this.#tx = tx;
     this.#now = now;
     this.entries = entries;
-    this.inFlight = unresolved.find((operation) => !operation.endedAt);
-    this.#hasRefusedRefund = unresolved.some((operation) => operation.status === 'refused');
+    this.earlierOperations = operations;
+    this.inFlight = operations.find((operation) => !operation.endedAt);
+    this.#hasRefusedRefund = operations.some((operation) => operation.status === 'refused');
   }
 
   append({ orderId, customerId, shopId }: Parties, entry: LedgerEntry): void {

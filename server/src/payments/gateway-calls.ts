@@ -6,9 +6,11 @@ import type { PaymentOperation } from './operation.ts';
 /** A provider may forget a key after 24 hours, and a repeat would then charge again. */
 export const REPEATABLE_FOR = 12 * HOUR;
 
+const TOO_SLOW = new Error('The gateway did not answer in time');
+
 /** Two calls in a row still fit in the 15 seconds that the app waits. */
 export const withDeadline = <Answer>(call: Promise<Answer>): Promise<Answer> =>
-  pTimeout(call, { milliseconds: 6 * SECOND });
+  pTimeout(call, { milliseconds: 6 * SECOND, message: TOO_SLOW });
 
 export type Outcome =
   | { type: 'succeeded'; paymentRef: string; holdExpiresAt?: Date }

@@ -1,10 +1,10 @@
-import { insertion } from '../db/writes.ts';
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@butcher/core/contract/errors';
-import type { CardPayment, paymentOperations } from '@butcher/core/contract/payments';
+import type { paymentOperations } from '@butcher/core/contract/payments';
 import { LIMITS } from '@butcher/core/rules/limits';
-import { sql } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import { precompile } from '../db/precompile.ts';
+import type { PaymentSessions } from '../db/schema.generated.ts';
 import type { Transaction } from '../db/transaction.ts';
 import type { Handlers } from '../http/handlers.ts';
 import { after, HOUR } from '../time/durations.ts';
@@ -17,16 +17,23 @@ const callerLanguage = sql<NonNullable<PaymentOperation['language']>>`(
   select language from profiles where id = app.user_id()
 )`.as('language');
 
-const selectPayee = precompile((db, { shopId, now }: { shopId: string; now: Date }) =>
+const insertSession = precompile((db, session: Selectable<PaymentSessions> & { now: Date }) =>
   db
-    .selectFrom('shops')
-    .select(['paymentAccount', callerLanguage])
-    .select(
-      sql<number>`(
-        select count(*) from payment_sessions where customer_id = app.user_id() and expires_at > ${now}
-      )`.as('unusedSessions'),
+    .with('opened', (cte) =>
+      cte
+        .insertInto('paymentSessions')
+        .columns(['id', 'customerId', 'shopId', 'kind', 'amountCents', 'expiresAt'])
+        .expression(
+          sql`select ${session.id}, ${session.customerId}, id, ${session.kind}, ${session.amountCents}, ${session.expiresAt}
+              from shops where id = ${session.shopId} and ${sql.lit(LIMITS.unusedPaymentSessions)} > (
+                select count(*) from payment_sessions where customer_id = app.user_id() and expires_at > ${session.now}
+              )`,
+        )
+        .returning('id'),
     )
-    .where('id', '=', shopId),
+    .selectFrom('shops')
+    .select(['paymentAccount', callerLanguage, sql<boolean>`exists (select from opened)`.as('isOpened')])
+    .where('id', '=', session.shopId),
 );
 
 export const paymentHandlers: Handlers<typeof paymentOperations> = {
@@ -34,16 +41,12 @@ export const paymentHandlers: Handlers<typeof paymentOperations> = {
     const now = clock.now();
     const key = randomUUID();
     const session = { customerId: caller.profileId, shopId, kind, amountCents };
-    const { paymentAccount, language } = await db.asClerk(caller, async (tx) => {
-      const [payee] = await tx.rows(selectPayee({ shopId, now }));
-      if (!payee) throw new ApiError('shop_unavailable');
-      if (gateway.needsPaymentAccount && !payee.paymentAccount) throw new ApiError('shop_paused');
-      if (payee.unusedSessions >= LIMITS.unusedPaymentSessions) throw new ApiError('rate_limited');
-      tx.queue(
-        insertion('paymentSessions', { ...session, id: key, expiresAt: after(now, SESSION_LIFETIME) }),
-      );
-      return payee;
-    });
+    const expiresAt = after(now, SESSION_LIFETIME);
+    const [payee] = await db.writeAsClerk(caller, insertSession({ ...session, id: key, expiresAt, now }));
+    if (!payee) throw new ApiError('shop_unavailable');
+    const { paymentAccount, language, isOpened } = payee;
+    if (gateway.needsPaymentAccount && !paymentAccount) throw new ApiError('shop_paused');
+    if (!isOpened) throw new ApiError('rate_limited');
     try {
       const { url } = await withDeadline(gateway.openSession({ ...session, key, paymentAccount, language }));
       return { sessionId: key, url };
@@ -54,32 +57,24 @@ export const paymentHandlers: Handlers<typeof paymentOperations> = {
   },
 };
 
-interface SessionUse extends CardPayment {
-  shopId: string;
-  kind: 'hold' | 'sale';
-  now: Date;
-}
+type SpentSession = Pick<PaymentOperation, 'shopId' | 'kind' | 'amountCents' | 'language' | 'paymentAccount'>;
 
-const deleteSession = precompile((db, use: SessionUse) =>
+const deleteSession = precompile((db, { sessionId, now }: { sessionId: string; now: Date }) =>
   db
     .deleteFrom('paymentSessions')
-    .where('id', '=', use.sessionId)
-    .where('shopId', '=', use.shopId)
-    .where('kind', '=', use.kind)
-    .where('amountCents', '=', use.amountCents)
-    .where('expiresAt', '>', use.now)
-    .returning([
-      callerLanguage,
+    .where('id', '=', sessionId)
+    .where('expiresAt', '>', now)
+    .returning(['shopId', 'kind', 'amountCents', callerLanguage])
+    .returning(
       sql<string | null>`(select payment_account from shops where id = shop_id)`.as('paymentAccount'),
-    ]),
+    ),
 );
 
-/** Uses up the caller's session, which must have been opened for this very shop and amount. */
+/** Uses up one of the caller's sessions, unless the transaction rolls back. */
 export async function spendSession(
   tx: Transaction,
-  use: SessionUse,
-): Promise<Pick<PaymentOperation, 'language' | 'paymentAccount'>> {
-  const [session] = await tx.rows(deleteSession(use));
-  if (!session) throw new ApiError('payment_session_expired');
-  return session;
+  sessionId: string,
+  now: Date,
+): Promise<SpentSession | undefined> {
+  return (await tx.rows(deleteSession({ sessionId, now })))[0];
 }

@@ -36,8 +36,10 @@ interface Till {
 export const takesOrders = ({ paused, paymentAccount }: Till, gateway: PaymentGateway): boolean =>
   !paused && (paymentAccount !== null || !gateway.needsPaymentAccount);
 
-export const hoursOn = (date: string, hours: OpeningPeriod[], isClosed: boolean): OpeningPeriod[] =>
-  isClosed ? [] : hours.filter(({ weekday }) => weekday === weekdayOf(date));
+export const hoursOn = (date: string, hours: OpeningPeriod[], isClosed: boolean): OpeningPeriod[] => {
+  const weekday = weekdayOf(date);
+  return isClosed ? [] : hours.filter((period) => period.weekday === weekday);
+};
 
 const selectTill = precompile((db, { shopId }: { shopId: string }) =>
   db.selectFrom('shops').select(['paused', 'paymentAccount']).where('id', '=', shopId).where(IS_APPROVED),

@@ -1,9 +1,11 @@
 import { insertion } from '../db/writes.ts';
 import { ApiError } from '@butcher/core/contract/errors';
 import { LIMITS } from '@butcher/core/rules/limits';
+import { sql } from 'kysely';
 import { precompile } from '../db/precompile.ts';
 import type { Transaction } from '../db/transaction.ts';
 import type { Job } from '../jobs/runner.ts';
+import { IS_APPROVED } from '../shops/storefront.ts';
 import { after, MINUTE, SECOND } from '../time/durations.ts';
 import { parisDate } from '../time/paris.ts';
 import { bookableSlots, isFull } from './calendar.ts';
@@ -18,40 +20,36 @@ export interface Place {
   slotStart: Date;
 }
 
-const selectSchedule = precompile((db, { shopId }: { shopId: string }) =>
-  db.selectFrom('shops').select(SCHEDULE_COLUMNS).where('id', '=', shopId),
+const selectOccupancy = precompile((db, { shopId, customerId, slotStart }: Place) =>
+  db
+    .selectFrom('shops')
+    .select(SCHEDULE_COLUMNS)
+    .select([
+      placesTaken(shopId, slotStart, sql`${slotStart}::timestamptz + '1 hour'`).as('taken'),
+      sql<number>`(
+        select count(*) from slot_bookings where customer_id = ${customerId} and held_until is not null
+      )`.as('unfinished'),
+    ])
+    .where('id', '=', shopId)
+    .where(IS_APPROVED),
 );
 
-const selectOccupancy = precompile(
-  (db, values: { shopId: string; customerId: string; start: Date; end: Date }) =>
-    db
-      .selectFrom('slotBookings')
-      .select([
-        db.fn.countAll<number>().as('unfinished'),
-        placesTaken(values.shopId, values.start, values.end).as('taken'),
-      ])
-      .where('customerId', '=', values.customerId)
-      .where('heldUntil', 'is not', null),
-);
-
-/** Holds a place for ten minutes. The slot must have been bookable at `askedAt`. */
+/** Holds a place at an approved shop for ten minutes. The slot must have been bookable at `askedAt`. */
 export async function holdPlace(tx: Transaction, place: Place, askedAt: Date): Promise<void> {
   const { shopId, customerId, slotStart } = place;
-  const [schedule] = await tx.rows(selectSchedule(place));
-  const slot =
-    schedule &&
-    bookableSlots(schedule, askedAt, [parisDate(slotStart)]).find(({ start }) => +start === +slotStart);
+  tx.lock(`customer ${customerId}`, `slot ${shopId} ${slotStart.toISOString()}`);
+  const [occupancy] = await tx.rows(selectOccupancy(place));
+  if (!occupancy) throw new ApiError('shop_unavailable');
+  const slot = bookableSlots(occupancy, askedAt, [parisDate(slotStart)]).find(
+    ({ start }) => +start === +slotStart,
+  );
   if (!slot) throw new ApiError('slot_unavailable');
-
-  tx.lock(`customer ${customerId}`);
-  tx.lock(`slot ${shopId} ${slot.moment.at}`);
-  const [occupancy] = await tx.rows(selectOccupancy({ ...place, ...slot }));
-  if (!occupancy || isFull(slot, occupancy.taken)) throw new ApiError('slot_full');
+  if (isFull(slot, occupancy.taken)) throw new ApiError('slot_full');
   if (occupancy.unfinished >= LIMITS.unfinishedCheckouts) throw new ApiError('too_many_checkouts');
   tx.queue(insertion('slotBookings', { ...place, heldUntil: after(askedAt, HELD_FOR) }));
 }
 
-const keepOnly = precompile((db, { orderId, slotStart }: Place) =>
+const keepOnly = precompile((db, { orderId, shopId, slotStart }: Place) =>
   db
     .with('kept', (cte) =>
       cte
@@ -59,6 +57,7 @@ const keepOnly = precompile((db, { orderId, slotStart }: Place) =>
         .set({ heldUntil: null })
         .where('orderId', '=', orderId)
         .where('slotStart', '=', slotStart)
+        .where(sql<boolean>`(select ${IS_APPROVED} from shops where id = ${shopId})`)
         .returning('orderId'),
     )
     .with('left', (cte) =>

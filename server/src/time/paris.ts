@@ -18,14 +18,26 @@ const offsets = new LRUCache<number, number>({
 });
 const offsetAt = (time: number): number => offsets.memo(Math.floor(time / HOUR));
 
-/** Takes a string too, because that is what an instant becomes inside JSON that SQL built. */
-export function parisMoment(instant: Date | string): Moment {
-  const at = new Date(instant);
-  const wallClock = new Date(at.getTime() + offsetAt(at.getTime())).toISOString();
-  return { at: at.toISOString(), date: wallClock.slice(0, 10), time: wallClock.slice(11, 16) };
-}
+const wallClockAt = (time: number): string => new Date(time + offsetAt(time)).toISOString();
 
-export const parisDate = (instant: Date): string => parisMoment(instant).date;
+// Orders and slots fall on the same few quarter hours over and over.
+const moments = new LRUCache<number, Moment>({
+  max: 5000,
+  memoMethod(time) {
+    const wallClock = wallClockAt(time);
+    return Object.freeze({
+      at: new Date(time).toISOString(),
+      date: wallClock.slice(0, 10),
+      time: wallClock.slice(11, 16),
+    });
+  },
+});
+
+/** Takes a string too, because that is what an instant becomes inside JSON that SQL built. */
+export const parisMoment = (instant: Date | string): Moment => moments.memo(new Date(instant).getTime());
+
+export const parisDate = (instant: Date): string =>
+  moments.memo(instant.getTime() - (instant.getTime() % HOUR)).date;
 
 /** The instant at which Paris clocks show `minutes` past midnight on `date`. */
 export function parisInstant(date: string, minutes = 0): Date {

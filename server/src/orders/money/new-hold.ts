@@ -3,7 +3,6 @@ import { ApiError } from '@butcher/core/contract/errors';
 import type { HoldIntent } from '../../db/columns.ts';
 import type { PaymentOperation } from '../../payments/operation.ts';
 import { randomSixDigits } from '../../random-code.ts';
-import { requireApprovedShop } from '../../shops/storefront.ts';
 import { keepPlace } from '../../slots/bookings.ts';
 import { adjust } from '../model/adjustment.ts';
 import { OrderChange, type OrderDesk } from '../model/order-change.ts';
@@ -30,7 +29,6 @@ export async function applyHold(
   if (abandoned) throw new ApiError('payment_session_expired');
   const isEdit = stored?.order.state === 'paid';
   if (slotStart <= now && !isEdit) throw new ApiError('slot_unavailable');
-  await requireApprovedShop(tx, shopId);
   await keepPlace(tx, { orderId, customerId, shopId, slotStart }, createdAt);
 
   const fresh = newRecord(
