@@ -69,6 +69,7 @@ export default defineConfig(
   },
   {
     files: ['core/**'],
+    ignores: TESTS,
     rules: { 'no-restricted-imports': ['error', { patterns: ['node:*', 'react', 'react-*'] }] },
   },
   {

@@ -1,12 +1,12 @@
+import { Box, Product } from '@butcher/core/contract/catalog';
 import { ERROR_STATUS } from '@butcher/core/contract/errors';
+import { Moment } from '@butcher/core/contract/fields';
 import type { Operation } from '@butcher/core/contract/operation';
 import { operations } from '@butcher/core/contract/operations';
-import { APP_NAME } from '@butcher/core/locales/text';
-import { Order, OrderSummary } from '@butcher/core/contract/orders';
-import { Box, Product } from '@butcher/core/contract/catalog';
-import { Moment } from '@butcher/core/contract/fields';
 import { OrderLine } from '@butcher/core/contract/order-lines';
+import { Order, OrderSummary } from '@butcher/core/contract/orders';
 import { Account } from '@butcher/core/contract/sign-in';
+import { APP_NAME } from '@butcher/core/locales/text';
 import { toJsonSchema, toJsonSchemaDefs, type ConversionConfig } from '@valibot/to-json-schema';
 import * as v from 'valibot';
 

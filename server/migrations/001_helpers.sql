@@ -14,9 +14,10 @@ return nullif(current_setting('app.shop_ids', true), '')::uuid[];
 create function app.works_at(shop_id uuid) returns boolean language sql stable
 return shop_id = any (app.shop_ids());
 
--- Every table under an order repeats its two parties, so that this one rule needs no join.
+-- Every table under an order repeats its two parties, so that this one rule needs no join. Queries
+-- filter for themselves: coalesce hides the rule from the planner, which would count that filter twice.
 create function app.is_party(customer_id uuid, shop_id uuid) returns boolean language sql stable
-return customer_id = app.user_id() or app.works_at(shop_id);
+return coalesce(customer_id = app.user_id() or app.works_at(shop_id), false);
 
 grant execute on all functions in schema app to butcher_user;
 

@@ -91,6 +91,17 @@ using (status = 'approved' or app.works_at(id) or app.shares_order(app.user_id()
 create policy customers on profiles for select to butcher_user
 using (id = app.user_id() or app.shares_order(id, app.shop_ids()));
 
+-- For the board's search. The rule above would be asked once for every customer; this asks once.
+create function app.latest_customers(shop uuid, order_count integer) returns table (number integer, name text)
+language plpgsql stable security definer set search_path = '' as $$
+begin
+  if app.works_at(shop) is not true then raise insufficient_privilege; end if;
+  return query
+  select orders.number, (select display_name from public.profiles where id = customer_id)
+  from public.orders where shop_id = shop order by orders.number desc limit order_count;
+end $$;
+grant execute on function app.latest_customers to butcher_user;
+
 create function private.number_order() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin

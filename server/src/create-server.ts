@@ -81,7 +81,7 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
 
   await serveSockets(http, services);
   serveOperations(http, services, handlers);
-  await servePhotos(http, services);
+  servePhotos(http, services);
   await serveWebApp(http, settings.webDir);
   http.get('/health', (_, reply) =>
     db.asUser(null, () => ({ status: 'ok' })).catch(() => reply.status(503).send({ status: 'no_database' })),

@@ -75,6 +75,8 @@ export const test = base.extend<{ world: World; shop: TestShop; customer: Person
 /** Checks the page against WCAG 2.2 AA. With SCREENSHOTS set to a folder, also saves it there as `name`. */
 export async function inspect(page: Page, name: string) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
+  // Half-way through fading, a toast has too little contrast.
+  await page.addStyleTag({ content: '* { transition: none !important; animation: none !important }' });
   if (process.env.SCREENSHOTS) await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}.png` });
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()

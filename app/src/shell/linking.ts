@@ -14,6 +14,8 @@ const OPENERS: Partial<Record<string, keyof typeof STACK_PATHS>> = {
   Checkout: 'Slot',
   EditOrder: 'Order',
   Chat: 'Order',
+  Proposal: 'CounterOrder',
+  CounterChat: 'CounterOrder',
 };
 
 function withOpeners(place: Place): Place[] {
@@ -22,8 +24,11 @@ function withOpeners(place: Place): Place[] {
 }
 
 function tabsBehind(path: string): Place & { state?: { routes: Place[] } } {
-  if (/^\/?orders/.test(path)) return { name: 'Customer', state: { routes: [{ name: 'Orders' }] } };
-  return { name: /^\/?counter/.test(path) ? 'Counter' : 'Customer' };
+  const address = path.replace(/^\//, '');
+  const isCounter = address.startsWith('counter');
+  const tabs = Object.entries(isCounter ? COUNTER_TAB_PATHS : CUSTOMER_TAB_PATHS);
+  const [name = 'Shops'] = tabs.reverse().find(([, tabPath]) => address.startsWith(tabPath)) ?? [];
+  return { name: isCounter ? 'Counter' : 'Customer', state: { routes: [{ name }] } };
 }
 
 /** `home` is where the bare address leads this person. */

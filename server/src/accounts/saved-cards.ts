@@ -1,5 +1,5 @@
-import { longestDue } from '../jobs/claims.ts';
 import type { Transaction } from '../db/transaction.ts';
+import { longestDue } from '../jobs/claims.ts';
 import type { Job } from '../jobs/runner.ts';
 import { withDeadline } from '../payments/gateway-calls.ts';
 import { after, MINUTE, SECOND } from '../time/durations.ts';

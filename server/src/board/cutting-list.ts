@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { asStaff } from '../shops/as-staff.ts';
 import { precompile } from '../db/precompile.ts';
 import type { Handler } from '../http/handlers.ts';
 import { ordersWithWholeLines, summaryOf } from '../orders/views.ts';
+import { asStaff } from '../shops/as-staff.ts';
 import { parisDate, parisDay } from '../time/paris.ts';
 
 const IS_PAID_AND_IN_SHOP = sql<boolean>`closed_at is null and state in ('paid', 'preparing', 'ready')`;

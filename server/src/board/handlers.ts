@@ -1,9 +1,9 @@
 import type { boardOperations } from '@butcher/core/contract/board';
 import { sql } from 'kysely';
-import { asStaff } from '../shops/as-staff.ts';
 import { precompile } from '../db/precompile.ts';
 import type { Handlers } from '../http/handlers.ts';
 import { orderSummaries, summaryOf } from '../orders/views.ts';
+import { asStaff } from '../shops/as-staff.ts';
 import { parisDate, parisDay } from '../time/paris.ts';
 import { getCuttingList } from './cutting-list.ts';
 import { findOrders } from './search.ts';

@@ -1,11 +1,10 @@
 import { orderNumberIn } from '@butcher/core/rules/order-numbers';
-import { CUSTOMER_NAME } from '../db/fragments.ts';
 import { matcherFor } from '@butcher/core/rules/search';
 import { sql } from 'kysely';
-import { asStaff } from '../shops/as-staff.ts';
 import type { Transaction } from '../db/transaction.ts';
 import type { Handler } from '../http/handlers.ts';
 import { orderSummaries, summaryOf } from '../orders/views.ts';
+import { asStaff } from '../shops/as-staff.ts';
 import { parisDate } from '../time/paris.ts';
 
 const ORDERS_SEARCHED_BY_NAME = 1000;
@@ -15,19 +14,16 @@ async function numbersMatching(tx: Transaction, shopId: string, query: string): 
   const typedNumber = orderNumberIn(query);
   if (typedNumber !== null) return [typedNumber];
 
-  const latest = tx
-    .selectFrom('orders')
-    .select(['number', 'customerId'])
-    .where('shopId', '=', shopId)
-    .orderBy('number', 'desc')
-    .limit(ORDERS_SEARCHED_BY_NAME);
-  const customers = await tx
-    .selectFrom(latest.as('orders'))
-    .select([CUSTOMER_NAME, sql<number[]>`array_agg(number)`.as('numbers')])
-    .groupBy('customerId')
-    .execute();
+  const { rows } = await sql<{ number: number; name: string }>`
+    select * from app.latest_customers(${shopId}, ${ORDERS_SEARCHED_BY_NAME})`.execute(tx);
   const matches = matcherFor(query);
-  return customers.flatMap(({ customerName, numbers }) => (matches(customerName) ? numbers : []));
+  return Array.from(
+    rows
+      .values()
+      .filter(({ name }) => matches(name))
+      .take(MAX_FOUND),
+    ({ number }) => number,
+  );
 }
 
 export const findOrders: Handler<'find_orders'> = ({ shopId, query }, context) =>

@@ -4,8 +4,8 @@ import type { Updateable } from 'kysely';
 import type { Boxes, Products } from '../db/schema.generated.ts';
 import type { Transaction } from '../db/transaction.ts';
 import type { Handler } from '../http/handlers.ts';
-import { parisDate } from '../time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
+import { parisDate } from '../time/paris.ts';
 import { BOX_COLUMNS, PRODUCT_COLUMNS } from './columns.ts';
 import { priceColumns } from './prices.ts';
 

@@ -4,8 +4,8 @@ import { nameKey } from '@butcher/core/rules/item-names';
 import type { Transaction } from '../db/transaction.ts';
 import type { Handler } from '../http/handlers.ts';
 import { requireShopPhoto } from '../photos/references.ts';
-import { lockCatalog } from './lock.ts';
 import { BOX_COLUMNS, PRODUCT_COLUMNS } from './columns.ts';
+import { lockCatalog } from './lock.ts';
 import { NO_WEIGHTS, priceColumns } from './prices.ts';
 
 interface Saved {

@@ -4,8 +4,8 @@ import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { LRUCache } from 'lru-cache';
 import { precompile } from '../db/precompile.ts';
-import type { Handler, PublicContext } from '../http/handlers.ts';
 import { EncodedJson } from '../http/encoded-json.ts';
+import type { Handler, PublicContext } from '../http/handlers.ts';
 import {
   hoursOn,
   IS_APPROVED,

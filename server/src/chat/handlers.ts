@@ -1,6 +1,6 @@
-import { pageOf } from '../db/paging.ts';
 import type { chatOperations } from '@butcher/core/contract/chat';
 import { sql, type RawBuilder } from 'kysely';
+import { pageOf } from '../db/paging.ts';
 import type { Handlers } from '../http/handlers.ts';
 import { spend, type RateLimit } from '../http/rate-limits.ts';
 import { MINUTE } from '../time/durations.ts';

@@ -69,8 +69,8 @@ export function openDatabase(
       connectionTimeoutMillis: 10 * SECOND,
       statement_timeout: 15 * SECOND,
       idle_in_transaction_session_timeout: 30 * SECOND,
-      // JIT takes longer to compile these queries than they take to run.
-      options: `-c jit=off -c role=${role}`,
+      // JIT takes longer to compile these queries than they take to run. The page cost is an SSD's.
+      options: `-c jit=off -c random_page_cost=1.1 -c role=${role}`,
     })
       .on('error', onConnectionLost)
       .on('connect', (client) => client.on('error', onConnectionLost));

@@ -5,8 +5,8 @@ import { problemsOf } from '@butcher/core/contract/problems';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import type { Caller } from '../db/database.ts';
-import { encodeAnswer } from './encoded-json.ts';
 import type { Services } from '../services.ts';
+import { encodeAnswer } from './encoded-json.ts';
 import type { Handlers, PublicContext } from './handlers.ts';
 
 type AnyHandler = (input: unknown, context: PublicContext) => Promise<object>;

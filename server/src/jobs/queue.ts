@@ -1,9 +1,9 @@
 import { sql, type RawBuilder } from 'kysely';
 import { idAmong } from '../db/fragments.ts';
-import { longestDue, nextTry, unclaimed } from './claims.ts';
-import type { Job } from './runner.ts';
 import type { Services } from '../services.ts';
 import { SECOND } from '../time/durations.ts';
+import { longestDue, nextTry, unclaimed } from './claims.ts';
+import type { Job } from './runner.ts';
 
 const RENEW_EVERY = 5 * SECOND;
 

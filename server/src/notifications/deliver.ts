@@ -1,10 +1,10 @@
-import { queueJob } from '../jobs/queue.ts';
-import { idAmong } from '../db/fragments.ts';
 import { describeNotification } from '@butcher/core/locales/notifications';
 import type { Language } from '@butcher/core/locales/text';
 import { sql } from 'kysely';
+import { idAmong } from '../db/fragments.ts';
 import { precompile } from '../db/precompile.ts';
 import type { Transaction } from '../db/transaction.ts';
+import { queueJob } from '../jobs/queue.ts';
 import type { Push, PushResult } from '../ports/push-sender.ts';
 import type { Services } from '../services.ts';
 import { SECOND } from '../time/durations.ts';

@@ -1,5 +1,5 @@
-import { idAmong } from '../db/fragments.ts';
 import { sql } from 'kysely';
+import { idAmong } from '../db/fragments.ts';
 import type { Transaction } from '../db/transaction.ts';
 import { after, MINUTE } from '../time/durations.ts';
 import type { News } from './news.ts';

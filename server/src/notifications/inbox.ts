@@ -1,7 +1,7 @@
-import { pageOf } from '../db/paging.ts';
-import { CUSTOMER_NAME } from '../db/fragments.ts';
 import { MOST_UNREAD_LISTED, type Notification } from '@butcher/core/contract/notifications';
 import { CompiledQuery, sql, type RawBuilder } from 'kysely';
+import { CUSTOMER_NAME } from '../db/fragments.ts';
+import { pageOf } from '../db/paging.ts';
 import { precompile } from '../db/precompile.ts';
 import type { Context, Handler } from '../http/handlers.ts';
 import { parisDate, parisMoment } from '../time/paris.ts';

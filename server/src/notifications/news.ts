@@ -1,5 +1,5 @@
-import { CUSTOMER_NAME } from '../db/fragments.ts';
 import { sql, type InferResult } from 'kysely';
+import { CUSTOMER_NAME } from '../db/fragments.ts';
 import { queryBuilder } from '../db/transaction.ts';
 
 /** What the other side has written and this one has not read, for a `new_message`. */

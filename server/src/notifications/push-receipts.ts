@@ -1,6 +1,6 @@
-import { queueJob } from '../jobs/queue.ts';
 import { idAmong } from '../db/fragments.ts';
 import { precompile } from '../db/precompile.ts';
+import { queueJob } from '../jobs/queue.ts';
 import { MINUTE } from '../time/durations.ts';
 import { FollowUp } from './follow-up.ts';
 import { newsQuery } from './news.ts';

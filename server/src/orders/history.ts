@@ -1,5 +1,5 @@
-import { pageOf } from '../db/paging.ts';
 import { sql } from 'kysely';
+import { pageOf } from '../db/paging.ts';
 import { precompile } from '../db/precompile.ts';
 import type { Handler } from '../http/handlers.ts';
 import { parisDate } from '../time/paris.ts';

@@ -1,6 +1,6 @@
-import { longestDue } from '../jobs/claims.ts';
 import { isUnpaid, UNPAID_STATES } from '@butcher/core/rules/order-states';
 import { sql } from 'kysely';
+import { longestDue } from '../jobs/claims.ts';
 import type { Job } from '../jobs/runner.ts';
 import type { Services } from '../services.ts';
 import { after, SECOND } from '../time/durations.ts';

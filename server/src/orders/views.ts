@@ -1,4 +1,3 @@
-import { CUSTOMER_NAME } from '../db/fragments.ts';
 import { ApiError } from '@butcher/core/contract/errors';
 import type { Side } from '@butcher/core/contract/fields';
 import type { Order, OrderSummary } from '@butcher/core/contract/orders';
@@ -6,6 +5,7 @@ import { isUnpaid } from '@butcher/core/rules/order-states';
 import { expressionBuilder, sql, type InferResult } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { onSide } from '../db/access.ts';
+import { CUSTOMER_NAME } from '../db/fragments.ts';
 import { precompile } from '../db/precompile.ts';
 import type { DB } from '../db/schema.generated.ts';
 import { queryBuilder } from '../db/transaction.ts';

@@ -1,8 +1,8 @@
-import { insertion, updateById } from '../db/writes.ts';
 import { randomUUID } from 'node:crypto';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { precompile } from '../db/precompile.ts';
 import type { Transaction } from '../db/transaction.ts';
+import { insertion, updateById } from '../db/writes.ts';
 import { after, SECOND } from '../time/durations.ts';
 import { ENTRY_COLUMNS, nextStep, type LedgerEntry, type MoneyGoal, type Step } from './ledger.ts';
 import { isByCard, type Parties, type PaymentOperation } from './operation.ts';

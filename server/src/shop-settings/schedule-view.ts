@@ -1,7 +1,7 @@
-import { CUSTOMER_NAME } from '../db/fragments.ts';
 import type { Closure, ShopSchedule, StrandedBooking } from '@butcher/core/contract/schedule';
 import { SHOP_LIMITS } from '@butcher/core/rules/shop-limits';
 import { sql } from 'kysely';
+import { CUSTOMER_NAME } from '../db/fragments.ts';
 import type { Transaction } from '../db/transaction.ts';
 import { slotsOn, type Schedule } from '../slots/calendar.ts';
 import { SCHEDULE_COLUMNS } from '../slots/schedule.ts';

@@ -1,9 +1,9 @@
-import { insertion } from '../db/writes.ts';
 import { ApiError } from '@butcher/core/contract/errors';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { sql } from 'kysely';
 import { precompile } from '../db/precompile.ts';
 import type { Transaction } from '../db/transaction.ts';
+import { insertion } from '../db/writes.ts';
 import type { Job } from '../jobs/runner.ts';
 import { IS_APPROVED } from '../shops/storefront.ts';
 import { after, MINUTE, SECOND } from '../time/durations.ts';

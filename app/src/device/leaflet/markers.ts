@@ -19,7 +19,9 @@ export const PIN_SIZE = 44;
 export const STYLE_SHEET = `
   .map-pin[aria-pressed='true'] svg { scale: 1.3; transform-origin: bottom; }
   .map-pin[aria-pressed='true'] path { fill: ${colors.ink}; }
-  .leaflet-container .leaflet-control-zoom.leaflet-bar a { width: 44px; height: 44px; line-height: 44px; }`;
+  .leaflet-container .leaflet-control-zoom.leaflet-bar a {
+    width: 44px; height: 44px; line-height: 44px; background: ${colors.card}; color: ${colors.accent};
+  }`;
 
 const PIN = divIcon({
   className: 'map-pin',

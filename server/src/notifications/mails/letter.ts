@@ -1,7 +1,7 @@
-import { idAmong } from '../../db/fragments.ts';
 import type { OrderEvent } from '@butcher/core/contract/orders';
 import { sql, type InferResult } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { idAmong } from '../../db/fragments.ts';
 import { precompile } from '../../db/precompile.ts';
 import { SELLER_COLUMNS } from '../../shops/storefront.ts';
 import { newsQuery, UNREAD_MESSAGES } from '../news.ts';

@@ -1,5 +1,5 @@
-import { queueJob } from '../../jobs/queue.ts';
 import { idAmong } from '../../db/fragments.ts';
+import { queueJob } from '../../jobs/queue.ts';
 import type { Mail } from '../../ports/mailer.ts';
 import type { Services } from '../../services.ts';
 import { SECOND } from '../../time/durations.ts';

@@ -1,4 +1,3 @@
-import { insertion } from '../../db/writes.ts';
 import type { Side } from '@butcher/core/contract/fields';
 import type { NotificationEvent } from '@butcher/core/contract/notifications';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
@@ -6,6 +5,7 @@ import type { OrderEvent } from '@butcher/core/contract/orders';
 import { NEXT_STATES, type OrderState } from '@butcher/core/rules/order-states';
 import { estimateOf } from '@butcher/core/rules/pricing';
 import type { Transaction } from '../../db/transaction.ts';
+import { insertion } from '../../db/writes.ts';
 import { recordNotices, type Notice } from '../../notifications/record.ts';
 import { Books } from '../../payments/books.ts';
 import type { Parties } from '../../payments/operation.ts';

@@ -1,4 +1,3 @@
-import { insertion, updateById } from '../../db/writes.ts';
 import type { Side } from '@butcher/core/contract/fields';
 import { OrderLine } from '@butcher/core/contract/order-lines';
 import { expressionBuilder } from 'kysely';
@@ -8,6 +7,7 @@ import { onSide } from '../../db/access.ts';
 import { precompile } from '../../db/precompile.ts';
 import type { DB } from '../../db/schema.generated.ts';
 import type { Transaction } from '../../db/transaction.ts';
+import { insertion, updateById } from '../../db/writes.ts';
 import type { Parties } from '../../payments/operation.ts';
 import type { OrderRecord } from './record.ts';
 

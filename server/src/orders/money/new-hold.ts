@@ -1,6 +1,6 @@
-import { insertion } from '../../db/writes.ts';
 import { ApiError } from '@butcher/core/contract/errors';
 import type { HoldIntent } from '../../db/columns.ts';
+import { insertion } from '../../db/writes.ts';
 import type { PaymentOperation } from '../../payments/operation.ts';
 import { randomSixDigits } from '../../random-code.ts';
 import { keepPlace } from '../../slots/bookings.ts';
