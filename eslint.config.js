@@ -72,6 +72,8 @@ export default defineConfig(
     ignores: TESTS,
     rules: { 'no-restricted-imports': ['error', { patterns: ['node:*', 'react', 'react-*'] }] },
   },
+  // Its packages are installed only for the comparison.
+  { files: ['bench/peer/**'], rules: { 'import/no-unresolved': 'off' } },
   {
     files: TESTS,
     // Fixtures name what they need by destructuring, even when that is nothing.
