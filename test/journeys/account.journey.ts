@@ -135,6 +135,7 @@ test('accessibility: the account of a visitor and of an owner, in French', async
   await page.addStyleTag({ content: 'html { font-size: 200% }' });
   await inspect(page, 'deletion-refused-large');
   await tap(page, 'Fermer');
+  await expect(sheet(page)).toBeHidden();
   await page.goBack();
   await heading(page, /^Marie-Hélène/).scrollIntoViewIfNeeded();
   await inspect(page, 'account-large');
