@@ -11,7 +11,7 @@ export interface Toast {
 }
 
 export function WebToaster({ latest }: { latest: Toast }): ReactNode {
-  const { target, colors } = useTheme();
+  const { colors } = useTheme();
   useEffect(() => void toast(latest.text, latest.options), [latest]);
   return (
     <Toaster
@@ -20,19 +20,12 @@ export function WebToaster({ latest }: { latest: Toast }): ReactNode {
       duration={6000}
       customAriaLabel={useText(commonText).alerts}
       toastOptions={{
-        // Taps go through to the screen underneath, apart from those on the toast's own button.
+        // Taps go through to the screen underneath.
         style: {
           fontSize: '1rem',
           pointerEvents: 'none',
           background: '#211a17',
           borderColor: colors.outline,
-        },
-        actionButtonStyle: {
-          height: target,
-          padding: '0 16px',
-          borderRadius: 10,
-          fontSize: '1rem',
-          pointerEvents: 'auto',
         },
       }}
     />

@@ -12,7 +12,6 @@ const Overlay = ({ children }: { children: ReactNode }): ReactNode => (
 
 export interface ToastOptions {
   description?: string;
-  action?: { label: string; onClick: () => void };
 }
 
 export function showToast(text: string, options?: ToastOptions): void {

@@ -21,7 +21,7 @@ const selectStanding = precompile((db, { shopId }: { shopId: string }) =>
 );
 
 export const getShopStanding: Handler<'get_shop_standing'> = async (input, { db, caller, gateway }) => {
-  const [shop] = await db.asUser(caller, (tx) => tx.rows(selectStanding(input)));
+  const [shop] = await db.read(caller, selectStanding(input));
   if (!shop) throw new ApiError('not_allowed');
   const isDone: Record<SetUpStep, boolean> = {
     profile: shop.hasProfile,

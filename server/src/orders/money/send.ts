@@ -21,15 +21,8 @@ export async function sendOperation(
 
   const { recorded, next } = await db.asOwner(null, async (tx) => {
     const desk = await openDesk(tx, operation.orderId, null, clock.now());
-    const { inFlight } = desk.books;
-    const current =
-      inFlight?.id === operation.id
-        ? inFlight
-        : await tx
-            .selectFrom('paymentOperations')
-            .selectAll()
-            .where('id', '=', operation.id)
-            .executeTakeFirstOrThrow();
+    const current = desk.books.earlierOperations.find(({ id }) => id === operation.id);
+    if (!current) throw new Error('An operation was sent before it was committed');
     const isNews = !current.endedAt || (current.status === 'succeeded' && outcome.type === 'refund_refused');
     return {
       recorded: isNews ? await recordOutcome(desk, current, outcome) : current,
