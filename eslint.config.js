@@ -1,17 +1,61 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['test/**', 'app/test/**', '**/*.test.*', '*.config.*'];
-const inside = (root, folders) => folders.map((folder) => `${root}/${folder}`);
 
-/** These folders import each other, but nothing else under their root. */
-const foundation = (root, folders, files = []) => ({
-  target: inside(root, folders),
-  from: root,
-  except: [...folders, ...files],
-});
+/** From the ground up: each imports only those before it, so no two folders can form a cycle. */
+const FLOORS = {
+  'app/src': ['device', 'api', 'navigation', 'ui', 'common', 'customer', 'butcher', 'shell'],
+  'app/src/common': [
+    'places',
+    'photos',
+    'catalog',
+    'order',
+    'receipts',
+    'chat',
+    'notifications',
+    'sign-in',
+    'account',
+  ],
+  'app/src/customer': ['basket', 'storefront', 'finding', 'checkout', 'orders'],
+  'app/src/butcher': ['shop', 'catalog', 'slots', 'takings', 'cutting', 'proposal', 'order', 'board'],
+  'server/src': [
+    'ports',
+    'platform',
+    'photos',
+    'shops',
+    'slots',
+    'finding',
+    'sign-in',
+    'shop-settings',
+    'catalog',
+    'price-lists',
+    'payments',
+    'receipts',
+    'notifications',
+    'chat',
+    'uploads',
+    'orders',
+    'board',
+    'accounts',
+  ],
+  'server/src/platform': ['time', 'mail', 'db', 'jobs', 'http', 'realtime'],
+};
+
+function floorRules([root, floors]) {
+  const stray = readdirSync(join(import.meta.dirname, root), { withFileTypes: true }).find(
+    (entry) => entry.isDirectory() && !floors.includes(entry.name),
+  );
+  if (stray) throw new Error(`Give ${root}/${stray.name} its place in FLOORS`);
+  return floors.slice(1).map((folder, index) => ({
+    target: floors.slice(0, index + 1).map((lower) => `${root}/${lower}`),
+    from: `${root}/${folder}`,
+  }));
+}
 
 const importRules = [
   { target: 'core', from: ['server', 'app'] },
@@ -19,12 +63,8 @@ const importRules = [
   { target: 'app/src', from: 'server' },
   { target: ['core', 'server', 'app/src'], from: ['production', 'dev', 'test', 'bench'] },
   { target: 'production', from: ['dev', 'test', 'bench'] },
-  foundation('app/src', ['ui', 'device', 'api', 'navigation']),
-  foundation('server/src', ['ports', 'db', 'http', 'jobs', 'time'], ['services.ts', 'settings.ts']),
-  {
-    target: inside('server/src', ['payments', 'slots', 'catalog', 'notifications']),
-    from: 'server/src/orders',
-  },
+  { target: 'app/src/butcher', from: 'app/src/customer' },
+  ...Object.entries(FLOORS).flatMap(floorRules),
 ];
 
 export default defineConfig(

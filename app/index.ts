@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
-import { prepareOfflineStart } from './src/device/offline-start';
 import { App } from './src/shell/App';
+import { prepareOfflineStart } from './src/shell/offline-start';
 
 registerRootComponent(App);
 prepareOfflineStart();

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createServer } from '@butcher/server/create-server';
-import { openDatabase } from '@butcher/server/db/database';
+import { openDatabase } from '@butcher/server/platform/db/database';
 import { systemClock as clock } from '@butcher/server/ports/clock';
 import Fastify from 'fastify';
 import { createDatabaseIfMissing, DATABASE_URL } from './databases.ts';

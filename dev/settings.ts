@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { IGN_TILES, type Settings } from '@butcher/server/settings';
+import { IGN_TILES, type Settings } from '@butcher/server/platform/settings';
 
 export const randomSecret = (): string => randomBytes(32).toString('base64url');
 

@@ -1,6 +1,6 @@
 import { PUSH_CHANNEL } from '@butcher/core/contract/notifications';
+import { SECOND } from '@butcher/server/platform/time/durations';
 import type { Push, PushResult, PushSender } from '@butcher/server/ports/push-sender';
-import { SECOND } from '@butcher/server/time/durations';
 import { Expo, type ExpoPushMessage, type ExpoPushReceipt } from 'expo-server-sdk';
 import pTimeout from 'p-timeout';
 

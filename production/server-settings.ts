@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { IGN_TILES, type Settings } from '@butcher/server/settings';
+import { IGN_TILES, type Settings } from '@butcher/server/platform/settings';
 import type { Environment } from './environment.ts';
 import { androidOriginOf } from './phone-links.ts';
 

@@ -1,4 +1,4 @@
-import { SECOND } from '@butcher/server/time/durations';
+import { SECOND } from '@butcher/server/platform/time/durations';
 import type { FastifyInstance } from 'fastify';
 
 /** Under the 30 seconds after which process managers commonly kill. Whatever is cut short is picked up later. */

@@ -1,6 +1,6 @@
 import { APP_NAME } from '@butcher/core/locales/text';
+import { SECOND } from '@butcher/server/platform/time/durations';
 import type { Mailer } from '@butcher/server/ports/mailer';
-import { SECOND } from '@butcher/server/time/durations';
 import { createTransport, type NodemailerError } from 'nodemailer';
 import { isLoopback } from './environment.ts';
 

@@ -1,7 +1,7 @@
 // Makes the README's strip from the real app: a Saturday morning at the first sample shop.
 import { join } from 'node:path';
 import { addSampleShops, ownerEmailOf, SAMPLE_SHOPS } from '@butcher/dev/samples/shops';
-import { openDatabase } from '@butcher/server/db/database';
+import { openDatabase } from '@butcher/server/platform/db/database';
 import { chromium, expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import buildWebApp, { WEB_DIR } from './support/build-web-app.ts';

@@ -1,12 +1,12 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { drawingOf } from '../src/catalog/items';
+import { drawingOf } from '../src/common/catalog/items';
 import { stage, startApp } from './start-app';
 
 // Each row of a shop asks for its drawing once whenever it is drawn.
-jest.mock('../src/catalog/items', () => {
-  const items = jest.requireActual('../src/catalog/items');
+jest.mock('../src/common/catalog/items', () => {
+  const items = jest.requireActual('../src/common/catalog/items');
   return { ...items, drawingOf: jest.fn(items.drawingOf) };
 });
 

@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { startBasket, useBasket } from '../src/basket/basket';
+import { startBasket, useBasket } from '../src/customer/basket/basket';
 import { COUNTER_TAB_PATHS, CUSTOMER_TAB_PATHS, STACK_PATHS } from '../src/navigation/routes';
 import { stage, startApp } from './start-app';
 

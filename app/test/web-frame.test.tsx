@@ -1,7 +1,7 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { WebFrame } from '../src/device/WebFrame';
+import { WebFrame } from '../src/ui/WebFrame';
 
 const url = 'https://pay.example/card';
 const onMessage = jest.fn();

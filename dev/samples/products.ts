@@ -1,5 +1,5 @@
 import type { Allergen, Section } from '@butcher/core/rules/catalog';
-import type { Boxes, Products } from '@butcher/server/db/schema.generated';
+import type { Boxes, Products } from '@butcher/server/platform/db/schema.generated';
 import type { Insertable } from 'kysely';
 
 export type SampleProduct = Omit<Insertable<Products>, 'shopId'>;

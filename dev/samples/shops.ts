@@ -1,6 +1,6 @@
 import type { OpeningPeriod } from '@butcher/core/contract/shops';
 import { SECTIONS } from '@butcher/core/rules/catalog';
-import type { Transaction } from '@butcher/server/db/transaction';
+import type { Transaction } from '@butcher/server/platform/db/transaction';
 import { SAMPLE_BOXES, SAMPLE_PRODUCTS, type SampleProduct } from './products.ts';
 
 const on = (weekdays: number[], start: string, end: string): OpeningPeriod[] =>

@@ -1,11 +1,11 @@
 // Writes the Kysely types of the schema that the migrations make.
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-import { migrate } from '@butcher/server/db/migrate';
+import { migrate } from '@butcher/server/platform/db/migrate';
 import { generate, getDialect } from 'kysely-codegen';
 import { createThrowawayDatabase } from '../databases.ts';
 
-const folder = new URL('../../server/src/db/', import.meta.url);
+const folder = new URL('../../server/src/platform/db/', import.meta.url);
 const refinedColumns = (await readFile(new URL('columns.ts', folder), 'utf8')).matchAll(/^ {2}'([\w.]+)':/gm);
 
 const database = await createThrowawayDatabase();

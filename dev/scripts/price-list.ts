@@ -2,7 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { describeRefusal, describeRowProblem } from '@butcher/core/locales/price-list-problems';
+import { describeRefusal, describeRowProblem } from '@butcher/core/locales/butcher/price-list-problems';
 import { vatRateIn } from '@butcher/core/rules/price-lists/amounts';
 import { previewOf } from '@butcher/core/rules/price-lists/preview';
 import { modeOf } from '@butcher/core/rules/price-lists/words';

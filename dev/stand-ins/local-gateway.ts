@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { after, DAY } from '@butcher/server/platform/time/durations';
 import type { Clock } from '@butcher/server/ports/clock';
 import type { ChargeCall, Payment, PaymentGateway } from '@butcher/server/ports/payment-gateway';
-import { after, DAY } from '@butcher/server/time/durations';
 import pg from 'pg';
 import { cardPageText } from './card-page-text.ts';
 import type { CardBehaviour } from './test-cards.ts';

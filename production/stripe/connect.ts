@@ -1,9 +1,9 @@
 import type { Server } from '@butcher/server/create-server';
-import { openDatabase } from '@butcher/server/db/database';
-import { migrate } from '@butcher/server/db/migrate';
+import { openDatabase } from '@butcher/server/platform/db/database';
+import { migrate } from '@butcher/server/platform/db/migrate';
+import { SECOND } from '@butcher/server/platform/time/durations';
 import { systemClock } from '@butcher/server/ports/clock';
 import type { PaymentGateway } from '@butcher/server/ports/payment-gateway';
-import { SECOND } from '@butcher/server/time/durations';
 import Stripe from 'stripe';
 import type { Environment } from '../environment.ts';
 import { createCustomers } from './customers.ts';

@@ -1,5 +1,5 @@
-import type { Database } from '@butcher/server/db/database';
-import { queryBuilder } from '@butcher/server/db/transaction';
+import type { Database } from '@butcher/server/platform/db/database';
+import { queryBuilder } from '@butcher/server/platform/db/transaction';
 import type { PaymentParties } from '@butcher/server/ports/payment-gateway';
 import type Stripe from 'stripe';
 import { asShop } from './requests.ts';

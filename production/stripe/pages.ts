@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { Language } from '@butcher/core/contract/fields';
 import { formats } from '@butcher/core/locales/formats';
-import { parseInput } from '@butcher/server/http/operations';
+import { parseInput } from '@butcher/server/platform/http/operations';
 import type { SessionCall } from '@butcher/server/ports/payment-gateway';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import Stripe from 'stripe';

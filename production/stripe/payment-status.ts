@@ -1,6 +1,6 @@
 import type { Language } from '@butcher/core/locales/text';
+import { after, DAY, SECOND } from '@butcher/server/platform/time/durations';
 import type { Payment } from '@butcher/server/ports/payment-gateway';
-import { after, DAY, SECOND } from '@butcher/server/time/durations';
 import type Stripe from 'stripe';
 import { stripeText } from './text.ts';
 

@@ -4,29 +4,32 @@ import { accountHandlers, accountJobs } from './accounts/handlers.ts';
 import { boardHandlers } from './board/handlers.ts';
 import { catalogHandlers } from './catalog/handlers.ts';
 import { chatHandlers } from './chat/handlers.ts';
-import { openDatabase } from './db/database.ts';
-import { migrate } from './db/migrate.ts';
-import { createHttp } from './http/create-http.ts';
-import type { Handlers } from './http/handlers.ts';
-import { serveOperations } from './http/operations.ts';
-import { serveWebApp } from './http/web-app.ts';
-import { deleteExpiredRows } from './jobs/expired-rows.ts';
-import { drainJobs, startJobs } from './jobs/runner.ts';
+import { placeHandlers } from './finding/handlers.ts';
+import { shopHandlers } from './finding/shop-listing.ts';
 import { notificationHandlers, notificationJobs } from './notifications/handlers.ts';
 import { orderHandlers } from './orders/handlers.ts';
-import { recheckOperation, recoverPayments } from './orders/money/recovery.ts';
+import { recheckOperation, recoverPayments } from './orders/recovery-job.ts';
 import { cancelOrdersOfSuspendedShops, fireOrderTimers } from './orders/timer-job.ts';
 import { paymentHandlers } from './payments/sessions.ts';
-import { photoHandlers, photoJobs, servePhotos } from './photos/handlers.ts';
-import { placeHandlers } from './places/handlers.ts';
-import { serveSockets } from './realtime/sockets.ts';
+import { servePhotos } from './photos/serve.ts';
+import { photoJobs } from './photos/sweep.ts';
+import { openDatabase } from './platform/db/database.ts';
+import { migrate } from './platform/db/migrate.ts';
+import { createHttp } from './platform/http/create-http.ts';
+import type { Handlers } from './platform/http/handlers.ts';
+import { serveOperations } from './platform/http/operations.ts';
+import { serveWebApp } from './platform/http/web-app.ts';
+import { deleteExpiredRows } from './platform/jobs/expired-rows.ts';
+import { drainJobs, startJobs } from './platform/jobs/runner.ts';
+import { serveSockets } from './platform/realtime/sockets.ts';
+import type { Dependencies, Services } from './platform/services.ts';
+import { priceListHandlers } from './price-lists/handlers.ts';
 import { receiptHandlers } from './receipts/handlers.ts';
-import type { Dependencies, Services } from './services.ts';
 import { shopSettingsHandlers } from './shop-settings/handlers.ts';
-import { shopHandlers } from './shops/listing.ts';
 import { signInHandlers } from './sign-in/handlers.ts';
 import { freeExpiredPlaces } from './slots/bookings.ts';
 import { slotHandlers } from './slots/handlers.ts';
+import { uploadPhoto } from './uploads/handlers.ts';
 
 const handlers: Handlers<Operations> = {
   get_service_info: (_, { settings: { publicUrl, mapTiles, operator } }) =>
@@ -37,13 +40,14 @@ const handlers: Handlers<Operations> = {
   ...shopHandlers,
   ...shopSettingsHandlers,
   ...catalogHandlers,
+  ...priceListHandlers,
   ...slotHandlers,
   ...paymentHandlers,
   ...orderHandlers,
   ...boardHandlers,
   ...receiptHandlers,
   ...chatHandlers,
-  ...photoHandlers,
+  upload_photo: uploadPhoto,
   ...notificationHandlers,
 };
 

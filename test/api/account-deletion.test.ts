@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { TEST_CARDS } from '@butcher/dev/stand-ins/test-cards';
-import { DAY, HOUR } from '@butcher/server/time/durations';
+import { DAY, HOUR } from '@butcher/server/platform/time/durations';
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { cutOff } from '../support/interference.ts';

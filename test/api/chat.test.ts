@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, HOUR, MINUTE } from '@butcher/server/time/durations';
+import { DAY, HOUR, MINUTE } from '@butcher/server/platform/time/durations';
 import { describe, expect } from 'vitest';
 import { test as base, codeOf } from '../support/api-test.ts';
 import { chatOf, fillChat } from '../support/chat.ts';

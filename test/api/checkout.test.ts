@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@butcher/server/time/durations';
+import { DAY, HOUR, MINUTE } from '@butcher/server/platform/time/durations';
 import { describe, expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { around, beforeReply, cutOff, loseReplies } from '../support/interference.ts';

@@ -1,4 +1,4 @@
-import { MINUTE } from '@butcher/server/time/durations';
+import { MINUTE } from '@butcher/server/platform/time/durations';
 import { expect } from 'vitest';
 import { test } from '../support/api-test.ts';
 import { makeReady, placeOrder, propose, sendRequest } from '../support/ordering.ts';

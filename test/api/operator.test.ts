@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '@butcher/server/time/durations';
+import { HOUR, MINUTE } from '@butcher/server/platform/time/durations';
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { around, cutOff } from '../support/interference.ts';

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@butcher/server/time/durations';
+import { DAY, HOUR, MINUTE } from '@butcher/server/platform/time/durations';
 import { expect, vi } from 'vitest';
 import { test } from '../support/api-test.ts';
 import { chatOf } from '../support/chat.ts';

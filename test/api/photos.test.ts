@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { DAY, HOUR, MINUTE } from '@butcher/server/time/durations';
+import { DAY, HOUR, MINUTE } from '@butcher/server/platform/time/durations';
 import sharp from 'sharp';
 import { describe, expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';

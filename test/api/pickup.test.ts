@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '@butcher/server/time/durations';
+import { DAY, MINUTE } from '@butcher/server/platform/time/durations';
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { about, finalize, makeReady, placeOrder } from '../support/ordering.ts';

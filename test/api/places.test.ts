@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { findPlaces, loadTowns } from '@butcher/server/places/towns';
+import { findPlaces, loadTowns } from '@butcher/server/finding/towns';
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import type { World } from '../support/world.ts';

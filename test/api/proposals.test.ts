@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@butcher/server/time/durations';
+import { DAY, HOUR, MINUTE } from '@butcher/server/platform/time/durations';
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import {

@@ -1,5 +1,5 @@
 import { createServer } from '@butcher/server/create-server';
-import { DAY, HOUR, MINUTE, SECOND } from '@butcher/server/time/durations';
+import { DAY, HOUR, MINUTE, SECOND } from '@butcher/server/platform/time/durations';
 import { expect, onTestFinished, vi } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { beforeReply, cutOff } from '../support/interference.ts';

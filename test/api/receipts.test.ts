@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describeReceipt } from '@butcher/core/locales/receipt';
+import { describeReceipt } from '@butcher/core/locales/common/receipt';
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { finalize, grams, guests, makeReady, pieces, placeOrder } from '../support/ordering.ts';

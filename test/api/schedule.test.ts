@@ -1,4 +1,4 @@
-import { DAY } from '@butcher/server/time/durations';
+import { DAY } from '@butcher/server/platform/time/durations';
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { about, placeOrder } from '../support/ordering.ts';

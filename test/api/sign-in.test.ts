@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { CLOSED_SIGNED_OUT } from '@butcher/core/contract/realtime';
-import { DAY, MINUTE } from '@butcher/server/time/durations';
+import { DAY, MINUTE } from '@butcher/server/platform/time/durations';
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { cutOff } from '../support/interference.ts';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY } from '@butcher/server/time/durations';
+import { DAY } from '@butcher/server/platform/time/durations';
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { around, cutOff } from '../support/interference.ts';

@@ -1,6 +1,6 @@
 import { sum } from '@butcher/core/rules/money';
 import { VAT_RATES, vatIncluded } from '@butcher/core/rules/vat';
-import { DAY } from '@butcher/server/time/durations';
+import { DAY } from '@butcher/server/platform/time/durations';
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { about, finalize, grams, makeReady, paySupplement, pieces, placeOrder } from '../support/ordering.ts';

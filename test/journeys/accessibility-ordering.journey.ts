@@ -1,5 +1,5 @@
 import { addSampleShops } from '@butcher/dev/samples/shops';
-import { openDatabase } from '@butcher/server/db/database';
+import { openDatabase } from '@butcher/server/platform/db/database';
 import { expect } from '@playwright/test';
 import { button, field, heading, payWith, sheet, tap } from '../support/gestures.ts';
 import { inspect, TABLET, test } from '../support/journey.ts';

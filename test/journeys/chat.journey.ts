@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { DAY, HOUR } from '@butcher/server/time/durations';
+import { DAY, HOUR } from '@butcher/server/platform/time/durations';
 import { expect, type Page } from '@playwright/test';
 import { chatOf, fillChat } from '../support/chat.ts';
 import {

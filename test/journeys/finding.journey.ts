@@ -1,5 +1,5 @@
 import { addSampleShops } from '@butcher/dev/samples/shops';
-import { openDatabase } from '@butcher/server/db/database';
+import { openDatabase } from '@butcher/server/platform/db/database';
 import { expect, type Page } from '@playwright/test';
 import { button, expectText, heading, sheet, tap } from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';

@@ -1,4 +1,4 @@
-import { HOUR } from '@butcher/server/time/durations';
+import { HOUR } from '@butcher/server/platform/time/durations';
 import { expect } from '@playwright/test';
 import {
   addBeef,

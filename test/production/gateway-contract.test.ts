@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { TEST_CARDS } from '@butcher/dev/stand-ins/test-cards';
-import { DAY } from '@butcher/server/time/durations';
+import { DAY } from '@butcher/server/platform/time/durations';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { secretsIn, startStripeWorld } from '../support/stripe/world.ts';
 import { startWorld } from '../support/world.ts';

@@ -1,5 +1,5 @@
 import { createSmtpMailer } from '@butcher/production/smtp-mailer';
-import { composeMail } from '@butcher/server/mail/compose';
+import { composeMail } from '@butcher/server/platform/mail/compose';
 import { expect, onTestFinished, test } from 'vitest';
 import { startSmtpServer } from '../support/smtp-server.ts';
 

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '@butcher/server/time/durations';
+import { HOUR, MINUTE } from '@butcher/server/platform/time/durations';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { codeOf } from '../support/api-test.ts';
 import { about, finalize, freeSlots, grams, orderOf } from '../support/ordering.ts';

@@ -6,7 +6,7 @@ import { createClient } from '@butcher/core/contract/client';
 import { operations } from '@butcher/core/contract/operations';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { createServer } from '@butcher/server/create-server';
-import { MINUTE } from '@butcher/server/time/durations';
+import { MINUTE } from '@butcher/server/platform/time/durations';
 import { describe, expect, onTestFinished } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { freeSlots, grams, prepareCheckout, sendRequest } from '../support/ordering.ts';

@@ -1,4 +1,4 @@
-import { MINUTE } from '@butcher/server/time/durations';
+import { MINUTE } from '@butcher/server/platform/time/durations';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { codeOf } from '../support/api-test.ts';
 import { chatOf } from '../support/chat.ts';

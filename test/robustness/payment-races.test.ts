@@ -1,4 +1,4 @@
-import { MINUTE } from '@butcher/server/time/durations';
+import { MINUTE } from '@butcher/server/platform/time/durations';
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { beforeReply, cutOff } from '../support/interference.ts';

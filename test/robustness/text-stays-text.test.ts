@@ -1,4 +1,4 @@
-import { HOUR } from '@butcher/server/time/durations';
+import { HOUR } from '@butcher/server/platform/time/durations';
 import * as fc from 'fast-check';
 import { expect } from 'vitest';
 import { test } from '../support/api-test.ts';

@@ -8,7 +8,7 @@ import { createInterface } from 'node:readline';
 import { createClient } from '@butcher/core/contract/client';
 import { createThrowawayDatabase } from '@butcher/dev/databases';
 import { randomSecret } from '@butcher/dev/settings';
-import { migrate } from '@butcher/server/db/migrate';
+import { migrate } from '@butcher/server/platform/db/migrate';
 import getPort from 'get-port';
 import pg from 'pg';
 import { startSmtpServer } from './smtp-server.ts';

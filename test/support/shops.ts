@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { SampleBox, SampleProduct } from '@butcher/dev/samples/products';
-import type { Shops } from '@butcher/server/db/schema.generated';
-import { queryBuilder } from '@butcher/server/db/transaction';
+import type { Shops } from '@butcher/server/platform/db/schema.generated';
+import { queryBuilder } from '@butcher/server/platform/db/transaction';
 import type { Compilable, Updateable } from 'kysely';
 import { signUp } from './people.ts';
 import type { World } from './world.ts';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Name } from '@butcher/core/contract/fields';
-import { MINUTE } from '@butcher/server/time/durations';
+import { MINUTE } from '@butcher/server/platform/time/durations';
 import * as v from 'valibot';
 import { chatOf } from './chat.ts';
 import { about, enterCard, freeSlots, makeReady, orderOf } from './ordering.ts';

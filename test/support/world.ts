@@ -9,8 +9,8 @@ import { createLocalGateway, openGatewayRecords } from '@butcher/dev/stand-ins/l
 import { createMailbox } from '@butcher/dev/stand-ins/mailbox';
 import { createPushLog } from '@butcher/dev/stand-ins/push-log';
 import { createServer } from '@butcher/server/create-server';
+import type { Settings } from '@butcher/server/platform/settings';
 import type { Push } from '@butcher/server/ports/push-sender';
-import type { Settings } from '@butcher/server/settings';
 import Fastify from 'fastify';
 import getPort from 'get-port';
 import pg from 'pg';

@@ -7,7 +7,6 @@ export { CatalogScreen } from './catalog/list/CatalogScreen';
 export { CuttingListScreen } from './cutting/CuttingListScreen';
 export { CounterOrderScreen } from './order/CounterOrderScreen';
 export { ProposalScreen } from './proposal/ProposalScreen';
-export { InvitationScreen } from './shop/InvitationScreen';
 export { PosterScreen } from './shop/PosterScreen';
 export { ShopHomeScreen } from './shop/ShopHomeScreen';
 export { ShopProfileScreen } from './shop/ShopProfileScreen';

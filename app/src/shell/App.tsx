@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { cacheRestored, queryClient } from '../api/cache';
 import { restoreSession } from '../api/session';
-import { basketRestored } from '../basket/basket';
+import { basketRestored } from '../customer/basket/basket';
 import { languageRestored } from '../device/language';
 import { ToastHost } from '../ui/toasts';
 import { loadTypeface } from '../ui/typeface';

@@ -1,4 +1,4 @@
-import { commonText } from '@butcher/core/locales/common';
+import { basicText } from '@butcher/core/locales/common/basics';
 import { reloadAppAsync } from 'expo';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Suspense, type ComponentType, type ReactNode } from 'react';
@@ -15,10 +15,10 @@ import { Empty, Loading } from '../ui/states';
 import { screens } from './screens';
 import { Themed } from './Themed';
 
-const SignIn = onDemand(async () => (await import('../sign-in/SignIn')).SignIn);
+const SignIn = onDemand(async () => (await import('../common/sign-in/SignIn')).SignIn);
 
 function Obstacle({ kind, onPress }: { kind: 'notStaff' | 'broken'; onPress: () => void }): ReactNode {
-  const say = useText(commonText)[kind];
+  const say = useText(basicText)[kind];
   return (
     <Screen title={say.title}>
       <Empty glyph={CircleAlert} title={say.text}>

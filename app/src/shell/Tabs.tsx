@@ -1,4 +1,4 @@
-import { commonText } from '@butcher/core/locales/common';
+import { basicText } from '@butcher/core/locales/common/basics';
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import Beef from 'lucide-react-native/icons/beef';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -42,7 +42,7 @@ const useStyles = themedStyles(({ colors }) => ({
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
-  const { tabs } = useText(commonText);
+  const { tabs } = useText(basicText);
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>

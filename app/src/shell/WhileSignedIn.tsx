@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
-import { AccountUpkeep } from '../account/AccountUpkeep';
 import { operationQuery } from '../api/hooks';
 import { rememberAccount } from '../api/session';
 import { followChanges } from '../api/socket';
-import { OutboxSender } from '../chat/OutboxSender';
-import { NotificationListener } from '../notifications/NotificationListener';
+import { AccountUpkeep } from '../common/account/AccountUpkeep';
+import { OutboxSender } from '../common/chat/OutboxSender';
+import { NotificationListener } from '../common/notifications/NotificationListener';
 
 /** What runs behind every screen for as long as somebody is signed in. */
 export function WhileSignedIn(): ReactNode {

@@ -1,4 +1,4 @@
-import { commonText } from '@butcher/core/locales/common';
+import { basicText } from '@butcher/core/locales/common/basics';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList } from 'react-native';
@@ -17,7 +17,7 @@ interface PagedListProps<Page> {
 
 /** A screen's list of cards, which asks for the next page on reaching its end. */
 export function PagedList<Page>({ reading, rowsOf, empty }: PagedListProps<Page>): ReactNode {
-  const say = useText(commonText);
+  const say = useText(basicText);
   const showMore = (): void => {
     if (reading.hasNextPage && !reading.isFetching) void reading.fetchNextPage();
   };

@@ -1,4 +1,4 @@
-import { commonText } from '@butcher/core/locales/common';
+import { basicText } from '@butcher/core/locales/common/basics';
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
@@ -64,7 +64,7 @@ export function Screen({
   children,
 }: ScreenProps): ReactNode {
   const styles = useStyles();
-  const say = useText(commonText);
+  const say = useText(basicText);
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();

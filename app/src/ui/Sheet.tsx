@@ -1,4 +1,4 @@
-import { commonText } from '@butcher/core/locales/common';
+import { basicText } from '@butcher/core/locales/common/basics';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, useWindowDimensions, View } from 'react-native';
@@ -76,7 +76,7 @@ export function Sheet({ title, onClose, scrolls = true, footer, children }: Shee
             <Stack fill>
               <Heading>{title}</Heading>
             </Stack>
-            <IconButton label={useText(commonText).close} glyph={X} color="ink" onPress={onClose} />
+            <IconButton label={useText(basicText).close} glyph={X} color="ink" onPress={onClose} />
           </Row>
           {scrolls ? <ScrollView {...SHEET_LIST}>{children}</ScrollView> : children}
           <Footer style={styles.footer}>{footer}</Footer>

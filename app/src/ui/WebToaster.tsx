@@ -1,4 +1,4 @@
-import { commonText } from '@butcher/core/locales/common';
+import { basicText } from '@butcher/core/locales/common/basics';
 import { useEffect, type ReactNode } from 'react';
 import { toast, Toaster } from 'sonner';
 import { useText } from '../device/language';
@@ -18,7 +18,7 @@ export function WebToaster({ latest }: { latest: Toast }): ReactNode {
       theme="dark"
       position="top-center"
       duration={6000}
-      customAriaLabel={useText(commonText).alerts}
+      customAriaLabel={useText(basicText).alerts}
       toastOptions={{
         // Taps go through to the screen underneath.
         style: {

@@ -1,4 +1,4 @@
-import { commonText } from '@butcher/core/locales/common';
+import { basicText } from '@butcher/core/locales/common/basics';
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useText } from '../device/language';
@@ -36,7 +36,7 @@ export function ConfirmSheet({ question, onConfirm, onClose, children }: Confirm
             onConfirm();
           }}
         />
-        <Button label={useText(commonText).goBack} look="quiet" onPress={onClose} />
+        <Button label={useText(basicText).goBack} look="quiet" onPress={onClose} />
       </Stack>
     </Sheet>
   );
@@ -60,7 +60,7 @@ export function ConfirmButton({
 /** Asks before leaving a screen on which something typed is not saved. */
 export function UnsavedGuard({ when }: { when: boolean }): ReactNode {
   const navigation = useNavigation();
-  const say = useText(commonText);
+  const say = useText(basicText);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(when, ({ data }) => setLeaving(data.action));
   useAskBeforeReload(when);

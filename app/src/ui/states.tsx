@@ -1,5 +1,5 @@
 import type { ApiError } from '@butcher/core/contract/errors';
-import { commonText } from '@butcher/core/locales/common';
+import { basicText } from '@butcher/core/locales/common/basics';
 import { describeError } from '@butcher/core/locales/errors';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
@@ -30,7 +30,7 @@ export function Loading(): ReactNode {
       <ActivityIndicator
         size="large"
         color={useTheme().colors.accent}
-        aria-label={useText(commonText).loading}
+        aria-label={useText(basicText).loading}
       />
     </Stack>
   );
@@ -86,7 +86,7 @@ export const shownData = <Data,>({ data, error }: Reading<Data>): Data | undefin
 
 /** What stands in for data that is not there: a spinner, or the reason with a way on. */
 export function Pending({ reading }: { reading: Reading<unknown> }): ReactNode {
-  const say = useText(commonText);
+  const say = useText(basicText);
   const language = useLanguage();
   const { error } = reading;
   if (!error || reading.isFetching) return <Loading />;

@@ -7,7 +7,6 @@ import { Count, Guests, Id, listOf, Moment, Name, Nothing, ParisDate, Price, Vat
 import type { OperationGroup } from './operation.ts';
 import { OrderLine } from './order-lines.ts';
 import { PhotoUrl } from './photos.ts';
-import { priceListOperations } from './price-lists.ts';
 import { rule } from './problems.ts';
 
 /** What the editors of products and of boxes both ask for. */
@@ -141,5 +140,4 @@ export const catalogEditingOperations = {
     input: v.object({ shopId: Id }),
     output: v.object({ lines: v.array(SoldOutLine) }),
   },
-  ...priceListOperations,
 } satisfies OperationGroup;

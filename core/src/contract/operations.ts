@@ -10,6 +10,7 @@ import { orderingOperations } from './ordering.ts';
 import { paymentOperations } from './payments.ts';
 import { photoOperations } from './photos.ts';
 import { placeOperations } from './places.ts';
+import { priceListOperations } from './price-lists.ts';
 import { receiptOperations } from './receipts.ts';
 import { serviceOperations } from './service.ts';
 import { shopSettingsOperations } from './shop-settings.ts';
@@ -33,6 +34,7 @@ export const operations = {
   ...photoOperations,
   ...notificationOperations,
   ...catalogEditingOperations,
+  ...priceListOperations,
   ...shopSettingsOperations,
   ...receiptOperations,
 };

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import type { Transaction } from '../db/transaction.ts';
-import { clearSessionCookie } from '../http/credentials.ts';
-import type { Handler } from '../http/handlers.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
+import { clearSessionCookie } from '../platform/http/credentials.ts';
+import type { Handler } from '../platform/http/handlers.ts';
 import { requireNoOpenBusiness } from './open-business.ts';
 import { giveUpSavedCards } from './saved-cards.ts';
 

@@ -1,8 +1,8 @@
 import type { accountOperations } from '@butcher/core/contract/account';
-import type { Handlers } from '../http/handlers.ts';
-import type { Job } from '../jobs/runner.ts';
+import type { Handlers } from '../platform/http/handlers.ts';
+import type { Job } from '../platform/jobs/runner.ts';
+import { parisMoment } from '../platform/time/paris.ts';
 import { readAccount } from '../sign-in/sessions.ts';
-import { parisMoment } from '../time/paris.ts';
 import { deleteAccount } from './deletion.ts';
 import { forgetSavedCards } from './saved-cards.ts';
 

@@ -1,6 +1,6 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { sql } from 'kysely';
-import type { Transaction } from '../db/transaction.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
 
 /**
  * Refuses while this person, or the shop that they own, has an order open or money on its way.

@@ -1,8 +1,8 @@
-import type { Transaction } from '../db/transaction.ts';
-import { longestDue } from '../jobs/claims.ts';
-import type { Job } from '../jobs/runner.ts';
-import { withDeadline } from '../payments/gateway-calls.ts';
-import { after, MINUTE, SECOND } from '../time/durations.ts';
+import { withDeadline } from '../payments/ask-gateway.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
+import { longestDue } from '../platform/jobs/claims.ts';
+import type { Job } from '../platform/jobs/runner.ts';
+import { after, MINUTE, SECOND } from '../platform/time/durations.ts';
 
 const BATCH = 20;
 const RETRY_AFTER = 10 * MINUTE;

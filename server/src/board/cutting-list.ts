@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import { precompile } from '../db/precompile.ts';
-import type { Handler } from '../http/handlers.ts';
 import { ordersWithWholeLines, summaryOf } from '../orders/views.ts';
+import { precompile } from '../platform/db/statements.ts';
+import type { Handler } from '../platform/http/handlers.ts';
+import { parisDate, parisDay } from '../platform/time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
-import { parisDate, parisDay } from '../time/paris.ts';
 
 const IS_PAID_AND_IN_SHOP = sql<boolean>`closed_at is null and state in ('paid', 'preparing', 'ready')`;
 

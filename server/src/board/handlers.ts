@@ -1,10 +1,10 @@
 import type { boardOperations } from '@butcher/core/contract/board';
 import { sql } from 'kysely';
-import { precompile } from '../db/precompile.ts';
-import type { Handlers } from '../http/handlers.ts';
 import { orderSummaries, summaryOf } from '../orders/views.ts';
+import { precompile } from '../platform/db/statements.ts';
+import type { Handlers } from '../platform/http/handlers.ts';
+import { parisDate, parisDay } from '../platform/time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
-import { parisDate, parisDay } from '../time/paris.ts';
 import { getCuttingList } from './cutting-list.ts';
 import { findOrders } from './search.ts';
 

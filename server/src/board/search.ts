@@ -1,11 +1,11 @@
 import { orderNumberIn } from '@butcher/core/rules/order-numbers';
 import { matcherFor } from '@butcher/core/rules/search';
 import { sql } from 'kysely';
-import type { Transaction } from '../db/transaction.ts';
-import type { Handler } from '../http/handlers.ts';
 import { orderSummaries, summaryOf } from '../orders/views.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
+import type { Handler } from '../platform/http/handlers.ts';
+import { parisDate } from '../platform/time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
-import { parisDate } from '../time/paris.ts';
 
 const ORDERS_SEARCHED_BY_NAME = 1000;
 const MAX_FOUND = 30;

@@ -1,7 +1,6 @@
 import type { catalogOperations } from '@butcher/core/contract/catalog';
 import type { catalogEditingOperations } from '@butcher/core/contract/catalog-editing';
-import type { Handlers } from '../http/handlers.ts';
-import { priceListHandlers } from '../price-lists/handlers.ts';
+import type { Handlers } from '../platform/http/handlers.ts';
 import { deleteItem, setItemPrice, setItemSoldOut, setItemVisible } from './quick-edits.ts';
 import { getBox, getCatalog, getProduct } from './reading.ts';
 import { saveBox, saveProduct } from './saving.ts';
@@ -20,5 +19,4 @@ export const catalogHandlers: Handlers<typeof catalogOperations & typeof catalog
   set_item_visible: setItemVisible,
   delete_item: deleteItem,
   list_sold_out_lines: listSoldOutLines,
-  ...priceListHandlers,
 };

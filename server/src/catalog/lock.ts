@@ -1,5 +1,5 @@
-import { requireRole } from '../db/access.ts';
-import type { Transaction } from '../db/transaction.ts';
+import { requireRole } from '../platform/db/access.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
 
 /** Comes before adding or renaming items, so that names stay distinct and within the shop's limit. */
 export async function lockCatalog(tx: Transaction, shopId: string): Promise<void> {

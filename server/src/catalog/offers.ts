@@ -3,9 +3,9 @@ import type { BasketLine, Offer } from '@butcher/core/contract/order-lines';
 import { itemIdOf, measureOf, offerOfBox, offerOfProduct } from '@butcher/core/rules/offers';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { precompile } from '../db/precompile.ts';
-import type { Transaction } from '../db/transaction.ts';
-import { parisDate } from '../time/paris.ts';
+import { precompile } from '../platform/db/statements.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
+import { parisDate } from '../platform/time/paris.ts';
 import { BOX_COLUMNS, PRODUCT_COLUMNS } from './columns.ts';
 
 interface Items {

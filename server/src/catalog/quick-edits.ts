@@ -1,11 +1,11 @@
 import type { CatalogEntry, ItemRef } from '@butcher/core/contract/catalog-editing';
 import { ApiError } from '@butcher/core/contract/errors';
 import type { Updateable } from 'kysely';
-import type { Boxes, Products } from '../db/schema.generated.ts';
-import type { Transaction } from '../db/transaction.ts';
-import type { Handler } from '../http/handlers.ts';
+import type { Boxes, Products } from '../platform/db/schema.generated.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
+import type { Handler } from '../platform/http/handlers.ts';
+import { parisDate } from '../platform/time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
-import { parisDate } from '../time/paris.ts';
 import { BOX_COLUMNS, PRODUCT_COLUMNS } from './columns.ts';
 import { priceColumns } from './prices.ts';
 

@@ -1,7 +1,7 @@
-import { precompile } from '../db/precompile.ts';
-import type { Handler } from '../http/handlers.ts';
+import { precompile } from '../platform/db/statements.ts';
+import type { Handler } from '../platform/http/handlers.ts';
+import { parisDate } from '../platform/time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
-import { parisDate } from '../time/paris.ts';
 import { BOX_COLUMNS, PRODUCT_COLUMNS } from './columns.ts';
 
 export const selectProducts = precompile((db, { shopId }: { shopId: string }) =>

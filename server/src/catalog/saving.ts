@@ -1,9 +1,9 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { CATALOG_LIMITS } from '@butcher/core/rules/catalog-limits';
 import { nameKey } from '@butcher/core/rules/item-names';
-import type { Transaction } from '../db/transaction.ts';
-import type { Handler } from '../http/handlers.ts';
 import { requireShopPhoto } from '../photos/references.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
+import type { Handler } from '../platform/http/handlers.ts';
 import { BOX_COLUMNS, PRODUCT_COLUMNS } from './columns.ts';
 import { lockCatalog } from './lock.ts';
 import { NO_WEIGHTS, priceColumns } from './prices.ts';

@@ -3,9 +3,10 @@ import { ApiError } from '@butcher/core/contract/errors';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { LRUCache } from 'lru-cache';
-import { precompile } from '../db/precompile.ts';
-import { EncodedJson } from '../http/encoded-json.ts';
-import type { Handler, PublicContext } from '../http/handlers.ts';
+import { precompile } from '../platform/db/statements.ts';
+import { EncodedJson } from '../platform/http/encoded-json.ts';
+import type { Handler, PublicContext } from '../platform/http/handlers.ts';
+import { parisDate } from '../platform/time/paris.ts';
 import {
   hoursOn,
   IS_APPROVED,
@@ -13,7 +14,6 @@ import {
   STOREFRONT_COLUMNS,
   takesOrders,
 } from '../shops/storefront.ts';
-import { parisDate } from '../time/paris.ts';
 import { BOX_COLUMNS, PRODUCT_COLUMNS } from './columns.ts';
 
 const IS_ON_SALE = sql<boolean>`shop_id = shops.id and visible`;

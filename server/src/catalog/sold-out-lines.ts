@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import { CUSTOMER_NAME } from '../db/fragments.ts';
-import { precompile } from '../db/precompile.ts';
-import type { Handler } from '../http/handlers.ts';
+import { CUSTOMER_NAME } from '../platform/db/fragments.ts';
+import { precompile } from '../platform/db/statements.ts';
+import type { Handler } from '../platform/http/handlers.ts';
+import { addDays, parisDate, parisInstant, parisMoment } from '../platform/time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
-import { addDays, parisDate, parisInstant, parisMoment } from '../time/paris.ts';
 
 const selectLines = precompile(
   (db, { shopId, today, midnight }: { shopId: string; today: string; midnight: Date }) =>

@@ -1,9 +1,9 @@
 import type { Side } from '@butcher/core/contract/fields';
 import { CHAT_LIMITS } from '@butcher/core/rules/chat';
-import { onSide } from '../db/access.ts';
-import type { Transaction } from '../db/transaction.ts';
 import type { Parties } from '../payments/operation.ts';
-import { after, DAY } from '../time/durations.ts';
+import { onSide } from '../platform/db/access.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
+import { after, DAY } from '../platform/time/durations.ts';
 
 interface Conversation {
   parties: Parties;

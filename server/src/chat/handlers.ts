@@ -1,10 +1,10 @@
 import type { chatOperations } from '@butcher/core/contract/chat';
 import { sql, type RawBuilder } from 'kysely';
-import { pageOf } from '../db/paging.ts';
-import type { Handlers } from '../http/handlers.ts';
-import { spend, type RateLimit } from '../http/rate-limits.ts';
-import { MINUTE } from '../time/durations.ts';
-import { parisDate } from '../time/paris.ts';
+import { pageOf } from '../platform/db/paging.ts';
+import type { Handlers } from '../platform/http/handlers.ts';
+import { spend, type RateLimit } from '../platform/http/rate-limits.ts';
+import { MINUTE } from '../platform/time/durations.ts';
+import { parisDate } from '../platform/time/paris.ts';
 import { findConversation } from './conversation.ts';
 import { MESSAGE_COLUMNS, messageOf } from './messages.ts';
 import { sendMessage } from './send.ts';

@@ -1,7 +1,7 @@
 import type { Message } from '@butcher/core/contract/chat';
 import type { Selectable } from 'kysely';
-import type { Messages } from '../db/schema.generated.ts';
-import { parisMoment } from '../time/paris.ts';
+import type { Messages } from '../platform/db/schema.generated.ts';
+import { parisMoment } from '../platform/time/paris.ts';
 
 export const MESSAGE_COLUMNS = ['id', 'senderId', 'side', 'body', 'imageUrl', 'createdAt', 'readAt'] as const;
 

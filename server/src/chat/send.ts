@@ -1,11 +1,11 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { ValidInputOf } from '@butcher/core/contract/operations';
 import { CHAT_LIMITS } from '@butcher/core/rules/chat';
-import type { Transaction } from '../db/transaction.ts';
-import type { Handler } from '../http/handlers.ts';
 import { recordNotices } from '../notifications/record.ts';
 import { requireChatPhoto } from '../photos/references.ts';
-import { before, MINUTE } from '../time/durations.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
+import type { Handler } from '../platform/http/handlers.ts';
+import { before, MINUTE } from '../platform/time/durations.ts';
 import { findConversation } from './conversation.ts';
 import { MESSAGE_COLUMNS, messageOf } from './messages.ts';
 

@@ -1,16 +1,16 @@
-import { describeNotification } from '@butcher/core/locales/notifications';
+import { describeNotification } from '@butcher/core/locales/common/notifications';
 import type { Language } from '@butcher/core/locales/text';
 import { sql } from 'kysely';
-import { idAmong } from '../db/fragments.ts';
-import { precompile } from '../db/precompile.ts';
-import type { Transaction } from '../db/transaction.ts';
-import { queueJob } from '../jobs/queue.ts';
+import { idAmong } from '../platform/db/fragments.ts';
+import { precompile } from '../platform/db/statements.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
+import { queueJob } from '../platform/jobs/queue.ts';
+import type { Services } from '../platform/services.ts';
+import { SECOND } from '../platform/time/durations.ts';
 import type { Push, PushResult } from '../ports/push-sender.ts';
-import type { Services } from '../services.ts';
-import { SECOND } from '../time/durations.ts';
 import { FollowUp } from './follow-up.ts';
-import { newsQuery, type News } from './news.ts';
-import { routeOf, worthSending } from './rules.ts';
+import { newsQuery, type News } from './outgoing.ts';
+import { routeOf, worthSending } from './routes.ts';
 
 interface Reader {
   id: string;

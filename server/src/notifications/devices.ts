@@ -1,4 +1,4 @@
-import type { Handler } from '../http/handlers.ts';
+import type { Handler } from '../platform/http/handlers.ts';
 import { readAccount } from '../sign-in/sessions.ts';
 
 export const setPushEnabled: Handler<'set_push_enabled'> = async ({ pushEnabled }, context) => {

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { idAmong } from '../db/fragments.ts';
-import type { Transaction } from '../db/transaction.ts';
-import { after, MINUTE } from '../time/durations.ts';
-import type { News } from './news.ts';
+import { idAmong } from '../platform/db/fragments.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
+import { after, MINUTE } from '../platform/time/durations.ts';
+import type { News } from './outgoing.ts';
 
 const RECEIPT_DELAY = 15 * MINUTE;
 /** Somebody who has the app open reads a message within this time, and then needs no mail. */

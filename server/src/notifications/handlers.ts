@@ -1,11 +1,11 @@
 import type { notificationOperations } from '@butcher/core/contract/notifications';
-import type { Handlers } from '../http/handlers.ts';
-import type { Job } from '../jobs/runner.ts';
+import type { Handlers } from '../platform/http/handlers.ts';
+import type { Job } from '../platform/jobs/runner.ts';
 import { deliverNotifications } from './deliver.ts';
 import { registerDevice, setPushEnabled, unregisterDevice } from './devices.ts';
 import { listNotifications, listUnreadNotifications, markNotificationsRead } from './inbox.ts';
 import { sendMails } from './mails/send.ts';
-import { readPushReceipts } from './push-receipts.ts';
+import { readPushReceipts } from './push-deliveries.ts';
 
 export const notificationHandlers: Handlers<typeof notificationOperations> = {
   list_notifications: listNotifications,

@@ -1,8 +1,8 @@
 import type { Side } from '@butcher/core/contract/fields';
 import type { NotificationEvent } from '@butcher/core/contract/notifications';
-import type { Transaction } from '../db/transaction.ts';
-import { insertion } from '../db/writes.ts';
 import type { Parties } from '../payments/operation.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
+import { insertion } from '../platform/db/writes.ts';
 
 export interface Notice {
   side: Side;

@@ -1,8 +1,8 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { Side } from '@butcher/core/contract/fields';
 import type { Order, OrderAction } from '@butcher/core/contract/orders';
-import type { Context } from '../http/handlers.ts';
-import { allowedActions } from './model/actions.ts';
+import type { Context } from '../platform/http/handlers.ts';
+import { allowedActions } from './model/allowed-actions.ts';
 import { openDesk, OrderChange, type OrderDesk } from './model/order-change.ts';
 import { sendOperation } from './money/send.ts';
 import { viewOrder } from './views.ts';

@@ -1,13 +1,11 @@
 import type { counterOperations } from '@butcher/core/contract/counter';
 import type { orderingOperations } from '@butcher/core/contract/ordering';
-import type { Handlers } from '../http/handlers.ts';
+import type { Handlers } from '../platform/http/handlers.ts';
 import { act } from './act.ts';
-import { listOrders } from './history.ts';
-import { abandonPayment } from './pay-by-card.ts';
-import { createOrder } from './steps/checkout.ts';
-import { editOrder } from './steps/editing.ts';
-import { cancelOrder, refundOrder } from './steps/giving-back.ts';
-import { collectOrder, markReady, markUncollected, remindCustomer } from './steps/pickup.ts';
+import { createOrder } from './actions/checkout.ts';
+import { editOrder } from './actions/editing.ts';
+import { cancelOrder, refundOrder } from './actions/giving-back.ts';
+import { collectOrder, markReady, markUncollected, remindCustomer } from './actions/pickup.ts';
 import {
   acceptProposal,
   createRequest,
@@ -15,9 +13,11 @@ import {
   payOrder,
   rejectRequest,
   sendProposal,
-} from './steps/proposals.ts';
-import { approveSupplement, refuseSupplement, waiveSupplement } from './steps/supplements.ts';
-import { finalizeOrder, saveWeights, startPreparing } from './steps/weighing.ts';
+} from './actions/proposals.ts';
+import { approveSupplement, refuseSupplement, waiveSupplement } from './actions/supplements.ts';
+import { finalizeOrder, saveWeights, startPreparing } from './actions/weighing.ts';
+import { listOrders } from './history.ts';
+import { abandonPayment } from './paying.ts';
 import { viewOrder } from './views.ts';
 
 export const orderHandlers: Handlers<typeof orderingOperations & typeof counterOperations> = {

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { pageOf } from '../db/paging.ts';
-import { precompile } from '../db/precompile.ts';
-import type { Handler } from '../http/handlers.ts';
-import { parisDate } from '../time/paris.ts';
+import { pageOf } from '../platform/db/paging.ts';
+import { precompile } from '../platform/db/statements.ts';
+import type { Handler } from '../platform/http/handlers.ts';
+import { parisDate } from '../platform/time/paris.ts';
 import { orderSummaries, summaryOf } from './views.ts';
 
 const PAGE_SIZE = 20;

@@ -1,9 +1,9 @@
 import { isUnpaid, UNPAID_STATES } from '@butcher/core/rules/order-states';
 import { sql } from 'kysely';
-import { longestDue } from '../jobs/claims.ts';
-import type { Job } from '../jobs/runner.ts';
-import type { Services } from '../services.ts';
-import { after, SECOND } from '../time/durations.ts';
+import { longestDue } from '../platform/jobs/claims.ts';
+import type { Job } from '../platform/jobs/runner.ts';
+import type { Services } from '../platform/services.ts';
+import { after, SECOND } from '../platform/time/durations.ts';
 import { cancel } from './model/cancellation.ts';
 import { openDesk, OrderChange } from './model/order-change.ts';
 import { loseHold, settle } from './model/settlement.ts';

@@ -1,6 +1,6 @@
 import { netShares, totalOf, type VatShare } from '@butcher/core/rules/vat';
 import type { Selectable } from 'kysely';
-import type { Ledger } from '../db/schema.generated.ts';
+import type { Ledger } from '../platform/db/schema.generated.ts';
 import type { PaymentOperation } from './operation.ts';
 
 export const ENTRY_COLUMNS = [

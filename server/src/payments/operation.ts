@@ -1,5 +1,5 @@
 import type { Selectable } from 'kysely';
-import type { PaymentOperations } from '../db/schema.generated.ts';
+import type { PaymentOperations } from '../platform/db/schema.generated.ts';
 
 export type PaymentOperation = Selectable<PaymentOperations>;
 

@@ -3,12 +3,12 @@ import { ApiError } from '@butcher/core/contract/errors';
 import type { paymentOperations } from '@butcher/core/contract/payments';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { sql, type Selectable } from 'kysely';
-import { precompile } from '../db/precompile.ts';
-import type { PaymentSessions } from '../db/schema.generated.ts';
-import type { Transaction } from '../db/transaction.ts';
-import type { Handlers } from '../http/handlers.ts';
-import { after, HOUR } from '../time/durations.ts';
-import { withDeadline } from './gateway-calls.ts';
+import type { PaymentSessions } from '../platform/db/schema.generated.ts';
+import { precompile } from '../platform/db/statements.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
+import type { Handlers } from '../platform/http/handlers.ts';
+import { after, HOUR } from '../platform/time/durations.ts';
+import { withDeadline } from './ask-gateway.ts';
 import type { PaymentOperation } from './operation.ts';
 
 const SESSION_LIFETIME = HOUR;

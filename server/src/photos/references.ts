@@ -1,6 +1,6 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { sql, type RawBuilder } from 'kysely';
-import type { Transaction } from '../db/transaction.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
 
 /** Keeps the sweep and whoever is about to show this photo from crossing. */
 export const lockPhoto = (tx: Transaction, url: string): void => tx.lock(`photo ${url}`);

@@ -2,7 +2,7 @@ import { ApiError } from '@butcher/core/contract/errors';
 import { Id } from '@butcher/core/contract/fields';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
-import type { Services } from '../services.ts';
+import type { Services } from '../platform/services.ts';
 import { readPhoto } from './files.ts';
 import { SIZES, type Size } from './renditions.ts';
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import type { Job } from '../jobs/runner.ts';
-import { before, DAY, MINUTE } from '../time/durations.ts';
+import type { Job } from '../platform/jobs/runner.ts';
+import { before, DAY, MINUTE } from '../platform/time/durations.ts';
 import { removePhoto } from './files.ts';
 import { lockPhoto } from './references.ts';
 
@@ -16,7 +16,7 @@ const isUnused = sql<boolean>`not exists (
   union all select from boxes where shop_id = photos.shop_id and photo_url = photos.url
 )`;
 
-export const deleteUnusedPhotos: Job = {
+const deleteUnusedPhotos: Job = {
   name: 'delete unused photos',
   everyMs: MINUTE,
   async run({ db, clock }) {
@@ -41,7 +41,7 @@ export const deleteUnusedPhotos: Job = {
   },
 };
 
-export const removeDeletedPhotoFiles: Job = {
+const removeDeletedPhotoFiles: Job = {
   name: 'remove the files of deleted photos',
   everyMs: MINUTE,
   async run({ db, settings }) {
@@ -55,3 +55,5 @@ export const removeDeletedPhotoFiles: Job = {
     return deleted.length === BATCH;
   },
 };
+
+export const photoJobs: Job[] = [deleteUnusedPhotos, removeDeletedPhotoFiles];

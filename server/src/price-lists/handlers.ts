@@ -1,6 +1,6 @@
 import type { priceListOperations } from '@butcher/core/contract/price-lists';
-import { requireRole } from '../db/access.ts';
-import type { Handlers } from '../http/handlers.ts';
+import { requireRole } from '../platform/db/access.ts';
+import type { Handlers } from '../platform/http/handlers.ts';
 import { importProducts } from './import-products.ts';
 import { readApart } from './read-apart.ts';
 

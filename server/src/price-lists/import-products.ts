@@ -8,7 +8,7 @@ import { VAT_RATES } from '@butcher/core/rules/vat';
 import { lockCatalog } from '../catalog/lock.ts';
 import { NO_WEIGHTS, priceColumns } from '../catalog/prices.ts';
 import { selectProducts } from '../catalog/reading.ts';
-import type { Handler } from '../http/handlers.ts';
+import type { Handler } from '../platform/http/handlers.ts';
 
 /** An import never writes the others: a name's spelling, its photo, allergens, sold-out day and visibility. */
 const UPDATED_COLUMNS = [

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import type { FileReading } from '@butcher/core/contract/price-lists';
 import { PRICE_LIST_LIMITS } from '@butcher/core/rules/catalog-limits';
-import { SECOND } from '../time/durations.ts';
+import { SECOND } from '../platform/time/durations.ts';
 
 const READER = ['--max-old-space-size=256', fileURLToPath(import.meta.resolve('./reader-process.ts'))];
 

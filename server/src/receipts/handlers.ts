@@ -1,5 +1,5 @@
 import type { receiptOperations } from '@butcher/core/contract/receipts';
-import type { Handlers } from '../http/handlers.ts';
+import type { Handlers } from '../platform/http/handlers.ts';
 import { readReceipt } from './read.ts';
 import { exportTakings } from './takings/export.ts';
 import { getTakings } from './takings/summary.ts';

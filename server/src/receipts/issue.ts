@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import { netShares, totalOf } from '@butcher/core/rules/vat';
-import type { ReceiptLine } from '../db/columns.ts';
-import type { Transaction } from '../db/transaction.ts';
-import { recordNotices } from '../notifications/record.ts';
 import { refundedShares, takenShares, type LedgerEntry } from '../payments/ledger.ts';
 import type { Parties } from '../payments/operation.ts';
+import type { ReceiptLine } from '../platform/db/columns.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
 import { SELLER_COLUMNS } from '../shops/storefront.ts';
 
 /** What the money paid for. An order that was cancelled part-paid has nothing to list. */
@@ -26,7 +25,7 @@ export async function issueReceipts(
   tx: Transaction,
   parties: Parties,
   { entries, goods, now }: { entries: readonly LedgerEntry[]; goods: Goods; now: Date },
-): Promise<void> {
+): Promise<string[]> {
   const [issued, seller] = await Promise.all([
     tx.selectFrom('receipts').select(['kind', 'vat']).where('orderId', '=', parties.orderId).execute(),
     tx.selectFrom('shops').select(SELLER_COLUMNS).where('id', '=', parties.shopId).executeTakeFirstOrThrow(),
@@ -36,6 +35,7 @@ export async function issueReceipts(
     { kind: 'credit_note', moved: refundedShares(entries), ...NO_GOODS },
   ] as const;
 
+  const ids: string[] = [];
   for (const { kind, moved, lines, waivedCents } of documents) {
     const covered = issued.filter((each) => each.kind === kind).flatMap((each) => each.vat);
     const vat = netShares(moved, covered);
@@ -54,6 +54,7 @@ export async function issueReceipts(
         issuedAt: now,
       }),
     );
-    recordNotices(tx, parties, [{ side: 'customer', event: 'receipt_issued', receiptId: id }], now);
+    ids.push(id);
   }
+  return ids;
 }

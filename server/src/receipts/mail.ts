@@ -1,7 +1,7 @@
-import { describeReceipt, type ReceiptRow } from '@butcher/core/locales/receipt';
+import { describeReceipt, type ReceiptRow } from '@butcher/core/locales/common/receipt';
 import type { Language } from '@butcher/core/locales/text';
-import type { Transaction } from '../db/transaction.ts';
-import type { MailBlock } from '../mail/compose.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
+import type { MailBlock } from '../platform/mail/compose.ts';
 import { readReceipt } from './read.ts';
 
 const tableOf = (rows: ReceiptRow[]): MailBlock => ({

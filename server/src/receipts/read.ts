@@ -1,7 +1,7 @@
 import type { Receipt } from '@butcher/core/contract/receipts';
 import { sql } from 'kysely';
-import type { Transaction } from '../db/transaction.ts';
-import { parisMoment } from '../time/paris.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
+import { parisMoment } from '../platform/time/paris.ts';
 
 const CORRECTED_RECEIPTS = sql<number[]>`array(
   select earlier.number from receipts earlier

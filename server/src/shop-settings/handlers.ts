@@ -1,5 +1,5 @@
 import type { shopSettingsOperations } from '@butcher/core/contract/shop-settings';
-import type { Handlers } from '../http/handlers.ts';
+import type { Handlers } from '../platform/http/handlers.ts';
 import { answerInvitation, inviteStaff, listInvitations } from './invitations.ts';
 import { getShopProfile, saveShopProfile } from './profile.ts';
 import { scheduleHandlers } from './schedule.ts';

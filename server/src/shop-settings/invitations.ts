@@ -1,16 +1,16 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { Invitation } from '@butcher/core/contract/staff';
-import { invitationMailText } from '@butcher/core/locales/invitation-mail';
-import { invitationText } from '@butcher/core/locales/invitations';
+import { invitationText } from '@butcher/core/locales/common/invitations';
+import { invitationMailText } from '@butcher/core/locales/mails/invitation';
 import { SHOP_LIMITS } from '@butcher/core/rules/shop-limits';
 import { sql } from 'kysely';
-import type { Handler } from '../http/handlers.ts';
-import { spend, type RateLimit } from '../http/rate-limits.ts';
-import { composeMail } from '../mail/compose.ts';
+import type { Handler } from '../platform/http/handlers.ts';
+import { spend, type RateLimit } from '../platform/http/rate-limits.ts';
+import { composeMail } from '../platform/mail/compose.ts';
+import type { Services } from '../platform/services.ts';
+import { after, DAY, MINUTE } from '../platform/time/durations.ts';
 import type { Mail } from '../ports/mailer.ts';
-import type { Services } from '../services.ts';
 import { readAccount } from '../sign-in/sessions.ts';
-import { after, DAY, MINUTE } from '../time/durations.ts';
 import { readTeam, removeStaff } from './team.ts';
 
 const TO_ONE_ADDRESS: RateLimit = { name: 'invitations to one address', uses: 3, perMs: 15 * MINUTE };

@@ -1,8 +1,8 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { LEGAL_FIELDS } from '@butcher/core/contract/shop-profile';
-import { requireRole } from '../db/access.ts';
-import type { Handler } from '../http/handlers.ts';
 import { requireShopPhoto } from '../photos/references.ts';
+import { requireRole } from '../platform/db/access.ts';
+import type { Handler } from '../platform/http/handlers.ts';
 import { SELLER_COLUMNS } from '../shops/storefront.ts';
 
 export const getShopProfile: Handler<'get_shop_profile'> = async ({ shopId }, { db, caller }) => {

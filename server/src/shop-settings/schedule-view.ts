@@ -1,11 +1,11 @@
 import type { Closure, ShopSchedule, StrandedBooking } from '@butcher/core/contract/schedule';
 import { SHOP_LIMITS } from '@butcher/core/rules/shop-limits';
 import { sql } from 'kysely';
-import { CUSTOMER_NAME } from '../db/fragments.ts';
-import type { Transaction } from '../db/transaction.ts';
+import { CUSTOMER_NAME } from '../platform/db/fragments.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
+import { addDays, datesBetween, parisDate, parisInstant, parisMoment } from '../platform/time/paris.ts';
 import { slotsOn, type Schedule } from '../slots/calendar.ts';
 import { SCHEDULE_COLUMNS } from '../slots/schedule.ts';
-import { addDays, datesBetween, parisDate, parisInstant, parisMoment } from '../time/paris.ts';
 
 type Booking = Omit<StrandedBooking, 'reason'>;
 

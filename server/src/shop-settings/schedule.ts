@@ -1,9 +1,9 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { scheduleOperations, ShopSchedule } from '@butcher/core/contract/schedule';
-import { requireRole } from '../db/access.ts';
-import type { Transaction } from '../db/transaction.ts';
-import type { Context, Handlers } from '../http/handlers.ts';
-import { datesBetween, parisDate } from '../time/paris.ts';
+import { requireRole } from '../platform/db/access.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
+import type { Context, Handlers } from '../platform/http/handlers.ts';
+import { datesBetween, parisDate } from '../platform/time/paris.ts';
 import { lastClosableDate, readSchedule } from './schedule-view.ts';
 
 /** No change touches a booking. The answer names those that no longer fit. */

@@ -1,8 +1,8 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { SET_UP_STEPS, type SetUpStep } from '@butcher/core/contract/shop-settings';
 import { sql } from 'kysely';
-import { precompile } from '../db/precompile.ts';
-import type { Handler } from '../http/handlers.ts';
+import { precompile } from '../platform/db/statements.ts';
+import type { Handler } from '../platform/http/handlers.ts';
 import { takesOrders } from '../shops/storefront.ts';
 import { SCHEDULE_COLUMNS } from '../slots/schedule.ts';
 import { slotCountsOf } from './schedule-view.ts';

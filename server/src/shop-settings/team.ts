@@ -1,8 +1,8 @@
 import type { Team, TeamMember } from '@butcher/core/contract/staff';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import type { Transaction } from '../db/transaction.ts';
-import type { Handler } from '../http/handlers.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
+import type { Handler } from '../platform/http/handlers.ts';
 import { readAccount } from '../sign-in/sessions.ts';
 
 /** For the owner only. One statement, so that somebody who is accepting is counted exactly once. */

@@ -1,6 +1,6 @@
-import { requireRole } from '../db/access.ts';
-import type { Transaction } from '../db/transaction.ts';
-import type { Context } from '../http/handlers.ts';
+import { requireRole } from '../platform/db/access.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
+import type { Context } from '../platform/http/handlers.ts';
 
 /** Runs `work` under the row rules, and refuses a caller who does not work at the shop. */
 export async function asStaff<Result>(

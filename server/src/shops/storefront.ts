@@ -1,10 +1,10 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { OpeningPeriod } from '@butcher/core/contract/shops';
 import { sql } from 'kysely';
-import { precompile } from '../db/precompile.ts';
-import type { Transaction } from '../db/transaction.ts';
+import { precompile } from '../platform/db/statements.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
+import { weekdayOf } from '../platform/time/paris.ts';
 import type { PaymentGateway } from '../ports/payment-gateway.ts';
-import { weekdayOf } from '../time/paris.ts';
 
 /** A literal, because a parameter would keep a prepared statement off the partial indexes. */
 export const IS_APPROVED = sql<boolean>`shops.status = 'approved'`;

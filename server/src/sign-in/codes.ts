@@ -1,13 +1,13 @@
 import { createHmac } from 'node:crypto';
 import { ApiError } from '@butcher/core/contract/errors';
 import type { ValidInputOf } from '@butcher/core/contract/operations';
-import { signInMailText } from '@butcher/core/locales/sign-in-mail';
-import type { Transaction } from '../db/transaction.ts';
-import type { Handler } from '../http/handlers.ts';
-import { networkOf, spend, type RateLimit } from '../http/rate-limits.ts';
-import { composeMail } from '../mail/compose.ts';
-import { randomSixDigits } from '../random-code.ts';
-import { after, DAY, MINUTE } from '../time/durations.ts';
+import { signInMailText } from '@butcher/core/locales/mails/sign-in';
+import type { Transaction } from '../platform/db/transaction.ts';
+import type { Handler } from '../platform/http/handlers.ts';
+import { networkOf, spend, type RateLimit } from '../platform/http/rate-limits.ts';
+import { composeMail } from '../platform/mail/compose.ts';
+import { randomSixDigits } from '../platform/random-code.ts';
+import { after, DAY, MINUTE } from '../platform/time/durations.ts';
 import { openSession } from './sessions.ts';
 
 const CODE_MINUTES = 10;

@@ -1,5 +1,5 @@
 import type { signInOperations } from '@butcher/core/contract/sign-in';
-import type { Handlers } from '../http/handlers.ts';
+import type { Handlers } from '../platform/http/handlers.ts';
 import { requestCode, verifyCode } from './codes.ts';
 import { finishRegistration, finishSignIn, startRegistration, startSignIn } from './passkeys.ts';
 import { readAccount, signOut } from './sessions.ts';

@@ -8,10 +8,10 @@ import {
   type AuthenticationResponseJSON,
   type RegistrationResponseJSON,
 } from '@simplewebauthn/server';
-import type { Handler, PublicContext } from '../http/handlers.ts';
-import { networkOf, spend, type RateLimit } from '../http/rate-limits.ts';
-import type { Settings } from '../settings.ts';
-import { after, MINUTE } from '../time/durations.ts';
+import type { Handler, PublicContext } from '../platform/http/handlers.ts';
+import { networkOf, spend, type RateLimit } from '../platform/http/rate-limits.ts';
+import type { Settings } from '../platform/settings.ts';
+import { after, MINUTE } from '../platform/time/durations.ts';
 import { openSession, readAccount } from './sessions.ts';
 
 const CHALLENGE_LIFETIME = 5 * MINUTE;

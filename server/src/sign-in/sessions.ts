@@ -1,12 +1,12 @@
 import type { Account, SignedIn } from '@butcher/core/contract/sign-in';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import type { Caller } from '../db/database.ts';
-import { clearSessionCookie, setSessionCookie } from '../http/credentials.ts';
-import type { Handler, PublicContext } from '../http/handlers.ts';
-import { signToken } from '../http/tokens.ts';
-import type { Services } from '../services.ts';
-import { after, DAY, SECOND } from '../time/durations.ts';
+import type { Caller } from '../platform/db/database.ts';
+import { clearSessionCookie, setSessionCookie } from '../platform/http/credentials.ts';
+import type { Handler, PublicContext } from '../platform/http/handlers.ts';
+import { signToken } from '../platform/http/tokens.ts';
+import type { Services } from '../platform/services.ts';
+import { after, DAY, SECOND } from '../platform/time/durations.ts';
 
 const SESSION_LIFETIME = 90 * DAY;
 

@@ -1,13 +1,13 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { sql } from 'kysely';
-import { precompile } from '../db/precompile.ts';
-import type { Transaction } from '../db/transaction.ts';
-import { insertion } from '../db/writes.ts';
-import type { Job } from '../jobs/runner.ts';
+import { precompile } from '../platform/db/statements.ts';
+import type { Transaction } from '../platform/db/transaction.ts';
+import { insertion } from '../platform/db/writes.ts';
+import type { Job } from '../platform/jobs/runner.ts';
+import { after, MINUTE, SECOND } from '../platform/time/durations.ts';
+import { parisDate } from '../platform/time/paris.ts';
 import { IS_APPROVED } from '../shops/storefront.ts';
-import { after, MINUTE, SECOND } from '../time/durations.ts';
-import { parisDate } from '../time/paris.ts';
 import { bookableSlots, isFull } from './calendar.ts';
 import { placesTaken, SCHEDULE_COLUMNS } from './schedule.ts';
 

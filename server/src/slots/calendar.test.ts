@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { DAY, HOUR } from '../time/durations.ts';
+import { DAY, HOUR } from '../platform/time/durations.ts';
 import { bookableSlots, isFull, slotsOn } from './calendar.ts';
 
 const everyDay = (...periods) =>

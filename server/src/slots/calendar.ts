@@ -2,8 +2,8 @@ import type { Moment } from '@butcher/core/contract/fields';
 import type { OpeningPeriod } from '@butcher/core/contract/shops';
 import type { SlotTemplate } from '@butcher/core/contract/slots';
 import { sum } from '@butcher/core/rules/money';
-import { after, DAY, HOUR, MINUTE } from '../time/durations.ts';
-import { datesBetween, parisDate, parisInstant, parisMoment, weekdayOf } from '../time/paris.ts';
+import { after, DAY, HOUR, MINUTE } from '../platform/time/durations.ts';
+import { datesBetween, parisDate, parisInstant, parisMoment, weekdayOf } from '../platform/time/paris.ts';
 
 export const earliestSlot = (now: Date): Date => after(now, 2 * HOUR);
 const latestSlot = (now: Date): Date => after(now, 7 * DAY);

@@ -1,7 +1,7 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { slotOperations } from '@butcher/core/contract/slots';
-import type { Handlers } from '../http/handlers.ts';
-import { parisDate } from '../time/paris.ts';
+import type { Handlers } from '../platform/http/handlers.ts';
+import { parisDate } from '../platform/time/paris.ts';
 import { bookableSlots, bookingDates, isFull } from './calendar.ts';
 import { placesTakenAhead, SCHEDULE_COLUMNS } from './schedule.ts';
 

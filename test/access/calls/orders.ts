@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Side } from '@butcher/core/contract/fields';
 import type { Order } from '@butcher/core/contract/orders';
 import { holdFor } from '@butcher/core/rules/pricing';
-import { DAY } from '@butcher/server/time/durations';
+import { DAY } from '@butcher/server/platform/time/durations';
 import {
   about,
   enterCard,

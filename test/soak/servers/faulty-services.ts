@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { GatewayRecords } from '@butcher/dev/stand-ins/local-gateway';
-import type { Dependencies } from '@butcher/server/services';
+import type { Dependencies } from '@butcher/server/platform/services';
 import { around } from '../../support/interference.ts';
 import type { Dice } from '../dice.ts';
 

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOUR } from '@butcher/server/time/durations';
+import { HOUR } from '@butcher/server/platform/time/durations';
 import type { World } from '../../support/world.ts';
 import type { Dice } from '../dice.ts';
 import type { Journal } from '../journal.ts';

@@ -5,7 +5,7 @@ import { createLocalGateway, openGatewayRecords } from '@butcher/dev/stand-ins/l
 import { createMailbox } from '@butcher/dev/stand-ins/mailbox';
 import { createPushLog } from '@butcher/dev/stand-ins/push-log';
 import { createServer } from '@butcher/server/create-server';
-import type { Settings } from '@butcher/server/settings';
+import type { Settings } from '@butcher/server/platform/settings';
 import { createDice } from '../dice.ts';
 import { timeBy, type ClockSetting } from './clock.ts';
 import { injectFaults } from './faulty-services.ts';

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { SECOND } from '@butcher/server/time/durations';
+import { SECOND } from '@butcher/server/platform/time/durations';
 import type { World } from '../../support/world.ts';
 import type { Journal } from '../journal.ts';
 import type { Fleet } from './fleet.ts';

@@ -1,7 +1,7 @@
 // What Stripe keeps and the rules that it applies, as its SDK's types and its documentation describe them.
 import { randomUUID } from 'node:crypto';
+import { DAY, SECOND } from '@butcher/server/platform/time/durations';
 import type { Clock } from '@butcher/server/ports/clock';
-import { DAY, SECOND } from '@butcher/server/time/durations';
 
 export class Refusal extends Error {
   status: number;

@@ -1,11 +1,11 @@
 import type { OrderSummary } from '@butcher/core/contract/orders';
-import { counterText } from '@butcher/core/locales/counter';
+import { counterText } from '@butcher/core/locales/butcher/counter';
+import { orderText } from '@butcher/core/locales/common/order';
 import { capitalize } from '@butcher/core/locales/formats';
-import { orderText } from '@butcher/core/locales/order';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
+import { contentsOf } from '../../common/order/status';
 import { useFormats, useText } from '../../device/language';
-import { contentsOf } from '../../order-parts/status';
 import { Card, Row } from '../../ui/layout';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';

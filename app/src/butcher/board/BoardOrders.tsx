@@ -1,5 +1,5 @@
 import type { Board } from '@butcher/core/contract/board';
-import { boardText } from '@butcher/core/locales/board';
+import { boardText } from '@butcher/core/locales/butcher/board';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useText } from '../../device/language';

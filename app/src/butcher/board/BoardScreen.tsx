@@ -1,13 +1,13 @@
-import { boardText } from '@butcher/core/locales/board';
+import { boardText } from '@butcher/core/locales/butcher/board';
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactNode } from 'react';
 import { useRead } from '../../api/hooks';
+import { NotificationsButton } from '../../common/notifications/NotificationsButton';
 import { useNeedsTapForSound } from '../../device/chime';
 import { useText } from '../../device/language';
 import { useWorkplace } from '../../navigation/workplace';
-import { NotificationsButton } from '../../notifications/NotificationsButton';
 import { Button, IconButton, type ButtonProps } from '../../ui/Button';
 import { useIsTablet } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';

@@ -1,6 +1,6 @@
 import type { Board } from '@butcher/core/contract/board';
 import type { OrderSummary } from '@butcher/core/contract/orders';
-import { boardText } from '@butcher/core/locales/board';
+import { boardText } from '@butcher/core/locales/butcher/board';
 import { orderNumberIn } from '@butcher/core/rules/order-numbers';
 import { matcherFor } from '@butcher/core/rules/search';
 import { useFocusEffect } from '@react-navigation/native';

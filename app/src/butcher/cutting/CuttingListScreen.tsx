@@ -1,4 +1,4 @@
-import { cuttingText } from '@butcher/core/locales/cutting';
+import { cuttingText } from '@butcher/core/locales/butcher/cutting';
 import { capitalize } from '@butcher/core/locales/formats';
 import { cutsOf, type Cut } from '@butcher/core/rules/cutting';
 import Printer from 'lucide-react-native/icons/printer';
@@ -7,7 +7,7 @@ import Tags from 'lucide-react-native/icons/tags';
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useRead } from '../../api/hooks';
-import { BoxContents } from '../../catalog/OfferDetails';
+import { BoxContents } from '../../common/catalog/OfferDetails';
 import { useFormats, useLanguage, useText } from '../../device/language';
 import { useWorkplace } from '../../navigation/workplace';
 import { Button, IconButton } from '../../ui/Button';

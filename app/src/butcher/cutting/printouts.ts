@@ -1,9 +1,9 @@
 import type { OrderToCut } from '@butcher/core/contract/board';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
-import { describeAllergens } from '@butcher/core/locales/catalog';
-import { cuttingText } from '@butcher/core/locales/cutting';
+import { cuttingText } from '@butcher/core/locales/butcher/cutting';
+import { describeAllergens } from '@butcher/core/locales/common/catalog';
+import { orderText } from '@butcher/core/locales/common/order';
 import { capitalize, formats } from '@butcher/core/locales/formats';
-import { orderText } from '@butcher/core/locales/order';
 import type { Language } from '@butcher/core/locales/text';
 import type { Cut } from '@butcher/core/rules/cutting';
 import { html, type Html } from '../../device/html';

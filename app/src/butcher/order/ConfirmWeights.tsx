@@ -1,16 +1,16 @@
 import type { Order } from '@butcher/core/contract/orders';
-import { counterText } from '@butcher/core/locales/counter';
+import { counterText } from '@butcher/core/locales/butcher/counter';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { isSurprisingWeight, shortfallOf } from '@butcher/core/rules/pricing';
 import type { ReactNode } from 'react';
 import { useFormats, useText } from '../../device/language';
 import { ConfirmSheet } from '../../ui/confirm';
 import { Notice } from '../../ui/Notice';
-import type { Scale } from './use-scale';
+import type { DraftWeights } from './use-draft-weights';
 
 interface ConfirmWeightsProps {
   order: Order;
-  scale: Scale;
+  weights: DraftWeights;
   onConfirm: () => void;
   onClose: () => void;
 }
@@ -18,7 +18,7 @@ interface ConfirmWeightsProps {
 /** Says what these weights will do to the customer's card, and queries any that look like a slip. */
 export function ConfirmWeights({
   order,
-  scale: { lines, totalCents },
+  weights: { lines, totalCents },
   ...sheet
 }: ConfirmWeightsProps): ReactNode {
   const say = useText(counterText);

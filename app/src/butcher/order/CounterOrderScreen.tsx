@@ -1,12 +1,12 @@
 import type { Order } from '@butcher/core/contract/orders';
-import { counterText } from '@butcher/core/locales/counter';
+import { counterText } from '@butcher/core/locales/butcher/counter';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useOrder, useOrderWrite } from '../../api/orders';
+import { OrderLines } from '../../common/order/OrderLines';
 import { useIsInFront } from '../../device/in-front';
 import { useText } from '../../device/language';
 import type { ScreenProps } from '../../navigation/routes';
-import { OrderLines } from '../../order-parts/OrderLines';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { shownData } from '../../ui/states';

@@ -1,6 +1,6 @@
 import { cents, Note, typedEuros } from '@butcher/core/contract/fields';
 import type { Order } from '@butcher/core/contract/orders';
-import { counterText } from '@butcher/core/locales/counter';
+import { counterText } from '@butcher/core/locales/butcher/counter';
 import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { useOrderWrite } from '../../api/orders';

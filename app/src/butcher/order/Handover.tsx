@@ -1,12 +1,12 @@
 import { SixDigits } from '@butcher/core/contract/fields';
 import type { Order } from '@butcher/core/contract/orders';
-import { counterText } from '@butcher/core/locales/counter';
+import { counterText } from '@butcher/core/locales/butcher/counter';
 import { describeError } from '@butcher/core/locales/errors';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 import { useOrderWrite } from '../../api/orders';
+import { OrderLines } from '../../common/order/OrderLines';
 import { useLanguage, useText } from '../../device/language';
-import { OrderLines } from '../../order-parts/OrderLines';
 import { Button } from '../../ui/Button';
 import { FormField, useSchemaForm } from '../../ui/form';
 import { OrderFrame } from './OrderFrame';

@@ -1,10 +1,10 @@
 import type { OrderSummary } from '@butcher/core/contract/orders';
-import { counterText } from '@butcher/core/locales/counter';
+import { counterText } from '@butcher/core/locales/butcher/counter';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
+import { UnreadBadge } from '../../common/order/OrderLinks';
+import { statusOf, type Status } from '../../common/order/status';
 import { useText } from '../../device/language';
-import { UnreadBadge } from '../../order-parts/OrderLinks';
-import { statusOf, type Status } from '../../order-parts/status';
 import { Row } from '../../ui/layout';
 import { Badge } from '../../ui/Notice';
 import type { Tone } from '../../ui/theme';

@@ -1,7 +1,7 @@
 import type { Board } from '@butcher/core/contract/board';
-import { counterText } from '@butcher/core/locales/counter';
+import { counterText } from '@butcher/core/locales/butcher/counter';
+import { orderText } from '@butcher/core/locales/common/order';
 import { capitalize } from '@butcher/core/locales/formats';
-import { orderText } from '@butcher/core/locales/order';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { queryClient } from '../../api/cache';

@@ -1,5 +1,5 @@
 import type { Order } from '@butcher/core/contract/orders';
-import { counterText } from '@butcher/core/locales/counter';
+import { counterText } from '@butcher/core/locales/butcher/counter';
 import { useState, type ReactNode } from 'react';
 import { useOrderWrite } from '../../api/orders';
 import { useFormats, useText } from '../../device/language';
@@ -12,7 +12,7 @@ import { Text } from '../../ui/Text';
 import { ActionButton } from './ActionButton';
 import { ConfirmWeights } from './ConfirmWeights';
 import { OrderFrame } from './OrderFrame';
-import { useScale } from './use-scale';
+import { useDraftWeights } from './use-draft-weights';
 import { useWeightFields } from './use-weight-fields';
 import { WeighingLines } from './WeighingLines';
 
@@ -40,33 +40,33 @@ function OpenSupplement({ order }: { order: Order }): ReactNode {
 export function Weighing({ order }: { order: Order }): ReactNode {
   const say = useText(counterText);
   const { euros } = useFormats();
-  const scale = useScale(order);
+  const weights = useDraftWeights(order);
   // Only for work already begun: a keyboard would hide an order that somebody has come to read.
   const [isResumed] = useState(order.state === 'preparing' && order.unreadMessages === 0);
-  const fields = useWeightFields(scale, isResumed);
+  const fields = useWeightFields(weights, isResumed);
   const finalize = useOrderWrite('finalize_order', 'shop');
   const [step, setStep] = useState<'weighing' | 'incomplete' | 'confirming'>('weighing');
 
   const hasSupplement = order.actions.includes('waive_supplement');
-  const hasNothingNew = hasSupplement && !scale.lines.some((entry) => entry.isChanged);
-  const overCents = scale.totalCents - order.coveredCents;
+  const hasNothingNew = hasSupplement && !weights.lines.some((entry) => entry.isChanged);
+  const overCents = weights.totalCents - order.coveredCents;
   function review(): void {
     if (hasNothingNew) return;
-    setStep(scale.lines.every((entry) => entry.cents !== null) ? 'confirming' : 'incomplete');
+    setStep(weights.lines.every((entry) => entry.cents !== null) ? 'confirming' : 'incomplete');
     fields.focusMissing();
   }
 
   const footer = (
     <>
       <Stack gap="none">
-        <AmountRow label={say.total} cents={scale.totalCents} isTotal />
+        <AmountRow label={say.total} cents={weights.totalCents} isTotal />
         <Text variant="label" color={overCents > 0 ? 'bad' : 'good'}>
           {overCents > 0
             ? say.overBy(euros(order.coveredCents), euros(overCents))
             : say.covered(euros(order.coveredCents))}
         </Text>
       </Stack>
-      <Failure error={finalize.error ?? scale.error} />
+      <Failure error={finalize.error ?? weights.error} />
       <Button
         label={hasNothingNew ? say.markReady : say.confirmWeights}
         writes
@@ -81,7 +81,7 @@ export function Weighing({ order }: { order: Order }): ReactNode {
     <OrderFrame order={order} footer={footer}>
       {hasSupplement && <OpenSupplement order={order} />}
       <WeighingLines
-        scale={scale}
+        weights={weights}
         showsMissing={step === 'incomplete'}
         fieldOf={(entry) => fields.propsOf(entry, review)}
       />
@@ -95,13 +95,13 @@ export function Weighing({ order }: { order: Order }): ReactNode {
       {step === 'confirming' && (
         <ConfirmWeights
           order={order}
-          scale={scale}
+          weights={weights}
           onClose={() => setStep('weighing')}
           onConfirm={() =>
             finalize.mutate({
               orderId: order.id,
               version: order.version,
-              lines: scale.lines.map((entry) => entry.weighing),
+              lines: weights.lines.map((entry) => entry.weighing),
             })
           }
         />

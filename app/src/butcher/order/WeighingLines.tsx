@@ -1,9 +1,9 @@
-import { counterText } from '@butcher/core/locales/counter';
-import { orderText } from '@butcher/core/locales/order';
+import { counterText } from '@butcher/core/locales/butcher/counter';
+import { orderText } from '@butcher/core/locales/common/order';
 import { describeProblem } from '@butcher/core/locales/problems';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { useState, type ReactNode } from 'react';
-import { BoxContents } from '../../catalog/OfferDetails';
+import { BoxContents } from '../../common/catalog/OfferDetails';
 import { useFormats, useLanguage, useText } from '../../device/language';
 import { Chip } from '../../ui/Choices';
 import { Field, type FieldProps } from '../../ui/Field';
@@ -11,20 +11,20 @@ import { Card, Row, Ruled, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { useTextWidth } from '../../ui/text-width';
-import type { Scale, ScaleLine } from './use-scale';
+import type { DraftWeights, DraftLine } from './use-draft-weights';
 
 interface WeighingProps {
-  scale: Scale;
+  weights: DraftWeights;
   /** Set once somebody has tried to confirm: an empty field is then a problem too. */
   showsMissing: boolean;
 }
 
 function Line({
   entry,
-  scale,
+  weights,
   showsMissing,
   field,
-}: WeighingProps & { entry: ScaleLine; field: Partial<FieldProps> }): ReactNode {
+}: WeighingProps & { entry: DraftLine; field: Partial<FieldProps> }): ReactNode {
   const say = useText(counterText);
   const { quoted } = useText(orderText);
   const format = useFormats();
@@ -76,11 +76,11 @@ function Line({
               selectTextOnFocus={entry.typed !== '' && !isTyping}
               value={entry.typed}
               error={problem && describeProblem(problem, language)}
-              onChangeText={(typed) => scale.type(entry, typed)}
+              onChangeText={(typed) => weights.type(entry, typed)}
               onFocus={() => setTyping(true)}
               onBlur={() => {
                 setTyping(false);
-                scale.save(entry);
+                weights.save(entry);
               }}
             />
           )}
@@ -90,7 +90,7 @@ function Line({
           label={say.markUnavailable}
           aria-label={say.markUnavailableNamed(line.label)}
           chosen={unavailable}
-          onPress={() => scale.save(entry, !unavailable)}
+          onPress={() => weights.save(entry, !unavailable)}
         />
       </Row>
     </Stack>
@@ -100,11 +100,11 @@ function Line({
 export function WeighingLines({
   fieldOf,
   ...weighing
-}: WeighingProps & { fieldOf: (entry: ScaleLine) => Partial<FieldProps> }): ReactNode {
+}: WeighingProps & { fieldOf: (entry: DraftLine) => Partial<FieldProps> }): ReactNode {
   return (
     <Card>
       <Ruled>
-        {weighing.scale.lines.map((entry) => (
+        {weighing.weights.lines.map((entry) => (
           <Line key={entry.line.id} {...weighing} entry={entry} field={fieldOf(entry)} />
         ))}
       </Ruled>

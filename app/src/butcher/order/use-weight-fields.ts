@@ -1,21 +1,21 @@
 import { useRef } from 'react';
 import type { FieldHandle, FieldProps } from '../../ui/Field';
-import type { Scale, ScaleLine } from './use-scale';
+import type { DraftWeights, DraftLine } from './use-draft-weights';
 
 interface WeightFields {
   /** The return key moves to the next weight, and after the last one calls `onDone`. */
-  propsOf: (entry: ScaleLine, onDone: () => void) => Partial<FieldProps>;
+  propsOf: (entry: DraftLine, onDone: () => void) => Partial<FieldProps>;
   focusMissing: () => void;
 }
 
 /** Moves the cursor among an order's weights. With `startsFocused`, it is already in the first missing one. */
-export function useWeightFields({ lines }: Scale, startsFocused: boolean): WeightFields {
+export function useWeightFields({ lines }: DraftWeights, startsFocused: boolean): WeightFields {
   const fields = useRef(new Map<string, FieldHandle | null>());
   const toWeigh = lines.filter(
     ({ line, weighing }) => line.pricingMode === 'weight' && !weighing.unavailable,
   );
   const missing = toWeigh.find(({ cents }) => cents === null);
-  function focus(entry: ScaleLine | undefined): void {
+  function focus(entry: DraftLine | undefined): void {
     if (entry) fields.current.get(entry.line.id)?.focus();
   }
 

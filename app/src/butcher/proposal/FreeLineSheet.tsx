@@ -1,13 +1,13 @@
 import { FreeLine } from '@butcher/core/contract/counter';
 import { Price, typedEuros } from '@butcher/core/contract/fields';
 import type { Offer } from '@butcher/core/contract/order-lines';
-import { proposalText } from '@butcher/core/locales/proposal';
+import { proposalText } from '@butcher/core/locales/butcher/proposal';
 import { offerOfFreeLine } from '@butcher/core/rules/offers';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import * as v from 'valibot';
-import { AllergenPicker } from '../../catalog/AllergenPicker';
-import { VatPicker } from '../../catalog/VatPicker';
+import { AllergenPicker } from '../../common/catalog/AllergenPicker';
+import { VatPicker } from '../../common/catalog/VatPicker';
 import { useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { FormField, useSchemaForm } from '../../ui/form';

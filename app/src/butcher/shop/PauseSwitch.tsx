@@ -1,4 +1,4 @@
-import { shopHomeText } from '@butcher/core/locales/shop-home';
+import { shopHomeText } from '@butcher/core/locales/butcher/shop-home';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../api/connection';
 import { useWrite } from '../../api/hooks';

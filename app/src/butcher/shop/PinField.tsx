@@ -1,12 +1,12 @@
 import type { Position } from '@butcher/core/contract/shops';
-import { shopProfileText } from '@butcher/core/locales/shop-profile';
+import { shopProfileText } from '@butcher/core/locales/butcher/shop-profile';
 import { useMutation } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactNode } from 'react';
+import { Map } from '../../common/places/Map';
+import { PlaceSearch } from '../../common/places/PlaceSearch';
 import { useText } from '../../device/language';
 import { locateDevice } from '../../device/location';
-import { Map } from '../../device/Map';
-import { PlaceSearch } from '../../shops/PlaceSearch';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';

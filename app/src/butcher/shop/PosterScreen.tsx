@@ -1,4 +1,4 @@
-import { posterText } from '@butcher/core/locales/poster';
+import { posterText } from '@butcher/core/locales/butcher/poster';
 import { useMutation } from '@tanstack/react-query';
 import Printer from 'lucide-react-native/icons/printer';
 import Share2 from 'lucide-react-native/icons/share-2';

@@ -1,5 +1,5 @@
 import type { SetUpStep, ShopStanding } from '@butcher/core/contract/shop-settings';
-import { shopHomeText } from '@butcher/core/locales/shop-home';
+import { shopHomeText } from '@butcher/core/locales/butcher/shop-home';
 import { useNavigation } from '@react-navigation/native';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactNode } from 'react';

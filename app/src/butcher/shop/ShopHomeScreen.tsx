@@ -1,4 +1,4 @@
-import { shopHomeText } from '@butcher/core/locales/shop-home';
+import { shopHomeText } from '@butcher/core/locales/butcher/shop-home';
 import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Clock from 'lucide-react-native/icons/clock';

@@ -1,16 +1,16 @@
 import { ProfileFields, type ShopProfile } from '@butcher/core/contract/shop-profile';
 import { Position } from '@butcher/core/contract/shops';
-import { commonText } from '@butcher/core/locales/common';
-import { shopProfileText } from '@butcher/core/locales/shop-profile';
+import { shopProfileText } from '@butcher/core/locales/butcher/shop-profile';
+import { basicText } from '@butcher/core/locales/common/basics';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import * as v from 'valibot';
 import { operationQuery, useWrite } from '../../api/hooks';
+import { PhotoField } from '../../common/photos/PhotoField';
 import { useText } from '../../device/language';
 import { useWorkplace } from '../../navigation/workplace';
-import { PhotoField } from '../../photos/PhotoField';
 import { Button } from '../../ui/Button';
 import { UnsavedGuard } from '../../ui/confirm';
 import { FormField, useSchemaForm } from '../../ui/form';
@@ -30,7 +30,7 @@ const TypedProfile = v.object({
 
 function ProfileForm({ profile }: { profile: ShopProfile }): ReactNode {
   const say = useText(shopProfileText);
-  const common = useText(commonText);
+  const common = useText(basicText);
   const navigation = useNavigation();
   const { shopId } = useWorkplace();
   const { control, submit, formState, showRefusal } = useSchemaForm(TypedProfile, {

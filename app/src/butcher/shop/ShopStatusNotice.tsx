@@ -1,5 +1,5 @@
 import type { ShopStanding } from '@butcher/core/contract/shop-settings';
-import { shopStatusText } from '@butcher/core/locales/shop-status';
+import { shopStatusText } from '@butcher/core/locales/butcher/shop-status';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';

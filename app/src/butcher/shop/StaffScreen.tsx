@@ -1,6 +1,6 @@
 import { Email } from '@butcher/core/contract/fields';
 import type { Team } from '@butcher/core/contract/staff';
-import { staffText } from '@butcher/core/locales/staff';
+import { staffText } from '@butcher/core/locales/butcher/staff';
 import { SHOP_LIMITS } from '@butcher/core/rules/shop-limits';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';

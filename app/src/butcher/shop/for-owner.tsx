@@ -1,4 +1,4 @@
-import { shopHomeText } from '@butcher/core/locales/shop-home';
+import { shopHomeText } from '@butcher/core/locales/butcher/shop-home';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ComponentType, ReactNode } from 'react';
 import { useText } from '../../device/language';

@@ -1,4 +1,4 @@
-import { posterText } from '@butcher/core/locales/poster';
+import { posterText } from '@butcher/core/locales/butcher/poster';
 import type { Language } from '@butcher/core/locales/text';
 import { html, type Html } from '../../device/html';
 import { DRAWINGS } from '../../ui/drawings.generated';

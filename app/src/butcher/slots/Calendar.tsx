@@ -1,6 +1,6 @@
 import type { Closure } from '@butcher/core/contract/schedule';
+import { scheduleText } from '@butcher/core/locales/butcher/schedule';
 import { capitalize, MONDAY_FIRST } from '@butcher/core/locales/formats';
-import { scheduleText } from '@butcher/core/locales/schedule';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';

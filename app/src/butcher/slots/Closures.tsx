@@ -1,6 +1,6 @@
 import type { Closure, ShopSchedule } from '@butcher/core/contract/schedule';
+import { scheduleText } from '@butcher/core/locales/butcher/schedule';
 import { capitalize } from '@butcher/core/locales/formats';
-import { scheduleText } from '@butcher/core/locales/schedule';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useFormats, useText } from '../../device/language';

@@ -1,9 +1,9 @@
 import type { ApiError } from '@butcher/core/contract/errors';
 import { Weekday } from '@butcher/core/contract/fields';
 import { periodsOf, TypedTime } from '@butcher/core/contract/schedule';
-import { commonText } from '@butcher/core/locales/common';
+import { scheduleText } from '@butcher/core/locales/butcher/schedule';
+import { basicText } from '@butcher/core/locales/common/basics';
 import { capitalize } from '@butcher/core/locales/formats';
-import { scheduleText } from '@butcher/core/locales/schedule';
 import { SHOP_LIMITS } from '@butcher/core/rules/shop-limits';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
@@ -57,7 +57,7 @@ export function DaySheet({
 }: DaySheetProps): ReactNode {
   const say = useText(scheduleText).day;
   const format = useFormats();
-  const common = useText(commonText);
+  const common = useText(basicText);
   const timeWidth = useTextWidth()(100);
   const [isLeaving, setLeaving] = useState(false);
   const [otherDays, setOtherDays] = useState<number[]>([]);

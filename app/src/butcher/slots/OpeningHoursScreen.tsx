@@ -1,4 +1,4 @@
-import { scheduleText } from '@butcher/core/locales/schedule';
+import { scheduleText } from '@butcher/core/locales/butcher/schedule';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useFormats, useText } from '../../device/language';

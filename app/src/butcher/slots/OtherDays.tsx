@@ -1,5 +1,5 @@
+import { scheduleText } from '@butcher/core/locales/butcher/schedule';
 import { capitalize, MONDAY_FIRST } from '@butcher/core/locales/formats';
-import { scheduleText } from '@butcher/core/locales/schedule';
 import type { ReactNode } from 'react';
 import { useFormats, useText } from '../../device/language';
 import { Chip } from '../../ui/Choices';

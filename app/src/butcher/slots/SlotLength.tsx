@@ -1,5 +1,5 @@
 import { SlotTemplate } from '@butcher/core/contract/slots';
-import { scheduleText } from '@butcher/core/locales/schedule';
+import { scheduleText } from '@butcher/core/locales/butcher/schedule';
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useText } from '../../device/language';

@@ -1,5 +1,5 @@
 import type { ShopSchedule } from '@butcher/core/contract/schedule';
-import { scheduleText } from '@butcher/core/locales/schedule';
+import { scheduleText } from '@butcher/core/locales/butcher/schedule';
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState, type ReactNode } from 'react';

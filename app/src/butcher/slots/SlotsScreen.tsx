@@ -1,5 +1,5 @@
 import type { ShopSchedule } from '@butcher/core/contract/schedule';
-import { scheduleText } from '@butcher/core/locales/schedule';
+import { scheduleText } from '@butcher/core/locales/butcher/schedule';
 import { useState, type ReactNode } from 'react';
 import { useText } from '../../device/language';
 import { useWorkplace } from '../../navigation/workplace';

@@ -1,8 +1,8 @@
 import type { ShopSchedule } from '@butcher/core/contract/schedule';
-import { commonText } from '@butcher/core/locales/common';
+import { scheduleText } from '@butcher/core/locales/butcher/schedule';
+import { basicText } from '@butcher/core/locales/common/basics';
+import { orderText } from '@butcher/core/locales/common/order';
 import { capitalize } from '@butcher/core/locales/formats';
-import { orderText } from '@butcher/core/locales/order';
-import { scheduleText } from '@butcher/core/locales/schedule';
 import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState, type ReactNode } from 'react';
@@ -17,7 +17,7 @@ const FIRST_FEW = 3;
 /** The bookings that still stand although the schedule has changed under them. */
 export function StrandedBookings({ schedule: { stranded, today } }: { schedule: ShopSchedule }): ReactNode {
   const say = useText(scheduleText).stranded;
-  const { showMore } = useText(commonText);
+  const { showMore } = useText(basicText);
   const order = useText(orderText);
   const format = useFormats();
   const navigation = useNavigation();

@@ -1,6 +1,6 @@
 import type { scheduleOperations, ShopSchedule } from '@butcher/core/contract/schedule';
-import { commonText } from '@butcher/core/locales/common';
-import { scheduleText } from '@butcher/core/locales/schedule';
+import { scheduleText } from '@butcher/core/locales/butcher/schedule';
+import { basicText } from '@butcher/core/locales/common/basics';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { queryClient } from '../../api/cache';
 import { operationQuery, useRead, useWrite, type Write } from '../../api/hooks';
@@ -14,7 +14,7 @@ export const useSchedule = (): UseQueryResult<ShopSchedule> =>
 /** Shows the answer at once, so that the next day is edited from the week just saved. */
 export function useScheduleWrite<Name extends keyof typeof scheduleOperations>(name: Name): Write<Name> {
   const { shopId } = useWorkplace();
-  const { saved } = useText(commonText);
+  const { saved } = useText(basicText);
   const { lead } = useText(scheduleText).stranded;
   return useWrite(name, {
     onSuccess(schedule: ShopSchedule) {

@@ -1,6 +1,6 @@
 import type { Takings } from '@butcher/core/contract/receipts';
+import { takingsText } from '@butcher/core/locales/butcher/takings';
 import { capitalize } from '@butcher/core/locales/formats';
-import { takingsText } from '@butcher/core/locales/takings';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormats, useText } from '../../device/language';

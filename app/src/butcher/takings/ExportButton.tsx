@@ -1,4 +1,4 @@
-import { takingsText } from '@butcher/core/locales/takings';
+import { takingsText } from '@butcher/core/locales/butcher/takings';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useWrite } from '../../api/hooks';

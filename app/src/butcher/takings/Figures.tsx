@@ -1,6 +1,6 @@
 import type { Flow, Takings } from '@butcher/core/contract/receipts';
+import { takingsText } from '@butcher/core/locales/butcher/takings';
 import { capitalize } from '@butcher/core/locales/formats';
-import { takingsText } from '@butcher/core/locales/takings';
 import Euro from 'lucide-react-native/icons/euro';
 import type { ReactNode } from 'react';
 import { useFormats, useText } from '../../device/language';

@@ -1,5 +1,5 @@
+import { takingsText } from '@butcher/core/locales/butcher/takings';
 import { capitalize } from '@butcher/core/locales/formats';
-import { takingsText } from '@butcher/core/locales/takings';
 import { useState, type ReactNode } from 'react';
 import { useText } from '../../device/language';
 import { Choices } from '../../ui/Choices';

@@ -1,4 +1,4 @@
-import { takingsText } from '@butcher/core/locales/takings';
+import { takingsText } from '@butcher/core/locales/butcher/takings';
 import { useState, type ReactNode } from 'react';
 import { useRead } from '../../api/hooks';
 import { useText } from '../../device/language';

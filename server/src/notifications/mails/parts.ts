@@ -1,13 +1,13 @@
-import { describeAllergens } from '@butcher/core/locales/allergens';
-import { checkoutText } from '@butcher/core/locales/checkout';
+import { describeAllergens } from '@butcher/core/locales/common/catalog';
+import { orderText } from '@butcher/core/locales/common/order';
+import { checkoutText } from '@butcher/core/locales/customer/checkout';
+import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
 import { formats } from '@butcher/core/locales/formats';
-import { myOrdersText } from '@butcher/core/locales/my-orders';
-import { orderText } from '@butcher/core/locales/order';
-import { orderMailText } from '@butcher/core/locales/order-mails';
+import { orderMailText } from '@butcher/core/locales/mails/order';
 import type { Language } from '@butcher/core/locales/text';
-import type { MailBlock, MailRow } from '../../mail/compose.ts';
-import { parisMoment } from '../../time/paris.ts';
-import type { Letter } from './letter.ts';
+import type { MailBlock, MailRow } from '../../platform/mail/compose.ts';
+import { parisMoment } from '../../platform/time/paris.ts';
+import type { Letter } from './facts.ts';
 
 /** Never "tomorrow": a mail may be read on any day. */
 export const momentIn = (language: Language, instant: Date): string =>

@@ -1,10 +1,10 @@
-import { idAmong } from '../../db/fragments.ts';
-import { queueJob } from '../../jobs/queue.ts';
+import { idAmong } from '../../platform/db/fragments.ts';
+import { queueJob } from '../../platform/jobs/queue.ts';
+import type { Services } from '../../platform/services.ts';
+import { SECOND } from '../../platform/time/durations.ts';
 import type { Mail } from '../../ports/mailer.ts';
-import type { Services } from '../../services.ts';
-import { SECOND } from '../../time/durations.ts';
-import { worthSending } from '../rules.ts';
-import { selectLetters } from './letter.ts';
+import { worthSending } from '../routes.ts';
+import { selectLetters } from './facts.ts';
 import { writeMail } from './write.ts';
 
 /** Says whether the mail is done with, which one that was refused for good is too. */

@@ -4,11 +4,11 @@ import type { OrderLine } from '@butcher/core/contract/order-lines';
 import type { OrderEvent } from '@butcher/core/contract/orders';
 import { NEXT_STATES, type OrderState } from '@butcher/core/rules/order-states';
 import { estimateOf } from '@butcher/core/rules/pricing';
-import type { Transaction } from '../../db/transaction.ts';
-import { insertion } from '../../db/writes.ts';
 import { recordNotices, type Notice } from '../../notifications/record.ts';
-import { Books } from '../../payments/books.ts';
 import type { Parties } from '../../payments/operation.ts';
+import { Books } from '../../payments/order-payments.ts';
+import type { Transaction } from '../../platform/db/transaction.ts';
+import { insertion } from '../../platform/db/writes.ts';
 import { issueReceipts, NO_GOODS } from '../../receipts/issue.ts';
 import { freeAllPlaces } from '../../slots/bookings.ts';
 import { isPaidInFull, kindOfBasket, moneyGoalOf, type OrderRecord } from './record.ts';
@@ -122,7 +122,13 @@ export class OrderChange {
 
     if (order.takenCents > 0 && (isPaidInFull(order) || order.state === 'cancelled')) {
       const goods = isPaidInFull(order) ? { lines: this.#lines, waivedCents: order.waivedCents } : NO_GOODS;
-      await issueReceipts(tx, parties, { entries: books.entries, goods, now });
+      const ids = await issueReceipts(tx, parties, { entries: books.entries, goods, now });
+      recordNotices(
+        tx,
+        parties,
+        ids.map((receiptId) => ({ side: 'customer', event: 'receipt_issued', receiptId })),
+        now,
+      );
     }
   }
 }

@@ -1,8 +1,8 @@
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import type { Selectable } from 'kysely';
 import { v5 as uuidFromName } from 'uuid';
-import type { Orders } from '../../db/schema.generated.ts';
 import type { MoneyGoal } from '../../payments/ledger.ts';
+import type { Orders } from '../../platform/db/schema.generated.ts';
 
 export type OrderRecord = Omit<Selectable<Orders>, 'number' | 'closedAt'>;
 

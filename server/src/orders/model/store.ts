@@ -3,12 +3,12 @@ import { OrderLine } from '@butcher/core/contract/order-lines';
 import { expressionBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { keyof } from 'valibot';
-import { onSide } from '../../db/access.ts';
-import { precompile } from '../../db/precompile.ts';
-import type { DB } from '../../db/schema.generated.ts';
-import type { Transaction } from '../../db/transaction.ts';
-import { insertion, updateById } from '../../db/writes.ts';
 import type { Parties } from '../../payments/operation.ts';
+import { onSide } from '../../platform/db/access.ts';
+import type { DB } from '../../platform/db/schema.generated.ts';
+import { precompile } from '../../platform/db/statements.ts';
+import type { Transaction } from '../../platform/db/transaction.ts';
+import { insertion, updateById } from '../../platform/db/writes.ts';
 import type { OrderRecord } from './record.ts';
 
 export interface StoredOrder {

@@ -1,6 +1,6 @@
 import { isOpen, isUnpaid } from '@butcher/core/rules/order-states';
 import { HOURS_TO_ANSWER } from '@butcher/core/rules/proposals';
-import { after, before, DAY, HOUR, MINUTE } from '../../time/durations.ts';
+import { after, before, DAY, HOUR, MINUTE } from '../../platform/time/durations.ts';
 import type { OrderRecord } from './record.ts';
 
 export type TimerName = 'expiry' | 'hold_lapse' | 'hold_warning' | 'unseen' | 'reminder' | 'late';

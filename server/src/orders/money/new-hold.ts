@@ -1,10 +1,10 @@
 import { ApiError } from '@butcher/core/contract/errors';
-import type { HoldIntent } from '../../db/columns.ts';
-import { insertion } from '../../db/writes.ts';
 import type { PaymentOperation } from '../../payments/operation.ts';
-import { randomSixDigits } from '../../random-code.ts';
+import type { HoldIntent } from '../../platform/db/columns.ts';
+import { insertion } from '../../platform/db/writes.ts';
+import { randomSixDigits } from '../../platform/random-code.ts';
 import { keepPlace } from '../../slots/bookings.ts';
-import { adjust } from '../model/adjustment.ts';
+import { adjust } from '../model/amendments.ts';
 import { OrderChange, type OrderDesk } from '../model/order-change.ts';
 import { newRecord, type OrderRecord } from '../model/record.ts';
 

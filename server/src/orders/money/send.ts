@@ -1,8 +1,8 @@
-import { askGateway } from '../../payments/gateway-calls.ts';
+import { askGateway } from '../../payments/ask-gateway.ts';
 import type { PaymentOperation } from '../../payments/operation.ts';
-import type { Services } from '../../services.ts';
+import type { Services } from '../../platform/services.ts';
+import { recordOutcome } from '../gateway-answers.ts';
 import { openDesk } from '../model/order-change.ts';
-import { recordOutcome } from './outcomes.ts';
 
 /**
  * Sends a committed operation with no lock or transaction open, records the answer, and goes on to any

@@ -1,14 +1,14 @@
+import { takingsFileText } from '@butcher/core/locales/butcher/takings-file';
+import { orderText } from '@butcher/core/locales/common/order';
 import { formats } from '@butcher/core/locales/formats';
-import { orderText } from '@butcher/core/locales/order';
-import { takingsFileText } from '@butcher/core/locales/takings-file';
 import type { Language } from '@butcher/core/locales/text';
 import { totalOf, VAT_RATES } from '@butcher/core/rules/vat';
 import { sql } from 'kysely';
 import Papa from 'papaparse';
-import { requireRole } from '../../db/access.ts';
-import type { Transaction } from '../../db/transaction.ts';
-import type { Handler } from '../../http/handlers.ts';
-import { parisDate } from '../../time/paris.ts';
+import { requireRole } from '../../platform/db/access.ts';
+import type { Transaction } from '../../platform/db/transaction.ts';
+import type { Handler } from '../../platform/http/handlers.ts';
+import { parisDate } from '../../platform/time/paris.ts';
 import { centsAt, readMovements, type Movement } from './movements.ts';
 import { spanOf } from './periods.ts';
 

@@ -1,10 +1,10 @@
 import type { Moment } from '@butcher/core/contract/fields';
 import { netShares, totalOf, type VatRate, type VatShare } from '@butcher/core/rules/vat';
 import { sql } from 'kysely';
-import type { Transaction } from '../../db/transaction.ts';
-import { addDays, parisDate, parisInstant, parisMoment } from '../../time/paris.ts';
+import type { Transaction } from '../../platform/db/transaction.ts';
+import { addDays, parisDate, parisInstant, parisMoment } from '../../platform/time/paris.ts';
+import { reconcile, type Reconciled } from './match-vouchers.ts';
 import type { Span } from './periods.ts';
-import { reconcile, type Reconciled } from './reconcile.ts';
 
 /** A ledger entry that moved money. Its amounts are negative where the money left the shop. */
 export interface Movement extends Reconciled {

@@ -1,4 +1,4 @@
-import { addDays, weekdayOf } from '../../time/paris.ts';
+import { addDays, weekdayOf } from '../../platform/time/paris.ts';
 
 /** Paris dates, both included. */
 export interface Span {

@@ -1,8 +1,8 @@
 import type { Flow, Takings } from '@butcher/core/contract/receipts';
 import { totalOf, VAT_RATES, type VatShare } from '@butcher/core/rules/vat';
-import { requireRole } from '../../db/access.ts';
-import type { Handler } from '../../http/handlers.ts';
-import { datesBetween, parisDate } from '../../time/paris.ts';
+import { requireRole } from '../../platform/db/access.ts';
+import type { Handler } from '../../platform/http/handlers.ts';
+import { datesBetween, parisDate } from '../../platform/time/paris.ts';
 import { centsAt, isTaking, readFirstTakingDate, readMovements, type Movement } from './movements.ts';
 import { monthsBefore, spanOf } from './periods.ts';
 

@@ -1,5 +1,5 @@
 import type { Box } from '@butcher/core/contract/catalog';
-import { catalogEditorText } from '@butcher/core/locales/catalog-editors';
+import { catalogEditorText } from '@butcher/core/locales/butcher/catalog-editors';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useWrite } from '../../../api/hooks';

@@ -1,5 +1,5 @@
 import { BoxContent } from '@butcher/core/contract/catalog';
-import { catalogEditorText } from '@butcher/core/locales/catalog-editors';
+import { catalogEditorText } from '@butcher/core/locales/butcher/catalog-editors';
 import { CATALOG_LIMITS } from '@butcher/core/rules/catalog-limits';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';

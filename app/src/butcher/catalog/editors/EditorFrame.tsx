@@ -1,6 +1,6 @@
 import type { ItemRef } from '@butcher/core/contract/catalog-editing';
-import { catalogEditorText } from '@butcher/core/locales/catalog-editors';
-import { commonText } from '@butcher/core/locales/common';
+import { catalogEditorText } from '@butcher/core/locales/butcher/catalog-editors';
+import { basicText } from '@butcher/core/locales/common/basics';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
@@ -28,7 +28,7 @@ interface EditorFrameProps {
 /** What both editors have around their own fields. It goes inside the editor's `FormProvider`. */
 export function EditorFrame({ item, savedName, saving, onSave, children }: EditorFrameProps): ReactNode {
   const say = useText(catalogEditorText);
-  const { save } = useText(commonText);
+  const { save } = useText(basicText);
   const { isDirty, errors } = useFormState();
   const deletion = useWrite('delete_item');
   const outcome = deletion.isSuccess

@@ -1,12 +1,12 @@
 import type { CatalogEntry, ItemRef } from '@butcher/core/contract/catalog-editing';
-import { catalogEditorText } from '@butcher/core/locales/catalog-editors';
+import { catalogEditorText } from '@butcher/core/locales/butcher/catalog-editors';
 import { VAT_RATES } from '@butcher/core/rules/vat';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { AllergenPicker } from '../../../catalog/AllergenPicker';
-import { VatPicker } from '../../../catalog/VatPicker';
+import { AllergenPicker } from '../../../common/catalog/AllergenPicker';
+import { VatPicker } from '../../../common/catalog/VatPicker';
+import { PhotoField } from '../../../common/photos/PhotoField';
 import { useText } from '../../../device/language';
-import { PhotoField } from '../../../photos/PhotoField';
 import { Notice } from '../../../ui/Notice';
 import { Toggle } from '../../../ui/Toggle';
 

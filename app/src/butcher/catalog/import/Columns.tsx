@@ -4,7 +4,7 @@ import {
   type ColumnRole,
   type PriceTable,
 } from '@butcher/core/contract/price-lists';
-import { priceListText } from '@butcher/core/locales/price-lists';
+import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import Table from 'lucide-react-native/icons/table';
 import { useState, type ReactNode } from 'react';
 import { useText } from '../../../device/language';

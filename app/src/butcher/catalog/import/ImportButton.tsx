@@ -1,4 +1,4 @@
-import { priceListText } from '@butcher/core/locales/price-lists';
+import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import { productsOf, type Preview } from '@butcher/core/rules/price-lists/preview';
 import type { ReactNode } from 'react';
 import type { Write } from '../../../api/hooks';

@@ -1,7 +1,7 @@
 import type { FileLine } from '@butcher/core/contract/price-lists';
-import { catalogText } from '@butcher/core/locales/catalog';
-import { describeRowProblem } from '@butcher/core/locales/price-list-problems';
-import { priceListText } from '@butcher/core/locales/price-lists';
+import { describeRowProblem } from '@butcher/core/locales/butcher/price-list-problems';
+import { priceListText } from '@butcher/core/locales/butcher/price-lists';
+import { catalogText } from '@butcher/core/locales/common/catalog';
 import { offerOfProduct } from '@butcher/core/rules/offers';
 import type { PreviewRow, RowProblem } from '@butcher/core/rules/price-lists/preview';
 import { MODES, type Mode } from '@butcher/core/rules/price-lists/words';

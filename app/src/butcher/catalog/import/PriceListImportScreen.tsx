@@ -1,5 +1,5 @@
-import { describeRefusal } from '@butcher/core/locales/price-list-problems';
-import { priceListText } from '@butcher/core/locales/price-lists';
+import { describeRefusal } from '@butcher/core/locales/butcher/price-list-problems';
+import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import { useMutation } from '@tanstack/react-query';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';

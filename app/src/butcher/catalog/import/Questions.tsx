@@ -1,4 +1,4 @@
-import { priceListText } from '@butcher/core/locales/price-lists';
+import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import type { OpenQuestion, PreviewRow } from '@butcher/core/rules/price-lists/preview';
 import { MODES, type Mode } from '@butcher/core/rules/price-lists/words';
 import { VAT_RATES } from '@butcher/core/rules/vat';

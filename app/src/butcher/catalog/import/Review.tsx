@@ -1,6 +1,6 @@
 import type { Product } from '@butcher/core/contract/catalog';
 import type { PriceTable } from '@butcher/core/contract/price-lists';
-import { priceListText } from '@butcher/core/locales/price-lists';
+import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import { previewOf, type Answers } from '@butcher/core/rules/price-lists/preview';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useWrite } from '../../../api/hooks';

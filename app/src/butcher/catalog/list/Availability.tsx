@@ -1,6 +1,6 @@
 import type { CatalogEntry } from '@butcher/core/contract/catalog-editing';
-import { catalogText } from '@butcher/core/locales/catalog';
-import { catalogListText } from '@butcher/core/locales/catalog-list';
+import { catalogListText } from '@butcher/core/locales/butcher/catalog-list';
+import { catalogText } from '@butcher/core/locales/common/catalog';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../../api/connection';
 import { useWrite } from '../../../api/hooks';

@@ -1,10 +1,10 @@
 import type { CatalogEntry, SoldOutLine } from '@butcher/core/contract/catalog-editing';
-import { catalogText } from '@butcher/core/locales/catalog';
-import { catalogListText } from '@butcher/core/locales/catalog-list';
+import { catalogListText } from '@butcher/core/locales/butcher/catalog-list';
+import { catalogText } from '@butcher/core/locales/common/catalog';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactNode } from 'react';
-import { drawingOf } from '../../../catalog/items';
+import { drawingOf } from '../../../common/catalog/items';
 import { useFormats, useText } from '../../../device/language';
 import { Icon } from '../../../ui/Icon';
 import { Row, Stack } from '../../../ui/layout';

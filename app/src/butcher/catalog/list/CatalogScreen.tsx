@@ -1,5 +1,5 @@
-import { catalogText } from '@butcher/core/locales/catalog';
-import { catalogListText } from '@butcher/core/locales/catalog-list';
+import { catalogListText } from '@butcher/core/locales/butcher/catalog-list';
+import { catalogText } from '@butcher/core/locales/common/catalog';
 import { SECTIONS } from '@butcher/core/rules/catalog';
 import { matcherFor } from '@butcher/core/rules/search';
 import { useNavigation } from '@react-navigation/native';

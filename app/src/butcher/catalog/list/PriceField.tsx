@@ -1,7 +1,7 @@
 import { Price, typedEuros } from '@butcher/core/contract/fields';
 import type { Offer } from '@butcher/core/contract/order-lines';
 import { problemsOf } from '@butcher/core/contract/problems';
-import { catalogListText } from '@butcher/core/locales/catalog-list';
+import { catalogListText } from '@butcher/core/locales/butcher/catalog-list';
 import { describeError } from '@butcher/core/locales/errors';
 import { describeProblem } from '@butcher/core/locales/problems';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';

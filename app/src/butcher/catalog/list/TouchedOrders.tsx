@@ -1,5 +1,5 @@
 import type { SoldOutLine } from '@butcher/core/contract/catalog-editing';
-import { catalogListText } from '@butcher/core/locales/catalog-list';
+import { catalogListText } from '@butcher/core/locales/butcher/catalog-list';
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';

@@ -1,0 +1,54 @@
+import { deletionText } from '@butcher/core/locales/common/account-deletion';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useWrite } from '../../api/hooks';
+import { forgetSession, useAccount } from '../../api/session';
+import { useText } from '../../device/language';
+import { goHome } from '../../navigation/navigator';
+import { ConfirmButton } from '../../ui/confirm';
+import { Card } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { Fact } from '../../ui/rows';
+import { Screen } from '../../ui/Screen';
+import { Failure } from '../../ui/states';
+import { Heading, Text } from '../../ui/Text';
+import { showToast } from '../../ui/toasts';
+import { DeletionRefusal } from './DeletionRefusal';
+
+/** Its button comes after the consequences and not in the footer, so that they are read first. */
+export function DeleteAccountScreen(): ReactNode {
+  const say = useText(deletionText);
+  const account = useAccount();
+  const { mutate, reset, error, isPending } = useWrite('delete_account', {
+    async onSuccess() {
+      await forgetSession();
+      goHome('Customer');
+      showToast(say.deleted);
+    },
+  });
+  if (!account) return null;
+  const ownedShopId = account.memberships.find(({ role }) => role === 'owner')?.shopId;
+
+  return (
+    <Screen title={say.title}>
+      <Text>{say.lead(account.email)}</Text>
+      {ownedShopId !== undefined && <Notice tone="warn" text={say.shopSuspended} />}
+      <Card gap="s">
+        <Heading>{say.goesTitle}</Heading>
+        {say.goes.map((text) => (
+          <Fact key={text} glyph={X} text={text} />
+        ))}
+      </Card>
+      <Card gap="s">
+        <Heading>{say.staysTitle}</Heading>
+        <Text variant="detail">{say.stays}</Text>
+      </Card>
+      {error?.temporary === false ? (
+        <DeletionRefusal refusal={error} ownedShopId={ownedShopId} onClose={reset} />
+      ) : (
+        <Failure error={error} />
+      )}
+      <ConfirmButton label={say.title} question={say.question} busy={isPending} onPress={() => mutate({})} />
+    </Screen>
+  );
+}

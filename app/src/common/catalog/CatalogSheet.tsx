@@ -1,0 +1,64 @@
+import { proposalText } from '@butcher/core/locales/butcher/proposal';
+import { storefrontText } from '@butcher/core/locales/customer/storefront';
+import { matcherFor } from '@butcher/core/rules/search';
+import { useState, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { useRead } from '../../api/hooks';
+import { useFormats, useText } from '../../device/language';
+import { Button } from '../../ui/Button';
+import { Row, Stack } from '../../ui/layout';
+import { SearchField } from '../../ui/SearchField';
+import { Sheet, SHEET_LIST } from '../../ui/Sheet';
+import { Loaded } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { useTextWidth } from '../../ui/text-width';
+import { itemsOf, type Item } from './items';
+import { Stepper } from './Stepper';
+
+interface CatalogSheetProps {
+  qrSlug: string;
+  quantityOf: (item: Item) => number;
+  onChange: (item: Item, quantity: number) => void;
+  onClose: () => void;
+}
+
+export function CatalogSheet({ qrSlug, quantityOf, onChange, onClose }: CatalogSheetProps): ReactNode {
+  const say = useText(proposalText);
+  const { search, nothingFound } = useText(storefrontText);
+  const format = useFormats();
+  const textWidth = useTextWidth();
+  const [query, setQuery] = useState('');
+  const matches = matcherFor(query);
+  return (
+    <Sheet
+      title={say.fromCatalog}
+      scrolls={false}
+      onClose={onClose}
+      footer={<Button label={say.done} onPress={onClose} />}
+    >
+      <Loaded reading={useRead('get_shop', { qrSlug })}>
+        {(catalog) => (
+          <FlatList
+            {...SHEET_LIST}
+            data={itemsOf(catalog).filter((item) => matches(item.label))}
+            ListHeaderComponent={<SearchField label={search} value={query} onChangeText={setQuery} />}
+            ListEmptyComponent={<Text color="muted">{nothingFound}</Text>}
+            renderItem={({ item }) => (
+              <Row wrap gap="s">
+                <Stack gap="none" basis={textWidth(110)}>
+                  <Text variant="strong">{item.label}</Text>
+                  <Text variant="detail">{format.unitPrice(item)}</Text>
+                </Stack>
+                <Stepper
+                  offer={item}
+                  quantity={quantityOf(item)}
+                  onChange={(quantity) => onChange(item, quantity)}
+                />
+              </Row>
+            )}
+          />
+        )}
+      </Loaded>
+    </Sheet>
+  );
+}

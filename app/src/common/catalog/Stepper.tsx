@@ -1,0 +1,91 @@
+import type { Offer } from '@butcher/core/contract/order-lines';
+import { catalogText } from '@butcher/core/locales/common/catalog';
+import { measureOf, stepOf } from '@butcher/core/rules/offers';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useFormats, useText } from '../../device/language';
+import { IconButton } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/layout';
+import { Tappable } from '../../ui/Tappable';
+import { Text } from '../../ui/Text';
+import { radius, space, themedStyles } from '../../ui/theme';
+import { QuantitySheet } from './QuantitySheet';
+
+const useStyles = themedStyles(({ colors }) => ({
+  frame: {
+    marginLeft: 'auto',
+    maxWidth: '100%',
+    borderRadius: radius.control,
+    borderWidth: 1.5,
+    borderColor: colors.accent,
+  },
+  filled: { backgroundColor: colors.tint },
+  quantity: { flexShrink: 1, minWidth: 72 },
+  underlined: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
+  more: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.m },
+}));
+
+interface StepperProps {
+  offer: Offer;
+  /** Zero when none is chosen. */
+  quantity: number;
+  onChange: (quantity: number) => void;
+}
+
+/** Counts pieces, grams or guests within the offer's range. Below the least, the line goes. */
+export function Stepper({ offer, quantity, onChange }: StepperProps): ReactNode {
+  const styles = useStyles();
+  const say = useText(catalogText);
+  const format = useFormats();
+  const { label, minQuantity, maxQuantity } = offer;
+  const [isChoosing, setChoosing] = useState(false);
+  const shown = format.quantity(measureOf(offer), quantity);
+  const isLeast = quantity <= minQuantity;
+  return (
+    <Row gap="none" style={[styles.frame, quantity > 0 && styles.filled]}>
+      {quantity > 0 && (
+        <>
+          <IconButton
+            label={isLeast ? say.remove(label) : say.less(label)}
+            glyph={isLeast ? Trash : Minus}
+            onPress={() => onChange(isLeast ? 0 : quantity - stepOf(offer))}
+          />
+          <Tappable
+            aria-label={`${label}, ${shown}`}
+            style={styles.quantity}
+            onPress={() => setChoosing(true)}
+          >
+            <Text variant="strong" centered aria-live="polite" style={styles.underlined}>
+              {shown}
+            </Text>
+          </Tappable>
+          {isChoosing && (
+            <QuantitySheet
+              offer={offer}
+              quantity={quantity}
+              onChange={onChange}
+              onClose={() => setChoosing(false)}
+            />
+          )}
+        </>
+      )}
+      {/* "Add" and "+" are one button, so that neither a thumb nor the keyboard's focus has to move. */}
+      <Tappable
+        aria-label={quantity > 0 ? say.more(label) : say.addNamed(label)}
+        disabled={quantity >= maxQuantity}
+        style={styles.more}
+        onPress={() => onChange(Math.max(minQuantity, quantity + stepOf(offer)))}
+      >
+        {quantity === 0 && (
+          <Text variant="strong" color="accent">
+            {say.add}
+          </Text>
+        )}
+        <Icon glyph={Plus} size={24} />
+      </Tappable>
+    </Row>
+  );
+}

@@ -1,0 +1,61 @@
+import type { Side } from '@butcher/core/contract/fields';
+import type { Order } from '@butcher/core/contract/orders';
+import { orderText } from '@butcher/core/locales/common/order';
+import { capitalize } from '@butcher/core/locales/formats';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useFormats, useText } from '../../device/language';
+import { Stack } from '../../ui/layout';
+import { Heading, Text } from '../../ui/Text';
+import { radius, space, themedStyles } from '../../ui/theme';
+
+const useStyles = themedStyles(({ colors }) => ({
+  event: { paddingLeft: space.xl, paddingBottom: space.m },
+  thread: { position: 'absolute', left: 5, top: 12, bottom: -12, width: 2, backgroundColor: colors.line },
+  dot: {
+    position: 'absolute',
+    left: 0,
+    top: 5,
+    width: 12,
+    height: 12,
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+  },
+}));
+
+export function Timeline({
+  order: { events, today },
+  side: reader,
+}: {
+  order: Order;
+  side: Side;
+}): ReactNode {
+  const styles = useStyles();
+  const say = useText(orderText);
+  const format = useFormats();
+  const authorOf = (side: Side): string =>
+    side === 'customer' && reader === side ? say.byYou : say.by[side];
+  return (
+    <Stack>
+      <Heading>{say.timeline}</Heading>
+      <View role="list">
+        {events.map(({ type, at, side, note, cause, amountCents }, index) => (
+          <View key={index} role="listitem" style={styles.event}>
+            {index < events.length - 1 && <View style={styles.thread} />}
+            <View style={styles.dot} />
+            <Text variant="label">
+              {say.events[type]}
+              {amountCents !== null && ` · ${format.euros(amountCents)}`}
+            </Text>
+            <Text variant="detail">
+              {capitalize(format.moment(at, today))}
+              {side && `, ${authorOf(side)}`}
+            </Text>
+            {cause && <Text>{say.causes[cause]}</Text>}
+            {note !== null && <Text>{say.quoted(note)}</Text>}
+          </View>
+        ))}
+      </View>
+    </Stack>
+  );
+}

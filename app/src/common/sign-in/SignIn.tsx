@@ -1,0 +1,49 @@
+import type { SignedIn } from '@butcher/core/contract/sign-in';
+import { signInText } from '@butcher/core/locales/common/sign-in';
+import { useState, type ReactNode } from 'react';
+import { beginSession } from '../../api/session';
+import { useText } from '../../device/language';
+import { goHome, homeOf } from '../../navigation/navigator';
+import { Screen } from '../../ui/Screen';
+import { awaitCode, stopAwaitingCode, useAwaitedCode } from './awaited-code';
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+import { Reason } from './Reason';
+
+interface SignInProps {
+  /** Opened by itself, and not in the place of a screen that needs an account. */
+  leadsHome?: boolean;
+  children?: ReactNode;
+}
+
+export function SignIn({ leadsHome = false, children }: SignInProps): ReactNode {
+  const { email, sentAt } = useAwaitedCode();
+  const [typedBefore, setTypedBefore] = useState('');
+
+  async function onSignedIn(session: SignedIn): Promise<void> {
+    await beginSession(session);
+    stopAwaitingCode();
+    if (leadsHome) goHome(homeOf(session.account));
+  }
+
+  function changeEmail(): void {
+    setTypedBefore(email);
+    stopAwaitingCode();
+  }
+
+  return (
+    <Screen title={useText(signInText).title}>
+      {sentAt !== null ? (
+        <CodeStep email={email} onChangeEmail={changeEmail} onSignedIn={onSignedIn} />
+      ) : (
+        <>
+          <Reason />
+          <EmailStep typedBefore={typedBefore} onSent={awaitCode} onSignedIn={onSignedIn} />
+          {children}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export const SignInScreen = (): ReactNode => <SignIn leadsHome />;

@@ -1,0 +1,56 @@
+import type { Order, OrderSummary } from '@butcher/core/contract/orders';
+import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
+import { itemIdOf, measureOf, quantityOf } from '@butcher/core/rules/offers';
+import { isOpen } from '@butcher/core/rules/order-states';
+import { useNavigation } from '@react-navigation/native';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactNode } from 'react';
+import { useWrite } from '../../api/hooks';
+import { useText } from '../../device/language';
+import { Button, type ButtonProps } from '../../ui/Button';
+import { ConfirmButton } from '../../ui/confirm';
+import { Failure } from '../../ui/states';
+import { startBasket, useBasket } from '../basket/basket';
+
+export const canOrderAgain = ({ state, kind }: OrderSummary): boolean => !isOpen(state) && kind !== 'custom';
+
+/** The basket then does the rest: it prices the lines afresh and says what is gone or dearer. */
+function refillBasket({ shop, lines }: Order): void {
+  const byItem = [...new Map(lines.map((line) => [itemIdOf(line) ?? line.id, line]))];
+  startBasket(shop, {
+    lines: byItem.map(([itemId, line]) => ({
+      itemId,
+      label: line.label,
+      measure: measureOf(line),
+      quantity: quantityOf(line),
+      note: line.note,
+    })),
+    repriced: byItem.map(([itemId, line]) => ({ itemId, formerCents: line.priceCents })),
+  });
+}
+
+export function OrderAgain({ orderId, look }: { orderId: string } & Pick<ButtonProps, 'look'>): ReactNode {
+  const say = useText(myOrdersText);
+  const navigation = useNavigation();
+  const hasBasket = useBasket(({ lines }) => lines.length > 0);
+  const refill = useWrite('get_order', {
+    onSuccess(order) {
+      refillBasket(order);
+      navigation.navigate('Basket');
+    },
+  });
+  const button = {
+    label: say.orderAgain,
+    look,
+    glyph: RotateCcw,
+    writes: true,
+    busy: refill.isPending,
+    onPress: () => refill.mutate({ orderId }),
+  } satisfies ButtonProps;
+  return (
+    <>
+      <Failure error={refill.error} />
+      {hasBasket ? <ConfirmButton {...button} question={say.replaceBasket} /> : <Button {...button} />}
+    </>
+  );
+}

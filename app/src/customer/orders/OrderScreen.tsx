@@ -1,0 +1,103 @@
+import type { Moment } from '@butcher/core/contract/fields';
+import type { Order, OrderAction } from '@butcher/core/contract/orders';
+import { orderText } from '@butcher/core/locales/common/order';
+import { checkoutText } from '@butcher/core/locales/customer/checkout';
+import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
+import { isOpen } from '@butcher/core/rules/order-states';
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { useOrder } from '../../api/orders';
+import { NotificationTip } from '../../common/notifications/NotificationTip';
+import { OrderLines } from '../../common/order/OrderLines';
+import { OrderLinks } from '../../common/order/OrderLinks';
+import { RequestCard } from '../../common/order/RequestCard';
+import { CallButton, SoldBy } from '../../common/order/Seller';
+import { Timeline } from '../../common/order/Timeline';
+import { useText } from '../../device/language';
+import type { ScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
+import { Rule, Stack } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { PendingScreen, Screen } from '../../ui/Screen';
+import { shownData } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { HoldSummary } from '../checkout/HoldSummary';
+import { SlotPicker } from '../checkout/SlotPicker';
+import { AnswerProposal, AnswerSupplement, PayProposal, Refusal } from './OrderActions';
+import { canOrderAgain, OrderAgain } from './OrderAgain';
+import { PickupTicket } from './PickupTicket';
+import { Standing } from './Standing';
+
+function OrderDetail({ order }: { order: Order }): ReactNode {
+  const say = useText(myOrdersText);
+  const { title } = useText(orderText);
+  const { terms } = useText(checkoutText);
+  const navigation = useNavigation();
+  const [newSlot, setNewSlot] = useState<Moment | null>(null);
+  const can = (action: OrderAction): boolean => order.actions.includes(action);
+  const isEstimated = isOpen(order.state) && order.finalCents === null;
+
+  const mainAction =
+    (can('accept_proposal') && <AnswerProposal order={order} />) ||
+    (can('pay_order') && <PayProposal order={order} newSlot={newSlot} />) ||
+    (can('approve_supplement') && <AnswerSupplement order={order} />) ||
+    (canOrderAgain(order) && <OrderAgain orderId={order.id} />);
+
+  const lines = (
+    <OrderLines
+      order={order}
+      totals={isEstimated ? <HoldSummary estimateCents={order.estimateCents} /> : undefined}
+    />
+  );
+  // The amounts come first when they are to be agreed to, or when there will be no pickup.
+  const leadsWithLines =
+    can('accept_proposal') ||
+    can('approve_supplement') ||
+    (can('pay_order') && !order.needsNewSlot) ||
+    ['cancelled', 'declined'].includes(order.state);
+
+  return (
+    <Screen title={title(order.number)} footer={mainAction}>
+      <Standing order={order} />
+      <Refusal order={order} action="refuse_supplement" />
+      {leadsWithLines && lines}
+      <Refusal order={order} action="decline_proposal" />
+      <PickupTicket order={order} slot={newSlot ?? order.slotStart} />
+      {can('pay_order') && order.needsNewSlot && (
+        <>
+          <Notice tone="warn" text={say.newSlotNeeded} />
+          <SlotPicker shopId={order.shop.id} orderId={order.id} value={newSlot} onChange={setNewSlot} />
+        </>
+      )}
+      <OrderLinks order={order} side="customer" />
+      {!leadsWithLines && lines}
+      {can('pay_order') && <Text variant="detail">{terms}</Text>}
+      <RequestCard order={order} />
+      {isOpen(order.state) && <NotificationTip />}
+      {can('edit_order') && (
+        <Button
+          label={say.edit}
+          look="outline"
+          glyph={Pencil}
+          writes
+          onPress={() => navigation.navigate('EditOrder', { orderId: order.id })}
+        />
+      )}
+      <Refusal order={order} action="cancel_order" />
+      <Timeline order={order} side="customer" />
+      <Rule />
+      <Stack gap="none">
+        <CallButton phone={order.shop.phone} />
+        <SoldBy seller={order.shop} />
+      </Stack>
+    </Screen>
+  );
+}
+
+export function OrderScreen({ orderId }: ScreenProps<'Order'>): ReactNode {
+  const { untitled } = useText(orderText);
+  const reading = useOrder(orderId, 'customer');
+  const order = shownData(reading);
+  return order ? <OrderDetail order={order} /> : <PendingScreen title={untitled} reading={reading} />;
+}

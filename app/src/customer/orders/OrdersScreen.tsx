@@ -1,0 +1,101 @@
+import type { OutputOf } from '@butcher/core/contract/operations';
+import type { OrderSummary } from '@butcher/core/contract/orders';
+import { basicText } from '@butcher/core/locales/common/basics';
+import { orderText } from '@butcher/core/locales/common/order';
+import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
+import { capitalize } from '@butcher/core/locales/formats';
+import { isOpen } from '@butcher/core/rules/order-states';
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useReadPages } from '../../api/hooks';
+import { NotificationsButton } from '../../common/notifications/NotificationsButton';
+import { UnreadBadge } from '../../common/order/OrderLinks';
+import { contentsOf, statusOf } from '../../common/order/status';
+import { useFormats, useText } from '../../device/language';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { Card, Row, Stack } from '../../ui/layout';
+import { Badge } from '../../ui/Notice';
+import { PagedList } from '../../ui/PagedList';
+import { Screen } from '../../ui/Screen';
+import { Empty } from '../../ui/states';
+import { Tappable } from '../../ui/Tappable';
+import { Heading, Text } from '../../ui/Text';
+import { canOrderAgain, OrderAgain } from './OrderAgain';
+import { CUSTOMER_TONES } from './tones';
+
+function OrderCard({ order, today }: { order: OrderSummary; today: string }): ReactNode {
+  const { statuses } = useText(myOrdersText);
+  const say = useText(orderText);
+  const format = useFormats();
+  const navigation = useNavigation();
+  const status = statusOf(order);
+  return (
+    <Card>
+      <Tappable onPress={() => navigation.navigate('Order', { orderId: order.id })}>
+        <Stack gap="s">
+          <Row wrap spread gap="s">
+            <Badge tone={CUSTOMER_TONES[status]} text={statuses[status].name} />
+            <Text variant="detail">{say.number(order.number)}</Text>
+          </Row>
+          <Row spread>
+            <Text variant="heading" numberOfLines={3}>
+              {order.shop.name}
+            </Text>
+            <Icon glyph={ChevronRight} color="muted" />
+          </Row>
+          <Text variant="detail" numberOfLines={2}>
+            {contentsOf(order, format) || say.customRequest}
+          </Text>
+          <Row wrap spread gap="s">
+            <Text variant="strong">{capitalize(format.moment(order.slotStart, today))}</Text>
+            {order.lines.length > 0 && (
+              <Text variant="strong">{format.euros(order.finalCents ?? order.estimateCents)}</Text>
+            )}
+          </Row>
+          <UnreadBadge count={order.unreadMessages} />
+        </Stack>
+      </Tappable>
+      {canOrderAgain(order) && <OrderAgain orderId={order.id} look="outline" />}
+    </Card>
+  );
+}
+
+export function OrdersScreen(): ReactNode {
+  const say = useText(myOrdersText);
+  const { seeShops } = useText(basicText);
+  const navigation = useNavigation();
+  const reading = useReadPages(
+    'list_orders',
+    {},
+    ({ nextBefore }) => (nextBefore ? { before: nextBefore } : null),
+    { live: true, kept: true },
+  );
+
+  function rowsOf(pages: OutputOf<'list_orders'>[]): ReactElement[] {
+    return [say.current, say.past].flatMap((title) => {
+      const cards = pages.flatMap(({ orders, today }) =>
+        orders
+          .filter(({ state }) => isOpen(state) === (title === say.current))
+          .map((order) => <OrderCard key={order.id} order={order} today={today} />),
+      );
+      return cards.length > 0 ? [<Heading key={title}>{title}</Heading>, ...cards] : [];
+    });
+  }
+
+  return (
+    <Screen title={say.title} actions={<NotificationsButton />} scrolls={false}>
+      <PagedList
+        reading={reading}
+        rowsOf={rowsOf}
+        empty={
+          <Empty glyph={ClipboardList} title={say.empty} text={say.emptyHelp}>
+            <Button label={seeShops} onPress={() => navigation.navigate('Customer', { screen: 'Shops' })} />
+          </Empty>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { ApiError } from '@butcher/core/contract/errors';
+import { useState, type ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { WebView } from 'react-native-webview';
+import { Pending } from './states';
+
+export interface WebFrameProps {
+  url: string;
+  title: string;
+  /** Called only for messages from the origin of `url`. */
+  onMessage: (text: string) => void;
+}
+
+const PAGE_OR_FRAME = /^(https?|about|blob|data):/i;
+
+/**
+ * The WebView's own rule stops a bank's inline frames, and opens only the apps that the build has named.
+ * A challenge may lead to any bank's app.
+ */
+function loadOrHandOver({ url }: { url: string }): boolean {
+  if (PAGE_OR_FRAME.test(url)) return true;
+  // Without that app, the bank's page stays and offers its other ways.
+  Linking.openURL(url).catch(() => undefined);
+  return false;
+}
+
+/** Android names the sender by its origin, which is "null" for a sandboxed frame. */
+const isSameOrigin = (sender: string, url: string): boolean =>
+  URL.canParse(sender) && new URL(sender).origin === new URL(url).origin;
+
+export function WebFrame({ url, title, onMessage }: WebFrameProps): ReactNode {
+  const [error, setError] = useState<ApiError | null>(null);
+  const [life, setLife] = useState(0);
+  // The system may end the page's process while the person is in the bank's app.
+  const revive = (): void => setLife(life + 1);
+
+  if (error)
+    return <Pending reading={{ data: undefined, error, isFetching: false, refetch: () => setError(null) }} />;
+  return (
+    <WebView
+      key={life}
+      source={{ uri: url }}
+      aria-label={title}
+      startInLoadingState
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={loadOrHandOver}
+      onError={() => setError(new ApiError('unreachable'))}
+      onContentProcessDidTerminate={revive}
+      onRenderProcessGone={revive}
+      onMessage={({ nativeEvent }) => {
+        if (isSameOrigin(nativeEvent.url, url)) onMessage(nativeEvent.data);
+      }}
+    />
+  );
+}

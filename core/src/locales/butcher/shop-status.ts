@@ -1,0 +1,31 @@
+import { defineText } from '../text.ts';
+
+export const shopStatusText = defineText({
+  fr: {
+    reasons: {
+      suspended:
+        'Votre boutique est suspendue : les clients ne la voient plus. Vous pouvez terminer les commandes déjà payées.',
+      pending: 'Votre boutique est en attente de validation : les clients ne la voient pas encore.',
+      paymentAccount:
+        'Les clients pourront commander dès que nous aurons enregistré votre compte d’encaissement.',
+      paused: 'Les nouvelles commandes sont en pause.',
+      noSlots: 'Les clients ne peuvent pas commander : aucun créneau de retrait n’est proposé.',
+    },
+    setUp: 'Préparer ma boutique',
+    resume: 'Reprendre les commandes',
+    contact: 'Nous écrire',
+  },
+  en: {
+    reasons: {
+      suspended:
+        'Your shop is suspended: customers no longer see it. You can finish the orders already paid.',
+      pending: 'Your shop is pending approval: customers do not see it yet.',
+      paymentAccount: 'Customers can order as soon as we have recorded your payment account.',
+      paused: 'New orders are paused.',
+      noSlots: 'Customers cannot order: no pickup slot is offered.',
+    },
+    setUp: 'Set up my shop',
+    resume: 'Resume orders',
+    contact: 'Write to us',
+  },
+});

@@ -1,0 +1,77 @@
+import { defineText, type Translated } from '../text.ts';
+
+/** Each in its own words, so that it is found from the other. */
+export const LANGUAGE_NAMES: Translated<string> = { fr: 'Français', en: 'English' };
+
+export const accountText = defineText({
+  fr: {
+    title: 'Compte',
+    details: 'Mes coordonnées',
+    editDetails: 'Modifier mes coordonnées',
+    phone: 'Téléphone (facultatif)',
+    phoneHint: 'Pour que la boucherie puisse vous joindre au sujet d’une commande.',
+    language: 'Langue',
+    toCounter: 'Passer au comptoir',
+    toCustomerSide: 'Passer côté client',
+    passkeys: 'Clés d’accès',
+    passkeysLead:
+      'Connectez-vous sans attendre d’e-mail, avec votre empreinte, votre visage ou le code de l’appareil.',
+    passkeyMade: (date: string, time: string) => `Créée le ${date} à ${time}`,
+    passkeyUsed: (date: string) => `Dernière utilisation le ${date}`,
+    passkeyUnused: 'Jamais utilisée',
+    addPasskey: 'Ajouter une clé d’accès',
+    passkeyAdded: 'Clé d’accès ajoutée',
+    noPasskeysHere: 'Cet appareil ne permet pas d’en créer.',
+    remove: 'Retirer',
+    removePasskey: {
+      title: 'Retirer cette clé d’accès\u00a0?',
+      text: 'Elle ne permettra plus de vous connecter. Le code par e-mail reste possible.',
+      confirm: 'Retirer la clé d’accès',
+    },
+    terms: 'Conditions d’utilisation',
+    privacy: 'Données personnelles',
+    contact: 'Nous écrire',
+    credits: 'Crédits',
+    credited: {
+      drawings: 'Dessins des produits',
+      positions: 'Position des communes',
+      towns: 'Communes et codes postaux',
+    },
+    cannotOpen: (address: string) => `Aucune application de cet appareil n’ouvre ${address}`,
+    signOut: 'Me déconnecter',
+    deleteAccount: 'Supprimer mon compte',
+  },
+  en: {
+    title: 'Account',
+    details: 'My details',
+    editDetails: 'Edit my details',
+    phone: 'Phone (optional)',
+    phoneHint: 'So that the shop can reach you about an order.',
+    language: 'Language',
+    toCounter: 'Go to the counter',
+    toCustomerSide: 'Go to the customer’s side',
+    passkeys: 'Passkeys',
+    passkeysLead:
+      'Sign in without waiting for an e-mail, with your fingerprint, your face or the device’s code.',
+    passkeyMade: (date, time) => `Made on ${date} at ${time}`,
+    passkeyUsed: (date) => `Last used on ${date}`,
+    passkeyUnused: 'Never used',
+    addPasskey: 'Add a passkey',
+    passkeyAdded: 'Passkey added',
+    noPasskeysHere: 'This device cannot make one.',
+    remove: 'Remove',
+    removePasskey: {
+      title: 'Remove this passkey?',
+      text: 'It will no longer sign you in. You can still use a code by e-mail.',
+      confirm: 'Remove the passkey',
+    },
+    terms: 'Terms of use',
+    privacy: 'Privacy',
+    contact: 'Write to us',
+    credits: 'Credits',
+    credited: { drawings: 'Product drawings', positions: 'Positions of towns', towns: 'Towns and postcodes' },
+    cannotOpen: (address) => `No app on this device opens ${address}`,
+    signOut: 'Sign out',
+    deleteAccount: 'Delete my account',
+  },
+});

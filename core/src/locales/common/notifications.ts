@@ -1,0 +1,75 @@
+import type { Notification, NotificationEvent } from '../../contract/notifications.ts';
+import { defineText, type Language } from '../text.ts';
+
+// Short enough for one line of a toast on a small phone.
+const words = defineText<{ number: (number: number) => string; events: Record<NotificationEvent, string> }>({
+  fr: {
+    number: (number) => `N°\u00a0${number}`,
+    events: {
+      order_confirmed: 'Commande confirmée',
+      proposal_sent: 'Proposition reçue',
+      request_rejected: 'Demande déclinée',
+      line_unavailable: 'Article indisponible',
+      supplement_needed: 'Complément à valider',
+      payment_captured: 'Carte débitée',
+      order_ready: 'Commande prête',
+      pickup_reminder: 'Votre retrait approche',
+      order_uncollected: 'Commande non retirée',
+      refund_failed: 'Remboursement rejeté par la banque',
+      refund_issued: 'Remboursement émis',
+      receipt_issued: 'Reçu disponible',
+      new_order: 'Nouvelle commande',
+      new_request: 'Nouvelle demande',
+      order_unseen: 'Commande à ouvrir',
+      order_edited: 'Commande modifiée',
+      proposal_declined: 'Proposition refusée',
+      supplement_approved: 'Complément accepté',
+      supplement_refused: 'Complément refusé',
+      hold_lapsing: 'À encaisser d’urgence',
+      order_cancelled: 'Commande annulée',
+      new_message: 'Nouveau message',
+    },
+  },
+  en: {
+    number: (number) => `No. ${number}`,
+    events: {
+      order_confirmed: 'Order confirmed',
+      proposal_sent: 'Proposal received',
+      request_rejected: 'Request declined',
+      line_unavailable: 'Item unavailable',
+      supplement_needed: 'Supplement to approve',
+      payment_captured: 'Card charged',
+      order_ready: 'Order ready',
+      pickup_reminder: 'Pickup coming up',
+      order_uncollected: 'Order not collected',
+      refund_failed: 'Refund rejected by the bank',
+      refund_issued: 'Refund on its way',
+      receipt_issued: 'Receipt available',
+      new_order: 'New order',
+      new_request: 'New request',
+      order_unseen: 'Order still unopened',
+      order_edited: 'Order changed',
+      proposal_declined: 'Proposal declined',
+      supplement_approved: 'Supplement approved',
+      supplement_refused: 'Supplement refused',
+      hold_lapsing: 'Card hold ends soon',
+      order_cancelled: 'Order cancelled',
+      new_message: 'New message',
+    },
+  },
+});
+
+type Described = Pick<Notification, 'event' | 'side' | 'orderNumber' | 'shopName' | 'customerName'>;
+
+/** The same two lines in a push, in the app and in a mail's subject: what happened, and to which order. */
+export function describeNotification(
+  { event, side, orderNumber, shopName, customerName }: Described,
+  language: Language,
+): { title: string; body: string } {
+  const say = words[language];
+  const otherParty = side === 'customer' ? shopName : customerName;
+  return {
+    title: say.events[event],
+    body: [say.number(orderNumber), otherParty].filter(Boolean).join(' · '),
+  };
+}

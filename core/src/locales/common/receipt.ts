@@ -1,0 +1,90 @@
+import type { Receipt } from '../../contract/receipts.ts';
+import { identityOf } from '../../rules/seller.ts';
+import { vatIncluded, type VatShare } from '../../rules/vat.ts';
+import { formats } from '../formats.ts';
+import { defineText, type Language } from '../text.ts';
+import { orderText } from './order.ts';
+
+export const receiptText = defineText({
+  fr: {
+    untitled: 'Reçu',
+    print: 'Imprimer',
+    notPrinted: 'L’impression n’a pas pu démarrer. Réessayez.',
+    issued: (date: string, time: string) => `Le ${date} à ${time}`,
+    corrects: (number: number) => `Remboursement sur le reçu n°\u00a0${number}`,
+    totals: { receipt: 'Payé par carte, TTC', credit_note: 'Remboursé sur la carte, TTC' },
+    vatTitle: 'Dont TVA',
+    vatAt: (rate: string) => `TVA\u00a0${rate}`,
+    vatBase: (before: string, total: string) => `${before}\u00a0HT, soit ${total}\u00a0TTC`,
+  },
+  en: {
+    untitled: 'Receipt',
+    print: 'Print',
+    notPrinted: 'Printing could not start. Try again.',
+    issued: (date, time) => `${date} at ${time}`,
+    corrects: (number) => `Refund on receipt no.\u00a0${number}`,
+    totals: { receipt: 'Paid by card, with VAT', credit_note: 'Refunded to the card, with VAT' },
+    vatTitle: 'VAT included',
+    vatAt: (rate) => `VAT\u00a0${rate}`,
+    vatBase: (before, total) => `${before} before VAT, ${total} with VAT`,
+  },
+});
+
+export interface ReceiptRow {
+  label: string;
+  detail?: string;
+  amount: string;
+}
+
+/** Every word and figure of a receipt. The screen, the paper and the mail only lay it out. */
+export interface WordedReceipt {
+  title: string;
+  shopName: string;
+  seller: string[];
+  references: string[];
+  goods: ReceiptRow[];
+  total: ReceiptRow;
+  vatTitle: string;
+  vat: ReceiptRow[];
+}
+
+export function describeReceipt(receipt: Receipt, language: Language): WordedReceipt {
+  const { kind, seller, issuedAt, waivedCents } = receipt;
+  const [say, order, format] = [receiptText[language], orderText[language], formats[language]];
+
+  function describeLine(line: Receipt['lines'][number]): ReceiptRow {
+    const quantity =
+      line.finalGrams === null
+        ? format.quantity(line.pricingMode === 'guest' ? 'guests' : 'pieces', line.qty)
+        : format.weight(line.finalGrams);
+    return {
+      label: line.label,
+      detail: `${quantity} × ${format.unitPrice(line)} · ${say.vatAt(format.vatRate(line.vatRate))}`,
+      amount: format.euros(line.finalCents ?? 0),
+    };
+  }
+
+  const describeShare = (share: VatShare): ReceiptRow => ({
+    label: say.vatAt(format.vatRate(share.rate)),
+    detail: say.vatBase(format.euros(share.cents - vatIncluded(share)), format.euros(share.cents)),
+    amount: format.euros(vatIncluded(share)),
+  });
+
+  return {
+    title: order.receipts[kind](receipt.number),
+    shopName: seller.name,
+    seller: identityOf(seller),
+    references: [
+      order.title(receipt.orderNumber),
+      say.issued(format.date(issuedAt.date), format.time(issuedAt.time)),
+      ...receipt.corrects.map(say.corrects),
+    ],
+    goods: [
+      ...receipt.lines.map(describeLine),
+      ...(waivedCents > 0 ? [{ label: order.waived, amount: format.euros(-waivedCents) }] : []),
+    ],
+    total: { label: say.totals[kind], amount: format.euros(receipt.totalCents) },
+    vatTitle: say.vatTitle,
+    vat: receipt.vat.map(describeShare),
+  };
+}

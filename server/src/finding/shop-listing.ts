@@ -1,0 +1,81 @@
+import type { Position, ShopListing, shopOperations } from '@butcher/core/contract/shops';
+import { sql, type InferResult, type RawBuilder } from 'kysely';
+import type { Handlers } from '../platform/http/handlers.ts';
+import { parisDate } from '../platform/time/paris.ts';
+import { hoursOn, IS_APPROVED, STOREFRONT_COLUMNS, takesOrders } from '../shops/storefront.ts';
+import { bookableSlots, bookingDates, isFull } from '../slots/calendar.ts';
+import { placesTakenAhead, SCHEDULE_COLUMNS } from '../slots/schedule.ts';
+
+const PAGE_SIZE = 20;
+const USUAL_SHOPS = 3;
+const ORDERS_THAT_MAKE_A_HABIT = 20;
+const EARTH_DIAMETER_METERS = 12_742_018;
+
+/** The straight line through the unit sphere, which the index on `position` sorts by. */
+const chordTo = ({ lat, lng }: Position): RawBuilder<number> =>
+  sql`position <-> cube(array[cosd(${lat}) * cosd(${lng}), cosd(${lat}) * sind(${lng}), sind(${lat})])`;
+
+const metersTo = (position: Position | undefined): RawBuilder<number | null> =>
+  position
+    ? sql`(${sql.lit(EARTH_DIAMETER_METERS)} * asin(least(1, (${chordTo(position)}) / 2)))::integer`
+    : sql`null::integer`;
+
+export const shopHandlers: Handlers<typeof shopOperations> = {
+  list_shops: ({ near, page }, { db, caller, clock, gateway }) =>
+    db.asUser(caller, async (tx) => {
+      const now = clock.now();
+      const today = parisDate(now);
+      const dates = bookingDates(now);
+      const order = near ? chordTo(near) : sql`name collate french, id`;
+
+      const listings = tx
+        .selectFrom('shops')
+        .select([...STOREFRONT_COLUMNS, ...SCHEDULE_COLUMNS, 'paused', 'paymentAccount'])
+        .select([placesTakenAhead(now).as('taken'), metersTo(near).as('distanceMeters')])
+        .where(IS_APPROVED);
+
+      function listingOf(row: InferResult<typeof listings>[number]): ShopListing {
+        const { hours, templates, closedDates, taken, paused, paymentAccount, ...shop } = row;
+        const isTakingOrders = takesOrders({ paused, paymentAccount }, gateway);
+        const slots = bookableSlots({ hours, templates, closedDates }, now, isTakingOrders ? dates : []);
+        return {
+          ...shop,
+          todayHours: hoursOn(today, hours, closedDates.includes(today)),
+          takesOrders: isTakingOrders,
+          nextSlot: slots.find((slot) => !isFull(slot, taken))?.moment ?? null,
+        };
+      }
+
+      // Ids first, so that the shops on the pages before are skipped without reading their schedules.
+      const pageIds = tx
+        .selectFrom('shops')
+        .select('id')
+        .where(IS_APPROVED)
+        .orderBy(order)
+        .offset(page * PAGE_SIZE)
+        .limit(PAGE_SIZE + 1);
+      const latestShopIds = sql`array(
+        select shop_id from orders where customer_id = app.user_id()
+        order by created_at desc limit ${sql.lit(ORDERS_THAT_MAKE_A_HABIT)}
+      )`;
+      const [shops, usualShops] = await Promise.all([
+        listings
+          .where(sql<boolean>`id = any (array${pageIds})`)
+          .orderBy(order)
+          .execute(),
+        caller && page === 0
+          ? listings
+              .where(sql<boolean>`id = any (${latestShopIds})`)
+              .orderBy(sql`array_position(${latestShopIds}, id)`)
+              .limit(USUAL_SHOPS)
+              .execute()
+          : [],
+      ]);
+      return {
+        today,
+        usualShops: usualShops.map(listingOf),
+        shops: shops.slice(0, PAGE_SIZE).map(listingOf),
+        nextPage: shops.length > PAGE_SIZE ? page + 1 : null,
+      };
+    }),
+};

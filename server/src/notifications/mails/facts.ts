@@ -1,0 +1,59 @@
+import type { OrderEvent } from '@butcher/core/contract/orders';
+import { sql, type InferResult } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { idAmong } from '../../platform/db/fragments.ts';
+import { precompile } from '../../platform/db/statements.ts';
+import { SELLER_COLUMNS } from '../../shops/storefront.ts';
+import { newsQuery, UNREAD_MESSAGES } from '../outgoing.ts';
+
+const MESSAGES_QUOTED = 10;
+
+const letters = newsQuery
+  .innerJoin('private.pendingMails as pending', 'pending.notificationId', 'notifications.id')
+  .innerJoin('identities', 'identities.profileId', 'pending.profileId')
+  .innerJoin('profiles as reader', 'reader.id', 'pending.profileId')
+  .select([
+    'pending.id as pendingId',
+    'identities.email',
+    'reader.language',
+    'reader.displayName as readerName',
+  ])
+  .select(['receiptId', 'stateSince', 'estimateCents', 'authorizedCents', 'finalCents', 'supplementCents'])
+  .select((eb) => [
+    jsonObjectFrom(eb.selectFrom('shops').select(SELLER_COLUMNS).whereRef('shops.id', '=', 'orders.shopId'))
+      .$notNull()
+      .as('seller'),
+    jsonArrayFrom(
+      eb
+        .selectFrom('orderLines')
+        .select(['label', 'pricingMode', 'priceCents', 'pieceGrams', 'qty', 'grams', 'note', 'unavailable'])
+        .select(['allergens', 'contents', 'orderLines.estimateCents'])
+        .whereRef('orderLines.orderId', '=', 'orders.id')
+        .orderBy('orderLines.position'),
+    ).as('lines'),
+    // No row rule applies in a job, so this is what keeps the code from the shop.
+    eb
+      .selectFrom('pickupCodes')
+      .select('code')
+      .whereRef('pickupCodes.orderId', '=', 'orders.id')
+      .whereRef('pickupCodes.customerId', '=', 'reader.id')
+      .as('pickupCode'),
+    sql<Pick<OrderEvent, 'note' | 'cause'> | null>`(
+      select json_build_object('note', note, 'cause', cause) from order_events
+      where order_id = orders.id and type in ('proposed', 'declined', 'cancelled') order by id desc limit 1
+    )`.as('lastWord'),
+    sql<string[]>`array(
+      select body from ${UNREAD_MESSAGES} order by messages.created_at desc limit ${sql.lit(MESSAGES_QUOTED)}
+    )`.as('latestMessages'),
+  ]);
+
+/** All that a mail to one person can draw on. */
+export type Letter = InferResult<typeof letters>[number];
+
+/** Leaves out a person who has since deleted their account or left the shop. */
+export const selectLetters = precompile((_, { ids }: { ids: number[] }) =>
+  letters
+    .where(idAmong(ids, 'pending.id'))
+    .where(sql<boolean>`(side = 'customer' or reader.id = any (private.members_of(orders.shop_id)))`)
+    .orderBy('pending.id'),
+);

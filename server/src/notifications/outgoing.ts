@@ -1,0 +1,25 @@
+import { sql, type InferResult } from 'kysely';
+import { CUSTOMER_NAME } from '../platform/db/fragments.ts';
+import { queryBuilder } from '../platform/db/transaction.ts';
+
+/** What the other side has written and this one has not read, for a `new_message`. */
+export const UNREAD_MESSAGES = sql`messages
+  where notifications.event = 'new_message' and messages.order_id = orders.id
+    and messages.side <> notifications.side and messages.read_at is null`;
+
+/** A notification with its order as that stands now. */
+export const newsQuery = queryBuilder
+  .selectFrom('notifications')
+  .innerJoin('orders', 'orders.id', 'notifications.orderId')
+  .innerJoin('shops', 'shops.id', 'orders.shopId')
+  .select(['notifications.id', 'notifications.createdAt', 'event', 'side', 'orderId'])
+  .select(['number as orderNumber', 'shops.name as shopName'])
+  .select(['state', 'slotStart', 'supplementStatus', 'holdExpiresAt', 'unseenSince'])
+  .select([
+    CUSTOMER_NAME,
+    sql<Date | null>`(select max(messages.created_at) from ${UNREAD_MESSAGES})`.as('lastUnreadAt'),
+    sql<boolean>`event = 'line_unavailable'
+      and (select bool_or(unavailable) from order_lines where order_id = orders.id)`.as('hasUnavailableLine'),
+  ]);
+
+export type News = InferResult<typeof newsQuery>[number];

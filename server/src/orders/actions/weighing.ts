@@ -1,0 +1,72 @@
+import type { Weighing } from '@butcher/core/contract/counter';
+import { ApiError } from '@butcher/core/contract/errors';
+import type { OrderLine } from '@butcher/core/contract/order-lines';
+import { LIMITS } from '@butcher/core/rules/limits';
+import { sum } from '@butcher/core/rules/money';
+import { finalPriceOf } from '@butcher/core/rules/pricing';
+import type { Handler } from '../../platform/http/handlers.ts';
+import { act } from '../act.ts';
+import { cancel } from '../model/cancellation.ts';
+import type { OrderChange } from '../model/order-change.ts';
+import { settle } from '../model/settlement.ts';
+import { actOnAmountDue } from './supplements.ts';
+
+function weighed(lines: readonly OrderLine[], weighings: readonly Weighing[]): OrderLine[] {
+  if (weighings.some(({ lineId }) => !lines.some((line) => line.id === lineId)))
+    throw new ApiError('order_changed');
+  return lines.map((line) => {
+    const weighing = weighings.find(({ lineId }) => lineId === line.id);
+    if (!weighing) return line;
+    const { unavailable } = weighing;
+    const finalGrams = line.pricingMode === 'weight' && !unavailable ? weighing.finalGrams : null;
+    if (finalGrams === line.finalGrams && unavailable === line.unavailable) return line;
+    if (weighing.revision !== line.revision) throw new ApiError('order_changed');
+    return { ...line, finalGrams, unavailable, finalCents: null, revision: line.revision + 1 };
+  });
+}
+
+function startIfNeeded(change: OrderChange): void {
+  if (change.order.state === 'paid') change.moveTo('preparing');
+}
+
+export const startPreparing: Handler<'start_preparing'> = ({ orderId }, context) =>
+  act(context, { orderId, side: 'shop', action: 'start_preparing' }, startIfNeeded);
+
+export const saveWeights: Handler<'save_weights'> = (input, context) =>
+  act(context, { ...input, side: 'shop', action: 'save_weights' }, (change) => {
+    startIfNeeded(change);
+    change.setLines(weighed(change.lines, input.lines));
+  });
+
+function priced(line: OrderLine, index: number): OrderLine & { finalCents: number } {
+  const finalCents = finalPriceOf(line);
+  if (finalCents === null) {
+    throw new ApiError('invalid_input', { fields: { [`lines.${index}.finalGrams`]: { rule: 'required' } } });
+  }
+  return { ...line, finalCents };
+}
+
+export const finalizeOrder: Handler<'finalize_order'> = (input, context) =>
+  actOnAmountDue(context, { ...input, side: 'shop', action: 'finalize_order' }, (change) => {
+    const drafts = weighed(change.lines, input.lines);
+    const lines = drafts.map(priced);
+    const finalCents = sum(lines.map((line) => line.finalCents));
+    if (finalCents > 2 * LIMITS.orderCents) throw new ApiError('amount_too_large');
+
+    startIfNeeded(change);
+    change.setLines(lines);
+    change.revise({ finalCents, waivedCents: 0 });
+    const newlyUnavailable = drafts.filter((line) => line.unavailable && line.finalCents === null);
+    for (const { label } of newlyUnavailable) change.record('line_unavailable', { note: label });
+
+    if (finalCents < LIMITS.minChargeCents) {
+      cancel(change, { cause: 'nothing_to_charge' });
+      return;
+    }
+    if (finalCents < change.order.takenCents) {
+      throw new ApiError('below_amount_paid', { amountCents: change.order.takenCents });
+    }
+    if (newlyUnavailable.length > 0) change.notify('customer', 'line_unavailable');
+    change.record('weighed', { amountCents: finalCents });
+    settle(change);
+  });
