@@ -55,8 +55,8 @@ const mailer = createMailbox((mail) =>
 const push = createPushLog(({ title, body }) => console.log(`Push: ${title}: ${body}`));
 const server = await createServer({ settings, gateway, push, mailer, clock });
 
-const db = openDatabase(settings, clock, console.error);
-await db.asOwner(null, addSampleShops).finally(db.close);
+const db = openDatabase(settings, clock);
+await db.asOwner().transaction(addSampleShops).finally(db.close);
 
 const standIns = Fastify({ forceCloseConnections: true });
 serveCardPages(standIns, records, settings.webOrigins);

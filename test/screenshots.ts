@@ -29,8 +29,8 @@ const GAP = 36;
 const BEZEL = 'border: 12px solid #43372f; border-radius: 40px';
 
 async function openSampleShop(world: World) {
-  const db = openDatabase(world.settings, world.clock, console.error);
-  await db.asOwner(null, addSampleShops).finally(db.close);
+  const db = openDatabase(world.settings, world.clock);
+  await db.asOwner().transaction(addSampleShops).finally(db.close);
   const owner = await signUp(world, { email: ownerEmailOf(SAMPLE_SHOPS[0]), language: 'fr' });
   const { shopId: id, qrSlug } = owner.memberships[0];
   const { products } = await owner.call('get_shop', { qrSlug });

@@ -1,3 +1,4 @@
+import type { BoxContent } from '@butcher/core/contract/catalog';
 import type { Allergen, Section } from '@butcher/core/rules/catalog';
 import type { Boxes, Products } from '@butcher/server/platform/db/schema.generated';
 import type { Insertable } from 'kysely';
@@ -107,8 +108,8 @@ export const SAMPLE_PRODUCTS: SampleProduct[] = [
   ]),
 ];
 
-const contents = (...items: [label: string, perGuest: number, measure: 'pieces' | 'grams'][]): string =>
-  JSON.stringify(items.map(([label, perGuest, measure]) => ({ label, perGuest, measure })));
+const contents = (...items: [label: string, perGuest: number, measure: 'pieces' | 'grams'][]): BoxContent[] =>
+  items.map(([label, perGuest, measure]) => ({ label, perGuest, measure }));
 
 export const SAMPLE_BOXES: SampleBox[] = [
   {

@@ -1,6 +1,8 @@
 import type { OpeningPeriod } from '@butcher/core/contract/shops';
 import { SECTIONS } from '@butcher/core/rules/catalog';
-import type { Transaction } from '@butcher/server/platform/db/transaction';
+import type { Transaction } from '@butcher/server/platform/db/database';
+import { firstOrRefuse } from '@butcher/server/platform/db/rows';
+import { lock, query } from '@butcher/server/platform/db/statements';
 import { SAMPLE_BOXES, SAMPLE_PRODUCTS, type SampleProduct } from './products.ts';
 
 const on = (weekdays: number[], start: string, end: string): OpeningPeriod[] =>
@@ -91,42 +93,49 @@ function catalogOf(range: number, extraCents: number): SampleProduct[] {
 
 /** Does nothing in a database that already has a shop. */
 export async function addSampleShops(tx: Transaction): Promise<void> {
-  tx.lock('sample shops');
-  if (await tx.selectFrom('shops').select('id').limit(1).executeTakeFirst()) return;
+  void tx.run(lock('sample shops'));
+  const [anyShop] = await tx.run(query.selectFrom('shops').select('id').limit(1));
+  if (anyShop) return;
 
   for (const [index, { owner, range, hours, ...shop }] of SAMPLE_SHOPS.entries()) {
     const email = ownerEmailOf(shop);
     const { id: profileId } = await tx
-      .insertInto('profiles')
-      .values({ role: 'butcher', displayName: owner, language: 'fr' })
-      .returning('id')
-      .executeTakeFirstOrThrow();
+      .run(
+        query
+          .insertInto('profiles')
+          .values({ role: 'butcher', displayName: owner, language: 'fr' })
+          .returning('id'),
+      )
+      .then(firstOrRefuse);
     const { id: shopId } = await tx
-      .insertInto('shops')
-      .values({
-        ...shop,
-        ownerId: profileId,
-        status: 'approved',
-        hours: JSON.stringify(hours),
-        email,
-        phone: `${shop.addressText.endsWith('Lyon') ? '04 65 71' : '01 99 00'} 20 1${index}`,
-        legalName: `${shop.name} SARL`,
-        registrationNumber: '00000000000000',
-      })
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    tx.queue(tx.insertInto('identities').values({ profileId, email }));
-    tx.queue(tx.insertInto('shopMembers').values({ profileId, shopId }));
-    tx.queue(
-      tx
+      .run(
+        query
+          .insertInto('shops')
+          .values({
+            ...shop,
+            ownerId: profileId,
+            status: 'approved',
+            hours,
+            email,
+            phone: `${shop.addressText.endsWith('Lyon') ? '04 65 71' : '01 99 00'} 20 1${index}`,
+            legalName: `${shop.name} SARL`,
+            registrationNumber: '00000000000000',
+          })
+          .returning('id'),
+      )
+      .then(firstOrRefuse);
+    void tx.run(query.insertInto('identities').values({ profileId, email }));
+    void tx.run(query.insertInto('shopMembers').values({ profileId, shopId }));
+    void tx.run(
+      query
         .insertInto('slotTemplates')
         .values(hours.map((open) => ({ ...open, shopId, lengthMin: 30, capacity: 4 }))),
     );
-    tx.queue(
-      tx
+    void tx.run(
+      query
         .insertInto('products')
         .values(catalogOf(range, 50 * index).map((product) => ({ ...product, shopId }))),
     );
-    tx.queue(tx.insertInto('boxes').values(SAMPLE_BOXES.map((box) => ({ ...box, shopId }))));
+    void tx.run(query.insertInto('boxes').values(SAMPLE_BOXES.map((box) => ({ ...box, shopId }))));
   }
 }

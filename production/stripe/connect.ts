@@ -28,8 +28,7 @@ export async function connectStripe(
   clientConfig: Stripe.StripeConfig = {},
 ): Promise<StripeConnection> {
   await migrate(env.DATABASE_URL, { folder: new URL('migrations', import.meta.url), schema: 'stripe' });
-  // The server's own pools report a lost connection.
-  const db = openDatabase({ databaseUrl: env.DATABASE_URL, poolSize: 2 }, systemClock, () => undefined);
+  const db = openDatabase({ databaseUrl: env.DATABASE_URL, poolSize: 2 }, systemClock);
   const stripe = new Stripe(env.STRIPE_SECRET_KEY, {
     // The server waits six seconds for a call, and repeats it by itself.
     timeout: 6 * SECOND,

@@ -1,5 +1,5 @@
 import type { Database } from '@butcher/server/platform/db/database';
-import { queryBuilder } from '@butcher/server/platform/db/transaction';
+import { query } from '@butcher/server/platform/db/statements';
 import type { PaymentParties } from '@butcher/server/ports/payment-gateway';
 import type Stripe from 'stripe';
 import { asShop } from './requests.ts';
@@ -13,7 +13,7 @@ export interface Customers {
   create: (parties: PaymentParties, goneId?: string) => Promise<string>;
 }
 
-const tables = queryBuilder.$extendTables<{ 'stripe.customers': Key & { stripeId: string } }>();
+const tables = query.$extendTables<{ 'stripe.customers': Key & { stripeId: string } }>();
 
 const keyOf = (parties: PaymentParties): Key => ({
   customerId: parties.customerId,
@@ -23,11 +23,11 @@ const keyOf = (parties: PaymentParties): Key => ({
 
 export function createCustomers(stripe: Stripe, db: Database): Customers {
   async function find(parties: PaymentParties): Promise<string | undefined> {
-    const query = tables
+    const known = tables
       .selectFrom('stripe.customers')
       .select('stripeId')
       .where((eb) => eb.and(keyOf(parties)));
-    const [row] = await db.asOwner(null, (tx) => tx.rows(query.compile()));
+    const [row] = await db.asOwner().run(known);
     return row?.stripeId;
   }
 
@@ -43,7 +43,7 @@ export function createCustomers(stripe: Stripe, db: Database): Customers {
           .doUpdateSet({ stripeId })
           .where('stripe.customers.stripeId', '=', goneId),
       );
-    await db.asOwner(null, (tx) => tx.queue(insert));
+    await db.asOwner().run(insert);
     return (await find(parties)) ?? stripeId;
   }
 

@@ -80,7 +80,7 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
   await migrate(settings.databaseUrl);
 
   const http = await createHttp(dependencies);
-  const db = openDatabase(settings, clock, (err) => http.log.warn({ err }, 'database connection lost'));
+  const db = openDatabase(settings, clock);
   const services: Services = { ...dependencies, db, log: http.log };
 
   await serveSockets(http, services);
@@ -88,7 +88,10 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
   servePhotos(http, services);
   await serveWebApp(http, settings.webDir);
   http.get('/health', (_, reply) =>
-    db.asUser(null, () => ({ status: 'ok' })).catch(() => reply.status(503).send({ status: 'no_database' })),
+    db
+      .asUser(null)
+      .transaction(() => ({ status: 'ok' }))
+      .catch(() => reply.status(503).send({ status: 'no_database' })),
   );
 
   let stopJobs: (() => Promise<void>) | undefined;

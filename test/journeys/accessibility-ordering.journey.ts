@@ -8,8 +8,8 @@ import { codeMailedTo, signUp } from '../support/people.ts';
 const FRENCH = { locale: 'fr-FR' };
 
 test('accessibility: from a sample shop to pickup, in French', async ({ open, world }) => {
-  const db = openDatabase(world.settings, world.clock, console.error);
-  await db.asOwner(null, addSampleShops).finally(db.close);
+  const db = openDatabase(world.settings, world.clock);
+  await db.asOwner().transaction(addSampleShops).finally(db.close);
   const page = await open(null, '/', FRENCH);
   await expect(button(page, /Maison Vernay/)).toBeVisible();
   await inspect(page, 'shops');

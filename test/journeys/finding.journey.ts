@@ -114,8 +114,8 @@ test('one’s own shops come first, the others in pages, and a basket can be tak
 });
 
 test('accessibility: the list, the map and the town search, in French', async ({ open, world }) => {
-  const db = openDatabase(world.settings, world.clock, console.error);
-  await db.asOwner(null, addSampleShops).finally(db.close);
+  const db = openDatabase(world.settings, world.clock);
+  await db.asOwner().transaction(addSampleShops).finally(db.close);
   const page = await open(null, '/', { locale: 'fr-FR', ...IN_LYON });
   await expect(heading(page, 'Les plus proches')).toBeVisible();
   await inspect(page, 'shops-list');

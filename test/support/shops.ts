@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { SampleBox, SampleProduct } from '@butcher/dev/samples/products';
 import type { Shops } from '@butcher/server/platform/db/schema.generated';
-import { queryBuilder } from '@butcher/server/platform/db/transaction';
+import { query } from '@butcher/server/platform/db/statements';
 import type { Compilable, Updateable } from 'kysely';
 import { signUp } from './people.ts';
 import type { World } from './world.ts';
@@ -15,9 +15,13 @@ const HOURS = [0, 1, 2, 3, 4, 5, 6].flatMap((weekday) => [
 
 export type TestShop = Awaited<ReturnType<typeof openShop>>;
 
-function run(world: World, query: Compilable) {
-  const { sql, parameters } = query.compile();
-  return world.sql(sql, [...parameters]);
+/** pg would send a list of objects as an SQL array. */
+const forPg = (value: unknown) =>
+  Array.isArray(value) && typeof value[0] === 'object' ? JSON.stringify(value) : value;
+
+function run(world: World, statement: Compilable) {
+  const { sql, parameters } = statement.compile();
+  return world.sql(sql, parameters.map(forPg));
 }
 
 export async function addProduct(
@@ -29,14 +33,14 @@ export async function addProduct(
   const pricingMode = product.pricePerKgCents ? 'weight' : 'unit';
   await run(
     world,
-    queryBuilder.insertInto('products').values({ id, shopId, section: 'everyday', pricingMode, ...product }),
+    query.insertInto('products').values({ id, shopId, section: 'everyday', pricingMode, ...product }),
   );
   return id;
 }
 
 async function addBox(world: World, shopId: string, box: SampleBox) {
   const id = randomUUID();
-  await run(world, queryBuilder.insertInto('boxes').values({ id, shopId, ...box }));
+  await run(world, query.insertInto('boxes').values({ id, shopId, ...box }));
   return id;
 }
 
@@ -62,14 +66,14 @@ export async function openShop(
   };
   await run(
     world,
-    queryBuilder
+    query
       .updateTable('shops')
-      .set({ status: 'approved', hours: JSON.stringify(HOURS), ...legal, ...profile })
+      .set({ status: 'approved', hours: HOURS, ...legal, ...profile })
       .where('id', '=', id),
   );
   await run(
     world,
-    queryBuilder
+    query
       .insertInto('slotTemplates')
       .values(HOURS.map((open) => ({ ...open, shopId: id, lengthMin: 30, capacity }))),
   );
@@ -102,10 +106,10 @@ export async function openShop(
       pricePerGuestCents: 950,
       minGuests: 2,
       maxGuests: 12,
-      contents: JSON.stringify([
+      contents: [
         { label: 'Merguez', measure: 'pieces', perGuest: 2 },
         { label: 'Travers de porc', measure: 'grams', perGuest: 200 },
-      ]),
+      ],
     }),
   };
 }

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
-import type { Transaction } from '../platform/db/transaction.ts';
+import type { Transaction } from '../platform/db/database.ts';
+import { firstOrRefuse } from '../platform/db/rows.ts';
+import { lock, query } from '../platform/db/statements.ts';
 import { clearSessionCookie } from '../platform/http/credentials.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { requireNoOpenBusiness } from './open-business.ts';
@@ -13,23 +15,23 @@ interface Person {
 
 /** Orders stay, as billing records, without a word that the person wrote on them. */
 function eraseFromOrders(tx: Transaction, { id }: Person): void {
-  const ownOrders = tx.selectFrom('orders').select('id').where('customerId', '=', id);
-  tx.queue(
-    tx
+  const ownOrders = query.selectFrom('orders').select('id').where('customerId', '=', id);
+  void tx.run(
+    query
       .updateTable('orders')
       .set({ requestText: null, preferences: null })
       .where('customerId', '=', id)
       .where('kind', '=', 'custom'),
   );
-  tx.queue(
-    tx
+  void tx.run(
+    query
       .updateTable('orderLines')
       .set({ note: null })
       .where('orderId', 'in', ownOrders)
       .where('note', 'is not', null),
   );
-  tx.queue(
-    tx
+  void tx.run(
+    query
       .updateTable('orderEvents')
       .set({ note: null })
       .where('actorId', '=', id)
@@ -41,8 +43,8 @@ function eraseFromOrders(tx: Transaction, { id }: Person): void {
 
 /** The shop keeps its own details for its customers' orders, but none that were also its owner's. */
 function suspendOwnedShop(tx: Transaction, { id, email, phone }: Person): void {
-  tx.queue(
-    tx
+  void tx.run(
+    query
       .updateTable('shops')
       .set({ status: 'suspended', email: sql`nullif(email, ${email})`, phone: sql`nullif(phone, ${phone})` })
       .where('ownerId', '=', id),
@@ -51,28 +53,31 @@ function suspendOwnedShop(tx: Transaction, { id, email, phone }: Person): void {
 
 /** Sessions, passkeys, memberships, messages, chat photos and device tokens go with the identity. */
 function eraseIdentity(tx: Transaction, { id, email }: Person, now: Date): void {
-  tx.queue(
-    tx
+  void tx.run(
+    query
       .updateTable('profiles')
       .set({ displayName: '', phone: null, pushEnabled: false, deletedAt: now })
       .where('id', '=', id),
   );
-  tx.queue(tx.deleteFrom('private.signInCodes').where('email', '=', email));
-  tx.queue(tx.deleteFrom('identities').where('profileId', '=', id));
+  void tx.run(query.deleteFrom('private.signInCodes').where('email', '=', email));
+  void tx.run(query.deleteFrom('identities').where('profileId', '=', id));
 }
 
 export const deleteAccount: Handler<'delete_account'> = async (_, { db, caller, clock, reply }) => {
-  await db.asOwner(caller, async (tx) => {
+  await db.asOwner(caller).transaction(async (tx) => {
     // Checkouts and requests take these two locks, so none can begin between the check and the commit.
-    tx.lock(`customer ${caller.profileId}`);
+    void tx.run(lock(`customer ${caller.profileId}`));
     const person = await tx
-      .selectFrom('profiles')
-      .innerJoin('identities', 'identities.profileId', 'profiles.id')
-      .leftJoin('shops', 'shops.ownerId', 'profiles.id')
-      .select(['profiles.id', 'identities.email', 'profiles.phone', 'shops.id as shopId'])
-      .where('profiles.id', '=', caller.profileId)
-      .executeTakeFirstOrThrow();
-    if (person.shopId) tx.lock(`bookings ${person.shopId}`);
+      .run(
+        query
+          .selectFrom('profiles')
+          .innerJoin('identities', 'identities.profileId', 'profiles.id')
+          .leftJoin('shops', 'shops.ownerId', 'profiles.id')
+          .select(['profiles.id', 'identities.email', 'profiles.phone', 'shops.id as shopId'])
+          .where('profiles.id', '=', caller.profileId),
+      )
+      .then(firstOrRefuse);
+    if (person.shopId) void tx.run(lock(`bookings ${person.shopId}`));
     await requireNoOpenBusiness(tx, person.id, person.shopId);
 
     const now = clock.now();

@@ -1,4 +1,5 @@
 import type { accountOperations } from '@butcher/core/contract/account';
+import { query } from '../platform/db/statements.ts';
 import type { Handlers } from '../platform/http/handlers.ts';
 import type { Job } from '../platform/jobs/runner.ts';
 import { parisMoment } from '../platform/time/paris.ts';
@@ -9,39 +10,40 @@ import { forgetSavedCards } from './saved-cards.ts';
 export const accountHandlers: Handlers<typeof accountOperations> = {
   async update_account(details, context) {
     const { db, caller } = context;
-    await db.asUser(caller, (tx) =>
-      tx
+    await db.asUser(caller).run(
+      query
         .updateTable('profiles')
         .set(details)
         .where('id', '=', caller.profileId)
         // A save that overlaps the account's deletion must not write the name back.
-        .where('deletedAt', 'is', null)
-        .execute(),
+        .where('deletedAt', 'is', null),
     );
     return readAccount(context, caller);
   },
 
   async set_language({ language }, { db, caller }) {
-    await db.asUser(caller, (tx) =>
-      tx
-        .updateTable('profiles')
-        .set({ language })
-        .where('id', '=', caller.profileId)
-        .where('language', '<>', language)
-        .execute(),
-    );
+    await db
+      .asUser(caller)
+      .run(
+        query
+          .updateTable('profiles')
+          .set({ language })
+          .where('id', '=', caller.profileId)
+          .where('language', '<>', language),
+      );
     return {};
   },
 
   async list_passkeys(_, { db, caller }) {
-    const passkeys = await db.asUser(caller, (tx) =>
-      tx
-        .selectFrom('passkeys')
-        .select(['id', 'createdAt', 'lastUsedAt'])
-        .where('profileId', '=', caller.profileId)
-        .orderBy('createdAt')
-        .execute(),
-    );
+    const passkeys = await db
+      .asUser(caller)
+      .run(
+        query
+          .selectFrom('passkeys')
+          .select(['id', 'createdAt', 'lastUsedAt'])
+          .where('profileId', '=', caller.profileId)
+          .orderBy('createdAt'),
+      );
     return {
       passkeys: passkeys.map(({ id, createdAt, lastUsedAt }) => ({
         id,
@@ -52,7 +54,7 @@ export const accountHandlers: Handlers<typeof accountOperations> = {
   },
 
   async remove_passkey({ passkeyId }, { db, caller }) {
-    await db.asUser(caller, (tx) => tx.deleteFrom('passkeys').where('id', '=', passkeyId).execute());
+    await db.asUser(caller).run(query.deleteFrom('passkeys').where('id', '=', passkeyId));
     return {};
   },
 

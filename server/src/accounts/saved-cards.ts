@@ -1,5 +1,6 @@
 import { withDeadline } from '../payments/ask-gateway.ts';
-import type { Transaction } from '../platform/db/transaction.ts';
+import type { Transaction } from '../platform/db/database.ts';
+import { query } from '../platform/db/statements.ts';
 import { longestDue } from '../platform/jobs/claims.ts';
 import type { Job } from '../platform/jobs/runner.ts';
 import { after, MINUTE, SECOND } from '../platform/time/durations.ts';
@@ -9,8 +10,8 @@ const RETRY_AFTER = 10 * MINUTE;
 
 /** Commits with the deletion. The job below then asks the gateway until it has answered. */
 export function giveUpSavedCards(tx: Transaction, customerId: string, now: Date): void {
-  tx.queue(
-    tx.updateTable('private.gatewayCustomers').set({ dueAt: now }).where('customerId', '=', customerId),
+  void tx.run(
+    query.updateTable('private.gatewayCustomers').set({ dueAt: now }).where('customerId', '=', customerId),
   );
 }
 
@@ -19,21 +20,18 @@ export const forgetSavedCards: Job = {
   everyMs: 5 * SECOND,
   async run({ db, clock, gateway, log }) {
     const now = clock.now();
-    const claimed = await db.asOwner(null, (tx) =>
-      tx
+    const claimed = await db.asOwner().run(
+      query
         .updateTable('private.gatewayCustomers')
         .set({ dueAt: after(now, RETRY_AFTER) })
         .where(longestDue('private.gatewayCustomers', now, BATCH))
-        .returning(['id', 'customerId', 'shopId', 'paymentAccount'])
-        .execute(),
+        .returning(['id', 'customerId', 'shopId', 'paymentAccount']),
     );
     await Promise.all(
       claimed.map(async ({ id, ...parties }) => {
         try {
           await withDeadline(gateway.forgetCustomer(parties));
-          await db.asOwner(null, (tx) =>
-            tx.deleteFrom('private.gatewayCustomers').where('id', '=', id).execute(),
-          );
+          await db.asOwner().run(query.deleteFrom('private.gatewayCustomers').where('id', '=', id));
         } catch (err) {
           log.warn({ err, shopId: parties.shopId }, 'saved cards were not forgotten');
         }

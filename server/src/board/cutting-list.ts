@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import { ordersWithWholeLines, summaryOf } from '../orders/views.ts';
-import { precompile } from '../platform/db/statements.ts';
+import { precompile, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { parisDate, parisDay } from '../platform/time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
 
 const IS_PAID_AND_IN_SHOP = sql<boolean>`closed_at is null and state in ('paid', 'preparing', 'ready')`;
 
-const selectDay = precompile((_, { shopId, since, until }: { shopId: string; since: Date; until: Date }) =>
+const selectDay = precompile(({ shopId, since, until }: { shopId: string; since: Date; until: Date }) =>
   ordersWithWholeLines
     .where('shopId', '=', shopId)
     .where('slotStart', '>=', since)
@@ -21,18 +21,19 @@ export const getCuttingList: Handler<'get_cutting_list'> = ({ shopId, ...asked }
   asStaff(context, shopId, async (tx) => {
     const now = context.clock.now();
     const today = parisDate(now);
-    const pickups = await tx
-      .selectFrom('orders')
-      .select('slotStart')
-      .where('shopId', '=', shopId)
-      .where(IS_PAID_AND_IN_SHOP)
-      .orderBy('slotStart')
-      .execute();
+    const pickups = await tx.run(
+      query
+        .selectFrom('orders')
+        .select('slotStart')
+        .where('shopId', '=', shopId)
+        .where(IS_PAID_AND_IN_SHOP)
+        .orderBy('slotStart'),
+    );
     const days = [...Map.groupBy(pickups, ({ slotStart }) => parisDate(slotStart))].map(
       ([date, { length }]) => ({ date, orderCount: length }),
     );
     const date = asked.date ?? days.find((day) => day.date >= today)?.date ?? today;
-    const rows = await tx.rows(selectDay({ shopId, ...parisDay(date) }));
+    const rows = await tx.run(selectDay({ shopId, ...parisDay(date) }));
     return {
       today,
       date,

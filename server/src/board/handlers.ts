@@ -8,7 +8,7 @@ import { asStaff } from '../shops/as-staff.ts';
 import { getCuttingList } from './cutting-list.ts';
 import { findOrders } from './search.ts';
 
-const selectBoard = precompile((_, { shopId, since, until }: { shopId: string; since: Date; until: Date }) =>
+const selectBoard = precompile(({ shopId, since, until }: { shopId: string; since: Date; until: Date }) =>
   orderSummaries
     // Two index ranges, so that a shop's past orders are never read.
     .where(
@@ -29,7 +29,7 @@ export const boardHandlers: Handlers<typeof boardOperations> = {
   async get_board({ shopId }, context) {
     const now = context.clock.now();
     const today = parisDate(now);
-    const rows = await asStaff(context, shopId, (tx) => tx.rows(selectBoard({ shopId, ...parisDay(today) })));
+    const rows = await asStaff(context, shopId, (tx) => tx.run(selectBoard({ shopId, ...parisDay(today) })));
     return { today, orders: rows.map((row) => summaryOf(row, 'shop', now)) };
   },
 };

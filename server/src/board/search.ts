@@ -2,7 +2,7 @@ import { orderNumberIn } from '@butcher/core/rules/order-numbers';
 import { matcherFor } from '@butcher/core/rules/search';
 import { sql } from 'kysely';
 import { orderSummaries, summaryOf } from '../orders/views.ts';
-import type { Transaction } from '../platform/db/transaction.ts';
+import type { Transaction } from '../platform/db/database.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { parisDate } from '../platform/time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
@@ -14,8 +14,8 @@ async function numbersMatching(tx: Transaction, shopId: string, query: string): 
   const typedNumber = orderNumberIn(query);
   if (typedNumber !== null) return [typedNumber];
 
-  const { rows } = await sql<{ number: number; name: string }>`
-    select * from app.latest_customers(${shopId}, ${ORDERS_SEARCHED_BY_NAME})`.execute(tx);
+  const rows = await tx.run(sql<{ number: number; name: string }>`
+    select number, name from app.latest_customers(${shopId}, ${ORDERS_SEARCHED_BY_NAME})`);
   const matches = matcherFor(query);
   return Array.from(
     rows
@@ -37,6 +37,6 @@ export const findOrders: Handler<'find_orders'> = ({ shopId, query }, context) =
     const now = context.clock.now();
     return {
       today: parisDate(now),
-      orders: (await tx.rows(found.compile())).map((row) => summaryOf(row, 'shop', now)),
+      orders: (await tx.run(found)).map((row) => summaryOf(row, 'shop', now)),
     };
   });

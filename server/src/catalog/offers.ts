@@ -3,8 +3,8 @@ import type { BasketLine, Offer } from '@butcher/core/contract/order-lines';
 import { itemIdOf, measureOf, offerOfBox, offerOfProduct } from '@butcher/core/rules/offers';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { precompile } from '../platform/db/statements.ts';
-import type { Transaction } from '../platform/db/transaction.ts';
+import type { Transaction } from '../platform/db/database.ts';
+import { precompile, query } from '../platform/db/statements.ts';
 import { parisDate } from '../platform/time/paris.ts';
 import { BOX_COLUMNS, PRODUCT_COLUMNS } from './columns.ts';
 
@@ -13,17 +13,17 @@ interface Items {
   itemIds: string[];
 }
 
-const selectItems = precompile((db, { shopId, itemIds }: Items) => {
+const selectItems = precompile(({ shopId, itemIds }: Items) => {
   const isWanted = sql<boolean>`id = any (${itemIds}) and shop_id = ${shopId} and visible`;
-  return db.selectNoFrom([
-    jsonArrayFrom(db.selectFrom('products').select(PRODUCT_COLUMNS).where(isWanted)).as('products'),
-    jsonArrayFrom(db.selectFrom('boxes').select(BOX_COLUMNS).where(isWanted)).as('boxes'),
+  return query.selectNoFrom([
+    jsonArrayFrom(query.selectFrom('products').select(PRODUCT_COLUMNS).where(isWanted)).as('products'),
+    jsonArrayFrom(query.selectFrom('boxes').select(BOX_COLUMNS).where(isWanted)).as('boxes'),
   ]);
 });
 
 /** Today's terms for those of the items that are still on sale. None may be sold out on the day of pickup. */
 export async function readOffers(tx: Transaction, items: Items, pickup: Date): Promise<Offer[]> {
-  const [{ products, boxes } = { products: [], boxes: [] }] = await tx.rows(selectItems(items));
+  const [{ products, boxes } = { products: [], boxes: [] }] = await tx.run(selectItems(items));
   const pickupDate = parisDate(pickup);
   const soldOut = [...products, ...boxes].filter((item) => item.soldOutOn === pickupDate);
   if (soldOut.length > 0) throw new ApiError('sold_out', { itemIds: soldOut.map((item) => item.id) });

@@ -1,8 +1,10 @@
 import type { CatalogEntry, ItemRef } from '@butcher/core/contract/catalog-editing';
 import { ApiError } from '@butcher/core/contract/errors';
 import type { Updateable } from 'kysely';
+import type { Transaction } from '../platform/db/database.ts';
+import { firstOrRefuse } from '../platform/db/rows.ts';
 import type { Boxes, Products } from '../platform/db/schema.generated.ts';
-import type { Transaction } from '../platform/db/transaction.ts';
+import { query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { parisDate } from '../platform/time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
@@ -14,19 +16,19 @@ function update(
   { kind, shopId, id }: ItemRef,
   change: Updateable<Products> & Updateable<Boxes>,
 ): Promise<CatalogEntry> {
-  const query =
+  const statement =
     kind === 'box'
-      ? tx
+      ? query
           .updateTable('boxes')
           .set(change)
           .where((eb) => eb.and({ shopId, id }))
           .returning(BOX_COLUMNS)
-      : tx
+      : query
           .updateTable('products')
           .set(change)
           .where((eb) => eb.and({ shopId, id }))
           .returning(PRODUCT_COLUMNS);
-  return query.executeTakeFirstOrThrow();
+  return tx.run<CatalogEntry>(statement).then(firstOrRefuse);
 }
 
 export const setItemPrice: Handler<'set_item_price'> = ({ pricingMode, priceCents, ...item }, context) =>
@@ -34,11 +36,14 @@ export const setItemPrice: Handler<'set_item_price'> = ({ pricingMode, priceCent
     if (pricingMode === 'guest')
       return update(tx, { ...item, kind: 'box' }, { pricePerGuestCents: priceCents });
     const current = await tx
-      .selectFrom('products')
-      .select('pricingMode')
-      .where((eb) => eb.and(item))
-      .forUpdate()
-      .executeTakeFirstOrThrow();
+      .run(
+        query
+          .selectFrom('products')
+          .select('pricingMode')
+          .where((eb) => eb.and(item))
+          .forUpdate(),
+      )
+      .then(firstOrRefuse);
     if (current.pricingMode !== pricingMode) throw new ApiError('price_changed');
     return update(tx, { ...item, kind: 'product' }, priceColumns(pricingMode, priceCents));
   });
@@ -53,10 +58,7 @@ export const setItemVisible: Handler<'set_item_visible'> = ({ visible, ...item }
 
 export const deleteItem: Handler<'delete_item'> = async ({ kind, ...item }, context) => {
   await asStaff(context, item.shopId, (tx) =>
-    tx
-      .deleteFrom(kind === 'box' ? 'boxes' : 'products')
-      .where((eb) => eb.and(item))
-      .execute(),
+    tx.run(query.deleteFrom(kind === 'box' ? 'boxes' : 'products').where((eb) => eb.and(item))),
   );
   return {};
 };

@@ -1,20 +1,21 @@
-import { precompile } from '../platform/db/statements.ts';
+import { firstOrRefuse } from '../platform/db/rows.ts';
+import { precompile, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { parisDate } from '../platform/time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
 import { BOX_COLUMNS, PRODUCT_COLUMNS } from './columns.ts';
 
-export const selectProducts = precompile((db, { shopId }: { shopId: string }) =>
-  db.selectFrom('products').select(PRODUCT_COLUMNS).where('shopId', '=', shopId).orderBy('name'),
+export const selectProducts = precompile(({ shopId }: { shopId: string }) =>
+  query.selectFrom('products').select(PRODUCT_COLUMNS).where('shopId', '=', shopId).orderBy('name'),
 );
 
-const selectBoxes = precompile((db, { shopId }: { shopId: string }) =>
-  db.selectFrom('boxes').select(BOX_COLUMNS).where('shopId', '=', shopId).orderBy('name'),
+const selectBoxes = precompile(({ shopId }: { shopId: string }) =>
+  query.selectFrom('boxes').select(BOX_COLUMNS).where('shopId', '=', shopId).orderBy('name'),
 );
 
 export const getCatalog: Handler<'get_catalog'> = async ({ shopId }, context) => {
   const [products, boxes] = await asStaff(context, shopId, (tx) =>
-    Promise.all([tx.rows(selectProducts({ shopId })), tx.rows(selectBoxes({ shopId }))]),
+    Promise.all([tx.run(selectProducts({ shopId })), tx.run(selectBoxes({ shopId }))]),
   );
   return { today: parisDate(context.clock.now()), products, boxes };
 };
@@ -22,17 +23,23 @@ export const getCatalog: Handler<'get_catalog'> = async ({ shopId }, context) =>
 export const getProduct: Handler<'get_product'> = (item, context) =>
   asStaff(context, item.shopId, (tx) =>
     tx
-      .selectFrom('products')
-      .select(PRODUCT_COLUMNS)
-      .where((eb) => eb.and(item))
-      .executeTakeFirstOrThrow(),
+      .run(
+        query
+          .selectFrom('products')
+          .select(PRODUCT_COLUMNS)
+          .where((eb) => eb.and(item)),
+      )
+      .then(firstOrRefuse),
   );
 
 export const getBox: Handler<'get_box'> = (item, context) =>
   asStaff(context, item.shopId, (tx) =>
     tx
-      .selectFrom('boxes')
-      .select(BOX_COLUMNS)
-      .where((eb) => eb.and(item))
-      .executeTakeFirstOrThrow(),
+      .run(
+        query
+          .selectFrom('boxes')
+          .select(BOX_COLUMNS)
+          .where((eb) => eb.and(item)),
+      )
+      .then(firstOrRefuse),
   );

@@ -3,7 +3,7 @@ import { ApiError } from '@butcher/core/contract/errors';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { LRUCache } from 'lru-cache';
-import { precompile } from '../platform/db/statements.ts';
+import { precompile, query } from '../platform/db/statements.ts';
 import { EncodedJson } from '../platform/http/encoded-json.ts';
 import type { Handler, PublicContext } from '../platform/http/handlers.ts';
 import { parisDate } from '../platform/time/paris.ts';
@@ -18,8 +18,8 @@ import { BOX_COLUMNS, PRODUCT_COLUMNS } from './columns.ts';
 
 const IS_ON_SALE = sql<boolean>`shop_id = shops.id and visible`;
 
-const selectShop = precompile((db, { qrSlug, today }: { qrSlug: string; today: string }) =>
-  db
+const selectShop = precompile(({ qrSlug, today }: { qrSlug: string; today: string }) =>
+  query
     .selectFrom('shops')
     .select([
       ...new Set([...STOREFRONT_COLUMNS, ...SELLER_COLUMNS]),
@@ -37,15 +37,17 @@ const selectShop = precompile((db, { qrSlug, today }: { qrSlug: string; today: s
     .where(IS_APPROVED),
 );
 
-const selectItems = precompile((db, { id }: { id: string }) =>
-  db
+const selectItems = precompile(({ id }: { id: string }) =>
+  query
     .selectFrom('shops')
     .select([
       'catalogStamp',
-      jsonArrayFrom(db.selectFrom('products').select(PRODUCT_COLUMNS).where(IS_ON_SALE).orderBy('name')).as(
-        'products',
+      jsonArrayFrom(
+        query.selectFrom('products').select(PRODUCT_COLUMNS).where(IS_ON_SALE).orderBy('name'),
+      ).as('products'),
+      jsonArrayFrom(query.selectFrom('boxes').select(BOX_COLUMNS).where(IS_ON_SALE).orderBy('name')).as(
+        'boxes',
       ),
-      jsonArrayFrom(db.selectFrom('boxes').select(BOX_COLUMNS).where(IS_ON_SALE).orderBy('name')).as('boxes'),
     ])
     .where('id', '=', id)
     .where(IS_APPROVED),
@@ -67,7 +69,7 @@ async function itemsOf({ db }: PublicContext, id: string, catalogStamp: string):
   const known = itemsByShop.get(id);
   if (known?.catalogStamp === catalogStamp) return known;
   // As a visitor, since everybody will be shown what is read here.
-  const [row] = await db.read(null, selectItems({ id }));
+  const [row] = await db.asUser(null).run(selectItems({ id }));
   if (!row) throw new ApiError('shop_unavailable');
   const items = {
     ...row,
@@ -81,7 +83,7 @@ async function itemsOf({ db }: PublicContext, id: string, catalogStamp: string):
 export const getShop: Handler<'get_shop'> = async ({ qrSlug }, context) => {
   const { db, caller, clock, gateway } = context;
   const today = parisDate(clock.now());
-  const [row] = await db.read(caller, selectShop({ qrSlug, today }));
+  const [row] = await db.asUser(caller).run(selectShop({ qrSlug, today }));
   if (!row) throw new ApiError('shop_unavailable');
   const { isClosedToday, paused, paymentAccount, catalogStamp, ...shop } = row;
   const { products, boxes } = await itemsOf(context, shop.id, catalogStamp);

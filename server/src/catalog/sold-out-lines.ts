@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import { CUSTOMER_NAME } from '../platform/db/fragments.ts';
-import { precompile } from '../platform/db/statements.ts';
+import { precompile, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { addDays, parisDate, parisInstant, parisMoment } from '../platform/time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
 
 const selectLines = precompile(
-  (db, { shopId, today, midnight }: { shopId: string; today: string; midnight: Date }) =>
-    db
+  ({ shopId, today, midnight }: { shopId: string; today: string; midnight: Date }) =>
+    query
       .selectFrom('orders')
       .innerJoin('orderLines as line', 'line.orderId', 'orders.id')
       .select([
@@ -39,6 +39,6 @@ const selectLines = precompile(
 export const listSoldOutLines: Handler<'list_sold_out_lines'> = async ({ shopId }, context) => {
   const today = parisDate(context.clock.now());
   const midnight = parisInstant(addDays(today, 1));
-  const rows = await asStaff(context, shopId, (tx) => tx.rows(selectLines({ shopId, today, midnight })));
+  const rows = await asStaff(context, shopId, (tx) => tx.run(selectLines({ shopId, today, midnight })));
   return { lines: rows.map(({ slotStart, ...line }) => ({ ...line, slot: parisMoment(slotStart) })) };
 };

@@ -2,7 +2,9 @@ import type { Side } from '@butcher/core/contract/fields';
 import { CHAT_LIMITS } from '@butcher/core/rules/chat';
 import type { Parties } from '../payments/operation.ts';
 import { onSide } from '../platform/db/access.ts';
-import type { Transaction } from '../platform/db/transaction.ts';
+import type { Transaction } from '../platform/db/database.ts';
+import { firstOrRefuse } from '../platform/db/rows.ts';
+import { query } from '../platform/db/statements.ts';
 import { after, DAY } from '../platform/time/durations.ts';
 
 interface Conversation {
@@ -18,21 +20,24 @@ export async function findConversation(
   now: Date,
 ): Promise<Conversation> {
   const { closedAt, deletedAt, ...parties } = await tx
-    .selectFrom('orders')
-    .select((eb) => [
-      'id as orderId',
-      'customerId',
-      'shopId',
-      'closedAt',
-      eb
-        .selectFrom('profiles')
-        .select('deletedAt')
-        .whereRef('profiles.id', '=', 'customerId')
-        .as('deletedAt'),
-    ])
-    .where('id', '=', orderId)
-    .where(onSide('orders', side))
-    .executeTakeFirstOrThrow();
+    .run(
+      query
+        .selectFrom('orders')
+        .select((eb) => [
+          'id as orderId',
+          'customerId',
+          'shopId',
+          'closedAt',
+          eb
+            .selectFrom('profiles')
+            .select('deletedAt')
+            .whereRef('profiles.id', '=', 'customerId')
+            .as('deletedAt'),
+        ])
+        .where('id', '=', orderId)
+        .where(onSide('orders', side)),
+    )
+    .then(firstOrRefuse);
   const isOver = closedAt !== null && after(closedAt, CHAT_LIMITS.daysOpenAfterOrder * DAY) <= now;
   return { parties, isOpen: !isOver && deletedAt === null };
 }

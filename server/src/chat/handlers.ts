@@ -1,6 +1,7 @@
 import type { chatOperations } from '@butcher/core/contract/chat';
 import { sql, type RawBuilder } from 'kysely';
-import { pageOf } from '../platform/db/paging.ts';
+import { pageOf } from '../platform/db/rows.ts';
+import { lock, query } from '../platform/db/statements.ts';
 import type { Handlers } from '../platform/http/handlers.ts';
 import { spend, type RateLimit } from '../platform/http/rate-limits.ts';
 import { MINUTE } from '../platform/time/durations.ts';
@@ -20,15 +21,15 @@ export const chatHandlers: Handlers<typeof chatOperations> = {
 
   async list_messages({ orderId, side, before }, { db, caller, clock }) {
     const now = clock.now();
-    const [{ isOpen }, rows] = await db.asUser(caller, (tx) => {
-      const newest = tx
+    const [{ isOpen }, rows] = await db.asUser(caller).transaction((tx) => {
+      const newest = query
         .selectFrom('messages')
         .select(MESSAGE_COLUMNS)
         .where('orderId', '=', orderId)
         .orderBy('position', 'desc')
         .limit(sql.lit(PAGE_SIZE + 1));
       const page = before ? newest.where('position', '<', positionOf(orderId, before)) : newest;
-      return Promise.all([findConversation(tx, { orderId, side }, now), page.execute()]);
+      return Promise.all([findConversation(tx, { orderId, side }, now), tx.run(page)]);
     });
     const { page, nextBefore } = pageOf(rows, PAGE_SIZE);
     const messages = page.map(messageOf);
@@ -41,12 +42,12 @@ export const chatHandlers: Handlers<typeof chatOperations> = {
   },
 
   mark_messages_read: ({ orderId, side, upTo }, { db, caller, clock }) =>
-    db.asClerk(caller, async (tx) => {
+    db.asClerk(caller).transaction(async (tx) => {
       const now = clock.now();
       await findConversation(tx, { orderId, side }, now);
-      tx.lock(`chat ${orderId}`);
-      tx.queue(
-        tx
+      void tx.run(lock(`chat ${orderId}`));
+      void tx.run(
+        query
           .updateTable('messages')
           .set({ readAt: now })
           .where('orderId', '=', orderId)
@@ -60,11 +61,11 @@ export const chatHandlers: Handlers<typeof chatOperations> = {
   async report_conversation({ orderId, side, reason }, context) {
     const { db, caller, clock } = context;
     await spend(context, REPORTS, caller.profileId);
-    return db.asClerk(caller, async (tx) => {
+    return db.asClerk(caller).transaction(async (tx) => {
       const createdAt = clock.now();
       const { parties } = await findConversation(tx, { orderId, side }, createdAt);
       const report = { ...parties, reporterId: caller.profileId, side, reason, createdAt };
-      tx.queue(tx.insertInto('conversationReports').values(report));
+      void tx.run(query.insertInto('conversationReports').values(report));
       return {};
     });
   },

@@ -3,7 +3,9 @@ import type { ValidInputOf } from '@butcher/core/contract/operations';
 import { CHAT_LIMITS } from '@butcher/core/rules/chat';
 import { recordNotices } from '../notifications/record.ts';
 import { requireChatPhoto } from '../photos/references.ts';
-import type { Transaction } from '../platform/db/transaction.ts';
+import type { Transaction } from '../platform/db/database.ts';
+import { firstOrRefuse } from '../platform/db/rows.ts';
+import { lock, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { before, MINUTE } from '../platform/time/durations.ts';
 import { findConversation } from './conversation.ts';
@@ -14,13 +16,12 @@ type NewMessage = ValidInputOf<'send_message'> & { senderId: string; createdAt: 
 /** Counts stored messages rather than calls, so that trying again on a bad connection costs nothing. */
 async function requireRoom(tx: Transaction, message: NewMessage): Promise<void> {
   const { orderId, side, senderId, createdAt } = message;
-  const counting = tx.selectFrom('messages').select(({ fn }) => fn.countAll<number>().as('count'));
+  const counting = query.selectFrom('messages').select(({ fn }) => fn.countAll<number>().as('count'));
   const [fromSide, lately] = await Promise.all([
-    counting.where('orderId', '=', orderId).where('side', '=', side).executeTakeFirstOrThrow(),
-    counting
-      .where('senderId', '=', senderId)
-      .where('createdAt', '>', before(createdAt, 15 * MINUTE))
-      .executeTakeFirstOrThrow(),
+    tx.run(counting.where('orderId', '=', orderId).where('side', '=', side)).then(firstOrRefuse),
+    tx
+      .run(counting.where('senderId', '=', senderId).where('createdAt', '>', before(createdAt, 15 * MINUTE)))
+      .then(firstOrRefuse),
   ]);
   const limit = CHAT_LIMITS.messagesPerSide;
   if (fromSide.count >= limit) throw new ApiError('limit_reached', { limit });
@@ -28,17 +29,18 @@ async function requireRoom(tx: Transaction, message: NewMessage): Promise<void> 
 }
 
 export const sendMessage: Handler<'send_message'> = (input, { db, caller, clock }) =>
-  db.asClerk(caller, async (tx) => {
+  db.asClerk(caller).transaction(async (tx) => {
     const { id, orderId, side } = input;
     // One at a time, so that no message appears behind one that has already been read.
-    tx.lock(`chat ${orderId}`);
-    const [{ parties, isOpen }, earlier] = await Promise.all([
+    void tx.run(lock(`chat ${orderId}`));
+    const [{ parties, isOpen }, [earlier]] = await Promise.all([
       findConversation(tx, input, clock.now()),
-      tx
-        .selectFrom('messages')
-        .select(MESSAGE_COLUMNS)
-        .where((eb) => eb.and({ orderId, id }))
-        .executeTakeFirst(),
+      tx.run(
+        query
+          .selectFrom('messages')
+          .select(MESSAGE_COLUMNS)
+          .where((eb) => eb.and({ orderId, id })),
+      ),
     ]);
     if (earlier?.senderId === caller.profileId) return messageOf(earlier);
     if (earlier) throw new ApiError('invalid_input', { fields: { id: { rule: 'duplicate' } } });
@@ -49,6 +51,8 @@ export const sendMessage: Handler<'send_message'> = (input, { db, caller, clock 
     const addressee = side === 'shop' ? 'customer' : 'shop';
     recordNotices(tx, parties, [{ side: addressee, event: 'new_message' }], message.createdAt);
     return messageOf(
-      await tx.insertInto('messages').values(message).returning(MESSAGE_COLUMNS).executeTakeFirstOrThrow(),
+      await tx
+        .run(query.insertInto('messages').values(message).returning(MESSAGE_COLUMNS))
+        .then(firstOrRefuse),
     );
   });

@@ -1,5 +1,6 @@
 import type { Position, ShopListing, shopOperations } from '@butcher/core/contract/shops';
 import { sql, type InferResult, type RawBuilder } from 'kysely';
+import { query } from '../platform/db/statements.ts';
 import type { Handlers } from '../platform/http/handlers.ts';
 import { parisDate } from '../platform/time/paris.ts';
 import { hoursOn, IS_APPROVED, STOREFRONT_COLUMNS, takesOrders } from '../shops/storefront.ts';
@@ -22,13 +23,13 @@ const metersTo = (position: Position | undefined): RawBuilder<number | null> =>
 
 export const shopHandlers: Handlers<typeof shopOperations> = {
   list_shops: ({ near, page }, { db, caller, clock, gateway }) =>
-    db.asUser(caller, async (tx) => {
+    db.asUser(caller).transaction(async (tx) => {
       const now = clock.now();
       const today = parisDate(now);
       const dates = bookingDates(now);
       const order = near ? chordTo(near) : sql`name collate french, id`;
 
-      const listings = tx
+      const listings = query
         .selectFrom('shops')
         .select([...STOREFRONT_COLUMNS, ...SCHEDULE_COLUMNS, 'paused', 'paymentAccount'])
         .select([placesTakenAhead(now).as('taken'), metersTo(near).as('distanceMeters')])
@@ -47,7 +48,7 @@ export const shopHandlers: Handlers<typeof shopOperations> = {
       }
 
       // Ids first, so that the shops on the pages before are skipped without reading their schedules.
-      const pageIds = tx
+      const pageIds = query
         .selectFrom('shops')
         .select('id')
         .where(IS_APPROVED)
@@ -59,16 +60,14 @@ export const shopHandlers: Handlers<typeof shopOperations> = {
         order by created_at desc limit ${sql.lit(ORDERS_THAT_MAKE_A_HABIT)}
       )`;
       const [shops, usualShops] = await Promise.all([
-        listings
-          .where(sql<boolean>`id = any (array${pageIds})`)
-          .orderBy(order)
-          .execute(),
+        tx.run(listings.where(sql<boolean>`id = any (array${pageIds})`).orderBy(order)),
         caller && page === 0
-          ? listings
-              .where(sql<boolean>`id = any (${latestShopIds})`)
-              .orderBy(sql`array_position(${latestShopIds}, id)`)
-              .limit(USUAL_SHOPS)
-              .execute()
+          ? tx.run(
+              listings
+                .where(sql<boolean>`id = any (${latestShopIds})`)
+                .orderBy(sql`array_position(${latestShopIds}, id)`)
+                .limit(USUAL_SHOPS),
+            )
           : [],
       ]);
       return {

@@ -1,9 +1,9 @@
 import { describeNotification } from '@butcher/core/locales/common/notifications';
 import type { Language } from '@butcher/core/locales/text';
 import { sql } from 'kysely';
+import type { Transaction } from '../platform/db/database.ts';
 import { idAmong } from '../platform/db/fragments.ts';
-import { precompile } from '../platform/db/statements.ts';
-import type { Transaction } from '../platform/db/transaction.ts';
+import { precompile, query } from '../platform/db/statements.ts';
 import { queueJob } from '../platform/jobs/queue.ts';
 import type { Services } from '../platform/services.ts';
 import { SECOND } from '../platform/time/durations.ts';
@@ -24,7 +24,7 @@ interface Delivery {
   reader: Reader;
 }
 
-const selectNews = precompile((_, { ids, now }: { ids: number[]; now: Date }) =>
+const selectNews = precompile(({ ids, now }: { ids: number[]; now: Date }) =>
   newsQuery
     .select(
       sql<Reader[]>`to_json(array(
@@ -83,16 +83,18 @@ function recordProgress(
 ): void {
   const unfinished = new Set(outcomes.filter(({ isServed }) => !isServed).map(({ news }) => news.id));
   // Locked in the same order as by somebody marking them read, so that the two cannot deadlock.
-  tx.queue(tx.selectFrom('notifications').select('id').where(idAmong(ids)).orderBy('id').forNoKeyUpdate());
-  tx.queue(
-    tx
+  void tx.run(
+    query.selectFrom('notifications').select('id').where(idAmong(ids)).orderBy('id').forNoKeyUpdate(),
+  );
+  void tx.run(
+    query
       .updateTable('notifications')
       .set({ dueAt: null })
       .where(idAmong(ids.filter((id) => !unfinished.has(id)))),
   );
   for (const { news, reader } of outcomes.filter((each) => each.isServed && unfinished.has(each.news.id))) {
-    tx.queue(
-      tx
+    void tx.run(
+      query
         .updateTable('notifications')
         .set({ servedIds: sql`served_ids || ${reader.id}::uuid` })
         .where('id', '=', news.id),
@@ -108,7 +110,7 @@ export const deliverNotifications = queueJob({
   batch: 200,
   async work(ids, services) {
     const now = services.clock.now();
-    const batch = await services.db.asOwner(null, (tx) => tx.rows(selectNews({ ids, now })));
+    const batch = await services.db.asOwner().run(selectNews({ ids, now }));
     const deliveries = worthSending(batch, services).flatMap((news) =>
       news.readers.map((reader) => ({
         news,
@@ -122,7 +124,7 @@ export const deliverNotifications = queueJob({
       ...delivery,
       isServed: conclude(delivery, results.splice(0, delivery.reader.devices.length), followUp),
     }));
-    await services.db.asOwner(null, (tx) => {
+    await services.db.asOwner().transaction((tx) => {
       recordProgress(tx, ids, outcomes);
       followUp.save(tx);
     });

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
+import type { Transaction } from '../platform/db/database.ts';
 import { idAmong } from '../platform/db/fragments.ts';
-import type { Transaction } from '../platform/db/transaction.ts';
+import { query } from '../platform/db/statements.ts';
 import { after, MINUTE } from '../platform/time/durations.ts';
 import type { News } from './outgoing.ts';
 
@@ -57,13 +58,13 @@ export class FollowUp {
       if (!rows[0]) continue;
       const table = sql.table(`private.${name}`);
       const columns = sql.join(Object.keys(rows[0]).map((column) => sql.ref(column)));
-      tx.queue(sql`
+      void tx.run(sql`
         insert into ${table} (${columns})
-        select ${columns} from json_populate_recordset(null::${table}, ${JSON.stringify(rows)})
+        select ${columns} from json_populate_recordset(null::${table}, ${rows})
         on conflict do nothing`);
     }
     if (this.#deadDeviceIds.length > 0) {
-      tx.queue(tx.deleteFrom('private.deviceTokens').where(idAmong(this.#deadDeviceIds)));
+      void tx.run(query.deleteFrom('private.deviceTokens').where(idAmong(this.#deadDeviceIds)));
     }
   }
 }

@@ -1,8 +1,8 @@
 import { MOST_UNREAD_LISTED, type Notification } from '@butcher/core/contract/notifications';
 import { CompiledQuery, sql, type RawBuilder } from 'kysely';
 import { CUSTOMER_NAME } from '../platform/db/fragments.ts';
-import { pageOf } from '../platform/db/paging.ts';
-import { precompile } from '../platform/db/statements.ts';
+import { pageOf } from '../platform/db/rows.ts';
+import { precompile, query } from '../platform/db/statements.ts';
 import type { Context, Handler } from '../platform/http/handlers.ts';
 import { parisDate, parisMoment } from '../platform/time/paris.ts';
 
@@ -20,8 +20,8 @@ const newest = (
   limit: number,
   filter: RawBuilder<unknown>,
 ): ((page: { before: number }) => CompiledQuery<Row>) =>
-  precompile((db, { before }: { before: number }) =>
-    db
+  precompile(({ before }: { before: number }) =>
+    query
       .selectFrom('notifications')
       .innerJoin('orders', 'orders.id', 'orderId')
       .select([
@@ -55,10 +55,10 @@ const selectPage = newest(PAGE_SIZE + 1, sql`true`);
 const selectUnread = newest(MOST_UNREAD_LISTED, sql`read_at is null`)({ before: Number.MAX_SAFE_INTEGER });
 
 async function read({ db, caller }: Context, query: CompiledQuery<Row>): Promise<Notification[]> {
-  const rows = await db.asUser(caller, (tx) => {
+  const rows = await db.asUser(caller).transaction((tx) => {
     // Most inboxes are tiny, so the planner would read and sort the whole of a busy shop's too.
-    tx.queue(NO_SORTING);
-    return tx.rows(query);
+    void tx.run(NO_SORTING);
+    return tx.run(query);
   });
   return rows.map(({ createdAt, ...row }) => ({ ...row, at: parisMoment(createdAt) }));
 }
@@ -80,17 +80,17 @@ export const markNotificationsRead: Handler<'mark_notifications_read'> = async (
   { ids },
   { db, caller, clock },
 ) => {
-  await db.asUser(caller, (tx) => {
+  await db.asUser(caller).transaction((tx) => {
     // Locked in the same order as by the delivery job, so that the two cannot deadlock.
-    const unread = tx
+    const unread = query
       .selectFrom('notifications')
       .select('id')
       .where(sql<boolean>`inbox_id = any (${OWN_INBOXES}) and inbox_id is not null and read_at is null`)
       .$if(ids !== undefined, (query) => query.where(sql<boolean>`id = any (${ids})`))
       .orderBy('id')
       .forNoKeyUpdate();
-    tx.queue(
-      tx
+    void tx.run(
+      query
         .updateTable('notifications')
         .set({ readAt: clock.now() })
         .where(sql<boolean>`id = any (array${unread})`),

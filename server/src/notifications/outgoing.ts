@@ -1,6 +1,6 @@
 import { sql, type InferResult } from 'kysely';
 import { CUSTOMER_NAME } from '../platform/db/fragments.ts';
-import { queryBuilder } from '../platform/db/transaction.ts';
+import { query } from '../platform/db/statements.ts';
 
 /** What the other side has written and this one has not read, for a `new_message`. */
 export const UNREAD_MESSAGES = sql`messages
@@ -8,7 +8,7 @@ export const UNREAD_MESSAGES = sql`messages
     and messages.side <> notifications.side and messages.read_at is null`;
 
 /** A notification with its order as that stands now. */
-export const newsQuery = queryBuilder
+export const newsQuery = query
   .selectFrom('notifications')
   .innerJoin('orders', 'orders.id', 'notifications.orderId')
   .innerJoin('shops', 'shops.id', 'orders.shopId')

@@ -1,12 +1,12 @@
 import { idAmong } from '../platform/db/fragments.ts';
-import { precompile } from '../platform/db/statements.ts';
+import { precompile, query } from '../platform/db/statements.ts';
 import { queueJob } from '../platform/jobs/queue.ts';
 import { MINUTE } from '../platform/time/durations.ts';
 import { FollowUp } from './follow-up.ts';
 import { newsQuery } from './outgoing.ts';
 import { isTooOld, routeOf } from './routes.ts';
 
-const selectPushes = precompile((_, { ids }: { ids: number[] }) =>
+const selectPushes = precompile(({ ids }: { ids: number[] }) =>
   newsQuery
     .innerJoin('private.pendingPushes as pending', 'pending.notificationId', 'notifications.id')
     .select(['pending.id as pendingId', 'profileId', 'deviceIds', 'receiptIds'])
@@ -20,7 +20,7 @@ export const readPushReceipts = queueJob({
   table: 'private.pendingPushes',
   batch: 200,
   async work(ids, { db, push, clock, log }) {
-    const pending = await db.asOwner(null, (tx) => tx.rows(selectPushes({ ids })));
+    const pending = await db.asOwner().run(selectPushes({ ids }));
     const receipts = await push
       .readReceipts(pending.flatMap(({ receiptIds }) => receiptIds))
       .catch((err: unknown) => {
@@ -39,8 +39,8 @@ export const readPushReceipts = queueJob({
         followUp.mail(news, news.profileId);
       if (isAnswered || isTooOld(news, now)) settledIds.push(news.pendingId);
     }
-    await db.asOwner(null, (tx) => {
-      tx.queue(tx.deleteFrom('private.pendingPushes').where(idAmong(settledIds)));
+    await db.asOwner().transaction((tx) => {
+      void tx.run(query.deleteFrom('private.pendingPushes').where(idAmong(settledIds)));
       followUp.save(tx);
     });
   },

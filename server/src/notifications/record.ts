@@ -1,8 +1,8 @@
 import type { Side } from '@butcher/core/contract/fields';
 import type { NotificationEvent } from '@butcher/core/contract/notifications';
 import type { Parties } from '../payments/operation.ts';
-import type { Transaction } from '../platform/db/transaction.ts';
-import { insertion } from '../platform/db/writes.ts';
+import type { Transaction } from '../platform/db/database.ts';
+import { insertRow } from '../platform/db/statements.ts';
 
 export interface Notice {
   side: Side;
@@ -25,5 +25,5 @@ export function recordNotices(
     createdAt: now,
     dueAt: now,
   }));
-  if (rows.length > 0) tx.queue(insertion('notifications', ...rows));
+  for (const row of rows) void tx.run(insertRow('notifications', row));
 }

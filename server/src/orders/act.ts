@@ -40,7 +40,7 @@ export async function act(
 ): Promise<Order> {
   const { db, caller, clock } = context;
   const { orderId, side } = request;
-  const toSend = await db.asClerk(caller, async (tx) => {
+  const toSend = await db.asClerk(caller).transaction(async (tx) => {
     const desk = await openDesk(tx, orderId, { side, profileId: caller.profileId }, clock.now());
     const change = beginChange(desk, request);
     await apply(change);

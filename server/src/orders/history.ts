@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { pageOf } from '../platform/db/paging.ts';
+import { pageOf } from '../platform/db/rows.ts';
 import { precompile } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { parisDate } from '../platform/time/paris.ts';
@@ -15,14 +15,14 @@ const newestFirst = orderSummaries
 
 const firstPage = newestFirst.compile();
 
-const pageBefore = precompile((_, { before }: { before: string }) =>
+const pageBefore = precompile(({ before }: { before: string }) =>
   newestFirst.where(
     sql<boolean>`(created_at, id) < (select created_at, id from orders where id = ${before})`,
   ),
 );
 
 export const listOrders: Handler<'list_orders'> = async ({ before }, { db, caller, clock }) => {
-  const rows = await db.read(caller, before ? pageBefore({ before }) : firstPage);
+  const rows = await db.asUser(caller).run(before ? pageBefore({ before }) : firstPage);
   const now = clock.now();
   const { page, nextBefore } = pageOf(rows, PAGE_SIZE);
   return { today: parisDate(now), orders: page.map((row) => summaryOf(row, 'customer', now)), nextBefore };

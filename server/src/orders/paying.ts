@@ -6,6 +6,7 @@ import { estimateOf, holdFor } from '@butcher/core/rules/pricing';
 import { CARD_KINDS, type PaymentOperation } from '../payments/operation.ts';
 import { spendSession } from '../payments/sessions.ts';
 import type { HoldIntent } from '../platform/db/columns.ts';
+import { query } from '../platform/db/statements.ts';
 import type { Context, Handler } from '../platform/http/handlers.ts';
 import { holdPlace } from '../slots/bookings.ts';
 import { openDesk, type OrderDesk } from './model/order-change.ts';
@@ -44,16 +45,15 @@ async function abandonChallenge(
   context: Context,
   which: { orderId: string } | { id: string; customerId: string },
 ): Promise<boolean> {
-  const abandoned = await context.db.asClerk(context.caller, (tx) =>
-    tx
+  const [abandoned] = await context.db.asClerk(context.caller).run(
+    query
       .updateTable('paymentOperations')
       .set({ abandoned: true })
       .where((eb) => eb.and(which))
       .where('endedAt', 'is', null)
       .where('status', '=', 'waiting')
       .where('kind', 'in', CARD_KINDS)
-      .returningAll()
-      .executeTakeFirst(),
+      .returningAll(),
   );
   if (abandoned) await sendOperation(context, abandoned);
   return abandoned !== undefined;
@@ -87,7 +87,7 @@ function beginPayment(
   price: (desk: OrderDesk) => Promise<Charge> | Charge,
 ): Promise<PaymentOperation> {
   const customerId = caller.profileId;
-  return db.asClerk(caller, async (tx) => {
+  return db.asClerk(caller).transaction(async (tx) => {
     const now = clock.now();
     const [desk, session] = await Promise.all([
       openDesk(tx, orderId, { side: 'customer', profileId: customerId }, now),

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { validate as isUuid } from 'uuid';
 import { REPEATABLE_FOR } from '../payments/ask-gateway.ts';
+import { query } from '../platform/db/statements.ts';
 import { longestDue, nextTry } from '../platform/jobs/claims.ts';
 import type { Job } from '../platform/jobs/runner.ts';
 import type { Services } from '../platform/services.ts';
@@ -16,8 +17,8 @@ export const recoverPayments: Job = {
   everyMs: SECOND,
   async run(services) {
     const now = services.clock.now();
-    const claimed = await services.db.asOwner(null, (tx) =>
-      tx
+    const claimed = await services.db.asOwner().run(
+      query
         .updateTable('paymentOperations')
         .set((eb) => ({
           dueAt: nextTry(now),
@@ -30,8 +31,7 @@ export const recoverPayments: Job = {
             .end(),
         }))
         .where(longestDue('paymentOperations', now, BATCH))
-        .returningAll()
-        .execute(),
+        .returningAll(),
     );
     await Promise.all(
       claimed.map((operation) =>
@@ -47,9 +47,9 @@ export const recoverPayments: Job = {
 /** Throws if the gateway gives no answer, so that the provider sends its webhook again. */
 export async function recheckOperation(services: Services, key: string): Promise<void> {
   if (!isUuid(key)) return;
-  const operation = await services.db.asOwner(null, (tx) =>
-    tx.selectFrom('paymentOperations').selectAll().where('id', '=', key).executeTakeFirst(),
-  );
+  const [operation] = await services.db
+    .asOwner()
+    .run(query.selectFrom('paymentOperations').selectAll().where('id', '=', key));
   const canStillChange = operation && (!operation.endedAt || operation.kind === 'refund');
   if (canStillChange && (await sendOperation(services, operation)) === operation) {
     throw new Error('The gateway gave no answer');

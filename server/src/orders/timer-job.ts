@@ -1,5 +1,6 @@
 import { isUnpaid, UNPAID_STATES } from '@butcher/core/rules/order-states';
 import { sql } from 'kysely';
+import { query } from '../platform/db/statements.ts';
 import { longestDue } from '../platform/jobs/claims.ts';
 import type { Job } from '../platform/jobs/runner.ts';
 import type { Services } from '../platform/services.ts';
@@ -48,7 +49,7 @@ async function attendTo(
   effect: (change: OrderChange) => void,
 ): Promise<void> {
   try {
-    const toSend = await services.db.asOwner(null, async (tx) => {
+    const toSend = await services.db.asOwner().transaction(async (tx) => {
       const desk = await openDesk(tx, orderId, null, services.clock.now());
       if (!desk.stored) return undefined;
       const change = new OrderChange(desk, desk.stored);
@@ -67,13 +68,12 @@ export const fireOrderTimers: Job = {
   everyMs: SECOND,
   async run(services) {
     const now = services.clock.now();
-    const claimed = await services.db.asOwner(null, (tx) =>
-      tx
+    const claimed = await services.db.asOwner().run(
+      query
         .updateTable('orders')
         .set({ dueAt: after(now, LEASE) })
         .where(longestDue('orders', now, BATCH))
-        .returning('id')
-        .execute(),
+        .returning('id'),
     );
     await Promise.all(claimed.map(({ id }) => attendTo(services, id, fireDueTimers)));
     return claimed.length === BATCH;
@@ -85,15 +85,14 @@ export const cancelOrdersOfSuspendedShops: Job = {
   name: 'cancel the unpaid orders of suspended shops',
   everyMs: 5 * SECOND,
   async run(services) {
-    const stranded = await services.db.asOwner(null, (tx) =>
-      tx
+    const stranded = await services.db.asOwner().run(
+      query
         .selectFrom('shops')
         .innerJoin('orders', 'orders.shopId', 'shops.id')
         .select('orders.id')
         .where(sql<boolean>`shops.status = 'suspended'`)
         .where('closedAt', 'is', null)
-        .where('state', 'in', UNPAID_STATES)
-        .execute(),
+        .where('state', 'in', UNPAID_STATES),
     );
     for (const { id } of stranded) {
       await attendTo(services, id, (change) => {

@@ -7,8 +7,7 @@ import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { onSide } from '../platform/db/access.ts';
 import { CUSTOMER_NAME } from '../platform/db/fragments.ts';
 import type { DB } from '../platform/db/schema.generated.ts';
-import { precompile } from '../platform/db/statements.ts';
-import { queryBuilder } from '../platform/db/transaction.ts';
+import { precompile, query } from '../platform/db/statements.ts';
 import type { Context } from '../platform/http/handlers.ts';
 import { parisDate, parisMoment } from '../platform/time/paris.ts';
 import { SELLER_COLUMNS } from '../shops/storefront.ts';
@@ -24,7 +23,7 @@ const SHOP_NAME = jsonObjectFrom(shopOfOrder.select(['shops.id', 'qrSlug', 'name
   .$notNull()
   .as('shop');
 
-const headlines = queryBuilder
+const headlines = query
   .selectFrom('orders')
   .select(['orders.id', 'number', 'kind', 'state', 'slotStart', 'guests', 'estimateCents', 'finalCents'])
   .select([
@@ -84,7 +83,7 @@ export const summaryOf = (
   actions: allowedActions(row, side, now),
 });
 
-const selectOrder = precompile((db, { orderId, side }: { orderId: string; side: Side }) =>
+const selectOrder = precompile(({ orderId, side }: { orderId: string; side: Side }) =>
   headlines
     .select([
       'version',
@@ -101,14 +100,14 @@ const selectOrder = precompile((db, { orderId, side }: { orderId: string; side: 
         .$notNull()
         .as('shop'),
       jsonArrayFrom(
-        db
+        query
           .selectFrom('orderEvents')
           .select(['type', 'side', 'note', 'cause', 'amountCents', 'createdAt'])
           .where('orderId', '=', orderId)
           .orderBy('id'),
       ).as('events'),
       jsonArrayFrom(
-        db
+        query
           .selectFrom('receipts')
           .select(['id', 'kind', 'number', 'totalCents'])
           .where('orderId', '=', orderId)
@@ -126,7 +125,7 @@ const selectOrder = precompile((db, { orderId, side }: { orderId: string; side: 
 );
 
 export async function viewOrder({ db, caller, clock }: Context, orderId: string, side: Side): Promise<Order> {
-  const [row] = await db.read(caller, selectOrder({ orderId, side }));
+  const [row] = await db.asUser(caller).run(selectOrder({ orderId, side }));
   if (!row) throw new ApiError('not_allowed');
   const now = clock.now();
   return {

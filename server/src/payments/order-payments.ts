@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { precompile } from '../platform/db/statements.ts';
-import type { Transaction } from '../platform/db/transaction.ts';
-import { insertion, updateById } from '../platform/db/writes.ts';
+import type { Transaction } from '../platform/db/database.ts';
+import { insertRow, precompile, query, updateRow } from '../platform/db/statements.ts';
 import { after, SECOND } from '../platform/time/durations.ts';
 import { ENTRY_COLUMNS, nextStep, type LedgerEntry, type MoneyGoal, type Step } from './ledger.ts';
 import { isByCard, type Parties, type PaymentOperation } from './operation.ts';
@@ -13,12 +12,12 @@ const RECOVERY_DELAY = 15 * SECOND;
 type CardDetails = Pick<PaymentOperation, 'id' | 'methodToken' | 'language' | 'intent'>;
 type Ending = Pick<PaymentOperation, 'status'> & Partial<Pick<PaymentOperation, 'paymentRef' | 'failure'>>;
 
-const selectBooks = precompile((db, { orderId }: { orderId: string }) =>
-  db.selectNoFrom([
+const selectBooks = precompile(({ orderId }: { orderId: string }) =>
+  query.selectNoFrom([
     jsonArrayFrom(
-      db.selectFrom('ledger').select(ENTRY_COLUMNS).where('orderId', '=', orderId).orderBy('id'),
+      query.selectFrom('ledger').select(ENTRY_COLUMNS).where('orderId', '=', orderId).orderBy('id'),
     ).as('entries'),
-    jsonArrayFrom(db.selectFrom('paymentOperations').selectAll().where('orderId', '=', orderId)).as(
+    jsonArrayFrom(query.selectFrom('paymentOperations').selectAll().where('orderId', '=', orderId)).as(
       'operations',
     ),
   ]),
@@ -37,7 +36,7 @@ export class Books {
   readonly #now: Date;
 
   static async open(tx: Transaction, orderId: string, now: Date): Promise<Books> {
-    const [{ entries, operations } = { entries: [], operations: [] }] = await tx.rows(
+    const [{ entries, operations } = { entries: [], operations: [] }] = await tx.run(
       selectBooks({ orderId }),
     );
     const dated = operations.map(({ createdAt, dueAt, endedAt, ...operation }) => ({
@@ -65,10 +64,9 @@ export class Books {
       orderId,
       customerId,
       shopId,
-      vat: JSON.stringify(entry.vat),
       createdAt: this.#now,
     };
-    this.#tx.queue(insertion('ledger', row));
+    void this.#tx.run(insertRow('ledger', row));
   }
 
   begin({ orderId, customerId, shopId }: Parties, step: Step & Partial<CardDetails>): PaymentOperation {
@@ -89,13 +87,13 @@ export class Books {
       createdAt: this.#now,
       endedAt: null,
     };
-    this.#tx.queue(insertion('paymentOperations', operation));
+    void this.#tx.run(insertRow('paymentOperations', operation));
     this.inFlight = this.toSend = operation;
     return operation;
   }
 
   amend(operation: PaymentOperation, changes: Partial<PaymentOperation>): PaymentOperation {
-    this.#tx.queue(updateById('paymentOperations', operation.id, changes));
+    void this.#tx.run(updateRow('paymentOperations', { id: operation.id }, changes));
     const amended = { ...operation, ...changes };
     if (this.inFlight?.id === operation.id) this.inFlight = amended.endedAt ? undefined : amended;
     return amended;

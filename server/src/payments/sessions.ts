@@ -3,9 +3,9 @@ import { ApiError } from '@butcher/core/contract/errors';
 import type { paymentOperations } from '@butcher/core/contract/payments';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { sql, type Selectable } from 'kysely';
+import type { Transaction } from '../platform/db/database.ts';
 import type { PaymentSessions } from '../platform/db/schema.generated.ts';
-import { precompile } from '../platform/db/statements.ts';
-import type { Transaction } from '../platform/db/transaction.ts';
+import { precompile, query } from '../platform/db/statements.ts';
 import type { Handlers } from '../platform/http/handlers.ts';
 import { after, HOUR } from '../platform/time/durations.ts';
 import { withDeadline } from './ask-gateway.ts';
@@ -17,8 +17,8 @@ const callerLanguage = sql<NonNullable<PaymentOperation['language']>>`(
   select language from profiles where id = app.user_id()
 )`.as('language');
 
-const insertSession = precompile((db, session: Selectable<PaymentSessions> & { now: Date }) =>
-  db
+const insertSession = precompile((session: Selectable<PaymentSessions> & { now: Date }) =>
+  query
     .with('opened', (cte) =>
       cte
         .insertInto('paymentSessions')
@@ -42,7 +42,7 @@ export const paymentHandlers: Handlers<typeof paymentOperations> = {
     const key = randomUUID();
     const session = { customerId: caller.profileId, shopId, kind, amountCents };
     const expiresAt = after(now, SESSION_LIFETIME);
-    const [payee] = await db.writeAsClerk(caller, insertSession({ ...session, id: key, expiresAt, now }));
+    const [payee] = await db.asClerk(caller).run(insertSession({ ...session, id: key, expiresAt, now }));
     if (!payee) throw new ApiError('shop_unavailable');
     const { paymentAccount, language, isOpened } = payee;
     if (gateway.needsPaymentAccount && !paymentAccount) throw new ApiError('shop_paused');
@@ -59,8 +59,8 @@ export const paymentHandlers: Handlers<typeof paymentOperations> = {
 
 type SpentSession = Pick<PaymentOperation, 'shopId' | 'kind' | 'amountCents' | 'language' | 'paymentAccount'>;
 
-const deleteSession = precompile((db, { sessionId, now }: { sessionId: string; now: Date }) =>
-  db
+const deleteSession = precompile(({ sessionId, now }: { sessionId: string; now: Date }) =>
+  query
     .deleteFrom('paymentSessions')
     .where('id', '=', sessionId)
     .where('expiresAt', '>', now)
@@ -76,5 +76,5 @@ export async function spendSession(
   sessionId: string,
   now: Date,
 ): Promise<SpentSession | undefined> {
-  return (await tx.rows(deleteSession({ sessionId, now })))[0];
+  return (await tx.run(deleteSession({ sessionId, now })))[0];
 }

@@ -1,9 +1,10 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { sql, type RawBuilder } from 'kysely';
-import type { Transaction } from '../platform/db/transaction.ts';
+import type { Transaction } from '../platform/db/database.ts';
+import { lock, query } from '../platform/db/statements.ts';
 
 /** Keeps the sweep and whoever is about to show this photo from crossing. */
-export const lockPhoto = (tx: Transaction, url: string): void => tx.lock(`photo ${url}`);
+export const lockPhoto = (tx: Transaction, url: string): void => void tx.run(lock(`photo ${url}`));
 
 async function requirePhoto(
   tx: Transaction,
@@ -13,12 +14,7 @@ async function requirePhoto(
 ): Promise<void> {
   if (url === null) return;
   lockPhoto(tx, url);
-  const photo = await tx
-    .selectFrom('photos')
-    .select('id')
-    .where('url', '=', url)
-    .where(belongs)
-    .executeTakeFirst();
+  const [photo] = await tx.run(query.selectFrom('photos').select('id').where('url', '=', url).where(belongs));
   if (!photo) throw new ApiError('invalid_input', { fields: { [field]: { rule: 'invalid' } } });
 }
 

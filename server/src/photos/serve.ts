@@ -2,6 +2,8 @@ import { ApiError } from '@butcher/core/contract/errors';
 import { Id } from '@butcher/core/contract/fields';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
+import { firstOrRefuse } from '../platform/db/rows.ts';
+import { query } from '../platform/db/statements.ts';
 import type { Services } from '../platform/services.ts';
 import { readPhoto } from './files.ts';
 import { SIZES, type Size } from './renditions.ts';
@@ -22,9 +24,10 @@ export function servePhotos(http: FastifyInstance, { db, settings: { photoDir } 
       );
       if (publicPhoto) return reply.type('image/webp').send(publicPhoto);
 
-      await db.asUser(await request.identify(), (tx) =>
-        tx.selectFrom('photos').select('id').where('id', '=', id).executeTakeFirstOrThrow(),
-      );
+      await db
+        .asUser(await request.identify())
+        .run(query.selectFrom('photos').select('id').where('id', '=', id))
+        .then(firstOrRefuse);
       const chatPhoto = await readPhoto({ photoDir, folder: 'chat', id }, size);
       if (!chatPhoto) throw new ApiError('not_found');
       return reply.type('image/webp').send(chatPhoto);

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { query } from '../platform/db/statements.ts';
 import type { Job } from '../platform/jobs/runner.ts';
 import { before, DAY, MINUTE } from '../platform/time/durations.ts';
 import { removePhoto } from './files.ts';
@@ -20,21 +21,20 @@ const deleteUnusedPhotos: Job = {
   name: 'delete unused photos',
   everyMs: MINUTE,
   async run({ db, clock }) {
-    const doubtful = await db.asOwner(null, (tx) =>
-      tx
+    const doubtful = await db.asOwner().run(
+      query
         .selectFrom('photos')
         .select('url')
         .where(sql<boolean>`may_be_unused`)
         .where('createdAt', '<=', before(clock.now(), GRACE))
-        .limit(BATCH)
-        .execute(),
+        .limit(BATCH),
     );
     for (const { url } of doubtful) {
-      await db.asOwner(null, (tx) => {
+      await db.asOwner().transaction((tx) => {
         lockPhoto(tx, url);
         // This waits for anybody who is letting go of the photo, so that the next statement sees it.
-        tx.queue(tx.updateTable('photos').set({ mayBeUnused: false }).where('url', '=', url));
-        tx.queue(tx.deleteFrom('photos').where('url', '=', url).where(isUnused));
+        void tx.run(query.updateTable('photos').set({ mayBeUnused: false }).where('url', '=', url));
+        void tx.run(query.deleteFrom('photos').where('url', '=', url).where(isUnused));
       });
     }
     return doubtful.length === BATCH;
@@ -45,12 +45,12 @@ const removeDeletedPhotoFiles: Job = {
   name: 'remove the files of deleted photos',
   everyMs: MINUTE,
   async run({ db, settings }) {
-    const deleted = await db.asOwner(null, (tx) =>
-      tx.selectFrom('private.deletedPhotos').select('id').limit(BATCH).execute(),
-    );
+    const deleted = await db
+      .asOwner()
+      .run(query.selectFrom('private.deletedPhotos').select('id').limit(BATCH));
     for (const { id } of deleted) {
       await removePhoto(settings.photoDir, id);
-      await db.asOwner(null, (tx) => tx.deleteFrom('private.deletedPhotos').where('id', '=', id).execute());
+      await db.asOwner().run(query.deleteFrom('private.deletedPhotos').where('id', '=', id));
     }
     return deleted.length === BATCH;
   },

@@ -9,7 +9,7 @@ const shopsReading = new Set<string>();
 
 export const priceListHandlers: Handlers<typeof priceListOperations> = {
   async read_price_list({ shopId, base64 }, { db, caller }) {
-    await db.asUser(caller, (tx) => requireRole(tx, shopId, 'staff'));
+    await db.asUser(caller).transaction((tx) => requireRole(tx, shopId, 'staff'));
     if (shopsReading.has(shopId) || shopsReading.size >= READERS_AT_ONCE)
       return { refusal: { cause: 'busy' } };
     shopsReading.add(shopId);

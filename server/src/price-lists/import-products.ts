@@ -8,6 +8,7 @@ import { VAT_RATES } from '@butcher/core/rules/vat';
 import { lockCatalog } from '../catalog/lock.ts';
 import { NO_WEIGHTS, priceColumns } from '../catalog/prices.ts';
 import { selectProducts } from '../catalog/reading.ts';
+import { query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 
 /** An import never writes the others: a name's spelling, its photo, allergens, sold-out day and visibility. */
@@ -41,25 +42,26 @@ function merge(imported: ImportedProduct, existing: Product | undefined): Writte
 }
 
 export const importProducts: Handler<'import_products'> = ({ shopId, products }, { db, caller }) =>
-  db.asUser(caller, async (tx) => {
+  db.asUser(caller).transaction(async (tx) => {
     await lockCatalog(tx, shopId);
-    const catalog = await tx.rows(selectProducts({ shopId }));
+    const catalog = await tx.run(selectProducts({ shopId }));
     const byName = new Map(catalog.map((product) => [nameKey(product.name), product]));
     const matches = products.map(({ name }) => byName.get(nameKey(name)));
     const created = matches.filter((match) => !match).length;
     if (catalog.length + created > CATALOG_LIMITS.products)
       throw new ApiError('limit_reached', { limit: CATALOG_LIMITS.products });
 
-    await tx
-      .insertInto('products')
-      .values(products.map((product, index) => ({ shopId, ...merge(product, matches[index]) })))
-      .onConflict((conflict) =>
-        conflict
-          .column('id')
-          .doUpdateSet((eb) =>
-            Object.fromEntries(UPDATED_COLUMNS.map((column) => [column, eb.ref(`excluded.${column}`)])),
-          ),
-      )
-      .execute();
+    await tx.run(
+      query
+        .insertInto('products')
+        .values(products.map((product, index) => ({ shopId, ...merge(product, matches[index]) })))
+        .onConflict((conflict) =>
+          conflict
+            .column('id')
+            .doUpdateSet((eb) =>
+              Object.fromEntries(UPDATED_COLUMNS.map((column) => [column, eb.ref(`excluded.${column}`)])),
+            ),
+        ),
+    );
     return { created, updated: products.length - created };
   });

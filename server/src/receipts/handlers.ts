@@ -5,7 +5,8 @@ import { exportTakings } from './takings/export.ts';
 import { getTakings } from './takings/summary.ts';
 
 export const receiptHandlers: Handlers<typeof receiptOperations> = {
-  get_receipt: ({ receiptId }, { db, caller }) => db.asUser(caller, (tx) => readReceipt(tx, receiptId)),
+  get_receipt: ({ receiptId }, { db, caller }) =>
+    db.asUser(caller).transaction((tx) => readReceipt(tx, receiptId)),
   get_takings: getTakings,
   export_takings: exportTakings,
 };

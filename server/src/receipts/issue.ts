@@ -4,7 +4,9 @@ import { netShares, totalOf } from '@butcher/core/rules/vat';
 import { refundedShares, takenShares, type LedgerEntry } from '../payments/ledger.ts';
 import type { Parties } from '../payments/operation.ts';
 import type { ReceiptLine } from '../platform/db/columns.ts';
-import type { Transaction } from '../platform/db/transaction.ts';
+import type { Transaction } from '../platform/db/database.ts';
+import { firstOrRefuse } from '../platform/db/rows.ts';
+import { query } from '../platform/db/statements.ts';
 import { SELLER_COLUMNS } from '../shops/storefront.ts';
 
 /** What the money paid for. An order that was cancelled part-paid has nothing to list. */
@@ -27,8 +29,10 @@ export async function issueReceipts(
   { entries, goods, now }: { entries: readonly LedgerEntry[]; goods: Goods; now: Date },
 ): Promise<string[]> {
   const [issued, seller] = await Promise.all([
-    tx.selectFrom('receipts').select(['kind', 'vat']).where('orderId', '=', parties.orderId).execute(),
-    tx.selectFrom('shops').select(SELLER_COLUMNS).where('id', '=', parties.shopId).executeTakeFirstOrThrow(),
+    tx.run(query.selectFrom('receipts').select(['kind', 'vat']).where('orderId', '=', parties.orderId)),
+    tx
+      .run(query.selectFrom('shops').select(SELLER_COLUMNS).where('id', '=', parties.shopId))
+      .then(firstOrRefuse),
   ]);
   const documents = [
     { kind: 'receipt', moved: takenShares(entries), ...goods },
@@ -41,15 +45,15 @@ export async function issueReceipts(
     const vat = netShares(moved, covered);
     if (totalOf(vat) <= 0) continue;
     const id = randomUUID();
-    tx.queue(
-      tx.insertInto('receipts').values({
+    void tx.run(
+      query.insertInto('receipts').values({
         ...parties,
         id,
         kind,
         totalCents: totalOf(vat),
-        vat: JSON.stringify(vat),
+        vat,
         seller,
-        lines: JSON.stringify(lines.filter((line) => !line.unavailable).map(receiptLineOf)),
+        lines: lines.filter((line) => !line.unavailable).map(receiptLineOf),
         waivedCents,
         issuedAt: now,
       }),

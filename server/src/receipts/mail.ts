@@ -1,6 +1,6 @@
 import { describeReceipt, type ReceiptRow } from '@butcher/core/locales/common/receipt';
 import type { Language } from '@butcher/core/locales/text';
-import type { Transaction } from '../platform/db/transaction.ts';
+import type { Transaction } from '../platform/db/database.ts';
 import type { MailBlock } from '../platform/mail/compose.ts';
 import { readReceipt } from './read.ts';
 

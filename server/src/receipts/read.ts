@@ -1,6 +1,8 @@
 import type { Receipt } from '@butcher/core/contract/receipts';
 import { sql } from 'kysely';
-import type { Transaction } from '../platform/db/transaction.ts';
+import type { Transaction } from '../platform/db/database.ts';
+import { firstOrRefuse } from '../platform/db/rows.ts';
+import { query } from '../platform/db/statements.ts';
 import { parisMoment } from '../platform/time/paris.ts';
 
 const CORRECTED_RECEIPTS = sql<number[]>`array(
@@ -12,12 +14,15 @@ const CORRECTED_RECEIPTS = sql<number[]>`array(
 
 export async function readReceipt(tx: Transaction, receiptId: string): Promise<Receipt> {
   const receipt = await tx
-    .selectFrom('receipts')
-    .innerJoin('orders', 'orders.id', 'receipts.orderId')
-    .select(['receipts.kind', 'receipts.number', 'issuedAt', 'orders.number as orderNumber'])
-    .select(['seller', 'lines', 'receipts.waivedCents', 'totalCents', 'vat'])
-    .select(CORRECTED_RECEIPTS.as('corrects'))
-    .where('receipts.id', '=', receiptId)
-    .executeTakeFirstOrThrow();
+    .run(
+      query
+        .selectFrom('receipts')
+        .innerJoin('orders', 'orders.id', 'receipts.orderId')
+        .select(['receipts.kind', 'receipts.number', 'issuedAt', 'orders.number as orderNumber'])
+        .select(['seller', 'lines', 'receipts.waivedCents', 'totalCents', 'vat'])
+        .select(CORRECTED_RECEIPTS.as('corrects'))
+        .where('receipts.id', '=', receiptId),
+    )
+    .then(firstOrRefuse);
   return { ...receipt, issuedAt: parisMoment(receipt.issuedAt) };
 }

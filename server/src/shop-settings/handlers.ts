@@ -13,7 +13,7 @@ export const shopSettingsHandlers: Handlers<typeof shopSettingsOperations> = {
   save_shop_profile: saveShopProfile,
   ...scheduleHandlers,
   get_team: ({ shopId }, { db, caller, clock }) =>
-    db.asUser(caller, (tx) => readTeam(tx, shopId, clock.now())),
+    db.asUser(caller).transaction((tx) => readTeam(tx, shopId, clock.now())),
   invite_staff: inviteStaff,
   remove_staff: removeStaff,
   list_invitations: listInvitations,

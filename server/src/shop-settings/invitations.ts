@@ -4,6 +4,8 @@ import { invitationText } from '@butcher/core/locales/common/invitations';
 import { invitationMailText } from '@butcher/core/locales/mails/invitation';
 import { SHOP_LIMITS } from '@butcher/core/rules/shop-limits';
 import { sql } from 'kysely';
+import { firstOrRefuse } from '../platform/db/rows.ts';
+import { lock, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { spend, type RateLimit } from '../platform/http/rate-limits.ts';
 import { composeMail } from '../platform/mail/compose.ts';
@@ -18,20 +20,22 @@ const FROM_ONE_OWNER: RateLimit = { name: 'invitations from one owner', uses: 40
 
 /** In the reader's language if they have an account, and else in the owner's. */
 async function invitationMail({ db, settings }: Services, shopId: string, email: string): Promise<Mail> {
-  const { name, displayName, language } = await db.asOwner(null, (tx) =>
-    tx
-      .selectFrom('shops')
-      .innerJoin('profiles as owner', 'owner.id', 'ownerId')
-      .leftJoin('identities', (join) => join.on('identities.email', '=', email))
-      .leftJoin('profiles as reader', 'reader.id', 'identities.profileId')
-      .select(({ fn }) => [
-        'name',
-        'owner.displayName',
-        fn.coalesce('reader.language', 'owner.language').as('language'),
-      ])
-      .where('shops.id', '=', shopId)
-      .executeTakeFirstOrThrow(),
-  );
+  const { name, displayName, language } = await db
+    .asOwner()
+    .run(
+      query
+        .selectFrom('shops')
+        .innerJoin('profiles as owner', 'owner.id', 'ownerId')
+        .leftJoin('identities', (join) => join.on('identities.email', '=', email))
+        .leftJoin('profiles as reader', 'reader.id', 'identities.profileId')
+        .select(({ fn }) => [
+          'name',
+          'owner.displayName',
+          fn.coalesce('reader.language', 'owner.language').as('language'),
+        ])
+        .where('shops.id', '=', shopId),
+    )
+    .then(firstOrRefuse);
   const say = { ...invitationText[language], ...invitationMailText[language] };
   return composeMail(email, language, say.subject, [
     `${say.invites(displayName, name)} ${say.role}`,
@@ -45,8 +49,8 @@ export const inviteStaff: Handler<'invite_staff'> = async ({ shopId, email }, co
   await spend(context, TO_ONE_ADDRESS, `${caller.profileId} ${email}`);
   await spend(context, FROM_ONE_OWNER, caller.profileId);
 
-  await db.asUser(caller, async (tx) => {
-    tx.lock(`team ${shopId}`);
+  await db.asUser(caller).transaction(async (tx) => {
+    void tx.run(lock(`team ${shopId}`));
     const { members, invitedEmails } = await readTeam(tx, shopId, clock.now());
     if (members.some((member) => member.email === email))
       throw new ApiError('invalid_input', { fields: { email: { rule: 'duplicate' } } });
@@ -54,8 +58,8 @@ export const inviteStaff: Handler<'invite_staff'> = async ({ shopId, email }, co
       throw new ApiError('limit_reached', { limit: SHOP_LIMITS.teamSize });
 
     const expiresAt = after(clock.now(), SHOP_LIMITS.invitationDays * DAY);
-    tx.queue(
-      tx
+    void tx.run(
+      query
         .insertInto('shopInvitations')
         .values({ shopId, email, expiresAt })
         .onConflict((conflict) => conflict.columns(['shopId', 'email']).doUpdateSet({ expiresAt })),
@@ -73,16 +77,13 @@ export const inviteStaff: Handler<'invite_staff'> = async ({ shopId, email }, co
 };
 
 export const listInvitations: Handler<'list_invitations'> = async (_, { db, caller, clock }) => {
-  const { rows } = await db.asUser(caller, (tx) =>
-    sql<Invitation>`select * from app.invitations_received(${clock.now()}) order by shop_name`.execute(tx),
-  );
+  const rows = await db.asUser(caller).run(sql<Invitation>`
+      select shop_id, shop_name, owner_name from app.invitations_received(${clock.now()}) order by shop_name`);
   return { invitations: rows };
 };
 
 export const answerInvitation: Handler<'answer_invitation'> = async ({ shopId, accepts }, context) => {
   const { db, caller, clock } = context;
-  await db.asUser(caller, (tx) =>
-    tx.queue(sql`select app.answer_invitation(${shopId}, ${accepts}, ${clock.now()})`),
-  );
+  await db.asUser(caller).run(sql`select app.answer_invitation(${shopId}, ${accepts}, ${clock.now()})`);
   return readAccount(context, caller);
 };

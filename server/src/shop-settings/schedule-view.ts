@@ -1,8 +1,10 @@
 import type { Closure, ShopSchedule, StrandedBooking } from '@butcher/core/contract/schedule';
 import { SHOP_LIMITS } from '@butcher/core/rules/shop-limits';
 import { sql } from 'kysely';
+import type { Transaction } from '../platform/db/database.ts';
 import { CUSTOMER_NAME } from '../platform/db/fragments.ts';
-import type { Transaction } from '../platform/db/transaction.ts';
+import { firstOrRefuse } from '../platform/db/rows.ts';
+import { query } from '../platform/db/statements.ts';
 import { addDays, datesBetween, parisDate, parisInstant, parisMoment } from '../platform/time/paris.ts';
 import { slotsOn, type Schedule } from '../slots/calendar.ts';
 import { SCHEDULE_COLUMNS } from '../slots/schedule.ts';
@@ -50,21 +52,25 @@ export async function readSchedule(tx: Transaction, shopId: string, now: Date): 
   const today = parisDate(now);
   const [schedule, orders] = await Promise.all([
     tx
-      .selectFrom('shops')
-      .select(SCHEDULE_COLUMNS)
-      .where('id', '=', shopId)
-      .where(sql<boolean>`app.works_at(id)`)
-      .executeTakeFirstOrThrow(),
-    tx
-      .selectFrom('orders')
-      .select(['orders.id as orderId', 'number', 'slotStart'])
-      .select(CUSTOMER_NAME)
-      .where('shopId', '=', shopId)
-      .where('slotStart', '>=', parisInstant(today))
-      .where('closedAt', 'is', null)
-      .orderBy('slotStart')
-      .orderBy('number')
-      .execute(),
+      .run(
+        query
+          .selectFrom('shops')
+          .select(SCHEDULE_COLUMNS)
+          .where('id', '=', shopId)
+          .where(sql<boolean>`app.works_at(id)`),
+      )
+      .then(firstOrRefuse),
+    tx.run(
+      query
+        .selectFrom('orders')
+        .select(['orders.id as orderId', 'number', 'slotStart'])
+        .select(CUSTOMER_NAME)
+        .where('shopId', '=', shopId)
+        .where('slotStart', '>=', parisInstant(today))
+        .where('closedAt', 'is', null)
+        .orderBy('slotStart')
+        .orderBy('number'),
+    ),
   ]);
   const bookings = orders.map(({ slotStart, ...order }) => ({ ...order, slot: parisMoment(slotStart) }));
   return {

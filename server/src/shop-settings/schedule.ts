@@ -1,7 +1,8 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { scheduleOperations, ShopSchedule } from '@butcher/core/contract/schedule';
 import { requireRole } from '../platform/db/access.ts';
-import type { Transaction } from '../platform/db/transaction.ts';
+import type { Transaction } from '../platform/db/database.ts';
+import { lock, query } from '../platform/db/statements.ts';
 import type { Context, Handlers } from '../platform/http/handlers.ts';
 import { datesBetween, parisDate } from '../platform/time/paris.ts';
 import { lastClosableDate, readSchedule } from './schedule-view.ts';
@@ -12,27 +13,29 @@ const changeSchedule = (
   shopId: string,
   change: (tx: Transaction, today: string) => void,
 ): Promise<ShopSchedule> =>
-  db.asUser(caller, async (tx) => {
+  db.asUser(caller).transaction(async (tx) => {
     await requireRole(tx, shopId, 'owner');
-    tx.lock(`schedule ${shopId}`);
+    void tx.run(lock(`schedule ${shopId}`));
     change(tx, parisDate(clock.now()));
     return readSchedule(tx, shopId, clock.now());
   });
 
 export const scheduleHandlers: Handlers<typeof scheduleOperations> = {
   get_schedule: ({ shopId }, { db, caller, clock }) =>
-    db.asUser(caller, (tx) => readSchedule(tx, shopId, clock.now())),
+    db.asUser(caller).transaction((tx) => readSchedule(tx, shopId, clock.now())),
 
   save_opening_hours: ({ shopId, hours }, context) =>
-    changeSchedule(context, shopId, (tx) =>
-      tx.queue(tx.updateTable('shops').set('hours', JSON.stringify(hours)).where('id', '=', shopId)),
+    changeSchedule(
+      context,
+      shopId,
+      (tx) => void tx.run(query.updateTable('shops').set({ hours }).where('id', '=', shopId)),
     ),
 
   save_slot_templates: ({ shopId, templates }, context) =>
     changeSchedule(context, shopId, (tx) => {
-      tx.queue(tx.deleteFrom('slotTemplates').where('shopId', '=', shopId));
+      void tx.run(query.deleteFrom('slotTemplates').where('shopId', '=', shopId));
       for (const template of templates)
-        tx.queue(tx.insertInto('slotTemplates').values({ ...template, shopId }));
+        void tx.run(query.insertInto('slotTemplates').values({ ...template, shopId }));
     }),
 
   close_dates: ({ shopId, from, to }, context) =>
@@ -42,9 +45,9 @@ export const scheduleHandlers: Handlers<typeof scheduleOperations> = {
           fields: { [from < today ? 'from' : 'to']: { rule: 'invalid' } },
         });
       // Every listing reads all of a shop's closures, so past ones must not pile up.
-      tx.queue(tx.deleteFrom('slotClosures').where('shopId', '=', shopId).where('date', '<', today));
-      tx.queue(
-        tx
+      void tx.run(query.deleteFrom('slotClosures').where('shopId', '=', shopId).where('date', '<', today));
+      void tx.run(
+        query
           .insertInto('slotClosures')
           .values(datesBetween(from, to).map((date) => ({ shopId, date })))
           .onConflict((conflict) => conflict.doNothing()),
@@ -52,13 +55,16 @@ export const scheduleHandlers: Handlers<typeof scheduleOperations> = {
     }),
 
   reopen_dates: ({ shopId, from, to }, context) =>
-    changeSchedule(context, shopId, (tx) =>
-      tx.queue(
-        tx
-          .deleteFrom('slotClosures')
-          .where('shopId', '=', shopId)
-          .where('date', '>=', from)
-          .where('date', '<=', to),
-      ),
+    changeSchedule(
+      context,
+      shopId,
+      (tx) =>
+        void tx.run(
+          query
+            .deleteFrom('slotClosures')
+            .where('shopId', '=', shopId)
+            .where('date', '>=', from)
+            .where('date', '<=', to),
+        ),
     ),
 };

@@ -1,14 +1,14 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { SET_UP_STEPS, type SetUpStep } from '@butcher/core/contract/shop-settings';
 import { sql } from 'kysely';
-import { precompile } from '../platform/db/statements.ts';
+import { precompile, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { takesOrders } from '../shops/storefront.ts';
 import { SCHEDULE_COLUMNS } from '../slots/schedule.ts';
 import { slotCountsOf } from './schedule-view.ts';
 
-const selectStanding = precompile((db, { shopId }: { shopId: string }) =>
-  db
+const selectStanding = precompile(({ shopId }: { shopId: string }) =>
+  query
     .selectFrom('shops')
     .select(['status', 'paused', 'paymentAccount', ...SCHEDULE_COLUMNS])
     .select([
@@ -21,7 +21,7 @@ const selectStanding = precompile((db, { shopId }: { shopId: string }) =>
 );
 
 export const getShopStanding: Handler<'get_shop_standing'> = async (input, { db, caller, gateway }) => {
-  const [shop] = await db.read(caller, selectStanding(input));
+  const [shop] = await db.asUser(caller).run(selectStanding(input));
   if (!shop) throw new ApiError('not_allowed');
   const isDone: Record<SetUpStep, boolean> = {
     profile: shop.hasProfile,
@@ -38,6 +38,6 @@ export const getShopStanding: Handler<'get_shop_standing'> = async (input, { db,
 };
 
 export const pauseShop: Handler<'pause_shop'> = async ({ shopId, paused }, { db, caller }) => {
-  await db.asUser(caller, (tx) => tx.queue(sql`select app.pause_shop(${shopId}, ${paused})`));
+  await db.asUser(caller).run(sql`select app.pause_shop(${shopId}, ${paused})`);
   return {};
 };

@@ -1,8 +1,8 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { OpeningPeriod } from '@butcher/core/contract/shops';
 import { sql } from 'kysely';
-import { precompile } from '../platform/db/statements.ts';
-import type { Transaction } from '../platform/db/transaction.ts';
+import type { Transaction } from '../platform/db/database.ts';
+import { precompile, query } from '../platform/db/statements.ts';
 import { weekdayOf } from '../platform/time/paris.ts';
 import type { PaymentGateway } from '../ports/payment-gateway.ts';
 
@@ -41,12 +41,12 @@ export const hoursOn = (date: string, hours: OpeningPeriod[], isClosed: boolean)
   return isClosed ? [] : hours.filter((period) => period.weekday === weekday);
 };
 
-const selectTill = precompile((db, { shopId }: { shopId: string }) =>
-  db.selectFrom('shops').select(['paused', 'paymentAccount']).where('id', '=', shopId).where(IS_APPROVED),
+const selectTill = precompile(({ shopId }: { shopId: string }) =>
+  query.selectFrom('shops').select(['paused', 'paymentAccount']).where('id', '=', shopId).where(IS_APPROVED),
 );
 
 export async function requireApprovedShop(tx: Transaction, shopId: string): Promise<Till> {
-  const [shop] = await tx.rows(selectTill({ shopId }));
+  const [shop] = await tx.run(selectTill({ shopId }));
   if (!shop) throw new ApiError('shop_unavailable');
   return shop;
 }

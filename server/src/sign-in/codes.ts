@@ -2,7 +2,9 @@ import { createHmac } from 'node:crypto';
 import { ApiError } from '@butcher/core/contract/errors';
 import type { ValidInputOf } from '@butcher/core/contract/operations';
 import { signInMailText } from '@butcher/core/locales/mails/sign-in';
-import type { Transaction } from '../platform/db/transaction.ts';
+import type { Transaction } from '../platform/db/database.ts';
+import { firstOrRefuse } from '../platform/db/rows.ts';
+import { lock, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { networkOf, spend, type RateLimit } from '../platform/http/rate-limits.ts';
 import { composeMail } from '../platform/mail/compose.ts';
@@ -31,12 +33,11 @@ export const requestCode: Handler<'request_code'> = async ({ email, language }, 
     tries: 0,
     expiresAt: after(clock.now(), CODE_MINUTES * MINUTE),
   };
-  await db.asOwner(null, (tx) =>
-    tx
+  await db.asOwner().run(
+    query
       .insertInto('private.signInCodes')
       .values({ email, ...fresh })
-      .onConflict((conflict) => conflict.column('email').doUpdateSet(fresh))
-      .execute(),
+      .onConflict((conflict) => conflict.column('email').doUpdateSet(fresh)),
   );
 
   const say = signInMailText[language];
@@ -55,38 +56,35 @@ async function createAccount(
   profile: NonNullable<ValidInputOf<'verify_code'>['profile']>,
 ): Promise<string> {
   const { id: profileId } = await tx
-    .insertInto('profiles')
-    .values(profile)
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  tx.queue(tx.insertInto('identities').values({ profileId, email }));
+    .run(query.insertInto('profiles').values(profile).returning('id'))
+    .then(firstOrRefuse);
+  void tx.run(query.insertInto('identities').values({ profileId, email }));
   if (profile.role === 'butcher') {
     const shop = await tx
-      .insertInto('shops')
-      .values({ ownerId: profileId })
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    tx.queue(tx.insertInto('shopMembers').values({ shopId: shop.id, profileId }));
+      .run(query.insertInto('shops').values({ ownerId: profileId }).returning('id'))
+      .then(firstOrRefuse);
+    void tx.run(query.insertInto('shopMembers').values({ shopId: shop.id, profileId }));
   }
   return profileId;
 }
 
 export const verifyCode: Handler<'verify_code'> = async ({ email, code, profile, keepIn }, context) => {
   const { db, clock, settings } = context;
-  const outcome = await db.asOwner(null, async (tx) => {
-    tx.lock(`sign-in ${email}`);
-    const stored = await tx
-      .selectFrom('private.signInCodes as codes')
-      .leftJoin('identities', 'identities.email', 'codes.email')
-      .select(['codeHash', 'tries', 'profileId'])
-      .where('codes.email', '=', email)
-      .where('expiresAt', '>', clock.now())
-      .executeTakeFirst();
+  const outcome = await db.asOwner().transaction(async (tx) => {
+    void tx.run(lock(`sign-in ${email}`));
+    const [stored] = await tx.run(
+      query
+        .selectFrom('private.signInCodes as codes')
+        .leftJoin('identities', 'identities.email', 'codes.email')
+        .select(['codeHash', 'tries', 'profileId'])
+        .where('codes.email', '=', email)
+        .where('expiresAt', '>', clock.now()),
+    );
     if (!stored || stored.tries >= MAX_TRIES) throw new ApiError('code_expired');
     if (stored.codeHash !== hashOf(settings.secret, email, code)) {
       // Returned and not thrown, so that the spent try is committed.
-      tx.queue(
-        tx
+      void tx.run(
+        query
           .updateTable('private.signInCodes')
           .set({ tries: stored.tries + 1 })
           .where('email', '=', email),
@@ -95,7 +93,7 @@ export const verifyCode: Handler<'verify_code'> = async ({ email, code, profile,
     }
     const profileId = stored.profileId ?? (profile && (await createAccount(tx, email, profile)));
     if (!profileId) return 'profile_needed';
-    tx.queue(tx.deleteFrom('private.signInCodes').where('email', '=', email));
+    void tx.run(query.deleteFrom('private.signInCodes').where('email', '=', email));
     return { profileId };
   });
 

@@ -8,6 +8,8 @@ import {
   type AuthenticationResponseJSON,
   type RegistrationResponseJSON,
 } from '@simplewebauthn/server';
+import { firstOrRefuse } from '../platform/db/rows.ts';
+import { query } from '../platform/db/statements.ts';
 import type { Handler, PublicContext } from '../platform/http/handlers.ts';
 import { networkOf, spend, type RateLimit } from '../platform/http/rate-limits.ts';
 import type { Settings } from '../platform/settings.ts';
@@ -31,13 +33,15 @@ async function saveChallenge(
 ): Promise<{ challengeId: string; options: unknown }> {
   await spend(context, CHALLENGES_PER_CALLER, networkOf(context.callerAddress));
   const expiresAt = after(context.clock.now(), CHALLENGE_LIFETIME);
-  const { id } = await context.db.asOwner(null, (tx) =>
-    tx
-      .insertInto('private.passkeyChallenges')
-      .values({ profileId, challenge: options.challenge, expiresAt })
-      .returning('id')
-      .executeTakeFirstOrThrow(),
-  );
+  const { id } = await context.db
+    .asOwner()
+    .run(
+      query
+        .insertInto('private.passkeyChallenges')
+        .values({ profileId, challenge: options.challenge, expiresAt })
+        .returning('id'),
+    )
+    .then(firstOrRefuse);
   return { challengeId: id, options };
 }
 
@@ -47,14 +51,15 @@ async function takeChallenge(
   challengeId: string,
   profileId: string | null,
 ): Promise<{ expectedChallenge: string; expectedOrigin: string[]; expectedRPID: string }> {
-  const taken = await db.asOwner(caller, (tx) =>
-    tx
-      .deleteFrom('private.passkeyChallenges')
-      .where('id', '=', challengeId)
-      .where('profileId', 'is not distinct from', profileId)
-      .returningAll()
-      .executeTakeFirst(),
-  );
+  const [taken] = await db
+    .asOwner(caller)
+    .run(
+      query
+        .deleteFrom('private.passkeyChallenges')
+        .where('id', '=', challengeId)
+        .where('profileId', 'is not distinct from', profileId)
+        .returning(['challenge', 'expiresAt']),
+    );
   if (!taken || taken.expiresAt <= clock.now()) refuse();
   return {
     expectedChallenge: taken.challenge,
@@ -66,9 +71,9 @@ async function takeChallenge(
 export const startRegistration: Handler<'start_passkey_registration'> = async (_, context) => {
   const { db, caller, settings } = context;
   const account = await readAccount(context, caller);
-  const existing = await db.asUser(caller, (tx) =>
-    tx.selectFrom('passkeys').select('id').where('profileId', '=', account.id).execute(),
-  );
+  const existing = await db
+    .asUser(caller)
+    .run(query.selectFrom('passkeys').select('id').where('profileId', '=', account.id));
   if (existing.length >= MAX_PASSKEYS) throw new ApiError('limit_reached', { limit: MAX_PASSKEYS });
   const options = await generateRegistrationOptions({
     rpName: APP_NAME,
@@ -89,8 +94,8 @@ export const finishRegistration: Handler<'finish_passkey_registration'> = async 
     response: input.credential as unknown as RegistrationResponseJSON,
   }).catch(refuse);
   const { id, publicKey, counter } = registrationInfo?.credential ?? refuse();
-  await db.asOwner(caller, (tx) =>
-    tx
+  const [added] = await db.asOwner(caller).run(
+    query
       .insertInto('passkeys')
       .values({
         id,
@@ -100,10 +105,9 @@ export const finishRegistration: Handler<'finish_passkey_registration'> = async 
         createdAt: clock.now(),
       })
       .onConflict((conflict) => conflict.doNothing())
-      .returning('id')
-      .executeTakeFirstOrThrow(refuse),
+      .returning('id'),
   );
-  return {};
+  return added ? {} : refuse();
 };
 
 export const startSignIn: Handler<'start_passkey_sign_in'> = async (_, context) => {
@@ -118,13 +122,14 @@ export const startSignIn: Handler<'start_passkey_sign_in'> = async (_, context) 
 export const finishSignIn: Handler<'finish_passkey_sign_in'> = async (input, context) => {
   const { db, clock } = context;
   const expected = await takeChallenge(context, input.challengeId, null);
-  const passkey = await db.asOwner(null, (tx) =>
-    tx
-      .selectFrom('passkeys')
-      .selectAll()
-      .where('id', '=', input.credential.id)
-      .executeTakeFirstOrThrow(refuse),
-  );
+  const [passkey = refuse()] = await db
+    .asOwner()
+    .run(
+      query
+        .selectFrom('passkeys')
+        .select(['id', 'profileId', 'publicKey', 'counter'])
+        .where('id', '=', input.credential.id),
+    );
   const { verified, authenticationInfo } = await verifyAuthenticationResponse({
     ...expected,
     response: input.credential as unknown as AuthenticationResponseJSON,
@@ -133,6 +138,6 @@ export const finishSignIn: Handler<'finish_passkey_sign_in'> = async (input, con
   if (!verified) refuse();
 
   const used = { counter: authenticationInfo.newCounter, lastUsedAt: clock.now() };
-  await db.asOwner(null, (tx) => tx.updateTable('passkeys').set(used).where('id', '=', passkey.id).execute());
+  await db.asOwner().run(query.updateTable('passkeys').set(used).where('id', '=', passkey.id));
   return openSession(context, passkey.profileId, input.keepIn);
 };

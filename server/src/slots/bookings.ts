@@ -1,9 +1,8 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { sql } from 'kysely';
-import { precompile } from '../platform/db/statements.ts';
-import type { Transaction } from '../platform/db/transaction.ts';
-import { insertion } from '../platform/db/writes.ts';
+import type { Transaction } from '../platform/db/database.ts';
+import { insertRow, lock, precompile, query } from '../platform/db/statements.ts';
 import type { Job } from '../platform/jobs/runner.ts';
 import { after, MINUTE, SECOND } from '../platform/time/durations.ts';
 import { parisDate } from '../platform/time/paris.ts';
@@ -20,8 +19,8 @@ export interface Place {
   slotStart: Date;
 }
 
-const selectOccupancy = precompile((db, { shopId, customerId, slotStart }: Place) =>
-  db
+const selectOccupancy = precompile(({ shopId, customerId, slotStart }: Place) =>
+  query
     .selectFrom('shops')
     .select(SCHEDULE_COLUMNS)
     .select([
@@ -37,8 +36,8 @@ const selectOccupancy = precompile((db, { shopId, customerId, slotStart }: Place
 /** Holds a place at an approved shop for ten minutes. The slot must have been bookable at `askedAt`. */
 export async function holdPlace(tx: Transaction, place: Place, askedAt: Date): Promise<void> {
   const { shopId, customerId, slotStart } = place;
-  tx.lock(`customer ${customerId}`, `slot ${shopId} ${slotStart.toISOString()}`);
-  const [occupancy] = await tx.rows(selectOccupancy(place));
+  void tx.run(lock(`customer ${customerId}`, `slot ${shopId} ${slotStart.toISOString()}`));
+  const [occupancy] = await tx.run(selectOccupancy(place));
   if (!occupancy) throw new ApiError('shop_unavailable');
   const slot = bookableSlots(occupancy, askedAt, [parisDate(slotStart)]).find(
     ({ start }) => +start === +slotStart,
@@ -46,11 +45,11 @@ export async function holdPlace(tx: Transaction, place: Place, askedAt: Date): P
   if (!slot) throw new ApiError('slot_unavailable');
   if (isFull(slot, occupancy.taken)) throw new ApiError('slot_full');
   if (occupancy.unfinished >= LIMITS.unfinishedCheckouts) throw new ApiError('too_many_checkouts');
-  tx.queue(insertion('slotBookings', { ...place, heldUntil: after(askedAt, HELD_FOR) }));
+  void tx.run(insertRow('slotBookings', { ...place, heldUntil: after(askedAt, HELD_FOR) }));
 }
 
-const keepOnly = precompile((db, { orderId, shopId, slotStart }: Place) =>
-  db
+const keepOnly = precompile(({ orderId, shopId, slotStart }: Place) =>
+  query
     .with('kept', (cte) =>
       cte
         .updateTable('slotBookings')
@@ -72,17 +71,19 @@ const keepOnly = precompile((db, { orderId, shopId, slotStart }: Place) =>
 
 /** Makes this the order's one place, for good. Unless it is still held, the slot must have room. */
 export async function keepPlace(tx: Transaction, place: Place, askedAt: Date): Promise<void> {
-  if ((await tx.rows(keepOnly(place))).length > 0) return;
+  if ((await tx.run(keepOnly(place))).length > 0) return;
   await holdPlace(tx, place, askedAt);
-  tx.queue(keepOnly(place));
+  void tx.run(keepOnly(place));
 }
 
 export function freeHeldPlace(tx: Transaction, orderId: string): void {
-  tx.queue(tx.deleteFrom('slotBookings').where('orderId', '=', orderId).where('heldUntil', 'is not', null));
+  void tx.run(
+    query.deleteFrom('slotBookings').where('orderId', '=', orderId).where('heldUntil', 'is not', null),
+  );
 }
 
 export function freeAllPlaces(tx: Transaction, orderId: string): void {
-  tx.queue(tx.deleteFrom('slotBookings').where('orderId', '=', orderId));
+  void tx.run(query.deleteFrom('slotBookings').where('orderId', '=', orderId));
 }
 
 /** A place counts until its row is gone, so servers whose clocks differ cannot both give it away. */
@@ -90,9 +91,7 @@ export const freeExpiredPlaces: Job = {
   name: 'free expired places',
   everyMs: SECOND,
   async run({ db, clock }) {
-    await db.asOwner(null, (tx) =>
-      tx.deleteFrom('slotBookings').where('heldUntil', '<=', clock.now()).execute(),
-    );
+    await db.asOwner().run(query.deleteFrom('slotBookings').where('heldUntil', '<=', clock.now()));
     return false;
   },
 };

@@ -6,7 +6,7 @@ import type { Journal } from '../journal.ts';
 import { INJECTED_FAULT } from './faulty-services.ts';
 import type { Report, StartMessage } from './process.ts';
 
-const CUT_CONNECTION = /terminating connection|Connection terminated|not queryable|ECONNRESET|EPIPE/;
+const CUT_CONNECTION = /terminating connection|Connection terminated|CONNECTION_CLOSED|ECONNRESET|EPIPE/;
 const COMPILE_CACHE = join(import.meta.dirname, '../../../node_modules/.cache/soak');
 
 /** One child process. An error in its log that no injected fault explains is a violation, as is its dying unasked. */

@@ -51,7 +51,7 @@ const letters = newsQuery
 export type Letter = InferResult<typeof letters>[number];
 
 /** Leaves out a person who has since deleted their account or left the shop. */
-export const selectLetters = precompile((_, { ids }: { ids: number[] }) =>
+export const selectLetters = precompile(({ ids }: { ids: number[] }) =>
   letters
     .where(idAmong(ids, 'pending.id'))
     .where(sql<boolean>`(side = 'customer' or reader.id = any (private.members_of(orders.shop_id)))`)

@@ -1,4 +1,5 @@
 import { idAmong } from '../../platform/db/fragments.ts';
+import { query } from '../../platform/db/statements.ts';
 import { queueJob } from '../../platform/jobs/queue.ts';
 import type { Services } from '../../platform/services.ts';
 import { SECOND } from '../../platform/time/durations.ts';
@@ -25,8 +26,8 @@ export const sendMails = queueJob({
   batch: 50,
   async work(ids, services) {
     const { db, settings } = services;
-    const written = await db.asOwner(null, async (tx) => {
-      const letters = worthSending(await tx.rows(selectLetters({ ids })), services);
+    const written = await db.asOwner().transaction(async (tx) => {
+      const letters = worthSending(await tx.run(selectLetters({ ids })), services);
       return Promise.all(
         letters.map(async (letter) => ({ letter, mail: await writeMail(tx, letter, settings.publicUrl) })),
       );
@@ -38,8 +39,6 @@ export const sendMails = queueJob({
         if (!(await post(mail, letter.orderId, services))) doneIds.delete(letter.pendingId);
       }),
     );
-    await db.asOwner(null, (tx) =>
-      tx.queue(tx.deleteFrom('private.pendingMails').where(idAmong([...doneIds]))),
-    );
+    await db.asOwner().run(query.deleteFrom('private.pendingMails').where(idAmong([...doneIds])));
   },
 });

@@ -7,7 +7,7 @@ import { formats } from '@butcher/core/locales/formats';
 import { orderMailText } from '@butcher/core/locales/mails/order';
 import { HOURS_TO_ANSWER } from '@butcher/core/rules/proposals';
 import { identityOf } from '@butcher/core/rules/seller';
-import type { Transaction } from '../../platform/db/transaction.ts';
+import type { Transaction } from '../../platform/db/database.ts';
 import { composeMail, type MailBlock } from '../../platform/mail/compose.ts';
 import { after, HOUR } from '../../platform/time/durations.ts';
 import { parisDate } from '../../platform/time/paris.ts';

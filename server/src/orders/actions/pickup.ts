@@ -1,5 +1,7 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { sql } from 'kysely';
+import { firstOrRefuse } from '../../platform/db/rows.ts';
+import { query } from '../../platform/db/statements.ts';
 import type { Handler } from '../../platform/http/handlers.ts';
 import { spend, type RateLimit } from '../../platform/http/rate-limits.ts';
 import { MINUTE } from '../../platform/time/durations.ts';
@@ -18,11 +20,14 @@ export const markReady: Handler<'mark_ready'> = ({ orderId }, context) =>
 export const collectOrder: Handler<'collect_order'> = async ({ orderId, pickupCode }, context) => {
   const { db, caller, clock } = context;
   // In a transaction of its own, so that a wrong try still counts when the request is refused.
-  const { verdict } = await db.asClerk(caller, (tx) =>
-    tx
-      .selectNoFrom(sql<string>`app.try_pickup_code(${orderId}, ${pickupCode}, ${clock.now()})`.as('verdict'))
-      .executeTakeFirstOrThrow(),
-  );
+  const { verdict } = await db
+    .asClerk(caller)
+    .run(
+      query.selectNoFrom(
+        sql<string>`app.try_pickup_code(${orderId}, ${pickupCode}, ${clock.now()})`.as('verdict'),
+      ),
+    )
+    .then(firstOrRefuse);
   if (verdict !== 'right')
     throw new ApiError(verdict === 'locked' ? 'pickup_code_locked' : 'wrong_pickup_code');
   return act(context, { orderId, side: 'shop', action: 'collect_order' }, (change) =>

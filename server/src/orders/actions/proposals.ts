@@ -3,6 +3,7 @@ import { LIMITS } from '@butcher/core/rules/limits';
 import { itemIdsOf, offerOfFreeLine } from '@butcher/core/rules/offers';
 import { UNPAID_STATES } from '@butcher/core/rules/order-states';
 import { offerFor, readOffers } from '../../catalog/offers.ts';
+import { lock, query } from '../../platform/db/statements.ts';
 import type { Handler } from '../../platform/http/handlers.ts';
 import { requireApprovedShop, requireShopTakingOrders } from '../../shops/storefront.ts';
 import { keepPlace } from '../../slots/bookings.ts';
@@ -20,20 +21,21 @@ export const createRequest: Handler<'create_request'> = async ({ draftId, ...req
   const id = orderIdOf(customerId, { shopId: request.shopId, draftId });
   const slotStart = new Date(request.slotStart);
 
-  await db.asClerk(caller, async (tx) => {
+  await db.asClerk(caller).transaction(async (tx) => {
     const desk = await openDesk(tx, id, { side: 'customer', profileId: customerId }, clock.now());
     if (desk.stored) return;
     if (desk.books.inFlight) throw new ApiError('payment_in_progress');
     await requireShopTakingOrders(tx, request.shopId, gateway);
 
-    tx.lock(`customer ${customerId}`);
-    const open = await tx
-      .selectFrom('orders')
-      .select('id')
-      .where('customerId', '=', customerId)
-      .where('closedAt', 'is', null)
-      .where('state', 'in', UNPAID_STATES)
-      .execute();
+    void tx.run(lock(`customer ${customerId}`));
+    const open = await tx.run(
+      query
+        .selectFrom('orders')
+        .select('id')
+        .where('customerId', '=', customerId)
+        .where('closedAt', 'is', null)
+        .where('state', 'in', UNPAID_STATES),
+    );
     if (open.length >= LIMITS.openRequests) throw new ApiError('too_many_requests_open');
 
     const order = newRecord(

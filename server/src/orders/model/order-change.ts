@@ -7,8 +7,8 @@ import { estimateOf } from '@butcher/core/rules/pricing';
 import { recordNotices, type Notice } from '../../notifications/record.ts';
 import type { Parties } from '../../payments/operation.ts';
 import { Books } from '../../payments/order-payments.ts';
-import type { Transaction } from '../../platform/db/transaction.ts';
-import { insertion } from '../../platform/db/writes.ts';
+import type { Transaction } from '../../platform/db/database.ts';
+import { insertRow, lock } from '../../platform/db/statements.ts';
 import { issueReceipts, NO_GOODS } from '../../receipts/issue.ts';
 import { freeAllPlaces } from '../../slots/bookings.ts';
 import { isPaidInFull, kindOfBasket, moneyGoalOf, type OrderRecord } from './record.ts';
@@ -36,7 +36,7 @@ export async function openDesk(
   actor: Actor | null,
   now: Date,
 ): Promise<OrderDesk> {
-  tx.lock(`order ${orderId}`);
+  void tx.run(lock(`order ${orderId}`));
   const [stored, books] = await Promise.all([
     readOrder(tx, orderId, actor?.side ?? null),
     Books.open(tx, orderId, now),
@@ -117,7 +117,8 @@ export class OrderChange {
 
     writeOrder(tx, parties, { order, lines: this.#lines }, stored);
     const author = { side: actor?.side ?? null, actorId: actor?.profileId ?? null, createdAt: now };
-    for (const event of this.#events) tx.queue(insertion('orderEvents', { ...parties, ...author, ...event }));
+    for (const event of this.#events)
+      void tx.run(insertRow('orderEvents', { ...parties, ...author, ...event }));
     recordNotices(tx, parties, this.#notices, now);
 
     if (order.takenCents > 0 && (isPaidInFull(order) || order.state === 'cancelled')) {

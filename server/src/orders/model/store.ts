@@ -5,10 +5,9 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { keyof } from 'valibot';
 import type { Parties } from '../../payments/operation.ts';
 import { onSide } from '../../platform/db/access.ts';
+import type { Transaction } from '../../platform/db/database.ts';
 import type { DB } from '../../platform/db/schema.generated.ts';
-import { precompile } from '../../platform/db/statements.ts';
-import type { Transaction } from '../../platform/db/transaction.ts';
-import { insertion, updateById } from '../../platform/db/writes.ts';
+import { insertRow, precompile, query, updateRow } from '../../platform/db/statements.ts';
 import type { OrderRecord } from './record.ts';
 
 export interface StoredOrder {
@@ -25,8 +24,8 @@ export const WHOLE_LINES = jsonArrayFrom(linesOfOrder.select(keyof(OrderLine).op
   .$castTo<OrderLine[]>()
   .as('lines');
 
-const selectOrder = precompile((db, { orderId, side }: { orderId: string; side: Side | null }) =>
-  db
+const selectOrder = precompile(({ orderId, side }: { orderId: string; side: Side | null }) =>
+  query
     .selectFrom('orders')
     .selectAll()
     .select(WHOLE_LINES)
@@ -39,7 +38,7 @@ export async function readOrder(
   orderId: string,
   side: Side | null,
 ): Promise<StoredOrder | undefined> {
-  const [row] = await tx.rows(selectOrder({ orderId, side }));
+  const [row] = await tx.run(selectOrder({ orderId, side }));
   if (!row) return undefined;
   const { lines, ...order } = row;
   return { order, lines };
@@ -57,19 +56,18 @@ export function writeOrder(
       ([column, value]) => value !== stored.order[column as keyof OrderRecord],
     );
     if (changes.length > 0) {
-      tx.queue(updateById('orders', parties.orderId, Object.fromEntries(changes)));
+      void tx.run(updateRow('orders', { id: parties.orderId }, Object.fromEntries(changes)));
     }
   } else {
-    tx.queue(insertion('orders', current.order));
+    void tx.run(insertRow('orders', current.order));
   }
 
   if (current.lines === stored?.lines || current.lines.length === 0) return;
-  if (stored) tx.queue(tx.deleteFrom('orderLines').where('orderId', '=', parties.orderId));
+  if (stored) void tx.run(query.deleteFrom('orderLines').where('orderId', '=', parties.orderId));
   const rows = current.lines.map((line, position) => ({
     ...line,
     ...parties,
     position,
-    contents: line.contents && JSON.stringify(line.contents),
   }));
-  tx.queue(insertion('orderLines', ...rows));
+  for (const row of rows) void tx.run(insertRow('orderLines', row));
 }

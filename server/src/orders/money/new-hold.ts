@@ -1,7 +1,7 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { PaymentOperation } from '../../payments/operation.ts';
 import type { HoldIntent } from '../../platform/db/columns.ts';
-import { insertion } from '../../platform/db/writes.ts';
+import { insertRow } from '../../platform/db/statements.ts';
 import { randomSixDigits } from '../../platform/random-code.ts';
 import { keepPlace } from '../../slots/bookings.ts';
 import { adjust } from '../model/amendments.ts';
@@ -50,5 +50,5 @@ export async function applyHold(
     change.notify('shop', 'new_order');
   }
   await change.save();
-  if (!isEdit) tx.queue(insertion('pickupCodes', { orderId, customerId, code: randomSixDigits() }));
+  if (!isEdit) void tx.run(insertRow('pickupCodes', { orderId, customerId, code: randomSixDigits() }));
 }

@@ -19,7 +19,7 @@ export async function sendOperation(
   });
   if (!outcome) return operation;
 
-  const { recorded, next } = await db.asOwner(null, async (tx) => {
+  const { recorded, next } = await db.asOwner().transaction(async (tx) => {
     const desk = await openDesk(tx, operation.orderId, null, clock.now());
     const current = desk.books.earlierOperations.find(({ id }) => id === operation.id);
     if (!current) throw new Error('An operation was sent before it was committed');

@@ -1,7 +1,7 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { Side } from '@butcher/core/contract/fields';
 import { sql, type RawBuilder } from 'kysely';
-import type { Transaction } from './transaction.ts';
+import type { Transaction } from './database.ts';
 
 /** Row rules show an order to both its parties. This narrows a query on `table` to the side acting, if any. */
 export const onSide = (table: string, side: Side | null): RawBuilder<boolean> =>
@@ -11,6 +11,6 @@ export const onSide = (table: string, side: Side | null): RawBuilder<boolean> =>
 /** For lists and settings, where the row rules alone would give a stranger an empty answer and no refusal. */
 export async function requireRole(tx: Transaction, shopId: string, role: 'staff' | 'owner'): Promise<void> {
   const check = role === 'owner' ? sql`app.owns` : sql`app.works_at`;
-  const { rows } = await sql<{ allowed: boolean | null }>`select ${check}(${shopId}) as allowed`.execute(tx);
+  const rows = await tx.run(sql<{ allowed: boolean | null }>`select ${check}(${shopId}) as allowed`);
   if (!rows[0]?.allowed) throw new ApiError('not_allowed');
 }

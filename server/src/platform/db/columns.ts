@@ -10,10 +10,7 @@ import type { Account } from '@butcher/core/contract/sign-in';
 import type { Language } from '@butcher/core/locales/text';
 import type { Allergen, Section } from '@butcher/core/rules/catalog';
 import type { VatRate, VatShare } from '@butcher/core/rules/vat';
-import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
-
-/** Written as text, because pg would send an array as an SQL array. */
-type Json<Value, Written = string> = ColumnType<Value, Written, Written>;
+import type { Generated, GeneratedAlways } from 'kysely';
 
 /** What an order is to become once its new hold is granted. */
 export interface HoldIntent {
@@ -33,12 +30,12 @@ export interface Columns {
   'profiles.role': Account['role'];
   'profiles.language': Language;
   'shops.status': Generated<ShopStatus>;
-  'shops.hours': Json<OpeningPeriod[], string | undefined>;
+  'shops.hours': Generated<OpeningPeriod[]>;
   'products.section': Section;
   'products.pricing_mode': 'unit' | 'weight';
   'products.vat_rate': Generated<VatRate>;
   'products.allergens': Allergen[] | null;
-  'boxes.contents': Json<BoxContent[]>;
+  'boxes.contents': BoxContent[];
   'boxes.vat_rate': Generated<VatRate>;
   'boxes.allergens': Allergen[] | null;
   'slot_templates.length_min': 15 | 30;
@@ -49,7 +46,7 @@ export interface Columns {
   'order_lines.pricing_mode': OrderLine['pricingMode'];
   'order_lines.vat_rate': VatRate;
   'order_lines.allergens': Allergen[] | null;
-  'order_lines.contents': Json<BoxContent[] | null, string | null>;
+  'order_lines.contents': BoxContent[] | null;
   'order_events.type': OrderEvent['type'];
   'order_events.side': Side | null;
   'order_events.cause': OrderEvent['cause'];
@@ -64,11 +61,11 @@ export interface Columns {
   'payment_operations.intent': HoldIntent | null;
   'payment_operations.failure': ErrorBody['error'] | null;
   'ledger.kind': 'hold' | 'capture' | 'sale' | 'void' | 'lapse' | 'refund' | 'refund_failed' | 'waiver';
-  'ledger.vat': Json<VatShare[]>;
+  'ledger.vat': VatShare[];
   'receipts.kind': 'receipt' | 'credit_note';
-  'receipts.vat': Json<VatShare[]>;
+  'receipts.vat': VatShare[];
   'receipts.seller': Seller;
-  'receipts.lines': Json<ReceiptLine[]>;
+  'receipts.lines': ReceiptLine[];
   'notifications.side': Side;
   'notifications.event': NotificationEvent;
   'messages.side': Side;

@@ -1,6 +1,31 @@
-import type { Compilable, CompiledQuery, Kysely } from 'kysely';
+import {
+  CamelCasePlugin,
+  DummyDriver,
+  Kysely,
+  PostgresAdapter,
+  PostgresIntrospector,
+  PostgresQueryCompiler,
+  sql,
+  type Compilable,
+  type CompiledQuery,
+  type Insertable,
+  type RawBuilder,
+  type Updateable,
+} from 'kysely';
 import type { DB } from './schema.generated.ts';
-import { queryBuilder } from './transaction.ts';
+
+export type Statement<Row = unknown> = CompiledQuery<Row> | Compilable<Row> | RawBuilder<Row>;
+
+/** Builds statements, and cannot run them. */
+export const query = new Kysely<DB>({
+  plugins: [new CamelCasePlugin()],
+  dialect: {
+    createDriver: () => new DummyDriver(),
+    createAdapter: () => new PostgresAdapter(),
+    createIntrospector: (db) => new PostgresIntrospector(db),
+    createQueryCompiler: () => new PostgresQueryCompiler(),
+  },
+});
 
 class Placeholder {
   readonly name: PropertyKey;
@@ -11,18 +36,64 @@ class Placeholder {
 }
 
 /**
- * Builds a query once, for paths where building it would cost more than running it.
+ * Builds a statement once, for paths where building it would cost more than running it.
  * `build` receives placeholders: it may pass them on as values, but never look at them.
  */
 export function precompile<Values extends object, Row>(
-  build: (db: Kysely<DB>, values: Values) => Compilable<Row>,
+  build: (values: Values) => Compilable<Row> | RawBuilder<Row>,
 ): (values: Values) => CompiledQuery<Row> {
   const placeholders = new Proxy({} as Values, { get: (_, name) => new Placeholder(name) });
-  const query = build(queryBuilder, placeholders).compile();
+  const compiled = build(placeholders).compile(query);
   return (values) => ({
-    ...query,
-    parameters: query.parameters.map((each) =>
+    ...compiled,
+    parameters: compiled.parameters.map((each) =>
       each instanceof Placeholder ? values[each.name as keyof Values] : each,
     ),
   });
+}
+
+/** What follows it runs alone among the transactions that lock one of these names, on any server. */
+export const lock = (...names: string[]): Statement => lockAll({ names });
+
+const lockAll = precompile(
+  ({ names }: { names: string[] }) =>
+    sql`select pg_advisory_xact_lock(hashtextextended(name, 0)) from unnest(${names}::text[]) name`,
+);
+
+type AnyRow = Record<string, unknown>;
+
+const untyped = query as unknown as Kysely<Record<string, AnyRow>>;
+const byShape = new Map<string, (values: AnyRow) => Statement>();
+
+/** A plain write's text depends only on its table and columns, so each such shape is built once. */
+function plainWrite(shape: unknown[], values: object, build: (values: AnyRow) => Compilable): Statement {
+  const key = shape.join(' ');
+  const statementOf = byShape.get(key) ?? precompile(build);
+  byShape.set(key, statementOf);
+  return statementOf(values as AnyRow);
+}
+
+const pick = (values: AnyRow, columns: string[]): AnyRow =>
+  Object.fromEntries(columns.map((column) => [column, values[column]]));
+
+export function insertRow<Table extends keyof DB>(table: Table, row: Insertable<DB[Table]>): Statement {
+  const columns = Object.keys(row);
+  return plainWrite([table, columns], row, (values) =>
+    untyped.insertInto(table).values(pick(values, columns)),
+  );
+}
+
+/** No column may be in both `key` and `changes`. */
+export function updateRow<Table extends keyof DB>(
+  table: Table,
+  key: Updateable<DB[Table]>,
+  changes: Updateable<DB[Table]>,
+): Statement {
+  const [keyColumns, columns] = [Object.keys(key), Object.keys(changes)];
+  return plainWrite([table, columns, keyColumns], { ...changes, ...key }, (values) =>
+    untyped
+      .updateTable<string>(table)
+      .set(pick(values, columns))
+      .where((eb) => eb.and(pick(values, keyColumns))),
+  );
 }

@@ -1,3 +1,4 @@
+import { query } from '../db/statements.ts';
 import { MINUTE } from '../time/durations.ts';
 import type { Job } from './runner.ts';
 
@@ -15,7 +16,7 @@ export const deleteExpiredRows: Job = {
   everyMs: 10 * MINUTE,
   async run({ db, clock }) {
     for (const table of EXPIRING_TABLES) {
-      await db.asOwner(null, (tx) => tx.deleteFrom(table).where('expiresAt', '<=', clock.now()).execute());
+      await db.asOwner().run(query.deleteFrom(table).where('expiresAt', '<=', clock.now()));
     }
     return false;
   },

@@ -17,12 +17,10 @@ interface Queue extends Omit<Job, 'run'> {
 /** A job that claims a table's due rows, and keeps them from other servers for as long as it works on them. */
 export function queueJob({ table, batch, work, ...job }: Queue): Job {
   async function lease({ db, clock }: Services, which: RawBuilder<unknown>): Promise<number[]> {
-    const { rows } = await db.asOwner(null, (tx) =>
-      sql<{ id: number }>`
+    const rows = await db.asOwner().run(sql<{ id: number }>`
         update ${sql.table(table)} set due_at = ${nextTry(clock.now())}
         where ${which}
-        returning id`.execute(tx),
-    );
+        returning id`);
     return rows.map(({ id }) => id);
   }
 

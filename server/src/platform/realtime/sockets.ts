@@ -71,7 +71,7 @@ export async function serveSockets(http: FastifyInstance, services: Services): P
       own.delete(connection);
       if (own.size === 0) byPerson.delete(caller.profileId);
     });
-    await services.db.asUser(caller, () => undefined);
+    await services.db.asUser(caller).transaction(() => undefined);
     connection.isAdmitted = true;
     socket.send(HEARTBEAT);
   }

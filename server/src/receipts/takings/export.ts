@@ -6,7 +6,8 @@ import { totalOf, VAT_RATES } from '@butcher/core/rules/vat';
 import { sql } from 'kysely';
 import Papa from 'papaparse';
 import { requireRole } from '../../platform/db/access.ts';
-import type { Transaction } from '../../platform/db/transaction.ts';
+import type { Transaction } from '../../platform/db/database.ts';
+import { query } from '../../platform/db/statements.ts';
 import type { Handler } from '../../platform/http/handlers.ts';
 import { parisDate } from '../../platform/time/paris.ts';
 import { centsAt, readMovements, type Movement } from './movements.ts';
@@ -21,11 +22,12 @@ async function readOutlines(tx: Transaction, movements: Movement[]): Promise<Map
   const products = sql<string[]>`array(
     select label from order_lines where order_id = orders.id and not unavailable order by position
   )`;
-  const orders = await tx
-    .selectFrom('orders')
-    .select(['id', 'number', products.as('products')])
-    .where(sql<boolean>`id = any (${movements.map(({ orderId }) => orderId)})`)
-    .execute();
+  const orders = await tx.run(
+    query
+      .selectFrom('orders')
+      .select(['id', 'number', products.as('products')])
+      .where(sql<boolean>`id = any (${movements.map(({ orderId }) => orderId)})`),
+  );
   return new Map(orders.map((order) => [order.id, order]));
 }
 
@@ -61,7 +63,7 @@ function rowOf(movement: Movement, order: OrderOutline | undefined, language: La
 export const exportTakings: Handler<'export_takings'> = async (input, { db, caller, clock }) => {
   const { shopId, period, language } = input;
   const span = spanOf(period, parisDate(clock.now()));
-  const rows = await db.asUser(caller, async (tx) => {
+  const rows = await db.asUser(caller).transaction(async (tx) => {
     await requireRole(tx, shopId, 'owner');
     const movements = await readMovements(tx, shopId, span);
     const orders = await readOutlines(tx, movements);

@@ -1,7 +1,8 @@
 import type { Moment } from '@butcher/core/contract/fields';
 import { netShares, totalOf, type VatRate, type VatShare } from '@butcher/core/rules/vat';
 import { sql } from 'kysely';
-import type { Transaction } from '../../platform/db/transaction.ts';
+import type { Transaction } from '../../platform/db/database.ts';
+import { query } from '../../platform/db/statements.ts';
 import { addDays, parisDate, parisInstant, parisMoment } from '../../platform/time/paris.ts';
 import { reconcile, type Reconciled } from './match-vouchers.ts';
 import type { Span } from './periods.ts';
@@ -22,14 +23,15 @@ export const centsAt = (rate: VatRate, shares: readonly VatShare[]): number =>
   totalOf(shares.filter((share) => share.rate === rate));
 
 export async function readFirstTakingDate(tx: Transaction, shopId: string): Promise<string | undefined> {
-  const first = await tx
-    .selectFrom('ledger')
-    .select('createdAt')
-    .where('shopId', '=', shopId)
-    .where(MOVES_MONEY)
-    .orderBy('createdAt')
-    .limit(1)
-    .executeTakeFirst();
+  const [first] = await tx.run(
+    query
+      .selectFrom('ledger')
+      .select('createdAt')
+      .where('shopId', '=', shopId)
+      .where(MOVES_MONEY)
+      .orderBy('createdAt')
+      .limit(1),
+  );
   return first && parisDate(first.createdAt);
 }
 
@@ -41,20 +43,22 @@ export async function readMovements(tx: Transaction, shopId: string, span: Span)
     where shop_id = ${shopId} and ${MOVES_MONEY} and created_at >= ${start} and created_at < ${end}
   ))`;
   const [entries, vouchers] = await Promise.all([
-    tx
-      .selectFrom('ledger')
-      .select(['id', 'orderId', 'kind', 'vat', 'operationId', 'createdAt'])
-      .where(isOfSpan)
-      .where(MOVES_MONEY)
-      .$narrowType<Pick<Movement, 'kind'>>()
-      .orderBy('id')
-      .execute(),
-    tx
-      .selectFrom('receipts')
-      .select(['orderId', 'kind', 'number', 'vat'])
-      .where(isOfSpan)
-      .orderBy('number')
-      .execute(),
+    tx.run(
+      query
+        .selectFrom('ledger')
+        .select(['id', 'orderId', 'kind', 'vat', 'operationId', 'createdAt'])
+        .where(isOfSpan)
+        .where(MOVES_MONEY)
+        .$narrowType<Pick<Movement, 'kind'>>()
+        .orderBy('id'),
+    ),
+    tx.run(
+      query
+        .selectFrom('receipts')
+        .select(['orderId', 'kind', 'number', 'vat'])
+        .where(isOfSpan)
+        .orderBy('number'),
+    ),
   ]);
 
   const vouchersOf = Map.groupBy(vouchers, ({ kind, orderId }) => `${kind} ${orderId}`);

@@ -27,7 +27,7 @@ function ratesOf(movements: readonly Movement[]): Takings['rates'] {
 export const getTakings: Handler<'get_takings'> = async ({ shopId, period }, { db, caller, clock }) => {
   const today = parisDate(clock.now());
   const span = spanOf(period, today);
-  const [movements, firstTakingDate] = await db.asUser(caller, async (tx) => {
+  const [movements, firstTakingDate] = await db.asUser(caller).transaction(async (tx) => {
     await requireRole(tx, shopId, 'owner');
     return Promise.all([readMovements(tx, shopId, span), readFirstTakingDate(tx, shopId)]);
   });

@@ -1,3 +1,11 @@
+import { ApiError } from '@butcher/core/contract/errors';
+
+/** Row rules hide silently, so a row that is missing gives the same answer as one that is refused. */
+export function firstOrRefuse<Row>([first]: Row[]): Row {
+  if (!first) throw new ApiError('not_allowed');
+  return first;
+}
+
 /** `rows` were read with a limit of one more than `size`, which tells whether another page follows. */
 export function pageOf<Row extends { id: unknown }>(
   rows: Row[],
