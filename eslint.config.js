@@ -98,6 +98,13 @@ export default defineConfig(
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'no-restricted-properties': [
+        'error',
+        ...['selectAll', 'returningAll'].map((property) => ({
+          property,
+          message: 'Name the columns: a prepared `*` fails once a migration adds one.',
+        })),
+      ],
       // A schema and its type share a name.
       '@typescript-eslint/no-redeclare': 'off',
       // Some operations take nothing, or give nothing.

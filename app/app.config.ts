@@ -1,3 +1,4 @@
+import { APP_VERSION } from '@butcher/core/contract/version';
 import type { ExpoConfig } from 'expo/config';
 
 // All are optional, since the browser app needs none. See docs/phones.md.
@@ -38,7 +39,7 @@ const PERMISSION_TEXTS = {
 const config: ExpoConfig = {
   name: 'Mon Boucher',
   slug: 'mon-boucher',
-  version: '1.0.0',
+  version: APP_VERSION,
   scheme: 'monboucher',
   icon: './assets/icon.png',
   primaryColor: OXBLOOD,

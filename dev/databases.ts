@@ -12,7 +12,7 @@ function withName(databaseUrl: string, name: string): string {
   return url.href;
 }
 
-async function runOn(databaseUrl: string, statement: string): Promise<void> {
+export async function runOn(databaseUrl: string, statement: string): Promise<void> {
   const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
   await client.connect();
   try {

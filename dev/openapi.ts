@@ -6,6 +6,7 @@ import { operations } from '@butcher/core/contract/operations';
 import { OrderLine } from '@butcher/core/contract/order-lines';
 import { Order, OrderSummary } from '@butcher/core/contract/orders';
 import { Account } from '@butcher/core/contract/sign-in';
+import { APP_VERSION, VERSION_HEADER } from '@butcher/core/contract/version';
 import { APP_NAME } from '@butcher/core/locales/text';
 import { toJsonSchema, toJsonSchemaDefs, type ConversionConfig } from '@valibot/to-json-schema';
 import * as v from 'valibot';
@@ -47,7 +48,11 @@ const pathOf = (name: string, { summary, access, input, output }: Operation): ob
 
 export const openApi = {
   openapi: '3.1.0',
-  info: { title: APP_NAME, version: '1' },
+  info: {
+    title: APP_NAME,
+    version: APP_VERSION,
+    description: `The app names its version in the ${VERSION_HEADER} header, and gets update_required if that is too old. Answers may gain fields, and lists of codes, states and events may grow.`,
+  },
   paths: Object.fromEntries(
     Object.entries<Operation>(operations).map(([name, operation]) => [
       `/api/${name}`,

@@ -12,6 +12,7 @@ export const localSettings = (
   webOrigins: [given.publicUrl],
   phoneOrigins: [],
   trustedProxies: [],
+  minAppVersion: '1.0.0',
   webDir: null,
   mapTiles: IGN_TILES,
   operator: null,

@@ -98,6 +98,7 @@ const Settings = v.object(
     ),
     MAP_ATTRIBUTION: v.optional(v.string()),
 
+    MIN_APP_VERSION: v.optional(matching(/^\d+\.\d+\.\d+$/, 'must be a version like 1.2.0'), '1.0.0'),
     APP_ID: v.optional(
       matching(/^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i, 'must be a name like fr.example.boucher'),
     ),

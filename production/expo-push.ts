@@ -47,15 +47,15 @@ export function createExpoPush(
         chunk.forEach((message, index) => {
           const ticket = tickets?.[index];
           const status = ticket ? statusOf(ticket) : 'failed';
-          results.set(message, ticket?.status === 'ok' ? { status, receiptId: ticket.id } : { status });
+          results.set(message, ticket?.status === 'ok' ? { status, deliveryId: ticket.id } : { status });
         });
       }
       return messages.map((message) => results.get(message) ?? { status: 'dead_token' });
     },
 
-    async readReceipts(receiptIds) {
+    async readDeliveries(deliveryIds) {
       const statuses = new Map<string, PushResult['status']>();
-      for (const chunk of expo.chunkPushNotificationReceiptIds(receiptIds)) {
+      for (const chunk of expo.chunkPushNotificationReceiptIds(deliveryIds)) {
         const receipts = await pTimeout(expo.getPushNotificationReceiptsAsync(chunk), DEADLINE);
         for (const [id, receipt] of Object.entries(receipts)) statuses.set(id, statusOf(receipt));
       }

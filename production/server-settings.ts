@@ -14,6 +14,7 @@ export const serverSettingsOf = (env: Environment): Settings => ({
   secret: env.SECRET,
   databaseUrl: env.DATABASE_URL,
   poolSize: env.DATABASE_POOL_SIZE,
+  minAppVersion: env.MIN_APP_VERSION,
   photoDir: env.PHOTO_DIR,
   webDir: WEB_DIR,
   logLevel: env.LOG_LEVEL,

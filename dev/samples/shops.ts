@@ -2,7 +2,7 @@ import type { OpeningPeriod } from '@butcher/core/contract/shops';
 import { SECTIONS } from '@butcher/core/rules/catalog';
 import type { Transaction } from '@butcher/server/platform/db/database';
 import { firstOrRefuse } from '@butcher/server/platform/db/rows';
-import { lock, query } from '@butcher/server/platform/db/statements';
+import { takeLock, query } from '@butcher/server/platform/db/statements';
 import { SAMPLE_BOXES, SAMPLE_PRODUCTS, type SampleProduct } from './products.ts';
 
 const on = (weekdays: number[], start: string, end: string): OpeningPeriod[] =>
@@ -93,7 +93,7 @@ function catalogOf(range: number, extraCents: number): SampleProduct[] {
 
 /** Does nothing in a database that already has a shop. */
 export async function addSampleShops(tx: Transaction): Promise<void> {
-  void tx.run(lock('sample shops'));
+  void tx.run(takeLock('sample shops'));
   const [anyShop] = await tx.run(query.selectFrom('shops').select('id').limit(1));
   if (anyShop) return;
 

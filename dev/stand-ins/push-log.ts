@@ -6,5 +6,5 @@ export const createPushLog = (onPush: (push: Push) => void): PushSender => ({
     for (const push of pushes) onPush(push);
     return Promise.resolve(pushes.map(() => ({ status: 'ok' })));
   },
-  readReceipts: () => Promise.resolve(new Map()),
+  readDeliveries: () => Promise.resolve(new Map()),
 });

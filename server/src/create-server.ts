@@ -8,7 +8,7 @@ import { placeHandlers } from './finding/handlers.ts';
 import { shopHandlers } from './finding/shop-listing.ts';
 import { notificationHandlers, notificationJobs } from './notifications/handlers.ts';
 import { orderHandlers } from './orders/handlers.ts';
-import { recheckOperation, recoverPayments } from './orders/recovery-job.ts';
+import { recheckStep, recoverPayments } from './orders/recovery-job.ts';
 import { cancelOrdersOfSuspendedShops, fireOrderTimers } from './orders/timer-job.ts';
 import { paymentHandlers } from './payments/sessions.ts';
 import { servePhotos } from './photos/serve.ts';
@@ -69,7 +69,7 @@ export interface Server {
   startJobs: () => void;
   /** Does all the background work that is due now. */
   runDueJobs: () => Promise<void>;
-  /** For a provider's webhook: asks the gateway again about the operation with this key. */
+  /** For a provider's webhook: asks the gateway again about the step with this key. */
   recheckPayment: (key: string) => Promise<void>;
   /** Finishes the requests and jobs in hand, then lets go of the database. */
   close: () => Promise<void>;
@@ -101,7 +101,7 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
       stopJobs ??= startJobs(jobs, services);
     },
     runDueJobs: () => drainJobs(jobs, services),
-    recheckPayment: (key) => recheckOperation(services, key),
+    recheckPayment: (key) => recheckStep(services, key),
     close: async () => {
       await Promise.all([http.close(), stopJobs?.()]);
       await db.close();

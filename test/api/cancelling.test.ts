@@ -99,10 +99,9 @@ test('a refund that the bank sends back is owed again, and not retried by itself
   customer,
 }) => {
   const order = await shopCancels(shop, await makeReady(shop, await placeOrder(customer, shop)));
-  const [{ id }] = await world.sql(
-    `select id from payment_operations where order_id = $1 and kind = 'refund'`,
-    [order.id],
-  );
+  const [{ id }] = await world.sql(`select id from payment_steps where order_id = $1 and kind = 'refund'`, [
+    order.id,
+  ]);
   await world.sql(`update local_gateway.refunds set status = 'failed' where key = $1`, [id]);
   await world.server.recheckPayment(id);
   await world.server.recheckPayment(id);

@@ -162,7 +162,7 @@ describe('recovery', () => {
     const restore = [cutOff(world.gateway, 'authorize'), cutOff(world.gateway, 'lookup')];
     await codeOf(placeOrder(customer, shop));
     await world.pass(13 * HOUR);
-    const statuses = () => world.sql('select status from payment_operations where shop_id = $1', [shop.id]);
+    const statuses = () => world.sql('select status from payment_steps where shop_id = $1', [shop.id]);
     expect(await statuses()).toEqual([{ status: 'stuck' }]);
 
     for (const each of restore) each();

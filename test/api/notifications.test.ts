@@ -65,8 +65,8 @@ test('somebody who orders from their own shop is told what was their own doing',
 test('the list comes in pages, and the unread ones stop at a hundred', async ({ world, shop, customer }) => {
   const order = await sendRequest(customer, shop);
   await world.sql(
-    `insert into notifications (order_id, customer_id, shop_id, side, event, created_at)
-     select $1, $2, $3, 'customer', 'proposal_sent', now() from generate_series(1, 120)`,
+    `insert into notifications (order_id, customer_id, inbox_id, shop_id, side, event, created_at)
+     select $1, $2, $2, $3, 'customer', 'proposal_sent', now() from generate_series(1, 120)`,
     [order.id, customer.id, shop.id],
   );
   const ids = [];

@@ -165,10 +165,10 @@ for (const [tablet, mails] of Object.entries({ ok: [], failed: ['Proposal receiv
   }) => {
     const devices = [await addPhone(world, customer), await addPhone(world, await signUp(world, customer))];
     answer(world, {
-      [devices[0].token]: { status: 'ok', receiptId: 'phone' },
-      [devices[1].token]: { status: 'ok', receiptId: 'tablet' },
+      [devices[0].token]: { status: 'ok', deliveryId: 'phone' },
+      [devices[1].token]: { status: 'ok', deliveryId: 'tablet' },
     });
-    world.push.readReceipts = vi
+    world.push.readDeliveries = vi
       .fn()
       .mockRejectedValueOnce(new Error('unreachable'))
       .mockResolvedValueOnce(new Map([['phone', 'dead_token']]))
@@ -176,12 +176,12 @@ for (const [tablet, mails] of Object.entries({ ok: [], failed: ['Proposal receiv
     await propose(shop, await sendRequest(customer, shop));
     await world.pass(0);
     await world.pass(14 * MINUTE);
-    expect(world.push.readReceipts).not.toHaveBeenCalled();
+    expect(world.push.readDeliveries).not.toHaveBeenCalled();
 
     for (const minutes of [1, 15]) await world.pass(minutes * MINUTE);
     expect(headlinesTo(world, customer)).toEqual([]);
     for (const minutes of [30, 120]) await world.pass(minutes * MINUTE);
-    expect(world.push.readReceipts).toHaveBeenCalledTimes(3);
+    expect(world.push.readDeliveries).toHaveBeenCalledTimes(3);
     expect(headlinesTo(world, customer)).toEqual(mails);
     expect(
       await world.sql('select token from private.device_tokens where profile_id = $1', [customer.id]),
@@ -191,7 +191,7 @@ for (const [tablet, mails] of Object.entries({ ok: [], failed: ['Proposal receiv
 
 test('a receipt that never comes is forgotten after a day', async ({ world, shop, customer }) => {
   const { token } = await addPhone(world, customer);
-  answer(world, { [token]: { status: 'ok', receiptId: 'lost' } });
+  answer(world, { [token]: { status: 'ok', deliveryId: 'lost' } });
   await propose(shop, await sendRequest(customer, shop));
   await world.pass(0);
   await world.pass(HOUR);

@@ -1,9 +1,9 @@
-import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { readdir, cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, type Page } from '@playwright/test';
 import { WEB_DIR } from '../support/build-web-app.ts';
-import { button, expectText, tap, text } from '../support/gestures.ts';
+import { addBeef, button, expectText, tap, text } from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';
 import { makeReady, placeOrder } from '../support/ordering.ts';
 import { LYON } from '../support/shops.ts';
@@ -109,3 +109,32 @@ withOwnRelease('a new deployment shows at the next load, and offline after that'
   await expectText(page, /^Offline$/);
   await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
 });
+
+/** Gives every script another name, as a new build does. */
+async function deploy(webDir: string) {
+  const scripts = join(webDir, '_expo/static/js/web');
+  const renamed = (words: string) => words.replace(/-[\da-f]{8}([\da-f]{24}\.js)/g, '-00000000$1');
+  for (const file of [
+    join(webDir, 'index.html'),
+    ...(await readdir(scripts)).map((name) => join(scripts, name)),
+  ]) {
+    const content = await readFile(file, 'utf8');
+    await rm(file);
+    await writeFile(renamed(file), renamed(content));
+  }
+}
+
+withOwnRelease(
+  'a tab that outlives a deployment reloads itself, and keeps its basket',
+  async ({ open, world, shop }) => {
+    const page = await open(null, `/s/${shop.qrSlug}`);
+    await addBeef(page);
+    await deploy(world.settings.webDir);
+    // The same failure as the server's 404, which a journey would count as a missing file.
+    await page.route(/-(?!0{8})[\da-f]{32}\.js/, (route) => route.abort());
+    await tap(page, /^Basket/);
+    await expect(button(page, 'Choose a pickup time')).toBeVisible();
+    await expect(button(page, /^Bavette, 500/)).toBeVisible();
+    await expect(page.locator('script[src*="index-00000000"]')).toBeAttached();
+  },
+);

@@ -53,7 +53,7 @@ const pushTo = (device: string | number) => ({
 test('a push goes out with its order, sound and channel, and gives a receipt to read later', async () => {
   const { token, ...content } = pushTo('a');
   expect(await sender.send([{ token, ...content }])).toEqual([
-    { status: 'ok', receiptId: `receipt ${token}` },
+    { status: 'ok', deliveryId: `receipt ${token}` },
   ]);
   expect(requests).toEqual([
     {
@@ -75,7 +75,7 @@ test('pushes leave by the hundred: a 429 is sent again, and a 503 fails only its
   expect(requests.map(({ body }) => body.length)).toEqual([100, 100, 100, 50]);
   expect(results.slice(100, 200)).toEqual(Array(100).fill({ status: 'failed' }));
   expect(results.filter(({ status }) => status === 'ok')).toHaveLength(150);
-  expect(results[249].receiptId).toBe('receipt ExponentPushToken[249]');
+  expect(results[249].deliveryId).toBe('receipt ExponentPushToken[249]');
   expect(failures).toEqual(['Not now']);
 });
 
@@ -86,7 +86,7 @@ test('a long text is cut to what the service takes', async () => {
 
 test('receipts that are not ready are left out, and a failure is reported without its token', async () => {
   const waiting = Array.from({ length: 300 }, (_, index) => `waiting ${index}`);
-  const receipts = await sender.readReceipts(['arrived', ...waiting, 'gone', 'bad']);
+  const receipts = await sender.readDeliveries(['arrived', ...waiting, 'gone', 'bad']);
   expect(Object.fromEntries(receipts)).toEqual({ arrived: 'ok', gone: 'dead_token', bad: 'failed' });
   expect(requests.map(({ body }) => body.ids.length)).toEqual([300, 3]);
   expect(failures).toEqual(['Expo refused a push: InvalidCredentials']);

@@ -46,10 +46,10 @@ const ledger = async () =>
 
 const statusesOf = async (kind: string) =>
   (
-    await world.sql(
-      'select status from payment_operations where shop_id = $1 and kind = $2 order by created_at',
-      [shop.id, kind],
-    )
+    await world.sql('select status from payment_steps where shop_id = $1 and kind = $2 order by created_at', [
+      shop.id,
+      kind,
+    ])
   ).map(({ status }) => status);
 
 describe('the shop’s account', () => {

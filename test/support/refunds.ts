@@ -12,7 +12,7 @@ export async function refund(shop: TestShop, order: Order, amountCents: number, 
 /** The bank sends back the refund of that amount. The function returned is the operator's retry. */
 export async function bounceRefund(world: World, order: Order, amountCents: number) {
   const [{ id }] = await world.sql(
-    `select id from payment_operations where order_id = $1 and kind = 'refund' and amount_cents = $2`,
+    `select id from payment_steps where order_id = $1 and kind = 'refund' and amount_cents = $2`,
     [order.id, amountCents],
   );
   await world.sql(

@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createClient } from '@butcher/core/contract/client';
-import { createThrowawayDatabase } from '@butcher/dev/databases';
+import { createThrowawayDatabase, runOn } from '@butcher/dev/databases';
 import { localSettings } from '@butcher/dev/settings';
 import { serveCardPages } from '@butcher/dev/stand-ins/card-pages';
 import { createLocalGateway, openGatewayRecords } from '@butcher/dev/stand-ins/local-gateway';
@@ -22,8 +22,9 @@ const MAP_TILE = `<svg xmlns="http://www.w3.org/2000/svg" width="256" height="25
 export type World = Awaited<ReturnType<typeof startWorld>>;
 
 /** A real server on a database of its own, with the development stand-ins. Jobs run only when asked. */
-export async function startWorld(overrides: Partial<Settings> = {}) {
+export async function startWorld(overrides: Partial<Settings> = {}, dump?: string) {
   const database = await createThrowawayDatabase();
+  if (dump) await runOn(database.url, dump);
   const [port, standInPort] = [await getPort(), await getPort()];
   const url = `http://localhost:${port}`;
   const standInUrl = `http://localhost:${standInPort}`;

@@ -2,8 +2,9 @@ import type { ApiError } from '@butcher/core/contract/errors';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type Query } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
-import { personalKey } from '../device/stored-state';
+import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import { upgrade, personalKey } from '../device/stored-state';
+import { CACHE_UPGRADES } from './cache-upgrades';
 
 export interface Freshness extends Record<string, unknown> {
   /** Asked again on each realtime event, and every 30 seconds while the socket is down. */
@@ -42,8 +43,13 @@ const [, restoring] = persistQueryClient({
       const latest = [...clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
       return JSON.stringify({
         ...stamp,
+        version: CACHE_UPGRADES.length,
         clientState: { mutations: [], queries: latest.slice(0, ANSWERS_KEPT) },
       });
+    },
+    deserialize(text) {
+      const { version = 0, ...stored } = JSON.parse(text) as { version?: number };
+      return upgrade(stored, version, CACHE_UPGRADES) as PersistedClient;
     },
   }),
   dehydrateOptions: {

@@ -3,6 +3,7 @@ import type { ApiError } from '@butcher/core/contract/errors';
 import { SERVER_URL } from '../device/server-url';
 import { getToken } from '../device/session-token';
 import { setOnline } from './connection';
+import { demandUpdate } from './release';
 import { currentSession, forgetSession } from './session';
 
 const send = createClient(SERVER_URL, getToken);
@@ -18,6 +19,7 @@ export const call: Call = async (name, input) => {
     if (code !== 'timeout') setOnline(code !== 'unreachable');
     // A slow refusal says nothing of a session that has begun since.
     if (code === 'signed_out' && session === currentSession()) void forgetSession();
+    if (code === 'update_required') void demandUpdate();
     throw error;
   }
 };

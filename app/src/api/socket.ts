@@ -11,6 +11,7 @@ import { SERVER_URL } from '../device/server-url';
 import { getToken } from '../device/session-token';
 import { refresh, refreshLive } from './cache';
 import { useIsOnline } from './connection';
+import { checkDeployment } from './release';
 import { forgetSession } from './session';
 
 const POLL_MS = 30_000;
@@ -40,13 +41,15 @@ export function followChanges(): () => void {
     clearTimeout(silence);
     silence = setTimeout(replaceDeadSocket, SILENCE_MS);
     const event = JSON.parse(data) as RealtimeEvent;
-    if (event.type === 'account_changed') refresh();
-    else if (!isLive) refreshMissed();
-    else if (event.type !== 'heartbeat') refreshLive(event.orderId);
+    if (!isLive) refreshMissed();
+    if ('orderId' in event) refreshLive(event.orderId);
+    else if (event.type !== 'heartbeat') refresh();
     isLive = true;
   };
   socket.onclose = ({ code }) => {
     isLive = false;
+    // A deployment closes every socket.
+    socket.onopen = () => void checkDeployment();
     if (code === CLOSED_SIGNED_OUT) void forgetSession();
   };
 

@@ -10,6 +10,15 @@ export const personalKey = (name: string): string => PERSONAL + name;
 
 const resets: (() => void)[] = [];
 
+/** Turns what one release stored into what the next reads. State's version is the count of its upgrades. */
+export type Upgrade = (stored: Record<string, unknown>) => Record<string, unknown>;
+
+export function upgrade(stored: unknown, version: number, upgrades: readonly Upgrade[]): unknown {
+  // Another browser tab may already run the next release.
+  if (version > upgrades.length) throw new Error('This was stored by a later version');
+  return upgrades.slice(version).reduce((state, next) => next(state), stored as Record<string, unknown>);
+}
+
 export type StoredState<State> = UseBoundStore<StoreApi<State>> & {
   /** Settles once what was stored has been read. */
   restored: Promise<void>;
@@ -20,13 +29,15 @@ export function createStoredState<State extends object>(
   key: string,
   schema: v.GenericSchema<unknown, State>,
   initial: NoInfer<State>,
-  { followsOtherTabs = true } = {},
+  { followsOtherTabs = true, upgrades = [] }: { followsOtherTabs?: boolean; upgrades?: Upgrade[] } = {},
 ): StoredState<State> {
   const store = create<State>()(
     persist(() => initial, {
       name: key,
       storage: createJSONStorage(() => AsyncStorage),
       skipHydration: true,
+      version: upgrades.length,
+      migrate: (stored, version) => upgrade(stored, version, upgrades),
       merge: (stored, current) => {
         const parsed = v.safeParse(schema, stored);
         return parsed.success ? parsed.output : current;

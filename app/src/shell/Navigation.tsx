@@ -1,7 +1,8 @@
 import { APP_NAME } from '@butcher/core/locales/text';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, type ReactNode } from 'react';
+import { reloadIfReplaced } from '../api/release';
 import { useAccount } from '../api/session';
 import { useLanguage } from '../device/language';
 import { declareLanguage } from '../device/page-language';
@@ -22,6 +23,11 @@ const documentTitle = {
     options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME,
 };
 
+/** On a tab, no screen holds anything half typed. The browser's address follows a moment later. */
+function reloadBetweenScreens(state: NavigationState | undefined): void {
+  if (state?.routes.length === 1) setTimeout(reloadIfReplaced, 200);
+}
+
 export function Navigation(): ReactNode {
   const account = useAccount();
   const language = useLanguage();
@@ -35,7 +41,13 @@ export function Navigation(): ReactNode {
   useEffect(() => declareLanguage(language), [language]);
 
   return (
-    <NavigationContainer ref={navigator} linking={linking} theme={theme} documentTitle={documentTitle}>
+    <NavigationContainer
+      ref={navigator}
+      linking={linking}
+      theme={theme}
+      documentTitle={documentTitle}
+      onStateChange={reloadBetweenScreens}
+    >
       <Navigator initialRouteName={home} screenOptions={{ headerShown: false }}>
         <Screen name="Customer" component={CustomerTabs} />
         <Screen name="Counter" component={CounterTabs} />

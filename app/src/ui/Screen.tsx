@@ -2,11 +2,13 @@ import { basicText } from '@butcher/core/locales/common/basics';
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Download from 'lucide-react-native/icons/download';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { use, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../api/connection';
+import { useMustUpdate } from '../api/release';
 import { useText } from '../device/language';
 import { IconButton } from './Button';
 import { Footer } from './Footer';
@@ -33,10 +35,25 @@ const useStyles = themedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.paper },
   header: { minHeight: 64, paddingVertical: space.xs, paddingLeft: space.l, paddingRight: space.s },
   back: { marginLeft: -space.m },
-  offline: { justifyContent: 'center', padding: space.s, backgroundColor: colors.ink },
+  banner: { justifyContent: 'center', padding: space.s, backgroundColor: colors.ink },
   footer: { backgroundColor: colors.card },
   footerContent: { paddingHorizontal: space.l },
 }));
+
+function ConnectionBanner(): ReactNode {
+  const styles = useStyles();
+  const say = useText(basicText);
+  const mustUpdate = useMustUpdate();
+  if (useIsOnline() && !mustUpdate) return null;
+  return (
+    <Row role="status" gap="s" style={styles.banner}>
+      <Icon glyph={mustUpdate ? Download : WifiOff} color="paper" size={20} />
+      <Text variant="label" color="paper">
+        {mustUpdate ? say.mustUpdate : say.offline}
+      </Text>
+    </Row>
+  );
+}
 
 interface ScreenProps {
   title: string;
@@ -67,7 +84,6 @@ export function Screen({
   const say = useText(basicText);
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const isOnline = useIsOnline();
   const isTab = use(TabBarLayoutContext) !== undefined;
   const column = [frame.column, wide && frame.wide];
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
@@ -104,14 +120,7 @@ export function Screen({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      {!isOnline && (
-        <Row role="status" gap="s" style={styles.offline}>
-          <Icon glyph={WifiOff} color="paper" size={20} />
-          <Text variant="label" color="paper">
-            {say.offline}
-          </Text>
-        </Row>
-      )}
+      <ConnectionBanner />
       {sign ? sign(header) : header}
       {scrolls ? (
         <ScrollView

@@ -1,5 +1,6 @@
 import { ApiError, ERROR_STATUS, type ErrorBody } from './errors.ts';
 import type { InputOf, OperationName, OutputOf } from './operations.ts';
+import { APP_VERSION, VERSION_HEADER } from './version.ts';
 
 const TIMEOUT_MS = 15_000;
 /** A photo on a poor line needs time to leave, on top of the wait for its answer. */
@@ -7,11 +8,12 @@ const SLOWEST_BYTES_PER_MS = 25;
 
 export type Call = <Name extends OperationName>(name: Name, input: InputOf<Name>) => Promise<OutputOf<Name>>;
 
-function failureOf(body: Partial<ErrorBody> | null): ApiError {
+function failureOf(status: number, body: Partial<ErrorBody> | null): ApiError {
   // A proxy or a captive portal may answer in our server's place.
-  if (!body?.error || !(body.error.code in ERROR_STATUS)) return new ApiError('unreachable');
+  if (typeof body?.error?.code !== 'string') return new ApiError('unreachable');
   const { code, ...details } = body.error;
-  return new ApiError(code, details);
+  if (code in ERROR_STATUS) return new ApiError(code, details);
+  return new ApiError(status < 500 ? 'refused' : 'server_error');
 }
 
 /** The typed client. It fails only with an `ApiError`. Without a token, the browser's cookie speaks. */
@@ -24,13 +26,17 @@ export function createClient(serverUrl: string, getToken: () => string | null): 
     try {
       const response = await fetch(`${serverUrl}/api/${name}`, {
         method: 'POST',
-        headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) },
+        headers: {
+          'content-type': 'application/json',
+          [VERSION_HEADER]: APP_VERSION,
+          ...(token && { authorization: `Bearer ${token}` }),
+        },
         body,
         credentials: 'include',
         signal: deadline.signal,
       });
       const answer = await response.json();
-      if (!response.ok) throw failureOf(answer as Partial<ErrorBody> | null);
+      if (!response.ok) throw failureOf(response.status, answer as Partial<ErrorBody> | null);
       return answer as OutputOf<Name>;
     } catch (error) {
       if (error instanceof ApiError) throw error;

@@ -9,6 +9,9 @@ export const ERROR_STATUS = {
   too_large: 413,
   rate_limited: 429,
   limit_reached: 409,
+  update_required: 426,
+  /** What a client makes of a refusal that is newer than itself. */
+  refused: 400,
 
   wrong_code: 400,
   code_expired: 400,
@@ -35,6 +38,7 @@ export const ERROR_STATUS = {
   payment_in_progress: 409,
 
   order_changed: 409,
+  line_is_the_butchers: 409,
   below_amount_paid: 409,
   wrong_pickup_code: 400,
   pickup_code_locked: 429,
@@ -81,6 +85,6 @@ export class ApiError extends Error {
 
   /** Whether the very same call may succeed later. */
   get temporary(): boolean {
-    return ERROR_STATUS[this.code] >= 500;
+    return ERROR_STATUS[this.code] >= 500 || this.code === 'update_required';
   }
 }

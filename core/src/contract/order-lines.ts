@@ -3,7 +3,7 @@ import { LIMITS } from '../rules/limits.ts';
 import { Allergens, BoxContent } from './catalog.ts';
 import { Count, Id, integer, line, listOf, orBlank, VatRate } from './fields.ts';
 
-const Measure = v.picklist(['pieces', 'grams', 'guests']);
+export const Measure = v.picklist(['pieces', 'grams', 'guests']);
 export type Measure = v.InferOutput<typeof Measure>;
 
 /** The terms on which something is sold. A line copies them, so catalog changes never reach it. */

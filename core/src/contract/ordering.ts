@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { LIMITS } from '../rules/limits.ts';
-import { cents, Count, Guests, Id, Instant, Note, orBlank, ParisDate, text } from './fields.ts';
+import { cents, Count, Guests, Id, Instant, listOf, Note, orBlank, ParisDate, text } from './fields.ts';
 import type { OperationGroup } from './operation.ts';
 import { BasketLine, linesOf, Quantity } from './order-lines.ts';
 import { AboutOrder, AboutOrderAs, AboutOrderVersion, Order, OrderSummary } from './orders.ts';
@@ -63,12 +63,13 @@ export const orderingOperations = {
   },
   edit_order: {
     summary:
-      'Change the slot or the quantities; lines left out are removed. Fails with payment_needed if it takes a new hold.',
+      'Change the slot or the quantities, or add items at today’s prices; lines left out are removed. Fails with payment_needed if it takes a new hold.',
     access: 'account',
     input: v.object({
       ...AboutOrderVersion.entries,
       slotStart: v.optional(Instant),
-      lines: v.optional(linesOf(v.object({ lineId: Id, quantity: Quantity }))),
+      lines: v.optional(listOf(v.object({ lineId: Id, quantity: Quantity }), 0, LIMITS.basketLines)),
+      added: v.optional(listOf(BasketLine, 0, LIMITS.basketLines), []),
       payment: v.optional(CardPayment),
     }),
     output: PaymentOutcome,

@@ -1,10 +1,50 @@
 import * as v from 'valibot';
 import { CLOSED_STATES, OPEN_STATES } from '../rules/order-states.ts';
 import { Count, Id, Moment, ParisDate, Side } from './fields.ts';
-import { OrderLine } from './order-lines.ts';
+import { Measure, OrderLine } from './order-lines.ts';
 import { Seller } from './shops.ts';
 
 const OrderState = v.picklist([...OPEN_STATES, ...CLOSED_STATES]);
+
+/** Where an order stands: its state, except that `preparing` is told apart into the five stages within it. */
+const OrderStage = v.picklist([
+  ...OrderState.options.filter((state) => state !== 'preparing'),
+  'weighing',
+  'supplement_pending',
+  'supplement_refused',
+  'charging',
+  'packing',
+]);
+export type OrderStage = v.InferOutput<typeof OrderStage>;
+
+/** How an order is paid, and where its money stands. */
+const OrderPayment = v.object({
+  method: v.picklist(['hold']),
+  /** `charging`, `releasing` and `refunding` last until the bank has answered. */
+  status: v.picklist([
+    'unpaid',
+    'held',
+    'hold_lapsed',
+    'charging',
+    'paid',
+    'waived',
+    'releasing',
+    'released',
+    'refunding',
+    'refund_failed',
+    'partly_refunded',
+    'refunded',
+  ]),
+  heldCents: Count,
+  /** Taken from the card, less what the bank has given back. */
+  paidCents: Count,
+  refundableCents: Count,
+});
+export type OrderPayment = v.InferOutput<typeof OrderPayment>;
+
+/** A quantity of zero is a line that was not there, or is no more. */
+const LineChange = v.object({ label: v.string(), measure: Measure, before: Count, after: Count });
+export type LineChange = v.InferOutput<typeof LineChange>;
 
 /** Each is the name of the operation that does it. */
 const OrderAction = v.picklist([
@@ -56,6 +96,9 @@ const OrderEvent = v.object({
     v.picklist(['unanswered', 'unpaid', 'not_prepared', 'shop_suspended', 'nothing_to_charge']),
   ),
   amountCents: v.nullable(Count),
+  /** What an amendment changed. */
+  lineChanges: v.optional(v.array(LineChange)),
+  slotChange: v.optional(v.object({ before: Moment, after: Moment })),
 });
 export type OrderEvent = v.InferOutput<typeof OrderEvent>;
 
@@ -65,6 +108,8 @@ export const OrderSummary = v.object({
   number: Count,
   kind: v.picklist(['catalog', 'box', 'custom']),
   state: OrderState,
+  stage: OrderStage,
+  payment: OrderPayment,
   shop: v.object({ id: Id, qrSlug: v.string(), name: v.string() }),
   /** Null once the account is deleted. */
   customerName: v.nullable(v.string()),
@@ -106,7 +151,7 @@ export const Order = v.object({
   /** Refunds granted, and how much of them the bank has confirmed. */
   refundDueCents: Count,
   refundedCents: Count,
-  /** The gateway has not answered the latest money operation yet. */
+  /** The gateway has not answered every payment step yet. */
   paymentInProgress: v.boolean(),
   /** Paying now needs another slot first. */
   needsNewSlot: v.boolean(),

@@ -14,6 +14,9 @@ const errorText = defineText<Record<ErrorCode, string | ((details: ErrorDetails)
     too_large: 'C’est trop volumineux pour être envoyé.',
     rate_limited: 'Trop de demandes d’affilée. Réessayez dans un quart d’heure.',
     limit_reached: ({ limit = 0 }) => `La limite de ${limit} est atteinte.`,
+    update_required:
+      'Mettez l’application à jour pour continuer. Votre panier et vos commandes sont conservés.',
+    refused: 'Cette action a été refusée. Mettez l’application à jour pour savoir pourquoi.',
     wrong_code: 'Ce n’est pas le bon code. Vérifiez le dernier e-mail reçu.',
     code_expired: 'Ce code n’est plus valable. Demandez-en un nouveau.',
     passkey_refused: 'La clé d’accès n’a pas fonctionné. Le code par e-mail reste possible.',
@@ -39,6 +42,7 @@ const errorText = defineText<Record<ErrorCode, string | ((details: ErrorDetails)
     payment_session_expired: 'La page de paiement a expiré et rien n’a été débité. Recommencez.',
     payment_in_progress: 'Un paiement attend la réponse de la banque. Réessayez dans une minute.',
     order_changed: 'La commande vient d’être modifiée par quelqu’un d’autre. Vérifiez-la avant de continuer.',
+    line_is_the_butchers: 'Cette ligne vient du boucher. Écrivez-lui pour qu’il revoie sa proposition.',
     below_amount_paid: ({ amountCents = 0 }) =>
       `Le total ne peut pas être inférieur aux ${fr.euros(amountCents)} déjà payés.`,
     wrong_pickup_code: 'Ce n’est pas le bon code de retrait.',
@@ -62,6 +66,8 @@ const errorText = defineText<Record<ErrorCode, string | ((details: ErrorDetails)
     too_large: 'This is too large to send.',
     rate_limited: 'Too many tries in a row. Try again in a quarter of an hour.',
     limit_reached: ({ limit = 0 }) => `The limit of ${limit} has been reached.`,
+    update_required: 'Update the app to go on. Your basket and your orders are kept.',
+    refused: 'This was refused. Update the app to see why.',
     wrong_code: 'That is not the right code. Check the latest e-mail.',
     code_expired: 'This code no longer works. Ask for a new one.',
     passkey_refused: 'The passkey did not work. You can still use a code by e-mail.',
@@ -86,6 +92,7 @@ const errorText = defineText<Record<ErrorCode, string | ((details: ErrorDetails)
     payment_session_expired: 'The payment page expired and nothing was charged. Start again.',
     payment_in_progress: 'A payment is waiting for the bank’s answer. Try again in a minute.',
     order_changed: 'Somebody else has just changed this order. Check it before you go on.',
+    line_is_the_butchers: 'This line is the butcher’s. Write to ask for a revised proposal.',
     below_amount_paid: ({ amountCents = 0 }) =>
       `The total cannot be less than the ${en.euros(amountCents)} already paid.`,
     wrong_pickup_code: 'That is not the right pickup code.',

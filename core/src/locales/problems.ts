@@ -62,6 +62,7 @@ const problemText = defineText<Record<Rule, string | ((limit: number) => string)
 });
 
 export function describeProblem({ rule, limit = 0 }: FieldProblem, language: Language): string {
-  const wording = problemText[language][rule];
+  const say = problemText[language];
+  const wording = say[rule in say ? rule : 'invalid'];
   return typeof wording === 'string' ? wording : wording(limit);
 }

@@ -14,3 +14,7 @@ export const countFr = (count: number, one: string, many = `${one}s`): string =>
 
 export const countEn = (count: number, one: string, many = `${one}s`): string =>
   `${count}\u00a0${count === 1 ? one : many}`;
+
+/** A table that also has words for whatever a later server may add, since installed apps outlive it. */
+export const orElse = <Table extends Record<string, Words>, Words>(unknown: Words, table: Table): Table =>
+  new Proxy(table, { get: (known, key: string) => known[key] ?? unknown });

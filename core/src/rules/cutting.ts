@@ -6,10 +6,13 @@ export interface Cut extends OrderLine {
   notes: { orderNumber: number; line: OrderLine }[];
 }
 
+export const isToWeigh = ({ stage }: Pick<OrderToCut, 'stage'>): boolean =>
+  stage === 'paid' || stage === 'weighing';
+
 /** Totals what is still to be weighed. A product whose terms changed between orders is counted apart. */
 export function cutsOf(orders: readonly OrderToCut[]): Cut[] {
   const cuts = new Map<string, Cut>();
-  for (const order of orders.filter(({ finalCents }) => finalCents === null)) {
+  for (const order of orders.filter(isToWeigh)) {
     for (const line of order.lines.filter(({ unavailable }) => !unavailable)) {
       const key = JSON.stringify([line.label, line.pricingMode, line.pieceGrams, line.contents]);
       const { qty, grams, notes } = cuts.get(key) ?? { qty: 0, grams: 0, notes: [] };

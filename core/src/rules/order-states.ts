@@ -3,7 +3,8 @@ export const OPEN_STATES = [...UNPAID_STATES, 'paid', 'preparing', 'ready'] as c
 export const CLOSED_STATES = ['collected', 'uncollected', 'cancelled', 'declined'] as const;
 export type OrderState = (typeof OPEN_STATES)[number] | (typeof CLOSED_STATES)[number];
 
-export const isOpen = (state: OrderState): boolean => OPEN_STATES.some((open) => open === state);
+/** A state that only a later server knows counts as open, which keeps its order in sight. */
+export const isOpen = (state: OrderState): boolean => !CLOSED_STATES.some((closed) => closed === state);
 
 export const isUnpaid = (state: OrderState): boolean => UNPAID_STATES.some((unpaid) => unpaid === state);
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../platform/db/database.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
-import { lock, query } from '../platform/db/statements.ts';
+import { takeLock, query } from '../platform/db/statements.ts';
 import { clearSessionCookie } from '../platform/http/credentials.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { requireNoOpenBusiness } from './open-business.ts';
@@ -66,7 +66,7 @@ function eraseIdentity(tx: Transaction, { id, email }: Person, now: Date): void 
 export const deleteAccount: Handler<'delete_account'> = async (_, { db, caller, clock, reply }) => {
   await db.asOwner(caller).transaction(async (tx) => {
     // Checkouts and requests take these two locks, so none can begin between the check and the commit.
-    void tx.run(lock(`customer ${caller.profileId}`));
+    void tx.run(takeLock(`customer ${caller.profileId}`));
     const person = await tx
       .run(
         query
@@ -77,7 +77,7 @@ export const deleteAccount: Handler<'delete_account'> = async (_, { db, caller, 
           .where('profiles.id', '=', caller.profileId),
       )
       .then(firstOrRefuse);
-    if (person.shopId) void tx.run(lock(`bookings ${person.shopId}`));
+    if (person.shopId) void tx.run(takeLock(`bookings ${person.shopId}`));
     await requireNoOpenBusiness(tx, person.id, person.shopId);
 
     const now = clock.now();

@@ -16,7 +16,7 @@ export async function requireNoOpenBusiness(
   const isTheirs = sql<boolean>`(customer_id = ${profileId} or shop_id = ${ownedShopId})`;
   const orders = query.selectFrom('orders').select('id').where(isTheirs);
   const openOrders = orders.where('closedAt', 'is', null);
-  const payments = query.selectFrom('paymentOperations').select('id').where(isTheirs);
+  const payments = query.selectFrom('paymentSteps').select('id').where(isTheirs);
 
   // One statement sees one instant, so a checkout is seen either as its payment or as its order.
   const open = await tx

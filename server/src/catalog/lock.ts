@@ -1,9 +1,9 @@
 import { requireRole } from '../platform/db/access.ts';
 import type { Transaction } from '../platform/db/database.ts';
-import { lock } from '../platform/db/statements.ts';
+import { takeLock } from '../platform/db/statements.ts';
 
 /** Comes before adding or renaming items, so that names stay distinct and within the shop's limit. */
 export async function lockCatalog(tx: Transaction, shopId: string): Promise<void> {
   await requireRole(tx, shopId, 'staff');
-  void tx.run(lock(`catalog ${shopId}`));
+  void tx.run(takeLock(`catalog ${shopId}`));
 }

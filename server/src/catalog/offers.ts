@@ -36,3 +36,8 @@ export function offerFor({ itemId, measure }: BasketLine, offers: readonly Offer
   if (!offer) throw new ApiError('item_unavailable', { itemIds: [itemId] });
   return offer;
 }
+
+export function requireOnSale(itemIds: readonly string[], offers: readonly Offer[]): void {
+  const withdrawn = itemIds.filter((itemId) => !offers.some((offer) => itemIdOf(offer) === itemId));
+  if (withdrawn.length > 0) throw new ApiError('item_unavailable', { itemIds: withdrawn });
+}

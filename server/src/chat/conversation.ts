@@ -1,7 +1,6 @@
 import type { Side } from '@butcher/core/contract/fields';
 import { CHAT_LIMITS } from '@butcher/core/rules/chat';
-import type { Parties } from '../payments/operation.ts';
-import { onSide } from '../platform/db/access.ts';
+import { onSide, type Parties } from '../platform/db/access.ts';
 import type { Transaction } from '../platform/db/database.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import { query } from '../platform/db/statements.ts';

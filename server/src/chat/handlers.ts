@@ -1,7 +1,7 @@
 import type { chatOperations } from '@butcher/core/contract/chat';
 import { sql, type RawBuilder } from 'kysely';
 import { pageOf } from '../platform/db/rows.ts';
-import { lock, query } from '../platform/db/statements.ts';
+import { takeLock, query } from '../platform/db/statements.ts';
 import type { Handlers } from '../platform/http/handlers.ts';
 import { spend, type RateLimit } from '../platform/http/rate-limits.ts';
 import { MINUTE } from '../platform/time/durations.ts';
@@ -45,7 +45,7 @@ export const chatHandlers: Handlers<typeof chatOperations> = {
     db.asClerk(caller).transaction(async (tx) => {
       const now = clock.now();
       await findConversation(tx, { orderId, side }, now);
-      void tx.run(lock(`chat ${orderId}`));
+      void tx.run(takeLock(`chat ${orderId}`));
       void tx.run(
         query
           .updateTable('messages')

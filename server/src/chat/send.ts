@@ -1,11 +1,11 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { ValidInputOf } from '@butcher/core/contract/operations';
 import { CHAT_LIMITS } from '@butcher/core/rules/chat';
-import { recordNotices } from '../notifications/record.ts';
+import { recordNotification } from '../notifications/routes.ts';
 import { requireChatPhoto } from '../photos/references.ts';
 import type { Transaction } from '../platform/db/database.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
-import { lock, query } from '../platform/db/statements.ts';
+import { takeLock, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { before, MINUTE } from '../platform/time/durations.ts';
 import { findConversation } from './conversation.ts';
@@ -32,7 +32,7 @@ export const sendMessage: Handler<'send_message'> = (input, { db, caller, clock 
   db.asClerk(caller).transaction(async (tx) => {
     const { id, orderId, side } = input;
     // One at a time, so that no message appears behind one that has already been read.
-    void tx.run(lock(`chat ${orderId}`));
+    void tx.run(takeLock(`chat ${orderId}`));
     const [{ parties, isOpen }, [earlier]] = await Promise.all([
       findConversation(tx, input, clock.now()),
       tx.run(
@@ -48,8 +48,7 @@ export const sendMessage: Handler<'send_message'> = (input, { db, caller, clock 
 
     const message = { ...input, ...parties, senderId: caller.profileId, createdAt: clock.now() };
     await Promise.all([requireRoom(tx, message), requireChatPhoto(tx, message)]);
-    const addressee = side === 'shop' ? 'customer' : 'shop';
-    recordNotices(tx, parties, [{ side: addressee, event: 'new_message' }], message.createdAt);
+    recordNotification(tx, parties, { event: 'new_message', from: side }, message.createdAt);
     return messageOf(
       await tx
         .run(query.insertInto('messages').values(message).returning(MESSAGE_COLUMNS))

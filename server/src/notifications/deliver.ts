@@ -9,8 +9,8 @@ import type { Services } from '../platform/services.ts';
 import { SECOND } from '../platform/time/durations.ts';
 import type { Push, PushResult } from '../ports/push-sender.ts';
 import { FollowUp } from './follow-up.ts';
-import { newsQuery, type News } from './outgoing.ts';
-import { routeOf, worthSending } from './routes.ts';
+import { outgoingNotifications, type Outgoing } from './outgoing.ts';
+import { goesBy, worthSending } from './routes.ts';
 
 interface Reader {
   id: string;
@@ -20,12 +20,12 @@ interface Reader {
 
 /** One notification on its way to one person. */
 interface Delivery {
-  news: News;
+  outgoing: Outgoing;
   reader: Reader;
 }
 
-const selectNews = precompile(({ ids, now }: { ids: number[]; now: Date }) =>
-  newsQuery
+const selectOutgoing = precompile(({ ids, now }: { ids: number[]; now: Date }) =>
+  outgoingNotifications
     .select(
       sql<Reader[]>`to_json(array(
         select json_build_object('id', reader.id, 'language', reader.language, 'devices', array(
@@ -43,9 +43,9 @@ const selectNews = precompile(({ ids, now }: { ids: number[]; now: Date }) =>
     .orderBy('notifications.id'),
 );
 
-function pushesOf({ news, reader }: Delivery): Push[] {
-  const { event, orderId, shopName, side } = news;
-  const words = describeNotification(news, reader.language);
+function pushesOf({ outgoing, reader }: Delivery): Push[] {
+  const { event, orderId, shopName, side } = outgoing;
+  const words = describeNotification(outgoing, reader.language);
   return reader.devices.map(({ token }) => ({ token, ...words, data: { event, orderId, shopName, side } }));
 }
 
@@ -58,21 +58,20 @@ async function send(pushes: Push[], { push, log }: Services): Promise<PushResult
 }
 
 /** Takes one result for each of the reader's devices, and says whether that person is done with. */
-function conclude({ news, reader }: Delivery, results: PushResult[], followUp: FollowUp): boolean {
+function conclude({ outgoing, reader }: Delivery, results: PushResult[], followUp: FollowUp): boolean {
   const tries = reader.devices.map(({ id }, index) => ({ deviceId: id, ...results[index] }));
   const having = (status: PushResult['status']): typeof tries =>
     tries.filter((each) => each.status === status);
   const accepted = having('ok');
   followUp.dropDevices(having('dead_token').map(({ deviceId }) => deviceId));
-  followUp.awaitReceipts(
-    news,
+  followUp.awaitDeliveries(
+    outgoing,
     reader.id,
-    accepted.flatMap(({ deviceId, receiptId }) => (receiptId ? [{ deviceId, receiptId }] : [])),
+    accepted.flatMap(({ deviceId, deliveryId }) => (deliveryId ? [{ deviceId, deliveryId }] : [])),
   );
 
-  const route = routeOf(news);
-  const isMailed = route === 'push_or_mail' ? accepted.length === 0 : route !== 'push';
-  if (isMailed) followUp.mail(news, reader.id);
+  const isMailed = goesBy(outgoing, 'mail') || (goesBy(outgoing, 'mail_if_no_push') && accepted.length === 0);
+  if (isMailed) followUp.mail(outgoing, reader.id);
   return isMailed || accepted.length > 0 || having('failed').length === 0;
 }
 
@@ -81,7 +80,7 @@ function recordProgress(
   ids: number[],
   outcomes: (Delivery & { isServed: boolean })[],
 ): void {
-  const unfinished = new Set(outcomes.filter(({ isServed }) => !isServed).map(({ news }) => news.id));
+  const unfinished = new Set(outcomes.filter(({ isServed }) => !isServed).map(({ outgoing }) => outgoing.id));
   // Locked in the same order as by somebody marking them read, so that the two cannot deadlock.
   void tx.run(
     query.selectFrom('notifications').select('id').where(idAmong(ids)).orderBy('id').forNoKeyUpdate(),
@@ -92,12 +91,14 @@ function recordProgress(
       .set({ dueAt: null })
       .where(idAmong(ids.filter((id) => !unfinished.has(id)))),
   );
-  for (const { news, reader } of outcomes.filter((each) => each.isServed && unfinished.has(each.news.id))) {
+  for (const { outgoing, reader } of outcomes.filter(
+    (each) => each.isServed && unfinished.has(each.outgoing.id),
+  )) {
     void tx.run(
       query
         .updateTable('notifications')
         .set({ servedIds: sql`served_ids || ${reader.id}::uuid` })
-        .where('id', '=', news.id),
+        .where('id', '=', outgoing.id),
     );
   }
 }
@@ -110,11 +111,11 @@ export const deliverNotifications = queueJob({
   batch: 200,
   async work(ids, services) {
     const now = services.clock.now();
-    const batch = await services.db.asOwner().run(selectNews({ ids, now }));
-    const deliveries = worthSending(batch, services).flatMap((news) =>
-      news.readers.map((reader) => ({
-        news,
-        reader: routeOf(news) === 'mail' ? { ...reader, devices: [] } : reader,
+    const batch = await services.db.asOwner().run(selectOutgoing({ ids, now }));
+    const deliveries = worthSending(batch, services).flatMap((outgoing) =>
+      outgoing.readers.map((reader) => ({
+        outgoing,
+        reader: goesBy(outgoing, 'push') ? reader : { ...reader, devices: [] },
       })),
     );
     const results = await send(deliveries.flatMap(pushesOf), services);

@@ -1,5 +1,5 @@
 import { firstOrRefuse } from '../platform/db/rows.ts';
-import { lock, query } from '../platform/db/statements.ts';
+import { takeLock, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { readAccount } from '../sign-in/sessions.ts';
 
@@ -15,7 +15,7 @@ export const registerDevice: Handler<'register_device'> = async ({ token, platfo
   const { sessionId, profileId } = caller;
   // Past the row rules, because the phone's last user may never have signed out, and must lose the token.
   await db.asOwner(caller).transaction(async (tx) => {
-    void tx.run(lock(`device ${token}`));
+    void tx.run(takeLock(`device ${token}`));
     await tx
       .run(query.selectFrom('private.sessions').select('id').where('id', '=', sessionId).forNoKeyUpdate())
       .then(firstOrRefuse);

@@ -3,9 +3,9 @@ import type { Transaction } from '../platform/db/database.ts';
 import { idAmong } from '../platform/db/fragments.ts';
 import { query } from '../platform/db/statements.ts';
 import { after, MINUTE } from '../platform/time/durations.ts';
-import type { News } from './outgoing.ts';
+import type { Outgoing } from './outgoing.ts';
 
-const RECEIPT_DELAY = 15 * MINUTE;
+const DELIVERY_DELAY = 15 * MINUTE;
 /** Somebody who has the app open reads a message within this time, and then needs no mail. */
 const MESSAGE_MAIL_DELAY = 5 * MINUTE;
 
@@ -16,36 +16,42 @@ interface Pending {
   due_at: Date;
 }
 
-/** Collects what a batch of pushes or receipts leads to, so that each kind takes one statement. */
+/** Collects what a batch of pushes or deliveries leads to, so that each kind takes one statement. */
 export class FollowUp {
   readonly #now: Date;
   readonly #mails: Pending[] = [];
-  readonly #pushes: (Pending & { device_ids: string[]; receipt_ids: string[] })[] = [];
+  readonly #pushes: (Pending & { device_ids: string[]; delivery_ids: string[] })[] = [];
   readonly #deadDeviceIds: string[] = [];
 
   constructor(now: Date) {
     this.#now = now;
   }
 
-  #pending(news: News, profileId: string, delay: number): Pending {
+  #pending(outgoing: Outgoing, profileId: string, delay: number): Pending {
     return {
-      notification_id: news.id,
+      notification_id: outgoing.id,
       profile_id: profileId,
       created_at: this.#now,
       due_at: after(this.#now, delay),
     };
   }
 
-  mail(news: News, profileId: string): void {
-    this.#mails.push(this.#pending(news, profileId, news.event === 'new_message' ? MESSAGE_MAIL_DELAY : 0));
+  mail(outgoing: Outgoing, profileId: string): void {
+    this.#mails.push(
+      this.#pending(outgoing, profileId, outgoing.event === 'new_message' ? MESSAGE_MAIL_DELAY : 0),
+    );
   }
 
-  awaitReceipts(news: News, profileId: string, tickets: { deviceId: string; receiptId: string }[]): void {
+  awaitDeliveries(
+    outgoing: Outgoing,
+    profileId: string,
+    tickets: { deviceId: string; deliveryId: string }[],
+  ): void {
     if (tickets.length === 0) return;
     this.#pushes.push({
-      ...this.#pending(news, profileId, RECEIPT_DELAY),
+      ...this.#pending(outgoing, profileId, DELIVERY_DELAY),
       device_ids: tickets.map(({ deviceId }) => deviceId),
-      receipt_ids: tickets.map(({ receiptId }) => receiptId),
+      delivery_ids: tickets.map(({ deliveryId }) => deliveryId),
     });
   }
 

@@ -5,7 +5,7 @@ import { deliverNotifications } from './deliver.ts';
 import { registerDevice, setPushEnabled, unregisterDevice } from './devices.ts';
 import { listNotifications, listUnreadNotifications, markNotificationsRead } from './inbox.ts';
 import { sendMails } from './mails/send.ts';
-import { readPushReceipts } from './push-deliveries.ts';
+import { checkPushDeliveries } from './push-deliveries.ts';
 
 export const notificationHandlers: Handlers<typeof notificationOperations> = {
   list_notifications: listNotifications,
@@ -16,4 +16,4 @@ export const notificationHandlers: Handlers<typeof notificationOperations> = {
   unregister_device: unregisterDevice,
 };
 
-export const notificationJobs: Job[] = [deliverNotifications, readPushReceipts, sendMails];
+export const notificationJobs: Job[] = [deliverNotifications, checkPushDeliveries, sendMails];

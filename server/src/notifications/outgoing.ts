@@ -8,7 +8,7 @@ export const UNREAD_MESSAGES = sql`messages
     and messages.side <> notifications.side and messages.read_at is null`;
 
 /** A notification with its order as that stands now. */
-export const newsQuery = query
+export const outgoingNotifications = query
   .selectFrom('notifications')
   .innerJoin('orders', 'orders.id', 'notifications.orderId')
   .innerJoin('shops', 'shops.id', 'orders.shopId')
@@ -22,4 +22,4 @@ export const newsQuery = query
       and (select bool_or(unavailable) from order_lines where order_id = orders.id)`.as('hasUnavailableLine'),
   ]);
 
-export type News = InferResult<typeof newsQuery>[number];
+export type Outgoing = InferResult<typeof outgoingNotifications>[number];

@@ -1,12 +1,23 @@
+import { Side } from '@butcher/core/contract/fields';
 import type { NotificationEvent } from '@butcher/core/contract/notifications';
 import { isOpen, type OrderState } from '@butcher/core/rules/order-states';
+import type { Parties } from '../platform/db/access.ts';
+import type { Transaction } from '../platform/db/database.ts';
+import { insertRow } from '../platform/db/statements.ts';
 import type { Services } from '../platform/services.ts';
 import { after, DAY } from '../platform/time/durations.ts';
-import type { News } from './outgoing.ts';
+import type { Outgoing } from './outgoing.ts';
 
-/** `push_or_mail` is mailed to each person none of whose devices could be pushed to. */
-type Route = 'push' | 'mail' | 'push_and_mail' | 'push_or_mail';
-type Condition = (news: News, now: Date) => boolean;
+/** `inbox` is the list under the bell. `mail_if_no_push` goes to each person whom no push could reach. */
+type Channel = 'inbox' | 'push' | 'mail' | 'mail_if_no_push';
+type Condition = (outgoing: Outgoing, now: Date) => boolean;
+/** `others` is each side but the one that acted. */
+type Route = [to: Side | 'others', by: Channel[], isStillTrue: Condition];
+
+const MAIL: Channel[] = ['mail'];
+const PUSH: Channel[] = ['inbox', 'push'];
+const PUSH_OR_MAIL: Channel[] = [...PUSH, 'mail_if_no_push'];
+const PUSH_AND_MAIL: Channel[] = [...PUSH, 'mail'];
 
 const always: Condition = () => true;
 const whileOpen: Condition = ({ state }) => isOpen(state);
@@ -16,47 +27,83 @@ const whileIn =
   ({ state }) =>
     states.includes(state);
 
-/** How each event travels, and for how long it stays true. */
-const RULES: Record<NotificationEvent, [Route, Condition]> = {
-  order_confirmed: ['mail', unlessCancelled],
-  receipt_issued: ['mail', always],
+/** Whom each event goes to, how, and for how long it stays true. */
+const ROUTES: Record<NotificationEvent, Route> = {
+  order_confirmed: ['customer', MAIL, unlessCancelled],
+  receipt_issued: ['customer', MAIL, always],
   // The receipt or the credit note says these two by mail.
-  payment_captured: ['push', unlessCancelled],
-  refund_issued: ['push', always],
-  proposal_sent: ['push_or_mail', whileIn('proposed', 'awaiting_payment')],
-  request_rejected: ['push_or_mail', always],
-  line_unavailable: ['push_or_mail', (news) => news.hasUnavailableLine && isOpen(news.state)],
-  supplement_needed: ['push_or_mail', (news) => news.supplementStatus === 'pending'],
-  order_ready: ['push_or_mail', whileIn('ready')],
-  pickup_reminder: ['push_or_mail', (news, now) => isOpen(news.state) && now < news.slotStart],
-  order_uncollected: ['push_or_mail', whileIn('uncollected')],
+  payment_captured: ['customer', PUSH, unlessCancelled],
+  refund_issued: ['customer', PUSH, always],
+  proposal_sent: ['customer', PUSH_OR_MAIL, whileIn('proposed', 'awaiting_payment')],
+  request_rejected: ['customer', PUSH_OR_MAIL, always],
+  line_unavailable: [
+    'customer',
+    PUSH_OR_MAIL,
+    ({ hasUnavailableLine, state }) => hasUnavailableLine && isOpen(state),
+  ],
+  supplement_needed: ['customer', PUSH_OR_MAIL, ({ supplementStatus }) => supplementStatus === 'pending'],
+  order_ready: ['customer', PUSH_OR_MAIL, whileIn('ready')],
+  pickup_reminder: [
+    'customer',
+    PUSH_OR_MAIL,
+    ({ state, slotStart }, now) => isOpen(state) && now < slotStart,
+  ],
+  order_uncollected: ['customer', PUSH_OR_MAIL, whileIn('uncollected')],
 
   // The board rings for these two, and `order_unseen` follows if nobody looks.
-  new_order: ['push', whileOpen],
-  new_request: ['push', whileIn('requested')],
-  order_edited: ['push_or_mail', whileOpen],
-  order_unseen: ['push_and_mail', (news) => isOpen(news.state) && news.unseenSince !== null],
-  proposal_declined: ['push', always],
-  supplement_approved: ['push_or_mail', whileIn('preparing')],
-  supplement_refused: ['push_or_mail', (news) => news.supplementStatus === 'refused'],
-  hold_lapsing: ['push_and_mail', (news) => news.holdExpiresAt !== null],
+  new_order: ['shop', PUSH, whileOpen],
+  new_request: ['shop', PUSH, whileIn('requested')],
+  order_edited: ['shop', PUSH_OR_MAIL, whileOpen],
+  order_unseen: ['shop', ['push', 'mail'], ({ state, unseenSince }) => isOpen(state) && unseenSince !== null],
+  proposal_declined: ['shop', PUSH, always],
+  supplement_approved: ['shop', PUSH_OR_MAIL, whileIn('preparing')],
+  supplement_refused: ['shop', PUSH_OR_MAIL, ({ supplementStatus }) => supplementStatus === 'refused'],
+  hold_lapsing: ['shop', PUSH_AND_MAIL, ({ holdExpiresAt }) => holdExpiresAt !== null],
 
-  order_cancelled: ['push_or_mail', always],
-  refund_failed: ['push_and_mail', always],
+  order_cancelled: ['others', PUSH_OR_MAIL, always],
+  refund_failed: ['others', PUSH_AND_MAIL, always],
   // A later message has a notification of its own, so a run of them makes one mail.
-  new_message: ['push_or_mail', (news) => news.lastUnreadAt?.getTime() === news.createdAt.getTime()],
+  new_message: [
+    'others',
+    PUSH_OR_MAIL,
+    ({ lastUnreadAt, createdAt }) => lastUnreadAt?.getTime() === createdAt.getTime(),
+  ],
 };
 
-export const routeOf = ({ event }: News): Route => RULES[event][0];
+export const goesBy = ({ event }: Pick<Outgoing, 'event'>, channel: Channel): boolean =>
+  ROUTES[event][1].includes(channel);
 
-export const isTooOld = (news: News, now: Date): boolean => now >= after(news.createdAt, DAY);
+interface Happening {
+  event: NotificationEvent;
+  /** Null when nobody acted: a timer, or the bank. */
+  from: Side | null;
+  receiptId?: string;
+}
+
+/** Called in the transaction that makes it true, so that the notification exists exactly if that commits. */
+export function recordNotification(
+  tx: Transaction,
+  parties: Parties,
+  { from, ...what }: Happening,
+  now: Date,
+): void {
+  const [to] = ROUTES[what.event];
+  for (const side of Side.options.filter((each) => (to === 'others' ? each !== from : each === to))) {
+    const inboxId = goesBy(what, 'inbox') ? parties[`${side}Id`] : null;
+    void tx.run(
+      insertRow('notifications', { ...parties, ...what, side, inboxId, createdAt: now, dueAt: now }),
+    );
+  }
+}
+
+export const isTooOld = ({ createdAt }: Outgoing, now: Date): boolean => now >= after(createdAt, DAY);
 
 /** Leaves out what is no longer true, and gives up on what has waited for a day. */
-export function worthSending<Each extends News>(batch: Each[], { clock, log }: Services): Each[] {
+export function worthSending<Each extends Outgoing>(batch: Each[], { clock, log }: Services): Each[] {
   const now = clock.now();
-  const stillTrue = batch.filter((news) => RULES[news.event][1](news, now));
-  for (const { event, orderId } of stillTrue.filter((news) => isTooOld(news, now))) {
+  const stillTrue = batch.filter((outgoing) => ROUTES[outgoing.event][2](outgoing, now));
+  for (const { event, orderId } of stillTrue.filter((outgoing) => isTooOld(outgoing, now))) {
     log.warn({ event, orderId }, 'gave up on a notification');
   }
-  return stillTrue.filter((news) => !isTooOld(news, now));
+  return stillTrue.filter((outgoing) => !isTooOld(outgoing, now));
 }

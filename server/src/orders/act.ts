@@ -1,10 +1,13 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { Side } from '@butcher/core/contract/fields';
 import type { Order, OrderAction } from '@butcher/core/contract/orders';
+import type { Caller } from '../platform/db/database.ts';
 import type { Context } from '../platform/http/handlers.ts';
+import type { Services } from '../platform/services.ts';
+import { sendSteps } from './gateway-answers.ts';
 import { allowedActions } from './model/allowed-actions.ts';
-import { openDesk, OrderChange, type OrderDesk } from './model/order-change.ts';
-import { sendOperation } from './money/send.ts';
+import { OrderChange } from './model/order-change.ts';
+import { lockOrder, type OrderLock } from './model/store.ts';
 import { viewOrder } from './views.ts';
 
 export interface ActionRequest {
@@ -16,18 +19,34 @@ export interface ActionRequest {
   version?: number;
 }
 
+/** Does `work` under the order's lock, as that person or as a job; commits; then moves any money. */
+export async function withOrder<Result>(
+  services: Services,
+  orderId: string,
+  actor: (Caller & { side: Side }) | null,
+  work: (lock: OrderLock) => Promise<Result> | Result,
+): Promise<Result> {
+  const { db, clock } = services;
+  const { result, toSend } = await (actor ? db.asClerk(actor) : db.asOwner()).transaction(async (tx) => {
+    const lock = await lockOrder(tx, orderId, actor, clock.now());
+    return { result: await work(lock), toSend: lock.payments.toSend };
+  });
+  await sendSteps(services, toSend);
+  return result;
+}
+
 /** Begins a change, provided that the order is the actor's and stands as they think it does. */
 export function beginChange(
-  desk: OrderDesk,
+  lock: OrderLock,
   { action, version }: Pick<ActionRequest, 'action' | 'version'>,
 ): OrderChange {
-  const { stored, actor, now } = desk;
+  const { stored, actor, now } = lock;
   if (!stored || !actor) throw new ApiError('not_allowed');
   const isStale = version !== undefined && version !== stored.order.version;
   if (isStale || (action && !allowedActions(stored.order, actor.side, now).includes(action))) {
     throw new ApiError('order_changed');
   }
-  const change = new OrderChange(desk, stored);
+  const change = new OrderChange(lock, stored);
   if (actor.side === 'shop' && stored.order.unseenSince) change.update({ unseenSince: null });
   return change;
 }
@@ -38,15 +57,11 @@ export async function act(
   request: ActionRequest,
   apply: (change: OrderChange) => Promise<void> | void,
 ): Promise<Order> {
-  const { db, caller, clock } = context;
   const { orderId, side } = request;
-  const toSend = await db.asClerk(caller).transaction(async (tx) => {
-    const desk = await openDesk(tx, orderId, { side, profileId: caller.profileId }, clock.now());
-    const change = beginChange(desk, request);
+  await withOrder(context, orderId, { ...context.caller, side }, async (lock) => {
+    const change = beginChange(lock, request);
     await apply(change);
     await change.save();
-    return desk.books.toSend;
   });
-  if (toSend) await sendOperation(context, toSend);
   return viewOrder(context, orderId, side);
 }

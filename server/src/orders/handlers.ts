@@ -2,7 +2,6 @@ import type { counterOperations } from '@butcher/core/contract/counter';
 import type { orderingOperations } from '@butcher/core/contract/ordering';
 import type { Handlers } from '../platform/http/handlers.ts';
 import { act } from './act.ts';
-import { createOrder } from './actions/checkout.ts';
 import { editOrder } from './actions/editing.ts';
 import { cancelOrder, refundOrder } from './actions/giving-back.ts';
 import { collectOrder, markReady, markUncollected, remindCustomer } from './actions/pickup.ts';
@@ -17,7 +16,7 @@ import {
 import { approveSupplement, refuseSupplement, waiveSupplement } from './actions/supplements.ts';
 import { finalizeOrder, saveWeights, startPreparing } from './actions/weighing.ts';
 import { listOrders } from './history.ts';
-import { abandonPayment } from './paying.ts';
+import { createOrder, abandonPayment } from './paying.ts';
 import { viewOrder } from './views.ts';
 
 export const orderHandlers: Handlers<typeof orderingOperations & typeof counterOperations> = {

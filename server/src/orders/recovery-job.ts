@@ -1,17 +1,28 @@
-import { sql } from 'kysely';
 import { validate as isUuid } from 'uuid';
 import { REPEATABLE_FOR } from '../payments/ask-gateway.ts';
+import { STEP_COLUMNS, type PaymentStep } from '../payments/order-payments.ts';
 import { query } from '../platform/db/statements.ts';
 import { longestDue, nextTry } from '../platform/jobs/claims.ts';
 import type { Job } from '../platform/jobs/runner.ts';
 import type { Services } from '../platform/services.ts';
 import { before, MINUTE, SECOND } from '../platform/time/durations.ts';
-import { sendOperation } from './money/send.ts';
+import { withOrder } from './act.ts';
+import { sendStep } from './gateway-answers.ts';
+import { abandonCharge } from './model/amendments.ts';
 
 const BATCH = 20;
 const CHALLENGE_LIFETIME = 30 * MINUTE;
 
-/** Finishes the operations whose reply was lost, whose server died, or that wait on somebody else. */
+function recover(services: Services, step: PaymentStep): Promise<unknown> {
+  const isLeftBehind = step.actionUrl && step.createdAt <= before(services.clock.now(), CHALLENGE_LIFETIME);
+  if (!isLeftBehind) return sendStep(services, step);
+  return withOrder(services, step.orderId, null, (lock) => {
+    for (const challenged of lock.payments.inFlight.filter(({ id }) => id === step.id))
+      abandonCharge(lock, challenged);
+  });
+}
+
+/** Finishes the steps whose reply was lost, whose server died, or that wait on somebody else. */
 export const recoverPayments: Job = {
   name: 'recover payments',
   everyMs: SECOND,
@@ -19,10 +30,9 @@ export const recoverPayments: Job = {
     const now = services.clock.now();
     const claimed = await services.db.asOwner().run(
       query
-        .updateTable('paymentOperations')
+        .updateTable('paymentSteps')
         .set((eb) => ({
           dueAt: nextTry(now),
-          abandoned: sql<boolean>`abandoned or (action_url is not null and created_at <= ${before(now, CHALLENGE_LIFETIME)})`,
           status: eb
             .case()
             .when(eb('status', '=', 'pending').and('createdAt', '<=', before(now, REPEATABLE_FOR)))
@@ -30,13 +40,13 @@ export const recoverPayments: Job = {
             .else(eb.ref('status'))
             .end(),
         }))
-        .where(longestDue('paymentOperations', now, BATCH))
-        .returningAll(),
+        .where(longestDue('paymentSteps', now, BATCH))
+        .returning(STEP_COLUMNS),
     );
     await Promise.all(
-      claimed.map((operation) =>
-        sendOperation(services, operation).catch((err: unknown) => {
-          services.log.error({ err, operationId: operation.id }, 'a payment’s outcome was not recorded');
+      claimed.map((step) =>
+        recover(services, step).catch((err: unknown) => {
+          services.log.error({ err, stepId: step.id }, 'the gateway’s answer was not recorded');
         }),
       ),
     );
@@ -45,13 +55,13 @@ export const recoverPayments: Job = {
 };
 
 /** Throws if the gateway gives no answer, so that the provider sends its webhook again. */
-export async function recheckOperation(services: Services, key: string): Promise<void> {
+export async function recheckStep(services: Services, key: string): Promise<void> {
   if (!isUuid(key)) return;
-  const [operation] = await services.db
+  const [step] = await services.db
     .asOwner()
-    .run(query.selectFrom('paymentOperations').selectAll().where('id', '=', key));
-  const canStillChange = operation && (!operation.endedAt || operation.kind === 'refund');
-  if (canStillChange && (await sendOperation(services, operation)) === operation) {
+    .run(query.selectFrom('paymentSteps').select(STEP_COLUMNS).where('id', '=', key));
+  const canStillChange = step && (step.dueAt !== null || step.kind === 'refund');
+  if (canStillChange && (await sendStep(services, step)) === step) {
     throw new Error('The gateway gave no answer');
   }
 }

@@ -5,11 +5,10 @@ import { longestDue } from '../platform/jobs/claims.ts';
 import type { Job } from '../platform/jobs/runner.ts';
 import type { Services } from '../platform/services.ts';
 import { after, SECOND } from '../platform/time/durations.ts';
-import { cancel } from './model/cancellation.ts';
-import { openDesk, OrderChange } from './model/order-change.ts';
-import { loseHold, settle } from './model/settlement.ts';
+import { withOrder } from './act.ts';
+import { OrderChange } from './model/order-change.ts';
+import { cancel, loseHold, settle } from './model/settlement.ts';
 import { pendingTimers, type TimerName } from './model/timers.ts';
-import { sendOperation } from './money/send.ts';
 
 const BATCH = 20;
 const LEASE = 30 * SECOND;
@@ -24,20 +23,20 @@ const EFFECTS: Record<TimerName, (change: OrderChange) => void> = {
     loseHold(change);
     settle(change);
   },
-  hold_warning: (change) => change.notify('shop', 'hold_lapsing'),
-  unseen: (change) => change.notify('shop', 'order_unseen'),
+  hold_warning: (change) => change.notify('hold_lapsing'),
+  unseen: (change) => change.notify('order_unseen'),
   reminder(change) {
     const { slotStart, supplementStatus } = change.order;
-    if (change.desk.now >= slotStart) return;
-    change.notify('customer', supplementStatus === 'pending' ? 'supplement_needed' : 'pickup_reminder');
+    if (change.lock.now >= slotStart) return;
+    change.notify(supplementStatus === 'pending' ? 'supplement_needed' : 'pickup_reminder');
   },
   // Firing announces the order, and the board then flags it.
   late: () => undefined,
 };
 
 function fireDueTimers(change: OrderChange): void {
-  const [timer] = pendingTimers(change.order, change.desk.books.inFlight !== undefined);
-  if (!timer || timer.at > change.desk.now) return;
+  const [timer] = pendingTimers(change.order, change.lock.payments.inFlight);
+  if (!timer || timer.at > change.lock.now) return;
   change.update({ firedTimers: [...change.order.firedTimers, timer.key] });
   EFFECTS[timer.name](change);
   fireDueTimers(change);
@@ -49,15 +48,12 @@ async function attendTo(
   effect: (change: OrderChange) => void,
 ): Promise<void> {
   try {
-    const toSend = await services.db.asOwner().transaction(async (tx) => {
-      const desk = await openDesk(tx, orderId, null, services.clock.now());
-      if (!desk.stored) return undefined;
-      const change = new OrderChange(desk, desk.stored);
+    await withOrder(services, orderId, null, async (lock) => {
+      if (!lock.stored) return;
+      const change = new OrderChange(lock, lock.stored);
       effect(change);
       await change.save();
-      return desk.books.toSend;
     });
-    if (toSend) await sendOperation(services, toSend);
   } catch (err) {
     services.log.error({ err, orderId }, 'an order’s timer failed');
   }

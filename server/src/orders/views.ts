@@ -14,6 +14,7 @@ import { SELLER_COLUMNS } from '../shops/storefront.ts';
 import { earliestSlot } from '../slots/calendar.ts';
 import { allowedActions } from './model/allowed-actions.ts';
 import { liveHoldCents } from './model/record.ts';
+import { paymentOf, stageOf, STANDING_COLUMNS, type UnsettledStep } from './model/standing.ts';
 import { linesOfOrder, WHOLE_LINES } from './model/store.ts';
 
 const ofOrder = expressionBuilder<DB, 'orders'>();
@@ -25,17 +26,14 @@ const SHOP_NAME = jsonObjectFrom(shopOfOrder.select(['shops.id', 'qrSlug', 'name
 
 const headlines = query
   .selectFrom('orders')
-  .select(['orders.id', 'number', 'kind', 'state', 'slotStart', 'guests', 'estimateCents', 'finalCents'])
-  .select([
-    'supplementCents',
-    'supplementStatus',
-    'takenCents',
-    'waivedCents',
-    'refundDueCents',
-    'unseenSince',
-  ])
+  .select(['orders.id', 'number', 'kind', 'guests', 'estimateCents', 'supplementCents', 'unseenSince'])
+  .select(STANDING_COLUMNS)
   .select([
     CUSTOMER_NAME,
+    sql<UnsettledStep[] | null>`(
+      select json_agg(json_build_object('kind', step.kind, 'status', status)) from payment_steps step
+      where order_id = orders.id and (ended_at is null or status = 'refused')
+    )`.as('unsettledSteps'),
     sql<Side[]>`array(select side from messages where order_id = orders.id and read_at is null)`.as(
       'unreadFrom',
     ),
@@ -68,6 +66,8 @@ export const summaryOf = (
   number: row.number,
   kind: row.kind,
   state: row.state,
+  stage: stageOf(row),
+  payment: paymentOf(row, row.unsettledSteps ?? [], now),
   shop: row.shop,
   customerName: row.customerName || null,
   slotStart: parisMoment(row.slotStart),
@@ -85,15 +85,7 @@ export const summaryOf = (
 
 const selectOrder = precompile(({ orderId, side }: { orderId: string; side: Side }) =>
   headlines
-    .select([
-      'version',
-      'requestText',
-      'preferences',
-      'budgetCents',
-      'authorizedCents',
-      'refundedCents',
-      'holdExpiresAt',
-    ])
+    .select(['version', 'requestText', 'preferences', 'budgetCents'])
     .select([
       WHOLE_LINES,
       jsonObjectFrom(shopOfOrder.select(['shops.id', 'qrSlug', ...SELLER_COLUMNS]))
@@ -101,10 +93,14 @@ const selectOrder = precompile(({ orderId, side }: { orderId: string; side: Side
         .as('shop'),
       jsonArrayFrom(
         query
-          .selectFrom('orderEvents')
+          .selectFrom('orderEvents as event')
+          .leftJoin('orderAmendments as amendment', (join) =>
+            join.on('amendment.orderId', '=', orderId).onRef('amendment.id', '=', 'amendmentId'),
+          )
           .select(['type', 'side', 'note', 'cause', 'amountCents', 'createdAt'])
-          .where('orderId', '=', orderId)
-          .orderBy('id'),
+          .select(['lineChanges', 'slotBefore', 'slotAfter'])
+          .where('event.orderId', '=', orderId)
+          .orderBy('event.id'),
       ).as('events'),
       jsonArrayFrom(
         query
@@ -116,9 +112,6 @@ const selectOrder = precompile(({ orderId, side }: { orderId: string; side: Side
       ).as('receipts'),
       sql<string | null>`(select phone from profiles where id = orders.customer_id)`.as('customerPhone'),
       sql<string | null>`(select code from pickup_codes where order_id = orders.id)`.as('pickupCode'),
-      sql<boolean>`exists (
-        select from payment_operations where order_id = ${orderId} and ended_at is null
-      )`.as('paymentInProgress'),
     ])
     .where('orders.id', '=', orderId)
     .where(onSide('orders', side)),
@@ -144,10 +137,17 @@ export async function viewOrder({ db, caller, clock }: Context, orderId: string,
     waivedCents: row.waivedCents,
     refundDueCents: row.refundDueCents,
     refundedCents: row.refundedCents,
-    paymentInProgress: row.paymentInProgress,
+    paymentInProgress: row.unsettledSteps?.some(({ status }) => status !== 'refused') ?? false,
     needsNewSlot: isUnpaid(row.state) && row.slotStart < earliestSlot(now),
     lines: row.lines,
-    events: row.events.map(({ createdAt, ...event }) => ({ ...event, at: parisMoment(createdAt) })),
+    events: row.events.map(({ createdAt, lineChanges, slotBefore, slotAfter, ...event }) => ({
+      ...event,
+      at: parisMoment(createdAt),
+      ...(event.type === 'slot_changed'
+        ? slotBefore &&
+          slotAfter && { slotChange: { before: parisMoment(slotBefore), after: parisMoment(slotAfter) } }
+        : lineChanges && { lineChanges }),
+    })),
     receipts: row.receipts,
     pickupCode: side === 'customer' ? row.pickupCode : null,
   };

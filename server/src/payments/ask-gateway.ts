@@ -1,7 +1,7 @@
 import pTimeout from 'p-timeout';
 import { after, HOUR, SECOND } from '../platform/time/durations.ts';
 import type { GatewayCall, Payment, PaymentGateway } from '../ports/payment-gateway.ts';
-import type { PaymentOperation } from './operation.ts';
+import type { PaymentStep } from './order-payments.ts';
 
 /** A provider may forget a key after 24 hours, and a repeat would then charge again. */
 export const REPEATABLE_FOR = 12 * HOUR;
@@ -12,7 +12,7 @@ const TOO_SLOW = new Error('The gateway did not answer in time');
 export const withDeadline = <Answer>(call: Promise<Answer>): Promise<Answer> =>
   pTimeout(call, { milliseconds: 6 * SECOND, message: TOO_SLOW });
 
-export type Outcome =
+export type GatewayAnswer =
   | { type: 'succeeded'; paymentRef: string; holdExpiresAt?: Date }
   | { type: 'waiting'; paymentRef: string; actionUrl: string | null }
   | { type: 'declined'; message?: string }
@@ -20,27 +20,27 @@ export type Outcome =
   | { type: 'refund_refused' }
   | { type: 'never_arrived' };
 
-const mayRepeat = ({ status, createdAt }: PaymentOperation, now: Date): boolean =>
-  status === 'pending' && now < after(createdAt, REPEATABLE_FOR);
+const mayRepeat = ({ status, abandoned, createdAt }: PaymentStep, now: Date): boolean =>
+  status === 'pending' && !abandoned && now < after(createdAt, REPEATABLE_FOR);
 
-const callOf = ({ id, customerId, shopId, paymentAccount }: PaymentOperation): GatewayCall => ({
+const callOf = ({ id, customerId, shopId, paymentAccount }: PaymentStep): GatewayCall => ({
   key: id,
   customerId,
   shopId,
   paymentAccount,
 });
 
-const lookUp = (gateway: PaymentGateway, operation: PaymentOperation): Promise<Payment | null> =>
-  gateway.lookup({ ...callOf(operation), paymentId: operation.paymentRef, language: operation.language });
+const lookUp = (gateway: PaymentGateway, step: PaymentStep): Promise<Payment | null> =>
+  gateway.lookup({ ...callOf(step), paymentId: step.paymentRef, language: step.language });
 
-async function charge(gateway: PaymentGateway, operation: PaymentOperation, now: Date): Promise<Outcome> {
-  const { kind, amountCents, methodToken: method, language } = operation;
-  const call = callOf(operation);
-  let payment = await (mayRepeat(operation, now) && method && language
+async function charge(gateway: PaymentGateway, step: PaymentStep, now: Date): Promise<GatewayAnswer> {
+  const { kind, amountCents, methodToken: method, language } = step;
+  const call = callOf(step);
+  let payment = await (mayRepeat(step, now) && method && language
     ? gateway[kind === 'hold' ? 'authorize' : 'sale']({ ...call, amountCents, method, language })
-    : lookUp(gateway, operation));
+    : lookUp(gateway, step));
 
-  if (payment?.status === 'action_required' && operation.abandoned) {
+  if (payment?.status === 'action_required' && step.abandoned) {
     payment = await gateway.void({ ...call, key: `${call.key}:abandon`, paymentId: payment.id });
   }
 
@@ -62,31 +62,31 @@ async function charge(gateway: PaymentGateway, operation: PaymentOperation, now:
 
 async function closeHold(
   gateway: PaymentGateway,
-  operation: PaymentOperation,
+  step: PaymentStep,
   paymentId: string,
   now: Date,
-): Promise<Outcome> {
-  const isCapture = operation.kind === 'capture';
-  const isSent = mayRepeat(operation, now);
-  const call = { ...callOf(operation), paymentId, amountCents: operation.amountCents };
-  const payment = await (isSent ? gateway[isCapture ? 'capture' : 'void'](call) : lookUp(gateway, operation));
+): Promise<GatewayAnswer> {
+  const isCapture = step.kind === 'capture';
+  const isSent = mayRepeat(step, now);
+  const call = { ...callOf(step), paymentId, amountCents: step.amountCents };
+  const payment = await (isSent ? gateway[isCapture ? 'capture' : 'void'](call) : lookUp(gateway, step));
 
   if (payment?.status === (isCapture ? 'submitted_for_settlement' : 'voided')) {
     return { type: 'succeeded', paymentRef: paymentId };
   }
   if (payment?.status === 'voided') return { type: 'hold_lapsed' };
   if (payment?.status === 'authorized' && !isSent) return { type: 'never_arrived' };
-  throw new Error(`A ${operation.kind} left its payment ${payment?.status ?? 'missing'}`);
+  throw new Error(`A ${step.kind} left its payment ${payment?.status ?? 'missing'}`);
 }
 
 async function refund(
   gateway: PaymentGateway,
-  operation: PaymentOperation,
+  step: PaymentStep,
   paymentId: string,
   now: Date,
-): Promise<Outcome> {
-  const call = { ...callOf(operation), paymentId, amountCents: operation.amountCents };
-  switch (await (mayRepeat(operation, now) ? gateway.refund(call) : gateway.lookupRefund(call))) {
+): Promise<GatewayAnswer> {
+  const call = { ...callOf(step), paymentId, amountCents: step.amountCents };
+  switch (await (mayRepeat(step, now) ? gateway.refund(call) : gateway.lookupRefund(call))) {
     case null:
       return { type: 'never_arrived' };
     case 'succeeded':
@@ -98,13 +98,9 @@ async function refund(
   }
 }
 
-/** Sends the operation, or only looks it up once sending is no longer safe. Throws while the outcome is unknown. */
-export function askGateway(
-  gateway: PaymentGateway,
-  operation: PaymentOperation,
-  now: Date,
-): Promise<Outcome> {
-  const { kind, paymentRef } = operation;
-  if (kind === 'hold' || kind === 'sale' || !paymentRef) return withDeadline(charge(gateway, operation, now));
-  return withDeadline((kind === 'refund' ? refund : closeHold)(gateway, operation, paymentRef, now));
+/** Sends the step, or only looks it up once it is given up or too old. Throws while the outcome is unknown. */
+export function askGateway(gateway: PaymentGateway, step: PaymentStep, now: Date): Promise<GatewayAnswer> {
+  const { kind, paymentRef } = step;
+  if (kind === 'hold' || kind === 'sale' || !paymentRef) return withDeadline(charge(gateway, step, now));
+  return withDeadline((kind === 'refund' ? refund : closeHold)(gateway, step, paymentRef, now));
 }

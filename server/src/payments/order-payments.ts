@@ -1,81 +1,97 @@
 import { randomUUID } from 'node:crypto';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Selectable } from 'kysely';
+import type { Parties } from '../platform/db/access.ts';
 import type { Transaction } from '../platform/db/database.ts';
+import type { PaymentSteps } from '../platform/db/schema.generated.ts';
 import { insertRow, precompile, query, updateRow } from '../platform/db/statements.ts';
 import { after, SECOND } from '../platform/time/durations.ts';
-import { ENTRY_COLUMNS, nextStep, type LedgerEntry, type MoneyGoal, type Step } from './ledger.ts';
-import { isByCard, type Parties, type PaymentOperation } from './operation.ts';
+import { ENTRY_COLUMNS, type LedgerEntry } from './ledger.ts';
+import { nextStep, type MoneyGoal, type PlannedStep } from './reconciler.ts';
 
-/** Until then the request that began an operation is trusted to finish it. */
+export const STEP_COLUMNS = [
+  'id',
+  'orderId',
+  'customerId',
+  'shopId',
+  'paymentAccount',
+  'kind',
+  'amountCents',
+  'status',
+  'paymentRef',
+  'methodToken',
+  'language',
+  'amendmentId',
+  'actionUrl',
+  'abandoned',
+  'failure',
+  'dueAt',
+  'createdAt',
+  'endedAt',
+] as const;
+
+/** One thing asked of the gateway. It is committed before it is sent, and its id is the idempotency key. */
+export type PaymentStep = Pick<Selectable<PaymentSteps>, (typeof STEP_COLUMNS)[number]>;
+
+/** The steps that a customer starts with a card, and that a bank may challenge. */
+export const isCharge = ({ kind }: PaymentStep): boolean => kind === 'hold' || kind === 'sale';
+
+/** Until then the request that began a step is trusted to finish it. */
 const RECOVERY_DELAY = 15 * SECOND;
 
-type CardDetails = Pick<PaymentOperation, 'id' | 'methodToken' | 'language' | 'intent'>;
-type Ending = Pick<PaymentOperation, 'status'> & Partial<Pick<PaymentOperation, 'paymentRef' | 'failure'>>;
+type CardDetails = Pick<PaymentStep, 'id' | 'methodToken' | 'language' | 'amendmentId'>;
 
-const selectBooks = precompile(({ orderId }: { orderId: string }) =>
-  query.selectNoFrom([
-    jsonArrayFrom(
-      query.selectFrom('ledger').select(ENTRY_COLUMNS).where('orderId', '=', orderId).orderBy('id'),
-    ).as('entries'),
-    jsonArrayFrom(query.selectFrom('paymentOperations').selectAll().where('orderId', '=', orderId)).as(
-      'operations',
-    ),
-  ]),
+const selectEntries = precompile(({ orderId }: { orderId: string }) =>
+  query.selectFrom('ledger').select(ENTRY_COLUMNS).where('orderId', '=', orderId).orderBy('id'),
 );
 
-/** One order's ledger and its operation in flight, inside a transaction that holds the order's lock. */
-export class Books {
-  readonly entries: LedgerEntry[];
-  /** As they stood when the books were opened. */
-  readonly earlierOperations: readonly PaymentOperation[];
-  inFlight: PaymentOperation | undefined;
+const selectSteps = precompile(({ orderId }: { orderId: string }) =>
+  query.selectFrom('paymentSteps').select(STEP_COLUMNS).where('orderId', '=', orderId),
+);
+
+/** One order's ledger and payment steps, inside a transaction that holds the order's lock. */
+export class OrderPayments {
+  readonly ledger: LedgerEntry[];
   /** What this transaction leaves to be sent to the gateway once it has committed. */
-  toSend: PaymentOperation | undefined;
-  #hasRefusedRefund: boolean;
+  readonly toSend: PaymentStep[] = [];
+  readonly #steps: Map<string, PaymentStep>;
   readonly #tx: Transaction;
   readonly #now: Date;
 
-  static async open(tx: Transaction, orderId: string, now: Date): Promise<Books> {
-    const [{ entries, operations } = { entries: [], operations: [] }] = await tx.run(
-      selectBooks({ orderId }),
-    );
-    const dated = operations.map(({ createdAt, dueAt, endedAt, ...operation }) => ({
-      ...operation,
-      createdAt: new Date(createdAt),
-      dueAt: dueAt ? new Date(dueAt) : null,
-      endedAt: endedAt ? new Date(endedAt) : null,
-    }));
-    return new Books(tx, now, entries, dated);
+  static async read(tx: Transaction, orderId: string, now: Date): Promise<OrderPayments> {
+    const read = await Promise.all([tx.run(selectEntries({ orderId })), tx.run(selectSteps({ orderId }))]);
+    return new OrderPayments(tx, now, ...read);
   }
 
-  private constructor(tx: Transaction, now: Date, entries: LedgerEntry[], operations: PaymentOperation[]) {
+  private constructor(tx: Transaction, now: Date, ledger: LedgerEntry[], steps: PaymentStep[]) {
     this.#tx = tx;
     this.#now = now;
-    this.entries = entries;
-    this.earlierOperations = operations;
-    this.inFlight = operations.find((operation) => !operation.endedAt);
-    this.#hasRefusedRefund = operations.some((operation) => operation.status === 'refused');
+    this.ledger = ledger;
+    this.#steps = new Map(steps.map((step) => [step.id, step]));
   }
 
-  append({ orderId, customerId, shopId }: Parties, entry: LedgerEntry): void {
-    this.entries.push(entry);
-    const row = {
-      ...entry,
-      orderId,
-      customerId,
-      shopId,
-      createdAt: this.#now,
-    };
-    void this.#tx.run(insertRow('ledger', row));
+  get inFlight(): PaymentStep[] {
+    return [...this.#steps.values()].filter((step) => !step.endedAt);
   }
 
-  begin({ orderId, customerId, shopId }: Parties, step: Step & Partial<CardDetails>): PaymentOperation {
-    const operation: PaymentOperation = {
+  findStep(id: string): PaymentStep | undefined {
+    return this.#steps.get(id);
+  }
+
+  addEntry({ orderId, customerId, shopId }: Parties, entry: LedgerEntry): void {
+    this.ledger.push(entry);
+    void this.#tx.run(insertRow('ledger', { ...entry, orderId, customerId, shopId, createdAt: this.#now }));
+  }
+
+  beginStep(
+    { orderId, customerId, shopId }: Parties,
+    planned: PlannedStep & Partial<CardDetails>,
+  ): PaymentStep {
+    const step: PaymentStep = {
       id: randomUUID(),
       methodToken: null,
       language: null,
-      intent: null,
-      ...step,
+      amendmentId: null,
+      ...planned,
       orderId,
       customerId,
       shopId,
@@ -87,35 +103,35 @@ export class Books {
       createdAt: this.#now,
       endedAt: null,
     };
-    void this.#tx.run(insertRow('paymentOperations', operation));
-    this.inFlight = this.toSend = operation;
-    return operation;
+    void this.#tx.run(insertRow('paymentSteps', step));
+    this.#steps.set(step.id, step);
+    return step;
   }
 
-  amend(operation: PaymentOperation, changes: Partial<PaymentOperation>): PaymentOperation {
-    void this.#tx.run(updateRow('paymentOperations', { id: operation.id }, changes));
-    const amended = { ...operation, ...changes };
-    if (this.inFlight?.id === operation.id) this.inFlight = amended.endedAt ? undefined : amended;
-    return amended;
+  updateStep(step: PaymentStep, changes: Partial<PaymentStep>): PaymentStep {
+    void this.#tx.run(updateRow('paymentSteps', { id: step.id }, changes));
+    const updated = { ...step, ...changes };
+    this.#steps.set(step.id, updated);
+    return updated;
   }
 
-  end(operation: PaymentOperation, ending: Ending): PaymentOperation {
-    this.#hasRefusedRefund ||= ending.status === 'refused';
-    const spent = { methodToken: null, intent: null, actionUrl: null, dueAt: null };
-    return this.amend(operation, { ...ending, ...spent, endedAt: this.#now });
+  endStep(step: PaymentStep, ending: Partial<PaymentStep>): PaymentStep {
+    return this.updateStep(step, {
+      methodToken: null,
+      actionUrl: null,
+      dueAt: null,
+      endedAt: this.#now,
+      ...ending,
+    });
   }
 
-  /** Stops waiting for a card payment. If it went through all the same, it is recorded as usual. */
-  abandonCardPayment(): void {
-    if (!this.inFlight || !isByCard(this.inFlight)) return;
-    const abandoned = this.amend(this.inFlight, { abandoned: true });
-    if (abandoned.status === 'waiting') this.toSend = abandoned;
-  }
-
-  /** Begins the next operation toward the goal, unless one is in flight. */
-  pursue(parties: Parties, goal: MoneyGoal): void {
-    const step = this.inFlight ? undefined : nextStep(this.entries, goal);
-    // A bank that refused one refund would refuse it for ever: the operator decides when to try again.
-    if (step && !(step.kind === 'refund' && this.#hasRefusedRefund)) this.begin(parties, step);
+  /** Begins every step toward the goal that need not wait for another. */
+  reconcile(parties: Parties, goal: MoneyGoal): void {
+    // A bank that refused a refund would refuse it for ever: the operator decides when to try again.
+    const unsettled = [...this.#steps.values()].filter((step) => !step.endedAt || step.status === 'refused');
+    const planned = nextStep(this.ledger, unsettled, goal);
+    if (!planned) return;
+    this.toSend.push(this.beginStep(parties, planned));
+    this.reconcile(parties, goal);
   }
 }

@@ -9,11 +9,11 @@ import { precompile, query } from '../platform/db/statements.ts';
 import type { Handlers } from '../platform/http/handlers.ts';
 import { after, HOUR } from '../platform/time/durations.ts';
 import { withDeadline } from './ask-gateway.ts';
-import type { PaymentOperation } from './operation.ts';
+import type { PaymentStep } from './order-payments.ts';
 
 const SESSION_LIFETIME = HOUR;
 
-const callerLanguage = sql<NonNullable<PaymentOperation['language']>>`(
+const callerLanguage = sql<NonNullable<PaymentStep['language']>>`(
   select language from profiles where id = app.user_id()
 )`.as('language');
 
@@ -57,7 +57,7 @@ export const paymentHandlers: Handlers<typeof paymentOperations> = {
   },
 };
 
-type SpentSession = Pick<PaymentOperation, 'shopId' | 'kind' | 'amountCents' | 'language' | 'paymentAccount'>;
+type SpentSession = Pick<PaymentStep, 'shopId' | 'kind' | 'amountCents' | 'language' | 'paymentAccount'>;
 
 const deleteSession = precompile(({ sessionId, now }: { sessionId: string; now: Date }) =>
   query

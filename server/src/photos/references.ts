@@ -1,10 +1,10 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../platform/db/database.ts';
-import { lock, query } from '../platform/db/statements.ts';
+import { takeLock, query } from '../platform/db/statements.ts';
 
 /** Keeps the sweep and whoever is about to show this photo from crossing. */
-export const lockPhoto = (tx: Transaction, url: string): void => void tx.run(lock(`photo ${url}`));
+export const lockPhoto = (tx: Transaction, url: string): void => void tx.run(takeLock(`photo ${url}`));
 
 async function requirePhoto(
   tx: Transaction,

@@ -13,6 +13,8 @@ export interface Settings extends ServiceInfo {
   phoneOrigins: string[];
   /** The addresses or ranges whose X-Forwarded-For is believed. */
   trustedProxies: string[];
+  /** An older app is told to update. */
+  minAppVersion: string;
   photoDir: string;
   /** The exported browser app, or null where Expo's own server shows it. */
   webDir: string | null;

@@ -12,12 +12,12 @@ export interface PushResult {
   /** `dead_token` means that the device is gone for good and its token must be dropped. */
   status: 'ok' | 'dead_token' | 'failed';
   /** Set where the service only tells later whether the push arrived. */
-  receiptId?: string;
+  deliveryId?: string;
 }
 
 export interface PushSender {
   /** Gives one result for each push, in order. */
   send: (pushes: Push[]) => Promise<PushResult[]>;
-  /** Leaves out the receipts that are not ready. */
-  readReceipts: (receiptIds: string[]) => Promise<Map<string, PushResult['status']>>;
+  /** Leaves out the deliveries whose fate is not known yet. */
+  readDeliveries: (deliveryIds: string[]) => Promise<Map<string, PushResult['status']>>;
 }

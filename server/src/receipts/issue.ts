@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import { netShares, totalOf } from '@butcher/core/rules/vat';
 import { refundedShares, takenShares, type LedgerEntry } from '../payments/ledger.ts';
-import type { Parties } from '../payments/operation.ts';
+import type { Parties } from '../platform/db/access.ts';
 import type { ReceiptLine } from '../platform/db/columns.ts';
 import type { Transaction } from '../platform/db/database.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';

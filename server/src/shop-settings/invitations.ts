@@ -5,7 +5,7 @@ import { invitationMailText } from '@butcher/core/locales/mails/invitation';
 import { SHOP_LIMITS } from '@butcher/core/rules/shop-limits';
 import { sql } from 'kysely';
 import { firstOrRefuse } from '../platform/db/rows.ts';
-import { lock, query } from '../platform/db/statements.ts';
+import { takeLock, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { spend, type RateLimit } from '../platform/http/rate-limits.ts';
 import { composeMail } from '../platform/mail/compose.ts';
@@ -50,7 +50,7 @@ export const inviteStaff: Handler<'invite_staff'> = async ({ shopId, email }, co
   await spend(context, FROM_ONE_OWNER, caller.profileId);
 
   await db.asUser(caller).transaction(async (tx) => {
-    void tx.run(lock(`team ${shopId}`));
+    void tx.run(takeLock(`team ${shopId}`));
     const { members, invitedEmails } = await readTeam(tx, shopId, clock.now());
     if (members.some((member) => member.email === email))
       throw new ApiError('invalid_input', { fields: { email: { rule: 'duplicate' } } });

@@ -2,7 +2,7 @@ import { ApiError } from '@butcher/core/contract/errors';
 import type { scheduleOperations, ShopSchedule } from '@butcher/core/contract/schedule';
 import { requireRole } from '../platform/db/access.ts';
 import type { Transaction } from '../platform/db/database.ts';
-import { lock, query } from '../platform/db/statements.ts';
+import { takeLock, query } from '../platform/db/statements.ts';
 import type { Context, Handlers } from '../platform/http/handlers.ts';
 import { datesBetween, parisDate } from '../platform/time/paris.ts';
 import { lastClosableDate, readSchedule } from './schedule-view.ts';
@@ -15,7 +15,7 @@ const changeSchedule = (
 ): Promise<ShopSchedule> =>
   db.asUser(caller).transaction(async (tx) => {
     await requireRole(tx, shopId, 'owner');
-    void tx.run(lock(`schedule ${shopId}`));
+    void tx.run(takeLock(`schedule ${shopId}`));
     change(tx, parisDate(clock.now()));
     return readSchedule(tx, shopId, clock.now());
   });

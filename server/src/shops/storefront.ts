@@ -28,12 +28,12 @@ export const SELLER_COLUMNS = [
   'shops.email',
 ] as const;
 
-interface Till {
+interface Openness {
   paused: boolean;
   paymentAccount: string | null;
 }
 
-export const takesOrders = ({ paused, paymentAccount }: Till, gateway: PaymentGateway): boolean =>
+export const takesOrders = ({ paused, paymentAccount }: Openness, gateway: PaymentGateway): boolean =>
   !paused && (paymentAccount !== null || !gateway.needsPaymentAccount);
 
 export const hoursOn = (date: string, hours: OpeningPeriod[], isClosed: boolean): OpeningPeriod[] => {
@@ -41,12 +41,12 @@ export const hoursOn = (date: string, hours: OpeningPeriod[], isClosed: boolean)
   return isClosed ? [] : hours.filter((period) => period.weekday === weekday);
 };
 
-const selectTill = precompile(({ shopId }: { shopId: string }) =>
+const selectOpenness = precompile(({ shopId }: { shopId: string }) =>
   query.selectFrom('shops').select(['paused', 'paymentAccount']).where('id', '=', shopId).where(IS_APPROVED),
 );
 
-export async function requireApprovedShop(tx: Transaction, shopId: string): Promise<Till> {
-  const [shop] = await tx.run(selectTill({ shopId }));
+export async function requireApprovedShop(tx: Transaction, shopId: string): Promise<Openness> {
+  const [shop] = await tx.run(selectOpenness({ shopId }));
   if (!shop) throw new ApiError('shop_unavailable');
   return shop;
 }

@@ -4,7 +4,7 @@ import type { ValidInputOf } from '@butcher/core/contract/operations';
 import { signInMailText } from '@butcher/core/locales/mails/sign-in';
 import type { Transaction } from '../platform/db/database.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
-import { lock, query } from '../platform/db/statements.ts';
+import { takeLock, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { networkOf, spend, type RateLimit } from '../platform/http/rate-limits.ts';
 import { composeMail } from '../platform/mail/compose.ts';
@@ -71,7 +71,7 @@ async function createAccount(
 export const verifyCode: Handler<'verify_code'> = async ({ email, code, profile, keepIn }, context) => {
   const { db, clock, settings } = context;
   const outcome = await db.asOwner().transaction(async (tx) => {
-    void tx.run(lock(`sign-in ${email}`));
+    void tx.run(takeLock(`sign-in ${email}`));
     const [stored] = await tx.run(
       query
         .selectFrom('private.signInCodes as codes')

@@ -2,7 +2,7 @@ import { ApiError } from '@butcher/core/contract/errors';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { sql } from 'kysely';
 import type { Transaction } from '../platform/db/database.ts';
-import { insertRow, lock, precompile, query } from '../platform/db/statements.ts';
+import { insertRow, takeLock, precompile, query } from '../platform/db/statements.ts';
 import type { Job } from '../platform/jobs/runner.ts';
 import { after, MINUTE, SECOND } from '../platform/time/durations.ts';
 import { parisDate } from '../platform/time/paris.ts';
@@ -33,18 +33,29 @@ const selectOccupancy = precompile(({ shopId, customerId, slotStart }: Place) =>
     .where(IS_APPROVED),
 );
 
-/** Holds a place at an approved shop for ten minutes. The slot must have been bookable at `askedAt`. */
-export async function holdPlace(tx: Transaction, place: Place, askedAt: Date): Promise<void> {
-  const { shopId, customerId, slotStart } = place;
-  void tx.run(lock(`customer ${customerId}`, `slot ${shopId} ${slotStart.toISOString()}`));
+/** Refuses a slot that an approved shop did not offer at `askedAt`. Says how crowded it is. */
+export async function requireBookable(
+  tx: Transaction,
+  place: Place,
+  askedAt: Date,
+): Promise<{ isFull: boolean; unfinishedCheckouts: number }> {
+  const { slotStart } = place;
   const [occupancy] = await tx.run(selectOccupancy(place));
   if (!occupancy) throw new ApiError('shop_unavailable');
   const slot = bookableSlots(occupancy, askedAt, [parisDate(slotStart)]).find(
     ({ start }) => +start === +slotStart,
   );
   if (!slot) throw new ApiError('slot_unavailable');
-  if (isFull(slot, occupancy.taken)) throw new ApiError('slot_full');
-  if (occupancy.unfinished >= LIMITS.unfinishedCheckouts) throw new ApiError('too_many_checkouts');
+  return { isFull: isFull(slot, occupancy.taken), unfinishedCheckouts: occupancy.unfinished };
+}
+
+/** Holds a place for ten minutes. */
+export async function holdPlace(tx: Transaction, place: Place, askedAt: Date): Promise<void> {
+  const { shopId, customerId, slotStart } = place;
+  void tx.run(takeLock(`customer ${customerId}`, `slot ${shopId} ${slotStart.toISOString()}`));
+  const slot = await requireBookable(tx, place, askedAt);
+  if (slot.isFull) throw new ApiError('slot_full');
+  if (slot.unfinishedCheckouts >= LIMITS.unfinishedCheckouts) throw new ApiError('too_many_checkouts');
   void tx.run(insertRow('slotBookings', { ...place, heldUntil: after(askedAt, HELD_FOR) }));
 }
 

@@ -57,9 +57,10 @@ export const SUBJECTS: Subject[] = [
 
   { ...ofOrder('orders', { insert: CUSTOMER, update: PARTIES }), where: 'id = :order' },
   ofOrder('slot_bookings', { insert: PARTIES, update: PARTIES, delete: PARTIES }),
-  ofOrder('order_lines', { insert: PARTIES, delete: PARTIES }),
+  ofOrder('order_lines', { insert: PARTIES, update: PARTIES, delete: PARTIES }),
+  ofOrder('order_amendments', { insert: PARTIES, update: PARTIES }),
   ofOrder('order_events', { insert: PARTIES }),
-  ofOrder('payment_operations', { insert: PARTIES, update: PARTIES }),
+  ofOrder('payment_steps', { insert: PARTIES, update: PARTIES }),
   ofOrder('receipts', { insert: PARTIES }),
   { ...ofOrder('ledger', {}), where: `kind = 'capture'` },
   { ...ofOrder('ledger', { insert: TEAM }), where: `kind = 'waiver'` },

@@ -9,7 +9,7 @@ const PATIENCE = 20 * SECOND;
 
 const UNFINISHED = `
   select format('the %s of order %s is still %s', kind, order_id, status) as work
-  from payment_operations where ended_at is null
+  from payment_steps where ended_at is null
   union all select format('a timer of order %s never fired', id) from orders where due_at <= $1
   union all select format('order %s still holds a place', order_id) from slot_bookings where held_until is not null
   union all select format('notification %s was never delivered', id) from notifications where due_at is not null

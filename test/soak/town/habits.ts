@@ -11,6 +11,14 @@ type Choice = Move | 'wait' | 'leave';
 
 const MAX_TURNS = 12;
 const ALWAYS = { ask: 5, reply: 4, wait: 3 };
+const OPEN_SUPPLEMENT = {
+  paySupplement: 55,
+  refuseSupplement: 12,
+  waive: 10,
+  weigh: 12,
+  overweigh: 4,
+  cancel: 5,
+};
 
 /** How likely each choice is, at each stage of an order. */
 const HABITS = {
@@ -22,15 +30,17 @@ const HABITS = {
     overweigh: 20,
     start: 6,
     draftWeights: 4,
-    changeQuantities: 10,
+    changeQuantities: 8,
+    addProducts: 4,
     changeSlot: 6,
     withdraw: 6,
     cancel: 2,
   },
-  preparing: { weigh: 55, overweigh: 30, draftWeights: 8, cancel: 4, wait: 12 },
-  supplement: { paySupplement: 55, refuseSupplement: 12, waive: 10, weigh: 12, overweigh: 4, cancel: 5 },
-  capturing: { look: 70, cancel: 10, wait: 20 },
-  captured: { ready: 90, refund: 3, cancel: 2 },
+  weighing: { weigh: 55, overweigh: 30, draftWeights: 8, cancel: 4, wait: 12 },
+  supplement_pending: OPEN_SUPPLEMENT,
+  supplement_refused: OPEN_SUPPLEMENT,
+  charging: { look: 70, cancel: 10, wait: 20 },
+  packing: { ready: 90, refund: 3, cancel: 2 },
   ready: { handOver: 85, refund: 3, cancel: 2, wait: 5 },
   overdue: { giveUp: 70, handOver: 25, cancel: 5 },
   uncollected: { leave: 50, handOver: 30, cancel: 15, refund: 5 },
@@ -39,13 +49,8 @@ const HABITS = {
   declined: { leave: 100, wait: 0 },
 } satisfies Record<string, Partial<Record<Choice, number>>>;
 
-function stageOf(order: Order): keyof typeof HABITS {
-  const { state, supplementStatus, finalCents } = order;
-  if (state === 'ready' && order.today > order.slotStart.date) return 'overdue';
-  if (state !== 'preparing' || finalCents === null) return state;
-  if (supplementStatus === 'pending' || supplementStatus === 'refused') return 'supplement';
-  return order.takenCents + order.waivedCents < finalCents ? 'capturing' : 'captured';
-}
+const stageOf = ({ stage, today, slotStart }: Order): keyof typeof HABITS =>
+  stage === 'ready' && today > slotStart.date ? 'overdue' : stage;
 
 async function make(town: Town, deal: Deal, move: Move) {
   const scene = {

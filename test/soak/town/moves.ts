@@ -59,6 +59,7 @@ export const MOVES = {
         quantity: someQuantity(scene.town.dice, line),
       })),
     }),
+  addProducts: (scene) => edit(scene, { added: someBasket(scene.town.dice, scene.deal.shop) }),
   withdraw: ({ order, customer }) => customer('cancel_order', about(order)),
   accept: ({ order, customer }) =>
     customer('accept_proposal', { ...about(order), estimateCents: order.estimateCents }),
@@ -98,7 +99,7 @@ export const MOVES = {
   cancel: ({ order, butcher }) => butcher('cancel_order', { ...about(order), side: 'shop', reason: 'Panne' }),
   async refund({ town, deal, order, butcher }) {
     const reason = `Geste ${randomUUID()}`;
-    const amountCents = town.dice.between(1, Math.max(1, order.takenCents - order.refundDueCents));
+    const amountCents = town.dice.between(1, Math.max(1, order.payment.refundableCents));
     const refunded = await butcher('refund_order', { ...about(order), amountCents, reason });
     deal.refunds.set(reason, amountCents);
     return refunded;

@@ -4,7 +4,7 @@ import { orderText } from '@butcher/core/locales/common/order';
 import { capitalize } from '@butcher/core/locales/formats';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { contentsOf } from '../../common/order/status';
+import { contentsOf } from '../../common/order/contents';
 import { useFormats, useText } from '../../device/language';
 import { Card, Row } from '../../ui/layout';
 import { Tappable } from '../../ui/Tappable';

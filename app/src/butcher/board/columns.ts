@@ -1,10 +1,10 @@
 import type { Board } from '@butcher/core/contract/board';
 import type { OrderSummary } from '@butcher/core/contract/orders';
-import { isUnpaid } from '@butcher/core/rules/order-states';
+import { isOpen, isUnpaid } from '@butcher/core/rules/order-states';
 
 const COLUMNS = {
   requests: ({ state }) => isUnpaid(state),
-  toPrepare: ({ state }) => state === 'paid' || state === 'preparing',
+  toPrepare: ({ state }) => isOpen(state) && !isUnpaid(state) && state !== 'ready',
   ready: ({ state }) => state === 'ready',
   today: ({ state, slotStart }, today) => slotStart.date === today && !isUnpaid(state),
 } satisfies Record<string, (order: OrderSummary, today: string) => boolean>;

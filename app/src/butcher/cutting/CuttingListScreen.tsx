@@ -1,6 +1,6 @@
 import { cuttingText } from '@butcher/core/locales/butcher/cutting';
 import { capitalize } from '@butcher/core/locales/formats';
-import { cutsOf, type Cut } from '@butcher/core/rules/cutting';
+import { isToWeigh, cutsOf, type Cut } from '@butcher/core/rules/cutting';
 import Printer from 'lucide-react-native/icons/printer';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Tags from 'lucide-react-native/icons/tags';
@@ -50,7 +50,7 @@ export function CuttingListScreen(): ReactNode {
 
   const { today, date, days, orders } = list;
   const cuts = cutsOf(orders);
-  const weighed = orders.filter((order) => order.finalCents !== null).length;
+  const weighed = orders.filter((order) => !isToWeigh(order)).length;
   const options = days.map((day) => ({
     value: day.date,
     label: capitalize(format.day(day.date, today)),

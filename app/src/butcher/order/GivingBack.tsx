@@ -18,14 +18,13 @@ interface SheetProps {
   onClose: () => void;
 }
 
-const refundableOf = (order: Order): number => order.takenCents - order.refundDueCents;
-
 function RefundSheet({ order, onClose }: SheetProps): ReactNode {
   const say = useText(counterText);
   const { euros } = useFormats();
+  const { refundableCents } = order.payment;
   // Fixed while the sheet is open: a second tap after a lost answer, or after a colleague's refund, is refused.
   const [version] = useState(order.version);
-  const RefundForm = v.object({ amountCents: typedEuros(cents(1, refundableOf(order))), reason: Note });
+  const RefundForm = v.object({ amountCents: typedEuros(cents(1, refundableCents)), reason: Note });
   const { control, submit } = useSchemaForm(RefundForm, { amountCents: '', reason: '' });
   const refund = useOrderWrite('refund_order', 'shop', onClose);
   return (
@@ -34,7 +33,7 @@ function RefundSheet({ order, onClose }: SheetProps): ReactNode {
         control={control}
         name="amountCents"
         label={say.refundAmount}
-        hint={say.refundUpTo(euros(refundableOf(order)))}
+        hint={say.refundUpTo(euros(refundableCents))}
         unit="€"
         inputMode="decimal"
       />
@@ -53,10 +52,11 @@ function RefundSheet({ order, onClose }: SheetProps): ReactNode {
 function EndingSheet({ order, onClose, title }: SheetProps & { title: string }): ReactNode {
   const say = useText(counterText);
   const { euros } = useFormats();
+  const { refundableCents } = order.payment;
   const isRequest = order.actions.includes('reject_request');
   const { control, submit } = useSchemaForm(ReasonForm, { reason: '' });
   const end = useOrderWrite(isRequest ? 'reject_request' : 'cancel_order', 'shop', onClose);
-  const cancelHelp = refundableOf(order) > 0 ? say.cancelRefunds(euros(refundableOf(order))) : say.cancelHelp;
+  const cancelHelp = refundableCents > 0 ? say.cancelRefunds(euros(refundableCents)) : say.cancelHelp;
   return (
     <Sheet title={title} onClose={onClose}>
       <Text>{isRequest ? say.rejectHelp : cancelHelp}</Text>

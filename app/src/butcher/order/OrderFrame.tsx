@@ -3,7 +3,7 @@ import { counterText } from '@butcher/core/locales/butcher/counter';
 import { cuttingText } from '@butcher/core/locales/butcher/cutting';
 import { orderText } from '@butcher/core/locales/common/order';
 import { capitalize } from '@butcher/core/locales/formats';
-import { isOpen } from '@butcher/core/rules/order-states';
+import { isOpen, isUnpaid } from '@butcher/core/rules/order-states';
 import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
 import Tags from 'lucide-react-native/icons/tags';
@@ -61,7 +61,7 @@ export function OrderFrame({
     <>
       <OrderLinks order={order} side="shop" />
       <Stack gap="none">
-        {order.authorizedCents > 0 && isOpen(order.state) && (
+        {!isUnpaid(order.state) && isOpen(order.state) && (
           <Button
             label={cuttingText[language].printTicket}
             look="quiet"

@@ -23,7 +23,7 @@ function OpenSupplement({ order }: { order: Order }): ReactNode {
     <Notice
       tone="warn"
       text={
-        order.supplementStatus === 'refused' ? say.supplementRefused(amount) : say.supplementPending(amount)
+        order.stage === 'supplement_refused' ? say.supplementRefused(amount) : say.supplementPending(amount)
       }
     >
       <ActionButton

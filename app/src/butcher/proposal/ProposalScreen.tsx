@@ -135,6 +135,7 @@ function Composer({ order }: { order: Order }): ReactNode {
       <FormField control={control} name="note" label={say.note} placeholder={say.noteExample} multiline />
       {sheet === 'catalog' && (
         <CatalogSheet
+          title={say.fromCatalog}
           qrSlug={order.shop.qrSlug}
           quantityOf={(item) => chosen[item.id]?.quantity ?? 0}
           onChange={(item, quantity) => choose(item.id, item, quantity)}

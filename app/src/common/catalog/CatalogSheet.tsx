@@ -1,4 +1,4 @@
-import { proposalText } from '@butcher/core/locales/butcher/proposal';
+import { basicText } from '@butcher/core/locales/common/basics';
 import { storefrontText } from '@butcher/core/locales/customer/storefront';
 import { matcherFor } from '@butcher/core/rules/search';
 import { useState, type ReactNode } from 'react';
@@ -16,14 +16,15 @@ import { itemsOf, type Item } from './items';
 import { Stepper } from './Stepper';
 
 interface CatalogSheetProps {
+  title: string;
   qrSlug: string;
   quantityOf: (item: Item) => number;
   onChange: (item: Item, quantity: number) => void;
   onClose: () => void;
 }
 
-export function CatalogSheet({ qrSlug, quantityOf, onChange, onClose }: CatalogSheetProps): ReactNode {
-  const say = useText(proposalText);
+export function CatalogSheet({ title, qrSlug, quantityOf, onChange, onClose }: CatalogSheetProps): ReactNode {
+  const say = useText(basicText);
   const { search, nothingFound } = useText(storefrontText);
   const format = useFormats();
   const textWidth = useTextWidth();
@@ -31,7 +32,7 @@ export function CatalogSheet({ qrSlug, quantityOf, onChange, onClose }: CatalogS
   const matches = matcherFor(query);
   return (
     <Sheet
-      title={say.fromCatalog}
+      title={title}
       scrolls={false}
       onClose={onClose}
       footer={<Button label={say.done} onPress={onClose} />}

@@ -23,7 +23,12 @@ const Outgoing = v.object({
 });
 export type Outgoing = v.InferOutput<typeof Outgoing>;
 
-const Stored = v.pipe(v.string(), v.parseJson(), Outgoing);
+const VERSION = 0;
+const Stored = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ ...Outgoing.entries, version: v.optional(v.literal(VERSION)) }),
+);
 
 async function readOutbox(): Promise<Outgoing[]> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
@@ -39,7 +44,7 @@ export const useOutbox = (): Outgoing[] => useQuery({ queryKey: [PREFIX], queryF
 const reread = (): void => refresh(({ queryKey }) => queryKey[0] === PREFIX);
 
 async function store(message: Outgoing): Promise<void> {
-  await AsyncStorage.setItem(PREFIX + message.id, JSON.stringify(message));
+  await AsyncStorage.setItem(PREFIX + message.id, JSON.stringify({ ...message, version: VERSION }));
   reread();
 }
 

@@ -1,5 +1,5 @@
 import type { Side } from '@butcher/core/contract/fields';
-import type { Order } from '@butcher/core/contract/orders';
+import type { LineChange, Order, OrderEvent } from '@butcher/core/contract/orders';
 import { orderText } from '@butcher/core/locales/common/order';
 import { capitalize } from '@butcher/core/locales/formats';
 import type { ReactNode } from 'react';
@@ -23,6 +23,27 @@ const useStyles = themedStyles(({ colors }) => ({
   },
 }));
 
+/** What an amendment changed: "Bavette: 500 g → 1 kg". */
+function Changes({
+  lineChanges = [],
+  slotChange,
+}: Pick<OrderEvent, 'lineChanges' | 'slotChange'>): ReactNode {
+  const say = useText(orderText);
+  const format = useFormats();
+  function describe({ measure, before, after }: LineChange): string {
+    const quantity = (count: number): string => format.quantity(measure, count);
+    if (before === 0) return say.added(quantity(after));
+    return after === 0 ? say.removed(quantity(before)) : `${quantity(before)} → ${quantity(after)}`;
+  }
+  if (slotChange)
+    return (
+      <Text>{`${capitalize(format.moment(slotChange.before))} → ${format.moment(slotChange.after)}`}</Text>
+    );
+  return lineChanges.map((change, index) => (
+    <Text key={index}>{say.lineChange(change.label, describe(change))}</Text>
+  ));
+}
+
 export function Timeline({
   order: { events, today },
   side: reader,
@@ -39,7 +60,7 @@ export function Timeline({
     <Stack>
       <Heading>{say.timeline}</Heading>
       <View role="list">
-        {events.map(({ type, at, side, note, cause, amountCents }, index) => (
+        {events.map(({ type, at, side, note, cause, amountCents, ...changes }, index) => (
           <View key={index} role="listitem" style={styles.event}>
             {index < events.length - 1 && <View style={styles.thread} />}
             <View style={styles.dot} />
@@ -51,6 +72,7 @@ export function Timeline({
               {capitalize(format.moment(at, today))}
               {side && `, ${authorOf(side)}`}
             </Text>
+            <Changes {...changes} />
             {cause && <Text>{say.causes[cause]}</Text>}
             {note !== null && <Text>{say.quoted(note)}</Text>}
           </View>

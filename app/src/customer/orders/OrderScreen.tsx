@@ -3,7 +3,8 @@ import type { Order, OrderAction } from '@butcher/core/contract/orders';
 import { orderText } from '@butcher/core/locales/common/order';
 import { checkoutText } from '@butcher/core/locales/customer/checkout';
 import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
-import { isOpen } from '@butcher/core/rules/order-states';
+import { isToWeigh } from '@butcher/core/rules/cutting';
+import { isOpen, isUnpaid } from '@butcher/core/rules/order-states';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
@@ -36,7 +37,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
   const navigation = useNavigation();
   const [newSlot, setNewSlot] = useState<Moment | null>(null);
   const can = (action: OrderAction): boolean => order.actions.includes(action);
-  const isEstimated = isOpen(order.state) && order.finalCents === null;
+  const isEstimated = isUnpaid(order.state) || isToWeigh(order);
 
   const mainAction =
     (can('accept_proposal') && <AnswerProposal order={order} />) ||

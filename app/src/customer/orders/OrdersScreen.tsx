@@ -1,5 +1,5 @@
 import type { OutputOf } from '@butcher/core/contract/operations';
-import type { OrderSummary } from '@butcher/core/contract/orders';
+import type { OrderStage, OrderSummary } from '@butcher/core/contract/orders';
 import { basicText } from '@butcher/core/locales/common/basics';
 import { orderText } from '@butcher/core/locales/common/order';
 import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
@@ -11,8 +11,8 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useReadPages } from '../../api/hooks';
 import { NotificationsButton } from '../../common/notifications/NotificationsButton';
+import { contentsOf } from '../../common/order/contents';
 import { UnreadBadge } from '../../common/order/OrderLinks';
-import { contentsOf, statusOf } from '../../common/order/status';
 import { useFormats, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
@@ -23,21 +23,29 @@ import { Screen } from '../../ui/Screen';
 import { Empty } from '../../ui/states';
 import { Tappable } from '../../ui/Tappable';
 import { Heading, Text } from '../../ui/Text';
+import type { Tone } from '../../ui/theme';
 import { canOrderAgain, OrderAgain } from './OrderAgain';
-import { CUSTOMER_TONES } from './tones';
+
+/** What waits for the customer stands out. */
+const TONES: Partial<Record<OrderStage, Tone>> = {
+  proposed: 'warn',
+  awaiting_payment: 'warn',
+  supplement_pending: 'warn',
+  uncollected: 'warn',
+  ready: 'good',
+};
 
 function OrderCard({ order, today }: { order: OrderSummary; today: string }): ReactNode {
-  const { statuses } = useText(myOrdersText);
+  const { stages } = useText(myOrdersText);
   const say = useText(orderText);
   const format = useFormats();
   const navigation = useNavigation();
-  const status = statusOf(order);
   return (
     <Card>
       <Tappable onPress={() => navigation.navigate('Order', { orderId: order.id })}>
         <Stack gap="s">
           <Row wrap spread gap="s">
-            <Badge tone={CUSTOMER_TONES[status]} text={statuses[status].name} />
+            <Badge tone={TONES[order.stage]} text={stages[order.stage].name} />
             <Text variant="detail">{say.number(order.number)}</Text>
           </Row>
           <Row spread>

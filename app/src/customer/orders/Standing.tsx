@@ -2,7 +2,6 @@ import type { Order } from '@butcher/core/contract/orders';
 import { orderText } from '@butcher/core/locales/common/order';
 import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
 import type { ReactNode } from 'react';
-import { statusOf } from '../../common/order/status';
 import { useFormats, useText } from '../../device/language';
 import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
@@ -14,7 +13,7 @@ export function Standing({ order }: { order: Order }): ReactNode {
   const say = useText(myOrdersText);
   const { quoted, causes } = useText(orderText);
   const { euros } = useFormats();
-  const { name, help } = say.statuses[statusOf(order)];
+  const { name, help } = say.stages[order.stage];
   const { note, cause } = order.events.find(({ type }) => type === 'cancelled' || type === 'declined') ?? {};
   const due = euros(order.supplementCents ?? 0);
   return (
@@ -32,7 +31,7 @@ export function Standing({ order }: { order: Order }): ReactNode {
         <Notice
           tone="warn"
           text={
-            order.coveredCents === 0
+            order.payment.status === 'hold_lapsed' && order.payment.paidCents === 0
               ? say.holdLapsed(due)
               : say.supplement(euros(order.finalCents ?? 0), euros(order.coveredCents), due)
           }

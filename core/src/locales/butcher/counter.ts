@@ -1,14 +1,16 @@
-import { defineText } from '../text.ts';
+import { orElse, defineText } from '../text.ts';
 
 /** What a shop reads about its orders. */
 export const counterText = defineText({
   fr: {
-    statuses: {
+    stages: orElse('En cours', {
       requested: 'Demande à traiter',
       proposed: 'Proposition en attente',
       awaiting_payment: 'Paiement attendu',
       paid: 'À préparer',
-      preparing: 'En préparation',
+      weighing: 'En préparation',
+      charging: 'Débit en cours',
+      packing: 'À emballer',
       supplement_pending: 'Complément attendu',
       supplement_refused: 'Complément refusé',
       ready: 'Prête',
@@ -16,7 +18,7 @@ export const counterText = defineText({
       uncollected: 'Non retirée',
       cancelled: 'Annulée',
       declined: 'Sans suite',
-    },
+    }),
     isNew: 'Nouveau',
     hasNews: 'Le client vient de modifier ou de régler cette commande.',
     seen: 'C’est vu',
@@ -79,12 +81,14 @@ export const counterText = defineText({
     cancelRefunds: (amount: string) => `Le client est prévenu et remboursé de ${amount}.`,
   },
   en: {
-    statuses: {
+    stages: orElse('In progress', {
       requested: 'Request to answer',
       proposed: 'Proposal pending',
       awaiting_payment: 'Awaiting payment',
       paid: 'To prepare',
-      preparing: 'Preparing',
+      weighing: 'Preparing',
+      charging: 'Charging the card',
+      packing: 'To wrap',
       supplement_pending: 'Awaiting supplement',
       supplement_refused: 'Supplement refused',
       ready: 'Ready',
@@ -92,7 +96,7 @@ export const counterText = defineText({
       uncollected: 'Not collected',
       cancelled: 'Cancelled',
       declined: 'Declined',
-    },
+    }),
     isNew: 'New',
     hasNews: 'The customer has just changed or paid for this order.',
     seen: 'Seen',

@@ -13,6 +13,7 @@ export const basicText = defineText({
     },
     back: 'Retour',
     close: 'Fermer',
+    done: 'Terminé',
     goBack: 'Non, revenir',
     retry: 'Réessayer',
     save: 'Enregistrer',
@@ -20,6 +21,7 @@ export const basicText = defineText({
     showMore: 'Voir la suite',
     loading: 'Chargement',
     offline: 'Hors ligne',
+    mustUpdate: 'Mettez l’application à jour',
     alerts: 'Alertes',
     seeShops: 'Voir les boucheries',
     leaveUnsaved: {
@@ -50,6 +52,7 @@ export const basicText = defineText({
     },
     back: 'Back',
     close: 'Close',
+    done: 'Done',
     goBack: 'No, go back',
     retry: 'Retry',
     save: 'Save',
@@ -57,6 +60,7 @@ export const basicText = defineText({
     showMore: 'Show more',
     loading: 'Loading',
     offline: 'Offline',
+    mustUpdate: 'Update the app',
     alerts: 'Alerts',
     seeShops: 'See the shops',
     leaveUnsaved: {

@@ -1,11 +1,11 @@
 import type { Notification, NotificationEvent } from '../../contract/notifications.ts';
-import { defineText, type Language } from '../text.ts';
+import { orElse, defineText, type Language } from '../text.ts';
 
 // Short enough for one line of a toast on a small phone.
 const words = defineText<{ number: (number: number) => string; events: Record<NotificationEvent, string> }>({
   fr: {
     number: (number) => `N°\u00a0${number}`,
-    events: {
+    events: orElse('Commande mise à jour', {
       order_confirmed: 'Commande confirmée',
       proposal_sent: 'Proposition reçue',
       request_rejected: 'Demande déclinée',
@@ -28,11 +28,11 @@ const words = defineText<{ number: (number: number) => string; events: Record<No
       hold_lapsing: 'À encaisser d’urgence',
       order_cancelled: 'Commande annulée',
       new_message: 'Nouveau message',
-    },
+    }),
   },
   en: {
     number: (number) => `No. ${number}`,
-    events: {
+    events: orElse('Order updated', {
       order_confirmed: 'Order confirmed',
       proposal_sent: 'Proposal received',
       request_rejected: 'Request declined',
@@ -55,7 +55,7 @@ const words = defineText<{ number: (number: number) => string; events: Record<No
       hold_lapsing: 'Card hold ends soon',
       order_cancelled: 'Order cancelled',
       new_message: 'New message',
-    },
+    }),
   },
 });
 

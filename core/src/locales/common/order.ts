@@ -1,4 +1,4 @@
-import { countEn, countFr, defineText } from '../text.ts';
+import { orElse, countEn, countFr, defineText } from '../text.ts';
 
 /** What both sides read about an order. */
 export const orderText = defineText({
@@ -29,7 +29,10 @@ export const orderText = defineText({
     timeline: 'Suivi',
     by: { customer: 'par le client', shop: 'par la boucherie' },
     byYou: 'par vous',
-    events: {
+    lineChange: (label: string, change: string) => `${label} : ${change}`,
+    added: (quantity: string) => `ajout de ${quantity}`,
+    removed: (quantity: string) => `${quantity} en moins`,
+    events: orElse('Commande mise à jour', {
       requested: 'Demande envoyée',
       proposed: 'Proposition envoyée',
       awaiting_payment: 'Proposition acceptée',
@@ -53,14 +56,14 @@ export const orderText = defineText({
       refund_granted: 'Remboursement accordé',
       refunded: 'Remboursement effectué',
       refund_failed: 'Remboursement rejeté par la banque',
-    },
-    causes: {
+    }),
+    causes: orElse('Annulée automatiquement.', {
       unanswered: 'Restée sans réponse.',
       unpaid: 'Non réglée dans les 48 heures.',
       not_prepared: 'Non préparée à temps.',
       shop_suspended: 'La boucherie n’est plus disponible.',
       nothing_to_charge: 'Il ne restait rien à facturer.',
-    },
+    }),
   },
   en: {
     untitled: 'Order',
@@ -89,7 +92,10 @@ export const orderText = defineText({
     timeline: 'Timeline',
     by: { customer: 'by the customer', shop: 'by the shop' },
     byYou: 'by you',
-    events: {
+    lineChange: (label, change) => `${label}: ${change}`,
+    added: (quantity) => `${quantity} added`,
+    removed: (quantity) => `${quantity} removed`,
+    events: orElse('Order updated', {
       requested: 'Request sent',
       proposed: 'Proposal sent',
       awaiting_payment: 'Proposal accepted',
@@ -113,13 +119,13 @@ export const orderText = defineText({
       refund_granted: 'Refund granted',
       refunded: 'Refund made',
       refund_failed: 'Refund rejected by the bank',
-    },
-    causes: {
+    }),
+    causes: orElse('It was cancelled automatically.', {
       unanswered: 'It got no answer.',
       unpaid: 'It was not paid within 48 hours.',
       not_prepared: 'It was not prepared in time.',
       shop_suspended: 'The shop is no longer available.',
       nothing_to_charge: 'Nothing was left to charge for.',
-    },
+    }),
   },
 });

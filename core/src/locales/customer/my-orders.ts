@@ -1,4 +1,4 @@
-import { defineText } from '../text.ts';
+import { orElse, defineText } from '../text.ts';
 
 /** What a customer reads about their orders. */
 export const myOrdersText = defineText({
@@ -8,29 +8,37 @@ export const myOrdersText = defineText({
     past: 'Terminées',
     empty: 'Aucune commande pour l’instant',
     emptyHelp: 'Choisissez une boucherie, et retrouvez ici vos commandes et leur code de retrait.',
-    statuses: {
-      requested: {
-        name: 'Demande en attente',
-        help: 'La boucherie prépare sa proposition. Nous vous préviendrons.',
+    stages: orElse(
+      { name: 'En cours', help: 'Mettez l’application à jour pour en savoir plus.' },
+      {
+        requested: {
+          name: 'Demande en attente',
+          help: 'La boucherie prépare sa proposition. Nous vous préviendrons.',
+        },
+        proposed: { name: 'Proposition reçue', help: 'Vous avez 48 heures pour l’accepter ou la refuser.' },
+        awaiting_payment: {
+          name: 'À régler',
+          help: 'Il reste à présenter votre carte pour confirmer la commande.',
+        },
+        paid: { name: 'Confirmée', help: 'Nous vous préviendrons dès qu’elle sera prête.' },
+        weighing: { name: 'En préparation', help: 'Le boucher découpe et pèse votre commande.' },
+        charging: {
+          name: 'En préparation',
+          help: 'Elle est pesée. Nous attendons la réponse de votre banque.',
+        },
+        packing: { name: 'En préparation', help: 'Elle est pesée, et le boucher l’emballe.' },
+        supplement_pending: { name: 'Complément à valider', help: 'Votre commande attend votre réponse.' },
+        supplement_refused: {
+          name: 'Complément refusé',
+          help: 'La boucherie va réduire les quantités ou vous l’offrir.',
+        },
+        ready: { name: 'Prête', help: 'Elle vous attend à la boucherie.' },
+        collected: { name: 'Retirée', help: 'Merci, et bon appétit !' },
+        uncollected: { name: 'Non retirée', help: 'Contactez la boucherie : votre code reste valable.' },
+        cancelled: { name: 'Annulée', help: 'Toute somme réservée ou débitée vous est rendue.' },
+        declined: { name: 'Sans suite', help: 'Cette demande est close.' },
       },
-      proposed: { name: 'Proposition reçue', help: 'Vous avez 48 heures pour l’accepter ou la refuser.' },
-      awaiting_payment: {
-        name: 'À régler',
-        help: 'Il reste à présenter votre carte pour confirmer la commande.',
-      },
-      paid: { name: 'Confirmée', help: 'Nous vous préviendrons dès qu’elle sera prête.' },
-      preparing: { name: 'En préparation', help: 'Le boucher découpe et pèse votre commande.' },
-      supplement_pending: { name: 'Complément à valider', help: 'Votre commande attend votre réponse.' },
-      supplement_refused: {
-        name: 'Complément refusé',
-        help: 'La boucherie va réduire les quantités ou vous l’offrir.',
-      },
-      ready: { name: 'Prête', help: 'Elle vous attend à la boucherie.' },
-      collected: { name: 'Retirée', help: 'Merci, et bon appétit !' },
-      uncollected: { name: 'Non retirée', help: 'Contactez la boucherie : votre code reste valable.' },
-      cancelled: { name: 'Annulée', help: 'Toute somme réservée ou débitée vous est rendue.' },
-      declined: { name: 'Sans suite', help: 'Cette demande est close.' },
-    },
+    ),
     steps: {
       request: 'Demande',
       proposal: 'Proposition',
@@ -69,6 +77,7 @@ export const myOrdersText = defineText({
     newSlotNeeded: 'L’heure prévue est trop proche. Choisissez-en une autre avant de régler.',
     edit: 'Modifier la commande',
     quantities: 'Quantités',
+    addProduct: 'Ajouter un produit',
     newHold: 'Votre carte vous sera redemandée. L’ancienne réservation sera libérée aussitôt après.',
     payEdit: 'Modifier avec obligation de paiement',
     tooLateToEdit: 'Cette commande ne peut plus être modifiée',
@@ -86,20 +95,25 @@ export const myOrdersText = defineText({
     past: 'Past',
     empty: 'No orders yet',
     emptyHelp: 'Choose a shop, and find your orders and their pickup codes here.',
-    statuses: {
-      requested: { name: 'Requested', help: 'The shop is preparing its proposal. We will let you know.' },
-      proposed: { name: 'Proposed', help: 'You have 48 hours to accept or decline.' },
-      awaiting_payment: { name: 'Awaiting payment', help: 'Enter your card to confirm the order.' },
-      paid: { name: 'Confirmed', help: 'We will let you know as soon as it is ready.' },
-      preparing: { name: 'Preparing', help: 'The butcher is cutting and weighing your order.' },
-      supplement_pending: { name: 'Supplement to approve', help: 'Your order is waiting for your answer.' },
-      supplement_refused: { name: 'Supplement refused', help: 'The shop will cut less or waive it.' },
-      ready: { name: 'Ready', help: 'It is waiting for you at the shop.' },
-      collected: { name: 'Collected', help: 'Thank you, and enjoy your meal!' },
-      uncollected: { name: 'Not collected', help: 'Contact the shop: your code still works.' },
-      cancelled: { name: 'Cancelled', help: 'Anything held or charged goes back to you.' },
-      declined: { name: 'Declined', help: 'This request is closed.' },
-    },
+    stages: orElse(
+      { name: 'In progress', help: 'Update the app to see more.' },
+      {
+        requested: { name: 'Requested', help: 'The shop is preparing its proposal. We will let you know.' },
+        proposed: { name: 'Proposed', help: 'You have 48 hours to accept or decline.' },
+        awaiting_payment: { name: 'Awaiting payment', help: 'Enter your card to confirm the order.' },
+        paid: { name: 'Confirmed', help: 'We will let you know as soon as it is ready.' },
+        weighing: { name: 'Preparing', help: 'The butcher is cutting and weighing your order.' },
+        charging: { name: 'Preparing', help: 'It is weighed. We are waiting for your bank’s answer.' },
+        packing: { name: 'Preparing', help: 'It is weighed, and the butcher is wrapping it.' },
+        supplement_pending: { name: 'Supplement to approve', help: 'Your order is waiting for your answer.' },
+        supplement_refused: { name: 'Supplement refused', help: 'The shop will cut less or waive it.' },
+        ready: { name: 'Ready', help: 'It is waiting for you at the shop.' },
+        collected: { name: 'Collected', help: 'Thank you, and enjoy your meal!' },
+        uncollected: { name: 'Not collected', help: 'Contact the shop: your code still works.' },
+        cancelled: { name: 'Cancelled', help: 'Anything held or charged goes back to you.' },
+        declined: { name: 'Declined', help: 'This request is closed.' },
+      },
+    ),
     steps: {
       request: 'Request',
       proposal: 'Proposal',
@@ -138,6 +152,7 @@ export const myOrdersText = defineText({
     newSlotNeeded: 'The planned time is too near. Choose another before you pay.',
     edit: 'Change the order',
     quantities: 'Quantities',
+    addProduct: 'Add a product',
     newHold: 'Your card will be asked for again. The old hold is released right after.',
     payEdit: 'Change with obligation to pay',
     tooLateToEdit: 'This order can no longer be changed',

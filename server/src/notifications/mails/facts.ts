@@ -4,11 +4,11 @@ import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { idAmong } from '../../platform/db/fragments.ts';
 import { precompile } from '../../platform/db/statements.ts';
 import { SELLER_COLUMNS } from '../../shops/storefront.ts';
-import { newsQuery, UNREAD_MESSAGES } from '../outgoing.ts';
+import { outgoingNotifications, UNREAD_MESSAGES } from '../outgoing.ts';
 
 const MESSAGES_QUOTED = 10;
 
-const letters = newsQuery
+const mailFacts = outgoingNotifications
   .innerJoin('private.pendingMails as pending', 'pending.notificationId', 'notifications.id')
   .innerJoin('identities', 'identities.profileId', 'pending.profileId')
   .innerJoin('profiles as reader', 'reader.id', 'pending.profileId')
@@ -48,11 +48,11 @@ const letters = newsQuery
   ]);
 
 /** All that a mail to one person can draw on. */
-export type Letter = InferResult<typeof letters>[number];
+export type MailFacts = InferResult<typeof mailFacts>[number];
 
 /** Leaves out a person who has since deleted their account or left the shop. */
-export const selectLetters = precompile(({ ids }: { ids: number[] }) =>
-  letters
+export const selectMailFacts = precompile(({ ids }: { ids: number[] }) =>
+  mailFacts
     .where(idAmong(ids, 'pending.id'))
     .where(sql<boolean>`(side = 'customer' or reader.id = any (private.members_of(orders.shop_id)))`)
     .orderBy('pending.id'),

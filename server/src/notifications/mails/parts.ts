@@ -7,13 +7,13 @@ import { orderMailText } from '@butcher/core/locales/mails/order';
 import type { Language } from '@butcher/core/locales/text';
 import type { MailBlock, MailRow } from '../../platform/mail/compose.ts';
 import { parisMoment } from '../../platform/time/paris.ts';
-import type { Letter } from './facts.ts';
+import type { MailFacts } from './facts.ts';
 
 /** Never "tomorrow": a mail may be read on any day. */
 export const momentIn = (language: Language, instant: Date): string =>
   formats[language].moment(parisMoment(instant));
 
-function rowOf(line: Letter['lines'][number], language: Language): MailRow {
+function rowOf(line: MailFacts['lines'][number], language: Language): MailRow {
   const format = formats[language];
   const details = [
     `${format.ordered(line)} · ${format.unitPrice(line)}`,
@@ -24,7 +24,7 @@ function rowOf(line: Letter['lines'][number], language: Language): MailRow {
   return [line.label, format.euros(line.estimateCents), details.join('\n')];
 }
 
-export function estimate({ lines, estimateCents, language }: Letter, ...moreRows: MailRow[]): MailBlock {
+export function estimate({ lines, estimateCents, language }: MailFacts, ...moreRows: MailRow[]): MailBlock {
   const total: MailRow = [
     checkoutText[language].estimate,
     formats[language].euros(estimateCents),
@@ -34,25 +34,25 @@ export function estimate({ lines, estimateCents, language }: Letter, ...moreRows
 }
 
 /** What Checkout showed above its button. */
-export function contract(letter: Letter): MailBlock[] {
-  const { hold, holdExplained, terms } = checkoutText[letter.language];
+export function contract(facts: MailFacts): MailBlock[] {
+  const { hold, holdExplained, terms } = checkoutText[facts.language];
   return [
-    estimate(letter, [hold, formats[letter.language].euros(letter.authorizedCents)]),
+    estimate(facts, [hold, formats[facts.language].euros(facts.authorizedCents)]),
     { smallPrint: holdExplained },
     { smallPrint: terms },
   ];
 }
 
-export function pickup({ slotStart, seller, side, language }: Letter): MailBlock {
+export function pickup({ slotStart, seller, side, language }: MailFacts): MailBlock {
   const when = orderMailText[language].pickup(momentIn(language, slotStart));
   return side === 'shop' ? when : `${when}\n${seller.name}, ${seller.addressText}`;
 }
 
-export const code = ({ pickupCode, language }: Letter): MailBlock[] =>
+export const code = ({ pickupCode, language }: MailFacts): MailBlock[] =>
   pickupCode === null ? [] : [{ code: pickupCode, label: myOrdersText[language].pickupCode }];
 
 /** The butcher's note on a proposal, or why the order was declined or cancelled. */
-export function lastWord({ lastWord: word, language }: Letter): MailBlock[] {
+export function lastWord({ lastWord: word, language }: MailFacts): MailBlock[] {
   const { causes, quoted } = orderText[language];
   return [...(word?.cause ? [causes[word.cause]] : []), ...(word?.note ? [quoted(word.note)] : [])];
 }

@@ -5,7 +5,7 @@ import type { Services } from '../../platform/services.ts';
 import { SECOND } from '../../platform/time/durations.ts';
 import type { Mail } from '../../ports/mailer.ts';
 import { worthSending } from '../routes.ts';
-import { selectLetters } from './facts.ts';
+import { selectMailFacts } from './facts.ts';
 import { writeMail } from './write.ts';
 
 /** Says whether the mail is done with, which one that was refused for good is too. */
@@ -27,16 +27,16 @@ export const sendMails = queueJob({
   async work(ids, services) {
     const { db, settings } = services;
     const written = await db.asOwner().transaction(async (tx) => {
-      const letters = worthSending(await tx.run(selectLetters({ ids })), services);
+      const mailFacts = worthSending(await tx.run(selectMailFacts({ ids })), services);
       return Promise.all(
-        letters.map(async (letter) => ({ letter, mail: await writeMail(tx, letter, settings.publicUrl) })),
+        mailFacts.map(async (facts) => ({ facts, mail: await writeMail(tx, facts, settings.publicUrl) })),
       );
     });
 
     const doneIds = new Set(ids);
     await Promise.all(
-      written.map(async ({ letter, mail }) => {
-        if (!(await post(mail, letter.orderId, services))) doneIds.delete(letter.pendingId);
+      written.map(async ({ facts, mail }) => {
+        if (!(await post(mail, facts.orderId, services))) doneIds.delete(facts.pendingId);
       }),
     );
     await db.asOwner().run(query.deleteFrom('private.pendingMails').where(idAmong([...doneIds])));

@@ -1,7 +1,7 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { Handler } from '../../platform/http/handlers.ts';
 import { act } from '../act.ts';
-import { cancel } from '../model/cancellation.ts';
+import { cancel } from '../model/settlement.ts';
 
 export const cancelOrder: Handler<'cancel_order'> = ({ orderId, side, reason }, context) =>
   act(context, { orderId, side, action: 'cancel_order' }, (change) => {

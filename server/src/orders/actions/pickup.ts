@@ -6,7 +6,8 @@ import type { Handler } from '../../platform/http/handlers.ts';
 import { spend, type RateLimit } from '../../platform/http/rate-limits.ts';
 import { MINUTE } from '../../platform/time/durations.ts';
 import { act } from '../act.ts';
-import { currentNoticeOf } from '../model/allowed-actions.ts';
+import { REMINDERS } from '../model/allowed-actions.ts';
+import { stageOf } from '../model/standing.ts';
 import { viewOrder } from '../views.ts';
 
 const REMINDERS_PER_ORDER: RateLimit = { name: 'reminders', uses: 1, perMs: 15 * MINUTE };
@@ -14,7 +15,7 @@ const REMINDERS_PER_ORDER: RateLimit = { name: 'reminders', uses: 1, perMs: 15 *
 export const markReady: Handler<'mark_ready'> = ({ orderId }, context) =>
   act(context, { orderId, side: 'shop', action: 'mark_ready' }, (change) => {
     change.moveTo('ready');
-    change.notify('customer', 'order_ready');
+    change.notify('order_ready');
   });
 
 export const collectOrder: Handler<'collect_order'> = async ({ orderId, pickupCode }, context) => {
@@ -38,7 +39,7 @@ export const collectOrder: Handler<'collect_order'> = async ({ orderId, pickupCo
 export const markUncollected: Handler<'mark_uncollected'> = ({ orderId }, context) =>
   act(context, { orderId, side: 'shop', action: 'mark_uncollected' }, (change) => {
     change.moveTo('uncollected');
-    change.notify('customer', 'order_uncollected');
+    change.notify('order_uncollected');
   });
 
 export const remindCustomer: Handler<'notify'> = async ({ orderId }, context) => {
@@ -46,7 +47,7 @@ export const remindCustomer: Handler<'notify'> = async ({ orderId }, context) =>
   const { actions } = await viewOrder(context, orderId, 'shop');
   if (actions.includes('notify')) await spend(context, REMINDERS_PER_ORDER, orderId);
   return act(context, { orderId, side: 'shop', action: 'notify' }, (change) => {
-    const notice = currentNoticeOf(change.order);
-    if (notice) change.notify('customer', notice);
+    const reminder = REMINDERS[stageOf(change.order)];
+    if (reminder) change.notify(reminder);
   });
 };

@@ -1,10 +1,9 @@
-import { ApiError } from '@butcher/core/contract/errors';
 import type { Order } from '@butcher/core/contract/orders';
 import type { Context, Handler } from '../../platform/http/handlers.ts';
 import { act, beginChange, type ActionRequest } from '../act.ts';
 import type { OrderChange } from '../model/order-change.ts';
 import { settle } from '../model/settlement.ts';
-import { pastChallenge, payByCard } from '../paying.ts';
+import { pastChallenge, payByCard, requireNoChargeInFlight } from '../paying.ts';
 
 /** An action on what is due, which cannot happen while the customer may be paying it. */
 export const actOnAmountDue = (
@@ -12,24 +11,24 @@ export const actOnAmountDue = (
   request: ActionRequest,
   apply: (change: OrderChange) => void,
 ): Promise<Order> =>
-  pastChallenge(context, request.orderId, () =>
+  pastChallenge(context, request, () =>
     act(context, request, (change) => {
-      if (change.desk.books.inFlight?.kind === 'sale') throw new ApiError('payment_in_progress');
+      requireNoChargeInFlight(change.lock, 'sale');
       apply(change);
     }),
   );
 
 export const approveSupplement: Handler<'approve_supplement'> = ({ orderId, payment }, context) =>
-  payByCard(context, orderId, payment, (desk) => {
-    const { order } = beginChange(desk, { action: 'approve_supplement' });
-    return { shopId: order.shopId, amountCents: order.supplementCents ?? 0, intent: null };
+  payByCard(context, orderId, payment, (lock) => {
+    const { order } = beginChange(lock, { action: 'approve_supplement' });
+    return { shopId: order.shopId, amountCents: order.supplementCents ?? 0, terms: null };
   });
 
 export const refuseSupplement: Handler<'refuse_supplement'> = ({ orderId }, context) =>
   actOnAmountDue(context, { orderId, side: 'customer', action: 'refuse_supplement' }, (change) => {
     change.update({ supplementStatus: 'refused' });
     change.record('supplement_refused', { amountCents: change.order.supplementCents });
-    change.notify('shop', 'supplement_refused');
+    change.notify('supplement_refused');
   });
 
 export const waiveSupplement: Handler<'waive_supplement'> = (input, context) =>

@@ -6,9 +6,8 @@ import { sum } from '@butcher/core/rules/money';
 import { finalPriceOf } from '@butcher/core/rules/pricing';
 import type { Handler } from '../../platform/http/handlers.ts';
 import { act } from '../act.ts';
-import { cancel } from '../model/cancellation.ts';
 import type { OrderChange } from '../model/order-change.ts';
-import { settle } from '../model/settlement.ts';
+import { cancel, settle } from '../model/settlement.ts';
 import { actOnAmountDue } from './supplements.ts';
 
 function weighed(lines: readonly OrderLine[], weighings: readonly Weighing[]): OrderLine[] {
@@ -66,7 +65,7 @@ export const finalizeOrder: Handler<'finalize_order'> = (input, context) =>
     if (finalCents < change.order.takenCents) {
       throw new ApiError('below_amount_paid', { amountCents: change.order.takenCents });
     }
-    if (newlyUnavailable.length > 0) change.notify('customer', 'line_unavailable');
+    if (newlyUnavailable.length > 0) change.notify('line_unavailable');
     change.record('weighed', { amountCents: finalCents });
     settle(change);
   });

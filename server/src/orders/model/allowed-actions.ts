@@ -1,30 +1,25 @@
 import type { Side } from '@butcher/core/contract/fields';
 import type { NotificationEvent } from '@butcher/core/contract/notifications';
-import type { OrderAction } from '@butcher/core/contract/orders';
-import { NEXT_STATES, type OrderState } from '@butcher/core/rules/order-states';
+import type { OrderAction, OrderStage } from '@butcher/core/contract/orders';
+import { NEXT_STATES } from '@butcher/core/rules/order-states';
 import { parisDate } from '../../platform/time/paris.ts';
-import { hasOpenSupplement, isPaidInFull, type OrderRecord } from './record.ts';
+import { isPaidInFull } from './record.ts';
+import { refundableCentsOf, stageOf, type Standing } from './standing.ts';
 
-type Facts = Pick<
-  OrderRecord,
-  'state' | 'slotStart' | 'finalCents' | 'supplementStatus' | 'takenCents' | 'waivedCents' | 'refundDueCents'
->;
-type Condition = (order: Facts, now: Date) => boolean;
+type Condition = (order: Standing, now: Date) => boolean;
 
 const during =
-  (...states: OrderState[]): Condition =>
+  (...stages: OrderStage[]): Condition =>
   (order) =>
-    states.includes(order.state);
+    stages.includes(stageOf(order));
 
-const isUnweighed: Condition = (order, now) =>
-  during('paid', 'preparing')(order, now) && order.finalCents === null;
-
-/** What the order is waiting for its customer to act on. */
-export function currentNoticeOf(order: Facts): NotificationEvent | undefined {
-  if (order.state === 'proposed' || order.state === 'awaiting_payment') return 'proposal_sent';
-  if (order.supplementStatus === 'pending') return 'supplement_needed';
-  return order.state === 'ready' ? 'order_ready' : undefined;
-}
+/** What an order at that stage is waiting for its customer to act on. */
+export const REMINDERS: Partial<Record<OrderStage, NotificationEvent>> = {
+  proposed: 'proposal_sent',
+  awaiting_payment: 'proposal_sent',
+  supplement_pending: 'supplement_needed',
+  ready: 'order_ready',
+};
 
 /** Who may do what, and when. The server enforces this table and sends its verdict with each order. */
 const ACTIONS: Record<Side, [OrderAction, Condition][]> = {
@@ -33,28 +28,28 @@ const ACTIONS: Record<Side, [OrderAction, Condition][]> = {
     ['decline_proposal', during('proposed')],
     ['pay_order', during('awaiting_payment')],
     ['edit_order', during('requested', 'proposed', 'awaiting_payment', 'paid')],
-    ['approve_supplement', hasOpenSupplement],
-    ['refuse_supplement', (order) => order.supplementStatus === 'pending'],
+    ['approve_supplement', during('supplement_pending', 'supplement_refused')],
+    ['refuse_supplement', during('supplement_pending')],
     ['cancel_order', during('requested', 'proposed', 'awaiting_payment', 'paid')],
   ],
   shop: [
     ['send_proposal', during('requested', 'proposed')],
     ['reject_request', during('requested')],
     ['start_preparing', during('paid')],
-    ['save_weights', isUnweighed],
-    ['finalize_order', (order, now) => isUnweighed(order, now) || hasOpenSupplement(order)],
-    ['waive_supplement', hasOpenSupplement],
-    ['mark_ready', (order) => order.state === 'preparing' && isPaidInFull(order)],
+    ['save_weights', during('paid', 'weighing')],
+    ['finalize_order', during('paid', 'weighing', 'supplement_pending', 'supplement_refused')],
+    ['waive_supplement', during('supplement_pending', 'supplement_refused')],
+    ['mark_ready', during('packing')],
     ['collect_order', during('ready', 'uncollected')],
     [
       'mark_uncollected',
       (order, now) => order.state === 'ready' && parisDate(now) > parisDate(order.slotStart),
     ],
-    ['refund_order', (order) => isPaidInFull(order) && order.refundDueCents < order.takenCents],
-    ['notify', (order) => currentNoticeOf(order) !== undefined],
+    ['refund_order', (order) => isPaidInFull(order) && refundableCentsOf(order) > 0],
+    ['notify', (order) => stageOf(order) in REMINDERS],
     ['cancel_order', (order) => NEXT_STATES[order.state].includes('cancelled')],
   ],
 };
 
-export const allowedActions = (order: Facts, side: Side, now: Date): OrderAction[] =>
+export const allowedActions = (order: Standing, side: Side, now: Date): OrderAction[] =>
   ACTIONS[side].filter(([, isAllowed]) => isAllowed(order, now)).map(([action]) => action);

@@ -1,27 +1,101 @@
+import { randomUUID } from 'node:crypto';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
-import { quantityOf } from '@butcher/core/rules/offers';
-import type { OrderChange } from './order-change.ts';
+import type { LineChange } from '@butcher/core/contract/orders';
+import { measureOf, quantityOf } from '@butcher/core/rules/offers';
+import type { Selectable } from 'kysely';
+import type { PaymentStep } from '../../payments/order-payments.ts';
+import type { Parties } from '../../platform/db/access.ts';
+import type { OrderAmendments } from '../../platform/db/schema.generated.ts';
+import { insertRow, precompile, query, updateRow } from '../../platform/db/statements.ts';
+import { freeHeldPlace } from '../../slots/bookings.ts';
+import type { OrderLock } from './store.ts';
 
-export const areSameQuantities = (before: readonly OrderLine[], now: readonly OrderLine[]): boolean =>
-  before.length === now.length &&
-  before.every((line) => now.some((other) => other.id === line.id && quantityOf(other) === quantityOf(line)));
+const AMENDMENT_COLUMNS = [
+  'id',
+  'orderId',
+  'orderState',
+  'orderVersion',
+  'slotAfter',
+  'lineChanges',
+  'lines',
+] as const;
 
-/** Applies a customer's edit, once its place and any new hold are secured. */
-export function adjust(change: OrderChange, slotStart: Date, lines: OrderLine[]): void {
-  const isMoved = slotStart.getTime() !== change.order.slotStart.getTime();
-  const isEdited = !areSameQuantities(change.lines, lines);
-  if (isMoved) {
-    change.update({ slotStart });
-    change.record('slot_changed');
-  }
-  if (isEdited) {
-    change.setLines(lines);
-    change.record('edited', { amountCents: change.order.estimateCents });
-  }
-  if (isMoved || isEdited) {
-    change.revise({ unseenSince: change.order.unseenSince ?? change.desk.now });
-    change.notify('shop', 'order_edited');
-    // The confirmation that the customer keeps must say what is now agreed.
-    if (change.order.state === 'paid') change.notify('customer', 'order_confirmed');
-  }
+export type Amendment = Pick<Selectable<OrderAmendments>, (typeof AMENDMENT_COLUMNS)[number]>;
+type AmendmentKey = Pick<Amendment, 'orderId' | 'id'>;
+export type Decider = NonNullable<OrderAmendments['decidedBy']>;
+
+/** What is to be collected, and when. */
+export interface Terms {
+  slotStart: Date;
+  lines: readonly OrderLine[];
+}
+
+export function lineChangesBetween(before: readonly OrderLine[], after: readonly OrderLine[]): LineChange[] {
+  const quantityIn = (lines: readonly OrderLine[], id: string): number =>
+    lines.filter((line) => line.id === id).map(quantityOf)[0] ?? 0;
+  return [...new Map([...before, ...after].map((line) => [line.id, line]))]
+    .map(([id, line]) => ({
+      label: line.label,
+      measure: measureOf(line),
+      before: quantityIn(before, id),
+      after: quantityIn(after, id),
+    }))
+    .filter((change) => change.before !== change.after);
+}
+
+/** Stores that the actor asks for these terms. The order stays as it is. */
+export function proposeAmendment(
+  { tx, now, actor, stored }: OrderLock,
+  parties: Parties,
+  terms: Terms,
+): Amendment {
+  if (!actor) throw new Error('Only a person proposes an amendment');
+  const amendment = {
+    ...parties,
+    id: randomUUID(),
+    orderState: stored?.order.state ?? null,
+    orderVersion: stored?.order.version ?? null,
+    slotBefore: stored?.order.slotStart ?? null,
+    slotAfter: terms.slotStart,
+    lineChanges: lineChangesBetween(stored?.lines ?? [], terms.lines),
+    lines: terms.lines,
+    proposedBy: actor.side,
+    proposerId: actor.profileId,
+    proposedAt: now,
+  };
+  void tx.run(insertRow('orderAmendments', amendment));
+  return amendment;
+}
+
+export const selectAmendment = precompile(({ orderId, id }: AmendmentKey) =>
+  query
+    .selectFrom('orderAmendments')
+    .select(AMENDMENT_COLUMNS)
+    .where('orderId', '=', orderId)
+    .where('id', '=', id),
+);
+
+export function decideAmendment(
+  { tx, now, actor }: OrderLock,
+  { orderId, id }: AmendmentKey,
+  decision: 'accepted' | 'declined',
+  decidedBy: Decider,
+): void {
+  const deciderId = actor?.side === decidedBy ? actor.profileId : null;
+  void tx.run(
+    updateRow(
+      'orderAmendments',
+      { orderId, id },
+      { lines: null, decision, decidedBy, deciderId, decidedAt: now },
+    ),
+  );
+  if (decision === 'declined') freeHeldPlace(tx, orderId);
+}
+
+/** Gives up a charge, and declines what it was to pay for. From now on it is looked up, and never sent. */
+export function abandonCharge(lock: OrderLock, step: PaymentStep): void {
+  const { orderId, amendmentId: id } = step;
+  if (id && !step.abandoned) decideAmendment(lock, { orderId, id }, 'declined', lock.actor?.side ?? 'rules');
+  const abandoned = lock.payments.updateStep(step, { abandoned: true });
+  if (abandoned.status === 'waiting') lock.payments.toSend.push(abandoned);
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@butcher/core/contract/errors';
 import type { Offer, OrderLine } from '@butcher/core/contract/order-lines';
+import { LIMITS } from '@butcher/core/rules/limits';
 import { allowsQuantity } from '@butcher/core/rules/offers';
 import { estimateOf, priceLine, refusalOfEstimate } from '@butcher/core/rules/pricing';
 
@@ -14,6 +15,8 @@ export interface WantedLine {
 
 /** Prices the lines of a basket, a proposal or an edit, and refuses a total that cannot be charged. */
 export function priceLines(wanted: readonly WantedLine[]): OrderLine[] {
+  const limit = LIMITS.basketLines;
+  if (wanted.length > limit) throw new ApiError('limit_reached', { limit });
   const lines = wanted.map(({ id = randomUUID(), offer, quantity, note }, index): OrderLine => {
     if (!allowsQuantity(offer, quantity)) {
       throw new ApiError('invalid_input', { fields: { [`lines.${index}.quantity`]: { rule: 'quantity' } } });

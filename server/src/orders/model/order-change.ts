@@ -1,61 +1,31 @@
-import type { Side } from '@butcher/core/contract/fields';
 import type { NotificationEvent } from '@butcher/core/contract/notifications';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import type { OrderEvent } from '@butcher/core/contract/orders';
 import { NEXT_STATES, type OrderState } from '@butcher/core/rules/order-states';
 import { estimateOf } from '@butcher/core/rules/pricing';
-import { recordNotices, type Notice } from '../../notifications/record.ts';
-import type { Parties } from '../../payments/operation.ts';
-import { Books } from '../../payments/order-payments.ts';
-import type { Transaction } from '../../platform/db/database.ts';
-import { insertRow, lock } from '../../platform/db/statements.ts';
+import { recordNotification } from '../../notifications/routes.ts';
+import { isCharge } from '../../payments/order-payments.ts';
+import type { Parties } from '../../platform/db/access.ts';
+import { insertRow } from '../../platform/db/statements.ts';
 import { issueReceipts, NO_GOODS } from '../../receipts/issue.ts';
 import { freeAllPlaces } from '../../slots/bookings.ts';
+import { abandonCharge } from './amendments.ts';
 import { isPaidInFull, kindOfBasket, moneyGoalOf, type OrderRecord } from './record.ts';
-import { readOrder, writeOrder, type StoredOrder } from './store.ts';
+import { writeOrder, type OrderLock, type StoredOrder } from './store.ts';
 import { pendingTimers } from './timers.ts';
 
-export interface Actor {
-  side: Side;
-  profileId: string;
-}
-
-/** A transaction that holds one order's lock. The order itself may not exist yet. */
-export interface OrderDesk {
-  tx: Transaction;
-  now: Date;
-  /** Null when a timer or the gateway's answer is at work. */
-  actor: Actor | null;
-  books: Books;
-  stored: StoredOrder | undefined;
-}
-
-export async function openDesk(
-  tx: Transaction,
-  orderId: string,
-  actor: Actor | null,
-  now: Date,
-): Promise<OrderDesk> {
-  void tx.run(lock(`order ${orderId}`));
-  const [stored, books] = await Promise.all([
-    readOrder(tx, orderId, actor?.side ?? null),
-    Books.open(tx, orderId, now),
-  ]);
-  return { tx, now, actor, books, stored };
-}
-
-type EventDetails = Partial<Pick<OrderEvent, 'note' | 'cause' | 'amountCents'>>;
+type EventDetails = Partial<Pick<OrderEvent, 'note' | 'cause' | 'amountCents'> & { amendmentId: string }>;
 
 /** Collects what happens to one order in one transaction. `save` writes it, and all that follows from it. */
 export class OrderChange {
-  readonly desk: OrderDesk;
+  readonly lock: OrderLock;
   #order: OrderRecord;
-  #lines: OrderLine[];
-  readonly #events: (Pick<OrderEvent, 'type'> & Required<EventDetails>)[] = [];
-  readonly #notices: Notice[] = [];
+  #lines: readonly OrderLine[];
+  readonly #events: (Pick<OrderEvent, 'type'> & EventDetails)[] = [];
+  readonly #notifications: NotificationEvent[] = [];
 
-  constructor(desk: OrderDesk, { order, lines }: StoredOrder) {
-    this.desk = desk;
+  constructor(lock: OrderLock, { order, lines }: StoredOrder) {
+    this.lock = lock;
     this.#order = order;
     this.#lines = lines;
   }
@@ -74,7 +44,7 @@ export class OrderChange {
   }
 
   update(changes: Partial<OrderRecord>): void {
-    this.#order = { ...this.#order, ...changes, updatedAt: this.desk.now };
+    this.#order = { ...this.#order, ...changes, updatedAt: this.lock.now };
   }
 
   /** An update that anybody about to change the order must have seen first. */
@@ -82,54 +52,51 @@ export class OrderChange {
     this.update({ ...changes, version: this.#order.version + 1 });
   }
 
-  setLines(lines: OrderLine[]): void {
+  setLines(lines: readonly OrderLine[]): void {
     this.#lines = lines;
     const kind = this.#order.kind === 'custom' ? 'custom' : kindOfBasket(lines);
     this.update({ estimateCents: estimateOf(lines), kind });
   }
 
   moveTo(state: OrderState, details?: EventDetails): void {
-    const { tx, now, books } = this.desk;
+    const { tx, now, payments } = this.lock;
     if (!NEXT_STATES[this.#order.state].includes(state)) {
       throw new Error(`An order cannot go from ${this.#order.state} to ${state}`);
     }
     this.update({ state, stateSince: now });
     this.record(state, details);
-    // It was begun for the state that the order has just left.
-    books.abandonCardPayment();
+    // They were begun for the state that the order has just left.
+    for (const step of payments.inFlight.filter(isCharge)) abandonCharge(this.lock, step);
     if (state === 'cancelled' || state === 'declined') freeAllPlaces(tx, this.#order.id);
   }
 
+  /** Adds an event to the timeline. */
   record(type: OrderEvent['type'], details?: EventDetails): void {
-    this.#events.push({ type, note: null, cause: null, amountCents: null, ...details });
+    this.#events.push({ type, ...details });
   }
 
-  notify(side: Side, event: NotificationEvent): void {
-    this.#notices.push({ side, event });
+  notify(event: NotificationEvent): void {
+    this.#notifications.push(event);
   }
 
   async save(): Promise<void> {
-    const { tx, now, actor, books, stored } = this.desk;
+    const { tx, now, actor, payments, stored } = this.lock;
     const { parties } = this;
-    books.pursue(parties, moneyGoalOf(this.#order));
-    const [nextTimer] = pendingTimers(this.#order, books.inFlight !== undefined);
+    payments.reconcile(parties, moneyGoalOf(this.#order));
+    const [nextTimer] = pendingTimers(this.#order, payments.inFlight);
     const order = { ...this.#order, dueAt: nextTimer?.at ?? null };
 
     writeOrder(tx, parties, { order, lines: this.#lines }, stored);
-    const author = { side: actor?.side ?? null, actorId: actor?.profileId ?? null, createdAt: now };
+    const from = actor?.side ?? null;
+    const author = { side: from, actorId: actor?.profileId ?? null, createdAt: now };
     for (const event of this.#events)
       void tx.run(insertRow('orderEvents', { ...parties, ...author, ...event }));
-    recordNotices(tx, parties, this.#notices, now);
+    for (const event of this.#notifications) recordNotification(tx, parties, { event, from }, now);
 
     if (order.takenCents > 0 && (isPaidInFull(order) || order.state === 'cancelled')) {
       const goods = isPaidInFull(order) ? { lines: this.#lines, waivedCents: order.waivedCents } : NO_GOODS;
-      const ids = await issueReceipts(tx, parties, { entries: books.entries, goods, now });
-      recordNotices(
-        tx,
-        parties,
-        ids.map((receiptId) => ({ side: 'customer', event: 'receipt_issued', receiptId })),
-        now,
-      );
+      for (const receiptId of await issueReceipts(tx, parties, { entries: payments.ledger, goods, now }))
+        recordNotification(tx, parties, { event: 'receipt_issued', from, receiptId }, now);
     }
   }
 }

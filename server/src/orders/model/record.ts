@@ -1,7 +1,7 @@
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import type { Selectable } from 'kysely';
 import { v5 as uuidFromName } from 'uuid';
-import type { MoneyGoal } from '../../payments/ledger.ts';
+import type { MoneyGoal } from '../../payments/reconciler.ts';
 import type { Orders } from '../../platform/db/schema.generated.ts';
 
 export type OrderRecord = Omit<Selectable<Orders>, 'number' | 'closedAt'>;
@@ -10,17 +10,16 @@ export type OrderRecord = Omit<Selectable<Orders>, 'number' | 'closedAt'>;
 export const orderIdOf = (customerId: string, draft: { shopId: string; draftId: string }): string =>
   uuidFromName(`${draft.shopId} ${draft.draftId}`, customerId);
 
-type Essentials = 'id' | 'customerId' | 'shopId' | 'kind' | 'state' | 'slotStart';
+const ESSENTIALS = ['id', 'customerId', 'shopId', 'kind', 'state', 'slotStart'] as const;
+type Essential = (typeof ESSENTIALS)[number];
 
-export const newRecord = (
-  fields: Pick<OrderRecord, Essentials> & Partial<OrderRecord>,
-  now: Date,
-): OrderRecord => ({
+const defaultsAt = (now: Date): Omit<OrderRecord, Essential> => ({
   version: 1,
   requestText: null,
   guests: null,
   budgetCents: null,
   preferences: null,
+  paymentMethod: 'hold',
   estimateCents: 0,
   authorizedCents: 0,
   finalCents: null,
@@ -38,6 +37,18 @@ export const newRecord = (
   stateSince: now,
   createdAt: now,
   updatedAt: now,
+});
+
+export const ORDER_COLUMNS = [
+  ...ESSENTIALS,
+  ...Object.keys(defaultsAt(new Date(0))),
+] as (keyof OrderRecord)[];
+
+export const newRecord = (
+  fields: Pick<OrderRecord, Essential> & Partial<OrderRecord>,
+  now: Date,
+): OrderRecord => ({
+  ...defaultsAt(now),
   ...fields,
 });
 

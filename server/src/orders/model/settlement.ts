@@ -1,3 +1,4 @@
+import type { OrderEvent } from '@butcher/core/contract/orders';
 import { shortfallOf } from '@butcher/core/rules/pricing';
 import { netShares, type VatShare } from '@butcher/core/rules/vat';
 import { takenShares } from '../../payments/ledger.ts';
@@ -5,10 +6,10 @@ import type { OrderChange } from './order-change.ts';
 import { dueCentsOf, hasOpenSupplement, isPaidInFull, liveHoldCents } from './record.ts';
 
 /** The final amount that is not yet taken, by VAT rate. */
-export const unpaidShares = ({ lines, desk }: OrderChange): VatShare[] =>
+export const unpaidShares = ({ lines, lock }: OrderChange): VatShare[] =>
   netShares(
     lines.map((line) => ({ rate: line.vatRate, cents: line.finalCents ?? 0 })),
-    takenShares(desk.books.entries),
+    takenShares(lock.payments.ledger),
   );
 
 export function loseHold(change: OrderChange): void {
@@ -19,11 +20,16 @@ export function loseHold(change: OrderChange): void {
 function closeAccounts(change: OrderChange): void {
   const { waivedCents, takenCents } = change.order;
   if (waivedCents > 0) {
-    const noPayment = { paymentRef: null, paymentAccount: null, operationId: null };
+    const noPayment = { paymentRef: null, paymentAccount: null, stepId: null };
     const vat = unpaidShares(change);
-    change.desk.books.append(change.parties, { kind: 'waiver', amountCents: waivedCents, vat, ...noPayment });
+    change.lock.payments.addEntry(change.parties, {
+      kind: 'waiver',
+      amountCents: waivedCents,
+      vat,
+      ...noPayment,
+    });
   }
-  if (takenCents > 0) change.notify('customer', 'payment_captured');
+  if (takenCents > 0) change.notify('payment_captured');
 }
 
 /**
@@ -32,14 +38,14 @@ function closeAccounts(change: OrderChange): void {
  */
 export function settle(change: OrderChange): void {
   if (change.order.state !== 'preparing' || change.order.finalCents === null) return;
-  const holdCents = liveHoldCents(change.order, change.desk.now);
+  const holdCents = liveHoldCents(change.order, change.lock.now);
   if (holdCents === 0 && change.order.holdExpiresAt) loseHold(change);
 
   const { supplementCents, waivedCents } = shortfallOf(dueCentsOf(change.order), holdCents);
   if (supplementCents > 0) {
     change.revise({ supplementCents, supplementStatus: 'pending' });
     change.record('supplement_needed', { amountCents: supplementCents });
-    change.notify('customer', 'supplement_needed');
+    change.notify('supplement_needed');
     return;
   }
 
@@ -49,4 +55,13 @@ export function settle(change: OrderChange): void {
     change.record('supplement_waived', { amountCents: waivedCents });
   }
   if (isPaidInFull(change.order)) closeAccounts(change);
+}
+
+/** Never waits for the gateway: it only says where the money should be, and the money follows. */
+export function cancel(change: OrderChange, why: Partial<Pick<OrderEvent, 'note' | 'cause'>>): void {
+  change.moveTo('cancelled', why);
+  change.update({ holdExpiresAt: null, refundDueCents: change.order.takenCents, unseenSince: null });
+  if (!isPaidInFull(change.order)) change.update({ waivedCents: 0 });
+  if (hasOpenSupplement(change.order)) change.update({ supplementCents: null, supplementStatus: null });
+  change.notify('order_cancelled');
 }

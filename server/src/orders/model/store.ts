@@ -3,16 +3,32 @@ import { OrderLine } from '@butcher/core/contract/order-lines';
 import { expressionBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { keyof } from 'valibot';
-import type { Parties } from '../../payments/operation.ts';
-import { onSide } from '../../platform/db/access.ts';
+import { OrderPayments } from '../../payments/order-payments.ts';
+import { onSide, type Parties } from '../../platform/db/access.ts';
 import type { Transaction } from '../../platform/db/database.ts';
 import type { DB } from '../../platform/db/schema.generated.ts';
-import { insertRow, precompile, query, updateRow } from '../../platform/db/statements.ts';
-import type { OrderRecord } from './record.ts';
+import { insertRow, takeLock, precompile, query, updateRow } from '../../platform/db/statements.ts';
+import { ORDER_COLUMNS, type OrderRecord } from './record.ts';
 
 export interface StoredOrder {
   order: OrderRecord;
-  lines: OrderLine[];
+  lines: readonly OrderLine[];
+}
+
+export interface Actor {
+  side: Side;
+  profileId: string;
+}
+
+/** A transaction that holds one order's lock, and what it found. */
+export interface OrderLock {
+  tx: Transaction;
+  now: Date;
+  /** Null when a timer or the gateway's answer is at work. */
+  actor: Actor | null;
+  payments: OrderPayments;
+  /** Missing if the order does not exist yet, or is not the actor's. */
+  stored: StoredOrder | undefined;
 }
 
 export const linesOfOrder = expressionBuilder<DB, 'orders'>()
@@ -27,21 +43,48 @@ export const WHOLE_LINES = jsonArrayFrom(linesOfOrder.select(keyof(OrderLine).op
 const selectOrder = precompile(({ orderId, side }: { orderId: string; side: Side | null }) =>
   query
     .selectFrom('orders')
-    .selectAll()
-    .select(WHOLE_LINES)
+    .select([...ORDER_COLUMNS, WHOLE_LINES])
     .where('id', '=', orderId)
     .where(onSide('orders', side)),
 );
 
-export async function readOrder(
+export async function lockOrder(
   tx: Transaction,
   orderId: string,
-  side: Side | null,
-): Promise<StoredOrder | undefined> {
-  const [row] = await tx.run(selectOrder({ orderId, side }));
-  if (!row) return undefined;
-  const { lines, ...order } = row;
-  return { order, lines };
+  actor: Actor | null,
+  now: Date,
+): Promise<OrderLock> {
+  void tx.run(takeLock(`order ${orderId}`));
+  const [rows, payments] = await Promise.all([
+    tx.run(selectOrder({ orderId, side: actor?.side ?? null })),
+    OrderPayments.read(tx, orderId, now),
+  ]);
+  const [stored] = rows.map(({ lines, ...order }) => ({ order, lines }));
+  return { tx, now, actor, payments, stored };
+}
+
+/** Null if nothing differs. */
+function differences<Row extends object>(before: Row, now: Row): Partial<Row> | null {
+  const changed = Object.entries(now).filter(([column, value]) => value !== before[column as keyof Row]);
+  return changed.length > 0 ? (Object.fromEntries(changed) as Partial<Row>) : null;
+}
+
+function writeLines(
+  tx: Transaction,
+  parties: Parties,
+  lines: readonly OrderLine[],
+  stored: readonly OrderLine[],
+): void {
+  const { orderId } = parties;
+  const left = new Map(stored.map((line, position) => [line.id, { ...line, position }]));
+  for (const row of lines.map((line, position) => ({ ...line, position }))) {
+    const before = left.get(row.id);
+    const changes = before && differences(before, row);
+    if (changes) void tx.run(updateRow('orderLines', { orderId, id: row.id }, changes));
+    if (!left.delete(row.id)) void tx.run(insertRow('orderLines', { ...row, ...parties }));
+  }
+  for (const id of left.keys())
+    void tx.run(query.deleteFrom('orderLines').where((eb) => eb.and({ orderId, id })));
 }
 
 /** Writes what differs from `stored`, or everything for a new order. */
@@ -51,23 +94,8 @@ export function writeOrder(
   current: StoredOrder,
   stored?: StoredOrder,
 ): void {
-  if (stored) {
-    const changes = Object.entries(current.order).filter(
-      ([column, value]) => value !== stored.order[column as keyof OrderRecord],
-    );
-    if (changes.length > 0) {
-      void tx.run(updateRow('orders', { id: parties.orderId }, Object.fromEntries(changes)));
-    }
-  } else {
-    void tx.run(insertRow('orders', current.order));
-  }
-
-  if (current.lines === stored?.lines || current.lines.length === 0) return;
-  if (stored) void tx.run(query.deleteFrom('orderLines').where('orderId', '=', parties.orderId));
-  const rows = current.lines.map((line, position) => ({
-    ...line,
-    ...parties,
-    position,
-  }));
-  for (const row of rows) void tx.run(insertRow('orderLines', row));
+  const changes = stored && differences(stored.order, current.order);
+  if (changes) void tx.run(updateRow('orders', { id: parties.orderId }, changes));
+  if (!stored) void tx.run(insertRow('orders', current.order));
+  writeLines(tx, parties, current.lines, stored?.lines ?? []);
 }

@@ -1,5 +1,6 @@
 import { isOpen, isUnpaid } from '@butcher/core/rules/order-states';
 import { HOURS_TO_ANSWER } from '@butcher/core/rules/proposals';
+import type { PaymentStep } from '../../payments/order-payments.ts';
 import { after, before, DAY, HOUR, MINUTE } from '../../platform/time/durations.ts';
 import type { OrderRecord } from './record.ts';
 
@@ -19,13 +20,14 @@ function expiryOf({ state, slotStart, stateSince }: OrderRecord): Date | null {
 }
 
 /** The timers yet to fire, soonest first. They follow from the order, so none is ever scheduled or cancelled. */
-export function pendingTimers(order: OrderRecord, isMoneyInFlight: boolean): Timer[] {
+export function pendingTimers(order: OrderRecord, inFlight: readonly PaymentStep[]): Timer[] {
   if (!isOpen(order.state)) return [];
   const { holdExpiresAt, unseenSince } = order;
+  const isBeingCharged = inFlight.some(({ kind }) => kind === 'capture' || kind === 'sale');
   const times: [TimerName, Date | null][] = [
     ['expiry', expiryOf(order)],
     // A capture whose reply is late may have beaten the lapse.
-    ['hold_lapse', isMoneyInFlight ? null : holdExpiresAt],
+    ['hold_lapse', isBeingCharged ? null : holdExpiresAt],
     ['hold_warning', order.state === 'preparing' && holdExpiresAt ? before(holdExpiresAt, DAY) : null],
     ['late', order.state === 'paid' || order.state === 'preparing' ? order.slotStart : null],
     ['unseen', unseenSince && after(unseenSince, 10 * MINUTE)],

@@ -3,6 +3,13 @@ import type { Side } from '@butcher/core/contract/fields';
 import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from './database.ts';
 
+/** An order and the two who deal over it. Every row under an order carries these, for its row rule. */
+export interface Parties {
+  orderId: string;
+  customerId: string;
+  shopId: string;
+}
+
 /** Row rules show an order to both its parties. This narrows a query on `table` to the side acting, if any. */
 export const onSide = (table: string, side: Side | null): RawBuilder<boolean> =>
   sql`case ${side}::text when 'customer' then ${sql.ref(`${table}.customerId`)} = app.user_id()

@@ -4,21 +4,13 @@ import type { ErrorBody } from '@butcher/core/contract/errors';
 import type { Side } from '@butcher/core/contract/fields';
 import type { NotificationEvent } from '@butcher/core/contract/notifications';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
-import type { Order, OrderEvent } from '@butcher/core/contract/orders';
+import type { LineChange, Order, OrderEvent } from '@butcher/core/contract/orders';
 import type { OpeningPeriod, Seller, ShopStatus } from '@butcher/core/contract/shops';
 import type { Account } from '@butcher/core/contract/sign-in';
 import type { Language } from '@butcher/core/locales/text';
 import type { Allergen, Section } from '@butcher/core/rules/catalog';
 import type { VatRate, VatShare } from '@butcher/core/rules/vat';
 import type { Generated, GeneratedAlways } from 'kysely';
-
-/** What an order is to become once its new hold is granted. */
-export interface HoldIntent {
-  /** The state and version that the order must still have. Null for a checkout, which has no order yet. */
-  from: Pick<Order, 'state' | 'version'> | null;
-  slotStart: string;
-  lines: OrderLine[];
-}
 
 export type ReceiptLine = Pick<
   OrderLine,
@@ -41,25 +33,31 @@ export interface Columns {
   'slot_templates.length_min': 15 | 30;
   'orders.kind': Order['kind'];
   'orders.state': Order['state'];
+  'orders.payment_method': Order['payment']['method'];
   'orders.supplement_status': Order['supplementStatus'];
   'orders.closed_at': GeneratedAlways<Date | null>;
   'order_lines.pricing_mode': OrderLine['pricingMode'];
   'order_lines.vat_rate': VatRate;
   'order_lines.allergens': Allergen[] | null;
   'order_lines.contents': BoxContent[] | null;
+  'order_amendments.order_state': Order['state'] | null;
+  'order_amendments.line_changes': LineChange[];
+  'order_amendments.lines': readonly OrderLine[] | null;
+  'order_amendments.proposed_by': Side;
+  'order_amendments.decision': 'accepted' | 'declined' | null;
+  'order_amendments.decided_by': Side | 'bank' | 'rules' | null;
   'order_events.type': OrderEvent['type'];
   'order_events.side': Side | null;
   'order_events.cause': OrderEvent['cause'];
   'payment_sessions.kind': 'hold' | 'sale';
-  'payment_operations.kind': 'hold' | 'sale' | 'capture' | 'void' | 'refund';
+  'payment_steps.kind': 'hold' | 'sale' | 'capture' | 'void' | 'refund';
   /**
    * In flight: `pending` is to be sent, `waiting` is up to the customer or the bank, `stuck` is too old to send.
    * Ended: `succeeded`, `failed`, and `refused` for a refund that the operator must look into.
    */
-  'payment_operations.status': 'pending' | 'waiting' | 'stuck' | 'succeeded' | 'failed' | 'refused';
-  'payment_operations.language': Language | null;
-  'payment_operations.intent': HoldIntent | null;
-  'payment_operations.failure': ErrorBody['error'] | null;
+  'payment_steps.status': 'pending' | 'waiting' | 'stuck' | 'succeeded' | 'failed' | 'refused';
+  'payment_steps.language': Language | null;
+  'payment_steps.failure': ErrorBody['error'] | null;
   'ledger.kind': 'hold' | 'capture' | 'sale' | 'void' | 'lapse' | 'refund' | 'refund_failed' | 'waiver';
   'ledger.vat': VatShare[];
   'receipts.kind': 'receipt' | 'credit_note';

@@ -53,7 +53,7 @@ export function precompile<Values extends object, Row>(
 }
 
 /** What follows it runs alone among the transactions that lock one of these names, on any server. */
-export const lock = (...names: string[]): Statement => lockAll({ names });
+export const takeLock = (...names: string[]): Statement => lockAll({ names });
 
 const lockAll = precompile(
   ({ names }: { names: string[] }) =>

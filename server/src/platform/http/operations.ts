@@ -2,6 +2,7 @@ import { ApiError } from '@butcher/core/contract/errors';
 import type { Operation } from '@butcher/core/contract/operation';
 import { operations, type OperationName, type Operations } from '@butcher/core/contract/operations';
 import { problemsOf } from '@butcher/core/contract/problems';
+import { VERSION_HEADER } from '@butcher/core/contract/version';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import type { Caller } from '../db/database.ts';
@@ -10,6 +11,8 @@ import { encodeAnswer } from './encoded-json.ts';
 import type { Handlers, PublicContext } from './handlers.ts';
 
 type AnyHandler = (input: unknown, context: PublicContext) => Promise<object>;
+
+const byVersion = new Intl.Collator('en', { numeric: true });
 
 export function parseInput<Output>(schema: v.GenericSchema<unknown, Output>, input: unknown): Output {
   const parsed = v.safeParse(schema, input, { abortPipeEarly: true });
@@ -25,6 +28,12 @@ async function requireToken(request: FastifyRequest): Promise<Caller> {
   return caller;
 }
 
+/** A caller that names no version is not the app. */
+function requireRecentApp({ headers }: FastifyRequest, oldestServed: string): void {
+  const version = String(headers[VERSION_HEADER] ?? oldestServed);
+  if (byVersion.compare(version, oldestServed) < 0) throw new ApiError('update_required');
+}
+
 export function serveOperations(
   http: FastifyInstance,
   services: Services,
@@ -38,6 +47,7 @@ export function serveOperations(
       `/api/${name}`,
       { bodyLimit: operation.bodyBytes, onRequest: isPublic ? [] : [requireToken] },
       async (request, reply) => {
+        requireRecentApp(request, services.settings.minAppVersion);
         const caller = await (isPublic ? request.identify() : requireToken(request));
         const input = parseInput(operation.input, request.body);
         const context = { ...services, log: request.log, caller, callerAddress: request.ip, reply };

@@ -4,11 +4,11 @@ import { netShares, totalOf, vatIncluded, type VatShare } from '@butcher/core/ru
 export type Voucher = Pick<Receipt, 'kind' | 'number' | 'vat'>;
 
 interface Entry {
-  operationId: string | null;
+  stepId: string | null;
   vat: VatShare[];
 }
 
-export interface Reconciled {
+export interface Matched {
   /** The amount by rate, VAT included. Negative for an entry that undoes another. */
   shares: VatShare[];
   /** The VAT within it, by rate. */
@@ -34,24 +34,24 @@ function spread(cents: number, awaited: ReadonlyMap<Voucher, number>): Map<Vouch
 
 /**
  * Matches one order's takings to its receipts, or its refunds to its credit notes. A second entry of the
- * same operation undoes the first: that is a refund which the bank sent back.
+ * same step undoes the first: that is a refund which the bank sent back.
  *
  * One voucher can cover several entries, and rounding each entry's VAT alone could miss the voucher's by
  * a cent. So an entry bears whatever VAT brings the running total to what the vouchers say.
  */
-export function reconcile<Each extends Entry>(
+export function matchVouchers<Each extends Entry>(
   entries: readonly Each[],
   vouchers: readonly Voucher[],
-): (Each & Reconciled)[] {
+): (Each & Matched)[] {
   const awaited = new Map(vouchers.map((voucher) => [voucher, totalOf(voucher.vat)]));
-  const partsByOperation = new Map<string | null, Map<Voucher, number>>();
+  const partsByStep = new Map<string | null, Map<Voucher, number>>();
   let moved: VatShare[] = [];
   let taxed: VatShare[] = [];
 
   return entries.map((entry) => {
-    const undone = partsByOperation.get(entry.operationId);
+    const undone = partsByStep.get(entry.stepId);
     const parts = undone ?? spread(totalOf(entry.vat), awaited);
-    partsByOperation.set(entry.operationId, parts);
+    partsByStep.set(entry.stepId, parts);
     for (const [voucher, part] of parts) {
       awaited.set(voucher, (awaited.get(voucher) ?? 0) + (undone ? part : -part));
     }

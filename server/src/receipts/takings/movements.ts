@@ -4,11 +4,11 @@ import { sql } from 'kysely';
 import type { Transaction } from '../../platform/db/database.ts';
 import { query } from '../../platform/db/statements.ts';
 import { addDays, parisDate, parisInstant, parisMoment } from '../../platform/time/paris.ts';
-import { reconcile, type Reconciled } from './match-vouchers.ts';
+import { matchVouchers, type Matched } from './match-vouchers.ts';
 import type { Span } from './periods.ts';
 
 /** A ledger entry that moved money. Its amounts are negative where the money left the shop. */
-export interface Movement extends Reconciled {
+export interface Movement extends Matched {
   kind: 'capture' | 'sale' | 'refund' | 'refund_failed';
   orderId: string;
   at: Moment;
@@ -46,7 +46,7 @@ export async function readMovements(tx: Transaction, shopId: string, span: Span)
     tx.run(
       query
         .selectFrom('ledger')
-        .select(['id', 'orderId', 'kind', 'vat', 'operationId', 'createdAt'])
+        .select(['id', 'orderId', 'kind', 'vat', 'stepId', 'createdAt'])
         .where(isOfSpan)
         .where(MOVES_MONEY)
         .$narrowType<Pick<Movement, 'kind'>>()
@@ -67,7 +67,7 @@ export async function readMovements(tx: Transaction, shopId: string, span: Span)
     (each) => `${isTaking(each) ? 'receipt' : 'credit_note'} ${each.orderId}`,
   );
   return [...series]
-    .flatMap(([key, ofSeries]) => reconcile(ofSeries, vouchersOf.get(key) ?? []))
+    .flatMap(([key, ofSeries]) => matchVouchers(ofSeries, vouchersOf.get(key) ?? []))
     .filter(({ createdAt }) => createdAt >= start && createdAt < end)
     .sort((a, b) => a.id - b.id)
     .map((entry) => ({

@@ -1,0 +1,84 @@
+import { ApiError } from '@butcher/core/contract/errors';
+import type { PaymentStep } from '../../payments/order-payments.ts';
+import { insertRow } from '../../platform/db/statements.ts';
+import { randomSixDigits } from '../../platform/random-code.ts';
+import { keepPlace } from '../../slots/bookings.ts';
+import { decideAmendment, type Amendment, type Decider } from './amendments.ts';
+import { OrderChange } from './order-change.ts';
+import { newRecord, type OrderRecord } from './record.ts';
+import type { OrderLock } from './store.ts';
+
+type Hold = Pick<OrderRecord, 'paymentRef' | 'authorizedCents' | 'holdExpiresAt'>;
+
+/** Every order begins here, however it will be paid. */
+export const openOrder = (lock: OrderLock, fields: Parameters<typeof newRecord>[0]): OrderChange =>
+  new OrderChange(lock, { order: newRecord(fields, lock.now), lines: [] });
+
+function accept(change: OrderChange, amendment: Amendment, by: Decider): void {
+  if (!amendment.lines) throw new Error('This amendment is already decided');
+  decideAmendment(change.lock, amendment, 'accepted', by);
+  change.update({ slotStart: amendment.slotAfter });
+  change.setLines(amendment.lines);
+}
+
+/** Applies a customer's edit, once its place and any new hold are secured. */
+export function acceptEdit(change: OrderChange, amendment: Amendment, by: Decider): void {
+  const { id: amendmentId, slotAfter, lineChanges } = amendment;
+  const isMoved = slotAfter.getTime() !== change.order.slotStart.getTime();
+  accept(change, amendment, by);
+  if (!isMoved && lineChanges.length === 0) return;
+  if (isMoved) change.record('slot_changed', { amendmentId });
+  if (lineChanges.length > 0)
+    change.record('edited', { amendmentId, amountCents: change.order.estimateCents });
+  change.revise({ unseenSince: change.order.unseenSince ?? change.lock.now });
+  change.notify('order_edited');
+  // The confirmation that the customer keeps must say what is now agreed.
+  if (change.order.state === 'paid') change.notify('order_confirmed');
+}
+
+/**
+ * Accepts the amendment that waited for this hold: a checkout, a proposal's payment or an edit.
+ * If the world has moved on since, it throws before changing anything.
+ */
+export async function acceptWithHold(
+  lock: OrderLock,
+  step: PaymentStep,
+  amendment: Amendment,
+  hold: Hold,
+): Promise<void> {
+  const { tx, now, stored } = lock;
+  const { orderId, customerId, shopId } = step;
+  const { orderState, orderVersion, slotAfter: slotStart } = amendment;
+  if (orderState !== (stored?.order.state ?? null) || orderVersion !== (stored?.order.version ?? null)) {
+    throw new ApiError('order_changed');
+  }
+  // Whoever gave it up may be voiding it at this very moment.
+  if (step.abandoned) throw new ApiError('payment_session_expired');
+  const isEdit = orderState === 'paid';
+  if (slotStart <= now && !isEdit) throw new ApiError('slot_unavailable');
+  await keepPlace(tx, { orderId, customerId, shopId, slotStart }, step.createdAt);
+
+  const asCustomer: OrderLock = { ...lock, actor: { side: 'customer', profileId: customerId } };
+  const change = stored
+    ? new OrderChange(asCustomer, stored)
+    : openOrder(asCustomer, {
+        id: orderId,
+        customerId,
+        shopId,
+        kind: 'catalog',
+        state: 'awaiting_payment',
+        slotStart,
+      });
+  change.update(hold);
+  if (isEdit) {
+    acceptEdit(change, amendment, 'bank');
+  } else {
+    accept(change, amendment, 'bank');
+    change.update({ unseenSince: now });
+    change.moveTo('paid', { amountCents: hold.authorizedCents });
+    change.notify('order_confirmed');
+    change.notify('new_order');
+  }
+  await change.save();
+  if (!isEdit) void tx.run(insertRow('pickupCodes', { orderId, customerId, code: randomSixDigits() }));
+}

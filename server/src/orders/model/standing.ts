@@ -1,0 +1,62 @@
+import type { OrderPayment, OrderStage } from '@butcher/core/contract/orders';
+import type { PaymentStep } from '../../payments/order-payments.ts';
+import { isPaidInFull, liveHoldCents, type OrderRecord } from './record.ts';
+
+/** All that it takes to say where an order and its payment stand. */
+export const STANDING_COLUMNS = [
+  'state',
+  'slotStart',
+  'paymentMethod',
+  'authorizedCents',
+  'holdExpiresAt',
+  'finalCents',
+  'supplementStatus',
+  'takenCents',
+  'waivedCents',
+  'refundDueCents',
+  'refundedCents',
+] as const;
+export type Standing = Pick<OrderRecord, (typeof STANDING_COLUMNS)[number]>;
+
+/** A step in flight, or a refund that the bank refused. */
+export type UnsettledStep = Pick<PaymentStep, 'kind' | 'status'>;
+
+export function stageOf(order: Standing): OrderStage {
+  if (order.state !== 'preparing') return order.state;
+  if (order.finalCents === null) return 'weighing';
+  if (order.supplementStatus === 'pending') return 'supplement_pending';
+  if (order.supplementStatus === 'refused') return 'supplement_refused';
+  return isPaidInFull(order) ? 'packing' : 'charging';
+}
+
+export const refundableCentsOf = (order: Standing): number => order.takenCents - order.refundDueCents;
+
+function statusOf(
+  order: Standing,
+  unsettled: readonly UnsettledStep[],
+  heldCents: number,
+): OrderPayment['status'] {
+  // A challenge waits for the customer, and has moved no money.
+  const awaits = (kind: UnsettledStep['kind']): boolean =>
+    unsettled.some((step) => step.kind === kind && step.status !== 'waiting');
+
+  if (unsettled.some((step) => step.status === 'refused')) return 'refund_failed';
+  if (awaits('capture') || awaits('sale')) return 'charging';
+  if (order.refundDueCents > order.refundedCents) return 'refunding';
+  if (order.refundedCents > 0) return order.refundedCents < order.takenCents ? 'partly_refunded' : 'refunded';
+  if (order.authorizedCents === 0) return 'unpaid';
+  if (order.state === 'cancelled') return awaits('void') ? 'releasing' : 'released';
+  if (isPaidInFull(order)) return order.takenCents > 0 ? 'paid' : 'waived';
+  return heldCents > 0 ? 'held' : 'hold_lapsed';
+}
+
+export function paymentOf(order: Standing, unsettled: readonly UnsettledStep[], now: Date): OrderPayment {
+  const heldCents = liveHoldCents(order, now);
+  return {
+    method: order.paymentMethod,
+    status: statusOf(order, unsettled, heldCents),
+    heldCents,
+    paidCents: order.takenCents - order.refundedCents,
+    refundableCents: refundableCentsOf(order),
+  };
+}
