@@ -17,6 +17,7 @@ import { openDatabase } from './platform/db/database.ts';
 import { migrate } from './platform/db/migrate.ts';
 import { createHttp } from './platform/http/create-http.ts';
 import type { Handlers } from './platform/http/handlers.ts';
+import { serveHealth } from './platform/http/health.ts';
 import { serveOperations } from './platform/http/operations.ts';
 import { serveWebApp } from './platform/http/web-app.ts';
 import { deleteExpiredRows } from './platform/jobs/expired-rows.ts';
@@ -87,12 +88,7 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
   serveOperations(http, services, handlers);
   servePhotos(http, services);
   await serveWebApp(http, settings.webDir);
-  http.get('/health', (_, reply) =>
-    db
-      .asUser(null)
-      .transaction(() => ({ status: 'ok' }))
-      .catch(() => reply.status(503).send({ status: 'no_database' })),
-  );
+  serveHealth(http, services);
 
   let stopJobs: (() => Promise<void>) | undefined;
   return {

@@ -24,7 +24,7 @@ test('a customer adds a product to an order, and the timeline says what changed'
 
   await expectText(page, 'Bavette: 500 g → 1 kg');
   await expectText(page, 'Poulet rôti: 1 piece added');
-  await expectText(page, 'Tuesday 12 January at 09:00 → Tuesday 12 January at 10:00');
+  await expectText(page, 'Tuesday 12 January at 09:00 → 10:00');
   await page.getByText('1 piece added').scrollIntoViewIfNeeded();
   await inspect(page, 'order-amended');
   expect(await world.paymentsAt(shop)).toMatchObject([

@@ -35,10 +35,11 @@ function Changes({
     if (before === 0) return say.added(quantity(after));
     return after === 0 ? say.removed(quantity(before)) : `${quantity(before)} → ${quantity(after)}`;
   }
-  if (slotChange)
-    return (
-      <Text>{`${capitalize(format.moment(slotChange.before))} → ${format.moment(slotChange.after)}`}</Text>
-    );
+  if (slotChange) {
+    const { before, after } = slotChange;
+    const moved = after.date === before.date ? format.time(after.time) : format.moment(after);
+    return <Text>{`${capitalize(format.moment(before))} → ${moved}`}</Text>;
+  }
   return lineChanges.map((change, index) => (
     <Text key={index}>{say.lineChange(change.label, describe(change))}</Text>
   ));
