@@ -1,4 +1,5 @@
 import type { ApiError } from '@butcher/core/contract/errors';
+import type { OperationName } from '@butcher/core/contract/operations';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type Query } from '@tanstack/react-query';
@@ -7,7 +8,7 @@ import { upgrade, personalKey } from '../device/stored-state';
 import { CACHE_UPGRADES } from './cache-upgrades';
 
 export interface Freshness extends Record<string, unknown> {
-  /** Asked again on each realtime event, and every 30 seconds while the socket is down. */
+  /** Asked again whenever an order changes. */
   live?: boolean;
   /** Kept on the device, to be shown offline. */
   kept?: boolean;
@@ -86,6 +87,9 @@ export function refresh(predicate: (query: Query) => boolean = () => true): void
     .cancelQueries({ ...filter, type: 'active' })
     .then(() => queryClient.invalidateQueries(filter));
 }
+
+export const refreshReads = (names: readonly OperationName[]): void =>
+  refresh(({ queryKey }) => names.includes(queryKey[0] as OperationName));
 
 /** Refreshes what is live, apart from what is about some other order. */
 export function refreshLive(changedOrderId?: string): void {

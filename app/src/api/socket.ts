@@ -1,3 +1,4 @@
+import type { OperationName } from '@butcher/core/contract/operations';
 import {
   CLOSED_SIGNED_OUT,
   HEARTBEAT_MS,
@@ -9,7 +10,7 @@ import { focusManager } from '@tanstack/react-query';
 import { ReconnectingSocket } from '../device/reconnecting-socket';
 import { SERVER_URL } from '../device/server-url';
 import { getToken } from '../device/session-token';
-import { refresh, refreshLive } from './cache';
+import { refresh, refreshLive, refreshReads } from './cache';
 import { useIsOnline } from './connection';
 import { checkDeployment } from './release';
 import { forgetSession } from './session';
@@ -17,9 +18,20 @@ import { forgetSession } from './session';
 const POLL_MS = 30_000;
 const SILENCE_MS = 2.5 * HEARTBEAT_MS;
 
-/** Whatever an event could have been about while none arrived. */
-const refreshMissed = (): void =>
-  refresh(({ meta, queryKey }) => meta?.live === true || queryKey[0] === 'get_account');
+const CATALOG_READS: OperationName[] = [
+  'get_catalog',
+  'get_product',
+  'get_box',
+  'list_sold_out_lines',
+  'get_shop_standing',
+  'get_shop',
+];
+
+function follow(event: RealtimeEvent): void {
+  if ('orderId' in event) refreshLive(event.orderId);
+  else if (event.type === 'catalog_changed') refreshReads(CATALOG_READS);
+  else if (event.type !== 'heartbeat') refresh();
+}
 
 /** Keeps live queries fresh until the function returned is called. */
 export function followChanges(): () => void {
@@ -33,7 +45,7 @@ export function followChanges(): () => void {
 
   function replaceDeadSocket(): void {
     isLive = false;
-    refreshMissed();
+    refresh();
     socket.reconnect();
   }
 
@@ -41,9 +53,9 @@ export function followChanges(): () => void {
     clearTimeout(silence);
     silence = setTimeout(replaceDeadSocket, SILENCE_MS);
     const event = JSON.parse(data) as RealtimeEvent;
-    if (!isLive) refreshMissed();
-    if ('orderId' in event) refreshLive(event.orderId);
-    else if (event.type !== 'heartbeat') refresh();
+    // Anything may have changed while no event could arrive.
+    if (!isLive) refresh();
+    else follow(event);
     isLive = true;
   };
   socket.onclose = ({ code }) => {
@@ -54,7 +66,7 @@ export function followChanges(): () => void {
   };
 
   const polling = setInterval(() => {
-    if (!isLive) refreshMissed();
+    if (!isLive) refresh();
   }, POLL_MS);
   const skipBackoff = (isBack: boolean): void => {
     if (isBack && !isLive) socket.reconnect();

@@ -12,6 +12,7 @@ export const CLOSED_SIGNED_OUT = 4401;
 export type RealtimeEvent =
   | { type: 'heartbeat' }
   | { type: 'account_changed' }
+  | { type: 'catalog_changed'; shopId: string }
   | { type: 'order_changed'; orderId: string }
   | { type: 'messages_changed'; orderId: string }
   | { type: 'notification'; orderId: string };
