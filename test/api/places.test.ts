@@ -7,6 +7,7 @@ import type { World } from '../support/world.ts';
 const find = async (world: World, query: string) =>
   (await world.visitor.call('find_places', { query })).places;
 
+const LYON = ['Lyon', 45.75, 4.85] as const;
 const LYON_3 = ['Lyon 3e', 45.76, 4.85] as const;
 const SAINT_ETIENNE = ['Saint-Étienne', 45.43, 4.39] as const;
 const L_HAY = ['L’Haÿ-les-Roses', 48.78, 2.34] as const;
@@ -19,6 +20,15 @@ test.for([
   ['Lyon 03', ...LYON_3],
   ['Lyon 3ème arrondissement', ...LYON_3],
   ['102 cours Lafayette, 69003 Lyon', ...LYON_3],
+  ['69000', ...LYON],
+  ['69000 Lyon', ...LYON],
+  ['Lyon France', ...LYON],
+  ['Lyon (FRANCE)', ...LYON],
+  ['69000 Lyon 3', ...LYON_3],
+  ['69003 Lyon France', ...LYON_3],
+  ['75000', 'Paris', 48.85, 2.35],
+  ['Roissy en France', 'Roissy-en-France', 49, 2.52],
+  ['Roissy-en-France, France', 'Roissy-en-France', 49, 2.52],
   ['01000', 'Bourg-en-Bresse', 46.2, 5.23],
   ['st etienne', ...SAINT_ETIENNE],
   ['St-Étienne, France', ...SAINT_ETIENNE],

@@ -9,11 +9,54 @@ export const fold = (text: string): string =>
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
 
-/** A test for texts that hold every word of `query`, in any order. */
-export function matcherFor(query: string): (text: string) => boolean {
+/** People put these in or leave them out as they please: "côte de bœuf", "COTE BOEUF". */
+const LITTLE_WORD = /^(a|au|aux|d|de|des|du|en|et|l|la|le|les)$/;
+
+/** Anything shorter would find eggs in "bœuf" and garlic in "volaille". */
+const SOUGHT_INSIDE_WORDS = /.{5}|\d/;
+
+const singularsOf = (word: string): string[] =>
+  /...[sx]$/.test(word) ? [word.slice(0, -1), word.replace(/aux$/, 'al')] : [];
+
+/** A folded word holds only letters and digits, so nothing in it needs escaping. */
+function patternFor(word: string, wordBefore = ''): RegExp {
+  // Breaks between words are optional, so "darcy" finds D’Arcy, and "d’arcy" finds Darcy.
+  const starts = [Array.from(word).join(' ?'), ...singularsOf(word).map((singular) => `${singular}( |$)`)];
+  const inside = SOUGHT_INSIDE_WORDS.test(word) ? `|${word}` : '';
+  return new RegExp(`(^| )(${wordBefore})?(${starts.join('|')})${inside}`);
+}
+
+function foldedMatcherFor(query: string): (folded: string) => boolean {
   const words = fold(query).split(' ');
-  return (text) => {
-    const folded = fold(text);
-    return words.every((word) => folded.includes(word));
+  // The last word may be the start of a longer one.
+  const patterns = words.flatMap((word, index) =>
+    LITTLE_WORD.test(word) && index < words.length - 1 ? [] : patternFor(word, words[index - 1]),
+  );
+  return (folded) => patterns.every((pattern) => pattern.test(folded));
+}
+
+/** A test for texts that hold every word of `query`, in any order, in the singular or the plural. */
+export function matcherFor(query: string): (text: string) => boolean {
+  const matches = foldedMatcherFor(query);
+  return (text) => matches(fold(text));
+}
+
+/** A search that ranks by `textsOf`: what the first text alone answers comes first, then the first two, and so on. */
+export function searchAmong<Thing>(
+  things: readonly Thing[],
+  textsOf: (thing: Thing) => (string | null)[],
+): (query: string) => Thing[] {
+  let index: { thing: Thing; texts: string[] }[] | undefined;
+  return (query) => {
+    index ??= things.map((thing) => {
+      const folded = textsOf(thing).map((text) => fold(text ?? ''));
+      return { thing, texts: folded.map((_, rank) => folded.slice(0, rank + 1).join(' ')) };
+    });
+    const matches = foldedMatcherFor(query);
+    return index
+      .map(({ thing, texts }) => ({ thing, rank: texts.findIndex(matches) }))
+      .filter(({ rank }) => rank >= 0)
+      .sort((a, b) => a.rank - b.rank)
+      .map(({ thing }) => thing);
   };
 }
