@@ -19,6 +19,8 @@ create table order_amendments (
   line_changes jsonb not null,
   -- The lines to come. They hold what the customer typed, so they are kept only until the decision.
   lines jsonb check ((lines is null) = (decision is not null)),
+  -- Tells a payment that is sent again from one that is sent with other terms.
+  call_digest text,
   proposed_by text not null check (proposed_by in ('customer', 'shop')),
   proposer_id uuid not null,
   proposed_at timestamptz not null,

@@ -2,13 +2,16 @@ import type { Upgrade } from '../device/stored-state';
 
 type Stored = Record<string, unknown>;
 
-/** Applies `amend` to every object, however deep, that has this field. */
-const wherever =
-  (field: string, amend: (found: Stored) => Stored): Upgrade =>
+/** Fills in every object, however deep. Each function is keyed by a field that only its kind of object has. */
+const withDefaults =
+  (defaults: Record<string, (found: Stored) => Stored>): Upgrade =>
   (stored) =>
-    JSON.parse(JSON.stringify(stored), (_, value: unknown) =>
-      value && typeof value === 'object' && field in value ? amend(value as Stored) : value,
-    ) as Stored;
+    JSON.parse(JSON.stringify(stored), (_, value: unknown) => {
+      if (!value || typeof value !== 'object') return value;
+      return Object.entries(defaults)
+        .filter(([field]) => field in value)
+        .reduce((found, [, defaultsOf]) => ({ ...defaultsOf(found), ...found }), value as Stored);
+    }) as Stored;
 
 const STAGES: Partial<Record<string, string>> = {
   pending: 'supplement_pending',
@@ -17,10 +20,25 @@ const STAGES: Partial<Record<string, string>> = {
 
 /** Each gives the answers kept by one release the fields that the next one's screens read. */
 export const CACHE_UPGRADES: Upgrade[] = [
-  wherever('supplementStatus', (order) => ({
-    stage: order.state === 'preparing' ? (STAGES[String(order.supplementStatus)] ?? 'weighing') : order.state,
-    // Only the server can tell, and screens say nothing of a status that they do not know.
-    payment: { method: 'hold', status: 'unknown', heldCents: 0, paidCents: 0, refundableCents: 0 },
-    ...order,
-  })),
+  withDefaults({
+    supplementStatus: ({ state, supplementStatus }) => ({
+      stage: state === 'preparing' ? (STAGES[String(supplementStatus)] ?? 'weighing') : state,
+      // Only the server can tell, and screens say nothing of a status that they do not know.
+      payment: {
+        method: 'hold',
+        status: 'unknown',
+        heldCents: 0,
+        weighBy: null,
+        paidCents: 0,
+        refundableCents: 0,
+      },
+      answerBy: null,
+    }),
+    nextBefore: () => ({ olderOpenOrders: [] }),
+    takesOrders: () => ({ reopensOn: null }),
+    products: () => ({ families: [] }),
+    soldOutOn: () => ({ origin: null, noticeHours: null, weekdays: null, alcohol: false }),
+    unitPriceCents: () => ({ usualQuantity: null }),
+    pricingMode: () => ({ family: null, choices: [], code: null, alcohol: false }),
+  }),
 ];

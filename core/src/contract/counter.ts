@@ -42,6 +42,9 @@ const Weights = v.object({
   lines: listOf(Weighing, 0, LIMITS.basketLines),
 });
 
+/** The total on the butcher's screen. No other is settled. */
+const SeenTotal = v.optional(Count);
+
 const onOrder = <Input extends Operation['input']>(
   summary: string,
   input: Input,
@@ -61,12 +64,22 @@ export const counterOperations = {
   reject_request: onOrder('Turn a request down.', v.object({ orderId: Id, reason: Note })),
   mark_seen: onOrder('Record that somebody at the shop has looked at the order.', AboutOrder),
   start_preparing: onOrder('Start preparing: the customer can no longer edit or cancel.', AboutOrder),
-  save_weights: onOrder('Keep draft weights. The first one starts preparing.', Weights),
-  finalize_order: onOrder(
-    'Confirm the weights, then capture the final amount or ask for a supplement.',
+  save_weights: onOrder(
+    'Keep draft weights. The first one starts preparing, and any withdraws an open supplement.',
     Weights,
   ),
-  waive_supplement: onOrder('Give up the supplement and capture the hold.', AboutOrderVersion),
+  finalize_order: onOrder(
+    'Confirm the weights, then capture the final amount or ask for a supplement, or waive it.',
+    v.object({
+      ...Weights.entries,
+      finalCents: SeenTotal,
+      excess: v.optional(v.picklist(['ask', 'waive']), 'ask'),
+    }),
+  ),
+  waive_supplement: onOrder(
+    'Give up the supplement and capture the hold.',
+    v.object({ ...AboutOrderVersion.entries, finalCents: SeenTotal }),
+  ),
   mark_ready: onOrder('Tell the customer that the fully paid order is ready.', AboutOrder),
   collect_order: onOrder(
     'Hand the order over against its pickup code.',

@@ -37,6 +37,12 @@ export const ERROR_STATUS = {
   payment_session_expired: 409,
   payment_in_progress: 409,
 
+  item_not_that_day: 409,
+  earlier_terms_stand: 409,
+  busy: 503,
+  too_many_declines: 429,
+  too_many_orders_open: 409,
+  customer_blocked: 403,
   order_changed: 409,
   line_is_the_butchers: 409,
   below_amount_paid: 409,
@@ -67,6 +73,9 @@ export interface ErrorDetails {
   orderId?: string;
   format?: string;
   limit?: number;
+  retryAfterSeconds?: number;
+  /** What `order_changed` was, where the caller could not guess. */
+  cause?: 'preparation_started';
 }
 
 export interface ErrorBody {

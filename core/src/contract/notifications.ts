@@ -11,6 +11,8 @@ export const NotificationEvent = v.picklist([
   'line_unavailable',
   'supplement_needed',
   'payment_captured',
+  'proposal_revised',
+  'payment_awaited',
   'order_ready',
   'pickup_reminder',
   'order_uncollected',
@@ -27,6 +29,8 @@ export const NotificationEvent = v.picklist([
   'hold_lapsing',
   // To either
   'order_cancelled',
+  'request_waiting',
+  'hold_lapsed',
   'refund_failed',
   'new_message',
 ]);

@@ -31,6 +31,15 @@ export const orderingOperations = {
     input: v.object({ ...NewOrder.entries, lines: linesOf(BasketLine), payment: CardPayment }),
     output: PaymentOutcome,
   },
+  get_checkout: {
+    summary: 'What became of a basket or a request whose answer never came.',
+    access: 'account',
+    input: v.pick(NewOrder, ['draftId', 'shopId']),
+    output: v.variant('status', [
+      v.object({ status: v.picklist(['none', 'pending']) }),
+      v.object({ status: v.literal('placed'), order: Order }),
+    ]),
+  },
   abandon_payment: {
     summary: 'Give up a payment that awaits 3-D Secure, and free its place.',
     access: 'account',
@@ -47,7 +56,13 @@ export const orderingOperations = {
     summary: 'The caller’s orders, newest first, 20 at a time.',
     access: 'account',
     input: v.object({ before: v.optional(Id) }),
-    output: v.object({ today: ParisDate, orders: v.array(OrderSummary), nextBefore: v.nullable(Id) }),
+    output: v.object({
+      today: ParisDate,
+      orders: v.array(OrderSummary),
+      /** With the first page: the open orders that only a later one holds. */
+      olderOpenOrders: v.array(OrderSummary),
+      nextBefore: v.nullable(Id),
+    }),
   },
   get_order: {
     summary: 'One order, as its customer or its shop sees it.',
@@ -85,6 +100,12 @@ export const orderingOperations = {
     summary: 'Hold the amount of an accepted proposal, in a new slot if its own is too near.',
     access: 'account',
     input: v.object({ orderId: Id, slotStart: v.optional(Instant), payment: CardPayment }),
+    output: PaymentOutcome,
+  },
+  renew_hold: {
+    summary: 'Replace a hold that lapsed before the order was weighed.',
+    access: 'account',
+    input: v.object({ orderId: Id, payment: CardPayment }),
     output: PaymentOutcome,
   },
   approve_supplement: {

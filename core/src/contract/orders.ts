@@ -36,6 +36,8 @@ const OrderPayment = v.object({
     'refunded',
   ]),
   heldCents: Count,
+  /** When the hold ends, if that is less than a day after the slot. */
+  weighBy: v.nullable(Moment),
   /** Taken from the card, less what the bank has given back. */
   paidCents: Count,
   refundableCents: Count,
@@ -53,6 +55,7 @@ const OrderAction = v.picklist([
   'accept_proposal',
   'decline_proposal',
   'pay_order',
+  'renew_hold',
   'approve_supplement',
   'refuse_supplement',
   'send_proposal',
@@ -83,6 +86,8 @@ const OrderEvent = v.object({
     'supplement_waived',
     'captured',
     'hold_lapsed',
+    'hold_renewed',
+    'supplement_withdrawn',
     'refund_granted',
     'refunded',
     'refund_failed',
@@ -93,7 +98,15 @@ const OrderEvent = v.object({
   note: v.nullable(v.string()),
   /** Why an order was cancelled without anybody asking for it. */
   cause: v.nullable(
-    v.picklist(['unanswered', 'unpaid', 'not_prepared', 'shop_suspended', 'nothing_to_charge']),
+    v.picklist([
+      'unanswered',
+      'request_unanswered',
+      'proposal_unanswered',
+      'unpaid',
+      'not_prepared',
+      'shop_suspended',
+      'nothing_to_charge',
+    ]),
   ),
   amountCents: v.nullable(Count),
   /** What an amendment changed. */
@@ -122,6 +135,8 @@ export const OrderSummary = v.object({
   lines: v.array(
     v.pick(OrderLine, ['label', 'pricingMode', 'pieceGrams', 'qty', 'grams', 'estimateCents', 'unavailable']),
   ),
+  /** When it is cancelled unless its request or proposal is answered, or its payment made. */
+  answerBy: v.nullable(Moment),
   unreadMessages: Count,
   /** Whether anybody at the shop has looked since the customer last needed it to. */
   seen: v.boolean(),
@@ -153,6 +168,8 @@ export const Order = v.object({
   refundedCents: Count,
   /** The gateway has not answered every payment step yet. */
   paymentInProgress: v.boolean(),
+  /** An edit or a proposal's payment was sent, and the bank has not answered. */
+  pendingAmendment: v.boolean(),
   /** Paying now needs another slot first. */
   needsNewSlot: v.boolean(),
   lines: v.array(OrderLine),

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { Id, integer, Moment, ParisDate } from './fields.ts';
+import { Id, Instant, integer, Moment, ParisDate } from './fields.ts';
 import type { OperationGroup } from './operation.ts';
 import { OpeningPeriod } from './shops.ts';
 
@@ -20,6 +20,9 @@ export const slotOperations = {
     input: v.object({ shopId: Id, orderId: v.optional(Id) }),
     output: v.object({
       today: ParisDate,
+      now: Instant,
+      /** The first day after a closure that has begun, or begins tomorrow. */
+      reopensOn: v.nullable(ParisDate),
       days: v.array(v.object({ date: ParisDate, slots: v.array(Slot) })),
     }),
   },

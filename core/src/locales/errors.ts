@@ -1,9 +1,17 @@
 import { ApiError, type ErrorCode, type ErrorDetails } from '../contract/errors.ts';
 import { LIMITS } from '../rules/limits.ts';
 import { formats } from './formats.ts';
-import { defineText, type Language } from './text.ts';
+import { countEn, countFr, defineText, type Language } from './text.ts';
 
 const { fr, en } = formats;
+
+/** Rounded up, so that whoever waits that long is served. */
+function waitIn(language: Language, { retryAfterSeconds: seconds = 900 }: ErrorDetails): string {
+  const count = language === 'fr' ? countFr : countEn;
+  if (seconds < 60) return count(Math.ceil(seconds), language === 'fr' ? 'seconde' : 'second');
+  if (seconds <= 7200) return count(Math.ceil(seconds / 60), 'minute');
+  return count(Math.ceil(seconds / 3600), language === 'fr' ? 'heure' : 'hour');
+}
 
 const errorText = defineText<Record<ErrorCode, string | ((details: ErrorDetails) => string)>>({
   fr: {
@@ -12,7 +20,7 @@ const errorText = defineText<Record<ErrorCode, string | ((details: ErrorDetails)
     not_allowed: 'Accès refusé',
     not_found: 'Cette page n’existe pas.',
     too_large: 'C’est trop volumineux pour être envoyé.',
-    rate_limited: 'Trop de demandes d’affilée. Réessayez dans un quart d’heure.',
+    rate_limited: (details) => `Trop de demandes d’affilée. Réessayez dans ${waitIn('fr', details)}.`,
     limit_reached: ({ limit = 0 }) => `La limite de ${limit} est atteinte.`,
     update_required:
       'Mettez l’application à jour pour continuer. Votre panier et vos commandes sont conservés.',
@@ -41,7 +49,20 @@ const errorText = defineText<Record<ErrorCode, string | ((details: ErrorDetails)
     payment_needed: 'Ce changement demande une nouvelle autorisation de votre carte.',
     payment_session_expired: 'La page de paiement a expiré et rien n’a été débité. Recommencez.',
     payment_in_progress: 'Un paiement attend la réponse de la banque. Réessayez dans une minute.',
-    order_changed: 'La commande vient d’être modifiée par quelqu’un d’autre. Vérifiez-la avant de continuer.',
+    item_not_that_day:
+      'Un article n’est pas disponible à cette date. Choisissez un autre jour ou retirez-le.',
+    earlier_terms_stand:
+      'Votre premier envoi avait abouti, sans vos derniers changements. Vérifiez la commande.',
+    busy: (details) => `Le service est très demandé. Réessayez dans ${waitIn('fr', details)}.`,
+    too_many_declines: (details) =>
+      `Trop de cartes ont été refusées. Réessayez dans ${waitIn('fr', details)}.`,
+    too_many_orders_open: ({ limit = 0 }) =>
+      `Vous avez déjà ${limit} commandes en cours dans cette boucherie. Retirez-en une ou complétez-la.`,
+    customer_blocked: 'Cette boucherie n’accepte plus vos commandes ni vos messages. Vous pouvez l’appeler.',
+    order_changed: ({ cause }) =>
+      cause === 'preparation_started'
+        ? 'Le boucher a commencé à préparer cette commande. Écrivez-lui pour tout changement.'
+        : 'La commande vient d’être modifiée par quelqu’un d’autre. Vérifiez-la avant de continuer.',
     line_is_the_butchers: 'Cette ligne vient du boucher. Écrivez-lui pour qu’il revoie sa proposition.',
     below_amount_paid: ({ amountCents = 0 }) =>
       `Le total ne peut pas être inférieur aux ${fr.euros(amountCents)} déjà payés.`,
@@ -64,7 +85,7 @@ const errorText = defineText<Record<ErrorCode, string | ((details: ErrorDetails)
     not_allowed: 'Not allowed',
     not_found: 'This page does not exist.',
     too_large: 'This is too large to send.',
-    rate_limited: 'Too many tries in a row. Try again in a quarter of an hour.',
+    rate_limited: (details) => `Too many tries in a row. Try again in ${waitIn('en', details)}.`,
     limit_reached: ({ limit = 0 }) => `The limit of ${limit} has been reached.`,
     update_required: 'Update the app to go on. Your basket and your orders are kept.',
     refused: 'This was refused. Update the app to see why.',
@@ -91,7 +112,17 @@ const errorText = defineText<Record<ErrorCode, string | ((details: ErrorDetails)
     payment_needed: 'This change needs a new authorization on your card.',
     payment_session_expired: 'The payment page expired and nothing was charged. Start again.',
     payment_in_progress: 'A payment is waiting for the bank’s answer. Try again in a minute.',
-    order_changed: 'Somebody else has just changed this order. Check it before you go on.',
+    item_not_that_day: 'An item cannot be had on that day. Pick another day or remove it.',
+    earlier_terms_stand: 'Your first try went through, without your latest changes. Check the order.',
+    busy: (details) => `The service is very busy. Try again in ${waitIn('en', details)}.`,
+    too_many_declines: (details) => `Too many cards were declined. Try again in ${waitIn('en', details)}.`,
+    too_many_orders_open: ({ limit = 0 }) =>
+      `You already have ${limit} open orders at this shop. Collect one, or add to it.`,
+    customer_blocked: 'This shop no longer takes your orders or messages. You can call it.',
+    order_changed: ({ cause }) =>
+      cause === 'preparation_started'
+        ? 'The butcher has started on this order. Write to the shop for any change.'
+        : 'Somebody else has just changed this order. Check it before you go on.',
     line_is_the_butchers: 'This line is the butcher’s. Write to ask for a revised proposal.',
     below_amount_paid: ({ amountCents = 0 }) =>
       `The total cannot be less than the ${en.euros(amountCents)} already paid.`,

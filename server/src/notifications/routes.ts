@@ -26,6 +26,9 @@ const whileIn =
   (...states: OrderState[]): Condition =>
   ({ state }) =>
     states.includes(state);
+// Once the order is weighed, `supplement_needed` tells the customer.
+const whileUncovered: Condition = ({ state, side, holdExpiresAt, supplementStatus }) =>
+  (state === 'paid' || state === 'preparing') && !holdExpiresAt && (side === 'shop' || !supplementStatus);
 
 /** Whom each event goes to, how, and for how long it stays true. */
 const ROUTES: Record<NotificationEvent, Route> = {
@@ -42,6 +45,8 @@ const ROUTES: Record<NotificationEvent, Route> = {
     ({ hasUnavailableLine, state }) => hasUnavailableLine && isOpen(state),
   ],
   supplement_needed: ['customer', PUSH_OR_MAIL, ({ supplementStatus }) => supplementStatus === 'pending'],
+  proposal_revised: ['customer', PUSH_OR_MAIL, whileIn('proposed')],
+  payment_awaited: ['customer', PUSH_OR_MAIL, whileIn('awaiting_payment')],
   order_ready: ['customer', PUSH_OR_MAIL, whileIn('ready')],
   pickup_reminder: [
     'customer',
@@ -61,6 +66,8 @@ const ROUTES: Record<NotificationEvent, Route> = {
   hold_lapsing: ['shop', PUSH_AND_MAIL, ({ holdExpiresAt }) => holdExpiresAt !== null],
 
   order_cancelled: ['others', PUSH_OR_MAIL, always],
+  request_waiting: ['others', PUSH_AND_MAIL, whileIn('requested')],
+  hold_lapsed: ['others', PUSH_AND_MAIL, whileUncovered],
   refund_failed: ['others', PUSH_AND_MAIL, always],
   // A later message has a notification of its own, so a run of them makes one mail.
   new_message: [

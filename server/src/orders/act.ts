@@ -44,7 +44,9 @@ export function beginChange(
   if (!stored || !actor) throw new ApiError('not_allowed');
   const isStale = version !== undefined && version !== stored.order.version;
   if (isStale || (action && !allowedActions(stored.order, actor.side, now).includes(action))) {
-    throw new ApiError('order_changed');
+    const isTooLate = actor.side === 'customer' && (action === 'edit_order' || action === 'cancel_order');
+    const hasStarted = stored.order.state === 'preparing' || stored.order.state === 'ready';
+    throw new ApiError('order_changed', isTooLate && hasStarted ? { cause: 'preparation_started' } : {});
   }
   const change = new OrderChange(lock, stored);
   if (actor.side === 'shop' && stored.order.unseenSince) change.update({ unseenSince: null });

@@ -2,7 +2,7 @@ import type { counterOperations } from '@butcher/core/contract/counter';
 import type { orderingOperations } from '@butcher/core/contract/ordering';
 import type { Handlers } from '../platform/http/handlers.ts';
 import { act } from './act.ts';
-import { editOrder } from './actions/editing.ts';
+import { renewHold, editOrder } from './actions/editing.ts';
 import { cancelOrder, refundOrder } from './actions/giving-back.ts';
 import { collectOrder, markReady, markUncollected, remindCustomer } from './actions/pickup.ts';
 import {
@@ -15,8 +15,9 @@ import {
 } from './actions/proposals.ts';
 import { approveSupplement, refuseSupplement, waiveSupplement } from './actions/supplements.ts';
 import { finalizeOrder, saveWeights, startPreparing } from './actions/weighing.ts';
+import { abandonPayment } from './challenges.ts';
 import { listOrders } from './history.ts';
-import { createOrder, abandonPayment } from './paying.ts';
+import { createOrder, getCheckout } from './paying.ts';
 import { viewOrder } from './views.ts';
 
 export const orderHandlers: Handlers<typeof orderingOperations & typeof counterOperations> = {
@@ -24,7 +25,9 @@ export const orderHandlers: Handlers<typeof orderingOperations & typeof counterO
   get_order: ({ orderId, side }, context) => viewOrder(context, orderId, side),
   create_order: createOrder,
   abandon_payment: abandonPayment,
+  get_checkout: getCheckout,
   edit_order: editOrder,
+  renew_hold: renewHold,
 
   create_request: createRequest,
   send_proposal: sendProposal,

@@ -1,4 +1,5 @@
-import { sql } from 'kysely';
+import { isOpen } from '@butcher/core/rules/order-states';
+import { sql, type RawBuilder } from 'kysely';
 import { pageOf } from '../platform/db/rows.ts';
 import { precompile } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
@@ -7,23 +8,29 @@ import { orderSummaries, summaryOf } from './views.ts';
 
 const PAGE_SIZE = 20;
 
-const newestFirst = orderSummaries
-  .where(sql<boolean>`customer_id = app.user_id()`)
-  .orderBy('createdAt', 'desc')
-  .orderBy('orders.id', 'desc')
-  .limit(sql.lit(PAGE_SIZE + 1));
+const newestFirst = orderSummaries.orderBy('createdAt', 'desc').orderBy('orders.id', 'desc');
 
-const firstPage = newestFirst.compile();
+const latestOwn = (condition: RawBuilder<unknown>): RawBuilder<string[]> => sql`array(
+  select id from orders where customer_id = app.user_id() and ${condition}
+  order by created_at desc, id desc limit ${sql.lit(PAGE_SIZE + 1)}
+)`;
 
-const pageBefore = precompile(({ before }: { before: string }) =>
-  newestFirst.where(
-    sql<boolean>`(created_at, id) < (select created_at, id from orders where id = ${before})`,
-  ),
-);
+const OWN_OPEN = sql`array(select id from orders where customer_id = app.user_id() and closed_at is null)`;
+
+const firstPage = newestFirst
+  .where(sql<boolean>`id = any (${latestOwn(sql`true`)} || ${OWN_OPEN})`)
+  .compile();
+
+const pageBefore = precompile(({ before }: { before: string }) => {
+  const isEarlier = sql`(created_at, id) < (select created_at, id from orders where id = ${before})`;
+  return newestFirst.where(sql<boolean>`id = any (${latestOwn(isEarlier)})`);
+});
 
 export const listOrders: Handler<'list_orders'> = async ({ before }, { db, caller, clock }) => {
   const rows = await db.asUser(caller).run(before ? pageBefore({ before }) : firstPage);
   const now = clock.now();
-  const { page, nextBefore } = pageOf(rows, PAGE_SIZE);
-  return { today: parisDate(now), orders: page.map((row) => summaryOf(row, 'customer', now)), nextBefore };
+  const summaries = rows.map((row) => summaryOf(row, 'customer', now));
+  const { page: orders, nextBefore } = pageOf(summaries, PAGE_SIZE);
+  const olderOpenOrders = before ? [] : summaries.slice(PAGE_SIZE).filter(({ state }) => isOpen(state));
+  return { today: parisDate(now), orders, olderOpenOrders, nextBefore };
 };

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { ApiError } from '@butcher/core/contract/errors';
 import type { PaymentOutcome } from '@butcher/core/contract/ordering';
 import type { CardPayment } from '@butcher/core/contract/payments';
@@ -5,13 +6,13 @@ import { estimateOf, holdFor } from '@butcher/core/rules/pricing';
 import { offerFor, readOffers } from '../catalog/offers.ts';
 import { isCharge, type PaymentStep } from '../payments/order-payments.ts';
 import { spendSession } from '../payments/sessions.ts';
-import { query } from '../platform/db/statements.ts';
 import type { Context, Handler } from '../platform/http/handlers.ts';
 import { requireShopTakingOrders } from '../shops/storefront.ts';
 import { holdPlace } from '../slots/bookings.ts';
-import { withOrder, type ActionRequest } from './act.ts';
+import { withOrder } from './act.ts';
+import { pastChallenge } from './challenges.ts';
 import { sendStep } from './gateway-answers.ts';
-import { abandonCharge, proposeAmendment, type Terms } from './model/amendments.ts';
+import { selectAmendment, proposeAmendment, type Terms } from './model/amendments.ts';
 import { priceLines } from './model/lines.ts';
 import { orderIdOf } from './model/record.ts';
 import { lockOrder, type OrderLock } from './model/store.ts';
@@ -22,6 +23,15 @@ interface Charge {
   shopId: string;
   amountCents: number;
   terms: Terms | null;
+}
+
+/** A call that pays. Whatever else it holds says what for. */
+interface PayingCall {
+  orderId: string;
+  payment: CardPayment;
+  slotStart?: string;
+  lines?: unknown;
+  added?: unknown;
 }
 
 type Pricing = (lock: OrderLock) => Promise<Charge> | Charge;
@@ -44,7 +54,7 @@ export const createOrder: Handler<'create_order'> = (input, context) => {
   const orderId = orderIdOf(context.caller.profileId, input);
   const slotStart = new Date(input.slotStart);
 
-  return payByCard(context, orderId, input.payment, async ({ tx, stored }) => {
+  return payByCard(context, { ...input, orderId }, async ({ tx, stored }) => {
     if (stored) throw new ApiError('already_ordered', { orderId });
     const [, offers] = await Promise.all([
       requireShopTakingOrders(tx, shopId, context.gateway),
@@ -56,29 +66,27 @@ export const createOrder: Handler<'create_order'> = (input, context) => {
 };
 
 /** The way of every card payment. Repeating it gives the first one's outcome. */
-export async function payByCard(
-  context: Context,
-  orderId: string,
-  payment: CardPayment,
-  price: Pricing,
-): Promise<PaymentOutcome> {
-  const begun = await pastChallenge(context, { orderId, side: 'customer' }, () =>
-    beginCharge(context, orderId, payment, price),
+export async function payByCard(context: Context, call: PayingCall, price: Pricing): Promise<PaymentOutcome> {
+  const { orderId } = call;
+  const { step, isForOtherTerms } = await pastChallenge(context, { ...call, side: 'customer' }, () =>
+    beginCharge(context, call, price),
   );
-  const { status, failure, actionUrl } = begun.endedAt ? begun : await sendStep(context, begun);
+  const { status, failure, actionUrl } = step.endedAt ? step : await sendStep(context, step);
   if (failure) throw new ApiError(failure.code, failure);
-  if (status === 'succeeded') return { status: 'done', order: await viewOrder(context, orderId, 'customer') };
   if (actionUrl) return { status: 'action_required', actionUrl };
-  throw new ApiError('payment_unconfirmed');
+  if (status !== 'succeeded') throw new ApiError('payment_unconfirmed');
+  if (isForOtherTerms) throw new ApiError('earlier_terms_stand', { orderId });
+  return { status: 'done', order: await viewOrder(context, orderId, 'customer') };
 }
 
 /** Commits the intent to charge, or finds the step that this payment already began. */
 function beginCharge(
   { db, caller, clock }: Context,
-  orderId: string,
-  { sessionId, methodToken, ...seen }: CardPayment,
+  { orderId, payment, slotStart, lines, added }: PayingCall,
   price: Pricing,
-): Promise<PaymentStep> {
+): Promise<{ step: PaymentStep; isForOtherTerms?: boolean }> {
+  const { sessionId, methodToken } = payment;
+  const callDigest = hash('sha256', JSON.stringify([slotStart, lines, added]), 'base64');
   const customerId = caller.profileId;
   return db.asClerk(caller).transaction(async (tx) => {
     const now = clock.now();
@@ -88,12 +96,17 @@ function beginCharge(
     ]);
     const { payments, stored } = lock;
     const earlier = payments.findStep(sessionId);
-    if (earlier?.customerId === customerId) return earlier;
+    if (earlier?.customerId === customerId) {
+      const [first] = earlier.amendmentId
+        ? await tx.run(selectAmendment({ orderId, id: earlier.amendmentId }))
+        : [];
+      return { step: earlier, isForOtherTerms: (first?.callDigest ?? callDigest) !== callDigest };
+    }
 
     const charge = await price(lock);
     const { shopId, amountCents, terms } = charge;
     const kind = terms ? 'hold' : 'sale';
-    if (amountCents !== seen.amountCents) refuseCharge('price_changed', charge);
+    if (amountCents !== payment.amountCents) refuseCharge('price_changed', charge);
     requireNoChargeInFlight(lock, kind);
     if (session?.shopId !== shopId || session.kind !== kind || session.amountCents !== amountCents) {
       throw new ApiError('payment_session_expired');
@@ -103,14 +116,16 @@ function beginCharge(
     if (terms && terms.slotStart.getTime() !== stored?.order.slotStart.getTime()) {
       await holdPlace(tx, { ...parties, slotStart: terms.slotStart }, now);
     }
-    const amendmentId = terms && proposeAmendment(lock, parties, terms).id;
-    return payments.beginStep(parties, {
-      ...session,
-      id: sessionId,
-      methodToken,
-      amendmentId,
-      paymentRef: null,
-    });
+    const amendmentId = terms && proposeAmendment(lock, parties, terms, callDigest).id;
+    return {
+      step: payments.beginStep(parties, {
+        ...session,
+        id: sessionId,
+        methodToken,
+        amendmentId,
+        paymentRef: null,
+      }),
+    };
   });
 }
 
@@ -121,44 +136,18 @@ export function requireNoChargeInFlight({ payments }: OrderLock, kind: 'hold' | 
   }
 }
 
-/** Says whether there was any. */
-const abandonChallenges = (
-  context: Context,
-  { orderId, side }: Pick<ActionRequest, 'orderId' | 'side'>,
-  only?: string,
-): Promise<boolean> =>
-  withOrder(context, orderId, { ...context.caller, side }, (lock) => {
-    const challenged = lock.payments.inFlight.filter(
-      (step) => isCharge(step) && step.status === 'waiting' && step.id === (only ?? step.id),
-    );
-    for (const step of challenged) abandonCharge(lock, step);
-    return challenged.length > 0;
-  });
-
-export const abandonPayment: Handler<'abandon_payment'> = async ({ sessionId: id }, context) => {
-  const { db, caller } = context;
-  const own = { id, customerId: caller.profileId };
-  const [step] = await db.asUser(caller).run(
-    query
-      .selectFrom('paymentSteps')
-      .select('orderId')
-      .where((eb) => eb.and(own)),
+export const getCheckout: Handler<'get_checkout'> = async (draft, context) => {
+  const orderId = orderIdOf(context.caller.profileId, draft);
+  const { stored, payments } = await withOrder(
+    context,
+    orderId,
+    { ...context.caller, side: 'customer' },
+    (lock) => lock,
   );
-  if (step) await abandonChallenges(context, { ...step, side: 'customer' }, id);
-  return {};
+  const asked = stored ? undefined : payments.inFlight.find((step) => isCharge(step) && !step.abandoned);
+  const step = asked && (await sendStep(context, asked));
+  if (stored ?? (step?.status === 'succeeded' && !step.failure))
+    return { status: 'placed', order: await viewOrder(context, orderId, 'customer') };
+  // Paying again gives up a challenge that was never answered.
+  return { status: step && !step.endedAt && !step.actionUrl ? 'pending' : 'none' };
 };
-
-/** A 3-D Secure challenge that somebody walked away from must not block the order: it is given up. */
-export async function pastChallenge<Result>(
-  context: Context,
-  about: Pick<ActionRequest, 'orderId' | 'side'>,
-  attempt: () => Promise<Result>,
-): Promise<Result> {
-  try {
-    return await attempt();
-  } catch (error) {
-    const isBlocked = error instanceof ApiError && error.code === 'payment_in_progress';
-    if (isBlocked && (await abandonChallenges(context, about))) return attempt();
-    throw error;
-  }
-}

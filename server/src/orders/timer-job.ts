@@ -1,4 +1,5 @@
-import { isUnpaid, UNPAID_STATES } from '@butcher/core/rules/order-states';
+import type { OrderEvent } from '@butcher/core/contract/orders';
+import { isUnpaid, UNPAID_STATES, type OrderState } from '@butcher/core/rules/order-states';
 import { sql } from 'kysely';
 import { query } from '../platform/db/statements.ts';
 import { longestDue } from '../platform/jobs/claims.ts';
@@ -13,12 +14,16 @@ import { pendingTimers, type TimerName } from './model/timers.ts';
 const BATCH = 20;
 const LEASE = 30 * SECOND;
 
+const EXPIRY_CAUSES: Partial<Record<OrderState, OrderEvent['cause']>> = {
+  requested: 'request_unanswered',
+  proposed: 'proposal_unanswered',
+  awaiting_payment: 'unpaid',
+  paid: 'not_prepared',
+};
+
 const EFFECTS: Record<TimerName, (change: OrderChange) => void> = {
-  expiry(change) {
-    const { state } = change.order;
-    if (state === 'paid') cancel(change, { cause: 'not_prepared' });
-    else cancel(change, { cause: state === 'awaiting_payment' ? 'unpaid' : 'unanswered' });
-  },
+  expiry: (change) => cancel(change, { cause: EXPIRY_CAUSES[change.order.state] }),
+  request_warning: (change) => change.notify('request_waiting'),
   hold_lapse(change) {
     loseHold(change);
     settle(change);

@@ -1,5 +1,5 @@
 import { ApiError } from '@butcher/core/contract/errors';
-import type { Side } from '@butcher/core/contract/fields';
+import type { Moment, Side } from '@butcher/core/contract/fields';
 import type { Order, OrderSummary } from '@butcher/core/contract/orders';
 import { isUnpaid } from '@butcher/core/rules/order-states';
 import { expressionBuilder, sql, type InferResult } from 'kysely';
@@ -16,6 +16,7 @@ import { allowedActions } from './model/allowed-actions.ts';
 import { liveHoldCents } from './model/record.ts';
 import { paymentOf, stageOf, STANDING_COLUMNS, type UnsettledStep } from './model/standing.ts';
 import { linesOfOrder, WHOLE_LINES } from './model/store.ts';
+import { answerDeadlineOf } from './model/timers.ts';
 
 const ofOrder = expressionBuilder<DB, 'orders'>();
 const shopOfOrder = ofOrder.selectFrom('shops').whereRef('shops.id', '=', 'orders.shopId');
@@ -26,7 +27,16 @@ const SHOP_NAME = jsonObjectFrom(shopOfOrder.select(['shops.id', 'qrSlug', 'name
 
 const headlines = query
   .selectFrom('orders')
-  .select(['orders.id', 'number', 'kind', 'guests', 'estimateCents', 'supplementCents', 'unseenSince'])
+  .select([
+    'orders.id',
+    'number',
+    'kind',
+    'guests',
+    'estimateCents',
+    'supplementCents',
+    'unseenSince',
+    'stateSince',
+  ])
   .select(STANDING_COLUMNS)
   .select([
     CUSTOMER_NAME,
@@ -57,6 +67,8 @@ export const orderSummaries = headlines.select([
 
 export const ordersWithWholeLines = headlines.select([SHOP_NAME, WHOLE_LINES]);
 
+const momentOrNull = (instant: Date | null): Moment | null => instant && parisMoment(instant);
+
 export const summaryOf = (
   row: InferResult<typeof orderSummaries>[number],
   side: Side,
@@ -77,6 +89,7 @@ export const summaryOf = (
   supplementCents: row.supplementCents,
   supplementStatus: row.supplementStatus,
   lines: row.lines,
+  answerBy: momentOrNull(answerDeadlineOf(row)),
   unreadMessages: row.unreadFrom.filter((sender) => sender !== side).length,
   seen: row.unseenSince === null,
   late: (row.state === 'paid' || row.state === 'preparing') && row.slotStart <= now,
@@ -112,6 +125,9 @@ const selectOrder = precompile(({ orderId, side }: { orderId: string; side: Side
       ).as('receipts'),
       sql<string | null>`(select phone from profiles where id = orders.customer_id)`.as('customerPhone'),
       sql<string | null>`(select code from pickup_codes where order_id = orders.id)`.as('pickupCode'),
+      sql<boolean>`exists (select from order_amendments where order_id = ${orderId} and decision is null)`.as(
+        'isAmending',
+      ),
     ])
     .where('orders.id', '=', orderId)
     .where(onSide('orders', side)),
@@ -138,6 +154,9 @@ export async function viewOrder({ db, caller, clock }: Context, orderId: string,
     refundDueCents: row.refundDueCents,
     refundedCents: row.refundedCents,
     paymentInProgress: row.unsettledSteps?.some(({ status }) => status !== 'refused') ?? false,
+    pendingAmendment:
+      row.isAmending &&
+      (row.unsettledSteps ?? []).some(({ kind, status }) => kind === 'hold' && status !== 'waiting'),
     needsNewSlot: isUnpaid(row.state) && row.slotStart < earliestSlot(now),
     lines: row.lines,
     events: row.events.map(({ createdAt, lineChanges, slotBefore, slotAfter, ...event }) => ({

@@ -87,6 +87,12 @@ export async function keepPlace(tx: Transaction, place: Place, askedAt: Date): P
   void tx.run(keepOnly(place));
 }
 
+/** The places that the caller's own unfinished 3-D Secure challenges hold. */
+export const ownChallengedPlaces = query.selectFrom('slotBookings').select(['orderId', 'slotStart'])
+  .where(sql<boolean>`customer_id = app.user_id() and held_until is not null and exists (
+    select from payment_steps where order_id = slot_bookings.order_id and ended_at is null and status = 'waiting'
+  )`);
+
 export function freeHeldPlace(tx: Transaction, orderId: string): void {
   void tx.run(
     query.deleteFrom('slotBookings').where('orderId', '=', orderId).where('heldUntil', 'is not', null),

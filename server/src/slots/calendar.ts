@@ -3,7 +3,14 @@ import type { OpeningPeriod } from '@butcher/core/contract/shops';
 import type { SlotTemplate } from '@butcher/core/contract/slots';
 import { sum } from '@butcher/core/rules/money';
 import { after, DAY, HOUR, MINUTE } from '../platform/time/durations.ts';
-import { datesBetween, parisDate, parisInstant, parisMoment, weekdayOf } from '../platform/time/paris.ts';
+import {
+  addDays,
+  datesBetween,
+  parisDate,
+  parisInstant,
+  parisMoment,
+  weekdayOf,
+} from '../platform/time/paris.ts';
 
 export const earliestSlot = (now: Date): Date => after(now, 2 * HOUR);
 const latestSlot = (now: Date): Date => after(now, 7 * DAY);
@@ -54,6 +61,20 @@ export function* slotsOn(date: string, { hours, templates, closedDates }: Schedu
         yield { start, end: after(start, lengthMin * MINUTE), moment, capacity };
     }
   }
+}
+
+/** The day on which a shop opens again, if a closure takes its next usual day from `date` on. */
+export function reopeningDate(
+  { hours, closedDates }: Omit<Schedule, 'templates'>,
+  date: string,
+): string | null {
+  const lastClosed = closedDates.at(-1) ?? '';
+  if (lastClosed < date) return null;
+  const usualDays = datesBetween(date, addDays(lastClosed, 7)).filter((day) =>
+    hours.some(({ weekday }) => weekday === weekdayOf(day)),
+  );
+  const nextOpen = usualDays.find((day) => !closedDates.includes(day));
+  return nextOpen === usualDays[0] ? null : (nextOpen ?? null);
 }
 
 /** Lazily and in order, so that finding the first free one does not cost a whole week. */

@@ -2,8 +2,9 @@ import { ApiError } from '@butcher/core/contract/errors';
 import type { slotOperations } from '@butcher/core/contract/slots';
 import { query } from '../platform/db/statements.ts';
 import type { Handlers } from '../platform/http/handlers.ts';
-import { parisDate } from '../platform/time/paris.ts';
-import { bookableSlots, bookingDates, isFull } from './calendar.ts';
+import { addDays, parisDate } from '../platform/time/paris.ts';
+import { ownChallengedPlaces } from './bookings.ts';
+import { reopeningDate, bookableSlots, bookingDates, isFull } from './calendar.ts';
 import { placesTakenAhead, SCHEDULE_COLUMNS } from './schedule.ts';
 
 export const slotHandlers: Handlers<typeof slotOperations> = {
@@ -18,8 +19,15 @@ export const slotHandlers: Handlers<typeof slotOperations> = {
             .where('id', '=', shopId)
             .where('status', '=', 'approved'),
         ),
-        orderId
-          ? tx.run(query.selectFrom('slotBookings').select('slotStart').where('orderId', '=', orderId))
+        caller
+          ? tx.run(
+              ownChallengedPlaces.where('shopId', '=', shopId).union(
+                query
+                  .selectFrom('slotBookings')
+                  .select(['orderId', 'slotStart'])
+                  .where('orderId', '=', orderId ?? null),
+              ),
+            )
           : [],
       ]),
     );
@@ -28,8 +36,11 @@ export const slotHandlers: Handlers<typeof slotOperations> = {
       ...shop.taken,
       ...ownPlaces.map((own) => ({ slotStart: own.slotStart.toISOString(), places: -1 })),
     ];
+    const today = parisDate(now);
     return {
-      today: parisDate(now),
+      today,
+      now: now.toISOString(),
+      reopensOn: reopeningDate(shop, today) ?? reopeningDate(shop, addDays(today, 1)),
       days: bookingDates(now).map((date) => ({
         date,
         slots: [...bookableSlots(shop, now, [date])].map((slot) => ({

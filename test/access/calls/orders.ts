@@ -47,6 +47,21 @@ const customerCalls: Rows = {
     refusal: 'payment_session_expired',
     input: ({ customer, shop }) => prepareCheckout(customer, shop),
   },
+  get_checkout: {
+    allowed: ACCOUNTS,
+    async input({ customer, shop }) {
+      const checkout = await prepareCheckout(customer, shop);
+      await customer.call('create_order', checkout);
+      return { shopId: shop.id, draftId: checkout.draftId };
+    },
+  },
+  renew_hold: {
+    allowed: ['customer'],
+    input: on(paid, async (order, { world, customer, shop }) => {
+      await world.sql('update orders set hold_expires_at = created_at where id = $1', [order.id]);
+      return { payment: await enterCard(customer, shop, 1725) };
+    }),
+  },
   abandon_payment: {
     allowed: ['customer'],
     refusal: 'ok',

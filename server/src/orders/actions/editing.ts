@@ -8,6 +8,7 @@ import { parisDate } from '../../platform/time/paris.ts';
 import { requireApprovedShop } from '../../shops/storefront.ts';
 import { keepPlace, requireBookable } from '../../slots/bookings.ts';
 import { act, beginChange } from '../act.ts';
+import { pastChallenge } from '../challenges.ts';
 import { acceptEdit } from '../model/agreement.ts';
 import { lineChangesBetween, proposeAmendment, type Terms } from '../model/amendments.ts';
 import { priceLines, type WantedLine } from '../model/lines.ts';
@@ -59,19 +60,27 @@ function needsNewHold({ order, lines }: OrderChange, terms: Terms): boolean {
 export const editOrder: Handler<'edit_order'> = async (edit, context) => {
   const request = { ...edit, side: 'customer', action: 'edit_order' } as const;
   if (edit.payment) {
-    return payByCard(context, edit.orderId, edit.payment, async (lock) => {
+    return payByCard(context, { ...edit, payment: edit.payment }, async (lock) => {
       const change = beginChange(lock, request);
       if (change.order.state !== 'paid') throw new ApiError('order_changed');
       return holdToCover(change.order.shopId, await termsAfter(change, edit));
     });
   }
 
-  const order = await act(context, request, async (change) => {
-    const { lock, parties } = change;
-    const terms = await termsAfter(change, edit);
-    if (needsNewHold(change, terms)) refuseCharge('payment_needed', holdToCover(parties.shopId, terms));
-    await keepPlace(lock.tx, { ...parties, slotStart: terms.slotStart }, lock.now);
-    acceptEdit(change, proposeAmendment(lock, parties, terms), 'rules');
-  });
+  const order = await pastChallenge(context, request, () =>
+    act(context, request, async (change) => {
+      const { lock, parties } = change;
+      const terms = await termsAfter(change, edit);
+      if (needsNewHold(change, terms)) refuseCharge('payment_needed', holdToCover(parties.shopId, terms));
+      await keepPlace(lock.tx, { ...parties, slotStart: terms.slotStart }, lock.now);
+      acceptEdit(change, proposeAmendment(lock, parties, terms), 'rules');
+    }),
+  );
   return { status: 'done', order };
 };
+
+export const renewHold: Handler<'renew_hold'> = (input, context) =>
+  payByCard(context, input, (lock) => {
+    const { order, lines } = beginChange(lock, { action: 'renew_hold' });
+    return holdToCover(order.shopId, { slotStart: order.slotStart, lines });
+  });

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '@butcher/core/contract/errors';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { itemIdsOf, offerOfFreeLine } from '@butcher/core/rules/offers';
@@ -9,9 +10,11 @@ import type { Handler } from '../../platform/http/handlers.ts';
 import { requireShopTakingOrders } from '../../shops/storefront.ts';
 import { requireBookable, keepPlace } from '../../slots/bookings.ts';
 import { withOrder, act, beginChange } from '../act.ts';
+import { pastChallenge } from '../challenges.ts';
 import { openOrder } from '../model/agreement.ts';
 import { priceLines } from '../model/lines.ts';
 import { orderIdOf } from '../model/record.ts';
+import type { OrderLock } from '../model/store.ts';
 import { requireNoChargeInFlight, holdToCover, payByCard } from '../paying.ts';
 import { viewOrder } from '../views.ts';
 
@@ -33,8 +36,12 @@ export const createRequest: Handler<'create_request'> = async ({ draftId, ...req
   const id = orderIdOf(customerId, { shopId: request.shopId, draftId });
   const slotStart = new Date(request.slotStart);
 
-  await withOrder(context, id, { ...context.caller, side: 'customer' }, async (lock) => {
-    if (lock.stored) return;
+  async function place(lock: OrderLock): Promise<void> {
+    if (lock.stored) {
+      const { order } = lock.stored;
+      if (isDeepStrictEqual(order, { ...order, ...request, slotStart })) return;
+      throw new ApiError('already_ordered', { orderId: id });
+    }
     requireNoChargeInFlight(lock, 'hold');
     await requireShopTakingOrders(lock.tx, request.shopId, context.gateway);
     await requireRoomForRequest(lock.tx, customerId);
@@ -51,7 +58,10 @@ export const createRequest: Handler<'create_request'> = async ({ draftId, ...req
     change.record('requested');
     change.notify('new_request');
     await change.save();
-  });
+  }
+  await pastChallenge(context, { ...request, orderId: id, side: 'customer' }, () =>
+    withOrder(context, id, { ...context.caller, side: 'customer' }, place),
+  );
   return viewOrder(context, id, 'customer');
 };
 
@@ -68,8 +78,8 @@ export const sendProposal: Handler<'send_proposal'> = (input, context) =>
     );
     change.setLines(priceLines(wanted));
     change.revise();
+    change.notify(change.order.state === 'proposed' ? 'proposal_revised' : 'proposal_sent');
     change.moveTo('proposed', { note: input.note, amountCents: change.order.estimateCents });
-    change.notify('proposal_sent');
   });
 
 export const rejectRequest: Handler<'reject_request'> = ({ orderId, reason }, context) =>
@@ -93,7 +103,7 @@ export const declineProposal: Handler<'decline_proposal'> = ({ orderId }, contex
   });
 
 export const payOrder: Handler<'pay_order'> = (input, context) =>
-  payByCard(context, input.orderId, input.payment, async (lock) => {
+  payByCard(context, input, async (lock) => {
     const { order, lines, parties } = beginChange(lock, { action: 'pay_order' });
     const slotStart = new Date(input.slotStart ?? order.slotStart);
     const { shopId } = order;

@@ -1,9 +1,11 @@
+import { ApiError } from '@butcher/core/contract/errors';
 import type { Order } from '@butcher/core/contract/orders';
 import type { Context, Handler } from '../../platform/http/handlers.ts';
 import { act, beginChange, type ActionRequest } from '../act.ts';
+import { pastChallenge } from '../challenges.ts';
 import type { OrderChange } from '../model/order-change.ts';
-import { settle } from '../model/settlement.ts';
-import { pastChallenge, payByCard, requireNoChargeInFlight } from '../paying.ts';
+import { waiveExcess, settle } from '../model/settlement.ts';
+import { payByCard, requireNoChargeInFlight } from '../paying.ts';
 
 /** An action on what is due, which cannot happen while the customer may be paying it. */
 export const actOnAmountDue = (
@@ -18,8 +20,12 @@ export const actOnAmountDue = (
     }),
   );
 
-export const approveSupplement: Handler<'approve_supplement'> = ({ orderId, payment }, context) =>
-  payByCard(context, orderId, payment, (lock) => {
+export function requireSeenTotal({ order }: OrderChange, seenCents: number | undefined): void {
+  if (seenCents !== undefined && seenCents !== order.finalCents) throw new ApiError('order_changed');
+}
+
+export const approveSupplement: Handler<'approve_supplement'> = (input, context) =>
+  payByCard(context, input, (lock) => {
     const { order } = beginChange(lock, { action: 'approve_supplement' });
     return { shopId: order.shopId, amountCents: order.supplementCents ?? 0, terms: null };
   });
@@ -33,8 +39,7 @@ export const refuseSupplement: Handler<'refuse_supplement'> = ({ orderId }, cont
 
 export const waiveSupplement: Handler<'waive_supplement'> = (input, context) =>
   actOnAmountDue(context, { ...input, side: 'shop', action: 'waive_supplement' }, (change) => {
-    const amountCents = change.order.supplementCents ?? 0;
-    change.revise({ supplementStatus: 'waived', waivedCents: change.order.waivedCents + amountCents });
-    change.record('supplement_waived', { amountCents });
+    requireSeenTotal(change, input.finalCents);
+    waiveExcess(change);
     settle(change);
   });

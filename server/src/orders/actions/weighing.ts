@@ -7,8 +7,9 @@ import { finalPriceOf } from '@butcher/core/rules/pricing';
 import type { Handler } from '../../platform/http/handlers.ts';
 import { act } from '../act.ts';
 import type { OrderChange } from '../model/order-change.ts';
-import { cancel, settle } from '../model/settlement.ts';
-import { actOnAmountDue } from './supplements.ts';
+import { hasOpenSupplement } from '../model/record.ts';
+import { waiveExcess, cancel, settle } from '../model/settlement.ts';
+import { requireSeenTotal, actOnAmountDue } from './supplements.ts';
 
 function weighed(lines: readonly OrderLine[], weighings: readonly Weighing[]): OrderLine[] {
   if (weighings.some(({ lineId }) => !lines.some((line) => line.id === lineId)))
@@ -32,9 +33,14 @@ export const startPreparing: Handler<'start_preparing'> = ({ orderId }, context)
   act(context, { orderId, side: 'shop', action: 'start_preparing' }, startIfNeeded);
 
 export const saveWeights: Handler<'save_weights'> = (input, context) =>
-  act(context, { ...input, side: 'shop', action: 'save_weights' }, (change) => {
+  actOnAmountDue(context, { ...input, side: 'shop', action: 'save_weights' }, (change) => {
+    const lines = weighed(change.lines, input.lines);
+    if (hasOpenSupplement(change.order) && lines.some((line) => !change.lines.includes(line))) {
+      change.record('supplement_withdrawn');
+      change.update({ finalCents: null, supplementCents: null, supplementStatus: null, waivedCents: 0 });
+    }
     startIfNeeded(change);
-    change.setLines(weighed(change.lines, input.lines));
+    change.setLines(lines);
   });
 
 function priced(line: OrderLine, index: number): OrderLine & { finalCents: number } {
@@ -55,6 +61,7 @@ export const finalizeOrder: Handler<'finalize_order'> = (input, context) =>
     startIfNeeded(change);
     change.setLines(lines);
     change.revise({ finalCents, waivedCents: 0 });
+    requireSeenTotal(change, input.finalCents);
     const newlyUnavailable = drafts.filter((line) => line.unavailable && line.finalCents === null);
     for (const { label } of newlyUnavailable) change.record('line_unavailable', { note: label });
 
@@ -67,5 +74,6 @@ export const finalizeOrder: Handler<'finalize_order'> = (input, context) =>
     }
     if (newlyUnavailable.length > 0) change.notify('line_unavailable');
     change.record('weighed', { amountCents: finalCents });
+    if (input.excess === 'waive') waiveExcess(change);
     settle(change);
   });

@@ -1,11 +1,12 @@
 import { ApiError } from '@butcher/core/contract/errors';
+import { isUnpaid } from '@butcher/core/rules/order-states';
 import type { PaymentStep } from '../../payments/order-payments.ts';
 import { insertRow } from '../../platform/db/statements.ts';
 import { randomSixDigits } from '../../platform/random-code.ts';
 import { keepPlace } from '../../slots/bookings.ts';
 import { decideAmendment, type Amendment, type Decider } from './amendments.ts';
 import { OrderChange } from './order-change.ts';
-import { newRecord, type OrderRecord } from './record.ts';
+import { liveHoldCents, newRecord, type OrderRecord } from './record.ts';
 import type { OrderLock } from './store.ts';
 
 type Hold = Pick<OrderRecord, 'paymentRef' | 'authorizedCents' | 'holdExpiresAt'>;
@@ -18,7 +19,8 @@ function accept(change: OrderChange, amendment: Amendment, by: Decider): void {
   if (!amendment.lines) throw new Error('This amendment is already decided');
   decideAmendment(change.lock, amendment, 'accepted', by);
   change.update({ slotStart: amendment.slotAfter });
-  change.setLines(amendment.lines);
+  // Otherwise they stay as they are, with any weight entered meanwhile.
+  if (amendment.lineChanges.length > 0) change.setLines(amendment.lines);
 }
 
 /** Applies a customer's edit, once its place and any new hold are secured. */
@@ -54,7 +56,7 @@ export async function acceptWithHold(
   }
   // Whoever gave it up may be voiding it at this very moment.
   if (step.abandoned) throw new ApiError('payment_session_expired');
-  const isEdit = orderState === 'paid';
+  const isEdit = orderState !== null && !isUnpaid(orderState);
   if (slotStart <= now && !isEdit) throw new ApiError('slot_unavailable');
   await keepPlace(tx, { orderId, customerId, shopId, slotStart }, step.createdAt);
 
@@ -69,6 +71,8 @@ export async function acceptWithHold(
         state: 'awaiting_payment',
         slotStart,
       });
+  if (isEdit && liveHoldCents(change.order, now) === 0)
+    change.record('hold_renewed', { amountCents: hold.authorizedCents });
   change.update(hold);
   if (isEdit) {
     acceptEdit(change, amendment, 'bank');

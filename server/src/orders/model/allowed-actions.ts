@@ -3,7 +3,7 @@ import type { NotificationEvent } from '@butcher/core/contract/notifications';
 import type { OrderAction, OrderStage } from '@butcher/core/contract/orders';
 import { NEXT_STATES } from '@butcher/core/rules/order-states';
 import { parisDate } from '../../platform/time/paris.ts';
-import { isPaidInFull } from './record.ts';
+import { isPaidInFull, liveHoldCents } from './record.ts';
 import { refundableCentsOf, stageOf, type Standing } from './standing.ts';
 
 type Condition = (order: Standing, now: Date) => boolean;
@@ -16,7 +16,7 @@ const during =
 /** What an order at that stage is waiting for its customer to act on. */
 export const REMINDERS: Partial<Record<OrderStage, NotificationEvent>> = {
   proposed: 'proposal_sent',
-  awaiting_payment: 'proposal_sent',
+  awaiting_payment: 'payment_awaited',
   supplement_pending: 'supplement_needed',
   ready: 'order_ready',
 };
@@ -27,6 +27,7 @@ const ACTIONS: Record<Side, [OrderAction, Condition][]> = {
     ['accept_proposal', during('proposed')],
     ['decline_proposal', during('proposed')],
     ['pay_order', during('awaiting_payment')],
+    ['renew_hold', (order, now) => during('paid', 'weighing')(order, now) && liveHoldCents(order, now) === 0],
     ['edit_order', during('requested', 'proposed', 'awaiting_payment', 'paid')],
     ['approve_supplement', during('supplement_pending', 'supplement_refused')],
     ['refuse_supplement', during('supplement_pending')],
@@ -36,7 +37,7 @@ const ACTIONS: Record<Side, [OrderAction, Condition][]> = {
     ['send_proposal', during('requested', 'proposed')],
     ['reject_request', during('requested')],
     ['start_preparing', during('paid')],
-    ['save_weights', during('paid', 'weighing')],
+    ['save_weights', during('paid', 'weighing', 'supplement_pending', 'supplement_refused')],
     ['finalize_order', during('paid', 'weighing', 'supplement_pending', 'supplement_refused')],
     ['waive_supplement', during('supplement_pending', 'supplement_refused')],
     ['mark_ready', during('packing')],

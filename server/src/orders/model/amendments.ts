@@ -18,6 +18,7 @@ const AMENDMENT_COLUMNS = [
   'slotAfter',
   'lineChanges',
   'lines',
+  'callDigest',
 ] as const;
 
 export type Amendment = Pick<Selectable<OrderAmendments>, (typeof AMENDMENT_COLUMNS)[number]>;
@@ -48,6 +49,7 @@ export function proposeAmendment(
   { tx, now, actor, stored }: OrderLock,
   parties: Parties,
   terms: Terms,
+  callDigest: string | null = null,
 ): Amendment {
   if (!actor) throw new Error('Only a person proposes an amendment');
   const amendment = {
@@ -59,6 +61,7 @@ export function proposeAmendment(
     slotAfter: terms.slotStart,
     lineChanges: lineChangesBetween(stored?.lines ?? [], terms.lines),
     lines: terms.lines,
+    callDigest,
     proposedBy: actor.side,
     proposerId: actor.profileId,
     proposedAt: now,

@@ -15,6 +15,21 @@ export const unpaidShares = ({ lines, lock }: OrderChange): VatShare[] =>
 export function loseHold(change: OrderChange): void {
   change.update({ holdExpiresAt: null });
   change.record('hold_lapsed');
+  change.notify('hold_lapsed');
+}
+
+/** Gives up whatever the hold does not cover. */
+export function waiveExcess(change: OrderChange): void {
+  const { order } = change;
+  // A hold that has only just lapsed counts: the butcher has not seen that, and `settle` asks for its amount.
+  const { supplementCents } = shortfallOf(dueCentsOf(order), order.holdExpiresAt ? order.authorizedCents : 0);
+  if (supplementCents === 0) return;
+  change.revise({
+    supplementCents,
+    supplementStatus: 'waived',
+    waivedCents: order.waivedCents + supplementCents,
+  });
+  change.record('supplement_waived', { amountCents: supplementCents });
 }
 
 function closeAccounts(change: OrderChange): void {

@@ -1,6 +1,8 @@
 import type { OrderPayment, OrderStage } from '@butcher/core/contract/orders';
 import type { PaymentStep } from '../../payments/order-payments.ts';
+import { parisMoment } from '../../platform/time/paris.ts';
 import { isPaidInFull, liveHoldCents, type OrderRecord } from './record.ts';
+import { weighingDeadlineOf } from './timers.ts';
 
 /** All that it takes to say where an order and its payment stand. */
 export const STANDING_COLUMNS = [
@@ -52,10 +54,12 @@ function statusOf(
 
 export function paymentOf(order: Standing, unsettled: readonly UnsettledStep[], now: Date): OrderPayment {
   const heldCents = liveHoldCents(order, now);
+  const weighBy = heldCents > 0 ? weighingDeadlineOf(order) : null;
   return {
     method: order.paymentMethod,
     status: statusOf(order, unsettled, heldCents),
     heldCents,
+    weighBy: weighBy && parisMoment(weighBy),
     paidCents: order.takenCents - order.refundedCents,
     refundableCents: refundableCentsOf(order),
   };

@@ -4,7 +4,8 @@ import type { PaymentStep } from '../../payments/order-payments.ts';
 import { after, before, DAY, HOUR, MINUTE } from '../../platform/time/durations.ts';
 import type { OrderRecord } from './record.ts';
 
-export type TimerName = 'expiry' | 'hold_lapse' | 'hold_warning' | 'unseen' | 'reminder' | 'late';
+export type TimerName =
+  'expiry' | 'request_warning' | 'hold_lapse' | 'hold_warning' | 'unseen' | 'reminder' | 'late';
 
 export interface Timer {
   name: TimerName;
@@ -13,22 +14,39 @@ export interface Timer {
   key: string;
 }
 
-function expiryOf({ state, slotStart, stateSince }: OrderRecord): Date | null {
+/** When an order is cancelled for want of an answer or a payment. */
+export function answerDeadlineOf({
+  state,
+  slotStart,
+  stateSince,
+}: Pick<OrderRecord, 'state' | 'slotStart' | 'stateSince'>): Date | null {
   if (state === 'requested') return slotStart;
-  if (state === 'proposed' || state === 'awaiting_payment') return after(stateSince, HOURS_TO_ANSWER * HOUR);
-  return state === 'paid' ? after(slotStart, DAY) : null;
+  return isUnpaid(state) ? after(stateSince, HOURS_TO_ANSWER * HOUR) : null;
 }
+
+/** The end of a hold that leaves less than a day after the slot. */
+export const weighingDeadlineOf = ({
+  holdExpiresAt,
+  slotStart,
+}: Pick<OrderRecord, 'holdExpiresAt' | 'slotStart'>): Date | null =>
+  holdExpiresAt && holdExpiresAt < after(slotStart, DAY) ? holdExpiresAt : null;
+
+/** A day before the slot, or half-way to a nearer one. */
+const requestWarningOf = ({ slotStart, createdAt }: OrderRecord): Date =>
+  before(slotStart, Math.min(DAY, (slotStart.getTime() - createdAt.getTime()) / 2));
 
 /** The timers yet to fire, soonest first. They follow from the order, so none is ever scheduled or cancelled. */
 export function pendingTimers(order: OrderRecord, inFlight: readonly PaymentStep[]): Timer[] {
   if (!isOpen(order.state)) return [];
-  const { holdExpiresAt, unseenSince } = order;
+  const { state, slotStart, holdExpiresAt, unseenSince } = order;
+  const urgentHoldEnd = state === 'preparing' ? holdExpiresAt : weighingDeadlineOf(order);
   const isBeingCharged = inFlight.some(({ kind }) => kind === 'capture' || kind === 'sale');
   const times: [TimerName, Date | null][] = [
-    ['expiry', expiryOf(order)],
+    ['expiry', state === 'paid' ? after(slotStart, DAY) : answerDeadlineOf(order)],
+    ['request_warning', state === 'requested' ? requestWarningOf(order) : null],
     // A capture whose reply is late may have beaten the lapse.
     ['hold_lapse', isBeingCharged ? null : holdExpiresAt],
-    ['hold_warning', order.state === 'preparing' && holdExpiresAt ? before(holdExpiresAt, DAY) : null],
+    ['hold_warning', urgentHoldEnd && before(urgentHoldEnd, DAY)],
     ['late', order.state === 'paid' || order.state === 'preparing' ? order.slotStart : null],
     ['unseen', unseenSince && after(unseenSince, 10 * MINUTE)],
     ['reminder', isUnpaid(order.state) ? null : before(order.slotStart, HOUR)],

@@ -27,6 +27,7 @@ export interface Columns {
   'products.pricing_mode': 'unit' | 'weight';
   'products.vat_rate': Generated<VatRate>;
   'products.allergens': Allergen[] | null;
+  'products.choices': Generated<{ options: string[] }[]>;
   'boxes.contents': BoxContent[];
   'boxes.vat_rate': Generated<VatRate>;
   'boxes.allergens': Allergen[] | null;
