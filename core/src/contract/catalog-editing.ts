@@ -1,7 +1,18 @@
 import * as v from 'valibot';
 import { CATALOG_LIMITS } from '../rules/catalog-limits.ts';
 import { SECTIONS } from '../rules/catalog.ts';
-import { Description, MinGrams, Origin, PieceGrams } from './catalog-fields.ts';
+import {
+  Choices,
+  Description,
+  Family,
+  MinGrams,
+  NoticeHours,
+  Origin,
+  PieceGrams,
+  ProductCode,
+  UsualQuantity,
+  Weekdays,
+} from './catalog-fields.ts';
 import { Allergens, Box, BoxContent, Product } from './catalog.ts';
 import { Count, Guests, Id, listOf, Moment, Name, Nothing, ParisDate, Price, VatRate } from './fields.ts';
 import type { OperationGroup } from './operation.ts';
@@ -55,7 +66,23 @@ const InShop = v.object({ shopId: Id, id: Id });
 const ItemRef = v.object({ ...InShop.entries, kind: v.picklist(['product', 'box']) });
 export type ItemRef = v.InferOutput<typeof ItemRef>;
 
-const PricedProduct = v.object({ ...InShop.entries, ...ProductDetails.entries, priceCents: Price });
+/** An item keeps what it has of any of these that a save leaves out. */
+const Restrictions = v.object({
+  noticeHours: v.nullish(NoticeHours),
+  weekdays: v.nullish(Weekdays),
+  alcohol: v.optional(v.boolean()),
+});
+
+const PricedProduct = v.object({
+  ...InShop.entries,
+  ...ProductDetails.entries,
+  ...Restrictions.entries,
+  priceCents: Price,
+  family: v.optional(Family),
+  choices: v.optional(Choices),
+  usualQuantity: v.nullish(UsualQuantity),
+  code: v.optional(ProductCode),
+});
 
 const CatalogEntry = v.union([Product, Box]);
 export type CatalogEntry = v.InferOutput<typeof CatalogEntry>;
@@ -76,7 +103,12 @@ export const catalogEditingOperations = {
     summary: 'All of a shop’s products and boxes, hidden ones included, by name.',
     access: 'account',
     input: v.object({ shopId: Id }),
-    output: v.object({ today: ParisDate, products: v.array(Product), boxes: v.array(Box) }),
+    output: v.object({
+      today: ParisDate,
+      families: v.array(v.string()),
+      products: v.array(Product),
+      boxes: v.array(Box),
+    }),
   },
   get_product: { summary: 'One product, to be edited.', access: 'account', input: InShop, output: Product },
   get_box: { summary: 'One box, to be edited.', access: 'account', input: InShop, output: Box },
@@ -101,6 +133,8 @@ export const catalogEditingOperations = {
       v.object({
         ...InShop.entries,
         ...ItemDetails.entries,
+        ...Restrictions.entries,
+        origin: v.optional(Origin),
         pricePerGuestCents: Price,
         minGuests: Guests,
         maxGuests: Guests,

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { ALLERGENS, SECTIONS } from '../rules/catalog.ts';
 import { LIMITS } from '../rules/limits.ts';
-import { Count, Id, integer, line, listOf, Name, ParisDate, VatRate } from './fields.ts';
+import { Count, Id, integer, line, listOf, Name, ParisDate, VatRate, Weekday } from './fields.ts';
 import type { OperationGroup } from './operation.ts';
 import { Shop } from './shops.ts';
 
@@ -15,6 +15,10 @@ export const BoxContent = v.object({
 });
 export type BoxContent = v.InferOutput<typeof BoxContent>;
 
+/** Several options are a pick-one, and a single option is a tick. None has a price, and none is required. */
+const ChoiceGroup = v.object({ options: v.array(v.string()) });
+export type ChoiceGroup = v.InferOutput<typeof ChoiceGroup>;
+
 const CatalogItem = v.object({
   id: Id,
   name: v.string(),
@@ -24,6 +28,12 @@ const CatalogItem = v.object({
   allergens: Allergens,
   /** The one day on which it cannot be collected. */
   soldOutOn: v.nullable(ParisDate),
+  /** How long before its pickup it must be ordered. */
+  noticeHours: v.nullable(Count),
+  /** The days on which it can be collected, or null for all. */
+  weekdays: v.nullable(v.array(Weekday)),
+  origin: v.nullable(v.string()),
+  alcohol: v.boolean(),
   visible: v.boolean(),
 });
 
@@ -36,7 +46,12 @@ export const Product = v.object({
   pricePerKgCents: v.nullable(Count),
   minGrams: v.nullable(Count),
   pieceGrams: v.nullable(Count),
-  origin: v.nullable(v.string()),
+  /** What Add gives: grams or pieces, whichever the product is ordered in. */
+  usualQuantity: v.nullable(Count),
+  family: v.nullable(v.string()),
+  choices: v.array(ChoiceGroup),
+  /** What the shop's scale knows it by. */
+  code: v.nullable(v.string()),
 });
 export type Product = v.InferOutput<typeof Product>;
 

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
+import { CATALOG_LIMITS } from '../rules/catalog-limits.ts';
 import { LIMITS } from '../rules/limits.ts';
+import { ChoiceOption } from './catalog-fields.ts';
 import { Allergens, BoxContent } from './catalog.ts';
 import { Count, Id, integer, line, listOf, orBlank, VatRate } from './fields.ts';
 
@@ -20,6 +22,9 @@ const Offer = v.object({
   vatRate: VatRate,
   allergens: Allergens,
   contents: v.nullable(v.array(BoxContent)),
+  family: v.nullable(v.string()),
+  code: v.nullable(v.string()),
+  alcohol: v.boolean(),
 });
 export type Offer = v.InferOutput<typeof Offer>;
 
@@ -29,6 +34,8 @@ export const OrderLine = v.object({
   /** Pieces, or a box's guests. */
   qty: Count,
   grams: v.nullable(Count),
+  /** The options that the customer chose. */
+  choices: v.array(v.string()),
   note: v.nullable(v.string()),
   estimateCents: Count,
   /** A draft until the order is finalized, which sets `finalCents`. */
@@ -44,7 +51,13 @@ export const Quantity = integer(1, LIMITS.grams);
 const CuttingNote = orBlank(line(1, LIMITS.lineNoteLength));
 
 /** `itemId` is a box when the measure is guests, and otherwise a product. */
-export const BasketLine = v.object({ itemId: Id, measure: Measure, quantity: Quantity, note: CuttingNote });
+export const BasketLine = v.object({
+  itemId: Id,
+  measure: Measure,
+  quantity: Quantity,
+  choices: v.optional(listOf(ChoiceOption, 0, CATALOG_LIMITS.choiceGroups)),
+  note: CuttingNote,
+});
 export type BasketLine = v.InferOutput<typeof BasketLine>;
 
 export const linesOf = <Input, Output>(

@@ -8,6 +8,13 @@ export const CATALOG_LIMITS = {
   descriptionLength: 500,
   originLength: 150,
   minPieceGrams: 10,
+  familyLength: 60,
+  codeLength: 20,
+  choiceGroups: 4,
+  choiceOptions: 8,
+  choiceLength: 40,
+  /** Longer notice would leave next to nothing of the week that can be booked. */
+  noticeHours: 144,
 } as const;
 
 export const PRICE_LIST_LIMITS = {

@@ -50,8 +50,18 @@ export const offerOfProduct = (product: Product): Offer => ({
   vatRate: product.vatRate,
   allergens: product.allergens,
   contents: null,
+  family: product.family,
+  code: product.code,
+  alcohol: product.alcohol,
   ...rangeOf(product),
 });
+
+/** What Add gives: the usual portion if it can be ordered, or else the least that can. */
+export function firstQuantityOf(product: Product): number {
+  const offer = offerOfProduct(product);
+  const { usualQuantity } = product;
+  return usualQuantity && allowsQuantity(offer, usualQuantity) ? usualQuantity : offer.minQuantity;
+}
 
 export const offerOfBox = (box: Box): Offer => ({
   productId: null,
@@ -63,6 +73,9 @@ export const offerOfBox = (box: Box): Offer => ({
   vatRate: box.vatRate,
   allergens: box.allergens,
   contents: box.contents,
+  family: null,
+  code: null,
+  alcohol: box.alcohol,
   minQuantity: box.minGuests,
   maxQuantity: box.maxGuests,
 });
@@ -80,6 +93,9 @@ export const offerOfFreeLine = (
   vatRate: line.vatRate,
   allergens: line.allergens,
   contents: null,
+  family: null,
+  code: null,
+  alcohol: false,
   minQuantity: 1,
   maxQuantity: 1,
 });

@@ -6,6 +6,10 @@ const ITEM_COLUMNS = [
   'vatRate',
   'allergens',
   'soldOutOn',
+  'noticeHours',
+  'weekdays',
+  'origin',
+  'alcohol',
   'visible',
 ] as const;
 
@@ -17,7 +21,10 @@ export const PRODUCT_COLUMNS = [
   'pricePerKgCents',
   'minGrams',
   'pieceGrams',
-  'origin',
+  'usualQuantity',
+  'family',
+  'choices',
+  'code',
 ] as const;
 
 export const BOX_COLUMNS = [

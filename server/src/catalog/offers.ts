@@ -1,11 +1,14 @@
+import type { Box, ChoiceGroup, Product } from '@butcher/core/contract/catalog';
 import { ApiError } from '@butcher/core/contract/errors';
-import type { BasketLine, Offer } from '@butcher/core/contract/order-lines';
+import type { BasketLine, Offer, OrderLine } from '@butcher/core/contract/order-lines';
+import { whyUnavailable } from '@butcher/core/rules/availability';
+import { chosenAmong } from '@butcher/core/rules/choices';
 import { itemIdOf, measureOf, offerOfBox, offerOfProduct } from '@butcher/core/rules/offers';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Transaction } from '../platform/db/database.ts';
 import { precompile, query } from '../platform/db/statements.ts';
-import { parisDate } from '../platform/time/paris.ts';
+import { parisMoment } from '../platform/time/paris.ts';
 import { BOX_COLUMNS, PRODUCT_COLUMNS } from './columns.ts';
 
 interface Items {
@@ -21,20 +24,53 @@ const selectItems = precompile(({ shopId, itemIds }: Items) => {
   ]);
 });
 
-/** Today's terms for those of the items that are still on sale. None may be sold out on the day of pickup. */
-export async function readOffers(tx: Transaction, items: Items, pickup: Date): Promise<Offer[]> {
-  const [{ products, boxes } = { products: [], boxes: [] }] = await tx.run(selectItems(items));
-  const pickupDate = parisDate(pickup);
-  const soldOut = [...products, ...boxes].filter((item) => item.soldOutOn === pickupDate);
-  if (soldOut.length > 0) throw new ApiError('sold_out', { itemIds: soldOut.map((item) => item.id) });
-  return [...products.map(offerOfProduct), ...boxes.map(offerOfBox)];
+type OnSale = Offer & { choiceGroups?: ChoiceGroup[] };
+
+function requireAvailable(items: readonly (Product | Box)[], pickup: Date, now: Date): void {
+  const slot = parisMoment(pickup);
+  const refused = items.filter((item) => whyUnavailable(item, slot, now));
+  const soldOut = refused.filter((item) => whyUnavailable(item, slot, now) === 'sold_out');
+  if (soldOut.length > 0) throw new ApiError('sold_out', { itemIds: soldOut.map(({ id }) => id) });
+  if (refused.length > 0) throw new ApiError('item_not_that_day', { itemIds: refused.map(({ id }) => id) });
 }
 
-/** An item that is now counted another way is not the one that was chosen: 4 pieces are not 4 grams. */
-export function offerFor({ itemId, measure }: BasketLine, offers: readonly Offer[]): Offer {
-  const offer = offers.find((each) => itemIdOf(each) === itemId && measureOf(each) === measure);
-  if (!offer) throw new ApiError('item_unavailable', { itemIds: [itemId] });
-  return offer;
+/** Today's terms for those of the items that are still on sale. Each must be one that can be had at the pickup. */
+export async function readOffers(
+  tx: Transaction,
+  items: Items,
+  pickup: Date,
+  now = new Date(0),
+): Promise<OnSale[]> {
+  const [{ products, boxes } = { products: [], boxes: [] }] = await tx.run(selectItems(items));
+  requireAvailable([...products, ...boxes], pickup, now);
+  return [
+    ...products.map((product) => ({ ...offerOfProduct(product), choiceGroups: product.choices })),
+    ...boxes.map(offerOfBox),
+  ];
+}
+
+/** A line that an order already has still offers its own options, whatever the product now does. */
+const groupsOf = ({ choices = [] }: Partial<OrderLine>): ChoiceGroup[] =>
+  choices.map((option) => ({ options: [option] }));
+
+/**
+ * The first of the offers for this line, with its options. An item that is now counted another way is not
+ * the one that was chosen, since 4 pieces are not 4 grams. Nor is one that has lost a chosen option.
+ */
+export function offerFor(
+  { itemId, measure, choices: wanted = [] }: BasketLine,
+  offers: readonly OnSale[],
+): Offer & Pick<OrderLine, 'choices'> {
+  const matching = offers
+    .filter((each) => itemIdOf(each) === itemId && measureOf(each) === measure)
+    .map(({ choiceGroups, ...offer }) => ({
+      offer,
+      choices: chosenAmong(choiceGroups ?? groupsOf(offer), wanted),
+    }));
+  const offer = matching[0]?.offer;
+  const choices = matching.find((each) => each.choices)?.choices;
+  if (!offer || !choices) throw new ApiError('item_unavailable', { itemIds: [itemId] });
+  return { ...offer, choices };
 }
 
 export function requireOnSale(itemIds: readonly string[], offers: readonly Offer[]): void {

@@ -4,6 +4,7 @@ import type { Handler } from '../platform/http/handlers.ts';
 import { parisDate } from '../platform/time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
 import { BOX_COLUMNS, PRODUCT_COLUMNS } from './columns.ts';
+import { readFamilies } from './families.ts';
 
 export const selectProducts = precompile(({ shopId }: { shopId: string }) =>
   query.selectFrom('products').select(PRODUCT_COLUMNS).where('shopId', '=', shopId).orderBy('name'),
@@ -14,10 +15,14 @@ const selectBoxes = precompile(({ shopId }: { shopId: string }) =>
 );
 
 export const getCatalog: Handler<'get_catalog'> = async ({ shopId }, context) => {
-  const [products, boxes] = await asStaff(context, shopId, (tx) =>
-    Promise.all([tx.run(selectProducts({ shopId })), tx.run(selectBoxes({ shopId }))]),
+  const [families, products, boxes] = await asStaff(context, shopId, (tx) =>
+    Promise.all([
+      readFamilies(tx, shopId),
+      tx.run(selectProducts({ shopId })),
+      tx.run(selectBoxes({ shopId })),
+    ]),
   );
-  return { today: parisDate(context.clock.now()), products, boxes };
+  return { today: parisDate(context.clock.now()), families, products, boxes };
 };
 
 export const getProduct: Handler<'get_product'> = (item, context) =>

@@ -1,6 +1,8 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { CATALOG_LIMITS } from '@butcher/core/rules/catalog-limits';
-import { nameKey } from '@butcher/core/rules/item-names';
+import { familiesOf, spellingOf } from '@butcher/core/rules/families';
+import { productKey } from '@butcher/core/rules/item-names';
+import { sql } from 'kysely';
 import { requireShopPhoto } from '../photos/references.ts';
 import type { Transaction } from '../platform/db/database.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
@@ -14,27 +16,37 @@ interface Saved {
   shopId: string;
   id: string;
   name: string;
+  family?: string | null | undefined;
   photoUrl: string | null;
 }
 
-async function admit(tx: Transaction, table: 'products' | 'boxes', item: Saved): Promise<void> {
+/** Gives the item's family, as the shop spells it. */
+async function admit(tx: Transaction, table: 'products' | 'boxes', item: Saved): Promise<string | null> {
   await lockCatalog(tx, item.shopId);
   await requireShopPhoto(tx, item.shopId, item.photoUrl);
-  const others = await tx.run(
-    query.selectFrom(table).select('name').where('shopId', '=', item.shopId).where('id', '<>', item.id),
+  const familyColumn = table === 'products' ? sql<string | null>`family` : sql<null>`null`;
+  const items = await tx.run(
+    query
+      .selectFrom(table)
+      .select(['id', 'name', familyColumn.as('family')])
+      .where('shopId', '=', item.shopId),
   );
+  const others = items.filter(({ id }) => id !== item.id);
+  const { family: typed = items.find(({ id }) => id === item.id)?.family ?? null } = item;
+  const family = typed && spellingOf(typed, familiesOf(others, []));
   const limit = CATALOG_LIMITS[table];
   if (others.length >= limit) throw new ApiError('limit_reached', { limit });
-  const key = nameKey(item.name);
-  if (others.some(({ name }) => nameKey(name) === key))
+  const key = productKey({ ...item, family });
+  if (others.some((other) => productKey(other) === key))
     throw new ApiError('invalid_input', { fields: { name: { rule: 'duplicate' } } });
+  return family;
 }
 
 export const saveProduct: Handler<'save_product'> = (product, { db, caller }) =>
   db.asUser(caller).transaction(async (tx) => {
-    await admit(tx, 'products', product);
+    const family = await admit(tx, 'products', product);
     const { shopId, id, priceCents, ...details } = product;
-    const columns = { ...NO_WEIGHTS, ...details, ...priceColumns(details.pricingMode, priceCents) };
+    const columns = { ...NO_WEIGHTS, ...details, family, ...priceColumns(details.pricingMode, priceCents) };
     return tx
       .run(
         query

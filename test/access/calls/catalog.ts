@@ -1,6 +1,7 @@
 import { placeOrder } from '../../support/ordering.ts';
 import { addProduct } from '../../support/shops.ts';
 import { TEAM, type Scene } from '../cast.ts';
+import { priceListCalls } from './price-lists.ts';
 import { inShop, type Rows } from './row.ts';
 
 const DETAILS = { name: 'Onglet', description: 'À saisir', vatRate: 550 } as const;
@@ -64,6 +65,5 @@ export const catalogCalls: Rows = {
       return { shopId: scene.shop.id };
     },
   },
-  read_price_list: { allowed: TEAM, input: inShop({ base64: btoa('Produit;Prix au kilo\nOnglet;32,00\n') }) },
-  import_products: { allowed: TEAM, input: inShop({ products: [PRODUCT] }) },
+  ...priceListCalls,
 };

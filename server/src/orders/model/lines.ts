@@ -8,7 +8,8 @@ import { estimateOf, priceLine, refusalOfEstimate } from '@butcher/core/rules/pr
 export interface WantedLine {
   /** Given for a line that the order already has. */
   id?: string;
-  offer: Offer;
+  /** With the options that were chosen, which a line that the order already has brings with it. */
+  offer: Offer & { choices?: string[] };
   quantity: number;
   note: string | null;
 }
@@ -22,7 +23,7 @@ export function priceLines(wanted: readonly WantedLine[]): OrderLine[] {
       throw new ApiError('invalid_input', { fields: { [`lines.${index}.quantity`]: { rule: 'quantity' } } });
     }
     const unweighed = { finalGrams: null, finalCents: null, unavailable: false, revision: 0 };
-    return { ...offer, ...priceLine(offer, quantity), ...unweighed, id, note };
+    return { choices: [], ...offer, ...priceLine(offer, quantity), ...unweighed, id, note };
   });
 
   const refusal = refusalOfEstimate(estimateOf(lines));
