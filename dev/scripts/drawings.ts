@@ -17,6 +17,8 @@ const NAMES = [
   'basket',
   'raw-egg',
   'meat-cleaver',
+  'cheese-wedge',
+  'meal',
 ];
 
 function pathOf(name: string): string {
@@ -27,7 +29,7 @@ function pathOf(name: string): string {
 
 const paths = Object.fromEntries(NAMES.map((name) => [name, pathOf(name)]));
 await writeFile(
-  new URL('../../app/src/ui/drawings.generated.ts', import.meta.url),
+  new URL('../../core/src/look/drawings.generated.ts', import.meta.url),
   `// From game-icons.net, CC BY 3.0. Made by \`npm run generate:drawings\`.\nexport const DRAWINGS = ${JSON.stringify(paths, null, 2)};\n`,
 );
 await writeFile(

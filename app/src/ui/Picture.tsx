@@ -1,12 +1,13 @@
+import type { Drawing } from '@butcher/core/look/drawings';
+import { DRAWINGS } from '@butcher/core/look/drawings.generated';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import { SERVER_URL } from '../device/server-url';
 import { CoverPhoto } from './CoverPhoto';
-import { DRAWINGS } from './drawings.generated';
 import { radius, themedStyles, useTheme } from './theme';
 
-export type Drawing = keyof typeof DRAWINGS;
+export type { Drawing };
 
 const useStyles = themedStyles(({ colors }) => ({
   tile: {

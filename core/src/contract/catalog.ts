@@ -69,6 +69,13 @@ export const catalogOperations = {
     summary: 'An approved shop with its visible products and boxes.',
     access: 'public',
     input: v.object({ qrSlug: v.pipe(line(1, 200), v.toLowerCase()) }),
-    output: v.object({ today: ParisDate, shop: Shop, products: v.array(Product), boxes: v.array(Box) }),
+    output: v.object({
+      today: ParisDate,
+      shop: Shop,
+      /** In the order that the shop gave them. */
+      families: v.array(v.string()),
+      products: v.array(Product),
+      boxes: v.array(Box),
+    }),
   },
 } satisfies OperationGroup;

@@ -34,6 +34,8 @@ const Storefront = v.object({
   lng: v.nullable(v.number()),
   photoUrl: v.nullable(v.string()),
   todayHours: v.array(OpeningPeriod),
+  /** Set while a closure takes the shop's next usual day. */
+  reopensOn: v.nullable(ParisDate),
   takesOrders: v.boolean(),
 });
 

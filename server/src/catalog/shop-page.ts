@@ -1,5 +1,6 @@
 import type { Box, Product } from '@butcher/core/contract/catalog';
 import { ApiError } from '@butcher/core/contract/errors';
+import { familiesOf } from '@butcher/core/rules/families';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { LRUCache } from 'lru-cache';
@@ -14,6 +15,7 @@ import {
   STOREFRONT_COLUMNS,
   takesOrders,
 } from '../shops/storefront.ts';
+import { reopeningDate } from '../slots/calendar.ts';
 import { BOX_COLUMNS, PRODUCT_COLUMNS } from './columns.ts';
 
 const IS_ON_SALE = sql<boolean>`shop_id = shops.id and visible`;
@@ -29,9 +31,9 @@ const selectShop = precompile(({ qrSlug, today }: { qrSlug: string; today: strin
       'catalogStamp',
     ])
     .select(
-      sql<boolean>`exists (select from slot_closures where shop_id = shops.id and date = ${today})`.as(
-        'isClosedToday',
-      ),
+      sql<string[]>`array(
+        select date::text from slot_closures where shop_id = shops.id and date >= ${today} order by date
+      )`.as('closedDates'),
     )
     .where('qrSlug', '=', qrSlug)
     .where(IS_APPROVED),
@@ -42,6 +44,7 @@ const selectItems = precompile(({ id }: { id: string }) =>
     .selectFrom('shops')
     .select([
       'catalogStamp',
+      'familyOrder',
       jsonArrayFrom(
         query.selectFrom('products').select(PRODUCT_COLUMNS).where(IS_ON_SALE).orderBy('name'),
       ).as('products'),
@@ -55,6 +58,7 @@ const selectItems = precompile(({ id }: { id: string }) =>
 
 interface Items {
   catalogStamp: string;
+  families: string[];
   products: EncodedJson<Product[]>;
   boxes: EncodedJson<Box[]>;
 }
@@ -72,7 +76,8 @@ async function itemsOf({ db }: PublicContext, id: string, catalogStamp: string):
   const [row] = await db.asUser(null).run(selectItems({ id }));
   if (!row) throw new ApiError('shop_unavailable');
   const items = {
-    ...row,
+    catalogStamp: row.catalogStamp,
+    families: familiesOf(row.products, row.familyOrder),
     products: new EncodedJson<Product[]>(row.products),
     boxes: new EncodedJson<Box[]>(row.boxes),
   };
@@ -85,15 +90,17 @@ export const getShop: Handler<'get_shop'> = async ({ qrSlug }, context) => {
   const today = parisDate(clock.now());
   const [row] = await db.asUser(caller).run(selectShop({ qrSlug, today }));
   if (!row) throw new ApiError('shop_unavailable');
-  const { isClosedToday, paused, paymentAccount, catalogStamp, ...shop } = row;
-  const { products, boxes } = await itemsOf(context, shop.id, catalogStamp);
+  const { closedDates, paused, paymentAccount, catalogStamp, ...shop } = row;
+  const { families, products, boxes } = await itemsOf(context, shop.id, catalogStamp);
   return {
     today,
     shop: {
       ...shop,
-      todayHours: hoursOn(today, shop.hours, isClosedToday),
+      todayHours: hoursOn(today, shop.hours, closedDates.includes(today)),
+      reopensOn: reopeningDate({ hours: shop.hours, closedDates }, today),
       takesOrders: takesOrders({ paused, paymentAccount }, gateway),
     },
+    families,
     products,
     boxes,
   };

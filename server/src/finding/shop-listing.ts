@@ -4,7 +4,7 @@ import { query } from '../platform/db/statements.ts';
 import type { Handlers } from '../platform/http/handlers.ts';
 import { parisDate } from '../platform/time/paris.ts';
 import { hoursOn, IS_APPROVED, STOREFRONT_COLUMNS, takesOrders } from '../shops/storefront.ts';
-import { bookableSlots, bookingDates, isFull } from '../slots/calendar.ts';
+import { bookableSlots, bookingDates, isFull, reopeningDate } from '../slots/calendar.ts';
 import { placesTakenAhead, SCHEDULE_COLUMNS } from '../slots/schedule.ts';
 
 const PAGE_SIZE = 20;
@@ -42,6 +42,7 @@ export const shopHandlers: Handlers<typeof shopOperations> = {
         return {
           ...shop,
           todayHours: hoursOn(today, hours, closedDates.includes(today)),
+          reopensOn: reopeningDate({ hours, closedDates }, today),
           takesOrders: isTakingOrders,
           nextSlot: slots.find((slot) => !isFull(slot, taken))?.moment ?? null,
         };

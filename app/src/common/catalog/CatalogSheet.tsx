@@ -1,7 +1,7 @@
 import { basicText } from '@butcher/core/locales/common/basics';
 import { storefrontText } from '@butcher/core/locales/customer/storefront';
-import { matcherFor } from '@butcher/core/rules/search';
-import { useState, type ReactNode } from 'react';
+import { itemsOf, searchAmongItems, type Item } from '@butcher/core/rules/items';
+import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useRead } from '../../api/hooks';
 import { useFormats, useText } from '../../device/language';
@@ -12,7 +12,7 @@ import { Sheet, SHEET_LIST } from '../../ui/Sheet';
 import { Loaded } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { useTextWidth } from '../../ui/text-width';
-import { itemsOf, type Item } from './items';
+import { ItemMarks } from './OfferDetails';
 import { Stepper } from './Stepper';
 
 interface CatalogSheetProps {
@@ -29,7 +29,9 @@ export function CatalogSheet({ title, qrSlug, quantityOf, onChange, onClose }: C
   const format = useFormats();
   const textWidth = useTextWidth();
   const [query, setQuery] = useState('');
-  const matches = matcherFor(query);
+  const reading = useRead('get_shop', { qrSlug });
+  const { data } = reading;
+  const find = useMemo(() => searchAmongItems(data ? itemsOf(data) : []), [data]);
   return (
     <Sheet
       title={title}
@@ -37,18 +39,21 @@ export function CatalogSheet({ title, qrSlug, quantityOf, onChange, onClose }: C
       onClose={onClose}
       footer={<Button label={say.done} onPress={onClose} />}
     >
-      <Loaded reading={useRead('get_shop', { qrSlug })}>
-        {(catalog) => (
+      <Loaded reading={reading}>
+        {({ today }) => (
           <FlatList
             {...SHEET_LIST}
-            data={itemsOf(catalog).filter((item) => matches(item.label))}
+            data={find(query)}
             ListHeaderComponent={<SearchField label={search} value={query} onChangeText={setQuery} />}
             ListEmptyComponent={<Text color="muted">{nothingFound}</Text>}
             renderItem={({ item }) => (
               <Row wrap gap="s">
                 <Stack gap="none" basis={textWidth(110)}>
                   <Text variant="strong">{item.label}</Text>
-                  <Text variant="detail">{format.unitPrice(item)}</Text>
+                  <Text variant="detail">
+                    {[item.family, format.unitPrice(item)].filter(Boolean).join(' · ')}
+                  </Text>
+                  <ItemMarks item={item} today={today} />
                 </Stack>
                 <Stepper
                   offer={item}

@@ -11,12 +11,20 @@ import { Stepper } from './Stepper';
 interface EditableLineProps {
   offer: Offer;
   quantity: number;
+  /** The options that were chosen. To let them be changed, give `ChoiceChips` as a child instead. */
+  choices?: readonly string[];
   onChange: (quantity: number) => void;
   children?: ReactNode;
 }
 
 /** A line of a basket, a proposal or an edit: what it is, what it comes to, and its stepper. */
-export function EditableLine({ offer, quantity, onChange, children }: EditableLineProps): ReactNode {
+export function EditableLine({
+  offer,
+  quantity,
+  choices = [],
+  onChange,
+  children,
+}: EditableLineProps): ReactNode {
   const say = useText(catalogText);
   const format = useFormats();
   return (
@@ -24,6 +32,7 @@ export function EditableLine({ offer, quantity, onChange, children }: EditableLi
       <Text variant="strong" struck={quantity === 0}>
         {offer.label}
       </Text>
+      {choices.length > 0 && <Text variant="label">{choices.join(', ')}</Text>}
       <Text variant="detail">
         {format.unitPrice(offer)}
         {offer.pieceGrams !== null && ` · ${say.pieceOf(format.weight(offer.pieceGrams))}`}

@@ -29,7 +29,8 @@ const useStyles = themedStyles(({ colors }) => ({
 }));
 
 interface StepperProps {
-  offer: Offer;
+  /** An item of the catalog knows its usual portion. An order's line starts from the least. */
+  offer: Offer & { usualQuantity?: number };
   /** Zero when none is chosen. */
   quantity: number;
   onChange: (quantity: number) => void;
@@ -40,7 +41,7 @@ export function Stepper({ offer, quantity, onChange }: StepperProps): ReactNode 
   const styles = useStyles();
   const say = useText(catalogText);
   const format = useFormats();
-  const { label, minQuantity, maxQuantity } = offer;
+  const { label, minQuantity, maxQuantity, usualQuantity = minQuantity } = offer;
   const [isChoosing, setChoosing] = useState(false);
   const shown = format.quantity(measureOf(offer), quantity);
   const isLeast = quantity <= minQuantity;
@@ -77,7 +78,9 @@ export function Stepper({ offer, quantity, onChange }: StepperProps): ReactNode 
         aria-label={quantity > 0 ? say.more(label) : say.addNamed(label)}
         disabled={quantity >= maxQuantity}
         style={styles.more}
-        onPress={() => onChange(Math.max(minQuantity, quantity + stepOf(offer)))}
+        onPress={() =>
+          onChange(quantity === 0 ? usualQuantity : Math.max(minQuantity, quantity + stepOf(offer)))
+        }
       >
         {quantity === 0 && (
           <Text variant="strong" color="accent">

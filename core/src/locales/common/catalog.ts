@@ -1,4 +1,6 @@
+import type { Availability } from '../../rules/availability.ts';
 import type { Allergen } from '../../rules/catalog.ts';
+import { formats, MONDAY_FIRST } from '../formats.ts';
 import { defineText, type Language } from '../text.ts';
 
 export const catalogText = defineText({
@@ -35,6 +37,11 @@ export const catalogText = defineText({
     less: (label: string) => `Moins : ${label}`,
     remove: (label: string) => `Enlever ${label}`,
     soldOut: 'Épuisé aujourd’hui',
+    pickOne: 'Au choix',
+    ticks: 'Si vous le souhaitez',
+    notice: (hours: number) => `À commander ${hours} h à l’avance`,
+    onlyOn: (days: string[]) => `Seulement le ${days.join(', le ').replace(/,([^,]*)$/, ' et$1')}`,
+    alcohol: 'Alcool : 18 ans et plus',
   },
   en: {
     sections: { everyday: 'Everyday', grill: 'Grill', family: 'Family meals', gift: 'Boxes' },
@@ -69,6 +76,11 @@ export const catalogText = defineText({
     less: (label) => `Less: ${label}`,
     remove: (label) => `Remove ${label}`,
     soldOut: 'Sold out today',
+    pickOne: 'Your choice',
+    ticks: 'If you wish',
+    notice: (hours) => `Order ${hours} h ahead`,
+    onlyOn: (days) => `Only on ${days.join('s, ').replace(/,([^,]*)$/, ' and$1')}s`,
+    alcohol: 'Alcohol: 18 or over',
   },
 });
 
@@ -76,4 +88,18 @@ export function describeAllergens(allergens: readonly Allergen[] | null, languag
   const say = catalogText[language];
   const listed = allergens?.map((allergen) => say.allergens[allergen]).join(', ') ?? say.allergensNotStated;
   return say.containing(listed || say.noAllergens);
+}
+
+/** When an item can be had, and by whom: a phrase for each condition that it has. */
+export function describeConditions(
+  { noticeHours, weekdays, alcohol }: Omit<Availability, 'soldOutOn'> & { alcohol: boolean },
+  language: Language,
+): string[] {
+  const say = catalogText[language];
+  const days = MONDAY_FIRST.filter((day) => weekdays?.includes(day)).map(formats[language].weekday);
+  return [
+    days.length > 0 && say.onlyOn(days),
+    noticeHours && say.notice(noticeHours),
+    alcohol && say.alcohol,
+  ].filter((phrase) => typeof phrase === 'string');
 }
