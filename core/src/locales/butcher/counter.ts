@@ -78,6 +78,7 @@ export const counterText = defineText({
     rejectHelp: 'Le client est prévenu et son créneau est libéré.',
     cancel: 'Annuler la commande',
     cancelHelp: 'Le client est prévenu et rien ne lui est débité.',
+    cancelWhileCharging: 'Le client est prévenu. Si le débit en cours aboutit, il lui est remboursé.',
     cancelRefunds: (amount: string) => `Le client est prévenu et remboursé de ${amount}.`,
   },
   en: {
@@ -154,6 +155,7 @@ export const counterText = defineText({
     rejectHelp: 'The customer is told and their slot is freed.',
     cancel: 'Cancel the order',
     cancelHelp: 'The customer is told and is charged nothing.',
+    cancelWhileCharging: 'The customer is told. If the charge under way goes through, it is refunded.',
     cancelRefunds: (amount) => `The customer is told and refunded ${amount}.`,
   },
 });

@@ -13,15 +13,18 @@ export const myOrdersText = defineText({
       {
         requested: {
           name: 'Demande en attente',
-          help: 'La boucherie prépare sa proposition. Nous vous préviendrons.',
+          help: 'Nous vous préviendrons dès que la boucherie aura répondu.',
         },
-        proposed: { name: 'Proposition reçue', help: 'Vous avez 48 heures pour l’accepter ou la refuser.' },
+        proposed: { name: 'Proposition reçue', help: 'Vous pouvez l’accepter ou la refuser.' },
         awaiting_payment: {
           name: 'À régler',
           help: 'Il reste à présenter votre carte pour confirmer la commande.',
         },
         paid: { name: 'Confirmée', help: 'Nous vous préviendrons dès qu’elle sera prête.' },
-        weighing: { name: 'En préparation', help: 'Le boucher découpe et pèse votre commande.' },
+        weighing: {
+          name: 'En préparation',
+          help: 'Le boucher a commencé : vous ne pouvez plus la modifier ni l’annuler.',
+        },
         charging: {
           name: 'En préparation',
           help: 'Elle est pesée. Nous attendons la réponse de votre banque.',
@@ -39,6 +42,16 @@ export const myOrdersText = defineText({
         declined: { name: 'Sans suite', help: 'Cette demande est close.' },
       },
     ),
+    cardNeeded: { name: 'Carte à présenter', help: 'Votre commande attend votre carte.' },
+    paymentRefused: { name: 'Paiement refusé', help: 'La boucherie est prévenue. Vous pouvez encore payer.' },
+    deadlines: {
+      requested: (moment: string) => `Sans réponse de la boucherie avant ${moment}, la demande sera annulée.`,
+      proposed: (moment: string) => `Sans réponse de votre part avant ${moment}, la demande sera annulée.`,
+      awaiting_payment: (moment: string) => `Sans paiement avant ${moment}, la commande sera annulée.`,
+    },
+    keepSlot: (hours: number) =>
+      `Pour garder votre heure de retrait, réglez au moins ${hours} heures avant celle-ci.`,
+    slotLost: 'L’heure de retrait prévue ne peut plus être tenue : vous en choisirez une autre pour régler.',
     steps: {
       request: 'Demande',
       proposal: 'Proposition',
@@ -57,12 +70,23 @@ export const myOrdersText = defineText({
       `Après pesée, la commande revient à ${final}. Votre carte couvre ${covered} : il reste un complément de ${supplement}.`,
     holdLapsed: (amount: string) =>
       `La réservation sur votre carte a expiré et rien n’a été débité : il reste ${amount} à régler.`,
+    holdLapsedAfter: (paid: string, due: string) =>
+      `La réservation sur votre carte a expiré. Vous avez payé ${paid} : il reste ${due} à régler.`,
+    holdToRenew: (amount: string) =>
+      `La réservation sur votre carte a expiré. Présentez-la à nouveau : ${amount} seront réservés, et vous ne paierez que le prix réel.`,
+    supplementWithdrawn: 'Le boucher reprend la pesée : vous n’avez rien à régler pour l’instant.',
     approveSupplement: (amount: string) => `Accepter et payer ${amount}`,
     refuseSupplement: {
       title: 'Refuser le complément ?',
       text: 'La boucherie réduira les quantités ou vous l’offrira.',
       confirm: 'Refuser le complément',
     },
+    refusePayment: {
+      title: 'Refuser de payer ?',
+      text: 'La boucherie sera prévenue, et pourra annuler la commande.',
+      confirm: 'Refuser de payer',
+    },
+    renewHold: 'Présenter ma carte à nouveau',
     accept: (amount: string) => `Accepter · ${amount}`,
     decline: {
       title: 'Refuser la proposition ?',
@@ -80,6 +104,7 @@ export const myOrdersText = defineText({
     addProduct: 'Ajouter un produit',
     newHold: 'Votre carte vous sera redemandée. L’ancienne réservation sera libérée aussitôt après.',
     payEdit: 'Modifier avec obligation de paiement',
+    preparationStarted: 'Le boucher a commencé à préparer votre commande',
     tooLateToEdit: 'Cette commande ne peut plus être modifiée',
     tooLateToEditHelp: 'Écrivez à la boucherie depuis la commande.',
     orderAgain: 'Commander à nouveau',
@@ -98,11 +123,14 @@ export const myOrdersText = defineText({
     stages: orElse(
       { name: 'In progress', help: 'Update the app to see more.' },
       {
-        requested: { name: 'Requested', help: 'The shop is preparing its proposal. We will let you know.' },
-        proposed: { name: 'Proposed', help: 'You have 48 hours to accept or decline.' },
+        requested: { name: 'Requested', help: 'We will let you know as soon as the shop answers.' },
+        proposed: { name: 'Proposed', help: 'You can accept or decline it.' },
         awaiting_payment: { name: 'Awaiting payment', help: 'Enter your card to confirm the order.' },
         paid: { name: 'Confirmed', help: 'We will let you know as soon as it is ready.' },
-        weighing: { name: 'Preparing', help: 'The butcher is cutting and weighing your order.' },
+        weighing: {
+          name: 'Preparing',
+          help: 'The butcher has started, so you can no longer change or cancel it.',
+        },
         charging: { name: 'Preparing', help: 'It is weighed. We are waiting for your bank’s answer.' },
         packing: { name: 'Preparing', help: 'It is weighed, and the butcher is wrapping it.' },
         supplement_pending: { name: 'Supplement to approve', help: 'Your order is waiting for your answer.' },
@@ -114,6 +142,15 @@ export const myOrdersText = defineText({
         declined: { name: 'Declined', help: 'This request is closed.' },
       },
     ),
+    cardNeeded: { name: 'Card needed', help: 'Your order is waiting for your card.' },
+    paymentRefused: { name: 'Payment refused', help: 'The shop has been told. You can still pay.' },
+    deadlines: {
+      requested: (moment) => `If the shop does not answer by ${moment}, the request will be cancelled.`,
+      proposed: (moment) => `If you do not answer by ${moment}, the request will be cancelled.`,
+      awaiting_payment: (moment) => `If it is not paid by ${moment}, the order will be cancelled.`,
+    },
+    keepSlot: (hours) => `To keep your pickup time, pay at least ${hours} hours before it.`,
+    slotLost: 'The planned pickup time can no longer be kept: you will choose another when you pay.',
     steps: {
       request: 'Request',
       proposal: 'Proposal',
@@ -132,12 +169,23 @@ export const myOrdersText = defineText({
       `Once weighed, the order comes to ${final}. Your card covers ${covered}, which leaves a supplement of ${supplement}.`,
     holdLapsed: (amount) =>
       `The hold on your card has expired and nothing was charged, which leaves ${amount} to pay.`,
+    holdLapsedAfter: (paid, due) =>
+      `The hold on your card has expired. You have paid ${paid}, which leaves ${due} to pay.`,
+    holdToRenew: (amount) =>
+      `The hold on your card has expired. Enter your card again: ${amount} will be held, and you will pay only the real price.`,
+    supplementWithdrawn: 'The butcher is weighing it again: there is nothing to pay for now.',
     approveSupplement: (amount) => `Approve and pay ${amount}`,
     refuseSupplement: {
       title: 'Refuse the supplement?',
       text: 'The shop will cut less or waive it.',
       confirm: 'Refuse the supplement',
     },
+    refusePayment: {
+      title: 'Refuse to pay?',
+      text: 'The shop will be told, and may cancel the order.',
+      confirm: 'Refuse to pay',
+    },
+    renewHold: 'Enter my card again',
     accept: (amount) => `Accept · ${amount}`,
     decline: {
       title: 'Decline the proposal?',
@@ -155,6 +203,7 @@ export const myOrdersText = defineText({
     addProduct: 'Add a product',
     newHold: 'Your card will be asked for again. The old hold is released right after.',
     payEdit: 'Change with obligation to pay',
+    preparationStarted: 'The butcher has started preparing your order',
     tooLateToEdit: 'This order can no longer be changed',
     tooLateToEditHelp: 'Write to the shop from the order.',
     orderAgain: 'Order again',

@@ -1,0 +1,118 @@
+import type { OrderPayment, OrderSummary } from '../../contract/orders.ts';
+import { isOpen } from '../../rules/order-states.ts';
+import { formats } from '../formats.ts';
+import { defineText, type Language } from '../text.ts';
+
+/** What both sides read about an order's money. */
+export const paymentText = defineText({
+  fr: {
+    toHold: 'Sera réservé sur votre carte',
+    heldOnCard: 'Réservé sur la carte',
+    nothingYet: 'Rien n’est réservé ni débité pour l’instant.',
+    nothingCharged: 'Rien n’a été débité.',
+    holdLapsed: 'La réservation sur la carte a expiré.',
+    charging: 'Un débit attend la réponse de la banque.',
+    chargingCancelled: 'Un débit attend la réponse de la banque. S’il aboutit, il sera remboursé.',
+    waived: 'La boucherie offre cette commande : rien n’a été débité.',
+    releasing: 'Rien n’a été débité. La somme réservée est en cours de libération.',
+    released: 'Rien n’a été débité. La somme réservée est libérée.',
+    refunding: 'Le remboursement attend la confirmation de la banque.',
+    refundFailed: 'La banque a rejeté le remboursement. La somme reste à rembourser.',
+    refunded: 'Tout ce qui a été débité est remboursé.',
+    refundUnderWay: 'Remboursement en cours',
+    refundOwed: 'Reste à rembourser',
+    paymentAsked: 'Paiement demandé',
+    paymentRefused: 'Paiement refusé',
+    paymentMade: 'Paiement effectué',
+    brief: {
+      estimated: (amount: string) => `Estimé : ${amount}`,
+      weighed: (amount: string) => `Pesé : ${amount}`,
+      toPay: (amount: string) => `À régler : ${amount}`,
+      paid: (amount: string) => `Payé : ${amount}`,
+      paidAfterRefund: (amount: string) => `Payé : ${amount} après remboursement`,
+      charging: 'Débit en cours',
+      waived: 'Offerte',
+      nothingCharged: 'Aucun débit',
+      refundFailed: 'Remboursement rejeté',
+      refunded: 'Remboursée',
+    },
+  },
+  en: {
+    toHold: 'To be held on your card',
+    heldOnCard: 'Held on the card',
+    nothingYet: 'Nothing is held or charged yet.',
+    nothingCharged: 'Nothing was charged.',
+    holdLapsed: 'The hold on the card has expired.',
+    charging: 'A charge is waiting for the bank’s answer.',
+    chargingCancelled: 'A charge is waiting for the bank’s answer. If it goes through, it will be refunded.',
+    waived: 'The shop has waived this order’s price: nothing was charged.',
+    releasing: 'Nothing was charged. The hold is being released.',
+    released: 'Nothing was charged. The hold is released.',
+    refunding: 'The refund is waiting for the bank to confirm it.',
+    refundFailed: 'The bank rejected the refund. The money is still owed.',
+    refunded: 'Everything that was charged has been refunded.',
+    refundUnderWay: 'Refund under way',
+    refundOwed: 'Still to be refunded',
+    paymentAsked: 'Payment asked for',
+    paymentRefused: 'Payment refused',
+    paymentMade: 'Payment made',
+    brief: {
+      estimated: (amount) => `Estimated: ${amount}`,
+      weighed: (amount) => `Weighed: ${amount}`,
+      toPay: (amount) => `To pay: ${amount}`,
+      paid: (amount) => `Paid: ${amount}`,
+      paidAfterRefund: (amount) => `Paid: ${amount} after a refund`,
+      charging: 'Being charged',
+      waived: 'Waived',
+      nothingCharged: 'Nothing charged',
+      refundFailed: 'Refund rejected',
+      refunded: 'Refunded',
+    },
+  },
+});
+
+/** Nothing is said of a status that is left out, or that only a later server knows. */
+export type ByStatus<Words> = Partial<Record<OrderPayment['status'], Words>>;
+
+/** What the amounts alone do not tell about where the money stands. */
+export function describePayment(
+  { state, payment }: Pick<OrderSummary, 'state' | 'payment'>,
+  language: Language,
+): string | undefined {
+  const say = paymentText[language];
+  const sentences: ByStatus<string> = {
+    unpaid: isOpen(state) ? say.nothingYet : say.nothingCharged,
+    hold_lapsed: say.holdLapsed,
+    charging: state === 'cancelled' ? say.chargingCancelled : say.charging,
+    waived: say.waived,
+    releasing: say.releasing,
+    released: say.released,
+    refunding: say.refunding,
+    refund_failed: say.refundFailed,
+    refunded: say.refunded,
+  };
+  return sentences[payment.status];
+}
+
+/** What the order costs its customer, in a few words for a list. */
+export function describeCost(order: OrderSummary, language: Language): string | undefined {
+  const { brief, refundUnderWay } = paymentText[language];
+  const { euros } = formats[language];
+  const { payment, estimateCents, finalCents } = order;
+  const estimated = brief.estimated(euros(estimateCents));
+  const phrases: ByStatus<string> = {
+    unpaid: isOpen(order.state) ? estimated : brief.nothingCharged,
+    held: finalCents === null ? estimated : brief.weighed(euros(finalCents)),
+    hold_lapsed: finalCents === null ? estimated : brief.toPay(euros(finalCents - payment.paidCents)),
+    charging: brief.charging,
+    paid: brief.paid(euros(payment.paidCents)),
+    waived: brief.waived,
+    releasing: brief.nothingCharged,
+    released: brief.nothingCharged,
+    refunding: refundUnderWay,
+    refund_failed: brief.refundFailed,
+    partly_refunded: brief.paidAfterRefund(euros(payment.paidCents)),
+    refunded: brief.refunded,
+  };
+  return phrases[payment.status];
+}
