@@ -28,6 +28,8 @@ export const SELLER_COLUMNS = [
   'shops.email',
 ] as const;
 
+export const OPENNESS_COLUMNS = ['paused', 'paymentAccount'] as const;
+
 interface Openness {
   paused: boolean;
   paymentAccount: string | null;
@@ -42,7 +44,7 @@ export const hoursOn = (date: string, hours: OpeningPeriod[], isClosed: boolean)
 };
 
 const selectOpenness = precompile(({ shopId }: { shopId: string }) =>
-  query.selectFrom('shops').select(['paused', 'paymentAccount']).where('id', '=', shopId).where(IS_APPROVED),
+  query.selectFrom('shops').select(OPENNESS_COLUMNS).where('id', '=', shopId).where(IS_APPROVED),
 );
 
 export async function requireApprovedShop(tx: Transaction, shopId: string): Promise<Openness> {
