@@ -54,9 +54,9 @@ const handlers: Handlers<Operations> = {
 
 const jobs = [
   freeExpiredPlaces,
-  recoverPayments,
   cancelOrdersOfSuspendedShops,
   fireOrderTimers,
+  recoverPayments,
   ...notificationJobs,
   ...accountJobs,
   ...photoJobs,

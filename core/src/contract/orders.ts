@@ -133,7 +133,16 @@ export const OrderSummary = v.object({
   supplementCents: v.nullable(Count),
   supplementStatus: v.nullable(v.picklist(['pending', 'refused', 'paid', 'waived'])),
   lines: v.array(
-    v.pick(OrderLine, ['label', 'pricingMode', 'pieceGrams', 'qty', 'grams', 'estimateCents', 'unavailable']),
+    v.pick(OrderLine, [
+      'label',
+      'pricingMode',
+      'pieceGrams',
+      'qty',
+      'grams',
+      'choices',
+      'estimateCents',
+      'unavailable',
+    ]),
   ),
   /** When it is cancelled unless its request or proposal is answered, or its payment made. */
   answerBy: v.nullable(Moment),

@@ -59,6 +59,8 @@ const errorText = defineText<Record<ErrorCode, string | ((details: ErrorDetails)
     too_many_orders_open: ({ limit = 0 }) =>
       `Vous avez déjà ${limit} commandes en cours dans cette boucherie. Retirez-en une ou complétez-la.`,
     customer_blocked: 'Cette boucherie n’accepte plus vos commandes ni vos messages. Vous pouvez l’appeler.',
+    changed_elsewhere:
+      'Cela vient d’être modifié sur un autre appareil. Votre saisie est gardée : vérifiez, puis enregistrez à nouveau.',
     order_changed: ({ cause }) =>
       cause === 'preparation_started'
         ? 'Le boucher a commencé à préparer cette commande. Écrivez-lui pour tout changement.'
@@ -119,6 +121,8 @@ const errorText = defineText<Record<ErrorCode, string | ((details: ErrorDetails)
     too_many_orders_open: ({ limit = 0 }) =>
       `You already have ${limit} open orders at this shop. Collect one, or add to it.`,
     customer_blocked: 'This shop no longer takes your orders or messages. You can call it.',
+    changed_elsewhere:
+      'This has just been changed on another device. What you typed is kept: check it, then save again.',
     order_changed: ({ cause }) =>
       cause === 'preparation_started'
         ? 'The butcher has started on this order. Write to the shop for any change.'

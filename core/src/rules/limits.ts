@@ -10,6 +10,10 @@ export const LIMITS = {
   /** Card networks refuse anything smaller. */
   minChargeCents: 50,
   orderCents: 1_000_000,
+  /** These two count for one person in one shop. */
+  openOrders: 10,
+  cancelledOrdersPerDay: 10,
+  declinedCardsPerDay: 10,
   openRequests: 3,
   unfinishedCheckouts: 3,
   unusedPaymentSessions: 30,

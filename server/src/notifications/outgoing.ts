@@ -17,7 +17,7 @@ export const outgoingNotifications = query
   .select(['state', 'slotStart', 'supplementStatus', 'holdExpiresAt', 'unseenSince'])
   .select([
     CUSTOMER_NAME,
-    sql<Date | null>`(select max(messages.created_at) from ${UNREAD_MESSAGES})`.as('lastUnreadAt'),
+    sql<Date | null>`(select min(messages.created_at) from ${UNREAD_MESSAGES})`.as('firstUnreadAt'),
     sql<boolean>`event = 'line_unavailable'
       and (select bool_or(unavailable) from order_lines where order_id = orders.id)`.as('hasUnavailableLine'),
   ]);

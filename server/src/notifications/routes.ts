@@ -46,7 +46,11 @@ const ROUTES: Record<NotificationEvent, Route> = {
   ],
   supplement_needed: ['customer', PUSH_OR_MAIL, ({ supplementStatus }) => supplementStatus === 'pending'],
   proposal_revised: ['customer', PUSH_OR_MAIL, whileIn('proposed')],
-  payment_awaited: ['customer', PUSH_OR_MAIL, whileIn('awaiting_payment')],
+  payment_awaited: [
+    'customer',
+    PUSH_OR_MAIL,
+    ({ state, supplementStatus }) => state === 'awaiting_payment' || supplementStatus === 'pending',
+  ],
   order_ready: ['customer', PUSH_OR_MAIL, whileIn('ready')],
   pickup_reminder: [
     'customer',
@@ -69,16 +73,26 @@ const ROUTES: Record<NotificationEvent, Route> = {
   request_waiting: ['others', PUSH_AND_MAIL, whileIn('requested')],
   hold_lapsed: ['others', PUSH_AND_MAIL, whileUncovered],
   refund_failed: ['others', PUSH_AND_MAIL, always],
-  // A later message has a notification of its own, so a run of them makes one mail.
   new_message: [
     'others',
     PUSH_OR_MAIL,
-    ({ lastUnreadAt, createdAt }) => lastUnreadAt?.getTime() === createdAt.getTime(),
+    ({ firstUnreadAt, createdAt }) => firstUnreadAt !== null && firstUnreadAt <= createdAt,
   ],
 };
 
 export const goesBy = ({ event }: Pick<Outgoing, 'event'>, channel: Channel): boolean =>
   ROUTES[event][1].includes(channel);
+
+/** Nobody has to act on these, so they go last when there is a backlog. */
+const CAN_WAIT: NotificationEvent[] = [
+  'order_confirmed',
+  'receipt_issued',
+  'payment_captured',
+  'refund_issued',
+  'new_message',
+];
+
+export const isUrgent = ({ event }: Outgoing): boolean => !CAN_WAIT.includes(event);
 
 interface Happening {
   event: NotificationEvent;

@@ -54,11 +54,11 @@ export const createOrder: Handler<'create_order'> = (input, context) => {
   const orderId = orderIdOf(context.caller.profileId, input);
   const slotStart = new Date(input.slotStart);
 
-  return payByCard(context, { ...input, orderId }, async ({ tx, stored }) => {
+  return payByCard(context, { ...input, orderId }, async ({ tx, now, stored }) => {
     if (stored) throw new ApiError('already_ordered', { orderId });
     const [, offers] = await Promise.all([
       requireShopTakingOrders(tx, shopId, context.gateway),
-      readOffers(tx, { shopId, itemIds: input.lines.map((line) => line.itemId) }, slotStart),
+      readOffers(tx, { shopId, itemIds: input.lines.map((line) => line.itemId) }, slotStart, now),
     ]);
     const lines = priceLines(input.lines.map((line) => ({ ...line, offer: offerFor(line, offers) })));
     return holdToCover(shopId, { slotStart, lines });

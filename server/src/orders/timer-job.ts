@@ -7,6 +7,7 @@ import type { Job } from '../platform/jobs/runner.ts';
 import type { Services } from '../platform/services.ts';
 import { after, SECOND } from '../platform/time/durations.ts';
 import { withOrder } from './act.ts';
+import { reminderOf } from './model/allowed-actions.ts';
 import { OrderChange } from './model/order-change.ts';
 import { cancel, loseHold, settle } from './model/settlement.ts';
 import { pendingTimers, type TimerName } from './model/timers.ts';
@@ -33,7 +34,7 @@ const EFFECTS: Record<TimerName, (change: OrderChange) => void> = {
   reminder(change) {
     const { slotStart, supplementStatus } = change.order;
     if (change.lock.now >= slotStart) return;
-    change.notify(supplementStatus === 'pending' ? 'supplement_needed' : 'pickup_reminder');
+    change.notify((supplementStatus === 'pending' && reminderOf(change.order)) || 'pickup_reminder');
   },
   // Firing announces the order, and the board then flags it.
   late: () => undefined,
@@ -58,6 +59,8 @@ async function attendTo(
       const change = new OrderChange(lock, lock.stored);
       effect(change);
       await change.save();
+      // Left to the recovery job, so that a slow gateway holds up no other order's timer.
+      for (const step of lock.payments.toSend.splice(0)) lock.payments.updateStep(step, { dueAt: lock.now });
     });
   } catch (err) {
     services.log.error({ err, orderId }, 'an order’s timer failed');

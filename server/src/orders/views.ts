@@ -59,6 +59,7 @@ export const orderSummaries = headlines.select([
       'pieceGrams',
       'qty',
       'grams',
+      'choices',
       'orderLines.estimateCents',
       'unavailable',
     ]),

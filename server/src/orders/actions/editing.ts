@@ -45,7 +45,7 @@ async function termsAfter({ order, lines, lock, parties }: OrderChange, edit: Ed
 
   const isOtherDay = parisDate(slotStart) !== parisDate(order.slotStart);
   const itemIds = isOtherDay ? [...wantedIds, ...itemIdsOf(kept.map(({ offer }) => offer))] : wantedIds;
-  const offers = await readOffers(lock.tx, { shopId: order.shopId, itemIds }, slotStart);
+  const offers = await readOffers(lock.tx, { shopId: order.shopId, itemIds }, slotStart, lock.now);
   requireOnSale(wantedIds, offers);
 
   const added = edit.added.map((line) => ({ ...line, offer: offerFor(line, offers) }));

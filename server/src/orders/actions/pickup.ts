@@ -6,8 +6,7 @@ import type { Handler } from '../../platform/http/handlers.ts';
 import { spend, type RateLimit } from '../../platform/http/rate-limits.ts';
 import { MINUTE } from '../../platform/time/durations.ts';
 import { act } from '../act.ts';
-import { REMINDERS } from '../model/allowed-actions.ts';
-import { stageOf } from '../model/standing.ts';
+import { reminderOf } from '../model/allowed-actions.ts';
 import { viewOrder } from '../views.ts';
 
 const REMINDERS_PER_ORDER: RateLimit = { name: 'reminders', uses: 1, perMs: 15 * MINUTE };
@@ -47,7 +46,7 @@ export const remindCustomer: Handler<'notify'> = async ({ orderId }, context) =>
   const { actions } = await viewOrder(context, orderId, 'shop');
   if (actions.includes('notify')) await spend(context, REMINDERS_PER_ORDER, orderId);
   return act(context, { orderId, side: 'shop', action: 'notify' }, (change) => {
-    const reminder = REMINDERS[stageOf(change.order)];
+    const reminder = reminderOf(change.order);
     if (reminder) change.notify(reminder);
   });
 };

@@ -69,7 +69,7 @@ export const sendProposal: Handler<'send_proposal'> = (input, context) =>
   act(context, { ...input, side: 'shop', action: 'send_proposal' }, async (change) => {
     const { shopId, slotStart } = change.order;
     const itemIds = input.lines.flatMap((line) => (line.source === 'catalog' ? [line.itemId] : []));
-    const offers = await readOffers(change.lock.tx, { shopId, itemIds }, slotStart);
+    const offers = await readOffers(change.lock.tx, { shopId, itemIds }, slotStart, change.lock.now);
     // A line that is already in the proposal keeps the price that the butcher sees on it.
     const wanted = input.lines.map((line) =>
       line.source === 'catalog'
@@ -110,6 +110,6 @@ export const payOrder: Handler<'pay_order'> = (input, context) =>
     const itemIds = itemIdsOf(lines);
     await requireShopTakingOrders(lock.tx, shopId, context.gateway);
     await requireBookable(lock.tx, { ...parties, slotStart }, lock.now);
-    requireOnSale(itemIds, await readOffers(lock.tx, { shopId, itemIds }, slotStart));
+    requireOnSale(itemIds, await readOffers(lock.tx, { shopId, itemIds }, slotStart, lock.now));
     return holdToCover(shopId, { slotStart, lines });
   });

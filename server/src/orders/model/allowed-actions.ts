@@ -13,13 +13,20 @@ const during =
   (order) =>
     stages.includes(stageOf(order));
 
-/** What an order at that stage is waiting for its customer to act on. */
-export const REMINDERS: Partial<Record<OrderStage, NotificationEvent>> = {
+const REMINDERS: Partial<Record<OrderStage, NotificationEvent>> = {
   proposed: 'proposal_sent',
   awaiting_payment: 'payment_awaited',
   supplement_pending: 'supplement_needed',
   ready: 'order_ready',
 };
+
+/** What an order is waiting for its customer to act on. */
+export function reminderOf(order: Standing): NotificationEvent | undefined {
+  const stage = stageOf(order);
+  if (order.holdExpiresAt) return REMINDERS[stage];
+  if (stage === 'supplement_pending') return 'payment_awaited';
+  return stage === 'paid' || stage === 'weighing' ? 'hold_lapsed' : REMINDERS[stage];
+}
 
 /** Who may do what, and when. The server enforces this table and sends its verdict with each order. */
 const ACTIONS: Record<Side, [OrderAction, Condition][]> = {
@@ -47,7 +54,7 @@ const ACTIONS: Record<Side, [OrderAction, Condition][]> = {
       (order, now) => order.state === 'ready' && parisDate(now) > parisDate(order.slotStart),
     ],
     ['refund_order', (order) => isPaidInFull(order) && refundableCentsOf(order) > 0],
-    ['notify', (order) => stageOf(order) in REMINDERS],
+    ['notify', (order) => reminderOf(order) !== undefined],
     ['cancel_order', (order) => NEXT_STATES[order.state].includes('cancelled')],
   ],
 };

@@ -60,7 +60,7 @@ export function settle(change: OrderChange): void {
   if (supplementCents > 0) {
     change.revise({ supplementCents, supplementStatus: 'pending' });
     change.record('supplement_needed', { amountCents: supplementCents });
-    change.notify('supplement_needed');
+    change.notify(holdCents > 0 ? 'supplement_needed' : 'payment_awaited');
     return;
   }
 
