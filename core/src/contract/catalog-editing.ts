@@ -1,7 +1,8 @@
 import * as v from 'valibot';
-import { CATALOG_LIMITS } from '../rules/catalog-limits.ts';
+import { CATALOG_LIMITS, MEGABYTE } from '../rules/catalog-limits.ts';
 import { SECTIONS } from '../rules/catalog.ts';
 import {
+  FamilyName,
   Choices,
   Description,
   Family,
@@ -14,7 +15,19 @@ import {
   Weekdays,
 } from './catalog-fields.ts';
 import { Allergens, Box, BoxContent, Product } from './catalog.ts';
-import { Count, Guests, Id, listOf, Moment, Name, Nothing, ParisDate, Price, VatRate } from './fields.ts';
+import {
+  line,
+  Count,
+  Guests,
+  Id,
+  listOf,
+  Moment,
+  Name,
+  Nothing,
+  ParisDate,
+  Price,
+  VatRate,
+} from './fields.ts';
 import type { OperationGroup } from './operation.ts';
 import { OrderLine } from './order-lines.ts';
 import { PhotoUrl } from './photos.ts';
@@ -66,17 +79,21 @@ const InShop = v.object({ shopId: Id, id: Id });
 const ItemRef = v.object({ ...InShop.entries, kind: v.picklist(['product', 'box']) });
 export type ItemRef = v.InferOutput<typeof ItemRef>;
 
-/** An item keeps what it has of any of these that a save leaves out. */
-const Restrictions = v.object({
+/** Any change to an item gives it another. */
+const Version = line(1, 20);
+
+/** An item keeps what it has of any optional field that a save leaves out. */
+const Saved = v.object({
+  ...InShop.entries,
+  version: v.optional(Version),
   noticeHours: v.nullish(NoticeHours),
   weekdays: v.nullish(Weekdays),
   alcohol: v.optional(v.boolean()),
 });
 
 const PricedProduct = v.object({
-  ...InShop.entries,
+  ...Saved.entries,
   ...ProductDetails.entries,
-  ...Restrictions.entries,
   priceCents: Price,
   family: v.optional(Family),
   choices: v.optional(Choices),
@@ -110,10 +127,21 @@ export const catalogEditingOperations = {
       boxes: v.array(Box),
     }),
   },
-  get_product: { summary: 'One product, to be edited.', access: 'account', input: InShop, output: Product },
-  get_box: { summary: 'One box, to be edited.', access: 'account', input: InShop, output: Box },
+  get_product: {
+    summary: 'One product, to be edited.',
+    access: 'account',
+    input: InShop,
+    output: v.object({ ...Product.entries, version: Version }),
+  },
+  get_box: {
+    summary: 'One box, to be edited.',
+    access: 'account',
+    input: InShop,
+    output: v.object({ ...Box.entries, version: Version }),
+  },
   save_product: {
-    summary: 'Creates the product with this id, or replaces it. The price is for a piece or a kilogram.',
+    summary:
+      'Creates the product with this id, or replaces it. The price is for a piece or a kilogram. With `version`, it is refused if the product has since been changed or deleted.',
     access: 'account',
     input: v.variant('pricingMode', [
       v.object({ ...PricedProduct.entries, pricingMode: v.literal('unit') }),
@@ -127,13 +155,13 @@ export const catalogEditingOperations = {
     output: Product,
   },
   save_box: {
-    summary: 'Creates the box with this id, or replaces it.',
+    summary:
+      'Creates the box with this id, or replaces it. With `version`, it is refused if the box has since been changed or deleted.',
     access: 'account',
     input: withGuestsInOrder(
       v.object({
-        ...InShop.entries,
+        ...Saved.entries,
         ...ItemDetails.entries,
-        ...Restrictions.entries,
         origin: v.optional(Origin),
         pricePerGuestCents: Price,
         minGuests: Guests,
@@ -166,6 +194,33 @@ export const catalogEditingOperations = {
     summary: 'Deletes a product or a box, if it is still there. Orders keep their own copy of it.',
     access: 'account',
     input: ItemRef,
+    output: Nothing,
+  },
+  set_allergens: {
+    summary:
+      'States the allergens of many products and boxes, or of none if one no longer has those that the caller has `seen`.',
+    access: 'account',
+    bodyBytes: MEGABYTE,
+    input: v.object({
+      shopId: Id,
+      items: listOf(
+        v.object({ id: Id, seen: Allergens, allergens: Allergens }),
+        1,
+        CATALOG_LIMITS.products + CATALOG_LIMITS.boxes,
+      ),
+    }),
+    output: Nothing,
+  },
+  move_family: {
+    summary: 'Puts a family just before another, or last.',
+    access: 'account',
+    input: v.object({ shopId: Id, family: FamilyName, before: v.nullable(FamilyName) }),
+    output: Nothing,
+  },
+  rename_family: {
+    summary: 'Renames a family. Given the name of another, its products join that one.',
+    access: 'account',
+    input: v.object({ shopId: Id, family: FamilyName, name: FamilyName }),
     output: Nothing,
   },
   list_sold_out_lines: {

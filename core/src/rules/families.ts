@@ -15,3 +15,10 @@ export function spellingOf(typed: string, families: readonly string[]): string {
   const key = nameKey(typed);
   return families.find((family) => nameKey(family) === key) ?? typed;
 }
+
+/** The order with `family` just before `before`, or last if that is not in it. */
+export function moveBefore(order: readonly string[], family: string, before: string | null): string[] {
+  const others = order.filter((each) => each !== family);
+  const moved = others.flatMap((each) => (each === before ? [family, each] : each));
+  return moved.length > others.length ? moved : [...others, family];
+}

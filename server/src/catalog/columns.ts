@@ -1,3 +1,8 @@
+import { sql } from 'kysely';
+
+/** The transaction that last wrote the row. */
+export const VERSION = sql<string>`xmin::text`.as('version');
+
 const ITEM_COLUMNS = [
   'id',
   'name',

@@ -3,7 +3,7 @@ import { precompile, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { parisDate } from '../platform/time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
-import { BOX_COLUMNS, PRODUCT_COLUMNS } from './columns.ts';
+import { BOX_COLUMNS, PRODUCT_COLUMNS, VERSION } from './columns.ts';
 import { readFamilies } from './families.ts';
 
 export const selectProducts = precompile(({ shopId }: { shopId: string }) =>
@@ -31,7 +31,7 @@ export const getProduct: Handler<'get_product'> = (item, context) =>
       .run(
         query
           .selectFrom('products')
-          .select(PRODUCT_COLUMNS)
+          .select([...PRODUCT_COLUMNS, VERSION])
           .where((eb) => eb.and(item)),
       )
       .then(firstOrRefuse),
@@ -43,7 +43,7 @@ export const getBox: Handler<'get_box'> = (item, context) =>
       .run(
         query
           .selectFrom('boxes')
-          .select(BOX_COLUMNS)
+          .select([...BOX_COLUMNS, VERSION])
           .where((eb) => eb.and(item)),
       )
       .then(firstOrRefuse),

@@ -12,10 +12,22 @@ const PRODUCT = {
   pricingMode: 'weight',
   priceCents: 3200,
 } as const;
-const SHOWN = { photoUrl: null, allergens: ['milk' as const], visible: true };
+const SHOWN = {
+  photoUrl: null,
+  allergens: ['milk' as const],
+  visible: true,
+  noticeHours: null,
+  weekdays: [0, 1, 2, 3, 4, 5, 6],
+  alcohol: false,
+};
 
 const beef = ({ shop }: Scene) => ({ shopId: shop.id, id: shop.beef });
 const box = ({ shop }: Scene) => ({ shopId: shop.id, id: shop.box });
+
+async function family({ world, shop }: Scene) {
+  await world.sql(`update products set family = 'Bœuf' where id = $1`, [shop.beef]);
+  return { shopId: shop.id, family: 'Bœuf' };
+}
 
 export const catalogCalls: Rows = {
   get_catalog: { allowed: TEAM, input: inShop() },
@@ -23,7 +35,17 @@ export const catalogCalls: Rows = {
   get_box: { allowed: TEAM, input: box },
   save_product: {
     allowed: TEAM,
-    input: (scene) => ({ ...beef(scene), ...PRODUCT, ...SHOWN, minGrams: 200, pieceGrams: 180 }),
+    input: (scene) => ({
+      ...beef(scene),
+      ...PRODUCT,
+      ...SHOWN,
+      minGrams: 200,
+      pieceGrams: 180,
+      usualQuantity: 2,
+      family: 'Bœuf',
+      choices: [{ options: ['Fin', 'Épais'] }],
+      code: '101',
+    }),
   },
   save_box: {
     allowed: TEAM,
@@ -54,6 +76,15 @@ export const catalogCalls: Rows = {
       kind: 'product',
     }),
   },
+  set_allergens: {
+    allowed: TEAM,
+    async input(scene) {
+      const { id, allergens: seen } = await scene.owner.call('get_product', beef(scene));
+      return { shopId: scene.shop.id, items: [{ id, seen, allergens: ['mustard'] }] };
+    },
+  },
+  move_family: { allowed: TEAM, input: async (scene) => ({ ...(await family(scene)), before: 'Veau' }) },
+  rename_family: { allowed: TEAM, input: async (scene) => ({ ...(await family(scene)), name: 'Charolais' }) },
   list_sold_out_lines: {
     allowed: TEAM,
     async input(scene) {

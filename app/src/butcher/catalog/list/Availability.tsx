@@ -9,7 +9,7 @@ import { useWorkplace } from '../../../navigation/workplace';
 import { Chip } from '../../../ui/Choices';
 import { Failure } from '../../../ui/states';
 import { Toggle } from '../../../ui/Toggle';
-import { isBox, showChanged } from './entries';
+import { isBox, showChanged } from '../entries';
 
 /** The one tap of a row: sold out or not for an item on sale, and back on sale for a hidden one. */
 export function Availability({ entry, today }: { entry: CatalogEntry; today: string }): ReactNode {
@@ -21,8 +21,9 @@ export function Availability({ entry, today }: { entry: CatalogEntry; today: str
     id: entry.id,
     kind: isBox(entry) ? 'box' : 'product',
   } as const;
-  const sellingOut = useWrite('set_item_sold_out', { onSuccess: showChanged });
-  const showing = useWrite('set_item_visible', { onSuccess: showChanged });
+  const onSuccess = (changed: CatalogEntry): void => showChanged(item.shopId, [changed]);
+  const sellingOut = useWrite('set_item_sold_out', { onSuccess });
+  const showing = useWrite('set_item_visible', { onSuccess });
   return (
     <>
       {entry.visible ? (

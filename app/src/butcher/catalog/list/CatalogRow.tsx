@@ -14,8 +14,8 @@ import { Tappable } from '../../../ui/Tappable';
 import { Text } from '../../../ui/Text';
 import { useTextWidth } from '../../../ui/text-width';
 import { space, themedStyles } from '../../../ui/theme';
+import { isBox, offerOf, sectionOf } from '../entries';
 import { Availability } from './Availability';
-import { isBox, offerOf, sectionOf } from './entries';
 import { PriceField } from './PriceField';
 import { TouchedOrders } from './TouchedOrders';
 

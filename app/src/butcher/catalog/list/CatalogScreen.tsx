@@ -19,8 +19,8 @@ import { SearchField } from '../../../ui/SearchField';
 import { Segments } from '../../../ui/Segments';
 import { Empty, Failure, Loaded } from '../../../ui/states';
 import { searchCatalog, showSection, useCatalogView } from '../catalog-view';
+import { sectionOf, type Catalog } from '../entries';
 import { CatalogRow } from './CatalogRow';
-import { sectionOf, type Catalog } from './entries';
 
 const styles = StyleSheet.create({ fullWidth: { maxWidth: '100%' } });
 

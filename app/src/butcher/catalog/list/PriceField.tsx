@@ -12,7 +12,7 @@ import { useFormats, useLanguage, useText } from '../../../device/language';
 import { useWorkplace } from '../../../navigation/workplace';
 import { Field } from '../../../ui/Field';
 import { showToast } from '../../../ui/toasts';
-import { showChanged } from './entries';
+import { showChanged } from '../entries';
 
 const TypedPrice = typedEuros(Price);
 
@@ -36,7 +36,7 @@ export function PriceField({ id, offer }: { id: string; offer: Offer }): ReactNo
 
   const write = useWrite('set_item_price', {
     onSuccess(entry, sent) {
-      showChanged(entry, sent);
+      showChanged(shopId, [entry]);
       showToast(say.priceSaved(label, format.unitPrice(sent)));
     },
     onError: (failure) =>

@@ -1,0 +1,145 @@
+import type { CatalogEntry } from '@butcher/core/contract/catalog-editing';
+import { catalogText } from '@butcher/core/locales/common/catalog';
+import { capitalize } from '@butcher/core/locales/formats';
+import { toggleAllergen, type Statement } from '@butcher/core/rules/allergens';
+import { ALLERGENS } from '@butcher/core/rules/catalog';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { memo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { AllergenPicker } from '../../../common/catalog/AllergenPicker';
+import { useText } from '../../../device/language';
+import { Icon } from '../../../ui/Icon';
+import { Row, Stack } from '../../../ui/layout';
+import { Tappable } from '../../../ui/Tappable';
+import { Text } from '../../../ui/Text';
+import { useTextWidth } from '../../../ui/text-width';
+import { space, themedStyles } from '../../../ui/theme';
+import type { StateAllergens } from './use-statements';
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: { alignItems: 'stretch', borderBottomWidth: 1, borderColor: colors.line },
+  titles: { backgroundColor: colors.paper },
+  name: { width: '24%', justifyContent: 'center', paddingRight: space.s },
+  cell: { flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'center' },
+  shaded: { backgroundColor: colors.tint },
+  box: {
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 6,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  ticked: { borderColor: colors.accent, backgroundColor: colors.accent },
+  upright: { flexShrink: 0, paddingLeft: space.s, transform: [{ rotate: '-90deg' }] },
+  picker: { paddingBottom: space.m },
+}));
+
+const COLUMNS = ['none', ...ALLERGENS] as const;
+type Column = (typeof COLUMNS)[number];
+
+function useColumnTitle(): (column: Column) => string {
+  const say = useText(catalogText);
+  return (column) => capitalize(column === 'none' ? say.noAllergens : say.allergens[column]);
+}
+
+/** Its children stand over the names. */
+export function GridTitles({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const titleOf = useColumnTitle();
+  const length = useTextWidth()(140);
+  return (
+    <Row gap="none" style={[styles.row, styles.titles]}>
+      <View style={styles.name}>{children}</View>
+      {COLUMNS.map((column, index) => (
+        <View
+          key={column}
+          aria-hidden
+          style={[styles.cell, index % 2 === 0 && styles.shaded, { height: length }]}
+        >
+          <Text variant="label" style={[styles.upright, { width: length }]}>
+            {titleOf(column)}
+          </Text>
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+interface RowProps {
+  entry: CatalogEntry;
+  statement: Statement;
+  onState: StateAllergens;
+}
+
+/** On a tablet: a tick for "none", and one for each of the fourteen. */
+export const GridRow = memo(function GridRow({ entry, statement, onState }: RowProps): ReactNode {
+  const styles = useStyles();
+  const titleOf = useColumnTitle();
+  const { allergensNotStated } = useText(catalogText);
+  const isNone = statement?.length === 0;
+  const toggleNone = isNone ? null : [];
+  return (
+    <Row gap="none" role="group" aria-label={entry.name} style={styles.row}>
+      <View style={styles.name}>
+        <Text variant="label">{entry.name}</Text>
+        {!statement && (
+          <Text variant="detail" color="warn">
+            {capitalize(allergensNotStated)}
+          </Text>
+        )}
+      </View>
+      {COLUMNS.map((column, index) => {
+        const isTicked = column === 'none' ? isNone : (statement?.includes(column) ?? false);
+        return (
+          <Tappable
+            key={column}
+            role="checkbox"
+            aria-label={titleOf(column)}
+            aria-checked={isTicked}
+            style={[styles.cell, index % 2 === 0 && styles.shaded]}
+            onPress={() =>
+              onState([entry], column === 'none' ? toggleNone : toggleAllergen(statement, column))
+            }
+          >
+            <View style={[styles.box, isTicked && styles.ticked]}>
+              {isTicked && <Icon glyph={Check} color="onAccent" />}
+            </View>
+          </Tappable>
+        );
+      })}
+    </Row>
+  );
+});
+
+/** On a phone, where fifteen columns do not fit: what is stated, which unfolds into the ticks. */
+export const FoldedRow = memo(function FoldedRow({ entry, statement, onState }: RowProps): ReactNode {
+  const styles = useStyles();
+  const say = useText(catalogText);
+  const [isOpen, setOpen] = useState(false);
+  const listed = statement?.map((allergen) => say.allergens[allergen]).join(', ') ?? say.allergensNotStated;
+  return (
+    <Stack gap="none" role="group" aria-label={entry.name} style={styles.row}>
+      <Tappable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)}>
+        <Row>
+          <Stack gap="none" fill>
+            <Text variant="strong">{entry.name}</Text>
+            <Text variant="detail" color={statement ? 'muted' : 'warn'}>
+              {capitalize(listed || say.noAllergens)}
+            </Text>
+          </Stack>
+          <Icon glyph={isOpen ? ChevronUp : ChevronDown} color="muted" />
+        </Row>
+      </Tappable>
+      {isOpen && (
+        <View style={styles.picker}>
+          <AllergenPicker value={statement} onChange={(next) => onState([entry], next)} />
+        </View>
+      )}
+    </Stack>
+  );
+});

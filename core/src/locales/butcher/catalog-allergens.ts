@@ -1,0 +1,25 @@
+import { defineText } from '../text.ts';
+
+export const allergenGridText = defineText({
+  fr: {
+    title: 'Allergènes',
+    howTo: 'Touchez les produits qui en contiennent, puis indiquez « aucun » pour le reste de la famille.',
+    hideStated: 'Seulement ceux à préciser',
+    noneForAll: 'Aucun pour tous',
+    noneForRest: (count: number) =>
+      count === 1 ? 'Aucun pour celui qui reste' : `Aucun pour les ${count} restants`,
+    left: (count: number) => (count === 0 ? 'Rien à préciser' : `${count} à préciser`),
+    save: (count: number) => (count === 0 ? 'Enregistrer' : `Enregistrer (${count})`),
+    saved: 'Allergènes enregistrés',
+  },
+  en: {
+    title: 'Allergens',
+    howTo: 'Tap the products that contain some, then state “none” for the rest of the family.',
+    hideStated: 'Only those left to state',
+    noneForAll: 'None for all',
+    noneForRest: (count) => (count === 1 ? 'None for the one left' : `None for the ${count} left`),
+    left: (count) => (count === 0 ? 'Nothing left to state' : `${count} left to state`),
+    save: (count) => (count === 0 ? 'Save' : `Save (${count})`),
+    saved: 'Allergens saved',
+  },
+});
