@@ -1,6 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { startBasket, useBasket } from '../src/customer/basket/basket';
+import { chosenLineOf } from '../src/customer/basket/selection';
 import { COUNTER_TAB_PATHS, CUSTOMER_TAB_PATHS, STACK_PATHS } from '../src/navigation/routes';
 import { stage, startApp } from './start-app';
 
@@ -55,10 +56,7 @@ const PARAMETERS = {
 test.each(Object.entries({ ...CUSTOMER_TAB_PATHS, ...COUNTER_TAB_PATHS, ...STACK_PATHS }))(
   '%s opens from its link',
   async (name, path) => {
-    startBasket(shop, {
-      lines: [{ itemId: shop.beef, label: 'Bavette', measure: 'grams', quantity: 500, note: null }],
-      repriced: [],
-    });
+    startBasket(shop, orders.paid.lines.map(chosenLineOf));
     useBasket.setState({ slot: orders.paid.slotStart });
     await startApp(
       path.startsWith('counter') ? shop.owner : customer,

@@ -3,33 +3,31 @@ import { checkoutText } from '@butcher/core/locales/customer/checkout';
 import { describeError } from '@butcher/core/locales/errors';
 import { holdFor } from '@butcher/core/rules/pricing';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
-import { call } from '../../api/call';
+import type { ReactNode } from 'react';
+import { AllergenLine } from '../../common/catalog/OfferDetails';
 import { SoldBy } from '../../common/order/Seller';
 import { useFormats, useLanguage, useText } from '../../device/language';
 import { showNewOrder } from '../../navigation/navigator';
 import { Button } from '../../ui/Button';
-import { Card, Rule } from '../../ui/layout';
+import { Card, Rule, Stack } from '../../ui/layout';
 import { AmountRow } from '../../ui/rows';
 import { Screen } from '../../ui/Screen';
-import { Failure } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toasts';
-import { emptyBasket, renewDraft, useBasket } from '../basket/basket';
-import { WithdrawnNotice } from '../basket/WithdrawnNotice';
+import { emptyBasket, useBasket } from '../basket/basket';
+import { BasketNews } from '../basket/BasketNews';
+import { basketLineOf } from '../basket/selection';
+import { LineWishes } from './ChosenLineEditor';
 import { HoldSummary } from './HoldSummary';
-import { obstacleTo } from './obstacle';
 import { PayButton } from './PayButton';
 import { Pickup } from './Pickup';
+import { useReview } from './review';
+import { useSentBasket } from './sent-basket';
+import { sendDraft } from './sent-drafts';
 import { SlotChoice } from './SlotScreen';
 import { WithBasket, type PricedBasket } from './WithBasket';
 
-const NEEDS_ANOTHER_SLOT: ErrorCode[] = ['slot_full', 'slot_unavailable', 'sold_out'];
-
-function finish(orderId: string): void {
-  showNewOrder(orderId);
-  emptyBasket();
-}
+const NEEDS_ANOTHER_SLOT: ErrorCode[] = ['slot_full', 'slot_unavailable', 'sold_out', 'item_not_that_day'];
 
 function Checkout(basket: PricedBasket): ReactNode {
   const { shop, lines, estimateCents, today } = basket;
@@ -38,64 +36,58 @@ function Checkout(basket: PricedBasket): ReactNode {
   const language = useLanguage();
   const navigation = useNavigation();
   const { draftId, slot } = useBasket();
-  const [earlierOrderId, setEarlierOrderId] = useState<string>();
+  const review = useReview(shop, { slot, wanted: lines.map(({ item }) => item), estimateCents }, lines);
+  const sent = useSentBasket();
   if (!slot) return <SlotChoice {...basket} />;
 
-  const obstacle = obstacleTo(basket);
+  const earlierPayment = sent?.shopId === shop.id ? sent.status : 'none';
   const chooseAnotherSlot = (): void => navigation.dispatch(StackActions.popTo('Slot'));
-  const order = {
-    draftId,
-    shopId: shop.id,
-    slotStart: slot.at,
-    lines: lines.map(({ itemId, measure, quantity, note }) => ({ itemId, measure, quantity, note })),
-  };
+  const order = { draftId, shopId: shop.id, slotStart: slot.at, lines: lines.map(basketLineOf) };
 
   function onRefused(error: ApiError): void {
-    if (NEEDS_ANOTHER_SLOT.includes(error.code)) {
-      showToast(describeError(error, language));
-      chooseAnotherSlot();
-      useBasket.setState({ slot: null });
-    } else if (error.code === 'already_ordered') {
-      // Now that the customer knows of the first order, paying again is a second one that they want.
-      setEarlierOrderId(error.details.orderId);
-      renewDraft();
-    }
+    if (!NEEDS_ANOTHER_SLOT.includes(error.code)) return;
+    showToast(describeError(error, language));
+    chooseAnotherSlot();
+    useBasket.setState({ slot: null });
   }
 
   return (
     <Screen
       title={say.checkout}
       footer={
-        <>
-          <PayButton
-            label={say.placeOrder}
-            shopId={shop.id}
-            kind="hold"
-            amountCents={holdFor(estimateCents)}
-            disabled={Boolean(obstacle)}
-            pay={(payment) => call('create_order', { ...order, payment })}
-            onPaid={({ id }) => finish(id)}
-            onRefused={onRefused}
-          />
-          {earlierOrderId !== undefined && (
-            <Button label={say.seeOrder} look="outline" onPress={() => finish(earlierOrderId)} />
-          )}
-        </>
+        <PayButton
+          key={draftId}
+          label={say.placeOrder}
+          shopId={shop.id}
+          kind="hold"
+          amountCents={holdFor(estimateCents)}
+          review={review}
+          awaitsBank={earlierPayment === 'pending'}
+          disabled={earlierPayment !== 'none'}
+          pay={(payment) => sendDraft('create_order', { ...order, payment })}
+          onPaid={({ id }) => {
+            showNewOrder(id);
+            emptyBasket();
+          }}
+          onRefused={onRefused}
+        />
       }
     >
-      <WithdrawnNotice />
-      <Failure error={obstacle} />
+      <BasketNews />
       <Card gap="none">
         <Pickup slot={slot} shop={shop} today={today} />
         <Button label={say.changeSlot} look="link" onPress={chooseAnotherSlot} />
       </Card>
       <Card gap="s">
-        {lines.map(({ item, measure, quantity, estimateCents: cents }) => (
-          <AmountRow
-            key={item.id}
-            label={`${item.label}, ${format.quantity(measure, quantity)}`}
-            cents={cents}
-          />
+        {lines.map((line) => (
+          <Stack key={line.id} gap="none">
+            <AmountRow
+              label={`${line.label}, ${format.quantity(line.measure, line.quantity)}`}
+              cents={line.estimateCents}
+            />
+            <LineWishes {...line} />
+            <AllergenLine allergens={line.item.allergens} />
+          </Stack>
         ))}
         <Rule />
         <HoldSummary estimateCents={estimateCents} />

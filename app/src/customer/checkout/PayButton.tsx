@@ -5,16 +5,20 @@ import { CardPageMessage, type CardPayment } from '@butcher/core/contract/paymen
 import { basicText } from '@butcher/core/locales/common/basics';
 import { checkoutText } from '@butcher/core/locales/customer/checkout';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { refresh } from '../../api/cache';
+import { call } from '../../api/call';
 import { useWrite } from '../../api/hooks';
 import { rememberOrder } from '../../api/orders';
 import { useText } from '../../device/language';
 import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Failure } from '../../ui/states';
+import { Toggle } from '../../ui/Toggle';
 import { WebFrame } from '../../ui/WebFrame';
+import { Obstacles, type Review } from './review';
 
 const PostedMessage = v.pipe(v.string(), v.parseJson(), CardPageMessage);
 
@@ -27,19 +31,25 @@ interface PayButtonProps {
   kind: 'hold' | 'sale';
   /** The amount on screen. The one at the moment of the tap is what the server is told was seen. */
   amountCents: number;
+  /** For whatever must meet the shop's rules. It is checked once more before the card is asked for. */
+  review?: Review;
+  /** An earlier payment for the same thing has no answer yet. */
+  awaitsBank: boolean;
   disabled?: boolean;
   pay: (payment: CardPayment) => Promise<PaymentOutcome>;
   onPaid?: (order: Order) => void;
   onRefused?: (error: ApiError) => void;
 }
 
-/** The way of every card payment: the gateway's page, any challenge, then the outcome. */
+/** The way of every card payment: a last check, the gateway's page, any challenge, then the outcome. */
 export function PayButton({
   label,
   shopId,
   kind,
   amountCents,
-  disabled,
+  review,
+  awaitsBank,
+  disabled = false,
   pay,
   onPaid,
   onRefused,
@@ -47,6 +57,7 @@ export function PayButton({
   const say = useText(checkoutText);
   const { retry } = useText(basicText);
   const [page, setPage] = useState<GatewayPage | null>(null);
+  const [age, setAge] = useState<'unsaid' | 'missing' | 'confirmed'>('unsaid');
   const abandon = useWrite('abandon_payment');
   const charge = useMutation({
     mutationFn: pay,
@@ -58,9 +69,16 @@ export function PayButton({
     onError: onRefused,
     onSettled: () => refresh(),
   });
-  const open = useWrite('open_payment_session', {
+  const open = useMutation({
+    async mutationFn(seen: Pick<PayButtonProps, 'amountCents' | 'review'>) {
+      const [stands, session] = await Promise.all([
+        seen.review?.stillStands() ?? Promise.resolve(true),
+        call('open_payment_session', { shopId, kind, amountCents: seen.amountCents }),
+      ]);
+      return stands ? { ...session, amountCents: seen.amountCents } : null;
+    },
     onMutate: charge.reset,
-    onSuccess: (session, asked) => setPage({ ...session, amountCents: asked.amountCents }),
+    onSuccess: setPage,
   });
 
   function onMessage(text: string): void {
@@ -78,15 +96,46 @@ export function PayButton({
 
   // Without an answer the card may have been charged: the same payment is sent again, never a new one.
   const unanswered = charge.error?.temporary ? charge.variables : undefined;
+  const obstacles = unanswered || awaitsBank || charge.isPending ? [] : (review?.obstacles ?? []);
+  const asksAge = review?.hasAlcohol === true && obstacles.length === 0 && !awaitsBank;
+
+  // An obstacle names what a refusal only hints at, and goes when its cause does.
+  const isExplained = obstacles.length > 0;
+  const { reset: resetCharge } = charge;
+  const { reset: resetOpen, isPending: isOpening } = open;
+  useEffect(() => {
+    if (!isExplained || isOpening) return;
+    resetCharge();
+    resetOpen();
+  }, [isExplained, isOpening, resetCharge, resetOpen]);
+
+  function onPress(): void {
+    if (asksAge && age !== 'confirmed') setAge('missing');
+    else if (unanswered) charge.mutate(unanswered);
+    else open.mutate({ amountCents, review });
+  }
+
   return (
     <>
-      <Failure error={charge.error ?? open.error} />
+      <Obstacles obstacles={obstacles} />
+      {!isExplained && <Failure error={charge.error ?? open.error} />}
+      {!isExplained && open.data === null && <Notice tone="warn" text={say.justChanged} />}
+      {awaitsBank && !unanswered && !charge.isPending && <Notice tone="warn" text={say.awaitsBank} />}
+      {asksAge && age === 'missing' && <Notice tone="bad" text={say.ageMissing} />}
+      {asksAge && (
+        <Toggle
+          label={say.ofAge}
+          detail={say.hasAlcohol}
+          value={age === 'confirmed'}
+          onChange={(isOfAge) => setAge(isOfAge ? 'confirmed' : 'unsaid')}
+        />
+      )}
       <Button
         label={unanswered ? retry : label}
         writes
-        disabled={disabled}
+        disabled={!unanswered && (disabled || awaitsBank || review?.isReady === false)}
         busy={open.isPending || charge.isPending}
-        onPress={() => (unanswered ? charge.mutate(unanswered) : open.mutate({ shopId, kind, amountCents }))}
+        onPress={onPress}
       />
       {page && (
         <Sheet title={say.cardSheet} scrolls={false} onClose={onClose}>

@@ -1,22 +1,31 @@
 import { Guests, orBlank, typedEuros, typedInteger, type Moment } from '@butcher/core/contract/fields';
 import { Budget, CustomRequest } from '@butcher/core/contract/ordering';
+import type { Order } from '@butcher/core/contract/orders';
 import type { Shop } from '@butcher/core/contract/shops';
+import { checkoutText } from '@butcher/core/locales/customer/checkout';
 import { requestText } from '@butcher/core/locales/customer/request';
+import { isUnpaid } from '@butcher/core/rules/order-states';
+import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState, type ReactNode } from 'react';
 import * as v from 'valibot';
-import { useOrderWrite } from '../../api/orders';
-import { useText } from '../../device/language';
+import { call } from '../../api/call';
+import { useWrite } from '../../api/hooks';
+import { rememberOrder } from '../../api/orders';
+import { RequestCard } from '../../common/order/RequestCard';
+import { useText, useFormats } from '../../device/language';
 import { showNewOrder } from '../../navigation/navigator';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
-import { UnsavedGuard } from '../../ui/confirm';
+import { UnsavedGuard, ConfirmSheet } from '../../ui/confirm';
 import { FormField, useSchemaForm } from '../../ui/form';
 import { Notice } from '../../ui/Notice';
 import { PendingScreen, Screen } from '../../ui/Screen';
 import { Failure } from '../../ui/states';
 import { Heading, Text } from '../../ui/Text';
 import { useShop } from '../basket/use-shop';
+import { Obstacles, useReview } from './review';
+import { sendDraft, useSentDraft } from './sent-drafts';
 import { SlotPicker } from './SlotPicker';
 
 const TypedRequest = v.object({
@@ -25,34 +34,86 @@ const TypedRequest = v.object({
   budgetCents: orBlank(typedEuros(Budget)),
 });
 
+/** A request that reached the shop although its answer was lost, and that is not what the form now says. */
+function EarlierRequest({ order, onKeep }: { order: Order; onKeep: () => void }): ReactNode {
+  const say = useText(requestText);
+  const navigation = useNavigation();
+  return (
+    <Notice tone="warn" text={say.wentThrough(useFormats().moment(order.slotStart, order.today))}>
+      <RequestCard order={order} />
+      <Button
+        label={say.seeEarlier}
+        look="quiet"
+        onPress={() => navigation.navigate('Order', { orderId: order.id })}
+      />
+      <Button label={say.keepEarlier} look="quiet" onPress={onKeep} />
+    </Notice>
+  );
+}
+
 function RequestForm({ shop }: { shop: Shop }): ReactNode {
   const say = useText(requestText);
-  const [draftId] = useState(randomUUID);
+  const { slotMissing } = useText(checkoutText);
   const [slot, setSlot] = useState<Moment | null>(null);
-  const { control, submit, formState } = useSchemaForm(TypedRequest, {
+  const [placed, setPlaced] = useState<Order>();
+  const [earlier, setEarlier] = useState<Order>();
+  const [isReplacing, setReplacing] = useState(false);
+  const { control, submit, formState, getValues } = useSchemaForm(TypedRequest, {
     requestText: '',
     guests: '',
     preferences: '',
     budgetCents: '',
   });
-  const request = useOrderWrite('create_request', 'customer');
-  const send = submit(
-    (fields) => slot && request.mutate({ ...fields, draftId, shopId: shop.id, slotStart: slot.at }),
-  );
+  const { obstacles } = useReview(shop, { order: earlier, slot, wanted: [] });
+
+  const request = useWrite('create_request', {
+    async mutationFn(input) {
+      if (earlier) await call('cancel_order', { orderId: earlier.id });
+      setEarlier(undefined);
+      return sendDraft('create_request', input);
+    },
+    onSuccess(order) {
+      rememberOrder(order, 'customer');
+      setPlaced(order);
+    },
+  });
+  const sent = useSentDraft('create_request', (order) => {
+    const typed = v.safeParse(TypedRequest, getValues());
+    const isOnScreen =
+      typed.success &&
+      order.slotStart.at === slot?.at &&
+      Object.entries(typed.output).every(([name, value]) => order[name as keyof Order] === value);
+    request.reset();
+    if (isOnScreen) setPlaced(order);
+    else if (order.shop.id === shop.id && isUnpaid(order.state)) setEarlier(order);
+  });
+
+  const send = submit((fields) => {
+    const draftId = sent?.shopId === shop.id ? sent.draftId : randomUUID();
+    if (slot) request.mutate({ ...fields, draftId, shopId: shop.id, slotStart: slot.at });
+  });
   // In an effect, so that the guard below has already let go.
-  useEffect(() => request.data && showNewOrder(request.data.id), [request.data]);
+  useEffect(() => placed && showNewOrder(placed.id), [placed]);
 
   return (
     <Screen
       title={say.title}
       footer={
         <>
-          {formState.isSubmitted && !slot && <Notice tone="bad" text={say.slotMissing} />}
-          <Failure error={request.error} />
-          <Button label={say.send} writes busy={request.isPending} onPress={send} />
+          {formState.isSubmitted && !slot && <Notice tone="bad" text={slotMissing} />}
+          {obstacles.length > 0 ? <Obstacles obstacles={obstacles} /> : <Failure error={request.error} />}
+          {earlier && formState.isDirty && <Notice tone="warn" text={say.notSent} />}
+          <Button
+            label={earlier ? say.replace.confirm : say.send}
+            writes
+            disabled={obstacles.length > 0}
+            busy={request.isPending}
+            onPress={earlier ? submit(() => setReplacing(slot !== null)) : send}
+          />
         </>
       }
     >
+      {earlier && <EarlierRequest order={earlier} onKeep={() => setEarlier(undefined)} />}
       <Text>{say.lead(shop.name)}</Text>
       <FormField
         control={control}
@@ -70,8 +131,11 @@ function RequestForm({ shop }: { shop: Shop }): ReactNode {
       />
       <FormField control={control} name="budgetCents" label={say.budget} unit="€" inputMode="decimal" />
       <Heading>{say.slot}</Heading>
-      <SlotPicker shopId={shop.id} value={slot} onChange={setSlot} />
-      <UnsavedGuard when={formState.isDirty && !request.isSuccess} />
+      <SlotPicker shopId={shop.id} order={earlier} value={slot} onChange={setSlot} />
+      {isReplacing && (
+        <ConfirmSheet question={say.replace} onConfirm={send} onClose={() => setReplacing(false)} />
+      )}
+      <UnsavedGuard when={formState.isDirty && !placed} />
     </Screen>
   );
 }

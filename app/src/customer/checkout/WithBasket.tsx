@@ -9,9 +9,10 @@ import { goHome } from '../../navigation/navigator';
 import { Button } from '../../ui/Button';
 import { PendingScreen, Screen } from '../../ui/Screen';
 import { Empty } from '../../ui/states';
-import { priceBasket, useBasket, type PricedLine } from '../basket/basket';
+import { useBasket } from '../basket/basket';
+import { BasketNews } from '../basket/BasketNews';
+import { priceSelection, type PricedLine } from '../basket/selection';
 import { useShop, type ShopPage } from '../basket/use-shop';
-import { WithdrawnNotice } from '../basket/WithdrawnNotice';
 
 export interface PricedBasket extends ShopPage {
   lines: PricedLine[];
@@ -30,7 +31,7 @@ function EmptyBasket(): ReactNode {
   const { shop } = useBasket();
   return (
     <Screen title={say.basket}>
-      <WithdrawnNotice />
+      <BasketNews />
       <Empty glyph={ShoppingBasket} title={say.emptyBasket}>
         {shop ? (
           <Button
@@ -49,7 +50,7 @@ function Priced({ qrSlug, title, screen: Content }: WithBasketProps & { qrSlug: 
   const basket = useBasket();
   const { page, reading } = useShop(qrSlug);
   if (!page) return <PendingScreen title={title} reading={reading} />;
-  const lines = priceBasket(basket.lines, page.items);
+  const lines = priceSelection(basket.lines, page.items);
   return <Content {...page} lines={lines} estimateCents={estimateOf(lines)} />;
 }
 

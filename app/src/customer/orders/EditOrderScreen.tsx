@@ -1,149 +1,231 @@
-import { ApiError } from '@butcher/core/contract/errors';
-import type { Moment } from '@butcher/core/contract/fields';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import type { Order } from '@butcher/core/contract/orders';
 import { basicText } from '@butcher/core/locales/common/basics';
+import { paymentText } from '@butcher/core/locales/common/payment';
 import { checkoutText } from '@butcher/core/locales/customer/checkout';
 import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
+import type { Item } from '@butcher/core/rules/items';
 import { itemIdOf, measureOf, quantityOf } from '@butcher/core/rules/offers';
-import { estimateOf, holdFor, priceLine, refusalOfEstimate } from '@butcher/core/rules/pricing';
+import { holdFor } from '@butcher/core/rules/pricing';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useState, useEffect, type ReactNode } from 'react';
 import { call } from '../../api/call';
 import { useWrite } from '../../api/hooks';
-import { useOrder } from '../../api/orders';
+import { useOrder, rememberOrder } from '../../api/orders';
 import { CatalogSheet } from '../../common/catalog/CatalogSheet';
 import { EditableLine } from '../../common/catalog/EditableLine';
-import type { Item } from '../../common/catalog/items';
 import { AllergenLine } from '../../common/catalog/OfferDetails';
-import { useText } from '../../device/language';
+import { useText, useFormats } from '../../device/language';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
+import { UnsavedGuard } from '../../ui/confirm';
 import { Card, Ruled, Stack } from '../../ui/layout';
-import { AmountRow } from '../../ui/rows';
+import { Notice } from '../../ui/Notice';
+import { AmountRow, Fact } from '../../ui/rows';
 import { PendingScreen, Screen } from '../../ui/Screen';
 import { Empty, Failure, shownData } from '../../ui/states';
 import { Heading, Text } from '../../ui/Text';
+import { CatalogNews } from '../basket/BasketNews';
+import {
+  findLine,
+  followCatalog,
+  isOutdated,
+  NO_NEWS,
+  withAmended,
+  withLine,
+  type Selection,
+} from '../basket/selection';
+import { useShop } from '../basket/use-shop';
+import { ChosenLineEditor, LineWishes } from '../checkout/ChosenLineEditor';
 import { HoldSummary } from '../checkout/HoldSummary';
+import { blankEdit, carryOver, isFulfilledBy, outcomeOf, type EditOutcome } from '../checkout/order-edit';
 import { PayButton } from '../checkout/PayButton';
+import { Obstacles, useReview, type Review } from '../checkout/review';
 import { SlotPicker } from '../checkout/SlotPicker';
 
-function Editor({ order }: { order: Order }): ReactNode {
+interface SaveEditProps {
+  order: Order;
+  outcome: EditOutcome;
+  review: Review;
+  onSaved: () => void;
+}
+
+function SaveEdit({ order, outcome, review, onSaved }: SaveEditProps): ReactNode {
   const say = useText(myOrdersText);
   const { save: saveLabel } = useText(basicText);
-  const { slotTitle } = useText(checkoutText);
-  const navigation = useNavigation();
-  const [slot, setSlot] = useState<Moment>();
-  const [quantities, setQuantities] = useState<Record<string, number>>({});
-  const [addedItems, setAddedItems] = useState<Item[]>([]);
-  const [isAdding, setAdding] = useState(false);
-  const showOrder = (): void => navigation.dispatch(StackActions.popTo('Order', { orderId: order.id }));
-  const save = useWrite('edit_order', { onSuccess: showOrder });
-
-  const wanted = (line: OrderLine): number => quantities[line.id] ?? quantityOf(line);
-  const setQuantity = (id: string, quantity: number): void =>
-    setQuantities({ ...quantities, [id]: quantity });
-  const added = addedItems
-    .map((item) => ({ item, quantity: quantities[item.id] ?? 0 }))
-    .filter(({ quantity }) => quantity > 0);
-  const rows = [
-    ...order.lines.map((line) => ({ offer: line, quantity: wanted(line) })),
-    ...added.map(({ item, quantity }) => ({ offer: item, quantity })),
-  ];
-  const rowOf = (item: Item): (typeof rows)[number] | undefined =>
-    rows.find(({ offer }) => itemIdOf(offer) === item.id && measureOf(offer) === measureOf(item));
-  function choose(item: Item, quantity: number): void {
-    const { id } = rowOf(item)?.offer ?? item;
-    if (id === item.id && !(id in quantities)) setAddedItems([...addedItems, item]);
-    setQuantity(id, quantity);
-  }
-
-  const estimateCents = estimateOf(rows.map(({ offer, quantity }) => priceLine(offer, quantity)));
-  const isRequantified = added.length > 0 || order.lines.some((line) => wanted(line) !== quantityOf(line));
-  const isMoved = slot !== undefined && slot.at !== order.slotStart.at;
-  const refusal = isRequantified && refusalOfEstimate(estimateCents);
+  const save = useWrite('edit_order', {
+    onSuccess(saved) {
+      if (saved.status === 'done') rememberOrder(saved.order, 'customer');
+      onSaved();
+    },
+  });
   // Only the server knows whether the hold would lapse before a new slot.
-  const needsCard = (isRequantified && order.stage === 'paid') || save.error?.code === 'payment_needed';
-  const edit = {
-    orderId: order.id,
-    version: order.version,
-    slotStart: isMoved ? slot.at : undefined,
-    lines: isRequantified
-      ? order.lines.filter(wanted).map((line) => ({ lineId: line.id, quantity: wanted(line) }))
-      : undefined,
-    added: added.map(({ item, quantity }) => ({ itemId: item.id, measure: measureOf(item), quantity })),
-  };
+  const wouldLapse =
+    save.error?.code === 'payment_needed' && save.variables?.slotStart === outcome.input.slotStart;
 
-  const footer = needsCard ? (
+  if (wouldLapse || order.pendingAmendment || (outcome.changesLines && order.stage === 'paid'))
+    return (
+      <>
+        {review.isReady && !order.pendingAmendment && <Text variant="detail">{say.newHold}</Text>}
+        <PayButton
+          label={say.payEdit}
+          shopId={order.shop.id}
+          kind="hold"
+          amountCents={holdFor(outcome.estimateCents)}
+          review={review}
+          awaitsBank={order.pendingAmendment}
+          pay={(payment) => call('edit_order', { ...outcome.input, payment })}
+          onPaid={onSaved}
+        />
+      </>
+    );
+  return (
     <>
-      <Text variant="detail">{say.newHold}</Text>
-      <PayButton
-        label={say.payEdit}
-        shopId={order.shop.id}
-        kind="hold"
-        amountCents={holdFor(estimateCents)}
-        pay={(payment) => call('edit_order', { ...edit, payment })}
-        onPaid={showOrder}
-      />
-    </>
-  ) : (
-    <>
-      <Failure error={save.error} />
+      {review.isReady ? <Failure error={save.error} /> : <Obstacles obstacles={review.obstacles} />}
       <Button
         label={saveLabel}
         writes
-        disabled={!isRequantified && !isMoved}
+        disabled={!outcome.changesAnything || !review.isReady}
         busy={save.isPending}
-        onPress={() => save.mutate(edit)}
+        onPress={() => save.mutate(outcome.input)}
       />
     </>
   );
+}
+
+function OrderedLine({
+  line,
+  quantity,
+  onChange,
+}: EditOutcome['rows'][number] & { onChange: (quantity: number) => void }): ReactNode {
+  const say = useText(checkoutText);
+  const format = useFormats();
+  // A proposal's free line is the butcher's to change.
+  if (!itemIdOf(line)) return <AmountRow label={line.label} cents={line.priceCents} />;
+  return (
+    <EditableLine offer={line} quantity={quantity} onChange={onChange}>
+      {quantity !== quantityOf(line) && <Text variant="detail">{say.ordered(format.ordered(line))}</Text>}
+      <LineWishes {...line} />
+      <AllergenLine allergens={line.allergens} />
+    </EditableLine>
+  );
+}
+
+function Editor({ order }: { order: Order }): ReactNode {
+  const say = useText(myOrdersText);
+  const { slotTitle, slotMissing, ordered, earlierEditStands, changedByShop } = useText(checkoutText);
+  const format = useFormats();
+  const navigation = useNavigation();
+  const { heldOnCard, toHold } = useText(paymentText);
+  const { page } = useShop(order.shop.qrSlug);
+  const items = page?.items ?? [];
+  const [edit, setEdit] = useState(() => blankEdit(order));
+  const [firstVersion] = useState(order.version);
+  const [isSaved, setSaved] = useState(false);
+
+  if (edit.basis.version !== order.version) {
+    if (isFulfilledBy(order, edit, items)) setSaved(true);
+    setEdit(carryOver(edit, order));
+  } else if (page && isOutdated(edit.added.lines, items)) {
+    setEdit({ ...edit, added: followCatalog(edit.added, items) });
+  }
+  // In an effect, so that the guard below has already let go.
+  useEffect(() => {
+    if (isSaved) navigation.dispatch(StackActions.popTo('Order', { orderId: order.id }));
+  }, [isSaved, navigation, order.id]);
+
+  const outcome = outcomeOf(edit, items);
+  const { rows, added, intent } = outcome;
+  const review = useReview(order.shop, intent, added);
+  const [isAdding, setAdding] = useState(false);
+
+  const setQuantity = ({ id }: OrderLine, quantity: number): void =>
+    setEdit({ ...edit, quantities: { ...edit.quantities, [id]: quantity } });
+  const setAdded = (changes: Partial<Selection>): void =>
+    setEdit({ ...edit, added: { ...edit.added, ...changes } });
+  /** More of a product goes on the line that it has, unless the two could differ by a choice. */
+  const rowOf = (item: Item): EditOutcome['rows'][number] | undefined =>
+    rows.find(
+      ({ line }) =>
+        item.choices.length === 0 && itemIdOf(line) === item.id && measureOf(line) === measureOf(item),
+    );
+  function choose(item: Item, quantity: number): void {
+    const row = rowOf(item);
+    if (row) setQuantity(row.line, quantity);
+    else setAdded({ lines: withLine(edit.added.lines, item, { quantity }) });
+  }
 
   return (
-    <Screen title={say.edit} footer={refusal ? <Failure error={new ApiError(refusal)} /> : footer}>
-      {order.lines.length > 0 && (
+    <Screen
+      title={say.edit}
+      footer={
+        <>
+          {order.version !== firstVersion && !isSaved && (
+            <Notice
+              tone="warn"
+              text={order.events.at(-1)?.side === 'shop' ? changedByShop : earlierEditStands}
+            />
+          )}
+          {!intent.slot && <Notice tone="warn" text={slotMissing} />}
+          <SaveEdit
+            key={order.version}
+            order={order}
+            outcome={outcome}
+            review={review}
+            onSaved={() => setSaved(true)}
+          />
+        </>
+      }
+    >
+      <CatalogNews selection={edit.added} onUnderstood={() => setAdded(NO_NEWS)} />
+      {rows.length > 0 && (
         <Card>
           <Ruled>
             <Heading>{say.quantities}</Heading>
-            {rows.map(({ offer, quantity }) =>
-              itemIdOf(offer) ? (
-                <EditableLine
-                  key={offer.id}
-                  offer={offer}
-                  quantity={quantity}
-                  onChange={(next) => setQuantity(offer.id, next)}
-                >
-                  <AllergenLine allergens={offer.allergens} />
-                </EditableLine>
-              ) : (
-                <AmountRow key={offer.id} label={offer.label} cents={offer.priceCents} />
-              ),
-            )}
+            {rows.map((row) => (
+              <OrderedLine key={row.line.id} {...row} onChange={(next) => setQuantity(row.line, next)} />
+            ))}
+            {added.map((line) => (
+              <ChosenLineEditor
+                key={line.id}
+                line={line}
+                changes={edit.added.changes}
+                today={order.today}
+                onChange={(wish) => setAdded({ lines: withAmended(edit.added.lines, line.id, wish) })}
+              />
+            ))}
             <Button label={say.addProduct} look="link" glyph={Plus} onPress={() => setAdding(true)} />
             <Stack gap="s">
-              <HoldSummary estimateCents={estimateCents} />
+              <HoldSummary
+                estimateCents={outcome.estimateCents}
+                holdLabel={order.payment.status === 'held' && !outcome.changesLines ? heldOnCard : toHold}
+              />
             </Stack>
           </Ruled>
         </Card>
       )}
       <Heading>{slotTitle}</Heading>
+      <Fact glyph={Clock} text={ordered(format.moment(order.slotStart, order.today))} />
       <SlotPicker
         shopId={order.shop.id}
-        orderId={order.id}
-        value={slot ?? order.slotStart}
-        onChange={setSlot}
+        order={order}
+        itemsDueOn={review.itemsDueOn}
+        value={intent.slot}
+        onChange={(slot) => setEdit({ ...edit, slot })}
       />
       {isAdding && (
         <CatalogSheet
           title={say.addProduct}
           qrSlug={order.shop.qrSlug}
-          quantityOf={(item) => rowOf(item)?.quantity ?? 0}
+          quantityOf={(item) => (rowOf(item) ?? findLine(added, item.id))?.quantity ?? 0}
           onChange={choose}
           onClose={() => setAdding(false)}
         />
       )}
+      <UnsavedGuard when={outcome.changesAnything && !isSaved && !order.pendingAmendment} />
     </Screen>
   );
 }
@@ -156,7 +238,11 @@ export function EditOrderScreen({ orderId }: ScreenProps<'EditOrder'>): ReactNod
   if (order.actions.includes('edit_order')) return <Editor order={order} />;
   return (
     <Screen title={say.edit}>
-      <Empty glyph={Lock} title={say.tooLateToEdit} text={say.tooLateToEditHelp} />
+      <Empty
+        glyph={Lock}
+        title={['preparing', 'ready'].includes(order.state) ? say.preparationStarted : say.tooLateToEdit}
+        text={say.tooLateToEditHelp}
+      />
     </Screen>
   );
 }

@@ -10,7 +10,11 @@ import { useFormats, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { ConfirmButton } from '../../ui/confirm';
 import { Failure } from '../../ui/states';
+import { Heading } from '../../ui/Text';
+import { needsOtherSlot } from '../checkout/obstacles';
 import { PayButton } from '../checkout/PayButton';
+import { useReview, type Review } from '../checkout/review';
+import { SlotPicker } from '../checkout/SlotPicker';
 
 const QUESTIONS = {
   cancel_order: 'cancel',
@@ -20,7 +24,10 @@ const QUESTIONS = {
 
 /** One of the customer's ways of saying no, if the order allows it. */
 export function Refusal({ order, action }: { order: Order; action: keyof typeof QUESTIONS }): ReactNode {
-  const question = useText(myOrdersText)[QUESTIONS[action]];
+  const say = useText(myOrdersText);
+  // What a lapsed hold leaves to pay is no supplement.
+  const isWholePrice = action === 'refuse_supplement' && order.payment.status === 'hold_lapsed';
+  const question = isWholePrice ? say.refusePayment : say[QUESTIONS[action]];
   const write = useOrderWrite(action, 'customer');
   return (
     <>
@@ -56,6 +63,38 @@ export function AnswerProposal({ order }: { order: Order }): ReactNode {
   );
 }
 
+/** Paying for a proposal meets the rules of a new order. */
+const useProposalReview = (order: Order, slot: Moment): Review =>
+  useReview(order.shop, { order, slot, wanted: order.lines });
+
+/** Offers other slots, when an accepted proposal can no longer be had in its own. */
+export function ProposalSlot({
+  order,
+  value,
+  onChange,
+}: {
+  order: Order;
+  value: Moment | null;
+  onChange: (slot: Moment | null) => void;
+}): ReactNode {
+  const { slotTitle } = useText(checkoutText);
+  const { obstacles, itemsDueOn } = useProposalReview(order, order.slotStart);
+  return (
+    (value !== null || order.needsNewSlot || obstacles.some(needsOtherSlot)) && (
+      <>
+        <Heading>{slotTitle}</Heading>
+        <SlotPicker
+          shopId={order.shop.id}
+          order={order}
+          itemsDueOn={itemsDueOn}
+          value={value}
+          onChange={onChange}
+        />
+      </>
+    )
+  );
+}
+
 export function PayProposal({ order, newSlot }: { order: Order; newSlot: Moment | null }): ReactNode {
   return (
     <PayButton
@@ -63,8 +102,22 @@ export function PayProposal({ order, newSlot }: { order: Order; newSlot: Moment 
       shopId={order.shop.id}
       kind="hold"
       amountCents={holdFor(order.estimateCents)}
-      disabled={order.needsNewSlot && !newSlot}
+      review={useProposalReview(order, newSlot ?? order.slotStart)}
+      awaitsBank={order.pendingAmendment}
       pay={(payment) => call('pay_order', { orderId: order.id, slotStart: newSlot?.at, payment })}
+    />
+  );
+}
+
+export function RenewHold({ order }: { order: Order }): ReactNode {
+  return (
+    <PayButton
+      label={useText(myOrdersText).renewHold}
+      shopId={order.shop.id}
+      kind="hold"
+      amountCents={holdFor(order.estimateCents)}
+      awaitsBank={order.pendingAmendment}
+      pay={(payment) => call('renew_hold', { orderId: order.id, payment })}
     />
   );
 }
@@ -78,6 +131,7 @@ export function AnswerSupplement({ order }: { order: Order }): ReactNode {
       shopId={order.shop.id}
       kind="sale"
       amountCents={amountCents}
+      awaitsBank={order.payment.status === 'charging'}
       pay={(payment) => call('approve_supplement', { orderId: order.id, payment })}
     />
   );

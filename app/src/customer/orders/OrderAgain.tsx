@@ -1,6 +1,5 @@
-import type { Order, OrderSummary } from '@butcher/core/contract/orders';
+import type { OrderSummary } from '@butcher/core/contract/orders';
 import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
-import { itemIdOf, measureOf, quantityOf } from '@butcher/core/rules/offers';
 import { isOpen } from '@butcher/core/rules/order-states';
 import { useNavigation } from '@react-navigation/native';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -11,23 +10,9 @@ import { Button, type ButtonProps } from '../../ui/Button';
 import { ConfirmButton } from '../../ui/confirm';
 import { Failure } from '../../ui/states';
 import { startBasket, useBasket } from '../basket/basket';
+import { chosenLineOf } from '../basket/selection';
 
 export const canOrderAgain = ({ state, kind }: OrderSummary): boolean => !isOpen(state) && kind !== 'custom';
-
-/** The basket then does the rest: it prices the lines afresh and says what is gone or dearer. */
-function refillBasket({ shop, lines }: Order): void {
-  const byItem = [...new Map(lines.map((line) => [itemIdOf(line) ?? line.id, line]))];
-  startBasket(shop, {
-    lines: byItem.map(([itemId, line]) => ({
-      itemId,
-      label: line.label,
-      measure: measureOf(line),
-      quantity: quantityOf(line),
-      note: line.note,
-    })),
-    repriced: byItem.map(([itemId, line]) => ({ itemId, formerCents: line.priceCents })),
-  });
-}
 
 export function OrderAgain({ orderId, look }: { orderId: string } & Pick<ButtonProps, 'look'>): ReactNode {
   const say = useText(myOrdersText);
@@ -35,7 +20,8 @@ export function OrderAgain({ orderId, look }: { orderId: string } & Pick<ButtonP
   const hasBasket = useBasket(({ lines }) => lines.length > 0);
   const refill = useWrite('get_order', {
     onSuccess(order) {
-      refillBasket(order);
+      // The basket does the rest: it follows today's catalog, and names what differs.
+      startBasket(order.shop, order.lines.map(chosenLineOf));
       navigation.navigate('Basket');
     },
   });

@@ -12,7 +12,16 @@ export const requestText = defineText({
     preferences: 'Préférences et exclusions (facultatif)',
     preferencesExample: 'Sans porc, allergie aux noix…',
     slot: 'Retrait souhaité',
-    slotMissing: 'Choisissez une heure de retrait.',
+    wentThrough: (moment: string) =>
+      `Votre envoi précédent a abouti : la boucherie a déjà la demande ci-dessous, pour ${moment}.`,
+    notSent: 'Votre première demande était bien partie, mais sans ce que vous avez changé depuis.',
+    seeEarlier: 'Voir cette demande',
+    keepEarlier: 'La garder, et en faire une autre',
+    replace: {
+      title: 'Remplacer la demande ?',
+      text: 'La demande déjà envoyée sera annulée, et celle-ci envoyée à sa place.',
+      confirm: 'Remplacer la demande envoyée',
+    },
     send: 'Envoyer la demande',
   },
   en: {
@@ -26,7 +35,16 @@ export const requestText = defineText({
     preferences: 'Preferences and exclusions (optional)',
     preferencesExample: 'No pork, nut allergy…',
     slot: 'Preferred pickup time',
-    slotMissing: 'Choose a pickup time.',
+    wentThrough: (moment) =>
+      `Your earlier try went through: the shop already has the request below, for ${moment}.`,
+    notSent: 'Your first request did go through, without what you have changed since.',
+    seeEarlier: 'See that request',
+    keepEarlier: 'Keep it, and make another',
+    replace: {
+      title: 'Replace the request?',
+      text: 'The request already sent will be cancelled, and this one sent in its place.',
+      confirm: 'Replace the request that was sent',
+    },
     send: 'Send the request',
   },
 });

@@ -1,0 +1,68 @@
+import { basketNewsText } from '@butcher/core/locales/customer/basket-news';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useFormats, useLanguage, useText } from '../../device/language';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { Text } from '../../ui/Text';
+import { useBasket } from './basket';
+import { describeChange } from './describe-change';
+import { NO_NEWS, type Selection } from './selection';
+
+/** Names whatever the catalog has done to a selection since the customer made it. */
+export function CatalogNews({
+  selection: { lines, changes, withdrawn },
+  onUnderstood,
+}: {
+  selection: Selection;
+  onUnderstood: () => void;
+}): ReactNode {
+  const say = useText(basketNewsText);
+  const language = useLanguage();
+  const sentences = changes
+    .filter(({ after }) => lines.some(({ id }) => id === after.id))
+    .flatMap((change) => describeChange(change, language))
+    // Two lines of one product share its news.
+    .filter((sentence, index, all) => all.lastIndexOf(sentence) === index);
+  if (withdrawn.length > 0) sentences.push(say.withdrawn([...new Set(withdrawn)].join(', ')));
+  return (
+    sentences.length > 0 && (
+      <Notice tone="warn" text={say.changed}>
+        {sentences.map((sentence) => (
+          <Text key={sentence} variant="label">
+            {sentence}
+          </Text>
+        ))}
+        <Button label={say.understood} look="quiet" onPress={onUnderstood} />
+      </Notice>
+    )
+  );
+}
+
+export function BasketNews(): ReactNode {
+  const say = useText(basketNewsText);
+  const format = useFormats();
+  const navigation = useNavigation();
+  const { earlierOrder, ...selection } = useBasket();
+  return (
+    <>
+      {earlierOrder && (
+        <Notice
+          tone="warn"
+          text={say.alreadyOrdered(
+            earlierOrder.lines
+              .map((line) => `${line.label} (${format.quantity(line.measure, line.quantity)})`)
+              .join(', '),
+          )}
+        >
+          <Button
+            label={say.seeOrder}
+            look="quiet"
+            onPress={() => navigation.navigate('Order', { orderId: earlierOrder.id })}
+          />
+        </Notice>
+      )}
+      <CatalogNews selection={selection} onUnderstood={() => useBasket.setState(NO_NEWS)} />
+    </>
+  );
+}

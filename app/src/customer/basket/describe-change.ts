@@ -1,0 +1,44 @@
+import { catalogText } from '@butcher/core/locales/common/catalog';
+import { basketNewsText } from '@butcher/core/locales/customer/basket-news';
+import { formats } from '@butcher/core/locales/formats';
+import type { Language } from '@butcher/core/locales/text';
+import { aspectsOf, type Aspect, type Change } from './selection';
+
+/** One sentence for each thing about the line that changed. */
+export function describeChange({ before, after }: Change, language: Language): string[] {
+  const say = basketNewsText[language];
+  const format = formats[language];
+  const { allergens, allergensNotStated, noAllergens } = catalogText[language];
+  const { label, terms: now } = after;
+  const { terms: then } = before;
+  const listed = ({ allergens: keys }: typeof now): string =>
+    keys ? keys.map((key) => allergens[key]).join(', ') || noAllergens : allergensNotStated;
+
+  const sentences: Record<Aspect, () => string | null> = {
+    label: () => say.renamed(before.label, label),
+    price: () =>
+      say.change(
+        label,
+        then.pricingMode === now.pricingMode ? format.euros(then.priceCents) : format.unitPrice(then),
+        format.unitPrice(now),
+      ),
+    // A piece weight that comes or goes changes the unit too, which has its own sentence.
+    pieceGrams: () =>
+      then.pieceGrams && now.pieceGrams
+        ? say.pieceWeight(label, format.weight(then.pieceGrams), format.weight(now.pieceGrams))
+        : null,
+    quantity() {
+      const limit = after.quantity > before.quantity ? say.minimum : say.maximum;
+      return say.change(
+        label,
+        format.quantity(before.measure, before.quantity),
+        `${format.quantity(after.measure, after.quantity)} (${before.measure === after.measure ? limit : say.soldBy[after.measure]})`,
+      );
+    },
+    choices: () =>
+      say.choiceGone(label, before.choices.filter((each) => !after.choices.includes(each)).join(', ')),
+    allergens: () => say.change(say.allergensOf(label), listed(then), listed(now)),
+    contents: () => say.contents(label, format.boxContents({ ...now, qty: after.quantity }).join(' · ')),
+  };
+  return aspectsOf({ before, after }).flatMap((aspect) => sentences[aspect]() ?? []);
+}

@@ -1,0 +1,120 @@
+import { ApiError, type ErrorCode } from '@butcher/core/contract/errors';
+import type { Moment } from '@butcher/core/contract/fields';
+import type { OutputOf } from '@butcher/core/contract/operations';
+import type { Offer } from '@butcher/core/contract/order-lines';
+import type { Order } from '@butcher/core/contract/orders';
+import { checkoutText } from '@butcher/core/locales/customer/checkout';
+import { describeError } from '@butcher/core/locales/errors';
+import { formats, MONDAY_FIRST } from '@butcher/core/locales/formats';
+import type { Language } from '@butcher/core/locales/text';
+import { whyUnavailable } from '@butcher/core/rules/availability';
+import type { Item } from '@butcher/core/rules/items';
+import { itemIdOf, itemIdsOf } from '@butcher/core/rules/offers';
+import { refusalOfEstimate } from '@butcher/core/rules/pricing';
+import type { ShopPage } from '../basket/use-shop';
+
+type Week = OutputOf<'list_slots'>;
+
+/** What a customer is about to ask of a shop: an order, a request, an edit or a proposal's payment. */
+export interface Intent {
+  /** The order that it changes or pays for, as it stands. */
+  order?: Pick<Order, 'id' | 'slotStart'>;
+  slot: Moment | null;
+  /** What must meet the rules of a new order. Null for an edit that adds nothing. */
+  wanted: readonly Offer[] | null;
+  /** What the order already has and keeps, which matters only on another day. */
+  kept?: readonly Offer[];
+  /** Left out when nothing is priced anew. */
+  estimateCents?: number;
+}
+
+export type Obstacle =
+  | { kind: 'refusal'; code: ErrorCode }
+  | { kind: 'slot_closed' }
+  | { kind: 'withdrawn' | 'cannot_grow'; label: string }
+  | Unavailability;
+
+interface Unavailability {
+  kind: NonNullable<ReturnType<typeof whyUnavailable>>;
+  item: Item;
+}
+
+/** The items that must be available for the pickup to be on that date. */
+export function itemsDueOn(
+  date: string,
+  { order, wanted, kept = [] }: Intent,
+  items: readonly Item[],
+): Item[] {
+  const ids = itemIdsOf([...(wanted ?? []), ...(date === order?.slotStart.date ? [] : kept)]);
+  return items.filter(({ id }) => ids.includes(id));
+}
+
+export const unavailableAt = (slot: Moment, items: readonly Item[], { now }: Week): Unavailability[] =>
+  items.flatMap((item) => {
+    const kind = whyUnavailable(item, slot, new Date(now));
+    return kind ? [{ kind, item }] : [];
+  });
+
+function* obstaclesToSlot(intent: Intent, items: readonly Item[], week: Week): Generator<Obstacle> {
+  const { slot, order, wanted } = intent;
+  if (!slot) return;
+  const offered = week.days.flatMap((day) => day.slots).find(({ at }) => at === slot.at);
+  if (slot.at === order?.slotStart.at) {
+    if (wanted && !offered) yield { kind: 'slot_closed' };
+  } else if (!offered) yield { kind: 'refusal', code: 'slot_unavailable' };
+  else if (offered.full) yield { kind: 'refusal', code: 'slot_full' };
+  yield* unavailableAt(slot, itemsDueOn(slot.date, intent, items), week);
+}
+
+/** What the server would refuse it for, so that it is said before any card is asked. */
+export function obstaclesTo(
+  intent: Intent,
+  { shop, items }: Pick<ShopPage, 'shop' | 'items'>,
+  week?: Week,
+): Obstacle[] {
+  const { order, slot, wanted, kept = [], estimateCents } = intent;
+  const isBroughtForward = order && slot && slot.at < order.slotStart.at;
+  if (!shop.takesOrders && (wanted ?? isBroughtForward)) return [{ kind: 'refusal', code: 'shop_paused' }];
+
+  const code = estimateCents === undefined ? undefined : refusalOfEstimate(estimateCents);
+  const withdrawn = (wanted ?? []).filter(
+    (offer) => itemIdOf(offer) && !items.some(({ id }) => id === itemIdOf(offer)),
+  );
+  return [
+    ...(code ? [{ kind: 'refusal', code } as const] : []),
+    ...withdrawn.map((offer): Obstacle => ({
+      kind: kept.includes(offer) ? 'cannot_grow' : 'withdrawn',
+      label: offer.label,
+    })),
+    ...(week ? obstaclesToSlot(intent, items, week) : []),
+  ];
+}
+
+export const needsOtherSlot = (obstacle: Obstacle): boolean =>
+  obstacle.kind === 'refusal'
+    ? ['slot_full', 'slot_unavailable'].includes(obstacle.code)
+    : !('label' in obstacle);
+
+export function describeUnavailability({ kind, item }: Unavailability, language: Language): string {
+  const say = checkoutText[language];
+  if (kind === 'sold_out') return say.soldOutToday(item.label);
+  if (kind === 'notice') return say.needsNotice(item.label, item.noticeHours ?? 0);
+  const weekdays = MONDAY_FIRST.filter((weekday) => item.weekdays?.includes(weekday));
+  return say.onlyOn(item.label, weekdays.map(formats[language].weekday));
+}
+
+export function describeObstacle(obstacle: Obstacle, language: Language): string {
+  const say = checkoutText[language];
+  switch (obstacle.kind) {
+    case 'refusal':
+      return describeError(new ApiError(obstacle.code), language);
+    case 'slot_closed':
+      return say.slotClosed;
+    case 'withdrawn':
+      return say.withdrawn(obstacle.label);
+    case 'cannot_grow':
+      return say.cannotGrow(obstacle.label);
+    default:
+      return `${describeUnavailability(obstacle, language)} ${say.otherTimeOrRemove}`;
+  }
+}

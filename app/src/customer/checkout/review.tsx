@@ -1,0 +1,66 @@
+import type { InputOf, OperationName, OutputOf } from '@butcher/core/contract/operations';
+import { itemsOf, type Item } from '@butcher/core/rules/items';
+import type { ReactNode } from 'react';
+import { queryClient } from '../../api/cache';
+import { operationQuery, useRead } from '../../api/hooks';
+import { useLanguage } from '../../device/language';
+import { Notice } from '../../ui/Notice';
+import { shownData } from '../../ui/states';
+import { isOutdated, type ChosenLine } from '../basket/selection';
+import { useShop } from '../basket/use-shop';
+import { describeObstacle, itemsDueOn, obstaclesTo, type Intent, type Obstacle } from './obstacles';
+
+export interface Review {
+  obstacles: Obstacle[];
+  /** It has a slot, and nothing is known against it. */
+  isReady: boolean;
+  hasAlcohol: boolean;
+  /** For the slot picker. */
+  itemsDueOn: (date: string) => Item[];
+  /** Asks the shop afresh. If not, the screen by then says why. */
+  stillStands: () => Promise<boolean>;
+}
+
+/** Not through the cache's own fetch, which any refresh would cancel. */
+async function readAfresh<Name extends OperationName>(
+  name: Name,
+  input: InputOf<Name>,
+): Promise<OutputOf<Name>> {
+  const { queryKey, queryFn } = operationQuery(name, input);
+  const answer = await queryFn();
+  queryClient.setQueryData(queryKey, answer);
+  return answer;
+}
+
+/** Holds an intent against the shop as it is now. `chosen` are its lines that follow the catalog, as shown. */
+export function useReview(
+  { id: shopId, qrSlug }: { id: string; qrSlug: string },
+  intent: Intent,
+  chosen: ChosenLine[] = [],
+): Review {
+  const forSlots = { shopId, orderId: intent.order?.id };
+  const { page } = useShop(qrSlug);
+  const week = shownData(useRead('list_slots', forSlots));
+  const obstacles = page ? obstaclesTo(intent, page, week) : [];
+  return {
+    obstacles,
+    isReady: intent.slot !== null && obstacles.length === 0,
+    hasAlcohol: intent.wanted?.some((offer) => offer.alcohol) ?? false,
+    itemsDueOn: (date) => itemsDueOn(date, intent, page?.items ?? []),
+    async stillStands() {
+      const [catalog, slots] = await Promise.all([
+        readAfresh('get_shop', { qrSlug }),
+        readAfresh('list_slots', forSlots),
+      ]);
+      const items = itemsOf(catalog);
+      return !isOutdated(chosen, items) && obstaclesTo(intent, { ...catalog, items }, slots).length === 0;
+    },
+  };
+}
+
+/** Stands beside the button that they disable. */
+export function Obstacles({ obstacles }: { obstacles: readonly Obstacle[] }): ReactNode {
+  const language = useLanguage();
+  const sentences = new Set(obstacles.map((obstacle) => describeObstacle(obstacle, language)));
+  return sentences.size > 0 && <Notice tone="bad" text={[...sentences].join('\n')} />;
+}
