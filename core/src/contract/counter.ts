@@ -91,7 +91,15 @@ export const counterOperations = {
   ),
   refund_order: onOrder(
     'Refund part or all of what was taken.',
-    v.object({ ...AboutOrderVersion.entries, amountCents: cents(1, 2 * LIMITS.orderCents), reason: Note }),
+    v.object({
+      ...AboutOrderVersion.entries,
+      amountCents: cents(1, 2 * LIMITS.orderCents),
+      reason: Note,
+      /** What the amount is for. Without any, it is split over the VAT rates in proportion. */
+      lineIds: v.optional(listOf(Id, 0, LIMITS.basketLines), []),
+      /** Made by the client. A refund that is sent again with it is granted once. */
+      refundId: v.optional(Id),
+    }),
   ),
   notify: onOrder('Repeat the order’s current notice to its customer.', AboutOrder),
 } satisfies OperationGroup;

@@ -27,6 +27,10 @@ export const NotificationEvent = v.picklist([
   'supplement_approved',
   'supplement_refused',
   'hold_lapsing',
+  'refund_awaits_funds',
+  'payment_disputed',
+  'dispute_won',
+  'dispute_lost',
   // To either
   'order_cancelled',
   'request_waiting',

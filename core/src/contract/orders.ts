@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { CLOSED_STATES, OPEN_STATES } from '../rules/order-states.ts';
-import { Count, Id, Moment, ParisDate, Side } from './fields.ts';
+import { VatRate, Count, Id, Moment, ParisDate, Side } from './fields.ts';
 import { Measure, OrderLine } from './order-lines.ts';
 import { Seller } from './shops.ts';
 
@@ -20,12 +20,13 @@ export type OrderStage = v.InferOutput<typeof OrderStage>;
 /** How an order is paid, and where its money stands. */
 const OrderPayment = v.object({
   method: v.picklist(['hold']),
-  /** `charging`, `releasing` and `refunding` last until the bank has answered. */
+  /** `charging`, `releasing` and `refunding` last until the bank has answered. `part_paid` is money taken before the total is settled. */
   status: v.picklist([
     'unpaid',
     'held',
     'hold_lapsed',
     'charging',
+    'part_paid',
     'paid',
     'waived',
     'releasing',
@@ -34,6 +35,7 @@ const OrderPayment = v.object({
     'refund_failed',
     'partly_refunded',
     'refunded',
+    'disputed',
   ]),
   heldCents: Count,
   /** When the hold ends, if that is less than a day after the slot. */
@@ -47,6 +49,9 @@ export type OrderPayment = v.InferOutput<typeof OrderPayment>;
 /** A quantity of zero is a line that was not there, or is no more. */
 const LineChange = v.object({ label: v.string(), measure: Measure, before: Count, after: Count });
 export type LineChange = v.InferOutput<typeof LineChange>;
+
+export const RefundedLine = v.object({ lineId: Id, label: v.string(), vatRate: VatRate, cents: Count });
+export type RefundedLine = v.InferOutput<typeof RefundedLine>;
 
 /** Each is the name of the operation that does it. */
 const OrderAction = v.picklist([
@@ -88,9 +93,14 @@ const OrderEvent = v.object({
     'hold_lapsed',
     'hold_renewed',
     'supplement_withdrawn',
+    'surplus_found',
     'refund_granted',
+    'refund_delayed',
     'refunded',
     'refund_failed',
+    'disputed',
+    'dispute_won',
+    'dispute_lost',
   ]),
   /** Null when nobody acted: a timer, or the bank. */
   side: v.nullable(Side),
@@ -175,6 +185,8 @@ export const Order = v.object({
   /** Refunds granted, and how much of them the bank has confirmed. */
   refundDueCents: Count,
   refundedCents: Count,
+  /** Each refund granted, with the lines that it named. */
+  refunds: v.array(v.object({ id: Id, lines: v.array(RefundedLine) })),
   /** The gateway has not answered every payment step yet. */
   paymentInProgress: v.boolean(),
   /** An edit or a proposal's payment was sent, and the bank has not answered. */

@@ -2,8 +2,18 @@ import * as v from 'valibot';
 import { Count, Id, Language, Moment, ParisDate, VatRate } from './fields.ts';
 import type { OperationGroup } from './operation.ts';
 import { OrderLine } from './order-lines.ts';
+import { RefundedLine } from './orders.ts';
 import { rule } from './problems.ts';
 import { Seller } from './shops.ts';
+
+/** One reason why a credit note gives money back. `dashboard` is a refund that the shop made at its provider. */
+const CreditedRefund = v.object({
+  cause: v.picklist(['shop', 'surplus', 'dashboard', 'cancellation']),
+  reason: v.nullable(v.string()),
+  cents: Count,
+  lines: v.array(RefundedLine),
+});
+export type CreditedRefund = v.InferOutput<typeof CreditedRefund>;
 
 const Receipt = v.object({
   kind: v.picklist(['receipt', 'credit_note']),
@@ -18,6 +28,8 @@ const Receipt = v.object({
     v.pick(OrderLine, ['label', 'pricingMode', 'priceCents', 'qty', 'finalGrams', 'finalCents', 'vatRate']),
   ),
   waivedCents: Count,
+  /** For a credit note. */
+  refunds: v.optional(v.array(CreditedRefund)),
   totalCents: Count,
   /** The total by VAT rate, VAT included. */
   vat: v.array(v.object({ rate: VatRate, cents: Count })),

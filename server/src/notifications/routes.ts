@@ -68,6 +68,10 @@ const ROUTES: Record<NotificationEvent, Route> = {
   supplement_approved: ['shop', PUSH_OR_MAIL, whileIn('preparing')],
   supplement_refused: ['shop', PUSH_OR_MAIL, ({ supplementStatus }) => supplementStatus === 'refused'],
   hold_lapsing: ['shop', PUSH_AND_MAIL, ({ holdExpiresAt }) => holdExpiresAt !== null],
+  refund_awaits_funds: ['shop', PUSH_AND_MAIL, always],
+  payment_disputed: ['shop', PUSH_AND_MAIL, always],
+  dispute_won: ['shop', PUSH_AND_MAIL, always],
+  dispute_lost: ['shop', PUSH_AND_MAIL, always],
 
   order_cancelled: ['others', PUSH_OR_MAIL, always],
   request_waiting: ['others', PUSH_AND_MAIL, whileIn('requested')],

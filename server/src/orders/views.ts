@@ -13,7 +13,7 @@ import { parisDate, parisMoment } from '../platform/time/paris.ts';
 import { SELLER_COLUMNS } from '../shops/storefront.ts';
 import { earliestSlot } from '../slots/calendar.ts';
 import { allowedActions } from './model/allowed-actions.ts';
-import { liveHoldCents } from './model/record.ts';
+import { appliedCentsOf, liveHoldCents } from './model/record.ts';
 import { paymentOf, stageOf, STANDING_COLUMNS, type UnsettledStep } from './model/standing.ts';
 import { linesOfOrder, WHOLE_LINES } from './model/store.ts';
 import { answerDeadlineOf } from './model/timers.ts';
@@ -99,7 +99,7 @@ export const summaryOf = (
 
 const selectOrder = precompile(({ orderId, side }: { orderId: string; side: Side }) =>
   headlines
-    .select(['version', 'requestText', 'preferences', 'budgetCents'])
+    .select(['version', 'requestText', 'preferences', 'budgetCents', 'refundGrants'])
     .select([
       WHOLE_LINES,
       jsonObjectFrom(shopOfOrder.select(['shops.id', 'qrSlug', ...SELLER_COLUMNS]))
@@ -149,11 +149,12 @@ export async function viewOrder({ db, caller, clock }: Context, orderId: string,
     budgetCents: row.budgetCents,
     proposalNote: row.events.findLast((event) => event.type === 'proposed')?.note ?? null,
     authorizedCents: row.authorizedCents,
-    coveredCents: liveHoldCents(row, now) + row.takenCents,
+    coveredCents: liveHoldCents(row, now) + appliedCentsOf(row),
     takenCents: row.takenCents,
     waivedCents: row.waivedCents,
     refundDueCents: row.refundDueCents,
     refundedCents: row.refundedCents,
+    refunds: row.refundGrants.map(({ id, lines }) => ({ id, lines })),
     paymentInProgress: row.unsettledSteps?.some(({ status }) => status !== 'refused') ?? false,
     pendingAmendment:
       row.isAmending &&

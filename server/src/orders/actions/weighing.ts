@@ -4,10 +4,11 @@ import type { OrderLine } from '@butcher/core/contract/order-lines';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { sum } from '@butcher/core/rules/money';
 import { finalPriceOf } from '@butcher/core/rules/pricing';
+import { ofKind } from '../../payments/ledger.ts';
 import type { Handler } from '../../platform/http/handlers.ts';
 import { act } from '../act.ts';
 import type { OrderChange } from '../model/order-change.ts';
-import { hasOpenSupplement } from '../model/record.ts';
+import { appliedCentsOf, hasOpenSupplement } from '../model/record.ts';
 import { waiveExcess, cancel, settle } from '../model/settlement.ts';
 import { requireSeenTotal, actOnAmountDue } from './supplements.ts';
 
@@ -69,8 +70,10 @@ export const finalizeOrder: Handler<'finalize_order'> = (input, context) =>
       cancel(change, { cause: 'nothing_to_charge' });
       return;
     }
-    if (finalCents < change.order.takenCents) {
-      throw new ApiError('below_amount_paid', { amountCents: change.order.takenCents });
+    // What a shop captured ahead of the weighing is no price that anybody agreed: its surplus goes back.
+    const amountCents = appliedCentsOf(change.order);
+    if (finalCents < amountCents && ofKind(change.lock.payments.ledger, 'capture').length === 0) {
+      throw new ApiError('below_amount_paid', { amountCents });
     }
     if (newlyUnavailable.length > 0) change.notify('line_unavailable');
     change.record('weighed', { amountCents: finalCents });

@@ -6,7 +6,8 @@ import { randomSixDigits } from '../../platform/random-code.ts';
 import { keepPlace } from '../../slots/bookings.ts';
 import { decideAmendment, type Amendment, type Decider } from './amendments.ts';
 import { OrderChange } from './order-change.ts';
-import { liveHoldCents, newRecord, type OrderRecord } from './record.ts';
+import { appliedCentsOf, liveHoldCents, newRecord, type OrderRecord } from './record.ts';
+import { returnSurplus } from './refunds.ts';
 import type { OrderLock } from './store.ts';
 
 type Hold = Pick<OrderRecord, 'paymentRef' | 'authorizedCents' | 'holdExpiresAt'>;
@@ -74,6 +75,8 @@ export async function acceptWithHold(
   if (isEdit && liveHoldCents(change.order, now) === 0)
     change.record('hold_renewed', { amountCents: hold.authorizedCents });
   change.update(hold);
+  // The new hold covers everything, even if the shop had captured the old one.
+  returnSurplus(change, appliedCentsOf(change.order));
   if (isEdit) {
     acceptEdit(change, amendment, 'bank');
   } else {

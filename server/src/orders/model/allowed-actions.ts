@@ -3,7 +3,7 @@ import type { NotificationEvent } from '@butcher/core/contract/notifications';
 import type { OrderAction, OrderStage } from '@butcher/core/contract/orders';
 import { NEXT_STATES } from '@butcher/core/rules/order-states';
 import { parisDate } from '../../platform/time/paris.ts';
-import { isPaidInFull, liveHoldCents } from './record.ts';
+import { appliedCentsOf, isPaidInFull, liveHoldCents } from './record.ts';
 import { refundableCentsOf, stageOf, type Standing } from './standing.ts';
 
 type Condition = (order: Standing, now: Date) => boolean;
@@ -34,7 +34,11 @@ const ACTIONS: Record<Side, [OrderAction, Condition][]> = {
     ['accept_proposal', during('proposed')],
     ['decline_proposal', during('proposed')],
     ['pay_order', during('awaiting_payment')],
-    ['renew_hold', (order, now) => during('paid', 'weighing')(order, now) && liveHoldCents(order, now) === 0],
+    [
+      'renew_hold',
+      (order, now) =>
+        during('paid', 'weighing')(order, now) && liveHoldCents(order, now) + appliedCentsOf(order) === 0,
+    ],
     ['edit_order', during('requested', 'proposed', 'awaiting_payment', 'paid')],
     ['approve_supplement', during('supplement_pending', 'supplement_refused')],
     ['refuse_supplement', during('supplement_pending')],

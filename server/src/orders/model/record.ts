@@ -29,6 +29,9 @@ const defaultsAt = (now: Date): Omit<OrderRecord, Essential> => ({
   waivedCents: 0,
   refundDueCents: 0,
   refundedCents: 0,
+  refundGrants: [],
+  surplusCents: 0,
+  disputedCents: 0,
   paymentRef: null,
   holdExpiresAt: null,
   unseenSince: now,
@@ -58,14 +61,17 @@ export const kindOfBasket = (lines: readonly OrderLine[]): OrderRecord['kind'] =
 export const hasOpenSupplement = ({ supplementStatus }: Pick<OrderRecord, 'supplementStatus'>): boolean =>
   supplementStatus === 'pending' || supplementStatus === 'refused';
 
-type Amounts = Pick<OrderRecord, 'finalCents' | 'takenCents' | 'waivedCents'>;
+type Amounts = Pick<OrderRecord, 'finalCents' | 'takenCents' | 'surplusCents' | 'waivedCents'>;
+
+/** What was taken and counts toward the price. */
+export const appliedCentsOf = (order: Amounts): number => order.takenCents - order.surplusCents;
 
 export const isPaidInFull = (order: Amounts): boolean =>
-  order.takenCents + order.waivedCents === order.finalCents;
+  appliedCentsOf(order) + order.waivedCents === order.finalCents;
 
 /** What is still to be taken. Nothing is until the weights are confirmed. */
-export const dueCentsOf = ({ finalCents, takenCents, waivedCents }: Amounts): number =>
-  finalCents === null ? 0 : finalCents - takenCents - waivedCents;
+export const dueCentsOf = (order: Amounts): number =>
+  order.finalCents === null ? 0 : order.finalCents - appliedCentsOf(order) - order.waivedCents;
 
 export const liveHoldCents = (
   order: Pick<OrderRecord, 'holdExpiresAt' | 'authorizedCents'>,

@@ -1,15 +1,15 @@
 import type { OrderEvent } from '@butcher/core/contract/orders';
 import { shortfallOf } from '@butcher/core/rules/pricing';
 import { netShares, type VatShare } from '@butcher/core/rules/vat';
-import { takenShares } from '../../payments/ledger.ts';
 import type { OrderChange } from './order-change.ts';
-import { dueCentsOf, hasOpenSupplement, isPaidInFull, liveHoldCents } from './record.ts';
+import { appliedCentsOf, dueCentsOf, hasOpenSupplement, isPaidInFull, liveHoldCents } from './record.ts';
+import { paidShares, returnSurplus } from './refunds.ts';
 
 /** The final amount that is not yet taken, by VAT rate. */
-export const unpaidShares = ({ lines, lock }: OrderChange): VatShare[] =>
+export const unpaidShares = (change: OrderChange): VatShare[] =>
   netShares(
-    lines.map((line) => ({ rate: line.vatRate, cents: line.finalCents ?? 0 })),
-    takenShares(lock.payments.ledger),
+    change.lines.map((line) => ({ rate: line.vatRate, cents: line.finalCents ?? 0 })),
+    paidShares(change),
   );
 
 export function loseHold(change: OrderChange): void {
@@ -33,7 +33,7 @@ export function waiveExcess(change: OrderChange): void {
 }
 
 function closeAccounts(change: OrderChange): void {
-  const { waivedCents, takenCents } = change.order;
+  const { waivedCents } = change.order;
   if (waivedCents > 0) {
     const noPayment = { paymentRef: null, paymentAccount: null, stepId: null };
     const vat = unpaidShares(change);
@@ -44,7 +44,7 @@ function closeAccounts(change: OrderChange): void {
       ...noPayment,
     });
   }
-  if (takenCents > 0) change.notify('payment_captured');
+  if (appliedCentsOf(change.order) > 0) change.notify('payment_captured');
 }
 
 /**
@@ -55,6 +55,7 @@ export function settle(change: OrderChange): void {
   if (change.order.state !== 'preparing' || change.order.finalCents === null) return;
   const holdCents = liveHoldCents(change.order, change.lock.now);
   if (holdCents === 0 && change.order.holdExpiresAt) loseHold(change);
+  returnSurplus(change, -dueCentsOf(change.order), netShares([], unpaidShares(change)));
 
   const { supplementCents, waivedCents } = shortfallOf(dueCentsOf(change.order), holdCents);
   if (supplementCents > 0) {

@@ -1,7 +1,7 @@
 import type { OrderPayment, OrderStage } from '@butcher/core/contract/orders';
 import type { PaymentStep } from '../../payments/order-payments.ts';
 import { parisMoment } from '../../platform/time/paris.ts';
-import { isPaidInFull, liveHoldCents, type OrderRecord } from './record.ts';
+import { appliedCentsOf, isPaidInFull, liveHoldCents, type OrderRecord } from './record.ts';
 import { weighingDeadlineOf } from './timers.ts';
 
 /** All that it takes to say where an order and its payment stand. */
@@ -17,6 +17,8 @@ export const STANDING_COLUMNS = [
   'waivedCents',
   'refundDueCents',
   'refundedCents',
+  'surplusCents',
+  'disputedCents',
 ] as const;
 export type Standing = Pick<OrderRecord, (typeof STANDING_COLUMNS)[number]>;
 
@@ -31,7 +33,9 @@ export function stageOf(order: Standing): OrderStage {
   return isPaidInFull(order) ? 'packing' : 'charging';
 }
 
-export const refundableCentsOf = (order: Standing): number => order.takenCents - order.refundDueCents;
+/** A bank lets no disputed payment be refunded. */
+export const refundableCentsOf = (order: Standing): number =>
+  order.disputedCents > 0 ? 0 : order.takenCents - order.refundDueCents;
 
 function statusOf(
   order: Standing,
@@ -42,14 +46,18 @@ function statusOf(
   const awaits = (kind: UnsettledStep['kind']): boolean =>
     unsettled.some((step) => step.kind === kind && step.status !== 'waiting');
 
+  if (order.disputedCents > 0) return 'disputed';
   if (unsettled.some((step) => step.status === 'refused')) return 'refund_failed';
   if (awaits('capture') || awaits('sale')) return 'charging';
+  if (order.authorizedCents > 0 && order.state !== 'cancelled' && !isPaidInFull(order)) {
+    if (heldCents > 0) return 'held';
+    return appliedCentsOf(order) > 0 ? 'part_paid' : 'hold_lapsed';
+  }
   if (order.refundDueCents > order.refundedCents) return 'refunding';
   if (order.refundedCents > 0) return order.refundedCents < order.takenCents ? 'partly_refunded' : 'refunded';
   if (order.authorizedCents === 0) return 'unpaid';
   if (order.state === 'cancelled') return awaits('void') ? 'releasing' : 'released';
-  if (isPaidInFull(order)) return order.takenCents > 0 ? 'paid' : 'waived';
-  return heldCents > 0 ? 'held' : 'hold_lapsed';
+  return order.takenCents > 0 ? 'paid' : 'waived';
 }
 
 export function paymentOf(order: Standing, unsettled: readonly UnsettledStep[], now: Date): OrderPayment {

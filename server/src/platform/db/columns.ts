@@ -4,7 +4,8 @@ import type { ErrorBody } from '@butcher/core/contract/errors';
 import type { Side } from '@butcher/core/contract/fields';
 import type { NotificationEvent } from '@butcher/core/contract/notifications';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
-import type { LineChange, Order, OrderEvent } from '@butcher/core/contract/orders';
+import type { RefundedLine, LineChange, Order, OrderEvent } from '@butcher/core/contract/orders';
+import type { CreditedRefund } from '@butcher/core/contract/receipts';
 import type { OpeningPeriod, Seller, ShopStatus } from '@butcher/core/contract/shops';
 import type { Account } from '@butcher/core/contract/sign-in';
 import type { Language } from '@butcher/core/locales/text';
@@ -16,6 +17,16 @@ export type ReceiptLine = Pick<
   OrderLine,
   'label' | 'pricingMode' | 'priceCents' | 'qty' | 'finalGrams' | 'finalCents' | 'vatRate'
 >;
+
+export interface RefundGrant {
+  id: string;
+  cause: Exclude<CreditedRefund['cause'], 'cancellation'>;
+  reason: string | null;
+  lines: RefundedLine[];
+  vat: VatShare[];
+  /** All that the order was to give back once this was granted. */
+  dueAfter: VatShare[];
+}
 
 /** Keyed by table and column, as SQL spells them. */
 export interface Columns {
@@ -36,6 +47,7 @@ export interface Columns {
   'orders.state': Order['state'];
   'orders.payment_method': Order['payment']['method'];
   'orders.supplement_status': Order['supplementStatus'];
+  'orders.refund_grants': Generated<RefundGrant[]>;
   'orders.closed_at': GeneratedAlways<Date | null>;
   'order_lines.pricing_mode': OrderLine['pricingMode'];
   'order_lines.vat_rate': VatRate;
@@ -59,10 +71,22 @@ export interface Columns {
   'payment_steps.status': 'pending' | 'waiting' | 'stuck' | 'succeeded' | 'failed' | 'refused';
   'payment_steps.language': Language | null;
   'payment_steps.failure': ErrorBody['error'] | null;
-  'ledger.kind': 'hold' | 'capture' | 'sale' | 'void' | 'lapse' | 'refund' | 'refund_failed' | 'waiver';
+  'ledger.kind':
+    | 'hold'
+    | 'capture'
+    | 'sale'
+    | 'void'
+    | 'lapse'
+    | 'refund'
+    | 'refund_failed'
+    | 'waiver'
+    | 'dispute_withdrawal'
+    | 'dispute_return'
+    | 'dispute_lost';
   'ledger.vat': VatShare[];
   'receipts.kind': 'receipt' | 'credit_note';
   'receipts.vat': VatShare[];
+  'receipts.refunds': Generated<CreditedRefund[]>;
   'receipts.seller': Seller;
   'receipts.lines': ReceiptLine[];
   'notifications.side': Side;
