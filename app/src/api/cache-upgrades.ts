@@ -33,6 +33,7 @@ export const CACHE_UPGRADES: Upgrade[] = [
         refundableCents: 0,
       },
       answerBy: null,
+      refunds: [],
     }),
     nextBefore: () => ({ olderOpenOrders: [] }),
     takesOrders: () => ({ reopensOn: null }),

@@ -68,7 +68,8 @@ export type Notification = v.InferOutput<typeof Notification>;
 
 export const notificationOperations = {
   list_notifications: {
-    summary: 'The caller’s notifications and those of their shops, newest first.',
+    summary:
+      'The caller’s notifications and those of their shops, newest first. Of an order’s messages, only the latest.',
     access: 'account',
     input: v.object({ before: v.optional(NotificationId) }),
     output: v.object({
@@ -84,9 +85,12 @@ export const notificationOperations = {
     output: v.object({ notifications: v.array(Notification) }),
   },
   mark_notifications_read: {
-    summary: 'Marks the caller’s notifications as read: those named, or else all.',
+    summary: 'Marks the caller’s notifications as read: those named, those up to one, or else all.',
     access: 'account',
-    input: v.object({ ids: v.optional(v.pipe(v.array(NotificationId), v.maxLength(MOST_UNREAD_LISTED))) }),
+    input: v.object({
+      ids: v.optional(v.pipe(v.array(NotificationId), v.maxLength(MOST_UNREAD_LISTED))),
+      upTo: v.optional(NotificationId),
+    }),
     output: Nothing,
   },
   set_push_enabled: {

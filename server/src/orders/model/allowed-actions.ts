@@ -25,7 +25,9 @@ export function reminderOf(order: Standing): NotificationEvent | undefined {
   const stage = stageOf(order);
   if (order.holdExpiresAt) return REMINDERS[stage];
   if (stage === 'supplement_pending') return 'payment_awaited';
-  return stage === 'paid' || stage === 'weighing' ? 'hold_lapsed' : REMINDERS[stage];
+  return (stage === 'paid' || stage === 'weighing') && appliedCentsOf(order) === 0
+    ? 'hold_lapsed'
+    : REMINDERS[stage];
 }
 
 /** Who may do what, and when. The server enforces this table and sends its verdict with each order. */
