@@ -1,6 +1,7 @@
 import { useId, type ComponentProps, type ComponentRef, type ReactNode } from 'react';
 import { TextInput } from 'react-native';
 import { useAnnouncement } from '../device/announce';
+import { noteCorrection } from './failure-causes';
 import { Icon, type Glyph } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
@@ -87,6 +88,7 @@ export function Field({
           ]}
           // iOS's number pads have no return key to close or submit them.
           inputAccessoryViewButtonLabel="OK"
+          onChange={noteCorrection}
           {...props}
         />
         {glyph && (

@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+import { Scroller } from './Scroller';
 import { space, themedStyles } from './theme';
 
 const useStyles = themedStyles(({ colors }) => ({
@@ -11,18 +12,17 @@ const useStyles = themedStyles(({ colors }) => ({
 export function Footer({
   style,
   children,
-}: Pick<ComponentProps<typeof ScrollView>, 'style' | 'children'>): ReactNode {
+}: Pick<ComponentProps<typeof Scroller>, 'style' | 'children'>): ReactNode {
   const styles = useStyles();
   const maxHeight = Math.max(240, 0.4 * useWindowDimensions().height);
   if (!children) return null;
   return (
-    <ScrollView
+    <Scroller
       alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
       style={[styles.bar, { maxHeight }]}
       contentContainerStyle={[styles.content, style]}
     >
       {children}
-    </ScrollView>
+    </Scroller>
   );
 }

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../device/announce';
 import { Icon, LineIcon, type Glyph } from './Icon';
 import { Row, Stack } from './layout';
+import { useRevealed } from './Scroller';
 import { Text } from './Text';
 import { radius, space, TONES, useTheme, type Tone } from './theme';
 
@@ -33,13 +34,19 @@ export function Notice({
   text,
   tone = 'neutral',
   glyph = GLYPHS[tone],
+  isResult = false,
   children,
-}: NoticeProps & { children?: ReactNode }): ReactNode {
+}: NoticeProps & {
+  /** It answers an action, and so is scrolled into view. */
+  isResult?: boolean;
+  children?: ReactNode;
+}): ReactNode {
   const { ink, ground } = TONES[tone];
   const backgroundColor = useTheme().colors[ground];
-  useAnnouncement(tone === 'bad' ? text : undefined);
+  const revealed = useRevealed();
+  useAnnouncement(tone === 'bad' || isResult ? text : undefined);
   return (
-    <Stack gap="s" style={[styles.notice, { backgroundColor }]}>
+    <Stack gap="s" style={[styles.notice, { backgroundColor }]} {...(isResult && revealed)}>
       <Row gap="s" top role={tone === 'bad' ? 'alert' : undefined}>
         <LineIcon glyph={glyph} color={ink} />
         <Text variant="detail" color={ink}>

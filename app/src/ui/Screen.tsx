@@ -5,7 +5,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Download from 'lucide-react-native/icons/download';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { use, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../api/connection';
 import { useMustUpdate } from '../api/release';
@@ -15,6 +15,7 @@ import { Footer } from './Footer';
 import { Icon } from './Icon';
 import { Row, Stack } from './layout';
 import { useArrivalFocus } from './navigation-habits';
+import { Scroller } from './Scroller';
 import { Pending, type Reading } from './states';
 import { ScreenTitle, Text } from './Text';
 import { space, themedStyles, width } from './theme';
@@ -65,6 +66,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False when the children scroll by themselves. */
   scrolls?: boolean;
+  /** What the top of the screen tells, such as an order's stage. A change of it is brought into view. */
+  scrollsToTopOn?: string | number | boolean | null;
   /** Uses a tablet's whole width. */
   wide?: boolean;
   children: ReactNode;
@@ -77,6 +80,7 @@ export function Screen({
   sign,
   footer,
   scrolls = true,
+  scrollsToTopOn,
   wide,
   children,
 }: ScreenProps): ReactNode {
@@ -123,12 +127,9 @@ export function Screen({
       <ConnectionBanner />
       {sign ? sign(header) : header}
       {scrolls ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[column, frame.padded, { gap: space.l }]}
-        >
+        <Scroller toTopOn={scrollsToTopOn} contentContainerStyle={[column, frame.padded, { gap: space.l }]}>
           {children}
-        </ScrollView>
+        </Scroller>
       ) : (
         <Stack fill gap="none" style={wide && column}>
           {children}

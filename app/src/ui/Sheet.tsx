@@ -1,13 +1,14 @@
 import { basicText } from '@butcher/core/locales/common/basics';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../device/language';
 import { IconButton } from './Button';
 import { Footer } from './Footer';
 import { Row, Stack } from './layout';
 import { useBackToClose } from './navigation-habits';
+import { Scroller } from './Scroller';
 import { Heading } from './Text';
 import { space, themedStyles, width } from './theme';
 
@@ -78,7 +79,7 @@ export function Sheet({ title, onClose, scrolls = true, footer, children }: Shee
             </Stack>
             <IconButton label={useText(basicText).close} glyph={X} color="ink" onPress={onClose} />
           </Row>
-          {scrolls ? <ScrollView {...SHEET_LIST}>{children}</ScrollView> : children}
+          {scrolls ? <Scroller {...SHEET_LIST}>{children}</Scroller> : children}
           <Footer style={styles.footer}>{footer}</Footer>
         </View>
       </KeyboardAvoidingView>

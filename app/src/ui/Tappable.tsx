@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { Pressable, type View } from 'react-native';
+import { noteCorrection } from './failure-causes';
 import { themedStyles } from './theme';
 
 const useStyles = themedStyles(({ target }) => ({
@@ -9,23 +10,38 @@ const useStyles = themedStyles(({ target }) => ({
 }));
 
 export type TappableProps = Omit<ComponentProps<typeof Pressable>, 'style' | 'onPress'> &
-  Pick<ComponentProps<typeof View>, 'style'> & { onPress: () => void };
+  Pick<ComponentProps<typeof View>, 'style'> & {
+    onPress: () => void;
+    /** Every quick tap counts, as on a stepper. Otherwise a double tap is one tap. */
+    repeats?: boolean;
+  };
 
 /** Whatever is tapped: large enough for a thumb, and visibly pressed. */
-export function Tappable({ style, role = 'button', onPress, ...props }: TappableProps): ReactNode {
+export function Tappable({
+  style,
+  role = 'button',
+  onPress,
+  repeats = false,
+  ...props
+}: TappableProps): ReactNode {
   const styles = useStyles();
+
+  function press(): void {
+    if (repeats || props['aria-checked'] !== undefined) noteCorrection();
+    onPress();
+  }
 
   /** Browsers give the space bar to buttons only, and people expect it of radios and switches too. */
   function pressOnSpace(event: { nativeEvent: { key: string }; preventDefault: () => void }): void {
     if (event.nativeEvent.key !== ' ') return;
     event.preventDefault();
-    onPress();
+    press();
   }
 
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      onPress={press}
       {...(role !== 'button' && !props.disabled && { onKeyDown: pressOnSpace })}
       style={({ pressed }) => [
         styles.target,

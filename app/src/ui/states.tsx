@@ -7,6 +7,7 @@ import { ActivityIndicator } from 'react-native';
 import { useLanguage, useText } from '../device/language';
 import { goHome } from '../navigation/navigator';
 import { Button } from './Button';
+import { useHasCauseGone, useIsReconnected } from './failure-causes';
 import { Icon, type Glyph } from './Icon';
 import { Stack } from './layout';
 import { Notice } from './Notice';
@@ -67,11 +68,25 @@ export function Empty({
   );
 }
 
-/** A failed write, said beside the button that tried it. */
-export function Failure({ error }: { error: ApiError | null | undefined }): ReactNode {
+function StandingFailure({ error, lasting }: { error: ApiError; lasting?: boolean }): ReactNode {
   const language = useLanguage();
-  return error && <Notice tone="bad" text={describeError(error, language)} />;
+  const say = useText(basicText);
+  const isReconnected = useIsReconnected(error);
+  if (useHasCauseGone(error) && !lasting) return null;
+  // The write is still not done, which silence would not say.
+  if (isReconnected) return <Notice text={say.reconnected} />;
+  return <Notice tone="bad" isResult text={describeError(error, language)} />;
 }
+
+interface FailureProps {
+  error: ApiError | null | undefined;
+  /** For a write that nobody tapped for, whose refusal must not go while the person types on. */
+  lasting?: boolean;
+}
+
+/** A failed write, said beside the button that tried it for as long as its cause stands. */
+export const Failure = ({ error, lasting }: FailureProps): ReactNode =>
+  error && <StandingFailure error={error} lasting={lasting} />;
 
 export interface Reading<Data> {
   data: Data | undefined;
