@@ -17,7 +17,7 @@ interface Items {
 }
 
 const selectItems = precompile(({ shopId, itemIds }: Items) => {
-  const isWanted = sql<boolean>`id = any (${itemIds}) and shop_id = ${shopId} and visible`;
+  const isWanted = sql<boolean>`id = any (${itemIds}) and shop_id = ${shopId}`;
   return query.selectNoFrom([
     jsonArrayFrom(query.selectFrom('products').select(PRODUCT_COLUMNS).where(isWanted)).as('products'),
     jsonArrayFrom(query.selectFrom('boxes').select(BOX_COLUMNS).where(isWanted)).as('boxes'),
@@ -34,20 +34,24 @@ function requireAvailable(items: readonly (Product | Box)[], pickup: Date, now: 
   if (refused.length > 0) throw new ApiError('item_not_that_day', { itemIds: refused.map(({ id }) => id) });
 }
 
-/** Today's terms for those of the items that are still on sale. Each must be one that can be had at the pickup. */
-export async function readOffers(
-  tx: Transaction,
-  items: Items,
-  pickup: Date,
-  now = new Date(0),
-): Promise<OnSale[]> {
+async function readItems(tx: Transaction, items: Items): Promise<(Product | Box)[]> {
   const [{ products, boxes } = { products: [], boxes: [] }] = await tx.run(selectItems(items));
-  requireAvailable([...products, ...boxes], pickup, now);
-  return [
-    ...products.map((product) => ({ ...offerOfProduct(product), choiceGroups: product.choices })),
-    ...boxes.map(offerOfBox),
-  ];
+  return [...products, ...boxes];
 }
+
+const offerOf = (item: Product | Box): OnSale =>
+  'contents' in item ? offerOfBox(item) : { ...offerOfProduct(item), choiceGroups: item.choices };
+
+/** Today's terms for those of the items that are still on sale. Each must be one that can be had at the pickup. */
+export async function readOffers(tx: Transaction, items: Items, pickup: Date, now: Date): Promise<OnSale[]> {
+  const onSale = (await readItems(tx, items)).filter(({ visible }) => visible);
+  requireAvailable(onSale, pickup, now);
+  return onSale.map(offerOf);
+}
+
+/** Staff may sell what is hidden or sold out, on any day. */
+export const readOffersForStaff = async (tx: Transaction, items: Items): Promise<OnSale[]> =>
+  (await readItems(tx, items)).map(offerOf);
 
 /** A line that an order already has still offers its own options, whatever the product now does. */
 const groupsOf = ({ choices = [] }: Partial<OrderLine>): ChoiceGroup[] =>
