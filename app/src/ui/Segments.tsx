@@ -20,7 +20,7 @@ const useStyles = themedStyles(({ colors }) => ({
 interface SegmentsProps<Value> {
   label: string;
   options: readonly { value: Value; label: string; count?: number }[];
-  value: Value;
+  value: Value | undefined;
   onChange: (value: Value) => void;
 }
 

@@ -11,6 +11,7 @@ import { parisDate } from '../platform/time/paris.ts';
 import {
   hoursOn,
   IS_APPROVED,
+  OPENNESS_COLUMNS,
   SELLER_COLUMNS,
   STOREFRONT_COLUMNS,
   takesOrders,
@@ -26,8 +27,7 @@ const selectShop = precompile(({ qrSlug, today }: { qrSlug: string; today: strin
     .select([
       ...new Set([...STOREFRONT_COLUMNS, ...SELLER_COLUMNS]),
       'hours',
-      'paused',
-      'paymentAccount',
+      ...OPENNESS_COLUMNS,
       'catalogStamp',
     ])
     .select(

@@ -3,7 +3,13 @@ import { sql, type InferResult, type RawBuilder } from 'kysely';
 import { query } from '../platform/db/statements.ts';
 import type { Handlers } from '../platform/http/handlers.ts';
 import { parisDate } from '../platform/time/paris.ts';
-import { hoursOn, IS_APPROVED, STOREFRONT_COLUMNS, takesOrders } from '../shops/storefront.ts';
+import {
+  hoursOn,
+  IS_APPROVED,
+  OPENNESS_COLUMNS,
+  STOREFRONT_COLUMNS,
+  takesOrders,
+} from '../shops/storefront.ts';
 import { bookableSlots, bookingDates, isFull, reopeningDate } from '../slots/calendar.ts';
 import { placesTakenAhead, SCHEDULE_COLUMNS } from '../slots/schedule.ts';
 
@@ -31,7 +37,7 @@ export const shopHandlers: Handlers<typeof shopOperations> = {
 
       const listings = query
         .selectFrom('shops')
-        .select([...STOREFRONT_COLUMNS, ...SCHEDULE_COLUMNS, 'paused', 'paymentAccount'])
+        .select([...STOREFRONT_COLUMNS, ...SCHEDULE_COLUMNS, ...OPENNESS_COLUMNS])
         .select([placesTakenAhead(now).as('taken'), metersTo(near).as('distanceMeters')])
         .where(IS_APPROVED);
 

@@ -13,12 +13,19 @@ const USUAL_COUNTS = [1, 2, 3, 4, 5, 6, 8, 10, 12, 15, 20, 24, 30, 40, 50];
 interface QuantitySheetProps {
   offer: Offer;
   quantity: number;
+  removable: boolean;
   onChange: (quantity: number) => void;
   onClose: () => void;
 }
 
 /** Two kilograms would be forty taps on the stepper. */
-export function QuantitySheet({ offer, quantity, onChange, onClose }: QuantitySheetProps): ReactNode {
+export function QuantitySheet({
+  offer,
+  quantity,
+  removable,
+  onChange,
+  onClose,
+}: QuantitySheetProps): ReactNode {
   const say = useText(catalogText);
   const format = useFormats();
   const measure = measureOf(offer);
@@ -40,7 +47,7 @@ export function QuantitySheet({ offer, quantity, onChange, onClose }: QuantitySh
         value={quantity}
         onChange={choose}
       />
-      <Button label={say.removeLine} look="danger" onPress={() => choose(0)} />
+      {removable && <Button label={say.removeLine} look="danger" onPress={() => choose(0)} />}
     </Sheet>
   );
 }

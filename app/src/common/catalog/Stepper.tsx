@@ -1,6 +1,7 @@
 import type { Offer } from '@butcher/core/contract/order-lines';
 import { catalogText } from '@butcher/core/locales/common/catalog';
-import { measureOf, stepOf } from '@butcher/core/rules/offers';
+import { stepsFrom, type Item } from '@butcher/core/rules/items';
+import { measureOf } from '@butcher/core/rules/offers';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
@@ -29,30 +30,34 @@ const useStyles = themedStyles(({ colors }) => ({
 }));
 
 interface StepperProps {
-  /** An item of the catalog knows its usual portion. An order's line starts from the least. */
-  offer: Offer & { usualQuantity?: number };
+  offer: Offer | Item;
   /** Zero when none is chosen. */
   quantity: number;
+  /** False where there is no line yet to remove. */
+  removable?: boolean;
   onChange: (quantity: number) => void;
 }
 
 /** Counts pieces, grams or guests within the offer's range. Below the least, the line goes. */
-export function Stepper({ offer, quantity, onChange }: StepperProps): ReactNode {
+export function Stepper({ offer, quantity, removable = true, onChange }: StepperProps): ReactNode {
   const styles = useStyles();
   const say = useText(catalogText);
   const format = useFormats();
-  const { label, minQuantity, maxQuantity, usualQuantity = minQuantity } = offer;
+  const { label, maxQuantity } = offer;
   const [isChoosing, setChoosing] = useState(false);
   const shown = format.quantity(measureOf(offer), quantity);
-  const isLeast = quantity <= minQuantity;
+  const { less, more } = stepsFrom(offer, quantity);
+  const removes = less === 0 && removable;
   return (
     <Row gap="none" style={[styles.frame, quantity > 0 && styles.filled]}>
       {quantity > 0 && (
         <>
           <IconButton
-            label={isLeast ? say.remove(label) : say.less(label)}
-            glyph={isLeast ? Trash : Minus}
-            onPress={() => onChange(isLeast ? 0 : quantity - stepOf(offer))}
+            label={removes ? say.remove(label) : say.less(label)}
+            glyph={removes ? Trash : Minus}
+            repeats={!removes}
+            disabled={less === 0 && !removable}
+            onPress={() => onChange(less)}
           />
           <Tappable
             aria-label={`${label}, ${shown}`}
@@ -67,6 +72,7 @@ export function Stepper({ offer, quantity, onChange }: StepperProps): ReactNode 
             <QuantitySheet
               offer={offer}
               quantity={quantity}
+              removable={removable}
               onChange={onChange}
               onClose={() => setChoosing(false)}
             />
@@ -77,10 +83,9 @@ export function Stepper({ offer, quantity, onChange }: StepperProps): ReactNode 
       <Tappable
         aria-label={quantity > 0 ? say.more(label) : say.addNamed(label)}
         disabled={quantity >= maxQuantity}
+        repeats
         style={styles.more}
-        onPress={() =>
-          onChange(quantity === 0 ? usualQuantity : Math.max(minQuantity, quantity + stepOf(offer)))
-        }
+        onPress={() => onChange(more)}
       >
         {quantity === 0 && (
           <Text variant="strong" color="accent">

@@ -1,20 +1,22 @@
 import type { ShopListing } from '@butcher/core/contract/shops';
+import { describeStanding } from '@butcher/core/locales/customer/shop-standing';
 import { shopsText } from '@butcher/core/locales/customer/shops';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Clock from 'lucide-react-native/icons/clock';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useFormats, useText } from '../../device/language';
+import { useFormats, useText, useLanguage } from '../../device/language';
 import { Icon } from '../../ui/Icon';
 import { Card, Row, Stack } from '../../ui/layout';
 import { Badge } from '../../ui/Notice';
 import { Picture } from '../../ui/Picture';
+import { Fact } from '../../ui/rows';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { Shopfront, specialityOf } from '../storefront/Shopfront';
-import { TodayHours } from '../storefront/ShopHeader';
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
@@ -43,6 +45,7 @@ interface ShopCardProps {
 export const ShopCard = memo(function ShopCard({ shop, today, isCompact }: ShopCardProps): ReactNode {
   const format = useFormats();
   const navigation = useNavigation();
+  const { hours, closure } = describeStanding(shop, today, useLanguage());
   return (
     <Tappable onPress={() => navigation.navigate('Shop', { qrSlug: shop.qrSlug })}>
       <Card gap="none" style={styles.card}>
@@ -69,8 +72,9 @@ export const ShopCard = memo(function ShopCard({ shop, today, isCompact }: ShopC
             </Stack>
             <Icon glyph={ChevronRight} color="muted" />
           </Row>
-          {today !== '' && !isCompact && <TodayHours todayHours={shop.todayHours} />}
-          {today !== '' && <NextSlot shop={shop} today={today} />}
+          {hours !== null && !isCompact && <Fact glyph={Clock} text={hours} />}
+          {closure !== null && <Badge tone="warn" text={closure} />}
+          {today !== '' && (closure === null || shop.nextSlot) && <NextSlot shop={shop} today={today} />}
         </Stack>
       </Card>
     </Tappable>

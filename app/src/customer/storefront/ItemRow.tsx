@@ -1,70 +1,152 @@
-import { catalogText } from '@butcher/core/locales/common/catalog';
-import { storefrontText } from '@butcher/core/locales/customer/storefront';
-import { priceLine } from '@butcher/core/rules/pricing';
+import { describePrice, storefrontText } from '@butcher/core/locales/customer/storefront';
+import { drawingOf } from '@butcher/core/look/drawings';
+import type { Item } from '@butcher/core/rules/items';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
-import { drawingOf, type Item } from '../../common/catalog/items';
-import { AllergenLine, BoxContents } from '../../common/catalog/OfferDetails';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { AllergenLine, BoxContents, ItemMarks } from '../../common/catalog/OfferDetails';
 import { Stepper } from '../../common/catalog/Stepper';
-import { useFormats, useText } from '../../device/language';
+import { useFormats, useLanguage, useText } from '../../device/language';
+import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/layout';
-import { Badge } from '../../ui/Notice';
 import { Picture } from '../../ui/Picture';
 import { Text } from '../../ui/Text';
 import { useTextWidth } from '../../ui/text-width';
-import { space, themedStyles } from '../../ui/theme';
-import { useBasket } from '../basket/basket';
+import { radius, space, themedStyles } from '../../ui/theme';
+import { amendLine, useBasket } from '../basket/basket';
+import type { ChosenLine } from '../basket/selection';
+import type { Addition } from './use-adding';
+
+const PICTURE = 64;
 
 const useStyles = themedStyles(({ colors }) => ({
-  row: { paddingVertical: space.l, borderBottomWidth: 1, borderColor: colors.line },
+  row: { paddingVertical: space.m, borderBottomWidth: 1, borderColor: colors.line },
+  card: {
+    flexGrow: 1,
+    padding: space.m,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  pressed: { borderRadius: radius.card, backgroundColor: colors.line },
+  // Taps go through to the button that lies under the whole row.
+  inert: { pointerEvents: 'none' },
+  passive: { pointerEvents: 'box-none' },
+  // In a row the picture hangs down beside the price. A card is too narrow for that.
+  hanging: { height: 0 },
+  besidePicture: { marginLeft: PICTURE + space.m, paddingTop: space.xs },
+  underPicture: { marginTop: 'auto', paddingTop: space.s },
+  price: { minHeight: 50, justifyContent: 'center' },
 }));
 
-interface ItemRowProps {
-  item: Item;
-  today: string;
-  onChange: (item: Item, quantity: number) => void;
+export interface ItemActions {
+  onAdd: (addition: Addition) => void;
+  onOpen: (itemId: string) => void;
 }
 
-/** It reads its own quantity from the basket, so a tap on one stepper redraws one row. */
-export const ItemRow = memo(function ItemRow({ item, today, onChange }: ItemRowProps): ReactNode {
-  const say = useText(catalogText);
-  const sayOfShop = useText(storefrontText);
+export function Contents({ item, guests }: { item: Item; guests: number }): ReactNode {
+  const say = useText(storefrontText);
   const format = useFormats();
-  const quantity = useBasket(({ lines }) => lines.find((line) => line.itemId === item.id)?.quantity ?? 0);
+  if (!item.contents?.length) return null;
+  return (
+    <View>
+      <Text variant="label">{say.contentsFor(format.quantity('guests', guests))}</Text>
+      <BoxContents contents={item.contents} guests={guests} />
+    </View>
+  );
+}
+
+function PriceAndStepper({
+  item,
+  line,
+  onAdd,
+}: { item: Item; line?: ChosenLine } & Pick<ItemActions, 'onAdd'>): ReactNode {
+  const styles = useStyles();
   const textWidth = useTextWidth();
-  const guests = quantity || item.minQuantity;
+  const { price, detail } = describePrice(item, line?.quantity ?? 0, useLanguage());
+  return (
+    <View style={styles.passive}>
+      <Row wrap top gap="xs" style={styles.passive}>
+        <Stack gap="none" basis={textWidth(72)} style={[styles.inert, styles.price]}>
+          <Text variant="strong" color={line ? 'accent' : 'ink'}>
+            {price}
+          </Text>
+          {detail !== null && <Text variant="detail">{detail}</Text>}
+        </Stack>
+        <Stepper
+          offer={item}
+          quantity={line?.quantity ?? 0}
+          onChange={(quantity) => (line ? amendLine(line.id, { quantity }) : onAdd({ item, quantity }))}
+        />
+      </Row>
+      {line && line.choices.length > 0 && (
+        <Text variant="label" color="accent" style={styles.inert}>
+          {line.choices.join(', ')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface ItemRowProps extends ItemActions {
+  item: Item;
+  today: string;
+  isCard: boolean;
+  /** For a row that does not stand under its family's heading. */
+  namesFamily: boolean;
+}
+
+/** It reads its own lines from the basket, so a tap on one stepper redraws one row. */
+export const ItemRow = memo(function ItemRow({
+  item,
+  today,
+  isCard,
+  namesFamily,
+  onAdd,
+  onOpen,
+}: ItemRowProps): ReactNode {
+  const styles = useStyles();
+  const say = useText(storefrontText);
+  const [line, ...otherLines] = useBasket(
+    useShallow(({ lines }) => lines.filter(({ itemId }) => itemId === item.id)),
+  );
 
   return (
-    <Stack gap="s" role="group" aria-label={item.label} style={useStyles().row}>
-      <Row top wrap>
-        <Picture photoUrl={item.photoUrl} drawing={drawingOf(item)} size={72} />
-        <Stack gap="none" basis={textWidth(140)}>
-          <Text variant="strong">{item.label}</Text>
-          {item.description !== null && <Text variant="detail">{item.description}</Text>}
-          {item.origin !== null && <Text variant="detail">{item.origin}</Text>}
-          <AllergenLine allergens={item.allergens} />
-          {item.soldOutOn === today && <Badge tone="warn" text={say.soldOut} />}
-        </Stack>
-      </Row>
-      {Boolean(item.contents?.length) && (
-        <Stack gap="none">
-          <Text variant="label">{sayOfShop.contentsFor(format.quantity('guests', guests))}</Text>
-          <BoxContents contents={item.contents} guests={guests} />
-        </Stack>
-      )}
-      <Row wrap gap="s">
-        <Stack gap="none" basis={textWidth(110)}>
-          {quantity > 0 && (
-            <Text variant="strong" color="accent">
-              {format.euros(priceLine(item, quantity).estimateCents)}
+    <View role="group" aria-label={item.label} style={isCard ? styles.card : styles.row}>
+      <Pressable
+        role="button"
+        aria-label={say.see(item.label)}
+        style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
+        onPress={() => onOpen(item.id)}
+      />
+      <Row top style={styles.inert}>
+        <View style={!isCard && styles.hanging}>
+          <Picture photoUrl={item.photoUrl} drawing={drawingOf(item)} size={PICTURE} />
+        </View>
+        <Stack gap="none" fill>
+          <Row gap="xs" spread top>
+            <Text variant="strong">{item.label}</Text>
+            <Icon glyph={ChevronRight} color="muted" />
+          </Row>
+          {namesFamily && item.family !== null && <Text variant="detail">{item.family}</Text>}
+          {item.allergens?.length !== 0 && <AllergenLine allergens={item.allergens} />}
+          {item.choices.length > 0 && (
+            <Text variant="detail" numberOfLines={1}>
+              {say.choices(item.choices.flatMap(({ options }) => options))}
             </Text>
           )}
-          <Text variant={quantity > 0 ? 'detail' : 'strong'}>{format.unitPrice(item)}</Text>
-          {quantity === 0 && item.pieceGrams !== null && (
-            <Text variant="detail">{say.pieceOf(format.weight(item.pieceGrams))}</Text>
-          )}
+          <ItemMarks item={item} today={today} />
+          <Contents item={item} guests={line?.quantity ?? item.usualQuantity} />
         </Stack>
-        <Stepper offer={item} quantity={quantity} onChange={(next) => onChange(item, next)} />
       </Row>
-    </Stack>
+      <Stack gap="s" style={[styles.passive, isCard ? styles.underPicture : styles.besidePicture]}>
+        <PriceAndStepper item={item} line={line} onAdd={onAdd} />
+        {otherLines.map((other) => (
+          <PriceAndStepper key={other.id} item={item} line={other} onAdd={onAdd} />
+        ))}
+      </Stack>
+    </View>
   );
 });

@@ -1,103 +1,155 @@
 import { catalogText } from '@butcher/core/locales/common/catalog';
 import { storefrontText } from '@butcher/core/locales/customer/storefront';
-import { SECTIONS, type Section } from '@butcher/core/rules/catalog';
-import { matcherFor } from '@butcher/core/rules/search';
+import { SECTIONS } from '@butcher/core/rules/catalog';
+import List from 'lucide-react-native/icons/list';
 import Search from 'lucide-react-native/icons/search';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
-import type { Item } from '../../common/catalog/items';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useText } from '../../device/language';
-import { Stack } from '../../ui/layout';
+import { Button } from '../../ui/Button';
+import { Row, Stack } from '../../ui/layout';
 import { SCREEN_LIST } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { Segments } from '../../ui/Segments';
 import { Empty } from '../../ui/states';
-import { space, useTheme } from '../../ui/theme';
-import { ItemRow } from './ItemRow';
+import { Heading } from '../../ui/Text';
+import { useTextWidth } from '../../ui/text-width';
+import { space, themedStyles } from '../../ui/theme';
+import { ItemRow, type ItemActions } from './ItemRow';
+import type { Browsing, ShelvesRow } from './use-browsing';
 
-/** Large text wraps the tabs. Taller than this they scroll away, or they would hide the products. */
-const TALLEST_PINNED_TABS = 72;
+const useStyles = themedStyles(({ colors }) => ({
+  list: { paddingTop: 0 },
+  grid: { maxWidth: '100%' },
+  header: { paddingTop: space.m, paddingBottom: space.xs },
+  bar: { paddingTop: space.s, backgroundColor: colors.paper },
+  browse: { alignSelf: 'stretch', paddingHorizontal: space.m },
+  heading: { paddingTop: space.l },
+  cards: { alignItems: 'stretch', paddingTop: space.m },
+}));
 
-interface ShelvesProps {
-  items: Item[];
+function Bar({ browsing, onBrowse }: Pick<ShelvesProps, 'browsing' | 'onBrowse'>): ReactNode {
+  const styles = useStyles();
+  const say = useText(storefrontText);
+  const { sections } = useText(catalogText);
+  const textWidth = useTextWidth();
+  return (
+    <View style={styles.bar} onLayout={({ nativeEvent }) => browsing.onBarHeight(nativeEvent.layout.height)}>
+      <Row gap="s" wrap>
+        <Stack basis={textWidth(140)}>
+          <SearchField
+            label={say.search}
+            placeholder={onBrowse ? say.searchInShort : say.search}
+            value={browsing.query}
+            onChangeText={browsing.search}
+          />
+        </Stack>
+        {onBrowse && (
+          <Button label={say.browse} look="outline" glyph={List} style={styles.browse} onPress={onBrowse} />
+        )}
+      </Row>
+      <Segments
+        label={say.sections}
+        options={SECTIONS.map((value) => ({ value, label: sections[value] }))}
+        // A search goes through every section.
+        value={browsing.isSearching ? undefined : browsing.section}
+        onChange={browsing.showSection}
+      />
+    </View>
+  );
+}
+
+/** After a jump it takes the focus, so that a keyboard or a screen reader goes on from here. */
+function FamilyHeading({ text, isSought }: { text: string; isSought: boolean }): ReactNode {
+  const ref = useRef<ComponentRef<typeof View> & Pick<HTMLElement, 'focus'>>(null);
+  useEffect(() => {
+    if (isSought) ref.current?.focus({ preventScroll: true });
+  }, [isSought]);
+  return (
+    <View ref={ref} tabIndex={-1} style={useStyles().heading}>
+      <Heading color="accent">{text}</Heading>
+    </View>
+  );
+}
+
+interface ShelvesProps extends ItemActions {
+  browsing: Browsing;
   today: string;
-  onChange: (item: Item, quantity: number) => void;
+  /** Opens the list of families, where it is not in sight already. */
+  onBrowse?: () => void;
   /** Stands above the search field. */
   children: ReactNode;
 }
 
-/** A shop's products: one section under tabs that stay in sight, or whatever a search finds. */
-export function Shelves({ items, today, onChange, children }: ShelvesProps): ReactNode {
+/** A shop's products, under a search and tabs that stay in sight: one section by family, or whatever is found. */
+export function Shelves({ browsing, today, onBrowse, children, ...actions }: ShelvesProps): ReactNode {
+  const styles = useStyles();
   const say = useText(storefrontText);
-  const { sections } = useText(catalogText);
-  const { colors } = useTheme();
-  const list = useRef<FlatList<ReactElement>>(null);
-  const offsets = useRef({ tabs: 0, scrolled: 0 });
-  const [pinsTabs, setPinsTabs] = useState(true);
-  const [query, setQuery] = useState('');
-  const [section, setSection] = useState<Section>(
-    () => SECTIONS.find((each) => items.some((item) => item.section === each)) ?? 'everyday',
-  );
+  const { height } = useWindowDimensions();
+  const { rows, columns, list, isSearching } = browsing;
+  const isGrid = columns > 1;
 
-  const isSearching = query.trim() !== '';
-  const matches = matcherFor(query);
-  const rows = items
-    .filter((item) =>
-      isSearching ? matches(`${item.label} ${item.description ?? ''}`) : item.section === section,
-    )
-    .map((item) => <ItemRow key={item.id} item={item} today={today} onChange={onChange} />);
-
-  function showFromItsTop(next: Section): void {
-    setSection(next);
-    const { tabs, scrolled } = offsets.current;
-    list.current?.scrollToOffset({ offset: Math.min(tabs, scrolled), animated: false });
+  function contentOf(row: ShelvesRow): ReactNode {
+    switch (row.kind) {
+      case 'header':
+        return <Stack style={styles.header}>{children}</Stack>;
+      case 'bar':
+        return <Bar browsing={browsing} onBrowse={onBrowse} />;
+      case 'nothing':
+        return (
+          <Empty
+            glyph={Search}
+            title={isSearching ? say.nothingFound : say.emptySection}
+            text={say.askInstead}
+          />
+        );
+      case 'heading':
+        return <FamilyHeading text={row.heading} isSought={row.key === browsing.shelfSought} />;
+      case 'items': {
+        const cells = row.items.map((item) => (
+          <ItemRow
+            key={item.id}
+            item={item}
+            today={today}
+            isCard={isGrid}
+            namesFamily={isSearching}
+            {...actions}
+          />
+        ));
+        if (!isGrid) return cells;
+        return (
+          <Row style={styles.cards}>
+            {Array.from({ length: columns }, (_, index) => (
+              <Stack key={index} fill>
+                {cells[index]}
+              </Stack>
+            ))}
+          </Row>
+        );
+      }
+    }
   }
-
-  const tabs = (
-    <View
-      key="tabs"
-      style={{ backgroundColor: colors.paper }}
-      onLayout={({ nativeEvent }) => setPinsTabs(nativeEvent.layout.height <= TALLEST_PINNED_TABS)}
-    >
-      {!isSearching && (
-        <Segments
-          label={say.sections}
-          options={SECTIONS.map((value) => ({ value, label: sections[value] }))}
-          value={section}
-          onChange={showFromItsTop}
-        />
-      )}
-    </View>
-  );
-  const nothing = (
-    <Empty
-      key="nothing"
-      glyph={Search}
-      title={isSearching ? say.nothingFound : say.emptySection}
-      text={say.askInstead}
-    />
-  );
 
   return (
     <FlatList
       {...SCREEN_LIST}
-      ref={list}
-      contentContainerStyle={[SCREEN_LIST.contentContainerStyle, { paddingTop: 0 }]}
-      data={[tabs, ...(rows.length > 0 ? rows : [nothing])]}
-      keyExtractor={(row) => String(row.key)}
-      renderItem={({ item }) => item}
-      // The list's header counts as its first row.
-      stickyHeaderIndices={pinsTabs ? [1] : []}
-      onScroll={({ nativeEvent }) => void (offsets.current.scrolled = nativeEvent.contentOffset.y)}
-      ListHeaderComponent={
-        <Stack
-          style={{ paddingTop: space.m }}
-          onLayout={({ nativeEvent }) => void (offsets.current.tabs = nativeEvent.layout.height)}
-        >
-          {children}
-          <SearchField label={say.search} value={query} onChangeText={setQuery} />
-        </Stack>
-      }
+      {...list.props}
+      contentContainerStyle={[
+        SCREEN_LIST.contentContainerStyle,
+        styles.list,
+        isGrid && styles.grid,
+        // However little is found, the field stays at the top while it is typed in.
+        browsing.query !== '' && { minHeight: 1.5 * height },
+      ]}
+      data={rows}
+      renderItem={({ item: row }) => (
+        <View onLayout={({ nativeEvent }) => list.measure(row.key, nativeEvent.layout.height)}>
+          {contentOf(row)}
+        </View>
+      )}
+      stickyHeaderIndices={browsing.pinsBar ? [1] : []}
+      windowSize={9}
+      onScroll={({ nativeEvent }) => browsing.onScroll(nativeEvent.contentOffset.y)}
     />
   );
 }

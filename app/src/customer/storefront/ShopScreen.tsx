@@ -1,78 +1,75 @@
 import { storefrontText } from '@butcher/core/locales/customer/storefront';
-import { LIMITS } from '@butcher/core/rules/limits';
-import { estimateOf } from '@butcher/core/rules/pricing';
-import { useNavigation } from '@react-navigation/native';
+import { SHOP_PANES } from '@butcher/core/look/shop-panes';
 import Info from 'lucide-react-native/icons/info';
-import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useCallback, useState, type ReactNode } from 'react';
-import type { Item } from '../../common/catalog/items';
-import { useFormats, useText } from '../../device/language';
+import { useWindowDimensions } from 'react-native';
+import { useText } from '../../device/language';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button, IconButton } from '../../ui/Button';
-import { ConfirmSheet } from '../../ui/confirm';
+import { IconButton } from '../../ui/Button';
+import { Row } from '../../ui/layout';
 import { PendingScreen, Screen } from '../../ui/Screen';
-import { showToast } from '../../ui/toasts';
-import { priceBasket, setQuantity, useBasket } from '../basket/basket';
+import { useBasket } from '../basket/basket';
+import { BasketNews } from '../basket/BasketNews';
 import { useShop, type ShopPage } from '../basket/use-shop';
-import { WithdrawnNotice } from '../basket/WithdrawnNotice';
 import { AboutShop } from './AboutShop';
+import { FamiliesPane, FamiliesSheet } from './Families';
+import { ItemSheet } from './ItemSheet';
 import { Shelves } from './Shelves';
+import { BasketButton, BasketPane } from './ShopBasket';
 import { Shopfront } from './Shopfront';
 import { ShopHeader } from './ShopHeader';
+import { useAdding } from './use-adding';
+import { useBrowsing } from './use-browsing';
 
-function BasketBar({ items }: { items: Item[] }): ReactNode {
+function Storefront({ page }: { page: ShopPage }): ReactNode {
+  const { shop, items, families, today } = page;
   const say = useText(storefrontText);
-  const format = useFormats();
-  const navigation = useNavigation();
-  const lines = priceBasket(useBasket().lines, items);
-  return (
-    <Button
-      label={say.seeBasket(lines.length, format.euros(estimateOf(lines)))}
-      glyph={ShoppingBasket}
-      onPress={() => navigation.navigate('Basket')}
-    />
-  );
-}
-
-function Storefront({ shop, items, today }: ShopPage): ReactNode {
-  const say = useText(storefrontText);
-  const [showsAbout, setShowsAbout] = useState(false);
-  const [clash, setClash] = useState<{ otherShop: string; add: () => void } | null>(null);
+  const { width } = useWindowDimensions();
+  const hasPanes = width >= SHOP_PANES.fromWidth;
+  const hasFamilies = families.length > 0;
   const hasBasket = useBasket((basket) => basket.shop?.id === shop.id && basket.lines.length > 0);
-
-  const onChange = useCallback(
-    (item: Item, quantity: number) => {
-      const { shop: basketShop, lines } = useBasket.getState();
-      const add = (): void => setQuantity(shop, item, quantity);
-      if (basketShop && basketShop.id !== shop.id && lines.length > 0)
-        setClash({ otherShop: basketShop.name, add });
-      else if (lines.filter((line) => line.itemId !== item.id).length >= LIMITS.basketLines)
-        showToast(say.basketFull(LIMITS.basketLines));
-      else add();
-    },
-    [shop, say],
-  );
+  const browsing = useBrowsing(page, width >= SHOP_PANES.gridFromWidth ? 2 : 1);
+  const { add, question } = useAdding(shop);
+  const [sheet, setSheet] = useState<'about' | 'families' | null>(null);
+  const [opened, setOpened] = useState<{ itemId: string; lineId?: string } | null>(null);
+  const open = useCallback((itemId: string, lineId?: string) => setOpened({ itemId, lineId }), []);
+  const openedItem = opened && items.find(({ id }) => id === opened.itemId);
 
   return (
     <Screen
       title={shop.name}
-      actions={<IconButton label={say.about} glyph={Info} onPress={() => setShowsAbout(true)} />}
+      actions={<IconButton label={say.about} glyph={Info} onPress={() => setSheet('about')} />}
       sign={(header) => <Shopfront shop={shop}>{header}</Shopfront>}
       scrolls={false}
-      footer={hasBasket && <BasketBar items={items} />}
+      wide={hasPanes}
+      footer={hasBasket && !hasPanes && <BasketButton items={items} />}
     >
-      <Shelves items={items} today={today} onChange={onChange}>
-        <ShopHeader shop={shop} today={today} />
-        <WithdrawnNotice />
-      </Shelves>
-      {showsAbout && <AboutShop shop={shop} onClose={() => setShowsAbout(false)} />}
-      {clash && (
-        <ConfirmSheet
-          question={say.otherShop(clash.otherShop)}
-          onConfirm={clash.add}
-          onClose={() => setClash(null)}
+      <Row fill gap="none" style={{ alignItems: 'stretch' }}>
+        {hasPanes && hasFamilies && <FamiliesPane browsing={browsing} />}
+        <Shelves
+          browsing={browsing}
+          today={today}
+          onAdd={add}
+          onOpen={open}
+          onBrowse={hasFamilies && !hasPanes ? () => setSheet('families') : undefined}
+        >
+          <ShopHeader shop={shop} today={today} />
+          <BasketNews />
+        </Shelves>
+        {hasPanes && <BasketPane items={items} onOpen={open} />}
+      </Row>
+      {sheet === 'about' && <AboutShop shop={shop} onClose={() => setSheet(null)} />}
+      {sheet === 'families' && <FamiliesSheet browsing={browsing} onClose={() => setSheet(null)} />}
+      {openedItem && (
+        <ItemSheet
+          item={openedItem}
+          lineId={opened.lineId}
+          today={today}
+          onAdd={add}
+          onClose={() => setOpened(null)}
         />
       )}
+      {question}
     </Screen>
   );
 }
@@ -80,5 +77,5 @@ function Storefront({ shop, items, today }: ShopPage): ReactNode {
 export function ShopScreen({ qrSlug }: ScreenProps<'Shop'>): ReactNode {
   const say = useText(storefrontText);
   const { page, reading } = useShop(qrSlug);
-  return page ? <Storefront {...page} /> : <PendingScreen title={say.title} reading={reading} />;
+  return page ? <Storefront page={page} /> : <PendingScreen title={say.title} reading={reading} />;
 }

@@ -1,4 +1,8 @@
-import { countEn, countFr, defineText } from '../text.ts';
+import type { Offer } from '../../contract/order-lines.ts';
+import { priceLine } from '../../rules/pricing.ts';
+import { catalogText } from '../common/catalog.ts';
+import { formats } from '../formats.ts';
+import { countEn, countFr, defineText, type Language } from '../text.ts';
 
 export const storefrontText = defineText({
   fr: {
@@ -6,20 +10,35 @@ export const storefrontText = defineText({
     welcome: { title: 'Commandez ici,\nretirez au comptoir', text: 'Vous payez le juste poids.' },
     today: (hours: string) => `Aujourd’hui : ${hours}`,
     closedToday: 'Fermé aujourd’hui',
+    closedUntil: (day: string) => `Fermé, réouverture ${day}`,
+    orderForReopening: 'Vous pouvez déjà commander pour la réouverture.',
+    orderLater: 'Vous pourrez commander une semaine avant.',
     about: 'Horaires et contact',
     call: (phone: string) => `Appeler le ${phone}`,
     soldBy: (seller: string) => `Vendu par ${seller}`,
     requestProposal: 'Demander une proposition',
     search: 'Chercher un produit',
+    searchInShort: 'Chercher',
     sections: 'Rayons',
+    browse: 'Rayons',
+    otherProducts: 'Autres produits',
+    wholeSection: 'Tout voir',
+    choices: (options: string[]) => `Au choix : ${options.join(', ')}`,
+    see: (label: string) => `Voir ${label}`,
+    origin: (origin: string) => `Origine : ${origin}`,
+    note: 'Un mot pour le boucher (facultatif)',
+    addToBasket: 'Ajouter au panier',
+    addAsWell: 'Ajouter en plus',
+    updateBasket: 'Modifier le panier',
+    removeFromBasket: 'Enlever du panier',
+    yourBasket: 'Votre panier',
+    emptyBasket: 'Ce que vous ajoutez s’affiche ici.',
     nothingFound: 'Aucun produit à ce nom',
     emptySection: 'Rien dans ce rayon pour le moment',
     askInstead: 'Le boucher peut tout de même vous faire une proposition.',
     contentsFor: (guests: string) => `Pour ${guests} :`,
     seeBasket: (count: number, total: string) => `Panier · ${countFr(count, 'article')} · ${total}`,
     basketFull: (lines: number) => `Un panier contient au plus ${lines} articles différents.`,
-    withdrawn: (labels: string) => `N’est plus en vente et a été retiré du panier : ${labels}.`,
-    understood: 'Compris',
     otherShop: (shop: string) => ({
       title: 'Vider le panier ?',
       text: `Votre panier contient des articles de ${shop}. Un panier ne concerne qu’une boucherie.`,
@@ -31,20 +50,35 @@ export const storefrontText = defineText({
     welcome: { title: 'Order here,\ncollect at the counter', text: 'You pay for the real weight.' },
     today: (hours) => `Today: ${hours}`,
     closedToday: 'Closed today',
+    closedUntil: (day) => `Closed, reopens ${day}`,
+    orderForReopening: 'You can already order for the reopening.',
+    orderLater: 'You will be able to order a week before.',
     about: 'Hours and contact',
     call: (phone) => `Call ${phone}`,
     soldBy: (seller) => `Sold by ${seller}`,
     requestProposal: 'Request a proposal',
     search: 'Search for a product',
+    searchInShort: 'Search',
     sections: 'Sections',
+    browse: 'Browse',
+    otherProducts: 'Other products',
+    wholeSection: 'See all',
+    choices: (options) => `Your choice: ${options.join(', ')}`,
+    see: (label) => `See ${label}`,
+    origin: (origin) => `Origin: ${origin}`,
+    note: 'A note for the butcher (optional)',
+    addToBasket: 'Add to the basket',
+    addAsWell: 'Add as well',
+    updateBasket: 'Update the basket',
+    removeFromBasket: 'Remove from the basket',
+    yourBasket: 'Your basket',
+    emptyBasket: 'What you add shows here.',
     nothingFound: 'No product by that name',
     emptySection: 'Nothing in this section at the moment',
     askInstead: 'The butcher can still make you a proposal.',
     contentsFor: (guests) => `For ${guests}:`,
     seeBasket: (count, total) => `Basket · ${countEn(count, 'item')} · ${total}`,
     basketFull: (lines) => `A basket holds at most ${lines} different items.`,
-    withdrawn: (labels) => `No longer on sale, and removed from the basket: ${labels}.`,
-    understood: 'Got it',
     otherShop: (shop) => ({
       title: 'Clear the basket?',
       text: `Your basket holds items from ${shop}. A basket is for one shop only.`,
@@ -52,3 +86,20 @@ export const storefrontText = defineText({
     }),
   },
 });
+
+/** What stands beside a stepper: the price, or what the chosen quantity comes to. */
+export function describePrice(
+  offer: Offer,
+  quantity: number,
+  language: Language,
+): { price: string; detail: string | null } {
+  const format = formats[language];
+  const unitPrice = format.unitPrice(offer);
+  if (quantity > 0)
+    return { price: format.euros(priceLine(offer, quantity).estimateCents), detail: unitPrice };
+  const { pieceGrams } = offer;
+  return {
+    price: unitPrice,
+    detail: pieceGrams === null ? null : catalogText[language].pieceOf(format.weight(pieceGrams)),
+  };
+}

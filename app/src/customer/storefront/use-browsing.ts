@@ -1,0 +1,118 @@
+import { storefrontText } from '@butcher/core/locales/customer/storefront';
+import type { Section } from '@butcher/core/rules/catalog';
+import { searchAmongItems, type Item } from '@butcher/core/rules/items';
+import { firstSectionOf, headedShelves, shelvesOf, type Shelf } from '@butcher/core/rules/shelves';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useText } from '../../device/language';
+import type { ShopPage } from '../basket/use-shop';
+import { useJumpingList, type JumpingList } from './use-jumping-list';
+
+/** Large text wraps the search and the tabs. Taller than this they scroll away, or they would hide the products. */
+const TALLEST_PINNED_BAR = 140;
+
+export type ShelvesRow = { key: string } & (
+  | { kind: 'header' | 'bar' | 'nothing' }
+  | { kind: 'heading'; heading: string }
+  | { kind: 'items'; items: Item[] }
+);
+
+export interface Browsing {
+  shelves: Shelf[];
+  /** The header, the bar that holds the search and the tabs, then the products. */
+  rows: ShelvesRow[];
+  columns: number;
+  list: JumpingList<ShelvesRow>;
+  pinsBar: boolean;
+  query: string;
+  isSearching: boolean;
+  section: Section;
+  /** The keys of the shelf at the top of the list, and of the one last jumped to. */
+  shelfInSight: string | undefined;
+  shelfSought: string | undefined;
+  search: (query: string) => void;
+  showSection: (section: Section) => void;
+  showShelf: (shelf: Shelf) => void;
+  onBarHeight: (height: number) => void;
+  onScroll: (offset: number) => void;
+}
+
+const inRowsOf = (columns: number, items: Item[]): ShelvesRow[] =>
+  items.flatMap(({ id }, index) =>
+    index % columns === 0 ? { key: id, kind: 'items', items: items.slice(index, index + columns) } : [],
+  );
+
+/** Where a customer is among a shop's products, and the ways to go elsewhere. */
+export function useBrowsing({ items, families }: ShopPage, columns: number): Browsing {
+  const { otherProducts } = useText(storefrontText);
+  const shelves = useMemo(() => shelvesOf(items, families), [items, families]);
+  const find = useMemo(() => searchAmongItems(items), [items]);
+  const [query, setQuery] = useState('');
+  const [section, setSection] = useState(() => firstSectionOf(shelves));
+  const [barHeight, setBarHeight] = useState(0);
+  const [shelfPassed, setShelfPassed] = useState<string>();
+  const [shelfSought, setShelfSought] = useState<string>();
+  const scrolled = useRef(0);
+  // Typing never waits for the results, and clearing the field is not put off.
+  const laggingQuery = useDeferredValue(query.trim());
+  const sought = query.trim() && laggingQuery;
+
+  const rows = useMemo((): ShelvesRow[] => {
+    const products = sought
+      ? inRowsOf(columns, find(sought))
+      : headedShelves(shelves, section, otherProducts).flatMap(({ key, heading, ...shelf }) => [
+          ...(heading === null ? [] : [{ key, kind: 'heading', heading } as const]),
+          ...inRowsOf(columns, shelf.items),
+        ]);
+    const frame =
+      products.length > 0 ? (['header', 'bar'] as const) : (['header', 'bar', 'nothing'] as const);
+    return [...frame.map((kind) => ({ key: kind, kind })), ...products];
+  }, [sought, find, shelves, section, otherProducts, columns]);
+
+  const list = useJumpingList(rows);
+  const pinsBar = barHeight <= TALLEST_PINNED_BAR;
+  const covered = pinsBar ? barHeight : 0;
+  const shown = sought ? [] : shelves.filter((shelf) => shelf.section === section);
+
+  function enter(next: Section, shelfKey?: string): void {
+    setQuery('');
+    setSection(next);
+    setShelfSought(shelfKey);
+  }
+
+  return {
+    shelves,
+    rows,
+    columns,
+    list,
+    pinsBar,
+    query,
+    isSearching: sought !== '',
+    section,
+    shelfInSight: (shown.find(({ key }) => key === shelfPassed) ?? shown[0])?.key,
+    shelfSought,
+    search(typed) {
+      setQuery(typed);
+      setShelfSought(undefined);
+      list.jumpTo('bar', 0);
+    },
+    showSection(next) {
+      enter(next);
+      const [, barOffset = 0] = list.offsetsOf(rows);
+      list.jumpTo('bar', Math.max(0, barOffset - scrolled.current));
+    },
+    showShelf(shelf) {
+      enter(shelf.section, shelf.key);
+      if (shelf.key === shelves.find((each) => each.section === shelf.section)?.key) list.jumpTo('bar', 0);
+      else list.jumpTo(shelf.key, covered);
+    },
+    onBarHeight: setBarHeight,
+    onScroll(offset) {
+      scrolled.current = offset;
+      const offsets = list.offsetsOf(rows);
+      const passed = rows.filter(
+        ({ kind }, index) => kind === 'heading' && (offsets[index - 1] ?? 0) < offset + covered,
+      );
+      setShelfPassed(passed.at(-1)?.key);
+    },
+  };
+}

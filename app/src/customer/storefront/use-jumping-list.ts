@@ -1,0 +1,71 @@
+import { useCallback, useLayoutEffect, useRef, type RefObject } from 'react';
+import type { FlatList, FlatListProps } from 'react-native';
+
+/** Stands for a row's height until it has been drawn. */
+const LIKELY_HEIGHT = 110;
+/** After a jump, the rows above it are drawn and prove taller or shorter. The list holds still for this long. */
+const SETTLING_MS = 1500;
+
+export interface JumpingList<Row> {
+  props: Pick<FlatListProps<Row>, 'getItemLayout' | 'onContentSizeChange' | 'onTouchMove'> & {
+    ref: RefObject<FlatList<Row> | null>;
+  };
+  /** Every row reports its height here. */
+  measure: (key: string, height: number) => void;
+  /** Where each row starts, and then where the last one ends. */
+  offsetsOf: (rows: ArrayLike<Row>) => number[];
+  /** Brings a row to `margin` under the top, even one that only the next render adds. */
+  jumpTo: (key: string, margin: number) => void;
+}
+
+/** Lets a list of rows of any height jump to one that it has never drawn, which FlatList alone cannot. */
+export function useJumpingList<Row extends { key: string }>(rows: readonly Row[]): JumpingList<Row> {
+  const ref = useRef<FlatList<Row>>(null);
+  const heights = useRef(new Map<string, number>());
+  const summed = useRef<{ rows: ArrayLike<Row>; offsets: number[] }>(null);
+  const jump = useRef<{ key: string; margin: number; until: number; offset?: number }>(null);
+
+  const offsetsOf = useCallback((listed: ArrayLike<Row>): number[] => {
+    if (summed.current?.rows !== listed) {
+      let end = 0;
+      const ends = Array.from(listed, ({ key }) => (end += heights.current.get(key) ?? LIKELY_HEIGHT));
+      summed.current = { rows: listed, offsets: [0, ...ends] };
+    }
+    return summed.current.offsets;
+  }, []);
+
+  function settle({ onlyIfMoved = false } = {}): void {
+    const target = jump.current;
+    if (!target || Date.now() > target.until) return;
+    const offset = offsetsOf(rows)[rows.findIndex(({ key }) => key === target.key)];
+    if (offset === undefined || (onlyIfMoved && offset === target.offset)) return;
+    jump.current = { ...target, offset };
+    ref.current?.scrollToOffset({ offset: offset - target.margin, animated: false });
+  }
+  useLayoutEffect(() => settle({ onlyIfMoved: true }));
+
+  return {
+    props: {
+      ref,
+      getItemLayout(listed, index) {
+        const [offset = 0, end = 0] = offsetsOf(listed ?? []).slice(index, index + 2);
+        return { index, offset, length: end - offset };
+      },
+      // Until then, the list may have been too short to go so far.
+      onContentSizeChange: () => settle(),
+      onTouchMove: () => void (jump.current = null),
+    },
+    offsetsOf,
+    measure(key, height) {
+      // A screen that another one covers measures nothing.
+      if (height === 0 || heights.current.get(key) === height) return;
+      heights.current.set(key, height);
+      summed.current = null;
+      settle({ onlyIfMoved: true });
+    },
+    jumpTo(key, margin) {
+      jump.current = { key, margin, until: Date.now() + SETTLING_MS };
+      settle();
+    },
+  };
+}

@@ -1,1 +1,0 @@
-export { DRAWINGS } from '@butcher/core/look/drawings.generated';

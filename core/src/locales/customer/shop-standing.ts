@@ -1,0 +1,37 @@
+import { ApiError } from '../../contract/errors.ts';
+import type { Shop } from '../../contract/shops.ts';
+import { describeError } from '../errors.ts';
+import { formats } from '../formats.ts';
+import type { Language } from '../text.ts';
+import { storefrontText } from './storefront.ts';
+
+const BOOKING_WINDOW_MS = 7 * 86_400_000;
+
+interface ShopStanding {
+  /** Today's, unless the shop is away. */
+  hours: string | null;
+  closure: string | null;
+  /** What to know before filling a basket. */
+  warning: string | null;
+  canOrder: boolean;
+}
+
+/** Whether a shop is open. An answer kept from another day has a blank `today`, and says nothing of dates. */
+export function describeStanding(
+  { todayHours, reopensOn, takesOrders }: Pick<Shop, 'todayHours' | 'reopensOn' | 'takesOrders'>,
+  today: string,
+  language: Language,
+): ShopStanding {
+  const say = storefrontText[language];
+  const format = formats[language];
+  if (today === '' || reopensOn === null) {
+    const hours = todayHours.length > 0 ? say.today(format.hours(todayHours)) : say.closedToday;
+    const warning = takesOrders ? null : describeError(new ApiError('shop_paused'), language);
+    return { hours: today === '' ? null : hours, closure: null, warning, canOrder: takesOrders };
+  }
+  const closure = say.closedUntil(format.day(reopensOn, today));
+  const canOrder = takesOrders && Date.parse(reopensOn) - Date.parse(today) < BOOKING_WINDOW_MS;
+  const advice = canOrder ? say.orderForReopening : say.orderLater;
+  // A pause has no known end, so nothing is promised then.
+  return { hours: null, closure, warning: takesOrders ? `${closure}. ${advice}` : `${closure}.`, canOrder };
+}

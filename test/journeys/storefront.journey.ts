@@ -1,0 +1,145 @@
+import { expect, type Page } from '@playwright/test';
+import { button, expectText, field, heading, sheet, tap } from '../support/gestures.ts';
+import { inspect, TABLET, test } from '../support/journey.ts';
+import { FAMILIES, fillShelves } from '../support/shelves.ts';
+import { addProduct } from '../support/shops.ts';
+
+const row = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+const search = (page: Page) => page.getByRole('searchbox');
+
+/** How far under the pinned tabs a family's heading stands. */
+async function gapAbove(page: Page, family: string) {
+  const tabs = await page.getByRole('tablist').last().boundingBox();
+  return Math.round((await heading(page, family).boundingBox()).y - tabs.y - tabs.height);
+}
+
+test('any of 14 families is two taps away among 2,000 products, and search stays within reach', async ({
+  open,
+  world,
+  shop,
+}) => {
+  await fillShelves(world, shop.id, 1990);
+  await addProduct(world, shop.id, {
+    name: 'Cassoulet',
+    description: 'Avec sa saucisse',
+    unitPriceCents: 900,
+    family: 'Traiteur',
+  });
+  await addProduct(world, shop.id, {
+    name: 'Saucisse de Toulouse',
+    pricePerKgCents: 1490,
+    family: 'Porc',
+    section: 'grill',
+  });
+  const page = await open(null, `/s/${shop.qrSlug}`, { locale: 'fr-FR' });
+  await expect(heading(page, FAMILIES[0])).toBeInViewport();
+  await tap(page, 'Rayons');
+  await expect(button(sheet(page), FAMILIES.at(-1))).toBeInViewport();
+  await inspect(page, 'shop-families');
+  await tap(sheet(page), 'Fermer');
+
+  for (const family of ['Cave', 'Veau', 'Traiteur']) {
+    if (family === 'Traiteur') await page.getByRole('tab', { name: 'Colis' }).click();
+    await tap(page, 'Rayons');
+    await tap(sheet(page), family);
+    await expect.poll(() => gapAbove(page, family)).toBe(16);
+  }
+  expect(await page.getByRole('group').count()).toBeLessThan(150);
+  await inspect(page, 'shop-jumped');
+
+  await expect(search(page)).toBeInViewport();
+  await search(page).fill('saucisses');
+  await expect(page.getByRole('group')).toHaveText([/^Saucisse de ToulousePorc/, /^CassouletTraiteur/]);
+  await expect(row(page, 'Saucisse de Toulouse')).toBeInViewport();
+  await search(page).fill('traiteur cassoulet');
+  await expect(page.getByRole('group')).toHaveText([/^Cassoulet/]);
+});
+
+test('a product opens with all about it, and two lines of it differ by their choices', async ({
+  open,
+  world,
+  shop,
+}) => {
+  await addProduct(world, shop.id, {
+    name: 'Rosbif',
+    family: 'Bœuf',
+    description: 'Taken from the rump, barded and tied.',
+    origin: 'Aubrac',
+    allergens: ['mustard'],
+    pricePerKgCents: 3000,
+    usualQuantity: 800,
+    noticeHours: 48,
+    weekdays: [4, 6],
+    choices: [{ options: ['Barded', 'Plain'] }, { options: ['Vacuum-packed'] }],
+  });
+  await world.sql(`update boxes set origin = 'Bresse', alcohol = true where id = $1`, [shop.box]);
+  const page = await open(null, `/s/${shop.qrSlug}`);
+  await expect(row(page, 'Rosbif')).toContainText(
+    /mustardYour choice: Barded.*Only on Thursdays and SaturdaysOrder 48\sh ahead/,
+  );
+  await tap(page, 'Add Rosbif');
+  await expect(button(page, 'Rosbif, 800 g')).toBeVisible();
+
+  await button(page, 'See Rosbif').click({ position: { x: 30, y: 30 } });
+  await expect(sheet(page)).toContainText(/barded and tied.Origin: AubracAllergens: mustard/);
+  await page.getByRole('radio', { name: 'Barded' }).click();
+  await page.getByRole('checkbox', { name: 'Vacuum-packed' }).click();
+  await page.getByRole('radio', { name: 'Plain' }).click();
+  await tap(sheet(page), 'More: Rosbif');
+  await field(page, /^A note/).fill('In two halves');
+  await inspect(page, 'shop-product');
+  await tap(sheet(page), 'Close');
+  await tap(sheet(page), 'No, go back');
+  await tap(page, 'Add as well');
+  await expect(row(page, 'Rosbif')).toContainText(/€24.00.*€25.50.*Plain, Vacuum-packed/);
+  await inspect(page, 'shop-two-lines');
+
+  await page.setViewportSize(TABLET.viewport);
+  const basket = page.getByRole('region', { name: 'Your basket' });
+  await tap(basket, /Plain/);
+  await expect(field(page, /^A note/)).toHaveValue('In two halves');
+  await tap(sheet(page), 'More: Rosbif');
+  await tap(page, 'Update the basket');
+  await expect(button(basket, 'Basket · 2 items · €51.00')).toBeVisible();
+  await fillShelves(world, shop.id, 200);
+  await page.reload();
+  const families = page.getByRole('navigation', { name: 'Browse' });
+  await tap(families, 'Agneau');
+  await expect.poll(() => gapAbove(page, 'Agneau')).toBe(16);
+  await expect(button(families, 'Agneau')).toHaveAttribute('aria-current', 'true');
+  await inspect(page, 'shop-wide');
+
+  await page.setViewportSize({ width: 360, height: 640 });
+  await page.getByRole('tab', { name: 'Boxes' }).click();
+  await tap(page, 'Add Colis barbecue');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await button(page, 'More: Colis barbecue').scrollIntoViewIfNeeded();
+  await inspect(page, 'shop-large-text');
+  await button(page, 'See Colis barbecue').press('Enter');
+  await expect(sheet(page)).toContainText(/Origin: Bresse.*Alcohol: 18 or over/);
+});
+
+test('bad day: a shop on holiday says when it reopens, before any basket is filled', async ({
+  open,
+  world,
+  shop,
+}) => {
+  const closeUntil = (last: string) =>
+    world.sql(
+      `insert into slot_closures select $1, generate_series(date '2027-01-11', $2, '1 day') on conflict do nothing`,
+      [shop.id, last],
+    );
+  await closeUntil('2027-01-14');
+  const page = await open(null, `/s/${shop.qrSlug}`);
+  await expectText(page, 'Closed, reopens Friday 15 January. You can already order for the reopening.');
+
+  await closeUntil('2027-01-31');
+  await page.goto('/shops');
+  await expect(button(page, /^Maison Vernay/)).toContainText('Closed, reopens Monday 1 February');
+  await inspect(page, 'shops-holiday');
+  await tap(page, /^Maison Vernay/);
+  await expectText(page, 'Closed, reopens Monday 1 February. You will be able to order a week before.');
+  await expect(button(page, 'Request a proposal')).toBeHidden();
+  await inspect(page, 'shop-holiday');
+});
