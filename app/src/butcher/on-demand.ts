@@ -1,7 +1,9 @@
 // The whole counter is one script: what two scripts share would be sent to every visitor.
 export { BoardScreen } from './board/BoardScreen';
+export { AllergensScreen } from './catalog/allergens/AllergensScreen';
 export { BoxEditorScreen } from './catalog/editors/BoxEditorScreen';
 export { ProductEditorScreen } from './catalog/editors/ProductEditorScreen';
+export { FamiliesScreen } from './catalog/families/FamiliesScreen';
 export { PriceListImportScreen } from './catalog/import/PriceListImportScreen';
 export { CatalogScreen } from './catalog/list/CatalogScreen';
 export { CuttingListScreen } from './cutting/CuttingListScreen';

@@ -16,4 +16,6 @@ export const butcherScreens = {
   Poster: onDemand(async () => (await import('./on-demand')).PosterScreen),
   Staff: onDemand(async () => (await import('./on-demand')).StaffScreen),
   Takings: onDemand(async () => (await import('./on-demand')).TakingsScreen),
+  Allergens: onDemand(async () => (await import('./on-demand')).AllergensScreen),
+  Families: onDemand(async () => (await import('./on-demand')).FamiliesScreen),
 } satisfies Partial<Screens>;

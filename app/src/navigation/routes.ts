@@ -38,6 +38,8 @@ export const STACK_PATHS = {
   Poster: 'counter/shop/poster',
   Staff: 'counter/shop/staff',
   Takings: 'counter/shop/takings',
+  Allergens: 'counter/catalog/allergens',
+  Families: 'counter/catalog/families',
   CounterAccount: 'counter/account',
 } as const;
 
