@@ -172,6 +172,7 @@ test.describe('at checkout', () => {
     await addBeef(page);
     await goToCheckout(page);
     await tap(page, PAY);
+    await expect(sheet(page)).toBeVisible();
   });
 
   test('a decline stays with the provider’s message, and 3-D Secure then goes through', async ({

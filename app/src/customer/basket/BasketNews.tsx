@@ -11,9 +11,11 @@ import { NO_NEWS, type Selection } from './selection';
 
 /** Names whatever the catalog has done to a selection since the customer made it. */
 export function CatalogNews({
+  shopName,
   selection: { lines, changes, withdrawn },
   onUnderstood,
 }: {
+  shopName: string;
   selection: Selection;
   onUnderstood: () => void;
 }): ReactNode {
@@ -27,7 +29,7 @@ export function CatalogNews({
   if (withdrawn.length > 0) sentences.push(say.withdrawn([...new Set(withdrawn)].join(', ')));
   return (
     sentences.length > 0 && (
-      <Notice tone="warn" text={say.changed}>
+      <Notice tone="warn" isResult text={say.changed(shopName)}>
         {sentences.map((sentence) => (
           <Text key={sentence} variant="label">
             {sentence}
@@ -43,12 +45,13 @@ export function BasketNews(): ReactNode {
   const say = useText(basketNewsText);
   const format = useFormats();
   const navigation = useNavigation();
-  const { earlierOrder, ...selection } = useBasket();
+  const { earlierOrder, shop, ...selection } = useBasket();
   return (
     <>
       {earlierOrder && (
         <Notice
           tone="warn"
+          isResult
           text={say.alreadyOrdered(
             earlierOrder.lines
               .map((line) => `${line.label} (${format.quantity(line.measure, line.quantity)})`)
@@ -62,7 +65,13 @@ export function BasketNews(): ReactNode {
           />
         </Notice>
       )}
-      <CatalogNews selection={selection} onUnderstood={() => useBasket.setState(NO_NEWS)} />
+      {shop && (
+        <CatalogNews
+          shopName={shop.name}
+          selection={selection}
+          onUnderstood={() => useBasket.setState(NO_NEWS)}
+        />
+      )}
     </>
   );
 }

@@ -75,7 +75,3 @@ export function removeOrdered(order: Order): void {
   const earlierOrder = { id: order.id, lines: order.lines.map(chosenLineOf) };
   useBasket.setState(lines.length > 0 ? { lines, draftId: randomUUID(), earlierOrder } : EMPTY);
 }
-
-export const setQuantity = (shop: BasketShop, item: Item, quantity: number): void =>
-  setLine(shop, item, { quantity });
-export { priceSelection as priceBasket } from './selection';

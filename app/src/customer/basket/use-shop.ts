@@ -4,7 +4,7 @@ import { useEffect, useMemo } from 'react';
 import { useRead } from '../../api/hooks';
 import { shownData, type Reading } from '../../ui/states';
 import { useBasket } from './basket';
-import { followCatalog } from './selection';
+import { followCatalog, isOutdated } from './selection';
 
 export interface ShopPage {
   today: string;
@@ -19,11 +19,15 @@ export function useShop(qrSlug: string): { page: ShopPage | undefined; reading: 
   const data = shownData(reading);
   const page = useMemo(() => data && { ...data, items: itemsOf(data) }, [data]);
   // A catalog kept from another day may lack what has been added since.
-  const { isStale } = reading;
+  const items = reading.isStale ? undefined : page?.items;
+  const lags = useBasket(
+    ({ shop, lines }) =>
+      items !== undefined &&
+      shop?.id === page?.shop.id &&
+      (isOutdated(lines, items) || lines.some(({ terms }) => !terms)),
+  );
   useEffect(() => {
-    const basket = useBasket.getState();
-    if (page && !isStale && basket.shop?.id === page.shop.id)
-      useBasket.setState(followCatalog(basket, page.items));
-  }, [page, isStale]);
+    if (lags && items) useBasket.setState((basket) => followCatalog(basket, items));
+  }, [lags, items]);
   return { page, reading };
 }

@@ -7,7 +7,6 @@ import type { ReactNode } from 'react';
 import { AllergenLine } from '../../common/catalog/OfferDetails';
 import { SoldBy } from '../../common/order/Seller';
 import { useFormats, useLanguage, useText } from '../../device/language';
-import { showNewOrder } from '../../navigation/navigator';
 import { Button } from '../../ui/Button';
 import { Card, Rule, Stack } from '../../ui/layout';
 import { AmountRow } from '../../ui/rows';
@@ -24,6 +23,7 @@ import { Pickup } from './Pickup';
 import { useReview } from './review';
 import { useSentBasket } from './sent-basket';
 import { sendDraft } from './sent-drafts';
+import { showNewOrder } from './show-new-order';
 import { SlotChoice } from './SlotScreen';
 import { WithBasket, type PricedBasket } from './WithBasket';
 

@@ -35,6 +35,7 @@ interface PayButtonProps {
   review?: Review;
   /** An earlier payment for the same thing has no answer yet. */
   awaitsBank: boolean;
+  /** While it is not known whether there is one. */
   disabled?: boolean;
   pay: (payment: CardPayment) => Promise<PaymentOutcome>;
   onPaid?: (order: Order) => void;
@@ -96,7 +97,8 @@ export function PayButton({
 
   // Without an answer the card may have been charged: the same payment is sent again, never a new one.
   const unanswered = charge.error?.temporary ? charge.variables : undefined;
-  const obstacles = unanswered || awaitsBank || charge.isPending ? [] : (review?.obstacles ?? []);
+  // An earlier payment may be what fills the slot.
+  const obstacles = unanswered || disabled || awaitsBank || charge.isPending ? [] : (review?.obstacles ?? []);
   const asksAge = review?.hasAlcohol === true && obstacles.length === 0 && !awaitsBank;
 
   // An obstacle names what a refusal only hints at, and goes when its cause does.

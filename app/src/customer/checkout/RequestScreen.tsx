@@ -11,10 +11,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { call } from '../../api/call';
 import { useWrite } from '../../api/hooks';
-import { rememberOrder } from '../../api/orders';
+import { rememberOrder, useOrder } from '../../api/orders';
 import { RequestCard } from '../../common/order/RequestCard';
 import { useText, useFormats } from '../../device/language';
-import { showNewOrder } from '../../navigation/navigator';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { UnsavedGuard, ConfirmSheet } from '../../ui/confirm';
@@ -26,6 +25,7 @@ import { Heading, Text } from '../../ui/Text';
 import { useShop } from '../basket/use-shop';
 import { Obstacles, useReview } from './review';
 import { sendDraft, useSentDraft } from './sent-drafts';
+import { showNewOrder } from './show-new-order';
 import { SlotPicker } from './SlotPicker';
 
 const TypedRequest = v.object({
@@ -35,9 +35,14 @@ const TypedRequest = v.object({
 });
 
 /** A request that reached the shop although its answer was lost, and that is not what the form now says. */
-function EarlierRequest({ order, onKeep }: { order: Order; onKeep: () => void }): ReactNode {
+function EarlierRequest({ sent, onKeep }: { sent: Order; onKeep: () => void }): ReactNode {
   const say = useText(requestText);
   const navigation = useNavigation();
+  const order = useOrder(sent.id, 'customer').data ?? sent;
+  // Once it is paid or closed, there is nothing to replace.
+  useEffect(() => {
+    if (!isUnpaid(order.state)) onKeep();
+  }, [order.state, onKeep]);
   return (
     <Notice tone="warn" text={say.wentThrough(useFormats().moment(order.slotStart, order.today))}>
       <RequestCard order={order} />
@@ -64,7 +69,7 @@ function RequestForm({ shop }: { shop: Shop }): ReactNode {
     preferences: '',
     budgetCents: '',
   });
-  const { obstacles } = useReview(shop, { order: earlier, slot, wanted: [] });
+  const review = useReview(shop, { order: earlier, slot, wanted: [] });
 
   const request = useWrite('create_request', {
     async mutationFn(input) {
@@ -88,6 +93,10 @@ function RequestForm({ shop }: { shop: Shop }): ReactNode {
     else if (order.shop.id === shop.id && isUnpaid(order.state)) setEarlier(order);
   });
 
+  // The request that got no answer may be what fills the slot.
+  const obstacles = sent?.status === 'unknown' ? [] : review.obstacles;
+  const isOvertaken =
+    request.error?.code === 'already_ordered' || (earlier !== undefined && formState.isDirty);
   const send = submit((fields) => {
     const draftId = sent?.shopId === shop.id ? sent.draftId : randomUUID();
     if (slot) request.mutate({ ...fields, draftId, shopId: shop.id, slotStart: slot.at });
@@ -101,8 +110,11 @@ function RequestForm({ shop }: { shop: Shop }): ReactNode {
       footer={
         <>
           {formState.isSubmitted && !slot && <Notice tone="bad" text={slotMissing} />}
-          {obstacles.length > 0 ? <Obstacles obstacles={obstacles} /> : <Failure error={request.error} />}
-          {earlier && formState.isDirty && <Notice tone="warn" text={say.notSent} />}
+          <Obstacles obstacles={obstacles} />
+          {obstacles.length === 0 && request.error?.code !== 'already_ordered' && (
+            <Failure error={request.error} />
+          )}
+          {isOvertaken && <Notice tone="warn" text={say.notSent} />}
           <Button
             label={earlier ? say.replace.confirm : say.send}
             writes
@@ -113,7 +125,7 @@ function RequestForm({ shop }: { shop: Shop }): ReactNode {
         </>
       }
     >
-      {earlier && <EarlierRequest order={earlier} onKeep={() => setEarlier(undefined)} />}
+      {earlier && <EarlierRequest sent={earlier} onKeep={() => setEarlier(undefined)} />}
       <Text>{say.lead(shop.name)}</Text>
       <FormField
         control={control}

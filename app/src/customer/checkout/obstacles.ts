@@ -3,6 +3,7 @@ import type { Moment } from '@butcher/core/contract/fields';
 import type { OutputOf } from '@butcher/core/contract/operations';
 import type { Offer } from '@butcher/core/contract/order-lines';
 import type { Order } from '@butcher/core/contract/orders';
+import { catalogText } from '@butcher/core/locales/common/catalog';
 import { checkoutText } from '@butcher/core/locales/customer/checkout';
 import { describeError } from '@butcher/core/locales/errors';
 import { formats, MONDAY_FIRST } from '@butcher/core/locales/formats';
@@ -96,11 +97,14 @@ export const needsOtherSlot = (obstacle: Obstacle): boolean =>
     : !('label' in obstacle);
 
 export function describeUnavailability({ kind, item }: Unavailability, language: Language): string {
-  const say = checkoutText[language];
-  if (kind === 'sold_out') return say.soldOutToday(item.label);
-  if (kind === 'notice') return say.needsNotice(item.label, item.noticeHours ?? 0);
+  const say = catalogText[language];
   const weekdays = MONDAY_FIRST.filter((weekday) => item.weekdays?.includes(weekday));
-  return say.onlyOn(item.label, weekdays.map(formats[language].weekday));
+  const condition = {
+    sold_out: say.soldOut,
+    notice: say.notice(item.noticeHours ?? 0),
+    weekday: say.onlyOn(weekdays.map(formats[language].weekday)),
+  }[kind];
+  return checkoutText[language].limitedBy(item.label, condition.charAt(0).toLowerCase() + condition.slice(1));
 }
 
 export function describeObstacle(obstacle: Obstacle, language: Language): string {

@@ -6,7 +6,7 @@ import { operationQuery, useRead } from '../../api/hooks';
 import { useLanguage } from '../../device/language';
 import { Notice } from '../../ui/Notice';
 import { shownData } from '../../ui/states';
-import { isOutdated, type ChosenLine } from '../basket/selection';
+import { isOutdated, priceSelection, type ChosenLine } from '../basket/selection';
 import { useShop } from '../basket/use-shop';
 import { describeObstacle, itemsDueOn, obstaclesTo, type Intent, type Obstacle } from './obstacles';
 
@@ -42,10 +42,11 @@ export function useReview(
   const { page } = useShop(qrSlug);
   const week = shownData(useRead('list_slots', forSlots));
   const obstacles = page ? obstaclesTo(intent, page, week) : [];
+  const hasAlcohol = intent.wanted?.some((offer) => offer.alcohol) ?? false;
   return {
     obstacles,
     isReady: intent.slot !== null && obstacles.length === 0,
-    hasAlcohol: intent.wanted?.some((offer) => offer.alcohol) ?? false,
+    hasAlcohol,
     itemsDueOn: (date) => itemsDueOn(date, intent, page?.items ?? []),
     async stillStands() {
       const [catalog, slots] = await Promise.all([
@@ -53,7 +54,12 @@ export function useReview(
         readAfresh('list_slots', forSlots),
       ]);
       const items = itemsOf(catalog);
-      return !isOutdated(chosen, items) && obstaclesTo(intent, { ...catalog, items }, slots).length === 0;
+      const gainsAlcohol = !hasAlcohol && priceSelection(chosen, items).some(({ item }) => item.alcohol);
+      return (
+        !gainsAlcohol &&
+        !isOutdated(chosen, items) &&
+        obstaclesTo(intent, { ...catalog, items }, slots).length === 0
+      );
     },
   };
 }

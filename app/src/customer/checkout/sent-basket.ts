@@ -1,9 +1,10 @@
 import { basketNewsText } from '@butcher/core/locales/customer/basket-news';
 import { useFormats, useText } from '../../device/language';
-import { navigator, showNewOrder } from '../../navigation/navigator';
+import { navigator } from '../../navigation/navigator';
 import { showToast } from '../../ui/toasts';
 import { removeOrdered, useBasket } from '../basket/basket';
 import { useSentDraft } from './sent-drafts';
+import { showNewOrder } from './show-new-order';
 
 const BASKET_SCREENS = ['Basket', 'Slot', 'Checkout'];
 

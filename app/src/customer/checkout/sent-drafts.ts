@@ -25,17 +25,18 @@ const useSentDrafts = createStoredState(
 );
 const forget = (sender: Sender): void => useSentDrafts.setState({ [sender]: null });
 
-const useCallsUnderWay = create(() => 0);
+/** Nothing is asked about a draft while its own call may still answer. */
+const useDraftUnderWay = create<SentDraft | null>(() => null);
 
 /** Notes the draft on the device before it leaves, so that a lost answer can be asked for, after a restart too. */
 export async function sendDraft<Name extends Sender>(
   sender: Name,
   input: InputOf<Name>,
 ): Promise<OutputOf<Name>> {
-  const { shopId, draftId } = input;
-  const end = (): void => useCallsUnderWay.setState((count) => count - 1);
-  useCallsUnderWay.setState((count) => count + 1);
-  useSentDrafts.setState({ [sender]: { shopId, draftId, sentAt: Date.now() } });
+  const draft = { shopId: input.shopId, draftId: input.draftId, sentAt: Date.now() };
+  const end = (): void => useDraftUnderWay.setState((latest) => (latest === draft ? null : latest), true);
+  useDraftUnderWay.setState(draft, true);
+  useSentDrafts.setState({ [sender]: draft });
   try {
     const answer = await call(sender, input);
     if (!('actionUrl' in answer)) forget(sender);
@@ -57,7 +58,7 @@ export function useSentDraft(
   const { data: outcome, isPending } = useQuery({
     queryKey: ['get_checkout', draft],
     queryFn: draft ? () => call('get_checkout', draft) : skipToken,
-    enabled: useCallsUnderWay() === 0,
+    enabled: useDraftUnderWay() === null,
     refetchInterval: ({ state }) => state.data?.status !== 'none' && ASK_EVERY_MS,
     meta: { live: true },
   });

@@ -96,11 +96,15 @@ function SaveEdit({ order, outcome, review, onSaved }: SaveEditProps): ReactNode
   );
 }
 
-function OrderedLine({
-  line,
-  quantity,
-  onChange,
-}: EditOutcome['rows'][number] & { onChange: (quantity: number) => void }): ReactNode {
+interface OrderedLineProps {
+  line: OrderLine;
+  quantity: number;
+  items: readonly Item[];
+  onChange: (quantity: number) => void;
+}
+
+/** It keeps its price, but what will be cut has today's allergens. */
+function OrderedLine({ line, quantity, items, onChange }: OrderedLineProps): ReactNode {
   const say = useText(checkoutText);
   const format = useFormats();
   // A proposal's free line is the butcher's to change.
@@ -109,7 +113,7 @@ function OrderedLine({
     <EditableLine offer={line} quantity={quantity} onChange={onChange}>
       {quantity !== quantityOf(line) && <Text variant="detail">{say.ordered(format.ordered(line))}</Text>}
       <LineWishes {...line} />
-      <AllergenLine allergens={line.allergens} />
+      <AllergenLine allergens={items.find(({ id }) => id === itemIdOf(line))?.allergens ?? line.allergens} />
     </EditableLine>
   );
 }
@@ -166,7 +170,11 @@ function Editor({ order }: { order: Order }): ReactNode {
           {order.version !== firstVersion && !isSaved && (
             <Notice
               tone="warn"
-              text={order.events.at(-1)?.side === 'shop' ? changedByShop : earlierEditStands}
+              text={
+                order.events.at(-1)?.side === 'shop'
+                  ? changedByShop
+                  : earlierEditStands(outcome.changesAnything)
+              }
             />
           )}
           {!intent.slot && <Notice tone="warn" text={slotMissing} />}
@@ -180,13 +188,18 @@ function Editor({ order }: { order: Order }): ReactNode {
         </>
       }
     >
-      <CatalogNews selection={edit.added} onUnderstood={() => setAdded(NO_NEWS)} />
+      <CatalogNews shopName={order.shop.name} selection={edit.added} onUnderstood={() => setAdded(NO_NEWS)} />
       {rows.length > 0 && (
         <Card>
           <Ruled>
             <Heading>{say.quantities}</Heading>
             {rows.map((row) => (
-              <OrderedLine key={row.line.id} {...row} onChange={(next) => setQuantity(row.line, next)} />
+              <OrderedLine
+                key={row.line.id}
+                {...row}
+                items={items}
+                onChange={(next) => setQuantity(row.line, next)}
+              />
             ))}
             {added.map((line) => (
               <ChosenLineEditor

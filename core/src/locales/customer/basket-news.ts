@@ -3,7 +3,7 @@ import { defineText } from '../text.ts';
 /** What has happened to a basket since the customer filled it. */
 export const basketNewsText = defineText({
   fr: {
-    changed: 'La boucherie a changé ceci :',
+    changed: (shop: string) => `${shop} a changé ceci :`,
     withdrawn: (labels: string) => `N’est plus en vente et a été retiré du panier : ${labels}.`,
     change: (label: string, before: string, after: string) => `${label} : ${before} → ${after}`,
     renamed: (before: string, after: string) => `« ${before} » s’appelle désormais « ${after} »`,
@@ -22,7 +22,7 @@ export const basketNewsText = defineText({
     seeOrder: 'Voir cette commande',
   },
   en: {
-    changed: 'The shop has changed this:',
+    changed: (shop) => `${shop} has changed this:`,
     withdrawn: (labels) => `No longer on sale, and removed from the basket: ${labels}.`,
     change: (label, before, after) => `${label}: ${before} → ${after}`,
     renamed: (before, after) => `“${before}” is now called “${after}”`,

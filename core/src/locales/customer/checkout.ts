@@ -21,9 +21,7 @@ export const checkoutText = defineText({
       'Aucun créneau des 7 prochains jours ne convient à tous ces articles. Enlevez-en un, ou appelez la boucherie.',
     reopens: (day: string) => `Fermeture exceptionnelle : la boucherie rouvre ${day}.`,
     slotMissing: 'Choisissez une heure de retrait.',
-    soldOutToday: (label: string) => `Épuisé aujourd’hui : ${label}.`,
-    onlyOn: (label: string, days: string[]) => `${label} : seulement le ${days.join(', le ')}.`,
-    needsNotice: (label: string, hours: number) => `${label} : à commander ${hours} h à l’avance.`,
+    limitedBy: (label: string, condition: string) => `${label} : ${condition}.`,
     otherTimeOrRemove: 'Choisissez un autre moment, ou enlevez cet article.',
     withdrawn: (label: string) =>
       `N’est plus en vente : ${label}. Enlevez cet article en modifiant la commande, ou écrivez au boucher.`,
@@ -39,15 +37,14 @@ export const checkoutText = defineText({
       'Vous pouvez annuler sans frais tant que la préparation n’a pas commencé. Les denrées périssables n’ouvrent pas de droit de rétractation, et une commande prête mais non retirée reste due.',
     placeOrder: 'Commander avec obligation de paiement',
     cardSheet: 'Paiement sécurisé',
-    justChanged:
-      'La boucherie vient de changer quelque chose. Lisez le message en haut de l’écran avant de payer.',
+    justChanged: 'La boucherie vient de changer quelque chose. Vérifiez la commande avant de payer.',
     awaitsBank:
       'Votre paiement attend la réponse de la banque. Elle s’affichera ici : inutile de payer à nouveau.',
     ofAge: 'J’ai 18 ans ou plus',
     hasAlcohol: 'Cette commande contient de l’alcool.',
     ageMissing: 'La vente d’alcool est interdite aux mineurs. Confirmez votre âge, ou enlevez l’alcool.',
-    earlierEditStands:
-      'Votre modification précédente a abouti. Ce que vous avez changé depuis n’est pas enregistré.',
+    earlierEditStands: (hasMore: boolean) =>
+      `Votre modification précédente a abouti.${hasMore ? ' Ce que vous avez changé depuis n’est pas enregistré.' : ''}`,
     changedByShop: 'La boucherie vient de modifier cette commande. Vérifiez-la avant de continuer.',
     ordered: (quantity: string) => `Actuellement : ${quantity}`,
   },
@@ -69,9 +66,7 @@ export const checkoutText = defineText({
     noSlotsForItems: 'No slot in the next 7 days suits all of these items. Remove one, or call the shop.',
     reopens: (day) => `Temporary closure: the shop reopens ${day}.`,
     slotMissing: 'Choose a pickup time.',
-    soldOutToday: (label) => `Sold out today: ${label}.`,
-    onlyOn: (label, days) => `${label}: only on ${days.join('s, ')}s.`,
-    needsNotice: (label, hours) => `${label}: to be ordered ${hours} h ahead.`,
+    limitedBy: (label, condition) => `${label}: ${condition}.`,
     otherTimeOrRemove: 'Pick another time, or remove it.',
     withdrawn: (label) =>
       `No longer on sale: ${label}. Change the order to remove it, or write to the butcher.`,
@@ -85,12 +80,13 @@ export const checkoutText = defineText({
       'You can cancel for free until preparation starts. Perishable goods carry no right of withdrawal, and an order that is ready but not collected is still charged.',
     placeOrder: 'Order with obligation to pay',
     cardSheet: 'Secure payment',
-    justChanged: 'The shop has just changed something. Read the note at the top before you pay.',
+    justChanged: 'The shop has just changed something. Check the order before you pay.',
     awaitsBank: 'Your payment is waiting for the bank’s answer. It will show here, so do not pay again.',
     ofAge: 'I am 18 or over',
     hasAlcohol: 'This order contains alcohol.',
     ageMissing: 'Alcohol is not sold to minors. Confirm your age, or remove the alcohol.',
-    earlierEditStands: 'Your earlier change went through. What you have changed since is not saved.',
+    earlierEditStands: (hasMore) =>
+      `Your earlier change went through.${hasMore ? ' What you have changed since is not saved.' : ''}`,
     changedByShop: 'The shop has just changed this order. Check it before you go on.',
     ordered: (quantity) => `Currently: ${quantity}`,
   },

@@ -1,1 +1,0 @@
-export { BasketNews as WithdrawnNotice } from './BasketNews';
