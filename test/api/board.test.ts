@@ -1,4 +1,4 @@
-import { cutsOf } from '@butcher/core/rules/cutting';
+import { byFamily, cutsOf } from '@butcher/core/rules/cutting';
 import { expect } from 'vitest';
 import { test } from '../support/api-test.ts';
 import {
@@ -12,7 +12,7 @@ import {
   sendRequest,
 } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
-import { openShop } from '../support/shops.ts';
+import { addProduct, openShop } from '../support/shops.ts';
 
 test('an order is found by its number or by part of a name, in its own shop only', async ({
   world,
@@ -29,6 +29,41 @@ test('an order is found by its number or by part of a name, in its own shop only
 
   expect(await find('leboeuf HELE')).toEqual([2, 3]);
   expect(await Promise.all(['3', 'n° 1', '#2', '99'].map(find))).toEqual([[3], [1], [2], []]);
+});
+
+test('a search gives every open order, however many later ones match', async ({ shop, customer }) => {
+  const open = await placeOrder(customer, shop);
+  for (let count = 0; count < 31; count++)
+    await customer.call('cancel_order', about(await placeOrder(customer, shop)));
+  const { orders } = await shop.owner.call('find_orders', { shopId: shop.id, query: 'odette' });
+  expect(orders).toHaveLength(31);
+  expect(orders[0].id).toBe(open.id);
+});
+
+test('the cutting list keeps each family apart, with the portions that have choices', async ({
+  world,
+  shop,
+  customer,
+}) => {
+  const shoulder = { name: 'Épaule', unitPriceCents: 2000, choices: [{ options: ['Désossée'] }] };
+  const pork = await addProduct(world, shop.id, { ...shoulder, family: 'Porc' });
+  const veal = await addProduct(world, shop.id, { ...shoulder, family: 'Veau' });
+  await world.sql(`update shops set family_order = '{Veau,Porc}' where id = $1`, [shop.id]);
+  await placeOrder(customer, shop, {
+    lines: [
+      guests(shop.box, 3),
+      pieces(pork, 1),
+      pieces(veal, 1),
+      { ...pieces(veal, 2), choices: ['Désossée'] },
+    ],
+  });
+
+  const { orders, families } = await shop.owner.call('get_cutting_list', { shopId: shop.id });
+  expect(byFamily(cutsOf(orders), families)).toMatchObject([
+    { family: 'Veau', cuts: [{ qty: 3, notes: [{ line: { qty: 2, choices: ['Désossée'] } }] }] },
+    { family: 'Porc', cuts: [{ qty: 1, notes: [] }] },
+    { family: null, cuts: [{ label: 'Colis barbecue' }] },
+  ]);
 });
 
 test('the cutting list totals a day’s paid orders that are still to weigh, with their notes', async ({

@@ -30,8 +30,13 @@ test('the confirmation holds the whole order, even for somebody who has the app'
     name: 'Pâté croûte',
     unitPriceCents: 600,
     allergens: ['gluten', 'eggs'],
+    choices: [{ options: ['Sous vide'] }],
   });
-  const lines = [{ ...grams(shop.beef, 500), note: 'Tranches fines' }, pieces(pie, 2), guests(shop.box, 4)];
+  const lines = [
+    { ...grams(shop.beef, 500), note: 'Tranches fines' },
+    { ...pieces(pie, 2), choices: ['Sous vide'] },
+    guests(shop.box, 4),
+  ];
   const order = await placeOrder(customer, shop, { lines });
   await world.pass(0);
   expectAll(mailText(world, customer, 'Commande confirmée'), [
@@ -39,7 +44,7 @@ test('the confirmation holds the whole order, even for somebody who has the app'
     'Retrait le mardi 12 janvier à 9 h\nMaison Vernay, 14 rue d’Austerlitz, 69004 Lyon',
     `Code de retrait — ${order.pickupCode}`,
     'Bavette — 15,00 €\n  500 g · 30,00 €/kg\n  Allergènes : non précisés\n  « Tranches fines »',
-    'Pâté croûte — 12,00 €\n  2 pièces · 6,00 € la pièce\n  Allergènes : gluten, œufs',
+    'Pâté croûte — 12,00 €\n  2 pièces · 6,00 € la pièce\n  Allergènes : gluten, œufs\n  Sous vide',
     'Merguez, 8 pièces\n  Travers de porc, 800 g',
     'Total estimé — 65,00 €',
     'Réservé sur votre carte — 74,75 €',
@@ -105,7 +110,97 @@ test('a proposal, its expiry and a rejection each say why', async ({ world, shop
     'by Thursday 14 January at 06:0',
   ]);
   expect(mailText(world, customer, 'Request declined')).toContain('“No game this week”');
-  expect(mailText(world, customer, 'Order cancelled')).toContain('It got no answer.');
+  expect(mailText(world, customer, 'Order cancelled')).toContain('The proposal got no answer');
+});
+
+test('a proposal’s mails say that it is revised, then that only payment is missing', async ({
+  world,
+  shop,
+  customer,
+}) => {
+  const first = await propose(shop, await sendRequest(customer, shop));
+  await world.pass(0);
+  await world.pass(HOUR);
+  const revised = await propose(shop, first, 3900);
+  await world.pass(0);
+  expectAll(mailText(world, customer, 'Proposal revised'), [
+    'this one replaces the last',
+    '€39.00',
+    'If you do not answer by Thursday 14 January at 07:0',
+  ]);
+
+  await customer.call('accept_proposal', { ...about(revised), estimateCents: 3900 });
+  await shop.owner.call('notify', { orderId: revised.id });
+  await world.pass(0);
+  const reminder = mailText(world, customer, 'Payment needed');
+  expectAll(reminder, ['Only your payment is missing', 'If it is not paid by Thursday 14 January']);
+  expect(reminder).not.toMatch(/on your card|if you accept|keep your pickup time/);
+
+  await world.pass(2 * DAY);
+  expectAll(mailText(world, customer, 'Order cancelled'), ['not paid within', 'Nothing was charged.']);
+});
+
+test('a proposal that outlasts its pickup time says how to keep that time', async ({
+  world,
+  shop,
+  customer,
+}) => {
+  const slots = await freeSlots(customer, shop);
+  const proposal = await propose(shop, await sendRequest(customer, shop, slots[0]));
+  await world.pass(0);
+  expect(mailText(world, customer, 'Proposal received')).toContain('pay at least 2 hours before it');
+  await world.pass(2 * HOUR);
+  await propose(shop, proposal);
+  await world.pass(0);
+  expect(mailText(world, customer, 'Proposal revised')).toContain('can no longer be kept');
+});
+
+test('both sides are warned of an ignored request, and told whose answer never came', async ({
+  world,
+  shop,
+  customer,
+}) => {
+  await sendRequest(customer, shop, (await freeSlots(customer, shop))[0]);
+  await world.pass(2 * HOUR);
+  expect(mailText(world, customer, 'Request unanswered')).toContain(
+    'If the shop does not answer by Tuesday 12 January at 09:00',
+  );
+  expect(mailText(world, shop.owner, 'Request unanswered')).toContain(
+    'If you do not answer by Tuesday 12 January at 09:00',
+  );
+  await world.pass(HOUR);
+  expect(mailText(world, customer, 'Order cancelled')).toContain('The shop did not answer in time.');
+});
+
+test('a lapsed hold’s mails ask for a card, then for the price, and never for a supplement', async ({
+  world,
+  shop,
+  customer,
+}) => {
+  const order = await shop.owner.call('start_preparing', about(await placeOrder(customer, shop)));
+  await world.pass(7 * DAY + MINUTE);
+  expect(mailText(world, customer, 'Card hold expired')).toContain('€17.25 will be held');
+  expect(mailText(world, shop.owner, 'Card hold expired')).toContain('no longer covered');
+  await finalize(shop, order, 520);
+  await world.pass(0);
+  expect(mailText(world, customer, 'Payment needed')).toContain('which leaves €15.60 to pay');
+  expect(JSON.stringify(mailsTo(world, customer))).not.toMatch(/supplement/i);
+});
+
+test('a cancellation’s mail does not say that nothing was charged while the bank has not answered', async ({
+  world,
+  shop,
+  customer,
+}) => {
+  const order = await placeOrder(customer, shop);
+  cutOff(world.gateway, 'capture');
+  cutOff(world.gateway, 'lookup');
+  await finalize(shop, order, 500);
+  await shop.owner.call('cancel_order', { orderId: order.id, side: 'shop', reason: 'The cold room failed' });
+  await world.pass(0);
+  const text = mailText(world, customer, 'Order cancelled');
+  expect(text).toContain('If it goes through, it will be refunded.');
+  expect(text).not.toContain('Nothing was charged');
 });
 
 test('the shop’s people are mailed about an unseen order and a lapsing hold, never with the code', async ({

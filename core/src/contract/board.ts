@@ -18,7 +18,8 @@ export const boardOperations = {
     output: Board,
   },
   find_orders: {
-    summary: 'Any order of a shop by its number, or one of its latest thousand by the customer’s name.',
+    summary:
+      'Any order of a shop by its number, or by the customer’s name every open one and the latest others.',
     access: 'account',
     input: v.object({ shopId: Id, query: line(1, 100) }),
     output: Board,
@@ -33,6 +34,8 @@ export const boardOperations = {
       date: ParisDate,
       days: v.array(v.object({ date: ParisDate, orderCount: Count })),
       orders: v.array(OrderToCut),
+      /** In the order that the shop gave them. */
+      families: v.array(v.string()),
     }),
   },
 } satisfies OperationGroup;

@@ -1,3 +1,4 @@
+import { familiesOf } from '@butcher/core/rules/families';
 import { sql } from 'kysely';
 import { ordersWithWholeLines, summaryOf } from '../orders/views.ts';
 import { precompile, query } from '../platform/db/statements.ts';
@@ -33,11 +34,18 @@ export const getCuttingList: Handler<'get_cutting_list'> = ({ shopId, ...asked }
       ([date, { length }]) => ({ date, orderCount: length }),
     );
     const date = asked.date ?? days.find((day) => day.date >= today)?.date ?? today;
-    const rows = await tx.run(selectDay({ shopId, ...parisDay(date) }));
+    const [rows, [shop]] = await Promise.all([
+      tx.run(selectDay({ shopId, ...parisDay(date) })),
+      tx.run(query.selectFrom('shops').select('familyOrder').where('id', '=', shopId)),
+    ]);
     return {
       today,
       date,
       days,
       orders: rows.map((row) => ({ ...summaryOf(row, 'shop', now), lines: row.lines })),
+      families: familiesOf(
+        rows.flatMap(({ lines }) => lines),
+        shop?.familyOrder ?? [],
+      ),
     };
   });

@@ -7,9 +7,11 @@ import { memo, type ReactNode } from 'react';
 import { contentsOf } from '../../common/order/contents';
 import { useFormats, useText } from '../../device/language';
 import { Card, Row } from '../../ui/layout';
+import { Badge } from '../../ui/Notice';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { space, themedStyles } from '../../ui/theme';
+import { useHasUnsavedWeights } from '../order/draft-weights';
 import { StatusBadges } from '../order/StatusBadges';
 
 const useStyles = themedStyles(({ colors }) => ({
@@ -26,7 +28,8 @@ export const BoardCard = memo(function BoardCard({
 }): ReactNode {
   const styles = useStyles();
   const say = useText(orderText);
-  const { deletedCustomer } = useText(counterText);
+  const { deletedCustomer, weighBy, unsavedWeights } = useText(counterText);
+  const hasUnsavedWeights = useHasUnsavedWeights(order.id);
   const format = useFormats();
   const navigation = useNavigation();
   const { date, time } = order.slotStart;
@@ -50,7 +53,12 @@ export const BoardCard = memo(function BoardCard({
         <Text variant="detail" numberOfLines={2}>
           {contentsOf(order, format) || format.quantity('guests', order.guests ?? 0)}
         </Text>
-        <StatusBadges order={order} />
+        <StatusBadges order={order}>
+          {order.payment.weighBy && (
+            <Badge tone="warn" text={weighBy(format.moment(order.payment.weighBy, today))} />
+          )}
+          {hasUnsavedWeights && <Badge tone="bad" text={unsavedWeights} />}
+        </StatusBadges>
       </Card>
     </Tappable>
   );

@@ -1,11 +1,11 @@
 import { cuttingText } from '@butcher/core/locales/butcher/cutting';
 import { capitalize } from '@butcher/core/locales/formats';
-import { isToWeigh, cutsOf, type Cut } from '@butcher/core/rules/cutting';
+import { byFamily, isToWeigh, cutsOf, type Cut } from '@butcher/core/rules/cutting';
 import Printer from 'lucide-react-native/icons/printer';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { SectionList } from 'react-native';
 import { useRead } from '../../api/hooks';
 import { BoxContents } from '../../common/catalog/OfferDetails';
 import { useFormats, useLanguage, useText } from '../../device/language';
@@ -16,9 +16,9 @@ import { Card, Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { PendingScreen, Screen, SCREEN_LIST } from '../../ui/Screen';
 import { Empty, shownData } from '../../ui/states';
-import { Text } from '../../ui/Text';
+import { Heading, Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { notesOf, printCuttingList, printTickets } from './printouts';
+import { headingOf, notesOf, printCuttingList, printTickets } from './printouts';
 
 function CutCard({ cut }: { cut: Cut }): ReactNode {
   const format = useFormats();
@@ -49,7 +49,11 @@ export function CuttingListScreen(): ReactNode {
   if (!list) return <PendingScreen title={say.title} reading={reading} />;
 
   const { today, date, days, orders } = list;
-  const cuts = cutsOf(orders);
+  const families = byFamily(cutsOf(orders), list.families);
+  const sections = families.map((family) => ({
+    heading: headingOf(family, families, language),
+    data: family.cuts,
+  }));
   const weighed = orders.filter((order) => !isToWeigh(order)).length;
   const options = days.map((day) => ({
     value: day.date,
@@ -61,11 +65,11 @@ export function CuttingListScreen(): ReactNode {
       title={say.title}
       scrolls={false}
       actions={
-        cuts.length > 0 && (
+        families.length > 0 && (
           <IconButton
             label={say.printList}
             glyph={Printer}
-            onPress={() => void printCuttingList(date, cuts, language)}
+            onPress={() => void printCuttingList(date, families, language)}
           />
         )
       }
@@ -75,9 +79,13 @@ export function CuttingListScreen(): ReactNode {
         )
       }
     >
-      <FlatList
+      <SectionList
         {...SCREEN_LIST}
-        data={cuts}
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        renderSectionHeader={({ section: { heading } }) =>
+          heading === null ? null : <Heading style={{ marginTop: space.l }}>{heading}</Heading>
+        }
         renderItem={({ item }) => <CutCard cut={item} />}
         ListHeaderComponent={
           <Stack gap="s">

@@ -3,9 +3,10 @@ import type { OrderLine } from '@butcher/core/contract/order-lines';
 import { cuttingText } from '@butcher/core/locales/butcher/cutting';
 import { describeAllergens } from '@butcher/core/locales/common/catalog';
 import { orderText } from '@butcher/core/locales/common/order';
+import { instructionsOf } from '@butcher/core/locales/common/order-line';
 import { capitalize, formats } from '@butcher/core/locales/formats';
 import type { Language } from '@butcher/core/locales/text';
-import type { Cut } from '@butcher/core/rules/cutting';
+import { hasAlcohol, type Cut, type FamilyOfCuts } from '@butcher/core/rules/cutting';
 import { html, type Html } from '../../device/html';
 import { printHtml } from '../../device/print';
 
@@ -29,7 +30,11 @@ const print = (title: string, body: Html | Html[], language: Language): Promise<
           }
           h2 {
             font-size: 15pt;
+            break-after: avoid;
             overflow-wrap: anywhere;
+          }
+          table + h2 {
+            margin-top: 6mm;
           }
           table {
             width: 100%;
@@ -78,29 +83,32 @@ export function notesOf({ notes }: Cut, language: Language): string[] {
   const say = orderText[language];
   return notes.map(
     ({ orderNumber, line }) =>
-      `${say.number(orderNumber)}, ${formats[language].ordered(line)} ${say.quoted(line.note ?? '')}`,
+      `${say.number(orderNumber)}, ${formats[language].ordered(line)} ${instructionsOf(line, language).join(' ')}`,
   );
 }
 
-export function printCuttingList(date: string, cuts: Cut[], language: Language): Promise<void> {
+/** A shop that uses no family gets no heading. */
+export const headingOf = ({ family }: FamilyOfCuts, all: FamilyOfCuts[], language: Language): string | null =>
+  family ?? (all.length > 1 ? cuttingText[language].otherProducts : null);
+
+export function printCuttingList(date: string, families: FamilyOfCuts[], language: Language): Promise<void> {
   const format = formats[language];
   const title = `${cuttingText[language].title} · ${format.day(date)}`;
-  const rows = cuts.map((cut) => rowOf(cut, format.ordered(cut), notesOf(cut, language), language));
-  return print(
-    title,
-    html`<h1>${title}</h1>
+  const tables = families.map((family) => {
+    const heading = headingOf(family, families, language);
+    return html`${heading && html`<h2>${heading}</h2>`}
       <table>
-        ${rows}
-      </table>`,
-    language,
-  );
+        ${family.cuts.map((cut) => rowOf(cut, format.ordered(cut), notesOf(cut, language), language))}
+      </table>`;
+  });
+  return print(title, [html`<h1>${title}</h1>`, ...tables], language);
 }
 
 function ticketRowOf(line: OrderLine, language: Language): Html {
   const say = orderText[language];
   const format = formats[language];
   const remarks = [
-    ...(line.note ? [say.quoted(line.note)] : []),
+    ...instructionsOf(line, language),
     ...(line.allergens?.length ? [describeAllergens(line.allergens, language)] : []),
   ];
   const quantity = line.finalGrams ? format.weight(line.finalGrams) : format.ordered(line);
@@ -119,7 +127,8 @@ export function printTickets(orders: OrderToCut[], language: Language): Promise<
         <table>
           ${order.lines.map((line) => ticketRowOf(line, language))}
         </table>
-        <small>${say.paidOnline}</small>
+        ${hasAlcohol(order) ? html`<p><b>${say.checkAge}</b></p>` : null}
+        <small>${say.payment[order.payment.status] ?? null} ${say.askForCode}</small>
       </article>`,
   );
   return print(say.printTickets, tickets, language);

@@ -48,7 +48,7 @@ function CurrentStep({ order }: { order: Order }): ReactNode {
   if (order.actions.includes('collect_order')) return <Handover order={order} startsFocused={isPickup} />;
   return (
     <OrderFrame order={order} footer={<NextStep order={order} />}>
-      <OrderLines order={order} />
+      <OrderLines order={order} side="shop" />
     </OrderFrame>
   );
 }

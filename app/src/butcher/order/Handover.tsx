@@ -1,7 +1,10 @@
 import { SixDigits } from '@butcher/core/contract/fields';
 import type { Order } from '@butcher/core/contract/orders';
 import { counterText } from '@butcher/core/locales/butcher/counter';
+import { cuttingText } from '@butcher/core/locales/butcher/cutting';
 import { describeError } from '@butcher/core/locales/errors';
+import { hasAlcohol } from '@butcher/core/rules/cutting';
+import Wine from 'lucide-react-native/icons/wine';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 import { useOrderWrite } from '../../api/orders';
@@ -9,6 +12,7 @@ import { OrderLines } from '../../common/order/OrderLines';
 import { useLanguage, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { FormField, useSchemaForm } from '../../ui/form';
+import { Notice } from '../../ui/Notice';
 import { OrderFrame } from './OrderFrame';
 
 const CodeForm = v.object({ pickupCode: SixDigits });
@@ -24,6 +28,7 @@ export function Handover({ order, startsFocused }: { order: Order; startsFocused
       order={order}
       footer={<Button label={say.handOver} writes busy={collect.isPending} onPress={submit} />}
     >
+      {hasAlcohol(order) && <Notice tone="warn" glyph={Wine} text={cuttingText[language].checkAge} />}
       <FormField
         control={form.control}
         name="pickupCode"
@@ -36,7 +41,7 @@ export function Handover({ order, startsFocused }: { order: Order; startsFocused
         error={collect.error ? describeError(collect.error, language) : undefined}
         onSubmitEditing={submit}
       />
-      <OrderLines order={order} />
+      <OrderLines order={order} side="shop" />
     </OrderFrame>
   );
 }

@@ -3,7 +3,8 @@ import { counterText } from '@butcher/core/locales/butcher/counter';
 import { cuttingText } from '@butcher/core/locales/butcher/cutting';
 import { orderText } from '@butcher/core/locales/common/order';
 import { capitalize } from '@butcher/core/locales/formats';
-import { isOpen, isUnpaid } from '@butcher/core/rules/order-states';
+import { isToWeigh } from '@butcher/core/rules/cutting';
+import { isOpen, isUnpaid, UNPAID_STATES } from '@butcher/core/rules/order-states';
 import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
 import Tags from 'lucide-react-native/icons/tags';
@@ -24,6 +25,7 @@ import { showToast } from '../../ui/toasts';
 import { printTickets } from '../cutting/printouts';
 import { ActionButton } from './ActionButton';
 import { GivingBack } from './GivingBack';
+import { UnusedEntries } from './OvertakenEntries';
 import { StatusBadges } from './StatusBadges';
 
 function News({ orderId }: { orderId: string }): ReactNode {
@@ -40,6 +42,23 @@ function News({ orderId }: { orderId: string }): ReactNode {
         onPress={() => seeing.mutate({ orderId })}
       />
     </Notice>
+  );
+}
+
+/** What time will do to the order if nobody acts. */
+function Deadline({ order }: { order: Order }): ReactNode {
+  const say = useText(counterText);
+  const format = useFormats();
+  const { state, answerBy, payment, today } = order;
+  const waitingIn = UNPAID_STATES.find((unpaid) => unpaid === state);
+  if (answerBy && waitingIn) {
+    const text = say.deadlines[waitingIn](format.moment(answerBy, today));
+    return <Notice tone={state === 'requested' ? 'warn' : 'neutral'} text={text} />;
+  }
+  if (payment.weighBy)
+    return <Notice tone="warn" text={say.holdEnds(format.moment(payment.weighBy, today))} />;
+  return (
+    payment.status === 'hold_lapsed' && isToWeigh(order) && <Notice tone="warn" text={say.cardAwaited} />
   );
 }
 
@@ -95,6 +114,8 @@ export function OrderFrame({
       title={`${number(order.number)} · ${order.customerName ?? say.deletedCustomer}`}
       wide
       footer={footer}
+      // The first weight begins the weighing, and must not scroll its own field away.
+      scrollsToTopOn={order.actions.includes('save_weights') ? order.version : order.stage}
     >
       <TwoPanes aside={aside}>
         {!order.seen && <News orderId={order.id} />}
@@ -104,6 +125,8 @@ export function OrderFrame({
           </Stack>
           <StatusBadges order={order} />
         </Row>
+        <UnusedEntries order={order} />
+        <Deadline order={order} />
         <RequestCard order={order} />
         {children}
       </TwoPanes>

@@ -1,5 +1,6 @@
 import type { OrderStage, OrderSummary } from '@butcher/core/contract/orders';
 import { counterText } from '@butcher/core/locales/butcher/counter';
+import { hasLostHold, paymentText, type ByStatus } from '@butcher/core/locales/common/payment';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
 import { UnreadBadge } from '../../common/order/OrderLinks';
@@ -15,14 +16,28 @@ const TONES: Partial<Record<OrderStage, Tone>> = {
   ready: 'good',
 };
 
-export function StatusBadges({ order }: { order: OrderSummary }): ReactNode {
+/** Its children are further badges. */
+export function StatusBadges({ order, children }: { order: OrderSummary; children?: ReactNode }): ReactNode {
   const say = useText(counterText);
+  const { paymentRefused, brief } = useText(paymentText);
+  const { stage, payment } = order;
+  const troubles: ByStatus<string> = {
+    hold_lapsed: say.holdLapsed,
+    refund_failed: brief.refundFailed,
+    disputed: brief.disputed,
+  };
+  const trouble = troubles[payment.status];
+  const withoutHold: Partial<Record<OrderStage, string>> = hasLostHold(payment)
+    ? { supplement_pending: say.stages.awaiting_payment, supplement_refused: paymentRefused }
+    : {};
   return (
     <Row wrap gap="xs" style={{ maxWidth: '100%' }}>
       {!order.seen && <Badge tone="bad" glyph={BellRing} text={say.isNew} />}
-      <Badge tone={TONES[order.stage]} text={say.stages[order.stage]} />
+      <Badge tone={TONES[stage]} text={withoutHold[stage] ?? say.stages[stage]} />
+      {trouble !== undefined && <Badge tone="bad" text={trouble} />}
       {order.late && <Badge tone="bad" text={say.late} />}
       <UnreadBadge count={order.unreadMessages} />
+      {children}
     </Row>
   );
 }

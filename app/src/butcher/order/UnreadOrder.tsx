@@ -36,7 +36,7 @@ export function UnreadOrder({ orderId, reading }: { orderId: string; reading: Re
           <Ruled>
             {order.lines.map((line, index) => (
               <Row key={index} spread wrap gap="s">
-                <Text struck={line.unavailable}>{line.label}</Text>
+                <Text struck={line.unavailable}>{[line.label, ...line.choices].join(', ')}</Text>
                 <Text variant="strong">{format.ordered(line)}</Text>
               </Row>
             ))}

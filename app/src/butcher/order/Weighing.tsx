@@ -1,8 +1,11 @@
 import type { Order } from '@butcher/core/contract/orders';
 import { counterText } from '@butcher/core/locales/butcher/counter';
+import { describePayment } from '@butcher/core/locales/common/payment';
+import { sum } from '@butcher/core/rules/money';
 import { useState, type ReactNode } from 'react';
+import { useIsOnline } from '../../api/connection';
 import { useOrderWrite } from '../../api/orders';
-import { useFormats, useText } from '../../device/language';
+import { useFormats, useLanguage, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
@@ -10,68 +13,90 @@ import { AmountRow } from '../../ui/rows';
 import { Failure } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { ActionButton } from './ActionButton';
-import { ConfirmWeights } from './ConfirmWeights';
+import { ConfirmWeights, type Excess } from './ConfirmWeights';
+import { useDraftLines } from './draft-weights';
 import { OrderFrame } from './OrderFrame';
-import { useDraftWeights } from './use-draft-weights';
 import { useWeightFields } from './use-weight-fields';
 import { WeighingLines } from './WeighingLines';
+import { useSendingFailure } from './WeightSender';
 
-function OpenSupplement({ order }: { order: Order }): ReactNode {
+/** What the customer has been asked to pay: a supplement, or the price that a lapsed hold no longer covers. */
+function AmountAsked({ order, children }: { order: Order; children: ReactNode }): ReactNode {
   const say = useText(counterText);
   const amount = useFormats().euros(order.supplementCents ?? 0);
+  const { status } = order.payment;
+  if (status === 'charging') return <Notice tone="warn" text={say.waitingForBank} />;
+  const { pending, refused } = status === 'hold_lapsed' ? say.paymentAsked : say.supplementAsked;
   return (
-    <Notice
-      tone="warn"
-      text={
-        order.stage === 'supplement_refused' ? say.supplementRefused(amount) : say.supplementPending(amount)
-      }
-    >
-      <ActionButton
-        order={order}
-        action="waive_supplement"
-        look="outline"
-        label={say.waive(amount).confirm}
-        question={say.waive(amount)}
-      />
+    <Notice tone="warn" text={(order.stage === 'supplement_refused' ? refused : pending)(amount)}>
+      {children}
     </Notice>
+  );
+}
+
+function Cover({ order, totalCents }: { order: Order; totalCents: number }): ReactNode {
+  const say = useText(counterText);
+  const { euros } = useFormats();
+  const standing = describePayment(order, useLanguage());
+  const { coveredCents, payment } = order;
+  const overCents = totalCents - coveredCents;
+  const isHeld = payment.status === 'held';
+  const cover =
+    overCents > 0 ? say.overBy(euros(coveredCents), euros(overCents)) : say.covered(euros(coveredCents));
+  return (
+    <Text variant="label" color={isHeld && overCents <= 0 ? 'good' : 'bad'}>
+      {isHeld ? cover : standing}
+    </Text>
   );
 }
 
 export function Weighing({ order }: { order: Order }): ReactNode {
   const say = useText(counterText);
   const { euros } = useFormats();
-  const weights = useDraftWeights(order);
+  const lines = useDraftLines(order);
   // Only for work already begun: a keyboard would hide an order that somebody has come to read.
   const [isResumed] = useState(order.state === 'preparing' && order.unreadMessages === 0);
-  const fields = useWeightFields(weights, isResumed);
+  const fields = useWeightFields(lines, isResumed);
   const finalize = useOrderWrite('finalize_order', 'shop');
-  const [step, setStep] = useState<'weighing' | 'incomplete' | 'confirming'>('weighing');
+  const waive = useOrderWrite('waive_supplement', 'shop');
+  const sendingFailure = useSendingFailure(order.id);
+  const [showsMissing, setShowsMissing] = useState(false);
+  const [confirming, setConfirming] = useState<Excess | null>(null);
 
-  const hasSupplement = order.actions.includes('waive_supplement');
-  const hasNothingNew = hasSupplement && !weights.lines.some((entry) => entry.isChanged);
-  const overCents = weights.totalCents - order.coveredCents;
+  const totalCents = sum(lines.map(({ cents }) => cents ?? 0));
+  const isSaved = !lines.some(({ isUnsaved }) => isUnsaved);
+  const awaitsCustomer = isSaved && order.actions.includes('waive_supplement');
+  const isBusy = finalize.isPending || waive.isPending;
+  // Offline, the banner and each line's own mark say it all.
+  const savingError = useIsOnline() && !isSaved ? sendingFailure : undefined;
+
   function review(): void {
-    if (hasNothingNew) return;
-    setStep(weights.lines.every((entry) => entry.cents !== null) ? 'confirming' : 'incomplete');
-    fields.focusMissing();
+    if (awaitsCustomer) return;
+    const isComplete = lines.every(({ cents }) => cents !== null);
+    setShowsMissing(!isComplete);
+    if (isComplete) setConfirming('ask');
+    else fields.focusMissing();
+  }
+
+  function confirm(excess: Excess): void {
+    const seen = { orderId: order.id, version: order.version, finalCents: totalCents };
+    if (awaitsCustomer && excess === 'waive') waive.mutate(seen);
+    else finalize.mutate({ ...seen, excess, lines: lines.map(({ weighing }) => weighing) });
   }
 
   const footer = (
     <>
       <Stack gap="none">
-        <AmountRow label={say.total} cents={weights.totalCents} isTotal />
-        <Text variant="label" color={overCents > 0 ? 'bad' : 'good'}>
-          {overCents > 0
-            ? say.overBy(euros(order.coveredCents), euros(overCents))
-            : say.covered(euros(order.coveredCents))}
-        </Text>
+        <AmountRow label={say.total} cents={totalCents} isTotal />
+        <Cover order={order} totalCents={totalCents} />
       </Stack>
-      <Failure error={finalize.error ?? weights.error} />
+      <Failure error={finalize.error ?? waive.error} />
+      <Failure lasting error={savingError} />
       <Button
-        label={hasNothingNew ? say.markReady : say.confirmWeights}
+        label={awaitsCustomer ? say.markReady : say.confirmWeights}
         writes
-        disabled={hasNothingNew}
-        busy={finalize.isPending}
+        disabled={awaitsCustomer}
+        busy={isBusy}
         onPress={review}
       />
     </>
@@ -79,10 +104,21 @@ export function Weighing({ order }: { order: Order }): ReactNode {
 
   return (
     <OrderFrame order={order} footer={footer}>
-      {hasSupplement && <OpenSupplement order={order} />}
+      {order.actions.includes('waive_supplement') && (
+        <AmountAsked order={order}>
+          <Button
+            label={say.waiveAmount(euros(order.supplementCents ?? 0))}
+            look="outline"
+            writes
+            disabled={!isSaved || isBusy}
+            onPress={() => setConfirming('waive')}
+          />
+        </AmountAsked>
+      )}
       <WeighingLines
-        weights={weights}
-        showsMissing={step === 'incomplete'}
+        orderId={order.id}
+        lines={lines}
+        showsMissing={showsMissing}
         fieldOf={(entry) => fields.propsOf(entry, review)}
       />
       <ActionButton
@@ -92,19 +128,17 @@ export function Weighing({ order }: { order: Order }): ReactNode {
         label={say.startPreparing}
         onDone={fields.focusMissing}
       />
-      {step === 'confirming' && (
+      {confirming && (
         <ConfirmWeights
           order={order}
-          weights={weights}
-          onClose={() => setStep('weighing')}
-          onConfirm={() =>
-            finalize.mutate({
-              orderId: order.id,
-              version: order.version,
-              lines: weights.lines.map((entry) => entry.weighing),
-            })
-          }
-        />
+          lines={lines}
+          totalCents={totalCents}
+          excess={confirming}
+          onClose={() => setConfirming(null)}
+          onConfirm={confirm}
+        >
+          <Failure lasting error={savingError} />
+        </ConfirmWeights>
       )}
     </OrderFrame>
   );

@@ -1,8 +1,9 @@
 import { counterText } from '@butcher/core/locales/butcher/counter';
-import { orderText } from '@butcher/core/locales/common/order';
+import { instructionsOf } from '@butcher/core/locales/common/order-line';
 import { describeProblem } from '@butcher/core/locales/problems';
+import { isSurprisingWeight } from '@butcher/core/rules/pricing';
 import Scissors from 'lucide-react-native/icons/scissors';
-import { useState, type ReactNode } from 'react';
+import { useState, useEffect, type ReactNode } from 'react';
 import { BoxContents } from '../../common/catalog/OfferDetails';
 import { useFormats, useLanguage, useText } from '../../device/language';
 import { Chip } from '../../ui/Choices';
@@ -11,40 +12,64 @@ import { Card, Row, Ruled, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { useTextWidth } from '../../ui/text-width';
-import type { DraftWeights, DraftLine } from './use-draft-weights';
+import { enterWeight, type DraftLine } from './draft-weights';
+import { OvertakenEntries } from './OvertakenEntries';
+import { holdBack, release } from './WeightSender';
+
+const TYPING_PAUSE_MS = 1500;
 
 interface WeighingProps {
-  weights: DraftWeights;
+  orderId: string;
   /** Set once somebody has tried to confirm: an empty field is then a problem too. */
   showsMissing: boolean;
 }
 
 function Line({
   entry,
-  weights,
+  orderId,
   showsMissing,
   field,
 }: WeighingProps & { entry: DraftLine; field: Partial<FieldProps> }): ReactNode {
   const say = useText(counterText);
-  const { quoted } = useText(orderText);
   const format = useFormats();
   const language = useLanguage();
   const textWidth = useTextWidth();
   const [isTyping, setTyping] = useState(false);
+  // A field that is taken away reports no blur.
+  if (isTyping && entry.weighing.unavailable) setTyping(false);
   const {
     line,
+    typed,
     cents,
-    weighing: { unavailable },
+    weighing: { finalGrams, unavailable },
   } = entry;
+
+  // A weight goes out when its field is left, or after a pause if it looks whole.
+  const looksWhole = finalGrams !== null && !isSurprisingWeight(line.grams ?? 0, finalGrams);
+  useEffect(() => (isTyping ? () => release(line.id) : undefined), [isTyping, line.id]);
+  useEffect(() => {
+    const pause = looksWhole ? setTimeout(() => release(line.id), TYPING_PAUSE_MS) : undefined;
+    return () => clearTimeout(pause);
+  }, [line.id, typed, looksWhole]);
+
   // "0," is no weight, but it is on its way to being one.
   const problem =
     isTyping && !showsMissing
       ? undefined
       : (entry.problem ?? (showsMissing && cents === null ? { rule: 'required' as const } : undefined));
   const isWeighed = line.pricingMode === 'weight';
+  const instructions = instructionsOf(line, language);
   const ordered = (
     <Text>
-      <Text variant="strong">{format.ordered(line)}</Text> · {format.unitPrice(line)}
+      <Text variant="strong">{format.ordered(line)}</Text> ·{' '}
+      {/* In the price's place, so that nothing moves under a finger when it comes and goes. */}
+      {entry.isUnsaved ? (
+        <Text variant="strong" color="warn">
+          {say.unsaved}
+        </Text>
+      ) : (
+        format.unitPrice(line)
+      )}
     </Text>
   );
 
@@ -58,8 +83,8 @@ function Line({
       </Row>
       {isWeighed && ordered}
       <BoxContents contents={line.contents} guests={line.qty} />
-      {line.note !== null && <Notice tone="warn" glyph={Scissors} text={quoted(line.note)} />}
-      {entry.isOvertaken && <Notice tone="bad" text={say.overtaken} />}
+      {instructions.length > 0 && <Notice tone="warn" glyph={Scissors} text={instructions.join('\n')} />}
+      <OvertakenEntries lines={[entry]} />
       <Row wrap top={isWeighed}>
         <Stack basis={textWidth(140)}>
           {!isWeighed && ordered}
@@ -69,19 +94,23 @@ function Line({
               label={say.weightOf(line.label)}
               hideLabel
               placeholder={say.weight}
-              unit={/^\d{0,2}[.,]/.test(entry.typed) ? 'kg' : 'g'}
+              unit={/^\d{0,2}[.,]/.test(typed) ? 'kg' : 'g'}
               large
               inputMode="decimal"
               // A browser selects a moment late, which in an empty field would swallow the first digit.
-              selectTextOnFocus={entry.typed !== '' && !isTyping}
-              value={entry.typed}
+              selectTextOnFocus={typed !== '' && !isTyping}
+              value={typed}
               error={problem && describeProblem(problem, language)}
-              onChangeText={(typed) => weights.type(entry, typed)}
-              onFocus={() => setTyping(true)}
-              onBlur={() => {
-                setTyping(false);
-                weights.save(entry);
+              onChangeText={(text) => {
+                holdBack(line.id);
+                enterWeight(orderId, entry, { typed: text });
               }}
+              onFocus={() => {
+                setTyping(true);
+                // From here on the line is this person's, and a colleague's change to it is news.
+                if (!entry.overtaken) enterWeight(orderId, entry, {});
+              }}
+              onBlur={() => setTyping(false)}
             />
           )}
         </Stack>
@@ -90,7 +119,7 @@ function Line({
           label={say.markUnavailable}
           aria-label={say.markUnavailableNamed(line.label)}
           chosen={unavailable}
-          onPress={() => weights.save(entry, !unavailable)}
+          onPress={() => enterWeight(orderId, entry, { unavailable: !unavailable })}
         />
       </Row>
     </Stack>
@@ -98,13 +127,14 @@ function Line({
 }
 
 export function WeighingLines({
+  lines,
   fieldOf,
   ...weighing
-}: WeighingProps & { fieldOf: (entry: DraftLine) => Partial<FieldProps> }): ReactNode {
+}: WeighingProps & { lines: DraftLine[]; fieldOf: (entry: DraftLine) => Partial<FieldProps> }): ReactNode {
   return (
     <Card>
       <Ruled>
-        {weighing.weights.lines.map((entry) => (
+        {lines.map((entry) => (
           <Line key={entry.line.id} {...weighing} entry={entry} field={fieldOf(entry)} />
         ))}
       </Ruled>

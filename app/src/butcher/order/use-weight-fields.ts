@@ -1,6 +1,6 @@
-import { useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import type { FieldHandle, FieldProps } from '../../ui/Field';
-import type { DraftWeights, DraftLine } from './use-draft-weights';
+import type { DraftLine } from './draft-weights';
 
 interface WeightFields {
   /** The return key moves to the next weight, and after the last one calls `onDone`. */
@@ -9,7 +9,7 @@ interface WeightFields {
 }
 
 /** Moves the cursor among an order's weights. With `startsFocused`, it is already in the first missing one. */
-export function useWeightFields({ lines }: DraftWeights, startsFocused: boolean): WeightFields {
+export function useWeightFields(lines: DraftLine[], startsFocused: boolean): WeightFields {
   const fields = useRef(new Map<string, FieldHandle | null>());
   const toWeigh = lines.filter(
     ({ line, weighing }) => line.pricingMode === 'weight' && !weighing.unavailable,
@@ -18,6 +18,16 @@ export function useWeightFields({ lines }: DraftWeights, startsFocused: boolean)
   function focus(entry: DraftLine | undefined): void {
     if (entry) fields.current.get(entry.line.id)?.focus();
   }
+
+  // The next digit would otherwise be added to the colleague's weight.
+  const stoppedAt = useRef(new Map<string, number>());
+  useLayoutEffect(() => {
+    for (const { line, overtaken } of lines) {
+      if (!overtaken || stoppedAt.current.get(line.id) === line.revision) continue;
+      stoppedAt.current.set(line.id, line.revision);
+      fields.current.get(line.id)?.blur();
+    }
+  }, [lines]);
 
   return {
     focusMissing: () => focus(missing),

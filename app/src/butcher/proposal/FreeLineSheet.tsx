@@ -8,7 +8,7 @@ import { Controller } from 'react-hook-form';
 import * as v from 'valibot';
 import { AllergenPicker } from '../../common/catalog/AllergenPicker';
 import { VatPicker } from '../../common/catalog/VatPicker';
-import { useText } from '../../device/language';
+import { useFormats, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { FormField, useSchemaForm } from '../../ui/form';
 import { Sheet } from '../../ui/Sheet';
@@ -16,25 +16,33 @@ import { Sheet } from '../../ui/Sheet';
 const TypedFreeLine = v.object({ ...FreeLine.entries, priceCents: typedEuros(Price) });
 
 export function FreeLineSheet({
-  onAdd,
+  offer,
+  onDone,
   onClose,
 }: {
-  onAdd: (offer: Offer) => void;
+  /** The line to change, unless it is a new one. */
+  offer?: Offer;
+  onDone: (offer: Offer) => void;
   onClose: () => void;
 }): ReactNode {
   const say = useText(proposalText);
+  const format = useFormats();
   const { control, submit } = useSchemaForm(TypedFreeLine, {
-    label: '',
-    priceCents: '',
-    vatRate: 550,
-    allergens: null,
+    label: offer?.label ?? '',
+    priceCents: offer ? format.typedEuros(offer.priceCents) : '',
+    vatRate: offer?.vatRate ?? 550,
+    allergens: offer?.allergens ?? null,
   });
-  const add = submit((line) => {
-    onAdd(offerOfFreeLine(line));
+  const finish = submit((line) => {
+    onDone(offerOfFreeLine(line));
     onClose();
   });
   return (
-    <Sheet title={say.freeLine} onClose={onClose} footer={<Button label={say.addLine} onPress={add} />}>
+    <Sheet
+      title={offer ? say.editLine : say.freeLine}
+      onClose={onClose}
+      footer={<Button label={offer ? say.saveLine : say.addLine} onPress={finish} />}
+    >
       <FormField control={control} name="label" label={say.label} />
       <FormField control={control} name="priceCents" label={say.price} unit="€" inputMode="decimal" />
       <Controller

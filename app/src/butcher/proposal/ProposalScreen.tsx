@@ -1,18 +1,24 @@
-import type { ProposalLine } from '@butcher/core/contract/counter';
 import { Note, orBlank } from '@butcher/core/contract/fields';
-import type { Offer } from '@butcher/core/contract/order-lines';
 import type { Order } from '@butcher/core/contract/orders';
+import { counterText } from '@butcher/core/locales/butcher/counter';
 import { proposalText } from '@butcher/core/locales/butcher/proposal';
-import { itemIdOf, measureOf, quantityOf } from '@butcher/core/rules/offers';
+import { orderText } from '@butcher/core/locales/common/order';
+import { capitalize } from '@butcher/core/locales/formats';
+import { itemIdOf, quantityOf } from '@butcher/core/rules/offers';
 import { estimateOf, priceLine } from '@butcher/core/rules/pricing';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
+import Clock from 'lucide-react-native/icons/clock';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import User from 'lucide-react-native/icons/user';
 import { useEffect, useState, type ReactNode } from 'react';
 import * as v from 'valibot';
+import { useRead } from '../../api/hooks';
 import { useOrder, useOrderWrite } from '../../api/orders';
 import { CatalogSheet } from '../../common/catalog/CatalogSheet';
+import { ChoiceChips } from '../../common/catalog/ChoiceChips';
 import { EditableLine } from '../../common/catalog/EditableLine';
+import { contentsOf } from '../../common/order/contents';
 import { RequestCard } from '../../common/order/RequestCard';
 import { useFormats, useText } from '../../device/language';
 import type { ScreenProps } from '../../navigation/routes';
@@ -21,31 +27,22 @@ import { UnsavedGuard } from '../../ui/confirm';
 import { FormField, useSchemaForm } from '../../ui/form';
 import { Card, Ruled, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { AmountRow } from '../../ui/rows';
+import { AmountRow, Fact } from '../../ui/rows';
 import { PendingScreen, Screen } from '../../ui/Screen';
 import { Failure, shownData } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { FreeLineSheet } from './FreeLineSheet';
+import {
+  newLine,
+  proposalLineOf,
+  proposedIn,
+  withLine,
+  wordingIn,
+  wordingOf,
+  type Proposed,
+} from './proposed-lines';
 
 const NoteForm = v.object({ note: orBlank(Note) });
-
-interface Chosen {
-  offer: Offer;
-  quantity: number;
-}
-
-/** Keyed by product or box, and a free line by an id of its own. */
-const chosenIn = ({ lines }: Order): Record<string, Chosen> =>
-  Object.fromEntries(
-    lines.map((line) => [itemIdOf(line) ?? line.id, { offer: line, quantity: quantityOf(line) }]),
-  );
-
-function proposalLineOf({ offer, quantity }: Chosen): ProposalLine {
-  const itemId = itemIdOf(offer);
-  return itemId
-    ? { source: 'catalog', itemId, measure: measureOf(offer), quantity, note: null }
-    : { source: 'free', ...offer };
-}
 
 function Total({ cents, budgetCents }: { cents: number; budgetCents: number | null }): ReactNode {
   const say = useText(proposalText);
@@ -64,48 +61,137 @@ function Total({ cents, budgetCents }: { cents: number; budgetCents: number | nu
   );
 }
 
+interface LinesProps {
+  qrSlug: string;
+  lines: Proposed[];
+  onChange: (line: Proposed) => void;
+}
+
+function Lines({ qrSlug, lines, onChange }: LinesProps): ReactNode {
+  const say = useText(proposalText);
+  const { quoted } = useText(orderText);
+  const products = useRead('get_shop', { qrSlug }).data?.products;
+  const [isPicking, setPicking] = useState(false);
+  const [writing, setWriting] = useState<{ line?: Proposed } | null>(null);
+  const lineOf = (itemId: string): Proposed | undefined =>
+    lines.find(({ offer }) => itemIdOf(offer) === itemId);
+  return (
+    <Card>
+      <Ruled>
+        {lines.length === 0 && <Text color="muted">{say.empty}</Text>}
+        {lines.map((line) => {
+          const offered = products?.find(({ id }) => id === line.offer.productId)?.choices ?? [];
+          const options = offered.flatMap((group) => group.options);
+          return (
+            <EditableLine
+              key={line.id}
+              {...line}
+              choices={line.choices.filter((choice) => !options.includes(choice))}
+              onChange={(quantity) => onChange({ ...line, quantity })}
+            >
+              <ChoiceChips
+                choices={offered}
+                value={line.choices}
+                onChange={(choices) => onChange({ ...line, choices })}
+              />
+              {line.note !== null && <Text>{quoted(line.note)}</Text>}
+              {!itemIdOf(line.offer) && (
+                <Button
+                  label={say.editLine}
+                  look="link"
+                  glyph={Pencil}
+                  onPress={() => setWriting({ line })}
+                />
+              )}
+            </EditableLine>
+          );
+        })}
+      </Ruled>
+      <Button label={say.fromCatalog} look="outline" glyph={Plus} onPress={() => setPicking(true)} />
+      <Button label={say.freeLine} look="outline" glyph={Plus} onPress={() => setWriting({})} />
+      {isPicking && (
+        <CatalogSheet
+          title={say.fromCatalog}
+          qrSlug={qrSlug}
+          quantityOf={(item) => lineOf(item.id)?.quantity ?? 0}
+          onChange={(item, quantity) => onChange({ ...(lineOf(item.id) ?? newLine(item)), quantity })}
+          onClose={() => setPicking(false)}
+        />
+      )}
+      {writing && (
+        <FreeLineSheet
+          offer={writing.line?.offer}
+          onDone={(offer) => onChange({ ...(writing.line ?? newLine(offer)), offer })}
+          onClose={() => setWriting(null)}
+        />
+      )}
+    </Card>
+  );
+}
+
 function Composer({ order }: { order: Order }): ReactNode {
   const say = useText(proposalText);
+  const { stages, deletedCustomer } = useText(counterText);
+  const format = useFormats();
   const navigation = useNavigation();
-  const [opened] = useState({ version: order.version, chosen: chosenIn(order) });
-  const [chosen, setChosen] = useState(opened.chosen);
-  const [sheet, setSheet] = useState<'catalog' | 'free' | null>(null);
+  // What is written here replaces only a proposal that its writer knows of.
+  const [known, setKnown] = useState(order);
+  const [lines, setLines] = useState(() => proposedIn(order));
   const {
     control,
     submit,
+    reset,
     formState: { isDirty },
   } = useSchemaForm(NoteForm, { note: order.proposalNote ?? '' });
   const proposal = useOrderWrite('send_proposal', 'shop');
-  const orderId = order.id;
+  const [lastSent, setLastSent] = useState<string>();
+  const { id: orderId, version } = order;
+  const isReplaced = wordingIn(order) !== wordingIn(known);
+  // The order shows that it went through, even if the answer was lost.
+  const isSent = proposal.isSuccess || (isReplaced && wordingIn(order) === lastSent);
   useEffect(() => {
-    if (proposal.isSuccess) navigation.dispatch(StackActions.popTo('CounterOrder', { orderId }));
-  }, [proposal.isSuccess, navigation, orderId]);
+    if (isSent) navigation.dispatch(StackActions.popTo('CounterOrder', { orderId }));
+  }, [isSent, navigation, orderId]);
 
-  const choose = (key: string, offer: Offer, quantity: number): void =>
-    setChosen({ ...chosen, [key]: { offer, quantity } });
-  const lines = Object.entries(chosen).filter(([, { quantity }]) => quantity > 0);
-  const send = submit(({ note }) =>
-    proposal.mutate({
-      orderId,
-      version: opened.version,
-      note,
-      lines: lines.map(([, line]) => proposalLineOf(line)),
-    }),
-  );
-  const isOutdated = order.version !== opened.version || !order.actions.includes('send_proposal');
+  const written = lines.map(proposalLineOf);
+  const hasChanges = isDirty || wordingOf(written, known.proposalNote) !== wordingIn(known);
+  const isClosed = !order.actions.includes('send_proposal');
+  const pickup = format.moment(order.slotStart, order.today);
+  const send = submit(({ note }) => {
+    setLastSent(wordingOf(written, note));
+    proposal.mutate({ orderId, version, note, lines: written });
+  });
 
-  const footer =
-    isOutdated && !proposal.isPending && !proposal.isSuccess ? (
-      <Notice tone="bad" text={say.changedMeanwhile}>
-        <Button
-          label={say.startOver}
-          onPress={() => navigation.dispatch(StackActions.popTo('CounterOrder', { orderId }))}
-        />
-      </Notice>
-    ) : (
+  function takeLatest(): void {
+    setKnown(order);
+    setLines(proposedIn(order));
+    reset({ note: order.proposalNote ?? '' });
+  }
+
+  function footer(): ReactNode {
+    if (isClosed) {
+      return (
+        <Notice tone="bad" text={say.closed(stages[order.stage])}>
+          <Button
+            label={say.seeOrder}
+            onPress={() => navigation.dispatch(StackActions.popTo('CounterOrder', { orderId }))}
+          />
+        </Notice>
+      );
+    }
+    if (isReplaced && !isSent && !proposal.isPending) {
+      return (
+        <Notice tone="bad" text={say.replaced(contentsOf(order, format))}>
+          <Button label={say.takeLatest} look="outline" onPress={takeLatest} />
+          <Button label={say.keepMine} look="outline" onPress={() => setKnown(order)} />
+        </Notice>
+      );
+    }
+    return (
       <>
+        {order.slotStart.at !== known.slotStart.at && <Notice tone="warn" text={say.moved(pickup)} />}
         <Total
-          cents={estimateOf(lines.map(([, { offer, quantity }]) => priceLine(offer, quantity)))}
+          cents={estimateOf(lines.map(({ offer, quantity }) => priceLine(offer, quantity)))}
           budgetCents={order.budgetCents}
         />
         <Failure error={proposal.error} />
@@ -118,34 +204,18 @@ function Composer({ order }: { order: Order }): ReactNode {
         />
       </>
     );
+  }
 
   return (
-    <Screen title={say.title} footer={footer}>
+    <Screen title={say.title} footer={footer()}>
+      <Stack gap="xs">
+        <Fact glyph={User} strong text={order.customerName ?? deletedCustomer} />
+        <Fact glyph={Clock} strong text={capitalize(pickup)} />
+      </Stack>
       <RequestCard order={order} />
-      <Card>
-        <Ruled>
-          {lines.length === 0 && <Text color="muted">{say.empty}</Text>}
-          {lines.map(([key, line]) => (
-            <EditableLine key={key} {...line} onChange={(quantity) => choose(key, line.offer, quantity)} />
-          ))}
-        </Ruled>
-        <Button label={say.fromCatalog} look="outline" glyph={Plus} onPress={() => setSheet('catalog')} />
-        <Button label={say.freeLine} look="outline" glyph={Plus} onPress={() => setSheet('free')} />
-      </Card>
+      <Lines qrSlug={order.shop.qrSlug} lines={lines} onChange={(line) => setLines(withLine(lines, line))} />
       <FormField control={control} name="note" label={say.note} placeholder={say.noteExample} multiline />
-      {sheet === 'catalog' && (
-        <CatalogSheet
-          title={say.fromCatalog}
-          qrSlug={order.shop.qrSlug}
-          quantityOf={(item) => chosen[item.id]?.quantity ?? 0}
-          onChange={(item, quantity) => choose(item.id, item, quantity)}
-          onClose={() => setSheet(null)}
-        />
-      )}
-      {sheet === 'free' && (
-        <FreeLineSheet onAdd={(offer) => choose(randomUUID(), offer, 1)} onClose={() => setSheet(null)} />
-      )}
-      <UnsavedGuard when={(isDirty || chosen !== opened.chosen) && !proposal.isSuccess} />
+      <UnsavedGuard when={hasChanges && !isSent && !isClosed} />
     </Screen>
   );
 }

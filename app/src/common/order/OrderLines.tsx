@@ -1,23 +1,24 @@
+import type { Side } from '@butcher/core/contract/fields';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import type { Order } from '@butcher/core/contract/orders';
 import { orderText } from '@butcher/core/locales/common/order';
-import { checkoutText } from '@butcher/core/locales/customer/checkout';
-import { isOpen } from '@butcher/core/rules/order-states';
+import { instructionsOf } from '@butcher/core/locales/common/order-line';
 import type { ReactNode } from 'react';
-import { useFormats, useText } from '../../device/language';
+import { useFormats, useText, useLanguage } from '../../device/language';
 import { Card, Row, Ruled, Stack } from '../../ui/layout';
 import { Badge } from '../../ui/Notice';
-import { AmountRow } from '../../ui/rows';
 import { Text } from '../../ui/Text';
 import { useTextWidth } from '../../ui/text-width';
 import { AllergenLine, BoxContents } from '../catalog/OfferDetails';
+import { Amounts } from './Amounts';
 
-function Line({ line, showsAllergens }: { line: OrderLine; showsAllergens: boolean }): ReactNode {
+function Line({ line, order }: { line: OrderLine; order: Order }): ReactNode {
   const say = useText(orderText);
   const format = useFormats();
+  const language = useLanguage();
   const textWidth = useTextWidth();
   // Until the weights are confirmed they are the butcher's drafts.
-  const isFinal = line.finalCents !== null;
+  const isFinal = order.finalCents !== null;
   return (
     <Stack gap="none">
       <Row top wrap gap="s">
@@ -29,7 +30,9 @@ function Line({ line, showsAllergens }: { line: OrderLine; showsAllergens: boole
         {isFinal && line.unavailable ? (
           <Badge tone="warn" text={say.unavailable} />
         ) : (
-          <Text variant="strong">{format.euros(line.finalCents ?? line.estimateCents)}</Text>
+          <Text variant="strong">
+            {format.euros((isFinal ? line.finalCents : null) ?? line.estimateCents)}
+          </Text>
         )}
       </Row>
       <Text variant="detail">
@@ -41,39 +44,16 @@ function Line({ line, showsAllergens }: { line: OrderLine; showsAllergens: boole
         </Text>
       )}
       <BoxContents contents={line.contents} guests={line.qty} />
-      {showsAllergens && <AllergenLine allergens={line.allergens} />}
-      {line.note !== null && <Text>{say.quoted(line.note)}</Text>}
+      {order.kind === 'custom' && <AllergenLine allergens={line.allergens} />}
+      {instructionsOf(line, language).map((words) => (
+        <Text key={words}>{words}</Text>
+      ))}
     </Stack>
   );
 }
 
-function Amounts({ order }: { order: Order }): ReactNode {
-  const say = useText(orderText);
-  const { estimate } = useText(checkoutText);
-  const movements = [
-    [say.waived, order.waivedCents],
-    [say.taken, order.takenCents],
-    [say.refunded, order.refundedCents],
-    [say.refundUnderWay, order.refundDueCents - order.refundedCents],
-  ] as const;
-  return (
-    <>
-      <AmountRow label={estimate} cents={order.estimateCents} isTotal={order.finalCents === null} />
-      {order.finalCents !== null && <AmountRow label={say.finalTotal} cents={order.finalCents} isTotal />}
-      {movements.map(([label, cents]) => cents > 0 && <AmountRow key={label} label={label} cents={cents} />)}
-      {!isOpen(order.state) && order.takenCents === 0 && <Text variant="detail">{say.nothingCharged}</Text>}
-    </>
-  );
-}
-
-/** The lines and what they come to. `totals` stands in for the usual amounts. */
-export function OrderLines({
-  order,
-  totals = <Amounts order={order} />,
-}: {
-  order: Order;
-  totals?: ReactNode;
-}): ReactNode {
+/** The lines and what they come to. */
+export function OrderLines({ order, side }: { order: Order; side: Side }): ReactNode {
   const say = useText(orderText);
   if (order.lines.length === 0) return null;
   return (
@@ -86,9 +66,9 @@ export function OrderLines({
           </Stack>
         )}
         {order.lines.map((line) => (
-          <Line key={line.id} line={line} showsAllergens={order.kind === 'custom'} />
+          <Line key={line.id} line={line} order={order} />
         ))}
-        <Stack gap="s">{totals}</Stack>
+        <Amounts order={order} side={side} />
       </Ruled>
     </Card>
   );

@@ -1,6 +1,7 @@
 import type { Side } from '@butcher/core/contract/fields';
 import type { LineChange, Order, OrderEvent } from '@butcher/core/contract/orders';
 import { orderText } from '@butcher/core/locales/common/order';
+import { paymentText } from '@butcher/core/locales/common/payment';
 import { capitalize } from '@butcher/core/locales/formats';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -45,6 +46,11 @@ function Changes({
   ));
 }
 
+/** Whether the hold had lapsed, and not been renewed, by the end of these events. */
+const leaveNoHold = (events: OrderEvent[]): boolean =>
+  events.filter(({ type }) => type === 'hold_lapsed' || type === 'hold_renewed').at(-1)?.type ===
+  'hold_lapsed';
+
 export function Timeline({
   order: { events, today },
   side: reader,
@@ -55,6 +61,15 @@ export function Timeline({
   const styles = useStyles();
   const say = useText(orderText);
   const format = useFormats();
+  const money = useText(paymentText);
+  // What is then asked for is the price, and no supplement.
+  const withoutHold: Partial<Record<OrderEvent['type'], string>> = {
+    supplement_needed: money.paymentAsked,
+    supplement_refused: money.paymentRefused,
+    supplement_paid: money.paymentMade,
+    supplement_waived: say.waived,
+    supplement_withdrawn: money.weighedAgain,
+  };
   const authorOf = (side: Side): string =>
     side === 'customer' && reader === side ? say.byYou : say.by[side];
   return (
@@ -66,7 +81,7 @@ export function Timeline({
             {index < events.length - 1 && <View style={styles.thread} />}
             <View style={styles.dot} />
             <Text variant="label">
-              {say.events[type]}
+              {(leaveNoHold(events.slice(0, index)) ? withoutHold[type] : undefined) ?? say.events[type]}
               {amountCents !== null && ` · ${format.euros(amountCents)}`}
             </Text>
             <Text variant="detail">

@@ -6,5 +6,8 @@ import { measureOf, quantityOf } from '@butcher/core/rules/offers';
 export const contentsOf = ({ lines }: OrderSummary, format: Formats): string =>
   lines
     .filter((line) => !line.unavailable)
-    .map((line) => `${line.label} (${format.quantity(measureOf(line), quantityOf(line))})`)
+    .map(
+      (line) =>
+        `${line.label} (${[format.quantity(measureOf(line), quantityOf(line)), ...line.choices].join(', ')})`,
+    )
     .join(', ');

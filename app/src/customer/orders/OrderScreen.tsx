@@ -3,8 +3,7 @@ import type { Order, OrderAction } from '@butcher/core/contract/orders';
 import { orderText } from '@butcher/core/locales/common/order';
 import { checkoutText } from '@butcher/core/locales/customer/checkout';
 import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
-import { isToWeigh } from '@butcher/core/rules/cutting';
-import { isOpen, isUnpaid } from '@butcher/core/rules/order-states';
+import { isOpen } from '@butcher/core/rules/order-states';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
@@ -19,13 +18,17 @@ import { useText } from '../../device/language';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { Rule, Stack } from '../../ui/layout';
-import { Notice } from '../../ui/Notice';
 import { PendingScreen, Screen } from '../../ui/Screen';
 import { shownData } from '../../ui/states';
 import { Text } from '../../ui/Text';
-import { HoldSummary } from '../checkout/HoldSummary';
-import { SlotPicker } from '../checkout/SlotPicker';
-import { AnswerProposal, AnswerSupplement, PayProposal, Refusal } from './OrderActions';
+import {
+  AnswerProposal,
+  AnswerSupplement,
+  PayProposal,
+  ProposalSlot,
+  Refusal,
+  RenewHold,
+} from './OrderActions';
 import { canOrderAgain, OrderAgain } from './OrderAgain';
 import { PickupTicket } from './PickupTicket';
 import { Standing } from './Standing';
@@ -37,20 +40,15 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
   const navigation = useNavigation();
   const [newSlot, setNewSlot] = useState<Moment | null>(null);
   const can = (action: OrderAction): boolean => order.actions.includes(action);
-  const isEstimated = isUnpaid(order.state) || isToWeigh(order);
 
   const mainAction =
     (can('accept_proposal') && <AnswerProposal order={order} />) ||
     (can('pay_order') && <PayProposal order={order} newSlot={newSlot} />) ||
+    (can('renew_hold') && <RenewHold order={order} />) ||
     (can('approve_supplement') && <AnswerSupplement order={order} />) ||
     (canOrderAgain(order) && <OrderAgain orderId={order.id} />);
 
-  const lines = (
-    <OrderLines
-      order={order}
-      totals={isEstimated ? <HoldSummary estimateCents={order.estimateCents} /> : undefined}
-    />
-  );
+  const lines = <OrderLines order={order} side="customer" />;
   // The amounts come first when they are to be agreed to, or when there will be no pickup.
   const leadsWithLines =
     can('accept_proposal') ||
@@ -59,18 +57,13 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
     ['cancelled', 'declined'].includes(order.state);
 
   return (
-    <Screen title={title(order.number)} footer={mainAction}>
+    <Screen title={title(order.number)} footer={mainAction} scrollsToTopOn={order.stage}>
       <Standing order={order} />
+      {can('pay_order') && <ProposalSlot order={order} value={newSlot} onChange={setNewSlot} />}
       <Refusal order={order} action="refuse_supplement" />
       {leadsWithLines && lines}
       <Refusal order={order} action="decline_proposal" />
-      <PickupTicket order={order} slot={newSlot ?? order.slotStart} />
-      {can('pay_order') && order.needsNewSlot && (
-        <>
-          <Notice tone="warn" text={say.newSlotNeeded} />
-          <SlotPicker shopId={order.shop.id} orderId={order.id} value={newSlot} onChange={setNewSlot} />
-        </>
-      )}
+      <PickupTicket order={order} slot={newSlot && can('pay_order') ? newSlot : order.slotStart} />
       <OrderLinks order={order} side="customer" />
       {!leadsWithLines && lines}
       {can('pay_order') && <Text variant="detail">{terms}</Text>}

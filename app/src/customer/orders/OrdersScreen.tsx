@@ -2,7 +2,9 @@ import type { OutputOf } from '@butcher/core/contract/operations';
 import type { OrderStage, OrderSummary } from '@butcher/core/contract/orders';
 import { basicText } from '@butcher/core/locales/common/basics';
 import { orderText } from '@butcher/core/locales/common/order';
+import { describeCost } from '@butcher/core/locales/common/payment';
 import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
+import { describeStage } from '@butcher/core/locales/customer/standing';
 import { capitalize } from '@butcher/core/locales/formats';
 import { isOpen } from '@butcher/core/rules/order-states';
 import { useNavigation } from '@react-navigation/native';
@@ -13,7 +15,7 @@ import { useReadPages } from '../../api/hooks';
 import { NotificationsButton } from '../../common/notifications/NotificationsButton';
 import { contentsOf } from '../../common/order/contents';
 import { UnreadBadge } from '../../common/order/OrderLinks';
-import { useFormats, useText } from '../../device/language';
+import { useLanguage, useFormats, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Card, Row, Stack } from '../../ui/layout';
@@ -36,7 +38,7 @@ const TONES: Partial<Record<OrderStage, Tone>> = {
 };
 
 function OrderCard({ order, today }: { order: OrderSummary; today: string }): ReactNode {
-  const { stages } = useText(myOrdersText);
+  const language = useLanguage();
   const say = useText(orderText);
   const format = useFormats();
   const navigation = useNavigation();
@@ -45,7 +47,10 @@ function OrderCard({ order, today }: { order: OrderSummary; today: string }): Re
       <Tappable onPress={() => navigation.navigate('Order', { orderId: order.id })}>
         <Stack gap="s">
           <Row wrap spread gap="s">
-            <Badge tone={TONES[order.stage]} text={stages[order.stage].name} />
+            <Badge
+              tone={order.actions.includes('renew_hold') ? 'warn' : TONES[order.stage]}
+              text={describeStage(order, language).name}
+            />
             <Text variant="detail">{say.number(order.number)}</Text>
           </Row>
           <Row spread>
@@ -59,9 +64,7 @@ function OrderCard({ order, today }: { order: OrderSummary; today: string }): Re
           </Text>
           <Row wrap spread gap="s">
             <Text variant="strong">{capitalize(format.moment(order.slotStart, today))}</Text>
-            {order.lines.length > 0 && (
-              <Text variant="strong">{format.euros(order.finalCents ?? order.estimateCents)}</Text>
-            )}
+            {order.lines.length > 0 && <Text variant="strong">{describeCost(order, language)}</Text>}
           </Row>
           <UnreadBadge count={order.unreadMessages} />
         </Stack>
@@ -83,12 +86,16 @@ export function OrdersScreen(): ReactNode {
   );
 
   function rowsOf(pages: OutputOf<'list_orders'>[]): ReactElement[] {
+    // An old open order comes with the first page, and again with its own.
+    const byId = new Map(
+      pages.flatMap(({ orders, olderOpenOrders, today }) =>
+        [...orders, ...olderOpenOrders].map((order) => [order.id, { order, today }] as const),
+      ),
+    );
     return [say.current, say.past].flatMap((title) => {
-      const cards = pages.flatMap(({ orders, today }) =>
-        orders
-          .filter(({ state }) => isOpen(state) === (title === say.current))
-          .map((order) => <OrderCard key={order.id} order={order} today={today} />),
-      );
+      const cards = [...byId.values()]
+        .filter(({ order }) => isOpen(order.state) === (title === say.current))
+        .map((card) => <OrderCard key={card.order.id} {...card} />);
       return cards.length > 0 ? [<Heading key={title}>{title}</Heading>, ...cards] : [];
     });
   }

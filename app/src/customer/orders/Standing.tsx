@@ -1,8 +1,10 @@
 import type { Order } from '@butcher/core/contract/orders';
 import { orderText } from '@butcher/core/locales/common/order';
 import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
+import { describeAmountDue, describeDeadline, describeStage } from '@butcher/core/locales/customer/standing';
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { useFormats, useText } from '../../device/language';
+import { useLanguage, useText } from '../../device/language';
 import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Heading, Text } from '../../ui/Text';
@@ -12,10 +14,13 @@ import { Progress } from './Progress';
 export function Standing({ order }: { order: Order }): ReactNode {
   const say = useText(myOrdersText);
   const { quoted, causes } = useText(orderText);
-  const { euros } = useFormats();
-  const { name, help } = say.stages[order.stage];
+  const language = useLanguage();
+  const { name, help } = describeStage(order, language);
   const { note, cause } = order.events.find(({ type }) => type === 'cancelled' || type === 'declined') ?? {};
-  const due = euros(order.supplementCents ?? 0);
+  const deadline = describeDeadline(order, language);
+  const amountDue = describeAmountDue(order, language);
+  const isWeighedAgain =
+    order.stage === 'weighing' && order.events.some(({ type }) => type === 'supplement_withdrawn');
   return (
     <Stack aria-live="polite">
       <Stack gap="xs">
@@ -27,15 +32,11 @@ export function Standing({ order }: { order: Order }): ReactNode {
       <Progress state={order.state} />
       {cause && <Notice text={causes[cause]} />}
       {typeof note === 'string' && <Notice text={quoted(note)} />}
-      {order.actions.includes('approve_supplement') && (
-        <Notice
-          tone="warn"
-          text={
-            order.payment.status === 'hold_lapsed' && order.payment.paidCents === 0
-              ? say.holdLapsed(due)
-              : say.supplement(euros(order.finalCents ?? 0), euros(order.coveredCents), due)
-          }
-        />
+      {deadline !== undefined && <Notice glyph={Clock} text={deadline} />}
+      {amountDue === undefined ? (
+        isWeighedAgain && <Notice text={say.supplementWithdrawn} />
+      ) : (
+        <Notice tone="warn" text={amountDue} />
       )}
     </Stack>
   );

@@ -7,7 +7,9 @@ export const counterText = defineText({
       requested: 'Demande à traiter',
       proposed: 'Proposition en attente',
       awaiting_payment: 'Paiement attendu',
+      booked: 'À préparer',
       paid: 'À préparer',
+      change_proposed: 'Accord attendu',
       weighing: 'En préparation',
       charging: 'Débit en cours',
       packing: 'À emballer',
@@ -36,27 +38,87 @@ export const counterText = defineText({
     covered: (covered: string) => `Réservé\u00a0: ${covered}`,
     overBy: (covered: string, over: string) => `Dépasse de ${over} les ${covered} réservés`,
     confirmWeights: 'Valider la pesée',
-    confirmTitle: 'Valider la pesée ?',
-    willCharge: (amount: string) => `La carte du client sera débitée de ${amount}.`,
+    unsaved: 'Non enregistré',
+    unsavedWeights: 'Pesée non enregistrée',
+    charge: (amount: string) => ({
+      title: 'Valider la pesée ?',
+      text: `La carte du client sera débitée de ${amount}.`,
+      confirm: `Débiter ${amount}`,
+    }),
     willWaive: (amount: string) =>
       `Les ${amount} restants sont offerts : une carte ne peut pas être débitée de si peu.`,
-    willAsk: (amount: string) =>
-      `Le client devra accepter un complément de ${amount}. Rien n’est débité d’ici là.`,
-    willCancel: 'Il ne reste rien à facturer : la commande sera annulée.',
-    charge: (amount: string) => `Débiter ${amount}`,
-    ask: 'Demander le complément',
+    ask: (amount: string) => ({
+      title: 'Valider la pesée ?',
+      text: `Le client devra accepter un complément de ${amount}. Rien n’est débité d’ici là.`,
+      confirm: 'Demander le complément',
+    }),
+    askPayment: (amount: string) => ({
+      title: 'Valider la pesée ?',
+      text: `Plus rien n’est réservé sur sa carte : le client devra régler ${amount}.`,
+      confirm: 'Demander le paiement',
+    }),
+    refundSurplus: (amount: string) => ({
+      title: 'Valider la pesée ?',
+      text: `Le client a déjà payé plus que ce total : il sera remboursé de ${amount}.`,
+      confirm: `Valider et rembourser ${amount}`,
+    }),
+    alreadyPaid: {
+      title: 'Valider la pesée ?',
+      text: 'Le client a déjà payé : sa carte ne sera pas débitée de nouveau.',
+      confirm: 'Valider sans débiter',
+    },
+    cancelEmpty: {
+      title: 'Annuler la commande ?',
+      text: 'Il ne reste rien à facturer : la commande sera annulée.',
+      confirm: 'Annuler la commande',
+    },
+    changedMeanwhile: {
+      title: 'La commande a changé',
+      text: 'Cette commande vient d’être modifiée. Vous n’avez rien validé : vérifiez la pesée.',
+      confirm: 'Revoir la pesée',
+    },
     surprising: (label: string, weighed: string, ordered: string) =>
       `${label} : ${weighed} pour ${ordered} commandés. Êtes-vous sûr ?`,
-    overtaken: 'Un collègue vient de modifier cette ligne.',
-    supplementPending: (amount: string) =>
-      `Le client doit accepter un complément de ${amount}. Vous pouvez aussi réduire les poids, ou l’offrir.`,
-    supplementRefused: (amount: string) =>
-      `Le client a refusé le complément de ${amount}. Réduisez les poids, ou offrez-le.`,
-    waive: (amount: string) => ({
+    overtaken: (count: number): string =>
+      `Un collègue vient de modifier ${count > 1 ? 'ces lignes' : 'cette ligne'}.`,
+    insteadOf: (label: string, theirs: string, yours: string) => `${label} : ${theirs} au lieu de ${yours}.`,
+    entries: { unavailable: '« indisponible »', none: 'aucun poids' },
+    tooLate: 'La pesée a été close sans votre saisie.',
+    understood: 'J’ai compris',
+    supplementAsked: {
+      pending: (amount: string) =>
+        `Le client doit accepter un complément de ${amount}. Vous pouvez aussi réduire les poids, ou l’offrir.`,
+      refused: (amount: string) =>
+        `Le client a refusé le complément de ${amount}. Réduisez les poids, ou offrez-le.`,
+    },
+    paymentAsked: {
+      pending: (amount: string) => `Plus rien n’est réservé sur sa carte : le client doit régler ${amount}.`,
+      refused: (amount: string) =>
+        `Le client refuse de régler ${amount}, et sa carte ne couvre plus rien. Vous pouvez annuler la commande.`,
+    },
+    waiveAmount: (amount: string) => `Offrir ${amount}`,
+    waiveAndCharge: (waived: string, charged: string) => `Offrir ${waived} et débiter ${charged}`,
+    waive: (waived: string, charged: string) => ({
       title: 'Offrir le complément ?',
-      text: `Vous renoncez à ${amount}. Ce que la carte couvre est débité.`,
-      confirm: `Offrir ${amount}`,
+      text: `Vous renoncez à ${waived}. La carte du client sera débitée de ${charged}.`,
+      confirm: `Offrir ${waived}`,
     }),
+    waiveAll: (amount: string) => ({
+      title: 'Renoncer au paiement ?',
+      text: `La carte ne couvre plus rien : elle ne sera pas débitée, et vous perdez ${amount}.`,
+      confirm: `Offrir ${amount}, sans rien débiter`,
+    }),
+    holdLapsed: 'Réservation expirée',
+    cardAwaited:
+      'La réservation sur sa carte a expiré, et le client est invité à la présenter à nouveau. Sinon, il devra régler après la pesée.',
+    weighBy: (moment: string) => `À peser avant ${moment}`,
+    holdEnds: (moment: string) =>
+      `Pesez et débitez avant ${moment} : ensuite, la somme ne sera plus réservée.`,
+    deadlines: {
+      requested: (moment: string) => `Sans réponse de votre part avant ${moment}, la demande sera annulée.`,
+      proposed: (moment: string) => `Le client doit répondre avant ${moment}.`,
+      awaiting_payment: (moment: string) => `Le client a accepté, et doit régler avant ${moment}.`,
+    },
     waitingForBank: 'En attente de la banque. Cette page se mettra à jour toute seule.',
     markReady: 'Marquer prête',
     pickupCode: 'Code de retrait du client',
@@ -66,7 +128,7 @@ export const counterText = defineText({
     reminded: 'Le client a été relancé.',
     uncollected: {
       title: 'Classer comme non retirée ?',
-      text: 'Le paiement vous reste acquis. Le code de retrait reste valable.',
+      text: 'Ce que le client a payé vous reste acquis. Le code de retrait reste valable.',
       confirm: 'Classer non retirée',
     },
     reason: 'Motif, que le client lira',
@@ -86,7 +148,9 @@ export const counterText = defineText({
       requested: 'Request to answer',
       proposed: 'Proposal pending',
       awaiting_payment: 'Awaiting payment',
+      booked: 'To prepare',
       paid: 'To prepare',
+      change_proposed: 'Awaiting consent',
       weighing: 'Preparing',
       charging: 'Charging the card',
       packing: 'To wrap',
@@ -115,25 +179,83 @@ export const counterText = defineText({
     covered: (covered) => `Covered: ${covered}`,
     overBy: (covered, over) => `${over} over the ${covered} covered`,
     confirmWeights: 'Confirm the weights',
-    confirmTitle: 'Confirm the weights?',
-    willCharge: (amount) => `The customer’s card will be charged ${amount}.`,
-    willWaive: (amount) => `The other ${amount} is waived: a card cannot be charged so little.`,
-    willAsk: (amount) =>
-      `The customer will have to approve a supplement of ${amount}. Nothing is charged until then.`,
-    willCancel: 'Nothing is left to charge for: the order will be cancelled.',
-    charge: (amount) => `Charge ${amount}`,
-    ask: 'Ask for the supplement',
-    surprising: (label, weighed, ordered) => `${label}: ${weighed} for ${ordered} ordered. Are you sure?`,
-    overtaken: 'A colleague has just changed this line.',
-    supplementPending: (amount) =>
-      `A supplement of ${amount} awaits the customer’s approval. You can also lower the weights, or waive it.`,
-    supplementRefused: (amount) =>
-      `The customer refused the supplement of ${amount}. Lower the weights, or waive it.`,
-    waive: (amount) => ({
-      title: 'Waive the supplement?',
-      text: `You give up ${amount}. What the card covers is charged.`,
-      confirm: `Waive ${amount}`,
+    unsaved: 'Not saved',
+    unsavedWeights: 'Weights not saved',
+    charge: (amount) => ({
+      title: 'Confirm the weights?',
+      text: `The customer’s card will be charged ${amount}.`,
+      confirm: `Charge ${amount}`,
     }),
+    willWaive: (amount) => `The other ${amount} is waived: a card cannot be charged so little.`,
+    ask: (amount) => ({
+      title: 'Confirm the weights?',
+      text: `The customer will have to approve a supplement of ${amount}. Nothing is charged until then.`,
+      confirm: 'Ask for the supplement',
+    }),
+    askPayment: (amount) => ({
+      title: 'Confirm the weights?',
+      text: `Their card is no longer held: the customer will have to pay ${amount}.`,
+      confirm: 'Ask for payment',
+    }),
+    refundSurplus: (amount) => ({
+      title: 'Confirm the weights?',
+      text: `The customer has already paid more than this total, and will be refunded ${amount}.`,
+      confirm: `Confirm and refund ${amount}`,
+    }),
+    alreadyPaid: {
+      title: 'Confirm the weights?',
+      text: 'The customer has already paid: their card will not be charged again.',
+      confirm: 'Confirm without charging',
+    },
+    cancelEmpty: {
+      title: 'Cancel the order?',
+      text: 'Nothing is left to charge for: the order will be cancelled.',
+      confirm: 'Cancel the order',
+    },
+    changedMeanwhile: {
+      title: 'The order has changed',
+      text: 'This order has just been changed. You have confirmed nothing: check the weights.',
+      confirm: 'Review the weights',
+    },
+    surprising: (label, weighed, ordered) => `${label}: ${weighed} for ${ordered} ordered. Are you sure?`,
+    overtaken: (count) => `A colleague has just changed ${count > 1 ? 'these lines' : 'this line'}.`,
+    insteadOf: (label, theirs, yours) => `${label}: ${theirs} instead of ${yours}.`,
+    entries: { unavailable: '“unavailable”', none: 'no weight' },
+    tooLate: 'The weighing was closed without your entry.',
+    understood: 'Understood',
+    supplementAsked: {
+      pending: (amount) =>
+        `A supplement of ${amount} awaits the customer’s approval. You can also lower the weights, or waive it.`,
+      refused: (amount) =>
+        `The customer refused the supplement of ${amount}. Lower the weights, or waive it.`,
+    },
+    paymentAsked: {
+      pending: (amount) => `Their card is no longer held: the customer has ${amount} to pay.`,
+      refused: (amount) =>
+        `The customer refuses to pay ${amount}, and their card no longer covers anything. You can cancel the order.`,
+    },
+    waiveAmount: (amount) => `Waive ${amount}`,
+    waiveAndCharge: (waived, charged) => `Waive ${waived} and charge ${charged}`,
+    waive: (waived, charged) => ({
+      title: 'Waive the supplement?',
+      text: `You give up ${waived}. The customer’s card will be charged ${charged}.`,
+      confirm: `Waive ${waived}`,
+    }),
+    waiveAll: (amount) => ({
+      title: 'Give up the payment?',
+      text: `The card no longer covers anything: it will not be charged, and you lose ${amount}.`,
+      confirm: `Waive ${amount} and charge nothing`,
+    }),
+    holdLapsed: 'Hold expired',
+    cardAwaited:
+      'The hold on their card has expired, and the customer is asked to enter it again. Otherwise they will have to pay once it is weighed.',
+    weighBy: (moment) => `Weigh by ${moment}`,
+    holdEnds: (moment) => `Weigh and charge by ${moment}: after that, the amount is no longer held.`,
+    deadlines: {
+      requested: (moment) => `If you do not answer by ${moment}, the request will be cancelled.`,
+      proposed: (moment) => `The customer has until ${moment} to answer.`,
+      awaiting_payment: (moment) => `The customer has accepted, and has until ${moment} to pay.`,
+    },
     waitingForBank: 'Waiting for the bank. This page will update by itself.',
     markReady: 'Mark ready',
     pickupCode: 'Customer’s pickup code',
@@ -143,7 +265,7 @@ export const counterText = defineText({
     reminded: 'The customer has been reminded.',
     uncollected: {
       title: 'Close as not collected?',
-      text: 'You keep the payment. The pickup code still works.',
+      text: 'You keep whatever the customer has paid. The pickup code still works.',
       confirm: 'Close as not collected',
     },
     reason: 'Reason, which the customer will read',

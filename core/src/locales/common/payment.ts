@@ -11,6 +11,8 @@ export const paymentText = defineText({
     nothingYet: 'Rien n’est réservé ni débité pour l’instant.',
     nothingCharged: 'Rien n’a été débité.',
     holdLapsed: 'La réservation sur la carte a expiré.',
+    partPaid: (amount: string) => `${amount} déjà débités. Plus rien n’est réservé sur la carte.`,
+    disputed: 'Ce paiement est contesté auprès de la banque.',
     charging: 'Un débit attend la réponse de la banque.',
     chargingCancelled: 'Un débit attend la réponse de la banque. S’il aboutit, il sera remboursé.',
     waived: 'La boucherie offre cette commande : rien n’a été débité.',
@@ -24,6 +26,7 @@ export const paymentText = defineText({
     paymentAsked: 'Paiement demandé',
     paymentRefused: 'Paiement refusé',
     paymentMade: 'Paiement effectué',
+    weighedAgain: 'Pesée reprise',
     brief: {
       estimated: (amount: string) => `Estimé : ${amount}`,
       weighed: (amount: string) => `Pesé : ${amount}`,
@@ -31,6 +34,8 @@ export const paymentText = defineText({
       paid: (amount: string) => `Payé : ${amount}`,
       paidAfterRefund: (amount: string) => `Payé : ${amount} après remboursement`,
       charging: 'Débit en cours',
+      partPaid: (amount: string) => `Déjà payé : ${amount}`,
+      disputed: 'Paiement contesté',
       waived: 'Offerte',
       nothingCharged: 'Aucun débit',
       refundFailed: 'Remboursement rejeté',
@@ -43,6 +48,8 @@ export const paymentText = defineText({
     nothingYet: 'Nothing is held or charged yet.',
     nothingCharged: 'Nothing was charged.',
     holdLapsed: 'The hold on the card has expired.',
+    partPaid: (amount) => `${amount} is already charged. Nothing more is held on the card.`,
+    disputed: 'This payment is disputed with the bank.',
     charging: 'A charge is waiting for the bank’s answer.',
     chargingCancelled: 'A charge is waiting for the bank’s answer. If it goes through, it will be refunded.',
     waived: 'The shop has waived this order’s price: nothing was charged.',
@@ -56,6 +63,7 @@ export const paymentText = defineText({
     paymentAsked: 'Payment asked for',
     paymentRefused: 'Payment refused',
     paymentMade: 'Payment made',
+    weighedAgain: 'Weighed again',
     brief: {
       estimated: (amount) => `Estimated: ${amount}`,
       weighed: (amount) => `Weighed: ${amount}`,
@@ -63,6 +71,8 @@ export const paymentText = defineText({
       paid: (amount) => `Paid: ${amount}`,
       paidAfterRefund: (amount) => `Paid: ${amount} after a refund`,
       charging: 'Being charged',
+      partPaid: (amount) => `Paid so far: ${amount}`,
+      disputed: 'Payment disputed',
       waived: 'Waived',
       nothingCharged: 'Nothing charged',
       refundFailed: 'Refund rejected',
@@ -74,6 +84,10 @@ export const paymentText = defineText({
 /** Nothing is said of a status that is left out, or that only a later server knows. */
 export type ByStatus<Words> = Partial<Record<OrderPayment['status'], Words>>;
 
+/** What is then asked of the customer is the price, or the rest of it, and is never called a supplement. */
+export const hasLostHold = ({ status }: OrderPayment): boolean =>
+  status === 'hold_lapsed' || status === 'part_paid';
+
 /** What the amounts alone do not tell about where the money stands. */
 export function describePayment(
   { state, payment }: Pick<OrderSummary, 'state' | 'payment'>,
@@ -84,6 +98,8 @@ export function describePayment(
     unpaid: isOpen(state) ? say.nothingYet : say.nothingCharged,
     hold_lapsed: say.holdLapsed,
     charging: state === 'cancelled' ? say.chargingCancelled : say.charging,
+    part_paid: say.partPaid(formats[language].euros(payment.paidCents)),
+    disputed: say.disputed,
     waived: say.waived,
     releasing: say.releasing,
     released: say.released,
@@ -106,6 +122,8 @@ export function describeCost(order: OrderSummary, language: Language): string | 
     hold_lapsed: finalCents === null ? estimated : brief.toPay(euros(finalCents - payment.paidCents)),
     charging: brief.charging,
     paid: brief.paid(euros(payment.paidCents)),
+    part_paid: brief.partPaid(euros(payment.paidCents)),
+    disputed: brief.disputed,
     waived: brief.waived,
     releasing: brief.nothingCharged,
     released: brief.nothingCharged,

@@ -38,7 +38,9 @@ export const myOrdersText = defineText({
         ready: { name: 'Prête', help: 'Elle vous attend à la boucherie.' },
         collected: { name: 'Retirée', help: 'Merci, et bon appétit !' },
         uncollected: { name: 'Non retirée', help: 'Contactez la boucherie : votre code reste valable.' },
-        cancelled: { name: 'Annulée', help: 'Toute somme réservée ou débitée vous est rendue.' },
+        cancelled: { name: 'Annulée', help: 'Cette commande est close.' },
+        booked: { name: 'Réservée', help: 'Nous vous préviendrons dès qu’elle sera prête.' },
+        change_proposed: { name: 'Changement à valider', help: 'Le boucher attend votre réponse.' },
         declined: { name: 'Sans suite', help: 'Cette demande est close.' },
       },
     ),
@@ -70,8 +72,7 @@ export const myOrdersText = defineText({
       `Après pesée, la commande revient à ${final}. Votre carte couvre ${covered} : il reste un complément de ${supplement}.`,
     holdLapsed: (amount: string) =>
       `La réservation sur votre carte a expiré et rien n’a été débité : il reste ${amount} à régler.`,
-    holdLapsedAfter: (paid: string, due: string) =>
-      `La réservation sur votre carte a expiré. Vous avez payé ${paid} : il reste ${due} à régler.`,
+    restToPay: (paid: string, due: string) => `Vous avez déjà payé ${paid} : il reste ${due} à régler.`,
     holdToRenew: (amount: string) =>
       `La réservation sur votre carte a expiré. Présentez-la à nouveau : ${amount} seront réservés, et vous ne paierez que le prix réel.`,
     supplementWithdrawn: 'Le boucher reprend la pesée : vous n’avez rien à régler pour l’instant.',
@@ -98,7 +99,6 @@ export const myOrdersText = defineText({
       text: 'Rien ne sera débité, et toute somme réservée sur votre carte sera libérée.',
       confirm: 'Annuler la commande',
     },
-    newSlotNeeded: 'L’heure prévue est trop proche. Choisissez-en une autre avant de régler.',
     edit: 'Modifier la commande',
     quantities: 'Quantités',
     addProduct: 'Ajouter un produit',
@@ -138,7 +138,9 @@ export const myOrdersText = defineText({
         ready: { name: 'Ready', help: 'It is waiting for you at the shop.' },
         collected: { name: 'Collected', help: 'Thank you, and enjoy your meal!' },
         uncollected: { name: 'Not collected', help: 'Contact the shop: your code still works.' },
-        cancelled: { name: 'Cancelled', help: 'Anything held or charged goes back to you.' },
+        cancelled: { name: 'Cancelled', help: 'This order is closed.' },
+        booked: { name: 'Booked', help: 'We will let you know as soon as it is ready.' },
+        change_proposed: { name: 'Change to approve', help: 'The butcher is waiting for your answer.' },
         declined: { name: 'Declined', help: 'This request is closed.' },
       },
     ),
@@ -169,8 +171,7 @@ export const myOrdersText = defineText({
       `Once weighed, the order comes to ${final}. Your card covers ${covered}, which leaves a supplement of ${supplement}.`,
     holdLapsed: (amount) =>
       `The hold on your card has expired and nothing was charged, which leaves ${amount} to pay.`,
-    holdLapsedAfter: (paid, due) =>
-      `The hold on your card has expired. You have paid ${paid}, which leaves ${due} to pay.`,
+    restToPay: (paid, due) => `You have already paid ${paid}, which leaves ${due} to pay.`,
     holdToRenew: (amount) =>
       `The hold on your card has expired. Enter your card again: ${amount} will be held, and you will pay only the real price.`,
     supplementWithdrawn: 'The butcher is weighing it again: there is nothing to pay for now.',
@@ -197,7 +198,6 @@ export const myOrdersText = defineText({
       text: 'Nothing will be charged, and any hold on your card will be released.',
       confirm: 'Cancel the order',
     },
-    newSlotNeeded: 'The planned time is too near. Choose another before you pay.',
     edit: 'Change the order',
     quantities: 'Quantities',
     addProduct: 'Add a product',

@@ -9,7 +9,16 @@ export const orderMailText = defineText({
     pickup: (moment: string) => `Retrait le ${moment}`,
     vatIncluded: 'Les prix sont TTC.',
     proposal: 'Voici ce que la boucherie vous propose. Vous ne payez que si vous acceptez.',
-    answerBy: (moment: string) => `Sans suite de votre part avant le ${moment}, la demande sera annulée.`,
+    proposalRevised:
+      'La boucherie a modifié sa proposition : celle-ci remplace la précédente. Vous ne payez que si vous acceptez.',
+    paymentMissing:
+      'Vous avez accepté la proposition. Il ne manque que votre paiement pour confirmer la commande.',
+    requestWaiting: {
+      customer: 'La boucherie n’a pas encore répondu à votre demande. Vous pouvez lui écrire ou l’appeler.',
+      shop: 'Ce client attend toujours votre proposition. Faites-en une, ou déclinez sa demande.',
+    },
+    holdLapsed:
+      'La réservation sur la carte du client a expiré : cette commande n’est plus couverte. Nous lui demandons de présenter sa carte à nouveau.',
     rejected: 'La boucherie ne peut pas donner suite à votre demande.',
     unavailable: 'La boucherie ne peut pas fournir ce qui suit, qui ne vous sera pas facturé\u00a0:',
     ready:
@@ -21,11 +30,19 @@ export const orderMailText = defineText({
       `Encaissez cette commande avant le ${moment}. Ensuite, la somme ne sera plus réservée et le client devra présenter sa carte à nouveau.`,
     refundFailed:
       'La banque a rejeté un remboursement. La somme reste due au client, et l’exploitant du service la voit dans ses paiements à reprendre.',
+    refundAwaitsFunds:
+      'Votre solde chez votre prestataire de paiement ne couvre pas ce remboursement. Il partira dès que de nouveaux paiements le permettront, ou que vous aurez ajouté des fonds dans son tableau de bord.',
+    disputed:
+      'Le client conteste ce paiement auprès de sa banque, qui peut en retenir le montant. Répondez dans le tableau de bord de votre prestataire de paiement avant la date qu’il indique, en joignant le reçu.',
+    disputeWon: 'La banque a clos le litige en votre faveur. Tout montant retenu vous est rendu.',
+    disputeLost:
+      'La banque a donné raison au client et lui a rendu le montant contesté. Il est déduit de vos recettes.',
     supplementApproved: 'Le client a payé le complément. Il reste à marquer la commande comme prête.',
     supplementRefused: 'Le client refuse le complément. Réduisez les quantités, ou offrez-le-lui.',
     photo: '(photo)',
     open: 'Voir la commande',
     answer: 'Donner ma réponse',
+    enterCard: 'Présenter ma carte',
     reply: 'Lire et répondre',
     noReply: 'Ce message est automatique\u00a0: une réponse par e-mail ne serait pas lue.',
   },
@@ -35,7 +52,15 @@ export const orderMailText = defineText({
     pickup: (moment) => `Pickup on ${moment}`,
     vatIncluded: 'Prices include VAT.',
     proposal: 'Here is what the shop proposes. You pay only if you accept.',
-    answerBy: (moment) => `If you do nothing by ${moment}, the request will be cancelled.`,
+    proposalRevised:
+      'The shop has revised its proposal: this one replaces the last. You pay only if you accept.',
+    paymentMissing: 'You have accepted the proposal. Only your payment is missing to confirm the order.',
+    requestWaiting: {
+      customer: 'The shop has not answered your request yet. You can write to it or call it.',
+      shop: 'This customer is still waiting for your proposal. Make one, or reject the request.',
+    },
+    holdLapsed:
+      'The hold on the customer’s card has expired, so this order is no longer covered. We are asking them to enter their card again.',
     rejected: 'The shop cannot take on your request.',
     unavailable: 'The shop cannot supply the following, which you will not be charged for:',
     ready: 'Your order is waiting for you. Give this code at the counter, or pass it on to whoever collects.',
@@ -46,11 +71,19 @@ export const orderMailText = defineText({
       `Charge this order before ${moment}. After that the amount is no longer held, and the customer has to enter their card again.`,
     refundFailed:
       'The bank rejected a refund. The customer is still owed the money, and the service’s operator sees it among the payments to put right.',
+    refundAwaitsFunds:
+      'Your balance with your payment provider does not cover this refund. It will go out as soon as new payments allow it, or you add funds in its dashboard.',
+    disputed:
+      'The customer is disputing this payment with their bank, which may withhold the amount. Answer in your payment provider’s dashboard by the date that it gives, and attach the receipt.',
+    disputeWon: 'The bank closed the dispute in your favour. Any amount withheld is returned to you.',
+    disputeLost:
+      'The bank found for the customer and gave them back the disputed amount. It is deducted from your takings.',
     supplementApproved: 'The customer has paid the supplement. The order still has to be marked ready.',
     supplementRefused: 'The customer refuses the supplement. Cut less, or waive it.',
     photo: '(photo)',
     open: 'See the order',
     answer: 'Give my answer',
+    enterCard: 'Enter my card',
     reply: 'Read and reply',
     noReply: 'This message is automatic: a reply by e-mail would not be read.',
   },

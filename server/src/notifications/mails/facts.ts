@@ -1,9 +1,12 @@
-import type { OrderEvent } from '@butcher/core/contract/orders';
+import type { OrderEvent, Order, OrderSummary } from '@butcher/core/contract/orders';
 import { sql, type InferResult } from 'kysely';
-import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { ordersWithWholeLines, summaryOf } from '../../orders/views.ts';
+import type { Transaction } from '../../platform/db/database.ts';
 import { idAmong } from '../../platform/db/fragments.ts';
 import { precompile } from '../../platform/db/statements.ts';
 import { SELLER_COLUMNS } from '../../shops/storefront.ts';
+import { earliestSlot } from '../../slots/calendar.ts';
 import { outgoingNotifications, UNREAD_MESSAGES } from '../outgoing.ts';
 
 const MESSAGES_QUOTED = 10;
@@ -18,19 +21,11 @@ const mailFacts = outgoingNotifications
     'reader.language',
     'reader.displayName as readerName',
   ])
-  .select(['receiptId', 'stateSince', 'estimateCents', 'authorizedCents', 'finalCents', 'supplementCents'])
+  .select('receiptId')
   .select((eb) => [
     jsonObjectFrom(eb.selectFrom('shops').select(SELLER_COLUMNS).whereRef('shops.id', '=', 'orders.shopId'))
       .$notNull()
       .as('seller'),
-    jsonArrayFrom(
-      eb
-        .selectFrom('orderLines')
-        .select(['label', 'pricingMode', 'priceCents', 'pieceGrams', 'qty', 'grams', 'note', 'unavailable'])
-        .select(['allergens', 'contents', 'orderLines.estimateCents'])
-        .whereRef('orderLines.orderId', '=', 'orders.id')
-        .orderBy('orderLines.position'),
-    ).as('lines'),
     // No row rule applies in a job, so this is what keeps the code from the shop.
     eb
       .selectFrom('pickupCodes')
@@ -57,3 +52,26 @@ export const selectMailFacts = precompile(({ ids }: { ids: number[] }) =>
     .where(sql<boolean>`(side = 'customer' or reader.id = any (private.members_of(orders.shop_id)))`)
     .orderBy('pending.id'),
 );
+
+export type MailedOrder = Omit<OrderSummary, 'lines'> & Pick<Order, 'lines' | 'needsNewSlot'>;
+
+const selectOrders = precompile(({ ids }: { ids: string[] }) => ordersWithWholeLines.where(idAmong(ids)));
+
+/** These orders as their customers' screens show them, so that a mail never says otherwise. */
+export async function readMailedOrders(
+  tx: Transaction,
+  ids: string[],
+  now: Date,
+): Promise<Map<string, MailedOrder>> {
+  const rows = await tx.run(selectOrders({ ids }));
+  return new Map(
+    rows.map((row) => [
+      row.id,
+      {
+        ...summaryOf(row, 'customer', now),
+        lines: row.lines,
+        needsNewSlot: row.slotStart < earliestSlot(now),
+      },
+    ]),
+  );
+}

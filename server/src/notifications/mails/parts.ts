@@ -1,5 +1,8 @@
+import type { OrderLine } from '@butcher/core/contract/order-lines';
 import { describeAllergens } from '@butcher/core/locales/common/catalog';
 import { orderText } from '@butcher/core/locales/common/order';
+import { instructionsOf } from '@butcher/core/locales/common/order-line';
+import { describePayment } from '@butcher/core/locales/common/payment';
 import { checkoutText } from '@butcher/core/locales/customer/checkout';
 import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
 import { formats } from '@butcher/core/locales/formats';
@@ -7,24 +10,28 @@ import { orderMailText } from '@butcher/core/locales/mails/order';
 import type { Language } from '@butcher/core/locales/text';
 import type { MailBlock, MailRow } from '../../platform/mail/compose.ts';
 import { parisMoment } from '../../platform/time/paris.ts';
-import type { MailFacts } from './facts.ts';
+import type { MailedOrder, MailFacts } from './facts.ts';
 
 /** Never "tomorrow": a mail may be read on any day. */
 export const momentIn = (language: Language, instant: Date): string =>
   formats[language].moment(parisMoment(instant));
 
-function rowOf(line: MailFacts['lines'][number], language: Language): MailRow {
+function rowOf(line: OrderLine, language: Language): MailRow {
   const format = formats[language];
   const details = [
     `${format.ordered(line)} · ${format.unitPrice(line)}`,
     ...format.boxContents(line),
     describeAllergens(line.allergens, language),
-    ...(line.note === null ? [] : [orderText[language].quoted(line.note)]),
+    ...instructionsOf(line, language),
   ];
   return [line.label, format.euros(line.estimateCents), details.join('\n')];
 }
 
-export function estimate({ lines, estimateCents, language }: MailFacts, ...moreRows: MailRow[]): MailBlock {
+export function estimate(
+  { lines, estimateCents }: MailedOrder,
+  language: Language,
+  ...moreRows: MailRow[]
+): MailBlock {
   const total: MailRow = [
     checkoutText[language].estimate,
     formats[language].euros(estimateCents),
@@ -33,14 +40,15 @@ export function estimate({ lines, estimateCents, language }: MailFacts, ...moreR
   return { rows: [...lines.map((line) => rowOf(line, language)), total, ...moreRows] };
 }
 
-/** What Checkout showed above its button. */
-export function contract(facts: MailFacts): MailBlock[] {
-  const { hold, holdExplained, terms } = checkoutText[facts.language];
-  return [
-    estimate(facts, [hold, formats[facts.language].euros(facts.authorizedCents)]),
-    { smallPrint: holdExplained },
-    { smallPrint: terms },
-  ];
+/** What Checkout showed above its button. The hold is named only while it stands. */
+export function contract(order: MailedOrder, language: Language): (MailBlock | undefined)[] {
+  const { hold, holdExplained, terms } = checkoutText[language];
+  const { status, heldCents } = order.payment;
+  const amounts =
+    status === 'held'
+      ? [estimate(order, language, [hold, formats[language].euros(heldCents)]), { smallPrint: holdExplained }]
+      : [estimate(order, language), describePayment(order, language)];
+  return [...amounts, { smallPrint: terms }];
 }
 
 export function pickup({ slotStart, seller, side, language }: MailFacts): MailBlock {

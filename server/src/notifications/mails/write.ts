@@ -1,58 +1,84 @@
 import type { NotificationEvent } from '@butcher/core/contract/notifications';
+import { counterText } from '@butcher/core/locales/butcher/counter';
 import { describeNotification } from '@butcher/core/locales/common/notifications';
 import { orderText } from '@butcher/core/locales/common/order';
+import { describePayment } from '@butcher/core/locales/common/payment';
 import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
+import { describeAmountDue, describeDeadline, describeStage } from '@butcher/core/locales/customer/standing';
 import { storefrontText } from '@butcher/core/locales/customer/storefront';
 import { formats } from '@butcher/core/locales/formats';
 import { orderMailText } from '@butcher/core/locales/mails/order';
-import { HOURS_TO_ANSWER } from '@butcher/core/rules/proposals';
 import { identityOf } from '@butcher/core/rules/seller';
 import type { Transaction } from '../../platform/db/database.ts';
 import { composeMail, type MailBlock } from '../../platform/mail/compose.ts';
-import { after, HOUR } from '../../platform/time/durations.ts';
 import { parisDate } from '../../platform/time/paris.ts';
 import type { Mail } from '../../ports/mailer.ts';
 import { receiptMail } from '../../receipts/mail.ts';
-import type { MailFacts } from './facts.ts';
+import { readMailedOrders, type MailedOrder, type MailFacts } from './facts.ts';
 import { code, contract, estimate, lastWord, momentIn, pickup } from './parts.ts';
 
-type Body = (facts: MailFacts, say: (typeof orderMailText)['fr']) => MailBlock[];
+type Body = (
+  facts: MailFacts,
+  say: (typeof orderMailText)['fr'],
+  order: MailedOrder,
+) => (MailBlock | undefined)[];
+
+const proposal: Body = (facts, say, order) => [
+  facts.event === 'proposal_revised' ? say.proposalRevised : say.proposal,
+  ...lastWord(facts),
+  estimate(order, facts.language),
+  pickup(facts),
+  describeDeadline(order, facts.language),
+];
+
+const amountDue: Body = ({ language }, _, order) => [
+  describeAmountDue(order, language),
+  describeStage(order, language).help,
+];
 
 /** An event that is not here says it all in its subject, and only adds the pickup time. */
 const BODIES: Partial<Record<NotificationEvent, Body>> = {
-  order_confirmed: (facts, say) => [
+  order_confirmed: (facts, say, order) => [
     say.confirmed(formats[facts.language].date(parisDate(facts.createdAt))),
     pickup(facts),
     ...code(facts),
-    ...contract(facts),
+    ...contract(order, facts.language),
   ],
-  proposal_sent: (facts, say) => [
-    say.proposal,
-    ...lastWord(facts),
-    estimate(facts),
-    pickup(facts),
-    say.answerBy(momentIn(facts.language, after(facts.stateSince, HOURS_TO_ANSWER * HOUR))),
-  ],
+  proposal_sent: proposal,
+  proposal_revised: proposal,
+  payment_awaited: (facts, say, order) =>
+    order.stage === 'awaiting_payment'
+      ? [
+          say.paymentMissing,
+          estimate(order, facts.language),
+          pickup(facts),
+          describeDeadline(order, facts.language),
+        ]
+      : amountDue(facts, say, order),
+  request_waiting: ({ side, language }, say, order) =>
+    side === 'shop' && order.answerBy
+      ? [
+          say.requestWaiting.shop,
+          counterText[language].deadlines.requested(formats[language].moment(order.answerBy)),
+        ]
+      : [say.requestWaiting.customer, describeDeadline(order, language)],
   request_rejected: (facts, say) => [say.rejected, ...lastWord(facts)],
-  line_unavailable: ({ lines }, say) => [
+  line_unavailable: (_, say, { lines }) => [
     say.unavailable,
     lines.flatMap(({ label, unavailable }) => (unavailable ? [label] : [])).join('\n'),
   ],
-  supplement_needed: ({ language, finalCents, supplementCents }) => {
-    const { supplement, holdLapsed, stages } = myOrdersText[language];
-    const { euros } = formats[language];
-    const [final, due] = [finalCents ?? 0, supplementCents ?? 0];
-    const reason =
-      due === final ? holdLapsed(euros(due)) : supplement(euros(final), euros(final - due), euros(due));
-    return [reason, stages.supplement_pending.help];
-  },
+  supplement_needed: amountDue,
+  hold_lapsed: (facts, say, order) => [
+    ...(facts.side === 'shop' ? [say.holdLapsed] : amountDue(facts, say, order)),
+    pickup(facts),
+  ],
   order_ready: (facts, say) => [say.ready, ...code(facts), pickup(facts)],
   pickup_reminder: (facts, say) => [say.reminder, ...code(facts), pickup(facts)],
   order_uncollected: (facts) => [myOrdersText[facts.language].stages.uncollected.help, ...code(facts)],
-  order_cancelled: (facts, say) => [
+  order_cancelled: (facts, say, order) => [
     say.cancelled(momentIn(facts.language, facts.slotStart)),
     ...lastWord(facts),
-    ...(facts.side === 'customer' ? [myOrdersText[facts.language].stages.cancelled.help] : []),
+    describePayment(order, facts.language),
   ],
   order_unseen: (facts, say) => [say.unseen, pickup(facts)],
   hold_lapsing: ({ holdExpiresAt, language }, say) =>
@@ -60,6 +86,10 @@ const BODIES: Partial<Record<NotificationEvent, Body>> = {
   supplement_approved: (facts, say) => [say.supplementApproved, pickup(facts)],
   supplement_refused: (facts, say) => [say.supplementRefused, pickup(facts)],
   refund_failed: (_, say) => [say.refundFailed],
+  refund_awaits_funds: (_, say) => [say.refundAwaitsFunds],
+  payment_disputed: (_, say) => [say.disputed],
+  dispute_won: (_, say) => [say.disputeWon],
+  dispute_lost: (_, say) => [say.disputeLost],
   new_message: ({ latestMessages, language }, say) =>
     latestMessages.toReversed().map((body) => (body ? orderText[language].quoted(body) : say.photo)),
 };
@@ -68,7 +98,14 @@ function linkOf({ event, side, orderId, language }: MailFacts, publicUrl: string
   const say = orderMailText[language];
   const link = `${publicUrl}${side === 'shop' ? '/counter' : ''}/orders/${orderId}`;
   if (event === 'new_message') return { link: `${link}/chat`, label: say.reply };
-  return { link, label: event === 'proposal_sent' || event === 'supplement_needed' ? say.answer : say.open };
+  const labels: Partial<Record<NotificationEvent, string>> = {
+    proposal_sent: say.answer,
+    proposal_revised: say.answer,
+    supplement_needed: say.answer,
+    payment_awaited: say.enterCard,
+    hold_lapsed: say.enterCard,
+  };
+  return { link, label: (side === 'customer' ? labels[event] : undefined) ?? say.open };
 }
 
 export async function writeMail(tx: Transaction, facts: MailFacts, publicUrl: string): Promise<Mail> {
@@ -77,6 +114,8 @@ export async function writeMail(tx: Transaction, facts: MailFacts, publicUrl: st
     const { subject, blocks } = await receiptMail(tx, receiptId, language);
     return composeMail(email, language, subject, blocks);
   }
+  const order = (await readMailedOrders(tx, [facts.orderId], facts.createdAt)).get(facts.orderId);
+  if (!order) throw new Error('A mail’s order is missing');
   const say = orderMailText[language];
   const { title, body } = describeNotification(facts, language);
   const seller = storefrontText[language].soldBy(identityOf(facts.seller).join(' · '));
@@ -86,7 +125,7 @@ export async function writeMail(tx: Transaction, facts: MailFacts, publicUrl: st
     [title, body],
     [
       say.greeting(facts.readerName),
-      ...(BODIES[facts.event]?.(facts, say) ?? [pickup(facts)]),
+      ...(BODIES[facts.event]?.(facts, say, order).filter((block) => block !== undefined) ?? [pickup(facts)]),
       linkOf(facts, publicUrl),
       ...(facts.side === 'customer' ? [{ smallPrint: seller }] : []),
       { smallPrint: say.noReply },

@@ -1,0 +1,37 @@
+import type { Order } from '@butcher/core/contract/orders';
+import { counterText } from '@butcher/core/locales/butcher/counter';
+import type { ReactNode } from 'react';
+import { useFormats, useText } from '../../device/language';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { entryOn, forgetWeights, useDraftLines, type DraftLine, type Entry } from './draft-weights';
+
+/** "Bavette: 480 g instead of your entry, 560 g." */
+function useDifferences(lines: DraftLine[]): string[] {
+  const say = useText(counterText);
+  const { weight } = useFormats();
+  const inWords = (entry: Entry): string =>
+    typeof entry === 'number' ? weight(entry) : say.entries[entry ?? 'none'];
+  return lines.flatMap(({ line, overtaken }) =>
+    overtaken?.entry ? say.insteadOf(line.label, inWords(entryOn(line)), inWords(overtaken.entry)) : [],
+  );
+}
+
+export function OvertakenEntries({ lines }: { lines: DraftLine[] }): ReactNode {
+  const say = useText(counterText);
+  const differences = useDifferences(lines);
+  const count = lines.filter(({ overtaken }) => overtaken).length;
+  return count > 0 && <Notice tone="bad" text={[say.overtaken(count), ...differences].join('\n')} />;
+}
+
+/** What this person entered for an order that was then charged without it. */
+export function UnusedEntries({ order }: { order: Order }): ReactNode {
+  const say = useText(counterText);
+  const differences = useDifferences(useDraftLines(order));
+  if (differences.length === 0 || order.actions.includes('save_weights')) return null;
+  return (
+    <Notice tone="bad" isResult text={[say.tooLate, ...differences].join('\n')}>
+      <Button label={say.understood} look="outline" onPress={() => forgetWeights(order.id)} />
+    </Notice>
+  );
+}

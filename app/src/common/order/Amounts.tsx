@@ -1,0 +1,51 @@
+import type { Side } from '@butcher/core/contract/fields';
+import type { Order } from '@butcher/core/contract/orders';
+import { orderText } from '@butcher/core/locales/common/order';
+import { describePayment, paymentText, type ByStatus } from '@butcher/core/locales/common/payment';
+import { checkoutText } from '@butcher/core/locales/customer/checkout';
+import { isOpen } from '@butcher/core/rules/order-states';
+import { holdFor } from '@butcher/core/rules/pricing';
+import type { ReactNode } from 'react';
+import { useLanguage, useText } from '../../device/language';
+import { Stack } from '../../ui/layout';
+import { AmountRow } from '../../ui/rows';
+import { Text } from '../../ui/Text';
+
+/** What the order comes to, what money has moved, and where the rest stands. */
+export function Amounts({ order, side }: { order: Order; side: Side }): ReactNode {
+  const say = useText(orderText);
+  const money = useText(paymentText);
+  const checkout = useText(checkoutText);
+  const language = useLanguage();
+  const { payment, estimateCents, finalCents } = order;
+  const isCustomer = side === 'customer';
+  const awaitsWeighing = isCustomer && isOpen(order.state) && finalCents === null;
+
+  const owedCents = order.refundDueCents - order.refundedCents;
+  const pending: ByStatus<Record<string, number>> = {
+    unpaid: awaitsWeighing ? { [money.toHold]: holdFor(estimateCents) } : {},
+    held: { [isCustomer ? checkout.hold : money.heldOnCard]: payment.heldCents },
+    refunding: { [money.refundUnderWay]: owedCents },
+    refund_failed: { [money.refundOwed]: owedCents },
+  };
+  const movements = {
+    [say.waived]: order.waivedCents,
+    [say.taken]: order.takenCents,
+    [say.refunded]: order.refundedCents,
+    ...pending[payment.status],
+  };
+  const sentence =
+    awaitsWeighing && ['unpaid', 'held'].includes(payment.status)
+      ? checkout.holdExplained
+      : describePayment(order, language);
+  return (
+    <Stack gap="s">
+      <AmountRow label={checkout.estimate} cents={estimateCents} isTotal={finalCents === null} />
+      {finalCents !== null && <AmountRow label={say.finalTotal} cents={finalCents} isTotal />}
+      {Object.entries(movements).map(
+        ([label, cents]) => cents > 0 && <AmountRow key={label} label={label} cents={cents} />,
+      )}
+      {sentence !== undefined && <Text variant="detail">{sentence}</Text>}
+    </Stack>
+  );
+}
