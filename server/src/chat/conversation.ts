@@ -1,5 +1,6 @@
 import type { Side } from '@butcher/core/contract/fields';
 import { CHAT_LIMITS } from '@butcher/core/rules/chat';
+import type { NotNull } from 'kysely';
 import { onSide, type Parties } from '../platform/db/access.ts';
 import type { Transaction } from '../platform/db/database.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
@@ -34,7 +35,9 @@ export async function findConversation(
             .as('deletedAt'),
         ])
         .where('id', '=', orderId)
-        .where(onSide('orders', side)),
+        .where(onSide('orders', side))
+        .where('customerId', 'is not', null)
+        .$narrowType<{ customerId: NotNull }>(),
     )
     .then(firstOrRefuse);
   const isOver = closedAt !== null && after(closedAt, CHAT_LIMITS.daysOpenAfterOrder * DAY) <= now;
