@@ -51,6 +51,7 @@ const FLOORS = {
     'chat',
     'uploads',
     'orders',
+    'order-book',
     'board',
     'accounts',
     'pages',

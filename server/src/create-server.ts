@@ -7,6 +7,8 @@ import { chatHandlers } from './chat/handlers.ts';
 import { placeHandlers } from './finding/handlers.ts';
 import { shopHandlers } from './finding/shop-listing.ts';
 import { notificationHandlers, notificationJobs } from './notifications/handlers.ts';
+import { eraseFormerContacts } from './order-book/contacts.ts';
+import { orderBookHandlers } from './order-book/handlers.ts';
 import { orderHandlers } from './orders/handlers.ts';
 import { recheckStep, recoverPayments } from './orders/recovery-job.ts';
 import { cancelOrdersOfSuspendedShops, fireOrderTimers } from './orders/timer-job.ts';
@@ -46,6 +48,7 @@ const handlers: Handlers<Operations> = {
   ...paymentHandlers,
   ...orderHandlers,
   ...boardHandlers,
+  ...orderBookHandlers,
   ...receiptHandlers,
   ...chatHandlers,
   upload_photo: uploadPhoto,
@@ -60,6 +63,7 @@ const jobs = [
   ...notificationJobs,
   ...accountJobs,
   ...photoJobs,
+  eraseFormerContacts,
   deleteExpiredRows,
 ];
 

@@ -87,7 +87,9 @@ export async function prepareCheckout(
 ) {
   const { products, boxes } = await customer.call('get_shop', { qrSlug: shop.qrSlug });
   const offers = [...products.map(offerOfProduct), ...boxes.map(offerOfBox)];
-  const hold = holdFor(estimateOf(lines.map((line) => priceLine(offerFor(line, offers), line.quantity))));
+  const hold = holdFor(
+    estimateOf(lines.map((line) => priceLine(offerFor({ ...line, choices: [] }, offers), line.quantity))),
+  );
   return {
     draftId: randomUUID(),
     shopId: shop.id,

@@ -8,6 +8,7 @@ export { PriceListImportScreen } from './catalog/import/PriceListImportScreen';
 export { CatalogScreen } from './catalog/list/CatalogScreen';
 export { CuttingListScreen } from './cutting/CuttingListScreen';
 export { CounterOrderScreen } from './order/CounterOrderScreen';
+export { WeightSender } from './order/WeightSender';
 export { ProposalScreen } from './proposal/ProposalScreen';
 export { PosterScreen } from './shop/PosterScreen';
 export { ShopHomeScreen } from './shop/ShopHomeScreen';

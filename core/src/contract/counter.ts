@@ -69,21 +69,27 @@ export const counterOperations = {
     Weights,
   ),
   finalize_order: onOrder(
-    'Confirm the weights, then capture the final amount or ask for a supplement, or waive it.',
+    'Confirm the weights, then capture the final amount and settle any excess. An order that is paid at the till needs no weight.',
     v.object({
       ...Weights.entries,
       finalCents: SeenTotal,
-      excess: v.optional(v.picklist(['ask', 'waive']), 'ask'),
+      excess: v.optional(v.picklist(['ask', 'waive', 'till']), 'ask'),
+      /** As soon as it is paid for. */
+      markReady: v.optional(v.boolean(), false),
     }),
   ),
   waive_supplement: onOrder(
     'Give up the supplement and capture the hold.',
     v.object({ ...AboutOrderVersion.entries, finalCents: SeenTotal }),
   ),
+  leave_at_till: onOrder(
+    'Capture the hold, and leave the supplement to be paid at the till.',
+    v.object({ ...AboutOrderVersion.entries, finalCents: SeenTotal }),
+  ),
   mark_ready: onOrder('Tell the customer that the fully paid order is ready.', AboutOrder),
   collect_order: onOrder(
-    'Hand the order over against its pickup code.',
-    v.object({ orderId: Id, pickupCode: SixDigits }),
+    'Hand the order over: against its pickup code, unless its `codeRule` says otherwise.',
+    v.object({ orderId: Id, pickupCode: v.optional(SixDigits) }),
   ),
   mark_uncollected: onOrder(
     'Close a ready order from the day after its slot, keeping the money.',

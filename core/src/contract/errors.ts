@@ -44,6 +44,7 @@ export const ERROR_STATUS = {
   too_many_orders_open: 409,
   customer_blocked: 403,
   changed_elsewhere: 409,
+  excess_was_refused: 409,
   order_changed: 409,
   line_is_the_butchers: 409,
   below_amount_paid: 409,

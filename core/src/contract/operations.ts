@@ -6,6 +6,7 @@ import { catalogOperations } from './catalog.ts';
 import { chatOperations } from './chat.ts';
 import { counterOperations } from './counter.ts';
 import { notificationOperations } from './notifications.ts';
+import { orderBookOperations } from './order-book.ts';
 import { orderingOperations } from './ordering.ts';
 import { paymentOperations } from './payments.ts';
 import { photoOperations } from './photos.ts';
@@ -36,6 +37,7 @@ export const operations = {
   ...catalogEditingOperations,
   ...priceListOperations,
   ...shopSettingsOperations,
+  ...orderBookOperations,
   ...receiptOperations,
 };
 

@@ -3,7 +3,7 @@ import { LIMITS } from '../rules/limits.ts';
 import { cents, Count, Guests, Id, Instant, listOf, Note, orBlank, ParisDate, text } from './fields.ts';
 import type { OperationGroup } from './operation.ts';
 import { BasketLine, linesOf, Quantity } from './order-lines.ts';
-import { AboutOrder, AboutOrderAs, AboutOrderVersion, Order, OrderSummary } from './orders.ts';
+import { IfMissing, AboutOrder, AboutOrderAs, AboutOrderVersion, Order, OrderSummary } from './orders.ts';
 import { CardPayment } from './payments.ts';
 
 /** After the bank's challenge at `actionUrl`, the client sends the same request again. */
@@ -28,7 +28,12 @@ export const orderingOperations = {
   create_order: {
     summary: 'Price a basket, take a place in its slot, hold the amount on the card and create the order.',
     access: 'account',
-    input: v.object({ ...NewOrder.entries, lines: linesOf(BasketLine), payment: CardPayment }),
+    input: v.object({
+      ...NewOrder.entries,
+      lines: linesOf(BasketLine),
+      ifMissing: v.optional(IfMissing),
+      payment: CardPayment,
+    }),
     output: PaymentOutcome,
   },
   get_checkout: {
@@ -99,7 +104,12 @@ export const orderingOperations = {
   pay_order: {
     summary: 'Hold the amount of an accepted proposal, in a new slot if its own is too near.',
     access: 'account',
-    input: v.object({ orderId: Id, slotStart: v.optional(Instant), payment: CardPayment }),
+    input: v.object({
+      orderId: Id,
+      slotStart: v.optional(Instant),
+      ifMissing: v.optional(IfMissing),
+      payment: CardPayment,
+    }),
     output: PaymentOutcome,
   },
   renew_hold: {

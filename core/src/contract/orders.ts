@@ -6,10 +6,11 @@ import { Seller } from './shops.ts';
 
 const OrderState = v.picklist([...OPEN_STATES, ...CLOSED_STATES]);
 
-/** Where an order stands: its state, except that `preparing` is told apart into the five stages within it. */
+/** Where an order stands: its state, except that `preparing` is told apart into the stages within it. */
 const OrderStage = v.picklist([
   ...OrderState.options.filter((state) => state !== 'preparing'),
   'weighing',
+  'change_proposed',
   'supplement_pending',
   'supplement_refused',
   'charging',
@@ -19,10 +20,11 @@ export type OrderStage = v.InferOutput<typeof OrderStage>;
 
 /** How an order is paid, and where its money stands. */
 const OrderPayment = v.object({
-  method: v.picklist(['hold']),
+  method: v.picklist(['hold', 'till']),
   /** `charging`, `releasing` and `refunding` last until the bank has answered. `part_paid` is money taken before the total is settled. */
   status: v.picklist([
     'unpaid',
+    'due_at_till',
     'held',
     'hold_lapsed',
     'charging',
@@ -43,8 +45,22 @@ const OrderPayment = v.object({
   /** Taken from the card, less what the bank has given back. */
   paidCents: Count,
   refundableCents: Count,
+  /** What the till is to take: all of an order, or the part that its card did not pay. */
+  tillCents: Count,
+  /** That amount lacks a weight or a price. */
+  tillIsEstimate: v.boolean(),
 });
 export type OrderPayment = v.InferOutput<typeof OrderPayment>;
+
+export const HalfDay = v.picklist(['morning', 'afternoon']);
+
+/** What the customer wants done about something that is missing. */
+export const IfMissing = v.picklist(['ask', 'similar', 'leave_out']);
+export type IfMissing = v.InferOutput<typeof IfMissing>;
+
+/** How a customer agreed to the shop's change. */
+const Consent = v.picklist(['app', 'telephone', 'counter', 'beforehand']);
+export type Consent = v.InferOutput<typeof Consent>;
 
 /** A quantity of zero is a line that was not there, or is no more. */
 const LineChange = v.object({ label: v.string(), measure: Measure, before: Count, after: Count });
@@ -69,6 +85,10 @@ const OrderAction = v.picklist([
   'save_weights',
   'finalize_order',
   'waive_supplement',
+  'leave_at_till',
+  'change_taken_order',
+  'change_lines',
+  'answer_change',
   'mark_ready',
   'collect_order',
   'mark_uncollected',
@@ -94,6 +114,11 @@ const OrderEvent = v.object({
     'hold_renewed',
     'supplement_withdrawn',
     'surplus_found',
+    'change_proposed',
+    'change_declined',
+    'change_withdrawn',
+    'left_at_till',
+    'code_skipped',
     'refund_granted',
     'refund_delayed',
     'refunded',
@@ -122,6 +147,7 @@ const OrderEvent = v.object({
   /** What an amendment changed. */
   lineChanges: v.optional(v.array(LineChange)),
   slotChange: v.optional(v.object({ before: Moment, after: Moment })),
+  consent: v.optional(Consent),
 });
 export type OrderEvent = v.InferOutput<typeof OrderEvent>;
 
@@ -134,14 +160,21 @@ export const OrderSummary = v.object({
   stage: OrderStage,
   payment: OrderPayment,
   shop: v.object({ id: Id, qrSlug: v.string(), name: v.string() }),
-  /** Null once the account is deleted. */
+  /** Counts the changes to its lines and amounts. A change made from an older version is refused. */
+  version: Count,
+  /** Whom it is for. A contact has no code, chat or notification. */
+  customerKind: v.picklist(['account', 'contact']),
+  /** Null once the account is deleted, or the contact erased. */
   customerName: v.nullable(v.string()),
   slotStart: Moment,
+  /** Set where no time was agreed. `slotStart` is then when that half of the day begins. */
+  halfDay: v.nullable(HalfDay),
+  bagPlace: v.nullable(v.string()),
   guests: v.nullable(Count),
   estimateCents: Count,
   finalCents: v.nullable(Count),
   supplementCents: v.nullable(Count),
-  supplementStatus: v.nullable(v.picklist(['pending', 'refused', 'paid', 'waived'])),
+  supplementStatus: v.nullable(v.picklist(['pending', 'refused', 'paid', 'waived', 'at_till'])),
   lines: v.array(
     v.pick(OrderLine, [
       'label',
@@ -168,11 +201,18 @@ export type OrderSummary = v.InferOutput<typeof OrderSummary>;
 
 export const Order = v.object({
   ...OrderSummary.entries,
-  /** Counts the changes to its lines and amounts. A change made from an older version is refused. */
-  version: Count,
   today: ParisDate,
   shop: v.object({ ...OrderSummary.entries.shop.entries, ...Seller.entries }),
   customerPhone: v.nullable(v.string()),
+  contactId: v.nullable(Id),
+  teamNote: v.nullable(v.string()),
+  ifMissing: IfMissing,
+  /** The shop's change that waits for an answer, with the lines that the order would then have. */
+  proposedChange: v.nullable(
+    v.object({ id: Id, lineChanges: v.array(LineChange), lines: v.array(OrderLine) }),
+  ),
+  /** Whether handing it over takes the pickup code. */
+  codeRule: v.picklist(['required', 'optional', 'none']),
   requestText: v.nullable(v.string()),
   preferences: v.nullable(v.string()),
   budgetCents: v.nullable(Count),

@@ -61,6 +61,7 @@ const errorText = defineText<Record<ErrorCode, string | ((details: ErrorDetails)
     customer_blocked: 'Cette boucherie n’accepte plus vos commandes ni vos messages. Vous pouvez l’appeler.',
     changed_elsewhere:
       'Cela vient d’être modifié sur un autre appareil. Votre saisie est gardée : vérifiez, puis enregistrez à nouveau.',
+    excess_was_refused: 'Le client a refusé ce complément. Réduisez le poids ou offrez-le.',
     order_changed: ({ cause }) =>
       cause === 'preparation_started'
         ? 'Le boucher a commencé à préparer cette commande. Écrivez-lui pour tout changement.'
@@ -123,6 +124,7 @@ const errorText = defineText<Record<ErrorCode, string | ((details: ErrorDetails)
     customer_blocked: 'This shop no longer takes your orders or messages. You can call it.',
     changed_elsewhere:
       'This has just been changed on another device. What you typed is kept: check it, then save again.',
+    excess_was_refused: 'The customer refused this supplement. Cut less, or waive it.',
     order_changed: ({ cause }) =>
       cause === 'preparation_started'
         ? 'The butcher has started on this order. Write to the shop for any change.'

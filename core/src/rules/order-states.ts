@@ -1,5 +1,5 @@
 export const UNPAID_STATES = ['requested', 'proposed', 'awaiting_payment'] as const;
-export const OPEN_STATES = [...UNPAID_STATES, 'paid', 'preparing', 'ready'] as const;
+export const OPEN_STATES = [...UNPAID_STATES, 'booked', 'paid', 'preparing', 'ready'] as const;
 export const CLOSED_STATES = ['collected', 'uncollected', 'cancelled', 'declined'] as const;
 export type OrderState = (typeof OPEN_STATES)[number] | (typeof CLOSED_STATES)[number];
 
@@ -12,9 +12,10 @@ export const NEXT_STATES: Record<OrderState, readonly OrderState[]> = {
   requested: ['proposed', 'declined', 'cancelled'],
   proposed: ['proposed', 'awaiting_payment', 'declined', 'cancelled'],
   awaiting_payment: ['paid', 'cancelled'],
+  booked: ['preparing', 'cancelled'],
   paid: ['preparing', 'cancelled'],
   preparing: ['ready', 'cancelled'],
-  ready: ['collected', 'uncollected', 'cancelled'],
+  ready: ['preparing', 'collected', 'uncollected', 'cancelled'],
   uncollected: ['collected', 'cancelled'],
   collected: ['cancelled'],
   cancelled: [],

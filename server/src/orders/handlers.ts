@@ -13,7 +13,7 @@ import {
   rejectRequest,
   sendProposal,
 } from './actions/proposals.ts';
-import { approveSupplement, refuseSupplement, waiveSupplement } from './actions/supplements.ts';
+import { leaveAtTill, approveSupplement, refuseSupplement, waiveSupplement } from './actions/supplements.ts';
 import { finalizeOrder, saveWeights, startPreparing } from './actions/weighing.ts';
 import { abandonPayment } from './challenges.ts';
 import { listOrders } from './history.ts';
@@ -44,6 +44,7 @@ export const orderHandlers: Handlers<typeof orderingOperations & typeof counterO
   approve_supplement: approveSupplement,
   refuse_supplement: refuseSupplement,
   waive_supplement: waiveSupplement,
+  leave_at_till: leaveAtTill,
 
   mark_ready: markReady,
   notify: remindCustomer,

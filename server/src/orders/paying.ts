@@ -61,7 +61,7 @@ export const createOrder: Handler<'create_order'> = (input, context) => {
       readOffers(tx, { shopId, itemIds: input.lines.map((line) => line.itemId) }, slotStart, now),
     ]);
     const lines = priceLines(input.lines.map((line) => ({ ...line, offer: offerFor(line, offers) })));
-    return holdToCover(shopId, { slotStart, lines });
+    return holdToCover(shopId, { slotStart, lines, ifMissing: input.ifMissing });
   });
 };
 

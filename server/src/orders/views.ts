@@ -16,7 +16,7 @@ import { allowedActions } from './model/allowed-actions.ts';
 import { appliedCentsOf, liveHoldCents } from './model/record.ts';
 import { paymentOf, stageOf, STANDING_COLUMNS, type UnsettledStep } from './model/standing.ts';
 import { linesOfOrder, WHOLE_LINES } from './model/store.ts';
-import { answerDeadlineOf } from './model/timers.ts';
+import { lateFrom, answerDeadlineOf } from './model/timers.ts';
 
 const ofOrder = expressionBuilder<DB, 'orders'>();
 const shopOfOrder = ofOrder.selectFrom('shops').whereRef('shops.id', '=', 'orders.shopId');
@@ -36,6 +36,9 @@ const headlines = query
     'supplementCents',
     'unseenSince',
     'stateSince',
+    'version',
+    'halfDay',
+    'bagPlace',
   ])
   .select(STANDING_COLUMNS)
   .select([
@@ -49,7 +52,7 @@ const headlines = query
     ),
   ]);
 
-/** The start of every list of orders: add a filter and an order, run it with `tx.rows`, map with `summaryOf`. */
+/** The start of every list of orders: add a filter and an order, run it, and map with `summaryOf`. */
 export const orderSummaries = headlines.select([
   SHOP_NAME,
   jsonArrayFrom(
@@ -82,8 +85,12 @@ export const summaryOf = (
   stage: stageOf(row),
   payment: paymentOf(row, row.unsettledSteps ?? [], now),
   shop: row.shop,
+  version: row.version,
+  customerKind: row.customerId ? 'account' : 'contact',
   customerName: row.customerName || null,
   slotStart: parisMoment(row.slotStart),
+  halfDay: row.halfDay,
+  bagPlace: side === 'shop' ? row.bagPlace : null,
   guests: row.guests,
   estimateCents: row.estimateCents,
   finalCents: row.finalCents,
@@ -93,13 +100,21 @@ export const summaryOf = (
   answerBy: momentOrNull(answerDeadlineOf(row)),
   unreadMessages: row.unreadFrom.filter((sender) => sender !== side).length,
   seen: row.unseenSince === null,
-  late: (row.state === 'paid' || row.state === 'preparing') && row.slotStart <= now,
+  late: (lateFrom(row)?.getTime() ?? Infinity) <= now.getTime(),
   actions: allowedActions(row, side, now),
 });
 
 const selectOrder = precompile(({ orderId, side }: { orderId: string; side: Side }) =>
   headlines
-    .select(['version', 'requestText', 'preferences', 'budgetCents', 'refundGrants'])
+    .select([
+      'contactId',
+      'teamNote',
+      'ifMissing',
+      'requestText',
+      'preferences',
+      'budgetCents',
+      'refundGrants',
+    ])
     .select([
       WHOLE_LINES,
       jsonObjectFrom(shopOfOrder.select(['shops.id', 'qrSlug', ...SELLER_COLUMNS]))
@@ -112,7 +127,7 @@ const selectOrder = precompile(({ orderId, side }: { orderId: string; side: Side
             join.on('amendment.orderId', '=', orderId).onRef('amendment.id', '=', 'amendmentId'),
           )
           .select(['type', 'side', 'note', 'cause', 'amountCents', 'createdAt'])
-          .select(['lineChanges', 'slotBefore', 'slotAfter'])
+          .select(['lineChanges', 'slotBefore', 'slotAfter', 'consent'])
           .where('event.orderId', '=', orderId)
           .orderBy('event.id'),
       ).as('events'),
@@ -124,7 +139,24 @@ const selectOrder = precompile(({ orderId, side }: { orderId: string; side: Side
           .orderBy('kind', 'desc')
           .orderBy('number'),
       ).as('receipts'),
-      sql<string | null>`(select phone from profiles where id = orders.customer_id)`.as('customerPhone'),
+      sql<string | null>`coalesce(
+        (select phone from profiles where id = orders.customer_id),
+        (select phone from contacts where shop_id = orders.shop_id and id = orders.contact_id)
+      )`.as('customerPhone'),
+      sql<Order['codeRule']>`case
+        when orders.customer_id is null then 'none'
+        when (select hands_over_without_code from shops where id = orders.shop_id) then 'optional'
+        else 'required'
+      end`.as('codeRule'),
+      jsonObjectFrom(
+        ofOrder
+          .selectFrom('orderAmendments as amendment')
+          .select(['amendment.id', 'lineChanges', 'lines'])
+          .where('orderId', '=', orderId)
+          .whereRef('amendment.id', '=', 'proposedAmendmentId'),
+      )
+        .$castTo<Order['proposedChange']>()
+        .as('proposedChange'),
       sql<string | null>`(select code from pickup_codes where order_id = orders.id)`.as('pickupCode'),
       sql<boolean>`exists (select from order_amendments where order_id = ${orderId} and decision is null)`.as(
         'isAmending',
@@ -140,7 +172,11 @@ export async function viewOrder({ db, caller, clock }: Context, orderId: string,
   const now = clock.now();
   return {
     ...summaryOf(row, side, now),
-    version: row.version,
+    contactId: row.contactId,
+    teamNote: row.teamNote,
+    ifMissing: row.ifMissing,
+    proposedChange: row.proposedChange,
+    codeRule: row.codeRule,
     today: parisDate(now),
     shop: row.shop,
     customerPhone: row.customerPhone,
@@ -161,9 +197,10 @@ export async function viewOrder({ db, caller, clock }: Context, orderId: string,
       (row.unsettledSteps ?? []).some(({ kind, status }) => kind === 'hold' && status !== 'waiting'),
     needsNewSlot: isUnpaid(row.state) && row.slotStart < earliestSlot(now),
     lines: row.lines,
-    events: row.events.map(({ createdAt, lineChanges, slotBefore, slotAfter, ...event }) => ({
+    events: row.events.map(({ createdAt, lineChanges, slotBefore, slotAfter, consent, ...event }) => ({
       ...event,
       at: parisMoment(createdAt),
+      ...(event.type === 'edited' && consent && { consent }),
       ...(event.type === 'slot_changed'
         ? slotBefore &&
           slotAfter && { slotChange: { before: parisMoment(slotBefore), after: parisMoment(slotAfter) } }

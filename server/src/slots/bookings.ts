@@ -1,6 +1,7 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { sql } from 'kysely';
+import type { OrderScope } from '../platform/db/access.ts';
 import type { Transaction } from '../platform/db/database.ts';
 import { insertRow, takeLock, precompile, query } from '../platform/db/statements.ts';
 import type { Job } from '../platform/jobs/runner.ts';
@@ -101,6 +102,12 @@ export function freeHeldPlace(tx: Transaction, orderId: string): void {
 
 export function freeAllPlaces(tx: Transaction, orderId: string): void {
   void tx.run(query.deleteFrom('slotBookings').where('orderId', '=', orderId));
+}
+
+/** For an order that staff take: it counts against its slot, which never refuses it. */
+export function takePlaceRegardless(tx: Transaction, place: OrderScope & Pick<Place, 'slotStart'>): void {
+  freeAllPlaces(tx, place.orderId);
+  void tx.run(insertRow('slotBookings', place));
 }
 
 /** A place counts until its row is gone, so servers whose clocks differ cannot both give it away. */

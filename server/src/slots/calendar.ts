@@ -2,6 +2,7 @@ import type { Moment } from '@butcher/core/contract/fields';
 import type { OpeningPeriod } from '@butcher/core/contract/shops';
 import type { SlotTemplate } from '@butcher/core/contract/slots';
 import { sum } from '@butcher/core/rules/money';
+import { HOURS_OF_NOTICE } from '@butcher/core/rules/proposals';
 import { after, DAY, HOUR, MINUTE } from '../platform/time/durations.ts';
 import {
   addDays,
@@ -12,7 +13,7 @@ import {
   weekdayOf,
 } from '../platform/time/paris.ts';
 
-export const earliestSlot = (now: Date): Date => after(now, 2 * HOUR);
+export const earliestSlot = (now: Date): Date => after(now, HOURS_OF_NOTICE * HOUR);
 const latestSlot = (now: Date): Date => after(now, 7 * DAY);
 export const bookingDates = (now: Date): string[] => datesBetween(parisDate(now), parisDate(latestSlot(now)));
 
@@ -35,18 +36,25 @@ export interface PlacesTaken {
   places: number;
 }
 
-const minutesOf = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+export const minutesOf = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+
+/** The opening hours and ranges of slots that hold on one date. */
+export function dayOf(
+  date: string,
+  { hours, templates, closedDates }: Schedule,
+): Pick<Schedule, 'hours' | 'templates'> {
+  const weekday = closedDates.includes(date) ? null : weekdayOf(date);
+  const isOnDate = (period: OpeningPeriod): boolean => period.weekday === weekday;
+  return { hours: hours.filter(isOnDate), templates: templates.filter(isOnDate) };
+}
 
 /** The slots of one day that lie wholly inside opening hours. */
-export function* slotsOn(date: string, { hours, templates, closedDates }: Schedule): Generator<CalendarSlot> {
-  if (closedDates.includes(date)) return;
-  const weekday = weekdayOf(date);
+export function* slotsOn(date: string, schedule: Schedule): Generator<CalendarSlot> {
+  const { hours, templates } = dayOf(date, schedule);
   const isOpen = (from: number, to: number): boolean =>
-    hours.some(
-      (open) => open.weekday === weekday && minutesOf(open.start) <= from && to <= minutesOf(open.end),
-    );
+    hours.some((open) => minutesOf(open.start) <= from && to <= minutesOf(open.end));
 
-  for (const template of templates.filter((each) => each.weekday === weekday)) {
+  for (const template of templates) {
     const { lengthMin, capacity } = template;
     for (
       let from = minutesOf(template.start);

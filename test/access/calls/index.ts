@@ -1,12 +1,20 @@
 import { accountCalls } from './accounts.ts';
 import { catalogCalls } from './catalog.ts';
 import { chatCalls } from './chat.ts';
+import { orderBookCalls } from './order-book.ts';
 import { orderCalls } from './orders.ts';
 import type { Rows } from './row.ts';
 import { shopCalls } from './shops.ts';
 
 /** An operation that either side of an order may call has a row for each. */
-const TABLES: Rows[] = [accountCalls, shopCalls, catalogCalls, ...orderCalls, ...chatCalls];
+const TABLES: Rows[] = [
+  accountCalls,
+  shopCalls,
+  catalogCalls,
+  ...orderBookCalls,
+  ...orderCalls,
+  ...chatCalls,
+];
 
 /** Who may call an operation, and a valid call of it. An operation that has no row fails its tests here. */
 export function rowsOf(name: keyof Rows) {

@@ -130,6 +130,7 @@ const counterCalls: Rows = {
   save_weights: { allowed: TEAM, input: on(paid, (order) => weightsOf(order, 510)) },
   finalize_order: { allowed: TEAM, input: on(paid, (order) => weightsOf(order, 510)) },
   waive_supplement: { allowed: TEAM, input: on(overweight) },
+  leave_at_till: { allowed: TEAM, input: on(overweight) },
   mark_ready: { allowed: TEAM, input: on(async (scene) => finalize(scene.shop, await paid(scene), 500)) },
   notify: { allowed: TEAM, input: on(ready) },
   collect_order: { allowed: TEAM, input: on(ready, ({ pickupCode }) => ({ pickupCode: pickupCode! })) },

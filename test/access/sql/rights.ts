@@ -55,6 +55,14 @@ export const SUBJECTS: Subject[] = [
     user: { select: EVERYBODY, insert: OWNER, delete: OWNER },
   })),
 
+  { table: 'contacts', where: 'shop_id = :shop', user: { select: TEAM }, clerk: EDITED_BY_TEAM },
+  {
+    table: 'orders',
+    where: 'customer_id is null',
+    user: { select: TEAM },
+    clerk: { insert: TEAM, update: TEAM },
+  },
+  { table: 'order_lines', where: 'customer_id is null', user: { select: TEAM }, clerk: EDITED_BY_TEAM },
   { ...ofOrder('orders', { insert: CUSTOMER, update: PARTIES }), where: 'id = :order' },
   ofOrder('slot_bookings', { insert: PARTIES, update: PARTIES, delete: PARTIES }),
   ofOrder('order_lines', { insert: PARTIES, update: PARTIES, delete: PARTIES }),

@@ -78,7 +78,9 @@ test('no stranger gets a row in by putting their own name or shop on it', async 
   const targets = await Array.fromAsync(SUBJECTS, find);
   const forgeries = targets.flatMap((target) => {
     const forged = (change: (id: string) => object) => ({ ...target, change });
-    if (target.table === 'orders') return forged(() => ({ ...shop, id: randomUUID() }));
+    // Without a customer, an order in one's own shop is no forgery.
+    if (target.table === 'orders')
+      return target.row.customer_id ? forged(() => ({ ...shop, id: randomUUID() })) : [];
     if (target.table === 'shop_members') return forged(self);
     return target.row.order_id
       ? [forged(self), forged(() => shop), forged((id) => ({ ...self(id), ...shop }))]

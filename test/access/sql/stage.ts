@@ -1,5 +1,6 @@
 import { createAuthenticator } from '../../support/authenticator.ts';
 import { chatOf } from '../../support/chat.ts';
+import { takeOrder } from '../../support/order-book.ts';
 import { about, enterCard, finalize, placeOrder } from '../../support/ordering.ts';
 import { uploadPhoto } from '../../support/photos.ts';
 import type { World } from '../../support/world.ts';
@@ -10,6 +11,7 @@ export async function fillTables({ world, shop, customer, owner }: Scene) {
   const order = await finalize(shop, await placeOrder(customer, shop), 700);
   await owner.call('waive_supplement', about(order));
   await enterCard(customer, shop, 1000);
+  await takeOrder(shop);
 
   await chatOf(customer, order).send('Bonjour', {
     imageUrl: await uploadPhoto(customer, { orderId: order.id }),

@@ -2,23 +2,25 @@ import { ApiError } from '@butcher/core/contract/errors';
 import { sql } from 'kysely';
 import { firstOrRefuse } from '../../platform/db/rows.ts';
 import { query } from '../../platform/db/statements.ts';
-import type { Handler } from '../../platform/http/handlers.ts';
+import type { Context, Handler } from '../../platform/http/handlers.ts';
 import { spend, type RateLimit } from '../../platform/http/rate-limits.ts';
 import { MINUTE } from '../../platform/time/durations.ts';
 import { act } from '../act.ts';
 import { reminderOf } from '../model/allowed-actions.ts';
+import type { OrderChange } from '../model/order-change.ts';
+import { announceReady } from '../model/settlement.ts';
 import { viewOrder } from '../views.ts';
 
 const REMINDERS_PER_ORDER: RateLimit = { name: 'reminders', uses: 1, perMs: 15 * MINUTE };
 
 export const markReady: Handler<'mark_ready'> = ({ orderId }, context) =>
-  act(context, { orderId, side: 'shop', action: 'mark_ready' }, (change) => {
-    change.moveTo('ready');
-    change.notify('order_ready');
-  });
+  act(context, { orderId, side: 'shop', action: 'mark_ready' }, announceReady);
 
-export const collectOrder: Handler<'collect_order'> = async ({ orderId, pickupCode }, context) => {
-  const { db, caller, clock } = context;
+async function requireRightCode(
+  { db, caller, clock }: Context,
+  orderId: string,
+  pickupCode: string,
+): Promise<void> {
   // In a transaction of its own, so that a wrong try still counts when the request is refused.
   const { verdict } = await db
     .asClerk(caller)
@@ -30,9 +32,31 @@ export const collectOrder: Handler<'collect_order'> = async ({ orderId, pickupCo
     .then(firstOrRefuse);
   if (verdict !== 'right')
     throw new ApiError(verdict === 'locked' ? 'pickup_code_locked' : 'wrong_pickup_code');
-  return act(context, { orderId, side: 'shop', action: 'collect_order' }, (change) =>
-    change.moveTo('collected'),
+}
+
+/** The timeline names whoever did it, and the customer is told. */
+async function skipCode(change: OrderChange): Promise<void> {
+  const staffName = sql<string>`(select display_name from profiles where id = app.user_id())`.as('note');
+  const [allowed] = await change.lock.tx.run(
+    query
+      .selectFrom('shops')
+      .select(staffName)
+      .where('id', '=', change.order.shopId)
+      .where('handsOverWithoutCode', '=', true),
   );
+  if (!allowed) throw new ApiError('invalid_input', { fields: { pickupCode: { rule: 'required' } } });
+  change.record('code_skipped', allowed);
+  change.notify('code_skipped');
+}
+
+export const collectOrder: Handler<'collect_order'> = async ({ orderId, pickupCode }, context) => {
+  if (pickupCode) await requireRightCode(context, orderId, pickupCode);
+  return act(context, { orderId, side: 'shop', action: 'collect_order' }, async (change) => {
+    const { customerId, state } = change.order;
+    if (customerId && !pickupCode) await skipCode(change);
+    if (state === 'booked' || state === 'preparing') announceReady(change);
+    change.moveTo('collected');
+  });
 };
 
 export const markUncollected: Handler<'mark_uncollected'> = ({ orderId }, context) =>

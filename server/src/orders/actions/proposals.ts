@@ -111,5 +111,5 @@ export const payOrder: Handler<'pay_order'> = (input, context) =>
     await requireShopTakingOrders(lock.tx, shopId, context.gateway);
     await requireBookable(lock.tx, { ...parties, slotStart }, lock.now);
     requireOnSale(itemIds, await readOffers(lock.tx, { shopId, itemIds }, slotStart, lock.now));
-    return holdToCover(shopId, { slotStart, lines });
+    return holdToCover(shopId, { slotStart, lines, ifMissing: input.ifMissing });
   });

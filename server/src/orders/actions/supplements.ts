@@ -4,19 +4,19 @@ import type { Context, Handler } from '../../platform/http/handlers.ts';
 import { act, beginChange, type ActionRequest } from '../act.ts';
 import { pastChallenge } from '../challenges.ts';
 import type { OrderChange } from '../model/order-change.ts';
-import { waiveExcess, settle } from '../model/settlement.ts';
+import { leaveExcessAtTill, waiveExcess, settle } from '../model/settlement.ts';
 import { payByCard, requireNoChargeInFlight } from '../paying.ts';
 
 /** An action on what is due, which cannot happen while the customer may be paying it. */
 export const actOnAmountDue = (
   context: Context,
   request: ActionRequest,
-  apply: (change: OrderChange) => void,
+  apply: (change: OrderChange) => Promise<void> | void,
 ): Promise<Order> =>
   pastChallenge(context, request, () =>
     act(context, request, (change) => {
       requireNoChargeInFlight(change.lock, 'sale');
-      apply(change);
+      return apply(change);
     }),
   );
 
@@ -32,7 +32,7 @@ export const approveSupplement: Handler<'approve_supplement'> = (input, context)
 
 export const refuseSupplement: Handler<'refuse_supplement'> = ({ orderId }, context) =>
   actOnAmountDue(context, { orderId, side: 'customer', action: 'refuse_supplement' }, (change) => {
-    change.update({ supplementStatus: 'refused' });
+    change.update({ supplementStatus: 'refused', refusedCents: change.order.finalCents });
     change.record('supplement_refused', { amountCents: change.order.supplementCents });
     change.notify('supplement_refused');
   });
@@ -41,5 +41,12 @@ export const waiveSupplement: Handler<'waive_supplement'> = (input, context) =>
   actOnAmountDue(context, { ...input, side: 'shop', action: 'waive_supplement' }, (change) => {
     requireSeenTotal(change, input.finalCents);
     waiveExcess(change);
+    settle(change);
+  });
+
+export const leaveAtTill: Handler<'leave_at_till'> = (input, context) =>
+  actOnAmountDue(context, { ...input, side: 'shop', action: 'leave_at_till' }, (change) => {
+    requireSeenTotal(change, input.finalCents);
+    leaveExcessAtTill(change);
     settle(change);
   });

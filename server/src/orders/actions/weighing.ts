@@ -1,5 +1,6 @@
 import type { Weighing } from '@butcher/core/contract/counter';
 import { ApiError } from '@butcher/core/contract/errors';
+import type { ValidInputOf } from '@butcher/core/contract/operations';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { sum } from '@butcher/core/rules/money';
@@ -8,8 +9,8 @@ import { ofKind } from '../../payments/ledger.ts';
 import type { Handler } from '../../platform/http/handlers.ts';
 import { act } from '../act.ts';
 import type { OrderChange } from '../model/order-change.ts';
-import { appliedCentsOf, hasOpenSupplement } from '../model/record.ts';
-import { waiveExcess, cancel, settle } from '../model/settlement.ts';
+import { wasRefused, appliedCentsOf, hasOpenSupplement } from '../model/record.ts';
+import { announceReady, leaveExcessAtTill, waiveExcess, cancel, settle } from '../model/settlement.ts';
 import { requireSeenTotal, actOnAmountDue } from './supplements.ts';
 
 function weighed(lines: readonly OrderLine[], weighings: readonly Weighing[]): OrderLine[] {
@@ -27,7 +28,21 @@ function weighed(lines: readonly OrderLine[], weighings: readonly Weighing[]): O
 }
 
 function startIfNeeded(change: OrderChange): void {
-  if (change.order.state === 'paid') change.moveTo('preparing');
+  if (change.order.state === 'paid' || change.order.state === 'booked') change.moveTo('preparing');
+}
+
+/** Comes before any change to a weight or a line, after which the old supplement can no longer be paid. */
+export function reopenWeighing(change: OrderChange): void {
+  startIfNeeded(change);
+  if (!hasOpenSupplement(change.order)) return;
+  change.record('supplement_withdrawn');
+  change.update({
+    finalCents: null,
+    supplementCents: null,
+    supplementStatus: null,
+    waivedCents: 0,
+    tillCents: 0,
+  });
 }
 
 export const startPreparing: Handler<'start_preparing'> = ({ orderId }, context) =>
@@ -36,10 +51,7 @@ export const startPreparing: Handler<'start_preparing'> = ({ orderId }, context)
 export const saveWeights: Handler<'save_weights'> = (input, context) =>
   actOnAmountDue(context, { ...input, side: 'shop', action: 'save_weights' }, (change) => {
     const lines = weighed(change.lines, input.lines);
-    if (hasOpenSupplement(change.order) && lines.some((line) => !change.lines.includes(line))) {
-      change.record('supplement_withdrawn');
-      change.update({ finalCents: null, supplementCents: null, supplementStatus: null, waivedCents: 0 });
-    }
+    if (lines.some((line) => !change.lines.includes(line))) reopenWeighing(change);
     startIfNeeded(change);
     change.setLines(lines);
   });
@@ -52,31 +64,39 @@ function priced(line: OrderLine, index: number): OrderLine & { finalCents: numbe
   return { ...line, finalCents };
 }
 
+function chargeFor(change: OrderChange, drafts: OrderLine[], input: ValidInputOf<'finalize_order'>): void {
+  const lines = drafts.map(priced);
+  const finalCents = sum(lines.map((line) => line.finalCents));
+  if (finalCents > 2 * LIMITS.orderCents) throw new ApiError('amount_too_large');
+
+  startIfNeeded(change);
+  change.setLines(lines);
+  change.revise({ finalCents, waivedCents: 0, tillCents: 0, readyOncePaid: input.markReady });
+  requireSeenTotal(change, input.finalCents);
+  const newlyUnavailable = drafts.filter((line) => line.unavailable && line.finalCents === null);
+  for (const { label } of newlyUnavailable) change.record('line_unavailable', { note: label });
+
+  if (finalCents < LIMITS.minChargeCents) {
+    cancel(change, { cause: 'nothing_to_charge' });
+    return;
+  }
+  // What a shop captured ahead of the weighing is no price that anybody agreed: its surplus goes back.
+  const amountCents = appliedCentsOf(change.order);
+  if (finalCents < amountCents && ofKind(change.lock.payments.ledger, 'capture').length === 0) {
+    throw new ApiError('below_amount_paid', { amountCents });
+  }
+  if (newlyUnavailable.length > 0) change.notify('line_unavailable');
+  change.record('weighed', { amountCents: finalCents });
+  if (input.excess === 'waive') waiveExcess(change);
+  if (input.excess === 'till') leaveExcessAtTill(change);
+  if (change.order.tillCents > 0 && wasRefused(change.order)) throw new ApiError('excess_was_refused');
+  settle(change);
+}
+
 export const finalizeOrder: Handler<'finalize_order'> = (input, context) =>
   actOnAmountDue(context, { ...input, side: 'shop', action: 'finalize_order' }, (change) => {
     const drafts = weighed(change.lines, input.lines);
-    const lines = drafts.map(priced);
-    const finalCents = sum(lines.map((line) => line.finalCents));
-    if (finalCents > 2 * LIMITS.orderCents) throw new ApiError('amount_too_large');
-
-    startIfNeeded(change);
-    change.setLines(lines);
-    change.revise({ finalCents, waivedCents: 0 });
-    requireSeenTotal(change, input.finalCents);
-    const newlyUnavailable = drafts.filter((line) => line.unavailable && line.finalCents === null);
-    for (const { label } of newlyUnavailable) change.record('line_unavailable', { note: label });
-
-    if (finalCents < LIMITS.minChargeCents) {
-      cancel(change, { cause: 'nothing_to_charge' });
-      return;
-    }
-    // What a shop captured ahead of the weighing is no price that anybody agreed: its surplus goes back.
-    const amountCents = appliedCentsOf(change.order);
-    if (finalCents < amountCents && ofKind(change.lock.payments.ledger, 'capture').length === 0) {
-      throw new ApiError('below_amount_paid', { amountCents });
-    }
-    if (newlyUnavailable.length > 0) change.notify('line_unavailable');
-    change.record('weighed', { amountCents: finalCents });
-    if (input.excess === 'waive') waiveExcess(change);
-    settle(change);
+    if (change.order.paymentMethod !== 'till') return chargeFor(change, drafts, input);
+    change.setLines(drafts);
+    if (input.markReady) announceReady(change);
   });

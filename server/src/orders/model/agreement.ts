@@ -1,4 +1,6 @@
 import { ApiError } from '@butcher/core/contract/errors';
+import type { OrderLine } from '@butcher/core/contract/order-lines';
+import type { Consent } from '@butcher/core/contract/orders';
 import { isUnpaid } from '@butcher/core/rules/order-states';
 import type { PaymentStep } from '../../payments/order-payments.ts';
 import { insertRow } from '../../platform/db/statements.ts';
@@ -16,23 +18,41 @@ type Hold = Pick<OrderRecord, 'paymentRef' | 'authorizedCents' | 'holdExpiresAt'
 export const openOrder = (lock: OrderLock, fields: Parameters<typeof newRecord>[0]): OrderChange =>
   new OrderChange(lock, { order: newRecord(fields, lock.now), lines: [] });
 
-function accept(change: OrderChange, amendment: Amendment, by: Decider): void {
+/** A line whose quantity stays keeps any weight that was entered while the amendment waited. */
+function withWeighing(line: OrderLine, current: readonly OrderLine[]): OrderLine {
+  const same = current.find(
+    ({ id, qty, grams }) => id === line.id && qty === line.qty && grams === line.grams,
+  );
+  return same ? { ...same, note: line.note } : line;
+}
+
+function accept(change: OrderChange, amendment: Amendment, by: Decider, consent?: Consent): void {
   if (!amendment.lines) throw new Error('This amendment is already decided');
-  decideAmendment(change.lock, amendment, 'accepted', by);
-  change.update({ slotStart: amendment.slotAfter });
-  // Otherwise they stay as they are, with any weight entered meanwhile.
-  if (amendment.lineChanges.length > 0) change.setLines(amendment.lines);
+  decideAmendment(change.lock, amendment, 'accepted', by, consent);
+  change.update({ slotStart: amendment.slotAfter, ifMissing: amendment.ifMissing ?? change.order.ifMissing });
+  change.setLines(amendment.lines.map((line) => withWeighing(line, change.lines)));
+}
+
+/** Accepts an amendment, and puts in the timeline what it changes of an existing order. Says whether anything. */
+export function applyAmendment(
+  change: OrderChange,
+  amendment: Amendment,
+  by: Decider,
+  consent?: Consent,
+): boolean {
+  const { id: amendmentId, slotAfter, lineChanges } = amendment;
+  const isMoved = slotAfter.getTime() !== change.order.slotStart.getTime();
+  const isEdited = lineChanges.length > 0;
+  accept(change, amendment, by, consent);
+  if (!change.lock.stored) return false;
+  if (isMoved) change.record('slot_changed', { amendmentId });
+  if (isEdited) change.record('edited', { amendmentId, amountCents: change.order.estimateCents });
+  return isMoved || isEdited;
 }
 
 /** Applies a customer's edit, once its place and any new hold are secured. */
 export function acceptEdit(change: OrderChange, amendment: Amendment, by: Decider): void {
-  const { id: amendmentId, slotAfter, lineChanges } = amendment;
-  const isMoved = slotAfter.getTime() !== change.order.slotStart.getTime();
-  accept(change, amendment, by);
-  if (!isMoved && lineChanges.length === 0) return;
-  if (isMoved) change.record('slot_changed', { amendmentId });
-  if (lineChanges.length > 0)
-    change.record('edited', { amendmentId, amountCents: change.order.estimateCents });
+  if (!applyAmendment(change, amendment, by)) return;
   change.revise({ unseenSince: change.order.unseenSince ?? change.lock.now });
   change.notify('order_edited');
   // The confirmation that the customer keeps must say what is now agreed.

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
-import type { LineChange } from '@butcher/core/contract/orders';
+import type { Consent, IfMissing, LineChange } from '@butcher/core/contract/orders';
 import { measureOf, quantityOf } from '@butcher/core/rules/offers';
 import type { Selectable } from 'kysely';
 import type { PaymentStep } from '../../payments/order-payments.ts';
-import type { Parties } from '../../platform/db/access.ts';
+import type { OrderScope } from '../../platform/db/access.ts';
 import type { OrderAmendments } from '../../platform/db/schema.generated.ts';
 import { insertRow, precompile, query, updateRow } from '../../platform/db/statements.ts';
 import { freeHeldPlace } from '../../slots/bookings.ts';
@@ -18,6 +18,7 @@ const AMENDMENT_COLUMNS = [
   'slotAfter',
   'lineChanges',
   'lines',
+  'ifMissing',
   'callDigest',
 ] as const;
 
@@ -29,6 +30,7 @@ export type Decider = NonNullable<OrderAmendments['decidedBy']>;
 export interface Terms {
   slotStart: Date;
   lines: readonly OrderLine[];
+  ifMissing?: IfMissing;
 }
 
 export function lineChangesBetween(before: readonly OrderLine[], after: readonly OrderLine[]): LineChange[] {
@@ -47,13 +49,13 @@ export function lineChangesBetween(before: readonly OrderLine[], after: readonly
 /** Stores that the actor asks for these terms. The order stays as it is. */
 export function proposeAmendment(
   { tx, now, actor, stored }: OrderLock,
-  parties: Parties,
+  scope: OrderScope,
   terms: Terms,
   callDigest: string | null = null,
 ): Amendment {
   if (!actor) throw new Error('Only a person proposes an amendment');
   const amendment = {
-    ...parties,
+    ...scope,
     id: randomUUID(),
     orderState: stored?.order.state ?? null,
     orderVersion: stored?.order.version ?? null,
@@ -61,6 +63,7 @@ export function proposeAmendment(
     slotAfter: terms.slotStart,
     lineChanges: lineChangesBetween(stored?.lines ?? [], terms.lines),
     lines: terms.lines,
+    ifMissing: terms.ifMissing ?? null,
     callDigest,
     proposedBy: actor.side,
     proposerId: actor.profileId,
@@ -83,13 +86,15 @@ export function decideAmendment(
   { orderId, id }: AmendmentKey,
   decision: 'accepted' | 'declined',
   decidedBy: Decider,
+  consent: Consent | null = null,
 ): void {
-  const deciderId = actor?.side === decidedBy ? actor.profileId : null;
+  // For a consent that was spoken, this is whoever heard it.
+  const deciderId = actor && (actor.side === decidedBy || consent) ? actor.profileId : null;
   void tx.run(
     updateRow(
       'orderAmendments',
       { orderId, id },
-      { lines: null, decision, decidedBy, deciderId, decidedAt: now },
+      { lines: null, decision, decidedBy, deciderId, consent, decidedAt: now },
     ),
   );
   if (decision === 'declined') freeHeldPlace(tx, orderId);

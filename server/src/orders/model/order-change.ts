@@ -5,12 +5,12 @@ import { NEXT_STATES, type OrderState } from '@butcher/core/rules/order-states';
 import { estimateOf } from '@butcher/core/rules/pricing';
 import { recordNotification } from '../../notifications/routes.ts';
 import { isCharge } from '../../payments/order-payments.ts';
-import type { Parties } from '../../platform/db/access.ts';
+import type { OrderScope, Parties } from '../../platform/db/access.ts';
 import { insertRow } from '../../platform/db/statements.ts';
 import { issueReceipts, NO_GOODS } from '../../receipts/issue.ts';
 import { freeAllPlaces } from '../../slots/bookings.ts';
-import { abandonCharge } from './amendments.ts';
-import { isPaidInFull, kindOfBasket, moneyGoalOf, type OrderRecord } from './record.ts';
+import { decideAmendment, abandonCharge } from './amendments.ts';
+import { tillAmountsOf, isPaidInFull, kindOfBasket, moneyGoalOf, type OrderRecord } from './record.ts';
 import { writeOrder, type OrderLock, type StoredOrder } from './store.ts';
 import { pendingTimers } from './timers.ts';
 
@@ -38,9 +38,15 @@ export class OrderChange {
     return this.#lines;
   }
 
-  get parties(): Parties {
+  get scope(): OrderScope {
     const { id, customerId, shopId } = this.#order;
     return { orderId: id, customerId, shopId };
+  }
+
+  get parties(): Parties {
+    const { customerId } = this.#order;
+    if (!customerId) throw new Error('A contact’s order has no payment');
+    return { ...this.scope, customerId };
   }
 
   update(changes: Partial<OrderRecord>): void {
@@ -56,6 +62,7 @@ export class OrderChange {
     this.#lines = lines;
     const kind = this.#order.kind === 'custom' ? 'custom' : kindOfBasket(lines);
     this.update({ estimateCents: estimateOf(lines), kind });
+    if (this.#order.paymentMethod === 'till') this.update(tillAmountsOf(lines));
   }
 
   moveTo(state: OrderState, details?: EventDetails): void {
@@ -67,6 +74,9 @@ export class OrderChange {
     this.record(state, details);
     // They were begun for the state that the order has just left.
     for (const step of payments.inFlight.filter(isCharge)) abandonCharge(this.lock, step);
+    const { id: orderId, proposedAmendmentId: id } = this.#order;
+    if (id) decideAmendment(this.lock, { orderId, id }, 'declined', this.lock.actor?.side ?? 'rules');
+    this.update({ proposedAmendmentId: null });
     if (state === 'cancelled' || state === 'declined') freeAllPlaces(tx, this.#order.id);
   }
 
@@ -81,16 +91,19 @@ export class OrderChange {
 
   async save(): Promise<void> {
     const { tx, now, actor, payments, stored } = this.lock;
-    const { parties } = this;
-    payments.reconcile(parties, moneyGoalOf(this.#order));
+    const { scope } = this;
+    const parties = scope.customerId ? this.parties : null;
+    if (parties) payments.reconcile(parties, moneyGoalOf(this.#order));
     const [nextTimer] = pendingTimers(this.#order, payments.inFlight);
     const order = { ...this.#order, dueAt: nextTimer?.at ?? null };
 
-    writeOrder(tx, parties, { order, lines: this.#lines }, stored);
+    writeOrder(tx, scope, { order, lines: this.#lines }, stored);
     const from = actor?.side ?? null;
     const author = { side: from, actorId: actor?.profileId ?? null, createdAt: now };
     for (const event of this.#events)
-      void tx.run(insertRow('orderEvents', { ...parties, ...author, ...event }));
+      void tx.run(insertRow('orderEvents', { ...scope, ...author, ...event }));
+    if (!parties) return;
+
     for (const event of this.#notifications) recordNotification(tx, parties, { event, from }, now);
 
     if (order.takenCents > 0 && (isPaidInFull(order) || order.state === 'cancelled')) {

@@ -1,4 +1,6 @@
 import type { OrderLine } from '@butcher/core/contract/order-lines';
+import { sum } from '@butcher/core/rules/money';
+import { finalPriceOf } from '@butcher/core/rules/pricing';
 import type { Selectable } from 'kysely';
 import { v5 as uuidFromName } from 'uuid';
 import type { MoneyGoal } from '../../payments/reconciler.ts';
@@ -6,9 +8,9 @@ import type { Orders } from '../../platform/db/schema.generated.ts';
 
 export type OrderRecord = Omit<Selectable<Orders>, 'number' | 'closedAt'>;
 
-/** The same draft always names the same order, and no customer can choose an id that is another's. */
-export const orderIdOf = (customerId: string, draft: { shopId: string; draftId: string }): string =>
-  uuidFromName(`${draft.shopId} ${draft.draftId}`, customerId);
+/** The same draft always names the same order, and nobody can choose an id that is another's. */
+export const orderIdOf = (authorId: string, draft: { shopId: string; draftId: string }): string =>
+  uuidFromName(`${draft.shopId} ${draft.draftId}`, authorId);
 
 const ESSENTIALS = ['id', 'customerId', 'shopId', 'kind', 'state', 'slotStart'] as const;
 type Essential = (typeof ESSENTIALS)[number];
@@ -19,6 +21,13 @@ const defaultsAt = (now: Date): Omit<OrderRecord, Essential> => ({
   guests: null,
   budgetCents: null,
   preferences: null,
+  contactId: null,
+  halfDay: null,
+  teamNote: null,
+  bagPlace: null,
+  ifMissing: 'ask',
+  proposedAmendmentId: null,
+  readyOncePaid: false,
   paymentMethod: 'hold',
   estimateCents: 0,
   authorizedCents: 0,
@@ -27,6 +36,8 @@ const defaultsAt = (now: Date): Omit<OrderRecord, Essential> => ({
   supplementStatus: null,
   takenCents: 0,
   waivedCents: 0,
+  tillCents: 0,
+  refusedCents: null,
   refundDueCents: 0,
   refundedCents: 0,
   refundGrants: [],
@@ -58,20 +69,38 @@ export const newRecord = (
 export const kindOfBasket = (lines: readonly OrderLine[]): OrderRecord['kind'] =>
   lines.every((line) => line.boxId) ? 'box' : 'catalog';
 
+/** An order that is paid at the till is never finalized: it has a final amount while every line has one. */
+export function tillAmountsOf(lines: readonly OrderLine[]): Pick<OrderRecord, 'tillCents' | 'finalCents'> {
+  const tillCents = sum(lines.map((line) => finalPriceOf(line) ?? line.estimateCents));
+  const isExact = lines.every(
+    (line) => line.unavailable || (line.priceCents > 0 && finalPriceOf(line) !== null),
+  );
+  return { tillCents, finalCents: isExact ? tillCents : null };
+}
+
 export const hasOpenSupplement = ({ supplementStatus }: Pick<OrderRecord, 'supplementStatus'>): boolean =>
   supplementStatus === 'pending' || supplementStatus === 'refused';
 
-type Amounts = Pick<OrderRecord, 'finalCents' | 'takenCents' | 'surplusCents' | 'waivedCents'>;
+/** Weighing again does not undo a customer's refusal, unless it comes to less. */
+export const wasRefused = ({
+  finalCents,
+  refusedCents,
+}: Pick<OrderRecord, 'finalCents' | 'refusedCents'>): boolean =>
+  (finalCents ?? 0) >= (refusedCents ?? Infinity);
+
+type Amounts = Pick<OrderRecord, 'finalCents' | 'takenCents' | 'surplusCents' | 'waivedCents' | 'tillCents'>;
 
 /** What was taken and counts toward the price. */
 export const appliedCentsOf = (order: Amounts): number => order.takenCents - order.surplusCents;
 
 export const isPaidInFull = (order: Amounts): boolean =>
-  appliedCentsOf(order) + order.waivedCents === order.finalCents;
+  appliedCentsOf(order) + order.waivedCents + order.tillCents === order.finalCents;
 
 /** What is still to be taken. Nothing is until the weights are confirmed. */
 export const dueCentsOf = (order: Amounts): number =>
-  order.finalCents === null ? 0 : order.finalCents - appliedCentsOf(order) - order.waivedCents;
+  order.finalCents === null
+    ? 0
+    : order.finalCents - appliedCentsOf(order) - order.waivedCents - order.tillCents;
 
 export const liveHoldCents = (
   order: Pick<OrderRecord, 'holdExpiresAt' | 'authorizedCents'>,

@@ -1,6 +1,6 @@
 import type { OrderEvent } from '@butcher/core/contract/orders';
 import { shortfallOf } from '@butcher/core/rules/pricing';
-import { netShares, type VatShare } from '@butcher/core/rules/vat';
+import { splitOverRates, netShares, type VatShare } from '@butcher/core/rules/vat';
 import type { OrderChange } from './order-change.ts';
 import { appliedCentsOf, dueCentsOf, hasOpenSupplement, isPaidInFull, liveHoldCents } from './record.ts';
 import { paidShares, returnSurplus } from './refunds.ts';
@@ -18,25 +18,44 @@ export function loseHold(change: OrderChange): void {
   change.notify('hold_lapsed');
 }
 
-/** Gives up whatever the hold does not cover. */
+/** A hold that has only just lapsed counts: the butcher has not seen that, and `settle` asks for its amount. */
+const excessOf = ({ order }: OrderChange): number =>
+  shortfallOf(dueCentsOf(order), order.holdExpiresAt ? order.authorizedCents : 0).supplementCents;
+
 export function waiveExcess(change: OrderChange): void {
-  const { order } = change;
-  // A hold that has only just lapsed counts: the butcher has not seen that, and `settle` asks for its amount.
-  const { supplementCents } = shortfallOf(dueCentsOf(order), order.holdExpiresAt ? order.authorizedCents : 0);
+  const supplementCents = excessOf(change);
   if (supplementCents === 0) return;
   change.revise({
     supplementCents,
     supplementStatus: 'waived',
-    waivedCents: order.waivedCents + supplementCents,
+    waivedCents: change.order.waivedCents + supplementCents,
   });
   change.record('supplement_waived', { amountCents: supplementCents });
+}
+
+export function leaveExcessAtTill(change: OrderChange): void {
+  const supplementCents = excessOf(change);
+  if (supplementCents === 0) return;
+  change.revise({
+    supplementCents,
+    supplementStatus: 'at_till',
+    tillCents: change.order.tillCents + supplementCents,
+  });
+  change.record('left_at_till', { amountCents: supplementCents });
+  change.notify('due_at_till');
+}
+
+export function announceReady(change: OrderChange): void {
+  if (change.order.state === 'booked') change.moveTo('preparing');
+  change.moveTo('ready');
+  change.notify('order_ready');
 }
 
 function closeAccounts(change: OrderChange): void {
   const { waivedCents } = change.order;
   if (waivedCents > 0) {
     const noPayment = { paymentRef: null, paymentAccount: null, stepId: null };
-    const vat = unpaidShares(change);
+    const vat = splitOverRates(waivedCents, unpaidShares(change));
     change.lock.payments.addEntry(change.parties, {
       kind: 'waiver',
       amountCents: waivedCents,
@@ -45,6 +64,7 @@ function closeAccounts(change: OrderChange): void {
     });
   }
   if (appliedCentsOf(change.order) > 0) change.notify('payment_captured');
+  if (change.order.readyOncePaid) announceReady(change);
 }
 
 /**
@@ -77,7 +97,7 @@ export function settle(change: OrderChange): void {
 export function cancel(change: OrderChange, why: Partial<Pick<OrderEvent, 'note' | 'cause'>>): void {
   change.moveTo('cancelled', why);
   change.update({ holdExpiresAt: null, refundDueCents: change.order.takenCents, unseenSince: null });
-  if (!isPaidInFull(change.order)) change.update({ waivedCents: 0 });
+  if (!isPaidInFull(change.order)) change.update({ waivedCents: 0, tillCents: 0 });
   if (hasOpenSupplement(change.order)) change.update({ supplementCents: null, supplementStatus: null });
   change.notify('order_cancelled');
 }

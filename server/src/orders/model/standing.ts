@@ -8,6 +8,8 @@ import { weighingDeadlineOf } from './timers.ts';
 export const STANDING_COLUMNS = [
   'state',
   'slotStart',
+  'customerId',
+  'proposedAmendmentId',
   'paymentMethod',
   'authorizedCents',
   'holdExpiresAt',
@@ -15,6 +17,8 @@ export const STANDING_COLUMNS = [
   'supplementStatus',
   'takenCents',
   'waivedCents',
+  'tillCents',
+  'refusedCents',
   'refundDueCents',
   'refundedCents',
   'surplusCents',
@@ -27,7 +31,8 @@ export type UnsettledStep = Pick<PaymentStep, 'kind' | 'status'>;
 
 export function stageOf(order: Standing): OrderStage {
   if (order.state !== 'preparing') return order.state;
-  if (order.finalCents === null) return 'weighing';
+  if (order.proposedAmendmentId) return 'change_proposed';
+  if (order.finalCents === null || order.paymentMethod === 'till') return 'weighing';
   if (order.supplementStatus === 'pending') return 'supplement_pending';
   if (order.supplementStatus === 'refused') return 'supplement_refused';
   return isPaidInFull(order) ? 'packing' : 'charging';
@@ -46,6 +51,7 @@ function statusOf(
   const awaits = (kind: UnsettledStep['kind']): boolean =>
     unsettled.some((step) => step.kind === kind && step.status !== 'waiting');
 
+  if (order.paymentMethod === 'till') return order.state === 'cancelled' ? 'unpaid' : 'due_at_till';
   if (order.disputedCents > 0) return 'disputed';
   if (unsettled.some((step) => step.status === 'refused')) return 'refund_failed';
   if (awaits('capture') || awaits('sale')) return 'charging';
@@ -57,6 +63,7 @@ function statusOf(
   if (order.refundedCents > 0) return order.refundedCents < order.takenCents ? 'partly_refunded' : 'refunded';
   if (order.authorizedCents === 0) return 'unpaid';
   if (order.state === 'cancelled') return awaits('void') ? 'releasing' : 'released';
+  if (order.tillCents > 0) return 'due_at_till';
   return order.takenCents > 0 ? 'paid' : 'waived';
 }
 
@@ -70,5 +77,7 @@ export function paymentOf(order: Standing, unsettled: readonly UnsettledStep[], 
     weighBy: weighBy && parisMoment(weighBy),
     paidCents: order.takenCents - order.refundedCents,
     refundableCents: refundableCentsOf(order),
+    tillCents: order.state === 'cancelled' ? 0 : order.tillCents,
+    tillIsEstimate: order.paymentMethod === 'till' && order.finalCents === null,
   };
 }

@@ -1,10 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Side } from '@butcher/core/contract/fields';
 import { OrderLine } from '@butcher/core/contract/order-lines';
 import { expressionBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { keyof } from 'valibot';
 import { OrderPayments } from '../../payments/order-payments.ts';
-import { onSide, type Parties } from '../../platform/db/access.ts';
+import { onSide, type OrderScope } from '../../platform/db/access.ts';
 import type { Transaction } from '../../platform/db/database.ts';
 import type { DB } from '../../platform/db/schema.generated.ts';
 import { insertRow, takeLock, precompile, query, updateRow } from '../../platform/db/statements.ts';
@@ -65,23 +66,25 @@ export async function lockOrder(
 
 /** Null if nothing differs. */
 function differences<Row extends object>(before: Row, now: Row): Partial<Row> | null {
-  const changed = Object.entries(now).filter(([column, value]) => value !== before[column as keyof Row]);
+  const changed = Object.entries(now).filter(
+    ([column, value]) => !isDeepStrictEqual(value, before[column as keyof Row]),
+  );
   return changed.length > 0 ? (Object.fromEntries(changed) as Partial<Row>) : null;
 }
 
 function writeLines(
   tx: Transaction,
-  parties: Parties,
+  scope: OrderScope,
   lines: readonly OrderLine[],
   stored: readonly OrderLine[],
 ): void {
-  const { orderId } = parties;
+  const { orderId } = scope;
   const left = new Map(stored.map((line, position) => [line.id, { ...line, position }]));
   for (const row of lines.map((line, position) => ({ ...line, position }))) {
     const before = left.get(row.id);
     const changes = before && differences(before, row);
     if (changes) void tx.run(updateRow('orderLines', { orderId, id: row.id }, changes));
-    if (!left.delete(row.id)) void tx.run(insertRow('orderLines', { ...row, ...parties }));
+    if (!left.delete(row.id)) void tx.run(insertRow('orderLines', { ...row, ...scope }));
   }
   for (const id of left.keys())
     void tx.run(query.deleteFrom('orderLines').where((eb) => eb.and({ orderId, id })));
@@ -90,12 +93,12 @@ function writeLines(
 /** Writes what differs from `stored`, or everything for a new order. */
 export function writeOrder(
   tx: Transaction,
-  parties: Parties,
+  scope: OrderScope,
   current: StoredOrder,
   stored?: StoredOrder,
 ): void {
   const changes = stored && differences(stored.order, current.order);
-  if (changes) void tx.run(updateRow('orders', { id: parties.orderId }, changes));
+  if (changes) void tx.run(updateRow('orders', { id: scope.orderId }, changes));
   if (!stored) void tx.run(insertRow('orders', current.order));
-  writeLines(tx, parties, current.lines, stored?.lines ?? []);
+  writeLines(tx, scope, current.lines, stored?.lines ?? []);
 }

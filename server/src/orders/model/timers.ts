@@ -31,6 +31,16 @@ export const weighingDeadlineOf = ({
 }: Pick<OrderRecord, 'holdExpiresAt' | 'slotStart'>): Date | null =>
   holdExpiresAt && holdExpiresAt < after(slotStart, DAY) ? holdExpiresAt : null;
 
+/** When an order that is still to be prepared counts as late. */
+export const lateFrom = ({
+  state,
+  slotStart,
+  halfDay,
+}: Pick<OrderRecord, 'state' | 'slotStart' | 'halfDay'>): Date | null =>
+  state === 'booked' || state === 'paid' || state === 'preparing'
+    ? after(slotStart, halfDay ? 4 * HOUR : 0)
+    : null;
+
 /** A day before the slot, or half-way to a nearer one. */
 const requestWarningOf = ({ slotStart, createdAt }: OrderRecord): Date =>
   before(slotStart, Math.min(DAY, (slotStart.getTime() - createdAt.getTime()) / 2));
@@ -47,9 +57,9 @@ export function pendingTimers(order: OrderRecord, inFlight: readonly PaymentStep
     // A capture whose reply is late may have beaten the lapse.
     ['hold_lapse', isBeingCharged ? null : holdExpiresAt],
     ['hold_warning', urgentHoldEnd && before(urgentHoldEnd, DAY)],
-    ['late', order.state === 'paid' || order.state === 'preparing' ? order.slotStart : null],
+    ['late', lateFrom(order)],
     ['unseen', unseenSince && after(unseenSince, 10 * MINUTE)],
-    ['reminder', isUnpaid(order.state) ? null : before(order.slotStart, HOUR)],
+    ['reminder', isUnpaid(order.state) || !order.customerId ? null : before(order.slotStart, HOUR)],
   ];
   return times
     .flatMap(([name, at]) => (at ? [{ name, at, key: `${name} ${at.getTime()}` }] : []))

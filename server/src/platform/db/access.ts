@@ -3,11 +3,16 @@ import type { Side } from '@butcher/core/contract/fields';
 import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from './database.ts';
 
-/** An order and the two who deal over it. Every row under an order carries these, for its row rule. */
-export interface Parties {
+/** Every row under an order carries these, for its row rule. A contact's order has no customer. */
+export interface OrderScope {
   orderId: string;
-  customerId: string;
+  customerId: string | null;
   shopId: string;
+}
+
+/** An account's order. Only such a one has payments, receipts, messages and notifications. */
+export interface Parties extends OrderScope {
+  customerId: string;
 }
 
 /** Row rules show an order to both its parties. This narrows a query on `table` to the side acting, if any. */

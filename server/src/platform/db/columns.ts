@@ -1,3 +1,4 @@
+import type { Consent } from '@butcher/core/contract/orders';
 // The types of the text and JSON columns, which the generated schema cannot infer.
 import type { BoxContent } from '@butcher/core/contract/catalog';
 import type { ErrorBody } from '@butcher/core/contract/errors';
@@ -46,6 +47,8 @@ export interface Columns {
   'orders.kind': Order['kind'];
   'orders.state': Order['state'];
   'orders.payment_method': Order['payment']['method'];
+  'orders.half_day': Order['halfDay'];
+  'orders.if_missing': Generated<Order['ifMissing']>;
   'orders.supplement_status': Order['supplementStatus'];
   'orders.refund_grants': Generated<RefundGrant[]>;
   'orders.closed_at': GeneratedAlways<Date | null>;
@@ -57,6 +60,8 @@ export interface Columns {
   'order_amendments.line_changes': LineChange[];
   'order_amendments.lines': readonly OrderLine[] | null;
   'order_amendments.proposed_by': Side;
+  'order_amendments.if_missing': Order['ifMissing'] | null;
+  'order_amendments.consent': Consent | null;
   'order_amendments.decision': 'accepted' | 'declined' | null;
   'order_amendments.decided_by': Side | 'bank' | 'rules' | null;
   'order_events.type': OrderEvent['type'];

@@ -4,6 +4,9 @@ import { sql, type RawBuilder } from 'kysely';
 export const idAmong = (ids: readonly (number | string)[], column = 'id'): RawBuilder<boolean> =>
   sql`${sql.ref(column)} = any (${ids})`;
 
-/** Selected from `orders`. Empty once the account is deleted. */
-export const CUSTOMER_NAME =
-  sql<string>`(select display_name from profiles where id = orders.customer_id)`.as('customerName');
+/** Selected from `orders`. Empty once the account is deleted, or the contact erased. */
+export const CUSTOMER_NAME = sql<string>`coalesce(
+  (select display_name from profiles where id = orders.customer_id),
+  (select name from contacts where shop_id = orders.shop_id and id = orders.contact_id),
+  ''
+)`.as('customerName');

@@ -1,0 +1,84 @@
+import type { OutputOf } from '@butcher/core/contract/operations';
+import type { TakenOrder } from '@butcher/core/contract/order-book';
+import { sql } from 'kysely';
+import type { Transaction } from '../platform/db/database.ts';
+import { firstOrRefuse } from '../platform/db/rows.ts';
+import { query } from '../platform/db/statements.ts';
+import type { Handler } from '../platform/http/handlers.ts';
+import { parisDate, parisDay, parisInstant, parisMoment } from '../platform/time/paris.ts';
+import { dayOf, minutesOf, slotsOn } from '../slots/calendar.ts';
+import { SCHEDULE_COLUMNS } from '../slots/schedule.ts';
+
+type DayLoad = Pick<OutputOf<'get_day_load'>, 'slots'> & { hours: { start: string; end: string }[] };
+
+const HALF_DAYS = {
+  morning: { from: '00:00', to: '13:00', whenClosed: '09:00' },
+  afternoon: { from: '14:00', to: '24:00', whenClosed: '15:00' },
+};
+
+/** The order named does not count against the slots. */
+export async function readDayLoad(
+  tx: Transaction,
+  shopId: string,
+  date: string,
+  orderId?: string,
+): Promise<DayLoad> {
+  const { since, until } = parisDay(date);
+  const [schedule, bookings] = await Promise.all([
+    tx
+      .run(
+        query
+          .selectFrom('shops')
+          .select(SCHEDULE_COLUMNS)
+          .where('id', '=', shopId)
+          .where(sql<boolean>`app.works_at(id)`),
+      )
+      .then(firstOrRefuse),
+    tx.run(
+      query
+        .selectFrom('slotBookings')
+        .select(['orderId', 'slotStart'])
+        .where('shopId', '=', shopId)
+        .where('slotStart', '>=', since)
+        .where('slotStart', '<', until),
+    ),
+  ]);
+  const others = bookings.filter((booking) => booking.orderId !== orderId);
+  return {
+    hours: dayOf(date, schedule).hours,
+    slots: Array.from(slotsOn(date, schedule), ({ start, end, moment, capacity }) => ({
+      time: moment.time,
+      end: parisMoment(end).time,
+      capacity,
+      taken: others.filter(({ slotStart }) => slotStart >= start && slotStart < end).length,
+    })),
+  };
+}
+
+/** An order for half a day must be ready when that begins, and counts against its emptiest slot. */
+export function timesOf(
+  { date, time }: TakenOrder,
+  { hours, slots }: DayLoad,
+): { readyAt: Date; placeAt: Date } {
+  const at = (clockTime: string): Date => parisInstant(date, minutesOf(clockTime));
+  if (time !== 'morning' && time !== 'afternoon') return { readyAt: at(time), placeAt: at(time) };
+  const { from, to, whenClosed } = HALF_DAYS[time];
+  const opening = hours.find(({ start, end }) => start < to && end > from)?.start ?? whenClosed;
+  const readyAt = at(opening < from ? from : opening);
+  const [emptiest] = slots
+    .filter((slot) => slot.time >= from && slot.time < to)
+    .sort((a, b) => a.taken - a.capacity - (b.taken - b.capacity));
+  return { readyAt, placeAt: emptiest ? at(emptiest.time) : readyAt };
+}
+
+export const getDayLoad: Handler<'get_day_load'> = async (
+  { shopId, orderId, ...asked },
+  { db, caller, clock },
+) => {
+  const today = parisDate(clock.now());
+  const { date = today } = asked;
+  const { hours, slots } = await db
+    .asUser(caller)
+    .transaction((tx) => readDayLoad(tx, shopId, date, orderId));
+  return { today, date, isClosed: hours.length === 0, slots };
+};

@@ -1,0 +1,102 @@
+import { hash } from 'node:crypto';
+import { ApiError } from '@butcher/core/contract/errors';
+import type { TakenOrder } from '@butcher/core/contract/order-book';
+import type { Order } from '@butcher/core/contract/orders';
+import { LIMITS } from '@butcher/core/rules/limits';
+import { beginChange, withOrder } from '../orders/act.ts';
+import { applyAmendment, openOrder } from '../orders/model/agreement.ts';
+import { proposeAmendment } from '../orders/model/amendments.ts';
+import type { OrderChange } from '../orders/model/order-change.ts';
+import { orderIdOf } from '../orders/model/record.ts';
+import type { OrderLock } from '../orders/model/store.ts';
+import { viewOrder } from '../orders/views.ts';
+import { requireRole } from '../platform/db/access.ts';
+import { query } from '../platform/db/statements.ts';
+import type { Context, Handler } from '../platform/http/handlers.ts';
+import { addDays, parisDate } from '../platform/time/paris.ts';
+import { takePlaceRegardless } from '../slots/bookings.ts';
+import { saveContact } from './contacts.ts';
+import { readDayLoad, timesOf } from './day-load.ts';
+import { priceStaffLines } from './staff-lines.ts';
+
+/** A late order may keep its day while something else is changed. */
+function requireDateWithinReach({ lock }: OrderChange, date: string): void {
+  const today = parisDate(lock.now);
+  const isKept = lock.stored && date === parisDate(lock.stored.order.slotStart);
+  if (!isKept && (date < today || date > addDays(today, LIMITS.daysAheadByStaff)))
+    throw new ApiError('invalid_input', { fields: { date: { rule: 'date' } } });
+}
+
+async function writeDown(change: OrderChange, taken: TakenOrder, callDigest: string): Promise<void> {
+  const { lock, scope } = change;
+  const { contact, date, time, teamNote } = taken;
+  requireDateWithinReach(change, date);
+  const [lines, load] = await Promise.all([
+    priceStaffLines(change, taken.lines),
+    readDayLoad(lock.tx, scope.shopId, date, scope.orderId),
+  ]);
+  const { readyAt, placeAt } = timesOf(taken, load);
+  takePlaceRegardless(lock.tx, { ...scope, slotStart: placeAt });
+  saveContact(lock.tx, scope.shopId, contact, lock.now);
+  const amendment = proposeAmendment(lock, scope, { slotStart: readyAt, lines }, callDigest);
+  applyAmendment(change, amendment, 'shop');
+  // Its bag no longer holds what was ordered.
+  if (change.order.state === 'ready' && amendment.lineChanges.length > 0) change.moveTo('preparing');
+  change.update({
+    contactId: contact.id,
+    teamNote,
+    halfDay: time === 'morning' || time === 'afternoon' ? time : null,
+  });
+  if (lock.stored) change.revise();
+  await change.save();
+}
+
+/** A call whose reply was lost is known by its digest, and changes nothing the second time. */
+async function once(
+  context: Context,
+  orderId: string,
+  call: TakenOrder,
+  begin: (lock: OrderLock) => Promise<OrderChange> | OrderChange,
+): Promise<Order> {
+  const callDigest = hash('sha256', JSON.stringify(call), 'base64');
+  await withOrder(context, orderId, { ...context.caller, side: 'shop' }, async (lock) => {
+    const [done] = await lock.tx.run(
+      query
+        .selectFrom('orderAmendments')
+        .select('id')
+        .where((eb) => eb.and({ orderId, callDigest })),
+    );
+    if (!done) await writeDown(await begin(lock), call, callDigest);
+  });
+  return viewOrder(context, orderId, 'shop');
+}
+
+export const takeOrder: Handler<'take_order'> = (call, context) => {
+  const { shopId } = call;
+  const id = orderIdOf(shopId, call);
+  return once(context, id, call, async (lock) => {
+    if (lock.stored) return beginChange(lock, { action: 'change_taken_order' });
+    const [, [suspended]] = await Promise.all([
+      requireRole(lock.tx, shopId, 'staff'),
+      lock.tx.run(
+        query.selectFrom('shops').select('id').where('id', '=', shopId).where('status', '=', 'suspended'),
+      ),
+    ]);
+    if (suspended) throw new ApiError('shop_unavailable');
+    const change = openOrder(lock, {
+      id,
+      shopId,
+      customerId: null,
+      kind: 'catalog',
+      state: 'booked',
+      paymentMethod: 'till',
+      slotStart: lock.now,
+      unseenSince: null,
+    });
+    change.record('booked');
+    return change;
+  });
+};
+
+export const changeTakenOrder: Handler<'change_taken_order'> = (call, context) =>
+  once(context, call.orderId, call, (lock) => beginChange(lock, { ...call, action: 'change_taken_order' }));
