@@ -1,7 +1,7 @@
 import { PUSH_CHANNEL } from '@butcher/core/contract/notifications';
 import { SECOND } from '@butcher/server/platform/time/durations';
 import type { Push, PushResult, PushSender } from '@butcher/server/ports/push-sender';
-import { Expo, type ExpoPushMessage, type ExpoPushReceipt } from 'expo-server-sdk';
+import { Expo, type ExpoPushMessage, type ExpoPushReceipt, type ExpoPushTicket } from 'expo-server-sdk';
 import pTimeout from 'p-timeout';
 
 /** The SDK has no timeout. This one leaves room for its two retries of a 429. */
@@ -21,35 +21,45 @@ const messageOf = ({ token, title, body, data }: Push): ExpoPushMessage => ({
   priority: 'high',
 });
 
-/** `onFailure` hears why a push failed, which a result does not say. */
-export function createExpoPush(
-  accessToken: string | undefined,
-  onFailure: (err: unknown) => void,
-): PushSender {
-  const expo = new Expo({ accessToken });
+function resultOf(answer: ExpoPushReceipt | ExpoPushTicket | undefined): PushResult {
+  if (answer?.status === 'ok') return { status: 'ok', ...('id' in answer && { deliveryId: answer.id }) };
+  const reason = answer?.details?.error ?? 'no reason given';
+  if (reason === 'DeviceNotRegistered') return { status: 'dead_token' };
+  // Expo's own message quotes the device's token.
+  return { status: 'failed', error: new Error(`Expo refused a push: ${reason}`) };
+}
 
-  function statusOf(answer: ExpoPushReceipt): PushResult['status'] {
-    if (answer.status === 'ok') return 'ok';
-    if (answer.details?.error === 'DeviceNotRegistered') return 'dead_token';
-    // Expo's own message quotes the device's token.
-    onFailure(new Error(`Expo refused a push: ${answer.details?.error ?? 'no reason given'}`));
-    return 'failed';
-  }
+/** Expo refuses a whole request whose tokens belong to several projects, and says which are whose. */
+function tokensByProject(error: unknown): string[][] {
+  const { code, details = {} } = error as { code?: string; details?: Record<string, string[]> };
+  return code === 'PUSH_TOO_MANY_EXPERIENCE_IDS' ? Object.values(details) : [];
+}
+
+/** `onLost` hears why a push that was accepted did not arrive. */
+export function createExpoPush(accessToken: string | undefined, onLost: (err: unknown) => void): PushSender {
+  const expo = new Expo({ accessToken });
 
   return {
     async send(pushes) {
-      const messages = pushes.map(messageOf);
       const results = new Map<ExpoPushMessage, PushResult>();
+
+      async function sendTogether(chunk: ExpoPushMessage[]): Promise<void> {
+        try {
+          const tickets = await pTimeout(expo.sendPushNotificationsAsync(chunk), DEADLINE);
+          chunk.forEach((message, index) => results.set(message, resultOf(tickets[index])));
+        } catch (error) {
+          for (const message of chunk) results.set(message, { status: 'failed', error });
+          const parts = tokensByProject(error)
+            .map((tokens) => chunk.filter(({ to }) => tokens.includes(String(to))))
+            .filter(({ length }) => length > 0 && length < chunk.length);
+          await Promise.all(parts.map(sendTogether));
+        }
+      }
+
+      const messages = pushes.map(messageOf);
       // One malformed token would fail its whole request.
       const sendable = messages.filter(({ to }) => Expo.isExpoPushToken(to));
-      for (const chunk of expo.chunkPushNotifications(sendable)) {
-        const tickets = await pTimeout(expo.sendPushNotificationsAsync(chunk), DEADLINE).catch(onFailure);
-        chunk.forEach((message, index) => {
-          const ticket = tickets?.[index];
-          const status = ticket ? statusOf(ticket) : 'failed';
-          results.set(message, ticket?.status === 'ok' ? { status, deliveryId: ticket.id } : { status });
-        });
-      }
+      for (const chunk of expo.chunkPushNotifications(sendable)) await sendTogether(chunk);
       return messages.map((message) => results.get(message) ?? { status: 'dead_token' });
     },
 
@@ -57,7 +67,11 @@ export function createExpoPush(
       const statuses = new Map<string, PushResult['status']>();
       for (const chunk of expo.chunkPushNotificationReceiptIds(deliveryIds)) {
         const receipts = await pTimeout(expo.getPushNotificationReceiptsAsync(chunk), DEADLINE);
-        for (const [id, receipt] of Object.entries(receipts)) statuses.set(id, statusOf(receipt));
+        for (const [id, receipt] of Object.entries(receipts)) {
+          const { status, error } = resultOf(receipt);
+          statuses.set(id, status);
+          if (error) onLost(error);
+        }
       }
       return statuses;
     },

@@ -18,6 +18,7 @@ test('the page holds the statements tested here, and no other', () => {
     'Suspend a shop',
     'See stuck payments',
     'Retry a refused refund',
+    'See failing work',
     'Read reported conversations',
     'Close a report',
   ]);

@@ -236,7 +236,7 @@ test('a slow send keeps its claim, and holds no transaction', async ({ world, sh
 
   world.clock.advance(MINUTE);
   vi.advanceTimersByTime(5 * SECOND);
-  const due = () => world.sql('select from notifications where due_at <= $1', [world.clock.now()]);
+  const due = () => world.sql('select from private.unsent_pushes where due_at <= $1', [world.clock.now()]);
   await expect.poll(due).toEqual([]);
   await second.runDueJobs();
   reply.resolve();

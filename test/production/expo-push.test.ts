@@ -18,6 +18,7 @@ const RECEIPTS = {
 
 function ticketFor(message) {
   if (Buffer.byteLength(JSON.stringify(message)) > 4096) return refusal('MessageTooBig');
+  if (message.to.includes('foreign')) return refusal('InvalidCredentials');
   return message.to.includes('gone') ? RECEIPTS.gone : { status: 'ok', id: `receipt ${message.to}` };
 }
 
@@ -29,6 +30,13 @@ beforeEach(() => {
 const service = createServer(async (request, response) => {
   const body = await json(request.headers['content-encoding'] ? request.pipe(createGunzip()) : request);
   requests.push({ body, authorization: request.headers.authorization });
+  const projects = Object.groupBy(body.map?.(({ to }) => to) ?? [], (to) =>
+    to.includes('foreign') ? '@other/app' : '@ours/app',
+  );
+  if (Object.keys(projects).length > 1) {
+    const errors = [{ code: 'PUSH_TOO_MANY_EXPERIENCE_IDS', message: 'Several projects', details: projects }];
+    return response.writeHead(400).end(JSON.stringify({ errors }));
+  }
   response.statusCode = statuses.shift() ?? 200;
   const data = request.url.endsWith('/send')
     ? body.map(ticketFor)
@@ -73,10 +81,19 @@ test('pushes leave by the hundred: a 429 is sent again, and a 503 fails only its
   statuses.push(429, 200, 503);
   const results = await sender.send(Array.from({ length: 250 }, (_, index) => pushTo(index)));
   expect(requests.map(({ body }) => body.length)).toEqual([100, 100, 100, 50]);
-  expect(results.slice(100, 200)).toEqual(Array(100).fill({ status: 'failed' }));
+  expect(results.slice(100, 200)).toMatchObject(
+    Array(100).fill({ status: 'failed', error: { message: 'Not now' } }),
+  );
   expect(results.filter(({ status }) => status === 'ok')).toHaveLength(150);
   expect(results[249].deliveryId).toBe('receipt ExponentPushToken[249]');
-  expect(failures).toEqual(['Not now']);
+});
+
+test('a token of another project fails alone', async () => {
+  expect(await sender.send([pushTo('a'), pushTo('foreign'), pushTo('b')])).toMatchObject([
+    { status: 'ok' },
+    { status: 'failed', error: { message: 'Expo refused a push: InvalidCredentials' } },
+    { status: 'ok' },
+  ]);
 });
 
 test('a long text is cut to what the service takes', async () => {

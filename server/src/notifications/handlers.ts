@@ -6,6 +6,7 @@ import { registerDevice, setPushEnabled, unregisterDevice } from './devices.ts';
 import { listNotifications, listUnreadNotifications, markNotificationsRead } from './inbox.ts';
 import { sendMails } from './mails/send.ts';
 import { checkPushDeliveries } from './push-deliveries.ts';
+import { sendPushes } from './send-pushes.ts';
 
 export const notificationHandlers: Handlers<typeof notificationOperations> = {
   list_notifications: listNotifications,
@@ -16,4 +17,4 @@ export const notificationHandlers: Handlers<typeof notificationOperations> = {
   unregister_device: unregisterDevice,
 };
 
-export const notificationJobs: Job[] = [deliverNotifications, checkPushDeliveries, sendMails];
+export const notificationJobs: Job[] = [deliverNotifications, sendPushes, checkPushDeliveries, sendMails];

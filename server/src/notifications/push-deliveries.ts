@@ -18,13 +18,13 @@ export const checkPushDeliveries = queueJob({
   name: 'check push deliveries',
   everyMs: MINUTE,
   table: 'private.pendingPushes',
-  batch: 200,
-  async work(ids, { db, push, clock, log }) {
-    const pending = await db.asOwner().run(selectPushes({ ids }));
+  batchSize: 200,
+  async work(batch, { db, push, clock }) {
+    const pending = await db.asOwner().run(selectPushes(batch));
     const deliveries = await push
       .readDeliveries(pending.flatMap(({ deliveryIds }) => deliveryIds))
-      .catch((err: unknown) => {
-        log.warn({ err }, 'push deliveries were not read');
+      .catch((error: unknown) => {
+        for (const id of batch.ids) batch.fail(id, error);
         return undefined;
       });
 

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
+import { idAmong } from '../platform/db/fragments.ts';
 import { query } from '../platform/db/statements.ts';
+import { queueJob } from '../platform/jobs/queue.ts';
 import type { Job } from '../platform/jobs/runner.ts';
 import { before, DAY, MINUTE } from '../platform/time/durations.ts';
 import { removePhoto } from './files.ts';
@@ -41,19 +43,15 @@ const deleteUnusedPhotos: Job = {
   },
 };
 
-const removeDeletedPhotoFiles: Job = {
+const removeDeletedPhotoFiles = queueJob({
   name: 'remove the files of deleted photos',
   everyMs: MINUTE,
-  async run({ db, settings }) {
-    const deleted = await db
-      .asOwner()
-      .run(query.selectFrom('private.deletedPhotos').select('id').limit(BATCH));
-    for (const { id } of deleted) {
-      await removePhoto(settings.photoDir, id);
-      await db.asOwner().run(query.deleteFrom('private.deletedPhotos').where('id', '=', id));
-    }
-    return deleted.length === BATCH;
+  table: 'private.deletedPhotos',
+  batchSize: BATCH,
+  async work(batch, { db, settings }) {
+    for (const id of batch.ids) await batch.attempt(id, () => removePhoto(settings.photoDir, id));
+    await db.asOwner().run(query.deleteFrom('private.deletedPhotos').where(idAmong(batch.doneIds)));
   },
-};
+});
 
 export const photoJobs: Job[] = [deleteUnusedPhotos, removeDeletedPhotoFiles];

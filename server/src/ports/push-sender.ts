@@ -13,6 +13,8 @@ export interface PushResult {
   status: 'ok' | 'dead_token' | 'failed';
   /** Set where the service only tells later whether the push arrived. */
   deliveryId?: string;
+  /** Why it failed, for the operator. It names no token. */
+  error?: unknown;
 }
 
 export interface PushSender {

@@ -1,44 +1,48 @@
+import { sql } from 'kysely';
 import { idAmong } from '../../platform/db/fragments.ts';
-import { query } from '../../platform/db/statements.ts';
+import { query, type Statement } from '../../platform/db/statements.ts';
 import { queueJob } from '../../platform/jobs/queue.ts';
 import type { Services } from '../../platform/services.ts';
 import { SECOND } from '../../platform/time/durations.ts';
 import type { Mail } from '../../ports/mailer.ts';
+import { withoutRepeats } from '../readers.ts';
 import { worthSending } from '../routes.ts';
-import { selectMailFacts } from './facts.ts';
+import { selectMailFacts, type MailFacts } from './facts.ts';
 import { writeMail } from './write.ts';
 
-/** Says whether the mail is done with, which one that was refused for good is too. */
-async function post(mail: Mail, orderId: string, { mailer, log }: Services): Promise<boolean> {
-  try {
-    if ((await mailer.send(mail)) === 'refused') log.warn({ orderId }, 'a mail was refused');
-    return true;
-  } catch (err) {
-    log.warn({ err, orderId }, 'a mail was not sent');
-    return false;
-  }
+/** A chat's mail quotes what is unread, so the messages that came while it waited need none of their own. */
+const dropRestOfRun = ({ pendingId, orderId }: MailFacts): Statement => sql`
+  delete from private.pending_mails as other using notifications
+  where other.profile_id = (select profile_id from private.pending_mails where id = ${pendingId})
+    and other.id > ${pendingId} and notifications.id = other.notification_id
+    and order_id = ${orderId} and event = 'new_message'`;
+
+async function post(mail: Mail, facts: MailFacts, { db, mailer, log }: Services): Promise<void> {
+  if (facts.event === 'new_message') await db.asOwner().run(dropRestOfRun(facts));
+  if ((await mailer.send(mail)) === 'refused') log.warn({ orderId: facts.orderId }, 'a mail was refused');
 }
 
 export const sendMails = queueJob({
   name: 'send order mails',
   everyMs: SECOND,
   table: 'private.pendingMails',
-  batch: 50,
-  async work(ids, services) {
-    const { db, settings } = services;
-    const written = await db.asOwner().transaction(async (tx) => {
-      const mailFacts = worthSending(await tx.run(selectMailFacts({ ids })), services);
-      return Promise.all(
-        mailFacts.map(async (facts) => ({ facts, mail: await writeMail(tx, facts, settings.publicUrl) })),
+  // What is urgent waits for the batch in hand, however slow the mail server.
+  batchSize: 25,
+  async work(batch, services) {
+    const owner = services.db.asOwner();
+    const due: MailFacts[] = [];
+    for (const facts of await owner.run(selectMailFacts(batch)))
+      await batch.attempt(facts.pendingId, () => due.push(...worthSending([facts], services)));
+    const written = new Map<MailFacts, Mail>();
+    for (const facts of withoutRepeats(due, ({ email }) => email)) {
+      await batch.attempt(facts.pendingId, async () =>
+        written.set(facts, await writeMail(owner, facts, services.settings.publicUrl)),
       );
-    });
+    }
 
-    const doneIds = new Set(ids);
     await Promise.all(
-      written.map(async ({ facts, mail }) => {
-        if (!(await post(mail, facts.orderId, services))) doneIds.delete(facts.pendingId);
-      }),
+      [...written].map(([facts, mail]) => batch.attempt(facts.pendingId, () => post(mail, facts, services))),
     );
-    await db.asOwner().run(query.deleteFrom('private.pendingMails').where(idAmong([...doneIds])));
+    await owner.run(query.deleteFrom('private.pendingMails').where(idAmong(batch.doneIds)));
   },
 });

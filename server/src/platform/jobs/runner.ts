@@ -8,6 +8,8 @@ import type { Services } from '../services.ts';
 export interface Job {
   name: string;
   everyMs: number;
+  /** How many runs may be in hand at once, so that one that outlasts `everyMs` does not hold back the next. */
+  overlap?: number;
   /** Does one batch, and says whether more may be due. */
   run: (services: Services) => Promise<boolean>;
 }
@@ -17,18 +19,28 @@ export async function drainJobs(jobs: readonly Job[], services: Services): Promi
   for (const job of jobs) while (await job.run(services));
 }
 
+async function repeat(job: Job, services: Services, signal: AbortSignal): Promise<void> {
+  const inHand = new Set<Promise<boolean>>();
+  while (!signal.aborted) {
+    const run = job
+      .run(services)
+      .catch((err: unknown) => {
+        services.log.error({ err, job: job.name }, 'job failed');
+        return false;
+      })
+      .finally(() => inHand.delete(run));
+    inHand.add(run);
+    const pause = sleep(job.everyMs, undefined, { signal }).catch(() => undefined);
+    await Promise.race([pause, run.then((hasMore) => (hasMore ? undefined : pause))]);
+    if (inHand.size >= (job.overlap ?? 1)) await Promise.race(inHand);
+  }
+  await Promise.all(inHand);
+}
+
 /** Returns a function that stops the jobs once their batches in hand are done. */
 export function startJobs(jobs: readonly Job[], services: Services): () => Promise<void> {
   const stopping = new AbortController();
-  const loops = jobs.map(async (job) => {
-    while (!stopping.signal.aborted) {
-      const hasMore = await job.run(services).catch((err: unknown) => {
-        services.log.error({ err, job: job.name }, 'job failed');
-        return false;
-      });
-      if (!hasMore) await sleep(job.everyMs, undefined, { signal: stopping.signal }).catch(() => undefined);
-    }
-  });
+  const loops = jobs.map((job) => repeat(job, services, stopping.signal));
   return async () => {
     stopping.abort();
     await Promise.all(loops);
