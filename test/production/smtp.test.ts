@@ -42,9 +42,32 @@ test('a line break in a subject stays in the subject', async () => {
   expect(smtp.mails).toMatchObject([{ recipients: [MAIL.to], subject: 'Chez Paul Bcc: other@example.com' }]);
 });
 
-test('an unknown mailbox is refused for good', async () => {
+test('a mail that somebody is waiting for passes all those that are queued', async () => {
   const { smtp, mailer } = await connect();
-  smtp.refuseNext(550, '5.1.1 No such user');
+  const release = smtp.holdAll(({ subject }) => subject === MAIL.subject);
+  const queued = Promise.all(Array.from({ length: 30 }, () => mailer.send(MAIL)));
+  await mailer.send({ ...MAIL, subject: 'Votre code', isAwaited: true });
+  expect(smtp.mails).toMatchObject([{ subject: 'Votre code' }]);
+  release();
+  await queued;
+});
+
+test('a failure names no address', async () => {
+  const { smtp, mailer } = await connect();
+  smtp.refuseNext(554, `5.7.1 <${MAIL.to}>: Relay access denied`);
+  const { message, stack } = await mailer.send(MAIL).catch((error) => error);
+  expect(message).toContain('Relay access denied');
+  expect(message + stack).not.toContain(MAIL.to);
+});
+
+test.each([
+  '5.1.1 No such user',
+  '5.1.1 <sender@example.com>: Recipient address rejected: User unknown in relay recipient table',
+  'Requested action not taken: mailbox unavailable',
+  'Unrouteable address',
+])('an unknown mailbox is refused for good: "%s"', async (text) => {
+  const { smtp, mailer } = await connect();
+  smtp.refuseNext(550, text);
   expect(await mailer.send(MAIL)).toBe('refused');
 });
 
@@ -52,6 +75,10 @@ test.each([
   [451, '4.7.1 Try again later'],
   [554, '5.7.1 Relay access denied'],
   [530, 'Authentication required'],
+  [550, 'relay not permitted'],
+  [550, 'Sender address rejected'],
+  [550, '5.1.0 Sender address rejected: User unknown in virtual mailbox table'],
+  [550, 'Administrative prohibition'],
 ])('"%i %s" is not the recipient’s fault, and the next try arrives', async (code, text) => {
   const { smtp, mailer } = await connect();
   smtp.refuseNext(code, text);

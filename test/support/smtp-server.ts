@@ -10,7 +10,7 @@ export async function startSmtpServer() {
   const password = `p@ss/${randomUUID()}`;
   const mails: (ParsedMail & { recipients: string[] })[] = [];
   const refusals: Error[] = [];
-  let beforeAccepting = () => Promise.resolve();
+  let beforeAccepting = (_: ParsedMail): Promise<unknown> => Promise.resolve();
 
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS'],
@@ -22,7 +22,7 @@ export async function startSmtpServer() {
     onRcptTo: (_address, _, done) => done(refusals.shift()),
     async onData(stream, { envelope }, done) {
       const mail = await simpleParser(stream);
-      await beforeAccepting();
+      await beforeAccepting(mail);
       mails.push({ ...mail, recipients: envelope.rcptTo.map(({ address }) => address) });
       done();
     },
@@ -44,6 +44,12 @@ export async function startSmtpServer() {
           return new Promise(onHeld);
         };
       }),
+    /** Keeps the senders of these mails waiting until the function returned is called. */
+    holdAll(isHeld: (mail: ParsedMail) => boolean) {
+      const { promise, resolve } = Promise.withResolvers<void>();
+      beforeAccepting = (mail) => (isHeld(mail) ? promise : Promise.resolve());
+      return resolve;
+    },
     stop: () => new Promise((resolve) => smtp.close(resolve)),
   };
 }

@@ -3,6 +3,8 @@ export interface Mail {
   subject: string;
   text: string;
   html: string;
+  /** Somebody is waiting at a screen for it, so it must not queue behind other mail. */
+  isAwaited?: boolean;
 }
 
 export interface Mailer {
