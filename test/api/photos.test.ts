@@ -91,7 +91,7 @@ describe('uploading', () => {
 
   test('a person has 100 tries in a quarter of an hour', async ({ world, shop }) => {
     const upload = (file?: Buffer) => codeOf(uploadPhoto(shop.owner, { shopId: shop.id }, file));
-    const outcomes = await Promise.all(Array.from({ length: 100 }, () => upload(Buffer.from('junk'))));
+    const outcomes = await Array.fromAsync({ length: 100 }, () => upload(Buffer.from('junk')));
     expect(new Set(outcomes)).toEqual(new Set(['unsupported_photo']));
     expect(await upload()).toBe('rate_limited');
     world.clock.advance(15 * MINUTE);

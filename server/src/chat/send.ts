@@ -7,9 +7,12 @@ import type { Transaction } from '../platform/db/database.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import { takeLock, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
-import { before, MINUTE } from '../platform/time/durations.ts';
+import { waitUntil } from '../platform/http/rate-limits.ts';
+import { after, before, MINUTE } from '../platform/time/durations.ts';
 import { findConversation } from './conversation.ts';
 import { MESSAGE_COLUMNS, messageOf } from './messages.ts';
+
+const QUARTER_HOUR = 15 * MINUTE;
 
 type NewMessage = ValidInputOf<'send_message'> & { senderId: string; createdAt: Date };
 
@@ -20,12 +23,18 @@ async function requireRoom(tx: Transaction, message: NewMessage): Promise<void> 
   const [fromSide, lately] = await Promise.all([
     tx.run(counting.where('orderId', '=', orderId).where('side', '=', side)).then(firstOrRefuse),
     tx
-      .run(counting.where('senderId', '=', senderId).where('createdAt', '>', before(createdAt, 15 * MINUTE)))
+      .run(
+        counting
+          .select(({ fn }) => fn.min('createdAt').as('since'))
+          .where('senderId', '=', senderId)
+          .where('createdAt', '>', before(createdAt, QUARTER_HOUR)),
+      )
       .then(firstOrRefuse),
   ]);
   const limit = CHAT_LIMITS.messagesPerSide;
   if (fromSide.count >= limit) throw new ApiError('limit_reached', { limit });
-  if (lately.count >= CHAT_LIMITS.messagesPerQuarterHour) throw new ApiError('rate_limited');
+  if (lately.count >= CHAT_LIMITS.messagesPerQuarterHour)
+    throw new ApiError('rate_limited', waitUntil(after(lately.since, QUARTER_HOUR), createdAt));
 }
 
 export const sendMessage: Handler<'send_message'> = (input, { db, caller, clock }) =>

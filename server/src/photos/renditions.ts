@@ -1,9 +1,15 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { PHOTO_LIMITS } from '@butcher/core/rules/photos';
-import sharp from 'sharp';
+import PQueue from 'p-queue';
+import sharp, { type Metadata } from 'sharp';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const THUMBNAIL_SIDE = 400;
+/** What a progressive JPEG of the most pixels takes. */
+const MOST_DECODED_BYTES = 6 * PHOTO_LIMITS.pixels;
+
+/** One at a time bounds the memory, and leaves the other threads to files and signatures. */
+const decoding = new PQueue({ concurrency: 1 });
 
 // Merely measuring an SVG runs its renderer, on whatever the sender wrote.
 sharp.block({ operation: ['VipsForeignLoadSvg'] });
@@ -18,28 +24,40 @@ function refuseUnreadable(): never {
   throw new ApiError('unsupported_photo');
 }
 
+/** An interlaced photo is decoded whole, and any other a few lines at a time. */
+function decodedBytesOf({ isProgressive, width, height, channels, depth, format }: Metadata): number {
+  const sampleBytes = depth === 'ushort' || format === 'jpeg' ? 2 : 1;
+  return isProgressive ? width * height * channels * sampleBytes : 0;
+}
+
 /** Draws an upload afresh as WebP, so that nothing of the sender's file is kept but its pixels. */
 export async function renditionsOf(upload: Buffer): Promise<Renditions> {
   if (upload.length > PHOTO_LIMITS.bytes) throw new ApiError('photo_too_large');
 
   // The pixels are counted here, from the header, to tell a huge photo from a broken one.
   const photo = sharp(upload, { autoOrient: true, failOn: 'error', limitInputPixels: false });
-  const { format, mediaType, width, height } = await photo.metadata().catch(refuseUnreadable);
+  const header = await photo.metadata().catch(refuseUnreadable);
+  const { format, mediaType, width, height } = header;
   if (!ACCEPTED_FORMATS.includes(format)) {
     throw new ApiError('unsupported_photo', { format: mediaType?.replace('image/', '').toUpperCase() });
   }
-  if (width * height > PHOTO_LIMITS.pixels) throw new ApiError('photo_too_large');
+  if (width * height > PHOTO_LIMITS.pixels || decodedBytesOf(header) > MOST_DECODED_BYTES)
+    throw new ApiError('photo_too_large');
 
-  const draw = (side: number, fit: 'inside' | 'cover'): Promise<Buffer> =>
+  const { keptSide } = PHOTO_LIMITS;
+  const { data, info } = await decoding.add(() =>
     photo
-      .clone()
-      .resize(side, side, { fit, withoutEnlargement: true })
+      .resize(keptSide, keptSide, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
-      .webp()
-      .toBuffer()
-      .catch(refuseUnreadable);
+      .raw()
+      .toBuffer({ resolveWithObject: true })
+      .catch(refuseUnreadable),
+  );
+  const kept = sharp(data, {
+    raw: { width: info.width, height: info.height, channels: info.channels },
+  }).webp();
   return {
-    full: await draw(PHOTO_LIMITS.keptSide, 'inside'),
-    thumbnail: await draw(THUMBNAIL_SIDE, 'cover'),
+    full: await kept.clone().toBuffer(),
+    thumbnail: await kept.resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { withoutEnlargement: true }).toBuffer(),
   };
 }

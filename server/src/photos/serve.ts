@@ -24,6 +24,7 @@ export function servePhotos(http: FastifyInstance, { db, settings: { photoDir } 
       );
       if (publicPhoto) return reply.type('image/webp').send(publicPhoto);
 
+      await reply.awaitTurn();
       await db
         .asUser(await request.identify())
         .run(query.selectFrom('photos').select('id').where('id', '=', id))

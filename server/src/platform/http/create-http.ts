@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { ApiError } from '@butcher/core/contract/errors';
 import { LIMITS } from '@butcher/core/rules/limits';
 import cors from '@fastify/cors';
 import Fastify, { type FastifyInstance } from 'fastify';
@@ -7,6 +8,21 @@ import type { Dependencies } from '../services.ts';
 import { MINUTE } from '../time/durations.ts';
 import { readCredentials } from './credentials.ts';
 import { answerError, loggableError } from './errors.ts';
+import { shareTurns } from './turns.ts';
+
+/** Parsing costs by the value and not by the byte: 7 MB of brackets would take a second, and 300 MB. */
+const MOST_IN_A_BODY = Object.entries({ '[': 20_000, '{': 100_000, ',': 200_000 });
+
+function refuseIntricateBodies(http: FastifyInstance): void {
+  const parse = http.getDefaultJsonParser('error', 'error');
+  http.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) => {
+    const isTooIntricate = MOST_IN_A_BODY.some(
+      ([mark, most]) => text.length > most && text.split(mark, most + 2).length > most + 1,
+    );
+    if (isTooIntricate) done(new ApiError('invalid_input'));
+    else void parse(request, text, done);
+  });
+}
 
 export async function createHttp(dependencies: Dependencies): Promise<FastifyInstance> {
   const { settings, gateway } = dependencies;
@@ -18,12 +34,16 @@ export async function createHttp(dependencies: Dependencies): Promise<FastifyIns
     trustProxy: settings.trustedProxies,
   });
   http.setErrorHandler(answerError);
+  refuseIntricateBodies(http);
+  shareTurns(http);
 
   await readCredentials(http, dependencies);
   await http.register(cors, { origin: settings.webOrigins, credentials: true, maxAge: 7200 });
   // Fastify's own plugin for helmet works the headers out again on every request.
   const setSecurityHeaders = helmet({
     crossOriginResourcePolicy: { policy: 'same-site' },
+    // Google Pay's window must be able to answer the card page.
+    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {

@@ -14,6 +14,7 @@ function apiErrorOf(error: FastifyError, request: FastifyRequest): ApiError {
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): ErrorBody {
   const { code, details } = apiErrorOf(error, request);
   if (code === 'signed_out') clearSessionCookie(reply);
+  if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
   reply.status(ERROR_STATUS[code]);
   return { error: { code, ...details } };
 }

@@ -3,7 +3,7 @@ import type { Operation } from '@butcher/core/contract/operation';
 import { operations, type OperationName, type Operations } from '@butcher/core/contract/operations';
 import { problemsOf } from '@butcher/core/contract/problems';
 import { VERSION_HEADER } from '@butcher/core/contract/version';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import type { Caller } from '../db/database.ts';
 import type { Services } from '../services.ts';
@@ -42,10 +42,12 @@ export function serveOperations(
   for (const [name, operation] of Object.entries<Operation>(operations)) {
     const handler = handlers[name as OperationName] as AnyHandler;
     const isPublic = operation.access === 'public';
+    const awaitTurn = (_: FastifyRequest, reply: FastifyReply): Promise<void> =>
+      reply.awaitTurn({ hasLargeBody: operation.bodyBytes !== undefined });
 
     http.post(
       `/api/${name}`,
-      { bodyLimit: operation.bodyBytes, onRequest: isPublic ? [] : [requireToken] },
+      { bodyLimit: operation.bodyBytes, onRequest: isPublic ? [awaitTurn] : [requireToken, awaitTurn] },
       async (request, reply) => {
         requireRecentApp(request, services.settings.minAppVersion);
         const caller = await (isPublic ? request.identify() : requireToken(request));
