@@ -18,7 +18,7 @@ import { openSession, readAccount } from './sessions.ts';
 
 const CHALLENGE_LIFETIME = 5 * MINUTE;
 const MAX_PASSKEYS = 20;
-const CHALLENGES_PER_CALLER: RateLimit = { name: 'passkey challenges', uses: 60, perMs: 15 * MINUTE };
+const CHALLENGES_PER_CALLER: RateLimit = { name: 'passkey challenges', uses: 500, perMs: 15 * MINUTE };
 
 const relyingPartyOf = (settings: Settings): string => new URL(settings.publicUrl).hostname;
 
