@@ -1,6 +1,7 @@
 import type { Side } from '@butcher/core/contract/fields';
 import { CHAT_LIMITS } from '@butcher/core/rules/chat';
 import type { NotNull } from 'kysely';
+import { BLOCK_ID } from '../admission/guards.ts';
 import { onSide, type Parties } from '../platform/db/access.ts';
 import type { Transaction } from '../platform/db/database.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
@@ -9,7 +10,7 @@ import { after, DAY } from '../platform/time/durations.ts';
 
 interface Conversation {
   parties: Parties;
-  /** False a week after the order ended, or once its customer has deleted their account. */
+  /** False a week after the order ended, while the shop blocks its customer, or once their account is deleted. */
   isOpen: boolean;
 }
 
@@ -19,7 +20,7 @@ export async function findConversation(
   { orderId, side }: { orderId: string; side: Side | null },
   now: Date,
 ): Promise<Conversation> {
-  const { closedAt, deletedAt, ...parties } = await tx
+  const { closedAt, deletedAt, blockId, ...parties } = await tx
     .run(
       query
         .selectFrom('orders')
@@ -28,6 +29,7 @@ export async function findConversation(
           'customerId',
           'shopId',
           'closedAt',
+          BLOCK_ID,
           eb
             .selectFrom('profiles')
             .select('deletedAt')
@@ -41,5 +43,5 @@ export async function findConversation(
     )
     .then(firstOrRefuse);
   const isOver = closedAt !== null && after(closedAt, CHAT_LIMITS.daysOpenAfterOrder * DAY) <= now;
-  return { parties, isOpen: !isOver && deletedAt === null };
+  return { parties, isOpen: !isOver && deletedAt === null && blockId === null };
 }

@@ -1,0 +1,78 @@
+import { ApiError } from '@butcher/core/contract/errors';
+import { LIMITS } from '@butcher/core/rules/limits';
+import { sql } from 'kysely';
+import type { Transaction } from '../platform/db/database.ts';
+import { firstOrRefuse } from '../platform/db/rows.ts';
+import { precompile } from '../platform/db/statements.ts';
+import type { Context } from '../platform/http/handlers.ts';
+import { count, keyOf, networkOf, waitUntil, type RateLimit } from '../platform/http/rate-limits.ts';
+import { after, DAY } from '../platform/time/durations.ts';
+
+const DECLINES_PER_CALLER: RateLimit = { name: 'declined cards', uses: 100, perMs: DAY };
+
+/** What a person has done lately, under all their aliases. The lists cover a day, latest first. */
+interface Conduct {
+  now: Date;
+  isBlocked: boolean;
+  /** In this shop, with the checkouts that the bank has yet to answer. */
+  openOrders: number;
+  cancelledSince: Date[];
+  declinedSince: Date[];
+  networkBarredUntil: Date | null;
+}
+
+interface Attempt {
+  orderId: string;
+  shopId: string | null;
+}
+
+const selectConduct = precompile(
+  ({ shopId, orderId, networkKey, now }: Attempt & { networkKey: string; now: Date }) => sql<
+    Omit<Conduct, 'now'>
+  >`
+    select is_blocked, open_orders, cancelled_since, declined_since, network_barred_until
+    from app.conduct(${shopId}, ${orderId}, ${networkKey}, ${DECLINES_PER_CALLER.uses}, ${now})`,
+);
+
+/** One statement, which also takes the person's lock. Send it beside the transaction's other reads. */
+export async function readConduct(
+  tx: Transaction,
+  { callerAddress, clock }: Context,
+  attempt: Attempt,
+): Promise<Conduct> {
+  const now = clock.now();
+  const networkKey = keyOf(DECLINES_PER_CALLER, networkOf(callerAddress));
+  return { ...firstOrRefuse(await tx.run(selectConduct({ ...attempt, networkKey, now }))), now };
+}
+
+/** Keeps whoever is trying out stolen cards away from the shop's payment account. */
+export function admitCard({ declinedSince, networkBarredUntil, now }: Conduct): void {
+  const oldest = declinedSince[LIMITS.declinedCardsPerDay - 1];
+  const barredUntil = oldest ? after(oldest, DAY) : networkBarredUntil;
+  if (barredUntil) throw new ApiError('too_many_declines', waitUntil(barredUntil, now));
+}
+
+export async function countDecline(context: Context): Promise<void> {
+  await count(
+    context.db.asOwner(),
+    DECLINES_PER_CALLER,
+    networkOf(context.callerAddress),
+    context.clock.now(),
+  );
+}
+
+export function admitNewOrder({ isBlocked, openOrders, cancelledSince, now }: Conduct): void {
+  if (isBlocked) throw new ApiError('customer_blocked');
+  if (openOrders >= LIMITS.openOrders)
+    throw new ApiError('too_many_orders_open', { limit: LIMITS.openOrders });
+  const oldest = cancelledSince[LIMITS.cancelledOrdersPerDay - 1];
+  if (oldest) throw new ApiError('rate_limited', waitUntil(after(oldest, DAY), now));
+}
+
+/** Selected from `orders`. */
+export const BLOCK_ID = sql<string | null>`app.block_on(orders.id)`.as('blockId');
+
+export async function requireNotBlocked(tx: Transaction, orderId: string): Promise<void> {
+  const blocks = await tx.run(sql`select where app.block_on(${orderId}) is not null`);
+  if (blocks.length > 0) throw new ApiError('customer_blocked');
+}
