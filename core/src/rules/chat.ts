@@ -5,4 +5,5 @@ export const CHAT_LIMITS = {
   /** For each person, over all their orders. */
   messagesPerQuarterHour: 200,
   daysOpenAfterOrder: 7,
+  daysKeptAfterOrder: 365,
 } as const;
