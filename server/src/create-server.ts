@@ -1,6 +1,7 @@
 import type { Operations } from '@butcher/core/contract/operations';
 import type { FastifyInstance } from 'fastify';
 import { accountHandlers, accountJobs } from './accounts/handlers.ts';
+import { blockingHandlers } from './admission/blocking.ts';
 import { boardHandlers } from './board/handlers.ts';
 import { catalogHandlers } from './catalog/handlers.ts';
 import { chatHandlers } from './chat/handlers.ts';
@@ -51,6 +52,7 @@ const handlers: Handlers<Operations> = {
   ...orderBookHandlers,
   ...receiptHandlers,
   ...chatHandlers,
+  ...blockingHandlers,
   upload_photo: uploadPhoto,
   ...notificationHandlers,
 };

@@ -1,4 +1,5 @@
 // The whole counter is one script: what two scripts share would be sent to every visitor.
+export { BlockedCustomersScreen } from './blocking/BlockedCustomersScreen';
 export { BoardScreen } from './board/BoardScreen';
 export { AllergensScreen } from './catalog/allergens/AllergensScreen';
 export { BoxEditorScreen } from './catalog/editors/BoxEditorScreen';

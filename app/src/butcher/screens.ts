@@ -15,6 +15,7 @@ export const butcherScreens = {
   ShopProfile: onDemand(async () => (await import('./on-demand')).ShopProfileScreen),
   Poster: onDemand(async () => (await import('./on-demand')).PosterScreen),
   Staff: onDemand(async () => (await import('./on-demand')).StaffScreen),
+  BlockedCustomers: onDemand(async () => (await import('./on-demand')).BlockedCustomersScreen),
   Takings: onDemand(async () => (await import('./on-demand')).TakingsScreen),
   Allergens: onDemand(async () => (await import('./on-demand')).AllergensScreen),
   Families: onDemand(async () => (await import('./on-demand')).FamiliesScreen),

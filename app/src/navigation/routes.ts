@@ -37,6 +37,7 @@ export const STACK_PATHS = {
   OpeningHours: 'counter/shop/hours',
   Poster: 'counter/shop/poster',
   Staff: 'counter/shop/staff',
+  BlockedCustomers: 'counter/shop/blocked',
   Takings: 'counter/shop/takings',
   Allergens: 'counter/catalog/allergens',
   Families: 'counter/catalog/families',

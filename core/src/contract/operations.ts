@@ -1,5 +1,6 @@
 import type { InferInput, InferOutput } from 'valibot';
 import { accountOperations } from './account.ts';
+import { blockingOperations } from './blocking.ts';
 import { boardOperations } from './board.ts';
 import { catalogEditingOperations } from './catalog-editing.ts';
 import { catalogOperations } from './catalog.ts';
@@ -32,6 +33,7 @@ export const operations = {
   ...counterOperations,
   ...boardOperations,
   ...chatOperations,
+  ...blockingOperations,
   ...photoOperations,
   ...notificationOperations,
   ...catalogEditingOperations,

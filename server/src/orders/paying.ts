@@ -3,6 +3,7 @@ import { ApiError } from '@butcher/core/contract/errors';
 import type { PaymentOutcome } from '@butcher/core/contract/ordering';
 import type { CardPayment } from '@butcher/core/contract/payments';
 import { estimateOf, holdFor } from '@butcher/core/rules/pricing';
+import { admitCard, admitNewOrder, countDecline, readConduct } from '../admission/guards.ts';
 import { offerFor, readOffers } from '../catalog/offers.ts';
 import { isCharge, type PaymentStep } from '../payments/order-payments.ts';
 import { spendSession } from '../payments/sessions.ts';
@@ -72,6 +73,7 @@ export async function payByCard(context: Context, call: PayingCall, price: Prici
     beginCharge(context, call, price),
   );
   const { status, failure, actionUrl } = step.endedAt ? step : await sendStep(context, step);
+  if (failure?.code === 'payment_declined' && !step.endedAt) await countDecline(context);
   if (failure) throw new ApiError(failure.code, failure);
   if (actionUrl) return { status: 'action_required', actionUrl };
   if (status !== 'succeeded') throw new ApiError('payment_unconfirmed');
@@ -81,10 +83,11 @@ export async function payByCard(context: Context, call: PayingCall, price: Prici
 
 /** Commits the intent to charge, or finds the step that this payment already began. */
 function beginCharge(
-  { db, caller, clock }: Context,
+  context: Context,
   { orderId, payment, slotStart, lines, added }: PayingCall,
   price: Pricing,
 ): Promise<{ step: PaymentStep; isForOtherTerms?: boolean }> {
+  const { db, caller, clock } = context;
   const { sessionId, methodToken } = payment;
   const callDigest = hash('sha256', JSON.stringify([slotStart, lines, added]), 'base64');
   const customerId = caller.profileId;
@@ -103,7 +106,12 @@ function beginCharge(
       return { step: earlier, isForOtherTerms: (first?.callDigest ?? callDigest) !== callDigest };
     }
 
-    const charge = await price(lock);
+    const [charge, conduct] = await Promise.all([
+      price(lock),
+      readConduct(tx, context, { orderId, shopId: session?.shopId ?? null }),
+    ]);
+    admitCard(conduct);
+    if (!stored) admitNewOrder(conduct);
     const { shopId, amountCents, terms } = charge;
     const kind = terms ? 'hold' : 'sale';
     if (amountCents !== payment.amountCents) refuseCharge('price_changed', charge);

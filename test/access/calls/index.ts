@@ -1,4 +1,5 @@
 import { accountCalls } from './accounts.ts';
+import { blockingCalls } from './blocking.ts';
 import { catalogCalls } from './catalog.ts';
 import { chatCalls } from './chat.ts';
 import { orderBookCalls } from './order-book.ts';
@@ -10,6 +11,7 @@ import { shopCalls } from './shops.ts';
 const TABLES: Rows[] = [
   accountCalls,
   shopCalls,
+  blockingCalls,
   catalogCalls,
   ...orderBookCalls,
   ...orderCalls,

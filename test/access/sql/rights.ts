@@ -72,6 +72,7 @@ export const SUBJECTS: Subject[] = [
   ofOrder('receipts', { insert: PARTIES }),
   { ...ofOrder('ledger', {}), where: `kind = 'capture'` },
   { ...ofOrder('ledger', { insert: TEAM }), where: `kind = 'waiver'` },
+  { table: 'customer_blocks', where: 'shop_id = :shop', user: { select: TEAM, insert: TEAM, delete: TEAM } },
   { table: 'pickup_codes', where: 'order_id = :order', user: { select: CUSTOMER } },
   {
     table: 'payment_sessions',

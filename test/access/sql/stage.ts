@@ -30,6 +30,7 @@ export async function fillTables({ world, shop, customer, owner }: Scene) {
      values ($1, 'Colis de Noël', 2500, 4, 10, false)`,
     [shop.id, shop.wine],
   );
+  await owner.call('block_customer', { orderId: order.id });
   return order;
 }
 

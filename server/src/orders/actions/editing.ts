@@ -2,6 +2,7 @@ import { ApiError } from '@butcher/core/contract/errors';
 import type { ValidInputOf } from '@butcher/core/contract/operations';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import { itemIdOf, itemIdsOf, quantityOf } from '@butcher/core/rules/offers';
+import { requireNotBlocked } from '../../admission/guards.ts';
 import { offerFor, readOffers, requireOnSale } from '../../catalog/offers.ts';
 import type { Handler } from '../../platform/http/handlers.ts';
 import { parisDate } from '../../platform/time/paris.ts';
@@ -39,6 +40,7 @@ async function termsAfter({ order, lines, lock, parties }: OrderChange, edit: Ed
   const grown = kept.filter(({ offer, quantity }) => quantity > quantityOf(offer)).map(({ offer }) => offer);
   const wantedIds = [...itemIdsOf(grown), ...edit.added.map(({ itemId }) => itemId)];
 
+  await requireNotBlocked(lock.tx, order.id);
   const { paused } = await requireApprovedShop(lock.tx, order.shopId);
   if (paused && (wantedIds.length > 0 || slotStart < order.slotStart)) throw new ApiError('shop_paused');
   if (wantedIds.length > 0) await requireBookable(lock.tx, { ...parties, slotStart }, lock.now);

@@ -3,6 +3,7 @@ import { ApiError } from '@butcher/core/contract/errors';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { itemIdsOf, offerOfFreeLine } from '@butcher/core/rules/offers';
 import { UNPAID_STATES } from '@butcher/core/rules/order-states';
+import { admitNewOrder, readConduct, requireNotBlocked } from '../../admission/guards.ts';
 import { requireOnSale, offerFor, readOffers } from '../../catalog/offers.ts';
 import type { Transaction } from '../../platform/db/database.ts';
 import { takeLock, query } from '../../platform/db/statements.ts';
@@ -44,6 +45,7 @@ export const createRequest: Handler<'create_request'> = async ({ draftId, ...req
     }
     requireNoChargeInFlight(lock, 'hold');
     await requireShopTakingOrders(lock.tx, request.shopId, context.gateway);
+    admitNewOrder(await readConduct(lock.tx, context, { orderId: id, shopId: request.shopId }));
     await requireRoomForRequest(lock.tx, customerId);
 
     const change = openOrder(lock, {
@@ -108,6 +110,7 @@ export const payOrder: Handler<'pay_order'> = (input, context) =>
     const slotStart = new Date(input.slotStart ?? order.slotStart);
     const { shopId } = order;
     const itemIds = itemIdsOf(lines);
+    await requireNotBlocked(lock.tx, order.id);
     await requireShopTakingOrders(lock.tx, shopId, context.gateway);
     await requireBookable(lock.tx, { ...parties, slotStart }, lock.now);
     requireOnSale(itemIds, await readOffers(lock.tx, { shopId, itemIds }, slotStart, lock.now));
