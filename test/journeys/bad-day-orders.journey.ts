@@ -64,7 +64,7 @@ test('bad day: what is said of the money follows the payment', async ({ open, wo
     await expect(main(page)).not.toContainText('Nothing was charged');
   });
   await tap(page, 'Back');
-  await expect(button(page, /No\. 3 /)).toContainText('Being charged');
+  await expect(button(page, /No\. 3 /)).toContainText('Waiting for the bank');
   await inspect(page, 'orders-money');
 });
 

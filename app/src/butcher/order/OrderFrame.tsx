@@ -115,7 +115,7 @@ export function OrderFrame({
       wide
       footer={footer}
       // The first weight begins the weighing, and must not scroll its own field away.
-      scrollsToTopOn={order.actions.includes('save_weights') ? order.version : order.stage}
+      scrollsToTopOn={`${order.actions.includes('save_weights') ? 'weighing' : order.stage} ${order.version}`}
     >
       <TwoPanes aside={aside}>
         {!order.seen && <News orderId={order.id} />}

@@ -1,33 +1,38 @@
 import type { Order } from '@butcher/core/contract/orders';
 import { counterText } from '@butcher/core/locales/butcher/counter';
+import { orderText } from '@butcher/core/locales/common/order';
 import type { ReactNode } from 'react';
 import { useFormats, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { entryOn, forgetWeights, useDraftLines, type DraftLine, type Entry } from './draft-weights';
 
-/** "Bavette: 480 g instead of your entry, 560 g." */
+/** "Bavette: 480 g instead of 560 g." */
 function useDifferences(lines: DraftLine[]): string[] {
   const say = useText(counterText);
+  const { lineChange } = useText(orderText);
   const { weight } = useFormats();
   const inWords = (entry: Entry): string =>
     typeof entry === 'number' ? weight(entry) : say.entries[entry ?? 'none'];
-  return lines.flatMap(({ line, overtaken }) =>
-    overtaken?.entry ? say.insteadOf(line.label, inWords(entryOn(line)), inWords(overtaken.entry)) : [],
-  );
+  return lines.flatMap(({ line, overtaken }) => {
+    if (!overtaken) return [];
+    const theirs = inWords(entryOn(line));
+    const change = overtaken.entry === null ? theirs : say.insteadOf(theirs, inWords(overtaken.entry));
+    return `${lineChange(line.label, change)}.`;
+  });
 }
 
 export function OvertakenEntries({ lines }: { lines: DraftLine[] }): ReactNode {
   const say = useText(counterText);
   const differences = useDifferences(lines);
-  const count = lines.filter(({ overtaken }) => overtaken).length;
+  const count = differences.length;
   return count > 0 && <Notice tone="bad" text={[say.overtaken(count), ...differences].join('\n')} />;
 }
 
 /** What this person entered for an order that was then charged without it. */
 export function UnusedEntries({ order }: { order: Order }): ReactNode {
   const say = useText(counterText);
-  const differences = useDifferences(useDraftLines(order));
+  const differences = useDifferences(useDraftLines(order).filter(({ overtaken }) => overtaken?.entry));
   if (differences.length === 0 || order.actions.includes('save_weights')) return null;
   return (
     <Notice tone="bad" isResult text={[say.tooLate, ...differences].join('\n')}>

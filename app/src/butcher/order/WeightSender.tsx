@@ -41,7 +41,11 @@ export function useSendingFailure(orderId: string): ApiError | undefined {
 function Delivery({ order }: { order: Order }): ReactNode {
   const { id: orderId, version } = order;
   const halfTyped = useHalfTypedLine();
-  const due = useDraftLines(order).filter(({ line, isUnsaved }) => isUnsaved && line.id !== halfTyped);
+  // The first key goes out at once if it withdraws a supplement, which the customer might otherwise pay.
+  const isUrgent = order.actions.includes('waive_supplement');
+  const due = useDraftLines(order).filter(
+    ({ line, isUnsaved }) => isUnsaved && (isUrgent || line.id !== halfTyped),
+  );
   const { mutate, reset, isPending, isError } = useMutation({
     mutationKey: sendingKey(orderId),
     mutationFn: (lines: OrderLine[]) =>

@@ -2,22 +2,14 @@ import { Note, orBlank } from '@butcher/core/contract/fields';
 import type { Order } from '@butcher/core/contract/orders';
 import { counterText } from '@butcher/core/locales/butcher/counter';
 import { proposalText } from '@butcher/core/locales/butcher/proposal';
-import { orderText } from '@butcher/core/locales/common/order';
 import { capitalize } from '@butcher/core/locales/formats';
-import { itemIdOf, quantityOf } from '@butcher/core/rules/offers';
 import { estimateOf, priceLine } from '@butcher/core/rules/pricing';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
 import User from 'lucide-react-native/icons/user';
 import { useEffect, useState, type ReactNode } from 'react';
 import * as v from 'valibot';
-import { useRead } from '../../api/hooks';
 import { useOrder, useOrderWrite } from '../../api/orders';
-import { CatalogSheet } from '../../common/catalog/CatalogSheet';
-import { ChoiceChips } from '../../common/catalog/ChoiceChips';
-import { EditableLine } from '../../common/catalog/EditableLine';
 import { contentsOf } from '../../common/order/contents';
 import { RequestCard } from '../../common/order/RequestCard';
 import { useFormats, useText } from '../../device/language';
@@ -25,22 +17,14 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { UnsavedGuard } from '../../ui/confirm';
 import { FormField, useSchemaForm } from '../../ui/form';
-import { Card, Ruled, Stack } from '../../ui/layout';
+import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { AmountRow, Fact } from '../../ui/rows';
 import { PendingScreen, Screen } from '../../ui/Screen';
 import { Failure, shownData } from '../../ui/states';
 import { Text } from '../../ui/Text';
-import { FreeLineSheet } from './FreeLineSheet';
-import {
-  newLine,
-  proposalLineOf,
-  proposedIn,
-  withLine,
-  wordingIn,
-  wordingOf,
-  type Proposed,
-} from './proposed-lines';
+import { ProposalLines } from './ProposalLines';
+import { proposalLineOf, proposedIn, withLine, wordingIn, wordingOf } from './proposed-lines';
 
 const NoteForm = v.object({ note: orBlank(Note) });
 
@@ -58,74 +42,6 @@ function Total({ cents, budgetCents }: { cents: number; budgetCents: number | nu
         </Text>
       )}
     </Stack>
-  );
-}
-
-interface LinesProps {
-  qrSlug: string;
-  lines: Proposed[];
-  onChange: (line: Proposed) => void;
-}
-
-function Lines({ qrSlug, lines, onChange }: LinesProps): ReactNode {
-  const say = useText(proposalText);
-  const { quoted } = useText(orderText);
-  const products = useRead('get_shop', { qrSlug }).data?.products;
-  const [isPicking, setPicking] = useState(false);
-  const [writing, setWriting] = useState<{ line?: Proposed } | null>(null);
-  const lineOf = (itemId: string): Proposed | undefined =>
-    lines.find(({ offer }) => itemIdOf(offer) === itemId);
-  return (
-    <Card>
-      <Ruled>
-        {lines.length === 0 && <Text color="muted">{say.empty}</Text>}
-        {lines.map((line) => {
-          const offered = products?.find(({ id }) => id === line.offer.productId)?.choices ?? [];
-          const options = offered.flatMap((group) => group.options);
-          return (
-            <EditableLine
-              key={line.id}
-              {...line}
-              choices={line.choices.filter((choice) => !options.includes(choice))}
-              onChange={(quantity) => onChange({ ...line, quantity })}
-            >
-              <ChoiceChips
-                choices={offered}
-                value={line.choices}
-                onChange={(choices) => onChange({ ...line, choices })}
-              />
-              {line.note !== null && <Text>{quoted(line.note)}</Text>}
-              {!itemIdOf(line.offer) && (
-                <Button
-                  label={say.editLine}
-                  look="link"
-                  glyph={Pencil}
-                  onPress={() => setWriting({ line })}
-                />
-              )}
-            </EditableLine>
-          );
-        })}
-      </Ruled>
-      <Button label={say.fromCatalog} look="outline" glyph={Plus} onPress={() => setPicking(true)} />
-      <Button label={say.freeLine} look="outline" glyph={Plus} onPress={() => setWriting({})} />
-      {isPicking && (
-        <CatalogSheet
-          title={say.fromCatalog}
-          qrSlug={qrSlug}
-          quantityOf={(item) => lineOf(item.id)?.quantity ?? 0}
-          onChange={(item, quantity) => onChange({ ...(lineOf(item.id) ?? newLine(item)), quantity })}
-          onClose={() => setPicking(false)}
-        />
-      )}
-      {writing && (
-        <FreeLineSheet
-          offer={writing.line?.offer}
-          onDone={(offer) => onChange({ ...(writing.line ?? newLine(offer)), offer })}
-          onClose={() => setWriting(null)}
-        />
-      )}
-    </Card>
   );
 }
 
@@ -213,7 +129,11 @@ function Composer({ order }: { order: Order }): ReactNode {
         <Fact glyph={Clock} strong text={capitalize(pickup)} />
       </Stack>
       <RequestCard order={order} />
-      <Lines qrSlug={order.shop.qrSlug} lines={lines} onChange={(line) => setLines(withLine(lines, line))} />
+      <ProposalLines
+        qrSlug={order.shop.qrSlug}
+        lines={lines}
+        onChange={(line) => setLines(withLine(lines, line))}
+      />
       <FormField control={control} name="note" label={say.note} placeholder={say.noteExample} multiline />
       <UnsavedGuard when={hasChanges && !isSent && !isClosed} />
     </Screen>

@@ -57,7 +57,11 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
     ['cancelled', 'declined'].includes(order.state);
 
   return (
-    <Screen title={title(order.number)} footer={mainAction} scrollsToTopOn={order.stage}>
+    <Screen
+      title={title(order.number)}
+      footer={mainAction}
+      scrollsToTopOn={`${order.stage} ${order.version}`}
+    >
       <Standing order={order} />
       {can('pay_order') && <ProposalSlot order={order} value={newSlot} onChange={setNewSlot} />}
       <Refusal order={order} action="refuse_supplement" />

@@ -81,7 +81,7 @@ export const counterText = defineText({
       `${label} : ${weighed} pour ${ordered} commandés. Êtes-vous sûr ?`,
     overtaken: (count: number): string =>
       `Un collègue vient de modifier ${count > 1 ? 'ces lignes' : 'cette ligne'}.`,
-    insteadOf: (label: string, theirs: string, yours: string) => `${label} : ${theirs} au lieu de ${yours}.`,
+    insteadOf: (theirs: string, yours: string) => `${theirs} au lieu de ${yours}`,
     entries: { unavailable: '« indisponible »', none: 'aucun poids' },
     tooLate: 'La pesée a été close sans votre saisie.',
     understood: 'J’ai compris',
@@ -111,13 +111,13 @@ export const counterText = defineText({
     holdLapsed: 'Réservation expirée',
     cardAwaited:
       'La réservation sur sa carte a expiré, et le client est invité à la présenter à nouveau. Sinon, il devra régler après la pesée.',
-    weighBy: (moment: string) => `À peser avant ${moment}`,
+    weighBy: (moment: string) => `À peser au plus tard ${moment}`,
     holdEnds: (moment: string) =>
-      `Pesez et débitez avant ${moment} : ensuite, la somme ne sera plus réservée.`,
+      `Pesez et débitez au plus tard ${moment} : ensuite, la somme ne sera plus réservée.`,
     deadlines: {
-      requested: (moment: string) => `Sans réponse de votre part avant ${moment}, la demande sera annulée.`,
-      proposed: (moment: string) => `Le client doit répondre avant ${moment}.`,
-      awaiting_payment: (moment: string) => `Le client a accepté, et doit régler avant ${moment}.`,
+      requested: (moment: string) => `Répondez au plus tard ${moment}, sans quoi la demande sera annulée.`,
+      proposed: (moment: string) => `Le client doit répondre au plus tard ${moment}.`,
+      awaiting_payment: (moment: string) => `Le client a accepté, et doit régler au plus tard ${moment}.`,
     },
     waitingForBank: 'En attente de la banque. Cette page se mettra à jour toute seule.',
     markReady: 'Marquer prête',
@@ -194,7 +194,7 @@ export const counterText = defineText({
     }),
     askPayment: (amount) => ({
       title: 'Confirm the weights?',
-      text: `Their card is no longer held: the customer will have to pay ${amount}.`,
+      text: `Nothing is held on their card any more: the customer will have to pay ${amount}.`,
       confirm: 'Ask for payment',
     }),
     refundSurplus: (amount) => ({
@@ -219,7 +219,7 @@ export const counterText = defineText({
     },
     surprising: (label, weighed, ordered) => `${label}: ${weighed} for ${ordered} ordered. Are you sure?`,
     overtaken: (count) => `A colleague has just changed ${count > 1 ? 'these lines' : 'this line'}.`,
-    insteadOf: (label, theirs, yours) => `${label}: ${theirs} instead of ${yours}.`,
+    insteadOf: (theirs, yours) => `${theirs} instead of ${yours}`,
     entries: { unavailable: '“unavailable”', none: 'no weight' },
     tooLate: 'The weighing was closed without your entry.',
     understood: 'Understood',
@@ -230,7 +230,7 @@ export const counterText = defineText({
         `The customer refused the supplement of ${amount}. Lower the weights, or waive it.`,
     },
     paymentAsked: {
-      pending: (amount) => `Their card is no longer held: the customer has ${amount} to pay.`,
+      pending: (amount) => `Nothing is held on their card any more: the customer has ${amount} to pay.`,
       refused: (amount) =>
         `The customer refuses to pay ${amount}, and their card no longer covers anything. You can cancel the order.`,
     },

@@ -47,9 +47,11 @@ export const myOrdersText = defineText({
     cardNeeded: { name: 'Carte à présenter', help: 'Votre commande attend votre carte.' },
     paymentRefused: { name: 'Paiement refusé', help: 'La boucherie est prévenue. Vous pouvez encore payer.' },
     deadlines: {
-      requested: (moment: string) => `Sans réponse de la boucherie avant ${moment}, la demande sera annulée.`,
-      proposed: (moment: string) => `Sans réponse de votre part avant ${moment}, la demande sera annulée.`,
-      awaiting_payment: (moment: string) => `Sans paiement avant ${moment}, la commande sera annulée.`,
+      requested: (moment: string) =>
+        `La boucherie doit répondre au plus tard ${moment}, sans quoi la demande sera annulée.`,
+      proposed: (moment: string) => `Répondez au plus tard ${moment}, sans quoi la demande sera annulée.`,
+      awaiting_payment: (moment: string) =>
+        `Réglez au plus tard ${moment}, sans quoi la commande sera annulée.`,
     },
     keepSlot: (hours: number) =>
       `Pour garder votre heure de retrait, réglez au moins ${hours} heures avant celle-ci.`,
@@ -96,7 +98,7 @@ export const myOrdersText = defineText({
     },
     cancel: {
       title: 'Annuler la commande ?',
-      text: 'Rien ne sera débité, et toute somme réservée sur votre carte sera libérée.',
+      text: 'Vous ne paierez rien : toute somme réservée ou débitée vous sera rendue.',
       confirm: 'Annuler la commande',
     },
     edit: 'Modifier la commande',
@@ -195,7 +197,7 @@ export const myOrdersText = defineText({
     },
     cancel: {
       title: 'Cancel the order?',
-      text: 'Nothing will be charged, and any hold on your card will be released.',
+      text: 'You will pay nothing: anything held or charged goes back to you.',
       confirm: 'Cancel the order',
     },
     edit: 'Change the order',

@@ -37,7 +37,7 @@ export const orderMailText = defineText({
     disputeWon: 'La banque a clos le litige en votre faveur. Tout montant retenu vous est rendu.',
     disputeLost:
       'La banque a donné raison au client et lui a rendu le montant contesté. Il est déduit de vos recettes.',
-    supplementApproved: 'Le client a payé le complément. Il reste à marquer la commande comme prête.',
+    supplementApproved: 'Le client a payé ce qui restait dû. Il reste à marquer la commande comme prête.',
     supplementRefused: 'Le client refuse le complément. Réduisez les quantités, ou offrez-le-lui.',
     photo: '(photo)',
     open: 'Voir la commande',
@@ -78,7 +78,7 @@ export const orderMailText = defineText({
     disputeWon: 'The bank closed the dispute in your favour. Any amount withheld is returned to you.',
     disputeLost:
       'The bank found for the customer and gave them back the disputed amount. It is deducted from your takings.',
-    supplementApproved: 'The customer has paid the supplement. The order still has to be marked ready.',
+    supplementApproved: 'The customer has paid what was still due. The order still has to be marked ready.',
     supplementRefused: 'The customer refuses the supplement. Cut less, or waive it.',
     photo: '(photo)',
     open: 'See the order',

@@ -1,0 +1,84 @@
+import { proposalText } from '@butcher/core/locales/butcher/proposal';
+import { orderText } from '@butcher/core/locales/common/order';
+import { itemIdOf, quantityOf } from '@butcher/core/rules/offers';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useRead } from '../../api/hooks';
+import { CatalogSheet } from '../../common/catalog/CatalogSheet';
+import { ChoiceChips } from '../../common/catalog/ChoiceChips';
+import { EditableLine } from '../../common/catalog/EditableLine';
+import { useText } from '../../device/language';
+import { Button } from '../../ui/Button';
+import { Card, Ruled } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { FreeLineSheet } from './FreeLineSheet';
+import { newLine, type Proposed } from './proposed-lines';
+
+interface ProposalLinesProps {
+  qrSlug: string;
+  lines: Proposed[];
+  onChange: (line: Proposed) => void;
+}
+
+export function ProposalLines({ qrSlug, lines, onChange }: ProposalLinesProps): ReactNode {
+  const say = useText(proposalText);
+  const { quoted } = useText(orderText);
+  const products = useRead('get_shop', { qrSlug }).data?.products;
+  const [isPicking, setPicking] = useState(false);
+  const [writing, setWriting] = useState<{ line?: Proposed } | null>(null);
+  const lineOf = (itemId: string): Proposed | undefined =>
+    lines.find(({ offer }) => itemIdOf(offer) === itemId);
+  return (
+    <Card>
+      <Ruled>
+        {lines.length === 0 && <Text color="muted">{say.empty}</Text>}
+        {lines.map((line) => {
+          const offered = products?.find(({ id }) => id === line.offer.productId)?.choices ?? [];
+          const options = offered.flatMap((group) => group.options);
+          return (
+            <EditableLine
+              key={line.id}
+              {...line}
+              choices={line.choices.filter((choice) => !options.includes(choice))}
+              onChange={(quantity) => onChange({ ...line, quantity })}
+            >
+              <ChoiceChips
+                choices={offered}
+                value={line.choices}
+                onChange={(choices) => onChange({ ...line, choices })}
+              />
+              {line.note !== null && <Text>{quoted(line.note)}</Text>}
+              {!itemIdOf(line.offer) && (
+                <Button
+                  label={say.editLine}
+                  look="link"
+                  glyph={Pencil}
+                  onPress={() => setWriting({ line })}
+                />
+              )}
+            </EditableLine>
+          );
+        })}
+      </Ruled>
+      <Button label={say.fromCatalog} look="outline" glyph={Plus} onPress={() => setPicking(true)} />
+      <Button label={say.freeLine} look="outline" glyph={Plus} onPress={() => setWriting({})} />
+      {isPicking && (
+        <CatalogSheet
+          title={say.fromCatalog}
+          qrSlug={qrSlug}
+          quantityOf={(item) => lineOf(item.id)?.quantity ?? 0}
+          onChange={(item, quantity) => onChange({ ...(lineOf(item.id) ?? newLine(item)), quantity })}
+          onClose={() => setPicking(false)}
+        />
+      )}
+      {writing && (
+        <FreeLineSheet
+          offer={writing.line?.offer}
+          onDone={(offer) => onChange({ ...(writing.line ?? newLine(offer)), offer })}
+          onClose={() => setWriting(null)}
+        />
+      )}
+    </Card>
+  );
+}
