@@ -26,38 +26,84 @@ const byPiece = (name: string, unitPriceCents: number, more?: Partial<SampleProd
 const inSection = (section: Section, products: Unsectioned[]): SampleProduct[] =>
   products.map((product) => ({ ...product, section }));
 
-const beef = { origin: 'Né, élevé et abattu en France' };
-const lamb = { origin: 'Agneau de Sisteron' };
-const pork = { origin: 'Porc fermier d’Auvergne' };
-const veal = { origin: 'Veau du Limousin' };
+/** In the order of the shops' windows. */
+export const SAMPLE_FAMILIES = [
+  'Bœuf',
+  'Veau',
+  'Agneau',
+  'Porc',
+  'Volaille',
+  'Saucisses',
+  'Charcuterie',
+  'Traiteur',
+  'Épicerie',
+  'Cave',
+];
+
+const beef = { family: 'Bœuf', origin: 'Né, élevé et abattu en France' };
+const lamb = { family: 'Agneau', origin: 'Agneau de Sisteron' };
+const pork = { family: 'Porc', origin: 'Porc fermier d’Auvergne' };
+const veal = { family: 'Veau', origin: 'Veau du Limousin' };
+const poultry = { family: 'Volaille' };
+const sausage = { family: 'Saucisses' };
+const cured = { family: 'Charcuterie' };
+const cooked = { family: 'Traiteur' };
+const grocery = { family: 'Épicerie' };
+const wine: Partial<SampleProduct> = {
+  family: 'Cave',
+  alcohol: true,
+  vatRate: 2000,
+  allergens: ['sulphites'],
+};
+
+const THICKNESS = ['Fin', 'Moyen', 'Épais'];
+const VACUUM = ['Sous vide'];
+const offering = (...groups: string[][]): Partial<SampleProduct> => ({
+  choices: groups.map((options) => ({ options })),
+});
 const containing = (...allergens: Allergen[]): Partial<SampleProduct> => ({ allergens });
 
 export const SAMPLE_PRODUCTS: SampleProduct[] = [
   ...inSection('everyday', [
     byKilo('Steak haché', 1890, { ...beef, pieceGrams: 125, description: 'Haché à la commande.' }),
     byKilo('Bavette d’aloyau', 3000, { ...beef, minGrams: 150 }),
-    byKilo('Faux-filet', 3450, { ...beef, pieceGrams: 220 }),
-    byKilo('Escalope de veau', 3390, { ...veal, pieceGrams: 140 }),
+    byKilo('Faux-filet', 3450, { ...beef, ...offering(VACUUM), pieceGrams: 220 }),
+    byKilo('Escalope de veau', 3390, { ...veal, ...offering(['Fine', 'Épaisse'], VACUUM), pieceGrams: 140 }),
     byKilo('Jambon blanc à l’os', 2490, {
       ...pork,
+      ...cured,
+      ...offering(THICKNESS),
       pieceGrams: 60,
       description: 'Cuit au torchon, à la tranche.',
     }),
-    byKilo('Blanc de poulet fermier', 2290, { pieceGrams: 170 }),
+    byKilo('Blanc de poulet fermier', 2290, { ...poultry, pieceGrams: 170 }),
     byKilo('Côte de porc échine', 1450, { ...pork, pieceGrams: 200 }),
-    byKilo('Onglet', 3190, { ...beef, minGrams: 150 }),
+    byKilo('Salade de crabe', 2990, {
+      ...cooked,
+      ...containing('crustaceans', 'eggs', 'mustard'),
+      minGrams: 100,
+      usualQuantity: 250,
+      weekdays: [5, 6],
+    }),
+    byPiece('Crêpes, lot de 6', 480, { ...cooked, ...containing('gluten', 'eggs', 'milk') }),
+    byKilo('Onglet', 3190, { ...beef, minGrams: 150, usualQuantity: 350 }),
     byKilo('Pavé de rumsteck', 3290, { ...beef, pieceGrams: 180 }),
     byKilo('Tournedos dans le filet', 5690, { ...beef, pieceGrams: 170 }),
     byKilo('Foie de veau', 3690, { ...veal, pieceGrams: 130 }),
-    byKilo('Escalope de dinde', 1790, { pieceGrams: 150 }),
-    byKilo('Lardons fumés', 1690, { ...pork, minGrams: 100 }),
-    byKilo('Terrine de campagne', 1990, { ...containing('eggs', 'milk'), minGrams: 120 }),
-    byKilo('Boudin noir aux oignons', 1490, { ...containing('milk'), pieceGrams: 130 }),
-    byPiece('Cordon bleu maison', 450, containing('gluten', 'eggs', 'milk')),
-    byPiece('Quenelle de volaille', 240, containing('gluten', 'eggs', 'milk')),
-    byPiece('Œufs fermiers, boîte de 6', 320, containing('eggs')),
-    byKilo('Tartare au couteau', 2890, { ...beef, minGrams: 150 }),
-    byKilo('Rillettes de porc', 2150, { minGrams: 100 }),
+    byKilo('Escalope de dinde', 1790, { ...poultry, pieceGrams: 150 }),
+    byKilo('Lardons fumés', 1690, { ...pork, ...cured, minGrams: 100, usualQuantity: 200 }),
+    byKilo('Terrine de campagne', 1990, {
+      ...containing('eggs', 'milk'),
+      ...cured,
+      minGrams: 120,
+      usualQuantity: 200,
+    }),
+    byKilo('Boudin noir aux oignons', 1490, { ...containing('milk'), ...cured, pieceGrams: 130 }),
+    byPiece('Cordon bleu maison', 450, { ...containing('gluten', 'eggs', 'milk'), ...cooked }),
+    byPiece('Quenelle de volaille', 240, { ...containing('gluten', 'eggs', 'milk'), ...cooked }),
+    byPiece('Œufs fermiers, boîte de 6', 320, { ...containing('eggs'), ...grocery }),
+    byKilo('Tartare au couteau', 2890, { ...beef, minGrams: 150, usualQuantity: 350 }),
+    byKilo('Rillettes de porc', 2150, { ...cured, minGrams: 100, usualQuantity: 150 }),
   ]),
   ...inSection('grill', [
     byKilo('Côte de bœuf', 3990, {
@@ -65,46 +111,102 @@ export const SAMPLE_PRODUCTS: SampleProduct[] = [
       pieceGrams: 1200,
       description: 'Charolaise, maturée trois semaines.',
     }),
-    byKilo('Merguez', 1590, { pieceGrams: 60, description: 'Bœuf et agneau, boyau naturel.' }),
+    byKilo('Merguez', 1590, {
+      ...sausage,
+      ...offering(['Douce', 'Piquante']),
+      pieceGrams: 60,
+      description: 'Bœuf et agneau, boyau naturel.',
+    }),
     byKilo('Côtelette d’agneau', 2990, { ...lamb, pieceGrams: 90 }),
-    byKilo('Chipolata', 1490, { ...pork, pieceGrams: 60 }),
-    byKilo('Entrecôte', 3690, { ...beef, pieceGrams: 280 }),
-    byKilo('Travers de porc marinés', 1690, { ...containing('soy', 'mustard'), minGrams: 400 }),
+    byKilo('Chipolata', 1490, { ...pork, ...sausage, pieceGrams: 60 }),
+    byKilo('Entrecôte', 3690, { ...beef, ...offering(VACUUM), pieceGrams: 280 }),
+    byKilo('Travers de porc marinés', 1690, {
+      ...containing('soy', 'mustard'),
+      ...pork,
+      minGrams: 400,
+      usualQuantity: 800,
+    }),
     byPiece('Brochette de bœuf', 490, beef),
-    byPiece('Brochette de poulet au citron', 390),
-    byKilo('Magret de canard', 2790, { pieceGrams: 380 }),
-    byKilo('Andouillette', 2190, { ...containing('mustard', 'sulphites'), pieceGrams: 160 }),
-    byKilo('Saucisse de Toulouse', 1450, { ...pork, minGrams: 250 }),
+    byPiece('Brochette de poulet au citron', 390, poultry),
+    byKilo('Magret de canard', 2790, { ...poultry, pieceGrams: 380 }),
+    byKilo('Andouillette', 2190, { ...containing('mustard', 'sulphites'), ...sausage, pieceGrams: 160 }),
+    byKilo('Saucisse de Toulouse', 1450, { ...pork, ...sausage, minGrams: 250, usualQuantity: 500 }),
     byKilo('Tranche de gigot', 3190, { ...lamb, pieceGrams: 200 }),
-    byKilo('Poitrine de porc en tranches', 1290, { ...pork, minGrams: 200 }),
-    byKilo('Araignée de porc marinée', 1850, { ...containing('mustard'), minGrams: 200 }),
+    byKilo('Poitrine de porc en tranches', 1290, {
+      ...pork,
+      ...offering(THICKNESS),
+      minGrams: 200,
+      usualQuantity: 400,
+    }),
+    byKilo('Araignée de porc marinée', 1850, {
+      ...containing('mustard'),
+      ...pork,
+      minGrams: 200,
+      usualQuantity: 400,
+    }),
   ]),
   ...inSection('family', [
-    byKilo('Poulet fermier', 1290, { pieceGrams: 1600, origin: 'Élevé en plein air dans l’Ain' }),
-    byKilo('Bœuf à bourguignon', 1790, { ...beef, minGrams: 500 }),
-    byPiece('Poulet rôti', 1590, { vatRate: 1000, description: 'Chaud, à la sortie de la broche.' }),
-    byKilo('Rôti de bœuf', 3090, { ...beef, minGrams: 600 }),
-    byKilo('Blanquette de veau', 2090, { ...veal, minGrams: 500 }),
-    byKilo('Gigot d’agneau', 2790, { ...lamb, pieceGrams: 2200 }),
+    byKilo('Poulet fermier', 1290, {
+      ...poultry,
+      ...offering(['Entier', 'En morceaux', 'En crapaudine'], ['Avec les abats']),
+      pieceGrams: 1600,
+      origin: 'Élevé en plein air dans l’Ain',
+    }),
+    byKilo('Bœuf à bourguignon', 1790, { ...beef, minGrams: 500, usualQuantity: 1000 }),
+    byPiece('Poulet rôti', 1590, {
+      ...poultry,
+      vatRate: 1000,
+      description: 'Chaud, à la sortie de la broche.',
+    }),
+    byKilo('Rôti de bœuf', 3090, {
+      ...beef,
+      ...offering(['Bardé', 'Sans barde'], VACUUM),
+      minGrams: 600,
+      usualQuantity: 1000,
+    }),
+    byKilo('Blanquette de veau', 2090, { ...veal, minGrams: 500, usualQuantity: 1000 }),
+    byKilo('Gigot d’agneau', 2790, {
+      ...lamb,
+      ...offering(['Avec os', 'Désossé et ficelé']),
+      pieceGrams: 2200,
+      noticeHours: 48,
+    }),
+    byPiece('Couscous, la part', 1190, {
+      ...cooked,
+      ...containing('gluten', 'celery'),
+      weekdays: [4],
+      noticeHours: 24,
+      description: 'Agneau, poulet et merguez, semoule à part.',
+    }),
     byKilo('Épaule d’agneau', 2450, { ...lamb, pieceGrams: 1300 }),
-    byKilo('Pot-au-feu', 1490, { ...beef, minGrams: 800, description: 'Paleron, gîte et plat de côtes.' }),
+    byKilo('Pot-au-feu', 1490, {
+      ...beef,
+      minGrams: 800,
+      description: 'Paleron, gîte et plat de côtes.',
+      usualQuantity: 1500,
+    }),
     byKilo('Filet mignon de porc', 2390, { ...pork, pieceGrams: 550 }),
-    byKilo('Paupiette de veau', 2490, { ...containing('eggs'), pieceGrams: 170 }),
-    byKilo('Rôti de porc', 1590, { ...pork, minGrams: 600 }),
+    byKilo('Paupiette de veau', 2490, { ...containing('eggs'), ...veal, pieceGrams: 170 }),
+    byKilo('Rôti de porc', 1590, { ...pork, minGrams: 600, usualQuantity: 1000 }),
     byKilo('Osso buco', 2190, { ...veal, pieceGrams: 280 }),
-    byPiece('Lasagnes maison, 4 parts', 1890, containing('gluten', 'eggs', 'milk', 'celery')),
-    byPiece('Tomate farcie', 350, containing('gluten', 'eggs')),
-    byKilo('Pintade fermière', 1490, { pieceGrams: 1400 }),
-    byKilo('Saucisson à cuire pistaché', 1990, { ...containing('nuts'), pieceGrams: 500 }),
+    byPiece('Lasagnes maison, 4 parts', 1890, {
+      ...containing('gluten', 'eggs', 'milk', 'celery'),
+      ...cooked,
+    }),
+    byPiece('Tomate farcie', 350, { ...containing('gluten', 'eggs'), ...cooked }),
+    byKilo('Pintade fermière', 1490, { ...poultry, pieceGrams: 1400, noticeHours: 48 }),
+    byKilo('Saucisson à cuire pistaché', 1990, { ...containing('nuts'), ...cured, pieceGrams: 500 }),
   ]),
   ...inSection('gift', [
     byPiece('Coffret du charcutier', 3900, {
       ...containing('milk', 'nuts'),
+      ...cured,
       description: 'Rosette, jésus et deux terrines.',
     }),
-    byPiece('Côtes-du-rhône, 75 cl', 1150, { ...containing('sulphites'), vatRate: 2000 }),
-    byPiece('Foie gras mi-cuit, 180 g', 3200, containing('sulphites')),
-    byPiece('Trio de terrines', 1850, containing('eggs', 'milk')),
+    byPiece('Côtes-du-rhône, 75 cl', 1150, wine),
+    byPiece('Foie gras mi-cuit, 180 g', 3200, { ...containing('sulphites'), ...grocery }),
+    byPiece('Morgon, 75 cl', 1450, wine),
+    byPiece('Trio de terrines', 1850, { ...containing('eggs', 'milk'), ...grocery }),
   ]),
 ];
 
@@ -132,6 +234,7 @@ export const SAMPLE_BOXES: SampleBox[] = [
     minGuests: 2,
     maxGuests: 12,
     allergens: ['milk'],
+    noticeHours: 24,
     contents: contents(
       ['Jambon blanc', 60, 'grams'],
       ['Jambon cru', 50, 'grams'],
@@ -144,6 +247,7 @@ export const SAMPLE_BOXES: SampleBox[] = [
     pricePerGuestCents: 690,
     minGuests: 4,
     maxGuests: 10,
+    origin: beef.origin,
     allergens: [],
     contents: contents(['Paleron, gîte et plat de côtes', 350, 'grams'], ['Os à moelle', 1, 'pieces']),
   },

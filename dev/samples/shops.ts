@@ -3,7 +3,7 @@ import { SECTIONS } from '@butcher/core/rules/catalog';
 import type { Transaction } from '@butcher/server/platform/db/database';
 import { firstOrRefuse } from '@butcher/server/platform/db/rows';
 import { takeLock, query } from '@butcher/server/platform/db/statements';
-import { SAMPLE_BOXES, SAMPLE_PRODUCTS, type SampleProduct } from './products.ts';
+import { SAMPLE_BOXES, SAMPLE_FAMILIES, SAMPLE_PRODUCTS, type SampleProduct } from './products.ts';
 
 const on = (weekdays: number[], start: string, end: string): OpeningPeriod[] =>
   weekdays.map((weekday) => ({ weekday, start, end }));
@@ -87,6 +87,7 @@ function catalogOf(range: number, extraCents: number): SampleProduct[] {
     return products.slice(0, Math.ceil(products.length * range));
   }).map((product) => ({
     ...product,
+    code: String(101 + SAMPLE_PRODUCTS.indexOf(product)),
     pricePerKgCents: product.pricePerKgCents && product.pricePerKgCents + extraCents,
   }));
 }
@@ -116,6 +117,7 @@ export async function addSampleShops(tx: Transaction): Promise<void> {
             ownerId: profileId,
             status: 'approved',
             hours,
+            familyOrder: SAMPLE_FAMILIES,
             email,
             phone: `${shop.addressText.endsWith('Lyon') ? '04 65 71' : '01 99 00'} 20 1${index}`,
             legalName: `${shop.name} SARL`,

@@ -1,9 +1,23 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR } from '@butcher/server/platform/time/durations';
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
-import { freeSlots, grams, guests, makeReady, placeOrder } from '../support/ordering.ts';
+import {
+  about,
+  enterCard,
+  orderOf,
+  pieces,
+  sendRequest,
+  prepareCheckout,
+  freeSlots,
+  grams,
+  guests,
+  makeReady,
+  placeOrder,
+} from '../support/ordering.ts';
 import { uploadPhoto } from '../support/photos.ts';
-import { hireStaff, openShop } from '../support/shops.ts';
+import { addProduct, hireStaff, openShop } from '../support/shops.ts';
+import { listenAs } from '../support/sockets.ts';
 
 const item = (shop) => ({ shopId: shop.id, id: randomUUID(), vatRate: 550, allergens: null, visible: true });
 
@@ -167,4 +181,191 @@ test('the last place in a catalog goes to one of two people who add at once', as
   );
   expect(codes.sort()).toEqual(['limit_reached', 'ok']);
   expect(await codeOf(shop.owner.call('save_box', box(shop, { id: shop.box })))).toBe('ok');
+});
+
+const DETAILS = {
+  family: 'Bœuf',
+  choices: [{ options: ['Fin', 'Épais'] }, { options: ['Sous vide'] }],
+  usualQuantity: 400,
+  code: '0042',
+  noticeHours: 48,
+  weekdays: [4, 6],
+  alcohol: true,
+};
+
+test('a save that leaves a detail out keeps it, and null clears it', async ({ shop }) => {
+  const { call } = shop.owner;
+  const onglet = product(shop);
+  expect(await call('save_product', { ...onglet, ...DETAILS, weekdays: [6, 4, 6] })).toMatchObject(DETAILS);
+  expect(await call('save_product', onglet)).toMatchObject(DETAILS);
+  const cleared = {
+    family: null,
+    choices: [],
+    usualQuantity: null,
+    code: null,
+    noticeHours: null,
+    weekdays: null,
+  };
+  expect(await call('save_product', { ...onglet, ...cleared })).toMatchObject(cleared);
+
+  const raclette = box(shop);
+  await call('save_box', { ...raclette, origin: 'Savoie', noticeHours: 24, weekdays: [0, 1, 2, 3, 4, 5, 6] });
+  expect(await call('save_box', raclette)).toMatchObject({
+    origin: 'Savoie',
+    noticeHours: 24,
+    weekdays: null,
+  });
+});
+
+test.for([
+  [{ usualQuantity: 420 }, 'usualQuantity quantity'],
+  [{ usualQuantity: 400, minGrams: 500 }, 'usualQuantity quantity'],
+  [{ choices: [{ options: ['Épais'] }, { options: ['epais'] }] }, 'choices duplicate'],
+  [{ weekdays: [] }, 'weekdays required'],
+  [{ noticeHours: 200 }, 'noticeHours max_value'],
+])('%j is refused', async ([fields, problem], { shop }) => {
+  expect(await refusedFields(shop.owner.call('save_product', product(shop, fields)))).toEqual([problem]);
+  expect((await shop.owner.call('get_catalog', { shopId: shop.id })).products).toHaveLength(5);
+});
+
+test('a save from an old copy puts back neither a price nor a deleted item', async ({ world, shop }) => {
+  const { call } = shop.owner;
+  const beef = { shopId: shop.id, id: shop.beef };
+  const copy = async () => product(shop, { ...beef, version: (await call('get_product', beef)).version });
+  const old = await copy();
+  await call('set_item_price', { ...beef, pricingMode: 'weight', priceCents: 3500 });
+  expect(await codeOf(call('save_product', old))).toBe('changed_elsewhere');
+  expect(await onSale(world, shop, shop.beef)).toMatchObject({ pricePerKgCents: 3500 });
+
+  const fresh = await copy();
+  const race = await Promise.all([1, 2].map(() => codeOf(call('save_product', fresh))));
+  expect(race.sort()).toEqual(['changed_elsewhere', 'ok']);
+
+  const ref = { shopId: shop.id, id: shop.box, kind: 'box' };
+  const { version } = await call('get_box', ref);
+  await call('delete_item', ref);
+  expect(await codeOf(call('save_box', box(shop, { ...ref, version })))).toBe('changed_elsewhere');
+  expect(await onSale(world, shop, shop.box)).toBeUndefined();
+});
+
+test('families tell two products of one name apart, and are ordered, renamed and merged', async ({
+  world,
+  shop,
+}) => {
+  const { call } = await hireStaff(world, shop);
+  const shopId = shop.id;
+  const add = (name, family, more = {}) => call('save_product', product(shop, { name, family, ...more }));
+  const shown = async () => (await world.visitor.call('get_shop', { qrSlug: shop.qrSlug })).families;
+  await Promise.all([add('Épaule', 'Veau'), add('Épaule', 'Porc'), add('Onglet', 'Bœuf')]);
+  await add('Faisan', 'Gibier', { visible: false });
+  expect(await refusedFields(add('EPAULE', 'veau'))).toEqual(['name duplicate']);
+  expect(await add('Hampe', 'BOEUF')).toMatchObject({ family: 'Bœuf' });
+  expect(await shown()).toEqual(['Bœuf', 'Porc', 'Veau']);
+
+  await call('move_family', { shopId, family: 'Veau', before: 'Bœuf' });
+  await call('move_family', { shopId, family: 'Bœuf', before: null });
+  expect(await shown()).toEqual(['Veau', 'Porc', 'Bœuf']);
+  await call('rename_family', { shopId, family: 'Porc', name: 'Cochon' });
+  await call('rename_family', { shopId, family: 'Porc', name: 'Cochon' });
+  expect((await call('get_catalog', { shopId })).families).toEqual(['Veau', 'Gibier', 'Cochon', 'Bœuf']);
+  expect(await codeOf(call('move_family', { shopId, family: 'Porc', before: null }))).toBe(
+    'changed_elsewhere',
+  );
+
+  expect(await refusedFields(call('rename_family', { shopId, family: 'Cochon', name: 'Veau' }))).toEqual([
+    'name duplicate',
+  ]);
+  await call('rename_family', { shopId, family: 'Veau', name: 'boeuf' });
+  expect(await shown()).toEqual(['Cochon', 'Bœuf']);
+});
+
+test('allergens are stated for many items at once, never over a colleague’s, and the team hears of it once', async ({
+  world,
+  shop,
+  customer,
+}) => {
+  const [team, outsider] = await Promise.all([listenAs(world, shop.owner), listenAs(world, customer)]);
+  const state = (...items) => shop.owner.call('set_allergens', { shopId: shop.id, items });
+  const first = [
+    { id: shop.beef, seen: null, allergens: [] },
+    { id: shop.box, seen: null, allergens: ['mustard'] },
+  ];
+  await state(...first);
+  const heard = () => team.events.filter(({ type }) => type === 'catalog_changed');
+  await expect.poll(heard).toEqual([{ type: 'catalog_changed', shopId: shop.id }]);
+  expect(outsider.events).toEqual([]);
+  await state(...first);
+
+  await expect(
+    state({ id: shop.pork, seen: null, allergens: [] }, { id: shop.box, seen: null, allergens: [] }),
+  ).rejects.toMatchObject({
+    code: 'changed_elsewhere',
+    details: { itemIds: [shop.box] },
+  });
+  const stated = [shop.beef, shop.box, shop.pork].map(
+    async (id) => (await onSale(world, shop, id)).allergens,
+  );
+  expect(await Promise.all(stated)).toEqual([[], ['mustard'], null]);
+});
+
+test('a line copies its choices, which are checked, and keeps them through an edit and a revised proposal', async ({
+  world,
+  shop,
+  customer,
+}) => {
+  const { family, choices, code } = DETAILS;
+  const id = await addProduct(world, shop.id, {
+    name: 'Onglet',
+    pricePerKgCents: 2000,
+    family,
+    choices,
+    code,
+  });
+  const line = (...chosen) => ({ ...grams(id, 500), choices: chosen });
+  const checkout = await prepareCheckout(customer, shop, { lines: [line(), line()] });
+  for (const wrong of [line('Haché'), line('Fin', 'Épais')])
+    expect(await codeOf(customer.call('create_order', { ...checkout, lines: [wrong] }))).toBe(
+      'item_unavailable',
+    );
+
+  const order = await customer
+    .call('create_order', { ...checkout, lines: [line('Sous vide', 'Fin'), line('Épais')] })
+    .then(orderOf);
+  const copied = [{ choices: ['Fin', 'Sous vide'], family, code, alcohol: false }, { choices: ['Épais'] }];
+  expect(order.lines).toMatchObject(copied);
+  const propose = (request) =>
+    shop.owner.call('send_proposal', { ...about(request), lines: [{ source: 'catalog', ...line('Fin') }] });
+  const proposal = await propose(await sendRequest(customer, shop));
+
+  await world.sql(`update products set choices = '[]', family = null where id = $1`, [id]);
+  const edited = await customer.call('edit_order', {
+    ...about(order),
+    lines: order.lines.map((each) => ({ lineId: each.id, quantity: 1000 })),
+    payment: await enterCard(customer, shop, 4600),
+  });
+  expect(orderOf(edited).lines).toMatchObject(copied);
+  expect((await propose(proposal)).lines).toMatchObject([{ choices: ['Fin'] }]);
+});
+
+test('notice and weekdays rule a pickup out, and name the item', async ({ world, shop, customer }) => {
+  const capon = await addProduct(world, shop.id, { name: 'Chapon', unitPriceCents: 6000, noticeHours: 48 });
+  const couscous = await addProduct(world, shop.id, {
+    name: 'Couscous',
+    unitPriceCents: 1200,
+    weekdays: [4],
+  });
+  const order = (day) =>
+    placeOrder(customer, shop, {
+      lines: [pieces(capon, 1), pieces(couscous, 1)],
+      slotStart: `2027-01-${day}T08:00:00Z`,
+    });
+  const refusal = (...itemIds) => ({ code: 'item_not_that_day', details: { itemIds } });
+
+  await expect(order(15)).rejects.toMatchObject(refusal(couscous));
+  const thursday = await order(14);
+  await expect(
+    customer.call('edit_order', { ...about(thursday), slotStart: '2027-01-15T08:00:00Z' }),
+  ).rejects.toMatchObject(refusal(couscous));
+  world.clock.advance(4 * HOUR);
+  await expect(order(14)).rejects.toMatchObject(refusal(capon));
 });

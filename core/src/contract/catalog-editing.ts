@@ -43,12 +43,6 @@ export const ItemDetails = v.object({
   visible: v.boolean(),
 });
 
-export const ProductDetails = v.object({
-  ...ItemDetails.entries,
-  section: v.picklist(SECTIONS),
-  origin: Origin,
-});
-
 export const boxContents = <Typed>(
   content: v.GenericSchema<Typed, BoxContent>,
 ): v.GenericSchema<Typed[], BoxContent[]> => listOf(content, 1, CATALOG_LIMITS.boxContents);
@@ -82,7 +76,7 @@ export type ItemRef = v.InferOutput<typeof ItemRef>;
 /** Any change to an item gives it another. */
 const Version = line(1, 20);
 
-/** An item keeps what it has of any optional field that a save leaves out. */
+/** A field that has no default keeps its stored value when a save leaves it out. */
 const Saved = v.object({
   ...InShop.entries,
   version: v.optional(Version),
@@ -93,7 +87,9 @@ const Saved = v.object({
 
 const PricedProduct = v.object({
   ...Saved.entries,
-  ...ProductDetails.entries,
+  ...ItemDetails.entries,
+  section: v.picklist(SECTIONS),
+  origin: Origin,
   priceCents: Price,
   family: v.optional(Family),
   choices: v.optional(Choices),

@@ -83,7 +83,7 @@ export const catalogCalls: Rows = {
       return { shopId: scene.shop.id, items: [{ id, seen, allergens: ['mustard'] }] };
     },
   },
-  move_family: { allowed: TEAM, input: async (scene) => ({ ...(await family(scene)), before: 'Veau' }) },
+  move_family: { allowed: TEAM, input: async (scene) => ({ ...(await family(scene)), before: null }) },
   rename_family: { allowed: TEAM, input: async (scene) => ({ ...(await family(scene)), name: 'Charolais' }) },
   list_sold_out_lines: {
     allowed: TEAM,

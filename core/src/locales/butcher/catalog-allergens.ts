@@ -8,6 +8,7 @@ export const allergenGridText = defineText({
     noneForAll: 'Aucun pour tous',
     noneForRest: (count: number) =>
       count === 1 ? 'Aucun pour celui qui reste' : `Aucun pour les ${count} restants`,
+    undoNone: 'Retirer « aucun »',
     left: (count: number) => (count === 0 ? 'Rien à préciser' : `${count} à préciser`),
     save: (count: number) => (count === 0 ? 'Enregistrer' : `Enregistrer (${count})`),
     saved: 'Allergènes enregistrés',
@@ -18,6 +19,7 @@ export const allergenGridText = defineText({
     hideStated: 'Only those left to state',
     noneForAll: 'None for all',
     noneForRest: (count) => (count === 1 ? 'None for the one left' : `None for the ${count} left`),
+    undoNone: 'Take back “none”',
     left: (count) => (count === 0 ? 'Nothing left to state' : `${count} left to state`),
     save: (count) => (count === 0 ? 'Save' : `Save (${count})`),
     saved: 'Allergens saved',

@@ -3,6 +3,7 @@ import { allergenGridText } from '@butcher/core/locales/butcher/catalog-allergen
 import { catalogListText } from '@butcher/core/locales/butcher/catalog-list';
 import Beef from 'lucide-react-native/icons/beef';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import Undo from 'lucide-react-native/icons/undo-2';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useRead, useWrite } from '../../../api/hooks';
@@ -30,6 +31,9 @@ const styles = StyleSheet.create({
 function GroupHeading({ group, statements }: { group: Group; statements: Statements }): ReactNode {
   const say = useText(allergenGridText);
   const left = group.entries.filter((entry) => !statements.shownFor(entry));
+  const newlyNone = group.entries.filter(
+    (entry) => !entry.allergens && statements.shownFor(entry)?.length === 0,
+  );
   return (
     <Row wrap spread gap="xs" role="group" aria-label={group.title} style={styles.heading}>
       <Heading>{group.title}</Heading>
@@ -39,6 +43,14 @@ function GroupHeading({ group, statements }: { group: Group; statements: Stateme
           look="quiet"
           glyph={CheckCheck}
           onPress={() => statements.state(left, [])}
+        />
+      )}
+      {left.length === 0 && newlyNone.length > 0 && (
+        <Button
+          label={say.undoNone}
+          look="quiet"
+          glyph={Undo}
+          onPress={() => statements.state(newlyNone, null)}
         />
       )}
     </Row>

@@ -1,7 +1,6 @@
 import type { Box } from '@butcher/core/contract/catalog';
 import { catalogEditorText } from '@butcher/core/locales/butcher/catalog-editors';
 import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { useWrite } from '../../../api/hooks';
 import { useFormats, useText } from '../../../device/language';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -11,54 +10,56 @@ import { PendingScreen } from '../../../ui/Screen';
 import { showSection } from '../catalog-view';
 import { ContentFields } from './ContentFields';
 import { EditorFrame } from './EditorFrame';
-import { typedDetailsOf } from './SharedFields';
-import { BLANK_CONTENT, TypedBox } from './typed-box';
-import { useEditedItem, type ItemKey } from './use-edited-item';
+import { MoreFields } from './MoreFields';
+import { TypedBox, typedBoxOf } from './typed-box';
+import { reconcileDetails } from './typed-details';
+import { useEditedItem, type EditedItem } from './use-edited-item';
+import { useStoredValues } from './use-stored-values';
 
-function BoxForm({ itemKey, box }: { itemKey: ItemKey; box: Box | undefined }): ReactNode {
+function BoxForm({ item }: { item: EditedItem<Box> }): ReactNode {
   const say = useText(catalogEditorText);
-  const format = useFormats();
-  const form = useSchemaForm(TypedBox, {
-    ...typedDetailsOf(box),
-    pricePerGuestCents: box ? format.typedEuros(box.pricePerGuestCents) : '',
-    minGuests: String(box?.minGuests ?? 2),
-    maxGuests: String(box?.maxGuests ?? 12),
-    contents: box?.contents.length
-      ? box.contents.map((content) => ({ ...content, perGuest: String(content.perGuest) }))
-      : [BLANK_CONTENT],
-  });
+  const stored = typedBoxOf(item.stored, useFormats());
+  const form = useSchemaForm(TypedBox, stored);
+  const changed = useStoredValues<TypedBox>(form, stored, reconcileDetails);
   const { control } = form;
   const saving = useWrite('save_box', { onSuccess: () => showSection('gift'), onError: form.showRefusal });
-  const save = form.submit((fields) => saving.mutate({ ...itemKey, ...fields }));
 
   return (
-    <FormProvider {...form}>
-      <EditorFrame item={{ ...itemKey, kind: 'box' }} savedName={box?.name} saving={saving} onSave={save}>
-        <FormField control={control} name="name" label={say.name} />
-        <FormField
-          control={control}
-          name="pricePerGuestCents"
-          label={say.pricePerGuest}
-          unit="€"
-          inputMode="decimal"
-        />
-        <Row wrap top>
-          {(['minGuests', 'maxGuests'] as const).map((name) => (
-            <Stack key={name} basis={170}>
-              <FormField control={control} name={name} label={say[name]} inputMode="numeric" />
-            </Stack>
-          ))}
-        </Row>
-        <ContentFields control={control} />
-        <FormField control={control} name="description" label={say.description} multiline />
-      </EditorFrame>
-    </FormProvider>
+    <EditorFrame
+      kind="box"
+      item={item}
+      form={form}
+      changed={changed}
+      priceOf={(box) => ({ pricingMode: 'guest', priceCents: box.pricePerGuestCents })}
+      saving={saving}
+      onSave={saving.mutate}
+    >
+      <FormField control={control} name="name" label={say.name} />
+      <FormField
+        control={control}
+        name="pricePerGuestCents"
+        label={say.pricePerGuest}
+        unit="€"
+        inputMode="decimal"
+      />
+      <Row wrap top>
+        {(['minGuests', 'maxGuests'] as const).map((name) => (
+          <Stack key={name} basis={170}>
+            <FormField control={control} name={name} label={say[name]} inputMode="numeric" />
+          </Stack>
+        ))}
+      </Row>
+      <ContentFields control={control} />
+      <FormField control={control} name="origin" label={say.origin} hint={say.originHint} />
+      <FormField control={control} name="description" label={say.description} multiline />
+      <MoreFields summary={say.moreSummary.box} />
+    </EditorFrame>
   );
 }
 
 export function BoxEditorScreen({ boxId }: ScreenProps<'BoxEditor'>): ReactNode {
   const say = useText(catalogEditorText);
-  const { itemKey, reading } = useEditedItem('get_box', boxId);
-  if (boxId && !reading.data) return <PendingScreen title={say.titles.box.existing} reading={reading} />;
-  return <BoxForm itemKey={itemKey} box={reading.data} />;
+  const item = useEditedItem('get_box', boxId);
+  if (boxId && !item.stored) return <PendingScreen title={say.titles.box.existing} reading={item.reading} />;
+  return <BoxForm item={item} />;
 }

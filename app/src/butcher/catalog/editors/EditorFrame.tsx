@@ -1,81 +1,140 @@
-import type { ItemRef } from '@butcher/core/contract/catalog-editing';
+import type { CatalogEntry, ItemRef } from '@butcher/core/contract/catalog-editing';
 import { catalogEditorText } from '@butcher/core/locales/butcher/catalog-editors';
 import { basicText } from '@butcher/core/locales/common/basics';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, type ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useEffect, useState, type ReactNode } from 'react';
+import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
 import { useWrite, type Write } from '../../../api/hooks';
-import { useText } from '../../../device/language';
+import { useFormats, useLanguage, useText } from '../../../device/language';
 import { Button } from '../../../ui/Button';
-import { ConfirmButton, UnsavedGuard } from '../../../ui/confirm';
+import { ConfirmButton, ConfirmSheet, UnsavedGuard, type Question } from '../../../ui/confirm';
+import type { Form } from '../../../ui/form';
 import { TwoPanes } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { Failure } from '../../../ui/states';
 import { showToast } from '../../../ui/toasts';
+import { offerOf } from '../entries';
+import { questionOnPrice, type UnitPrice } from '../price-question';
 import { useReturnToCatalog } from '../use-return-to-catalog';
 import { SharedFields } from './SharedFields';
+import type { EditedItem } from './use-edited-item';
 
-interface EditorFrameProps {
-  item: ItemRef;
-  /** Undefined until the item exists. */
-  savedName: string | undefined;
+type Item = Omit<EditedItem<CatalogEntry>, 'reading'>;
+
+/** The price is spelled out, since its field may hold another that was typed here. */
+function ChangeNotice({ stored, changed }: { stored: CatalogEntry; changed: string[] }): ReactNode {
+  const say = useText(catalogEditorText);
+  const price = say.priceNow(useFormats().unitPrice(offerOf(stored)));
+  const words: Partial<Record<string, string>> = {
+    ...say.parts,
+    sale: price,
+    priceCents: price,
+    pricePerGuestCents: price,
+  };
+  const parts = new Set(changed.flatMap((name) => words[name] ?? []));
+  return <Notice tone="warn" text={say.changedMeanwhile([...parts].join(', '))} />;
+}
+
+interface EditorFrameProps<Typed extends FieldValues, Valid> {
+  kind: ItemRef['kind'];
+  item: Item;
+  form: Form<Typed, Valid>;
+  /** The fields that were changed elsewhere since the editor opened. */
+  changed: string[];
+  priceOf: (valid: Valid) => UnitPrice;
   saving: Write<'save_product'> | Write<'save_box'>;
-  onSave: () => void;
+  onSave: (input: Valid & Item['key']) => void;
   children: ReactNode;
 }
 
-/** What both editors have around their own fields. It goes inside the editor's `FormProvider`. */
-export function EditorFrame({ item, savedName, saving, onSave, children }: EditorFrameProps): ReactNode {
+/** What both editors have around their own fields. */
+export function EditorFrame<Typed extends FieldValues, Valid>({
+  kind,
+  item: { key, stored, isDeleted },
+  form,
+  changed,
+  priceOf,
+  saving,
+  onSave,
+  children,
+}: EditorFrameProps<Typed, Valid>): ReactNode {
   const say = useText(catalogEditorText);
-  const { save } = useText(basicText);
-  const { isDirty, errors } = useFormState();
+  const basics = useText(basicText);
+  const language = useLanguage();
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const [asked, setAsked] = useState<{ question: Question; onConfirm: () => void }>();
+  const ref = { kind, shopId: key.shopId, id: key.id };
   const deletion = useWrite('delete_item');
   const outcome = deletion.isSuccess
-    ? say.deleted(savedName ?? '')
+    ? say.deleted(stored?.name ?? '')
     : saving.data && say.saved(saving.data.name);
+  const isDone = outcome !== undefined;
 
   useEffect(() => {
     if (outcome) showToast(outcome);
   }, [outcome]);
-  useReturnToCatalog(outcome !== undefined);
+  useReturnToCatalog(isDone);
+
+  const save = form.submit((valid) => {
+    const onConfirm = (): void => onSave({ ...valid, ...key });
+    const onPrice = stored && questionOnPrice(offerOf(stored), priceOf(valid), language);
+    const question = stored && isDeleted ? say.recreateQuestion(stored.name, onPrice?.text) : onPrice;
+    if (question) setAsked({ question, onConfirm });
+    else onConfirm();
+  });
+
+  function refusal(): ReactNode {
+    if (Object.keys(errors).length > 0) return <Notice tone="bad" text={say.checkFields} />;
+    if (saving.error?.code === 'changed_elsewhere')
+      return !isDeleted && <Notice tone="bad" text={say.saveAgain} />;
+    return !saving.error?.details.fields && <Failure error={saving.error} />;
+  }
 
   return (
-    <Screen
-      title={say.titles[item.kind][savedName === undefined ? 'new' : 'existing']}
-      wide
-      footer={
-        <>
-          {Object.keys(errors).length > 0 ? (
-            <Notice tone="bad" text={say.checkFields} />
-          ) : (
-            !saving.error?.details.fields && <Failure error={saving.error} />
-          )}
-          <Failure error={deletion.error} />
-          <Button label={save} writes busy={saving.isPending} onPress={onSave} />
-        </>
-      }
-    >
-      <TwoPanes
-        aside={
+    <FormProvider {...form}>
+      <Screen
+        title={say.titles[kind][stored ? 'existing' : 'new']}
+        wide
+        footer={
           <>
-            <SharedFields item={item} />
-            {savedName !== undefined && (
-              <ConfirmButton
-                label={say.delete}
-                look="danger"
-                glyph={Trash}
-                question={say.deleteQuestion(savedName)}
-                busy={deletion.isPending}
-                onPress={() => deletion.mutate(item)}
-              />
+            {!isDone && isDeleted && <Notice tone="warn" text={say.deletedMeanwhile} />}
+            {!isDone && !isDeleted && stored && changed.length > 0 && (
+              <ChangeNotice stored={stored} changed={changed} />
             )}
+            {refusal()}
+            <Failure error={deletion.error} />
+            <Button
+              label={isDeleted ? say.recreate : basics.save}
+              writes
+              busy={saving.isPending}
+              onPress={save}
+            />
           </>
         }
       >
-        {children}
-      </TwoPanes>
-      <UnsavedGuard when={isDirty && outcome === undefined} />
-    </Screen>
+        <TwoPanes
+          aside={
+            <>
+              <SharedFields item={ref} />
+              {stored && !isDeleted && (
+                <ConfirmButton
+                  label={say.delete}
+                  look="danger"
+                  glyph={Trash}
+                  question={say.deleteQuestion(stored.name)}
+                  busy={deletion.isPending}
+                  onPress={() => deletion.mutate(ref)}
+                />
+              )}
+            </>
+          }
+        >
+          {children}
+        </TwoPanes>
+        {asked && <ConfirmSheet {...asked} onClose={() => setAsked(undefined)} />}
+        <UnsavedGuard when={isDirty && !isDone} />
+      </Screen>
+    </FormProvider>
   );
 }

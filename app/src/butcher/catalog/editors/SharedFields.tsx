@@ -1,27 +1,17 @@
-import type { CatalogEntry, ItemRef } from '@butcher/core/contract/catalog-editing';
+import type { ItemRef } from '@butcher/core/contract/catalog-editing';
 import { catalogEditorText } from '@butcher/core/locales/butcher/catalog-editors';
-import { VAT_RATES } from '@butcher/core/rules/vat';
+import { drawingOf } from '@butcher/core/look/drawings';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { AllergenPicker } from '../../../common/catalog/AllergenPicker';
 import { VatPicker } from '../../../common/catalog/VatPicker';
 import { PhotoField } from '../../../common/photos/PhotoField';
 import { useText } from '../../../device/language';
 import { Notice } from '../../../ui/Notice';
 import { Toggle } from '../../../ui/Toggle';
+import type { TypedDetails } from './typed-details';
 
-type TypedDetails = Pick<CatalogEntry, 'name' | 'photoUrl' | 'vatRate' | 'allergens' | 'visible'> & {
-  description: string;
-};
-
-export const typedDetailsOf = (entry: CatalogEntry | undefined): TypedDetails => ({
-  name: entry?.name ?? '',
-  description: entry?.description ?? '',
-  photoUrl: entry?.photoUrl ?? null,
-  vatRate: entry?.vatRate ?? VAT_RATES[0],
-  allergens: entry?.allergens ?? null,
-  visible: entry?.visible ?? true,
-});
+const ALCOHOL_VAT_RATE = 2000;
 
 export function SharedFields({ item }: { item: ItemRef }): ReactNode {
   const say = useText(catalogEditorText);
@@ -29,18 +19,33 @@ export function SharedFields({ item }: { item: ItemRef }): ReactNode {
   const allergens = useController<TypedDetails, 'allergens'>({ name: 'allergens' }).field;
   const vatRate = useController<TypedDetails, 'vatRate'>({ name: 'vatRate' }).field;
   const visible = useController<TypedDetails, 'visible'>({ name: 'visible' }).field;
+  const alcohol = useController<TypedDetails, 'alcohol'>({ name: 'alcohol' }).field;
+  const label = useWatch<TypedDetails, 'name'>({ name: 'name' });
   const photoProblem = photo.fieldState.error?.message;
   return (
     <>
       <PhotoField
         label={say.photo}
         shopId={item.shopId}
-        drawing={item.kind === 'box' ? 'basket' : 'steak'}
-        value={photo.field.value}
+        drawing={drawingOf({
+          label,
+          section: item.kind === 'box' ? 'gift' : 'everyday',
+          alcohol: alcohol.value,
+        })}
+        value={photo.field.value ?? null}
         onChange={photo.field.onChange}
       />
       {photoProblem !== undefined && <Notice tone="bad" text={photoProblem} />}
       <AllergenPicker value={allergens.value} onChange={allergens.onChange} />
+      <Toggle
+        label={say.alcohol}
+        detail={say.alcoholDetail}
+        value={alcohol.value}
+        onChange={(isOn) => {
+          alcohol.onChange(isOn);
+          if (isOn) vatRate.onChange(ALCOHOL_VAT_RATE);
+        }}
+      />
       <VatPicker value={vatRate.value} onChange={vatRate.onChange} />
       <Toggle
         label={say.visible}

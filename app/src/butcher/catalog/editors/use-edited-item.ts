@@ -5,28 +5,35 @@ import { useState } from 'react';
 import { operationQuery } from '../../../api/hooks';
 import { useWorkplace } from '../../../navigation/workplace';
 
-export interface ItemKey {
-  shopId: string;
-  id: string;
+export interface EditedItem<Stored> {
+  /** What a save names. The server refuses it if the version is no longer the item's. */
+  key: { shopId: string; id: string; version?: string };
+  /** As it was last read. Undefined for a new item. */
+  stored: Stored | undefined;
+  isDeleted: boolean;
+  reading: UseQueryResult<Stored>;
 }
 
-/**
- * The key that an editor saves under and, for an existing item, that item as it is now. It is read once and
- * never from the cache, since saving a form filled from an old copy would undo a colleague's change.
- */
+/** An editor starts from a fresh read, never from the cache, and then follows other devices. */
 export function useEditedItem<Name extends 'get_product' | 'get_box'>(
   name: Name,
   existingId: string | undefined,
-): { itemKey: ItemKey; reading: UseQueryResult<OutputOf<Name>> } {
+): EditedItem<OutputOf<Name>> {
   const [id] = useState(() => existingId ?? randomUUID());
-  const itemKey = { shopId: useWorkplace().shopId, id };
+  const { shopId } = useWorkplace();
   // A price typed in the list may still be on its way.
   const isWriting = useIsMutating() > 0;
   const reading = useQuery({
-    ...operationQuery(name, itemKey),
+    ...operationQuery(name, { shopId, id }),
     enabled: existingId !== undefined && !isWriting,
-    staleTime: 'static',
     gcTime: 0,
   });
-  return { itemKey, reading };
+  const isDeleted = reading.error?.code === 'not_allowed';
+  const stored = reading.data;
+  return {
+    key: { shopId, id, version: isDeleted ? undefined : stored?.version },
+    stored,
+    isDeleted,
+    reading,
+  };
 }

@@ -78,12 +78,14 @@ function FamilyList({ families, products }: Catalog): ReactNode {
                 <IconButton
                   label={say.moveUp(family)}
                   glyph={ArrowUp}
+                  repeats
                   disabled={!isOnline || index === 0}
                   onPress={() => move(family, order[index - 1])}
                 />
                 <IconButton
                   label={say.moveDown(family)}
                   glyph={ArrowDown}
+                  repeats
                   disabled={!isOnline || index === order.length - 1}
                   onPress={() => move(family, order[index + 2])}
                 />

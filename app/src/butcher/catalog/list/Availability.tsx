@@ -1,6 +1,5 @@
 import type { CatalogEntry } from '@butcher/core/contract/catalog-editing';
 import { catalogListText } from '@butcher/core/locales/butcher/catalog-list';
-import { catalogText } from '@butcher/core/locales/common/catalog';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../../api/connection';
 import { useWrite } from '../../../api/hooks';
@@ -11,10 +10,9 @@ import { Failure } from '../../../ui/states';
 import { Toggle } from '../../../ui/Toggle';
 import { isBox, showChanged } from '../entries';
 
-/** The one tap of a row: sold out or not for an item on sale, and back on sale for a hidden one. */
+/** The one tap of a row: available or sold out for an item on sale, and back on sale for a hidden one. */
 export function Availability({ entry, today }: { entry: CatalogEntry; today: string }): ReactNode {
   const say = useText(catalogListText);
-  const { soldOut: soldOutLabel } = useText(catalogText);
   const isOnline = useIsOnline();
   const item = {
     shopId: useWorkplace().shopId,
@@ -28,10 +26,10 @@ export function Availability({ entry, today }: { entry: CatalogEntry; today: str
     <>
       {entry.visible ? (
         <Toggle
-          label={soldOutLabel}
-          value={sellingOut.isPending ? sellingOut.variables.soldOut : entry.soldOutOn === today}
+          label={say.available}
+          value={sellingOut.isPending ? !sellingOut.variables.soldOut : entry.soldOutOn !== today}
           disabled={!isOnline || sellingOut.isPending}
-          onChange={(soldOut) => sellingOut.mutate({ ...item, soldOut })}
+          onChange={(isAvailable) => sellingOut.mutate({ ...item, soldOut: !isAvailable })}
         />
       ) : (
         <Chip

@@ -1,11 +1,12 @@
 import type { CatalogEntry, SoldOutLine } from '@butcher/core/contract/catalog-editing';
 import { catalogListText } from '@butcher/core/locales/butcher/catalog-list';
-import { catalogText } from '@butcher/core/locales/common/catalog';
+import { catalogText, describeConditions } from '@butcher/core/locales/common/catalog';
+import { drawingOf } from '@butcher/core/look/drawings';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactNode } from 'react';
-import { drawingOf } from '../../../common/catalog/items';
-import { useFormats, useText } from '../../../device/language';
+import { useWindowDimensions } from 'react-native';
+import { useLanguage, useFormats, useText } from '../../../device/language';
 import { Icon } from '../../../ui/Icon';
 import { Row, Stack } from '../../../ui/layout';
 import { Badge } from '../../../ui/Notice';
@@ -13,16 +14,19 @@ import { Picture } from '../../../ui/Picture';
 import { Tappable } from '../../../ui/Tappable';
 import { Text } from '../../../ui/Text';
 import { useTextWidth } from '../../../ui/text-width';
-import { space, themedStyles } from '../../../ui/theme';
+import { space, themedStyles, width } from '../../../ui/theme';
 import { isBox, offerOf, sectionOf } from '../entries';
 import { Availability } from './Availability';
 import { PriceField } from './PriceField';
 import { TouchedOrders } from './TouchedOrders';
 
 const useStyles = themedStyles(({ colors }) => ({
-  row: { paddingVertical: space.m, borderBottomWidth: 1, borderColor: colors.line },
-  name: { flexGrow: 10, paddingRight: space.s },
-  availability: { paddingLeft: space.s, borderLeftWidth: 1, borderColor: colors.line },
+  // Any more padding, and a tablet 768 points high would not show ten.
+  row: { paddingVertical: 1.5, borderBottomWidth: 1, borderColor: colors.line },
+  name: { flexGrow: 10, paddingRight: space.m },
+  availability: { paddingLeft: space.m },
+  words: { gap: 2, paddingVertical: space.xs },
+  spaced: { paddingBottom: space.s },
 }));
 
 interface CatalogRowProps {
@@ -38,37 +42,50 @@ export const CatalogRow = memo(function CatalogRow({
   soldOutLines,
 }: CatalogRowProps): ReactNode {
   const say = useText(catalogListText);
-  const { pieceOf } = useText(catalogText);
+  const language = useLanguage();
+  const { pieceOf, soldOut } = useText(catalogText);
   const format = useFormats();
   const styles = useStyles();
   const textWidth = useTextWidth();
+  const isNarrow = useWindowDimensions().width < width.column;
   const navigation = useNavigation();
   const offer = offerOf(entry);
   const ownLines = soldOutLines?.filter((line) => line.itemId === entry.id) ?? [];
   const orderCount = new Set(ownLines.map((line) => line.orderId)).size;
+  const details = [
+    offer.code && say.code(offer.code),
+    offer.pieceGrams && pieceOf(format.weight(offer.pieceGrams)),
+    ...describeConditions(entry, language),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const edit = (): void =>
     isBox(entry)
       ? navigation.navigate('BoxEditor', { boxId: entry.id })
       : navigation.navigate('ProductEditor', { productId: entry.id });
 
   return (
-    <Stack gap="s" role="group" aria-label={entry.name} style={styles.row}>
-      <Row wrap top gap="s">
-        <Stack basis={textWidth(300)} style={styles.name}>
+    <Stack
+      gap="s"
+      role="group"
+      aria-label={entry.name}
+      style={[styles.row, (isNarrow || ownLines.length > 0) && styles.spaced]}
+    >
+      <Row wrap top gap="none">
+        <Stack basis={textWidth(200)} style={styles.name}>
           <Tappable onPress={edit}>
             <Row>
               <Picture
                 photoUrl={entry.photoUrl}
-                drawing={drawingOf({ label: entry.name, section: sectionOf(entry) })}
-                size={56}
+                drawing={drawingOf({ ...offer, section: sectionOf(entry) })}
+                size={44}
               />
-              <Stack gap="none" fill>
+              <Stack gap="none" fill style={styles.words}>
                 <Text variant="strong" color={entry.visible ? 'ink' : 'muted'}>
                   {entry.name}
                 </Text>
-                {offer.pieceGrams !== null && (
-                  <Text variant="detail">{pieceOf(format.weight(offer.pieceGrams))}</Text>
-                )}
+                {details !== '' && <Text variant="detail">{details}</Text>}
+                {entry.visible && entry.soldOutOn === today && <Badge tone="warn" text={soldOut} />}
                 {!entry.visible && <Badge text={say.hidden} />}
                 {orderCount > 0 && <Badge tone="warn" text={say.ordersTouched(orderCount)} />}
               </Stack>

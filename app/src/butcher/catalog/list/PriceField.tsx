@@ -10,9 +10,16 @@ import { useIsOnline } from '../../../api/connection';
 import { useWrite } from '../../../api/hooks';
 import { useFormats, useLanguage, useText } from '../../../device/language';
 import { useWorkplace } from '../../../navigation/workplace';
+import { ConfirmSheet, type Question } from '../../../ui/confirm';
 import { Field } from '../../../ui/Field';
 import { showToast } from '../../../ui/toasts';
 import { showChanged } from '../entries';
+import { questionOnPrice } from '../price-question';
+
+interface Asked {
+  question: Question;
+  onConfirm: () => void;
+}
 
 const TypedPrice = typedEuros(Price);
 
@@ -26,7 +33,10 @@ export function PriceField({ id, offer }: { id: string; offer: Offer }): ReactNo
   const { label, pricingMode } = offer;
   const [draft, setDraft] = useState<string>();
   const [error, setError] = useState<string>();
+  const [asked, setAsked] = useState<Asked>();
   const isTyping = useRef(false);
+  // A colleague may change the unit under the person's fingers.
+  const typedOver = useRef(offer);
 
   // By now the row may be out of sight, so a toast says it too.
   function refuse(reason: string): void {
@@ -43,47 +53,64 @@ export function PriceField({ id, offer }: { id: string; offer: Offer }): ReactNo
       refuse(failure.code === 'price_changed' ? say.soldAnotherWay : describeError(failure, language)),
   });
 
-  function save(): void {
+  /** Even the price in sight is sent, since the list may be out of date. */
+  function save(ask: (question: Asked) => void): void {
     isTyping.current = false;
-    if (draft === undefined) return;
+    if (draft === undefined || asked) return;
     const price = v.safeParse(TypedPrice, draft, { abortPipeEarly: true });
     setError(undefined);
     if (!price.success) {
       for (const problem of Object.values(problemsOf(price.issues)))
         refuse(describeProblem(problem, language));
-    } else if (price.output === offer.priceCents && !write.isPending) setDraft(undefined);
-    else {
-      write.mutate(
-        { shopId, id, pricingMode, priceCents: price.output },
-        { onSuccess: () => setDraft((typedSince) => (typedSince === draft ? undefined : typedSince)) },
-      );
+      return;
     }
+    const typed = { shopId, id, pricingMode, priceCents: price.output };
+    const onConfirm = (): void => {
+      setDraft(draft);
+      write.mutate(typed, {
+        onSuccess: () => setDraft((typedSince) => (typedSince === draft ? undefined : typedSince)),
+      });
+    };
+    const question = questionOnPrice(typedOver.current, typed, language);
+    if (question) ask({ question, onConfirm });
+    else onConfirm();
   }
 
-  // On a phone, turning to another section removes the row without taking the focus from it first.
-  const saveIfTyping = useEffectEvent(() => {
-    if (isTyping.current) save();
+  function closeQuestion(): void {
+    setAsked(undefined);
+    setDraft(undefined);
+  }
+
+  // Turning to another section removes the row: on a phone, without taking the focus from it first.
+  const leave = useEffectEvent(() => {
+    const giveUp = (): void => showToast(say.priceNotSaved(label));
+    if (asked) giveUp();
+    else if (isTyping.current) save(giveUp);
   });
-  useEffect(() => () => saveIfTyping(), []);
+  useEffect(() => () => leave(), []);
 
   return (
-    <Field
-      label={say.price(label)}
-      hideLabel
-      unit={say.per[pricingMode]}
-      inputMode="decimal"
-      enterKeyHint="done"
-      selectTextOnFocus
-      maxLength={12}
-      readOnly={!isOnline}
-      aria-busy={write.isPending}
-      value={draft ?? format.typedEuros(offer.priceCents)}
-      error={error}
-      onChangeText={(typed) => {
-        isTyping.current = true;
-        setDraft(typed);
-      }}
-      onBlur={save}
-    />
+    <>
+      <Field
+        label={say.price(label)}
+        hideLabel
+        unit={say.per[pricingMode]}
+        inputMode="decimal"
+        enterKeyHint="done"
+        selectTextOnFocus
+        maxLength={12}
+        readOnly={!isOnline}
+        aria-busy={write.isPending}
+        value={draft ?? format.typedEuros(offer.priceCents)}
+        error={error}
+        onChangeText={(typed) => {
+          if (!isTyping.current) typedOver.current = offer;
+          isTyping.current = true;
+          setDraft(typed);
+        }}
+        onBlur={() => save(setAsked)}
+      />
+      {asked && <ConfirmSheet {...asked} onClose={closeQuestion} />}
+    </>
   );
 }

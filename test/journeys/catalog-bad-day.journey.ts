@@ -1,0 +1,154 @@
+import { expect } from '@playwright/test';
+import { button, expectText, field, sheet, tap, text } from '../support/gestures.ts';
+import { inspect, test } from '../support/journey.ts';
+
+const row = (page, name) => page.getByRole('group', { name, exact: true });
+const tick = (scope, name) => scope.getByRole('checkbox', { name, exact: true });
+
+/** What a colleague does to the beef, on another device. */
+function colleague({ id: shopId, beef: id, owner: { call } }) {
+  const beef = { shopId, id, kind: 'product', pricingMode: 'weight' };
+  return {
+    read: () => call('get_product', beef),
+    setPrice: (priceCents) => call('set_item_price', { ...beef, priceCents }),
+    sellOut: () => call('set_item_sold_out', { ...beef, soldOut: true }),
+    state: (allergens) => call('set_allergens', { shopId, items: [{ id, seen: null, allergens }] }),
+    sellByPiece: async () =>
+      call('save_product', {
+        ...beef,
+        ...(await call('get_product', beef)),
+        pricingMode: 'unit',
+        priceCents: 600,
+      }),
+    remove: () => call('delete_item', beef),
+  };
+}
+
+/** A page whose socket stays open and tells it of no change. */
+async function openDeaf(open, person, path) {
+  const page = await open(person, 'about:blank');
+  // The first heartbeat has the page read again.
+  const lastRead = Promise.withResolvers();
+  let reading;
+  await page.routeWebSocket('**/api/events', (socket) => {
+    socket.connectToServer().onMessage((message) => {
+      if (!String(message).includes('heartbeat')) return;
+      lastRead.resolve((reading ??= page.waitForRequest('**/get_catalog')));
+      socket.send(message);
+    });
+  });
+  await page.goto(path);
+  await (await lastRead.promise).response();
+  return page;
+}
+
+test('bad day: the catalog follows another device and midnight, and a slip in a price is queried', async ({
+  open,
+  world,
+  shop,
+}) => {
+  const other = colleague(shop);
+  const page = await open(shop.owner, '/counter/catalog');
+  const price = field(page, 'Price: Bavette');
+  await expect(price).toHaveValue('30.00');
+  await other.setPrice(1490);
+  await other.sellOut();
+  await expect(price).toHaveValue('14.90');
+  await expectText(page, 'Sold out today');
+  world.clock.set('2027-01-12T23:00:01Z');
+  await expect(text(page, 'Sold out today')).toHaveCount(0, { timeout: 15_000 });
+
+  await price.fill('1490');
+  await price.press('Enter');
+  await expectText(sheet(page), 'Bavette would go from €14.90/kg to €1,490.00/kg.');
+  await tap(sheet(page), 'No, go back');
+  await expect(price).toHaveValue('14.90');
+  expect(await other.read()).toMatchObject({ pricePerKgCents: 1490 });
+  await price.fill('24,90');
+  await price.press('Enter');
+  await tap(sheet(page), 'Sell at €24.90/kg');
+  await expectText(page, 'Bavette is now €24.90/kg');
+
+  await tap(page, /^Bavette.*Edit$/);
+  await field(page, 'Price per kilo, with VAT').fill('2,49');
+  await page.goBack();
+  await expectText(sheet(page), 'Leave this page?');
+  await tap(sheet(page), 'No, go back');
+  await tap(page, 'Save');
+  await expectText(sheet(page), 'from €24.90/kg to €2.49/kg');
+  expect(await other.read()).toMatchObject({ pricePerKgCents: 2490 });
+  await tap(sheet(page), 'Sell at €2.49/kg');
+  await expect(price).toHaveValue('2.49');
+});
+
+test('bad day: an old list or editor undoes no newer change, and keeps what was typed', async ({
+  open,
+  shop,
+}) => {
+  const other = colleague(shop);
+  const page = await openDeaf(open, shop.owner, '/counter/catalog');
+  const description = field(page, 'Description (optional)');
+
+  await test.step('the price that a stale list shows is saved when it is typed', async () => {
+    const price = field(page, 'Price: Bavette');
+    await other.setPrice(3500);
+    await expect(price).toHaveValue('30.00');
+    await price.fill('30');
+    await price.press('Enter');
+    await expect.poll(other.read).toMatchObject({ pricePerKgCents: 3000 });
+  });
+
+  await test.step('an editor takes in the new price and allergen before it saves', async () => {
+    await tap(page, /^Bavette.*Edit$/);
+    await description.fill('À saisir');
+    await tick(page, 'Milk').click();
+    await other.setPrice(3300);
+    await other.state(['mustard']);
+    await tap(page, 'Save');
+    await expectText(page, 'Changed meanwhile: allergens, price (€33.00/kg).');
+    await expect(field(page, 'Price per kilo, with VAT')).toHaveValue('33.00');
+    await inspect(page, 'editor-changed');
+    await tap(page, 'Save');
+    await expect(field(page, 'Price: Bavette')).toHaveValue('33.00');
+    expect(await other.read()).toMatchObject({ description: 'À saisir', allergens: ['milk', 'mustard'] });
+  });
+
+  await test.step('a price typed for a kilo does not become that of a piece', async () => {
+    await tap(page, /^Bavette.*Edit$/);
+    await field(page, 'Price per kilo, with VAT').fill('34');
+    await other.sellByPiece();
+    await tap(page, 'Save');
+    await expectText(page, 'price (€6.00 each)');
+    await tap(page, 'Save');
+    await expectText(sheet(page), 'from €6.00 each to €34.00/kg');
+  });
+
+  await test.step('a deleted product comes back only when that is asked for', async () => {
+    await other.remove();
+    await tap(sheet(page), 'Sell at €34.00/kg');
+    await expectText(page, 'This item has been deleted meanwhile.');
+    await expect(other.read()).rejects.toMatchObject({ code: 'not_allowed' });
+    await tap(page, 'Create it again');
+    await tap(sheet(page), 'Create it again');
+    await expect(field(page, 'Price: Bavette')).toHaveValue('34.00');
+  });
+});
+
+test('bad day: "none" from an old grid wipes no allergen that a colleague has stated', async ({
+  open,
+  shop,
+}) => {
+  const other = colleague(shop);
+  const page = await openDeaf(open, shop.owner, '/counter/catalog/allergens');
+  await tap(page, /^Côtes-du-rhône/);
+  await tick(page, 'Sulphites').click();
+  await inspect(page, 'allergens-phone');
+  await tap(row(page, 'Products'), 'None for the 4 left');
+  await other.state(['mustard']);
+  await tap(page, 'Save (5)');
+  await expect(row(page, 'Bavette')).toContainText('Mustard');
+  await tap(page, 'Save (4)');
+  await expect(button(page, 'Save')).toBeDisabled();
+  const { products } = await shop.owner.call('get_catalog', { shopId: shop.id });
+  expect(products.map(({ allergens }) => allergens)).toEqual([['mustard'], [], ['sulphites'], [], []]);
+});
