@@ -6,11 +6,13 @@ import { createServer } from '@butcher/server/create-server';
 import { openDatabase } from '@butcher/server/platform/db/database';
 import { systemClock as clock } from '@butcher/server/ports/clock';
 import Fastify from 'fastify';
+import { sql } from 'kysely';
 import { createDatabaseIfMissing, DATABASE_URL } from './databases.ts';
 import { runExpo } from './expo.ts';
 import { addSampleShops, ownerEmailOf, SAMPLE_SHOPS } from './samples/shops.ts';
 import { localSettings, randomSecret } from './settings.ts';
 import { serveCardPages } from './stand-ins/card-pages.ts';
+import { serveDashboard } from './stand-ins/gateway-dashboard.ts';
 import { createLocalGateway, openGatewayRecords } from './stand-ins/local-gateway.ts';
 import { codeIn, createMailbox, serveMailbox } from './stand-ins/mailbox.ts';
 import { createPushLog } from './stand-ins/push-log.ts';
@@ -48,7 +50,8 @@ const settings = localSettings({
   secret: readFileSync(secretFile, 'utf8'),
 });
 const records = await openGatewayRecords(DATABASE_URL, settings.poolSize);
-const gateway = createLocalGateway(records, clock, urlOf(standInPort));
+// As with a real provider, a new shop takes no order until it has set up payments.
+const gateway = { ...createLocalGateway(records, clock, urlOf(standInPort)), needsPaymentAccount: true };
 const mailer = createMailbox((mail) =>
   console.log(`Mail to ${mail.to}: ${mail.subject} ${codeIn(mail) ?? ''}`),
 );
@@ -56,10 +59,15 @@ const push = createPushLog(({ title, body }) => console.log(`Push: ${title}: ${b
 const server = await createServer({ settings, gateway, push, mailer, clock });
 
 const db = openDatabase(settings, clock);
-await db.asOwner().transaction(addSampleShops).finally(db.close);
+await db.asOwner().transaction(addSampleShops);
+await db.asOwner().run(sql`
+  update shops set payment_account = 'acct_' || id
+  where payment_account is null and email = any (${SAMPLE_SHOPS.map(ownerEmailOf)})`);
+await db.close();
 
 const standIns = Fastify({ forceCloseConnections: true });
 serveCardPages(standIns, records, settings.webOrigins);
+serveDashboard(standIns, { records, clock, sendWebhook: server.followPayment });
 serveMailbox(standIns, mailer);
 await Promise.all([server.http.listen({ host, port }), standIns.listen({ host, port: standInPort })]).catch(
   (error: unknown) => stopWith(`Cannot listen (${(error as Error).message}). Free the port, or set PORT.`),

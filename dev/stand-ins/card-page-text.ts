@@ -9,6 +9,7 @@ export const cardPageText = defineText({
     sale: (amount: string) => `Payer ${amount}`,
     useSaved: (lastFour: string) => `Utiliser ma carte •••• ${lastFour}`,
     unknownCard: 'Saisissez l’une des cartes d’essai ci-dessous.',
+    unavailable: 'Le service de paiement ne répond pas. Vérifiez votre connexion, puis réessayez.',
     testCards: 'Cartes d’essai : aucun argent ne circule.',
     behaviours: {
       approve: 'acceptée',
@@ -30,6 +31,7 @@ export const cardPageText = defineText({
     sale: (amount) => `Pay ${amount}`,
     useSaved: (lastFour) => `Use my card •••• ${lastFour}`,
     unknownCard: 'Enter one of the test cards below.',
+    unavailable: 'The payment service is not answering. Check your connection, then try again.',
     testCards: 'Test cards: no money moves.',
     behaviours: {
       approve: 'approved',

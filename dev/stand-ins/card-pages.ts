@@ -23,16 +23,25 @@ interface ById {
 const Answer = v.partial(v.object({ number: v.string(), save: v.string(), choice: v.string() }));
 
 /** Posts a form without leaving the page, and hands the answer to the app that shows the page. */
-const relayScript = (appOrigins: string[]): string => `<script>
+const relayScript = (appOrigins: string[], language: Language): string => `
+<p id="unavailable" role="alert" hidden>${cardPageText[language].unavailable}</p>
+<script>
+  const tell = (message) => {
+    if (window.ReactNativeWebView) ReactNativeWebView.postMessage(message);
+    else for (const origin of ${JSON.stringify(appOrigins)}) parent.postMessage(message, origin);
+  };
+  const show = (id) => Object.assign(document.getElementById(id), { hidden: false }).scrollIntoView({ block: 'nearest' });
   addEventListener('submit', async (event) => {
     event.preventDefault();
+    for (const alert of document.querySelectorAll('[role=alert]')) alert.hidden = true;
     const body = JSON.stringify(Object.fromEntries(new FormData(event.target, event.submitter)));
-    const response = await fetch(location.href, { method: 'POST', headers: { 'content-type': 'application/json' }, body });
+    const response = await fetch(location.href, { method: 'POST', headers: { 'content-type': 'application/json' }, body }).catch(() => null);
+    if (!response?.ok) return show('unavailable');
     const message = await response.text();
-    if (message === 'null') document.querySelector('[role=alert]').hidden = false;
-    else if (window.ReactNativeWebView) ReactNativeWebView.postMessage(message);
-    else for (const origin of ${JSON.stringify(appOrigins)}) parent.postMessage(message, origin);
+    if (message === 'null') show('unknown');
+    else tell(message);
   });
+  tell('{"type":"ready"}');
 </script>`;
 
 function cardForm({ kind, amount_cents, language, last_four }: Session): string {
@@ -46,7 +55,7 @@ function cardForm({ kind, amount_cents, language, last_four }: Session): string 
   return `${last_four ? `<form><button name="choice" value="saved">${say.useSaved(last_four)}</button></form>` : ''}
     <form>
       <label>${say.number}<input type="text" name="number" inputmode="numeric" autocomplete="off"></label>
-      <p role="alert" hidden>${say.unknownCard}</p>
+      <p id="unknown" role="alert" hidden>${say.unknownCard}</p>
       <label class="check"><input type="checkbox" name="save">${say.save}</label>
       <button class="${last_four ? 'quiet' : ''}">${say[kind](formats[language].euros(amount_cents))}</button>
       <p>${say.testCards}</p>${testCards.join('')}
@@ -66,7 +75,7 @@ export function serveCardPages(http: FastifyInstance, { one }: GatewayRecords, a
       reply,
       session.language,
       cardPageText[session.language].title,
-      cardForm(session) + relayScript(appOrigins),
+      cardForm(session) + relayScript(appOrigins, session.language),
     );
   });
 
@@ -100,7 +109,12 @@ export function serveCardPages(http: FastifyInstance, { one }: GatewayRecords, a
     const say = cardPageText[session.language];
     const form = `<form><button name="choice" value="confirm">${say.confirm}</button>
       <button name="choice" value="refuse" class="quiet">${say.refuse}</button></form>`;
-    return sendPage(reply, session.language, say.challengeTitle, form + relayScript(appOrigins));
+    return sendPage(
+      reply,
+      session.language,
+      say.challengeTitle,
+      form + relayScript(appOrigins, session.language),
+    );
   });
 
   http.post<ById>('/challenge/:id', async ({ params, body }): Promise<CardPageMessage | null> => {

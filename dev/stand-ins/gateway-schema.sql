@@ -43,3 +43,24 @@ create table if not exists local_gateway.refunds (
   amount_cents integer not null check (amount_cents > 0),
   status text not null default 'succeeded'
 );
+
+-- An account that is not here is taken to be active, as one that an operator made by hand.
+create table if not exists local_gateway.accounts (
+  id text primary key,
+  stage text not null default 'active',
+  stage_since timestamptz,
+  lacks_funds boolean not null default false,
+  return_url text
+);
+
+-- Guarded, since altering a table would lock it against every other server that is running.
+do $$ begin
+  if to_regclass('local_gateway.changed_payments') is null then
+    alter table local_gateway.payments
+      add account text, add description text, add dispute text, add disputed_cents integer,
+      -- When a shop or a bank last did something to it here.
+      add changed_at timestamptz;
+    create index changed_payments on local_gateway.payments (shop_id, changed_at) where changed_at is not null;
+    create index on local_gateway.refunds (payment_id);
+  end if;
+end $$;

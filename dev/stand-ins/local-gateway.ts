@@ -1,7 +1,15 @@
 import { readFile } from 'node:fs/promises';
-import { after, DAY } from '@butcher/server/platform/time/durations';
+import type { SavedCard } from '@butcher/core/contract/payments';
+import { after, DAY, MINUTE } from '@butcher/server/platform/time/durations';
 import type { Clock } from '@butcher/server/ports/clock';
-import type { ChargeCall, Payment, PaymentGateway } from '@butcher/server/ports/payment-gateway';
+import type {
+  ChargeCall,
+  Dispute,
+  Payment,
+  PaymentGateway,
+  Refund,
+  RefundStatus,
+} from '@butcher/server/ports/payment-gateway';
 import pg from 'pg';
 import { cardPageText } from './card-page-text.ts';
 import type { CardBehaviour } from './test-cards.ts';
@@ -14,11 +22,15 @@ interface PaymentRow {
   amount_cents: number;
   captured_cents: number;
   expires_at: Date;
+  description: string | null;
+  dispute: Dispute['status'] | null;
+  disputed_cents: number;
 }
 
 export interface GatewayRecords {
   /** Runs one statement, which commits by itself. */
   one: <Row extends pg.QueryResultRow>(text: string, values: unknown[]) => Promise<Row | undefined>;
+  all: <Row extends pg.QueryResultRow>(text: string, values: unknown[]) => Promise<Row[]>;
   close: () => Promise<void>;
 }
 
@@ -33,20 +45,47 @@ export async function openGatewayRecords(databaseUrl: string, poolSize: number):
   pool.on('error', () => undefined);
   await pool.query(await readFile(new URL('gateway-schema.sql', import.meta.url), 'utf8'));
   const names = new Map<string, string>();
+  async function all<Row extends pg.QueryResultRow>(text: string, values: unknown[]): Promise<Row[]> {
+    if (!names.has(text)) names.set(text, `g${names.size}`);
+    return (await pool.query<Row>({ name: names.get(text), text, values })).rows;
+  }
   return {
-    async one<Row extends pg.QueryResultRow>(text: string, values: unknown[]) {
-      if (!names.has(text)) names.set(text, `g${names.size}`);
-      return (await pool.query<Row>({ name: names.get(text), text, values })).rows[0];
-    },
+    all,
+    one: async <Row extends pg.QueryResultRow>(text: string, values: unknown[]) =>
+      (await all<Row>(text, values))[0],
     close: () => pool.end(),
   };
 }
 
-export function createLocalGateway(
+/** Without a key it is the shop's own. It fails if the money is disputed, or has gone back already. */
+export const makeRefund = (
   { one }: GatewayRecords,
+  key: string | null,
+  paymentId: string,
+  amountCents: number | null,
+): Promise<unknown> =>
+  one(
+    `with payment as (
+       select *, coalesce($3, captured_cents - refunded_cents) as cents from payments where id = $2 for update
+     ), made as (
+       insert into refunds (key, payment_id, amount_cents, status)
+       select coalesce($1, 're_' || gen_random_uuid()), id, cents, case
+         when cents > captured_cents - refunded_cents or dispute <> 'won' then 'failed'
+         when account in (select id from accounts where lacks_funds) then 'awaiting_funds' else 'succeeded' end
+       from payment where cents > 0 on conflict do nothing returning *
+     )
+     update payments set refunded_cents = refunded_cents + made.amount_cents
+     from made where id = made.payment_id and made.status <> 'failed'`,
+    [key, paymentId, amountCents],
+  );
+
+export function createLocalGateway(
+  records: GatewayRecords,
   clock: Clock,
   pageOrigin: string,
 ): PaymentGateway {
+  const { one, all } = records;
+
   function paymentOf(row: PaymentRow, language: ChargeCall['language'] | null = null): Payment {
     const { id, status } = row;
     switch (status) {
@@ -65,11 +104,16 @@ export function createLocalGateway(
     }
   }
 
-  async function asItStands(paymentId: string): Promise<Payment> {
+  async function read(paymentId: string): Promise<PaymentRow> {
     const row = await one<PaymentRow>('select * from payments where id = $1', [paymentId]);
     if (!row) throw new Error('The local gateway knows no such payment');
-    return paymentOf(row);
+    return row;
   }
+
+  const asItStands = async (paymentId: string): Promise<Payment> => paymentOf(await read(paymentId));
+
+  const refundStatus = async (key: string): Promise<RefundStatus | null> =>
+    (await one<{ status: RefundStatus }>('select status from refunds where key = $1', [key]))?.status ?? null;
 
   async function charge(kind: 'hold' | 'sale', call: ChargeCall): Promise<Payment> {
     const { key, method, customerId, shopId, amountCents, language } = call;
@@ -78,15 +122,24 @@ export function createLocalGateway(
          select *, behaviour in ('approve', 'lose_reply') as is_approved from sessions
          where method_token = $2 and customer_id = $3 and shop_id = $4
        )
-       insert into payments (key, method_token, customer_id, shop_id, kind, amount_cents, expires_at, status, captured_cents)
-       select $1, $2, $3, $4, $5, $6, $7,
+       insert into payments (key, method_token, customer_id, shop_id, kind, amount_cents, expires_at, account, status, captured_cents)
+       select $1, $2, $3, $4, $5, $6, $7, $8,
          case when behaviour = 'decline' then 'declined' when not is_approved then 'action_required'
               when $5 = 'hold' then 'authorized' else 'submitted_for_settlement' end,
          case when is_approved and $5 = 'sale' then $6::integer else 0 end
        from card
        on conflict do nothing
        returning *, (select behaviour from card)`,
-      [key, method, customerId, shopId, kind, amountCents, after(clock.now(), HOLD_LIFETIME)],
+      [
+        key,
+        method,
+        customerId,
+        shopId,
+        kind,
+        amountCents,
+        after(clock.now(), HOLD_LIFETIME),
+        call.paymentAccount,
+      ],
     );
     if (made?.behaviour === 'lose_reply') throw new Error('The test card lost the reply');
     const row = made ?? (await one<PaymentRow>('select * from payments where key = $1', [key]));
@@ -129,14 +182,8 @@ export function createLocalGateway(
     },
 
     async refund({ key, paymentId, amountCents }) {
-      await one(
-        `with made as (
-           insert into refunds (key, payment_id, amount_cents) values ($1, $2, $3) on conflict do nothing returning *
-         )
-         update payments set refunded_cents = refunded_cents + made.amount_cents from made where id = made.payment_id`,
-        [key, paymentId, amountCents],
-      );
-      return 'succeeded';
+      await makeRefund(records, key, paymentId, amountCents);
+      return (await refundStatus(key)) ?? 'failed';
     },
 
     async lookup({ key, paymentId, language }) {
@@ -144,15 +191,82 @@ export function createLocalGateway(
       return row ? paymentOf(row, language) : null;
     },
 
-    async lookupRefund({ key }) {
-      return (
-        (await one<{ status: 'succeeded' | 'failed' }>('select status from refunds where key = $1', [key]))
-          ?.status ?? null
+    lookupRefund: ({ key, refundId }) => refundStatus(refundId ?? key),
+
+    async readHistory({ paymentId }) {
+      const row = await read(paymentId);
+      const { dispute: status, disputed_cents: amountCents } = row;
+      const returnedCents = status === 'won' ? amountCents : 0;
+      return {
+        isHeld: paymentOf(row).status === 'authorized',
+        isDescribed: row.description !== null,
+        refunds: await all<Refund>(
+          `select key as id, case when key !~ '^re_' then key end as key, amount_cents as "amountCents", status
+           from refunds where payment_id = $1`,
+          [paymentId],
+        ),
+        disputes: status
+          ? [{ id: `dispute_${paymentId}`, status, amountCents, withdrawnCents: amountCents, returnedCents }]
+          : [],
+      };
+    },
+
+    async listChanged({ shopId, since }) {
+      const changed = await all<{ id: string }>(
+        'select id from payments where shop_id = $1 and changed_at >= $2',
+        [shopId, since ?? new Date(0)],
+      );
+      return changed.map(({ id }) => id);
+    },
+
+    async describe({ paymentId, description }) {
+      await one('update payments set description = $2 where id = $1', [paymentId, description]);
+    },
+
+    listCards: ({ customerId, shopId }) =>
+      all<SavedCard>(
+        `select 'card_' || last_four as "cardId", 'Visa' as brand, last_four as "lastFour", '12/34' as expiry
+         from saved_cards where customer_id = $1 and shop_id = $2`,
+        [customerId, shopId],
+      ),
+
+    async removeCard({ customerId, shopId, cardId }) {
+      await one(
+        `delete from saved_cards where customer_id = $1 and shop_id = $2 and 'card_' || last_four = $3`,
+        [customerId, shopId, cardId],
       );
     },
 
     async forgetCustomer({ customerId, shopId }) {
       await one('delete from saved_cards where customer_id = $1 and shop_id = $2', [customerId, shopId]);
+    },
+
+    async openAccount(shopId) {
+      const id = `acct_${shopId}`;
+      await one(`insert into accounts (id, stage) values ($1, 'new') on conflict do nothing`, [id]);
+      return id;
+    },
+
+    async openOnboarding({ paymentAccount, returnUrl }) {
+      await one(
+        'insert into accounts (id, return_url) values ($1, $2) on conflict (id) do update set return_url = $2',
+        [paymentAccount, returnUrl],
+      );
+      return { url: `${pageOrigin}/onboarding/${paymentAccount}` };
+    },
+
+    async checkAccount(id) {
+      const account = await one<{ stage: string; stage_since: Date }>(
+        'select * from accounts where id = $1',
+        [id],
+      );
+      const dashboardUrl = `${pageOrigin}/dashboard/${id}`;
+      if (account?.stage === 'new')
+        return { status: 'incomplete', missing: ['business', 'people', 'bank_account'], dashboardUrl };
+      if (account?.stage === 'no_bank')
+        return { status: 'incomplete', missing: ['bank_account'], dashboardUrl };
+      const isInReview = account?.stage === 'in_review' && clock.now() < after(account.stage_since, MINUTE);
+      return { status: isInReview ? 'in_review' : 'active', missing: [], dashboardUrl };
     },
   };
 }

@@ -1,14 +1,15 @@
 import type { Server } from '@butcher/server/create-server';
 import { openDatabase } from '@butcher/server/platform/db/database';
 import { migrate } from '@butcher/server/platform/db/migrate';
-import { SECOND } from '@butcher/server/platform/time/durations';
 import { systemClock } from '@butcher/server/ports/clock';
-import type { PaymentGateway } from '@butcher/server/ports/payment-gateway';
+import { LONGEST_CALL, type PaymentGateway } from '@butcher/server/ports/payment-gateway';
+import type { FastifyBaseLogger } from 'fastify';
 import Stripe from 'stripe';
 import type { Environment } from '../environment.ts';
 import { createCustomers } from './customers.ts';
 import { createStripeGateway } from './gateway.ts';
 import { serveStripePages } from './pages.ts';
+import { detailsOf } from './requests.ts';
 import { serveWebhook } from './webhook.ts';
 
 type StripeEnvironment = Pick<
@@ -30,16 +31,20 @@ export async function connectStripe(
   await migrate(env.DATABASE_URL, { folder: new URL('migrations', import.meta.url), schema: 'stripe' });
   const db = openDatabase({ databaseUrl: env.DATABASE_URL, poolSize: 2 }, systemClock);
   const stripe = new Stripe(env.STRIPE_SECRET_KEY, {
-    // The server waits six seconds for a call, and repeats it by itself.
-    timeout: 6 * SECOND,
+    timeout: LONGEST_CALL,
+    // The server repeats a call by itself.
     maxNetworkRetries: 0,
     telemetry: false,
     ...clientConfig,
   });
 
+  let log: FastifyBaseLogger | undefined;
+  const noteRefusal = (error: unknown): void => log?.warn(detailsOf(error), 'Stripe refused a request');
+
   return {
-    gateway: createStripeGateway(stripe, createCustomers(stripe, db), env.PUBLIC_URL),
+    gateway: createStripeGateway(stripe, createCustomers(stripe, db), env.PUBLIC_URL, noteRefusal),
     async serve(server) {
+      log = server.http.log;
       serveStripePages(server.http, env.STRIPE_PUBLISHABLE_KEY);
       await serveWebhook(server, env.STRIPE_WEBHOOK_SECRET);
     },

@@ -7,11 +7,13 @@ import type {
   SessionCall,
 } from '@butcher/server/ports/payment-gateway';
 import Stripe from 'stripe';
+import { createAccounts } from './accounts.ts';
 import type { Customers } from './customers.ts';
+import { createHistory, FIRST_DESCRIPTION } from './history.ts';
 import { cardPageUrl, challengePageUrl } from './pages.ts';
 import { declined, paymentOf } from './payment-status.ts';
 import { createRefunds } from './refunds.ts';
-import { asShop, findByKey, isFault, isRefusal, isReplay } from './requests.ts';
+import { asShop, findByKey, isFault, isRefusal, isReplay, type NoteRefusal } from './requests.ts';
 import { createSavedCards } from './saved-cards.ts';
 
 type Intent = Stripe.PaymentIntent;
@@ -26,6 +28,7 @@ export function createStripeGateway(
   stripe: Stripe,
   customers: Customers,
   pageOrigin: string,
+  noteRefusal: NoteRefusal,
 ): PaymentGateway {
   const intents = stripe.paymentIntents;
   const savedCards = createSavedCards(stripe, customers);
@@ -50,6 +53,7 @@ export function createStripeGateway(
   const cancel = (call: GatewayCall, id: string): Promise<Intent> =>
     intents.cancel(id, {}, asShop(call)).catch((error: unknown) => {
       if (!isRefusal(error)) throw error;
+      noteRefusal(error);
       return retrieve(call, id);
     });
 
@@ -58,6 +62,7 @@ export function createStripeGateway(
       {
         amount: call.amountCents,
         currency: 'eur',
+        description: FIRST_DESCRIPTION,
         capture_method: kind === 'hold' ? 'manual' : 'automatic',
         allowed_payment_method_types: ['card'],
         // Stripe refuses a token that was used before, or that stands for another customer's card.
@@ -80,12 +85,16 @@ export function createStripeGateway(
     try {
       return answer(call, await confirm(kind, call, customer));
     } catch (error) {
+      if (isRefusal(error) || error instanceof Stripe.errors.StripePermissionError) noteRefusal(error);
       if (error instanceof Stripe.errors.StripeCardError) return declined(error, call.language);
       // Shut out of the account, we cannot see what an earlier try did. A hold lapses; a sale stays unknown.
       if (error instanceof Stripe.errors.StripePermissionError && kind === 'hold')
         return declined(error, call.language);
 
-      const made = (isRefusal(error) || isFault(error)) && (await findMadeBy(call));
+      // A key is also turned down when an earlier release first sent it, with other parameters.
+      const mayExist =
+        isRefusal(error) || isFault(error) || error instanceof Stripe.errors.StripeIdempotencyError;
+      const made = mayExist && (await findMadeBy(call));
       if (made) return answer(call, wasNeverTried(made) ? await cancel(call, made.id) : made);
       if (isRefusal(error)) return declined(error, call.language);
       throw error;
@@ -110,6 +119,7 @@ export function createStripeGateway(
         return answer(call, await intents.capture(id, { amount_to_capture: amountCents }, asShop(call)));
       } catch (error) {
         if (!isRefusal(error)) throw error;
+        noteRefusal(error);
         const intent = await retrieve(call, id);
         // A hold that the bank no longer honours has lapsed, whatever its date.
         const isWorthless =
@@ -128,7 +138,11 @@ export function createStripeGateway(
       return intent ? answer(call, intent) : null;
     },
 
-    ...createRefunds(stripe),
-    forgetCustomer: savedCards.forget,
+    ...createRefunds(stripe, noteRefusal),
+    ...createHistory(stripe),
+    ...createAccounts(stripe, pageOrigin, noteRefusal),
+    listCards: savedCards.list,
+    removeCard: savedCards.remove,
+    forgetCustomer: savedCards.remove,
   };
 }

@@ -58,10 +58,9 @@ export function serveStripePages(http: FastifyInstance, publishableKey: string):
       .headers({ 'content-security-policy': POLICY, 'cache-control': 'no-store' })
       .type('text/html; charset=utf-8').send(`<!doctype html><html lang="${language}">
 <meta name="viewport" content="width=device-width, initial-scale=1"><title>${say.title}</title>
-<link rel="icon" href="data:,"><link rel="stylesheet" href="page.css">
-<script defer src="https://js.stripe.com/${Stripe.MAJOR_API_VERSION}/stripe.js"></script>
+<meta name="color-scheme" content="light dark"><link rel="icon" href="data:,"><link rel="stylesheet" href="page.css">
 <script type="module" src="page.js"></script>
-<body data-publishable-key="${publishableKey}"><main>
+<body data-publishable-key="${publishableKey}" data-stripe-script="https://js.stripe.com/${Stripe.MAJOR_API_VERSION}/stripe.js"><main>
   <div id="content">${body}</div>
   <div id="unavailable" hidden><p role="alert">${say.unavailable}</p><button id="retry">${say.retry}</button></div>
 </main></body></html>`);

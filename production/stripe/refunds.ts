@@ -1,14 +1,33 @@
-import type { PaymentCall, PaymentGateway, RefundStatus } from '@butcher/server/ports/payment-gateway';
+import type {
+  PaymentCall,
+  PaymentGateway,
+  Refund,
+  RefundStatus,
+} from '@butcher/server/ports/payment-gateway';
 import type Stripe from 'stripe';
-import { asShop, findByKey, isFault, isRefusal, isReplay } from './requests.ts';
+import { asShop, findByKey, isFault, isRefusal, isReplay, type NoteRefusal } from './requests.ts';
 
-function statusOf({ status }: Stripe.Refund): RefundStatus {
+function statusOf({ status, pending_reason: reason }: Stripe.Refund): RefundStatus {
   if (status === 'failed' || status === 'canceled') return 'failed';
-  return status === 'succeeded' ? status : 'pending';
+  if (status === 'succeeded') return status;
+  return reason === 'insufficient_funds' ? 'awaiting_funds' : 'pending';
 }
 
-export function createRefunds(stripe: Stripe): Pick<PaymentGateway, 'refund' | 'lookupRefund'> {
-  async function lookupRefund(call: PaymentCall): Promise<RefundStatus | null> {
+export const refundOf = (refund: Stripe.Refund): Refund => ({
+  id: refund.id,
+  key: refund.metadata?.operation_key ?? null,
+  amountCents: refund.amount,
+  status: statusOf(refund),
+});
+
+export function createRefunds(
+  stripe: Stripe,
+  noteRefusal: NoteRefusal,
+): Pick<PaymentGateway, 'refund' | 'lookupRefund'> {
+  async function lookupRefund(
+    call: PaymentCall & { refundId?: string | null },
+  ): Promise<RefundStatus | null> {
+    if (call.refundId) return statusOf(await stripe.refunds.retrieve(call.refundId, {}, asShop(call)));
     const refunds = stripe.refunds.list({ payment_intent: call.paymentId, limit: 100 }, asShop(call));
     const refund = await findByKey(refunds, call.key);
     return refund ? statusOf(refund) : null;
@@ -25,6 +44,7 @@ export function createRefunds(stripe: Stripe): Pick<PaymentGateway, 'refund' | '
         );
         return statusOf(isReplay(made) ? await stripe.refunds.retrieve(made.id, {}, asShop(call)) : made);
       } catch (error) {
+        if (isRefusal(error)) noteRefusal(error);
         const found = (isRefusal(error) || isFault(error)) && (await lookupRefund(call));
         if (found) return found;
         if (isRefusal(error)) return 'failed';

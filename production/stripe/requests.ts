@@ -1,8 +1,8 @@
-import type { PaymentParties } from '@butcher/server/ports/payment-gateway';
+import type { Payee } from '@butcher/server/ports/payment-gateway';
 import Stripe from 'stripe';
 
 /** Charges are direct: every request is made as the shop's own account. */
-export function asShop({ paymentAccount }: PaymentParties): { stripeAccount: string } {
+export function asShop({ paymentAccount }: Payee): { stripeAccount: string } {
   if (!paymentAccount) throw new Error('The shop has no Stripe account');
   return { stripeAccount: paymentAccount };
 }
@@ -10,6 +10,19 @@ export function asShop({ paymentAccount }: PaymentParties): { stripeAccount: str
 /** Stripe understood the request and said no. A bad API key, a rate limit or a key in use says nothing. */
 export const isRefusal = (error: unknown): error is Stripe.errors.StripeError =>
   error instanceof Stripe.errors.StripeCardError || error instanceof Stripe.errors.StripeInvalidRequestError;
+
+export const hasShopLeft = (error: unknown): boolean =>
+  error instanceof Stripe.errors.StripePermissionError && error.code === 'account_invalid';
+
+/** For an error that becomes an answer, and that the server would otherwise never see. */
+export type NoteRefusal = (error: unknown) => void;
+
+/** What Stripe's support asks for. The error itself can carry a payment's secret. */
+export function detailsOf(error: unknown): object {
+  if (!(error instanceof Stripe.errors.StripeError)) return { err: error };
+  const { type, code, decline_code: declineCode, param, requestId, message } = error;
+  return { stripe: { type, code, declineCode, param, requestId, message } };
+}
 
 /** The request may have had its effect, and its key will only ever give this same error. */
 export const isFault = (error: unknown): boolean =>

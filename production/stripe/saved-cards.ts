@@ -1,12 +1,16 @@
+import type { SavedCard } from '@butcher/core/contract/payments';
+import { capitalize } from '@butcher/core/locales/formats';
 import type { PaymentParties } from '@butcher/server/ports/payment-gateway';
-import Stripe from 'stripe';
+import type Stripe from 'stripe';
 import type { Customers } from './customers.ts';
-import { asShop, isRefusal } from './requests.ts';
+import { hasShopLeft, asShop, isRefusal } from './requests.ts';
 
 interface SavedCards {
   /** Gives the secret with which Stripe's fields show, save and remove this customer's cards. */
   unlock: (parties: PaymentParties) => Promise<string>;
-  forget: (parties: PaymentParties) => Promise<void>;
+  list: (parties: PaymentParties) => Promise<SavedCard[]>;
+  /** One card, or else all. The nameless customer stays, since its payments are found through it. */
+  remove: (call: PaymentParties & { cardId?: string }) => Promise<void>;
 }
 
 const COMPONENTS: Stripe.CustomerSessionCreateParams['components'] = {
@@ -24,6 +28,30 @@ const COMPONENTS: Stripe.CustomerSessionCreateParams['components'] = {
 /** A shop can delete a customer in its dashboard, and those made in test mode do not exist in live mode. */
 const isGone = (error: unknown): boolean => isRefusal(error) && error.code === 'resource_missing';
 
+function cardOf({ id, card }: Stripe.PaymentMethod): SavedCard[] {
+  if (!card) return [];
+  const brand = (card.display_brand ?? card.brand).split('_').map(capitalize).join(' ');
+  const expiry = `${String(card.exp_month).padStart(2, '0')}/${String(card.exp_year).slice(-2)}`;
+  return [{ cardId: id, brand, lastFour: card.last4, expiry }];
+}
+
+async function methodsOf(
+  stripe: Stripe,
+  customers: Customers,
+  parties: PaymentParties,
+): Promise<Stripe.PaymentMethod[]> {
+  const customer = parties.paymentAccount && (await customers.find(parties));
+  if (!customer) return [];
+  try {
+    return await Array.fromAsync(
+      stripe.customers.listPaymentMethods(customer, { limit: 100 }, asShop(parties)),
+    );
+  } catch (error) {
+    if (isGone(error) || hasShopLeft(error)) return [];
+    throw error;
+  }
+}
+
 export const createSavedCards = (stripe: Stripe, customers: Customers): SavedCards => ({
   async unlock(parties) {
     const secretFor = async (customer: string): Promise<string> =>
@@ -39,19 +67,10 @@ export const createSavedCards = (stripe: Stripe, customers: Customers): SavedCar
     return secretFor(await customers.create(parties, known));
   },
 
-  // The nameless customer stays, since its payments are found through it.
-  async forget(parties) {
-    const customer = parties.paymentAccount && (await customers.find(parties));
-    if (!customer) return;
-    try {
-      const cards = await stripe.customers
-        .listPaymentMethods(customer, { limit: 100 }, asShop(parties))
-        .autoPagingToArray({ limit: 10_000 });
-      for (const { id } of cards) await stripe.paymentMethods.detach(id, {}, asShop(parties));
-    } catch (error) {
-      const hasShopLeft =
-        error instanceof Stripe.errors.StripePermissionError && error.code === 'account_invalid';
-      if (!isGone(error) && !hasShopLeft) throw error;
-    }
+  list: async (parties) => (await methodsOf(stripe, customers, parties)).flatMap(cardOf),
+
+  async remove(call) {
+    for (const { id } of await methodsOf(stripe, customers, call))
+      if (id === (call.cardId ?? id)) await stripe.paymentMethods.detach(id, {}, asShop(call));
   },
 });

@@ -2,6 +2,7 @@ import { ApiError } from '@butcher/core/contract/errors';
 import type { Server } from '@butcher/server/create-server';
 import type { FastifyRequest } from 'fastify';
 import Stripe from 'stripe';
+import { paymentIdOf } from './history.ts';
 
 type Delivery = FastifyRequest<{ Body: Buffer | undefined }>;
 
@@ -15,10 +16,13 @@ function verify({ body = Buffer.of(), headers, log }: Delivery, secret: string):
 }
 
 /**
- * Events come late, twice and out of order, so one only names the operation to ask Stripe about again.
- * Those about a shop's other business name none.
+ * Events come late, twice and out of order, so one only names the step and the payment to ask Stripe about
+ * again. Those about a shop's other business name none that the server knows.
  */
-export async function serveWebhook({ http, recheckPayment }: Server, secret: string): Promise<void> {
+export async function serveWebhook(
+  { http, recheckPayment, followPayment }: Server,
+  secret: string,
+): Promise<void> {
   await http.register((scope, _, done) => {
     // The signature is over the bytes as they were sent.
     scope.removeAllContentTypeParsers();
@@ -26,9 +30,12 @@ export async function serveWebhook({ http, recheckPayment }: Server, secret: str
       parsed(null, body),
     );
     scope.post('/api/stripe/webhook', async (request: Delivery) => {
-      const { object } = verify(request, secret).data;
+      const event = verify(request, secret);
+      const { object } = event.data;
       const key = 'metadata' in object && object.metadata?.operation_key;
       if (key) await recheckPayment(key);
+      const paymentId = paymentIdOf(event);
+      if (paymentId) await followPayment(paymentId);
       return {};
     });
     done();

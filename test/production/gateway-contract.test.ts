@@ -1,48 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { TEST_CARDS } from '@butcher/dev/stand-ins/test-cards';
 import { DAY } from '@butcher/server/platform/time/durations';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { secretsIn, startStripeWorld } from '../support/stripe/world.ts';
-import { startWorld } from '../support/world.ts';
+import { PROVIDERS } from '../support/providers.ts';
 
-async function local() {
-  const submit = async (url, form) => {
-    const headers = { 'content-type': 'application/json' };
-    return (await fetch(url, { method: 'POST', headers, body: JSON.stringify(form) })).json();
-  };
-  return {
-    world: await startWorld(),
-    openAccount: () => null,
-    enterCard: async (url, { card = 'approve', save = false }) =>
-      (await submit(url, { choice: card, number: TEST_CARDS[card], ...(save && { save: 'on' }) }))
-        .methodToken,
-    offersSavedCard: async (url) => (await (await fetch(url)).text()).includes('Use my card'),
-    answerChallenge: (url, isConfirmed) => submit(url, { choice: isConfirmed ? 'confirm' : 'refuse' }),
-  };
-}
-
-async function stripe() {
-  const world = await startStripeWorld();
-  const { browser, openAccount } = world.stripe;
-  return {
-    world,
-    openAccount,
-    enterCard: (url, entry) => browser.createToken(secretsIn(url), entry),
-    offersSavedCard: (url) => browser.savedCards(secretsIn(url)).length > 0,
-    answerChallenge: (url, isConfirmed) => browser.answerChallenge(secretsIn(url), isConfirmed),
-  };
-}
-
-describe.each([
-  ['the local gateway', local],
-  ['the Stripe gateway', stripe],
-])('%s', (_, start) => {
+describe.each(PROVIDERS)('%s', (_, start) => {
   let provider, gateway, parties;
   beforeAll(async () => {
     provider = await start();
     gateway = provider.world.gateway;
   });
-  afterAll(() => provider.world.stop());
+  afterAll(() => provider.stop());
   beforeEach(() => {
     parties = { customerId: randomUUID(), shopId: randomUUID(), paymentAccount: provider.openAccount() };
   });
@@ -182,6 +149,7 @@ describe.each([
     expect(await gateway.refund(first)).toBe('succeeded');
     expect(await gateway.refund(about(sale, 700))).toBe('succeeded');
     expect(await gateway.refund(about(sale, 25))).toBe('succeeded');
+    expect(await gateway.refund(about(sale, 1))).toBe('failed');
     expect(await gateway.lookupRefund(first)).toBe('succeeded');
   });
 });

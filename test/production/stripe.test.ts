@@ -1,6 +1,8 @@
+import { connectStripe } from '@butcher/production/stripe/connect';
 import { HOUR, MINUTE } from '@butcher/server/platform/time/durations';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { vi, afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { codeOf } from '../support/api-test.ts';
+import { cutOff } from '../support/interference.ts';
 import { about, finalize, freeSlots, grams, orderOf } from '../support/ordering.ts';
 import { signUp, type Person } from '../support/people.ts';
 import { openShop, type TestShop } from '../support/shops.ts';
@@ -57,6 +59,33 @@ describe('the shop’s account', () => {
     await finalize(shop, await placeOrder(), 520);
     expect(intents()).toMatchObject([{ amount: 1725, amount_received: 1560, status: 'succeeded' }]);
     expect(await ledger()).toEqual(['hold 1725', 'capture 1560']);
+  });
+
+  test('is opened so that the shop, not the operator, bears Stripe’s fees and losses', async () => {
+    expect(world.stripe.objects.get(await world.gateway.openAccount(shop.id))).toMatchObject({
+      id: await world.gateway.openAccount(shop.id),
+      dashboard: 'full',
+      defaults: { responsibilities: { fees_collector: 'stripe', losses_collector: 'stripe' } },
+    });
+  });
+
+  test('has the public domain registered for Apple Pay and Google Pay, once', async () => {
+    const env = {
+      ...world.stripe.keys,
+      DATABASE_URL: world.settings.databaseUrl,
+      PUBLIC_URL: 'https://boucher.example',
+    };
+    for (let starts = 0; starts < 2; starts++) {
+      const { gateway, close } = await connectStripe(env, world.stripe.clientConfig);
+      await gateway.checkAccount(account).finally(close);
+    }
+    expect(world.stripe.list('pmd', account)).toMatchObject([{ domain_name: 'boucher.example' }]);
+  });
+
+  test('stops the shop’s orders once it has left the platform', async () => {
+    world.stripe.objects.delete(account);
+    await world.pass(0);
+    expect(await codeOf(openSession())).toBe('shop_paused');
   });
 
   test('is needed to take orders', async () => {
@@ -133,6 +162,32 @@ describe('when Stripe stumbles', () => {
       expect(await ledger()).toEqual(['hold 1725', 'capture 1560']);
     },
   );
+
+  test(
+    'a capture that takes longer than a request waits is recorded by the job',
+    { timeout: 30_000 },
+    async () => {
+      const reconnect = cutOff(world.gateway, 'capture');
+      await codeOf(finalize(shop, await placeOrder(), 520));
+      reconnect();
+      world.stripe.spoilNext('slow');
+      await world.pass(MINUTE);
+      expect(await ledger()).toEqual(['hold 1725', 'capture 1560']);
+    },
+  );
+
+  test('a refusal is logged with its code, parameter and request id', async () => {
+    await finalize(shop, await placeOrder(), 520);
+    using warn = vi.spyOn(world.server.http.log, 'warn');
+    const call = { key: 'too much', paymentAccount: account, paymentId: intents()[0].id, amountCents: 9999 };
+    expect(await world.gateway.refund(call)).toBe('failed');
+    expect(warn.mock.calls).toMatchObject([
+      [
+        { stripe: { code: 'amount_too_large', param: 'amount', requestId: expect.stringMatching(/^req/) } },
+        'Stripe refused a request',
+      ],
+    ]);
+  });
 
   test('a hold that the bank released early counts as lapsed', async () => {
     const order = await placeOrder();

@@ -28,18 +28,30 @@ const Receipt = v.object({
     v.pick(OrderLine, ['label', 'pricingMode', 'priceCents', 'qty', 'finalGrams', 'finalCents', 'vatRate']),
   ),
   waivedCents: Count,
+  /** The part of the price that was left due at the till. */
+  tillCents: Count,
   /** For a credit note. */
-  refunds: v.optional(v.array(CreditedRefund)),
+  refunds: v.array(CreditedRefund),
   totalCents: Count,
-  /** The total by VAT rate, VAT included. */
-  vat: v.array(v.object({ rate: VatRate, cents: Count })),
+  /** The total by VAT rate, VAT included. A credit note gives `vatCents` where rounding alone would drift from the receipt. */
+  vat: v.array(v.object({ rate: VatRate, cents: Count, vatCents: v.optional(Count) })),
 });
 export type Receipt = v.InferOutput<typeof Receipt>;
 
 const Month = v.pipe(v.string(), v.regex(/^2\d{3}-(0[1-9]|1[0-2])$/, rule('date')));
 
-/** In Paris: today, this week from Monday, this month, or a month such as `2027-01`. */
-const Period = v.union([v.picklist(['today', 'week', 'month']), Month]);
+export const LONGEST_SPAN_DAYS = 366;
+
+/** Both dates are included. */
+const Span = v.object({ firstDate: ParisDate, lastDate: ParisDate });
+export type Span = v.InferOutput<typeof Span>;
+
+export const daysIn = ({ firstDate, lastDate }: Span): number =>
+  1 + (Date.parse(lastDate) - Date.parse(firstDate)) / 86_400_000;
+
+/** In Paris: today, this week from Monday, this month, a month such as `2027-01`, or any dates up to a year apart. */
+const Period = v.union([v.picklist(['today', 'week', 'month']), Month, Span]);
+export type Period = v.InferOutput<typeof Period>;
 const AboutPeriod = v.object({ shopId: Id, period: Period });
 
 const Flow = v.object({ takenCents: Count, refundedCents: Count, netCents: Count });
@@ -47,8 +59,10 @@ export type Flow = v.InferOutput<typeof Flow>;
 
 const Takings = v.object({
   ...Flow.entries,
-  firstDate: ParisDate,
-  lastDate: ParisDate,
+  /** Withdrawn by banks over disputes, less what they returned. It is off the net, and in no rate. */
+  disputedCents: Count,
+  ...Span.entries,
+  today: ParisDate,
   /** `vatCents` is the VAT within the net amount. */
   rates: v.array(v.object({ ...Flow.entries, rate: VatRate, vatCents: Count })),
   days: v.array(v.object({ date: ParisDate, netCents: Count })),

@@ -1,20 +1,22 @@
 import * as v from 'valibot';
-import { Id, Nothing } from './fields.ts';
+import { Count, Id, Nothing } from './fields.ts';
 import type { OperationGroup } from './operation.ts';
 import { scheduleOperations } from './schedule.ts';
 import { shopProfileOperations } from './shop-profile.ts';
 import { ShopStatus } from './shops.ts';
 import { staffOperations } from './staff.ts';
 
-export const SET_UP_STEPS = ['profile', 'hours', 'slots', 'catalog'] as const;
+export const SET_UP_STEPS = ['profile', 'hours', 'slots', 'catalog', 'payments'] as const;
 export type SetUpStep = (typeof SET_UP_STEPS)[number];
 
 const ShopStanding = v.object({
   status: ShopStatus,
   paused: v.boolean(),
-  /** The operator has yet to record the account that the shop's payments go to. */
+  /** The shop has no account with the provider that can take cards. */
   awaitsPaymentAccount: v.boolean(),
   stepsLeft: v.array(v.picklist(SET_UP_STEPS)),
+  /** Products and boxes whose allergens are not stated. */
+  unstatedAllergens: Count,
 });
 export type ShopStanding = v.InferOutput<typeof ShopStanding>;
 

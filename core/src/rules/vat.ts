@@ -8,18 +8,27 @@ export type VatRate = (typeof VAT_RATES)[number];
 export interface VatShare {
   rate: VatRate;
   cents: number;
+  /** The VAT within it, where a credit note states it. */
+  vatCents?: number;
 }
 
-export const vatIncluded = ({ rate, cents }: VatShare): number => divideHalfUp(cents * rate, 10_000 + rate);
+export const vatIncluded = ({ rate, cents, vatCents }: VatShare): number =>
+  vatCents ?? Math.sign(cents) * divideHalfUp(Math.abs(cents) * rate, 10_000 + rate);
 
 export const totalOf = (shares: readonly VatShare[]): number => sum(shares.map((share) => share.cents));
 
+export const centsAt = (rate: VatRate, shares: readonly VatShare[]): number =>
+  totalOf(shares.filter((share) => share.rate === rate));
+
+/** The VAT within each share, as a share. */
+export const taxOf = (shares: readonly VatShare[]): VatShare[] =>
+  shares.map((share) => ({ rate: share.rate, cents: vatIncluded(share) }));
+
 /** One share for each rate: what `added` holds less what `removed` holds. */
 export function netShares(added: readonly VatShare[], removed: readonly VatShare[] = []): VatShare[] {
-  return VAT_RATES.map((rate) => {
-    const atRate = (share: VatShare): boolean => share.rate === rate;
-    return { rate, cents: totalOf(added.filter(atRate)) - totalOf(removed.filter(atRate)) };
-  }).filter((share) => share.cents !== 0);
+  return VAT_RATES.map((rate) => ({ rate, cents: centsAt(rate, added) - centsAt(rate, removed) })).filter(
+    (share) => share.cents !== 0,
+  );
 }
 
 /** Splits `cents` over the rates in proportion to `outstanding`. Taking all of it leaves each rate at zero. */

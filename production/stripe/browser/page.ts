@@ -7,6 +7,8 @@ declare global {
   }
 }
 
+const LOADING_PATIENCE_MS = 20_000;
+
 const query = new URLSearchParams(location.search);
 const secrets = new URLSearchParams(location.hash.slice(1));
 
@@ -17,7 +19,7 @@ function part(id: string): HTMLElement {
 }
 
 /** Posts the contract's `CardPageMessage`. In a browser, only a page of this same origin can hear it. */
-function tellApp(type: 'payment_method' | 'challenge_ended', methodToken?: string): void {
+function tellApp(type: 'ready' | 'payment_method' | 'challenge_ended', methodToken?: string): void {
   const text = JSON.stringify({ type, sessionId: secrets.get('sessionId'), methodToken });
   if (window.ReactNativeWebView) window.ReactNativeWebView.postMessage(text);
   else parent.postMessage(text, location.origin);
@@ -65,10 +67,12 @@ function collectCard(stripe: Stripe, customerSessionClientSecret: string): void 
     customerSessionClientSecret,
     appearance: appearance(),
   });
+  const givingUp = setTimeout(offerRetry, LOADING_PATIENCE_MS);
   elements
-    .create('payment', { wallets: { applePay: 'never', googlePay: 'never', link: 'never' } })
+    .create('payment', { wallets: { applePay: 'auto', googlePay: 'auto', link: 'never' } })
     .on('loaderror', offerRetry)
     .on('ready', () => {
+      clearTimeout(givingUp);
       part('loading').hidden = true;
       part('submit').toggleAttribute('disabled', false);
     })
@@ -86,8 +90,16 @@ async function runChallenge(stripe: Stripe, clientSecret: string): Promise<void>
   else tellApp('challenge_ended');
 }
 
+/** A script tag would hold this one back for as long as Stripe's took to fail. */
+const loadScript = (src: string): Promise<unknown> =>
+  new Promise((onload, onerror) => {
+    document.head.append(Object.assign(document.createElement('script'), { src, onload, onerror }));
+    setTimeout(onerror, LOADING_PATIENCE_MS);
+  });
+
 async function start(): Promise<void> {
-  const { publishableKey } = document.body.dataset;
+  const { publishableKey, stripeScript = '' } = document.body.dataset;
+  await loadScript(stripeScript);
   const stripeAccount = secrets.get('stripeAccount');
   const clientSecret = secrets.get('clientSecret');
   if (!window.Stripe || !publishableKey || !stripeAccount || !clientSecret) return offerRetry();
@@ -98,4 +110,5 @@ async function start(): Promise<void> {
   else await runChallenge(stripe, clientSecret);
 }
 
+tellApp('ready');
 start().catch(offerRetry);

@@ -1,4 +1,4 @@
-import { withDeadline } from '../payments/ask-gateway.ts';
+import { withDeadline } from '../payments/patience.ts';
 import type { Transaction } from '../platform/db/database.ts';
 import { query } from '../platform/db/statements.ts';
 import { longestDue } from '../platform/jobs/claims.ts';

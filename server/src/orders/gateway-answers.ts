@@ -1,18 +1,22 @@
 import { ApiError } from '@butcher/core/contract/errors';
-import { netShares, splitOverRates, type VatShare } from '@butcher/core/rules/vat';
+import { totalOf, netShares, splitOverRates, type VatShare } from '@butcher/core/rules/vat';
 import { askGateway, type GatewayAnswer } from '../payments/ask-gateway.ts';
-import { refundedShares, takenShares, type LedgerEntry } from '../payments/ledger.ts';
 import type { PaymentStep } from '../payments/order-payments.ts';
+import { patienceOf, withDeadline } from '../payments/patience.ts';
 import { NO_MONEY } from '../payments/reconciler.ts';
+import type { Parties } from '../platform/db/access.ts';
 import type { Services } from '../platform/services.ts';
 import { after, MINUTE } from '../platform/time/durations.ts';
 import { acceptWithHold } from './model/agreement.ts';
 import { decideAmendment, selectAmendment, type Amendment } from './model/amendments.ts';
 import { OrderChange } from './model/order-change.ts';
-import { loseHold, settle, unpaidShares } from './model/settlement.ts';
+import { dueCentsOf, hasOpenSupplement } from './model/record.ts';
+import { paidShares, returnSurplus } from './model/refunds.ts';
+import { loseHold, settle } from './model/settlement.ts';
 import { lockOrder, type OrderLock } from './model/store.ts';
+import { recordRefund, recordRefusal, type Books } from './refund-answers.ts';
 
-type FinalAnswer = Exclude<GatewayAnswer, { type: 'waiting' }>;
+type FinalAnswer = Exclude<GatewayAnswer, { type: 'waiting' | 'refund_refused' }>;
 
 /** A charge that was given up and not found may still be on its way to the gateway. */
 const LAST_LOOK_AFTER = 10 * MINUTE;
@@ -25,9 +29,11 @@ const LAST_LOOK_AFTER = 10 * MINUTE;
 export async function sendStep(services: Services, step: PaymentStep): Promise<PaymentStep> {
   const { db, gateway, clock, log } = services;
   const { id, orderId, amendmentId } = step;
-  const answer = await askGateway(gateway, step, clock.now()).catch((err: unknown) => {
-    log.warn({ err, stepId: id, kind: step.kind }, 'the gateway gave no answer');
-  });
+  const answer = await withDeadline(askGateway(gateway, step, clock.now()), patienceOf(services)).catch(
+    (err: unknown) => {
+      log.warn({ err, stepId: id, kind: step.kind }, 'the gateway gave no answer');
+    },
+  );
   if (!answer) return step;
 
   const { recorded, toSend } = await db.asOwner().transaction(async (tx) => {
@@ -37,7 +43,8 @@ export async function sendStep(services: Services, step: PaymentStep): Promise<P
     ]);
     const current = lock.payments.findStep(id);
     if (!current) throw new Error('A step was sent before it was committed');
-    return { recorded: await recordAnswer(lock, current, answer, amendment), toSend: lock.payments.toSend };
+    await recordAnswer(lock, current, answer, amendment);
+    return { recorded: lock.payments.findStep(id) ?? current, toSend: lock.payments.toSend };
   });
   await sendSteps(services, toSend);
   return recorded;
@@ -51,60 +58,67 @@ export async function sendSteps(services: Services, steps: readonly PaymentStep[
 const overturns = (ended: PaymentStep, { type }: GatewayAnswer): boolean =>
   ended.status === 'succeeded' ? type === 'refund_refused' : ended.abandoned && type === 'succeeded';
 
+/** Lets `record` change the order, if there is one, then begins whatever step must follow. */
+export async function keepBooks(
+  lock: OrderLock,
+  parties: Parties,
+  record: (books: Books) => Promise<void> | void,
+): Promise<void> {
+  const change = lock.stored && new OrderChange(lock, lock.stored);
+  // Even an answer that changes no amount changes the payment's status.
+  change?.update({});
+  await record({ ...lock, change });
+  if (change) await change.save();
+  else lock.payments.reconcile(parties, NO_MONEY);
+}
+
 async function recordAnswer(
   lock: OrderLock,
   asked: PaymentStep,
   answer: GatewayAnswer,
   amendment: Amendment | undefined,
-): Promise<PaymentStep> {
-  const { payments, stored } = lock;
+): Promise<void> {
+  const { payments } = lock;
   if (asked.endedAt && !overturns(asked, answer)) {
-    const isLastLook = asked.dueAt && lock.now >= after(asked.endedAt, LAST_LOOK_AFTER);
-    return isLastLook ? payments.updateStep(asked, { dueAt: null }) : asked;
+    if (asked.dueAt && lock.now >= after(asked.endedAt, LAST_LOOK_AFTER))
+      payments.updateStep(asked, { dueAt: null });
+    return;
   }
+  if (answer.type === 'refund_refused')
+    return keepBooks(lock, asked, (books) => recordRefusal(books, asked, answer.refunds));
   if (answer.type === 'waiting') {
-    const { paymentRef, actionUrl } = answer;
-    return payments.updateStep(asked, { status: 'waiting', paymentRef, actionUrl });
+    const { paymentRef, actionUrl, awaitsFunds = false } = answer;
+    payments.updateStep(asked, { status: 'waiting', paymentRef, actionUrl, awaitsFunds });
+    if (!awaitsFunds || asked.awaitsFunds) return;
+    return keepBooks(lock, asked, ({ change }) => {
+      change?.record('refund_delayed', { amountCents: asked.amountCents });
+      change?.notify('refund_awaits_funds');
+    });
   }
 
-  let step = payments.endStep(asked, endingOf(asked, answer, lock.now));
-  if (answer.type === 'hold_lapsed') enter(lock, step, 'lapse');
+  const step = payments.endStep(asked, endingOf(asked, answer, lock.now));
   if (answer.type === 'succeeded' && (step.kind === 'hold' || step.kind === 'void'))
-    enter(lock, step, step.kind);
+    payments.enter(step, step.kind);
   if (answer.type === 'succeeded' && amendment) {
     const { paymentRef, holdExpiresAt = null } = answer;
+    const hold = { paymentRef, holdExpiresAt, authorizedCents: step.amountCents };
     try {
-      await acceptWithHold(lock, step, amendment, {
-        paymentRef,
-        holdExpiresAt,
-        authorizedCents: step.amountCents,
-      });
-      return step;
+      return await acceptWithHold(lock, step, amendment, hold);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       // No order wants this hold now, so the next step voids it.
-      step = payments.updateStep(step, { failure: { code: error.code } });
+      payments.updateStep(step, { failure: { code: error.code } });
     }
   }
   if (amendment?.lines)
     decideAmendment(lock, amendment, 'declined', answer.type === 'declined' ? 'bank' : 'rules');
-
-  if (stored) {
-    const change = new OrderChange(lock, stored);
-    // Even an answer that changes no amount changes the payment's status.
-    change.update({});
-    applyToOrder(change, step, answer);
-    await change.save();
-  } else {
-    payments.reconcile(step, NO_MONEY);
-  }
-  return step;
+  await keepBooks(lock, step, (books) => recordMoney(books, step, answer));
 }
 
-function endingOf({ abandoned }: PaymentStep, answer: FinalAnswer, now: Date): Partial<PaymentStep> {
+function endingOf({ kind, abandoned }: PaymentStep, answer: FinalAnswer, now: Date): Partial<PaymentStep> {
   if (answer.type === 'succeeded')
     return { status: 'succeeded', paymentRef: answer.paymentRef, failure: null };
-  if (answer.type === 'refund_refused') return { status: 'refused' };
+  if (answer.type === 'captured') return { status: kind === 'capture' ? 'succeeded' : 'failed' };
   return {
     status: 'failed',
     failure: {
@@ -115,61 +129,54 @@ function endingOf({ abandoned }: PaymentStep, answer: FinalAnswer, now: Date): P
   };
 }
 
-function enter(
-  { payments }: OrderLock,
-  step: PaymentStep,
-  kind: LedgerEntry['kind'],
-  vat: VatShare[] = [],
-): void {
-  const { id: stepId, amountCents, paymentRef, paymentAccount } = step;
-  payments.addEntry(step, { kind, amountCents, vat, paymentRef, paymentAccount, stepId });
+function recordMoney(books: Books, step: PaymentStep, answer: FinalAnswer): void {
+  if (answer.type === 'captured') recordTaking(books, step, 'capture', answer.amountCents);
+  if (answer.type === 'hold_lapsed') recordLapse(books, step);
+  if (answer.type === 'succeeded' && step.kind === 'sale')
+    recordTaking(books, step, 'sale', step.amountCents);
+  if (answer.type === 'succeeded' && step.kind === 'refund') recordRefund(books, step);
 }
 
-function applyToOrder(change: OrderChange, step: PaymentStep, answer: FinalAnswer): void {
-  if (answer.type === 'succeeded') {
-    if (step.kind === 'capture' || step.kind === 'sale') recordTaking(change, step);
-    if (step.kind === 'refund') recordRefund(change, step);
-  } else if (answer.type === 'refund_refused') {
-    recordRefusedRefund(change, step);
-  } else if (answer.type === 'hold_lapsed' && change.order.holdExpiresAt) {
-    loseHold(change);
-    settle(change);
-  }
-}
-
-function recordTaking(change: OrderChange, step: PaymentStep): void {
-  const { kind, amountCents } = step;
-  enter(change.lock, step, kind, splitOverRates(amountCents, unpaidShares(change)));
-  const takenCents = change.order.takenCents + amountCents;
-  change.update({ takenCents });
-  change.update(
-    kind === 'sale' ? { supplementCents: amountCents, supplementStatus: 'paid' } : { holdExpiresAt: null },
-  );
-  change.record(kind === 'sale' ? 'supplement_paid' : 'captured', { amountCents });
-
-  if (change.order.state === 'cancelled') change.update({ refundDueCents: takenCents });
-  else if (kind === 'sale') change.notify('supplement_approved');
+function recordLapse({ payments, change }: Books, step: PaymentStep): void {
+  payments.enter(step, 'lapse');
+  if (!change?.order.holdExpiresAt || change.order.paymentRef !== step.paymentRef) return;
+  loseHold(change);
   settle(change);
 }
 
-function recordRefund(change: OrderChange, step: PaymentStep): void {
-  const { amountCents } = step;
-  const { ledger } = change.lock.payments;
-  const kept = netShares(takenShares(ledger), refundedShares(ledger));
-  enter(change.lock, step, 'refund', splitOverRates(amountCents, kept));
-  change.update({ refundedCents: change.order.refundedCents + amountCents });
-  change.record('refunded', { amountCents });
-  change.notify('refund_issued');
+/** What is taken beyond the lines' prices was held for their weights, and so bears those lines' rates. */
+function sharesOfTaking(change: OrderChange, cents: number): VatShare[] {
+  const pricesOf = (lines: OrderChange['lines']): VatShare[] =>
+    netShares(lines.map((line) => ({ rate: line.vatRate, cents: line.finalCents ?? line.estimateCents })));
+  const unpaid = netShares(pricesOf(change.lines), paidShares(change));
+  if (cents <= totalOf(unpaid)) return splitOverRates(cents, unpaid);
+  const line = change.lines.find(({ pricingMode }) => pricingMode === 'weight') ?? change.lines[0];
+  const owed = totalOf(unpaid) > 0 ? unpaid : [];
+  return line ? netShares([...owed, { rate: line.vatRate, cents: cents - totalOf(owed) }]) : [];
 }
 
-/** A bank can send a refund back days after accepting it, which the ledger then has to undo. */
-function recordRefusedRefund(change: OrderChange, step: PaymentStep): void {
-  const { id, amountCents } = step;
-  const entry = change.lock.payments.ledger.find((each) => each.stepId === id);
-  if (entry) {
-    enter(change.lock, step, 'refund_failed', entry.vat);
-    change.update({ refundedCents: change.order.refundedCents - amountCents });
-  }
-  change.record('refund_failed', { amountCents });
-  change.notify('refund_failed');
+function recordTaking(
+  { payments, change }: Books,
+  step: PaymentStep,
+  kind: 'capture' | 'sale',
+  amountCents: number,
+): void {
+  const vat = change && sharesOfTaking(change, amountCents);
+  payments.enter(step, kind, { amountCents, vat });
+  if (!change) return;
+
+  const { order } = change;
+  const isOwnHold = step.paymentRef === order.paymentRef;
+  const isAwaited = (kind === 'sale' || isOwnHold) && (order.finalCents === null || dueCentsOf(order) > 0);
+  const takenCents = order.takenCents + amountCents;
+  change.update({ takenCents, ...(isOwnHold && { holdExpiresAt: null }) });
+  if (kind === 'sale') change.update({ supplementCents: amountCents, supplementStatus: 'paid' });
+  change.record(kind === 'sale' ? 'supplement_paid' : 'captured', { amountCents });
+
+  if (order.state === 'cancelled') return change.update({ refundDueCents: takenCents });
+  if (!isAwaited) return returnSurplus(change, amountCents, vat);
+  if (kind === 'sale') change.notify('supplement_approved');
+  const isAlreadyAsked =
+    hasOpenSupplement(change.order) && order.supplementCents === dueCentsOf(change.order);
+  if (!isAlreadyAsked) settle(change);
 }

@@ -1,23 +1,18 @@
-import pTimeout from 'p-timeout';
-import { after, HOUR, SECOND } from '../platform/time/durations.ts';
-import type { GatewayCall, Payment, PaymentGateway } from '../ports/payment-gateway.ts';
+import { after, DAY, HOUR } from '../platform/time/durations.ts';
+import type { GatewayCall, Payment, PaymentGateway, Refund } from '../ports/payment-gateway.ts';
 import type { PaymentStep } from './order-payments.ts';
 
 /** A provider may forget a key after 24 hours, and a repeat would then charge again. */
 export const REPEATABLE_FOR = 12 * HOUR;
 
-const TOO_SLOW = new Error('The gateway did not answer in time');
-
-/** Two calls in a row still fit in the 15 seconds that the app waits. */
-export const withDeadline = <Answer>(call: Promise<Answer>): Promise<Answer> =>
-  pTimeout(call, { milliseconds: 6 * SECOND, message: TOO_SLOW });
-
 export type GatewayAnswer =
   | { type: 'succeeded'; paymentRef: string; holdExpiresAt?: Date }
-  | { type: 'waiting'; paymentRef: string; actionUrl: string | null }
+  /** For what it was asked or not: a shop can capture a hold itself, at the provider. */
+  | { type: 'captured'; amountCents: number }
+  | { type: 'waiting'; paymentRef: string; actionUrl: string | null; awaitsFunds?: boolean }
   | { type: 'declined'; message?: string }
   | { type: 'hold_lapsed' }
-  | { type: 'refund_refused' }
+  | { type: 'refund_refused'; refunds: Refund[] }
   | { type: 'never_arrived' };
 
 const mayRepeat = ({ status, abandoned, createdAt }: PaymentStep, now: Date): boolean =>
@@ -52,7 +47,8 @@ async function charge(gateway: PaymentGateway, step: PaymentStep, now: Date): Pr
     case 'authorized':
       return { type: 'succeeded', paymentRef: payment.id, holdExpiresAt: payment.expiresAt };
     case 'submitted_for_settlement':
-      return { type: 'succeeded', paymentRef: payment.id };
+      // A hold that the shop has already captured counts as one until that capture is found.
+      return { type: 'succeeded', paymentRef: payment.id, holdExpiresAt: after(step.createdAt, 7 * DAY) };
     case 'declined':
       return { type: 'declined', message: payment.message };
     case 'voided':
@@ -71,10 +67,10 @@ async function closeHold(
   const call = { ...callOf(step), paymentId, amountCents: step.amountCents };
   const payment = await (isSent ? gateway[isCapture ? 'capture' : 'void'](call) : lookUp(gateway, step));
 
-  if (payment?.status === (isCapture ? 'submitted_for_settlement' : 'voided')) {
-    return { type: 'succeeded', paymentRef: paymentId };
-  }
-  if (payment?.status === 'voided') return { type: 'hold_lapsed' };
+  if (payment?.status === 'submitted_for_settlement')
+    return { type: 'captured', amountCents: payment.amountCents };
+  if (payment?.status === 'voided')
+    return isCapture ? { type: 'hold_lapsed' } : { type: 'succeeded', paymentRef: paymentId };
   if (payment?.status === 'authorized' && !isSent) return { type: 'never_arrived' };
   throw new Error(`A ${step.kind} left its payment ${payment?.status ?? 'missing'}`);
 }
@@ -86,21 +82,25 @@ async function refund(
   now: Date,
 ): Promise<GatewayAnswer> {
   const call = { ...callOf(step), paymentId, amountCents: step.amountCents };
-  switch (await (mayRepeat(step, now) ? gateway.refund(call) : gateway.lookupRefund(call))) {
+  const status = await (mayRepeat(step, now)
+    ? gateway.refund(call)
+    : gateway.lookupRefund({ ...call, refundId: step.refundRef }));
+  switch (status) {
     case null:
       return { type: 'never_arrived' };
     case 'succeeded':
       return { type: 'succeeded', paymentRef: paymentId };
     case 'pending':
-      return { type: 'waiting', paymentRef: paymentId, actionUrl: null };
+    case 'awaiting_funds':
+      return { type: 'waiting', paymentRef: paymentId, actionUrl: null, awaitsFunds: status !== 'pending' };
     case 'failed':
-      return { type: 'refund_refused' };
+      return { type: 'refund_refused', refunds: (await gateway.readHistory(call)).refunds };
   }
 }
 
 /** Sends the step, or only looks it up once it is given up or too old. Throws while the outcome is unknown. */
 export function askGateway(gateway: PaymentGateway, step: PaymentStep, now: Date): Promise<GatewayAnswer> {
   const { kind, paymentRef } = step;
-  if (kind === 'hold' || kind === 'sale' || !paymentRef) return withDeadline(charge(gateway, step, now));
-  return withDeadline((kind === 'refund' ? refund : closeHold)(gateway, step, paymentRef, now));
+  if (kind === 'hold' || kind === 'sale' || !paymentRef) return charge(gateway, step, now);
+  return (kind === 'refund' ? refund : closeHold)(gateway, step, paymentRef, now);
 }

@@ -1,3 +1,4 @@
+import { sum } from '@butcher/core/rules/money';
 import { netShares, type VatShare } from '@butcher/core/rules/vat';
 import type { Selectable } from 'kysely';
 import type { Ledger } from '../platform/db/schema.generated.ts';
@@ -13,9 +14,30 @@ export const ENTRY_COLUMNS = [
 
 export type LedgerEntry = Pick<Selectable<Ledger>, (typeof ENTRY_COLUMNS)[number]>;
 export type Entries = readonly LedgerEntry[];
+type AboutPayment = Pick<LedgerEntry, 'paymentRef'>;
 
 export const ofKind = (entries: Entries, ...kinds: LedgerEntry['kind'][]): Entries =>
   entries.filter((entry) => kinds.includes(entry.kind));
+
+export const ofPayment = (entries: Entries, { paymentRef }: AboutPayment): Entries =>
+  entries.filter((entry) => entry.paymentRef === paymentRef);
+
+export const centsOf = (entries: Entries, ...kinds: LedgerEntry['kind'][]): number =>
+  sum(ofKind(entries, ...kinds).map((entry) => entry.amountCents));
+
+export const isOpenHold = (entries: Entries, payment: AboutPayment): boolean =>
+  ofPayment(entries, payment).every((entry) => entry.kind === 'hold');
+
+/** What the customer has back, through a refund or through their bank. */
+export const givenBackCents = (entries: Entries): number =>
+  centsOf(entries, 'refund', 'dispute_lost') - centsOf(entries, 'refund_failed');
+
+/** What one payment took, less what has gone back and what a bank withholds while it decides. */
+export function refundableCents(entries: Entries, payment: AboutPayment): number {
+  const own = ofPayment(entries, payment);
+  const withheldCents = centsOf(own, 'dispute_withdrawal') - centsOf(own, 'dispute_return', 'dispute_lost');
+  return centsOf(own, 'capture', 'sale') - givenBackCents(own) - Math.max(0, withheldCents);
+}
 
 const sharesOf = (entries: Entries, ...kinds: LedgerEntry['kind'][]): VatShare[] =>
   ofKind(entries, ...kinds).flatMap((entry) => entry.vat);

@@ -18,6 +18,8 @@ export const STEP_COLUMNS = [
   'amountCents',
   'status',
   'paymentRef',
+  'refundRef',
+  'awaitsFunds',
   'methodToken',
   'language',
   'amendmentId',
@@ -38,7 +40,8 @@ export const isCharge = ({ kind }: PaymentStep): boolean => kind === 'hold' || k
 /** Until then the request that began a step is trusted to finish it. */
 const RECOVERY_DELAY = 15 * SECOND;
 
-type CardDetails = Pick<PaymentStep, 'id' | 'methodToken' | 'language' | 'amendmentId'>;
+type Details = Pick<PaymentStep, 'id' | 'methodToken' | 'language' | 'amendmentId' | 'status' | 'refundRef'>;
+export type OnPayment = Parties & Pick<PaymentStep, 'paymentRef' | 'paymentAccount'>;
 
 const selectEntries = precompile(({ orderId }: { orderId: string }) =>
   query.selectFrom('ledger').select(ENTRY_COLUMNS).where('orderId', '=', orderId).orderBy('id'),
@@ -69,8 +72,12 @@ export class OrderPayments {
     this.#steps = new Map(steps.map((step) => [step.id, step]));
   }
 
+  get steps(): PaymentStep[] {
+    return [...this.#steps.values()];
+  }
+
   get inFlight(): PaymentStep[] {
-    return [...this.#steps.values()].filter((step) => !step.endedAt);
+    return this.steps.filter((step) => !step.endedAt);
   }
 
   findStep(id: string): PaymentStep | undefined {
@@ -82,20 +89,29 @@ export class OrderPayments {
     void this.#tx.run(insertRow('ledger', { ...entry, orderId, customerId, shopId, createdAt: this.#now }));
   }
 
-  beginStep(
-    { orderId, customerId, shopId }: Parties,
-    planned: PlannedStep & Partial<CardDetails>,
-  ): PaymentStep {
+  /** Enters what a step, or else a bank, did to a payment. */
+  enter(
+    cause: OnPayment & { id: string | null; amountCents: number },
+    kind: LedgerEntry['kind'],
+    { amountCents = cause.amountCents, vat = [] }: Partial<LedgerEntry> = {},
+  ): void {
+    const { id: stepId, paymentRef, paymentAccount } = cause;
+    this.addEntry(cause, { kind, amountCents, vat, paymentRef, paymentAccount, stepId });
+  }
+
+  beginStep({ orderId, customerId, shopId }: Parties, planned: PlannedStep & Partial<Details>): PaymentStep {
     const step: PaymentStep = {
       id: randomUUID(),
       methodToken: null,
       language: null,
       amendmentId: null,
+      refundRef: null,
+      status: 'pending',
       ...planned,
       orderId,
       customerId,
       shopId,
-      status: 'pending',
+      awaitsFunds: false,
       actionUrl: null,
       abandoned: false,
       failure: null,
@@ -106,6 +122,12 @@ export class OrderPayments {
     void this.#tx.run(insertRow('paymentSteps', step));
     this.#steps.set(step.id, step);
     return step;
+  }
+
+  /** Begins a step for something that was done at the provider. It is never sent, only looked up. */
+  watch(payment: OnPayment, found: Pick<PaymentStep, 'kind' | 'amountCents'> & { refundRef?: string }): void {
+    const { paymentRef, paymentAccount } = payment;
+    this.toSend.push(this.beginStep(payment, { ...found, paymentRef, paymentAccount, status: 'waiting' }));
   }
 
   updateStep(step: PaymentStep, changes: Partial<PaymentStep>): PaymentStep {
@@ -125,10 +147,15 @@ export class OrderPayments {
     });
   }
 
+  /** Refused refunds no longer wait for the operator. Whatever is still owed is sent afresh. */
+  dismissRefusals(): void {
+    for (const step of this.steps) if (step.status === 'refused') this.updateStep(step, { status: 'failed' });
+  }
+
   /** Begins every step toward the goal that need not wait for another. */
   reconcile(parties: Parties, goal: MoneyGoal): void {
     // A bank that refused a refund would refuse it for ever: the operator decides when to try again.
-    const unsettled = [...this.#steps.values()].filter((step) => !step.endedAt || step.status === 'refused');
+    const unsettled = this.steps.filter((step) => !step.endedAt || step.status === 'refused');
     const planned = nextStep(this.ledger, unsettled, goal);
     if (!planned) return;
     this.toSend.push(this.beginStep(parties, planned));

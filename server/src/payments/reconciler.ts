@@ -1,8 +1,14 @@
 import { sum } from '@butcher/core/rules/money';
-import { totalOf } from '@butcher/core/rules/vat';
 import type { Selectable } from 'kysely';
 import type { PaymentSteps } from '../platform/db/schema.generated.ts';
-import { ofKind, refundedShares, type Entries, type LedgerEntry } from './ledger.ts';
+import {
+  givenBackCents,
+  isOpenHold,
+  refundableCents,
+  ofKind,
+  type Entries,
+  type LedgerEntry,
+} from './ledger.ts';
 
 /** Where an order wants its money to be. */
 export interface MoneyGoal {
@@ -12,7 +18,8 @@ export interface MoneyGoal {
   refundDueCents: number;
 }
 
-export const NO_MONEY: MoneyGoal = { holdRef: null, captureCents: 0, refundDueCents: 0 };
+/** For a checkout that never became an order. */
+export const NO_MONEY: MoneyGoal = { holdRef: null, captureCents: 0, refundDueCents: Infinity };
 
 export type PlannedStep = Pick<
   Selectable<PaymentSteps>,
@@ -34,23 +41,18 @@ export function nextStep(
   unsettled: readonly PlannedStep[],
   goal: MoneyGoal,
 ): PlannedStep | undefined {
-  const about = (payment: LedgerEntry): Entries =>
-    entries.filter((entry) => entry.paymentRef === payment.paymentRef);
   const idle = entries.filter((entry) => !unsettled.some((step) => step.paymentRef === entry.paymentRef));
 
-  const openHolds = ofKind(idle, 'hold').filter((hold) => about(hold).length === 1);
+  const openHolds = ofKind(idle, 'hold').filter((hold) => isOpenHold(entries, hold));
   const kept = openHolds.find((hold) => hold.paymentRef === goal.holdRef);
   if (kept && goal.captureCents > 0) return stepOn(kept, 'capture', goal.captureCents);
   const unwanted = openHolds.find((hold) => hold !== kept);
   if (unwanted) return stepOn(unwanted, 'void', unwanted.amountCents);
 
   const begunCents = sum(unsettled.map((step) => (step.kind === 'refund' ? step.amountCents : 0)));
-  const owedCents = goal.refundDueCents - totalOf(refundedShares(entries)) - begunCents;
+  const owedCents = goal.refundDueCents - givenBackCents(entries) - begunCents;
   return ofKind(idle, 'capture', 'sale')
-    .map((payment) => {
-      const leftCents = payment.amountCents - totalOf(refundedShares(about(payment)));
-      return stepOn(payment, 'refund', Math.min(owedCents, leftCents));
-    })
+    .map((payment) => stepOn(payment, 'refund', Math.min(owedCents, refundableCents(entries, payment))))
     .sort((a, b) => b.amountCents - a.amountCents)
     .find((refund) => refund.amountCents > 0);
 }

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@butcher/core/contract/errors';
-import type { paymentOperations } from '@butcher/core/contract/payments';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { sql, type Selectable } from 'kysely';
 import type { Transaction } from '../platform/db/database.ts';
 import type { PaymentSessions } from '../platform/db/schema.generated.ts';
 import { precompile, query } from '../platform/db/statements.ts';
-import type { Handlers } from '../platform/http/handlers.ts';
-import { after, HOUR } from '../platform/time/durations.ts';
-import { withDeadline } from './ask-gateway.ts';
+import type { Handler } from '../platform/http/handlers.ts';
+import { after, HOUR, SECOND } from '../platform/time/durations.ts';
+import { takesCards } from '../shops/storefront.ts';
 import type { PaymentStep } from './order-payments.ts';
+import { orUnavailable } from './patience.ts';
 
 const SESSION_LIFETIME = HOUR;
 
@@ -32,29 +32,31 @@ const insertSession = precompile((session: Selectable<PaymentSessions> & { now: 
         .returning('id'),
     )
     .selectFrom('shops')
-    .select(['paymentAccount', callerLanguage, sql<boolean>`exists (select from opened)`.as('isOpened')])
+    .select([
+      'paymentAccount',
+      'cardsBlocked',
+      callerLanguage,
+      sql<boolean>`exists (select from opened)`.as('isOpened'),
+    ])
     .where('id', '=', session.shopId),
 );
 
-export const paymentHandlers: Handlers<typeof paymentOperations> = {
-  async open_payment_session({ shopId, amountCents, kind }, { db, caller, clock, gateway, log }) {
-    const now = clock.now();
-    const key = randomUUID();
-    const session = { customerId: caller.profileId, shopId, kind, amountCents };
-    const expiresAt = after(now, SESSION_LIFETIME);
-    const [payee] = await db.asClerk(caller).run(insertSession({ ...session, id: key, expiresAt, now }));
-    if (!payee) throw new ApiError('shop_unavailable');
-    const { paymentAccount, language, isOpened } = payee;
-    if (gateway.needsPaymentAccount && !paymentAccount) throw new ApiError('shop_paused');
-    if (!isOpened) throw new ApiError('rate_limited');
-    try {
-      const { url } = await withDeadline(gateway.openSession({ ...session, key, paymentAccount, language }));
-      return { sessionId: key, url };
-    } catch (err) {
-      log.warn({ err }, 'the gateway opened no session');
-      throw new ApiError('gateway_unavailable');
-    }
-  },
+export const openPaymentSession: Handler<'open_payment_session'> = async (input, context) => {
+  const { db, caller, clock, gateway } = context;
+  const now = clock.now();
+  const key = randomUUID();
+  const session = { ...input, customerId: caller.profileId };
+  const expiresAt = after(now, SESSION_LIFETIME);
+  const [payee] = await db.asClerk(caller).run(insertSession({ ...session, id: key, expiresAt, now }));
+  if (!payee) throw new ApiError('shop_unavailable');
+  const { paymentAccount, language, isOpened } = payee;
+  if (!takesCards(payee, gateway)) throw new ApiError('shop_paused');
+  if (!isOpened) throw new ApiError('rate_limited', { retryAfterSeconds: SESSION_LIFETIME / SECOND });
+  const { url } = await orUnavailable(
+    context,
+    gateway.openSession({ ...session, key, paymentAccount, language }),
+  );
+  return { sessionId: key, url };
 };
 
 type SpentSession = Pick<PaymentStep, 'shopId' | 'kind' | 'amountCents' | 'language' | 'paymentAccount'>;

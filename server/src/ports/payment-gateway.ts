@@ -1,10 +1,17 @@
+import type { PaymentAccount, SavedCard } from '@butcher/core/contract/payments';
 import type { Language } from '@butcher/core/locales/text';
 
-export interface PaymentParties {
-  customerId: string;
+/** In milliseconds. The server waits no longer for any answer, and an adapter must not give up sooner. */
+export const LONGEST_CALL = 30_000;
+
+export interface Payee {
   shopId: string;
   /** The shop's own account with the provider, which receives the money. */
   paymentAccount: string | null;
+}
+
+export interface PaymentParties extends Payee {
+  customerId: string;
 }
 
 /** A call that is repeated with the same key and parameters has its effect once. */
@@ -38,7 +45,33 @@ export type Payment =
   | { status: 'voided'; id: string }
   | { status: 'declined'; message: string };
 
-export type RefundStatus = 'succeeded' | 'pending' | 'failed';
+/** `awaiting_funds` is pending because the shop's balance does not cover it. */
+export type RefundStatus = 'succeeded' | 'pending' | 'awaiting_funds' | 'failed';
+
+export interface Refund {
+  id: string;
+  /** The key that made it. Null if the shop did, in the provider's dashboard. */
+  key: string | null;
+  amountCents: number;
+  status: RefundStatus;
+}
+
+export interface Dispute {
+  id: string;
+  status: 'open' | 'won' | 'lost';
+  amountCents: number;
+  /** All that has left the shop's balance for it, and all that has come back. Fees are in neither. */
+  withdrawnCents: number;
+  returnedCents: number;
+}
+
+/** All that has happened to a payment, whoever caused it. */
+export interface PaymentHistory {
+  isHeld: boolean;
+  isDescribed: boolean;
+  refunds: Refund[];
+  disputes: Dispute[];
+}
 
 /**
  * A method throws only when the outcome is unknown; the server then repeats it with the same key.
@@ -61,8 +94,24 @@ export interface PaymentGateway {
   lookup: (
     call: GatewayCall & { paymentId: string | null; language: Language | null },
   ) => Promise<Payment | null>;
-  /** Finds the refund that this key made. Null if there is none. */
-  lookupRefund: (call: PaymentCall) => Promise<RefundStatus | null>;
+  /** Finds a refund by its id or, without one, by the key that made it. Null if there is none. */
+  lookupRefund: (call: PaymentCall & { refundId: string | null }) => Promise<RefundStatus | null>;
+
+  readHistory: (call: Payee & { paymentId: string }) => Promise<PaymentHistory>;
+  /** The ids of the payments that may have changed since then, or as far back as the provider remembers. */
+  listChanged: (call: Payee & { since: Date | null }) => Promise<string[]>;
+  /** Sets what the shop reads beside the payment in its dashboard. */
+  describe: (call: Payee & { paymentId: string; description: string }) => Promise<void>;
+
+  listCards: (parties: PaymentParties) => Promise<SavedCard[]>;
+  /** Does nothing unless it is one of this customer's at this shop. */
+  removeCard: (call: PaymentParties & { cardId: string }) => Promise<void>;
   /** Drops the cards that the customer saved at this shop. */
   forgetCustomer: (parties: PaymentParties) => Promise<void>;
+
+  /** Gives the id of a new, empty account. Asked again for the same shop, it gives the same. */
+  openAccount: (shopId: string) => Promise<string>;
+  /** The provider's own pages, for a real browser. Coming back from them proves nothing. */
+  openOnboarding: (call: { paymentAccount: string; returnUrl: string }) => Promise<{ url: string }>;
+  checkAccount: (paymentAccount: string) => Promise<PaymentAccount>;
 }

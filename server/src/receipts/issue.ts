@@ -1,18 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
-import { netShares, totalOf } from '@butcher/core/rules/vat';
+import { netShares, totalOf, type VatShare } from '@butcher/core/rules/vat';
+import type { Insertable } from 'kysely';
 import { refundedShares, takenShares, type LedgerEntry } from '../payments/ledger.ts';
 import type { Parties } from '../platform/db/access.ts';
 import type { ReceiptLine } from '../platform/db/columns.ts';
 import type { Transaction } from '../platform/db/database.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
+import type { Receipts } from '../platform/db/schema.generated.ts';
 import { query } from '../platform/db/statements.ts';
 import { SELLER_COLUMNS } from '../shops/storefront.ts';
+import { creditNoteFor } from './credit-notes.ts';
 
 /** What the money paid for. An order that was cancelled part-paid has nothing to list. */
 interface Goods {
   lines: readonly OrderLine[];
   waivedCents: number;
+  tillCents?: number;
 }
 
 export const NO_GOODS: Goods = { lines: [], waivedCents: 0 };
@@ -28,37 +32,56 @@ export async function issueReceipts(
   parties: Parties,
   { entries, goods, now }: { entries: readonly LedgerEntry[]; goods: Goods; now: Date },
 ): Promise<string[]> {
-  const [issued, seller] = await Promise.all([
+  const [issued, { state, refundGrants: grants, ...seller }] = await Promise.all([
     tx.run(query.selectFrom('receipts').select(['kind', 'vat']).where('orderId', '=', parties.orderId)),
     tx
-      .run(query.selectFrom('shops').select(SELLER_COLUMNS).where('id', '=', parties.shopId))
+      .run(
+        query
+          .selectFrom('orders')
+          .innerJoin('shops', 'shops.id', 'shopId')
+          .select(['state', 'refundGrants', ...SELLER_COLUMNS])
+          .where('orders.id', '=', parties.orderId),
+      )
       .then(firstOrRefuse),
   ]);
-  const documents = [
-    { kind: 'receipt', moved: takenShares(entries), ...goods },
-    { kind: 'credit_note', moved: refundedShares(entries), ...NO_GOODS },
-  ] as const;
+  const billed = (kind: Receipts['kind']): VatShare[] =>
+    issued.flatMap((each) => (each.kind === kind ? each.vat : []));
 
   const ids: string[] = [];
-  for (const { kind, moved, lines, waivedCents } of documents) {
-    const covered = issued.filter((each) => each.kind === kind).flatMap((each) => each.vat);
-    const vat = netShares(moved, covered);
-    if (totalOf(vat) <= 0) continue;
+  function issue(
+    voucher: Pick<Insertable<Receipts>, 'kind' | 'vat' | 'refunds'>,
+    { lines, ...amounts }: Goods,
+  ): void {
     const id = randomUUID();
     void tx.run(
       query.insertInto('receipts').values({
         ...parties,
+        ...voucher,
+        ...amounts,
         id,
-        kind,
-        totalCents: totalOf(vat),
-        vat,
+        totalCents: totalOf(voucher.vat),
         seller,
         lines: lines.filter((line) => !line.unavailable).map(receiptLineOf),
-        waivedCents,
         issuedAt: now,
       }),
     );
+    issued.push(voucher);
     ids.push(id);
+  }
+
+  const vat = netShares(takenShares(entries), billed('receipt'));
+  // Whatever is taken after the first receipt pays for nothing.
+  if (totalOf(vat) > 0) issue({ kind: 'receipt', vat }, issued.length === 0 ? goods : NO_GOODS);
+
+  const [taken, returned] = [billed('receipt'), billed('credit_note')];
+  const cents = totalOf(refundedShares(entries)) - totalOf(returned);
+  if (cents > 0) {
+    const contents = creditNoteFor(
+      cents,
+      { taken, returned },
+      { grants, isCancelled: state === 'cancelled' },
+    );
+    issue({ kind: 'credit_note', ...contents }, NO_GOODS);
   }
   return ids;
 }

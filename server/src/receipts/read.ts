@@ -19,7 +19,15 @@ export async function readReceipt(tx: Transaction, receiptId: string): Promise<R
         .selectFrom('receipts')
         .innerJoin('orders', 'orders.id', 'receipts.orderId')
         .select(['receipts.kind', 'receipts.number', 'issuedAt', 'orders.number as orderNumber'])
-        .select(['seller', 'lines', 'receipts.waivedCents', 'totalCents', 'vat'])
+        .select([
+          'seller',
+          'lines',
+          'receipts.waivedCents',
+          'receipts.tillCents',
+          'refunds',
+          'totalCents',
+          'vat',
+        ])
         .select(CORRECTED_RECEIPTS.as('corrects'))
         .where('receipts.id', '=', receiptId),
     )

@@ -1,21 +1,48 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { SET_UP_STEPS, type SetUpStep } from '@butcher/core/contract/shop-settings';
-import { sql } from 'kysely';
+import { sql, type InferResult } from 'kysely';
 import { precompile, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
-import { takesOrders } from '../shops/storefront.ts';
+import type { PaymentGateway } from '../ports/payment-gateway.ts';
+import { takesCards } from '../shops/storefront.ts';
 import { SCHEDULE_COLUMNS } from '../slots/schedule.ts';
 import { slotCountsOf } from './schedule-view.ts';
 
+export const HAS_PROFILE = sql<boolean>`num_nulls(lat, phone, email, legal_name, registration_number) = 0`;
+
+export const shopsBeingSetUp = query
+  .selectFrom('shops')
+  .select(['id', 'paymentAccount', 'cardsBlocked', ...SCHEDULE_COLUMNS])
+  .select([
+    HAS_PROFILE.as('hasProfile'),
+    // Without `offset 0`, PostgreSQL may answer these by hashing every shop's products.
+    sql<boolean>`exists (select from products where shop_id = shops.id and visible offset 0)
+      or exists (select from boxes where shop_id = shops.id and visible offset 0)`.as('hasCatalog'),
+  ]);
+
+export function stepsLeftOf(
+  shop: InferResult<typeof shopsBeingSetUp>[number],
+  gateway: PaymentGateway,
+): SetUpStep[] {
+  const isDone: Record<SetUpStep, boolean> = {
+    profile: shop.hasProfile,
+    hours: shop.hours.length > 0,
+    slots: slotCountsOf(shop).some((count) => count > 0),
+    catalog: shop.hasCatalog,
+    payments: takesCards(shop, gateway),
+  };
+  return SET_UP_STEPS.filter((step) => !isDone[step]);
+}
+
 const selectStanding = precompile(({ shopId }: { shopId: string }) =>
-  query
-    .selectFrom('shops')
-    .select(['status', 'paused', 'paymentAccount', ...SCHEDULE_COLUMNS])
-    .select([
-      sql<boolean>`num_nulls(lat, phone, email, legal_name, registration_number) = 0`.as('hasProfile'),
-      sql<boolean>`exists (select from products where shop_id = ${shopId} and visible)
-        or exists (select from boxes where shop_id = ${shopId} and visible)`.as('hasCatalog'),
-    ])
+  shopsBeingSetUp
+    .select(['status', 'paused'])
+    .select(
+      sql<number>`(select count(*) from products where shop_id = ${shopId} and allergens is null)
+        + (select count(*) from boxes where shop_id = ${shopId} and allergens is null)`.as(
+        'unstatedAllergens',
+      ),
+    )
     .where('id', '=', shopId)
     .where(sql<boolean>`app.works_at(id)`),
 );
@@ -23,17 +50,14 @@ const selectStanding = precompile(({ shopId }: { shopId: string }) =>
 export const getShopStanding: Handler<'get_shop_standing'> = async (input, { db, caller, gateway }) => {
   const [shop] = await db.asUser(caller).run(selectStanding(input));
   if (!shop) throw new ApiError('not_allowed');
-  const isDone: Record<SetUpStep, boolean> = {
-    profile: shop.hasProfile,
-    hours: shop.hours.length > 0,
-    slots: slotCountsOf(shop).some((count) => count > 0),
-    catalog: shop.hasCatalog,
-  };
+  const { status, paused, unstatedAllergens } = shop;
+  const stepsLeft = stepsLeftOf(shop, gateway);
   return {
-    status: shop.status,
-    paused: shop.paused,
-    awaitsPaymentAccount: !takesOrders({ ...shop, paused: false }, gateway),
-    stepsLeft: SET_UP_STEPS.filter((step) => !isDone[step]),
+    status,
+    paused,
+    awaitsPaymentAccount: stepsLeft.includes('payments'),
+    stepsLeft,
+    unstatedAllergens,
   };
 };
 

@@ -28,7 +28,11 @@ export const SELLER_COLUMNS = [
   'shops.email',
 ] as const;
 
-export const OPENNESS_COLUMNS = ['paused', 'paymentAccount'] as const;
+/** To its customers, a shop whose provider has stopped its cards is paused. */
+export const OPENNESS_COLUMNS = [
+  sql<boolean>`paused or cards_blocked`.as('paused'),
+  'paymentAccount',
+] as const;
 
 interface Openness {
   paused: boolean;
@@ -37,6 +41,11 @@ interface Openness {
 
 export const takesOrders = ({ paused, paymentAccount }: Openness, gateway: PaymentGateway): boolean =>
   !paused && (paymentAccount !== null || !gateway.needsPaymentAccount);
+
+export const takesCards = (
+  shop: { cardsBlocked: boolean; paymentAccount: string | null },
+  gateway: PaymentGateway,
+): boolean => takesOrders({ ...shop, paused: shop.cardsBlocked }, gateway);
 
 export const hoursOn = (date: string, hours: OpeningPeriod[], isClosed: boolean): OpeningPeriod[] => {
   const weekday = weekdayOf(date);

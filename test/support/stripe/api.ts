@@ -1,7 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import Fastify from 'fastify';
 import { Refusal, type StripeRecords } from './records.ts';
 
-type Mishap = 'rate_limit' | 'fault_before' | 'fault_after' | 'lose_reply';
+type Mishap = 'slow' | 'rate_limit' | 'fault_before' | 'fault_after' | 'lose_reply';
 
 const FAULT = { status: 500, body: JSON.stringify({ error: { type: 'api_error', message: 'Our fault' } }) };
 const PAGE_SIZE = 2;
@@ -11,7 +12,35 @@ function pageOf(all: { id: string }[], { starting_after }) {
   return { object: 'list', data: rest.slice(0, PAGE_SIZE), has_more: rest.length > PAGE_SIZE };
 }
 
-const routesOver = ({ make, get, list, createIntent, capture, cancel, createRefund }: StripeRecords) => ({
+const routesOver = ({
+  make,
+  get,
+  list,
+  createIntent,
+  capture,
+  cancel,
+  createRefund,
+  readAccount,
+}: StripeRecords) => ({
+  'POST /v2/core/accounts': (_, { dashboard, defaults }) =>
+    make('acct', null, { stage: 'new', dashboard, defaults }),
+  'GET /v2/core/accounts/:id': (_, { id }) => readAccount(id),
+  'GET /v1/accounts/:id': (_, { id }) => ({ id, charges_enabled: !get('acct', null, id).cannotCharge }),
+  'POST /v2/core/account_links': (_, { account, use_case }) => ({
+    url: `https://connect.example/${make('link', null, { forAccount: account, ...use_case.account_onboarding }).id}`,
+  }),
+  'GET /v1/payment_method_domains': (account, form) =>
+    pageOf(list('pmd', account, { domain_name: form.domain_name }), form),
+  'POST /v1/payment_method_domains': (account, { domain_name }) => make('pmd', account, { domain_name }),
+  'GET /v1/events': (account, form) =>
+    pageOf(
+      list('evt', account).filter(
+        ({ type, created }) => Object.values(form).includes(type) && created >= Number(form['created[gte]']),
+      ),
+      form,
+    ),
+  'GET /v1/disputes': (account, form) =>
+    pageOf(list('du', account, { payment_intent: form.payment_intent }), form),
   'POST /v1/customers': (account) => make('cus', account),
   'POST /v1/customer_sessions': (account, { customer }) =>
     make('cuss', account, { customer: get('cus', account, customer).id }),
@@ -23,6 +52,8 @@ const routesOver = ({ make, get, list, createIntent, capture, cancel, createRefu
   'GET /v1/payment_intents': (account, form) =>
     pageOf(list('pi', account, { customer: form.customer }), form),
   'GET /v1/payment_intents/:id': (account, { id }) => get('pi', account, id),
+  'POST /v1/payment_intents/:id': (account, { id, description }) =>
+    Object.assign(get('pi', account, id), { description }),
   'POST /v1/payment_intents/:id/capture': (account, { id, amount_to_capture }) =>
     capture(get('pi', account, id), Number(amount_to_capture)),
   'POST /v1/payment_intents/:id/cancel': (account, { id }) => cancel(get('pi', account, id)),
@@ -58,7 +89,7 @@ export async function startStripeApi(records: StripeRecords, secretKey: string) 
     const account = headers['stripe-account'];
     // These three come before the key is looked at, and are not remembered under it.
     if (headers.authorization !== `Bearer ${secretKey}`) return answerTo(new Refusal(401, 'api_key_expired'));
-    if (!records.objects.has(account)) return answerTo(new Refusal(403, 'account_invalid'));
+    if (account && !records.objects.has(account)) return answerTo(new Refusal(403, 'account_invalid'));
     if (mishap === 'rate_limit') return answerTo(new Refusal(429, 'rate_limit'));
 
     const form = {
@@ -83,12 +114,13 @@ export async function startStripeApi(records: StripeRecords, secretKey: string) 
     http.route({
       method,
       url,
-      handler(request, reply) {
+      async handler(request, reply) {
         const mishap = method === 'POST' ? mishaps.shift() : undefined;
+        if (mishap === 'slow') await sleep(6500);
         const { status, body, isReplay } = answer(request, route, mishap);
         if (mishap === 'lose_reply') request.socket.destroy();
         if (isReplay) reply.header('Idempotent-Replayed', 'true');
-        return reply.status(status).type('application/json').send(body);
+        return reply.header('Request-Id', request.id).status(status).type('application/json').send(body);
       },
     });
   }

@@ -17,6 +17,19 @@ export class Refusal extends Error {
 
 const NO_FUNDS = { type: 'card_error', code: 'card_declined', decline_code: 'insufficient_funds' };
 
+const STAGES = {
+  new: [
+    'restricted',
+    'identity.business_details.registered_name',
+    'representative.given_name',
+    'external_account',
+  ],
+  no_bank: ['restricted', 'external_account'],
+  in_review: ['pending'],
+  active: ['active'],
+};
+const CARD = { brand: 'visa', display_brand: 'visa', last4: '4242', exp_month: 4, exp_year: 2029 };
+
 export type StripeRecords = ReturnType<typeof createStripeRecords>;
 
 export function createStripeRecords(clock: Clock) {
@@ -49,10 +62,21 @@ export function createStripeRecords(clock: Clock) {
       .filter((each) => Object.entries(wanted).every(([name, value]) => each[name] === value))
       .reverse();
 
+  /** Makes the change, and the event that tells of it. */
+  function change(object, type: string, fields: object = {}) {
+    Object.assign(object, fields);
+    make('evt', object.account, {
+      type,
+      paymentId: object.payment_intent ?? object.id,
+      data: { object: { ...object } },
+    });
+    return object;
+  }
+
   function approve(intent) {
     const isHold = intent.capture_method === 'manual';
     const card = { capture_before: seconds() + (7 * DAY) / SECOND };
-    Object.assign(intent, {
+    change(intent, `payment_intent.${isHold ? 'amount_capturable_updated' : 'succeeded'}`, {
       status: isHold ? 'requires_capture' : 'succeeded',
       amount_capturable: isHold ? intent.amount : 0,
       amount_received: isHold ? 0 : intent.amount,
@@ -73,6 +97,7 @@ export function createStripeRecords(clock: Clock) {
       amount: Number(form.amount),
       capture_method: form.capture_method,
       customer: get('cus', account, form.customer).id,
+      description: form.description,
       metadata: form.metadata,
       payment_method: card.id,
       setup_future_usage: token.setup_future_usage,
@@ -89,13 +114,17 @@ export function createStripeRecords(clock: Clock) {
     if (intent.status !== 'requires_capture') throw new Refusal(400, 'payment_intent_unexpected_state');
     if (intent.isReleasedByBank) throw new Refusal(400, 'charge_expired_for_capture');
     if (amount > intent.amount) throw new Refusal(400, 'amount_too_large');
-    return Object.assign(intent, { status: 'succeeded', amount_capturable: 0, amount_received: amount });
+    return change(intent, 'payment_intent.succeeded', {
+      status: 'succeeded',
+      amount_capturable: 0,
+      amount_received: amount,
+    });
   }
 
   function cancel(intent) {
     if (['succeeded', 'canceled'].includes(intent.status))
       throw new Refusal(400, 'payment_intent_unexpected_state');
-    return Object.assign(intent, { status: 'canceled', amount_capturable: 0 });
+    return change(intent, 'payment_intent.canceled', { status: 'canceled', amount_capturable: 0 });
   }
 
   function createRefund(account: string, { payment_intent, amount, metadata }) {
@@ -103,9 +132,63 @@ export function createStripeRecords(clock: Clock) {
     if (intent.isDisputed) throw new Refusal(400, 'charge_disputed');
     const earlier = list('re', account, { payment_intent }).filter(({ status }) => status !== 'failed');
     if (earlier.reduce((sum, each) => sum + each.amount, Number(amount)) > intent.amount_received)
-      throw new Refusal(400, 'amount_too_large');
-    const status = objects.get(account).lacksFunds ? 'pending' : 'succeeded';
-    return make('re', account, { payment_intent, amount: Number(amount), metadata, status });
+      throw new Refusal(400, 'amount_too_large', { param: 'amount' });
+    const refund = make('re', account, {
+      payment_intent,
+      amount: Number(amount),
+      metadata,
+      status: 'succeeded',
+    });
+    const wait = objects.get(account).lacksFunds && {
+      status: 'pending',
+      pending_reason: 'insufficient_funds',
+    };
+    return change(refund, 'refund.created', { ...wait });
+  }
+
+  const ofIntent = (prefix, { account, id }) => list(prefix, account, { payment_intent: id });
+
+  /** What a shop does in its dashboard, and what banks do. */
+  const dashboard = {
+    capture: (intent) => capture(intent, intent.amount),
+    cancel,
+    refund: ({ account, id }, amount) => createRefund(account, { payment_intent: id, amount, metadata: {} }),
+    pay_pending_refunds: (intent) =>
+      ofIntent('re', intent).map((each) => change(each, 'refund.updated', { status: 'succeeded' })),
+    bounce_refunds: (intent) =>
+      ofIntent('re', intent).map((each) => change(each, 'refund.failed', { status: 'failed' })),
+    dispute(intent) {
+      const { account, id, amount_received: amount } = Object.assign(intent, { isDisputed: true });
+      const dispute = make('du', account, {
+        payment_intent: id,
+        amount,
+        balance_transactions: [{ amount: -amount }],
+      });
+      change(dispute, 'charge.dispute.created', { status: 'needs_response' });
+    },
+    win_dispute(intent) {
+      const [dispute] = ofIntent('du', Object.assign(intent, { isDisputed: false }));
+      dispute.balance_transactions.push({ amount: dispute.amount });
+      change(dispute, 'charge.dispute.closed', { status: 'won' });
+    },
+    lose_dispute: (intent) => change(ofIntent('du', intent)[0], 'charge.dispute.closed', { status: 'lost' }),
+  };
+
+  /** As the second version of the API shows it, which knows only the accounts that it made. */
+  function readAccount(id: string) {
+    if (!objects.has(id)) throw new Refusal(403, 'account_invalid');
+    const [status, ...asked] = STAGES[objects.get(id).stage] ?? [];
+    if (!status) throw new Refusal(400, 'v1_account_instead_of_v2_account');
+    const entries = asked.map((description) => ({
+      description,
+      awaiting_action_from: 'user',
+      minimum_deadline: { status: 'past_due' },
+    }));
+    return {
+      id,
+      configuration: { merchant: { capabilities: { card_payments: { status } } } },
+      requirements: { entries },
+    };
   }
 
   /** What Stripe.js does, given the secrets in a page's address. */
@@ -116,11 +199,19 @@ export function createStripeRecords(clock: Clock) {
     createToken(secrets, { card = 'approve', save = false }) {
       const account = bySecret('cuss', secrets).account;
       const method =
-        card === 'saved' ? browser.savedCards(secrets)[0] : make('pm', account, { behaviour: card });
+        card === 'saved'
+          ? browser.savedCards(secrets)[0]
+          : make('pm', account, { behaviour: card, card: CARD });
       return make('ctoken', account, {
         payment_method: method.id,
         setup_future_usage: save ? 'on_session' : null,
       }).id;
+    },
+
+    onboard(url: string, stage: string) {
+      const link = objects.get(url.split('/').at(-1));
+      objects.get(link.forAccount).stage = stage;
+      return link.return_url;
     },
 
     answerChallenge(secrets, isConfirmed: boolean) {
@@ -132,5 +223,17 @@ export function createStripeRecords(clock: Clock) {
     },
   };
 
-  return { objects, make, get, list, createIntent, capture, cancel, createRefund, browser };
+  return {
+    objects,
+    make,
+    get,
+    list,
+    createIntent,
+    capture,
+    cancel,
+    createRefund,
+    readAccount,
+    dashboard,
+    browser,
+  };
 }

@@ -59,7 +59,13 @@ export async function startStripeWorld(...overrides: Parameters<typeof startWorl
     settings,
     server,
     gateway,
-    stripe: { ...records, keys, spoilNext: api.spoilNext, openAccount: () => records.make('acct', null).id },
+    stripe: {
+      ...records,
+      keys,
+      spoilNext: api.spoilNext,
+      clientConfig: api.clientConfig,
+      openAccount: () => records.make('acct', null).id,
+    },
     async pass(ms: number) {
       clock.advance(ms);
       await server.runDueJobs();

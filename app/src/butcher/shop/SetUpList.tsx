@@ -17,6 +17,7 @@ function useBeginnings(): Record<SetUpStep, () => void> {
     hours: () => navigation.navigate('OpeningHours'),
     slots: () => navigation.navigate('Counter', { screen: 'Slots' }),
     catalog: () => navigation.navigate('Counter', { screen: 'Catalog' }),
+    payments: () => navigation.navigate('Payments'),
   };
 }
 
@@ -25,18 +26,31 @@ export function NextSetUpStep({ step }: { step: SetUpStep }): ReactNode {
   return <Button label={useText(shopHomeText).nextStep} onPress={begin[step]} />;
 }
 
-export function SetUpList({ standing: { status, stepsLeft } }: { standing: ShopStanding }): ReactNode {
+export function SetUpList({ standing }: { standing: ShopStanding }): ReactNode {
+  const { status, stepsLeft, unstatedAllergens } = standing;
   const say = useText(shopHomeText);
+  const navigation = useNavigation();
   const begin = useBeginnings();
-  if (stepsLeft.length === 0) return status === 'pending' && <Notice tone="good" text={say.allSet} />;
   return (
-    <Card gap="xs">
-      <Heading>{say.setUp}</Heading>
-      <Ruled>
-        {stepsLeft.map((step) => (
-          <LinkRow key={step} glyph={CircleDashed} {...say.steps[step]} onPress={begin[step]} />
-        ))}
-      </Ruled>
-    </Card>
+    <>
+      {stepsLeft.length === 0 && status === 'pending' && <Notice tone="good" text={say.allSet} />}
+      {stepsLeft.length + unstatedAllergens > 0 && (
+        <Card gap="xs">
+          <Heading>{say.setUp}</Heading>
+          <Ruled>
+            {stepsLeft.map((step) => (
+              <LinkRow key={step} glyph={CircleDashed} {...say.steps[step]} onPress={begin[step]} />
+            ))}
+            {unstatedAllergens > 0 && (
+              <LinkRow
+                glyph={CircleDashed}
+                {...say.allergens(unstatedAllergens)}
+                onPress={() => navigation.navigate('Allergens')}
+              />
+            )}
+          </Ruled>
+        </Card>
+      )}
+    </>
   );
 }

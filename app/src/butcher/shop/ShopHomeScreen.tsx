@@ -2,6 +2,7 @@ import { shopHomeText } from '@butcher/core/locales/butcher/shop-home';
 import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Clock from 'lucide-react-native/icons/clock';
+import Landmark from 'lucide-react-native/icons/landmark';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Store from 'lucide-react-native/icons/store';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -25,6 +26,7 @@ import { useStanding } from './use-standing';
 
 const LINKS = [
   { screen: 'Takings', glyph: ChartColumn, forStaff: false },
+  { screen: 'Payments', glyph: Landmark, forStaff: false },
   { screen: 'ShopProfile', glyph: Store, forStaff: false },
   { screen: 'OpeningHours', glyph: Clock, forStaff: false },
   { screen: 'Poster', glyph: QrCode, forStaff: true },

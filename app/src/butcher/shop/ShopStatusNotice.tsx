@@ -20,7 +20,7 @@ function reasonForNoOrders({ status, paused, awaitsPaymentAccount, stepsLeft }: 
   return stepsLeft.includes('slots') ? 'noSlots' : null;
 }
 
-function ContactOperator(): ReactNode {
+export function ContactOperator(): ReactNode {
   const say = useText(shopStatusText);
   const email = useRead('get_service_info', {}).data?.operator?.contactEmail;
   return (

@@ -12,6 +12,7 @@ import { themedStyles } from '../../ui/theme';
 
 const HEIGHT = 120;
 const THINNEST_BAR = 2;
+const MOST_DAYS_NUMBERED = 45;
 
 const useStyles = themedStyles(({ colors }) => ({
   day: { flex: 1, minWidth: 0, alignItems: 'center' },
@@ -26,7 +27,7 @@ const useStyles = themedStyles(({ colors }) => ({
 
 interface DayChartProps {
   days: Takings['days'];
-  /** Otherwise every seventh day shows its number. */
+  /** Otherwise every seventh day shows its number, for as long as that fits. */
   namesWeekdays: boolean;
 }
 
@@ -52,7 +53,7 @@ function Bars({ days, namesWeekdays }: DayChartProps): ReactNode {
               />
             )}
           </View>
-          {(namesWeekdays || index % 7 === 0) && (
+          {(namesWeekdays || (index % 7 === 0 && days.length <= MOST_DAYS_NUMBERED)) && (
             <Text variant="detail" centered allowFontScaling={false} style={styles.tick}>
               {format.dayTile(date)[namesWeekdays ? 'label' : 'detail']}
             </Text>

@@ -1,3 +1,4 @@
+import type { Period } from '@butcher/core/contract/receipts';
 import { takingsText } from '@butcher/core/locales/butcher/takings';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
@@ -8,7 +9,7 @@ import { Button } from '../../ui/Button';
 import { Failure } from '../../ui/states';
 import { showToast } from '../../ui/toasts';
 
-export function ExportButton({ shopId, period }: { shopId: string; period: string }): ReactNode {
+export function ExportButton({ shopId, period }: { shopId: string; period: Period }): ReactNode {
   const say = useText(takingsText);
   const language = useLanguage();
   const file = useWrite('export_takings', {

@@ -11,14 +11,27 @@ import { Heading, Text } from '../../ui/Text';
 import { DayChart } from './DayChart';
 
 const DAYS_IN_WEEK = 7;
+const DAY_MS = 86_400_000;
 
-function FlowCard({ title, flow, children }: { title: string; flow: Flow; children?: ReactNode }): ReactNode {
+export const hasMovements = ({ rates, takenCents, refundedCents, disputedCents }: Takings): boolean =>
+  rates.length > 0 || [takenCents, refundedCents, disputedCents].some((cents) => cents !== 0);
+
+interface FlowCardProps {
+  title: string;
+  flow: Flow & { disputedCents?: number };
+  children?: ReactNode;
+}
+
+function FlowCard({ title, flow: { disputedCents = 0, ...flow }, children }: FlowCardProps): ReactNode {
   const say = useText(takingsText);
   return (
     <Card gap="s">
       <Heading>{title}</Heading>
       <AmountRow label={say.taken} cents={flow.takenCents} />
       <AmountRow label={say.refunded} cents={flow.refundedCents} />
+      {disputedCents !== 0 && (
+        <AmountRow label={disputedCents > 0 ? say.withheld : say.returned} cents={Math.abs(disputedCents)} />
+      )}
       <Rule />
       <AmountRow label={say.net} cents={flow.netCents} isTotal />
       {children}
@@ -26,18 +39,21 @@ function FlowCard({ title, flow, children }: { title: string; flow: Flow; childr
   );
 }
 
-function usePeriodName({ firstDate, lastDate, days }: Takings): string {
+function usePeriodName({ firstDate, lastDate, days, today }: Takings): string {
   const say = useText(takingsText);
   const format = useFormats();
-  if (days.length > DAYS_IN_WEEK) return say.month(firstDate.slice(0, 7));
-  return days.length > 1 ? say.span(format.day(firstDate), format.day(lastDate)) : format.day(firstDate);
+  const month = firstDate.slice(0, 7);
+  const endsMonth = new Date(Date.parse(lastDate) + DAY_MS).getUTCDate() === 1;
+  if (firstDate.endsWith('-01') && lastDate.startsWith(month) && endsMonth) return say.month(month);
+  const name = firstDate.slice(0, 4) === today.slice(0, 4) ? format.day : format.date;
+  return days.length > 1 ? say.span(name(firstDate), name(lastDate)) : name(firstDate);
 }
 
 export function Figures({ takings }: { takings: Takings }): ReactNode {
   const say = useText(takingsText);
   const format = useFormats();
   const periodName = capitalize(usePeriodName(takings));
-  if (takings.rates.length === 0) {
+  if (!hasMovements(takings)) {
     return <Empty glyph={Euro} title={say.nothing} text={`${periodName}. ${say.whenCounted}`} />;
   }
   return (
@@ -51,6 +67,7 @@ export function Figures({ takings }: { takings: Takings }): ReactNode {
     >
       <FlowCard title={periodName} flow={takings}>
         <Text variant="detail">{say.whenCounted}</Text>
+        {takings.disputedCents !== 0 && <Text variant="detail">{say.disputesAndVat}</Text>}
       </FlowCard>
       {takings.days.length > 1 && (
         <DayChart days={takings.days} namesWeekdays={takings.days.length === DAYS_IN_WEEK} />

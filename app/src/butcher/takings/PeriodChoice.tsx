@@ -1,48 +1,96 @@
+import {
+  daysIn,
+  LONGEST_SPAN_DAYS,
+  type Period,
+  type Span,
+  type Takings,
+} from '@butcher/core/contract/receipts';
 import { takingsText } from '@butcher/core/locales/butcher/takings';
 import { capitalize } from '@butcher/core/locales/formats';
 import { useState, type ReactNode } from 'react';
-import { useText } from '../../device/language';
+import { useFormats, useText } from '../../device/language';
+import { Button } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
 import { useIsTablet } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { Calendar } from '../slots/Calendar';
 
-const CURRENT_PERIODS = ['today', 'week', 'month'] as const;
+type Past = Pick<Takings, 'today' | 'earlierMonths'>;
 
-interface PeriodChoiceProps {
-  value: string;
-  earlierMonths: string[];
-  onChange: (period: string) => void;
+function DatesChoice({ past, onChoose }: { past: Past; onChoose: (span: Span) => void }): ReactNode {
+  const say = useText(takingsText);
+  const format = useFormats();
+  const [picked, setPicked] = useState<string[]>([]);
+  const [firstDate, lastDate = firstDate] = picked;
+  const span = firstDate && lastDate ? { firstDate, lastDate } : null;
+  const isTooLong = span !== null && daysIn(span) > LONGEST_SPAN_DAYS;
+  const { today, earlierMonths } = past;
+  return (
+    <>
+      <Text variant="detail">{say.pickDates}</Text>
+      <Calendar
+        bounds={{ from: `${earlierMonths.at(-1) ?? today.slice(0, 7)}-01`, to: today }}
+        closed={[]}
+        chosen={span && { from: span.firstDate, to: span.lastDate }}
+        onPick={(date) => setPicked(picked.length === 1 ? [...picked, date].sort() : [date])}
+      />
+      {isTooLong && <Notice tone="warn" text={say.tooLong} />}
+      <Button
+        label={span && daysIn(span) === 1 ? say.showDay(format.date(span.firstDate)) : say.showDates}
+        disabled={!span || isTooLong}
+        onPress={() => span && onChoose(span)}
+      />
+    </>
+  );
 }
 
-export function PeriodChoice({ value, earlierMonths, onChange }: PeriodChoiceProps): ReactNode {
+interface PeriodChoiceProps {
+  value: Period;
+  past: Past | undefined;
+  onChange: (period: Period) => void;
+}
+
+export function PeriodChoice({ value, past, onChange }: PeriodChoiceProps): ReactNode {
   const say = useText(takingsText);
   const isTablet = useIsTablet();
-  const [isChoosingMonth, setChoosingMonth] = useState(false);
-  const hasPast = earlierMonths.length > 0;
-  const offered = hasPast ? ([...CURRENT_PERIODS, 'earlier'] as const) : CURRENT_PERIODS;
+  const [sheet, setSheet] = useState<'earlier' | 'dates' | null>(null);
+  const earlierMonths = past?.earlierMonths ?? [];
+  const offered = (['today', 'week', 'month', 'earlier', 'dates'] as const).filter(
+    (period) => period !== 'earlier' || earlierMonths.length > 0,
+  );
+  const name = typeof value === 'string' ? value : 'dates';
+  function choose(period: Period): void {
+    setSheet(null);
+    onChange(period);
+  }
   return (
     <>
       <Choices
         label={say.period}
         hideLabel
-        columns={hasPast && !isTablet ? 2 : undefined}
+        columns={offered.length === 4 && !isTablet ? 2 : undefined}
         options={offered.map((period) => ({ value: period, label: say.periods[period] }))}
-        value={earlierMonths.includes(value) ? 'earlier' : value}
-        onChange={(period) => (period === 'earlier' ? setChoosingMonth(true) : onChange(period))}
+        value={earlierMonths.includes(name) ? 'earlier' : name}
+        onChange={(period) =>
+          period === 'earlier' || period === 'dates' ? setSheet(period) : onChange(period)
+        }
       />
-      {isChoosingMonth && (
-        <Sheet title={say.periods.earlier} onClose={() => setChoosingMonth(false)}>
-          <Choices
-            label={say.periods.earlier}
-            hideLabel
-            columns={1}
-            options={earlierMonths.map((month) => ({ value: month, label: capitalize(say.month(month)) }))}
-            value={value}
-            onChange={(month) => {
-              setChoosingMonth(false);
-              onChange(month);
-            }}
-          />
+      {sheet && past && (
+        <Sheet title={say.periods[sheet]} onClose={() => setSheet(null)}>
+          {sheet === 'dates' ? (
+            <DatesChoice past={past} onChoose={choose} />
+          ) : (
+            <Choices
+              label={say.periods.earlier}
+              hideLabel
+              columns={1}
+              options={earlierMonths.map((month) => ({ value: month, label: capitalize(say.month(month)) }))}
+              value={name}
+              onChange={choose}
+            />
+          )}
         </Sheet>
       )}
     </>

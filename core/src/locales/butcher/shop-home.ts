@@ -1,4 +1,4 @@
-import { defineText } from '../text.ts';
+import { countEn, countFr, defineText } from '../text.ts';
 
 export const shopHomeText = defineText({
   fr: {
@@ -9,7 +9,12 @@ export const shopHomeText = defineText({
       hours: { label: 'Indiquer les horaires', detail: 'Jours et heures d’ouverture' },
       slots: { label: 'Ouvrir des créneaux', detail: 'Quand les clients viennent retirer' },
       catalog: { label: 'Ajouter des produits', detail: 'Un par un, ou depuis votre tarif' },
+      payments: { label: 'Configurer les paiements', detail: 'Pour recevoir l’argent de vos ventes' },
     },
+    allergens: (count: number) => ({
+      label: 'Préciser les allergènes',
+      detail: `${countFr(count, 'produit')} sans indication`,
+    }),
     nextStep: 'Étape suivante',
     allSet: 'Tout est prêt de votre côté. La boutique ouvrira dès que nous l’aurons validée.',
     pause: 'Mettre les commandes en pause',
@@ -20,6 +25,7 @@ export const shopHomeText = defineText({
       Poster: 'QR code et affiche',
       Staff: 'Équipe',
       Takings: 'Recettes',
+      Payments: 'Paiements',
       CounterAccount: 'Mon compte',
     },
     ownerOnly: 'Cette page est réservée au responsable de la boutique.',
@@ -38,7 +44,12 @@ export const shopHomeText = defineText({
       hours: { label: 'Give the hours', detail: 'Opening days and times' },
       slots: { label: 'Open pickup slots', detail: 'When customers come to collect' },
       catalog: { label: 'Add products', detail: 'One by one, or from your price list' },
+      payments: { label: 'Set up payments', detail: 'To get paid for your sales' },
     },
+    allergens: (count) => ({
+      label: 'State the allergens',
+      detail: `Not stated for ${countEn(count, 'product')}`,
+    }),
     nextStep: 'Next step',
     allSet: 'All is ready on your side. The shop opens as soon as we have approved it.',
     pause: 'Pause new orders',
@@ -49,6 +60,7 @@ export const shopHomeText = defineText({
       Poster: 'QR code and poster',
       Staff: 'Staff',
       Takings: 'Takings',
+      Payments: 'Payments',
       CounterAccount: 'My account',
     },
     ownerOnly: 'This page is for the shop’s owner only.',

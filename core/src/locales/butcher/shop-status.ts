@@ -7,7 +7,7 @@ export const shopStatusText = defineText({
         'Votre boutique est suspendue : les clients ne la voient plus. Vous pouvez terminer les commandes déjà payées.',
       pending: 'Votre boutique est en attente de validation : les clients ne la voient pas encore.',
       paymentAccount:
-        'Les clients pourront commander dès que nous aurons enregistré votre compte d’encaissement.',
+        'Les clients ne peuvent pas commander tant que la boutique ne peut pas encaisser par carte.',
       paused: 'Les nouvelles commandes sont en pause.',
       noSlots: 'Les clients ne peuvent pas commander : aucun créneau de retrait n’est proposé.',
     },
@@ -20,7 +20,7 @@ export const shopStatusText = defineText({
       suspended:
         'Your shop is suspended: customers no longer see it. You can finish the orders already paid.',
       pending: 'Your shop is pending approval: customers do not see it yet.',
-      paymentAccount: 'Customers can order as soon as we have recorded your payment account.',
+      paymentAccount: 'Customers cannot order until the shop can take cards.',
       paused: 'New orders are paused.',
       noSlots: 'Customers cannot order: no pickup slot is offered.',
     },

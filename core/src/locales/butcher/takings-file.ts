@@ -10,6 +10,8 @@ export const takingsFileText = defineText({
       sale: 'Complément encaissé',
       refund: 'Remboursement',
       refund_failed: 'Remboursement rejeté par la banque',
+      dispute_withdrawal: 'Retenu sur litige',
+      dispute_return: 'Rendu après litige',
     },
   },
   en: {
@@ -21,6 +23,8 @@ export const takingsFileText = defineText({
       sale: 'Supplement',
       refund: 'Refund',
       refund_failed: 'Refund rejected by the bank',
+      dispute_withdrawal: 'Withheld over a dispute',
+      dispute_return: 'Returned after a dispute',
     },
   },
 });

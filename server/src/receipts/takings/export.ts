@@ -2,7 +2,7 @@ import { takingsFileText } from '@butcher/core/locales/butcher/takings-file';
 import { orderText } from '@butcher/core/locales/common/order';
 import { formats } from '@butcher/core/locales/formats';
 import type { Language } from '@butcher/core/locales/text';
-import { totalOf, VAT_RATES } from '@butcher/core/rules/vat';
+import { centsAt, VAT_RATES } from '@butcher/core/rules/vat';
 import { sql } from 'kysely';
 import Papa from 'papaparse';
 import { requireRole } from '../../platform/db/access.ts';
@@ -10,7 +10,7 @@ import type { Transaction } from '../../platform/db/database.ts';
 import { query } from '../../platform/db/statements.ts';
 import type { Handler } from '../../platform/http/handlers.ts';
 import { parisDate } from '../../platform/time/paris.ts';
-import { centsAt, readMovements, type Movement } from './movements.ts';
+import { readMovements, type Movement } from './movements.ts';
 import { spanOf } from './periods.ts';
 
 interface OrderOutline {
@@ -43,7 +43,7 @@ function headingsIn(language: Language): string[] {
 }
 
 function rowOf(movement: Movement, order: OrderOutline | undefined, language: Language): unknown[] {
-  const { at, kind, vouchers, shares, tax } = movement;
+  const { at, kind, cents, vouchers, shares, tax } = movement;
   const byRate = VAT_RATES.flatMap((rate) => {
     const [totalCents, vatCents] = [centsAt(rate, shares), centsAt(rate, tax)];
     return [totalCents - vatCents, vatCents, totalCents];
@@ -55,7 +55,7 @@ function rowOf(movement: Movement, order: OrderOutline | undefined, language: La
     order?.number,
     vouchers.map((voucher) => orderText[language].receipts[voucher.kind](voucher.number)).join(', '),
     order?.products.map(asText).join(', '),
-    ...[totalOf(shares), ...byRate].map(formats.fr.typedEuros),
+    ...[cents, ...byRate].map(formats.fr.typedEuros),
   ];
 }
 

@@ -1,5 +1,5 @@
 import type { Receipt } from '@butcher/core/contract/receipts';
-import { netShares, totalOf, vatIncluded, type VatShare } from '@butcher/core/rules/vat';
+import { netShares, taxOf, totalOf, type VatShare } from '@butcher/core/rules/vat';
 
 export type Voucher = Pick<Receipt, 'kind' | 'number' | 'vat'>;
 
@@ -16,9 +16,6 @@ export interface Matched {
   /** Empty for a supplement whose order is not yet paid in full. */
   vouchers: Voucher[];
 }
-
-const taxOf = (shares: readonly VatShare[]): VatShare[] =>
-  shares.map((share) => ({ rate: share.rate, cents: vatIncluded(share) }));
 
 /** Spreads an amount over what each voucher still awaits, oldest first. */
 function spread(cents: number, awaited: ReadonlyMap<Voucher, number>): Map<Voucher, number> {

@@ -1,26 +1,32 @@
 import type { Moment } from '@butcher/core/contract/fields';
-import { netShares, totalOf, type VatRate, type VatShare } from '@butcher/core/rules/vat';
+import type { Span } from '@butcher/core/contract/receipts';
+import { netShares } from '@butcher/core/rules/vat';
 import { sql } from 'kysely';
 import type { Transaction } from '../../platform/db/database.ts';
 import { query } from '../../platform/db/statements.ts';
 import { addDays, parisDate, parisInstant, parisMoment } from '../../platform/time/paris.ts';
 import { matchVouchers, type Matched } from './match-vouchers.ts';
-import type { Span } from './periods.ts';
 
 /** A ledger entry that moved money. Its amounts are negative where the money left the shop. */
 export interface Movement extends Matched {
-  kind: 'capture' | 'sale' | 'refund' | 'refund_failed';
+  kind: 'capture' | 'sale' | 'refund' | 'refund_failed' | 'dispute_withdrawal' | 'dispute_return';
+  /** A dispute has this and no shares: it corrects no receipt. */
+  cents: number;
   orderId: string;
   at: Moment;
 }
 
 /** Literals, because parameters would keep a prepared statement off the partial index. */
-const MOVES_MONEY = sql<boolean>`kind in ('capture', 'sale', 'refund', 'refund_failed')`;
+const MOVES_MONEY = sql<boolean>`kind in ('capture', 'sale', 'refund', 'refund_failed', 'dispute_withdrawal', 'dispute_return')`;
 
 export const isTaking = ({ kind }: Pick<Movement, 'kind'>): boolean => kind === 'capture' || kind === 'sale';
 
-export const centsAt = (rate: VatRate, shares: readonly VatShare[]): number =>
-  totalOf(shares.filter((share) => share.rate === rate));
+export const isDispute = ({ kind }: Pick<Movement, 'kind'>): boolean => kind.startsWith('dispute');
+
+function voucherKindOf(entry: Pick<Movement, 'kind'>): string {
+  if (isDispute(entry)) return 'none';
+  return isTaking(entry) ? 'receipt' : 'credit_note';
+}
 
 export async function readFirstTakingDate(tx: Transaction, shopId: string): Promise<string | undefined> {
   const [first] = await tx.run(
@@ -46,7 +52,7 @@ export async function readMovements(tx: Transaction, shopId: string, span: Span)
     tx.run(
       query
         .selectFrom('ledger')
-        .select(['id', 'orderId', 'kind', 'vat', 'stepId', 'createdAt'])
+        .select(['id', 'orderId', 'kind', 'amountCents', 'vat', 'stepId', 'createdAt'])
         .where(isOfSpan)
         .where(MOVES_MONEY)
         .$narrowType<Pick<Movement, 'kind'>>()
@@ -62,16 +68,17 @@ export async function readMovements(tx: Transaction, shopId: string, span: Span)
   ]);
 
   const vouchersOf = Map.groupBy(vouchers, ({ kind, orderId }) => `${kind} ${orderId}`);
-  const series = Map.groupBy(
-    entries,
-    (each) => `${isTaking(each) ? 'receipt' : 'credit_note'} ${each.orderId}`,
-  );
+  const series = Map.groupBy(entries, (each) => `${voucherKindOf(each)} ${each.orderId}`);
   return [...series]
     .flatMap(([key, ofSeries]) => matchVouchers(ofSeries, vouchersOf.get(key) ?? []))
     .filter(({ createdAt }) => createdAt >= start && createdAt < end)
     .sort((a, b) => a.id - b.id)
     .map((entry) => ({
       ...entry,
+      cents:
+        entry.kind === 'refund' || entry.kind === 'dispute_withdrawal'
+          ? -entry.amountCents
+          : entry.amountCents,
       at: parisMoment(entry.createdAt),
       ...(!isTaking(entry) && { shares: netShares([], entry.shares), tax: netShares([], entry.tax) }),
     }));

@@ -1,15 +1,19 @@
+import { ApiError } from '@butcher/core/contract/errors';
+import { daysIn, LONGEST_SPAN_DAYS, type Period, type Span } from '@butcher/core/contract/receipts';
 import { addDays, weekdayOf } from '../../platform/time/paris.ts';
-
-/** Paris dates, both included. */
-export interface Span {
-  firstDate: string;
-  lastDate: string;
-}
 
 const monthOf = (date: string): string => date.slice(0, 7);
 const dayBefore = (month: string): string => addDays(`${month}-01`, -1);
 
-export function spanOf(period: string, today: string): Span {
+function checked(span: Span): Span {
+  if (daysIn(span) < 1)
+    throw new ApiError('invalid_input', { fields: { 'period.lastDate': { rule: 'date' } } });
+  if (daysIn(span) > LONGEST_SPAN_DAYS) throw new ApiError('limit_reached', { limit: LONGEST_SPAN_DAYS });
+  return span;
+}
+
+export function spanOf(period: Period, today: string): Span {
+  if (typeof period === 'object') return checked(period);
   if (period === 'today') return { firstDate: today, lastDate: today };
   if (period === 'week') {
     const monday = addDays(today, -((weekdayOf(today) + 6) % 7));

@@ -1,25 +1,28 @@
 import type { Flow, Takings } from '@butcher/core/contract/receipts';
-import { totalOf, VAT_RATES, type VatShare } from '@butcher/core/rules/vat';
+import { sum } from '@butcher/core/rules/money';
+import { centsAt, VAT_RATES, type VatShare } from '@butcher/core/rules/vat';
 import { requireRole } from '../../platform/db/access.ts';
 import type { Handler } from '../../platform/http/handlers.ts';
 import { datesBetween, parisDate } from '../../platform/time/paris.ts';
-import { centsAt, isTaking, readFirstTakingDate, readMovements, type Movement } from './movements.ts';
+import { isDispute, isTaking, readFirstTakingDate, readMovements, type Movement } from './movements.ts';
 import { monthsBefore, spanOf } from './periods.ts';
 
-const sharesOf = (movements: readonly Movement[]): VatShare[] => movements.flatMap(({ shares }) => shares);
+const centsOf = (movements: readonly Movement[]): number => sum(movements.map(({ cents }) => cents));
 
-function flowOf(movements: readonly Movement[], count: (shares: VatShare[]) => number): Flow {
-  const takenCents = count(sharesOf(movements.filter(isTaking)));
-  const netCents = count(sharesOf(movements));
-  return { takenCents, refundedCents: takenCents - netCents, netCents };
+function flowOf(movements: readonly Movement[], count: (movements: readonly Movement[]) => number): Flow {
+  const takenCents = count(movements.filter(isTaking));
+  const keptCents = count(movements.filter((movement) => !isDispute(movement)));
+  return { takenCents, refundedCents: takenCents - keptCents, netCents: count(movements) };
 }
+
+const sharesOf = (movements: readonly Movement[]): VatShare[] => movements.flatMap(({ shares }) => shares);
 
 function ratesOf(movements: readonly Movement[]): Takings['rates'] {
   const used = new Set(sharesOf(movements).map(({ rate }) => rate));
   const tax = movements.flatMap((movement) => movement.tax);
   return VAT_RATES.filter((rate) => used.has(rate)).map((rate) => ({
     rate,
-    ...flowOf(movements, (shares) => centsAt(rate, shares)),
+    ...flowOf(movements, (counted) => centsAt(rate, sharesOf(counted))),
     vatCents: centsAt(rate, tax),
   }));
 }
@@ -35,11 +38,13 @@ export const getTakings: Handler<'get_takings'> = async ({ shopId, period }, { d
   const byDate = Map.groupBy(movements, ({ at }) => at.date);
   return {
     ...span,
-    ...flowOf(movements, totalOf),
+    today,
+    ...flowOf(movements, centsOf),
+    disputedCents: 0 - centsOf(movements.filter(isDispute)),
     rates: ratesOf(movements),
     days: datesBetween(span.firstDate, span.lastDate).map((date) => ({
       date,
-      netCents: totalOf(sharesOf(byDate.get(date) ?? [])),
+      netCents: centsOf(byDate.get(date) ?? []),
     })),
     earlierMonths: monthsBefore(today, firstTakingDate ?? today),
   };

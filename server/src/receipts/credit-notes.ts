@@ -1,0 +1,46 @@
+import type { CreditedRefund } from '@butcher/core/contract/receipts';
+import { allocate, sum } from '@butcher/core/rules/money';
+import { centsAt, taxOf, totalOf, vatIncluded, type VatShare } from '@butcher/core/rules/vat';
+import { sharesToReturn } from '../payments/refund-grants.ts';
+import type { RefundGrant } from '../platform/db/columns.ts';
+
+/** The shares of an order's receipts, and of its credit notes so far. */
+type Billed = Record<'taken' | 'returned', readonly VatShare[]>;
+
+/** Rounded alone, two halves could return a cent more than was charged. So it is the running total that is. */
+function withVat({ rate, cents }: VatShare, { taken, returned }: Billed): VatShare {
+  const soFar = { rate, cents: centsAt(rate, returned) + cents };
+  const charged = centsAt(rate, taxOf(taken));
+  const due = soFar.cents === centsAt(rate, taken) ? charged : Math.min(charged, vatIncluded(soFar));
+  const vatCents = due - centsAt(rate, taxOf(returned));
+  return vatCents === vatIncluded({ rate, cents }) ? { rate, cents } : { rate, cents, vatCents };
+}
+
+/** What an order's refunds from the `from`th cent to the `to`th were for. */
+function refundsBetween(from: number, to: number, grants: readonly RefundGrant[]): CreditedRefund[] {
+  return grants.flatMap(({ cause, reason, lines, vat, dueAfter }) => {
+    const cents = Math.min(to, totalOf(dueAfter)) - Math.max(from, totalOf(dueAfter) - totalOf(vat));
+    if (cents <= 0) return [];
+    const parts = allocate(
+      cents,
+      lines.map((line) => line.cents),
+    );
+    return [
+      { cause, reason, cents, lines: lines.map((line, index) => ({ ...line, cents: parts[index] ?? 0 })) },
+    ];
+  });
+}
+
+/** The contents of an order's next credit note. */
+export function creditNoteFor(
+  cents: number,
+  billed: Billed,
+  { grants, isCancelled }: { grants: readonly RefundGrant[]; isCancelled: boolean },
+): { vat: VatShare[]; refunds: CreditedRefund[] } {
+  const from = totalOf(billed.returned);
+  const refunds = refundsBetween(from, from + cents, grants);
+  const restCents = cents - sum(refunds.map((refund) => refund.cents));
+  if (isCancelled && restCents > 0)
+    refunds.push({ cause: 'cancellation', reason: null, cents: restCents, lines: [] });
+  return { refunds, vat: sharesToReturn(cents, grants, billed).map((share) => withVat(share, billed)) };
+}

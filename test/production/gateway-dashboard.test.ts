@@ -1,0 +1,295 @@
+import { DAY, HOUR } from '@butcher/server/platform/time/durations';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { codeOf } from '../support/api-test.ts';
+import { cutOff, loseReplies } from '../support/interference.ts';
+import { operate } from '../support/operator.ts';
+import { about, finalize, freeSlots, grams, orderOf, pieces } from '../support/ordering.ts';
+import { signUp } from '../support/people.ts';
+import { PROVIDERS } from '../support/providers.ts';
+import { refund } from '../support/refunds.ts';
+import { openShop } from '../support/shops.ts';
+
+describe.each(PROVIDERS)('with %s', (_, start) => {
+  let provider, world, shop, customer, morning;
+  beforeAll(async () => {
+    provider = await start();
+    ({ world } = provider);
+    morning = world.clock.now().toISOString();
+  });
+  afterAll(() => provider.stop());
+  beforeEach(async () => {
+    world.clock.set(morning);
+    await world.sql('delete from private.payment_accounts');
+    shop = await openShop(world, { paymentAccount: provider.openAccount() });
+    customer = await signUp(world);
+  });
+
+  async function card(amountCents, { kind = 'hold', save = false } = {}) {
+    const { sessionId, url } = await customer.call('open_payment_session', {
+      shopId: shop.id,
+      amountCents,
+      kind,
+    });
+    return { sessionId, amountCents, methodToken: await provider.enterCard(url, { save }) };
+  }
+  async function place({ lines = [grams(shop.beef, 500)], holdCents = 1725, save = false } = {}) {
+    const slotStart = (await freeSlots(customer, shop))[20];
+    const payment = await card(holdCents, { save });
+    return orderOf(
+      await customer.call('create_order', {
+        draftId: crypto.randomUUID(),
+        shopId: shop.id,
+        slotStart,
+        lines,
+        payment,
+      }),
+    );
+  }
+  const weighed = async () => finalize(shop, await place(), 520);
+  const reread = ({ id }) => shop.owner.call('get_order', { orderId: id, side: 'shop' });
+  const cancel = ({ id }) =>
+    shop.owner.call('cancel_order', { orderId: id, side: 'shop', reason: 'The cold room failed' });
+  const entries = () => world.sql('select * from ledger where shop_id = $1 order by id', [shop.id]);
+  const ledger = async () => (await entries()).map((entry) => `${entry.kind} ${entry.amount_cents}`);
+  const firstPayment = async () => (await entries())[0].payment_ref;
+  const vouchers = ({ receipts }) => receipts.map(({ kind, totalCents }) => `${kind} ${totalCents}`);
+  const takings = () => shop.owner.call('get_takings', { shopId: shop.id, period: 'month' });
+  const stuck = async () =>
+    (await operate(world, 'See stuck payments')).filter(({ slug }) => slug === shop.qrSlug);
+  const told = async (event) =>
+    (
+      await world.sql('select side from notifications where shop_id = $1 and event = $2 order by side', [
+        shop.id,
+        event,
+      ])
+    ).map(({ side }) => side);
+  const unheard = async (act, amountCents?) => provider.act(await firstPayment(), act, amountCents);
+
+  const WAYS = {
+    'a webhook, sent twice': async () => {
+      const paymentId = await firstPayment();
+      await Promise.all([provider.sendWebhook(paymentId), provider.sendWebhook(paymentId)]);
+    },
+    'the hourly reading': () => world.pass(HOUR),
+    'nothing but its next call': () => undefined,
+  };
+
+  describe.each(Object.entries(WAYS))('when the server learns by %s', (way, learn) => {
+    const there = (act, amountCents?) => unheard(act, amountCents).then(learn);
+    const whenTold = test.skipIf(way.startsWith('nothing'));
+
+    test('a hold captured there, then weighed at less, has its surplus refunded', async () => {
+      const placed = await place();
+      await there('capture');
+      const order = await finalize(shop, await reread(placed), 520);
+      expect(await ledger()).toEqual(['hold 1725', 'capture 1725', 'refund 165']);
+      expect(order.payment).toMatchObject({
+        status: 'partly_refunded',
+        paidCents: 1560,
+        refundableCents: 1560,
+      });
+      expect(vouchers(order)).toEqual(['receipt 1725', 'credit_note 165']);
+      expect(await takings()).toMatchObject({ netCents: 1560, rates: [{ vatCents: 81 }] });
+      expect((await shop.owner.call('mark_ready', about(order))).state).toBe('ready');
+    });
+
+    test('a hold captured there, then cancelled here, is refunded', async () => {
+      const { id } = await place();
+      await there('capture');
+      const order = await customer.call('cancel_order', { orderId: id });
+      expect(await ledger()).toEqual(['hold 1725', 'capture 1725', 'refund 1725']);
+      expect(order.payment).toMatchObject({ status: 'refunded', paidCents: 0 });
+    });
+
+    test('a hold captured there, then replaced by an edit, is refunded', async () => {
+      const placed = await place();
+      await there('capture');
+      const edit = {
+        ...about(await reread(placed)),
+        lines: [{ lineId: placed.lines[0].id, quantity: 1000 }],
+      };
+      await customer.call('edit_order', { ...edit, payment: await card(3450) });
+      const order = await finalize(shop, await reread(placed), 1000);
+      expect((await ledger()).slice(-2)).toEqual(['refund 1725', 'capture 3000']);
+      expect(order).toMatchObject({ stage: 'packing', payment: { paidCents: 3000 } });
+    });
+
+    test.each([
+      [1560, ['refund 1560']],
+      [500, ['refund 500', 'refund 1060']],
+    ])('%i refunded there, then cancelled here, is not refunded again', async (cents, refunds) => {
+      const paid = await weighed();
+      await there('refund', cents);
+      const order = await cancel(paid);
+      expect(await ledger()).toEqual(['hold 1725', 'capture 1560', ...refunds]);
+      expect(vouchers(order).slice(1)).toEqual(refunds.map((each) => each.replace('refund', 'credit_note')));
+      expect(order.payment.status).toBe('refunded');
+      expect([await told('refund_failed'), await stuck()]).toEqual([[], []]);
+    });
+
+    whenTold('a hold cancelled there has lapsed, and both sides are told', async () => {
+      const order = await place();
+      await there('cancel');
+      expect(await ledger()).toEqual(['hold 1725', 'lapse 1725']);
+      expect((await reread(order)).payment.status).toBe('hold_lapsed');
+      expect(await told('hold_lapsed')).toEqual(['customer', 'shop']);
+    });
+
+    whenTold('a refund that bounces is owed again, until the shop makes it there', async () => {
+      const order = await refund(shop, await weighed(), 500);
+      await there('bounce_refunds');
+      expect((await reread(order)).payment.status).toBe('refund_failed');
+      await there('refund', 500);
+      const after = await reread(order);
+      expect(after.payment).toMatchObject({ status: 'partly_refunded', paidCents: 1060 });
+      expect([vouchers(after), await stuck()]).toEqual([['receipt 1560', 'credit_note 500'], []]);
+    });
+
+    whenTold('a dispute is told to the shop, leaves the takings, and comes back when it is won', async () => {
+      const order = await weighed();
+      await there('dispute');
+      expect(await told('payment_disputed')).toEqual(['shop']);
+      expect(await takings()).toMatchObject({
+        takenCents: 1560,
+        refundedCents: 0,
+        disputedCents: 1560,
+        netCents: 0,
+      });
+      expect((await reread(order)).payment).toMatchObject({ status: 'disputed', refundableCents: 0 });
+
+      await there('win_dispute');
+      expect(await told('dispute_won')).toEqual(['shop']);
+      expect(await takings()).toMatchObject({ disputedCents: 0, netCents: 1560 });
+      expect((await reread(order)).payment.status).toBe('paid');
+      const { csv } = await shop.owner.call('export_takings', {
+        shopId: shop.id,
+        period: 'month',
+        language: 'en',
+      });
+      expect(csv).toMatch(
+        /Withheld over a dispute;1;;Bavette;-15,60;[^]*Returned after a dispute;1;;Bavette;15,60;/,
+      );
+    });
+  });
+
+  const announced = (act, amountCents?) => unheard(act, amountCents).then(WAYS['a webhook, sent twice']);
+
+  test.each([
+    ['lose_dispute', 'dispute_lost 1560'],
+    ['win_dispute', 'refund 1560'],
+  ])('an order cancelled during a dispute goes back to the customer once: %s', async (ending, last) => {
+    const order = await weighed();
+    await unheard('dispute');
+    await cancel(order);
+    await announced(ending);
+    expect((await ledger()).at(-1)).toBe(last);
+    expect((await reread(order)).payment).toMatchObject({ status: 'refunded', paidCents: 0 });
+    expect([(await takings()).netCents, await stuck()]).toEqual([0, []]);
+  });
+
+  test('a refund that waits for funds is explained to the shop once, and listed for the operator', async () => {
+    const paid = await weighed();
+    await provider.emptyBalance(shop.paymentAccount);
+    const order = await refund(shop, paid, 500);
+    expect(order).toMatchObject({ refundedCents: 0, payment: { status: 'refunding' } });
+    await world.pass(DAY);
+    expect(await told('refund_awaits_funds')).toEqual(['shop']);
+    expect(await stuck()).toMatchObject([{ kind: 'refund', status: 'awaiting_funds', amount_cents: 500 }]);
+
+    await announced('pay_pending_refunds');
+    expect([(await ledger()).at(-1), await stuck()]).toEqual(['refund 500', []]);
+  });
+
+  test('a hold captured there needs only the rest as a supplement, and keeps each line’s VAT rate', async () => {
+    const placed = await place({ lines: [grams(shop.beef, 500), pieces(shop.wine, 1)], holdCents: 3048 });
+    await announced('capture');
+    expect(await customer.call('get_order', about(placed))).toMatchObject({
+      payment: { status: 'part_paid', paidCents: 3048 },
+      actions: expect.not.arrayContaining(['renew_hold']),
+    });
+    expect(await finalize(shop, await reread(placed), 700, null)).toMatchObject({ supplementCents: 202 });
+    await customer.call('approve_supplement', {
+      orderId: placed.id,
+      payment: await card(202, { kind: 'sale' }),
+    });
+    expect((await takings()).rates).toMatchObject([
+      { rate: 550, netCents: 2100 },
+      { rate: 2000, netCents: 1150 },
+    ]);
+  });
+
+  test('a hold captured and refunded there pays for nothing, and a card is asked for', async () => {
+    const placed = await place();
+    await unheard('capture');
+    await announced('refund', 1725);
+    expect(await ledger()).toEqual(['hold 1725', 'capture 1725', 'refund 1725']);
+    expect(await told('hold_lapsed')).toEqual(['customer', 'shop']);
+    expect(await finalize(shop, await reread(placed), 520)).toMatchObject({ supplementCents: 1560 });
+  });
+
+  test('a hold that got no order, and is captured there before it is released, is refunded', async () => {
+    const mend = [loseReplies(world.gateway, 'authorize'), cutOff(world.gateway, 'void')];
+    expect(await codeOf(place())).toBe('payment_unconfirmed');
+    await world.pass(2 * DAY);
+    await unheard('capture');
+    mend.forEach((restore) => restore());
+    await world.pass(HOUR);
+    expect(await ledger()).toEqual(['hold 1725', 'capture 1725', 'refund 1725']);
+    expect(await takings()).toMatchObject({ takenCents: 1725, netCents: 0 });
+  });
+
+  test('a payment is described by its order’s number and products', async () => {
+    await place();
+    await provider.sendWebhook(await firstPayment());
+    expect(await provider.descriptionOf(await firstPayment())).toBe('Commande n°\u00a01 · Bavette');
+  });
+
+  test('a customer lists and removes their own saved cards, and nobody else’s', async () => {
+    await place({ save: true });
+    const { cards } = await customer.call('list_saved_cards', {});
+    expect(cards).toMatchObject([
+      { shopId: shop.id, shopName: 'Maison Vernay', brand: 'Visa', lastFour: '4242' },
+    ]);
+
+    const owner = customer;
+    customer = await signUp(world);
+    await card(1725);
+    await customer.call('remove_saved_card', cards[0]);
+    expect(await customer.call('list_saved_cards', {})).toEqual({ cards: [] });
+    expect(await owner.call('list_saved_cards', {})).toEqual({ cards });
+
+    for (let tries = 0; tries < 2; tries++) await owner.call('remove_saved_card', cards[0]);
+    expect(await owner.call('list_saved_cards', {})).toEqual({ cards: [] });
+  });
+
+  test('an owner sets up payments, and the shop takes orders only while its account can', async () => {
+    shop = await openShop(world);
+    const input = { shopId: shop.id };
+    const account = () => shop.owner.call('get_payment_account', input);
+    const onboard = async (choice, from?) =>
+      provider.onboard((await shop.owner.call('set_up_payments', { ...input, from })).url, choice);
+    const standing = async () => [
+      (await shop.owner.call('get_shop_standing', input)).stepsLeft,
+      (await customer.call('get_shop', { qrSlug: shop.qrSlug })).shop.takesOrders,
+      await codeOf(card(1725)),
+    ];
+    const CLOSED = [['payments'], false, 'shop_paused'];
+    expect([(await account()).status, await standing()]).toEqual(['none', CLOSED]);
+
+    expect(await onboard('no_bank')).toBe(`${world.url}/counter/shop/payments`);
+    expect(await standing()).toEqual(CLOSED);
+    expect(await account()).toMatchObject({ status: 'incomplete', missing: ['bank_account'] });
+    expect(await onboard('in_review', 'phone')).toBe(`${world.url}/payments/done`);
+    expect(await account()).toMatchObject({ status: 'in_review', missing: [] });
+
+    await onboard('active');
+    await world.pass(HOUR);
+    expect(await standing()).toEqual([[], true, 'ok']);
+    await onboard('no_bank');
+    await world.pass(HOUR);
+    expect(await standing()).toEqual(CLOSED);
+
+    await operate(world, 'Record a payment account', { slug: shop.qrSlug, account: provider.openAccount() });
+    expect((await place()).state).toBe('paid');
+  });
+});
