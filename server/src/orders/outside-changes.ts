@@ -105,6 +105,7 @@ async function readAccount(
 export const readPaymentAccounts: Job = {
   name: 'read the shops’ payment accounts',
   everyMs: 5 * SECOND,
+  overlap: 3,
   async run(services) {
     const now = services.clock.now();
     const claimed = await services.db.asOwner().run(

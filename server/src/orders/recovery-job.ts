@@ -6,6 +6,7 @@ import { longestDue, nextTry } from '../platform/jobs/claims.ts';
 import type { Job } from '../platform/jobs/runner.ts';
 import type { Services } from '../platform/services.ts';
 import { before, MINUTE, SECOND } from '../platform/time/durations.ts';
+import { LONGEST_CALL } from '../ports/payment-gateway.ts';
 import { withOrder } from './act.ts';
 import { sendStep } from './gateway-answers.ts';
 import { abandonCharge } from './model/amendments.ts';
@@ -26,6 +27,8 @@ function recover(services: Services, step: PaymentStep): Promise<unknown> {
 export const recoverPayments: Job = {
   name: 'recover payments',
   everyMs: SECOND,
+  // Even if every run meets a call that is never answered.
+  overlap: LONGEST_CALL / SECOND,
   async run(services) {
     const now = services.clock.now();
     const claimed = await services.db.asOwner().run(

@@ -19,6 +19,7 @@ import { Card, Ruled } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
 import { Screen } from '../../ui/Screen';
 import { Failure, Loaded } from '../../ui/states';
+import { BlockedCustomersLink } from '../blocking/BlockedCustomersLink';
 import { PauseSwitch } from './PauseSwitch';
 import { SetUpList } from './SetUpList';
 import { ShopStatusNotice } from './ShopStatusNotice';
@@ -95,6 +96,7 @@ export function ShopHomeScreen(): ReactNode {
           ))}
         </Ruled>
       </Card>
+      <BlockedCustomersLink />
       {!isOwner && <LeaveTeam />}
     </Screen>
   );
