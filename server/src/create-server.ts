@@ -2,6 +2,7 @@ import type { Operations } from '@butcher/core/contract/operations';
 import type { FastifyInstance } from 'fastify';
 import { accountHandlers, accountJobs } from './accounts/handlers.ts';
 import { blockingHandlers } from './admission/blocking.ts';
+import { sendApprovalMails } from './approval/mails.ts';
 import { boardHandlers } from './board/handlers.ts';
 import { catalogHandlers } from './catalog/handlers.ts';
 import { chatHandlers } from './chat/handlers.ts';
@@ -11,9 +12,10 @@ import { notificationHandlers, notificationJobs } from './notifications/handlers
 import { eraseFormerContacts } from './order-book/contacts.ts';
 import { orderBookHandlers } from './order-book/handlers.ts';
 import { orderHandlers } from './orders/handlers.ts';
+import { followPayment, readPaymentAccounts } from './orders/outside-changes.ts';
 import { recheckStep, recoverPayments } from './orders/recovery-job.ts';
 import { cancelOrdersOfSuspendedShops, fireOrderTimers } from './orders/timer-job.ts';
-import { paymentHandlers } from './payments/sessions.ts';
+import { paymentHandlers } from './payments/handlers.ts';
 import { servePhotos } from './photos/serve.ts';
 import { photoJobs } from './photos/sweep.ts';
 import { openDatabase } from './platform/db/database.ts';
@@ -62,7 +64,9 @@ const jobs = [
   cancelOrdersOfSuspendedShops,
   fireOrderTimers,
   recoverPayments,
+  readPaymentAccounts,
   ...notificationJobs,
+  sendApprovalMails,
   ...accountJobs,
   ...photoJobs,
   eraseFormerContacts,
@@ -78,6 +82,8 @@ export interface Server {
   runDueJobs: () => Promise<void>;
   /** For a provider's webhook: asks the gateway again about the step with this key. */
   recheckPayment: (key: string) => Promise<void>;
+  /** For a provider's webhook: records whatever has happened to the payment with this id. */
+  followPayment: (paymentId: string) => Promise<void>;
   /** Finishes the requests and jobs in hand, then lets go of the database. */
   close: () => Promise<void>;
 }
@@ -104,6 +110,7 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
     },
     runDueJobs: () => drainJobs(jobs, services),
     recheckPayment: (key) => recheckStep(services, key),
+    followPayment: (paymentId) => followPayment(services, paymentId),
     close: async () => {
       await Promise.all([http.close(), stopJobs?.()]);
       await db.close();

@@ -71,6 +71,7 @@ export async function openShop(
       .set({ status: 'approved', hours: HOURS, ...legal, ...profile })
       .where('id', '=', id),
   );
+  await world.sql('delete from private.approval_mails where shop_id = $1', [id]);
   await run(
     world,
     query

@@ -5,6 +5,7 @@ import { createClient } from '@butcher/core/contract/client';
 import { createThrowawayDatabase, runOn } from '@butcher/dev/databases';
 import { localSettings } from '@butcher/dev/settings';
 import { serveCardPages } from '@butcher/dev/stand-ins/card-pages';
+import { serveDashboard } from '@butcher/dev/stand-ins/gateway-dashboard';
 import { createLocalGateway, openGatewayRecords } from '@butcher/dev/stand-ins/local-gateway';
 import { createMailbox } from '@butcher/dev/stand-ins/mailbox';
 import { createPushLog } from '@butcher/dev/stand-ins/push-log';
@@ -48,6 +49,7 @@ export async function startWorld(overrides: Partial<Settings> = {}, dump?: strin
 
   const standIns = Fastify({ forceCloseConnections: true });
   serveCardPages(standIns, records, settings.webOrigins);
+  serveDashboard(standIns, { records, clock, sendWebhook: server.followPayment });
   standIns.get('/tiles/*', (_, reply) => reply.type('image/svg+xml').send(MAP_TILE));
   await Promise.all([server.http.listen({ port }), standIns.listen({ port: standInPort })]);
   const operator = new pg.Pool({ connectionString: database.url, max: 1 }).on('error', () => undefined);

@@ -10,6 +10,8 @@ export { CatalogScreen } from './catalog/list/CatalogScreen';
 export { CuttingListScreen } from './cutting/CuttingListScreen';
 export { CounterOrderScreen } from './order/CounterOrderScreen';
 export { WeightSender } from './order/WeightSender';
+export { PaymentsScreen } from './payments/PaymentsScreen';
+export { PaymentsDoneScreen } from './payments/PaymentsScreen';
 export { ProposalScreen } from './proposal/ProposalScreen';
 export { PosterScreen } from './shop/PosterScreen';
 export { ShopHomeScreen } from './shop/ShopHomeScreen';

@@ -19,4 +19,6 @@ export const butcherScreens = {
   Takings: onDemand(async () => (await import('./on-demand')).TakingsScreen),
   Allergens: onDemand(async () => (await import('./on-demand')).AllergensScreen),
   Families: onDemand(async () => (await import('./on-demand')).FamiliesScreen),
+  Payments: onDemand(async () => (await import('./on-demand')).PaymentsScreen),
+  PaymentsDone: onDemand(async () => (await import('./on-demand')).PaymentsDoneScreen),
 } satisfies Partial<Screens>;

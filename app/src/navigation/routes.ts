@@ -41,6 +41,8 @@ export const STACK_PATHS = {
   Takings: 'counter/shop/takings',
   Allergens: 'counter/catalog/allergens',
   Families: 'counter/catalog/families',
+  Payments: 'counter/shop/payments',
+  PaymentsDone: 'payments/done',
   CounterAccount: 'counter/account',
 } as const;
 
@@ -56,6 +58,7 @@ const FOR_VISITORS: readonly ScreenName[] = [
   'Shop',
   'Basket',
   'Slot',
+  'PaymentsDone',
 ];
 
 export function audienceOf(name: ScreenName): 'anybody' | 'account' | 'staff' {

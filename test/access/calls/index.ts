@@ -4,6 +4,7 @@ import { catalogCalls } from './catalog.ts';
 import { chatCalls } from './chat.ts';
 import { orderBookCalls } from './order-book.ts';
 import { orderCalls } from './orders.ts';
+import { paymentCalls } from './payments.ts';
 import type { Rows } from './row.ts';
 import { shopCalls } from './shops.ts';
 
@@ -11,6 +12,7 @@ import { shopCalls } from './shops.ts';
 const TABLES: Rows[] = [
   accountCalls,
   shopCalls,
+  paymentCalls,
   blockingCalls,
   catalogCalls,
   ...orderBookCalls,

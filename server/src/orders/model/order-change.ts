@@ -107,7 +107,9 @@ export class OrderChange {
     for (const event of this.#notifications) recordNotification(tx, parties, { event, from }, now);
 
     if (order.takenCents > 0 && (isPaidInFull(order) || order.state === 'cancelled')) {
-      const goods = isPaidInFull(order) ? { lines: this.#lines, waivedCents: order.waivedCents } : NO_GOODS;
+      const goods = isPaidInFull(order)
+        ? { lines: this.#lines, waivedCents: order.waivedCents, tillCents: order.tillCents }
+        : NO_GOODS;
       for (const receiptId of await issueReceipts(tx, parties, { entries: payments.ledger, goods, now }))
         recordNotification(tx, parties, { event: 'receipt_issued', from, receiptId }, now);
     }
