@@ -26,7 +26,7 @@ test('the socket delivers messages, although a phone has no MessageEvent', async
   const socket = new ReconnectingSocket(address, [SOCKET_PROTOCOL, customer.token]);
   const { data } = await new Promise((resolve) => socket.addEventListener('message', resolve));
   socket.close();
-  expect(JSON.parse(data)).toEqual({ type: 'heartbeat' });
+  expect(JSON.parse(data)).toEqual({ type: 'heartbeat', today: '2027-01-12' });
 });
 
 test('a token that the keychain kept through a reinstall is dropped at the start', async () => {

@@ -59,3 +59,6 @@ export async function goToCheckout(page: Page, time = '09:00') {
   await tap(page, 'Choose a pickup time');
   await page.getByRole('radio', { name: time }).click();
 }
+
+/** Two taps on one spot, whatever has come under it by the second. */
+export const doubleTap = (scope: Scope, name: Name) => button(scope, name).dblclick({ delay: 40 });

@@ -59,12 +59,14 @@ export const test = base.extend<{ world: World; shop: TestShop; customer: Person
       const context = await browser.newContext({ baseURL: world.url, storageState, ...options });
       context.on('weberror', (error) => errors.push(String(error.error().stack)));
       context.on('console', (message) => {
-        const isMissingFile = message.text().includes('404') && !message.location().url.includes('/api/');
+        const isMissingFile = message.text().includes('404') && !/\/(api|s)\//.test(message.location().url);
         if (message.type() === 'error' && (isMissingFile || !NETWORK_REPORT.test(message.text())))
           errors.push(message.text());
       });
       const page = await context.newPage();
       await page.goto(path);
+      // A shop's page comes drawn by the server, until the app takes over.
+      await expect(page.locator('#first-page')).toHaveCount(0);
       return page;
     });
     await Promise.all(browser.contexts().map((context) => context.close()));

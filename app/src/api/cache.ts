@@ -6,6 +6,7 @@ import { QueryClient, type Query } from '@tanstack/react-query';
 import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 import { upgrade, personalKey } from '../device/stored-state';
 import { CACHE_UPGRADES } from './cache-upgrades';
+import { answersToKeep } from './kept-answers';
 
 export interface Freshness extends Record<string, unknown> {
   /** Asked again whenever an order changes. */
@@ -22,8 +23,6 @@ declare module '@tanstack/react-query' {
 }
 
 const KEPT_FOR_MS = 14 * 24 * 3_600_000;
-/** They share one stored value, which Android cannot read back past 2 MB. */
-const ANSWERS_KEPT = 60;
 
 // Calls are always tried and never repeated unasked: a failure shows at once, with its own way to retry.
 export const queryClient = new QueryClient({
@@ -41,11 +40,10 @@ const [, restoring] = persistQueryClient({
     key: personalKey('cache'),
     throttleTime: 250,
     serialize({ clientState, ...stamp }) {
-      const latest = [...clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
       return JSON.stringify({
         ...stamp,
         version: CACHE_UPGRADES.length,
-        clientState: { mutations: [], queries: latest.slice(0, ANSWERS_KEPT) },
+        clientState: { mutations: [], queries: answersToKeep(clientState.queries) },
       });
     },
     deserialize(text) {
@@ -58,21 +56,29 @@ const [, restoring] = persistQueryClient({
   },
 });
 
+const parisDays = new Intl.DateTimeFormat('fr', { timeZone: 'Europe/Paris' });
+/** A few seconds late, or a device whose clock runs fast would ask again just before the server's midnight. */
+const dayAt = (time: number): string => parisDays.format(time - 5000);
+let today = dayAt(Date.now());
+
 /** An answer from another day would call that day "today". Its `today` is blanked until it is read again. */
-export function forgetPastDays(): void {
-  for (const { queryKey, state, meta } of queryClient.getQueryCache().getAll()) {
-    if (
-      !meta?.kept ||
-      !state.data ||
-      new Date(state.dataUpdatedAt).toDateString() === new Date().toDateString()
-    )
-      continue;
+function forgetPastDays(): void {
+  const isPast = ({ state }: Query): boolean =>
+    state.data !== undefined && dayAt(state.dataUpdatedAt) !== today;
+  for (const { queryKey, state } of queryClient.getQueryCache().findAll({ predicate: isPast })) {
     queryClient.setQueryData(
       queryKey,
       JSON.parse(JSON.stringify(state.data), (key, value: unknown) => (key === 'today' ? '' : value)),
+      { updatedAt: state.dataUpdatedAt },
     );
-    void queryClient.invalidateQueries({ queryKey });
   }
+  refresh(isPast);
+}
+
+export function followMidnight(): void {
+  if (today === dayAt(Date.now())) return;
+  today = dayAt(Date.now());
+  forgetPastDays();
 }
 
 /** What was kept is shown at once, but never trusted, however recent. */

@@ -1,5 +1,6 @@
 import type { ApiError } from '@butcher/core/contract/errors';
 import type { InputOf, OperationName, OutputOf } from '@butcher/core/contract/operations';
+import { isSameValue } from '@butcher/core/rules/edits';
 import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
@@ -10,7 +11,8 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { refresh, type Freshness } from './cache';
+import { useCallback } from 'react';
+import { queryClient, refresh, type Freshness } from './cache';
 import { call } from './call';
 
 interface OperationQuery<Output> {
@@ -39,29 +41,66 @@ export function useRead<Name extends OperationName>(
   return useQuery({ ...operationQuery(name, input, freshness), subscribed: useIsFocused() });
 }
 
-/** Reads page after page. `next` gives what to add to the input for the page that follows, or null. */
+type NextPage<Name extends OperationName> = (page: OutputOf<Name>) => Partial<InputOf<Name>> | null;
+
+interface PagesQuery<Output> {
+  queryKey: [OperationName, unknown, 'pages'];
+  queryFn: (context: { pageParam: unknown }) => Promise<Output>;
+  initialPageParam: unknown;
+  getNextPageParam: (page: Output) => unknown;
+  meta: Freshness | undefined;
+}
+
+/** `next` gives what to add to the input for the page that follows, or null. */
+export const pagesQuery = <Name extends OperationName>(
+  name: Name,
+  input: InputOf<Name>,
+  next: NextPage<Name>,
+  freshness?: Freshness,
+): PagesQuery<OutputOf<Name>> => ({
+  queryKey: [name, input, 'pages'],
+  queryFn: ({ pageParam }) => call(name, { ...input, ...(pageParam as object) }),
+  initialPageParam: {},
+  getNextPageParam: next,
+  meta: freshness,
+});
+
+/** Reads page after page, for a screen. */
 export function useReadPages<Name extends OperationName>(
   name: Name,
   input: InputOf<Name>,
-  next: (page: OutputOf<Name>) => Partial<InputOf<Name>> | null,
+  next: NextPage<Name>,
   freshness?: Freshness,
 ): UseInfiniteQueryResult<{ pages: OutputOf<Name>[] }> {
-  return useInfiniteQuery({
-    queryKey: [name, input, 'pages'],
-    queryFn: ({ pageParam }) => call(name, { ...input, ...(pageParam as object) }),
-    initialPageParam: {} as Partial<InputOf<Name>>,
-    getNextPageParam: next,
-    meta: freshness,
-    subscribed: useIsFocused(),
-  });
+  return useInfiniteQuery({ ...pagesQuery(name, input, next, freshness), subscribed: useIsFocused() });
 }
 
 export type Write<Name extends OperationName> = UseMutationResult<OutputOf<Name>, ApiError, InputOf<Name>>;
 
-/** Writes, then refreshes whatever is on screen: a refusal too may mean that it was out of date. */
+/**
+ * Writes, then refreshes whatever is on screen: a refusal too may mean that it was out of date.
+ * What is already on its way is not sent a second time, as a return key pressed twice would have it.
+ */
 export function useWrite<Name extends OperationName>(
   name: Name,
   options?: UseMutationOptions<OutputOf<Name>, ApiError, InputOf<Name>>,
 ): Write<Name> {
-  return useMutation({ mutationFn: (input) => call(name, input), onSettled: () => refresh(), ...options });
+  const write: Write<Name> = useMutation({
+    mutationKey: [name],
+    mutationFn: (input) => call(name, input),
+    onSettled: () => refresh(),
+    ...options,
+  });
+  const send = write.mutate;
+  const mutate = useCallback<typeof send>(
+    (...sent) => {
+      const latest = queryClient
+        .getMutationCache()
+        .findAll({ mutationKey: [name] })
+        .at(-1)?.state;
+      if (latest?.status !== 'pending' || !isSameValue(latest.variables, sent[0])) send(...sent);
+    },
+    [name, send],
+  );
+  return { ...write, mutate };
 }

@@ -1,50 +1,99 @@
-import { Account, type SignedIn } from '@butcher/core/contract/sign-in';
+import { Account, SESSION_LIFETIME_MS, type SignedIn } from '@butcher/core/contract/sign-in';
+import { reloadAppAsync } from 'expo';
 import * as v from 'valibot';
+import { followAccountLanguage } from '../device/language';
+import { onStoredElsewhere } from '../device/other-tabs';
 import { keepToken } from '../device/session-token';
 import { createStoredState, personalKey, wipePersonalState } from '../device/stored-state';
 import { queryClient, refresh } from './cache';
 
+const KEY = personalKey('session');
+
 const useSession = createStoredState(
-  personalKey('session'),
-  v.object({ account: v.nullable(Account), expiresAt: v.number() }),
-  { account: null, expiresAt: 0 },
-  // A change of account must go through `forgetSession`, which empties this tab's cache.
+  KEY,
+  v.object({
+    account: v.nullable(Account),
+    expiresAt: v.number(),
+    /** The account whose session ended by itself, and for which the personal state waits. */
+    awaitedId: v.nullish(v.string(), null),
+  }),
+  { account: null, expiresAt: 0, awaitedId: null },
+  // A change of account must empty this tab's cache.
   { followsOtherTabs: false },
 );
+
+/** A sign-out that the server has not heard of yet. The token is kept for that alone. */
+export const owedSignOut = createStoredState('sign-out', v.object({ isOwed: v.boolean() }), {
+  isOwed: false,
+});
+
+let signInCount = 0;
+let isWipedElsewhere = false;
+
+useSession.subscribe(({ account }) =>
+  followAccountLanguage(account?.languageChosen ? account.language : null),
+);
+
+// This tab still holds in memory what the other has wiped.
+onStoredElsewhere(KEY, (isRemoved) => {
+  const { account, awaitedId } = useSession.getState();
+  if (!isRemoved || !(account ?? awaitedId)) return;
+  isWipedElsewhere = true;
+  void reloadAppAsync();
+});
 
 /** Null for a visitor. It is known offline too, until the session expires. */
 export const useAccount = (): Account | null => useSession(({ account }) => account);
 
+export const useHasLostSession = (): boolean => useSession(({ awaitedId }) => awaitedId !== null);
+
 /** Differs from one sign-in to the next, and is null for a visitor. */
-export function currentSession(): number | null {
-  const { account, expiresAt } = useSession.getState();
-  return account && expiresAt;
-}
+export const currentSession = (): number | null => useSession.getState().account && signInCount;
 
-export async function beginSession({ account, token, lifetimeMs }: SignedIn): Promise<void> {
-  await keepToken(token);
-  useSession.setState({ account, expiresAt: Date.now() + lifetimeMs });
-  refresh();
-}
-
-/** Leaves nothing of this person on the device. */
-export async function forgetSession(): Promise<void> {
-  if (!useSession.getState().account) return;
-  await Promise.all([wipePersonalState(), keepToken(null)]);
+function dropAnswers(): void {
   queryClient.removeQueries({ type: 'inactive' });
   void queryClient.resetQueries();
 }
 
+export async function beginSession({ account, token, lifetimeMs }: SignedIn): Promise<void> {
+  const { awaitedId } = useSession.getState();
+  if (awaitedId !== null && awaitedId !== account.id) await forgetSession();
+  await keepToken(token);
+  signInCount++;
+  useSession.setState({ account, expiresAt: Date.now() + lifetimeMs, awaitedId: null });
+  refresh();
+}
+
+/** For a session that ended by itself: what the server said goes, and what the person typed waits for them. */
+export async function loseSession(): Promise<void> {
+  const { account } = useSession.getState();
+  if (!account || isWipedElsewhere) return;
+  useSession.setState({ account: null, expiresAt: 0, awaitedId: account.id });
+  await keepToken(null);
+  dropAnswers();
+}
+
+/** Leaves nothing of this person on the device. */
+export async function forgetSession(): Promise<void> {
+  await Promise.all([
+    wipePersonalState(),
+    owedSignOut.getState().isOwed ? Promise.resolve() : keepToken(null),
+  ]);
+  dropAnswers();
+}
+
+/** For an account that the server has just sent, which shows that the session is in use. */
 export function rememberAccount(account: Account): void {
+  const known = useSession.getState().account;
+  if (known?.id === account.id) useSession.setState({ account, expiresAt: Date.now() + SESSION_LIFETIME_MS });
   // Browser tabs share one cookie, so another tab may have signed somebody else in.
-  if (useSession.getState().account?.id === account.id) useSession.setState({ account });
-  else void forgetSession();
+  else if (known) void forgetSession();
 }
 
 export async function restoreSession(): Promise<void> {
-  await useSession.restored;
+  await Promise.all([useSession.restored, owedSignOut.restored]);
   const { account, expiresAt } = useSession.getState();
+  if (account && expiresAt <= Date.now()) await loseSession();
   // The iOS keychain outlives the app, so a fresh install may find the last person's token.
-  if (!account) await keepToken(null);
-  else if (expiresAt <= Date.now()) await forgetSession();
+  if (!account && !owedSignOut.getState().isOwed) await keepToken(null);
 }

@@ -13,7 +13,7 @@ import { getToken } from '../device/session-token';
 import { refresh, refreshLive, refreshReads } from './cache';
 import { useIsOnline } from './connection';
 import { checkDeployment } from './release';
-import { forgetSession } from './session';
+import { loseSession } from './session';
 
 const POLL_MS = 30_000;
 const SILENCE_MS = 2.5 * HEARTBEAT_MS;
@@ -27,9 +27,20 @@ const CATALOG_READS: OperationName[] = [
   'get_shop',
 ];
 
+const SHOP_READS: OperationName[] = [
+  'get_schedule',
+  'get_shop_profile',
+  'get_shop_standing',
+  'get_shop',
+  'list_slots',
+];
+
 function follow(event: RealtimeEvent): void {
   if ('orderId' in event) refreshLive(event.orderId);
   else if (event.type === 'catalog_changed') refreshReads(CATALOG_READS);
+  else if (event.type === 'shop_changed') refreshReads(SHOP_READS);
+  else if (event.type === 'notifications_read')
+    refreshReads(['list_notifications', 'list_unread_notifications']);
   else if (event.type !== 'heartbeat') refresh();
 }
 
@@ -41,6 +52,7 @@ export function followChanges(): () => void {
     token ? [SOCKET_PROTOCOL, token] : [],
   );
   let isLive = false;
+  let today: string | undefined;
   let silence: ReturnType<typeof setTimeout> | undefined;
 
   function replaceDeadSocket(): void {
@@ -53,16 +65,18 @@ export function followChanges(): () => void {
     clearTimeout(silence);
     silence = setTimeout(replaceDeadSocket, SILENCE_MS);
     const event = JSON.parse(data) as RealtimeEvent;
-    // Anything may have changed while no event could arrive.
-    if (!isLive) refresh();
+    const day = event.type === 'heartbeat' ? event.today : today;
+    // Anything may have changed at midnight, or while no event could arrive.
+    if (!isLive || day !== today) refresh();
     else follow(event);
     isLive = true;
+    today = day;
   };
   socket.onclose = ({ code }) => {
     isLive = false;
     // A deployment closes every socket.
     socket.onopen = () => void checkDeployment();
-    if (code === CLOSED_SIGNED_OUT) void forgetSession();
+    if (code === CLOSED_SIGNED_OUT) void loseSession();
   };
 
   const polling = setInterval(() => {

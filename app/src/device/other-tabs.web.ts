@@ -1,5 +1,5 @@
-export function onStoredElsewhere(key: string, listener: () => void): void {
+export function onStoredElsewhere(key: string, listener: (isRemoved: boolean) => void): void {
   addEventListener('storage', (event) => {
-    if (event.key === key) listener();
+    if (event.key === key) listener(event.newValue === null);
   });
 }

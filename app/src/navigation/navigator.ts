@@ -10,12 +10,3 @@ export const homeOf = (account: Account | null): 'Customer' | 'Counter' =>
 
 /** Starts afresh on the first tab of the customer's side or of the shop's. */
 export const goHome = (name: 'Customer' | 'Counter'): void => navigator.resetRoot({ routes: [{ name }] });
-
-/** Shows a new order with only the list of orders behind it, so that Back cannot return to a paid checkout. */
-export const showNewOrder = (orderId: string): void =>
-  navigator.resetRoot({
-    routes: [
-      { name: 'Customer', state: { routes: [{ name: 'Orders' }] } },
-      { name: 'Order', params: { orderId } },
-    ],
-  });

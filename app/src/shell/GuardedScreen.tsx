@@ -12,6 +12,7 @@ import { useChosenMembership, Workplace } from '../navigation/workplace';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { Empty, Loading } from '../ui/states';
+import { SwitchAccount } from '../ui/SwitchAccount';
 import { screens } from './screens';
 import { Themed } from './Themed';
 
@@ -22,6 +23,7 @@ function Obstacle({ kind, onPress }: { kind: 'notStaff' | 'broken'; onPress: () 
   return (
     <Screen title={say.title}>
       <Empty glyph={CircleAlert} title={say.text}>
+        {kind === 'notStaff' && <SwitchAccount />}
         <Button label={say.action} onPress={onPress} />
       </Empty>
     </Screen>

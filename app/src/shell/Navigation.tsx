@@ -23,9 +23,13 @@ const documentTitle = {
     options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME,
 };
 
-/** On a tab, no screen holds anything half typed. The browser's address follows a moment later. */
+let shownKey: string | undefined;
+
+/** On coming to a tab, nothing is half typed. The browser's address follows a moment later. */
 function reloadBetweenScreens(state: NavigationState | undefined): void {
-  if (state?.routes.length === 1) setTimeout(reloadIfReplaced, 200);
+  const { key } = navigator.getCurrentRoute() ?? {};
+  if (state?.routes.length === 1 && !state.history && key !== shownKey) setTimeout(reloadIfReplaced, 200);
+  shownKey = key;
 }
 
 export function Navigation(): ReactNode {

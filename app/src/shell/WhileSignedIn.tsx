@@ -1,21 +1,23 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { operationQuery } from '../api/hooks';
+import { useOwnOrdersKept } from '../api/own-orders';
 import { rememberAccount } from '../api/session';
 import { followChanges } from '../api/socket';
-import { AccountUpkeep } from '../common/account/AccountUpkeep';
 import { OutboxSender } from '../common/chat/OutboxSender';
 import { NotificationListener } from '../common/notifications/NotificationListener';
+import { SentBasketWatcher } from '../customer/checkout/sent-basket';
 
 /** What runs behind every screen for as long as somebody is signed in. */
 export function WhileSignedIn(): ReactNode {
-  const { data: account } = useQuery(operationQuery('get_account', {}));
-  useEffect(() => account && rememberAccount(account), [account]);
+  const { data: account, dataUpdatedAt } = useQuery(operationQuery('get_account', {}));
+  useEffect(() => account && rememberAccount(account), [account, dataUpdatedAt]);
   useEffect(() => followChanges(), []);
+  useOwnOrdersKept();
   return (
     <>
-      <AccountUpkeep />
       <OutboxSender />
+      <SentBasketWatcher />
       <NotificationListener />
     </>
   );

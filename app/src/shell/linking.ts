@@ -1,3 +1,4 @@
+import { withoutPunctuation } from '@butcher/core/rules/scanned-link';
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { SERVER_URL } from '../device/server-url';
 import { COUNTER_TAB_PATHS, CUSTOMER_TAB_PATHS, STACK_PATHS, type RootParams } from '../navigation/routes';
@@ -42,7 +43,7 @@ export const linkingFor = (home: 'Customer' | 'Counter'): LinkingOptions<RootPar
     },
   },
   getStateFromPath(path, config) {
-    const target = getStateFromPath(path, config)?.routes[0];
+    const target = getStateFromPath(withoutPunctuation(path), config)?.routes[0];
     if (!target) return { routes: [{ name: home }] };
     // After a reload or a pasted link, Back leads where it would have led.
     return { routes: target.name in STACK_PATHS ? [tabsBehind(path), ...withOpeners(target)] : [target] };

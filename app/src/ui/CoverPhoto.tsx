@@ -1,8 +1,10 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { usePhotoRetries } from './photo-retries';
 
 /** Fills its parent. */
-export const CoverPhoto = ({ url }: { url: string }): ReactNode => (
-  <Image source={url} alt="" style={StyleSheet.absoluteFill} />
-);
+export function CoverPhoto({ url }: { url: string }): ReactNode {
+  const { isShown, onError } = usePhotoRetries();
+  return isShown && <Image source={url} alt="" style={StyleSheet.absoluteFill} onError={onError} />;
+}

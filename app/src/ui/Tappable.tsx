@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Pressable, type View } from 'react-native';
+import { Pressable, type GestureResponderEvent, type View } from 'react-native';
+import { guardSpot, isSecondTap } from './double-tap';
 import { noteCorrection } from './failure-causes';
 import { themedStyles } from './theme';
 
@@ -31,6 +32,12 @@ export function Tappable({
     onPress();
   }
 
+  function pressOnce(event: GestureResponderEvent): void {
+    if (isSecondTap(event)) return;
+    if (!repeats) guardSpot(event);
+    press();
+  }
+
   /** Browsers give the space bar to buttons only, and people expect it of radios and switches too. */
   function pressOnSpace(event: { nativeEvent: { key: string }; preventDefault: () => void }): void {
     if (event.nativeEvent.key !== ' ') return;
@@ -41,7 +48,7 @@ export function Tappable({
   return (
     <Pressable
       role={role}
-      onPress={press}
+      onPress={pressOnce}
       {...(role !== 'button' && !props.disabled && { onKeyDown: pressOnSpace })}
       style={({ pressed }) => [
         styles.target,

@@ -45,6 +45,9 @@ export function WebFrame({ url, title, onMessage }: WebFrameProps): ReactNode {
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={loadOrHandOver}
       onError={() => setError(new ApiError('unreachable'))}
+      onHttpError={({ nativeEvent }) => {
+        if (nativeEvent.statusCode >= 500) setError(new ApiError('gateway_unavailable'));
+      }}
       onContentProcessDidTerminate={revive}
       onRenderProcessGone={revive}
       onMessage={({ nativeEvent }) => {

@@ -1,5 +1,6 @@
 import { NavigationContext, useFocusEffect } from '@react-navigation/native';
 import { use, useCallback, useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import { navigator } from '../navigation/navigator';
 
 /** Gives the focus to a new screen's title and, on the way back, to the button that led away. */
 export function useArrivalFocus(titleRef: RefObject<HTMLElement | null>): void {
@@ -23,25 +24,48 @@ export function useArrivalFocus(titleRef: RefObject<HTMLElement | null>): void {
   );
 }
 
-// Heard from the start, so as to come before React Navigation's own listener.
-let back: Event | undefined;
-window.addEventListener('popstate', (event) => void (back = event));
+/** How to close each open sheet, the topmost last. */
+const sheets: (() => void)[] = [];
+let hasStep = false;
+
+/**
+ * React Navigation gives the browser a step for each entry of a navigator's `history`, as it does for an open
+ * drawer. While sheets are open they share one such step, so Back has one to take even on a first page.
+ */
+function matchHistory(): void {
+  const state = navigator.getRootState();
+  hasStep = sheets.length > 0;
+  if (state && hasStep !== (state.history !== undefined))
+    navigator.resetRoot({
+      ...state,
+      history: hasStep ? [...state.routes.map(({ key }) => key), 'sheet'] : undefined,
+    });
+}
+
+/** After any navigation of the same moment, and after one sheet has given way to another. */
+const matchHistorySoon = (): void => void setTimeout(matchHistory);
+
+navigator.addListener('state', () => {
+  if (hasStep && !navigator.getRootState()?.history) {
+    hasStep = false;
+    sheets.at(-1)?.();
+  }
+  matchHistorySoon();
+});
 
 /** The browser's Back closes the sheet and stays on its screen, as Android's does. */
 export function useBackToClose(onClose: () => void): void {
   const navigation = use(NavigationContext);
-  const close = useEffectEvent(onClose);
+  const onBack = useEffectEvent(onClose);
   useEffect(() => {
-    const stopHolding = navigation?.addListener('beforeRemove', (leaving) => {
-      // An event has a phase only while it is being handled. Otherwise the app itself is leaving.
-      if (!back?.eventPhase) return;
-      leaving.preventDefault();
-      close();
-    });
-    const stopFollowing = navigation?.addListener('blur', () => close());
+    const close = (): void => onBack();
+    sheets.push(close);
+    matchHistorySoon();
+    const stopFollowing = navigation?.addListener('blur', close);
     return () => {
-      stopHolding?.();
       stopFollowing?.();
+      sheets.splice(sheets.indexOf(close), 1);
+      matchHistorySoon();
     };
   }, [navigation]);
 }

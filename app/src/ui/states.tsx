@@ -11,6 +11,7 @@ import { useHasCauseGone, useIsReconnected } from './failure-causes';
 import { Icon, type Glyph } from './Icon';
 import { Stack } from './layout';
 import { Notice } from './Notice';
+import { SwitchAccount } from './SwitchAccount';
 import { Text } from './Text';
 import { radius, space, themedStyles, useTheme } from './theme';
 
@@ -95,9 +96,11 @@ export interface Reading<Data> {
   refetch: () => unknown;
 }
 
+export const isPassing = (error: ApiError): boolean => error.temporary || error.code === 'rate_limited';
+
 /** What was last read stays in sight through a passing failure, but not past a refusal. */
 export const shownData = <Data,>({ data, error }: Reading<Data>): Data | undefined =>
-  error?.temporary === false ? undefined : data;
+  error && !isPassing(error) ? undefined : data;
 
 /** What stands in for data that is not there: a spinner, or the reason with a way on. */
 export function Pending({ reading }: { reading: Reading<unknown> }): ReactNode {
@@ -107,7 +110,8 @@ export function Pending({ reading }: { reading: Reading<unknown> }): ReactNode {
   if (!error || reading.isFetching) return <Loading />;
   return (
     <Empty glyph={CircleAlert} title={describeError(error, language)}>
-      {error.temporary ? (
+      {error.code === 'not_allowed' && <SwitchAccount />}
+      {isPassing(error) ? (
         <Button label={say.retry} onPress={() => void reading.refetch()} />
       ) : (
         <Button label={say.seeShops} onPress={() => goHome('Customer')} />

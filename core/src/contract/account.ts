@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { Language, Moment, Name, Nothing, orBlank, Phone, text } from './fields.ts';
+import { Language, Moment, Name, Nothing, orBlank, Phone, SeenText, text } from './fields.ts';
 import type { OperationGroup } from './operation.ts';
 import { Account } from './sign-in.ts';
 
@@ -10,13 +10,18 @@ export type Passkey = v.InferOutput<typeof Passkey>;
 
 export const accountOperations = {
   update_account: {
-    summary: 'Change the name and phone number that shops see.',
+    summary:
+      'Change the name and phone number that shops see. Given `seen`, the copy that the edit started from, changes made since are kept.',
     access: 'account',
-    input: ContactDetails,
+    input: v.object({
+      ...ContactDetails.entries,
+      seen: v.optional(v.object({ displayName: SeenText, phone: SeenText })),
+    }),
     output: Account,
   },
   set_language: {
-    summary: 'Record the language of the caller’s mails, pushes and card pages.',
+    summary:
+      'Choose the language of the caller’s mails, pushes and card pages, and of the app on all their devices.',
     access: 'account',
     input: v.object({ language: Language }),
     output: Nothing,

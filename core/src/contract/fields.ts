@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { LANGUAGES } from '../locales/text.ts';
 import { LIMITS } from '../rules/limits.ts';
+import { cleanPhone, isPhoneNumber } from '../rules/phone-numbers.ts';
 import { parseDecimal, parseEuros, parseGrams, type TypedNumber } from '../rules/typed-numbers.ts';
 import { VAT_RATES } from '../rules/vat.ts';
 import { rule } from './problems.ts';
@@ -93,7 +94,12 @@ export const Email = v.pipe(
   v.rfcEmail(rule('email')),
   v.regex(/@.+\..+/, rule('email')),
 );
-export const Phone = v.pipe(line(1, 24), v.regex(/^\+?(?:[ .()-]*\d){9,15}$/, rule('phone')));
+export const Phone = v.pipe(
+  v.string(),
+  v.transform(cleanPhone),
+  line(1, 24),
+  v.check(isPhoneNumber, rule('phone')),
+);
 export const SixDigits = v.pipe(
   v.string(),
   v.transform((typed) => typed.replace(/\s/g, '')),
@@ -104,6 +110,8 @@ export const ParisDate = v.pipe(v.string(), v.isoDate(rule('date')), v.check(isR
 export const ParisTime = v.pipe(v.string(), v.isoTime(rule('time')));
 /** 0 is Sunday. */
 export const Weekday = integer(0, 6);
+/** A saved text, sent back to say what an edit started from. It is compared and never stored. */
+export const SeenText = v.nullish(v.pipe(v.string(), v.maxLength(LIMITS.noteLength)), null);
 export const Nothing = v.object({});
 
 /** An instant with its date and time in Paris, so that no client does time-zone arithmetic. */

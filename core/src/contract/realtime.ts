@@ -10,9 +10,12 @@ export const CLOSED_SIGNED_OUT = 4401;
 
 /** Events carry ids only: the client asks again for what changed, under the row rules. */
 export type RealtimeEvent =
-  | { type: 'heartbeat' }
+  /** It names the day in Paris, since a device's clock may be wrong. */
+  | { type: 'heartbeat'; today: string }
   | { type: 'account_changed' }
+  | { type: 'shop_changed'; shopId: string }
   | { type: 'catalog_changed'; shopId: string }
   | { type: 'order_changed'; orderId: string }
   | { type: 'messages_changed'; orderId: string }
-  | { type: 'notification'; orderId: string };
+  | { type: 'notification'; orderId: string }
+  | { type: 'notifications_read' };

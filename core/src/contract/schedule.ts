@@ -83,15 +83,25 @@ export const scheduleOperations = {
     output: ShopSchedule,
   },
   save_opening_hours: {
-    summary: 'For the owner: replace the week’s opening hours. Bookings stand.',
+    summary:
+      'For the owner: replace the week’s opening hours. Bookings stand. Given `seen`, the copy that the edit started from, changes made since are kept.',
     access: 'account',
-    input: v.object({ shopId: Id, hours: periodsOf(OpeningPeriod) }),
+    input: v.object({
+      shopId: Id,
+      hours: periodsOf(OpeningPeriod),
+      seen: v.optional(periodsOf(OpeningPeriod)),
+    }),
     output: ShopSchedule,
   },
   save_slot_templates: {
-    summary: 'For the owner: replace the weekly slot template. Bookings stand.',
+    summary:
+      'For the owner: replace the weekly slot template. Bookings stand. Given `seen`, the copy that the edit started from, changes made since are kept.',
     access: 'account',
-    input: v.object({ shopId: Id, templates: periodsOf(SlotTemplate) }),
+    input: v.object({
+      shopId: Id,
+      templates: periodsOf(SlotTemplate),
+      seen: v.optional(periodsOf(SlotTemplate)),
+    }),
     output: ShopSchedule,
   },
   close_dates: {

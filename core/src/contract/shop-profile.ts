@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { hasRightCheckDigits } from '../rules/registration-number.ts';
 import { SHOP_LIMITS } from '../rules/shop-limits.ts';
-import { Email, Id, line, Name, Nothing, orBlank, Phone } from './fields.ts';
+import { Email, Id, line, Name, Nothing, orBlank, Phone, SeenText } from './fields.ts';
 import type { OperationGroup } from './operation.ts';
 import { PhotoUrl } from './photos.ts';
 import { rule } from './problems.ts';
@@ -35,6 +35,11 @@ export const ProfileFields = v.object({
   registrationNumber: orBlank(RegistrationNumber),
 });
 
+const SeenProfile = v.object({
+  ...v.entriesFromList(['name', 'photoUrl', 'addressText', ...LEGAL_FIELDS], SeenText),
+  pin: v.nullable(Position),
+});
+
 const ShopProfile = v.object({
   ...Seller.entries,
   photoUrl: v.nullable(v.string()),
@@ -50,9 +55,10 @@ export const shopProfileOperations = {
     output: ShopProfile,
   },
   save_shop_profile: {
-    summary: 'Replace the shop’s profile. Its slug stays as it is.',
+    summary:
+      'Replace the shop’s profile. Its slug stays as it is. Given `seen`, the copy that the edit started from, changes made since are kept.',
     access: 'account',
-    input: v.object({ shopId: Id, ...ProfileFields.entries }),
+    input: v.object({ shopId: Id, ...ProfileFields.entries, seen: v.optional(SeenProfile) }),
     output: Nothing,
   },
 } satisfies OperationGroup;

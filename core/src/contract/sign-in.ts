@@ -3,6 +3,9 @@ import { Email, Id, Language, Name, Nothing, SixDigits, text } from './fields.ts
 import type { OperationGroup } from './operation.ts';
 import { ShopStatus } from './shops.ts';
 
+/** How long a session lasts without being used. */
+export const SESSION_LIFETIME_MS = 90 * 24 * 3_600_000;
+
 const Role = v.picklist(['customer', 'butcher']);
 
 const Membership = v.object({
@@ -21,12 +24,19 @@ export const Account = v.object({
   displayName: v.string(),
   phone: v.nullable(v.string()),
   language: Language,
+  /** Until the person chooses one, each device shows its own. */
+  languageChosen: v.optional(v.boolean(), false),
   pushEnabled: v.boolean(),
   memberships: v.array(Membership),
 });
 export type Account = v.InferOutput<typeof Account>;
 
-export const NewProfile = v.object({ role: Role, displayName: Name, language: Language });
+export const NewProfile = v.object({
+  role: Role,
+  displayName: Name,
+  language: Language,
+  languageChosen: v.optional(v.boolean(), false),
+});
 
 /** Browsers ask for a cookie, which their scripts cannot read. Phones keep the token themselves. */
 const KeepIn = v.optional(v.picklist(['cookie', 'token']), 'token');
@@ -83,7 +93,8 @@ export const signInOperations = {
     output: Nothing,
   },
   get_account: {
-    summary: 'The signed-in account and the shops that it works for.',
+    summary:
+      'The signed-in account and the shops that it works for. A session ends 90 days after it last asked this.',
     access: 'account',
     input: Nothing,
     output: Account,

@@ -1,4 +1,6 @@
 import type { accountOperations } from '@butcher/core/contract/account';
+import { ApiError } from '@butcher/core/contract/errors';
+import { mergeEdit } from '@butcher/core/rules/edits';
 import { query } from '../platform/db/statements.ts';
 import type { Handlers } from '../platform/http/handlers.ts';
 import type { Job } from '../platform/jobs/runner.ts';
@@ -8,16 +10,23 @@ import { deleteAccount } from './deletion.ts';
 import { forgetSavedCards } from './saved-cards.ts';
 
 export const accountHandlers: Handlers<typeof accountOperations> = {
-  async update_account(details, context) {
+  async update_account({ seen, ...edited }, context) {
     const { db, caller } = context;
-    await db.asUser(caller).run(
-      query
-        .updateTable('profiles')
-        .set(details)
-        .where('id', '=', caller.profileId)
-        // A save that overlaps the account's deletion must not write the name back.
-        .where('deletedAt', 'is', null),
-    );
+    await db.asUser(caller).transaction(async (tx) => {
+      const [current] = await tx.run(
+        query
+          .selectFrom('profiles')
+          .select(['displayName', 'phone'])
+          .where('id', '=', caller.profileId)
+          // A save that overlaps the account's deletion must not write the name back.
+          .where('deletedAt', 'is', null)
+          .forNoKeyUpdate(),
+      );
+      if (!current) return;
+      const details = mergeEdit(edited, seen, current);
+      if (!details) throw new ApiError('changed_elsewhere');
+      void tx.run(query.updateTable('profiles').set(details).where('id', '=', caller.profileId));
+    });
     return readAccount(context, caller);
   },
 
@@ -27,9 +36,8 @@ export const accountHandlers: Handlers<typeof accountOperations> = {
       .run(
         query
           .updateTable('profiles')
-          .set({ language })
-          .where('id', '=', caller.profileId)
-          .where('language', '<>', language),
+          .set({ language, languageChosen: true })
+          .where('id', '=', caller.profileId),
       );
     return {};
   },

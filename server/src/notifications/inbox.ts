@@ -14,6 +14,20 @@ const OWN_INBOXES = sql`app.shop_ids() || app.user_id()`;
 const OWN_DOING = sql<boolean>`app.user_id() is not distinct from
   case when event in ('new_order', 'supplement_approved') then orders.customer_id else actor_id end`;
 
+/** A conversation takes one line, or a long one would push the orders out of sight. */
+const IS_NOT_OVERTAKEN = sql`(listed.event <> 'new_message' or not exists (
+  select from notifications later
+  where later.event = 'new_message' and later.order_id = listed.order_id and later.side = listed.side
+    and later.id > listed.id
+))`;
+
+/** These, and the earlier messages that each stands for. */
+const withOvertaken = (ids: number[]): RawBuilder<boolean> =>
+  sql`id = any (${ids}::bigint[] || array(
+    select earlier.id from notifications named join notifications earlier using (order_id, side, event)
+    where named.id = any (${ids}) and event = 'new_message' and earlier.id < named.id
+  ))`;
+
 type Row = Omit<Notification, 'at'> & { createdAt: Date };
 
 const newest = (
@@ -42,7 +56,8 @@ const newest = (
       .where(
         sql<boolean>`notifications.id = any (array(
           select id from unnest(${OWN_INBOXES}) as inbox, lateral (
-            select id from notifications where inbox_id = inbox and id < ${before} and ${filter}
+            select id from notifications listed
+            where inbox_id = inbox and id < ${before} and ${filter} and ${IS_NOT_OVERTAKEN}
             order by id desc limit ${sql.lit(limit)}
           ) as latest
         ))`,
@@ -77,7 +92,7 @@ export const listUnreadNotifications: Handler<'list_unread_notifications'> = asy
 });
 
 export const markNotificationsRead: Handler<'mark_notifications_read'> = async (
-  { ids },
+  { ids, upTo = Number.MAX_SAFE_INTEGER },
   { db, caller, clock },
 ) => {
   await db.asUser(caller).transaction((tx) => {
@@ -86,7 +101,7 @@ export const markNotificationsRead: Handler<'mark_notifications_read'> = async (
       .selectFrom('notifications')
       .select('id')
       .where(sql<boolean>`inbox_id = any (${OWN_INBOXES}) and inbox_id is not null and read_at is null`)
-      .$if(ids !== undefined, (query) => query.where(sql<boolean>`id = any (${ids})`))
+      .where(ids ? withOvertaken(ids) : sql<boolean>`id <= ${upTo}`)
       .orderBy('id')
       .forNoKeyUpdate();
     void tx.run(

@@ -1,29 +1,38 @@
 import { ApiError } from '@butcher/core/contract/errors';
-import { LEGAL_FIELDS } from '@butcher/core/contract/shop-profile';
+import { LEGAL_FIELDS, type ShopProfile } from '@butcher/core/contract/shop-profile';
+import { mergeEdit } from '@butcher/core/rules/edits';
+import { sql } from 'kysely';
 import { requireShopPhoto } from '../photos/references.ts';
 import { requireRole } from '../platform/db/access.ts';
+import type { Transaction } from '../platform/db/database.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
-import { query } from '../platform/db/statements.ts';
+import { takeLock, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { SELLER_COLUMNS } from '../shops/storefront.ts';
 
-export const getShopProfile: Handler<'get_shop_profile'> = async ({ shopId }, { db, caller }) => {
-  const { lat, lng, ...profile } = await db
-    .asUser(caller)
+async function readProfile(tx: Transaction, shopId: string): Promise<ShopProfile> {
+  const { lat, lng, ...profile } = await tx
     .run(
       query
         .selectFrom('shops')
         .select([...SELLER_COLUMNS, 'photoUrl', 'lat', 'lng'])
         .where('id', '=', shopId)
-        .where('ownerId', '=', caller.profileId),
+        .where(sql<boolean>`owner_id = app.user_id()`),
     )
     .then(firstOrRefuse);
   return { ...profile, pin: lat === null || lng === null ? null : { lat, lng } };
-};
+}
 
-export const saveShopProfile: Handler<'save_shop_profile'> = ({ shopId, pin, ...profile }, { db, caller }) =>
+export const getShopProfile: Handler<'get_shop_profile'> = ({ shopId }, { db, caller }) =>
+  db.asUser(caller).transaction((tx) => readProfile(tx, shopId));
+
+export const saveShopProfile: Handler<'save_shop_profile'> = ({ shopId, seen, ...edited }, { db, caller }) =>
   db.asUser(caller).transaction(async (tx) => {
     await requireRole(tx, shopId, 'owner');
+    void tx.run(takeLock(`profile ${shopId}`));
+    const merged = mergeEdit(edited, seen, await readProfile(tx, shopId));
+    if (!merged) throw new ApiError('changed_elsewhere');
+    const { pin, ...profile } = merged;
     await requireShopPhoto(tx, shopId, profile.photoUrl);
     const { status } = await tx
       .run(

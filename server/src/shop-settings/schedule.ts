@@ -1,22 +1,45 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { scheduleOperations, ShopSchedule } from '@butcher/core/contract/schedule';
+import type { OpeningPeriod } from '@butcher/core/contract/shops';
+import { mergeEdit } from '@butcher/core/rules/edits';
 import { requireRole } from '../platform/db/access.ts';
 import type { Transaction } from '../platform/db/database.ts';
+import { firstOrRefuse } from '../platform/db/rows.ts';
 import { takeLock, query } from '../platform/db/statements.ts';
 import type { Context, Handlers } from '../platform/http/handlers.ts';
 import { datesBetween, parisDate } from '../platform/time/paris.ts';
+import type { Schedule } from '../slots/calendar.ts';
+import { SCHEDULE_COLUMNS } from '../slots/schedule.ts';
 import { lastClosableDate, readSchedule } from './schedule-view.ts';
+
+/** Merges day by day. Each week comes sorted by time. */
+function mergeWeek<Period extends OpeningPeriod>(
+  edited: Period[],
+  seen: Period[] | undefined,
+  current: Period[],
+): Period[] {
+  const daysOf = (week: Period[]): Record<number, Period[]> =>
+    Object.fromEntries(
+      Array.from({ length: 7 }, (_, day) => [day, week.filter(({ weekday }) => weekday === day)]),
+    );
+  const merged = mergeEdit(daysOf(edited), seen && daysOf(seen), daysOf(current));
+  if (!merged) throw new ApiError('changed_elsewhere');
+  return Object.values(merged).flat();
+}
 
 /** No change touches a booking. The answer names those that no longer fit. */
 const changeSchedule = (
   { db, caller, clock }: Context,
   shopId: string,
-  change: (tx: Transaction, today: string) => void,
+  change: (tx: Transaction, current: Schedule & { today: string }) => void,
 ): Promise<ShopSchedule> =>
   db.asUser(caller).transaction(async (tx) => {
     await requireRole(tx, shopId, 'owner');
     void tx.run(takeLock(`schedule ${shopId}`));
-    change(tx, parisDate(clock.now()));
+    const current = await tx
+      .run(query.selectFrom('shops').select(SCHEDULE_COLUMNS).where('id', '=', shopId))
+      .then(firstOrRefuse);
+    change(tx, { ...current, today: parisDate(clock.now()) });
     return readSchedule(tx, shopId, clock.now());
   });
 
@@ -24,22 +47,21 @@ export const scheduleHandlers: Handlers<typeof scheduleOperations> = {
   get_schedule: ({ shopId }, { db, caller, clock }) =>
     db.asUser(caller).transaction((tx) => readSchedule(tx, shopId, clock.now())),
 
-  save_opening_hours: ({ shopId, hours }, context) =>
-    changeSchedule(
-      context,
-      shopId,
-      (tx) => void tx.run(query.updateTable('shops').set({ hours }).where('id', '=', shopId)),
-    ),
+  save_opening_hours: ({ shopId, hours: edited, seen }, context) =>
+    changeSchedule(context, shopId, (tx, current) => {
+      const hours = mergeWeek(edited, seen, current.hours);
+      void tx.run(query.updateTable('shops').set({ hours }).where('id', '=', shopId));
+    }),
 
-  save_slot_templates: ({ shopId, templates }, context) =>
-    changeSchedule(context, shopId, (tx) => {
+  save_slot_templates: ({ shopId, templates, seen }, context) =>
+    changeSchedule(context, shopId, (tx, current) => {
       void tx.run(query.deleteFrom('slotTemplates').where('shopId', '=', shopId));
-      for (const template of templates)
+      for (const template of mergeWeek(templates, seen, current.templates))
         void tx.run(query.insertInto('slotTemplates').values({ ...template, shopId }));
     }),
 
   close_dates: ({ shopId, from, to }, context) =>
-    changeSchedule(context, shopId, (tx, today) => {
+    changeSchedule(context, shopId, (tx, { today }) => {
       if (from < today || to > lastClosableDate(today))
         throw new ApiError('invalid_input', {
           fields: { [from < today ? 'from' : 'to']: { rule: 'invalid' } },

@@ -2,7 +2,7 @@ import type { signInOperations } from '@butcher/core/contract/sign-in';
 import type { Handlers } from '../platform/http/handlers.ts';
 import { requestCode, verifyCode } from './codes.ts';
 import { finishRegistration, finishSignIn, startRegistration, startSignIn } from './passkeys.ts';
-import { readAccount, signOut } from './sessions.ts';
+import { getAccount, signOut } from './sessions.ts';
 
 export const signInHandlers: Handlers<typeof signInOperations> = {
   request_code: requestCode,
@@ -11,6 +11,6 @@ export const signInHandlers: Handlers<typeof signInOperations> = {
   finish_passkey_sign_in: finishSignIn,
   start_passkey_registration: startRegistration,
   finish_passkey_registration: finishRegistration,
-  get_account: (_, context) => readAccount(context, context.caller),
+  get_account: getAccount,
   sign_out: signOut,
 };

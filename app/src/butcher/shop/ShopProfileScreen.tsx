@@ -3,16 +3,16 @@ import { Position } from '@butcher/core/contract/shops';
 import { shopProfileText } from '@butcher/core/locales/butcher/shop-profile';
 import { basicText } from '@butcher/core/locales/common/basics';
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import * as v from 'valibot';
-import { operationQuery, useWrite } from '../../api/hooks';
+import { useRead, useWrite } from '../../api/hooks';
 import { PhotoField } from '../../common/photos/PhotoField';
 import { useText } from '../../device/language';
 import { useWorkplace } from '../../navigation/workplace';
 import { Button } from '../../ui/Button';
 import { UnsavedGuard } from '../../ui/confirm';
+import { ChangedElsewhere, seenBefore, useFollowedForm } from '../../ui/followed-form';
 import { FormField, useSchemaForm } from '../../ui/form';
 import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
@@ -33,13 +33,16 @@ function ProfileForm({ profile }: { profile: ShopProfile }): ReactNode {
   const common = useText(basicText);
   const navigation = useNavigation();
   const { shopId } = useWorkplace();
-  const { control, submit, formState, showRefusal } = useSchemaForm(TypedProfile, {
+  const saved = {
     ...profile,
     phone: profile.phone ?? '',
     email: profile.email ?? '',
     legalName: profile.legalName ?? '',
     registrationNumber: profile.registrationNumber ?? '',
-  });
+  };
+  const form = useSchemaForm(TypedProfile, saved);
+  const { control, submit, formState, showRefusal } = form;
+  const { started, clashes } = useFollowedForm(form, saved);
   const save = useWrite('save_shop_profile', {
     onSuccess: () => showToast(common.saved),
     onError: showRefusal,
@@ -50,17 +53,26 @@ function ProfileForm({ profile }: { profile: ShopProfile }): ReactNode {
   }, [save.isSuccess, navigation]);
   const hasProblems = Object.keys(formState.errors).length > 0;
 
+  function describeSaved(field: keyof typeof saved): string {
+    if (field === 'photoUrl') return say.photo;
+    if (field === 'pin') return say.pin;
+    return `${say[field === 'addressText' ? 'address' : field]} · ${saved[field] || '—'}`;
+  }
+
   return (
     <Screen
       title={say.title}
       footer={
         <>
+          <ChangedElsewhere lines={clashes.map(describeSaved)} />
           {hasProblems ? <Notice tone="bad" text={say.checkFields} /> : <Failure error={save.error} />}
           <Button
             label={common.save}
             writes
             busy={save.isPending}
-            onPress={submit((fields) => save.mutate({ ...fields, shopId }))}
+            onPress={submit((fields) =>
+              save.mutate({ ...fields, shopId, seen: seenBefore(save.error, started, saved) }),
+            )}
           />
         </>
       }
@@ -125,8 +137,7 @@ function ProfileForm({ profile }: { profile: ShopProfile }): ReactNode {
 function CurrentProfile(): ReactNode {
   const say = useText(shopProfileText);
   const { shopId } = useWorkplace();
-  // Never from the cache: a form that started from an old profile would save it back.
-  const reading = useQuery({ ...operationQuery('get_shop_profile', { shopId }), gcTime: 0 });
+  const reading = useRead('get_shop_profile', { shopId });
   const profile = shownData(reading);
   return profile ? <ProfileForm profile={profile} /> : <PendingScreen title={say.title} reading={reading} />;
 }

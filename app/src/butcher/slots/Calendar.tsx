@@ -44,16 +44,24 @@ const covers = ({ from, to }: Closure, date: string): boolean => from <= date &&
 interface CalendarProps {
   /** The dates that can be picked. */
   bounds: Closure;
+  /** A date of the month shown first, if that is not the earliest. */
+  opensOn?: string;
   closed: Closure[];
   chosen: Closure | null;
   onPick: (date: string) => void;
 }
 
-export function Calendar({ bounds, closed, chosen, onPick }: CalendarProps): ReactNode {
+export function Calendar({
+  bounds,
+  opensOn = bounds.from,
+  closed,
+  chosen,
+  onPick,
+}: CalendarProps): ReactNode {
   const styles = useStyles();
   const say = useText(scheduleText).closures;
   const format = useFormats();
-  const [month, setMonth] = useState(() => dayOf(new Date(bounds.from), 1));
+  const [month, setMonth] = useState(() => dayOf(new Date(opensOn), 1));
   const monthName = month.toLocaleDateString(useLanguage(), {
     month: 'long',
     year: 'numeric',
@@ -67,6 +75,7 @@ export function Calendar({ bounds, closed, chosen, onPick }: CalendarProps): Rea
         <IconButton
           label={say.previousMonth}
           glyph={ChevronLeft}
+          repeats
           disabled={cells.includes(bounds.from)}
           onPress={() => setMonth(dayOf(month, 1, -1))}
         />
@@ -76,6 +85,7 @@ export function Calendar({ bounds, closed, chosen, onPick }: CalendarProps): Rea
         <IconButton
           label={say.nextMonth}
           glyph={ChevronRight}
+          repeats
           disabled={cells.includes(bounds.to)}
           onPress={() => setMonth(dayOf(month, 1, 1))}
         />

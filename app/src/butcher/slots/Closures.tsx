@@ -32,6 +32,9 @@ function ClosureSheet({ schedule, onClose }: { schedule: ShopSchedule; onClose: 
   const inWords = useClosureWords();
   const { shopId } = useWorkplace();
   const [chosen, setChosen] = useState<Closure | null>(null);
+  // `today` is blank for a moment at midnight.
+  const [openedOn] = useState(schedule.today);
+  const firstDate = schedule.today || openedOn;
   const close = useScheduleWrite('close_dates');
   const isRange = chosen !== null && chosen.from !== chosen.to;
   return (
@@ -52,7 +55,7 @@ function ClosureSheet({ schedule, onClose }: { schedule: ShopSchedule; onClose: 
       }
     >
       <Calendar
-        bounds={{ from: schedule.today, to: schedule.lastClosableDate }}
+        bounds={{ from: firstDate, to: schedule.lastClosableDate }}
         closed={schedule.closures}
         chosen={chosen}
         onPick={(date) => setChosen(afterTap(chosen, date))}
@@ -98,7 +101,15 @@ export function Closures({ schedule }: { schedule: ShopSchedule }): ReactNode {
         </Ruled>
       </Card>
       <Failure error={reopen.error} />
-      {role === 'owner' && <Button label={say.add} glyph={Plus} writes onPress={() => setAdding(true)} />}
+      {role === 'owner' && (
+        <Button
+          label={say.add}
+          glyph={Plus}
+          writes
+          disabled={schedule.today === ''}
+          onPress={() => setAdding(true)}
+        />
+      )}
       {isAdding && <ClosureSheet schedule={schedule} onClose={() => setAdding(false)} />}
     </>
   );

@@ -12,6 +12,7 @@ import { useFieldArray } from 'react-hook-form';
 import * as v from 'valibot';
 import { useFormats, useText } from '../../device/language';
 import { Button, IconButton } from '../../ui/Button';
+import { ChangedElsewhere } from '../../ui/followed-form';
 import { FormField, useSchemaForm } from '../../ui/form';
 import { Row, Ruled, Stack } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
@@ -42,6 +43,8 @@ export interface DayEditing {
 interface DaySheetProps extends DayEditing {
   weekday: number;
   periods: Period[];
+  /** What another device has made of a day since the sheet was opened, if anything. */
+  newsOf: (weekday: number) => string[];
   onSave: (weekdays: number[], periods: Period[]) => void;
   onClose: () => void;
 }
@@ -49,6 +52,7 @@ interface DaySheetProps extends DayEditing {
 export function DaySheet({
   weekday,
   periods,
+  newsOf,
   pace,
   emptyDay,
   saving,
@@ -99,6 +103,7 @@ export function DaySheet({
       onClose={formState.isDirty ? () => setLeaving(true) : onClose}
       footer={
         <>
+          {!saving.isPending && <ChangedElsewhere lines={[weekday, ...otherDays].flatMap(newsOf)} />}
           <Failure error={saving.error} />
           <Button label={common.save} writes busy={saving.isPending} onPress={save} />
         </>

@@ -37,7 +37,7 @@ export function OpeningHoursScreen(): ReactNode {
         )}
         emptyDay={say.emptyDay}
         saving={save}
-        onSave={(hours, onSuccess) => save.mutate({ shopId, hours }, { onSuccess })}
+        onSave={({ week, seen }, onSuccess) => save.mutate({ shopId, hours: week, seen }, { onSuccess })}
       />
     </Screen>
   );

@@ -51,7 +51,10 @@ function RefillSheet({ schedule, onClose }: Props & { onClose: () => void }): Re
   const { control, submit } = useSchemaForm(TypedPace, { lengthMin, capacity: String(capacity) });
   const save = useScheduleWrite('save_slot_templates');
   const refill = submit((pace) =>
-    save.mutate({ shopId, templates: withPace(schedule.hours, pace) }, { onSuccess: onClose }),
+    save.mutate(
+      { shopId, templates: withPace(schedule.hours, pace), seen: schedule.templates },
+      { onSuccess: onClose },
+    ),
   );
   return (
     <Sheet title={say.slots.fill} onClose={onClose}>
@@ -88,7 +91,7 @@ export function SlotWeek({ schedule }: Props): ReactNode {
     );
   }
   if (isOwner && templates.length === 0) {
-    const fill = (): void => save.mutate({ shopId, templates: withPace(hours, pace) });
+    const fill = (): void => save.mutate({ shopId, templates: withPace(hours, pace), seen: [] });
     return (
       <Empty glyph={CalendarClock} title={say.none} text={say.fillGives(pace.lengthMin, pace.capacity)}>
         <Failure error={save.error} />
@@ -104,7 +107,9 @@ export function SlotWeek({ schedule }: Props): ReactNode {
         pace={pace}
         emptyDay={say.emptyDay}
         saving={save}
-        onSave={(week, onSuccess) => save.mutate({ shopId, templates: withPace(week, pace) }, { onSuccess })}
+        onSave={({ week, seen }, onSuccess) =>
+          save.mutate({ shopId, templates: withPace(week, pace), seen: withPace(seen, pace) }, { onSuccess })
+        }
       />
       {isOwner && <Button label={say.fill} look="outline" writes onPress={() => setRefilling(true)} />}
       {isRefilling && <RefillSheet schedule={schedule} onClose={() => setRefilling(false)} />}

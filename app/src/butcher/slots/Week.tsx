@@ -1,8 +1,11 @@
+import { scheduleText } from '@butcher/core/locales/butcher/schedule';
 import { capitalize, MONDAY_FIRST } from '@butcher/core/locales/formats';
+import { isSameValue } from '@butcher/core/rules/edits';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { Fragment, useState, type ReactNode } from 'react';
-import { useFormats } from '../../device/language';
+import { useText, useFormats } from '../../device/language';
 import { useWorkplace } from '../../navigation/workplace';
+import { seenBefore } from '../../ui/followed-form';
 import { Icon } from '../../ui/Icon';
 import { Card, Row, Ruled, Stack } from '../../ui/layout';
 import { Tappable } from '../../ui/Tappable';
@@ -13,17 +16,35 @@ import { periodsOn, replaceDays, type Period } from './periods';
 interface WeekProps extends DayEditing {
   week: Period[];
   describeDay: (weekday: number) => ReactNode;
-  onSave: (week: Period[], onSuccess: () => void) => void;
+  /** `seen` is the week that the edit started from. */
+  onSave: (edit: { week: Period[]; seen: Period[] }, onSuccess: () => void) => void;
 }
 
 /** Seven days, each of which the owner opens to edit. */
 export function Week({ week, describeDay, onSave, ...editing }: WeekProps): ReactNode {
   const format = useFormats();
   const isOwner = useWorkplace().role === 'owner';
-  const [openDay, setOpenDay] = useState<number | null>(null);
+  const say = useText(scheduleText).slots;
+  const [opened, setOpened] = useState<{ weekday: number; week: Period[] } | null>(null);
+  const started = opened?.week ?? week;
+
   function close(): void {
-    setOpenDay(null);
+    setOpened(null);
     editing.saving.reset();
+  }
+
+  function save(weekdays: number[], periods: Period[]): void {
+    const seen = seenBefore(editing.saving.error, started, week);
+    onSave({ week: replaceDays(seen, weekdays, periods), seen }, close);
+  }
+
+  function newsOf(weekday: number): string[] {
+    const now = periodsOn(weekday, week);
+    if (isSameValue(now, periodsOn(weekday, started))) return [];
+    const paces = now.flatMap(({ lengthMin, capacity }) =>
+      lengthMin && capacity ? say.pace(lengthMin, capacity) : [],
+    );
+    return [[capitalize(format.weekday(weekday)), format.hours(now), ...new Set(paces)].join(' · ')];
   }
 
   return (
@@ -41,18 +62,19 @@ export function Week({ week, describeDay, onSave, ...editing }: WeekProps): Reac
           );
           if (!isOwner) return <Fragment key={weekday}>{day}</Fragment>;
           return (
-            <Tappable key={weekday} onPress={() => setOpenDay(weekday)}>
+            <Tappable key={weekday} onPress={() => setOpened({ weekday, week })}>
               {day}
             </Tappable>
           );
         })}
       </Ruled>
-      {openDay !== null && (
+      {opened && (
         <DaySheet
           {...editing}
-          weekday={openDay}
-          periods={periodsOn(openDay, week)}
-          onSave={(weekdays, periods) => onSave(replaceDays(week, weekdays, periods), close)}
+          weekday={opened.weekday}
+          periods={periodsOn(opened.weekday, started)}
+          newsOf={newsOf}
+          onSave={save}
           onClose={close}
         />
       )}

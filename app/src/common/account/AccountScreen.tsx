@@ -2,14 +2,12 @@ import type { Account } from '@butcher/core/contract/sign-in';
 import { accountText } from '@butcher/core/locales/common/account';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useWrite } from '../../api/hooks';
-import { forgetSession, useAccount } from '../../api/session';
+import { useAccount } from '../../api/session';
 import { useText } from '../../device/language';
-import { goHome } from '../../navigation/navigator';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
-import { Failure } from '../../ui/states';
+import { SavedCards } from '../cards/SavedCards';
 import { NotificationSetting } from '../notifications/NotificationSetting';
 import { SignIn } from '../sign-in/SignIn';
 import { AboutService } from './AboutService';
@@ -18,11 +16,11 @@ import { Invitations } from './Invitations';
 import { LanguageChoice } from './LanguageChoice';
 import { OtherSides } from './OtherSides';
 import { Passkeys } from './Passkeys';
+import { SignOutButton } from './SignOutButton';
 
 function OwnAccount({ account }: { account: Account }): ReactNode {
   const say = useText(accountText);
   const navigation = useNavigation();
-  const signOut = useWrite('sign_out', { onSuccess: () => forgetSession().then(() => goHome('Customer')) });
   return (
     <Screen title={say.title}>
       <Invitations />
@@ -33,15 +31,9 @@ function OwnAccount({ account }: { account: Account }): ReactNode {
       </Card>
       <LanguageChoice />
       <Passkeys />
+      <SavedCards />
       <AboutService />
-      <Failure error={signOut.error} />
-      <Button
-        label={say.signOut}
-        look="outline"
-        writes
-        busy={signOut.isPending}
-        onPress={() => signOut.mutate({})}
-      />
+      <SignOutButton />
       <Button label={say.deleteAccount} look="danger" onPress={() => navigation.navigate('DeleteAccount')} />
     </Screen>
   );

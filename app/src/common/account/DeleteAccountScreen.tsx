@@ -2,8 +2,9 @@ import { deletionText } from '@butcher/core/locales/common/account-deletion';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useWrite } from '../../api/hooks';
+import { useOwnOrders } from '../../api/own-orders';
 import { forgetSession, useAccount } from '../../api/session';
-import { useText } from '../../device/language';
+import { useFormats, useText } from '../../device/language';
 import { goHome } from '../../navigation/navigator';
 import { ConfirmButton } from '../../ui/confirm';
 import { Card } from '../../ui/layout';
@@ -18,7 +19,11 @@ import { DeletionRefusal } from './DeletionRefusal';
 /** Its button comes after the consequences and not in the footer, so that they are read first. */
 export function DeleteAccountScreen(): ReactNode {
   const say = useText(deletionText);
+  const format = useFormats();
   const account = useAccount();
+  const losses = useOwnOrders()
+    .filter(({ state, payment }) => state === 'uncollected' && payment.paidCents > 0)
+    .map(({ shop, payment }) => say.uncollected(shop.name, format.euros(payment.paidCents)));
   const { mutate, reset, error, isPending } = useWrite('delete_account', {
     async onSuccess() {
       await forgetSession();
@@ -32,6 +37,7 @@ export function DeleteAccountScreen(): ReactNode {
   return (
     <Screen title={say.title}>
       <Text>{say.lead(account.email)}</Text>
+      {losses.length > 0 && <Notice tone="warn" text={losses.join('\n')} />}
       {ownedShopId !== undefined && <Notice tone="warn" text={say.shopSuspended} />}
       <Card gap="s">
         <Heading>{say.goesTitle}</Heading>
@@ -48,7 +54,12 @@ export function DeleteAccountScreen(): ReactNode {
       ) : (
         <Failure error={error} />
       )}
-      <ConfirmButton label={say.title} question={say.question} busy={isPending} onPress={() => mutate({})} />
+      <ConfirmButton
+        label={say.title}
+        question={{ ...say.question, text: [...losses, say.question.text].join('\n') }}
+        busy={isPending}
+        onPress={() => mutate({})}
+      />
     </Screen>
   );
 }

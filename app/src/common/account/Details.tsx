@@ -8,6 +8,7 @@ import { useWrite } from '../../api/hooks';
 import { rememberAccount } from '../../api/session';
 import { useText } from '../../device/language';
 import { Button } from '../../ui/Button';
+import { ChangedElsewhere, seenBefore, useFollowedForm } from '../../ui/followed-form';
 import { FormField, useSchemaForm } from '../../ui/form';
 import { Card } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
@@ -16,22 +17,35 @@ import { Heading, Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { showToast } from '../../ui/toasts';
 
+const asTyped = ({ displayName, phone }: Account): { displayName: string; phone: string } => ({
+  displayName,
+  phone: phone ?? '',
+});
+
 /** The form outlives its sheet, so closing that by mistake loses nothing. */
-function DetailsCard({ account: { displayName, email, phone } }: { account: Account }): ReactNode {
+export function Details({ account }: { account: Account }): ReactNode {
+  const { displayName, email, phone } = account;
   const say = useText(accountText);
   const common = useText(basicText);
   const { name, nameHint } = useText(signInText);
   const [isEditing, setEditing] = useState(false);
-  const { control, submit, showRefusal } = useSchemaForm(ContactDetails, { displayName, phone: phone ?? '' });
+  const saved = asTyped(account);
+  const form = useSchemaForm(ContactDetails, saved);
+  const { control, submit, reset, showRefusal } = form;
+  const { started, clashes } = useFollowedForm(form, saved);
   const update = useWrite('update_account', {
     onError: showRefusal,
-    onSuccess(account) {
+    onSuccess(updated) {
       setEditing(false);
-      rememberAccount(account);
+      rememberAccount(updated);
+      reset(asTyped(updated));
       showToast(common.saved);
     },
   });
-  const save = submit(update.mutate);
+  const save = submit((details) =>
+    update.mutate({ ...details, seen: seenBefore(update.error, started, saved) }),
+  );
+  const labels = { displayName: name, phone: say.phone };
 
   return (
     <Card gap="xs" style={{ paddingBottom: space.xs }}>
@@ -58,15 +72,11 @@ function DetailsCard({ account: { displayName, email, phone } }: { account: Acco
             autoComplete="tel"
             onSubmitEditing={save}
           />
+          <ChangedElsewhere lines={clashes.map((field) => `${labels[field]} · ${saved[field] || '—'}`)} />
           <Failure error={update.error} />
           <Button label={common.save} writes busy={update.isPending} onPress={save} />
         </Sheet>
       )}
     </Card>
   );
-}
-
-/** Starts afresh whenever the saved details change, here or on another device. */
-export function Details({ account }: { account: Account }): ReactNode {
-  return <DetailsCard key={[account.displayName, account.phone].join()} account={account} />;
 }

@@ -1,6 +1,8 @@
+import { basicText } from '@butcher/core/locales/common/basics';
 import { invitationText } from '@butcher/core/locales/common/invitations';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import type { ReactNode } from 'react';
+import { signOut } from '../../api/call';
 import { useRead } from '../../api/hooks';
 import { useAccount } from '../../api/session';
 import { useText } from '../../device/language';
@@ -13,6 +15,7 @@ import { Invitations } from './Invitations';
 /** Where an invitation's e-mail leads. */
 export function InvitationScreen(): ReactNode {
   const say = useText(invitationText);
+  const { otherAccount } = useText(basicText);
   const account = useAccount();
   return (
     <Screen title={say.title}>
@@ -22,6 +25,7 @@ export function InvitationScreen(): ReactNode {
             <Invitations />
           ) : (
             <Empty glyph={MailOpen} title={say.none} text={say.noneFor(account?.email ?? '')}>
+              <Button label={otherAccount.action} look="outline" onPress={() => void signOut()} />
               <Button label={say.goOn} onPress={() => goHome(homeOf(account))} />
             </Empty>
           )

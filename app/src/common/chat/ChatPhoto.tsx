@@ -2,6 +2,7 @@ import { basicText } from '@butcher/core/locales/common/basics';
 import { chatText } from '@butcher/core/locales/common/chat';
 import { Image } from 'expo-image';
 import ImageGlyph from 'lucide-react-native/icons/image';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
@@ -14,7 +15,9 @@ import { getToken } from '../../device/session-token';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Stack } from '../../ui/layout';
+import { useBackToClose } from '../../ui/navigation-habits';
 import { Tappable } from '../../ui/Tappable';
+import { Text } from '../../ui/Text';
 import { radius, space, themedStyles } from '../../ui/theme';
 
 const useStyles = themedStyles(({ colors }) => ({
@@ -24,8 +27,28 @@ const useStyles = themedStyles(({ colors }) => ({
   close: { alignSelf: 'center', minWidth: 200, marginBottom: space.m },
 }));
 
+function NotLoaded({ isSmall, onRetry }: { isSmall?: boolean; onRetry: () => void }): ReactNode {
+  const { reloadPhoto } = useText(chatText);
+  return (
+    <Tappable aria-label={reloadPhoto} style={useStyles().frame} onPress={onRetry}>
+      <Icon glyph={RotateCw} size={32} />
+      {!isSmall && (
+        <Text variant="label" color="accent" centered>
+          {reloadPhoto}
+        </Text>
+      )}
+    </Tappable>
+  );
+}
+
+interface PrivateImageProps {
+  path: string;
+  fit: 'cover' | 'contain';
+  onError: () => void;
+}
+
 /** A browser sends its cookie by itself. A phone sends its token, and keeps the photo off its disk. */
-function PrivateImage({ path, fit }: { path: string; fit: 'cover' | 'contain' }): ReactNode {
+function PrivateImage({ path, fit, onError }: PrivateImageProps): ReactNode {
   const say = useText(chatText);
   const accountId = useAccount()?.id ?? '';
   const token = getToken();
@@ -47,6 +70,7 @@ function PrivateImage({ path, fit }: { path: string; fit: 'cover' | 'contain' })
           contentFit={fit}
           accessibilityLabel={say.photo}
           style={StyleSheet.absoluteFill}
+          onError={onError}
         />
       )}
     </View>
@@ -56,6 +80,8 @@ function PrivateImage({ path, fit }: { path: string; fit: 'cover' | 'contain' })
 function FullSize({ imageUrl, onClose }: { imageUrl: string; onClose: () => void }): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const [hasFailed, setFailed] = useState(false);
+  useBackToClose(onClose);
   return (
     <Modal
       statusBarTranslucent
@@ -65,7 +91,11 @@ function FullSize({ imageUrl, onClose }: { imageUrl: string; onClose: () => void
       onRequestClose={onClose}
     >
       <Stack fill style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
-        <PrivateImage path={imageUrl} fit="contain" />
+        {hasFailed ? (
+          <NotLoaded onRetry={() => setFailed(false)} />
+        ) : (
+          <PrivateImage path={imageUrl} fit="contain" onError={() => setFailed(true)} />
+        )}
         <Button label={useText(basicText).close} glyph={X} style={styles.close} onPress={onClose} />
       </Stack>
     </Modal>
@@ -74,16 +104,21 @@ function FullSize({ imageUrl, onClose }: { imageUrl: string; onClose: () => void
 
 /** A square thumbnail, which opens the whole photo. */
 export function ChatPhoto({ imageUrl, size }: { imageUrl: string; size: number }): ReactNode {
+  const say = useText(chatText);
   const [isOpen, setOpen] = useState(false);
+  const [hasFailed, setFailed] = useState(false);
+  const tile = [useStyles().tile, { width: size, height: size }];
   return (
     <>
-      <Tappable
-        aria-label={useText(chatText).enlarge}
-        style={[useStyles().tile, { width: size, height: size }]}
-        onPress={() => setOpen(true)}
-      >
-        <PrivateImage path={`${imageUrl}/thumbnail`} fit="cover" />
-      </Tappable>
+      {hasFailed ? (
+        <View style={tile}>
+          <NotLoaded isSmall={size < 120} onRetry={() => setFailed(false)} />
+        </View>
+      ) : (
+        <Tappable aria-label={say.enlarge} style={tile} onPress={() => setOpen(true)}>
+          <PrivateImage path={`${imageUrl}/thumbnail`} fit="cover" onError={() => setFailed(true)} />
+        </Tappable>
+      )}
       {isOpen && <FullSize imageUrl={imageUrl} onClose={() => setOpen(false)} />}
     </>
   );

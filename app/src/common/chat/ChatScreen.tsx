@@ -7,7 +7,7 @@ import { useOrder } from '../../api/orders';
 import { useText } from '../../device/language';
 import type { ScreenProps } from '../../navigation/routes';
 import { PendingScreen, Screen } from '../../ui/Screen';
-import { Empty, shownData } from '../../ui/states';
+import { isPassing, Empty, shownData } from '../../ui/states';
 import type { ThreadHandle } from '../../ui/ThreadList';
 import { Composer } from './Composer';
 import type { Conversation } from './conversation';
@@ -37,7 +37,8 @@ function ChatScreen(conversation: Conversation): ReactNode {
   const bubbles = useBubbles({ ...conversation, messages, today, correspondent: name ?? '' });
   useReadMarks(conversation, messages);
 
-  if (reading.error?.temporary === false) return <PendingScreen title={say.title} reading={reading} />;
+  if (reading.error && !isPassing(reading.error))
+    return <PendingScreen title={say.title} reading={reading} />;
   const isEmpty = pages !== undefined && bubbles.length === 0;
   return (
     <Screen

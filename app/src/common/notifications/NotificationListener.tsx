@@ -1,7 +1,7 @@
 import type { Notification } from '@butcher/core/contract/notifications';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { refresh } from '../../api/cache';
+import { refreshReads } from '../../api/cache';
 import { call } from '../../api/call';
 import { operationQuery } from '../../api/hooks';
 import { useIsInFront } from '../../device/in-front';
@@ -19,10 +19,7 @@ function isWorthToast(notification: Notification, place: Place): boolean {
 function markRead(notifications: Notification[]): void {
   if (notifications.length === 0) return;
   call('mark_notifications_read', { ids: notifications.map(({ id }) => id) }).then(
-    () =>
-      refresh(
-        ({ queryKey: [name] }) => name === 'list_unread_notifications' || name === 'list_notifications',
-      ),
+    () => refreshReads(['list_notifications', 'list_unread_notifications']),
     () => undefined,
   );
 }

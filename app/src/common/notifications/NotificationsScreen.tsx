@@ -41,7 +41,8 @@ function NotificationCard({ notification, today }: { notification: Notification;
   );
 }
 
-function MarkAllRead(): ReactNode {
+/** `upTo` is the newest in sight, so that one which has not shown yet stays unread. */
+function MarkAllRead({ upTo }: { upTo: number | undefined }): ReactNode {
   const say = useText(inboxText);
   const marking = useWrite('mark_notifications_read');
   return (
@@ -52,7 +53,7 @@ function MarkAllRead(): ReactNode {
         look="outline"
         writes
         busy={marking.isPending}
-        onPress={() => marking.mutate({})}
+        onPress={() => marking.mutate({ upTo })}
       />
     </>
   );
@@ -66,9 +67,10 @@ export function NotificationsScreen(): ReactNode {
     ({ nextBefore }) => (nextBefore ? { before: nextBefore } : null),
     { live: true, kept: true },
   );
+  const newestId = reading.data?.pages[0]?.notifications[0]?.id;
   const hasUnread = reading.data?.pages.some(({ notifications }) => notifications.some(({ read }) => !read));
   return (
-    <Screen title={say.title} scrolls={false} footer={hasUnread && <MarkAllRead />}>
+    <Screen title={say.title} scrolls={false} footer={hasUnread && <MarkAllRead upTo={newestId} />}>
       <PagedList
         reading={reading}
         rowsOf={(pages) =>

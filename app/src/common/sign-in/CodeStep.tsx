@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import * as v from 'valibot';
 import { useWrite } from '../../api/hooks';
-import { useLanguage, useText } from '../../device/language';
+import { useIsLanguageChosen, useLanguage, useText } from '../../device/language';
 import { KEEP_SESSION_IN } from '../../device/session-token';
 import { Button } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
@@ -18,7 +18,7 @@ import { usePurpose } from './Reason';
 import { signInErrorOf } from './sign-in-error';
 
 const CodeForm = v.object({ code: SixDigits });
-const ProfileForm = v.omit(NewProfile, ['language']);
+const ProfileForm = v.omit(NewProfile, ['language', 'languageChosen']);
 
 interface CodeStepProps {
   email: string;
@@ -30,6 +30,7 @@ interface CodeStepProps {
 export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): ReactNode {
   const say = useText(signInText);
   const language = useLanguage();
+  const languageChosen = useIsLanguageChosen();
   const isOrdering = ['checkout', 'request'].includes(usePurpose());
   const [provenCode, setProvenCode] = useState<string | null>(null);
   const codeForm = useSchemaForm(CodeForm, { code: '' });
@@ -45,7 +46,12 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
   if (provenCode) {
     const roles = NewProfile.entries.role.options.map((role) => ({ value: role, label: say.roles[role] }));
     const create = profileForm.submit((profile) =>
-      verify.mutate({ email, code: provenCode, profile: { ...profile, language }, keepIn: KEEP_SESSION_IN }),
+      verify.mutate({
+        email,
+        code: provenCode,
+        profile: { ...profile, language, languageChosen },
+        keepIn: KEEP_SESSION_IN,
+      }),
     );
     return (
       <>

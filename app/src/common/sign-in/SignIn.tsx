@@ -1,9 +1,10 @@
 import type { SignedIn } from '@butcher/core/contract/sign-in';
 import { signInText } from '@butcher/core/locales/common/sign-in';
 import { useState, type ReactNode } from 'react';
-import { beginSession } from '../../api/session';
+import { beginSession, useHasLostSession } from '../../api/session';
 import { useText } from '../../device/language';
 import { goHome, homeOf } from '../../navigation/navigator';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { awaitCode, stopAwaitingCode, useAwaitedCode } from './awaited-code';
 import { CodeStep } from './CodeStep';
@@ -17,6 +18,8 @@ interface SignInProps {
 }
 
 export function SignIn({ leadsHome = false, children }: SignInProps): ReactNode {
+  const say = useText(signInText);
+  const hasLostSession = useHasLostSession();
   const { email, sentAt } = useAwaitedCode();
   const [typedBefore, setTypedBefore] = useState('');
 
@@ -32,11 +35,12 @@ export function SignIn({ leadsHome = false, children }: SignInProps): ReactNode 
   }
 
   return (
-    <Screen title={useText(signInText).title}>
+    <Screen title={say.title}>
       {sentAt !== null ? (
         <CodeStep email={email} onChangeEmail={changeEmail} onSignedIn={onSignedIn} />
       ) : (
         <>
+          {hasLostSession && <Notice text={say.sessionEnded} />}
           <Reason />
           <EmailStep typedBefore={typedBefore} onSent={awaitCode} onSignedIn={onSignedIn} />
           {children}

@@ -16,6 +16,8 @@ export const deletionText = defineText({
       'Les commandes, les paiements et les reçus restent dans la comptabilité des boucheries, sans le nom du client. Vous n’y aurez plus accès.',
     shopSuspended:
       'Votre boucherie sera suspendue\u00a0: elle ne recevra plus de commandes. Exportez ses recettes avant de partir.',
+    uncollected: (shop: string, paid: string) =>
+      `Vous avez payé ${paid} à ${shop} pour une commande non retirée. Sans compte, vous n’aurez plus son code ni sa messagerie.`,
     question: {
       title: 'Supprimer votre compte\u00a0?',
       text: 'Vous ne pourrez pas revenir en arrière.',
@@ -41,6 +43,8 @@ export const deletionText = defineText({
       'Orders, payments and receipts stay in the shops’ books, without the customer’s name. You will no longer be able to open them.',
     shopSuspended:
       'Your shop will be suspended: it will get no more orders. Export its takings before you go.',
+    uncollected: (shop, paid) =>
+      `You paid ${shop} ${paid} for an order that was not collected. Without an account, you will no longer have its code or its chat.`,
     question: { title: 'Delete your account?', text: 'This cannot be undone.', confirm: 'Delete for good' },
     refused: 'It cannot be deleted yet',
     seeOrder: 'See the order',

@@ -39,6 +39,11 @@ export const accountText = defineText({
     },
     cannotOpen: (address: string) => `Aucune application de cet appareil n’ouvre ${address}`,
     signOut: 'Me déconnecter',
+    signOutUnsent: {
+      title: 'Vous déconnecter\u00a0?',
+      text: 'Ce qui n’a pas encore été envoyé sera perdu, et vos commandes ne seront plus sur cet appareil.',
+      confirm: 'Me déconnecter',
+    },
     deleteAccount: 'Supprimer mon compte',
   },
   en: {
@@ -72,6 +77,11 @@ export const accountText = defineText({
     credited: { drawings: 'Product drawings', positions: 'Positions of towns', towns: 'Towns and postcodes' },
     cannotOpen: (address) => `No app on this device opens ${address}`,
     signOut: 'Sign out',
+    signOutUnsent: {
+      title: 'Sign out?',
+      text: 'Whatever has not been sent yet will be lost, and your orders will no longer be on this device.',
+      confirm: 'Sign out',
+    },
     deleteAccount: 'Delete my account',
   },
 });

@@ -25,6 +25,12 @@ export const basicText = defineText({
     mustUpdate: 'Mettez l’application à jour',
     alerts: 'Alertes',
     seeShops: 'Voir les boucheries',
+    changedElsewhere: (now: string) => `Modifié sur un autre appareil. Actuellement enregistré :\n${now}`,
+    pageNotLoaded: 'La page ne s’affiche pas ?',
+    otherAccount: {
+      text: (email: string) => `Vous utilisez le compte ${email}. Ce lien est peut-être destiné à un autre.`,
+      action: 'Changer de compte',
+    },
     leaveUnsaved: {
       title: 'Quitter cette page ?',
       text: 'Ce que vous avez saisi sera perdu.',
@@ -65,6 +71,12 @@ export const basicText = defineText({
     mustUpdate: 'Update the app',
     alerts: 'Alerts',
     seeShops: 'See the shops',
+    changedElsewhere: (now) => `Changed on another device. Now saved:\n${now}`,
+    pageNotLoaded: 'Is the page not showing?',
+    otherAccount: {
+      text: (email) => `You are signed in as ${email}. This link may be meant for another account.`,
+      action: 'Switch account',
+    },
     leaveUnsaved: {
       title: 'Leave this page?',
       text: 'What you typed will be lost.',

@@ -9,7 +9,8 @@ export const chatText = defineText({
       customer: 'Une question, une précision sur la découpe ? Écrivez à votre boucher.',
       shop: 'Une précision à demander ? Écrivez à votre client.',
     },
-    closed: 'Cette conversation est fermée. Elle reste lisible, mais on ne peut plus y écrire.',
+    closed:
+      'Cette conversation est fermée : on ne peut plus y écrire. Ses messages sont gardés un an après la fin de la commande.',
     notLoaded: 'Les messages précédents n’ont pas pu être chargés. Vous pouvez tout de même écrire.',
     earlier: 'Voir les messages précédents',
     you: 'Vous',
@@ -22,6 +23,7 @@ export const chatText = defineText({
     notSaved: 'Cet appareil n’a pas pu enregistrer le message. Libérez de la place, puis réessayez.',
     photo: 'Photo',
     attached: 'Photo prête à envoyer',
+    reloadPhoto: 'Recharger la photo',
     enlarge: 'Agrandir la photo',
     discard: {
       title: 'Supprimer ce message ?',
@@ -44,7 +46,8 @@ export const chatText = defineText({
       customer: 'A question, or a word about the cut? Write to your butcher.',
       shop: 'Something to ask? Write to your customer.',
     },
-    closed: 'This conversation is closed. It can still be read, but not written in.',
+    closed:
+      'This conversation is closed and cannot be written in. Its messages are kept for a year after the order ends.',
     notLoaded: 'Earlier messages could not be loaded. You can still write.',
     earlier: 'Show earlier messages',
     you: 'You',
@@ -57,6 +60,7 @@ export const chatText = defineText({
     notSaved: 'This device could not save the message. Free some space, then try again.',
     photo: 'Photo',
     attached: 'Photo ready to send',
+    reloadPhoto: 'Reload the photo',
     enlarge: 'Enlarge the photo',
     discard: {
       title: 'Delete this message?',

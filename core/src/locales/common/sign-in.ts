@@ -22,6 +22,8 @@ export const signInText = defineText({
         text: 'Un seul compte pour commander ou pour inscrire votre boucherie.',
       },
     },
+    sessionEnded:
+      'Votre session a pris fin. Reconnectez-vous avec la même adresse pour retrouver ce que vous aviez commencé.',
     lead: 'Pas de mot de passe : nous vous envoyons un code par e-mail. La première fois, cela crée votre compte.',
     email: 'Adresse e-mail',
     sendCode: 'Recevoir mon code',
@@ -56,6 +58,7 @@ export const signInText = defineText({
       counter: { title: 'Step behind the counter', text: 'Give the e-mail that your shop knows you by.' },
       account: { title: 'Hello!', text: 'One account, to order or to register your shop.' },
     },
+    sessionEnded: 'Your session has ended. Sign in with the same address to find what you had begun.',
     lead: 'No password: we send you a code by e-mail. The first time, this creates your account.',
     email: 'E-mail address',
     sendCode: 'Send me a code',

@@ -11,7 +11,6 @@ import { query, type Statement } from './statements.ts';
 export interface Caller {
   profileId: string;
   sessionId: string;
-  expiresAt: Date;
 }
 
 export interface Transaction {

@@ -1,10 +1,12 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { SOCKET_PROTOCOL } from '@butcher/core/contract/realtime';
+import { SESSION_LIFETIME_MS } from '@butcher/core/contract/sign-in';
 import cookie from '@fastify/cookie';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Caller } from '../db/database.ts';
 import type { Dependencies } from '../services.ts';
 import type { Settings } from '../settings.ts';
+import { SECOND } from '../time/durations.ts';
 import { createTokenVerifier } from './tokens.ts';
 
 declare module 'fastify' {
@@ -39,19 +41,19 @@ export async function readCredentials(http: FastifyInstance, dependencies: Depen
   });
 }
 
-export function setSessionCookie(
-  reply: FastifyReply,
-  settings: Settings,
-  token: string,
-  seconds: number,
-): void {
+export function setSessionCookie(reply: FastifyReply, settings: Settings, token: string): void {
   reply.setCookie(SESSION_COOKIE, token, {
     path: '/',
     httpOnly: true,
     sameSite: 'lax',
     secure: settings.publicUrl.startsWith('https:'),
-    maxAge: seconds,
+    maxAge: SESSION_LIFETIME_MS / SECOND,
   });
+}
+
+export function prolongSessionCookie(reply: FastifyReply, settings: Settings): void {
+  const token = reply.request.cookies[SESSION_COOKIE];
+  if (token) setSessionCookie(reply, settings, token);
 }
 
 export function clearSessionCookie(reply: FastifyReply): void {

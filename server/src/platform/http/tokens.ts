@@ -5,32 +5,30 @@ import type { Dependencies } from '../services.ts';
 
 const ALGORITHM = 'HS256';
 
+/** A session's row says when it ends, since use moves that on. Any date in a token is read as still to come. */
+const LONG_AGO = new Date(0);
+
 export const signToken = (secret: string, caller: Caller): Promise<string> =>
   new SignJWT({ sid: caller.sessionId })
     .setProtectedHeader({ alg: ALGORITHM })
     .setSubject(caller.profileId)
-    .setExpirationTime(caller.expiresAt)
     .sign(Buffer.from(secret));
 
 export type VerifyToken = (token: string) => Promise<Caller | null>;
 
-export function createTokenVerifier({ settings, clock }: Dependencies): VerifyToken {
+export function createTokenVerifier({ settings }: Dependencies): VerifyToken {
   // Only the signature's verdict is remembered. The session itself is looked up on every request.
   const verified = new LRUCache<string, Caller>({ max: 10_000 });
   return async (token) => {
     const known = verified.get(token);
-    if (known) return known.expiresAt > clock.now() ? known : null;
+    if (known) return known;
     try {
-      const { payload } = await jwtVerify<{ sub: string; sid: string; exp: number }>(
-        token,
-        Buffer.from(settings.secret),
-        { algorithms: [ALGORITHM], requiredClaims: ['sub', 'sid', 'exp'], currentDate: clock.now() },
-      );
-      const caller = {
-        profileId: payload.sub,
-        sessionId: payload.sid,
-        expiresAt: new Date(payload.exp * 1000),
-      };
+      const { payload } = await jwtVerify<{ sub: string; sid: string }>(token, Buffer.from(settings.secret), {
+        algorithms: [ALGORITHM],
+        requiredClaims: ['sub', 'sid'],
+        currentDate: LONG_AGO,
+      });
+      const caller = { profileId: payload.sub, sessionId: payload.sid };
       verified.set(token, caller);
       return caller;
     } catch (error) {

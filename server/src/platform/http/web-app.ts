@@ -6,8 +6,8 @@ import type { FastifyInstance } from 'fastify';
 /** Expo puts a hash of the content in these files' names. */
 const NEVER_CHANGES = /[.-][0-9a-f]{32}[.@]/;
 
-/** The server's own addresses, and any with a dot, which names a file. */
-const NOT_A_SCREEN = /^\/(api|photos)\/|^[^?]*\./;
+/** The server's own addresses, and any with an extension, which names a file. */
+const NOT_A_SCREEN = /^\/(api|photos)\/|^[^?]*\.\w/;
 
 /** Serves the exported browser app, and its page at every address that the app itself routes. */
 export async function serveWebApp(http: FastifyInstance, webDir: string | null): Promise<void> {

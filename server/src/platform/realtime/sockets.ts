@@ -9,13 +9,16 @@ import websocket, { type WebSocket } from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 import type { Caller } from '../db/database.ts';
 import type { Services } from '../services.ts';
+import { parisDate } from '../time/paris.ts';
 import { listenForAnnouncements } from './listener.ts';
 
 /** Clients only listen, so any frame of theirs is already more than is needed. */
 const MAX_FRAME_BYTES = 1024;
 const MAX_SOCKETS_PER_PERSON = 20;
 const CLOSED_TRY_AGAIN = 1013;
-const HEARTBEAT = JSON.stringify({ type: 'heartbeat' } satisfies RealtimeEvent);
+
+const heartbeatAt = (now: Date): string =>
+  JSON.stringify({ type: 'heartbeat', today: parisDate(now) } satisfies RealtimeEvent);
 
 interface Connection {
   socket: WebSocket;
@@ -44,14 +47,14 @@ export async function serveSockets(http: FastifyInstance, services: Services): P
   });
 
   const heartbeat = setInterval(() => {
+    const beat = heartbeatAt(services.clock.now());
     for (const connection of connectionsOf(byPerson.keys())) {
-      const { socket, caller } = connection;
+      const { socket } = connection;
       if (!connection.answeredPing) socket.terminate();
-      else if (caller.expiresAt <= services.clock.now()) socket.close(CLOSED_SIGNED_OUT);
       else if (connection.isAdmitted) {
         connection.answeredPing = false;
         socket.ping();
-        socket.send(HEARTBEAT);
+        socket.send(beat);
       }
     }
   }, HEARTBEAT_MS);
@@ -73,7 +76,7 @@ export async function serveSockets(http: FastifyInstance, services: Services): P
     });
     await services.db.asUser(caller).transaction(() => undefined);
     connection.isAdmitted = true;
-    socket.send(HEARTBEAT);
+    socket.send(heartbeatAt(services.clock.now()));
   }
 
   await http.register(websocket, {

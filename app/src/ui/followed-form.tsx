@@ -1,0 +1,49 @@
+import type { ApiError } from '@butcher/core/contract/errors';
+import { basicText } from '@butcher/core/locales/common/basics';
+import { isSameValue } from '@butcher/core/rules/edits';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { FieldValues, Path } from 'react-hook-form';
+import { useText } from '../device/language';
+import type { Form } from './form';
+import { Notice } from './Notice';
+
+/** What a save says that it started from. Once refused for a clash, the person has seen what is saved. */
+export const seenBefore = <Copy,>(refusal: ApiError | null, started: Copy, saved: Copy): Copy =>
+  refusal?.code === 'changed_elsewhere' ? saved : started;
+
+/**
+ * Has a form's untouched fields follow what is `saved`, which another device may change. `started` is what
+ * each field was when the person began on it, and `clashes` are those that were changed on both sides.
+ */
+export function useFollowedForm<Typed extends FieldValues, Valid, Saved extends Typed>(
+  { formState, getValues, reset, setValue }: Form<Typed, Valid>,
+  saved: Saved,
+): { started: Saved; clashes: (keyof Saved)[] } {
+  const started = formState.defaultValues as Saved;
+  const isFree = (field: Path<Typed>): boolean =>
+    [started, saved].some((copy) => isSameValue(getValues(field), copy[field]));
+  const changed = (Object.keys(saved) as Path<Typed>[]).filter(
+    (field) => !isSameValue(started[field], saved[field]),
+  );
+
+  const follow = useEffectEvent(() => {
+    const followed = changed.filter(isFree);
+    if (followed.length === 0) return;
+    const news = Object.fromEntries(followed.map((field) => [field, saved[field]]));
+    reset(
+      { ...started, ...news },
+      { keepValues: true, keepErrors: true, keepDirty: true, keepIsSubmitted: true },
+    );
+    for (const field of followed) setValue(field, saved[field], { shouldDirty: true });
+  });
+  const stamp = JSON.stringify(saved);
+  useEffect(() => follow(), [stamp]);
+
+  return { started, clashes: changed.filter((field) => !isFree(field)) };
+}
+
+/** Says what another device saved where the person has typed something else. */
+export function ChangedElsewhere({ lines }: { lines: string[] }): ReactNode {
+  const { changedElsewhere } = useText(basicText);
+  return lines.length > 0 && <Notice tone="warn" isResult text={changedElsewhere(lines.join('\n'))} />;
+}

@@ -1,0 +1,100 @@
+import { expect, type Page } from '@playwright/test';
+import { chatOf } from '../support/chat.ts';
+import { button, expectText, field, heading, signInByCode, tap, tapAndConfirm } from '../support/gestures.ts';
+import { inspect, test } from '../support/journey.ts';
+import { about, placeOrder } from '../support/ordering.ts';
+import { signUp } from '../support/people.ts';
+
+const storedOn = (page: Page) => expect.poll(() => page.evaluate(() => JSON.stringify(localStorage)));
+
+test('bad day: orders that were never opened show offline, as their list tells them', async ({
+  open,
+  shop,
+  customer,
+}) => {
+  const cancelled = await placeOrder(customer, shop);
+  const page = await open(customer, '/account');
+  const order = await placeOrder(customer, shop);
+  for (const { pickupCode } of [cancelled, order]) await storedOn(page).toContain(pickupCode);
+  await page.route('**/api/get_order', (route) => route.abort());
+  await customer.call('cancel_order', about(cancelled));
+  await storedOn(page).toContain('cancelled');
+
+  await page.route('**/api/*', (route) => route.abort());
+  await page.goto('/orders');
+  await tap(page, /^Confirmed/);
+  await expectText(page, order.pickupCode);
+  await tap(page, 'Back');
+  await tap(page, /^Cancelled/);
+  await expect(heading(page, 'Cancelled')).toBeVisible();
+});
+
+test('bad day: a session that ends keeps the basket and the outbox for its account alone', async ({
+  open,
+  world,
+  shop,
+  customer,
+}) => {
+  const endSession = () => world.sql('delete from private.sessions where profile_id = $1', [customer.id]);
+  const order = await placeOrder(customer, shop);
+  const page = await open(customer, `/s/${shop.qrSlug}`);
+  async function writeUnsent(words: string) {
+    await page.route('**/api/send_message', (route) => route.abort());
+    await page.goto(`/orders/${order.id}/chat`);
+    await field(page, 'Your message').fill(words);
+    await tap(page, 'Send');
+    await storedOn(page).toContain('outbox');
+    await endSession();
+    await expectText(page, 'Your session has ended');
+    await page.unrouteAll();
+  }
+
+  await tap(page, 'Add Bavette');
+  await writeUnsent('On my way');
+  await page.reload();
+  await expect(field(page, 'E-mail address')).toBeVisible();
+  await inspect(page, 'session-ended');
+  await signInByCode(page, world, customer.email);
+  await expect.poll(chatOf(shop.owner, order, 'shop').texts).toEqual(['On my way']);
+  await storedOn(page).not.toContain('outbox');
+  await page.goto('/basket');
+  await expect(button(page, 'More: Bavette')).toBeVisible();
+
+  await writeUnsent('For nobody else');
+  await signInByCode(page, world, 'next@example.com', { name: 'Bernard' });
+  await expectText(page, 'Not allowed');
+  await storedOn(page).not.toMatch(/For nobody else|Bavette|Odette/);
+});
+
+test('bad day: a link offers to switch account, and signing out offline ends the session later', async ({
+  open,
+  world,
+  shop,
+  customer,
+}) => {
+  const order = await placeOrder(customer, shop);
+  const other = await signUp(world, { email: 'bernard@example.com' });
+  const sessionsOf = ({ id }) =>
+    expect.poll(() => world.sql('select from private.sessions where profile_id = $1', [id]));
+  const page = await open(other, `/orders/${order.id}`);
+  await expectText(page, 'You are signed in as bernard@example.com');
+  await inspect(page, 'other-account');
+  await tap(page, 'Switch account');
+  await signInByCode(page, world, customer.email);
+  await expectText(page, order.pickupCode);
+  await sessionsOf(other).toHaveLength(0);
+
+  await page.goto('/shops');
+  await expect(heading(page, 'Shops')).toBeVisible();
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await expect(button(page, 'Sign out')).toBeVisible();
+  await page.context().setOffline(true);
+  await expectText(page, /^Offline$/);
+  await tapAndConfirm(page, 'Sign out');
+  await expect(page).toHaveURL('/shops');
+  await storedOn(page).not.toContain(order.id);
+  await sessionsOf(customer).toHaveLength(2);
+  await page.context().setOffline(false);
+  await sessionsOf(customer).toHaveLength(1);
+  await expect.poll(() => page.context().cookies()).toEqual([]);
+});

@@ -1,0 +1,123 @@
+import { DAY } from '@butcher/server/platform/time/durations';
+import { expect } from '@playwright/test';
+import { chatOf } from '../support/chat.ts';
+import {
+  button,
+  doubleTap,
+  expectText,
+  field,
+  goToCheckout,
+  heading,
+  payWith,
+  sheet,
+  tap,
+  tapAndConfirm,
+  text,
+} from '../support/gestures.ts';
+import { inspect, test } from '../support/journey.ts';
+import { about, makeReady, placeOrder } from '../support/ordering.ts';
+import { codeMailedTo } from '../support/people.ts';
+import { uploadPhoto } from '../support/photos.ts';
+
+test('bad day: a double tap is one tap, except on a stepper', async ({ open, world, shop, customer }) => {
+  const order = await makeReady(shop, await placeOrder(customer, shop));
+  world.clock.advance(DAY);
+  await shop.owner.call('mark_uncollected', about(order));
+  const page = await open(null, `/s/${shop.qrSlug}.`, { viewport: { width: 390, height: 720 } });
+  const asked: string[] = [];
+  page.on('request', (request) => asked.push(...(/request_code|delete_account/.exec(request.url()) ?? [])));
+
+  await doubleTap(page, 'Add Bavette');
+  await expect(button(page, /^Bavette, 100/)).toBeVisible();
+  await page.getByRole('tab', { name: 'Family meals' }).click();
+  await tap(page, 'Add Poulet rôti');
+  await tap(page, 'Add Rôti de porc');
+  await tap(page, /^Basket/);
+  await doubleTap(page, 'Remove Poulet rôti');
+  await expect(button(page, /^More: /)).toHaveCount(2);
+
+  await page.goto('/account/delete');
+  await field(page, 'E-mail address').fill(customer.email);
+  await doubleTap(page, 'Send me a code');
+  await doubleTap(page, 'Send a new code');
+  await expectText(page, 'A new code is on its way');
+  await field(page, '6-digit code').fill(codeMailedTo(world, customer.email));
+  await tap(page, 'Sign in');
+  await expectText(page, 'You paid Maison Vernay €15.00 for an order that was not collected');
+  await doubleTap(page, 'Delete my account');
+  await inspect(page, 'deletion-uncollected');
+  await expect(button(page, 'Delete for good')).toBeVisible();
+  expect(asked).toEqual(['request_code', 'request_code']);
+});
+
+test('bad day: an error comes into view, and goes with its cause', async ({ open, shop, customer }) => {
+  const order = await placeOrder(customer, shop);
+  const page = await open(customer, `/orders/${order.id}`, { viewport: { width: 390, height: 500 } });
+  await page.route('**/api/cancel_order', (route) => route.abort());
+  await tapAndConfirm(page, 'Cancel the order');
+  await expect(text(page, 'No connection')).toBeInViewport({ ratio: 1 });
+  await expectText(page, 'It is back, so you can try again');
+  await expect(text(page, 'No connection')).toBeHidden();
+  await shop.owner.call('start_preparing', about(order));
+  await expect(text(page, 'you can try again')).toBeHidden();
+
+  const visitor = await open(null, '/sign-in', { viewport: { width: 390, height: 360 } });
+  await field(visitor, 'E-mail address').fill('odette@example.com');
+  await tap(visitor, 'Send me a code');
+  await field(visitor, '6-digit code').fill('000000');
+  await visitor.keyboard.press('Enter');
+  await expect(visitor.getByRole('alert')).toBeInViewport({ ratio: 1 });
+  await field(visitor, '6-digit code').fill('111111');
+  await expect(visitor.getByRole('alert')).toBeHidden();
+});
+
+test('bad day: Back closes a sheet or a photo, on a cold link and after a reload', async ({
+  open,
+  shop,
+  customer,
+}) => {
+  const order = await placeOrder(customer, shop);
+  const imageUrl = await uploadPhoto(shop.owner, { orderId: order.id });
+  await chatOf(shop.owner, order, 'shop').send('Like this?', { imageUrl });
+  const page = await open(customer, '/account');
+  async function openAndGoBack(name: string) {
+    const url = page.url();
+    await tap(page, name);
+    await expect(sheet(page)).toBeVisible();
+    await page.goBack();
+    await expect(sheet(page)).toBeHidden();
+    await expect(button(page, name)).toBeVisible();
+    expect(page.url()).toBe(url);
+  }
+
+  await openAndGoBack('Edit my details');
+  await page.reload();
+  await openAndGoBack('Edit my details');
+  await tap(page, 'Delete my account');
+  await tapAndConfirm(page, 'Delete my account', 'No, go back');
+  await tap(page, 'Back');
+  await expect(page).toHaveURL('/account');
+
+  await page.route('**/photos/**', (route) => route.abort());
+  await page.goto(`/orders/${order.id}/chat`);
+  await expect(button(page, 'Reload the photo')).toBeVisible();
+  await inspect(page, 'photo-not-loaded');
+  await page.unrouteAll();
+  await tap(page, 'Reload the photo');
+  await openAndGoBack('Enlarge the photo');
+  await page.goBack();
+  await expect(page).toHaveURL('/account');
+});
+
+test('bad day: a card page that does not load has a retry', async ({ open, shop, customer }) => {
+  const page = await open(customer, `/s/${shop.qrSlug}`);
+  await page.route('**/card/*', (route) => route.abort(), { times: 1 });
+  await tap(page, 'Add Bavette');
+  await goToCheckout(page);
+  await tap(page, /^(Pay|Order|Confirm)/);
+  await expectText(page, 'Is the page not showing?');
+  await inspect(page, 'card-page-not-loaded');
+  await tap(page, 'Retry');
+  await payWith(page, 'approve');
+  await expect(heading(page, 'Confirmed')).toBeVisible();
+});
