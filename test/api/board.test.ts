@@ -33,8 +33,12 @@ test('an order is found by its number or by part of a name, in its own shop only
 
 test('a search gives every open order, however many later ones match', async ({ shop, customer }) => {
   const open = await placeOrder(customer, shop);
-  for (let count = 0; count < 31; count++)
-    await customer.call('cancel_order', about(await placeOrder(customer, shop)));
+  for (let count = 0; count < 31; count++) {
+    await shop.owner.call('reject_request', {
+      ...about(await sendRequest(customer, shop)),
+      reason: 'No game',
+    });
+  }
   const { orders } = await shop.owner.call('find_orders', { shopId: shop.id, query: 'odette' });
   expect(orders).toHaveLength(31);
   expect(orders[0].id).toBe(open.id);

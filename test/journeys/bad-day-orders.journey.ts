@@ -141,8 +141,12 @@ test('bad day: an old open order stays in sight, and so does what became of it',
   customer,
 }) => {
   const [cancelled, started] = [await placeOrder(customer, shop), await placeOrder(customer, shop)];
-  for (let count = 0; count < 20; count++)
-    await customer.call('cancel_order', about(await placeOrder(customer, shop)));
+  for (let count = 0; count < 20; count++) {
+    await shop.owner.call('reject_request', {
+      ...about(await sendRequest(customer, shop)),
+      reason: 'No game',
+    });
+  }
   const page = await open(customer, '/orders');
   await expect(main(page)).toContainText(/Current.*No\. 2.*No\. 1.*Past/);
 

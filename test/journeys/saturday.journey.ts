@@ -111,14 +111,17 @@ test('shop day: sixty pickups stay readable, are found, totalled and ticketed', 
     'Luc Roy',
     '<b>Zoé</b>',
   ];
-  const regulars = await Promise.all(names.map((displayName) => signUp(world, { displayName })));
+  // Two of each, since nobody may have twelve orders open.
+  const regulars = await Promise.all(
+    [...names, ...names].map((displayName) => signUp(world, { displayName })),
+  );
   const slots = await freeSlots(world.visitor, shop);
   for (let index = 0; index < 60; index++) {
     const lines = [
       { ...grams(shop.beef, 500), note: index % 20 === 19 ? '<i>Tranches</i> fines' : null },
       pieces(shop.chops, 4),
     ];
-    const order = await placeOrder(regulars[index % 5], shop, {
+    const order = await placeOrder(regulars[index % 10], shop, {
       lines,
       slotStart: slots[Math.floor(index / 5)],
     });

@@ -26,7 +26,7 @@ export const boardOperations = {
   },
   get_cutting_list: {
     summary:
-      'The paid orders still in the shop for one day, which is the next that has any unless it is given.',
+      'The confirmed orders still in the shop for one day, which is the next that has any unless it is given.',
     access: 'account',
     input: v.object({ shopId: Id, date: v.optional(ParisDate) }),
     output: v.object({

@@ -8,7 +8,7 @@ export interface Cut extends OrderLine {
 }
 
 export const isToWeigh = ({ stage }: Pick<OrderToCut, 'stage'>): boolean =>
-  stage === 'paid' || stage === 'weighing';
+  stage === 'booked' || stage === 'paid' || stage === 'weighing';
 
 export const hasAlcohol = ({ lines }: Pick<OrderToCut, 'lines'>): boolean =>
   lines.some(({ alcohol, unavailable }) => alcohol && !unavailable);

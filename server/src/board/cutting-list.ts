@@ -6,14 +6,14 @@ import type { Handler } from '../platform/http/handlers.ts';
 import { parisDate, parisDay } from '../platform/time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
 
-const IS_PAID_AND_IN_SHOP = sql<boolean>`closed_at is null and state in ('paid', 'preparing', 'ready')`;
+const IS_IN_SHOP = sql<boolean>`closed_at is null and state in ('booked', 'paid', 'preparing', 'ready')`;
 
 const selectDay = precompile(({ shopId, since, until }: { shopId: string; since: Date; until: Date }) =>
   ordersWithWholeLines
     .where('shopId', '=', shopId)
     .where('slotStart', '>=', since)
     .where('slotStart', '<', until)
-    .where(IS_PAID_AND_IN_SHOP)
+    .where(IS_IN_SHOP)
     .orderBy('slotStart')
     .orderBy('number'),
 );
@@ -27,7 +27,7 @@ export const getCuttingList: Handler<'get_cutting_list'> = ({ shopId, ...asked }
         .selectFrom('orders')
         .select('slotStart')
         .where('shopId', '=', shopId)
-        .where(IS_PAID_AND_IN_SHOP)
+        .where(IS_IN_SHOP)
         .orderBy('slotStart'),
     );
     const days = [...Map.groupBy(pickups, ({ slotStart }) => parisDate(slotStart))].map(

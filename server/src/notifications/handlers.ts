@@ -1,10 +1,10 @@
 import type { notificationOperations } from '@butcher/core/contract/notifications';
+import { sendMails } from '../orders/mails/send.ts';
 import type { Handlers } from '../platform/http/handlers.ts';
 import type { Job } from '../platform/jobs/runner.ts';
 import { deliverNotifications } from './deliver.ts';
 import { registerDevice, setPushEnabled, unregisterDevice } from './devices.ts';
 import { listNotifications, listUnreadNotifications, markNotificationsRead } from './inbox.ts';
-import { sendMails } from './mails/send.ts';
 import { checkPushDeliveries } from './push-deliveries.ts';
 import { sendPushes } from './send-pushes.ts';
 

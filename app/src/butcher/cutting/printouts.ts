@@ -127,8 +127,10 @@ export function printTickets(orders: OrderToCut[], language: Language): Promise<
         <table>
           ${order.lines.map((line) => ticketRowOf(line, language))}
         </table>
-        ${hasAlcohol(order) ? html`<p><b>${say.checkAge}</b></p>` : null}
-        <small>${say.payment[order.payment.status] ?? null} ${say.askForCode}</small>
+        ${hasAlcohol(order) && html`<p><b>${say.checkAge}</b></p>`}
+        <small
+          >${say.payment[order.payment.status]} ${order.customerKind !== 'contact' && say.askForCode}</small
+        >
       </article>`,
   );
   return print(say.printTickets, tickets, language);

@@ -22,6 +22,7 @@ import { Fact } from '../../ui/rows';
 import { Screen } from '../../ui/Screen';
 import { Failure } from '../../ui/states';
 import { showToast } from '../../ui/toasts';
+import { BlockCustomer } from '../blocking/BlockCustomer';
 import { printTickets } from '../cutting/printouts';
 import { ActionButton } from './ActionButton';
 import { GivingBack } from './GivingBack';
@@ -107,6 +108,7 @@ export function OrderFrame({
         <GivingBack order={order} />
       </Stack>
       <Timeline order={order} side="shop" />
+      <BlockCustomer order={order} />
     </>
   );
   return (

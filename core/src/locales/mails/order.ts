@@ -39,6 +39,8 @@ export const orderMailText = defineText({
       'La banque a donné raison au client et lui a rendu le montant contesté. Il est déduit de vos recettes.',
     supplementApproved: 'Le client a payé ce qui restait dû. Il reste à marquer la commande comme prête.',
     supplementRefused: 'Le client refuse le complément. Réduisez les quantités, ou offrez-le-lui.',
+    paymentRefused:
+      'Le client refuse de payer, et sa carte ne couvre plus rien. Vous pouvez annuler la commande.',
     photo: '(photo)',
     open: 'Voir la commande',
     answer: 'Donner ma réponse',
@@ -80,6 +82,8 @@ export const orderMailText = defineText({
       'The bank found for the customer and gave them back the disputed amount. It is deducted from your takings.',
     supplementApproved: 'The customer has paid what was still due. The order still has to be marked ready.',
     supplementRefused: 'The customer refuses the supplement. Cut less, or waive it.',
+    paymentRefused:
+      'The customer refuses to pay, and their card no longer covers anything. You can cancel the order.',
     photo: '(photo)',
     open: 'See the order',
     answer: 'Give my answer',

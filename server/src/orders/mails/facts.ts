@@ -1,13 +1,13 @@
 import type { OrderEvent, Order, OrderSummary } from '@butcher/core/contract/orders';
 import { sql, type InferResult } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import { ordersWithWholeLines, summaryOf } from '../../orders/views.ts';
+import { outgoingNotifications, UNREAD_MESSAGES } from '../../notifications/outgoing.ts';
 import type { Transaction } from '../../platform/db/database.ts';
 import { idAmong } from '../../platform/db/fragments.ts';
 import { precompile } from '../../platform/db/statements.ts';
 import { SELLER_COLUMNS } from '../../shops/storefront.ts';
 import { earliestSlot } from '../../slots/calendar.ts';
-import { outgoingNotifications, UNREAD_MESSAGES } from '../outgoing.ts';
+import { ordersWithWholeLines, summaryOf } from '../views.ts';
 
 const MESSAGES_QUOTED = 10;
 

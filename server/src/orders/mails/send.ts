@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
+import { withoutRepeats } from '../../notifications/readers.ts';
+import { worthSending } from '../../notifications/routes.ts';
 import { idAmong } from '../../platform/db/fragments.ts';
 import { query, type Statement } from '../../platform/db/statements.ts';
 import { queueJob } from '../../platform/jobs/queue.ts';
 import type { Services } from '../../platform/services.ts';
 import { SECOND } from '../../platform/time/durations.ts';
 import type { Mail } from '../../ports/mailer.ts';
-import { withoutRepeats } from '../readers.ts';
-import { worthSending } from '../routes.ts';
-import { selectMailFacts, type MailFacts } from './facts.ts';
+import { readMailedOrders, selectMailFacts, type MailFacts } from './facts.ts';
 import { writeMail } from './write.ts';
 
 /** A chat's mail quotes what is unread, so the messages that came while it waited need none of their own. */
@@ -33,10 +33,17 @@ export const sendMails = queueJob({
     const due: MailFacts[] = [];
     for (const facts of await owner.run(selectMailFacts(batch)))
       await batch.attempt(facts.pendingId, () => due.push(...worthSending([facts], services)));
+    const orders = await readMailedOrders(
+      owner,
+      due.map(({ orderId }) => orderId),
+      services.clock.now(),
+    );
     const written = new Map<MailFacts, Mail>();
     for (const facts of withoutRepeats(due, ({ email }) => email)) {
+      const order = orders.get(facts.orderId);
+      if (!order) continue;
       await batch.attempt(facts.pendingId, async () =>
-        written.set(facts, await writeMail(owner, facts, services.settings.publicUrl)),
+        written.set(facts, await writeMail(owner, facts, order, services.settings.publicUrl)),
       );
     }
 

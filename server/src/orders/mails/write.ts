@@ -2,7 +2,7 @@ import type { NotificationEvent } from '@butcher/core/contract/notifications';
 import { counterText } from '@butcher/core/locales/butcher/counter';
 import { describeNotification } from '@butcher/core/locales/common/notifications';
 import { orderText } from '@butcher/core/locales/common/order';
-import { describePayment } from '@butcher/core/locales/common/payment';
+import { describePayment, hasLostHold } from '@butcher/core/locales/common/payment';
 import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
 import { describeAmountDue, describeDeadline, describeStage } from '@butcher/core/locales/customer/standing';
 import { storefrontText } from '@butcher/core/locales/customer/storefront';
@@ -14,7 +14,7 @@ import { composeMail, type MailBlock } from '../../platform/mail/compose.ts';
 import { parisDate } from '../../platform/time/paris.ts';
 import type { Mail } from '../../ports/mailer.ts';
 import { receiptMail } from '../../receipts/mail.ts';
-import { readMailedOrders, type MailedOrder, type MailFacts } from './facts.ts';
+import type { MailedOrder, MailFacts } from './facts.ts';
 import { code, contract, estimate, lastWord, momentIn, pickup } from './parts.ts';
 
 type Body = (
@@ -84,7 +84,10 @@ const BODIES: Partial<Record<NotificationEvent, Body>> = {
   hold_lapsing: ({ holdExpiresAt, language }, say) =>
     holdExpiresAt ? [say.holdLapsing(momentIn(language, holdExpiresAt))] : [],
   supplement_approved: (facts, say) => [say.supplementApproved, pickup(facts)],
-  supplement_refused: (facts, say) => [say.supplementRefused, pickup(facts)],
+  supplement_refused: (facts, say, { payment }) => [
+    hasLostHold(payment) ? say.paymentRefused : say.supplementRefused,
+    pickup(facts),
+  ],
   refund_failed: (_, say) => [say.refundFailed],
   refund_awaits_funds: (_, say) => [say.refundAwaitsFunds],
   payment_disputed: (_, say) => [say.disputed],
@@ -108,14 +111,17 @@ function linkOf({ event, side, orderId, language }: MailFacts, publicUrl: string
   return { link, label: (side === 'customer' ? labels[event] : undefined) ?? say.open };
 }
 
-export async function writeMail(tx: Transaction, facts: MailFacts, publicUrl: string): Promise<Mail> {
+export async function writeMail(
+  tx: Transaction,
+  facts: MailFacts,
+  order: MailedOrder,
+  publicUrl: string,
+): Promise<Mail> {
   const { email, language, receiptId } = facts;
   if (receiptId) {
     const { subject, blocks } = await receiptMail(tx, receiptId, language);
     return composeMail(email, language, subject, blocks);
   }
-  const order = (await readMailedOrders(tx, [facts.orderId], facts.createdAt)).get(facts.orderId);
-  if (!order) throw new Error('A mail’s order is missing');
   const say = orderMailText[language];
   const { title, body } = describeNotification(facts, language);
   const seller = storefrontText[language].soldBy(identityOf(facts.seller).join(' · '));
