@@ -12,6 +12,7 @@ import { notificationHandlers, notificationJobs } from './notifications/handlers
 import { eraseFormerContacts } from './order-book/contacts.ts';
 import { orderBookHandlers } from './order-book/handlers.ts';
 import { orderHandlers } from './orders/handlers.ts';
+import { sendMails } from './orders/mails/send.ts';
 import { followPayment, readPaymentAccounts } from './orders/outside-changes.ts';
 import { recheckStep, recoverPayments } from './orders/recovery-job.ts';
 import { cancelOrdersOfSuspendedShops, fireOrderTimers } from './orders/timer-job.ts';
@@ -66,6 +67,7 @@ const jobs = [
   recoverPayments,
   readPaymentAccounts,
   ...notificationJobs,
+  sendMails,
   sendApprovalMails,
   ...accountJobs,
   ...photoJobs,

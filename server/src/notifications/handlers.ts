@@ -1,5 +1,4 @@
 import type { notificationOperations } from '@butcher/core/contract/notifications';
-import { sendMails } from '../orders/mails/send.ts';
 import type { Handlers } from '../platform/http/handlers.ts';
 import type { Job } from '../platform/jobs/runner.ts';
 import { deliverNotifications } from './deliver.ts';
@@ -17,4 +16,4 @@ export const notificationHandlers: Handlers<typeof notificationOperations> = {
   unregister_device: unregisterDevice,
 };
 
-export const notificationJobs: Job[] = [deliverNotifications, sendPushes, checkPushDeliveries, sendMails];
+export const notificationJobs: Job[] = [deliverNotifications, sendPushes, checkPushDeliveries];
