@@ -68,4 +68,12 @@ test('a cell in the far corner of a sheet ends its reader and nothing else', asy
   expect(await readApart(withSheet((xml) => xml.replace('</sheetData>', corner)))).toEqual({
     refusal: { cause: 'too_complex' },
   });
+  expect(await readApart(tillExport)).toEqual(await readPriceFile(tillExport));
+});
+
+test('files that are read at once, or one after the other, each get their own reading', async () => {
+  const countRows = async (length) =>
+    (await readApart(Buffer.from(listOfLength(length)))).tables[0].lines.length;
+  expect(await Promise.all([1, 2, 3].map(countRows))).toEqual([1, 2, 3]);
+  expect([await countRows(4), await countRows(5)]).toEqual([4, 5]);
 });

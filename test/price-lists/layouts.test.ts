@@ -1,19 +1,16 @@
-import { previewOf, type Answers } from '@butcher/core/rules/price-lists/preview';
-import { readPriceFile } from '@butcher/server/price-lists/read-file';
+import { NO_ANSWERS, withLayoutAnswer } from '@butcher/core/rules/price-lists/answers';
+import { outcomeOf } from '@butcher/core/rules/price-lists/outcomes';
 import { describe, expect, test } from 'vitest';
-import { workbook } from '../support/price-lists.ts';
+import { previewFile, tablesOf, workbook } from '../support/price-lists.ts';
 
-async function tablesOf(file: string | Buffer) {
-  const reading = await readPriceFile(Buffer.from(file));
-  if ('refusal' in reading) throw new Error(reading.refusal.cause);
-  return reading.tables;
-}
-
-async function read(file: string | Buffer, answers?: Answers, catalog = []) {
-  const { rows, problems, questions } = previewOf((await tablesOf(file))[0], answers, catalog);
+async function read(file: string | Buffer, { modes = [], ...layout } = {}, products = []) {
+  const answers = withLayoutAnswer(NO_ANSWERS, await tablesOf(file), layout);
+  const asked = (await previewFile(file, answers)).rows;
+  answers.rows = modes.map((pricingMode, index) => ({ key: asked[index].listed.key, pricingMode }));
+  const { rows, problems, questions } = await previewFile(file, answers, { products });
   return {
     rows: rows.map((row) => `${row.name} ${row.priceCents} ${row.pricingMode}`),
-    problems: problems.map(({ row, problem }) => `${row} ${problem.rule ?? problem}`),
+    problems: problems.map(({ listed, problem: { problem } }) => `${listed.row} ${problem.rule ?? problem}`),
     questions,
   };
 }
@@ -45,14 +42,14 @@ test.each([
 });
 
 test('a family, as a column or a heading, gives the section where one matches', async () => {
-  const [table] = await tablesOf(
+  const { rows } = await previewFile(
     'Nom;Prix/kg;Famille\nBarbecue\nMerguez;14,90\nCollier;15;Agneau\nMiel;20;Cadeaux',
   );
-  expect(previewOf(table).rows.map((row) => row.section)).toEqual(['grill', null, 'gift']);
+  expect(rows.map((row) => outcomeOf(row).details.section)).toEqual(['grill', 'everyday', 'gift']);
 });
 
 test.each([
-  ['Chapon', 'required'],
+  ['Chapon;;kg', 'required'],
   ['Chapon;prix selon arrivage;kg', 'not_a_number'],
   ['Chapon;19,999;kg', 'too_many_decimals'],
   ['Chapon;1.250;kg', 'too_many_decimals'],
@@ -93,9 +90,9 @@ describe('money is never guessed', () => {
   });
 
   test('VAT is added at the row’s rate, else the catalog’s, else the one chosen', async () => {
-    const file = 'Nom;Prix HT/kg;TVA\nCôte;37,81990521327014;5,5\nVin;10;\nPoulet;10;';
-    const { rows } = await read(file, { vat: 1000 }, [{ name: 'VIN', vatRate: 2000 }]);
-    expect(rows).toEqual(['Côte 3990 weight', 'Vin 1200 weight', 'Poulet 1100 weight']);
+    const file = 'Nom;Prix HT/kg;TVA\nCôte;37,81990521327014;5,5\nCaviar;10;\nPoulet;10;';
+    const { rows } = await read(file, { vat: 1000 }, [{ id: 'caviar', name: 'CAVIAR', vatRate: 2000 }]);
+    expect(rows).toEqual(['Côte 3990 weight', 'Caviar 1200 weight', 'Poulet 1100 weight']);
   });
 
   test('where a row has both prices, the answer picks one', async () => {
@@ -126,6 +123,16 @@ describe('money is never guessed', () => {
       rows: ['Merguez 1490 weight'],
       problems: ['4 other_price', '5 other_price'],
     });
+  });
+
+  test('two equal rows stay one product once their unit is answered', async () => {
+    const file = 'Nom;Prix\nMerguez;14,90\nPoulet rôti;12\nMerguez;14,9';
+    expect(await read(file, { modes: ['weight', 'unit'] })).toEqual(CLEAN);
+  });
+
+  test('a name that heads nothing is a product that lacks its price', async () => {
+    const file = 'Nom;Prix;Unité\nMerguez;14,90;kg\nChapon\nVOLAILLES\nPoulet rôti;12;U\nDinde';
+    expect(await read(file)).toEqual({ ...CLEAN, problems: ['3 required', '6 required'] });
   });
 
   test('a formula’s noise is dropped, but a real fraction of a cent is rounded only if asked', async () => {

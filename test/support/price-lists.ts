@@ -1,3 +1,8 @@
+import type { Answers } from '@butcher/core/contract/price-lists';
+import { NO_ANSWERS } from '@butcher/core/rules/price-lists/answers';
+import { readSheets } from '@butcher/core/rules/price-lists/listed-rows';
+import { previewOf } from '@butcher/core/rules/price-lists/preview';
+import { readPriceFile } from '@butcher/server/price-lists/read-file';
 import writeXlsxFile from 'write-excel-file/node';
 
 const CUTS = [
@@ -32,3 +37,14 @@ export const workbook = (sheets: Record<string, (string | number | Date | null)[
   writeXlsxFile(
     Object.entries(sheets).map(([sheet, data]) => ({ sheet, data, dateFormat: 'dd/mm/yyyy' })),
   ).toBuffer();
+
+export async function tablesOf(file: string | Buffer) {
+  const reading = await readPriceFile(Buffer.from(file));
+  if ('refusal' in reading) throw new Error(reading.refusal.cause);
+  return reading.tables;
+}
+
+export async function previewFile(file: string | Buffer, answers: Answers = NO_ANSWERS, catalog = {}) {
+  const sheets = readSheets(await tablesOf(file), answers);
+  return previewOf(sheets, answers.rows, { products: [], boxes: [], ...catalog });
+}

@@ -1,4 +1,4 @@
-import chardet from 'chardet';
+import { detect } from 'jschardet';
 import Papa from 'papaparse';
 import { FileRefused } from './refusal.ts';
 import { Sheet } from './sheet.ts';
@@ -25,7 +25,8 @@ function separatorOf(text: string): string {
 }
 
 export function readCsv(bytes: Uint8Array): Sheet {
-  const text = new TextDecoder(chardet.detect(bytes) ?? undefined).decode(bytes).replace(/\r\n?/g, '\n');
+  const { encoding } = detect(bytes, { detectEncodings: ['UTF-8', 'UTF-16', 'windows-1252'] });
+  const text = new TextDecoder(encoding ?? undefined).decode(bytes).replace(/\r\n?/g, '\n');
   if (NOT_A_TABLE.test(text)) throw new FileRefused('other_format');
   const sheet = new Sheet('');
   Papa.parse<string[]>(text, {

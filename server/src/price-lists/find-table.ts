@@ -1,11 +1,12 @@
 import type { FileLine, PriceTable } from '@butcher/core/contract/price-lists';
 import { PRICE_LIST_LIMITS } from '@butcher/core/rules/catalog-limits';
 import { amountIn } from '@butcher/core/rules/price-lists/amounts';
-import { isHeading, modeOf, saysBuying } from '@butcher/core/rules/price-lists/words';
-import { guessColumns } from './guess-columns.ts';
+import { isBesideThePrice, namesPrice, namesRole } from '@butcher/core/rules/price-lists/titles';
+import { bareUnit, modeOf } from '@butcher/core/rules/price-lists/units';
+import { saysBeforeVat, saysBuying } from '@butcher/core/rules/price-lists/words';
+import { columnsOf, guessColumns, holdsMostly, isMoney, isWording, type Column } from './guess-columns.ts';
 import { FileRefused } from './refusal.ts';
 import { HEADER_LINES, type Sheet } from './sheet.ts';
-import { namesPrice, namesRole } from './titles.ts';
 
 type Grid = Pick<PriceTable, 'preamble' | 'titles' | 'lines'>;
 
@@ -14,11 +15,29 @@ const filled = ({ cells }: FileLine): string[] => cells.filter(Boolean);
 const namesMoney = ({ cells }: FileLine): boolean =>
   cells.some((cell) => namesPrice(cell) || saysBuying(cell));
 
-function headerOf(top: FileLine[]): FileLine | undefined {
-  const wide = top.filter((line) => filled(line).length > 1);
+const hasAmount = ({ cells }: FileLine): boolean => cells.some(amountIn);
+
+function headerByTitles(wide: FileLine[]): FileLine | undefined {
   const named = wide.filter(({ cells }) => cells.some((cell) => namesRole(cell, 'name')));
-  const firstAmount = wide.findIndex(({ cells }) => cells.some(amountIn));
-  return named.find(namesMoney) ?? named[0] ?? wide.slice(0, Math.max(firstAmount, 0)).findLast(namesMoney);
+  return (
+    named.find(namesMoney) ??
+    named[0] ??
+    wide.slice(0, Math.max(wide.findIndex(hasAmount), 0)).findLast(namesMoney)
+  );
+}
+
+/** Whatever its words, the line that has a title over every cell of the first priced row is its header. */
+function headerByShape(wide: FileLine[]): FileLine | undefined {
+  const firstPriced = wide.findIndex(hasAmount);
+  const [above, priced] = [wide[firstPriced - 1], wide[firstPriced]];
+  const isTitle = (cell = ''): boolean => cell !== '' && !/^(?:kg|pi[èe]ce)$/i.test(cell);
+  return priced?.cells.every((cell, column) => !cell || isTitle(above?.cells[column])) ? above : undefined;
+}
+
+function headerOf(top: FileLine[]): FileLine | undefined {
+  const wide = top.filter((line) => new Set(filled(line)).size > 1);
+  const untilPrices = wide.slice(0, wide.findIndex(({ cells }) => cells.some(isMoney)) + 1);
+  return headerByTitles(untilPrices) ?? headerByTitles(wide) ?? headerByShape(wide);
 }
 
 /** "HT" and "TTC" under a merged "Prix". */
@@ -38,7 +57,7 @@ function splitAtHeader(lines: FileLine[]): Grid {
   const header = headerOf(top);
   if (!header) {
     const start = Math.max(
-      top.findIndex((line) => filled(line).length > 1 || filled(line).some(isHeading)),
+      top.findIndex((line) => filled(line).length > 1 && hasAmount(line)),
       0,
     );
     return { preamble: lines.slice(0, start), titles: [], lines: lines.slice(start) };
@@ -51,29 +70,53 @@ function splitAtHeader(lines: FileLine[]): Grid {
     : { preamble, titles: header.cells, lines: lines.slice(index + 1) };
 }
 
-/** A list laid out for printing has several side by side. Each goes under the one before, with its own header. */
-function stacked(grid: Grid): Grid {
-  const { titles, lines } = grid;
-  const starts = [...titles.keys()].filter((index) => titles[index] === titles.find(Boolean));
-  const blocks = starts.map((start, block) => (cells: string[]) => cells.slice(start, starts[block + 1]));
-  const [first] = blocks;
-  if (!first || blocks.length === 1 || !blocks.every((cut) => cut(titles).some(namesPrice))) return grid;
+const holdsPrices = (column: Column): boolean =>
+  !isBesideThePrice(column.title) &&
+  holdsMostly(column, namesPrice(column.title) || !column.title ? amountIn : isMoney);
 
-  const header = { row: (lines[0]?.row ?? 1) - 1, cells: titles };
-  const wording = (cut: typeof first): string => cut(titles).filter(Boolean).join();
-  const sameTitles = blocks.every((cut) => wording(cut) === wording(first));
-  return {
-    ...grid,
-    titles: first(titles),
-    lines: blocks
-      .flatMap((cut) =>
-        (sameTitles || cut === first ? lines : [header, ...lines]).map(({ row, cells }) => ({
-          row,
-          cells: cut(cells),
-        })),
-      )
-      .filter((line) => filled(line).length > 0),
-  };
+const holdsNames = (column: Column): boolean =>
+  holdsMostly(column, isWording) &&
+  (namesRole(column.title, 'name') || new Set(column.cells).size > 0.7 * column.cells.length) &&
+  !(['family', 'origin', 'description', 'allergens'] as const).some((role) => namesRole(column.title, role));
+
+/** Where each list begins. A list is names and then their prices, set apart from the first or titled like it. */
+function listStarts(grid: Grid): number[] {
+  const columns = columnsOf(grid);
+  const lists: { name: Column; price: Column }[] = [];
+  let name: Column | undefined;
+  for (const column of columns) {
+    if (holdsNames(column)) name ??= column;
+    else if (name && holdsPrices(column)) {
+      lists.push({ name, price: column });
+      name = undefined;
+    }
+  }
+  const [first, ...others] = lists;
+  if (!first) return [0];
+  const isGap = ({ title, cells }: Column): boolean => title === '' && cells.length === 0;
+  const kindOf = ({ title }: Column): string =>
+    `${modeOf(title) ? '' : bareUnit(title)} ${saysBeforeVat(title)}`;
+  const starts = others.flatMap((list, index) => {
+    const endOfLast = (lists[index]?.price.index ?? 0) + 1;
+    const isAlike =
+      (list.name.title !== '' && list.name.title === first.name.title) ||
+      (!namesRole(first.name.title, 'name') && kindOf(list.price) === kindOf(first.price));
+    const isApart = isAlike || columns.slice(endOfLast, list.name.index).some(isGap);
+    return isApart ? list.name.index - first.name.index : [];
+  });
+  return [0, ...starts];
+}
+
+/** A list laid out for printing has several side by side. Each goes under the one before, with what is above it. */
+function stacked(lines: FileLine[]): FileLine[] {
+  const starts = listStarts(splitAtHeader(lines));
+  return starts.flatMap((start, index) =>
+    lines.flatMap(({ row, cells }) => {
+      const cut = cells.slice(start, starts[index + 1]);
+      const width = cut.findLastIndex(Boolean) + 1;
+      return width > 0 ? { row, cells: cut.slice(0, width) } : [];
+    }),
+  );
 }
 
 const NAME_THEN_PRICE =
@@ -89,7 +132,7 @@ function withPricesApart(lines: FileLine[]): FileLine[] {
 }
 
 export function findTable({ name, lines }: Sheet): PriceTable {
-  const table = { sheet: name, ...stacked(splitAtHeader(withPricesApart(lines))) };
+  const table = { sheet: name, ...splitAtHeader(stacked(withPricesApart(lines))) };
   if (table.lines.length > PRICE_LIST_LIMITS.rows) throw new FileRefused('too_many_rows');
   return { ...table, guessedColumns: guessColumns(table) };
 }

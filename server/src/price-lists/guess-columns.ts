@@ -1,127 +1,278 @@
 import {
   PRICE_ROLES,
+  type ColumnRole,
   type Columns,
   type PriceRole,
   type PriceTable,
 } from '@butcher/core/contract/price-lists';
+import { nameKey } from '@butcher/core/rules/item-names';
 import { amountIn, vatRateIn } from '@butcher/core/rules/price-lists/amounts';
+import { cellAt } from '@butcher/core/rules/price-lists/cells';
+import { saysOffSale, saysOnSale } from '@butcher/core/rules/price-lists/details';
 import {
-  modeInTitle,
-  modeOf,
+  isBesideThePrice,
+  namesPrice,
+  namesRole,
+  namesWeight,
+  priceRoleOf,
+  TITLES,
+} from '@butcher/core/rules/price-lists/titles';
+import { clueInText, modeOf } from '@butcher/core/rules/price-lists/units';
+import {
+  saying,
   saysBeforeVat,
   saysBuying,
   saysSelling,
   saysWithVat,
+  sectionIn,
 } from '@butcher/core/rules/price-lists/words';
 import { fold } from '@butcher/core/rules/search';
-import { namesOtherMoney, namesPrice, namesQuantity, sellingScore, TITLES } from './titles.ts';
 
 type Table = Omit<PriceTable, 'guessedColumns'>;
 
-interface Column {
+export interface Column {
   index: number;
   title: string;
   cells: string[];
 }
 
-function columnsOf({ titles, lines }: Table): Column[] {
-  const width = Math.max(titles.length, ...lines.map((line) => line.cells.length));
-  // A cell that is alone on its row is a heading or a remark, and says nothing of its column.
-  const fullLines = lines.filter((line) => line.cells.filter(Boolean).length > 1);
-  return Array.from({ length: width }, (_, index) => ({
-    index,
-    title: titles[index] ?? '',
-    cells: fullLines.map((line) => line.cells[index] ?? '').filter(Boolean),
-  }));
+/** The roles that a title is enough to give. */
+const PLAIN_ROLES = [
+  'id',
+  'origin',
+  'allergens',
+  'pieceGrams',
+  'minGrams',
+  'usualQuantity',
+  'choices',
+  'noticeHours',
+  'weekdays',
+  'alcohol',
+] as const;
+
+/** Headings, remarks and later headers say nothing of what a column holds. */
+const pricedRows = ({ lines }: Pick<Table, 'lines'>): string[][] =>
+  lines
+    .map(({ cells }) => cells)
+    .filter(
+      (cells) =>
+        cells.some((cell) => /\p{L}/u.test(cell)) && cells.filter(Boolean).length > 1 && cells.some(amountIn),
+    );
+
+export function columnsOf(table: Pick<Table, 'titles' | 'lines'>): Column[] {
+  const rows = pricedRows(table);
+  return Array.from(
+    { length: Math.max(table.titles.length, ...rows.map(({ length }) => length)) },
+    (_, index) => ({
+      index,
+      title: cellAt(table.titles, index),
+      cells: rows.map((cells) => cellAt(cells, index)).filter(Boolean),
+    }),
+  );
 }
 
-const holdsMostly = ({ cells }: Column, read: (cell: string) => unknown): boolean =>
-  cells.length > 0 && cells.filter(read).length >= cells.length / 2;
+/** Enough cells to tell what a column holds. */
+const SAMPLE = 100;
+
+export function holdsMostly({ cells }: Column, read: (cell: string) => unknown): boolean {
+  const sample = cells.slice(0, SAMPLE);
+  return sample.length > 0 && sample.filter((cell) => read(cell)).length >= sample.length / 2;
+}
+
+/** "CR-4", "ART 012" and "saucisson-sec". */
+const isCode = (cell: string): boolean => /^\S*[\d_]\S*$|^[A-Z]{1,4}\.? \d+$|^[a-z]+(?:-[a-z]+)+$/.test(cell);
+
+export const isMoney = (cell: string): boolean =>
+  /€|\d[.,]\d\d(?!\d)/.test(cell) && amountIn(cell) !== undefined;
+
+export const isWording = (cell: string): boolean =>
+  /\p{L}{2}/u.test(cell) && !isCode(cell) && !amountIn(cell) && !modeOf(cell);
+
+const isUnit = (cell: string): boolean => !amountIn(cell) && modeOf(cell) !== undefined;
+
+const varietyOf = ({ cells }: Column): number => new Set(cells).size;
+
+const allTitled = (columns: Column[], role: keyof typeof TITLES): Column[] =>
+  TITLES[role].flatMap((pattern) => columns.filter(({ title }) => pattern.test(fold(title))));
 
 const titled = (columns: Column[], role: keyof typeof TITLES): Column | undefined =>
-  TITLES[role].flatMap((pattern) => columns.filter(({ title }) => pattern.test(fold(title))))[0];
+  allTitled(columns, role)[0];
 
-const isWording = (cell: string): boolean =>
-  /\p{L}{3}/u.test(cell) && !/^\S*\d\S*$/.test(cell) && !amountIn(cell) && !modeOf(cell);
+/** The first of those that score highest. */
+const best = (columns: Column[], score: (column: Column) => number): Column | undefined =>
+  columns.toSorted((a, b) => score(b) - score(a))[0];
 
-/** Names differ from row to row, where families and origins repeat. */
-function mostVaried(columns: Column[]): Column | undefined {
-  const variety = ({ cells }: Column): number => new Set(cells).size;
-  return columns.toSorted((a, b) => variety(b) - variety(a))[0];
+/** Names differ from row to row, where families and origins repeat. A column of codes is never the name. */
+function guessName(columns: Column[]): Column | undefined {
+  const worded = columns.filter(
+    (column) =>
+      holdsMostly(column, isWording) && !isBesideThePrice(column.title) && !namesRole(column.title, 'family'),
+  );
+  return (
+    titled(worded, 'name') ??
+    titled(
+      columns.filter((column) => !holdsMostly(column, isCode)),
+      'name',
+    ) ??
+    best(worded, varietyOf)
+  );
 }
 
+/** Rates, or else a till's few codes for them, which the butcher is asked about. */
+function guessVat(columns: Column[]): Column | undefined {
+  const candidates = allTitled(columns, 'vatRate').filter(
+    ({ title }) => !namesPrice(title) && !saysBuying(title) && !saysWithVat(title) && !saysBeforeVat(title),
+  );
+  const holdsOnlyRates = ({ title, cells }: Column): boolean =>
+    !namesPrice(title) &&
+    !isBesideThePrice(title) &&
+    cells.every(vatRateIn) &&
+    cells.some((cell) => /^(?:5[.,]50? ?%|0[.,]055)/.test(cell));
+  return (
+    candidates.find((column) => holdsMostly(column, vatRateIn)) ??
+    columns.find(holdsOnlyRates) ??
+    candidates.find((column) => varietyOf(column) <= 5 && holdsMostly(column, (cell) => !isMoney(cell)))
+  );
+}
+
+/** A column that never says "piece" may be the unit of a weight, unless its title and its neighbour rule that out. */
 function guessUnit(columns: Column[]): Column | undefined {
+  const tellsPieces = ({ cells }: Column): boolean => cells.some((cell) => modeOf(cell) === 'unit');
   const unit =
     titled(columns, 'unit') ??
-    columns.find((column) => holdsMostly(column, (cell) => !amountIn(cell) && modeOf(cell)));
-  const before = unit && columns[unit.index - 1];
-  // In "Colis; 5; kg; 60 €", the kilo is the unit of the quantity and not of the price.
-  const measuresQuantity = before && namesQuantity(before.title) && before.cells.some((cell) => cell !== '1');
-  return measuresQuantity ? undefined : unit;
-}
-
-function priceRoleOf({ title }: Column): PriceRole {
-  const mode = modeInTitle(title);
-  if (!mode) return 'price';
-  return mode === 'weight' ? 'kiloPrice' : 'piecePrice';
-}
-
-function titledPrices(candidates: Column[]): Columns {
-  const hasVatIncluded = candidates.some(({ title }) => saysWithVat(title));
-  const prices: Columns = {};
-  for (const role of PRICE_ROLES) {
-    const rivals = candidates.filter(
-      (column) => priceRoleOf(column) === role && !(hasVatIncluded && saysBeforeVat(column.title)),
+    columns.find(
+      (column) =>
+        holdsMostly(column, isUnit) &&
+        !isBesideThePrice(column.title) &&
+        (tellsPieces(column) || /^$|vente|vendu|prix/i.test(column.title)),
     );
-    const top = Math.max(...rivals.map(({ title }) => sellingScore(title)));
-    const [best, tied] = rivals.filter(({ title }) => sellingScore(title) === top);
-    if (tied) return {};
-    prices[role] = best?.index;
+  const before = unit && columns.find(({ index }) => index === unit.index - 1);
+  return before && namesWeight(before.title) && before.cells.length < unit.cells.length && !tellsPieces(unit)
+    ? undefined
+    : unit;
+}
+
+const namesOffer = saying(/\b(?:promo\w*|solde|remise|sale price|discount\w*)\b/);
+
+/** The likelier selling price scores higher. The preview asks about every row on which the other disagrees. */
+const sellingScore = ({ title, cells }: Column, rowCount: number): number =>
+  2 * Number(cells.length > rowCount / 2) +
+  Number(saysWithVat(title)) +
+  Number(saysSelling(title)) -
+  2 * Number(namesOffer(title)) +
+  cells.length / (rowCount + 1);
+
+type Prices = Partial<Record<PriceRole, Column | undefined>>;
+
+function titledPrices(candidates: Column[]): Prices {
+  const withVat = candidates.filter(({ title }) => !saysBeforeVat(title));
+  const eligible = withVat.some(({ title }) => !namesOffer(title)) ? withVat : candidates;
+  const rowCount = Math.max(...eligible.map(({ cells }) => cells.length));
+  const prices: Prices = {};
+  for (const role of PRICE_ROLES) {
+    const rivals = eligible.filter(({ title }) => priceRoleOf(title) === role);
+    const top = Math.max(...rivals.map((column) => sellingScore(column, rowCount)));
+    const [likeliest, tied] = rivals.filter((column) => sellingScore(column, rowCount) === top);
+    if (tied && tied.cells.join() !== likeliest?.cells.join()) return {};
+    prices[role] = likeliest;
   }
   return prices;
 }
 
 /** Without a title that says so, a column is the price only where no other could be. */
-function untitledPrice(columns: Column[], name: Column | undefined): Columns {
-  const isCode = ({ index, cells }: Column): boolean =>
-    index < (name?.index ?? 0) && cells.every((cell) => /^\d+$/.test(cell));
-  const [only, rival] = columns.filter((column) => holdsMostly(column, amountIn) && !isCode(column));
+function untitledPrice(columns: Column[], name: number): Prices {
+  const isNumbering = ({ index, cells }: Column): boolean =>
+    index < name && cells.every((cell) => /^\d+$/.test(cell));
+  const [only, rival] = columns.filter((column) => holdsMostly(column, amountIn) && !isNumbering(column));
   if (!only || rival) return {};
-  return only.title === '' || holdsMostly(only, (cell) => cell.includes('€')) ? { price: only.index } : {};
+  return only.title === '' || holdsMostly(only, (cell) => cell.includes('€')) ? { price: only } : {};
 }
 
-function guessPrices(columns: Column[], name: Column | undefined, { sheet, preamble }: Table): Columns {
+function guessPrices(columns: Column[], name: number, { sheet, preamble }: Table): Prices {
   const isSuppliersList = [sheet, ...preamble.flatMap((line) => line.cells)].some(saysBuying);
   const possible = columns.filter(
-    ({ title }) => !namesOtherMoney(title) && (!isSuppliersList || saysSelling(title)),
+    ({ title }) => !isBesideThePrice(title) && (!isSuppliersList || saysSelling(title)),
   );
   const candidates = possible.filter(({ title }) => namesPrice(title));
   if (candidates.length === 0) return untitledPrice(possible, name);
-  const filled = candidates.filter(({ cells }) => cells.length > 0);
+  const filled = candidates.filter(({ cells }) => cells.some(amountIn));
   return titledPrices(filled.length > 0 ? filled : candidates);
 }
 
-/** By title first, then by what the cells hold. A doubtful price column is left out, which makes it a question. */
-export function guessColumns(table: Table): Columns {
-  const all = columnsOf(table);
-  const section = titled(all, 'section');
-  const origin = titled(all, 'origin');
-  const vatRate = titled(
-    all.filter((column) => holdsMostly(column, vatRateIn)),
-    'vatRate',
+/** Whatever its title, a column of numbers that stands before the unit, or counts mostly ones, may be a quantity. */
+function guessQuantity(columns: Column[], { name = 0, unit }: Columns): Column | undefined {
+  const possible = columns.filter(
+    ({ title, cells }) =>
+      !isBesideThePrice(title) && !namesPrice(title) && cells.some((cell) => /\d/.test(cell)),
   );
-  const unit = guessUnit(all);
-  const rest = all.filter((column) => ![section, origin, vatRate, unit].includes(column));
-  const worded = rest.filter((column) => holdsMostly(column, isWording));
-  const name = titled(worded, 'name') ?? mostVaried(worded) ?? titled(rest, 'name');
-  const unnamed = rest.filter((column) => column !== name);
-  return {
-    name: name?.index,
-    ...guessPrices(unnamed, name, table),
-    unit: unit?.index,
-    section: section?.index,
-    vatRate: vatRate?.index,
-    origin: origin?.index,
-    description: titled(unnamed, 'description')?.index,
-  };
+  const counts = ({ index, cells }: Column): boolean =>
+    index > name &&
+    cells.every(amountIn) &&
+    cells.some((cell) => !/^[01]$/.test(cell)) &&
+    (index + 1 === unit ? !cells.every(isMoney) : cells.some((cell) => /^1(?:[.,]0+)?$/.test(cell)));
+  return titled(possible, 'quantity') ?? possible.find(counts);
+}
+
+function guessVisible(columns: Column[]): Column | undefined {
+  const few = columns.filter(
+    (column) => varietyOf(column) <= 5 && !column.cells.some((cell) => /\d\d/.test(cell)),
+  );
+  const candidates = [
+    ...allTitled(few, 'visible'),
+    ...few.filter((column) => holdsMostly(column, (cell) => saysOnSale(cell) || saysOffSale(cell))),
+  ];
+  return candidates.find((column) => varietyOf(column) > 1) ?? candidates[0];
+}
+
+/** Whatever its title, the column that best tells rows of one name apart holds their families. */
+function guessFamily(columns: Column[], name: number | undefined, table: Table): Column | undefined {
+  const rows = pricedRows(table);
+  const productsUnder = (column?: Column): number =>
+    new Set(rows.map((cells) => `${cellAt(cells, column?.index)}\n${nameKey(cellAt(cells, name))}`)).size;
+  const named = allTitled(columns, 'family').filter(
+    (column) => !holdsMostly(column, (cell) => /^\d+$/.test(cell)),
+  );
+  const grouping = columns.filter(
+    (column) =>
+      column.cells.length === rows.length &&
+      (varietyOf(column) < rows.length || column.index < (name ?? 0)) &&
+      holdsMostly(column, (cell) => isWording(cell) && !clueInText(cell)) &&
+      !isBesideThePrice(column.title) &&
+      (productsUnder(column) > productsUnder() || (column.title === '' && column.index < (name ?? 0))),
+  );
+  return best([...named, ...grouping], productsUnder);
+}
+
+/** By title first, then by what the cells hold. A price column that is a toss-up is left out, which makes it a question. */
+export function guessColumns(table: Table): Columns {
+  const guessed: Columns = {};
+  let free = columnsOf(table);
+  function give(role: ColumnRole, column: Column | undefined): void {
+    if (column) guessed[role] = column.index;
+    free = free.filter((other) => other !== column);
+  }
+
+  for (const role of PLAIN_ROLES) give(role, titled(free, role));
+  give('name', guessName(free));
+  give('vatRate', guessVat(free));
+  give('unit', guessUnit(free));
+  const prices = guessPrices(free, guessed.name ?? 0, table);
+  for (const role of PRICE_ROLES) give(role, prices[role]);
+  give('visible', guessVisible(free));
+  give('code', titled(free, 'code'));
+  give('quantity', guessQuantity(free, guessed));
+  give('description', titled(free, 'description'));
+  const isExport = guessed.id !== undefined;
+  give(
+    'family',
+    isExport ? free.find(({ title }) => /^famil/i.test(title)) : guessFamily(free, guessed.name, table),
+  );
+  give(
+    'section',
+    titled(
+      free.filter((column) => holdsMostly(column, sectionIn)),
+      'section',
+    ),
+  );
+  return guessed;
 }

@@ -1,5 +1,5 @@
 import type { FileReading, FileRefusal, PriceTable } from '@butcher/core/contract/price-lists';
-import { missingColumn } from '@butcher/core/rules/price-lists/preview';
+import { missingColumn } from '@butcher/core/rules/price-lists/listed-rows';
 import { readCsv } from './csv.ts';
 import { findTable } from './find-table.ts';
 import { FileRefused } from './refusal.ts';

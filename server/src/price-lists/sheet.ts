@@ -1,5 +1,6 @@
 import type { FileLine } from '@butcher/core/contract/price-lists';
 import { CATALOG_LIMITS, PRICE_LIST_LIMITS } from '@butcher/core/rules/catalog-limits';
+import { tidyCell, unescapeCell } from '@butcher/core/rules/price-lists/cells';
 import { FileRefused } from './refusal.ts';
 
 /** How far down the header may stand. */
@@ -7,16 +8,6 @@ export const HEADER_LINES = 30;
 
 /** Still too long for any field, so that a cut cell is refused and never saved. */
 const CELL_LENGTH = 2 * CATALOG_LIMITS.descriptionLength;
-
-const tidy = (cell: string): string =>
-  cell
-    .replace(/[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, '')
-    .replace(/[\s\0]+/g, ' ')
-    .trim()
-    .slice(0, CELL_LENGTH)
-    // How exports keep a spreadsheet from reinterpreting a value.
-    .replace(/^="(.*)"$|^'(?=[\d=+@-])/, '$1')
-    .normalize();
 
 /** Gathers the rows that hold something, and stops at the first that is past a limit. */
 export class Sheet {
@@ -30,7 +21,7 @@ export class Sheet {
 
   addRow(rawCells: string[]): void {
     this.rowCount += 1;
-    const cells = rawCells.map((cell) => cell && tidy(cell));
+    const cells = rawCells.map((cell) => cell && unescapeCell(tidyCell(cell).slice(0, CELL_LENGTH)));
     const width = cells.findLastIndex(Boolean) + 1;
     if (width > PRICE_LIST_LIMITS.columns) throw new FileRefused('too_many_columns', this.rowCount);
     if (width > 0) this.lines.push({ row: this.rowCount, cells: cells.slice(0, width) });

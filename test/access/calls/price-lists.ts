@@ -12,6 +12,8 @@ const PRODUCT = {
 } as const;
 
 export const priceListCalls: Rows = {
+  begin_import: { allowed: TEAM, input: inShop() },
+  export_products: { allowed: TEAM, input: inShop({ language: 'fr' as const }) },
   read_price_list: { allowed: TEAM, input: inShop({ base64: btoa('Produit;Prix au kilo\nOnglet;32,00\n') }) },
   import_products: { allowed: TEAM, input: inShop({ products: [PRODUCT] }) },
 };

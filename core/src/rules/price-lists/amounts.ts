@@ -27,8 +27,41 @@ export function amountIn(cell: string): Amount | undefined {
   return { micros: parsed.value, isAmbiguous: /^[12]$/.test(whole) && fraction.length === 3, suffix };
 }
 
-/** Reads "5,5", "5.5 %" and a spreadsheet's "0.055". */
+/** Reads "5,5", "Taux réduit (5.5 %)" and a spreadsheet's "0.055". */
 export function vatRateIn(cell: string): VatRate | undefined {
-  const parsed = parseDecimal(cell.replace(/^(?:tva|vat)|%$/gi, ''), 4);
+  const parsed = parseDecimal(/(\d[\d.,]*) ?%/.exec(cell)?.[1] ?? cell.replace(/^(?:tva|vat)/i, ''), 4);
   return VAT_RATES.find((rate) => 'value' in parsed && [rate, rate * 100].includes(parsed.value));
 }
+
+const NUMBER = String.raw`\d{1,6}(?:[.,]\d{1,6})?`;
+const WEIGHT = new RegExp(
+  String.raw`(?:(${NUMBER}) ?(?:[-–/àa]|to) ?)?(${NUMBER}) ?(?:(kgs?|kilos?)(\d{3})?|g|grs?|gram(?:me)?s?)(?!\p{L})`,
+  'giu',
+);
+const PER_KILO = String.raw`(?: ?(?:ttc|ht))? ?(?:\/|le|au|du|par|per) ?k(?:g|ilo)`;
+const BARE_PRICE = String.raw`(?<![\d.,])\d{1,3}[.,]\d\d(?![.,]?\d| ?(?:k|gr?\b|[cm]?[lm]\b|[%°]|[-–/à] ?\d))`;
+const MONEY = new RegExp(
+  String.raw`(\d{1,4}€\d\d|€ ?${NUMBER}|${NUMBER}(?: ?(?:€|eur(?:os?)?\b)|(?=${PER_KILO}))|${BARE_PRICE})(${PER_KILO}| kg)?`,
+  'gi',
+);
+const KILO_PRICE_LABEL = new RegExp(String.raw`(?:prix|price|€)${PER_KILO} ?:? ?(${NUMBER})(?: ?€)?`, 'gi');
+
+const numberOf = (digits: string): number => Number(digits.replace(',', '.'));
+
+export const numbersIn = (text: string): number[] =>
+  (text.match(new RegExp(NUMBER, 'g')) ?? []).map(numberOf);
+
+/** In grams. A range, "1,2 à 1,5 kg", gives both its ends. */
+export const weightsIn = (text: string): number[] =>
+  [...text.matchAll(WEIGHT)].flatMap(([, from, to = '', kilos, grams = 0]) =>
+    (from ? [from, to] : [to]).map(
+      (digits) => Math.round(numberOf(digits) * (kilos ? 1000 : 1)) + Number(grams),
+    ),
+  );
+
+/** The prices that a name or a description mentions: "1pc 150gr - 42,00€/kg". */
+export const pricesIn = (text: string): { micros: number; isPerKilo: boolean }[] =>
+  [...text.replace(KILO_PRICE_LABEL, '$1€/kg').matchAll(MONEY)].flatMap(([, money = '', perKilo]) => {
+    const amount = amountIn(money);
+    return amount ? { micros: amount.micros, isPerKilo: perKilo !== undefined } : [];
+  });

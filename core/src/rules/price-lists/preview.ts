@@ -1,178 +1,295 @@
-import { Description, Origin } from '../../contract/catalog-fields.ts';
-import type { Product } from '../../contract/catalog.ts';
-import { Name } from '../../contract/fields.ts';
-import {
-  PRICE_ROLES,
-  type ColumnRole,
-  type Columns,
-  type FileLine,
-  type ImportedProduct,
-  type PriceTable,
-} from '../../contract/price-lists.ts';
-import { nameKey } from '../item-names.ts';
-import type { VatRate } from '../vat.ts';
-import { vatRateIn } from './amounts.ts';
-import { cellAt, sortLines, type ProductLine } from './product-lines.ts';
-import { centsOf, pricesOf, type Layout, type ListedPrice } from './row-prices.ts';
-import { checked, RowRefused, type CellProblem } from './row-problem.ts';
-import { MODES, saysBeforeVat, sectionIn, type Mode } from './words.ts';
+// What importing would do: the listed rows, with the butcher's answers, held against the catalog.
+import type { Box, Product } from '../../contract/catalog.ts';
+import { Name, Price } from '../../contract/fields.ts';
+import type { RowAnswer } from '../../contract/price-lists.ts';
+import { nameKey, productKey } from '../item-names.ts';
+import { offerOfProduct } from '../offers.ts';
+import { isSteepMove } from '../price-moves.ts';
+import { VAT_RATES } from '../vat.ts';
+import { checked, type CellProblem } from './cells.ts';
+import type { Details } from './details.ts';
+import { groupsOf, matchProducts } from './imported-products.ts';
+import { missingColumn, type ListedRow, type ListedSheet } from './listed-rows.ts';
+import type { OtherLine } from './product-lines.ts';
+import { centsOf } from './row-prices.ts';
+import type { Terms } from './row-terms.ts';
+import { MODES, type Mode } from './units.ts';
+import { mayBeAlcohol } from './words.ts';
 
-/** What the butcher has corrected or answered. */
-export interface Answers {
-  columns?: Columns;
-  /** Kilo or piece, by line index, for the rows that do not say. */
-  modes?: Record<number, Mode | undefined>;
-  /** For prices marked as before VAT: the rate to add where neither the row nor the catalog has one. */
-  vat?: VatRate | 'included';
-  roundsToCents?: boolean;
-}
+const ALCOHOL_VAT = VAT_RATES[2];
 
-export interface PreviewRow extends Omit<ImportedProduct, 'pricingMode' | 'priceCents'> {
-  row: number;
-  index: number;
-  /** Both are null while a question that they depend on is open. */
-  pricingMode: Mode | null;
-  priceCents: number | null;
-  /** The price under each answer, for a row that does not say kilo or piece. */
-  centsByMode: Record<Mode, number> | null;
-  isBeforeVat: boolean;
-  /** The product that this row updates. */
-  existing: Product | undefined;
-}
+/** Each row has its own answer to these. */
+export const ROW_QUESTIONS = [
+  'same_product',
+  'pricing_mode',
+  'alcohol',
+  'price_move',
+  'unread_cell',
+] as const;
+export type RowQuestion = (typeof ROW_QUESTIONS)[number];
 
-export interface RowProblem extends CellProblem {
-  row: number;
-  index: number;
+/** In the order in which they are best answered. */
+const QUESTIONS = ['name_column', 'price_column', 'vat_code', 'vat', ...ROW_QUESTIONS] as const;
+export type OpenQuestion = (typeof QUESTIONS)[number];
+
+/** A row with its corrections. */
+interface AnsweredRow {
+  listed: ListedRow;
+  answer: RowAnswer;
+  id: string | undefined;
   name: string;
+  family: string | null;
+  /** Undefined where the file gives no price that can be read. */
+  terms: Terms | undefined;
+  pricingMode: Mode | null;
+  details: Details;
+  problem: CellProblem | undefined;
 }
 
-export type OpenQuestion = 'name_column' | 'price_column' | 'vat' | 'pricing_mode';
+export interface PreviewRow extends AnsweredRow {
+  /** Null while a question that it depends on is open. */
+  priceCents: number | null;
+  /** The file's price under each answer to "kilo or piece", once nothing else is in doubt. */
+  centsByMode: Record<Mode, number> | undefined;
+  /** The words that put its price before VAT. */
+  beforeVat: string | undefined;
+  /** The product that it updates, or else those of its name that it might be. */
+  existing: Product | undefined;
+  namesakes: Product[];
+  questions: OpenQuestion[];
+}
+
+export interface SkippedLine extends OtherLine {
+  sheet: string;
+}
 
 export interface Preview {
-  columns: Columns;
   /** Nothing may be saved until there are none. */
   questions: OpenQuestion[];
   rows: PreviewRow[];
-  problems: RowProblem[];
-  /** Titles, headings, totals and exact repeats. */
-  skipped: FileLine[];
+  /** These are left out unless they are corrected. */
+  problems: PreviewRow[];
+  leftOut: PreviewRow[];
+  /** Titles, headings, totals and repeats. */
+  skipped: SkippedLine[];
 }
 
-function readRow(
-  line: ProductLine,
-  layout: Layout,
-  answers: Answers,
-  catalog: Map<string, Product>,
-): PreviewRow {
-  const cell = (role: ColumnRole): string => cellAt(line.cells, layout.columns[role]);
-  const name = checked(Name, 'name', cell('name'));
-  const existing = catalog.get(nameKey(name));
-  const { mode, prices } = pricesOf(line, layout);
-  const listedRate = vatRateIn(cell('vatRate'));
-  if (cell('vatRate') && !listedRate) throw new RowRefused('vatRate', cell('vatRate'), 'unknown_vat');
+const problemIn = (reading: object): CellProblem | undefined =>
+  'problem' in reading ? (reading as CellProblem) : undefined;
 
-  const pricingMode = mode ?? answers.modes?.[line.index] ?? null;
-  const isBeforeVat = (pricingMode ? [pricingMode] : MODES).some((each) => prices[each].isBeforeVat);
-  const addedRate =
-    isBeforeVat && typeof answers.vat === 'number'
-      ? (listedRate ?? existing?.vatRate ?? answers.vat)
+function priceProblem({ terms }: ListedRow, answer: RowAnswer): CellProblem | undefined {
+  if (answer.price) return undefined;
+  if ('problem' in terms) return terms;
+  if (terms.isOtherQuantity && !answer.pricingMode)
+    return { column: 'unit', cell: terms.doubt ?? '', problem: 'other_quantity' };
+  const { role, cell, micros } = terms.prices[answer.pricingMode ?? terms.mode ?? 'unit'];
+  return problemIn(checked(Price, role, cell, centsOf(micros)));
+}
+
+function answered(listed: ListedRow, given: RowAnswer = { key: listed.key }): AnsweredRow {
+  const isOutdated = given.price && given.price.replaces !== listed.priceKey;
+  const answer = isOutdated ? { ...given, price: undefined, pricingMode: undefined } : given;
+  const corrected = Object.entries<unknown>(answer.details ?? {}).filter(([, value]) => value !== undefined);
+  const details: Details = { ...listed.details, ...Object.fromEntries(corrected) };
+  const name = answer.name ?? listed.name;
+  const terms = 'problem' in listed.terms ? undefined : listed.terms;
+  const { unknownRate } = listed;
+  const vatProblem: CellProblem | undefined =
+    unknownRate && !details.vatRate
+      ? { column: 'vatRate', cell: unknownRate, problem: 'unknown_vat' }
       : undefined;
-  const cents = (price: ListedPrice): number => centsOf(price, price.isBeforeVat ? addedRate : undefined);
-  const priceCents = pricingMode && cents(prices[pricingMode]);
   return {
-    row: line.row,
-    index: line.index,
+    listed,
+    answer,
+    id: answer.productId ?? (listed.id.toLowerCase() || undefined),
     name,
-    priceCents: isBeforeVat && !answers.vat ? null : priceCents,
-    pricingMode,
-    centsByMode: mode ? null : { weight: cents(prices.weight), unit: cents(prices.unit) },
-    isBeforeVat,
-    vatRate: listedRate ?? addedRate ?? null,
-    section: sectionIn(cell('section') || line.heading),
-    origin: checked(Origin, 'origin', cell('origin')),
-    description: checked(Description, 'description', cell('description')),
-    existing,
+    family: details.family ?? null,
+    terms,
+    pricingMode: answer.pricingMode ?? terms?.mode ?? null,
+    details,
+    problem: problemIn(checked(Name, 'name', name, name)) ?? priceProblem(listed, answer) ?? vatProblem,
   };
 }
 
-/** A name given twice counts once if both rows agree on the price. If they do not, neither is believed. */
-function settleRepeats(rows: PreviewRow[]): {
-  kept: PreviewRow[];
-  repeats: PreviewRow[];
-  clashes: PreviewRow[];
-} {
-  const byName = new Map<string, PreviewRow[]>();
-  for (const row of rows) {
-    const key = nameKey(row.name);
-    byName.set(key, [...(byName.get(key) ?? []), row]);
-  }
-  const termsOf = (row: PreviewRow): string =>
-    JSON.stringify([row.pricingMode, row.priceCents ?? row.centsByMode, row.vatRate]);
-  const agrees = (group: PreviewRow[]): boolean => new Set(group.map(termsOf)).size === 1;
-  const groups = [...byName.values()];
-  const agreed = groups.filter(agrees);
-  return {
-    kept: agreed.flatMap((group) => group.slice(0, 1)),
-    repeats: agreed.flatMap((group) => group.slice(1)),
-    clashes: groups.filter((group) => !agrees(group)).flat(),
-  };
-}
-
-export function missingColumn(columns: Columns): OpenQuestion | undefined {
-  if (columns.name === undefined) return 'name_column';
-  return PRICE_ROLES.every((role) => columns[role] === undefined) ? 'price_column' : undefined;
-}
-
-const byRow = (a: { row: number }, b: { row: number }): number => a.row - b.row;
-
-/** What importing `table` into a shop that sells `products` would do. Every line is a row, a problem or skipped. */
-export function previewOf(
-  table: PriceTable,
-  answers: Answers = {},
-  products: readonly Product[] = [],
-): Preview {
-  const columns = answers.columns ?? table.guessedColumns;
-  const missing = missingColumn(columns);
-  if (missing) return { columns, questions: [missing], rows: [], problems: [], skipped: [] };
-
-  const lines = sortLines(table, columns);
-  const remarks = [...table.preamble, ...lines.others];
-  const isBeforeVat = [table.sheet, ...remarks.flatMap((line) => line.cells)].some(saysBeforeVat);
-  const layout = {
-    titles: table.titles,
-    columns,
-    isBeforeVat,
-    roundsToCents: answers.roundsToCents ?? false,
-  };
-  const catalog = new Map(products.map((product) => [nameKey(product.name), product]));
-  const read: PreviewRow[] = [];
-  const problems: RowProblem[] = [];
-  for (const line of lines.products) {
-    try {
-      read.push(readRow(line, layout, answers, catalog));
-    } catch (error) {
-      if (!(error instanceof RowRefused)) throw error;
-      problems.push({
-        row: line.row,
-        index: line.index,
-        name: cellAt(line.cells, columns.name),
-        ...error.reason,
-      });
+/** A product given twice counts once if its rows agree, or if only one is on sale. Otherwise none is believed. */
+function settleRepeats(rows: AnsweredRow[]): { repeats: Set<AnsweredRow>; clashes: Set<AnsweredRow> } {
+  const [repeats, clashes] = [new Set<AnsweredRow>(), new Set<AnsweredRow>()];
+  const centsIn = ({ answer, terms, pricingMode }: AnsweredRow): number | undefined =>
+    answer.price?.cents ?? (terms && centsOf(terms.prices[pricingMode ?? 'unit'].micros));
+  for (const group of groupsOf(rows, productKey).values()) {
+    const onSale = group.filter(({ details }) => details.visible !== false);
+    const believed = onSale.length > 0 ? onSale : group;
+    const agreeOn = (valueOf: (row: AnsweredRow) => unknown): boolean =>
+      new Set(believed.map(valueOf).filter(Boolean)).size <= 1;
+    const agrees =
+      agreeOn(centsIn) && agreeOn((row) => row.pricingMode) && agreeOn((row) => row.details.vatRate);
+    const kept = believed.find((row) => row.pricingMode) ?? believed[0];
+    for (const row of group) {
+      if (!agrees) clashes.add(row);
+      else if (row !== kept) repeats.add(row);
     }
   }
-
-  const { kept: rows, repeats, clashes } = settleRepeats(read);
-  for (const { row, index, name } of clashes)
-    problems.push({ row, index, name, column: 'name', cell: name, problem: 'other_price' });
-  const questions: OpenQuestion[] = [];
-  if (!answers.vat && rows.some((row) => row.isBeforeVat)) questions.push('vat');
-  if (rows.some((row) => !row.pricingMode)) questions.push('pricing_mode');
-  const skipped = [...remarks, ...repeats.flatMap(({ index }) => table.lines[index] ?? [])];
-  return { columns, questions, rows, problems: problems.sort(byRow), skipped: skipped.sort(byRow) };
+  return { repeats, clashes };
 }
 
-/** The input of `import_products`, once no question is open. */
-export const productsOf = ({ rows }: Preview): ImportedProduct[] =>
-  rows.flatMap(({ name, pricingMode, priceCents, section, vatRate, origin, description }) =>
-    pricingMode && priceCents ? { name, pricingMode, priceCents, section, vatRate, origin, description } : [],
+/** What accepting a change of price is kept by, so that it stands for no other. */
+export function moveKey({
+  existing,
+  pricingMode,
+  priceCents,
+}: Pick<PreviewRow, 'existing' | 'pricingMode' | 'priceCents'>): string {
+  return [
+    existing?.pricingMode,
+    existing && offerOfProduct(existing).priceCents,
+    pricingMode,
+    priceCents,
+  ].join('|');
+}
+
+/** Another unit, a steep move, or a price typed for an earlier file that the catalog no longer has. */
+function queriesMove(row: Omit<PreviewRow, 'questions'>): boolean {
+  const { existing, pricingMode, priceCents, answer } = row;
+  if (!existing || !priceCents || answer.acceptedMove === moveKey(row)) return false;
+  const former = offerOfProduct(existing).priceCents;
+  return (
+    existing.pricingMode !== pricingMode ||
+    (answer.price ? former !== priceCents : isSteepMove(former, priceCents))
   );
+}
+
+function againstCatalog(row: AnsweredRow, existing: Product | undefined, namesakes: Product[]): PreviewRow {
+  const { listed, answer, terms, pricingMode, details } = row;
+  const prices =
+    terms && !answer.price ? (pricingMode ? [pricingMode] : MODES).map((mode) => terms.prices[mode]) : [];
+  const beforeVat = prices.find((price) => price.beforeVat)?.beforeVat;
+  const addedRate =
+    typeof listed.vat === 'number' ? (details.vatRate ?? existing?.vatRate ?? listed.vat) : undefined;
+  const centsFor = ({ micros, beforeVat: isBefore }: Terms['prices'][Mode]): number =>
+    centsOf(micros, isBefore ? addedRate : 0);
+  const isNewDrink = !existing && details.alcohol === undefined && mayBeAlcohol(row.name, row.family ?? '');
+  const asks: Partial<Record<OpenQuestion, unknown>> = {
+    price_column: listed.hasRival && !answer.price,
+    vat_code: listed.vatCode && !details.vatRate,
+    vat: beforeVat && !listed.vat,
+    same_product: namesakes.length > 0 && answer.productId !== null,
+    pricing_mode: !pricingMode,
+    alcohol: isNewDrink && !details.vatRate && !listed.vatCode,
+    unread_cell: listed.unread.length > 0 && !answer.skipsUnreadCells,
+  };
+  const isInDoubt = [asks.price_column, asks.vat, beforeVat && asks.vat_code, beforeVat && asks.alcohol].some(
+    Boolean,
+  );
+  const centsByMode =
+    terms && !isInDoubt
+      ? { weight: centsFor(terms.prices.weight), unit: centsFor(terms.prices.unit) }
+      : undefined;
+  const listedCents = pricingMode && centsByMode ? centsByMode[pricingMode] : null;
+  const priced = {
+    ...row,
+    priceCents: answer.price?.cents ?? listedCents,
+    centsByMode,
+    beforeVat,
+    existing,
+    namesakes,
+    details: {
+      ...details,
+      vatRate: details.vatRate ?? (beforeVat && !isInDoubt ? addedRate : undefined),
+      alcohol: isNewDrink && details.vatRate === ALCOHOL_VAT ? true : details.alcohol,
+    },
+  };
+  asks.price_move = queriesMove(priced);
+  const tooDear = problemIn(checked(Price, 'price', prices[0]?.cell ?? '', priced.priceCents ?? 1));
+  return {
+    ...priced,
+    problem: row.problem ?? tooDear,
+    questions: QUESTIONS.filter((question) => asks[question]),
+  };
+}
+
+export interface Catalog {
+  products: readonly Product[];
+  boxes: readonly Pick<Box, 'name'>[];
+}
+
+/** Every line of the sheets is a row, a problem, left out or skipped. */
+export function previewOf(
+  sheets: readonly ListedSheet[],
+  answers: readonly RowAnswer[],
+  { products, boxes }: Catalog,
+): Preview {
+  const answersByKey = new Map(answers.map((answer) => [answer.key, answer]));
+  const all = sheets.flatMap(({ rows }) =>
+    rows.map((listed) => answered(listed, answersByKey.get(listed.key))),
+  );
+  const readable = all.filter(({ answer, problem }) => !answer.isLeftOut && !problem);
+  const { repeats, clashes } = settleRepeats(readable);
+  const matches = matchProducts(
+    readable.filter((row) => !repeats.has(row) && !clashes.has(row)),
+    products,
+  );
+  const matched = new Set(matches.values());
+  const untouched = groupsOf(
+    products.filter((product) => !matched.has(product)),
+    ({ name }) => nameKey(name),
+  );
+  const listedKeys = new Set(all.map(productKey));
+  const boxNames = new Set(boxes.map(({ name }) => nameKey(name)));
+
+  const previewed = all
+    .filter((row) => !repeats.has(row))
+    .map((row) => {
+      const existing = matches.get(row);
+      const sameName = untouched.get(nameKey(row.name)) ?? [];
+      const [, conflict] =
+        (
+          [
+            [clashes.has(row), 'other_price'],
+            [!existing && sameName.length === 0 && boxNames.has(nameKey(row.name)), 'box_name'],
+            [
+              existing && sameName.some((other) => productKey(other) === productKey(row)),
+              { rule: 'duplicate' },
+            ],
+          ] as const
+        ).find(([applies]) => applies) ?? [];
+      const problem =
+        row.problem ?? (conflict && { column: 'name' as const, cell: row.name, problem: conflict });
+      const namesakes = existing ? [] : sameName.filter((product) => !listedKeys.has(productKey(product)));
+      return againstCatalog({ ...row, problem }, existing, namesakes);
+    });
+
+  const wanted = previewed.filter(({ answer }) => !answer.isLeftOut);
+  const rows = wanted.filter(({ problem }) => !problem);
+  const open = new Set([
+    ...sheets.map(({ isLeftOut, columns }) => (isLeftOut ? undefined : missingColumn(columns))),
+    ...rows.flatMap(({ questions }) => questions),
+  ]);
+  return {
+    questions: QUESTIONS.filter((question) => open.has(question)),
+    rows,
+    problems: wanted.filter(({ problem }) => problem),
+    leftOut: previewed.filter(({ answer }) => answer.isLeftOut),
+    skipped: sheets.flatMap(({ table: { sheet }, skipped }) =>
+      [
+        ...skipped,
+        ...[...repeats].flatMap(({ listed }) =>
+          listed.sheet === sheet ? { row: listed.row, cells: listed.cells } : [],
+        ),
+      ]
+        .map((line) => ({ ...line, sheet }))
+        .sort((a, b) => a.row - b.row),
+    ),
+  };
+}
+
+/** The answers "by the kilo" or "by the piece" for all the rows that wait for one, and do not point the other way. */
+export const modeAnswers = ({ rows }: Preview, modeFor: (row: PreviewRow) => Mode | undefined): RowAnswer[] =>
+  rows.flatMap((row) => {
+    const pricingMode = row.pricingMode ? undefined : modeFor(row);
+    return pricingMode && (row.terms?.leaning ?? pricingMode) === pricingMode
+      ? { key: row.listed.key, pricingMode, price: undefined }
+      : [];
+  });
+
+export const alcoholAnswer = ({ answer }: PreviewRow, alcohol: boolean): Omit<RowAnswer, 'key'> => ({
+  details: { ...answer.details, alcohol, vatRate: alcohol ? ALCOHOL_VAT : undefined },
+});

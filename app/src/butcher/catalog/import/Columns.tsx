@@ -1,10 +1,9 @@
-import {
-  COLUMN_ROLES,
-  PRICE_ROLES,
-  type ColumnRole,
-  type PriceTable,
-} from '@butcher/core/contract/price-lists';
+import { COLUMN_ROLES, PRICE_ROLES, type ColumnRole, type Columns } from '@butcher/core/contract/price-lists';
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
+import { amountIn } from '@butcher/core/rules/price-lists/amounts';
+import { cellAt } from '@butcher/core/rules/price-lists/cells';
+import { unusedColumns, type ListedSheet } from '@butcher/core/rules/price-lists/listed-rows';
+import { priceRoleOf } from '@butcher/core/rules/price-lists/titles';
 import Table from 'lucide-react-native/icons/table';
 import { useState, type ReactNode } from 'react';
 import { useText } from '../../../device/language';
@@ -14,6 +13,7 @@ import { Ruled, Stack } from '../../../ui/layout';
 import { LinkRow } from '../../../ui/rows';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
+import { Toggle } from '../../../ui/Toggle';
 import type { Draft } from './draft';
 
 const NONE = -1;
@@ -23,90 +23,177 @@ const EXAMPLE_LENGTH = 30;
 const letterOf = (index: number): string =>
   index < 0 ? '' : letterOf(Math.floor(index / 26) - 1) + String.fromCharCode(65 + (index % 26));
 
-function useColumnLabel({ titles }: PriceTable): (column: number | undefined) => string {
+function useColumnLabel(): (sheet: ListedSheet, column: number | undefined) => string {
   const say = useText(priceListText);
-  return (column) => {
-    if (column === undefined) return say.noColumn;
-    const title = titles[column] ?? '';
-    return title || say.column(letterOf(column));
-  };
+  return ({ table }, column) =>
+    column === undefined ? say.noColumn : cellAt(table.titles, column) || say.column(letterOf(column));
 }
 
-interface ColumnChoiceProps {
+/** The sheet's columns that have a cell that fits, each with the first such cell. */
+function useColumnOptions(
+  sheet: ListedSheet,
+  fits: (cell: string) => unknown,
+): { value: number; label: string; detail: string }[] {
+  const labelOf = useColumnLabel();
+  const lines = [...sheet.rows.filter((row) => row.hasRival), ...sheet.rows, ...sheet.table.lines];
+  return unusedColumns(sheet.table, {}).flatMap((value) => {
+    const example = lines.find(({ cells }) => fits(cellAt(cells, value)))?.cells[value];
+    return example ? { value, label: labelOf(sheet, value), detail: example.slice(0, EXAMPLE_LENGTH) } : [];
+  });
+}
+
+/** A column has one role at most. */
+const withColumn = (
+  columns: Columns,
+  role: ColumnRole,
+  column: number,
+  dropped: readonly string[] = [],
+): Columns => ({
+  ...Object.fromEntries(
+    Object.entries(columns).filter(
+      ([other, taken]) => taken !== column && ![role, ...dropped].includes(other),
+    ),
+  ),
+  ...(column !== NONE && { [role]: column }),
+});
+
+interface SheetProps {
   draft: Draft;
-  role: ColumnRole;
-  onChosen?: () => void;
+  sheet: ListedSheet;
 }
 
-/** The file's columns, each with its first value, for the butcher to say which one plays `role`. */
 export function ColumnChoice({
-  draft: { table, preview, answer },
+  draft,
+  sheet,
   role,
   onChosen,
-}: ColumnChoiceProps): ReactNode {
+}: SheetProps & { role: ColumnRole; onChosen?: () => void }): ReactNode {
   const say = useText(priceListText);
-  const labelOf = useColumnLabel(table);
-  const width = Math.max(...table.lines.map(({ cells }) => cells.length));
-  const options = Array.from({ length: width }, (_, value) => ({
-    value,
-    label: labelOf(value),
-    detail: table.lines.find(({ cells }) => cells[value])?.cells[value]?.slice(0, EXAMPLE_LENGTH),
-  })).filter(({ detail }) => detail);
-
-  function choose(column: number): void {
-    const others = Object.entries(preview.columns).filter(([, taken]) => taken !== column);
-    answer({ columns: { ...Object.fromEntries(others), [role]: column === NONE ? undefined : column } });
-    onChosen?.();
-  }
-
-  const chosen = preview.columns[role];
+  const options = useColumnOptions(sheet, Boolean);
+  const isPrice = PRICE_ROLES.some((each) => each === role);
   return (
     <Choices
       label={say.roles[role]}
       hideLabel
-      options={
-        chosen === undefined && !onChosen ? options : [...options, { value: NONE, label: say.noColumn }]
-      }
-      value={chosen ?? NONE}
+      options={onChosen ? [...options, { value: NONE, label: say.noColumn }] : options}
+      value={sheet.columns[role] ?? NONE}
+      onChange={(column) => {
+        draft.answerLayout(
+          { columns: withColumn(sheet.columns, role, column), ...(isPrice && { isPriceChosen: true }) },
+          sheet,
+        );
+        onChosen?.();
+      }}
+    />
+  );
+}
+
+/** A column for kilos and one for pieces go together. Any other is the only price. */
+export function PriceColumnChoice({ draft, sheet }: SheetProps): ReactNode {
+  function choose(column: number): void {
+    const role = priceRoleOf(cellAt(sheet.table.titles, column));
+    const columns = withColumn(sheet.columns, role, column, role === 'price' ? PRICE_ROLES : ['price']);
+    draft.answerLayout({ columns, isPriceChosen: true }, sheet);
+  }
+  return (
+    <Choices
+      label={useText(priceListText).roles.price}
+      hideLabel
+      options={useColumnOptions(sheet, amountIn)}
+      value={undefined}
       onChange={choose}
     />
   );
 }
 
-export function PriceSource({ table, preview }: Draft): ReactNode {
+export function ColumnSummary({ sheets }: Draft): ReactNode {
   const say = useText(priceListText);
-  const labels = PRICE_ROLES.flatMap((role) => preview.columns[role] ?? []).map(useColumnLabel(table));
-  return labels.length > 0 && <Text variant="detail">{say.pricesFrom(labels.join(', '))}</Text>;
-}
-
-export function CorrectColumns(draft: Draft): ReactNode {
-  const say = useText(priceListText);
-  const labelOf = useColumnLabel(draft.table);
-  const [shown, setShown] = useState<ColumnRole | 'all'>();
+  const labelOf = useColumnLabel();
+  const labels = (columnsOf: (sheet: ListedSheet) => number[]): string =>
+    [
+      ...new Set(
+        sheets.flatMap((sheet) =>
+          sheet.rows.length > 0 ? columnsOf(sheet).map((column) => labelOf(sheet, column)) : [],
+        ),
+      ),
+    ].join(', ');
+  const prices = labels(({ columns }) => PRICE_ROLES.flatMap((role) => columns[role] ?? []));
+  const unused = labels(({ table, columns }) => unusedColumns(table, columns));
   return (
     <>
-      <Button label={say.correctColumns} look="link" onPress={() => setShown('all')} />
-      {shown && (
-        <Sheet title={shown === 'all' ? say.columns : say.roles[shown]} onClose={() => setShown(undefined)}>
-          {shown === 'all' ? (
-            <Stack gap="xs">
-              <Ruled>
-                {COLUMN_ROLES.map((role) => (
-                  <LinkRow
-                    key={role}
-                    glyph={Table}
-                    label={say.roles[role]}
-                    detail={labelOf(draft.preview.columns[role])}
-                    onPress={() => setShown(role)}
-                  />
-                ))}
-              </Ruled>
+      {prices !== '' && <Text variant="detail">{say.pricesFrom(prices)}</Text>}
+      {unused !== '' && (
+        <Text variant="detail" numberOfLines={3}>
+          {say.unusedColumns(unused)}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function SheetColumns({ draft, sheet, onClose }: SheetProps & { onClose: () => void }): ReactNode {
+  const say = useText(priceListText);
+  const labelOf = useColumnLabel();
+  const [role, setRole] = useState<ColumnRole>();
+  return (
+    <Sheet title={role ? say.roles[role] : say.columns} onClose={onClose}>
+      {role ? (
+        <ColumnChoice draft={draft} sheet={sheet} role={role} onChosen={() => setRole(undefined)} />
+      ) : (
+        <Stack gap="xs">
+          <Ruled>
+            {COLUMN_ROLES.filter((each) => each !== 'id').map((each) => (
+              <LinkRow
+                key={each}
+                glyph={Table}
+                label={say.roles[each]}
+                detail={labelOf(sheet, sheet.columns[each])}
+                onPress={() => setRole(each)}
+              />
+            ))}
+          </Ruled>
+        </Stack>
+      )}
+    </Sheet>
+  );
+}
+
+/** For a workbook, it leads first to its sheets. */
+export function CorrectColumns(draft: Draft): ReactNode {
+  const say = useText(priceListText);
+  const { sheets } = draft;
+  const [shown, setShown] = useState<number | 'sheets'>();
+  const close = (): void => setShown(undefined);
+  const opened = typeof shown === 'number' && sheets[shown];
+  return (
+    <>
+      {sheets.length > 1 ? (
+        <Button
+          label={say.sheets(sheets.filter((sheet) => !sheet.isLeftOut).length, sheets.length)}
+          look="link"
+          onPress={() => setShown('sheets')}
+        />
+      ) : (
+        <Button label={say.correctColumns} look="link" onPress={() => setShown(0)} />
+      )}
+      {shown === 'sheets' && (
+        <Sheet title={say.sheetsTitle} onClose={close}>
+          {sheets.map((sheet, index) => (
+            <Stack key={index} gap="none" role="group" aria-label={sheet.table.sheet}>
+              <Toggle
+                label={sheet.table.sheet}
+                detail={sheet.isLeftOut ? undefined : say.products(sheet.rows.length)}
+                value={!sheet.isLeftOut}
+                onChange={(isTaken) => draft.setLeftOut(sheet, !isTaken)}
+              />
+              {!sheet.isLeftOut && (
+                <Button label={say.correctColumns} look="link" onPress={() => setShown(index)} />
+              )}
             </Stack>
-          ) : (
-            <ColumnChoice draft={draft} role={shown} onChosen={() => setShown('all')} />
-          )}
+          ))}
         </Sheet>
       )}
+      {opened && <SheetColumns draft={draft} sheet={opened} onClose={close} />}
     </>
   );
 }

@@ -1,5 +1,7 @@
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
-import { productsOf, type Preview } from '@butcher/core/rules/price-lists/preview';
+import { CATALOG_LIMITS } from '@butcher/core/rules/catalog-limits';
+import { toRemember } from '@butcher/core/rules/price-lists/answers';
+import { byEffect, productsOf } from '@butcher/core/rules/price-lists/outcomes';
 import type { ReactNode } from 'react';
 import type { Write } from '../../../api/hooks';
 import { useText } from '../../../device/language';
@@ -8,28 +10,36 @@ import { ConfirmButton } from '../../../ui/confirm';
 import { Notice } from '../../../ui/Notice';
 import { Failure } from '../../../ui/states';
 import { Text } from '../../../ui/Text';
+import type { Draft } from './draft';
 
 export function ImportButton({
-  preview,
+  draft: { preview, answers },
   saving,
 }: {
-  preview: Preview;
+  draft: Draft;
   saving: Write<'import_products'>;
 }): ReactNode {
   const say = useText(priceListText);
   const { shopId } = useWorkplace();
-  const { rows, problems, questions } = preview;
-  const updated = rows.filter((row) => row.existing).length;
-  const effect = say.effect(rows.length - updated, updated);
-  const text = problems.length > 0 ? `${say.leftOut(problems.length)}\n\n${effect}` : effect;
+  const { rows, problems, leftOut, questions } = preview;
+  const groups = { ...byEffect(rows), leftOut };
+  const effect = (['created', 'changed', 'unchanged', 'leftOut'] as const)
+    .flatMap((group) => (groups[group].length > 0 ? say.groups[group](groups[group].length) : []))
+    .join(', ');
+  const text = [problems.length > 0 && say.leftOut(problems.length), `${effect}. ${say.untouched}`]
+    .filter(Boolean)
+    .join('\n\n');
+  const changesNothing = rows.length > 0 && groups.unchanged.length === rows.length && !saving.isPending;
+  const note = questions.length > 0 ? say.answerFirst : changesNothing && say.nothingChanges;
+  const isTooLong = rows.length > CATALOG_LIMITS.products;
   return (
     <>
-      {questions.length > 0 && (
+      {note !== false && (
         <Text variant="detail" centered>
-          {say.answerFirst}
+          {note}
         </Text>
       )}
-      {saving.error?.code === 'limit_reached' ? (
+      {isTooLong || saving.error?.code === 'limit_reached' ? (
         <Notice tone="bad" text={say.catalogFull} />
       ) : (
         <Failure error={saving.error} />
@@ -38,9 +48,11 @@ export function ImportButton({
         <ConfirmButton
           label={say.save(rows.length)}
           question={{ title: say.confirmTitle, text, confirm: say.save(rows.length) }}
-          disabled={questions.length > 0}
+          disabled={questions.length > 0 || isTooLong}
           busy={saving.isPending}
-          onPress={() => saving.mutate({ shopId, products: productsOf(preview) })}
+          onPress={() =>
+            saving.mutate({ shopId, products: productsOf(preview), answers: toRemember(answers) })
+          }
         />
       )}
     </>

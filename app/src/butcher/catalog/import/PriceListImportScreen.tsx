@@ -19,6 +19,8 @@ export function PriceListImportScreen(): ReactNode {
   const { shopId } = useWorkplace();
   const reading = useRead('get_catalog', { shopId });
   const catalog = shownData(reading);
+  const beginning = useRead('begin_import', { shopId });
+  const remembered = shownData(beginning)?.answers;
   const [file, setFile] = useState<OpenedFile & { serial: number }>();
   const choosing = useMutation({
     mutationFn: () => choosePriceList(shopId),
@@ -27,6 +29,7 @@ export function PriceListImportScreen(): ReactNode {
     },
   });
   if (!catalog) return <PendingScreen title={say.title} reading={reading} />;
+  if (!remembered) return <PendingScreen title={say.title} reading={beginning} />;
 
   const choose = { writes: true, busy: choosing.isPending, onPress: choosing.mutate };
   const trouble =
@@ -40,7 +43,8 @@ export function PriceListImportScreen(): ReactNode {
     <Review
       key={file.serial}
       file={file}
-      products={catalog.products}
+      catalog={catalog}
+      remembered={remembered}
       otherFile={<Button label={say.otherFile} look="link" {...choose} />}
       trouble={trouble}
     />

@@ -1,15 +1,27 @@
+import type { RowAnswer } from '@butcher/core/contract/price-lists';
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
-import type { OpenQuestion, PreviewRow } from '@butcher/core/rules/price-lists/preview';
-import { MODES, type Mode } from '@butcher/core/rules/price-lists/words';
+import { keyOf, withEntries } from '@butcher/core/rules/price-lists/answers';
+import { groupsOf } from '@butcher/core/rules/price-lists/imported-products';
+import { missingColumn, type ListedSheet } from '@butcher/core/rules/price-lists/listed-rows';
+import {
+  alcoholAnswer,
+  modeAnswers,
+  moveKey,
+  ROW_QUESTIONS,
+  type OpenQuestion,
+  type PreviewRow,
+  type RowQuestion,
+} from '@butcher/core/rules/price-lists/preview';
 import { VAT_RATES } from '@butcher/core/rules/vat';
 import type { ReactNode } from 'react';
 import { useFormats, useText } from '../../../device/language';
+import { Button } from '../../../ui/Button';
 import { Chip, Choices } from '../../../ui/Choices';
 import { Card, Row } from '../../../ui/layout';
 import { Heading, Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
 import { Toggle } from '../../../ui/Toggle';
-import { ColumnChoice } from './Columns';
+import { ColumnChoice, PriceColumnChoice } from './Columns';
 import type { Draft } from './draft';
 
 function Question({
@@ -31,78 +43,162 @@ function Question({
   );
 }
 
-function VatQuestion({ answers, answer }: Draft): ReactNode {
-  const say = useText(priceListText);
-  const format = useFormats();
-  const rates = VAT_RATES.map((value) => ({ value, label: format.vatRate(value) }));
+function columnInDoubt(
+  { isLeftOut, columns, rows }: ListedSheet,
+  asked: OpenQuestion[],
+): OpenQuestion | undefined {
+  if (isLeftOut) return undefined;
   return (
-    <Question about="vat" isOpen={!answers.vat}>
-      <Choices
-        label={say.roles.vatRate}
-        hideLabel
-        options={[...rates, { value: 'included', label: say.vatIncluded } as const]}
-        value={answers.vat}
-        onChange={(vat) => answer({ vat })}
-      />
-      <Text variant="detail">{say.vatHint}</Text>
+    missingColumn(columns) ??
+    asked.find((about) => about === 'price_column' && rows.some((row) => row.hasRival))
+  );
+}
+
+/** One sheet at a time, since its answer may settle the others. */
+function ColumnQuestion(draft: Draft): ReactNode {
+  const say = useText(priceListText);
+  const { questions } = draft.preview;
+  const sheet = draft.sheets.find((each) => columnInDoubt(each, questions));
+  const about = sheet && columnInDoubt(sheet, questions);
+  if (!about) return null;
+  const isOneOfMany = draft.sheets.length > 1;
+  return (
+    <Question about={about}>
+      {isOneOfMany && <Text variant="detail">{say.sheet(sheet.table.sheet)}</Text>}
+      {about === 'name_column' ? (
+        <ColumnChoice draft={draft} sheet={sheet} role="name" />
+      ) : (
+        <PriceColumnChoice draft={draft} sheet={sheet} />
+      )}
+      {isOneOfMany && (
+        <Button label={say.leaveSheetOut} look="link" onPress={() => draft.setLeftOut(sheet, true)} />
+      )}
     </Question>
   );
 }
 
-function ModeQuestion({ preview, answers, answer }: Draft): ReactNode {
+function VatQuestions({ sheets, preview: { rows, questions }, answerLayout }: Draft): ReactNode {
   const say = useText(priceListText);
-  const undecided = preview.rows.filter((row) => !row.pricingMode);
-  const chip = (label: string, modeFor: (row: PreviewRow) => Mode | undefined): ReactNode => (
-    <Chip
-      key={label}
-      label={label}
-      style={{ flexGrow: 1 }}
-      onPress={() =>
-        answer({
-          modes: {
-            ...answers.modes,
-            ...Object.fromEntries(undecided.map((row) => [row.index, modeFor(row)])),
-          },
-        })
-      }
-    />
+  const format = useFormats();
+  const rates = VAT_RATES.map((value) => ({ value, label: format.vatRate(value) }));
+  const coded = groupsOf(
+    rows.filter(({ listed }) => listed.vatCode),
+    ({ listed }) => listed.vatCode ?? '',
   );
+  const vatCodes = sheets.flatMap(({ answer }) => answer.vatCodes ?? []);
+  const vat = sheets.find(({ answer }) => answer.vat)?.answer.vat;
+  const beforeVat = rows.find((row) => row.beforeVat && (vat ?? row.questions.includes('vat')))?.beforeVat;
   return (
-    <Question about="pricing_mode">
-      <Text variant="detail">{say.modeHint(undecided.length)}</Text>
+    <>
+      {coded.size > 0 && (
+        <Question about="vat_code" isOpen={questions.includes('vat_code')}>
+          {[...coded].map(([code, [{ name }]]) => (
+            <Choices
+              key={code}
+              label={say.vatCode(code, name)}
+              options={rates}
+              value={vatCodes.find(({ key }) => key === keyOf(code))?.rate}
+              onChange={(rate) =>
+                answerLayout({ vatCodes: withEntries(vatCodes, [{ key: keyOf(code), rate }]) })
+              }
+            />
+          ))}
+        </Question>
+      )}
+      {beforeVat !== undefined && (
+        <Question about="vat" isOpen={questions.includes('vat')}>
+          <Choices
+            label={say.roles.vatRate}
+            hideLabel
+            options={[...rates, { value: 'included', label: say.vatIncluded } as const]}
+            value={questions.includes('vat') ? undefined : vat}
+            onChange={(chosen) => answerLayout({ vat: chosen })}
+          />
+          <Text variant="detail">{say.vatHint(beforeVat)}</Text>
+        </Question>
+      )}
+    </>
+  );
+}
+
+/** Answers at once for all the rows that have not had an answer of their own. */
+function QuestionForTheRest({
+  about,
+  draft: { preview, answerRows },
+}: {
+  about: RowQuestion;
+  draft: Draft;
+}): ReactNode {
+  const say = useText(priceListText);
+  const waiting = preview.rows.filter(({ questions }) => questions.includes(about));
+  const forAll = (answerOf: (row: PreviewRow) => Omit<RowAnswer, 'key'>, rows = waiting): RowAnswer[] =>
+    rows.map((row) => ({ key: row.listed.key, ...answerOf(row) }));
+  const options: Record<RowQuestion, () => [keyof typeof say.forTheRest, RowAnswer[]][]> = {
+    same_product: () => [
+      [
+        'same',
+        forAll(
+          ({ namesakes }) => ({ productId: namesakes[0]?.id }),
+          waiting.filter(
+            ({ namesakes, name }) =>
+              namesakes.length === 1 && waiting.filter((row) => row.name === name).length === 1,
+          ),
+        ),
+      ],
+      ['other', forAll(() => ({ productId: null }))],
+    ],
+    pricing_mode: () => [
+      ['asInCatalog', modeAnswers(preview, ({ existing }) => existing?.pricingMode)],
+      ['weight', modeAnswers(preview, () => 'weight')],
+      ['unit', modeAnswers(preview, () => 'unit')],
+    ],
+    alcohol: () => [
+      ['alcohol', forAll((row) => alcoholAnswer(row, true))],
+      ['notAlcohol', forAll((row) => alcoholAnswer(row, false))],
+    ],
+    price_move: () => [['accept', forAll((row) => ({ acceptedMove: moveKey(row) }))]],
+    unread_cell: () => [['skip', forAll(() => ({ skipsUnreadCells: true }))]],
+  };
+  return (
+    <Question about={about}>
+      <Text variant="detail">{say.hints[about](waiting.length)}</Text>
       <Row wrap gap="s">
-        {undecided.some((row) => row.existing) && chip(say.asInCatalog, (row) => row.existing?.pricingMode)}
-        {MODES.map((mode) => chip(say.allAs[mode], () => mode))}
+        {options[about]().map(
+          ([option, answers]) =>
+            answers.length > 0 && (
+              <Chip
+                key={option}
+                label={say.forTheRest[option]}
+                detail={say.products(answers.length)}
+                style={{ flexGrow: 1 }}
+                onPress={() => answerRows(answers)}
+              />
+            ),
+        )}
       </Row>
     </Question>
   );
 }
 
-/** Whatever touches money and that the file leaves in doubt. */
+/** Whatever the file leaves in doubt. Of the questions on rows, only the first that is open is put here. */
 export function Questions(draft: Draft): ReactNode {
   const say = useText(priceListText);
-  const { questions, rows, problems } = draft.preview;
-  const { roundsToCents = false } = draft.answers;
+  const { questions, problems } = draft.preview;
+  const onRows = ROW_QUESTIONS.find((about) => questions.includes(about));
+  const roundsToCents = draft.sheets.some(({ answer }) => answer.roundsToCents);
   const hasLongDecimals = problems.some(
-    ({ problem }) => typeof problem === 'object' && problem.rule === 'too_many_decimals',
+    ({ problem }) => typeof problem?.problem === 'object' && problem.problem.rule === 'too_many_decimals',
   );
   return (
     <>
-      {(['name', 'price'] as const).map(
-        (role) =>
-          questions.includes(`${role}_column`) && (
-            <Question key={role} about={`${role}_column`}>
-              <ColumnChoice draft={draft} role={role} />
-            </Question>
-          ),
-      )}
-      {rows.some((row) => row.isBeforeVat) && <VatQuestion {...draft} />}
-      {questions.includes('pricing_mode') && <ModeQuestion {...draft} />}
+      <ColumnQuestion {...draft} />
+      <VatQuestions {...draft} />
+      {onRows && <QuestionForTheRest about={onRows} draft={draft} />}
       {(hasLongDecimals || roundsToCents) && (
         <Toggle
           label={say.round}
-          value={roundsToCents}
-          onChange={(rounds) => draft.answer({ roundsToCents: rounds })}
+          value={!hasLongDecimals}
+          onChange={(rounds) => draft.answerLayout({ roundsToCents: rounds })}
         />
       )}
     </>

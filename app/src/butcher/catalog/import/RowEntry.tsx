@@ -1,0 +1,107 @@
+import { detailCell } from '@butcher/core/locales/butcher/price-list-export';
+import { describeRowProblem } from '@butcher/core/locales/butcher/price-list-problems';
+import { priceListText } from '@butcher/core/locales/butcher/price-lists';
+import { offerOfProduct } from '@butcher/core/rules/offers';
+import { outcomeOf } from '@butcher/core/rules/price-lists/outcomes';
+import type { PreviewRow } from '@butcher/core/rules/price-lists/preview';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useFormats, useLanguage, useText } from '../../../device/language';
+import { Button, IconButton } from '../../../ui/Button';
+import { Row, Stack } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import type { Draft } from './draft';
+import { RowQuestions } from './RowQuestions';
+
+/** Where the row stands in the file, and each detail that it gives or changes, with the old beside the new. */
+function Particulars({ row, draft }: { row: PreviewRow; draft: Draft }): ReactNode {
+  const say = useText(priceListText);
+  const language = useLanguage();
+  const { listed, answer, existing } = row;
+  const { name, details, changed } = outcomeOf(row);
+  const changes = changed
+    .filter((detail) => existing ?? detail !== 'family')
+    .map((detail) => {
+      const cellOf = (product: typeof details): string =>
+        detailCell(product, detail, language) || say.nothing;
+      return say.detail(
+        say.roles[detail],
+        existing ? say.instead(cellOf(details), cellOf(existing)) : cellOf(details),
+      );
+    });
+  const parts = [
+    existing && changed.includes('family') ? undefined : details.family,
+    draft.spansSheets && listed.sheet !== details.family && say.sheet(listed.sheet),
+    say.row(listed.row),
+    (answer.name ?? answer.price) && say.corrected,
+    existing && existing.name !== name && say.was(existing.name),
+    ...(row.problem || answer.isLeftOut ? [] : changes),
+  ];
+  return <Text variant="detail">{parts.filter(Boolean).join(' · ')}</Text>;
+}
+
+function Prices({ row: { pricingMode, priceCents, existing } }: { row: PreviewRow }): ReactNode {
+  const say = useText(priceListText);
+  const format = useFormats();
+  const price = pricingMode && priceCents ? format.unitPrice({ pricingMode, priceCents }) : undefined;
+  const former = existing && format.unitPrice(offerOfProduct(existing));
+  return (
+    <Row wrap gap="s">
+      {price !== undefined && (
+        <Text variant="strong" color={former && former !== price ? 'accent' : 'ink'}>
+          {price}
+        </Text>
+      )}
+      {former !== undefined && (
+        <Text variant="detail">{former === price ? say.samePrice : say.was(former)}</Text>
+      )}
+    </Row>
+  );
+}
+
+export function RowEntry({
+  row,
+  draft,
+  onCorrect,
+}: {
+  row: PreviewRow;
+  draft: Draft;
+  onCorrect: () => void;
+}): ReactNode {
+  const say = useText(priceListText);
+  const language = useLanguage();
+  const { listed, answer, problem } = row;
+  const name = row.name || say.row(listed.row);
+  return (
+    <Stack gap="xs" role="group" aria-label={name}>
+      <Row gap="xs" top>
+        <Stack gap="none" fill>
+          <Row wrap spread gap="xs">
+            <Text variant="strong" numberOfLines={3}>
+              {name}
+            </Text>
+            <Prices row={row} />
+          </Row>
+          <Particulars row={row} draft={draft} />
+        </Stack>
+        {!answer.isLeftOut && <IconButton label={say.correct(name)} glyph={Pencil} onPress={onCorrect} />}
+      </Row>
+      {answer.isLeftOut ? (
+        <Button
+          label={say.takeBack}
+          look="link"
+          onPress={() => draft.answerRows([{ key: listed.key, isLeftOut: false }])}
+        />
+      ) : (
+        <>
+          {problem && (
+            <Text variant="detail" color="bad">
+              {describeRowProblem(problem, language)}
+            </Text>
+          )}
+          <RowQuestions row={row} draft={draft} />
+        </>
+      )}
+    </Stack>
+  );
+}

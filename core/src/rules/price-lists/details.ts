@@ -1,0 +1,179 @@
+// Reads the cells that give a product's details, as shops write them and as the export does.
+import * as v from 'valibot';
+import {
+  Choices,
+  Description,
+  Family,
+  MinGrams,
+  NoticeHours,
+  Origin,
+  PieceGrams,
+  ProductCode,
+  UsualQuantity,
+  Weekdays,
+} from '../../contract/catalog-fields.ts';
+import { Allergens, Product, type ChoiceGroup } from '../../contract/catalog.ts';
+import type { Detail } from '../../contract/price-lists.ts';
+import { ALLERGENS, type Allergen } from '../catalog.ts';
+import { fold } from '../search.ts';
+import { numbersIn, weightsIn } from './amounts.ts';
+import { checked, type CellProblem } from './cells.ts';
+import { namesHiding } from './titles.ts';
+import { saying, sectionIn } from './words.ts';
+
+/** What is absent was not given. Null, like an empty list of choices, clears what the product has. */
+export type Details = { [Name in Detail]?: Product[Name] | undefined };
+
+const isYes = saying(/^(?:1|o|oui|x|y|yes|vrai|true|on)$/);
+const isNo = saying(/^(?:0|n|non|no|faux|false|off)$/);
+export const saysOnSale = saying(
+  /^(?:acti(?:f|ve)|en vente|en ligne|publie|publish(?:ed)?|visible|dispo(?:nible)?|available|enabled)e?$/,
+);
+export const saysOffSale = saying(
+  /^(?:inacti(?:f|ve)|desactive|hors (?:vente|ligne|saison)|masque|cache|archived?|supprime|retire|arrete|suspendu|brouillon|indisponible|draft|hidden|private|disabled)e?$/,
+);
+
+function yesOrNo(cell: string): boolean | undefined {
+  if (isNo(cell) || /^(?:-1|[✗✘❌])$/.test(cell)) return false;
+  return isYes(cell) || /^[✓✔✅]/.test(cell) ? true : undefined;
+}
+
+function isOnSale(cell: string, title: string): boolean | undefined {
+  if (saysOnSale(cell) || saysOffSale(cell)) return saysOnSale(cell);
+  const answer = yesOrNo(cell);
+  return answer === undefined ? undefined : answer !== namesHiding(title);
+}
+
+const ALLERGEN_WORDS: Record<Allergen, RegExp> = {
+  gluten: /^(?:gluten|ble)$/,
+  crustaceans: /^crustace(?:an)?s?$/,
+  eggs: /^(?:oeuf|egg)s?$/,
+  fish: /^(?:poissons?|fish)$/,
+  peanuts: /^(?:arachide|cacahuete|peanut)s?$/,
+  soy: /^so(?:ja|ya?)$/,
+  milk: /^(?:lait|lactose|milk)$/,
+  nuts: /^(?:fruits? a coque|nut)s?$/,
+  celery: /^celer[iy]$/,
+  mustard: /^(?:moutarde|mustard)$/,
+  sesame: /^sesame$/,
+  sulphites: /^sul(?:f|ph)ites?$/,
+  lupin: /^lupin$/,
+  molluscs: /^mollus(?:que|c)s?$/,
+};
+
+const WEEKDAY_WORDS = [
+  /^(?:dim(?:anche)?|sun(?:day)?)s?$/,
+  /^(?:lun(?:di)?|mon(?:day)?)s?$/,
+  /^(?:mar(?:di)?|tue(?:sday)?)s?$/,
+  /^(?:mer(?:credi)?|wed(?:nesday)?)s?$/,
+  /^(?:jeu(?:di)?|thu(?:rsday)?)s?$/,
+  /^(?:ven(?:dredi)?|fri(?:day)?)s?$/,
+  /^(?:sam(?:edi)?|sat(?:urday)?)s?$/,
+];
+
+/** A list is understood whole or not at all: "sans gluten, lait" must not state milk alone. */
+function listIn<Item>(
+  cell: string,
+  items: readonly Item[],
+  wordsOf: (item: Item) => RegExp | undefined,
+): Item[] | undefined {
+  const words = cell
+    .split(/[,;/+|]| (?:et|and) /i)
+    .map(fold)
+    .filter(Boolean);
+  const named = words.map((word) => items.find((item) => wordsOf(item)?.test(word)));
+  return named.length > 0 && named.every((item) => item !== undefined) ? [...new Set(named)] : undefined;
+}
+
+const saysNone = saying(/^(?:aucun|sans|neant|none)(?: allergene?s?)?$/);
+const saysEveryDay = saying(/^(?:tous(?: les jours)?|every day)$/);
+
+const allergensIn = (cell: string): Allergen[] | undefined =>
+  saysNone(cell) ? [] : listIn(cell, ALLERGENS, (allergen) => ALLERGEN_WORDS[allergen]);
+
+function weekdaysIn(cell: string): number[] | undefined {
+  const days = [...WEEKDAY_WORDS.keys()];
+  return saysEveryDay(cell) ? days : listIn(cell, days, (day) => WEEKDAY_WORDS[day]);
+}
+
+function gramsIn(cell: string, title: string): number | undefined {
+  const unit = /\bkg\b/i.test(title) || /^\d[.,]/.test(cell) ? 'kg' : 'g';
+  const [grams, otherEnd] = weightsIn(/\d$/.test(cell) ? `${cell.replace(/ /g, '')} ${unit}` : cell);
+  return grams && otherEnd ? Math.round((grams + otherEnd) / 2) : grams;
+}
+
+function hoursIn(cell: string, title: string): number | undefined {
+  const [count] = /^\d+ ?(?:h|heures?|hours?|j|jours?|days?)?$/i.test(cell) ? numbersIn(cell) : [];
+  return count && count * (/(?:\d|\b)(?:j|jours?|days?)\b/i.test(/\D/.test(cell) ? cell : title) ? 24 : 1);
+}
+
+/** "Fin / Moyen / Épais | Sous vide": one among three, and a tick. */
+export const choicesCell = (groups: readonly ChoiceGroup[]): string =>
+  groups.map(({ options }) => options.join(' / ')).join(' | ');
+
+const choicesIn = (cell: string): ChoiceGroup[] =>
+  cell.split('|').map((group) => ({ options: group.split(/(?<!\d)\/|\/(?!\d)/) }));
+
+const asItIs = (cell: string): string => cell;
+
+/** The VAT rate is not here, since it is read with the price. A reader gives undefined for what it does not understand. */
+const READERS = {
+  family: [Family, asItIs],
+  section: [Product.entries.section, sectionIn],
+  visible: [v.boolean(), isOnSale],
+  origin: [Origin, asItIs],
+  description: [Description, asItIs],
+  allergens: [Allergens, allergensIn],
+  pieceGrams: [PieceGrams, gramsIn],
+  minGrams: [MinGrams, gramsIn],
+  usualQuantity: [UsualQuantity, (cell) => gramsIn(cell.replace(/ ?pi[èe]ces?$/i, ''), '')],
+  choices: [Choices, choicesIn],
+  noticeHours: [NoticeHours, hoursIn],
+  weekdays: [Weekdays, weekdaysIn],
+  alcohol: [v.boolean(), yesOrNo],
+  code: [ProductCode, asItIs],
+} satisfies {
+  [Name in Exclude<Detail, 'vatRate'>]: [
+    v.GenericSchema<unknown, Product[Name]>,
+    (cell: string, title: string) => unknown,
+  ];
+};
+
+/** What an emptied cell of the catalog's own export stands for. A section, a rate and "on sale" cannot be nothing. */
+const EMPTIED: Details = {
+  family: null,
+  origin: null,
+  description: null,
+  allergens: null,
+  pieceGrams: null,
+  minGrams: null,
+  usualQuantity: null,
+  choices: [],
+  noticeHours: null,
+  weekdays: null,
+  code: null,
+};
+
+export interface DetailCell {
+  detail: keyof typeof READERS;
+  title: string;
+  cell: string;
+}
+
+export function readDetails(
+  cells: DetailCell[],
+  isExported: boolean,
+): { details: Details; unread: CellProblem[] } {
+  const details: Details = {};
+  const unread: CellProblem[] = [];
+  for (const { detail, title, cell } of cells) {
+    const [schema, read] = READERS[detail];
+    const isEmpty = isExported ? cell === '' : /^[-–—/]*$/.test(cell);
+    const reading = isEmpty
+      ? { value: isExported ? EMPTIED[detail] : undefined }
+      : checked<unknown>(schema, detail, cell, read(cell, title));
+    if ('problem' in reading) unread.push(reading);
+    else if (reading.value !== undefined) Object.assign(details, { [detail]: reading.value });
+  }
+  return { details, unread };
+}

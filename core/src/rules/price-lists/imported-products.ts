@@ -1,0 +1,99 @@
+// Which product of the catalog each row is, and what it makes of it. The preview and the server run the same code.
+import type { Product } from '../../contract/catalog.ts';
+import { DETAILS, type Detail, type ImportedProduct } from '../../contract/price-lists.ts';
+import { nameKey, productKey } from '../item-names.ts';
+import { measureOf } from '../offers.ts';
+import { VAT_RATES } from '../vat.ts';
+import { sectionIn } from './words.ts';
+
+/** `Map.groupBy`, which Hermes lacks. */
+export function groupsOf<Item>(
+  items: readonly Item[],
+  keyOf: (item: Item) => string,
+): Map<string, [Item, ...Item[]]> {
+  const groups = new Map<string, [Item, ...Item[]]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+type Named = Pick<ImportedProduct, 'id' | 'name' | 'family'>;
+
+/**
+ * By id, then by family and name. A name alone is enough where one row and one product are left with it,
+ * and one of them has no family. No product is matched twice: a copy of an exported row is a new product.
+ */
+export function matchProducts<Row extends Named>(
+  rows: readonly Row[],
+  products: readonly Product[],
+): Map<Row, Product> {
+  const matches = new Map<Row, Product>();
+  const free = new Set(products);
+
+  function matchBy(
+    keyOf: (named: Named) => string,
+    isSure: (rows: Row[], products: Product[]) => boolean = () => true,
+  ): void {
+    const candidates = groupsOf([...free], keyOf);
+    for (const [key, group] of groupsOf(
+      rows.filter((row) => !matches.has(row)),
+      keyOf,
+    )) {
+      const found = candidates.get(key);
+      if (!found || !isSure(group, found)) continue;
+      matches.set(group[0], found[0]);
+      free.delete(found[0]);
+    }
+  }
+
+  matchBy((named) => (named.id ? named.id + productKey(named) : ''));
+  matchBy(({ id }) => id ?? '');
+  matchBy(productKey);
+  matchBy(
+    ({ name }) => nameKey(name),
+    (group, found) => group.length + found.length === 2 && [...group, ...found].some(({ family }) => !family),
+  );
+  return matches;
+}
+
+type AllDetails = Pick<Product, Detail>;
+
+const detailsOfNew = (family: string | null): AllDetails => ({
+  family: null,
+  section: sectionIn(family ?? '') ?? 'everyday',
+  vatRate: VAT_RATES[0],
+  visible: true,
+  origin: null,
+  description: null,
+  allergens: null,
+  pieceGrams: null,
+  minGrams: null,
+  usualQuantity: null,
+  choices: [],
+  noticeHours: null,
+  weekdays: null,
+  alcohol: false,
+  code: null,
+});
+
+/** Only what is given changes, but a fixed price has no weights, and 4 pieces do not become 4 grams. */
+export function detailsAfter(
+  imported: Omit<ImportedProduct, 'priceCents'>,
+  existing: Product | undefined,
+): AllDetails {
+  const { pricingMode, cleared = [] } = imported;
+  const details = detailsOfNew(imported.family);
+  for (const detail of DETAILS) {
+    const kept = existing && !cleared.includes(detail) ? existing : details;
+    Object.assign(details, { [detail]: imported[detail] ?? kept[detail] });
+  }
+  if (pricingMode === 'unit') Object.assign(details, { pieceGrams: null, minGrams: null });
+  const changesMeasure = existing && measureOf(existing) !== measureOf({ ...details, pricingMode });
+  return changesMeasure && details.usualQuantity === existing.usualQuantity
+    ? { ...details, usualQuantity: null }
+    : details;
+}

@@ -1,0 +1,80 @@
+import type { ColumnRole, PriceRole } from '../../contract/price-lists.ts';
+import { fold } from '../search.ts';
+import { amountIn } from './amounts.ts';
+import { modeInTitle } from './units.ts';
+import { mentionsPrice, saying, saysBuying } from './words.ts';
+
+/** For each role, the folded titles that name it, the surest first. */
+export const TITLES = {
+  name: [
+    /^(?:designations?|libelles?|noms?|denomination|intitule|titre|(?:product |item )?(?:name|title))(?: (?:du|de|des|l|produits?|articles?|long|court|commerciale?))*$/,
+    /^(?:produits?|articles?|morceaux?|products?|items?)$/,
+  ],
+  unit: [
+    /^(?:uv|u v|vendu (?:au|a|par|en)|sold by|(?:unite|mode|type) (?:de )?(?:vente|prix|facturation))$/,
+    /^(?:unites?|units?|u|uom|par|per|unite (?:de )?mesure)$/,
+  ],
+  quantity: [
+    /\b(?:quantite|qte|quantity|qty|nombre|nb|contenance|contenu|colisage)\b/,
+    /\b(?:poids|pds|grammage|weight|grams)\b/,
+  ],
+  family: [
+    /^(?:libelle |nom |product )?(?:de la )?(?:familles?|categories?|groupe|gamme|category|family)\b/,
+    /^(?:rayons?|sections?|sous (?:famille|categorie)|especes?)$/,
+  ],
+  section: [/^(?:rayons?|sections?)$/],
+  vatRate: [/\b(?:tva|t v a|vat|taxes?|tax)\b(?! status)|^taux$/],
+  visible: [
+    /^(?:est |is |produit |article )?(?:(?:in|des)?acti(?:f|ve)|en vente|vendable|on sale|publie|published|visible|en ligne|online|affiche|enabled|masque|cache|archived?|supprime|hidden|disabled|en sommeil|hors vente|retire)r?\b/,
+    /^(?:statut|status|etat|dispo|disponible|available|visibilite|visibility)$/,
+  ],
+  origin: [/^(?:origines?|provenance|origin)\b/],
+  description: [/^(?:short description|description courte)/, /^(?:description|descriptif)\b/],
+  allergens: [/^allergene?s?\b/],
+  pieceGrams: [/^(?:poids (?:moyen|(?:d une |de la |par )?piece)|piece weight|weight of a piece)\b/],
+  minGrams: [/^(?:commande minimale|poids minimum|minimum order)\b/],
+  usualQuantity: [/^(?:portion habituelle|usual portion)\b/],
+  choices: [/^(?:choix proposes|choices)$/],
+  noticeHours: [/^(?:delai de commande|preavis|notice h)\b/],
+  weekdays: [/^(?:jours de (?:retrait|vente)|pickup days)$/],
+  alcohol: [/^(?:alcool|alcohol)$/],
+  code: [/^(?:(?:code |n )?plu|code balance)$/, /^(?:code|ref|reference|sku|ugs)(?: article| produit)?$/],
+  id: [/^(?:identifiant ne pas modifier|identifier do not change)$/],
+} satisfies Record<Exclude<ColumnRole, PriceRole>, RegExp[]>;
+
+export const namesRole = (title: string, role: keyof typeof TITLES): boolean =>
+  TITLES[role].some((pattern) => pattern.test(fold(title)));
+
+const impliesPrice = saying(/^(?:vente|(?:au|le|par|per) (?:kg|kilo)|(?:a la|la|par|per) piece)$/);
+
+export const namesPrice = (title: string): boolean =>
+  !amountIn(title) && (mentionsPrice(title) || impliesPrice(title));
+
+export function priceRoleOf(title: string): PriceRole {
+  const mode = modeInTitle(title);
+  if (!mode) return 'price';
+  return mode === 'weight' ? 'kiloPrice' : 'piecePrice';
+}
+
+export const namesWeight = saying(/\b(?:poids|pds|masse|grammage|weight|grams|contenance)\b/);
+
+/** Under such a title, "oui" takes a product off sale. */
+export const namesHiding = saying(
+  /\b(?:inacti|desacti|masque|cache|archive|supprime|hidden|disabled|sommeil|hors vente|retire)/,
+);
+
+const namesCode = saying(
+  /\b(?:codes?|id|identifiant|ref|reference|sku|ugs|plu|ean\d*|gtin|barcode|handle|slug|url|numero)\b|^n\b/,
+);
+
+const namesPastOrTrade = saying(
+  /\b(?:marges?|marque|margin|coeff?|coefficient|total|stock|inventory|ancien|precedent|old|compare at|gros|pro|ca|ecart)\b|^date\b/,
+);
+
+const namesBookkeeping = saying(/\b(?:dlc|ddm|dluo|jours|ordre|position|rang|touche|tare|cm)\b/);
+
+/** A column that is known not to bear on what a customer pays today. Any other may. */
+export const isBesideThePrice = (title: string): boolean =>
+  saysBuying(title) ||
+  namesPastOrTrade(title) ||
+  (!mentionsPrice(title) && (namesCode(title) || namesBookkeeping(title) || namesRole(title, 'vatRate')));

@@ -1,0 +1,133 @@
+import { readFile } from 'node:fs/promises';
+import { expect } from '@playwright/test';
+import { button, expectText, field, heading, sheet, tap, tapAndConfirm } from '../support/gestures.ts';
+import { inspect, TABLET, test } from '../support/journey.ts';
+import { signUp } from '../support/people.ts';
+import { workbook } from '../support/price-lists.ts';
+
+const row = (page, name) => page.getByRole('group', { name, exact: true });
+const choose = (scope, name) => scope.getByRole('radio', { name }).click();
+
+async function giveFile(page, label, name, contents) {
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, label);
+  await (
+    await chooser
+  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(contents) });
+}
+
+async function newButcher(world) {
+  const butcher = await signUp(world, { role: 'butcher' });
+  const [{ shopId }] = await world.sql('select shop_id as "shopId" from shop_members where profile_id = $1', [
+    butcher.id,
+  ]);
+  const catalog = () => butcher.call('get_catalog', { shopId });
+  const named = async (wanted) => (await catalog()).products.filter(({ name }) => name === wanted);
+  return { butcher, catalog, named };
+}
+
+test('a new shop imports 200 products in 14 families, and next month is asked only what is new', async ({
+  open,
+  world,
+}) => {
+  const { butcher, catalog, named } = await newButcher(world);
+  const january = await readFile(new URL('../price-lists/fixtures/whole-shop.csv', import.meta.url));
+  const page = await open(butcher, '/counter/catalog', { ...TABLET, locale: 'fr-FR' });
+  const importing = async (name, file) => {
+    await button(page, 'Importer un tarif').last().click();
+    await giveFile(page, 'Choisir un fichier', name, file);
+  };
+
+  await importing('janvier.csv', january);
+  await expect(heading(page, '25 produits à vérifier')).toBeVisible();
+  await tap(page, 'Le reste au kilo 17 produits');
+  await inspect(page, 'import-tablet');
+  await tap(page, 'Le reste à la pièce 2 produits');
+  await choose(row(page, 'Jus de pomme'), 'Sans alcool');
+  await tap(page, 'Oui pour le reste 5 produits');
+  await tap(page, /^Corriger\s: Foie gras/);
+  await field(sheet(page), 'Nom').fill('Foie gras mi-cuit');
+  await choose(sheet(page), 'Au kilo');
+  await expect(field(sheet(page), 'Prix TTC')).toHaveValue('139,00');
+  await tap(sheet(page), 'Valider');
+  await tapAndConfirm(page, 'Importer 200 produits');
+  await expectText(page, '200 produits importés');
+  const { families } = await catalog();
+  expect([families.length, families[0], families[13]]).toEqual([14, 'BŒUF', 'CAVE']);
+  expect(await named('Épaule')).toHaveLength(3);
+  expect(await named('Morgon')).toMatchObject([{ unitPriceCents: 1250, vatRate: 2000, alcohol: true }]);
+
+  const february = january
+    .toString('latin1')
+    .replace('Merguez;14,90', 'Merguez;15,50')
+    .replace('100 g);13,90', '100 g);14,50')
+    .replace('Onglet;29,90', 'Onglet;2,99');
+  await importing('février.csv', Buffer.from(february, 'latin1'));
+  await expect(heading(page, '1 produit à vérifier')).toBeVisible();
+  await expect(row(page, 'Merguez')).toContainText(/15,50\s€\/kg.*Avant\s: 14,90/);
+  await inspect(page, 'import-again');
+  await tap(page, /^Corriger\s: Onglet/);
+  await tap(sheet(page), 'Ne pas importer cette ligne');
+  await tap(page, 'Importer 199 produits');
+  await expectText(sheet(page), '2 produits modifiés, 197 produits inchangés, 1 ligne écartée.');
+  await tap(sheet(page), 'Importer 199 produits');
+  await expectText(page, '199 produits importés');
+  expect(await named('Foie gras mi-cuit')).toMatchObject([{ pricePerKgCents: 14_500 }]);
+  expect(await named('Onglet')).toMatchObject([{ pricePerKgCents: 2990 }]);
+});
+
+test('accessibility: importing a price list that leaves questions open', async ({ open, world }) => {
+  const { butcher, named } = await newButcher(world);
+  const page = await open(butcher, '/counter/catalog', { locale: 'fr-FR' });
+  await button(page, 'Importer un tarif').last().click();
+  await giveFile(page, 'Choisir un fichier', 'tarif.pdf', '%PDF-1.7');
+  await expectText(page, 'Un PDF ne peut pas être importé.');
+  await inspect(page, 'import-refused');
+
+  const Tarif = [
+    ['Produit', 'Prix HT 2026', 'Prix HT 2027'],
+    ['Merguez', 13, 14],
+    ['Chapon', null, 'selon arrivage'],
+    ['Poulet rôti', 9, 10],
+  ];
+  await giveFile(page, 'Choisir un fichier', 'tarif.xlsx', await workbook({ Tarif, Notes: [['À revoir']] }));
+  await expect(heading(page, /votre prix de vente/)).toBeVisible();
+  await choose(page, 'Prix HT 2026');
+  await tap(page, /^Feuilles\s: 1 sur 2/);
+  await tap(sheet(page), 'Corriger les colonnes');
+  await inspect(page, 'import-columns');
+  await tap(sheet(page), 'Prix Prix HT 2026');
+  await choose(sheet(page), 'Prix HT 2027');
+  await tap(sheet(page), 'Fermer');
+  await expect(button(page, 'Importer 2 produits')).toBeDisabled();
+  await inspect(page, 'import-questions');
+
+  await choose(page, /^5,5/);
+  await choose(row(page, 'Poulet rôti'), 'À la pièce');
+  await tap(page, /^Le reste au kilo/);
+  await tap(page, 'Importer 2 produits');
+  await expectText(sheet(page), '1 ligne à corriger ne sera pas importée.');
+  await tap(sheet(page), 'Non, revenir');
+  await row(page, 'Chapon').scrollIntoViewIfNeeded();
+  await inspect(page, 'import-preview');
+  await tap(page, /^Corriger\s: Chapon/);
+  await field(sheet(page), 'Prix TTC').fill('27,9');
+  await tap(sheet(page), 'Valider');
+  await expect(sheet(page).getByRole('alert')).toContainText('Au kilo ou à la pièce');
+  await choose(sheet(page), 'Au kilo');
+  await inspect(page, 'import-row');
+  await tap(sheet(page), 'Valider');
+
+  await test.step('a lost reply keeps the answers, and trying again makes no twins', async () => {
+    await page.route('**/api/import_products', (route) => route.fetch().then(() => route.abort()), {
+      times: 1,
+    });
+    await tapAndConfirm(page, 'Importer 3 produits');
+    await expect(page.getByRole('alert').filter({ visible: true })).toBeVisible();
+    await tapAndConfirm(page, 'Importer 3 produits');
+    await expectText(page, '3 produits importés');
+  });
+  expect(await named('Merguez')).toMatchObject([{ pricePerKgCents: 1477 }]);
+  expect(await named('Poulet rôti')).toMatchObject([{ unitPriceCents: 1055 }]);
+  expect(await named('Chapon')).toMatchObject([{ pricePerKgCents: 2790 }]);
+});

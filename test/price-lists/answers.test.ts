@@ -1,0 +1,130 @@
+import { keyOf, NO_ANSWERS, withLayoutAnswer, withRowAnswers } from '@butcher/core/rules/price-lists/answers';
+import { detailsAfter } from '@butcher/core/rules/price-lists/imported-products';
+import { correctionOf, outcomeOf, productsOf } from '@butcher/core/rules/price-lists/outcomes';
+import { moveKey } from '@butcher/core/rules/price-lists/preview';
+import { priceColumns } from '@butcher/server/catalog/prices';
+import { expect, test } from 'vitest';
+import { previewFile, tablesOf } from '../support/price-lists.ts';
+
+const sold = (name, cents, family = null) => ({
+  id: `${family} ${name}`,
+  name,
+  ...priceColumns('weight', cents),
+  ...detailsAfter({ name, family, pricingMode: 'weight' }, undefined),
+});
+
+/** The answers once the file's first row, or its first problem, has been given this one. */
+async function answering(file, answerOf, catalog = {}) {
+  const { rows, problems } = await previewFile(file, NO_ANSWERS, catalog);
+  const [row] = [...problems, ...rows];
+  return withRowAnswers(NO_ANSWERS, [{ key: row.listed.key, ...answerOf(row) }]);
+}
+
+const correcting = (file, typed) =>
+  answering(file, (row) => correctionOf(row, { ...row, ...outcomeOf(row).details, ...typed }));
+
+const list = (...lines) => ['Nom;Prix;Unité;Famille', ...lines].join('\n');
+
+test.each([
+  ['Onglet;40;kg', []],
+  ['Onglet;40,01;kg', ['price_move']],
+  ['Onglet;3;kg', ['price_move']],
+  ['Onglet;30;pièce', ['price_move']],
+])('"%s" for a product at €30 a kilo asks %j', async (line, questions) => {
+  const products = [sold('Onglet', 3000)];
+  expect(await previewFile(list(line), NO_ANSWERS, { products })).toMatchObject({ questions });
+});
+
+test('accepting one steep move accepts no other', async () => {
+  const catalog = { products: [sold('Onglet', 3000)] };
+  const answers = await answering(list('Onglet;45;kg'), (row) => ({ acceptedMove: moveKey(row) }), catalog);
+  expect((await previewFile(list('Onglet;45;kg'), answers, catalog)).questions).toEqual([]);
+  expect((await previewFile(list('Onglet;450;kg'), answers, catalog)).questions).toEqual(['price_move']);
+});
+
+test('a name that the catalog has in another family is asked about, and stays where it is', async () => {
+  const [file, catalog] = [list('Épaule;23;kg;Boucherie'), { products: [sold('Épaule', 2290, 'Veau')] }];
+  const savedAs = async (productId) =>
+    productsOf(await previewFile(file, await answering(file, () => ({ productId })), catalog));
+  expect((await previewFile(file, NO_ANSWERS, catalog)).questions).toEqual(['same_product']);
+  expect(await savedAs('Veau Épaule')).toMatchObject([
+    { id: 'Veau Épaule', family: 'Veau', priceCents: 2300 },
+  ]);
+  expect(await savedAs(null)).toEqual([
+    { name: 'Épaule', family: 'Boucherie', pricingMode: 'weight', priceCents: 2300 },
+  ]);
+});
+
+test('a row with no family never picks between two products of its name', async () => {
+  const products = [sold('Épaule', 2290, 'Veau'), sold('Épaule', 990, 'Porc')];
+  expect((await previewFile(list('Épaule;10;kg'), NO_ANSWERS, { products })).rows).toMatchObject([
+    { existing: undefined, namesakes: products, questions: ['same_product'] },
+  ]);
+});
+
+test('a price for 100 g, once taken by the kilo, follows next month’s file', async () => {
+  const answers = await correcting(list('Foie gras;13,90;100 g'), {
+    pricingMode: 'weight',
+    priceCents: 13_900,
+  });
+  expect((await previewFile(list('Foie gras;14,50;100 g'), answers)).rows).toMatchObject([
+    { priceCents: 14_500 },
+  ]);
+});
+
+test('a typed price stands only while the file gives the one that it replaced', async () => {
+  const answers = await correcting(list('Onglet;299;kg'), { name: 'Onglet paré', priceCents: 2990 });
+  const rowsOf = async (line, catalog) => (await previewFile(list(line), answers, catalog)).rows;
+  expect(await rowsOf('Onglet;299;kg')).toMatchObject([{ name: 'Onglet paré', priceCents: 2990 }]);
+  expect(await rowsOf('Onglet;31;kg')).toMatchObject([{ name: 'Onglet paré', priceCents: 3100 }]);
+  const repriced = { products: [sold('Onglet paré', 3200)] };
+  expect(await rowsOf('Onglet;299;kg', repriced)).toMatchObject([{ questions: ['price_move'] }]);
+});
+
+test('an answered unit gives way once the file states one', async () => {
+  const answers = await answering(list('Quiche;18'), () => ({ pricingMode: 'weight' }));
+  expect((await previewFile(list('Quiche;3,80;pièce'), answers)).rows).toMatchObject([
+    { pricingMode: 'unit' },
+  ]);
+});
+
+test('leaving out one of two rows at different prices frees the other, in whatever order they come', async () => {
+  const answers = await answering(list('Onglet;30;kg', 'Onglet;32;kg'), () => ({ isLeftOut: true }));
+  expect(await previewFile(list('Onglet;32;kg', 'Onglet;30;kg'), answers)).toMatchObject({
+    rows: [{ priceCents: 3200 }],
+    leftOut: [{ priceCents: 3000 }],
+    problems: [],
+  });
+});
+
+test('answers on columns and VAT hold for the same header only', async () => {
+  const file = 'Nom;Prix HT/kg;Code TVA\nHampe;20;A';
+  const answers = withLayoutAnswer(NO_ANSWERS, await tablesOf(file), {
+    vatCodes: [{ key: keyOf('A'), rate: 550 }],
+  });
+  expect((await previewFile(file.replace('20', '22'), answers)).rows).toMatchObject([{ priceCents: 2321 }]);
+  expect((await previewFile(file.replace('Nom', 'Article'), answers)).rows).toMatchObject([
+    { priceCents: null },
+  ]);
+});
+
+test('a line that was taken for a heading can be made a product', async () => {
+  const file = 'Nom;Prix/kg\nVolaille\nPintade;14\nChapon\nCanette;13';
+  const answers = withLayoutAnswer(NO_ANSWERS, await tablesOf(file), { notHeadings: [keyOf('Chapon')] });
+  expect(await previewFile(file, answers)).toMatchObject({
+    rows: [{ family: 'Volaille' }, { family: 'Volaille' }],
+    problems: [{ name: 'Chapon' }],
+  });
+});
+
+test('allergens are understood whole, or asked about', async () => {
+  const { rows } = await previewFile(
+    'Nom;Prix/kg;Allergènes\nQuiche;18;Œufs, lait et GLUTEN\nHampe;25;aucun\nPâté;19;lait, sans gluten\nGîte;16;',
+  );
+  expect(rows.map(({ details, questions }) => [details.allergens, ...questions])).toEqual([
+    [['eggs', 'milk', 'gluten']],
+    [[]],
+    [undefined, 'unread_cell'],
+    [undefined],
+  ]);
+});
