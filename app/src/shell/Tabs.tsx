@@ -5,7 +5,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Store from 'lucide-react-native/icons/store';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useText } from '../device/language';
 import { COUNTER_TAB_PATHS, CUSTOMER_TAB_PATHS } from '../navigation/routes';
@@ -79,6 +79,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 const { Navigator, Screen } = createBottomTabNavigator();
 
 const Ringer = onDemand(async () => (await import('../butcher/board/Ringer')).Ringer);
+const WeightSender = onDemand(async () => (await import('../butcher/on-demand')).WeightSender);
 
 function Tabs({ paths }: { paths: object }): ReactNode {
   return (
@@ -102,6 +103,7 @@ export function CounterTabs(): ReactNode {
     <>
       <Tabs paths={COUNTER_TAB_PATHS} />
       <Background>{membership && <Ringer key={membership.shopId} shopId={membership.shopId} />}</Background>
+      <Background>{membership && <WeightSender />}</Background>
     </>
   );
 }
