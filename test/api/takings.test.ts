@@ -36,8 +36,8 @@ async function expectBooksToAgree(world, shop) {
   ]).toEqual([kept, kept, kept, kept]);
 
   const shares = await world.sql(
-    `select case kind when 'receipt' then 1 else -1 end as sign, rate, cents
-     from receipts, jsonb_to_recordset(vat) as share (rate int, cents int) where shop_id = $1`,
+    `select case kind when 'receipt' then 1 else -1 end as sign, rate, cents, "vatCents"
+     from receipts, jsonb_to_recordset(vat) as share (rate int, cents int, "vatCents" int) where shop_id = $1`,
     [shop.id],
   );
   for (const rate of VAT_RATES) {
@@ -196,4 +196,17 @@ test('only the owner sees the takings, and only of a real month', async ({ world
       expect(await codeOf(ask(shop, period))).toBe('invalid_input');
     }
   }
+});
+
+test('any day or range of dates, up to a year, has its takings', async ({ world, shop, customer }) => {
+  for (const day of [12, 13, 15]) {
+    world.clock.set(`2027-01-${day}T08:00:00Z`);
+    await finalize(shop, await placeOrder(customer, shop), 500 + day);
+  }
+  const between = (firstDate, lastDate) =>
+    shop.owner.call('get_takings', { shopId: shop.id, period: { firstDate, lastDate } });
+  expect((await between('2027-01-13', '2027-01-13')).netCents).toBe(1539);
+  expect((await between('2026-01-14', '2027-01-14')).netCents).toBe(1536 + 1539);
+  expect(await codeOf(between('2027-01-14', '2027-01-13'))).toBe('invalid_input');
+  expect(await codeOf(between('2026-01-13', '2027-01-14'))).toBe('limit_reached');
 });

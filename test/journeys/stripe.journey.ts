@@ -38,6 +38,7 @@ test('on Stripe’s pages: a decline, then 3-D Secure, then the saved card for a
     publishableKey: world.stripe.keys.STRIPE_PUBLISHABLE_KEY,
     amount: 1725,
     captureMethod: 'manual',
+    wallets: { applePay: 'auto', googlePay: 'auto' },
   });
   await inspect(page, 'stripe-sheet');
   await tap(ours, 'Authorize €17.25');

@@ -7,13 +7,13 @@ import type { RefundGrant } from '../platform/db/columns.ts';
 /** The shares of an order's receipts, and of its credit notes so far. */
 type Billed = Record<'taken' | 'returned', readonly VatShare[]>;
 
-/** Rounded alone, two halves could return a cent more than was charged. So it is the running total that is. */
-function withVat({ rate, cents }: VatShare, { taken, returned }: Billed): VatShare {
-  const soFar = { rate, cents: centsAt(rate, returned) + cents };
-  const charged = centsAt(rate, taxOf(taken));
-  const due = soFar.cents === centsAt(rate, taken) ? charged : Math.min(charged, vatIncluded(soFar));
-  const vatCents = due - centsAt(rate, taxOf(returned));
-  return vatCents === vatIncluded({ rate, cents }) ? { rate, cents } : { rate, cents, vatCents };
+/** Rounded alone, two halves could return a cent more or less than was charged. So the last takes what is left. */
+function withVat(share: VatShare, { taken, returned }: Billed): VatShare {
+  const { rate, cents } = share;
+  const left = centsAt(rate, taxOf(taken)) - centsAt(rate, taxOf(returned));
+  const isLast = centsAt(rate, returned) + cents === centsAt(rate, taken);
+  const vatCents = isLast ? left : Math.min(left, vatIncluded(share));
+  return vatCents === vatIncluded(share) ? share : { ...share, vatCents };
 }
 
 /** What an order's refunds from the `from`th cent to the `to`th were for. */

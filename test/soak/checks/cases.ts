@@ -14,6 +14,7 @@ export interface Case {
   messages: Rows;
   notifications: Rows;
   payments: Rows;
+  steps: Rows;
 }
 
 export const total = (rows: Rows, column: string): number => rows.reduce((sum, row) => sum + row[column], 0);
@@ -30,6 +31,7 @@ export async function readCases(world: World, { deals }: Journal, now: Date) {
   const linesOf = await byOrder('order_lines');
   const eventsOf = await byOrder('order_events');
   const ledgerOf = await byOrder('ledger');
+  const stepsOf = await byOrder('payment_steps');
   const receiptsOf = await byOrder('receipts');
   const messagesOf = await byOrder('messages');
   const notificationsOf = await byOrder('notifications');
@@ -51,6 +53,7 @@ export async function readCases(world: World, { deals }: Journal, now: Date) {
       lines: linesOf(deal),
       events: eventsOf(deal),
       ledger: ledgerOf(deal),
+      steps: stepsOf(deal),
       receipts: receiptsOf(deal),
       messages: messagesOf(deal),
       notifications: notificationsOf(deal),

@@ -9,52 +9,83 @@ function priceOf({ unavailable, pricing_mode, price_cents, final_grams, qty }: C
 }
 
 /** What the gateway took and gave back is what the order, its ledger and its receipts say. */
-export function* checkMoney({ order, lines, events, ledger, receipts, payments }: Case) {
-  const taken = total(payments, 'captured_cents');
-  const refunded = total(payments, 'refunded_cents');
+export function* checkMoney({ order, lines, events, ledger, receipts, payments, steps }: Case) {
   const entered = (...kinds: string[]) =>
     total(
       ledger.filter(({ kind }) => kinds.includes(kind)),
       'amount_cents',
     );
-  yield* differing('taken at the gateway', taken, order?.taken_cents ?? 0);
-  yield* differing('refunded at the gateway', refunded, order?.refunded_cents ?? 0);
+  const disputed = (...endings: string[]) => payments.filter(({ dispute }) => endings.includes(dispute));
+  const taken = total(payments, 'captured_cents');
+  const refunded = total(payments, 'refunded_cents');
+  const givenBack = refunded + total(disputed('lost'), 'disputed_cents');
+  yield* differing('taken at the gateway', taken, order?.taken_cents ?? taken);
+  yield* differing('given back at the gateway', givenBack, order?.refunded_cents ?? givenBack);
   yield* differing('taken in the ledger', entered('capture', 'sale'), taken);
-  yield* differing('refunded in the ledger', entered('refund'), refunded);
+  yield* differing('refunded in the ledger', entered('refund') - entered('refund_failed'), refunded);
+  yield* differing(
+    'withheld in the ledger',
+    entered('dispute_withdrawal') - entered('dispute_return'),
+    total(disputed('open', 'lost'), 'disputed_cents'),
+  );
+
+  // Money may stay owed only while a bank decides, or where the operator sees that a bank refused it.
+  const isHeldUp = disputed('open').length > 0 || steps.some(({ status }) => status === 'refused');
+  const isAllDue = !order || order.state === 'cancelled';
+  const due = isAllDue
+    ? taken
+    : total(
+        events.filter(({ type }) => ['refund_granted', 'surplus_found'].includes(type)),
+        'amount_cents',
+      );
+  if (refunded > due || (givenBack < due && !isHeldUp)) yield `${givenBack} given back, where ${due} was due`;
   if (!order) return;
 
-  const granted = total(
-    events.filter(({ type }) => type === 'refund_granted'),
-    'amount_cents',
-  );
-  yield* differing('given back', refunded, order.state === 'cancelled' ? taken : granted);
-  if (order.state !== 'cancelled' && taken > (order.final_cents ?? 0))
-    yield `${taken} taken, above its final price`;
+  const paid =
+    taken -
+    total(
+      events.filter(({ type }) => type === 'surplus_found'),
+      'amount_cents',
+    );
+  const isCapturedEarly = order.final_cents === null && payments.some(({ changed_at }) => changed_at);
+  if (order.state !== 'cancelled' && paid > (order.final_cents ?? entered('sale')) && !isCapturedEarly)
+    yield `${paid} kept, above its final price`;
+  const accountedFor = paid + order.waived_cents + order.till_cents;
   if (HANDED_OVER.includes(order.state)) {
     const price = lines.reduce((sum, line) => sum + priceOf(line), 0);
-    yield* differing('paid or waived', taken + order.waived_cents, price);
+    yield* differing('paid or waived', accountedFor, price);
     yield* differing('waived in the ledger', entered('waiver'), order.waived_cents);
   }
 
-  const billed = (kind: string) =>
-    total(
-      receipts.filter((receipt) => receipt.kind === kind),
-      'total_cents',
-    );
-  const isSettled = order.state === 'cancelled' || taken + order.waived_cents === order.final_cents;
-  yield* differing('on receipts', billed('receipt'), isSettled ? taken : 0);
-  yield* differing('on credit notes', billed('credit_note'), refunded);
+  const vouchers = (kind: string) => receipts.filter((receipt) => receipt.kind === kind);
+  const isSettled = order.state === 'cancelled' || accountedFor === order.final_cents;
+  yield* differing('on receipts', total(vouchers('receipt'), 'total_cents'), isSettled ? taken : 0);
+  // A refund that bounces keeps its credit note.
+  const credited = total(vouchers('credit_note'), 'total_cents');
+  if (isSettled ? credited < refunded || credited > refunded + entered('refund_failed') : credited > 0)
+    yield `${credited} on credit notes, for ${refunded} refunded`;
+  for (const rate of [550, 1000, 2000]) {
+    const vatOn = (kind: string) =>
+      vouchers(kind)
+        .flatMap(({ vat }) => vat.filter((share) => share.rate === rate))
+        .reduce(
+          (sum, { cents, vatCents }) => sum + (vatCents ?? Math.round((cents * rate) / (10_000 + rate))),
+          0,
+        );
+    if (vatOn('credit_note') > vatOn('receipt')) yield `more VAT at ${rate} was returned than charged`;
+  }
 }
 
 /** The gateway holds money for a live order that counts on it, and for nothing else. */
 export function* checkHolds({ order, ledger, payments }: Case) {
   const isCountedOn = order && ['paid', 'preparing'].includes(order.state) && order.hold_expires_at;
-  for (const { id, status, amount_cents, has_lapsed } of payments) {
+  for (const { id, status, amount_cents, has_lapsed, changed_at } of payments) {
     const foundLapsed = ledger.some((entry) => entry.payment_ref === id && entry.kind === 'lapse');
     if (isCountedOn && id === order.payment_ref) {
       yield* differing('its hold', `${status} ${amount_cents}`, `authorized ${order.authorized_cents}`);
     } else if (foundLapsed) {
-      if (status !== 'authorized' || !has_lapsed) yield 'its hold was voided while it counted on it';
+      const isGone = status === 'authorized' ? has_lapsed : status === 'voided' && changed_at;
+      if (!isGone) yield 'its hold was voided while it counted on it';
     } else if (status === 'authorized' || status === 'action_required') {
       // One that has since run out by itself still kept the customer's money for a week.
       yield `a hold of ${amount_cents} was left ${status} with no live order`;

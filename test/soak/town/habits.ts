@@ -70,7 +70,12 @@ async function make(town: Town, deal: Deal, move: Move) {
 
 /** Takes an order forward turn by turn. In one turn out of seven, two people act on it at once. */
 export async function carryOn(town: Town, deal: Deal): Promise<'wait' | 'leave'> {
-  const choose = () => town.dice.weighted<Choice>({ ...ALWAYS, ...HABITS[stageOf(deal.order!)] });
+  const choose = () =>
+    town.dice.weighted<Choice>({
+      ...ALWAYS,
+      ...HABITS[stageOf(deal.order!)],
+      renewHold: deal.order!.payment.status === 'hold_lapsed' ? 30 : 0,
+    });
   for (let turn = 0; turn < MAX_TURNS; turn++) {
     const choice = choose();
     if (choice === 'wait' || choice === 'leave') return choice;

@@ -73,6 +73,10 @@ export const MOVES = {
     const card = await approve(town, deal, 'sale', order.supplementCents!);
     return pay(town, deal, card, (payment) => customer('approve_supplement', { ...about(order), payment }));
   },
+  async renewHold({ town, deal, order, customer }) {
+    const card = await approve(town, deal, 'hold', holdFor(order.estimateCents));
+    return pay(town, deal, card, (payment) => customer('renew_hold', { ...about(order), payment }));
+  },
   refuseSupplement: ({ order, customer }) => customer('refuse_supplement', about(order)),
 
   reply: (scene) => write(scene, scene.butcher, 'shop'),
@@ -100,7 +104,17 @@ export const MOVES = {
   async refund({ town, deal, order, butcher }) {
     const reason = `Geste ${randomUUID()}`;
     const amountCents = town.dice.between(1, Math.max(1, order.payment.refundableCents));
-    const refunded = await butcher('refund_order', { ...about(order), amountCents, reason });
+    const lineIds = order.lines.flatMap(({ id, finalCents }) =>
+      finalCents! >= amountCents && town.dice.chance(0.5) ? id : [],
+    );
+    const named = order.refunds.length === 0 ? lineIds : [];
+    const refunded = await butcher('refund_order', {
+      ...about(order),
+      amountCents,
+      reason,
+      lineIds: named,
+      refundId: randomUUID(),
+    });
     deal.refunds.set(reason, amountCents);
     return refunded;
   },

@@ -33,7 +33,7 @@ function standIn() {
       };
       const elements = {
         secrets,
-        create: () => fields,
+        create: (_, { wallets }) => Object.assign(window.stripeOptions, { wallets }) && fields,
         async submit() {
           elements.submitted = elements.entry;
           return elements.entry?.card ? {} : { error: { message: 'Votre numéro de carte est incomplet.' } };

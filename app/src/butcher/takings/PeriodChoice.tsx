@@ -32,6 +32,7 @@ function DatesChoice({ past, onChoose }: { past: Past; onChoose: (span: Span) =>
       <Text variant="detail">{say.pickDates}</Text>
       <Calendar
         bounds={{ from: `${earlierMonths.at(-1) ?? today.slice(0, 7)}-01`, to: today }}
+        opensOn={today}
         closed={[]}
         chosen={span && { from: span.firstDate, to: span.lastDate }}
         onPick={(date) => setPicked(picked.length === 1 ? [...picked, date].sort() : [date])}
