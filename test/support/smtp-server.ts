@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
@@ -32,7 +34,7 @@ export async function startSmtpServer() {
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
 
   return {
-    url: `smtp://shop:${encodeURIComponent(password)}@127.0.0.1:${smtp.server.address().port}`,
+    url: `smtp://shop:${encodeURIComponent(password)}@127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     mails,
     refuseNext: (responseCode: number, text: string) =>
       refusals.push(Object.assign(new Error(text), { responseCode })),
@@ -41,7 +43,7 @@ export async function startSmtpServer() {
       new Promise<() => void>((onHeld) => {
         beforeAccepting = () => {
           beforeAccepting = () => Promise.resolve();
-          return new Promise(onHeld);
+          return new Promise<void>(onHeld);
         };
       }),
     /** Keeps the senders of these mails waiting until the function returned is called. */
@@ -50,6 +52,9 @@ export async function startSmtpServer() {
       beforeAccepting = (mail) => (isHeld(mail) ? promise : Promise.resolve());
       return resolve;
     },
-    stop: () => new Promise((resolve) => smtp.close(resolve)),
+    slowDown(ms: number) {
+      beforeAccepting = () => sleep(ms);
+    },
+    stop: () => new Promise<void>((resolve) => smtp.close(resolve)),
   };
 }
