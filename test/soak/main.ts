@@ -1,15 +1,24 @@
-// npm run soak -- --seed 1 --orders 10000
+// npm run soak -- --seed 1 --orders 10000 [--defect mails]
 import { parseArgs } from 'node:util';
+import { DEFECTS, type Defect } from './defects.ts';
 import { soak } from './soak.ts';
 
 /** The same violation in two orders differs only in its ids and figures. */
 const kindOf = (violation: string) => violation.replace(/[\da-f-]{36}|\d+/g, '');
 
 const { values } = parseArgs({
-  options: { seed: { type: 'string', default: '1' }, orders: { type: 'string', default: '1000' } },
+  options: {
+    seed: { type: 'string', default: '1' },
+    orders: { type: 'string', default: '1000' },
+    defect: { type: 'string', multiple: true, default: [] },
+  },
 });
 if (!/^\d+$/.test(values.seed) || !/^[1-9]\d*$/.test(values.orders)) {
   console.error('--seed and --orders take whole numbers, as in: npm run soak -- --seed 1 --orders 10000');
+  process.exit(2);
+}
+if (!values.defect.every((name) => name in DEFECTS)) {
+  console.error(`--defect takes one of: ${Object.keys(DEFECTS).join(', ')}`);
   process.exit(2);
 }
 
@@ -21,6 +30,7 @@ const seed = Number(values.seed);
 const { orders, kills, faults, outcomes, violations } = await soak({
   seed,
   orders: Number(values.orders),
+  defects: values.defect as Defect[],
   signal: interruption.signal,
   onProgress: console.log,
 });

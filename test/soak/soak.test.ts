@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { DEFECTS } from './defects.ts';
 import { soak } from './soak.ts';
 
 test('a short soak loses no cent, order or message', { timeout: 240_000 }, async ({ signal }) => {
@@ -10,3 +11,18 @@ test('a short soak loses no cent, order or message', { timeout: 240_000 }, async
     expect.arrayContaining(['collected', 'cancelled', 'proposed', 'supplement_paid', 'refunded', 'messages']),
   );
 });
+
+test(
+  'it notices lost mails, lost pushes, dead timers and silent sockets',
+  { timeout: 240_000 },
+  async ({ signal }) => {
+    const { violations } = await soak({ seed: 1, orders: 100, defects: Object.keys(DEFECTS), signal });
+    for (const sign of [
+      /no mail carried/,
+      /no push carried/,
+      /timer \w+ never fired/,
+      /socket never heard order_changed/,
+    ])
+      expect.soft(violations).toContainEqual(expect.stringMatching(sign));
+  },
+);

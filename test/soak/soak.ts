@@ -1,9 +1,14 @@
+import { mkdtempDisposable } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { startWorld } from '../support/world.ts';
 import { findViolations } from './checks/index.ts';
 import { overbookedSlots } from './checks/slots.ts';
+import { DEFECTS, type Defect } from './defects.ts';
 import { createDice } from './dice.ts';
 import { Journal } from './journal.ts';
 import { Fleet } from './servers/fleet.ts';
+import { readOutboxes } from './servers/outboxes.ts';
 import { recover } from './servers/recovery.ts';
 import { keepListening } from './town/listening.ts';
 import { buildTown, type Town } from './town/town.ts';
@@ -16,6 +21,7 @@ const DAYS = { min: 3, max: 60 };
 interface Plan {
   seed: number;
   orders: number;
+  defects?: Defect[];
   signal?: AbortSignal;
   onProgress?: (line: string) => void;
 }
@@ -50,7 +56,9 @@ export async function soak(plan: Plan) {
   const world = await startWorld({ poolSize: 2 });
   await using cleanUp = new AsyncDisposableStack();
   cleanUp.defer(world.stop);
-  const fleet = new Fleet(world, dice, journal);
+  for (const defect of plan.defects ?? []) await world.sql(DEFECTS[defect]);
+  const folder = cleanUp.use(await mkdtempDisposable(join(tmpdir(), 'butcher-soak-')));
+  const fleet = new Fleet(world, dice, journal, join(folder.path, 'outboxes'));
   cleanUp.defer(() => fleet.stop());
   const town = await buildTown({ world, fleet, dice, journal }, ordersPerDay);
   await fleet.start();
@@ -58,7 +66,8 @@ export async function soak(plan: Plan) {
 
   await trade(town, { ...plan, schedule: scheduleOf(town, ordersPerDay, plan) });
   await recover(world, fleet, journal);
-  journal.report(await findViolations({ world, journal, now: fleet.now() }));
+  const deliveries = readOutboxes(fleet.outboxFile);
+  journal.report(await findViolations(town, deliveries));
 
   const outcomes = await world.sql<{ name: string; count: number }>(
     `select type as name, count(*)::integer from order_events group by type
@@ -69,7 +78,12 @@ export async function soak(plan: Plan) {
     orders: journal.orders,
     kills: journal.kills,
     faults: journal.faults,
-    outcomes: Object.fromEntries(outcomes.map(({ name, count }) => [name, count])),
+    outcomes: {
+      ...Object.fromEntries(outcomes.map(({ name, count }) => [name, count])),
+      mails: deliveries.filter(({ channel }) => channel === 'mail').length,
+      pushes: deliveries.filter(({ channel }) => channel === 'push').length,
+      notices_given_up: journal.givenUp.length,
+    },
     violations: [...journal.violations],
   };
 }

@@ -19,7 +19,8 @@ export function* checkHistory({ deal, order, events, messages }: Case) {
   const kept = events.slice(0, shown.length).map(({ type, amount_cents }) => `${type} ${amount_cents}`);
   yield* differing('its history', kept.join(', '), shown.join(', '));
 
-  const refunds = events.filter(({ type }) => type === 'refund_granted');
+  // One without a reason was made in the provider's dashboard.
+  const refunds = events.filter(({ type, note }) => type === 'refund_granted' && note !== null);
   for (const reason of new Set([...deal.refunds.keys(), ...refunds.map(({ note }) => note)])) {
     const amounts = refunds.filter(({ note }) => note === reason).map(({ amount_cents }) => amount_cents);
     yield* differing('one refund', amounts.join(' and '), String(deal.refunds.get(reason) ?? amounts[0]));

@@ -23,6 +23,7 @@ interface Post {
 /** The two servers, and all that is done to them. Call one method at a time. */
 export class Fleet {
   day = 1;
+  readonly outboxFile: string;
   readonly #world: World;
   readonly #dice: Dice;
   readonly #journal: Journal;
@@ -31,7 +32,8 @@ export class Fleet {
   #isFaulty = true;
   #isStopped = false;
 
-  constructor(world: World, dice: Dice, journal: Journal) {
+  constructor(world: World, dice: Dice, journal: Journal, outboxFile: string) {
+    this.outboxFile = outboxFile;
     this.#world = world;
     this.#dice = dice;
     this.#journal = journal;
@@ -95,11 +97,13 @@ export class Fleet {
   }
 
   async #restartAfter(ms: number) {
+    const from = +this.now();
     await Promise.all(this.#posts.map((post) => this.#kill(post)));
     // Time stands still during recovery, so that no new timer falls due between its end and the checks.
     const speed = this.#isFaulty ? SPEED : 0;
     this.#clockSetting = { shown: this.now().getTime() + ms, real: Date.now(), speed };
     await this.start();
+    this.#journal.outages.push([from, +this.now()]);
   }
 
   async #kill({ onDuty }: Post) {
@@ -113,9 +117,10 @@ export class Fleet {
     databaseUrl.searchParams.set('application_name', post.name);
     post.onDuty = post.relief;
     await post.onDuty.start({
-      settings: { ...settings, databaseUrl: databaseUrl.href },
+      settings: { ...settings, databaseUrl: databaseUrl.href, logLevel: 'warn' },
       gateway: { databaseUrl: settings.databaseUrl, pageOrigin: gateway.pageOrigin },
       clock: this.#clockSetting,
+      outboxFile: this.outboxFile,
       faultSeed: this.#isFaulty ? this.#dice.between(0, 2 ** 31) : null,
     });
     if (this.#isFaulty && !this.#isStopped) post.relief = new Server(this.#journal);

@@ -2,19 +2,19 @@
 import { once } from 'node:events';
 import type { Socket } from 'node:net';
 import { createLocalGateway, openGatewayRecords } from '@butcher/dev/stand-ins/local-gateway';
-import { createMailbox } from '@butcher/dev/stand-ins/mailbox';
-import { createPushLog } from '@butcher/dev/stand-ins/push-log';
 import { createServer } from '@butcher/server/create-server';
 import type { Settings } from '@butcher/server/platform/settings';
 import { createDice } from '../dice.ts';
 import { timeBy, type ClockSetting } from './clock.ts';
 import { injectFaults } from './faulty-services.ts';
+import { openOutboxes } from './outboxes.ts';
 
 export interface StartMessage {
   settings: Settings;
   /** The gateway is an outside service: cutting a server's connections leaves its own alone. */
   gateway: { databaseUrl: string; pageOrigin: string };
   clock: ClockSetting;
+  outboxFile: string;
   /** Null for a server whose services all work. */
   faultSeed: number | null;
 }
@@ -31,8 +31,7 @@ const records = await openGatewayRecords(start.gateway.databaseUrl, start.settin
 const services = {
   clock,
   gateway: createLocalGateway(records, clock, start.gateway.pageOrigin),
-  mailer: createMailbox(),
-  push: createPushLog(() => undefined),
+  ...openOutboxes(start.outboxFile),
 };
 if (start.faultSeed !== null) {
   injectFaults(services, records, createDice(start.faultSeed), (fault) => report({ fault }));

@@ -8,6 +8,15 @@ import type { Report, StartMessage } from './process.ts';
 
 const CUT_CONNECTION = /terminating connection|Connection terminated|CONNECTION_CLOSED|ECONNRESET|EPIPE/;
 const COMPILE_CACHE = join(import.meta.dirname, '../../../node_modules/.cache/soak');
+const ERROR_LEVEL = 50;
+
+interface LogLine {
+  level: number;
+  msg: string;
+  err?: { message: string; stack: string };
+  orderId?: string;
+  event?: string;
+}
 
 /** One child process. An error in its log that no injected fault explains is a violation, as is its dying unasked. */
 export class Server {
@@ -35,7 +44,9 @@ export class Server {
     createInterface(this.#child.stdout!).on('line', (line) => {
       // A kill can cut the last line short.
       if (!line.endsWith('"}')) return;
-      const { msg, err } = JSON.parse(line) as { msg: string; err?: { message: string; stack: string } };
+      const { level, msg, err, orderId, event } = JSON.parse(line) as LogLine;
+      if (msg === 'gave up on a notification') journal.givenUp.push(`${orderId} ${event}`);
+      if (level < ERROR_LEVEL) return;
       const isExplained = err && (err.message === INJECTED_FAULT || CUT_CONNECTION.test(err.message));
       if (!isExplained) journal.report([`a server logged "${msg}": ${err?.stack}`]);
     });

@@ -1,31 +1,38 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SOCKET_PATH, SOCKET_PROTOCOL, type RealtimeEvent } from '@butcher/core/contract/realtime';
 import { WebSocket } from 'ws';
-import type { Person } from '../../support/people.ts';
-import type { Town } from './town.ts';
+import { isParty } from '../journal.ts';
+import type { Resident, Town } from './town.ts';
 
 const LISTENING_CUSTOMERS = 8;
 
-/** Keeps some people's sockets open while there are servers, and reports any event about another's order. */
+/** Keeps some people's sockets open while there are servers, and writes down what each hears. */
 export function keepListening({ fleet, journal, shops, customers }: Town) {
-  function overhear(person: Person, event: RealtimeEvent) {
-    if (!('orderId' in event)) return;
-    const deal = journal.deals.get(event.orderId);
-    if (deal?.customer !== person && !deal?.shop.staff.includes(person)) {
-      journal.report([`a stranger's socket heard of order ${event.orderId}`]);
+  async function listenUntilCut(person: Resident, url: string) {
+    const heard = new Map<string, number>();
+    let from = Infinity;
+    function overhear(event: RealtimeEvent) {
+      // The first heartbeat is the server's word that nothing will be missed.
+      from = Math.min(from, +fleet.now());
+      if (!('orderId' in event)) return;
+      heard.set(`${event.type} ${event.orderId}`, +fleet.now());
+      if (!isParty(journal.deals.get(event.orderId), person))
+        journal.report([`a stranger's socket heard of order ${event.orderId}`]);
     }
+    await new Promise((resolve) =>
+      new WebSocket(url + SOCKET_PATH, [SOCKET_PROTOCOL, person.token])
+        .on('message', (data: Buffer) => overhear(JSON.parse(data.toString()) as RealtimeEvent))
+        .on('error', resolve)
+        .on('close', resolve),
+    );
+    journal.stints.push({ person, from, closedAt: Date.now(), heard });
   }
 
-  async function listen(person: Person) {
+  async function listen(person: Resident) {
     for (;;) {
       const [url] = await fleet.urls().catch(() => []);
       if (!url) return;
-      await new Promise((resolve) =>
-        new WebSocket(url + SOCKET_PATH, [SOCKET_PROTOCOL, person.token])
-          .on('message', (data: Buffer) => overhear(person, JSON.parse(data.toString()) as RealtimeEvent))
-          .on('error', resolve)
-          .on('close', resolve),
-      );
+      await listenUntilCut(person, url);
       await sleep(300);
     }
   }

@@ -39,6 +39,7 @@ function beginDeal({ dice, customers, journal }: Town, shop: Shop): Deal {
     orderId,
     customer,
     shop,
+    begunAt: Date.now(),
     approvals: new Map(),
     refunds: new Map(),
     messages: new Set<string>(),

@@ -1,6 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Message } from '@butcher/core/contract/chat';
 import { createClient, type Call } from '@butcher/core/contract/client';
 import { ApiError } from '@butcher/core/contract/errors';
+import type { InputOf } from '@butcher/core/contract/operations';
 import type { Town } from './town.ts';
 
 const MAX_TRIES = 5;
@@ -26,7 +28,14 @@ export function clientOf({ fleet, dice, journal }: Town, { token }: { token: str
   return async (name, input) => {
     for (let tries = 1; ; tries++) {
       try {
-        return await sendOnce(name, input);
+        const answer = await sendOnce(name, input);
+        if (name === 'send_message')
+          journal.noteChange(
+            'messages_changed',
+            (input as InputOf<'send_message'>).orderId,
+            (answer as Message).createdAt,
+          );
+        return answer;
       } catch (error) {
         if (!(error instanceof ApiError)) throw error;
         if (UNDESERVED.includes(error.code)) {

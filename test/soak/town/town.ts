@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import type { Offer } from '@butcher/core/contract/order-lines';
 import { offerOfBox, offerOfProduct } from '@butcher/core/rules/offers';
+import { addPhone } from '../../support/notifications.ts';
 import { signUp, type Person } from '../../support/people.ts';
 import { hireStaff, openShop } from '../../support/shops.ts';
 import type { World } from '../../support/world.ts';
@@ -13,11 +13,13 @@ const CAPACITY = 4;
 const ORDERS_PER_SHOP = 50;
 const CUSTOMERS_PER_SHOP = 12;
 
-export type Customer = Person;
+/** Whoever has no phone to push to is written to by mail. */
+export type Resident = Person & { phone?: string };
 
 export interface Shop {
   id: string;
-  staff: Person[];
+  name: string;
+  staff: Resident[];
   offers: Offer[];
 }
 
@@ -30,26 +32,28 @@ interface Grounds {
 
 export interface Town extends Grounds {
   shops: Shop[];
-  customers: Customer[];
+  customers: Resident[];
 }
 
-async function openStaffedShop(world: World): Promise<Shop> {
-  const shop = await openShop(world, { capacity: CAPACITY });
+const withPhone = async (world: World, person: Person) => ({
+  ...person,
+  phone: (await addPhone(world, person)).token,
+});
+
+async function openStaffedShop(world: World, index: number): Promise<Shop> {
+  const shop = await openShop(world, { capacity: CAPACITY, name: `Boucherie ${index + 1}` });
   const { products, boxes } = await shop.owner.call('get_shop', shop);
   return {
     id: shop.id,
-    staff: [shop.owner, await hireStaff(world, shop)],
+    name: shop.name,
+    staff: [await withPhone(world, shop.owner), await hireStaff(world, shop)],
     offers: [...products.map(offerOfProduct), ...boxes.map(offerOfBox)],
   };
 }
 
-/** Every other customer has a phone to push to. The rest are written to by mail. */
 async function welcomeCustomer(world: World, index: number) {
   const customer = await signUp(world, { language: index % 3 === 0 ? 'en' : 'fr' });
-  if (index % 2 === 0) {
-    await customer.call('register_device', { token: `ExponentPushToken[${randomUUID()}]`, platform: 'ios' });
-  }
-  return customer;
+  return index % 2 === 0 ? withPhone(world, customer) : customer;
 }
 
 export async function buildTown(grounds: Grounds, ordersPerDay: number): Promise<Town> {
@@ -57,7 +61,7 @@ export async function buildTown(grounds: Grounds, ordersPerDay: number): Promise
   const length = Math.ceil(ordersPerDay / ORDERS_PER_SHOP);
   return {
     ...grounds,
-    shops: await Array.fromAsync({ length }, () => openStaffedShop(world)),
+    shops: await Array.fromAsync({ length }, (_, index) => openStaffedShop(world, index)),
     customers: await Array.fromAsync({ length: length * CUSTOMERS_PER_SHOP }, (_, index) =>
       welcomeCustomer(world, index),
     ),

@@ -1,0 +1,111 @@
+import { NEXT_STATES } from '@butcher/core/rules/order-states';
+import { DAY, HOUR, MINUTE } from '@butcher/server/platform/time/durations';
+import type { Journal } from '../journal.ts';
+import type { Case } from './cases.ts';
+import { byCause } from './notifications.ts';
+
+/** How long the servers may have been up, by their own fast clock, before a timer is called late. */
+const SLACK = 20 * MINUTE;
+
+/** A time during which an order stood still. The last has no end. */
+interface Spell {
+  from: number;
+  until: number;
+  state: string;
+  stateSince: number;
+  slot: number;
+  unseenSince: number | null;
+}
+
+interface Calendar extends Pick<Journal, 'outages'> {
+  now: number;
+}
+
+function spellsOf({ order, events }: Case, amendments: Case['events']) {
+  const slotsBefore = events.map(
+    ({ type, amendment_id, created_at }) =>
+      amendments.find(({ id, decided_at }) =>
+        type === 'paid' ? +decided_at === +created_at : type === 'slot_changed' && id === amendment_id,
+      )?.slot_before,
+  );
+  const spells: Spell[] = [];
+  for (const [step, { type, side, created_at }] of events.entries()) {
+    const last = spells.at(-1)!;
+    const from = +created_at;
+    const spell = { ...last, from, until: +(events[step + 1]?.created_at ?? Infinity) };
+    spell.slot = +(slotsBefore.slice(step + 1).find(Boolean) ?? order!.slot_start);
+    if (type in NEXT_STATES) Object.assign(spell, { state: type, stateSince: from });
+    if (type === 'requested' || type === 'paid') spell.unseenSince = from;
+    if (type === 'edited' || type === 'slot_changed') spell.unseenSince ??= from;
+    if (side === 'shop') spell.unseenSince = null;
+    spells.push(spell);
+  }
+  return spells.filter(({ state }) => !['collected', 'uncollected', 'cancelled', 'declined'].includes(state));
+}
+
+/** The table of timers in the docs, written out a second time: what is due when, and until when it makes sense. */
+function* timersOf(
+  { state, stateSince, slot, unseenSince }: Spell,
+  placedAt: number,
+): Generator<[string, number, number?]> {
+  if (unseenSince) yield ['order_unseen', unseenSince + 10 * MINUTE];
+  if (state === 'requested') yield ['request_waiting', slot - Math.min(DAY, (slot - placedAt) / 2)];
+  if (state === 'requested') yield ['expiry', slot];
+  if (state === 'proposed' || state === 'awaiting_payment') yield ['expiry', stateSince + 48 * HOUR];
+  if (state === 'paid') yield ['expiry', slot + DAY];
+  if (['paid', 'preparing', 'ready'].includes(state)) yield ['pickup_reminder', slot - HOUR, slot];
+}
+
+function hadTime(from: number, until: number, { outages, now }: Calendar) {
+  if (until > now) return from <= now;
+  const down = outages.map(([start, end]) => Math.max(0, Math.min(end, until) - Math.max(start, from)));
+  return down.reduce((left, lost) => left - lost, until - from) > SLACK;
+}
+
+/** The hold's end is the gateway's to say. */
+function* checkHoldTimers({ order, events, payments }: Case, warnings: number[], now: number) {
+  const ends = payments.filter(({ expires_at }) => expires_at).map(({ expires_at }) => +expires_at);
+  if (warnings.length > ends.length || warnings.some((at) => at < Math.min(...ends) - DAY))
+    yield 'timer hold_lapsing fired when it was not due';
+
+  const hold = payments.find(({ id, status }) => id === order!.payment_ref && status === 'authorized');
+  if (!hold || order!.state !== 'preparing' || +hold.expires_at - DAY > now) return;
+  const isTold = hold.has_lapsed ? events.some(({ type }) => type === 'hold_lapsed') : warnings.length > 0;
+  if (!isTold) yield 'the timer of its hold never fired';
+}
+
+/** Works out from an order's timeline which timers were due. Each fired once, neither early nor late. */
+export function* checkTimers(facts: Case, amendments: Case['events'], calendar: Calendar) {
+  if (!facts.order) return;
+  const fired = [
+    ...byCause(facts).ofTimers.filter(({ event, side }) => event !== 'request_waiting' || side === 'shop'),
+    ...facts.events
+      .filter(({ type, side, cause }) => type === 'cancelled' && !side && cause)
+      .map(({ created_at }) => ({ event: 'expiry', created_at })),
+  ].map(({ event, created_at }) => ({ name: event as string, at: +created_at }));
+  const warnings = fired.filter(({ name }) => name === 'hold_lapsing');
+  yield* checkHoldTimers(
+    facts,
+    warnings.map(({ at }) => at),
+    calendar.now,
+  );
+
+  const chances = spellsOf(facts, amendments).flatMap((spell) =>
+    [...timersOf(spell, +facts.events[0]!.created_at)].map(([name, due, end = Infinity]) => {
+      const until = Math.min(spell.until, end);
+      return { name, due, until, isOwed: hadTime(Math.max(due, spell.from), until, calendar) };
+    }),
+  );
+  const unexplained = new Set(fired).difference(new Set(warnings));
+  const owedFirst = chances.toSorted((a, b) => +b.isOwed - +a.isOwed);
+  for (const same of Map.groupBy(owedFirst, ({ name, due }) => `${name} ${due}`).values()) {
+    const firing = unexplained
+      .values()
+      .find(({ name, at }) =>
+        same.some((each) => each.name === name && at >= Math.floor(each.due) && at <= each.until + SLACK),
+      );
+    if (firing) unexplained.delete(firing);
+    else if (same[0]!.isOwed) yield `timer ${same[0]!.name} never fired`;
+  }
+  for (const { name } of unexplained) yield `timer ${name} fired when it was not due`;
+}
