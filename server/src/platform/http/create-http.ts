@@ -11,11 +11,12 @@ import { answerError, loggableError } from './errors.ts';
 import { shareTurns } from './turns.ts';
 
 /** Parsing costs by the value and not by the byte: 7 MB of brackets would take a second, and 300 MB. */
-const MOST_IN_A_BODY = Object.entries({ '[': 20_000, '{': 100_000, ',': 200_000 });
+const MOST_IN_A_BODY = Object.entries({ '[': 30_000, '{': 100_000, ',': 300_000 });
 
 function refuseIntricateBodies(http: FastifyInstance): void {
   const parse = http.getDefaultJsonParser('error', 'error');
   http.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) => {
+    request.bodyLength = text.length;
     const isTooIntricate = MOST_IN_A_BODY.some(
       ([mark, most]) => text.length > most && text.split(mark, most + 2).length > most + 1,
     );

@@ -7,6 +7,10 @@ import { MINUTE, SECOND } from '../time/durations.ts';
 import { networkOf } from './rate-limits.ts';
 
 declare module 'fastify' {
+  interface FastifyRequest {
+    /** Of what was read, whatever was announced. */
+    bodyLength: number;
+  }
   interface FastifyReply {
     /** Waits until the caller's earlier requests leave room for this one, or refuses it. */
     awaitTurn: (options?: { hasLargeBody: boolean }) => Promise<void>;
@@ -19,6 +23,8 @@ interface Room {
   waiting: number;
   /** A request that takes longer goes on, but no longer holds back the next. */
   turnMs: number;
+  /** Whether a caller who asks for much rests after each turn. */
+  isPaced: boolean;
   refusal: 'rate_limited' | 'busy';
   retryAfterSeconds: number;
 }
@@ -28,6 +34,7 @@ const CALLS_OF_CALLER: Room = {
   atOnce: 4,
   waiting: 128,
   turnMs: SECOND / 4,
+  isPaced: true,
   refusal: 'rate_limited',
   retryAfterSeconds: 1,
 };
@@ -35,6 +42,7 @@ const LARGE_BODIES_OF_CALLER: Room = {
   atOnce: 1,
   waiting: 8,
   turnMs: MINUTE,
+  isPaced: true,
   refusal: 'rate_limited',
   retryAfterSeconds: 5,
 };
@@ -42,29 +50,39 @@ const LARGE_BODIES_OF_ALL: Room = {
   atOnce: 6,
   waiting: 32,
   turnMs: MINUTE,
+  isPaced: false,
   refusal: 'busy',
-  retryAfterSeconds: 10,
+  retryAfterSeconds: 5,
 };
 
-/** Refused at once, a program that ignores the answer would be back at once. */
-const PAUSE_BEFORE_REFUSAL = SECOND / 4;
+const LONG_LINE = 16;
+const REST_IN_LONG_LINE_MS = 50;
+const BYTES_PER_MS = 5000;
 
-function openRoom(room: Room): (key: string, turn: () => Promise<void>) => Promise<void> {
+function restAfter({ request }: FastifyReply, waiting: number): number {
+  return Math.floor(request.bodyLength / BYTES_PER_MS) + (waiting > LONG_LINE ? REST_IN_LONG_LINE_MS : 0);
+}
+
+function openRoom(room: Room): (key: string, reply: FastifyReply, answered: Promise<void>) => Promise<void> {
   const lines = new LRUCache<string, PQueue>({
-    max: 10_000,
+    max: 1000,
     memoMethod: () => new PQueue({ concurrency: room.atOnce, timeout: room.turnMs }),
   });
-  return async (key, turn) => {
+  return async (key, reply, answered) => {
     const line = lines.memo(key);
     if (line.size >= room.waiting) {
-      await sleep(PAUSE_BEFORE_REFUSAL);
+      // Refused at once, a program that ignores the answer would be back at once.
+      await sleep((room.retryAfterSeconds * SECOND) / 5);
       throw new ApiError(room.refusal, { retryAfterSeconds: room.retryAfterSeconds });
     }
     await new Promise<void>((begin) => {
       line
-        .add(() => {
+        .add(async () => {
           begin();
-          return turn();
+          // Hanging up gives a place in the line back, but not a turn: the work goes on.
+          if (!reply.raw.destroyed) await answered;
+          const rest = room.isPaced ? restAfter(reply, line.size) : 0;
+          if (rest > 0) await sleep(rest);
         })
         .catch(() => undefined);
     });
@@ -77,17 +95,16 @@ export function shareTurns(http: FastifyInstance): void {
   const ownLargeBodies = openRoom(LARGE_BODIES_OF_CALLER);
   const allLargeBodies = openRoom(LARGE_BODIES_OF_ALL);
 
+  http.decorateRequest('bodyLength', 0);
   http.decorateReply('endTurn', null);
   http.decorateReply(
     'awaitTurn',
     async function awaitTurn(this: FastifyReply, options?: { hasLargeBody: boolean }) {
       const caller = (await this.request.identify())?.profileId ?? networkOf(this.request.ip);
       const answered = new Promise<void>((resolve) => (this.endTurn = resolve));
-      // Hanging up gives a place in the line back, but not a turn: the work goes on.
-      const turn = (): Promise<void> => (this.raw.destroyed ? Promise.resolve() : answered);
-      if (!options?.hasLargeBody) return calls(caller, turn);
-      await ownLargeBodies(caller, turn);
-      await allLargeBodies('all', turn);
+      if (!options?.hasLargeBody) return calls(caller, this, answered);
+      await ownLargeBodies(caller, this, answered);
+      await allLargeBodies('all', this, answered);
     },
   );
   http.addHook('onSend', (_, { endTurn }, payload, done) => {
