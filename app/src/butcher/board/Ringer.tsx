@@ -3,7 +3,6 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { operationQuery } from '../../api/hooks';
 import { chime } from '../../device/chime';
-import { WeightSender } from '../order/WeightSender';
 
 const RING_EVERY_MS = 15_000;
 
@@ -35,5 +34,5 @@ export function Ringer({ shopId }: { shopId: string }): ReactNode {
     return () => void awake.then((isAwake) => (isAwake ? deactivateKeepAwake() : undefined));
   }, []);
 
-  return <WeightSender />;
+  return null;
 }

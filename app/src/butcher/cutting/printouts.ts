@@ -81,9 +81,11 @@ function rowOf(line: OrderLine, quantity: string, remarks: string[], language: L
 
 export function notesOf({ notes }: Cut, language: Language): string[] {
   const say = orderText[language];
-  return notes.map(
-    ({ orderNumber, line }) =>
-      `${say.number(orderNumber)}, ${formats[language].ordered(line)} ${instructionsOf(line, language).join(' ')}`,
+  return notes.map(({ orderNumber, line }) =>
+    [
+      `${say.number(orderNumber)}, ${formats[language].ordered(line)}`,
+      ...instructionsOf(line, language),
+    ].join(line.choices.length > 0 ? ' · ' : ' '),
   );
 }
 

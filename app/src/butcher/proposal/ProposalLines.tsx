@@ -1,6 +1,6 @@
 import { proposalText } from '@butcher/core/locales/butcher/proposal';
 import { orderText } from '@butcher/core/locales/common/order';
-import { itemIdOf, quantityOf } from '@butcher/core/rules/offers';
+import { itemIdOf } from '@butcher/core/rules/offers';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';

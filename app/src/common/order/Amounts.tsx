@@ -18,13 +18,12 @@ export function Amounts({ order, side }: { order: Order; side: Side }): ReactNod
   const checkout = useText(checkoutText);
   const language = useLanguage();
   const { payment, estimateCents, finalCents } = order;
-  const isCustomer = side === 'customer';
-  const awaitsWeighing = isCustomer && isOpen(order.state) && finalCents === null;
+  const awaitsWeighing = side === 'customer' && isOpen(order.state) && finalCents === null;
 
   const owedCents = order.refundDueCents - order.refundedCents;
   const pending: ByStatus<Record<string, number>> = {
     unpaid: awaitsWeighing ? { [money.toHold]: holdFor(estimateCents) } : {},
-    held: { [isCustomer ? checkout.hold : money.heldOnCard]: payment.heldCents },
+    held: { [side === 'customer' ? money.heldOnYourCard : money.heldOnCard]: payment.heldCents },
     refunding: { [money.refundUnderWay]: owedCents },
     refund_failed: { [money.refundOwed]: owedCents },
   };

@@ -7,6 +7,7 @@ import { defineText, type Language } from '../text.ts';
 export const paymentText = defineText({
   fr: {
     toHold: 'Sera réservé sur votre carte',
+    heldOnYourCard: 'Réservé sur votre carte',
     heldOnCard: 'Réservé sur la carte',
     nothingYet: 'Rien n’est réservé ni débité pour l’instant.',
     nothingCharged: 'Rien n’a été débité.',
@@ -44,6 +45,7 @@ export const paymentText = defineText({
   },
   en: {
     toHold: 'To be held on your card',
+    heldOnYourCard: 'Authorization on your card',
     heldOnCard: 'Held on the card',
     nothingYet: 'Nothing is held or charged yet.',
     nothingCharged: 'Nothing was charged.',

@@ -2,7 +2,7 @@ import type { OrderLine } from '@butcher/core/contract/order-lines';
 import { describeAllergens } from '@butcher/core/locales/common/catalog';
 import { orderText } from '@butcher/core/locales/common/order';
 import { instructionsOf } from '@butcher/core/locales/common/order-line';
-import { describePayment } from '@butcher/core/locales/common/payment';
+import { describePayment, paymentText } from '@butcher/core/locales/common/payment';
 import { checkoutText } from '@butcher/core/locales/customer/checkout';
 import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
 import { formats } from '@butcher/core/locales/formats';
@@ -42,7 +42,8 @@ export function estimate(
 
 /** What Checkout showed above its button. The hold is named only while it stands. */
 export function contract(order: MailedOrder, language: Language): (MailBlock | undefined)[] {
-  const { hold, holdExplained, terms } = checkoutText[language];
+  const { holdExplained, terms } = checkoutText[language];
+  const hold = paymentText[language].heldOnYourCard;
   const { status, heldCents } = order.payment;
   const amounts =
     status === 'held'
