@@ -79,6 +79,16 @@ test('bad day: the catalog follows another device and midnight, and a slip in a 
   expect(await other.read()).toMatchObject({ pricePerKgCents: 2490 });
   await tap(sheet(page), 'Sell at €2.49/kg');
   await expect(price).toHaveValue('2.49');
+
+  await page.getByRole('tab', { name: /Boxes/ }).click();
+  await tap(page, /^Colis barbecue.*Edit$/);
+  await field(page, 'Origin (optional)').fill('France');
+  const box = { shopId: shop.id, id: shop.box };
+  const contents = [{ label: 'Chipolatas', measure: 'pieces', perGuest: 3 }];
+  await shop.owner.call('save_box', { ...box, ...(await shop.owner.call('get_box', box)), contents });
+  await expect(field(page, 'Item 1')).toHaveValue('Chipolatas');
+  await tap(page, 'Save');
+  await expect.poll(() => shop.owner.call('get_box', box)).toMatchObject({ origin: 'France', contents });
 });
 
 test('bad day: an old list or editor undoes no newer change, and keeps what was typed', async ({

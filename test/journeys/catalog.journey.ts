@@ -140,14 +140,16 @@ test('shop day: 200 products in 14 families get their allergens, their order and
   world,
   shop,
 }) => {
-  await world.sql('delete from products where shop_id = $1', [shop.id]);
+  await Promise.all([world.sql('delete from products'), world.sql('delete from boxes')]);
+  const page = await open(shop.owner, '/counter/catalog', { ...TABLET, locale: 'fr-FR' });
+  await expectText(page, 'Votre catalogue est vide');
+  await inspect(page, 'catalog-empty');
   await world.sql(
     `insert into products (shop_id, name, family, code, section, pricing_mode, price_per_kg_cents)
      select $1, 'Morceau ' || n, ($2::text[])[n % 14 + 1], n, 'everyday', 'weight', 1490 from generate_series(112, 311) n`,
     [shop.id, FAMILIES],
   );
   const catalog = () => shop.owner.call('get_catalog', { shopId: shop.id });
-  const page = await open(shop.owner, '/counter/catalog', { ...TABLET, locale: 'fr-FR' });
 
   await test.step('a tablet shows ten rows, and none reads as sold out', async () => {
     await expect(page.getByRole('group', { name: /^Morceau/ }).nth(9)).toBeInViewport({ ratio: 1 });
@@ -156,11 +158,14 @@ test('shop day: 200 products in 14 families get their allergens, their order and
   });
 
   await test.step('the exceptions are ticked, and the rest of the family has none', async () => {
-    await tap(page, /201 à préciser/);
+    await tap(page, /200 à préciser/);
     await tick(row(page, 'Morceau 112'), 'Lait').click();
     await tick(row(page, 'Morceau 112'), 'Gluten').click();
     await inspect(page, 'allergen-grid');
     await tap(row(page, 'Abats'), 'Aucun pour les 14 restants');
+    await tap(row(page, 'Agneau'), 'Aucun pour tous');
+    await tap(row(page, 'Agneau'), /^Retirer/);
+    await expect(button(page, 'Enregistrer (15)')).toBeVisible();
     await tap(row(page, 'Agneau'), 'Aucun pour tous');
     await page.goBack();
     await tap(sheet(page), 'Non, revenir');

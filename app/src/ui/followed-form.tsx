@@ -11,6 +11,9 @@ import { Notice } from './Notice';
 export const seenBefore = <Copy,>(refusal: ApiError | null, started: Copy, saved: Copy): Copy =>
   refusal?.code === 'changed_elsewhere' ? saved : started;
 
+/** The values of those fields that cannot be settled one by one. */
+export type Reconcile<Typed> = (started: Typed, typed: Typed, saved: Typed) => Partial<Typed>;
+
 /**
  * Has a form's untouched fields follow what is `saved`, which another device may change. `started` is what
  * each field was when the person began on it, and `clashes` are those that were changed on both sides.
@@ -18,6 +21,7 @@ export const seenBefore = <Copy,>(refusal: ApiError | null, started: Copy, saved
 export function useFollowedForm<Typed extends FieldValues, Valid, Saved extends Typed>(
   { formState, getValues, reset, setValue }: Form<Typed, Valid>,
   saved: Saved,
+  reconcile?: NoInfer<Reconcile<Typed>>,
 ): { started: Saved; clashes: (keyof Saved)[] } {
   const started = formState.defaultValues as Saved;
   const isFree = (field: Path<Typed>): boolean =>
@@ -27,14 +31,19 @@ export function useFollowedForm<Typed extends FieldValues, Valid, Saved extends 
   );
 
   const follow = useEffectEvent(() => {
-    const followed = changed.filter(isFree);
-    if (followed.length === 0) return;
-    const news = Object.fromEntries(followed.map((field) => [field, saved[field]]));
+    if (changed.length === 0) return;
+    const savedOf = (fields: string[]): FieldValues =>
+      Object.fromEntries(fields.map((field) => [field, saved[field]]));
+    const values = {
+      ...savedOf(changed.filter(isFree)),
+      ...reconcile?.(started, getValues(), saved),
+    } as Typed;
+    const followed = Object.keys(values) as Path<Typed>[];
     reset(
-      { ...started, ...news },
+      { ...started, ...savedOf(followed) },
       { keepValues: true, keepErrors: true, keepDirty: true, keepIsSubmitted: true },
     );
-    for (const field of followed) setValue(field, saved[field], { shouldDirty: true });
+    for (const field of followed) setValue(field, values[field], { shouldDirty: true });
   });
   const stamp = JSON.stringify(saved);
   useEffect(() => follow(), [stamp]);

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useWrite } from '../../../api/hooks';
 import { useFormats, useText } from '../../../device/language';
 import type { ScreenProps } from '../../../navigation/routes';
+import { useFollowedForm } from '../../../ui/followed-form';
 import { FormField, useSchemaForm } from '../../../ui/form';
 import { Row, Stack } from '../../../ui/layout';
 import { PendingScreen } from '../../../ui/Screen';
@@ -14,13 +15,12 @@ import { MoreFields } from './MoreFields';
 import { TypedBox, typedBoxOf } from './typed-box';
 import { reconcileDetails } from './typed-details';
 import { useEditedItem, type EditedItem } from './use-edited-item';
-import { useStoredValues } from './use-stored-values';
 
 function BoxForm({ item }: { item: EditedItem<Box> }): ReactNode {
   const say = useText(catalogEditorText);
-  const stored = typedBoxOf(item.stored, useFormats());
-  const form = useSchemaForm(TypedBox, stored);
-  const changed = useStoredValues<TypedBox>(form, stored, reconcileDetails);
+  const saved = typedBoxOf(item.stored, useFormats());
+  const form = useSchemaForm(TypedBox, saved);
+  useFollowedForm(form, saved, reconcileDetails);
   const { control } = form;
   const saving = useWrite('save_box', { onSuccess: () => showSection('gift'), onError: form.showRefusal });
 
@@ -29,7 +29,7 @@ function BoxForm({ item }: { item: EditedItem<Box> }): ReactNode {
       kind="box"
       item={item}
       form={form}
-      changed={changed}
+      saved={saved}
       priceOf={(box) => ({ pricingMode: 'guest', priceCents: box.pricePerGuestCents })}
       saving={saving}
       onSave={saving.mutate}

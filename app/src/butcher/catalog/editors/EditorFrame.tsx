@@ -1,6 +1,7 @@
 import type { CatalogEntry, ItemRef } from '@butcher/core/contract/catalog-editing';
 import { catalogEditorText } from '@butcher/core/locales/butcher/catalog-editors';
 import { basicText } from '@butcher/core/locales/common/basics';
+import { isSameValue } from '@butcher/core/rules/edits';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
@@ -40,8 +41,8 @@ interface EditorFrameProps<Typed extends FieldValues, Valid> {
   kind: ItemRef['kind'];
   item: Item;
   form: Form<Typed, Valid>;
-  /** The fields that were changed elsewhere since the editor opened. */
-  changed: string[];
+  /** What the form's fields would hold for the stored item. */
+  saved: Typed;
   priceOf: (valid: Valid) => UnitPrice;
   saving: Write<'save_product'> | Write<'save_box'>;
   onSave: (input: Valid & Item['key']) => void;
@@ -53,7 +54,7 @@ export function EditorFrame<Typed extends FieldValues, Valid>({
   kind,
   item: { key, stored, isDeleted },
   form,
-  changed,
+  saved,
   priceOf,
   saving,
   onSave,
@@ -64,6 +65,8 @@ export function EditorFrame<Typed extends FieldValues, Valid>({
   const language = useLanguage();
   const { isDirty, errors } = useFormState({ control: form.control });
   const [asked, setAsked] = useState<{ question: Question; onConfirm: () => void }>();
+  const [opened] = useState(saved);
+  const changed = Object.keys(saved).filter((field) => !isSameValue(opened[field], saved[field]));
   const ref = { kind, shopId: key.shopId, id: key.id };
   const deletion = useWrite('delete_item');
   const outcome = deletion.isSuccess

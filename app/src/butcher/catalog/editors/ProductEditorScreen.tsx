@@ -8,6 +8,7 @@ import { useWrite } from '../../../api/hooks';
 import { useFormats, useText } from '../../../device/language';
 import type { ScreenProps } from '../../../navigation/routes';
 import { Choices } from '../../../ui/Choices';
+import { useFollowedForm } from '../../../ui/followed-form';
 import { FormField, useSchemaForm } from '../../../ui/form';
 import { useIsTablet } from '../../../ui/layout';
 import { PendingScreen } from '../../../ui/Screen';
@@ -18,7 +19,6 @@ import { FamilyField } from './FamilyField';
 import { MoreFields } from './MoreFields';
 import { reconcileProduct, TypedProduct, typedProductOf } from './typed-product';
 import { useEditedItem, type EditedItem } from './use-edited-item';
-import { useStoredValues } from './use-stored-values';
 
 const SALES = ['weight', 'weighedPiece', 'unit'] as const;
 
@@ -27,9 +27,9 @@ function ProductForm({ item }: { item: EditedItem<Product> }): ReactNode {
   const { sections } = useText(catalogText);
   const isTablet = useIsTablet();
   const [shownPlace] = useState(useCatalogView.getState);
-  const stored = typedProductOf(item.stored, shownPlace, useFormats());
-  const form = useSchemaForm(TypedProduct, stored);
-  const changed = useStoredValues(form, stored, reconcileProduct);
+  const saved = typedProductOf(item.stored, shownPlace, useFormats());
+  const form = useSchemaForm(TypedProduct, saved);
+  useFollowedForm(form, saved, reconcileProduct);
   const { control } = form;
   const section = useController({ control, name: 'section' }).field;
   const sale = useController({ control, name: 'sale' }).field;
@@ -41,7 +41,7 @@ function ProductForm({ item }: { item: EditedItem<Product> }): ReactNode {
       kind="product"
       item={item}
       form={form}
-      changed={changed}
+      saved={saved}
       priceOf={(product) => product}
       saving={saving}
       onSave={saving.mutate}

@@ -7,8 +7,8 @@ import { LIMITS } from '@butcher/core/rules/limits';
 import { offerOfProduct } from '@butcher/core/rules/offers';
 import type { Control } from 'react-hook-form';
 import * as v from 'valibot';
+import type { Reconcile } from '../../../ui/followed-form';
 import { reconcileDetails, TypedDetails, typedDetailsOf } from './typed-details';
-import { differingFields, type Reconcile } from './use-stored-values';
 
 /** A field that is out of sight keeps its text, which then counts for nothing. */
 const Unused = v.pipe(
@@ -73,8 +73,7 @@ const TERMS_OF_SALE = ['sale', 'priceCents', 'minGrams', 'pieceGrams', 'usualQua
 
 /** A figure means nothing without its unit, so one person's price never meets another's way of selling. */
 export const reconcileProduct: Reconcile<TypedProduct> = (seen, typed, stored) => {
-  const edited = differingFields(seen, typed);
-  const keepsTerms = typed.sale !== stored.sale && TERMS_OF_SALE.some((name) => edited.includes(name));
+  const keepsTerms = typed.sale !== stored.sale && TERMS_OF_SALE.some((name) => typed[name] !== seen[name]);
   return {
     ...reconcileDetails(seen, typed, stored),
     ...(keepsTerms && Object.fromEntries(TERMS_OF_SALE.map((name) => [name, typed[name]]))),

@@ -4,13 +4,20 @@ import { catalogListText } from '@butcher/core/locales/butcher/catalog-list';
 import { catalogText } from '@butcher/core/locales/common/catalog';
 import { SECTIONS } from '@butcher/core/rules/catalog';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useText } from '../../../device/language';
 import { Chip } from '../../../ui/Choices';
 import { Row, useIsTablet } from '../../../ui/layout';
 import { Segments } from '../../../ui/Segments';
+import { space } from '../../../ui/theme';
 import { showFamily, showSection, useCatalogView } from '../catalog-view';
 import { sectionOf } from '../entries';
+
+// A chip cut by the screen's edge shows that there are more.
+const styles = StyleSheet.create({
+  toTheEdges: { marginHorizontal: -space.l },
+  inset: { paddingHorizontal: space.l },
+});
 
 export function SectionTabs({ entries }: { entries: CatalogEntry[] }): ReactNode {
   const say = useText(catalogListText);
@@ -50,7 +57,13 @@ export function FamilyChips({ families, chosen }: { families: string[]; chosen: 
   return isTablet ? (
     chips
   ) : (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
+    <ScrollView
+      style={styles.toTheEdges}
+      contentContainerStyle={styles.inset}
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+    >
       {chips}
     </ScrollView>
   );

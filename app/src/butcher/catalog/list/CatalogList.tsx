@@ -1,4 +1,3 @@
-import type { CatalogEntry } from '@butcher/core/contract/catalog-editing';
 import { catalogListText } from '@butcher/core/locales/butcher/catalog-list';
 import { searchAmong } from '@butcher/core/rules/search';
 import { useNavigation } from '@react-navigation/native';
@@ -17,17 +16,21 @@ import { SCREEN_LIST } from '../../../ui/Screen';
 import { SearchField } from '../../../ui/SearchField';
 import { Empty, Failure } from '../../../ui/states';
 import { Heading } from '../../../ui/Text';
+import { useTextWidth } from '../../../ui/text-width';
 import { space, themedStyles } from '../../../ui/theme';
 import { searchCatalog, showSection, useCatalogView } from '../catalog-view';
-import { countUnstated, familyOf, groupsOf, offerOf, sectionOf, type Catalog, type Group } from '../entries';
+import { countUnstated, familyOf, groupsOf, offerOf, sectionOf, type Catalog } from '../entries';
 import { FamilyChips, SectionTabs } from './CatalogFilters';
 import { CatalogRow } from './CatalogRow';
 
 const useStyles = themedStyles(({ colors }) => ({
   panes: { alignItems: 'stretch' },
-  aside: { flexGrow: 0, width: 340 },
+  aside: { flexGrow: 0, width: 260 },
   main: { flex: 1 },
   list: { maxWidth: '100%', paddingTop: 0 },
+  besideFilters: { paddingLeft: 0 },
+  opening: { marginTop: -1, borderTopWidth: 1, borderColor: colors.outline },
+  margin: { paddingTop: space.xs },
   heading: { paddingTop: space.s, borderBottomWidth: 1, borderColor: colors.outline },
 }));
 
@@ -36,6 +39,30 @@ export function NewBox(): ReactNode {
   const { newBox } = useText(catalogListText);
   return (
     <Button label={newBox} look="outline" glyph={Plus} onPress={() => navigation.navigate('BoxEditor')} />
+  );
+}
+
+/** A group's first row has its title: over it on a phone, and in the margin on a tablet, where it costs no height. */
+function InGroup({ title, children }: { title: string | undefined; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const width = useTextWidth()(124);
+  const isFirst = title !== undefined;
+  return useIsTablet() ? (
+    <Row top gap="xs" style={isFirst && styles.opening}>
+      <Stack style={[styles.margin, { width }]}>
+        {isFirst && (
+          <Heading variant="label" color="accent">
+            {title}
+          </Heading>
+        )}
+      </Stack>
+      <Stack fill>{children}</Stack>
+    </Row>
+  ) : (
+    <>
+      {isFirst && <Heading style={styles.heading}>{title}</Heading>}
+      {children}
+    </>
   );
 }
 
@@ -63,10 +90,9 @@ export function CatalogList({ catalog }: { catalog: Catalog }): ReactNode {
   const familiesHere = families.filter((each) => inSection.some((entry) => familyOf(entry) === each));
   const family = familiesHere.find((each) => each === view.family) ?? null;
   const shown = sought ? search(sought) : inSection.filter((entry) => !family || familyOf(entry) === family);
-  const rows: (Group | CatalogEntry)[] =
-    families.length > 0
-      ? groupsOf(shown, families, language).flatMap((group) => [group, ...group.entries])
-      : shown;
+  const rows = groupsOf(shown, families, language).flatMap(({ title, entries: members }) =>
+    members.map((entry, index) => ({ id: entry.id, entry, title: index === 0 ? title : undefined })),
+  );
   const unstated = countUnstated(catalog);
 
   const filters = (
@@ -102,22 +128,20 @@ export function CatalogList({ catalog }: { catalog: Catalog }): ReactNode {
         // Another filter starts from the top.
         key={isTablet ? `${section} ${family ?? ''} ${sought}` : ''}
         {...SCREEN_LIST}
-        contentContainerStyle={[SCREEN_LIST.contentContainerStyle, styles.list]}
+        contentContainerStyle={[
+          SCREEN_LIST.contentContainerStyle,
+          styles.list,
+          isTablet && styles.besideFilters,
+        ]}
         style={styles.main}
         initialNumToRender={14}
         windowSize={7}
         data={rows}
-        renderItem={({ item }) =>
-          'entries' in item ? (
-            <Heading style={styles.heading}>{item.title}</Heading>
-          ) : (
-            <CatalogRow
-              entry={item}
-              today={today}
-              soldOutLines={item.soldOutOn === today ? soldOut.data?.lines : undefined}
-            />
-          )
-        }
+        renderItem={({ item: { entry, title } }) => {
+          const lines = entry.soldOutOn === today ? soldOut.data?.lines : undefined;
+          const row = <CatalogRow entry={entry} today={today} soldOutLines={lines} />;
+          return families.length > 0 ? <InGroup title={title}>{row}</InGroup> : row;
+        }}
         ListHeaderComponent={isTablet ? undefined : filters}
         ListEmptyComponent={
           sought ? (

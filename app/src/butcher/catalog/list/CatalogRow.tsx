@@ -53,9 +53,9 @@ export const CatalogRow = memo(function CatalogRow({
   const ownLines = soldOutLines?.filter((line) => line.itemId === entry.id) ?? [];
   const orderCount = new Set(ownLines.map((line) => line.orderId)).size;
   const details = [
+    ...describeConditions(entry, language),
     offer.code && say.code(offer.code),
     offer.pieceGrams && pieceOf(format.weight(offer.pieceGrams)),
-    ...describeConditions(entry, language),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -84,7 +84,11 @@ export const CatalogRow = memo(function CatalogRow({
                 <Text variant="strong" color={entry.visible ? 'ink' : 'muted'}>
                   {entry.name}
                 </Text>
-                {details !== '' && <Text variant="detail">{details}</Text>}
+                {details !== '' && (
+                  <Text variant="detail" numberOfLines={isNarrow ? undefined : 1}>
+                    {details}
+                  </Text>
+                )}
                 {entry.visible && entry.soldOutOn === today && <Badge tone="warn" text={soldOut} />}
                 {!entry.visible && <Badge text={say.hidden} />}
                 {orderCount > 0 && <Badge tone="warn" text={say.ordersTouched(orderCount)} />}

@@ -12,6 +12,7 @@ import { useIsTablet } from '../../../ui/layout';
 import { LinkRow } from '../../../ui/rows';
 import { Sheet } from '../../../ui/Sheet';
 import { countUnstated, type Catalog } from '../entries';
+import { ExportButton } from '../import/ExportButton';
 
 /** What is done to the catalog as a whole, and seldom. */
 export function CatalogTools({ catalog }: { catalog: Catalog }): ReactNode {
@@ -44,6 +45,7 @@ export function CatalogTools({ catalog }: { catalog: Catalog }): ReactNode {
             detail={families.purpose}
             onPress={() => goTo('Families')}
           />
+          <ExportButton />
         </Sheet>
       )}
     </>
