@@ -93,13 +93,15 @@ export function* checkHolds({ order, ledger, payments }: Case) {
   }
 }
 
-/** Each payment is for the amount that the customer saw, and only one hold is ever captured. */
+/** Each payment is for the amount that the customer saw, and the server captures only one hold. */
 export function* checkApprovals({ deal, events, payments }: Case) {
   for (const { session_id, amount_cents, customer_id, shop_id } of payments) {
     yield* differing('asked of the card', amount_cents, deal.approvals.get(session_id));
     yield* differing('paid by and to', `${customer_id} ${shop_id}`, `${deal.customer.id} ${deal.shop.id}`);
   }
-  const captured = payments.filter(({ kind, captured_cents }) => kind === 'hold' && captured_cents > 0);
+  const captured = payments.filter(
+    ({ kind, captured_cents, changed_at }) => kind === 'hold' && captured_cents > 0 && !changed_at,
+  );
   if (captured.length > 1) yield `${captured.length} holds were captured`;
 
   const sales = payments.filter(({ kind, captured_cents }) => kind === 'sale' && captured_cents > 0);

@@ -50,14 +50,7 @@ function Standing({ account, children }: { account: PaymentAccount; children: Re
   const say = useText(paymentsText);
   const { status, missing, dashboardUrl } = account;
   return (
-    <>
-      <Empty glyph={status === 'active' ? CircleCheck : Landmark} {...say.statuses[status]}>
-        {children}
-        {status === 'closed' && <ContactOperator />}
-        {status === 'active' && dashboardUrl !== null && (
-          <Button label={say.dashboard} look="outline" onPress={() => void Linking.openURL(dashboardUrl)} />
-        )}
-      </Empty>
+    <Empty glyph={status === 'active' ? CircleCheck : Landmark} {...say.statuses[status]}>
       {needsOwner(account) && missing.length > 0 && (
         <Card gap="s">
           <Heading>{say.missingTitle}</Heading>
@@ -66,7 +59,12 @@ function Standing({ account, children }: { account: PaymentAccount; children: Re
           ))}
         </Card>
       )}
-    </>
+      {children}
+      {status === 'closed' && <ContactOperator />}
+      {status === 'active' && dashboardUrl !== null && (
+        <Button label={say.dashboard} look="outline" onPress={() => void Linking.openURL(dashboardUrl)} />
+      )}
+    </Empty>
   );
 }
 
