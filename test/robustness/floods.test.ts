@@ -5,7 +5,7 @@ import { json } from 'node:stream/consumers';
 import { createServer } from '@butcher/server/create-server';
 import { expect, onTestFinished, vi } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
-import { callFrom, tally } from '../support/callers.ts';
+import { callFrom } from '../support/callers.ts';
 import { placeOrder } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
 import { picture, uploadPhoto } from '../support/photos.ts';
@@ -71,12 +71,13 @@ test('large bodies are taken a few at a time, the rest is refused unread, and ch
   await expect.poll(() => codeOf(uploadPhoto(customer, { orderId: order.id })), PATIENCE).toBe('ok');
 });
 
-test('a photo that would take over 300 MB to decode is refused from its header', async ({ shop }) => {
+test('a photo that would take over 150 MB to decode is refused from its header', async ({ shop }) => {
   const jpeg = await picture().toColourspace('cmyk').jpeg({ progressive: true }).toBuffer();
   const frame = jpeg.indexOf('ffc2', 0, 'hex');
   for (const side of [5, 7]) jpeg.writeUInt16BE(7000, frame + side);
-  expect(await tally(3, () => uploadPhoto(shop.owner, { shopId: shop.id }, jpeg))).toEqual({
-    photo_too_large: 3,
+  await expect(uploadPhoto(shop.owner, { shopId: shop.id }, jpeg)).rejects.toMatchObject({
+    code: 'photo_too_large',
+    details: { limit: 18_750_000 },
   });
 });
 

@@ -5,8 +5,7 @@ import sharp, { type Metadata } from 'sharp';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const THUMBNAIL_SIDE = 400;
-/** What a progressive JPEG of the most pixels takes. */
-const MOST_DECODED_BYTES = 6 * PHOTO_LIMITS.pixels;
+const MOST_DECODED_BYTES = 150_000_000;
 
 /** One at a time bounds the memory, and leaves the other threads to files and signatures. */
 const decoding = new PQueue({ concurrency: 1 });
@@ -25,9 +24,12 @@ function refuseUnreadable(): never {
 }
 
 /** An interlaced photo is decoded whole, and any other a few lines at a time. */
-function decodedBytesOf({ isProgressive, width, height, channels, depth, format }: Metadata): number {
-  const sampleBytes = depth === 'ushort' || format === 'jpeg' ? 2 : 1;
-  return isProgressive ? width * height * channels * sampleBytes : 0;
+function mostPixelsOf({ isProgressive, channels, depth, format }: Metadata): number {
+  const pixelBytes = channels * (depth === 'ushort' || format === 'jpeg' ? 2 : 1);
+  return Math.min(
+    PHOTO_LIMITS.pixels,
+    isProgressive ? Math.floor(MOST_DECODED_BYTES / pixelBytes) : Infinity,
+  );
 }
 
 /** Draws an upload afresh as WebP, so that nothing of the sender's file is kept but its pixels. */
@@ -41,8 +43,8 @@ export async function renditionsOf(upload: Buffer): Promise<Renditions> {
   if (!ACCEPTED_FORMATS.includes(format)) {
     throw new ApiError('unsupported_photo', { format: mediaType?.replace('image/', '').toUpperCase() });
   }
-  if (width * height > PHOTO_LIMITS.pixels || decodedBytesOf(header) > MOST_DECODED_BYTES)
-    throw new ApiError('photo_too_large');
+  const limit = mostPixelsOf(header);
+  if (width * height > limit) throw new ApiError('photo_too_large', { limit });
 
   const { keptSide } = PHOTO_LIMITS;
   const { data, info } = await decoding.add(() =>

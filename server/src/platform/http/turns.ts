@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { ApiError } from '@butcher/core/contract/errors';
+import { ApiError, ERROR_STATUS } from '@butcher/core/contract/errors';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
@@ -55,20 +55,23 @@ const LARGE_BODIES_OF_ALL: Room = {
   retryAfterSeconds: 5,
 };
 
-const LONG_LINE = 16;
-const REST_IN_LONG_LINE_MS = 50;
-const BYTES_PER_MS = 5000;
+const REST_MS = { perMegabyte: 200, afterALimit: 200, perCallWaiting: 3, mostForALine: 50 };
+/** A caller who has had the server alone for this long is in nobody's way. */
+const ALONE_AFTER = 2 * SECOND;
 
-function restAfter({ request }: FastifyReply, waiting: number): number {
-  return Math.floor(request.bodyLength / BYTES_PER_MS) + (waiting > LONG_LINE ? REST_IN_LONG_LINE_MS : 0);
-}
+const restAfter = ({ request, statusCode }: FastifyReply, waiting: number): number =>
+  Math.floor((request.bodyLength / 1e6) * REST_MS.perMegabyte) +
+  (statusCode === ERROR_STATUS.rate_limited ? REST_MS.afterALimit : 0) +
+  Math.min(waiting * REST_MS.perCallWaiting, REST_MS.mostForALine);
 
 function openRoom(room: Room): (key: string, reply: FastifyReply, answered: Promise<void>) => Promise<void> {
   const lines = new LRUCache<string, PQueue>({
     max: 1000,
     memoMethod: () => new PQueue({ concurrency: room.atOnce, timeout: room.turnMs }),
   });
+  let latest = { key: '', since: 0 };
   return async (key, reply, answered) => {
+    if (key !== latest.key) latest = { key, since: performance.now() };
     const line = lines.memo(key);
     if (line.size >= room.waiting) {
       // Refused at once, a program that ignores the answer would be back at once.
@@ -81,7 +84,8 @@ function openRoom(room: Room): (key: string, reply: FastifyReply, answered: Prom
           begin();
           // Hanging up gives a place in the line back, but not a turn: the work goes on.
           if (!reply.raw.destroyed) await answered;
-          const rest = room.isPaced ? restAfter(reply, line.size) : 0;
+          const isAlone = latest.key === key && performance.now() - latest.since > ALONE_AFTER;
+          const rest = room.isPaced ? restAfter(reply, isAlone ? 0 : line.size) : 0;
           if (rest > 0) await sleep(rest);
         })
         .catch(() => undefined);
