@@ -17,7 +17,7 @@ import { UnblockButton } from './UnblockButton';
 function BlockedCustomer({ id, customerName, orderNumber, since }: Block): ReactNode {
   const say = useText(blockingText);
   const { deletedCustomer } = useText(counterText);
-  const { number } = useText(orderText);
+  const { title } = useText(orderText);
   const { shopId } = useWorkplace();
   const format = useFormats();
   const textWidth = useTextWidth();
@@ -26,7 +26,8 @@ function BlockedCustomer({ id, customerName, orderNumber, since }: Block): React
     <Row wrap gap="s">
       <Stack gap="none" basis={textWidth(170)}>
         <Text variant="strong">{name}</Text>
-        <Text variant="detail">{say.since(format.date(since), number(orderNumber))}</Text>
+        <Text variant="detail">{title(orderNumber)}</Text>
+        <Text variant="detail">{say.since(format.date(since))}</Text>
       </Stack>
       <UnblockButton shopId={shopId} blockId={id} name={name} />
     </Row>

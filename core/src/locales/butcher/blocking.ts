@@ -6,7 +6,7 @@ export const blockingText = defineText({
     lead: 'Ces personnes ne peuvent ni commander chez vous ni vous écrire.',
     nobody: 'Aucun client n’est bloqué',
     how: 'Un client se bloque au bas de l’une de ses commandes.',
-    since: (date: string, orderNumber: string) => `Depuis le ${date} · ${orderNumber}`,
+    since: (date: string) => `Depuis le ${date}`,
     question: (name: string) => ({
       title: `Bloquer ${name}\u00a0?`,
       text: 'Cette personne ne pourra plus commander chez vous, et vos conversations seront fermées. Ses commandes en cours restent à préparer ou à annuler. Vous pourrez la débloquer à tout moment.',
@@ -21,7 +21,7 @@ export const blockingText = defineText({
     lead: 'These people can neither order from you nor write to you.',
     nobody: 'No customer is blocked',
     how: 'Block a customer at the foot of one of their orders.',
-    since: (date, orderNumber) => `Since ${date} · ${orderNumber}`,
+    since: (date) => `Since ${date}`,
     question: (name) => ({
       title: `Block ${name}?`,
       text: 'This person will no longer be able to order from you, and your conversations will be closed. Their open orders are still yours to prepare or cancel. You can unblock them at any time.',
