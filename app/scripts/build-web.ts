@@ -2,6 +2,7 @@
 import { execSync } from 'node:child_process';
 import { join } from 'node:path';
 import { compressAhead } from './compress.ts';
+import { prepareFirstPage } from './first-page.ts';
 import { addServiceWorker } from './service-worker.ts';
 
 const APP = join(import.meta.dirname, '..');
@@ -12,5 +13,6 @@ execSync('expo export --platform web', {
   stdio: 'inherit',
   env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
 });
+await prepareFirstPage(DIST);
 await addServiceWorker(DIST);
 await compressAhead(DIST);

@@ -19,8 +19,12 @@ const PAGES: RuntimeCaching = {
         // A weak signal is as good as none, and so is a proxy with no server behind it.
         requestWillFetch: ({ request }) =>
           Promise.resolve(new Request(request, { signal: AbortSignal.timeout(5000) })),
-        fetchDidSucceed: ({ response }) =>
-          response.status < 500 ? Promise.resolve(response) : Promise.reject(new Error(response.statusText)),
+        fetchDidSucceed: async ({ response }) => {
+          if (response.status >= 500) throw new Error(response.statusText);
+          // A large shop's page could otherwise be cut short by the timeout, and shown so.
+          await response.clone().arrayBuffer();
+          return response;
+        },
       },
     ],
   },

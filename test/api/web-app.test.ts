@@ -43,14 +43,14 @@ test.each([
   },
 );
 
-test.each(['/', '/s/maison-vernay', '/service-worker.js'])('%s is checked again at each use', async (url) => {
+test.each(['/', '/basket', '/service-worker.js'])('%s is checked again at each use', async (url) => {
   const { headers } = await get(url, { 'accept-encoding': 'br' });
   expect(headers).toMatchObject({ 'cache-control': 'no-cache', 'content-encoding': 'br' });
   const again = await get(url, { 'accept-encoding': 'br', 'if-none-match': headers.etag });
   expect(again.statusCode).toBe(304);
 });
 
-test.each(['/', '/shops/', '/s/maison-vernay?from=flyer.pdf', '/counter/orders/1'])(
+test.each(['/', '/shops/', '/basket?from=flyer.pdf', '/counter/orders/1'])(
   '%s gives the page',
   async (url) => {
     expect(await get(url)).toMatchObject({ statusCode: 200, body: FILES['/index.html'] });

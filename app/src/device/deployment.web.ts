@@ -1,5 +1,5 @@
 const scriptsOf = (page: Document): string =>
-  Array.from(page.querySelectorAll('script[src^="/"]'), (script) => script.getAttribute('src')).join();
+  Array.from(page.querySelectorAll('script[defer][src^="/"]'), (script) => script.getAttribute('src')).join();
 
 // Read before any screen adds its own. Their names hold a hash of their content.
 const OWN_SCRIPTS = scriptsOf(document);

@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { cacheRestored, queryClient } from '../api/cache';
 import { restoreSession } from '../api/session';
 import { basketRestored } from '../customer/basket/basket';
+import { adoptFirstPageData } from '../customer/storefront/first-page';
 import { languageRestored } from '../device/language';
 import { ToastHost } from '../ui/toasts';
 import { loadTypeface } from '../ui/typeface';
@@ -16,7 +17,7 @@ export function App(): ReactNode {
   const [isRestored, setRestored] = useState(false);
   useEffect(() => {
     const restoring = [
-      cacheRestored.finally(restoreSession),
+      cacheRestored.finally(restoreSession).finally(adoptFirstPageData),
       basketRestored,
       languageRestored,
       loadTypeface(),

@@ -1,6 +1,7 @@
+import type { Drawing } from '@butcher/core/look/drawings';
 import type { ReactNode } from 'react';
 import { Row, Stack } from './layout';
-import { Picture, type Drawing } from './Picture';
+import { Picture } from './Picture';
 import { Text } from './Text';
 import { useTextWidth } from './text-width';
 

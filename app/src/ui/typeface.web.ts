@@ -4,7 +4,9 @@ export const SERIF = 'Fraunces, Georgia, serif';
 
 /** Does not hold the page back: headings show in the fallback until the face arrives. */
 export function loadTypeface(): Promise<void> {
-  document.fonts.add(new FontFace('Fraunces', `url("${fraunces}")`, { display: 'swap' }));
+  // The build declares it in the page. Declared twice, it would blink as the app takes over.
+  const isDeclared = Array.from(document.fonts).some(({ family }) => family.includes('Fraunces'));
+  if (!isDeclared) document.fonts.add(new FontFace('Fraunces', `url("${fraunces}")`, { display: 'swap' }));
   return Promise.resolve();
 }
 

@@ -1,7 +1,7 @@
 import { posterText } from '@butcher/core/locales/butcher/poster';
 import type { Language } from '@butcher/core/locales/text';
 import { DRAWINGS } from '@butcher/core/look/drawings.generated';
-import { html, type Html } from '../../device/html';
+import { html, type Html } from '@butcher/core/rules/html';
 import { THEMES } from '../../ui/theme';
 import { drawQrCode } from './qr-drawing';
 

@@ -1,9 +1,10 @@
 import { photoText } from '@butcher/core/locales/common/photos';
+import type { Drawing } from '@butcher/core/look/drawings';
 import { useState, type ReactNode } from 'react';
 import { useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { Row, Stack } from '../../ui/layout';
-import { Picture, type Drawing } from '../../ui/Picture';
+import { Picture } from '../../ui/Picture';
 import { Text } from '../../ui/Text';
 import { PhotoSheet } from './PhotoSheet';
 

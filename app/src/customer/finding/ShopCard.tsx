@@ -1,6 +1,7 @@
 import type { ShopListing } from '@butcher/core/contract/shops';
 import { describeStanding } from '@butcher/core/locales/customer/shop-standing';
 import { shopsText } from '@butcher/core/locales/customer/shops';
+import { specialityOf } from '@butcher/core/look/shopfront';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
@@ -16,7 +17,7 @@ import { Fact } from '../../ui/rows';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { Shopfront, specialityOf } from '../storefront/Shopfront';
+import { Shopfront } from '../storefront/Shopfront';
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },

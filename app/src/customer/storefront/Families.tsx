@@ -1,11 +1,9 @@
-import { catalogText } from '@butcher/core/locales/common/catalog';
-import { storefrontText } from '@butcher/core/locales/customer/storefront';
-import { SHOP_PANES } from '@butcher/core/look/shop-panes';
-import { SECTIONS } from '@butcher/core/rules/catalog';
-import { headedShelves, type Shelf } from '@butcher/core/rules/shelves';
+import { directoryOf, storefrontText } from '@butcher/core/locales/customer/storefront';
+import { SHOP_PANES } from '@butcher/core/look/shopfront';
+import type { Shelf } from '@butcher/core/rules/shelves';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useText } from '../../device/language';
+import { useLanguage, useText } from '../../device/language';
 import { Chip } from '../../ui/Choices';
 import { Row, Stack } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
@@ -22,22 +20,10 @@ const useStyles = themedStyles(({ colors }) => ({
   current: { backgroundColor: colors.tint },
 }));
 
-/** The sections that hold anything, each with a name for every one of its shelves. */
-function useDirectory(shelves: Shelf[]): { title: string; entries: { label: string; shelf: Shelf }[] }[] {
-  const { otherProducts, wholeSection } = useText(storefrontText);
-  const { sections } = useText(catalogText);
-  return SECTIONS.map((section) => ({
-    title: sections[section],
-    entries: headedShelves(shelves, section, otherProducts).map((shelf) => ({
-      label: shelf.heading ?? wholeSection,
-      shelf,
-    })),
-  })).filter(({ entries }) => entries.length > 0);
-}
-
 export function FamiliesSheet({ browsing, onClose }: { browsing: Browsing; onClose: () => void }): ReactNode {
   const styles = useStyles();
   const say = useText(storefrontText);
+  const language = useLanguage();
 
   function show(shelf: Shelf): void {
     onClose();
@@ -46,7 +32,7 @@ export function FamiliesSheet({ browsing, onClose }: { browsing: Browsing; onClo
 
   return (
     <Sheet title={say.browse} onClose={onClose}>
-      {useDirectory(browsing.shelves).map(({ title, entries }) => (
+      {directoryOf(browsing.shelves, language).map(({ title, entries }) => (
         <Stack key={title} gap="xs" role="group" aria-label={title}>
           <Text variant="label" color="muted">
             {title}
@@ -65,6 +51,7 @@ export function FamiliesSheet({ browsing, onClose }: { browsing: Browsing; onClo
 export function FamiliesPane({ browsing }: { browsing: Browsing }): ReactNode {
   const styles = useStyles();
   const say = useText(storefrontText);
+  const language = useLanguage();
   return (
     <ScrollView
       role="navigation"
@@ -72,7 +59,7 @@ export function FamiliesPane({ browsing }: { browsing: Browsing }): ReactNode {
       style={styles.pane}
       contentContainerStyle={styles.paneContent}
     >
-      {useDirectory(browsing.shelves).map(({ title, entries }) => (
+      {directoryOf(browsing.shelves, language).map(({ title, entries }) => (
         <View key={title} role="group" aria-label={title}>
           <Text variant="heading" style={styles.entry}>
             {title}

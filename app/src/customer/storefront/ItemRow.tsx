@@ -3,7 +3,7 @@ import { drawingOf } from '@butcher/core/look/drawings';
 import type { Item } from '@butcher/core/rules/items';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { AllergenLine, BoxContents, ItemMarks } from '../../common/catalog/OfferDetails';
 import { Stepper } from '../../common/catalog/Stepper';
@@ -11,6 +11,7 @@ import { useFormats, useLanguage, useText } from '../../device/language';
 import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/layout';
 import { Picture } from '../../ui/Picture';
+import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { useTextWidth } from '../../ui/text-width';
 import { radius, space, themedStyles } from '../../ui/theme';
@@ -30,7 +31,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
-  pressed: { borderRadius: radius.card, backgroundColor: colors.line },
+  pressed: { flex: 1, borderRadius: radius.card, backgroundColor: colors.line },
   // Taps go through to the button that lies under the whole row.
   inert: { pointerEvents: 'none' },
   passive: { pointerEvents: 'box-none' },
@@ -115,12 +116,13 @@ export const ItemRow = memo(function ItemRow({
 
   return (
     <View role="group" aria-label={item.label} style={isCard ? styles.card : styles.row}>
-      <Pressable
-        role="button"
+      <Tappable
         aria-label={say.see(item.label)}
-        style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
+        style={StyleSheet.absoluteFill}
         onPress={() => onOpen(item.id)}
-      />
+      >
+        {({ pressed }) => pressed && <View style={styles.pressed} />}
+      </Tappable>
       <Row top style={styles.inert}>
         <View style={!isCard && styles.hanging}>
           <Picture photoUrl={item.photoUrl} drawing={drawingOf(item)} size={PICTURE} />

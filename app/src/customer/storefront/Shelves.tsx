@@ -39,7 +39,9 @@ function Bar({ browsing, onBrowse }: Pick<ShelvesProps, 'browsing' | 'onBrowse'>
         <Stack basis={textWidth(140)}>
           <SearchField
             label={say.search}
-            placeholder={onBrowse ? say.searchInShort : say.search}
+            placeholder={
+              browsing.shelves.some(({ family }) => family !== null) ? say.searchInShort : say.search
+            }
             value={browsing.query}
             onChangeText={browsing.search}
           />

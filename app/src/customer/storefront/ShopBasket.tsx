@@ -1,5 +1,5 @@
 import { storefrontText } from '@butcher/core/locales/customer/storefront';
-import { SHOP_PANES } from '@butcher/core/look/shop-panes';
+import { SHOP_PANES } from '@butcher/core/look/shopfront';
 import type { Item } from '@butcher/core/rules/items';
 import { estimateOf } from '@butcher/core/rules/pricing';
 import { useNavigation } from '@react-navigation/native';

@@ -1,6 +1,7 @@
 import type { Shop } from '@butcher/core/contract/shops';
 import { describeStanding } from '@butcher/core/locales/customer/shop-standing';
 import { storefrontText } from '@butcher/core/locales/customer/storefront';
+import { specialityOf } from '@butcher/core/look/shopfront';
 import { useNavigation } from '@react-navigation/native';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Clock from 'lucide-react-native/icons/clock';
@@ -13,7 +14,6 @@ import { Notice } from '../../ui/Notice';
 import { Picture } from '../../ui/Picture';
 import { Fact } from '../../ui/rows';
 import { Welcome } from '../../ui/Welcome';
-import { specialityOf } from './Shopfront';
 
 export function ShopHeader({ shop, today }: { shop: Shop; today: string }): ReactNode {
   const say = useText(storefrontText);

@@ -1,5 +1,8 @@
+import type { FirstPageTap } from '@butcher/core/first-page/handover';
 import { storefrontText } from '@butcher/core/locales/customer/storefront';
-import { SHOP_PANES } from '@butcher/core/look/shop-panes';
+import { SHOP_PANES } from '@butcher/core/look/shopfront';
+import type { Section } from '@butcher/core/rules/catalog';
+import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -13,6 +16,7 @@ import { BasketNews } from '../basket/BasketNews';
 import { useShop, type ShopPage } from '../basket/use-shop';
 import { AboutShop } from './AboutShop';
 import { FamiliesPane, FamiliesSheet } from './Families';
+import { useFirstPageVisit } from './first-page';
 import { ItemSheet } from './ItemSheet';
 import { Shelves } from './Shelves';
 import { BasketButton, BasketPane } from './ShopBasket';
@@ -34,6 +38,25 @@ function Storefront({ page }: { page: ShopPage }): ReactNode {
   const [opened, setOpened] = useState<{ itemId: string; lineId?: string } | null>(null);
   const open = useCallback((itemId: string, lineId?: string) => setOpened({ itemId, lineId }), []);
   const openedItem = opened && items.find(({ id }) => id === opened.itemId);
+
+  const navigation = useNavigation();
+  const answers: Record<FirstPageTap, (value: string) => void> = {
+    back: () => navigation.goBack(),
+    request: () => navigation.navigate('Request', { qrSlug: shop.qrSlug }),
+    about: () => setSheet('about'),
+    families: () => setSheet('families'),
+    section: (section) => browsing.showSection(section as Section),
+    shelf: (key) => browsing.shelves.filter((shelf) => shelf.key === key).forEach(browsing.showShelf),
+    item: open,
+  };
+  useFirstPageVisit(browsing.list.props.ref, ({ quantities, query, tap }) => {
+    const additions = items
+      .map((item) => ({ item, quantity: quantities[item.id] ?? 0 }))
+      .filter(({ quantity }) => quantity > 0);
+    if (additions.length > 0) add(...additions);
+    if (query !== '') browsing.search(query);
+    if (tap) answers[tap.kind](tap.value);
+  });
 
   return (
     <Screen

@@ -1,47 +1,18 @@
 import type { Shop } from '@butcher/core/contract/shops';
+import { paintOf } from '@butcher/core/look/shopfront';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Drawing } from '../../ui/Picture';
 import { ThemeContext, THEMES, type Theme } from '../../ui/theme';
 
-// Paint and canvas keep their colours after dark.
 const DAYLIGHT = THEMES.light.customer;
-const {
-  accent: oxblood,
-  ink: black,
-  paper: cream,
-  tint: linen,
-  line: canvas,
-  muted: walnut,
-} = DAYLIGHT.colors;
 
-const painted = (ground: string, letters: string): Theme => ({
-  ...DAYLIGHT,
-  colors: { ...DAYLIGHT.colors, paper: ground, ink: letters, accent: letters },
-});
-
-const PAINTS = [
-  { sign: painted(oxblood, cream), stripe: oxblood },
-  { sign: painted(linen, oxblood), stripe: oxblood },
-  { sign: painted(black, cream), stripe: oxblood },
-  { sign: painted(linen, black), stripe: walnut },
-] as const;
-const STRIPE_WIDTHS = [16, 21, 28] as const;
-const SPECIALITIES = [
-  'steak',
-  'roast-chicken',
-  'ham-shank',
-  'sliced-sausage',
-  'meat',
-  'sausage',
-  'meat-cleaver',
-] as const satisfies Drawing[];
-
-type Identity = Pick<Shop, 'id'>;
-
-/** Always the same choice for one shop. The lists' lengths share no factor, so every combination occurs. */
-const choiceOf = <Choice,>({ id }: Identity, choices: readonly [Choice, ...Choice[]]): Choice =>
-  choices[Number.parseInt(id.slice(-8), 16) % choices.length] ?? choices[0];
+/** Styles are built once for each theme, so signs that are painted alike share one. */
+const signs: Record<string, Theme> = {};
+const painted = (ground: string, letters: string): Theme =>
+  (signs[ground + letters] ??= {
+    ...DAYLIGHT,
+    colors: { ...DAYLIGHT.colors, paper: ground, ink: letters, accent: letters },
+  });
 
 const styles = StyleSheet.create({
   awning: { flexDirection: 'row', justifyContent: 'center', overflow: 'hidden', marginTop: 2 },
@@ -49,14 +20,14 @@ const styles = StyleSheet.create({
 });
 
 /** Its children on the shop's painted sign, over a striped awning. */
-export function Shopfront({ shop, children }: { shop: Identity; children: ReactNode }): ReactNode {
-  const { sign, stripe } = choiceOf(shop, PAINTS);
-  const width = choiceOf(shop, STRIPE_WIDTHS);
-  const stripes = Math.ceil(useWindowDimensions().width / width);
+export function Shopfront({ shop, children }: { shop: Pick<Shop, 'id'>; children: ReactNode }): ReactNode {
+  const { ground, letters, stripe, canvas, stripeWidth: width } = paintOf(shop);
+  // A coloured stripe in the middle, and whole pairs on each side of it.
+  const stripes = 4 * Math.ceil(useWindowDimensions().width / width / 4) + 1;
   return (
     <View>
-      <View style={{ backgroundColor: sign.colors.paper }}>
-        <ThemeContext value={sign}>{children}</ThemeContext>
+      <View style={{ backgroundColor: ground }}>
+        <ThemeContext value={painted(ground, letters)}>{children}</ThemeContext>
       </View>
       <View style={styles.awning}>
         {Array.from({ length: stripes }, (_, index) => (
@@ -69,5 +40,3 @@ export function Shopfront({ shop, children }: { shop: Identity; children: ReactN
     </View>
   );
 }
-
-export const specialityOf = (shop: Identity): Drawing => choiceOf(shop, SPECIALITIES);

@@ -1,5 +1,7 @@
 import type { Offer } from '../../contract/order-lines.ts';
+import { SECTIONS } from '../../rules/catalog.ts';
 import { priceLine } from '../../rules/pricing.ts';
+import { headedShelves, type Shelf } from '../../rules/shelves.ts';
 import { catalogText } from '../common/catalog.ts';
 import { formats } from '../formats.ts';
 import { countEn, countFr, defineText, type Language } from '../text.ts';
@@ -8,6 +10,9 @@ export const storefrontText = defineText({
   fr: {
     title: 'Boucherie',
     welcome: { title: 'Commandez ici,\nretirez au comptoir', text: 'Vous payez le juste poids.' },
+    pageDescription: (name: string, address: string) =>
+      `${name}, ${address}. Commandez en ligne et retirez au comptoir, à l’heure de votre choix.`,
+    slowToLoad: 'Cette page tarde à charger. Vérifiez votre connexion.',
     today: (hours: string) => `Aujourd’hui : ${hours}`,
     closedToday: 'Fermé aujourd’hui',
     closedUntil: (day: string) => `Fermé, réouverture ${day}`,
@@ -48,6 +53,9 @@ export const storefrontText = defineText({
   en: {
     title: 'Shop',
     welcome: { title: 'Order here,\ncollect at the counter', text: 'You pay for the real weight.' },
+    pageDescription: (name, address) =>
+      `${name}, ${address}. Order online and collect at the counter, at the time you choose.`,
+    slowToLoad: 'This page is slow to load. Check your connection.',
     today: (hours) => `Today: ${hours}`,
     closedToday: 'Closed today',
     closedUntil: (day) => `Closed, reopens ${day}`,
@@ -102,4 +110,19 @@ export function describePrice(
     price: unitPrice,
     detail: pieceGrams === null ? null : catalogText[language].pieceOf(format.weight(pieceGrams)),
   };
+}
+
+/** The sections that hold anything, each with a name for every one of its shelves. */
+export function directoryOf(
+  shelves: readonly Shelf[],
+  language: Language,
+): { title: string; entries: { label: string; shelf: Shelf }[] }[] {
+  const { otherProducts, wholeSection } = storefrontText[language];
+  return SECTIONS.map((section) => ({
+    title: catalogText[language].sections[section],
+    entries: headedShelves(shelves, section, otherProducts).map((shelf) => ({
+      label: shelf.heading ?? wholeSection,
+      shelf,
+    })),
+  })).filter(({ entries }) => entries.length > 0);
 }

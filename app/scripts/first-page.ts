@@ -1,0 +1,44 @@
+import { hash } from 'node:crypto';
+import { glob, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { FIRST_PAGE_SCRIPT } from '@butcher/core/first-page/handover';
+import { build } from 'rolldown';
+
+/** The map's, which Expo names in the head, where it would hold back the first paint. */
+const STYLE_SHEETS = /<link rel="(preload|stylesheet)" href="[^"]+\.css"[^>]*>/g;
+
+/** Metro would ship whole modules with its runtime. Rolldown keeps only the few functions of core that are called. */
+async function buildScript(folder: string): Promise<string> {
+  const {
+    output: [{ code }],
+  } = await build({
+    input: join(import.meta.dirname, '../src/shell/first-page-script.ts'),
+    tsconfig: false,
+    transform: { target: 'es2020' },
+    treeshake: { moduleSideEffects: false },
+    output: { format: 'iife', minify: true },
+    write: false,
+  });
+  const path = `/_expo/static/js/web/first-page-${hash('md5', code)}.js`;
+  await writeFile(join(folder, path), code);
+  return path;
+}
+
+/** Gives the page what a shop drawn into it needs before the app has loaded: a small script, and the typeface. */
+export async function prepareFirstPage(folder: string): Promise<void> {
+  const [typeface] = await Array.fromAsync(glob('assets/**/Fraunces*.ttf', { cwd: folder }));
+  if (!typeface) throw new Error('The export has no Fraunces');
+  const head = `<meta name="${FIRST_PAGE_SCRIPT}" content="${await buildScript(folder)}" />
+<style>@font-face { font-family: Fraunces; src: url("/${typeface.replaceAll('\\', '/')}"); font-display: swap }</style>`;
+
+  const page = join(folder, 'index.html');
+  const html = await readFile(page, 'utf8');
+  const styleSheets = html.match(STYLE_SHEETS)?.join('') ?? '';
+  await writeFile(
+    page,
+    html
+      .replace(STYLE_SHEETS, '')
+      .replace('</head>', `${head}</head>`)
+      .replace('</body>', `${styleSheets}</body>`),
+  );
+}

@@ -1,0 +1,103 @@
+import type { OutputOf } from '@butcher/core/contract/operations';
+import {
+  FIRST_PAGE_DATA_ID,
+  FIRST_PAGE_ID,
+  type FirstPageTap,
+  type FirstPageVisit,
+} from '@butcher/core/first-page/handover';
+import { useEffect, useEffectEvent, type RefObject } from 'react';
+import { queryClient } from '../../api/cache';
+import { operationQuery } from '../../api/hooks';
+
+/** If no shop screen has come by then, the app has an error to show instead. */
+const LONGEST_WAIT_MS = 5000;
+const LONGEST_WAIT_FOR_ROWS_MS = 2000;
+
+const firstPage = (): HTMLElement | null => document.getElementById(FIRST_PAGE_ID);
+
+let givingUp: number | undefined;
+
+/** Spares the app from asking for the shop that came with the page. */
+export function adoptFirstPageData(): void {
+  const block = document.getElementById(FIRST_PAGE_DATA_ID);
+  if (!block) return;
+  block.remove();
+  givingUp = window.setTimeout(() => firstPage()?.remove(), LONGEST_WAIT_MS);
+  // Back and a restored tab take the page from the browser's cache, however old it is.
+  const [arrival] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
+  if (arrival?.type === 'back_forward') return;
+  const answer = JSON.parse(block.textContent) as OutputOf<'get_shop'>;
+  const { queryKey, meta } = operationQuery('get_shop', { qrSlug: answer.shop.qrSlug }, { kept: true });
+  queryClient.setQueryDefaults(queryKey, { meta });
+  queryClient.setQueryData(queryKey, answer);
+}
+
+function visitOf(page: HTMLElement): FirstPageVisit {
+  const chosen = Array.from(page.querySelectorAll<HTMLElement>('[data-quantity]'), ({ dataset }) => dataset);
+  const tapped = page.querySelector<HTMLButtonElement>('[aria-busy]');
+  return {
+    quantities: Object.fromEntries(chosen.map(({ item = '', quantity }) => [item, Number(quantity)])),
+    query: page.querySelector('input')?.value ?? '',
+    tap: tapped && { kind: tapped.dataset.tap as FirstPageTap, value: tapped.value },
+  };
+}
+
+/** Scrolls the app's list as far as the page's, and says whether it has drawn the rows that show there. */
+function catchUp(list: HTMLElement, page: HTMLElement): boolean {
+  list.scrollTop = page.querySelector('.scroller')?.scrollTop ?? 0;
+  const reached = Array.from(page.querySelectorAll('[data-item]')).filter(
+    (row) => row.getBoundingClientRect().top < innerHeight,
+  );
+  return list.querySelectorAll('[role=group]').length >= reached.length;
+}
+
+const nameOf = (element: Element): string => element.getAttribute('aria-label') ?? element.textContent.trim();
+
+/** The app's control of the same name. A stepper has none yet, and gives its row's Add. */
+function twinOf(control: Element, screen: HTMLElement): HTMLElement | null | undefined {
+  const named = Array.from(screen.querySelectorAll<HTMLElement>('button, input, [role=tab], [role=group]'));
+  const like = (element: Element | null): HTMLElement | undefined =>
+    named.find((each) => element && nameOf(each) === nameOf(element));
+  return like(control) ?? like(control.closest('[data-item]'))?.querySelector('button:last-child');
+}
+
+/** The focus moves while both are there, so that a phone's keyboard stays open. */
+function replace(page: HTMLElement, screen: HTMLElement): void {
+  const focused = page.querySelector(':focus');
+  const twin = focused && twinOf(focused, screen);
+  screen.style.visibility = 'visible';
+  (twin ?? screen.querySelector('h1'))?.focus({ preventScroll: true });
+  page.remove();
+  screen.style.visibility = '';
+}
+
+/** Takes the place of the page that the server drew, between two gestures, and passes on what was done there. */
+export function useFirstPageVisit(
+  listRef: RefObject<{ getScrollableNode: () => HTMLElement } | null>,
+  onVisit: (visit: FirstPageVisit) => void,
+): void {
+  const passOn = useEffectEvent(onVisit);
+  useEffect(() => {
+    let frame = requestAnimationFrame(takeOver);
+    let lastInUse = performance.now();
+    function takeOver(): void {
+      const page = firstPage();
+      const list = listRef.current?.getScrollableNode();
+      const screen = list?.closest('main');
+      if (!page || !list || !screen) return;
+      clearTimeout(givingUp);
+      const isInUse = 'inUse' in page.dataset;
+      if (isInUse) lastInUse = performance.now();
+      const isReady = catchUp(list, page) || performance.now() - lastInUse > LONGEST_WAIT_FOR_ROWS_MS;
+      if (isInUse || !isReady) frame = requestAnimationFrame(takeOver);
+      else {
+        replace(page, screen);
+        passOn(visitOf(page));
+      }
+    }
+    return () => {
+      cancelAnimationFrame(frame);
+      firstPage()?.remove();
+    };
+  }, [listRef]);
+}

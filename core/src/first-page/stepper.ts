@@ -1,0 +1,49 @@
+import { catalogText } from '../locales/common/catalog.ts';
+import { describePrice } from '../locales/customer/storefront.ts';
+import { formats } from '../locales/formats.ts';
+import type { Language } from '../locales/text.ts';
+import { GLYPHS } from '../look/glyphs.generated.ts';
+import { html, type Html } from '../rules/html.ts';
+import { stepsFrom, type Item } from '../rules/items.ts';
+import { measureOf } from '../rules/offers.ts';
+
+// prettier-ignore
+export const glyph = (name: keyof typeof GLYPHS, size = 22): Html =>
+  html`<svg class="glyph" aria-hidden="true" width="${size}" height="${size}" viewBox="0 0 24 24">${{ markup: GLYPHS[name] }}</svg>`;
+
+/** A row's price and stepper, for the server to draw and the page's script to draw again. */
+export function priceAndStepper(item: Item, quantity: number, language: Language): Html {
+  const say = catalogText[language];
+  const { label } = item;
+  const { price, detail } = describePrice(item, quantity, language);
+  const { less, more } = stepsFrom(item, quantity);
+  const shown = formats[language].quantity(measureOf(item), quantity);
+  const buttons =
+    quantity === 0
+      ? html`<button name="more" value="${more}" aria-label="${say.addNamed(label)}">
+          ${say.add}${glyph('Plus', 24)}
+        </button>`
+      : html`<button
+            name="less"
+            value="${less}"
+            aria-label="${less === 0 ? say.remove(label) : say.less(label)}"
+          >
+            ${glyph(less === 0 ? 'Trash' : 'Minus', 26)}
+          </button>
+          <button class="quantity" data-tap="item" value="${item.id}" aria-label="${label}, ${shown}">
+            ${shown}
+          </button>
+          <button
+            name="more"
+            value="${more}"
+            aria-label="${say.more(label)}"
+            ${quantity >= item.maxQuantity && 'disabled'}
+          >
+            ${glyph('Plus', 24)}
+          </button>`;
+  return html`<div class="price">
+      <p class="strong">${price}</p>
+      ${detail !== null && html`<p>${detail}</p>`}
+    </div>
+    <div class="stepper strong">${buttons}</div>`;
+}
