@@ -16,6 +16,7 @@ import { sendMails } from './orders/mails/send.ts';
 import { followPayment, readPaymentAccounts } from './orders/outside-changes.ts';
 import { recheckStep, recoverPayments } from './orders/recovery-job.ts';
 import { cancelOrdersOfSuspendedShops, fireOrderTimers } from './orders/timer-job.ts';
+import { servePages } from './pages/serve.ts';
 import { paymentHandlers } from './payments/handlers.ts';
 import { servePhotos } from './photos/serve.ts';
 import { photoJobs } from './photos/sweep.ts';
@@ -101,6 +102,7 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
   await serveSockets(http, services);
   serveOperations(http, services, handlers);
   servePhotos(http, services);
+  await servePages(http, services);
   await serveWebApp(http, settings.webDir);
   serveHealth(http, services);
 

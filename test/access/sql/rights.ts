@@ -73,6 +73,11 @@ export const SUBJECTS: Subject[] = [
   { ...ofOrder('ledger', {}), where: `kind = 'capture'` },
   { ...ofOrder('ledger', { insert: TEAM }), where: `kind = 'waiver'` },
   { table: 'customer_blocks', where: 'shop_id = :shop', user: { select: TEAM, insert: TEAM, delete: TEAM } },
+  {
+    table: 'price_list_answers',
+    where: 'shop_id = :shop',
+    user: { select: TEAM, insert: TEAM, update: TEAM },
+  },
   { table: 'pickup_codes', where: 'order_id = :order', user: { select: CUSTOMER } },
   {
     table: 'payment_sessions',
