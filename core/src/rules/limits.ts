@@ -10,7 +10,7 @@ export const LIMITS = {
   /** Card networks refuse anything smaller. */
   minChargeCents: 50,
   orderCents: 1_000_000,
-  /** These two count for one person in one shop. */
+  /** These three count for a person with all their aliases: the first in one shop, the others in all. */
   openOrders: 10,
   cancelledOrdersPerDay: 10,
   declinedCardsPerDay: 10,

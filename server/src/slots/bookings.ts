@@ -56,7 +56,8 @@ export async function holdPlace(tx: Transaction, place: Place, askedAt: Date): P
   void tx.run(takeLock(`customer ${customerId}`, `slot ${shopId} ${slotStart.toISOString()}`));
   const slot = await requireBookable(tx, place, askedAt);
   if (slot.isFull) throw new ApiError('slot_full');
-  if (slot.unfinishedCheckouts >= LIMITS.unfinishedCheckouts) throw new ApiError('too_many_checkouts');
+  if (slot.unfinishedCheckouts >= LIMITS.unfinishedCheckouts)
+    throw new ApiError('too_many_checkouts', { retryAfterSeconds: HELD_FOR / SECOND });
   void tx.run(insertRow('slotBookings', { ...place, heldUntil: after(askedAt, HELD_FOR) }));
 }
 

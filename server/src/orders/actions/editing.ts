@@ -5,6 +5,8 @@ import { itemIdOf, itemIdsOf, quantityOf } from '@butcher/core/rules/offers';
 import { requireNotBlocked } from '../../admission/guards.ts';
 import { offerFor, readOffers, requireOnSale } from '../../catalog/offers.ts';
 import type { Handler } from '../../platform/http/handlers.ts';
+import { spend, type RateLimit } from '../../platform/http/rate-limits.ts';
+import { DAY } from '../../platform/time/durations.ts';
 import { parisDate } from '../../platform/time/paris.ts';
 import { requireApprovedShop } from '../../shops/storefront.ts';
 import { keepPlace, requireBookable } from '../../slots/bookings.ts';
@@ -15,6 +17,9 @@ import { lineChangesBetween, proposeAmendment, type Terms } from '../model/amend
 import { priceLines, type WantedLine } from '../model/lines.ts';
 import type { OrderChange } from '../model/order-change.ts';
 import { holdToCover, payByCard, refuseCharge } from '../paying.ts';
+
+/** Each one mails both sides. */
+const EDITS: RateLimit = { name: 'edits', uses: 40, perMs: DAY };
 
 type Edit = ValidInputOf<'edit_order'>;
 
@@ -60,6 +65,7 @@ function needsNewHold({ order, lines }: OrderChange, terms: Terms): boolean {
 }
 
 export const editOrder: Handler<'edit_order'> = async (edit, context) => {
+  await spend(context, EDITS, `${context.caller.profileId} ${edit.orderId}`);
   const request = { ...edit, side: 'customer', action: 'edit_order' } as const;
   if (edit.payment) {
     return payByCard(context, { ...edit, payment: edit.payment }, async (lock) => {

@@ -30,8 +30,8 @@ async function requireRightCode(
       ),
     )
     .then(firstOrRefuse);
-  if (verdict !== 'right')
-    throw new ApiError(verdict === 'locked' ? 'pickup_code_locked' : 'wrong_pickup_code');
+  if (verdict === 'locked') throw new ApiError('pickup_code_locked', { retryAfterSeconds: 15 * 60 });
+  if (verdict !== 'right') throw new ApiError('wrong_pickup_code');
 }
 
 /** The timeline names whoever did it, and the customer is told. */
