@@ -50,11 +50,20 @@ test('bad day: each change and refusal is named before the card is asked for', a
   await signInByCode(page, world, 'odette@example.com', { name: 'Odette Martin' });
   await expectText(page, 'Bavette: €30.00 → €40.00/kg');
 
+  // No read may bring the allergen before the tap does.
+  const tapped = Promise.withResolvers<void>();
+  await page.route('**/api/get_shop', (route) => tapped.promise.then(() => route.continue()));
   await setProduct(world, shop.beef, `allergens = '{mustard}'`);
   await tap(page, PAY);
+  tapped.resolve();
   await expectText(page, 'Bavette, allergens: not stated → mustard');
   await inspect(page, 'checkout-changed');
   await expect(sheet(page)).toBeHidden();
+
+  await tap(page, PAY);
+  await expect(sheet(page)).toContainText('not stated → mustard');
+  await inspect(page, 'card-sheet-news');
+  await tap(sheet(page), 'Close');
 
   world.clock.advance(2 * HOUR);
   await tap(page, PAY);

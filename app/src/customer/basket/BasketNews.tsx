@@ -6,13 +6,13 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { useBasket } from './basket';
-import { describeChange } from './describe-change';
+import { describeNews } from './describe-news';
 import { NO_NEWS, type Selection } from './selection';
 
 /** Names whatever the catalog has done to a selection since the customer made it. */
 export function CatalogNews({
   shopName,
-  selection: { lines, changes, withdrawn },
+  selection,
   onUnderstood,
 }: {
   shopName: string;
@@ -20,13 +20,7 @@ export function CatalogNews({
   onUnderstood: () => void;
 }): ReactNode {
   const say = useText(basketNewsText);
-  const language = useLanguage();
-  const sentences = changes
-    .filter(({ after }) => lines.some(({ id }) => id === after.id))
-    .flatMap((change) => describeChange(change, language))
-    // Two lines of one product share its news.
-    .filter((sentence, index, all) => all.lastIndexOf(sentence) === index);
-  if (withdrawn.length > 0) sentences.push(say.withdrawn([...new Set(withdrawn)].join(', ')));
+  const sentences = describeNews(selection, useLanguage());
   return (
     sentences.length > 0 && (
       <Notice tone="warn" isResult text={say.changed(shopName)}>

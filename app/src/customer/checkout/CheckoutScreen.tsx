@@ -35,8 +35,8 @@ function Checkout(basket: PricedBasket): ReactNode {
   const format = useFormats();
   const language = useLanguage();
   const navigation = useNavigation();
-  const { draftId, slot } = useBasket();
-  const review = useReview(shop, { slot, wanted: lines.map(({ item }) => item), estimateCents }, lines);
+  const { draftId, slot, ...selection } = useBasket();
+  const review = useReview(shop, { slot, wanted: lines.map(({ item }) => item), estimateCents }, selection);
   const sent = useSentBasket();
   if (!slot) return <SlotChoice {...basket} />;
 

@@ -13,6 +13,7 @@ import { useWrite } from '../../api/hooks';
 import { rememberOrder } from '../../api/orders';
 import { useText } from '../../device/language';
 import { Button } from '../../ui/Button';
+import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Failure } from '../../ui/states';
@@ -141,6 +142,11 @@ export function PayButton({
       />
       {page && (
         <Sheet title={say.cardSheet} scrolls={false} onClose={onClose}>
+          {review && review.lateNews.length > 0 && (
+            <Stack style={{ paddingHorizontal: 20 }}>
+              <Notice tone="warn" text={review.lateNews.join('\n')} />
+            </Stack>
+          )}
           <WebFrame url={page.url} title={say.cardSheet} onMessage={onMessage} />
         </Sheet>
       )}

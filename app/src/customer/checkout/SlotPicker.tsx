@@ -13,7 +13,6 @@ import { describeUnavailability, unavailableAt, type Intent } from './obstacles'
 
 interface SlotPickerProps {
   shopId: string;
-  orderId?: string;
   /** An order that is being moved. Its own place counts as free, and going back to its day restores it. */
   order?: Intent['order'];
   /** The items that must be available for a pickup on that date. */

@@ -1,12 +1,13 @@
 import type { InputOf, OperationName, OutputOf } from '@butcher/core/contract/operations';
 import { itemsOf, type Item } from '@butcher/core/rules/items';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { queryClient } from '../../api/cache';
 import { operationQuery, useRead } from '../../api/hooks';
 import { useLanguage } from '../../device/language';
 import { Notice } from '../../ui/Notice';
 import { shownData } from '../../ui/states';
-import { isOutdated, priceSelection, type ChosenLine } from '../basket/selection';
+import { describeNews } from '../basket/describe-news';
+import { isOutdated, priceSelection, NO_NEWS, type Selection } from '../basket/selection';
 import { useShop } from '../basket/use-shop';
 import { describeObstacle, itemsDueOn, obstaclesTo, type Intent, type Obstacle } from './obstacles';
 
@@ -15,6 +16,8 @@ export interface Review {
   /** It has a slot, and nothing is known against it. */
   isReady: boolean;
   hasAlcohol: boolean;
+  /** Changes that came while the screen was open, and so perhaps an instant before a tap. */
+  lateNews: string[];
   /** For the slot picker. */
   itemsDueOn: (date: string) => Item[];
   /** Asks the shop afresh. If not, the screen by then says why. */
@@ -32,21 +35,25 @@ async function readAfresh<Name extends OperationName>(
   return answer;
 }
 
-/** Holds an intent against the shop as it is now. `chosen` are its lines that follow the catalog, as shown. */
+/** Holds an intent against the shop as it is now. `selection` is the part of it that follows the catalog. */
 export function useReview(
   { id: shopId, qrSlug }: { id: string; qrSlug: string },
   intent: Intent,
-  chosen: ChosenLine[] = [],
+  selection: Selection = { ...NO_NEWS, lines: [] },
 ): Review {
   const forSlots = { shopId, orderId: intent.order?.id };
   const { page } = useShop(qrSlug);
   const week = shownData(useRead('list_slots', forSlots));
   const obstacles = page ? obstaclesTo(intent, page, week) : [];
+  const [known] = useState(selection);
+  const language = useLanguage();
+  const knownNews = describeNews(known, language);
   const hasAlcohol = intent.wanted?.some((offer) => offer.alcohol) ?? false;
   return {
     obstacles,
     isReady: intent.slot !== null && obstacles.length === 0,
     hasAlcohol,
+    lateNews: describeNews(selection, language).filter((sentence) => !knownNews.includes(sentence)),
     itemsDueOn: (date) => itemsDueOn(date, intent, page?.items ?? []),
     async stillStands() {
       const [catalog, slots] = await Promise.all([
@@ -54,10 +61,11 @@ export function useReview(
         readAfresh('list_slots', forSlots),
       ]);
       const items = itemsOf(catalog);
-      const gainsAlcohol = !hasAlcohol && priceSelection(chosen, items).some(({ item }) => item.alcohol);
+      const gainsAlcohol =
+        !hasAlcohol && priceSelection(selection.lines, items).some(({ item }) => item.alcohol);
       return (
         !gainsAlcohol &&
-        !isOutdated(chosen, items) &&
+        !isOutdated(selection.lines, items) &&
         obstaclesTo(intent, { ...catalog, items }, slots).length === 0
       );
     },

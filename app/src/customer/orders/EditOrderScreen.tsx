@@ -143,7 +143,7 @@ function Editor({ order }: { order: Order }): ReactNode {
 
   const outcome = outcomeOf(edit, items);
   const { rows, added, intent } = outcome;
-  const review = useReview(order.shop, intent, added);
+  const review = useReview(order.shop, intent, edit.added);
   const [isAdding, setAdding] = useState(false);
 
   const setQuantity = ({ id }: OrderLine, quantity: number): void =>

@@ -2,10 +2,10 @@ import { catalogText } from '@butcher/core/locales/common/catalog';
 import { basketNewsText } from '@butcher/core/locales/customer/basket-news';
 import { formats } from '@butcher/core/locales/formats';
 import type { Language } from '@butcher/core/locales/text';
-import { aspectsOf, type Aspect, type Change } from './selection';
+import { aspectsOf, type Aspect, type Change, type Selection } from './selection';
 
 /** One sentence for each thing about the line that changed. */
-export function describeChange({ before, after }: Change, language: Language): string[] {
+function describeChange({ before, after }: Change, language: Language): string[] {
   const say = basketNewsText[language];
   const format = formats[language];
   const { allergens, allergensNotStated, noAllergens } = catalogText[language];
@@ -41,4 +41,15 @@ export function describeChange({ before, after }: Change, language: Language): s
     contents: () => say.contents(label, format.boxContents({ ...now, qty: after.quantity }).join(' · ')),
   };
   return aspectsOf({ before, after }).flatMap((aspect) => sentences[aspect]() ?? []);
+}
+
+export function describeNews({ lines, changes, withdrawn }: Selection, language: Language): string[] {
+  const sentences = changes
+    .filter(({ after }) => lines.some(({ id }) => id === after.id))
+    .flatMap((change) => describeChange(change, language))
+    // Two lines of one product share its news.
+    .filter((sentence, index, all) => all.lastIndexOf(sentence) === index);
+  if (withdrawn.length > 0)
+    sentences.push(basketNewsText[language].withdrawn([...new Set(withdrawn)].join(', ')));
+  return sentences;
 }
