@@ -10,7 +10,7 @@ import { sendPage } from './page.ts';
 import { behaviourOf, CARD_BEHAVIOURS, TEST_CARDS } from './test-cards.ts';
 
 interface Session {
-  kind: 'hold' | 'sale';
+  kind: 'hold' | 'sale' | 'save';
   amount_cents: number;
   language: Language;
   last_four: string | null;
@@ -46,7 +46,8 @@ const relayScript = (appOrigins: string[], language: Language): string => `
 
 function cardForm({ kind, amount_cents, language, last_four }: Session): string {
   const say = cardPageText[language];
-  const testCards = CARD_BEHAVIOURS.map(
+  const offered = CARD_BEHAVIOURS.filter((behaviour) => kind === 'save' || !behaviour.startsWith('later'));
+  const testCards = offered.map(
     (
       behaviour,
     ) => `<button type="button" class="card" onclick="form.number.value = '${TEST_CARDS[behaviour]}'">
@@ -56,7 +57,7 @@ function cardForm({ kind, amount_cents, language, last_four }: Session): string 
     <form>
       <label>${say.number}<input type="text" name="number" inputmode="numeric" autocomplete="off"></label>
       <p id="unknown" role="alert" hidden>${say.unknownCard}</p>
-      <label class="check"><input type="checkbox" name="save">${say.save}</label>
+      ${kind === 'save' ? `<p>${say.nothingToday}</p>` : `<label class="check"><input type="checkbox" name="save">${say.keep}</label>`}
       <button class="${last_four ? 'quiet' : ''}">${say[kind](formats[language].euros(amount_cents))}</button>
       <p>${say.testCards}</p>${testCards.join('')}
     </form>`;
@@ -102,7 +103,9 @@ export function serveCardPages(http: FastifyInstance, { one }: GatewayRecords, a
 
   http.get<ById>('/challenge/:id', async ({ params }, reply) => {
     const session = await one<Pick<Session, 'language'>>(
-      'select language from payments join sessions using (method_token) where payments.id = $1',
+      `select language from sessions where method_token = coalesce(
+         (select method_token from payments where id = $1), (select method_token from lasting_cards where id = $1)
+       )`,
       [params.id],
     );
     if (!session) return reply.status(404).send();
@@ -119,13 +122,20 @@ export function serveCardPages(http: FastifyInstance, { one }: GatewayRecords, a
 
   http.post<ById>('/challenge/:id', async ({ params, body }): Promise<CardPageMessage | null> => {
     await one(
-      `update payments set
+      `with card as (
+         update lasting_cards set status = case when $2 then 'saved' else 'declined' end
+         where id = $1 and status = 'action_required'
+       )
+       update payments set
          status = case when not $2 then 'declined' when kind = 'hold' then 'authorized' else 'submitted_for_settlement' end,
          captured_cents = case when $2 and kind = 'sale' then amount_cents else 0 end
        where id = $1 and status = 'action_required'`,
       [params.id, v.parse(Answer, body).choice === 'confirm'],
     );
-    const payment = await one<{ key: string }>('select key from payments where id = $1', [params.id]);
+    const payment = await one<{ key: string }>(
+      'select key from payments where id = $1 union all select key from lasting_cards where id = $1',
+      [params.id],
+    );
     return payment ? { type: 'challenge_ended', sessionId: payment.key } : null;
   });
 }

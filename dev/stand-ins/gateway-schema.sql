@@ -64,3 +64,20 @@ do $$ begin
     create index on local_gateway.refunds (payment_id);
   end if;
 end $$;
+
+do $$ begin
+  if to_regclass('local_gateway.lasting_cards') is null then
+    -- Cards left for a hold in their owner's absence.
+    create table local_gateway.lasting_cards (
+      id text primary key default 'card_' || gen_random_uuid(),
+      key text not null unique,
+      method_token text not null unique,
+      customer_id text not null,
+      shop_id text not null,
+      behaviour text not null,
+      status text not null
+    );
+    create index on local_gateway.lasting_cards (customer_id);
+    alter table local_gateway.payments add card_id text, add reason text not null default 'declined';
+  end if;
+end $$;

@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import type { SavedCard } from '@butcher/core/contract/payments';
-import { after, DAY, MINUTE } from '@butcher/server/platform/time/durations';
+import { HOUR, after, DAY, MINUTE } from '@butcher/server/platform/time/durations';
 import type { Clock } from '@butcher/server/ports/clock';
 import type {
   ChargeCall,
@@ -12,9 +11,12 @@ import type {
 } from '@butcher/server/ports/payment-gateway';
 import pg from 'pg';
 import { cardPageText } from './card-page-text.ts';
+import { createLocalCards } from './gateway-cards.ts';
 import type { CardBehaviour } from './test-cards.ts';
 
 const HOLD_LIFETIME = 7 * DAY;
+/** Visa's, for a hold made in the cardholder's absence. */
+const LATE_HOLD_LIFETIME = 4 * DAY + 18 * HOUR;
 
 interface PaymentRow {
   id: string;
@@ -22,6 +24,7 @@ interface PaymentRow {
   amount_cents: number;
   captured_cents: number;
   expires_at: Date;
+  reason: 'declined' | 'expired' | 'wantsOwner' | 'removed';
   description: string | null;
   dispute: Dispute['status'] | null;
   disputed_cents: number;
@@ -90,7 +93,7 @@ export function createLocalGateway(
     const { id, status } = row;
     switch (status) {
       case 'declined':
-        return { status, message: cardPageText[language ?? 'en'].declined };
+        return { status, message: cardPageText[language ?? 'en'][row.reason] };
       case 'action_required':
         return { status, id, actionUrl: `${pageOrigin}/challenge/${id}` };
       case 'submitted_for_settlement':
@@ -119,8 +122,8 @@ export function createLocalGateway(
     const { key, method, customerId, shopId, amountCents, language } = call;
     const made = await one<PaymentRow & { behaviour: CardBehaviour }>(
       `with card as (
-         select *, behaviour in ('approve', 'lose_reply') as is_approved from sessions
-         where method_token = $2 and customer_id = $3 and shop_id = $4
+         select *, behaviour not in ('decline', 'challenge') as is_approved from sessions
+         where method_token = $2 and customer_id = $3 and shop_id = $4 and kind <> 'save'
        )
        insert into payments (key, method_token, customer_id, shop_id, kind, amount_cents, expires_at, account, status, captured_cents)
        select $1, $2, $3, $4, $5, $6, $7, $8,
@@ -163,6 +166,35 @@ export function createLocalGateway(
 
     authorize: (call) => charge('hold', call),
     sale: (call) => charge('sale', call),
+
+    async authorizeSavedCard({ key, cardId, customerId, shopId, paymentAccount, amountCents, language }) {
+      const made = await one<PaymentRow & { behaviour: CardBehaviour | null }>(
+        `with card as (
+           select max(behaviour) as behaviour from lasting_cards
+           where id = $2 and customer_id = $3 and shop_id = $4 and status = 'saved'
+         ), verdict as (
+           select case coalesce(behaviour, 'removed') when 'removed' then 'removed' when 'later_decline' then 'declined'
+             when 'later_expire' then 'expired' when 'later_challenge' then 'wantsOwner' end as reason from card
+         )
+         insert into payments (key, method_token, card_id, customer_id, shop_id, account, kind, amount_cents, expires_at, status, reason)
+         select $1, $1, $2, $3, $4, $5, 'hold', $6, $7,
+           case when reason is null then 'authorized' else 'declined' end, coalesce(reason, 'declined')
+         from verdict on conflict do nothing returning *, (select behaviour from card)`,
+        [
+          key,
+          cardId,
+          customerId,
+          shopId,
+          paymentAccount,
+          amountCents,
+          after(clock.now(), LATE_HOLD_LIFETIME),
+        ],
+      );
+      if (made?.behaviour === 'later_lose_reply') throw new Error('The test card lost the reply');
+      const row = made ?? (await one<PaymentRow>('select * from payments where key = $1', [key]));
+      if (row?.amount_cents !== amountCents) throw new Error('This key was first used with another amount');
+      return paymentOf(row, language);
+    },
 
     async capture({ paymentId, amountCents }) {
       await one(
@@ -223,23 +255,7 @@ export function createLocalGateway(
       await one('update payments set description = $2 where id = $1', [paymentId, description]);
     },
 
-    listCards: ({ customerId, shopId }) =>
-      all<SavedCard>(
-        `select 'card_' || last_four as "cardId", 'Visa' as brand, last_four as "lastFour", '12/34' as expiry
-         from saved_cards where customer_id = $1 and shop_id = $2`,
-        [customerId, shopId],
-      ),
-
-    async removeCard({ customerId, shopId, cardId }) {
-      await one(
-        `delete from saved_cards where customer_id = $1 and shop_id = $2 and 'card_' || last_four = $3`,
-        [customerId, shopId, cardId],
-      );
-    },
-
-    async forgetCustomer({ customerId, shopId }) {
-      await one('delete from saved_cards where customer_id = $1 and shop_id = $2', [customerId, shopId]);
-    },
+    ...createLocalCards(records, pageOrigin),
 
     async openAccount(shopId) {
       const id = `acct_${shopId}`;

@@ -1,13 +1,14 @@
 import type { Language } from '@butcher/core/locales/text';
 import type {
+  SavedCardCall,
   ChargeCall,
   GatewayCall,
   Payment,
   PaymentGateway,
-  SessionCall,
 } from '@butcher/server/ports/payment-gateway';
 import Stripe from 'stripe';
 import { createAccounts } from './accounts.ts';
+import { createCardSaving } from './card-saving.ts';
 import type { Customers } from './customers.ts';
 import { createHistory, FIRST_DESCRIPTION } from './history.ts';
 import { cardPageUrl, challengePageUrl } from './pages.ts';
@@ -57,7 +58,11 @@ export function createStripeGateway(
       return retrieve(call, id);
     });
 
-  async function confirm(kind: SessionCall['kind'], call: ChargeCall, customer: string): Promise<Intent> {
+  async function confirm(
+    kind: 'hold' | 'sale',
+    call: ChargeCall | SavedCardCall,
+    customer: string,
+  ): Promise<Intent> {
     const made = await intents.create(
       {
         amount: call.amountCents,
@@ -67,9 +72,10 @@ export function createStripeGateway(
         allowed_payment_method_types: ['card'],
         // Stripe refuses a token that was used before, or that stands for another customer's card.
         customer,
-        confirmation_token: call.method,
+        ...('cardId' in call
+          ? { payment_method: call.cardId, off_session: true }
+          : { confirmation_token: call.method, use_stripe_sdk: true }),
         confirm: true,
-        use_stripe_sdk: true,
         metadata: { operation_key: call.key },
         ...WITH_CHARGE,
       },
@@ -78,7 +84,7 @@ export function createStripeGateway(
     return isReplay(made) ? retrieve(call, made.id) : made;
   }
 
-  async function charge(kind: SessionCall['kind'], call: ChargeCall): Promise<Payment> {
+  async function charge(kind: 'hold' | 'sale', call: ChargeCall | SavedCardCall): Promise<Payment> {
     // There is none if the shop's account was changed while the card page was open.
     const customer = call.paymentAccount && (await customers.find(call));
     if (!customer) return declined(null, call.language);
@@ -112,6 +118,8 @@ export function createStripeGateway(
 
     authorize: (call) => charge('hold', call),
     sale: (call) => charge('sale', call),
+    authorizeSavedCard: (call) => charge('hold', call),
+    ...createCardSaving(stripe, customers, pageOrigin, noteRefusal),
 
     async capture(call) {
       const { paymentId: id, amountCents } = call;

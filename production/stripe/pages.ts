@@ -29,7 +29,7 @@ const POLICY = [
 const ChallengeQuery = v.object({ language: Language });
 const CardQuery = v.object({
   language: Language,
-  kind: v.picklist(['hold', 'sale']),
+  kind: v.picklist(['hold', 'sale', 'save']),
   amountCents: v.pipe(v.string(), v.regex(/^\d{1,8}$/), v.transform(Number)),
 });
 
@@ -77,7 +77,7 @@ export function serveStripePages(http: FastifyInstance, publishableKey: string):
         <div id="fields"></div>
         <p id="problem" role="alert"></p>
         <button id="submit" disabled>${say[kind](formats[language].euros(amountCents))}</button>
-        <p class="aside">${say.assurance}</p>
+        <p class="aside">${kind === 'save' ? say.nothingToday : ''} ${say.assurance}</p>
       </form>`,
     );
   });

@@ -1,13 +1,13 @@
 import type { Language } from '@butcher/core/locales/text';
 import { after, DAY, SECOND } from '@butcher/server/platform/time/durations';
-import type { Payment } from '@butcher/server/ports/payment-gateway';
+import type { Declined, Payment } from '@butcher/server/ports/payment-gateway';
 import type Stripe from 'stripe';
 import { stripeText } from './text.ts';
 
 const USUAL_HOLD = 7 * DAY;
 
 /** Stripe's own messages are in English, and some are written for programmers. */
-export function declined(why: { code?: string; decline_code?: string } | null, language: Language): Payment {
+export function declined(why: { code?: string; decline_code?: string } | null, language: Language): Declined {
   const { reasons, otherReason } = stripeText[language];
   const known = new Map<string | undefined, string>(Object.entries(reasons));
   return { status: 'declined', message: known.get(why?.decline_code) ?? known.get(why?.code) ?? otherReason };

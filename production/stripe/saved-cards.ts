@@ -1,29 +1,30 @@
 import type { SavedCard } from '@butcher/core/contract/payments';
 import { capitalize } from '@butcher/core/locales/formats';
-import type { PaymentParties } from '@butcher/server/ports/payment-gateway';
+import type { PaymentParties, SessionCall } from '@butcher/server/ports/payment-gateway';
 import type Stripe from 'stripe';
 import type { Customers } from './customers.ts';
 import { hasShopLeft, asShop, isRefusal } from './requests.ts';
 
 interface SavedCards {
-  /** Gives the secret with which Stripe's fields show, save and remove this customer's cards. */
-  unlock: (parties: PaymentParties) => Promise<string>;
+  /** Gives the secret with which Stripe's fields show and save this customer's cards. */
+  unlock: (call: SessionCall) => Promise<string>;
   list: (parties: PaymentParties) => Promise<SavedCard[]>;
   /** One card, or else all. The nameless customer stays, since its payments are found through it. */
   remove: (call: PaymentParties & { cardId?: string }) => Promise<void>;
 }
 
-const COMPONENTS: Stripe.CustomerSessionCreateParams['components'] = {
+const componentsFor = ({ kind }: SessionCall): Stripe.CustomerSessionCreateParams['components'] => ({
   payment_element: {
     enabled: true,
     features: {
-      payment_method_save: 'enabled',
-      payment_method_save_usage: 'on_session',
+      // A page whose whole purpose is to save the card offers no choice about it.
+      ...(kind !== 'save' && { payment_method_save: 'enabled', payment_method_save_usage: 'on_session' }),
       payment_method_redisplay: 'enabled',
-      payment_method_remove: 'enabled',
+      // Cards are removed in the app, which knows whether an order counts on them.
+      payment_method_remove: 'disabled',
     },
   },
-};
+});
 
 /** A shop can delete a customer in its dashboard, and those made in test mode do not exist in live mode. */
 const isGone = (error: unknown): boolean => isRefusal(error) && error.code === 'resource_missing';
@@ -55,8 +56,12 @@ async function methodsOf(
 export const createSavedCards = (stripe: Stripe, customers: Customers): SavedCards => ({
   async unlock(parties) {
     const secretFor = async (customer: string): Promise<string> =>
-      (await stripe.customerSessions.create({ customer, components: COMPONENTS }, asShop(parties)))
-        .client_secret;
+      (
+        await stripe.customerSessions.create(
+          { customer, components: componentsFor(parties) },
+          asShop(parties),
+        )
+      ).client_secret;
 
     const known = await customers.find(parties);
     try {

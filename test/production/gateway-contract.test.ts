@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { askGateway } from '@butcher/server/payments/ask-gateway';
 import { DAY } from '@butcher/server/platform/time/durations';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { PROVIDERS } from '../support/providers.ts';
@@ -139,6 +140,96 @@ describe.each(PROVIDERS)('%s', (_, start) => {
     expect(await isOffered()).toBe(false);
     await gateway.forgetCustomer(parties);
     expect(await byKey(own)).toMatchObject({ status: 'authorized' });
+  });
+
+  describe('with a card that is saved now and held later', () => {
+    const stepOf = (fields) => ({
+      ...parties,
+      id: randomUUID(),
+      status: 'pending',
+      createdAt: provider.world.clock.now(),
+      amountCents: 1725,
+      language: 'en',
+      paymentRef: null,
+      ...fields,
+    });
+    const ask = (step, changes = {}) =>
+      askGateway(gateway, { ...step, ...changes }, provider.world.clock.now());
+    const lookUp = (step) => ask(step, { status: 'stuck' });
+    async function saving(card) {
+      const { key, method } = await withCard({ card }, { kind: 'save' });
+      return stepOf({ id: key, kind: 'save', methodToken: method });
+    }
+    const holdOn = async (card) =>
+      stepOf({ kind: 'hold', cardRef: (await ask(await saving(card))).paymentRef });
+
+    test('shows no amount on its page', async () => {
+      const page = await (await fetch((await openPage({ kind: 'save' })).url)).text();
+      expect(page).toContain('Nothing is charged or held today.');
+      expect(page).not.toContain('17.25');
+    });
+
+    test('saves it once, holds nothing, and weeks later holds once, for under five days', async () => {
+      const save = await saving('approve');
+      expect(await lookUp(save)).toEqual({ type: 'never_arrived' });
+      const saved = await ask(save);
+      expect([await ask(save), await lookUp(save)]).toEqual([saved, saved]);
+      expect(await gateway.listCards(parties)).toMatchObject([{ cardId: saved.paymentRef }]);
+      expect(await byKey({ ...parties, key: save.id })).toBeNull();
+      expect(await ask(save, { id: randomUUID() })).toMatchObject({ type: 'declined' });
+
+      provider.world.clock.advance(26 * DAY);
+      const hold = stepOf({ kind: 'hold', cardRef: saved.paymentRef });
+      const held = await ask(hold);
+      expect([await ask(hold), await lookUp(hold)]).toEqual([held, held]);
+      expect((held.holdExpiresAt - provider.world.clock.now()) / DAY).toBeCloseTo(4.75, 1);
+      expect(await gateway.capture(about({ id: held.paymentRef }, 1560))).toMatchObject({
+        amountCents: 1560,
+      });
+    });
+
+    test.each([
+      [true, 'succeeded'],
+      [false, 'declined'],
+    ])('after 3-D Secure is answered %s, saving it has %s', async (isConfirmed, type) => {
+      const save = await saving('challenge');
+      const { actionUrl } = await ask(save);
+      expect(await ask(save, { abandoned: true })).toEqual({ type: 'declined' });
+      await provider.answerChallenge(actionUrl, isConfirmed);
+      expect(await ask(save, { status: 'waiting' })).toMatchObject({ type });
+      expect(await gateway.listCards(parties)).toHaveLength(Number(isConfirmed));
+    });
+
+    test.each([
+      ['later_decline', 'insufficient funds'],
+      ['later_expire', 'has expired'],
+      ['later_challenge', 'confirm this payment yourself'],
+    ])('declines the hold on a %s card, and says why', async (card, why) => {
+      const hold = await holdOn(card);
+      const declined = { type: 'declined', message: expect.stringContaining(why) };
+      expect([await ask(hold), await ask(hold), await lookUp(hold)]).toEqual([declined, declined, declined]);
+    });
+
+    test('declines the hold on a card that is another’s, or was removed', async () => {
+      const hold = await holdOn('approve');
+      const { call: stranger } = await openPage({ customerId: randomUUID() });
+      expect(await ask(hold, { id: randomUUID(), customerId: stranger.customerId })).toMatchObject({
+        type: 'declined',
+      });
+      await gateway.removeCard({ ...parties, cardId: hold.cardRef });
+      expect(await ask(hold)).toMatchObject({ type: 'declined' });
+    });
+
+    test.each([
+      ['lose_reply', saving],
+      ['later_lose_reply', holdOn],
+    ])('finds what a %s card did', async (card, begin) => {
+      const step = await begin(card);
+      provider.world.stripe?.spoilNext('lose_reply');
+      await expect(ask(step)).rejects.toThrow();
+      expect(await lookUp(step)).toMatchObject({ type: 'succeeded' });
+      expect(await ask(step)).toEqual(await lookUp(step));
+    });
   });
 
   test('refunds in parts, each once', async () => {

@@ -49,7 +49,8 @@ export const paymentOperations = {
     input: v.object({
       shopId: Id,
       amountCents: Charge,
-      kind: v.optional(v.picklist(['hold', 'sale']), 'hold'),
+      /** `save` keeps the card for a later hold of at most that amount. */
+      kind: v.optional(v.picklist(['hold', 'sale', 'save']), 'hold'),
     }),
     output: v.object({ sessionId: Id, url: v.string() }),
   },

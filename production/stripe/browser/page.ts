@@ -57,19 +57,29 @@ async function submitCard(stripe: Stripe, elements: StripeElements): Promise<voi
 }
 
 function collectCard(stripe: Stripe, customerSessionClientSecret: string): void {
-  // Stripe refuses the token unless these agree with the payment that the server then makes.
-  const elements = stripe.elements({
-    mode: 'payment',
-    amount: Number(query.get('amountCents')),
+  const kind = query.get('kind');
+  const options = {
     currency: 'eur',
-    captureMethod: query.get('kind') === 'hold' ? 'manual' : 'automatic',
     allowedPaymentMethodTypes: ['card'],
     customerSessionClientSecret,
     appearance: appearance(),
-  });
+  };
+  // Stripe refuses the token unless these agree with what the server then asks for.
+  const elements = stripe.elements(
+    kind === 'save'
+      ? { ...options, mode: 'setup', setupFutureUsage: 'off_session' }
+      : {
+          ...options,
+          mode: 'payment',
+          amount: Number(query.get('amountCents')),
+          captureMethod: kind === 'hold' ? 'manual' : 'automatic',
+        },
+  );
+  // A wallet would need the later payment's terms in its own sheet.
+  const wallet = kind === 'save' ? 'never' : 'auto';
   const givingUp = setTimeout(offerRetry, LOADING_PATIENCE_MS);
   elements
-    .create('payment', { wallets: { applePay: 'auto', googlePay: 'auto', link: 'never' } })
+    .create('payment', { wallets: { applePay: wallet, googlePay: wallet, link: 'never' } })
     .on('loaderror', offerRetry)
     .on('ready', () => {
       clearTimeout(givingUp);

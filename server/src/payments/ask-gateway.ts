@@ -1,6 +1,6 @@
 import { after, DAY, HOUR } from '../platform/time/durations.ts';
-import type { GatewayCall, Payment, PaymentGateway, Refund } from '../ports/payment-gateway.ts';
-import type { PaymentStep } from './order-payments.ts';
+import type { CardSaving, GatewayCall, Payment, PaymentGateway, Refund } from '../ports/payment-gateway.ts';
+import { isCharge, type PaymentStep } from './order-payments.ts';
 
 /** A provider may forget a key after 24 hours, and a repeat would then charge again. */
 export const REPEATABLE_FOR = 12 * HOUR;
@@ -28,15 +28,27 @@ const callOf = ({ id, customerId, shopId, paymentAccount }: PaymentStep): Gatewa
 const lookUp = (gateway: PaymentGateway, step: PaymentStep): Promise<Payment | null> =>
   gateway.lookup({ ...callOf(step), paymentId: step.paymentRef, language: step.language });
 
-async function charge(gateway: PaymentGateway, step: PaymentStep, now: Date): Promise<GatewayAnswer> {
-  const { kind, amountCents, methodToken: method, language } = step;
-  const call = callOf(step);
-  let payment = await (mayRepeat(step, now) && method && language
-    ? gateway[kind === 'hold' ? 'authorize' : 'sale']({ ...call, amountCents, method, language })
-    : lookUp(gateway, step));
+function askCard(
+  gateway: PaymentGateway,
+  step: PaymentStep,
+  now: Date,
+): Promise<Payment | CardSaving | null> {
+  const { kind, amountCents, methodToken: method, cardRef: cardId } = step;
+  const call = { ...callOf(step), amountCents, language: step.language ?? 'fr' };
+  const isSent = mayRepeat(step, now);
+  if (kind === 'save')
+    return isSent && method ? gateway.saveCard({ ...call, method }) : gateway.lookupSaving(call);
+  if (isSent && cardId) return gateway.authorizeSavedCard({ ...call, cardId });
+  if (isSent && method) return gateway[kind === 'hold' ? 'authorize' : 'sale']({ ...call, method });
+  return lookUp(gateway, step);
+}
 
+async function charge(gateway: PaymentGateway, step: PaymentStep, now: Date): Promise<GatewayAnswer> {
+  let payment = await askCard(gateway, step, now);
   if (payment?.status === 'action_required' && step.abandoned) {
-    payment = await gateway.void({ ...call, key: `${call.key}:abandon`, paymentId: payment.id });
+    // A card that is saved after all holds no money, and shows in its owner's account.
+    if (step.kind === 'save') return { type: 'declined' };
+    payment = await gateway.void({ ...callOf(step), key: `${step.id}:abandon`, paymentId: payment.id });
   }
 
   switch (payment?.status) {
@@ -44,6 +56,8 @@ async function charge(gateway: PaymentGateway, step: PaymentStep, now: Date): Pr
       return { type: 'never_arrived' };
     case 'action_required':
       return { type: 'waiting', paymentRef: payment.id, actionUrl: payment.actionUrl };
+    case 'saved':
+      return { type: 'succeeded', paymentRef: payment.cardId };
     case 'authorized':
       return { type: 'succeeded', paymentRef: payment.id, holdExpiresAt: payment.expiresAt };
     case 'submitted_for_settlement':
@@ -101,6 +115,6 @@ async function refund(
 /** Sends the step, or only looks it up once it is given up or too old. Throws while the outcome is unknown. */
 export function askGateway(gateway: PaymentGateway, step: PaymentStep, now: Date): Promise<GatewayAnswer> {
   const { kind, paymentRef } = step;
-  if (kind === 'hold' || kind === 'sale' || !paymentRef) return charge(gateway, step, now);
+  if (isCharge(step) || !paymentRef) return charge(gateway, step, now);
   return (kind === 'refund' ? refund : closeHold)(gateway, step, paymentRef, now);
 }

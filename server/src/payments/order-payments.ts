@@ -21,6 +21,7 @@ export const STEP_COLUMNS = [
   'refundRef',
   'awaitsFunds',
   'methodToken',
+  'cardRef',
   'language',
   'amendmentId',
   'actionUrl',
@@ -35,12 +36,16 @@ export const STEP_COLUMNS = [
 export type PaymentStep = Pick<Selectable<PaymentSteps>, (typeof STEP_COLUMNS)[number]>;
 
 /** The steps that a customer starts with a card, and that a bank may challenge. */
-export const isCharge = ({ kind }: PaymentStep): boolean => kind === 'hold' || kind === 'sale';
+export const isCharge = ({ kind }: PaymentStep): boolean =>
+  kind === 'hold' || kind === 'sale' || kind === 'save';
 
 /** Until then the request that began a step is trusted to finish it. */
 const RECOVERY_DELAY = 15 * SECOND;
 
-type Details = Pick<PaymentStep, 'id' | 'methodToken' | 'language' | 'amendmentId' | 'status' | 'refundRef'>;
+type Details = Pick<
+  PaymentStep,
+  'id' | 'methodToken' | 'cardRef' | 'language' | 'amendmentId' | 'status' | 'refundRef'
+>;
 export type OnPayment = Parties & Pick<PaymentStep, 'paymentRef' | 'paymentAccount'>;
 
 const selectEntries = precompile(({ orderId }: { orderId: string }) =>
@@ -103,6 +108,7 @@ export class OrderPayments {
     const step: PaymentStep = {
       id: randomUUID(),
       methodToken: null,
+      cardRef: null,
       language: null,
       amendmentId: null,
       refundRef: null,

@@ -19,9 +19,10 @@ export interface GatewayCall extends PaymentParties {
   key: string;
 }
 
-/** The session's key is also the key of the hold or sale that follows, and the `sessionId` of its pages. */
+/** The session's key is also the key of the hold, sale or saving that follows, and the `sessionId` of its pages. */
 export interface SessionCall extends GatewayCall {
-  kind: 'hold' | 'sale';
+  /** The page of a `save` shows no amount: there is nothing to pay today. */
+  kind: 'hold' | 'sale' | 'save';
   amountCents: number;
   language: Language;
 }
@@ -37,13 +38,31 @@ export interface PaymentCall extends GatewayCall {
   paymentId: string;
 }
 
+export interface SavedCardCall extends Omit<ChargeCall, 'method'> {
+  cardId: string;
+}
+
+interface Challenged {
+  status: 'action_required';
+  id: string;
+  actionUrl: string;
+}
+
+export interface Declined {
+  status: 'declined';
+  message: string;
+}
+
+/** `cardId` works until the card is removed, for that customer on that account. */
+export type CardSaving = { status: 'saved'; cardId: string } | Challenged | Declined;
+
 /** A payment as it stands now. A hold that has lapsed is `voided`. */
 export type Payment =
-  | { status: 'action_required'; id: string; actionUrl: string }
+  | Challenged
   | { status: 'authorized'; id: string; amountCents: number; expiresAt: Date }
   | { status: 'submitted_for_settlement'; id: string; amountCents: number }
   | { status: 'voided'; id: string }
-  | { status: 'declined'; message: string };
+  | Declined;
 
 /** `awaiting_funds` is pending because the shop's balance does not cover it. */
 export type RefundStatus = 'succeeded' | 'pending' | 'awaiting_funds' | 'failed';
@@ -103,6 +122,12 @@ export interface PaymentGateway {
   /** Sets what the shop reads beside the payment in its dashboard. */
   describe: (call: Payee & { paymentId: string; description: string }) => Promise<void>;
 
+  /** Keeps a card for holds in its owner's absence. No money is held or moved. */
+  saveCard: (call: Omit<ChargeCall, 'amountCents'>) => Promise<CardSaving>;
+  /** Finds the saving that this key made. Null if there is none. */
+  lookupSaving: (call: GatewayCall & { language: Language }) => Promise<CardSaving | null>;
+  /** Nobody is there to answer a challenge, so a bank that wants one has declined. The hold may last under five days. */
+  authorizeSavedCard: (call: SavedCardCall) => Promise<Payment>;
   listCards: (parties: PaymentParties) => Promise<SavedCard[]>;
   /** Does nothing unless it is one of this customer's at this shop. */
   removeCard: (call: PaymentParties & { cardId: string }) => Promise<void>;

@@ -17,6 +17,7 @@ const routesOver = ({
   get,
   list,
   createIntent,
+  createSetup,
   capture,
   cancel,
   createRefund,
@@ -48,6 +49,10 @@ const routesOver = ({
     pageOf(list('pm', account, { customer: get('cus', account, form.id).id }), form),
   'POST /v1/payment_methods/:id/detach': (account, { id }) =>
     Object.assign(get('pm', account, id), { customer: null }),
+  'POST /v1/setup_intents': createSetup,
+  'GET /v1/setup_intents': (account, form) =>
+    pageOf(list('seti', account, { customer: form.customer }), form),
+  'GET /v1/setup_intents/:id': (account, { id }) => get('seti', account, id),
   'POST /v1/payment_intents': createIntent,
   'GET /v1/payment_intents': (account, form) =>
     pageOf(list('pi', account, { customer: form.customer }), form),

@@ -28,6 +28,11 @@ const STAGES = {
   in_review: ['pending'],
   active: ['active'],
 };
+const LATER_REFUSALS = {
+  later_decline: NO_FUNDS,
+  later_expire: { code: 'expired_card' },
+  later_challenge: { code: 'authentication_required' },
+};
 const CARD = { brand: 'visa', display_brand: 'visa', last4: '4242', exp_month: 4, exp_year: 2029 };
 
 export type StripeRecords = ReturnType<typeof createStripeRecords>;
@@ -74,8 +79,13 @@ export function createStripeRecords(clock: Clock) {
   }
 
   function approve(intent) {
+    if (intent.usage) {
+      Object.assign(objects.get(intent.payment_method), { customer: intent.customer, usage: intent.usage });
+      intent.status = 'succeeded';
+      return;
+    }
     const isHold = intent.capture_method === 'manual';
-    const card = { capture_before: seconds() + (7 * DAY) / SECOND };
+    const card = { capture_before: seconds() + ((intent.isOffSession ? 4.75 : 7) * DAY) / SECOND };
     change(intent, `payment_intent.${isHold ? 'amount_capturable_updated' : 'succeeded'}`, {
       status: isHold ? 'requires_capture' : 'succeeded',
       amount_capturable: isHold ? intent.amount : 0,
@@ -85,30 +95,54 @@ export function createStripeRecords(clock: Clock) {
     if (intent.setup_future_usage) objects.get(intent.payment_method).customer = intent.customer;
   }
 
-  function createIntent(account: string, form) {
-    if (objects.get(account).cannotCharge) throw new Refusal(400, 'testmode_charges_only');
-    if (Number(form.amount) < 50) throw new Refusal(400, 'amount_too_small');
-    const token = get('ctoken', account, form.confirmation_token);
-    const card = objects.get(token.payment_method);
-    if (token.payment_intent || (card.customer && card.customer !== form.customer))
+  function decline(intent, error): never {
+    Object.assign(intent, {
+      status: 'requires_payment_method',
+      [intent.usage ? 'last_setup_error' : 'last_payment_error']: error,
+    });
+    throw new Refusal(402, error.code, error);
+  }
+
+  /** Makes a PaymentIntent or a SetupIntent, and confirms it. */
+  function confirmNew(prefix: string, account: string, form, fields: object) {
+    const token = form.payment_method
+      ? { payment_method: form.payment_method }
+      : get('ctoken', account, form.confirmation_token);
+    const card = get('pm', account, token.payment_method);
+    if (token.isSpent || ((card.customer || form.payment_method) && card.customer !== form.customer))
       throw new Refusal(400, 'payment_method_unexpected_state');
 
-    const intent = make('pi', account, {
-      amount: Number(form.amount),
-      capture_method: form.capture_method,
+    const intent = make(prefix, account, {
+      ...fields,
       customer: get('cus', account, form.customer).id,
-      description: form.description,
       metadata: form.metadata,
       payment_method: card.id,
       setup_future_usage: token.setup_future_usage,
       status: 'requires_action',
     });
-    token.payment_intent = intent.id;
-    if (card.behaviour === 'approve') approve(intent);
-    if (card.behaviour !== 'decline') return intent;
-    Object.assign(intent, { status: 'requires_payment_method', last_payment_error: NO_FUNDS });
-    throw new Refusal(402, 'card_declined', { ...NO_FUNDS, payment_intent: intent });
+    token.isSpent = true;
+    if (card.behaviour === 'decline') decline(intent, NO_FUNDS);
+    if (intent.isOffSession) {
+      const refusal = LATER_REFUSALS[card.usage === 'off_session' ? card.behaviour : 'later_challenge'];
+      if (refusal) decline(intent, refusal);
+    }
+    if (intent.isOffSession || card.behaviour !== 'challenge') approve(intent);
+    return intent;
   }
+
+  function createIntent(account: string, form) {
+    const { amount, capture_method, description, off_session } = form;
+    if (objects.get(account).cannotCharge) throw new Refusal(400, 'testmode_charges_only');
+    if (Number(amount) < 50) throw new Refusal(400, 'amount_too_small');
+    return confirmNew('pi', account, form, {
+      amount: Number(amount),
+      capture_method,
+      description,
+      isOffSession: off_session === 'true',
+    });
+  }
+
+  const createSetup = (account: string, form) => confirmNew('seti', account, form, { usage: form.usage });
 
   function capture(intent, amount: number) {
     if (intent.status !== 'requires_capture') throw new Refusal(400, 'payment_intent_unexpected_state');
@@ -215,7 +249,7 @@ export function createStripeRecords(clock: Clock) {
     },
 
     answerChallenge(secrets, isConfirmed: boolean) {
-      const intent = bySecret('pi', secrets);
+      const intent = bySecret(secrets.clientSecret.split('_')[0], secrets);
       if (intent.status !== 'requires_action') return;
       const last_payment_error = { code: 'payment_intent_authentication_failure' };
       if (isConfirmed) approve(intent);
@@ -229,6 +263,7 @@ export function createStripeRecords(clock: Clock) {
     get,
     list,
     createIntent,
+    createSetup,
     capture,
     cancel,
     createRefund,
