@@ -67,8 +67,8 @@ export interface Columns {
   'order_events.type': OrderEvent['type'];
   'order_events.side': Side | null;
   'order_events.cause': OrderEvent['cause'];
-  'payment_sessions.kind': 'hold' | 'sale';
-  'payment_steps.kind': 'hold' | 'sale' | 'capture' | 'void' | 'refund';
+  'payment_sessions.kind': 'hold' | 'sale' | 'save';
+  'payment_steps.kind': 'hold' | 'sale' | 'save' | 'capture' | 'void' | 'refund';
   /**
    * In flight: `pending` is to be sent, `waiting` is up to the customer or the bank, `stuck` is too old to send.
    * Ended: `succeeded`, `failed`, and `refused` for a refund that the operator must look into.
