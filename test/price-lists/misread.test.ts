@@ -83,6 +83,19 @@ lists('a heading ends the one before', {
     Cuisse rôtie;4,50 → 450/pc Broche
     Saucisserie
     Diot;14,50 → ? Saucisserie`,
+  'with something else on its line': `
+    N°;Nom;Prix;Note
+    ;Broche (la pièce)
+    1;Coquelet;7,50 → 750/pc Broche
+    ;Saucisserie;;en vitrine → !
+    2;Diot;14,50 → ? Broche
+    30;FUMOIR (le kg)
+    3;Lard;18 → 1800/kg FUMOIR`,
+  'when the first one is the header': `
+    Broche;Prix à la pièce
+    Coquelet;7,50 → 750/pc Broche
+    Saucisserie
+    Diot;14,50 → ? Saucisserie`,
   'beside a title for the whole list': `
     Tous nos prix sont au kilo
     Nom;Prix
@@ -102,10 +115,24 @@ lists('a row that is off sale stays so', {
     Hampe;24,90;KG;non → 2490/kg
     Oie;19,90;KG;OUI → 1990/kg hidden
     Hampe;21,90;KG;oui`,
+  'by numbers with a point and a total': `
+    Nom;Prix/kg;Vendable
+    Hampe;24,90;1.0 → 2490/kg
+    Gîte;16;1.0 → 1600/kg
+    Oie;19,90;0.0 → 1990/kg hidden
+    Total;60,80;2`,
   'by a tick left off': `
     Nom;Prix au kg;En ligne
     Hampe;24,90;x → 2490/kg
     Oie;19,90; → 1990/kg hidden`,
+  'by the date of its removal': `
+    Nom;Prix au kg;Supprimé le
+    Hampe;24,90; → 2490/kg
+    Oie;19,90;12/01/2026 → 1990/kg hidden`,
+  'under a programmer’s titles': `
+    productName,priceTTC,saleUnit,vatRate,isActive
+    Hampe,24.9,kg,5.5,true → 2490/kg 5.5%
+    Oie,19,piece,10,false → 1900/pc 10% hidden`,
   'by its words alone': `
     Name,Price per kg,Lifecycle
     Skirt,24.90,active → 2490/kg
@@ -133,6 +160,10 @@ lists('a second price is asked about', {
     Hampe;24,90;kg;passe à 26,90 € lundi → ?
     Onglet;29,90;kg;désormais 31,90 → ?
     Gîte;16,50;kg;compter 200 g par personne → 1650/kg`,
+  'as a discount': `
+    Nom;Prix TTC;Remise (%);Unité
+    Hampe;24,90;10;kg → ?
+    Gîte;16;0;kg → 1600/kg`,
   'but not a former price, a cost or a stock': `
     Nom;Ancien prix;Prix d’achat;Marge;Stock;Nouveau prix;Unité
     Hampe;23,90;14,20;9,40;22,50;24,90;kg → 2490/kg`,
@@ -184,6 +215,9 @@ lists('a price for a pack is not for a kilo', {
     Nom;Prix;Unité;Condt
     Assortiment fondue;62;kg;3 → ?
     Gîte;16,50;kg;1 → 1650/kg`,
+  'between its unit and its price': `
+    Nom;Unité;Volume;Prix TTC
+    Assortiment;kg;5;89 → ?`,
   'in words': `
     Nom;Conditionnement;Prix;Unité
     Haché;sac de 2 kg;27;kg → ?
@@ -201,6 +235,10 @@ lists('the unit of a parcel’s weight is not the price’s', {
     Produit;Prix;Poids;Unité
     Terrine de lièvre;7,20;0,3;kg → ?
     Bon cadeau;50;;kg → ?`,
+  'by its weights': `
+    name,price,unit,weight
+    Rillettes,6.50,kg,0.18 → ?
+    Choucroute,12,kg,1 → ?`,
   'and all can be answered at once': [
     `slug,label,price,weight_unit
     terrine-de-lievre,Terrine de lièvre,7.20,kg → 720/pc
@@ -239,6 +277,9 @@ lists('lists side by side are all read', {
   'with no header': `
     Hampe;24,90;kg;Caille;3,90;pièce → 2490/kg, 390/pc
     Gîte;16,50;kg;Pigeon;9,80;pièce → 1650/kg, 980/pc`,
+  'each with a column of units': `
+    Grill;Prix;Unité;;Snack;Prix;Unité
+    Hampe;24;kg;;Quiche;3,80;part → 2400/kg Grill, 380/pc Snack`,
   'but a remark between two prices starts no list': `
     Nom;Prix HT/kg;Conseil;Prix TTC/kg
     Hampe;20,00;Saisir vite;21,10 → 2110/kg 5.5%`,
@@ -257,6 +298,11 @@ lists('a price with VAT that is missing comes from the one without', {
     '--vat',
     '5.5',
   ],
+  'but never from one that does not say': `
+    Nom;Unité;Prix;Prix TTC
+    Hampe;kg;20; → !
+    Queue;kg;10; → !
+    Gîte;kg;16;16,88 → ?`,
   'and not before, nor if the two disagree': `
     Nom;HT;TTC;Unité
     Hampe;20;;kg → ?
@@ -305,6 +351,7 @@ lists('a rate of VAT is found', {
     Hampe;24,90;kg;TVA 20 % si livré → 2490/kg
     Restaurateurs : tarif HT sur demande
     Gîte;16,50;kg → 1650/kg
+    Consigne des plats : 10 HT
     TVA 20 % sur les alcools`,
     '--vat',
     '20',

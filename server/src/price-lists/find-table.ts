@@ -1,10 +1,10 @@
 import type { FileLine, PriceTable } from '@butcher/core/contract/price-lists';
 import { PRICE_LIST_LIMITS } from '@butcher/core/rules/catalog-limits';
-import { amountIn } from '@butcher/core/rules/price-lists/amounts';
+import { amountIn, isMoney } from '@butcher/core/rules/price-lists/amounts';
 import { isBesideThePrice, namesPrice, namesRole } from '@butcher/core/rules/price-lists/titles';
 import { bareUnit, modeOf } from '@butcher/core/rules/price-lists/units';
 import { saysBeforeVat, saysBuying } from '@butcher/core/rules/price-lists/words';
-import { columnsOf, guessColumns, holdsMostly, isMoney, isWording, type Column } from './guess-columns.ts';
+import { columnsOf, guessColumns, holdsMostly, isWording, type Column } from './guess-columns.ts';
 import { FileRefused } from './refusal.ts';
 import { HEADER_LINES, type Sheet } from './sheet.ts';
 
@@ -99,7 +99,7 @@ function listStarts(grid: Grid): number[] {
   const starts = others.flatMap((list, index) => {
     const endOfLast = (lists[index]?.price.index ?? 0) + 1;
     const isAlike =
-      (list.name.title !== '' && list.name.title === first.name.title) ||
+      namesRole(list.name.title, 'name') ||
       (!namesRole(first.name.title, 'name') && kindOf(list.price) === kindOf(first.price));
     const isApart = isAlike || columns.slice(endOfLast, list.name.index).some(isGap);
     return isApart ? list.name.index - first.name.index : [];

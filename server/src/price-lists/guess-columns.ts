@@ -6,10 +6,11 @@ import {
   type PriceTable,
 } from '@butcher/core/contract/price-lists';
 import { nameKey } from '@butcher/core/rules/item-names';
-import { amountIn, vatRateIn } from '@butcher/core/rules/price-lists/amounts';
+import { isMoney, amountIn, vatRateIn } from '@butcher/core/rules/price-lists/amounts';
 import { cellAt } from '@butcher/core/rules/price-lists/cells';
 import { saysOffSale, saysOnSale } from '@butcher/core/rules/price-lists/details';
 import {
+  namesOffer,
   isBesideThePrice,
   namesPrice,
   namesRole,
@@ -19,14 +20,15 @@ import {
 } from '@butcher/core/rules/price-lists/titles';
 import { clueInText, modeOf } from '@butcher/core/rules/price-lists/units';
 import {
-  saying,
+  isTotal,
+  wordsOf,
+  isPassingRemark,
   saysBeforeVat,
   saysBuying,
   saysSelling,
   saysWithVat,
   sectionIn,
 } from '@butcher/core/rules/price-lists/words';
-import { fold } from '@butcher/core/rules/search';
 
 type Table = Omit<PriceTable, 'guessedColumns'>;
 
@@ -50,13 +52,16 @@ const PLAIN_ROLES = [
   'alcohol',
 ] as const;
 
-/** Headings, remarks and later headers say nothing of what a column holds. */
+/** Headings, remarks, totals and later headers say nothing of what a column holds. */
 const pricedRows = ({ lines }: Pick<Table, 'lines'>): string[][] =>
   lines
     .map(({ cells }) => cells)
     .filter(
       (cells) =>
-        cells.some((cell) => /\p{L}/u.test(cell)) && cells.filter(Boolean).length > 1 && cells.some(amountIn),
+        cells.some((cell) => /\p{L}/u.test(cell)) &&
+        cells.filter(Boolean).length > 1 &&
+        !isTotal(cells.find(Boolean) ?? '') &&
+        cells.some(amountIn),
     );
 
 export function columnsOf(table: Pick<Table, 'titles' | 'lines'>): Column[] {
@@ -82,18 +87,17 @@ export function holdsMostly({ cells }: Column, read: (cell: string) => unknown):
 /** "CR-4", "ART 012" and "saucisson-sec". */
 const isCode = (cell: string): boolean => /^\S*[\d_]\S*$|^[A-Z]{1,4}\.? \d+$|^[a-z]+(?:-[a-z]+)+$/.test(cell);
 
-export const isMoney = (cell: string): boolean =>
-  /€|\d[.,]\d\d(?!\d)/.test(cell) && amountIn(cell) !== undefined;
-
 export const isWording = (cell: string): boolean =>
   /\p{L}{2}/u.test(cell) && !isCode(cell) && !amountIn(cell) && !modeOf(cell);
 
 const isUnit = (cell: string): boolean => !amountIn(cell) && modeOf(cell) !== undefined;
 
+const isOne = (cell: string): boolean => /^1(?:[.,]0+)?$/.test(cell);
+
 const varietyOf = ({ cells }: Column): number => new Set(cells).size;
 
 const allTitled = (columns: Column[], role: keyof typeof TITLES): Column[] =>
-  TITLES[role].flatMap((pattern) => columns.filter(({ title }) => pattern.test(fold(title))));
+  TITLES[role].flatMap((pattern) => columns.filter(({ title }) => pattern.test(wordsOf(title))));
 
 const titled = (columns: Column[], role: keyof typeof TITLES): Column | undefined =>
   allTitled(columns, role)[0];
@@ -121,7 +125,9 @@ function guessName(columns: Column[]): Column | undefined {
 /** Rates, or else a till's few codes for them, which the butcher is asked about. */
 function guessVat(columns: Column[]): Column | undefined {
   const candidates = allTitled(columns, 'vatRate').filter(
-    ({ title }) => !namesPrice(title) && !saysBuying(title) && !saysWithVat(title) && !saysBeforeVat(title),
+    ({ title }) =>
+      !saysBuying(title) &&
+      (/^(?:taux|tva|vat)\b/.test(wordsOf(title)) || !(namesPrice(title) || saysBeforeVat(title))),
   );
   const holdsOnlyRates = ({ title, cells }: Column): boolean =>
     !namesPrice(title) &&
@@ -129,13 +135,16 @@ function guessVat(columns: Column[]): Column | undefined {
     cells.every(vatRateIn) &&
     cells.some((cell) => /^(?:5[.,]50? ?%|0[.,]055)/.test(cell));
   return (
-    candidates.find((column) => holdsMostly(column, vatRateIn)) ??
+    best(
+      candidates.filter((column) => holdsMostly(column, vatRateIn)),
+      ({ title }) => Number(/emporter|take/i.test(title)),
+    ) ??
     columns.find(holdsOnlyRates) ??
     candidates.find((column) => varietyOf(column) <= 5 && holdsMostly(column, (cell) => !isMoney(cell)))
   );
 }
 
-/** A column that never says "piece" may be the unit of a weight, unless its title and its neighbour rule that out. */
+/** A column that never says "piece" may be the unit of a column of weights, and not of the price. */
 function guessUnit(columns: Column[]): Column | undefined {
   const tellsPieces = ({ cells }: Column): boolean => cells.some((cell) => modeOf(cell) === 'unit');
   const unit =
@@ -146,20 +155,20 @@ function guessUnit(columns: Column[]): Column | undefined {
         !isBesideThePrice(column.title) &&
         (tellsPieces(column) || /^$|vente|vendu|prix/i.test(column.title)),
     );
-  const before = unit && columns.find(({ index }) => index === unit.index - 1);
-  return before && namesWeight(before.title) && before.cells.length < unit.cells.length && !tellsPieces(unit)
-    ? undefined
-    : unit;
+  if (!unit || tellsPieces(unit)) return unit;
+  const isWeighedInIt = ({ index, title, cells }: Column): boolean =>
+    namesWeight(title) &&
+    (2 * cells.filter((cell) => !isOne(cell)).length >= unit.cells.length ||
+      (index + 1 === unit.index && cells.length < unit.cells.length));
+  return columns.some(isWeighedInIt) && !saysSelling(unit.title) ? undefined : unit;
 }
-
-const namesOffer = saying(/\b(?:promo\w*|solde|remise|sale price|discount\w*)\b/);
 
 /** The likelier selling price scores higher. The preview asks about every row on which the other disagrees. */
 const sellingScore = ({ title, cells }: Column, rowCount: number): number =>
   2 * Number(cells.length > rowCount / 2) +
-  Number(saysWithVat(title)) +
+  3 * Number(saysWithVat(title)) +
   Number(saysSelling(title)) -
-  2 * Number(namesOffer(title)) +
+  4 * Number(namesOffer(title)) +
   cells.length / (rowCount + 1);
 
 type Prices = Partial<Record<PriceRole, Column | undefined>>;
@@ -189,7 +198,9 @@ function untitledPrice(columns: Column[], name: number): Prices {
 }
 
 function guessPrices(columns: Column[], name: number, { sheet, preamble }: Table): Prices {
-  const isSuppliersList = [sheet, ...preamble.flatMap((line) => line.cells)].some(saysBuying);
+  const isSuppliersList = [sheet, ...preamble.flatMap((line) => line.cells)].some(
+    (text) => saysBuying(text) && !isPassingRemark(text),
+  );
   const possible = columns.filter(
     ({ title }) => !isBesideThePrice(title) && (!isSuppliersList || saysSelling(title)),
   );
@@ -199,28 +210,31 @@ function guessPrices(columns: Column[], name: number, { sheet, preamble }: Table
   return titledPrices(filled.length > 0 ? filled : candidates);
 }
 
-/** Whatever its title, a column of numbers that stands before the unit, or counts mostly ones, may be a quantity. */
-function guessQuantity(columns: Column[], { name = 0, unit }: Columns): Column | undefined {
+/** Whatever its title, a column of numbers that stands by the unit, or holds some ones, may be a quantity. */
+function guessQuantity(columns: Column[], { name = 0, unit, price = 0 }: Columns): Column | undefined {
   const possible = columns.filter(
     ({ title, cells }) =>
-      !isBesideThePrice(title) && !namesPrice(title) && cells.some((cell) => /\d/.test(cell)),
+      ![isBesideThePrice, namesPrice, namesOffer].some((names) => names(title)) &&
+      !namesRole(title, 'family') &&
+      cells.some((cell) => /\d/.test(cell)),
   );
+  const isByTheUnit = (index: number): boolean => index + 1 === unit || (index - 1 === unit && index < price);
   const counts = ({ index, cells }: Column): boolean =>
     index > name &&
     cells.every(amountIn) &&
     cells.some((cell) => !/^[01]$/.test(cell)) &&
-    (index + 1 === unit ? !cells.every(isMoney) : cells.some((cell) => /^1(?:[.,]0+)?$/.test(cell)));
+    (cells.some(isOne) || (isByTheUnit(index) && !cells.every(isMoney)));
   return titled(possible, 'quantity') ?? possible.find(counts);
 }
 
 function guessVisible(columns: Column[]): Column | undefined {
-  const few = columns.filter(
-    (column) => varietyOf(column) <= 5 && !column.cells.some((cell) => /\d\d/.test(cell)),
+  const possible = columns.filter(
+    ({ cells }) => !cells.some((cell) => /^(?![01](?:[.,]0+)?$)[\d.,]+$/.test(cell)),
   );
   const candidates = [
-    ...allTitled(few, 'visible'),
-    ...few.filter((column) => holdsMostly(column, (cell) => saysOnSale(cell) || saysOffSale(cell))),
-  ];
+    ...allTitled(possible, 'visible'),
+    ...possible.filter((column) => holdsMostly(column, (cell) => saysOnSale(cell) || saysOffSale(cell))),
+  ].filter(({ title, cells }) => !namesPrice(title) && !namesOffer(title) && cells.length > 0);
   return candidates.find((column) => varietyOf(column) > 1) ?? candidates[0];
 }
 
@@ -235,7 +249,7 @@ function guessFamily(columns: Column[], name: number | undefined, table: Table):
   const grouping = columns.filter(
     (column) =>
       column.cells.length === rows.length &&
-      (varietyOf(column) < rows.length || column.index < (name ?? 0)) &&
+      column.cells.every((cell) => cell.split(' ').length <= 4) &&
       holdsMostly(column, (cell) => isWording(cell) && !clueInText(cell)) &&
       !isBesideThePrice(column.title) &&
       (productsUnder(column) > productsUnder() || (column.title === '' && column.index < (name ?? 0))),

@@ -27,6 +27,10 @@ export function amountIn(cell: string): Amount | undefined {
   return { micros: parsed.value, isAmbiguous: /^[12]$/.test(whole) && fraction.length === 3, suffix };
 }
 
+/** An amount with its cents or its currency, which a count or a code never has. */
+export const isMoney = (cell: string): boolean =>
+  /€|\d[.,]\d\d(?!\d)/.test(cell) && amountIn(cell) !== undefined;
+
 /** Reads "5,5", "Taux réduit (5.5 %)" and a spreadsheet's "0.055". */
 export function vatRateIn(cell: string): VatRate | undefined {
   const parsed = parseDecimal(/(\d[\d.,]*) ?%/.exec(cell)?.[1] ?? cell.replace(/^(?:tva|vat)/i, ''), 4);

@@ -24,8 +24,8 @@ import { saying, sectionIn } from './words.ts';
 /** What is absent was not given. Null, like an empty list of choices, clears what the product has. */
 export type Details = { [Name in Detail]?: Product[Name] | undefined };
 
-const isYes = saying(/^(?:1|o|oui|x|y|yes|vrai|true|on)$/);
-const isNo = saying(/^(?:0|n|non|no|faux|false|off)$/);
+const isYes = saying(/^(?:1(?: 0+)?|o|oui|x|y|yes|vrai|true|on)$/);
+const isNo = saying(/^(?:0(?: 0+)?|n|non|no|faux|false|off)$/);
 export const saysOnSale = saying(
   /^(?:acti(?:f|ve)|en vente|en ligne|publie|publish(?:ed)?|visible|dispo(?:nible)?|available|enabled)e?$/,
 );
@@ -40,7 +40,8 @@ function yesOrNo(cell: string): boolean | undefined {
 
 function isOnSale(cell: string, title: string): boolean | undefined {
   if (saysOnSale(cell) || saysOffSale(cell)) return saysOnSale(cell);
-  const answer = yesOrNo(cell);
+  const isDateOfRemoval = namesHiding(title) && /\d[/-]\d\d[/-]\d/.test(cell);
+  const answer = isDateOfRemoval || yesOrNo(cell);
   return answer === undefined ? undefined : answer !== namesHiding(title);
 }
 

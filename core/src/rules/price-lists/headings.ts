@@ -3,10 +3,10 @@ import { fold } from '../search.ts';
 import type { VatRate } from '../vat.ts';
 import { vatRateIn } from './amounts.ts';
 import { clueInText, clueInUnit, type Clue } from './units.ts';
-import { isPassingRemark, saying, saysBeforeVat, saysWithVat } from './words.ts';
+import { mentionsAmount, isPassingRemark, saying, saysBeforeVat, saysWithVat } from './words.ts';
 
 const TERMS =
-  /(?:(?:prix|prices?|vendue?s?|vente|sold) )?(?:(?:€ ?)?\/ ?|à l(?:a |['’])|\b(?:aux?|les?|la|par|per) |\bl['’]|(?<=\())(?:kg|kilo|poids|pi[èe]ce|pce|unit[ée]|part|bouteille|\d+ ?gr?)(?!\p{L}| d[eu])|(?:prix )?\b(?:ttc|ht)\b|\b(?:tva|vat) ?[\d.,]+ ?%|^tarifs? (?=\p{L})/giu;
+  /(?:(?:prix|prices?|vendue?s?|vente|sold) )?(?:(?:€ ?)?\/ ?|à l(?:a |['’])|\b(?:aux?|les?|la|par|per) |\bl['’]|(?<=\())(?:kg|kilo|poids|pi[èe]ce|pce|unit[ée]|part|bouteille|each|\d+ ?gr?)(?!\p{L}| d[eu])|(?:prix )?\b(?:ttc|ht)\b|\b(?:tva|vat) ?[\d.,]+ ?%|^tarifs? (?=\p{L})/giu;
 
 const MONTH = 'janvier|fevrier|mars|avril|mai|juin|juillet|aout|septembre|octobre|novembre|decembre';
 const isDated = saying(new RegExp(String.raw`\d|\b(?:${MONTH})\b`));
@@ -25,7 +25,12 @@ const withoutTerms = (text: string): string =>
 /** A sentence or a footnote, which names no family. */
 export function isRemark(text: string): boolean {
   const rest = withoutTerms(text);
-  return /^\*[^*]+$|^\(.*\)$|[^.][.!]$/.test(text) || rest.split(' ').length > 7 || isAboutTheList(rest);
+  return (
+    /^\*[^*]+$|^\(.*\)$|[^.][.!]$/.test(text) ||
+    rest.split(' ').length > 7 ||
+    isAboutTheList(rest) ||
+    mentionsAmount(text)
+  );
 }
 
 export const isInCapitals = (text: string): boolean =>

@@ -12,7 +12,7 @@ import { nameKey } from '../item-names.ts';
 import { amountIn, vatRateIn } from './amounts.ts';
 import { keyOf, layoutKey, sheetKey } from './answers.ts';
 import { cellAt, type CellProblem } from './cells.ts';
-import { readDetails, type DetailCell, type Details } from './details.ts';
+import { saysOffSale, readDetails, type DetailCell, type Details } from './details.ts';
 import {
   beforeVatMention,
   clueInStatement,
@@ -141,6 +141,7 @@ function readRow(line: ProductLine, layout: Layout, answer: LayoutAnswer, sheet:
       : [];
   });
   const { details, unread } = readDetails(detailCells, id !== '');
+  if (layout.looseColumns.some((column) => saysOffSale(cellAt(line.cells, column)))) details.visible = false;
   const listedRate = vatCell
     ? (vatRateIn(vatCell) ?? answer.vatCodes?.find(({ key }) => key === keyOf(vatCell))?.rate)
     : line.headings.map(vatRateInHeading).find(Boolean);

@@ -1,6 +1,6 @@
 // Structure decides what a line is: one that stands alone above priced rows is a heading, and ends the one before.
 import { PRICE_ROLES, type Columns, type FileLine, type PriceTable } from '../../contract/price-lists.ts';
-import { amountIn } from './amounts.ts';
+import { amountIn, isMoney } from './amounts.ts';
 import { keyOf } from './answers.ts';
 import { cellAt } from './cells.ts';
 import { familyIn, isInCapitals, namesMeat } from './headings.ts';
@@ -15,7 +15,7 @@ interface Place {
   family: string;
   /** From a header further down the file, which may name another unit than the first. */
   laterTitles?: string[] | undefined;
-  /** That header was a heading too, and the next one may have ended its unit. */
+  /** The header's unit may not reach this far, as when it was a heading too and another has followed. */
   mayHaveLeftTitles?: boolean;
 }
 
@@ -26,10 +26,11 @@ export interface OtherLine extends FileLine {
   family?: string | undefined;
 }
 
-type Kind = 'product' | 'header' | 'alone' | 'noise';
+/** `unpriced` is listed as a product that lacks its price, and might be a heading. */
+type Kind = 'product' | 'unpriced' | 'header' | 'alone' | 'noise';
 
 const textOf = ({ cells }: FileLine): string =>
-  [...new Set(cells.filter((cell) => /[\p{L}1-9]/u.test(cell)))].join(' ');
+  [...new Set(cells.filter((cell) => /\p{L}/u.test(cell)))].join(' ');
 
 /** What the answer "this is a product" is remembered by. */
 export const headingKey = (line: FileLine): string => keyOf(textOf(line));
@@ -48,21 +49,29 @@ const isPriceTitle = (cell: string): boolean =>
   !putsOffThePrice(cell) &&
   (mentionsPrice(cell) || (modeOf(cell) ?? clueInText(cell)) !== undefined);
 
+const holdsMoney = ({ cells }: FileLine): boolean =>
+  cells.some((cell) => isMoney(cell) && /[1-9]/.test(cell));
+
 function kindOf(line: FileLine, titles: string[], columns: Columns, capitalsStandOut: boolean): Kind {
   const { cells } = line;
   const [first = '', ...rest] = new Set(cells.filter(Boolean));
   const prices = priceCells(cells, columns);
-  const hasUnit = modeOf(cellAt(cells, columns.unit)) !== undefined;
+  const unit = cellAt(cells, columns.unit);
+  const hasUnit = modeOf(unit) !== undefined && !namesRole(unit, 'unit');
   if (
     cells.join() === titles.join() ||
     (!hasUnit && prices.length > 0 && prices.every(isPriceTitle) && rest.length > 0)
   )
     return 'header';
   if (cellAt(cells, columns.id)) return 'product';
-  if (textOf(line) === '' || isTotal(first)) return 'noise';
-  if (cells.some((cell) => amountIn(cell)?.micros && cell !== cellAt(cells, columns.name))) return 'product';
-  const addsOnlyItsUnit = !hasUnit && rest.every(modeOf);
-  return addsOnlyItsUnit || (capitalsStandOut && isInCapitals(first)) ? 'alone' : 'product';
+  if (!/[\p{L}1-9]/u.test(cells.join()) || isTotal(first)) return 'noise';
+  if (prices.some((cell) => /[1-9]/.test(cell) && (rest.length > 0 || amountIn(cell))) || holdsMoney(line))
+    return 'product';
+  if (hasUnit && rest.some((cell) => amountIn(cell)?.micros)) return 'product';
+  const addsOnlyItsUnit = (unit === '' || unit === first) && rest.every(modeOf);
+  if (addsOnlyItsUnit || (capitalsStandOut && isInCapitals(cellAt(cells, columns.name) || first)))
+    return 'alone';
+  return hasUnit || prices.some((cell) => /\p{L}/u.test(cell)) ? 'product' : 'unpriced';
 }
 
 const familyInHeader = (cells: string[], columns: Columns): string => {
@@ -114,12 +123,17 @@ function nextPlace(
   }
   const { laterTitles } = before;
   const unitsOf = (titles: string[]): string => priceCells(titles, columns).map(modeInTitle).join();
-  const mayHaveLeftTitles =
-    laterTitles !== undefined &&
-    familyInHeader(laterTitles, columns) !== '' &&
-    unitsOf(laterTitles) !== unitsOf(table.titles);
+  const titles = laterTitles ?? table.titles;
+  const isForOneFamily = unitsOf(titles) === 'unit' || unitsOf(titles) !== unitsOf(table.titles);
+  const mayHaveLeftTitles = isForOneFamily && familyInHeader(titles, columns) !== '';
   return { headings, family: named ?? before.family, laterTitles, mayHaveLeftTitles };
 }
+
+const pastDoubtfulHeading = (before: Place, line: FileLine): Place => ({
+  ...before,
+  headings: [],
+  ...(clueInText(textOf(line)) && { mayHaveLeftTitles: true }),
+});
 
 /** Tells the products from the headings, repeated headers, totals and footers between them. */
 export function sortLines(
@@ -132,7 +146,9 @@ export function sortLines(
   const capitalsStandOut =
     2 * priced.filter(({ cells }) => isInCapitals(cells.find(Boolean) ?? '')).length < priced.length;
   const kinds = lines.map((line) =>
-    notHeadings.includes(headingKey(line)) ? 'product' : kindOf(line, titles, columns, capitalsStandOut),
+    notHeadings.some((key) => key === headingKey(line))
+      ? 'product'
+      : kindOf(line, titles, columns, capitalsStandOut),
   );
   const products: ProductLine[] = [];
   const others: OtherLine[] = [];
@@ -156,7 +172,7 @@ export function sortLines(
   for (const [index, line] of lines.entries()) {
     const kind = kinds[index];
     if (kind === 'header') header = line.cells;
-    if (kind !== 'product') {
+    if (kind !== 'product' && kind !== 'unpriced') {
       (kind === 'alone' ? alone : others).push(line);
       continue;
     }
@@ -164,6 +180,7 @@ export function sortLines(
     settleAlone(namingLine(alone));
     header = undefined;
     products.push({ ...place, ...line });
+    if (kind === 'unpriced') place = pastDoubtfulHeading(place, line);
   }
   settleAlone(undefined);
   return { products, others };

@@ -5,7 +5,7 @@ import { isSteepMove } from '../price-moves.ts';
 import { VAT_RATES, type VatRate } from '../vat.ts';
 import { amountIn, MICROS_PER_CENT, weightsIn } from './amounts.ts';
 import { cellAt, type CellProblem } from './cells.ts';
-import { beforeVatMention } from './headings.ts';
+import { isRemark, beforeVatMention } from './headings.ts';
 import type { ProductLine } from './product-lines.ts';
 import { namesWeight, namesPrice, priceRoleOf } from './titles.ts';
 import { clueInText, clueInUnit, modeInTitle, type Clue } from './units.ts';
@@ -92,7 +92,7 @@ function priceAt(
       (text) => !saysWithVat(title) && !isPassingRemark(text),
     ),
     title,
-    ...line.headings.filter((text) => !isPassingRemark(text)),
+    ...line.headings.filter((text) => !(isRemark(text) && isPassingRemark(text))),
     layout.beforeVatRemark ?? '',
   ]);
   const isWholeCents = (micros + NOISE_MICROS) % MICROS_PER_CENT <= 2 * NOISE_MICROS;

@@ -7,7 +7,7 @@ import { cellAt } from './cells.ts';
 import { clueInStatement, isRemark } from './headings.ts';
 import type { ProductLine } from './product-lines.ts';
 import { centsOf, type Layout, type ListedPrice, type RowPrices } from './row-prices.ts';
-import { namesWeight } from './titles.ts';
+import { namesOffer, namesWeight } from './titles.ts';
 import {
   clueInText,
   clueInUnit,
@@ -61,7 +61,9 @@ function clueInUnitColumn(
     (namesWeight(cellAt(titles, columns.quantity)) && !/l\b/i.test(quantity));
   if (isWeight && modeOfPrice(price) === 'weight') return undefined;
   const sizesThePiece = clue?.states === 'unit' && (isWeight || /l\b/i.test(quantity));
-  return sizesThePiece ? clue : { cell: `${quantity} ${unit}`.trim(), suggests: 'unit' };
+  return sizesThePiece
+    ? clue
+    : { cell: `${cellAt(titles, columns.quantity)} ${quantity} ${unit}`.trim(), suggests: 'unit' };
 }
 
 const speaksOfSelling = saying(/\b(?:prix|tarif|vendue?s?|vente|price|sold)\b|^(?:\S+ ?){1,4}$/);
@@ -74,6 +76,16 @@ function clueInAside(cell: string): Clue | undefined {
   if (!clue || !speaksOfSelling(cell)) return undefined;
   return clue.states ? { cell, suggests: clue.states } : clue;
 }
+
+/** A discount or a rise, which the price may or may not include. */
+const cluesOfChange = ({ cells }: ProductLine, { looseColumns, titles }: Layout): Clue[] =>
+  looseColumns.flatMap((column) => {
+    const [title, cell] = [cellAt(titles, column), cellAt(cells, column)];
+    const isChange = namesOffer(title)
+      ? /%/.test(title + cell) && /[1-9]/.test(cell)
+      : /^[+-] ?\d.*[%€]$/.test(cell);
+    return isChange ? { cell: `${title} ${cell}` } : [];
+  });
 
 function clueInHeading(text: string): Clue | undefined {
   return isRemark(text) ? clueInStatement(text) : (clueInText(text) ?? (modeOf(text) && clueInUnit(text)));
@@ -89,6 +101,7 @@ function ownClues(line: ProductLine, layout: Layout, price: ListedPrice): Clue[]
     price.ownUnit,
     clueInText(name) ?? drink,
     ...asidesOf(line, layout).map(clueInAside),
+    ...cluesOfChange(line, layout),
   ].filter((clue) => clue !== undefined);
 }
 

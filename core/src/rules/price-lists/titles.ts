@@ -1,8 +1,7 @@
 import type { ColumnRole, PriceRole } from '../../contract/price-lists.ts';
-import { fold } from '../search.ts';
 import { amountIn } from './amounts.ts';
 import { modeInTitle } from './units.ts';
-import { mentionsPrice, saying, saysBuying } from './words.ts';
+import { wordsOf, mentionsPrice, saying, saysBuying } from './words.ts';
 
 /** For each role, the folded titles that name it, the surest first. */
 export const TITLES = {
@@ -25,8 +24,8 @@ export const TITLES = {
   section: [/^(?:rayons?|sections?)$/],
   vatRate: [/\b(?:tva|t v a|vat|taxes?|tax)\b(?! status)|^taux$/],
   visible: [
-    /^(?:est |is |produit |article )?(?:(?:in|des)?acti(?:f|ve)|en vente|vendable|on sale|publie|published|visible|en ligne|online|affiche|enabled|masque|cache|archived?|supprime|hidden|disabled|en sommeil|hors vente|retire)r?\b/,
-    /^(?:statut|status|etat|dispo|disponible|available|visibilite|visibility)$/,
+    /\b(?:(?:in|des)?acti(?:f|ve)|en vente|a la vente|a vendre|commercialise|for sale|vendable|on sale|publie|published|visible|en ligne|online|affiche|enabled|masque|cache|archived?|supprime|hidden|disabled|en sommeil|hors vente|retire|arrete|bloque|obsolete|indisponible)r?\b/,
+    /^(?:product )?(?:statut|status|etat|dispo\w*|availab\w*|visibilit[ey])\b/,
   ],
   origin: [/^(?:origines?|provenance|origin)\b/],
   description: [/^(?:short description|description courte)/, /^(?:description|descriptif)\b/],
@@ -43,7 +42,7 @@ export const TITLES = {
 } satisfies Record<Exclude<ColumnRole, PriceRole>, RegExp[]>;
 
 export const namesRole = (title: string, role: keyof typeof TITLES): boolean =>
-  TITLES[role].some((pattern) => pattern.test(fold(title)));
+  TITLES[role].some((pattern) => pattern.test(wordsOf(title)));
 
 const impliesPrice = saying(/^(?:vente|(?:au|le|par|per) (?:kg|kilo)|(?:a la|la|par|per) piece)$/);
 
@@ -58,9 +57,11 @@ export function priceRoleOf(title: string): PriceRole {
 
 export const namesWeight = saying(/\b(?:poids|pds|masse|grammage|weight|grams|contenance)\b/);
 
+export const namesOffer = saying(/\b(?:promo\w*|solde|remise|reduction|hausse|sale price|discount\w*)\b/);
+
 /** Under such a title, "oui" takes a product off sale. */
 export const namesHiding = saying(
-  /\b(?:inacti|desacti|masque|cache|archive|supprime|hidden|disabled|sommeil|hors vente|retire)/,
+  /\b(?:inacti|desacti|masque|cache|archive|supprime|hidden|disabled|sommeil|hors vente|retire|arrete|bloque|obsolete|indispo)|^non /,
 );
 
 const namesCode = saying(

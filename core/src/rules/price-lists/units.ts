@@ -2,7 +2,7 @@
 import type { Product } from '../../contract/catalog.ts';
 import { fold } from '../search.ts';
 import { weightsIn } from './amounts.ts';
-import { saying } from './words.ts';
+import { saying, wordsOf } from './words.ts';
 
 export type Mode = Product['pricingMode'];
 export const MODES: readonly Mode[] = ['weight', 'unit'];
@@ -48,7 +48,7 @@ export function clueInUnit(cell: string): Clue | undefined {
 
 /** For a column's title. "Prix unitaire" names no unit: tills use it for kilos too. */
 export function modeInTitle(title: string): Mode | undefined {
-  const words = fold(title);
+  const words = wordsOf(title);
   const byWeight = /\b(?:kgs?|kilos?|kilogram(?:me)?s?)\b/.test(words);
   const byPiece = /\b(?:pieces?|pces?|each|l unite)\b/.test(words);
   if (byWeight && /\b(?:u|unites?|units?|ou|or)\b/.test(words)) return undefined;
@@ -93,18 +93,25 @@ export function clueInText(cell: string): Clue | undefined {
   if (perKilo && perPiece) return { cell };
   if (perKilo || perPiece) return { cell, states: perKilo ? 'weight' : 'unit' };
   const hasFixedWeight = weightsIn(cell).length > 0 && !isApproximate(cell);
-  return hasFixedWeight || namesPack(cell) || namesCount(cell) || endsWithWhatIsSold(cell)
+  return hasFixedWeight ||
+    namesPack(cell) ||
+    namesCount(cell) ||
+    /(?<!de|la) tranche$/i.test(cell) ||
+    endsWithWhatIsSold(cell)
     ? { cell, suggests: 'unit' }
     : undefined;
 }
 
 const describesMeat = saying(
-  /^(?:sans|avec|a|au|aux|en|origine|race|label|bio|aop|aoc|igp|maison|nature|frais|fraiche|cru|cuit|fermier|entier|ttc|ht|tva|prix|kg|le kg|le kilo)e?s?\b|\d+ (?:jours|mois|semaines)/,
+  /^(?:sans|avec|a|au|aux|en|origine|race|label|bio|aop|aoc|igp|maison|nature|frais|fraiche|cru|cuit|fermier|entier|ttc|ht|tva)e?s?\b|\d+ (?:jours|mois|semaines)/,
 );
 
 /** Brackets often hold a unit, unless they hold a proper name, a participle, a rough weight or a word for meat. */
 export const hasUnknownAside = (text: string): boolean =>
   [...text.matchAll(/[([]([^()[\]]+)[)\]]/g)].some(
     ([, aside = '']) =>
-      !/^\p{Lu}\p{Ll}|ée?s?$|%/u.test(aside) && !isApproximate(aside) && !describesMeat(aside),
+      !/^\p{Lu}\p{Ll}|ée?s?$|%/u.test(aside) &&
+      !isApproximate(aside) &&
+      !describesMeat(aside) &&
+      modeInTitle(aside) !== 'weight',
   );

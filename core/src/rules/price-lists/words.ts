@@ -2,10 +2,13 @@
 import type { Section } from '../catalog.ts';
 import { fold } from '../search.ts';
 
+/** Folded, with "priceTTC" as two words. */
+export const wordsOf = (text: string): string => fold(text.replace(/([a-z])([A-Z])/g, '$1 $2'));
+
 export const saying =
   (pattern: RegExp) =>
   (text: string): boolean =>
-    text !== '' && pattern.test(fold(text));
+    text !== '' && pattern.test(wordsOf(text));
 
 export const saysWithVat = saying(
   /(?:\b|\bp[uv]|\bprix)(?:ttc|t t c|tvac|(?:tva|taxes?) (?:incluses?|comprises?)|(?:inc|incl|including|with) (?:vat|tax)|tax incl\w*)\b/,
@@ -32,12 +35,13 @@ export const isTotal = saying(
 );
 
 const namesOtherBusiness = saying(
-  /\b(?:demande|request|consult|contact|disponible|available|possib|factur|invoice|devis|livraison|deliver|franco|remise|discount)|^(?!tarif|price list).*\b(?:pros?\b|professionnel|restaura|collectivite|trade)/,
+  /\b(?:demande|request|consult|contact|disponible|available|possib|factur|invoice|devis|livraison|deliver|franco|remise|discount|pour (?:les|nos)\b)|^(?!tarif|price list).*\b(?:pros?\b|professionnel|restaura|collectivite|trade)/,
 );
 
+export const mentionsAmount = (text: string): boolean => /(?:^|\D)\d{1,3} ?(?:€|eur|ht\b)|€\d/i.test(text);
+
 /** "Livraison 5 € HT" and "Tarif HT sur demande" say nothing of the prices in the list. */
-export const isPassingRemark = (text: string): boolean =>
-  /(?:^|\D)\d{1,3} ?(?:€|eur)|€\d/i.test(text) || namesOtherBusiness(text);
+export const isPassingRemark = (text: string): boolean => mentionsAmount(text) || namesOtherBusiness(text);
 
 const namesDrink = saying(
   /\d ?cl\b|^(?:vins?|bieres?|cidres?|champagne|cremant|whisky|rhum|pastis|liqueur|beaujolais|bordeaux|bourgogne|cotes? du rhone|wine|beer|cider)\b/,
