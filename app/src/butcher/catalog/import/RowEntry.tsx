@@ -19,7 +19,9 @@ function Particulars({ row, draft }: { row: PreviewRow; draft: Draft }): ReactNo
   const language = useLanguage();
   const { listed, answer, existing } = row;
   const { name, details, changed } = outcomeOf(row);
+  const awaitsRate = row.questions.some((about) => ['vat', 'vat_code', 'alcohol'].includes(about));
   const changes = changed
+    .filter((detail) => !awaitsRate || detail !== 'vatRate')
     .filter((detail) => existing ?? detail !== 'family')
     .map((detail) => {
       const cellOf = (product: typeof details): string =>
