@@ -27,10 +27,10 @@ for (const [fate, serve] of Object.entries(SOCKETS)) {
 }
 
 test('a slow answer shows a spinner, times out after 15 s and can be retried', async ({ open, shop }) => {
-  const page = await open(null, '/sign-in');
+  const page = await open(null, '/shops');
   await page.clock.install();
   await page.route('**/api/get_shop', () => undefined, { times: 1 });
-  await Promise.all([page.waitForRequest('**/api/get_shop'), page.goto(`/s/${shop.qrSlug}`)]);
+  await Promise.all([page.waitForRequest('**/api/get_shop'), tap(page, new RegExp(`^${shop.name}`))]);
   await expect(page.getByRole('progressbar')).toBeVisible();
   await page.clock.runFor(15_000);
   await expectText(page, 'This is taking too long');
