@@ -4,8 +4,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryObserver } from '@tanstack/react-query';
 import * as SecureStore from 'expo-secure-store';
 import { queryClient } from '../src/api/cache';
-import { call } from '../src/api/call';
+import { call, signOut } from '../src/api/call';
 import { setOnline } from '../src/api/connection';
+import { answersToKeep } from '../src/api/kept-answers';
 import { rememberOrder } from '../src/api/orders';
 import { beginSession, forgetSession, restoreSession } from '../src/api/session';
 import { ReconnectingSocket } from '../src/device/reconnecting-socket';
@@ -26,7 +27,7 @@ test('the socket delivers messages, although a phone has no MessageEvent', async
   const socket = new ReconnectingSocket(address, [SOCKET_PROTOCOL, customer.token]);
   const { data } = await new Promise((resolve) => socket.addEventListener('message', resolve));
   socket.close();
-  expect(JSON.parse(data)).toEqual({ type: 'heartbeat', today: '2027-01-12' });
+  expect(JSON.parse(data)).toEqual({ type: 'heartbeat', today: orders.paid.today });
 });
 
 test('a token that the keychain kept through a reinstall is dropped at the start', async () => {
@@ -66,4 +67,33 @@ test('a flickering connection is caught up with at once, then once more', async 
   await jest.advanceTimersByTimeAsync(10_000);
   expect(queryFn).toHaveBeenCalledTimes(2);
   stop();
+});
+
+test('after a sign-out with no network, the token serves only to end its session', async () => {
+  await signIn();
+  const network = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+  await signOut();
+  await restoreSession();
+  await expect(call('list_shops', {})).rejects.toMatchObject({ code: 'unreachable' });
+
+  // The other tests share this session, so the server is not told.
+  network.mockClear().mockResolvedValue({ ok: true, json: async () => ({}) });
+  await call('list_shops', {});
+  const sent = network.mock.calls.map(([address, { headers }]) => [address, headers.authorization]);
+  network.mockRestore();
+  expect(sent).toEqual([
+    [`${url}/api/sign_out`, `Bearer ${customer.token}`],
+    [`${url}/api/list_shops`, undefined],
+  ]);
+  expect(SecureStore.getItem('session')).toBeNull();
+});
+
+test('the answers kept stay under what Android can read back, open orders first', () => {
+  const answer = (name, dataUpdatedAt, data) => ({
+    queryKey: [name, { side: 'customer' }],
+    state: { data, dataUpdatedAt },
+  });
+  const shops = [2, 3, 4, 5].map((time) => answer('get_shop', time, { text: 'é'.repeat(300_000) }));
+  const order = answer('get_order', 1, orders.paid);
+  expect(answersToKeep([...shops, order]).map(({ state }) => state.dataUpdatedAt)).toEqual([1, 5, 4]);
 });

@@ -28,8 +28,12 @@ test('two devices share a person’s details, and their language once it is chos
   await field(phone, /^Phone/).fill('06 12');
   await tap(phone, 'Save');
   await expectText(phone, 'Enter a number like');
+  await field(phone, /^Phone/).clear();
   await tap(phone, 'Close');
+  await customer.call('update_account', { displayName: 'Odette Martin', phone: '06 98 76 54 32' });
+  await expectText(phone, '06 98 76 54 32');
   await tap(phone, 'Edit my details');
+  await expect(field(phone, /^Phone/)).toHaveValue('06 98 76 54 32');
   await field(phone, /^Phone/).fill('06 12 34 56 78');
   await tap(phone, 'Save');
   await expect(heading(phone, 'Odette Durand')).toBeVisible();

@@ -3,13 +3,13 @@ import { DAY, HOUR } from '@butcher/server/platform/time/durations';
 import { expect, type Page } from '@playwright/test';
 import { chatOf, fillChat } from '../support/chat.ts';
 import {
+  tapAndConfirm,
   button,
   expectText,
   field,
   sheet,
   signInByCode,
   tap,
-  tapAndConfirm,
   text,
 } from '../support/gestures.ts';
 import { test as base, inspect, TABLET } from '../support/journey.ts';
@@ -114,7 +114,7 @@ test('A signs out and B signs in: A’s outbox is gone and is never sent', async
   await write(page, 'Written by A');
 
   await page.goto('/account');
-  await tap(page, 'Sign out');
+  await tapAndConfirm(page, 'Sign out');
   await expect.poll(() => storedOn(page)).not.toContain('Written by A');
   await page.route('**/api/send_message', (route) => route.continue());
   await page.getByRole('tab', { name: 'Account' }).click();

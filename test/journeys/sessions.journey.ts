@@ -79,7 +79,13 @@ test('bad day: a link offers to switch account, and signing out offline ends the
   const page = await open(other, `/orders/${order.id}`);
   await expectText(page, 'You are signed in as bernard@example.com');
   await inspect(page, 'other-account');
-  await tap(page, 'Switch account');
+  const secondTab = await page.context().newPage();
+  await secondTab.goto('/account');
+  await expectText(secondTab, other.email);
+  await Promise.all([secondTab.waitForEvent('load'), tap(page, 'Switch account')]);
+  await expect(field(secondTab, 'E-mail address')).toBeVisible();
+  await storedOn(secondTab).not.toContain(other.id);
+  await secondTab.close();
   await signInByCode(page, world, customer.email);
   await expectText(page, order.pickupCode);
   await sessionsOf(other).toHaveLength(0);

@@ -22,6 +22,7 @@ declare module '@tanstack/react-query' {
   }
 }
 
+const KEY = personalKey('cache');
 const KEPT_FOR_MS = 14 * 24 * 3_600_000;
 
 // Calls are always tried and never repeated unasked: a failure shows at once, with its own way to retry.
@@ -37,7 +38,7 @@ const [, restoring] = persistQueryClient({
   maxAge: KEPT_FOR_MS,
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
-    key: personalKey('cache'),
+    key: KEY,
     throttleTime: 250,
     serialize({ clientState, ...stamp }) {
       return JSON.stringify({
@@ -55,6 +56,13 @@ const [, restoring] = persistQueryClient({
     shouldDehydrateQuery: ({ meta, state }) => meta?.kept === true && state.data !== undefined,
   },
 });
+
+/** Forgets all that the server has said. */
+export function dropAnswers(): Promise<void> {
+  queryClient.removeQueries({ type: 'inactive' });
+  void queryClient.resetQueries();
+  return AsyncStorage.removeItem(KEY);
+}
 
 const parisDays = new Intl.DateTimeFormat('fr', { timeZone: 'Europe/Paris' });
 /** A few seconds late, or a device whose clock runs fast would ask again just before the server's midnight. */

@@ -52,7 +52,7 @@ function keepOrder(summary: OrderSummary): void {
   const query = operationQuery('get_order', { orderId: summary.id, side: 'customer' }, FRESHNESS);
   const kept = queryClient.getQueryState<Order>(query.queryKey);
   if (kept?.data ? kept.dataUpdatedAt > 0 && agree(kept.data, summary) : !isToCollect(summary)) return;
-  queryClient.fetchQuery({ ...query, staleTime: 0 }).catch((error: unknown) => {
+  queryClient.query({ ...query, staleTime: 0 }).catch((error: unknown) => {
     if (!(error instanceof ApiError && error.temporary)) return;
     // Without a date, it is fetched whole at the next chance.
     queryClient.setQueryData<Order>(query.queryKey, (order) => order && asListed(order, summary), {

@@ -5,7 +5,7 @@ import { followAccountLanguage } from '../device/language';
 import { onStoredElsewhere } from '../device/other-tabs';
 import { keepToken } from '../device/session-token';
 import { createStoredState, personalKey, wipePersonalState } from '../device/stored-state';
-import { queryClient, refresh } from './cache';
+import { dropAnswers, refresh } from './cache';
 
 const KEY = personalKey('session');
 
@@ -39,7 +39,7 @@ onStoredElsewhere(KEY, (isRemoved) => {
   const { account, awaitedId } = useSession.getState();
   if (!isRemoved || !(account ?? awaitedId)) return;
   isWipedElsewhere = true;
-  void reloadAppAsync();
+  void dropAnswers().then(() => reloadAppAsync());
 });
 
 /** Null for a visitor. It is known offline too, until the session expires. */
@@ -49,11 +49,6 @@ export const useHasLostSession = (): boolean => useSession(({ awaitedId }) => aw
 
 /** Differs from one sign-in to the next, and is null for a visitor. */
 export const currentSession = (): number | null => useSession.getState().account && signInCount;
-
-function dropAnswers(): void {
-  queryClient.removeQueries({ type: 'inactive' });
-  void queryClient.resetQueries();
-}
 
 export async function beginSession({ account, token, lifetimeMs }: SignedIn): Promise<void> {
   const { awaitedId } = useSession.getState();
@@ -70,7 +65,7 @@ export async function loseSession(): Promise<void> {
   if (!account || isWipedElsewhere) return;
   useSession.setState({ account: null, expiresAt: 0, awaitedId: account.id });
   await keepToken(null);
-  dropAnswers();
+  await dropAnswers();
 }
 
 /** Leaves nothing of this person on the device. */
@@ -79,7 +74,7 @@ export async function forgetSession(): Promise<void> {
     wipePersonalState(),
     owedSignOut.getState().isOwed ? Promise.resolve() : keepToken(null),
   ]);
-  dropAnswers();
+  await dropAnswers();
 }
 
 /** For an account that the server has just sent, which shows that the session is in use. */

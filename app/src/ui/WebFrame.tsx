@@ -1,8 +1,8 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { useState, type ReactNode } from 'react';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { Pending } from './states';
+import { Loading, Pending } from './states';
 
 export interface WebFrameProps {
   url: string;
@@ -41,7 +41,13 @@ export function WebFrame({ url, title, onMessage }: WebFrameProps): ReactNode {
       key={life}
       source={{ uri: url }}
       aria-label={title}
+      style={{ backgroundColor: 'transparent' }}
       startInLoadingState
+      renderLoading={() => (
+        <View style={StyleSheet.absoluteFill}>
+          <Loading />
+        </View>
+      )}
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={loadOrHandOver}
       onError={() => setError(new ApiError('unreachable'))}
