@@ -24,6 +24,7 @@ const FLOORS = {
   ],
   'app/src/customer': ['basket', 'storefront', 'finding', 'checkout', 'orders'],
   'app/src/butcher': [
+    'scanning',
     'blocking',
     'shop',
     'catalog',
@@ -32,6 +33,7 @@ const FLOORS = {
     'payments',
     'cutting',
     'proposal',
+    'taking',
     'order',
     'board',
   ],
