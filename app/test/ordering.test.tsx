@@ -1,13 +1,13 @@
+import { drawingOf } from '@butcher/core/look/drawings';
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { drawingOf } from '../src/common/catalog/items';
 import { stage, startApp } from './start-app';
 
 // Each row of a shop asks for its drawing once whenever it is drawn.
-jest.mock('../src/common/catalog/items', () => {
-  const items = jest.requireActual('../src/common/catalog/items');
-  return { ...items, drawingOf: jest.fn(items.drawingOf) };
+jest.mock('@butcher/core/look/drawings', () => {
+  const drawings = jest.requireActual('@butcher/core/look/drawings');
+  return { ...drawings, drawingOf: jest.fn(drawings.drawingOf) };
 });
 
 const tap = async (name, role = 'button') => userEvent.press(await screen.findByRole(role, { name }));

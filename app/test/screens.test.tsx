@@ -42,6 +42,11 @@ const SIGNS_OF_LIFE = {
   Poster: /Print/,
   Staff: /Hélène Vernay/,
   Takings: /€15\.00/,
+  Allergens: 'Bavette',
+  Families: 'No families yet',
+  BlockedCustomers: 'No customer is blocked',
+  Payments: 'Get paid for your sales',
+  PaymentsDone: 'Go back to the app',
   CounterAccount: 'Sign out',
 };
 
