@@ -1,0 +1,36 @@
+import { paymentStampOf, type StampedOrder } from '@butcher/core/locales/butcher/payment-stamp';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLanguage } from '../../device/language';
+import { Text } from '../../ui/Text';
+import { space, TONES, useTheme } from '../../ui/theme';
+
+const styles = StyleSheet.create({
+  stamp: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: space.s,
+    borderWidth: 2,
+    borderRadius: 6,
+  },
+  large: { paddingHorizontal: space.m, paddingVertical: space.xs },
+});
+
+/** `small` is for a row of a list. */
+export function PaymentStamp({ order, small = false }: { order: StampedOrder; small?: boolean }): ReactNode {
+  const { colors } = useTheme();
+  const stamp = paymentStampOf(order, useLanguage());
+  if (!stamp) return null;
+  const { word, amount, tone } = stamp;
+  const { ink, ground } = TONES[tone];
+  // Only what decides a handover stands out.
+  const isLoud = tone !== 'neutral';
+  const inks = { backgroundColor: colors[ground], borderColor: colors[isLoud ? ink : ground] };
+  return (
+    <View style={[styles.stamp, !small && styles.large, inks]}>
+      <Text variant={isLoud && !small ? 'figure' : 'label'} color={ink}>
+        {amount === undefined ? word : `${word} ${amount}`}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,81 @@
+import type { OrderSummary } from '../../contract/orders.ts';
+import { isOpen } from '../../rules/order-states.ts';
+import { goesThroughTill } from '../../rules/till.ts';
+import { hasLostHold, type ByStatus } from '../common/payment.ts';
+import { describeTillAmount, type TillOrder } from '../common/till.ts';
+import { defineText, type Language } from '../text.ts';
+
+const words = defineText({
+  fr: {
+    due: 'À RÉGLER',
+    leftToTill: 'EN CAISSE',
+    paid: 'PAYÉ',
+    held: 'CARTE À DÉBITER',
+    charging: 'DÉBIT EN COURS',
+    unpaid: 'NON PAYÉ',
+    partPaid: 'SOLDE NON PAYÉ',
+    waived: 'OFFERT',
+    nothingCharged: 'AUCUN DÉBIT',
+    refunding: 'REMBOURSEMENT EN COURS',
+    refundFailed: 'À REMBOURSER',
+    partlyRefunded: 'PAYÉ, REMBOURSÉ EN PARTIE',
+    refunded: 'REMBOURSÉ',
+    disputed: 'CONTESTÉ',
+  },
+  en: {
+    due: 'TO PAY',
+    leftToTill: 'AT THE TILL',
+    paid: 'PAID',
+    held: 'CARD TO CHARGE',
+    charging: 'CHARGING',
+    unpaid: 'UNPAID',
+    partPaid: 'BALANCE UNPAID',
+    waived: 'WAIVED',
+    nothingCharged: 'NO CHARGE',
+    refunding: 'REFUNDING',
+    refundFailed: 'TO REFUND',
+    partlyRefunded: 'PAID, PARTLY REFUNDED',
+    refunded: 'REFUNDED',
+    disputed: 'DISPUTED',
+  },
+});
+
+export type StampedOrder = Pick<OrderSummary, 'state' | 'payment'> & Pick<TillOrder, 'lines'>;
+
+interface Stamp {
+  word: string;
+  /** What the till is to take. */
+  amount?: string;
+  tone: 'neutral' | 'good' | 'warn' | 'bad';
+}
+
+/** Whether whoever hands the order over has money to ask for: the same on the board, the order and its ticket. */
+export function paymentStampOf(order: StampedOrder, language: Language): Stamp | undefined {
+  const say = words[language];
+  const { state, payment } = order;
+  if (goesThroughTill(payment) && !hasLostHold(payment)) {
+    const amount = describeTillAmount(order, language);
+    // Whether it was then paid is for the till to say.
+    return state === 'collected'
+      ? { word: say.leftToTill, amount, tone: 'neutral' }
+      : { word: say.due, amount, tone: 'warn' };
+  }
+  const nothingCharged: Stamp = { word: say.nothingCharged, tone: 'neutral' };
+  const stamps: ByStatus<Stamp> = {
+    unpaid: isOpen(state) ? { word: say.unpaid, tone: 'neutral' } : nothingCharged,
+    held: { word: say.held, tone: 'neutral' },
+    hold_lapsed: { word: say.unpaid, tone: 'bad' },
+    charging: { word: say.charging, tone: 'neutral' },
+    part_paid: { word: say.partPaid, tone: 'bad' },
+    paid: { word: say.paid, tone: 'good' },
+    waived: { word: say.waived, tone: 'good' },
+    releasing: nothingCharged,
+    released: nothingCharged,
+    refunding: { word: say.refunding, tone: 'neutral' },
+    refund_failed: { word: say.refundFailed, tone: 'bad' },
+    partly_refunded: { word: say.partlyRefunded, tone: 'good' },
+    refunded: { word: say.refunded, tone: 'neutral' },
+    disputed: { word: say.disputed, tone: 'bad' },
+  };
+  return stamps[payment.status];
+}
