@@ -1,7 +1,7 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { PHOTO_LIMITS } from '@butcher/core/rules/photos';
 import PQueue from 'p-queue';
-import sharp, { type Metadata } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const THUMBNAIL_SIDE = 400;
@@ -32,6 +32,14 @@ function mostPixelsOf({ isProgressive, channels, depth, format }: Metadata): num
   );
 }
 
+const draw = (photo: Sharp, side: number, fit: 'inside' | 'cover'): Promise<Buffer> =>
+  photo
+    .resize(side, side, { fit, withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .webp()
+    .toBuffer()
+    .catch(refuseUnreadable);
+
 /** Draws an upload afresh as WebP, so that nothing of the sender's file is kept but its pixels. */
 export async function renditionsOf(upload: Buffer): Promise<Renditions> {
   if (upload.length > PHOTO_LIMITS.bytes) throw new ApiError('photo_too_large');
@@ -46,20 +54,8 @@ export async function renditionsOf(upload: Buffer): Promise<Renditions> {
   const limit = mostPixelsOf(header);
   if (width * height > limit) throw new ApiError('photo_too_large', { limit });
 
-  const { keptSide } = PHOTO_LIMITS;
-  const { data, info } = await decoding.add(() =>
-    photo
-      .resize(keptSide, keptSide, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .raw()
-      .toBuffer({ resolveWithObject: true })
-      .catch(refuseUnreadable),
-  );
-  const kept = sharp(data, {
-    raw: { width: info.width, height: info.height, channels: info.channels },
-  }).webp();
-  return {
-    full: await kept.clone().toBuffer(),
-    thumbnail: await kept.resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { withoutEnlargement: true }).toBuffer(),
-  };
+  return decoding.add(async () => {
+    const full = await draw(photo, PHOTO_LIMITS.keptSide, 'inside');
+    return { full, thumbnail: await draw(sharp(full), THUMBNAIL_SIDE, 'cover') };
+  });
 }

@@ -1,6 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Services } from '../services.ts';
 
+/** Leaves most of the process to requests while a backlog is worked off. */
+const BETWEEN_BATCHES_MS = 25;
+
 /**
  * Background work is found in the rows that it concerns, by their due time. Nothing is locked between
  * transactions, so a server that is killed leaves nothing behind that another cannot pick up.
@@ -31,7 +34,7 @@ async function repeat(job: Job, services: Services, signal: AbortSignal): Promis
       .finally(() => inHand.delete(run));
     inHand.add(run);
     const pause = sleep(job.everyMs, undefined, { signal }).catch(() => undefined);
-    await Promise.race([pause, run.then((hasMore) => (hasMore ? undefined : pause))]);
+    await Promise.race([pause, run.then((hasMore) => (hasMore ? sleep(BETWEEN_BATCHES_MS) : pause))]);
     if (inHand.size >= (job.overlap ?? 1)) await Promise.race(inHand);
   }
   await Promise.all(inHand);
