@@ -52,7 +52,7 @@ function conclude(unsent: Unsent, results: PushResult[], followUp: FollowUp): Pu
 
   const isMailedInstead = accepted.length === 0 && goesBy(unsent, 'mail_if_no_push');
   if (isMailedInstead) followUp.mail(unsent, unsent.profileId);
-  const isTold = accepted.length > 0 || isMailedInstead || goesBy(unsent, 'mail');
+  const isTold = accepted.length > 0 || isMailedInstead;
   return isTold ? undefined : results.find(({ status }) => status === 'failed');
 }
 

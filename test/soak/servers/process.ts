@@ -6,7 +6,7 @@ import { createServer } from '@butcher/server/create-server';
 import type { Settings } from '@butcher/server/platform/settings';
 import { createDice } from '../dice.ts';
 import { timeBy, type ClockSetting } from './clock.ts';
-import { injectFaults } from './faulty-services.ts';
+import { addFunds, injectFaults } from './faulty-services.ts';
 import { openOutboxes } from './outboxes.ts';
 
 export interface StartMessage {
@@ -34,7 +34,15 @@ const services = {
   ...openOutboxes(start.outboxFile),
 };
 if (start.faultSeed !== null) {
-  injectFaults(services, records, createDice(start.faultSeed), (fault) => report({ fault }));
+  injectFaults(
+    services,
+    records,
+    createDice(start.faultSeed),
+    (fault) => report({ fault }),
+    (paymentId) => server.followPayment(paymentId),
+  );
+} else {
+  await addFunds(records, clock);
 }
 const server = await createServer({ settings: start.settings, ...services });
 

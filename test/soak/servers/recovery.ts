@@ -12,6 +12,7 @@ const UNFINISHED = `
   from payment_steps where ended_at is null
   union all select format('a timer of order %s never fired', id) from orders where due_at <= $1
   union all select format('order %s still holds a place', order_id) from slot_bookings where held_until is not null
+  union all select format('the account of shop %s was not read', shop_id) from private.payment_accounts where due_at <= $1
   union all select format('notification %s was never delivered', id) from notifications where due_at is not null
   union all select format('push %s was never sent', id) from private.unsent_pushes
   union all select format('mail %s was never sent', id) from private.pending_mails where due_at <= $1`;
