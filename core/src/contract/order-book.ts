@@ -19,6 +19,7 @@ import {
   SixDigits,
   VatRate,
 } from './fields.ts';
+import { Stock } from './occasions.ts';
 import type { OperationGroup } from './operation.ts';
 import { BasketLine, linesOf, OrderLine, Quantity } from './order-lines.ts';
 import { AboutOrderAs, AboutOrderVersion, HalfDay, Order } from './orders.ts';
@@ -84,7 +85,8 @@ export const orderBookOperations = {
     output: Nothing,
   },
   get_day_load: {
-    summary: 'How full each slot of a day is, to warn staff who take an order. A day without slots has none.',
+    summary:
+      'How full each slot of a day is and what is left of limited items, to warn staff who take an order. A day without slots has none.',
     access: 'account',
     input: v.object({ shopId: Id, date: v.optional(ParisDate), orderId: v.optional(Id) }),
     output: v.object({
@@ -92,6 +94,8 @@ export const orderBookOperations = {
       date: ParisDate,
       isClosed: v.boolean(),
       slots: v.array(v.object({ time: ParisTime, end: ParisTime, capacity: Count, taken: Count })),
+      /** Limited items, without what the order named takes of them. */
+      limits: v.array(Stock),
     }),
   },
   take_order: {

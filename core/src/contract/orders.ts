@@ -20,11 +20,15 @@ export type OrderStage = v.InferOutput<typeof OrderStage>;
 
 /** How an order is paid, and where its money stands. */
 const OrderPayment = v.object({
-  method: v.picklist(['hold', 'till']),
+  /** `hold_later` is a saved card. It becomes `hold` once that is held, or `till` if the shop gives up on it. */
+  method: v.picklist(['hold', 'hold_later', 'till']),
   /** `charging`, `releasing` and `refunding` last until the bank has answered. `part_paid` is money taken before the total is settled. */
   status: v.picklist([
     'unpaid',
     'due_at_till',
+    'hold_planned',
+    'hold_asked',
+    'hold_failed',
     'held',
     'hold_lapsed',
     'charging',
@@ -40,6 +44,8 @@ const OrderPayment = v.object({
     'disputed',
   ]),
   heldCents: Count,
+  /** For an open order with a saved card: the hold to come, the largest that was agreed, and its day. */
+  lateHold: v.optional(v.object({ amountCents: Count, agreedCents: Count, on: ParisDate })),
   /** When the hold ends, if that is less than a day after the slot. */
   weighBy: v.nullable(Moment),
   /** Taken from the card, less what the bank has given back. */
@@ -77,6 +83,7 @@ const OrderAction = v.picklist([
   'decline_proposal',
   'pay_order',
   'renew_hold',
+  'replace_card',
   'approve_supplement',
   'refuse_supplement',
   'send_proposal',

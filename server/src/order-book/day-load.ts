@@ -7,6 +7,7 @@ import { query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { parisDate, parisDay, parisInstant, parisMoment } from '../platform/time/paris.ts';
 import { dayOf, minutesOf, slotsOn } from '../slots/calendar.ts';
+import { limitsFrom, stocksOn } from '../slots/quantities.ts';
 import { SCHEDULE_COLUMNS } from '../slots/schedule.ts';
 
 type DayLoad = Pick<OutputOf<'get_day_load'>, 'slots'> & { hours: { start: string; end: string }[] };
@@ -77,8 +78,14 @@ export const getDayLoad: Handler<'get_day_load'> = async (
 ) => {
   const today = parisDate(clock.now());
   const { date = today } = asked;
-  const { hours, slots } = await db
+  const limited = query
+    .selectFrom('shops')
+    .select(limitsFrom(date, sql`array[${orderId ?? null}::uuid]`))
+    .where('id', '=', shopId);
+  const [{ hours, slots }, { limits }] = await db
     .asUser(caller)
-    .transaction((tx) => readDayLoad(tx, shopId, date, orderId));
-  return { today, date, isClosed: hours.length === 0, slots };
+    .transaction((tx) =>
+      Promise.all([readDayLoad(tx, shopId, date, orderId), tx.run(limited).then(firstOrRefuse)]),
+    );
+  return { today, date, isClosed: hours.length === 0, slots, limits: stocksOn([date], limits) };
 };

@@ -1,9 +1,24 @@
-import { expressionBuilder, sql, type Expression, type RawBuilder } from 'kysely';
+import type { SpecialDays } from '@butcher/core/contract/special-days';
+import { expressionBuilder, sql, type AliasedRawBuilder, type Expression, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { DB } from '../platform/db/schema.generated.ts';
 import type { PlacesTaken } from './calendar.ts';
 
 const ofShop = expressionBuilder<DB, 'shops'>();
+
+/** Selected from `shops`: its special days, soonest first. */
+export const specialDaysWith = <Column extends keyof SpecialDays>(
+  ...columns: Column[]
+): AliasedRawBuilder<Pick<SpecialDays, Column>[], 'specialDays'> =>
+  jsonArrayFrom(
+    ofShop
+      .selectFrom('specialDays')
+      .select(columns.map((column: keyof SpecialDays) => `specialDays.${column}` as const))
+      .whereRef('shopId', '=', 'shops.id')
+      .orderBy(sql`days -> 0 ->> 'date'`),
+  )
+    .$castTo<Pick<SpecialDays, Column>[]>()
+    .as('specialDays');
 
 /** Selected from `shops`, these make a `Schedule`. */
 export const SCHEDULE_COLUMNS = [
@@ -19,6 +34,7 @@ export const SCHEDULE_COLUMNS = [
   sql<string[]>`array(
     select date::text from slot_closures where shop_id = shops.id order by date
   )`.as('closedDates'),
+  specialDaysWith('name', 'days', 'ordering'),
 ] as const;
 
 /** Counts every customer's bookings, which the row rules would hide. */

@@ -1,0 +1,62 @@
+import type { QuantityLimit, Stock } from '@butcher/core/contract/occasions';
+import type { SpecialDays } from '@butcher/core/contract/special-days';
+import { sum } from '@butcher/core/rules/money';
+import { amountIn } from '@butcher/core/rules/stocks';
+import { sql, type AliasedRawBuilder, type Expression } from 'kysely';
+
+interface Limits {
+  daily: QuantityLimit[];
+  special: Pick<SpecialDays, 'name' | 'days' | 'limits'>[];
+  taken: { itemId: string; date: string; qty: number; grams: number }[];
+}
+
+/** Selected from `shops`: its limits, and what is taken of them from `date` on by all orders but those left out. */
+export const limitsFrom = (
+  date: string,
+  leftOut: Expression<unknown> = sql`'{}'`,
+): AliasedRawBuilder<Limits, 'limits'> =>
+  sql<Limits>`json_build_object(
+    'daily', shops.daily_limits,
+    'special', array(
+      select json_build_object('name', name, 'days', days, 'limits', limits) from special_days
+      where shop_id = shops.id and limits <> '[]'
+    ),
+    'taken', array(select to_json(taken) from app.quantities_taken(shops.id, ${date}, ${leftOut}) taken)
+  )`.as('limits');
+
+/** Every stock that a pickup on one of these dates draws on. */
+export function stocksOn(dates: readonly string[], { daily, special, taken }: Limits): Stock[] {
+  function stockOf(
+    { itemId, measure, quantity }: QuantityLimit,
+    on: string[],
+    occasion: string | null,
+  ): Stock {
+    const own = taken.filter((each) => each.itemId === itemId && on.includes(each.date));
+    return {
+      itemId,
+      measure,
+      dates: on,
+      occasion,
+      left: quantity - sum(own.map((each) => amountIn(measure, each))),
+    };
+  }
+  const ofOccasions = special
+    .flatMap(({ name, days, limits }) =>
+      limits.map((limit) =>
+        stockOf(
+          limit,
+          days.map(({ date }) => date),
+          name,
+        ),
+      ),
+    )
+    .filter((stock) => dates.some((date) => stock.dates.includes(date)));
+  const ofDays = dates.flatMap((date) =>
+    daily
+      .filter(
+        ({ itemId }) => !ofOccasions.some((stock) => stock.itemId === itemId && stock.dates.includes(date)),
+      )
+      .map((limit) => stockOf(limit, [date], null)),
+  );
+  return [...ofOccasions, ...ofDays];
+}
