@@ -9,7 +9,7 @@ export const Measure = v.picklist(['pieces', 'grams', 'guests']);
 export type Measure = v.InferOutput<typeof Measure>;
 
 /** The terms on which something is sold. A line copies them, so catalog changes never reach it. */
-const Offer = v.object({
+export const Offer = v.object({
   productId: v.nullable(Id),
   boxId: v.nullable(Id),
   label: v.string(),
