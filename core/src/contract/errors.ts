@@ -45,6 +45,8 @@ export const ERROR_STATUS = {
   customer_blocked: 403,
   changed_elsewhere: 409,
   excess_was_refused: 409,
+  not_enough_left: 409,
+  card_in_use: 409,
   order_changed: 409,
   line_is_the_butchers: 409,
   below_amount_paid: 409,

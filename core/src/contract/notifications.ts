@@ -17,6 +17,8 @@ export const NotificationEvent = v.picklist([
   'lines_changed',
   'due_at_till',
   'code_skipped',
+  'hold_coming',
+  'card_needed',
   'order_ready',
   'pickup_reminder',
   'order_uncollected',
@@ -41,6 +43,7 @@ export const NotificationEvent = v.picklist([
   'order_cancelled',
   'request_waiting',
   'hold_lapsed',
+  'hold_failed',
   'refund_failed',
   'new_message',
 ]);

@@ -62,6 +62,9 @@ const errorText = defineText<Record<ErrorCode, string | ((details: ErrorDetails)
     changed_elsewhere:
       'Cela vient d’être modifié sur un autre appareil. Votre saisie est gardée : vérifiez, puis enregistrez à nouveau.',
     excess_was_refused: 'Le client a refusé ce complément. Réduisez le poids ou offrez-le.',
+    not_enough_left:
+      'Il n’en reste pas assez pour ce jour-là. Réduisez la quantité ou choisissez un autre jour.',
+    card_in_use: 'Une commande à venir compte sur cette carte. Ouvrez-la et changez d’abord de carte.',
     order_changed: ({ cause }) =>
       cause === 'preparation_started'
         ? 'Le boucher a commencé à préparer cette commande. Écrivez-lui pour tout changement.'
@@ -125,6 +128,8 @@ const errorText = defineText<Record<ErrorCode, string | ((details: ErrorDetails)
     changed_elsewhere:
       'This has just been changed on another device. What you typed is kept: check it, then save again.',
     excess_was_refused: 'The customer refused this supplement. Cut less, or waive it.',
+    not_enough_left: 'Not enough is left for that day. Order less, or pick another day.',
+    card_in_use: 'A coming order depends on this card. Open it and change its card first.',
     order_changed: ({ cause }) =>
       cause === 'preparation_started'
         ? 'The butcher has started on this order. Write to the shop for any change.'

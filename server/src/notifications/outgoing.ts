@@ -14,7 +14,16 @@ export const outgoingNotifications = query
   .innerJoin('shops', 'shops.id', 'orders.shopId')
   .select(['notifications.id', 'notifications.createdAt', 'event', 'side', 'orderId'])
   .select(['number as orderNumber', 'shops.name as shopName'])
-  .select(['state', 'slotStart', 'supplementStatus', 'holdExpiresAt', 'unseenSince', 'proposedAmendmentId'])
+  .select([
+    'state',
+    'slotStart',
+    'supplementStatus',
+    'holdExpiresAt',
+    'unseenSince',
+    'proposedAmendmentId',
+    'paymentMethod',
+    'holdFailedAt',
+  ])
   .select([
     CUSTOMER_NAME,
     sql<Date | null>`(select min(messages.created_at) from ${UNREAD_MESSAGES})`.as('firstUnreadAt'),

@@ -29,6 +29,7 @@ const whileIn =
 // Once the order is weighed, `supplement_needed` tells the customer.
 const whileUncovered: Condition = ({ state, side, holdExpiresAt, supplementStatus }) =>
   (state === 'paid' || state === 'preparing') && !holdExpiresAt && (side === 'shop' || !supplementStatus);
+const whileCardNeeded: Condition = ({ state, holdFailedAt }) => state === 'booked' && holdFailedAt !== null;
 
 /** Whom each event goes to, how, and for how long it stays true. */
 const ROUTES: Record<NotificationEvent, Route> = {
@@ -55,6 +56,13 @@ const ROUTES: Record<NotificationEvent, Route> = {
   lines_changed: ['customer', PUSH_AND_MAIL, unlessCancelled],
   due_at_till: ['customer', PUSH_AND_MAIL, whileOpen],
   code_skipped: ['customer', PUSH_AND_MAIL, always],
+  hold_coming: [
+    'customer',
+    PUSH_AND_MAIL,
+    ({ state, paymentMethod, holdFailedAt }) =>
+      state === 'booked' && paymentMethod === 'hold_later' && !holdFailedAt,
+  ],
+  card_needed: ['customer', PUSH_AND_MAIL, whileCardNeeded],
   order_ready: ['customer', PUSH_OR_MAIL, whileIn('ready')],
   pickup_reminder: [
     'customer',
@@ -71,8 +79,8 @@ const ROUTES: Record<NotificationEvent, Route> = {
   proposal_declined: ['shop', PUSH, always],
   supplement_approved: ['shop', PUSH_OR_MAIL, whileIn('preparing')],
   supplement_refused: ['shop', PUSH_OR_MAIL, ({ supplementStatus }) => supplementStatus === 'refused'],
-  change_accepted: ['shop', PUSH, whileIn('preparing')],
-  change_declined: ['shop', PUSH, whileIn('preparing')],
+  change_accepted: ['shop', PUSH, whileOpen],
+  change_declined: ['shop', PUSH, whileOpen],
   hold_lapsing: ['shop', PUSH_AND_MAIL, ({ holdExpiresAt }) => holdExpiresAt !== null],
   refund_awaits_funds: ['shop', PUSH_AND_MAIL, always],
   payment_disputed: ['shop', PUSH_AND_MAIL, always],
@@ -82,6 +90,7 @@ const ROUTES: Record<NotificationEvent, Route> = {
   order_cancelled: ['others', PUSH_OR_MAIL, always],
   request_waiting: ['others', PUSH_AND_MAIL, whileIn('requested')],
   hold_lapsed: ['others', PUSH_AND_MAIL, whileUncovered],
+  hold_failed: ['others', PUSH_AND_MAIL, whileCardNeeded],
   refund_failed: ['others', PUSH_AND_MAIL, always],
   new_message: [
     'others',

@@ -49,7 +49,7 @@ export const SUBJECTS: Subject[] = [
     { table, where: 'visible', user: { ...EDITED_BY_TEAM, select: EVERYBODY } },
     { table, where: 'not visible', user: EDITED_BY_TEAM },
   ]),
-  ...['slot_templates', 'slot_closures'].map((table) => ({
+  ...['slot_templates', 'slot_closures', 'special_days'].map((table) => ({
     table,
     where: 'shop_id = :shop',
     user: { select: EVERYBODY, insert: OWNER, delete: OWNER },

@@ -26,6 +26,8 @@ export async function fillTables({ world, shop, customer, owner }: Scene) {
   await world.sql(
     `with hidden as (update products set visible = false where id = $2),
      answered as (insert into price_list_answers values ($1, '{"sheets":[],"layouts":[],"rows":[]}')),
+     special as (insert into special_days values
+       (gen_random_uuid(), $1, 1, 'Noël', '[{"date":"2027-12-24","periods":[]}]', null, '{}', '{}', '[]')),
      closed as (insert into slot_closures values ($1, '2027-02-01'))
      insert into boxes (shop_id, name, price_per_guest_cents, min_guests, max_guests, visible)
      values ($1, 'Colis de Noël', 2500, 4, 10, false)`,

@@ -1,3 +1,5 @@
+import type { Ordering, SpecialDay } from '@butcher/core/contract/special-days';
+import type { QuantityLimit } from '@butcher/core/contract/occasions';
 import type { Consent } from '@butcher/core/contract/orders';
 // The types of the text and JSON columns, which the generated schema cannot infer.
 import type { BoxContent } from '@butcher/core/contract/catalog';
@@ -44,6 +46,10 @@ export interface Columns {
   'boxes.vat_rate': Generated<VatRate>;
   'boxes.allergens': Allergen[] | null;
   'slot_templates.length_min': 15 | 30;
+  'special_days.days': SpecialDay[];
+  'special_days.ordering': Ordering | null;
+  'special_days.limits': QuantityLimit[];
+  'shops.daily_limits': Generated<QuantityLimit[]>;
   'orders.kind': Order['kind'];
   'orders.state': Order['state'];
   'orders.payment_method': Order['payment']['method'];
