@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
-import { placeOrder } from '../support/ordering.ts';
+import { sendRequest, placeOrder } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
 import { addProduct, openShop } from '../support/shops.ts';
 
@@ -52,7 +52,12 @@ test('a shop shows what is visible, even to its owner, and only while approved',
 });
 
 test('order history comes newest first, twenty at a time', async ({ shop, customer }) => {
-  for (let count = 0; count < 22; count++) await placeOrder(customer, shop);
+  await placeOrder(customer, shop);
+  for (let count = 1; count < 22; count++)
+    await shop.owner.call('reject_request', {
+      orderId: (await sendRequest(customer, shop)).id,
+      reason: 'No game',
+    });
   const first = await customer.call('list_orders', {});
   const second = await customer.call('list_orders', { before: first.nextBefore });
   expect([first.orders.length, first.orders[0].number]).toEqual([20, 22]);
