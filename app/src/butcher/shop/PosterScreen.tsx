@@ -3,8 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import Printer from 'lucide-react-native/icons/printer';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Path, Svg } from 'react-native-svg';
 import { useRead } from '../../api/hooks';
 import { useLanguage, useText } from '../../device/language';
 import { printHtml } from '../../device/print';
@@ -13,30 +11,16 @@ import { useWorkplace } from '../../navigation/workplace';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
+import { QrCode } from '../../ui/QrCode';
 import { PendingScreen, Screen } from '../../ui/Screen';
 import { Heading, Text } from '../../ui/Text';
-import { radius } from '../../ui/theme';
 import { showToast } from '../../ui/toasts';
 import { posterOf } from './poster';
-import { drawQrCode } from './qr-drawing';
-
-const styles = StyleSheet.create({
-  // Black on white in the dark theme too: not every camera reads an inverted code.
-  code: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 280,
-    aspectRatio: 1,
-    borderRadius: radius.control,
-    backgroundColor: 'white',
-  },
-});
 
 function Poster({ link }: { link: string }): ReactNode {
   const say = useText(posterText);
   const language = useLanguage();
   const { name, status } = useWorkplace();
-  const { viewBox, path } = drawQrCode(link);
   const print = useMutation({ mutationFn: () => printHtml(posterOf(name, link, language)) });
   const share = useMutation({
     mutationFn: () => shareText(link),
@@ -55,11 +39,7 @@ function Poster({ link }: { link: string }): ReactNode {
       {status !== 'approved' && <Notice tone="warn" text={say.notOpen} />}
       <Card>
         {name !== '' && <Heading centered>{name}</Heading>}
-        <View accessible role="img" aria-label={say.code} style={styles.code}>
-          <Svg width="100%" height="100%" viewBox={viewBox}>
-            <Path d={path} fill="black" />
-          </Svg>
-        </View>
+        <QrCode text={link} label={say.code} maxWidth={280} />
         <Text variant="detail" centered selectable>
           {link}
         </Text>

@@ -2,8 +2,8 @@ import { posterText } from '@butcher/core/locales/butcher/poster';
 import type { Language } from '@butcher/core/locales/text';
 import { DRAWINGS } from '@butcher/core/look/drawings.generated';
 import { html, type Html } from '@butcher/core/rules/html';
+import { drawQrCode } from '../../ui/qr-drawing';
 import { THEMES } from '../../ui/theme';
-import { drawQrCode } from './qr-drawing';
 
 const { accent, ink, muted } = THEMES.light.counter.colors;
 const LONG_NAME = 22;

@@ -10,6 +10,7 @@ import { useLanguage, useText } from '../../device/language';
 import { Stack } from '../../ui/layout';
 import { AmountRow } from '../../ui/rows';
 import { Text } from '../../ui/Text';
+import { TillRow } from './TillRow';
 
 /** What the order comes to, what money has moved, and where the rest stands. */
 export function Amounts({ order, side }: { order: Order; side: Side }): ReactNode {
@@ -19,6 +20,7 @@ export function Amounts({ order, side }: { order: Order; side: Side }): ReactNod
   const language = useLanguage();
   const { payment, estimateCents, finalCents } = order;
   const awaitsWeighing = side === 'customer' && isOpen(order.state) && finalCents === null;
+  const isAllAtTill = payment.method === 'till' && payment.status === 'due_at_till';
 
   const owedCents = order.refundDueCents - order.refundedCents;
   const pending: ByStatus<Record<string, number>> = {
@@ -39,11 +41,14 @@ export function Amounts({ order, side }: { order: Order; side: Side }): ReactNod
       : describePayment(order, language);
   return (
     <Stack gap="s">
-      <AmountRow label={checkout.estimate} cents={estimateCents} isTotal={finalCents === null} />
-      {finalCents !== null && <AmountRow label={say.finalTotal} cents={finalCents} isTotal />}
+      {!isAllAtTill && (
+        <AmountRow label={checkout.estimate} cents={estimateCents} isTotal={finalCents === null} />
+      )}
+      {!isAllAtTill && finalCents !== null && <AmountRow label={say.finalTotal} cents={finalCents} isTotal />}
       {Object.entries(movements).map(
         ([label, cents]) => cents > 0 && <AmountRow key={label} label={label} cents={cents} />,
       )}
+      <TillRow order={order} />
       {sentence !== undefined && <Text variant="detail">{sentence}</Text>}
     </Stack>
   );

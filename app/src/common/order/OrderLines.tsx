@@ -2,7 +2,9 @@ import type { Side } from '@butcher/core/contract/fields';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import type { Order } from '@butcher/core/contract/orders';
 import { orderText } from '@butcher/core/locales/common/order';
-import { instructionsOf } from '@butcher/core/locales/common/order-line';
+import { describeLinePrice, describeTerms, instructionsOf } from '@butcher/core/locales/common/order-line';
+import { shopChangesOf } from '@butcher/core/rules/line-changes';
+import { finalPriceOf } from '@butcher/core/rules/pricing';
 import type { ReactNode } from 'react';
 import { useFormats, useText, useLanguage } from '../../device/language';
 import { Card, Row, Ruled, Stack } from '../../ui/layout';
@@ -17,8 +19,11 @@ function Line({ line, order }: { line: OrderLine; order: Order }): ReactNode {
   const format = useFormats();
   const language = useLanguage();
   const textWidth = useTextWidth();
-  // Until the weights are confirmed they are the butcher's drafts.
-  const isFinal = order.finalCents !== null;
+  // Until the weights are confirmed they are the butcher's drafts. The till's are never confirmed.
+  const isFinal = order.finalCents !== null || order.payment.method === 'till';
+  // The customer did not pick these lines from the catalog, where allergens are shown.
+  const isShopsChoice =
+    order.kind === 'custom' || (order.customerKind === 'account' && shopChangesOf(order).length > 0);
   return (
     <Stack gap="none">
       <Row top wrap gap="s">
@@ -31,13 +36,15 @@ function Line({ line, order }: { line: OrderLine; order: Order }): ReactNode {
           <Badge tone="warn" text={say.unavailable} />
         ) : (
           <Text variant="strong">
-            {format.euros((isFinal ? line.finalCents : null) ?? line.estimateCents)}
+            {describeLinePrice(line, (isFinal ? finalPriceOf(line) : null) ?? line.estimateCents, language)}
           </Text>
         )}
       </Row>
-      <Text variant="detail">
-        {format.ordered(line)} · {format.unitPrice(line)}
-      </Text>
+      {describeTerms(line, language).map((terms) => (
+        <Text key={terms} variant="detail">
+          {terms}
+        </Text>
+      ))}
       {isFinal && line.finalGrams !== null && (
         <Text variant="detail">
           {say.weighedAt(format.weight(line.finalGrams), format.euros(line.estimateCents))}

@@ -16,11 +16,12 @@ export function UnreadBadge({ count }: { count: number }): ReactNode {
   return count > 0 && <Badge tone="warn" glyph={MessageCircle} text={say.unread(count)} />;
 }
 
-/** The ways from an order to its chat and its receipts. */
+/** The ways from an order to its chat and its receipts. A contact's has neither. */
 export function OrderLinks({ order, side }: { order: Order; side: Side }): ReactNode {
   const say = useText(orderText);
   const format = useFormats();
   const navigation = useNavigation();
+  if (order.customerKind === 'contact') return null;
   return (
     <Card gap="xs" style={{ paddingVertical: space.xs }}>
       <Ruled>

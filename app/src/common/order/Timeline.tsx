@@ -1,11 +1,13 @@
 import type { Side } from '@butcher/core/contract/fields';
-import type { LineChange, Order, OrderEvent } from '@butcher/core/contract/orders';
+import type { Order, OrderEvent } from '@butcher/core/contract/orders';
+import { handoverText } from '@butcher/core/locales/common/handover';
+import { describeConsent, describeLineChange } from '@butcher/core/locales/common/line-changes';
 import { orderText } from '@butcher/core/locales/common/order';
 import { paymentText } from '@butcher/core/locales/common/payment';
 import { capitalize } from '@butcher/core/locales/formats';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useFormats, useText } from '../../device/language';
+import { useLanguage, useFormats, useText } from '../../device/language';
 import { Stack } from '../../ui/layout';
 import { Heading, Text } from '../../ui/Text';
 import { radius, space, themedStyles } from '../../ui/theme';
@@ -29,21 +31,14 @@ function Changes({
   lineChanges = [],
   slotChange,
 }: Pick<OrderEvent, 'lineChanges' | 'slotChange'>): ReactNode {
-  const say = useText(orderText);
+  const language = useLanguage();
   const format = useFormats();
-  function describe({ measure, before, after }: LineChange): string {
-    const quantity = (count: number): string => format.quantity(measure, count);
-    if (before === 0) return say.added(quantity(after));
-    return after === 0 ? say.removed(quantity(before)) : `${quantity(before)} → ${quantity(after)}`;
-  }
   if (slotChange) {
     const { before, after } = slotChange;
     const moved = after.date === before.date ? format.time(after.time) : format.moment(after);
     return <Text>{`${capitalize(format.moment(before))} → ${moved}`}</Text>;
   }
-  return lineChanges.map((change, index) => (
-    <Text key={index}>{say.lineChange(change.label, describe(change))}</Text>
-  ));
+  return lineChanges.map((change, index) => <Text key={index}>{describeLineChange(change, language)}</Text>);
 }
 
 /** Whether the hold had lapsed, and not been renewed, by the end of these events. */
@@ -61,6 +56,7 @@ export function Timeline({
   const styles = useStyles();
   const say = useText(orderText);
   const format = useFormats();
+  const language = useLanguage();
   const money = useText(paymentText);
   // What is then asked for is the price, and no supplement.
   const withoutHold: Partial<Record<OrderEvent['type'], string>> = {
@@ -76,7 +72,7 @@ export function Timeline({
     <Stack>
       <Heading>{say.timeline}</Heading>
       <View role="list">
-        {events.map(({ type, at, side, note, cause, amountCents, ...changes }, index) => (
+        {events.map(({ type, at, side, note, cause, amountCents, consent, ...changes }, index) => (
           <View key={index} role="listitem" style={styles.event}>
             {index < events.length - 1 && <View style={styles.thread} />}
             <View style={styles.dot} />
@@ -89,8 +85,13 @@ export function Timeline({
               {side && `, ${authorOf(side)}`}
             </Text>
             <Changes {...changes} />
+            {consent && <Text>{describeConsent(consent, reader, language)}</Text>}
             {cause && <Text>{say.causes[cause]}</Text>}
-            {note !== null && <Text>{say.quoted(note)}</Text>}
+            {note !== null && (
+              <Text>
+                {type === 'code_skipped' ? handoverText[language].handedOverBy(note) : say.quoted(note)}
+              </Text>
+            )}
           </View>
         ))}
       </View>

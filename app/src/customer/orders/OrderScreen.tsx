@@ -11,6 +11,7 @@ import { useOrder } from '../../api/orders';
 import { NotificationTip } from '../../common/notifications/NotificationTip';
 import { OrderLines } from '../../common/order/OrderLines';
 import { OrderLinks } from '../../common/order/OrderLinks';
+import { ProposedChange } from '../../common/order/ProposedChange';
 import { RequestCard } from '../../common/order/RequestCard';
 import { CallButton, SoldBy } from '../../common/order/Seller';
 import { Timeline } from '../../common/order/Timeline';
@@ -21,6 +22,7 @@ import { Rule, Stack } from '../../ui/layout';
 import { PendingScreen, Screen } from '../../ui/Screen';
 import { shownData } from '../../ui/states';
 import { Text } from '../../ui/Text';
+import { AnswerChange } from './AnswerChange';
 import {
   AnswerProposal,
   AnswerSupplement,
@@ -41,7 +43,9 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
   const [newSlot, setNewSlot] = useState<Moment | null>(null);
   const can = (action: OrderAction): boolean => order.actions.includes(action);
 
+  const change = can('answer_change') && order.proposedChange;
   const mainAction =
+    (change && <AnswerChange key={change.id} orderId={order.id} amendmentId={change.id} />) ||
     (can('accept_proposal') && <AnswerProposal order={order} />) ||
     (can('pay_order') && <PayProposal order={order} newSlot={newSlot} />) ||
     (can('renew_hold') && <RenewHold order={order} />) ||
@@ -63,6 +67,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
       scrollsToTopOn={`${order.stage} ${order.version}`}
     >
       <Standing order={order} />
+      {change && <ProposedChange order={order} lines={change.lines} side="customer" />}
       {can('pay_order') && <ProposalSlot order={order} value={newSlot} onChange={setNewSlot} />}
       <Refusal order={order} action="refuse_supplement" />
       {leadsWithLines && lines}

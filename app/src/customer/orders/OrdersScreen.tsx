@@ -32,6 +32,7 @@ import { canOrderAgain, OrderAgain } from './OrderAgain';
 const TONES: Partial<Record<OrderStage, Tone>> = {
   proposed: 'warn',
   awaiting_payment: 'warn',
+  change_proposed: 'warn',
   supplement_pending: 'warn',
   uncollected: 'warn',
   ready: 'good',

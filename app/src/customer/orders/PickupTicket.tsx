@@ -5,10 +5,12 @@ import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsOnline } from '../../api/connection';
 import { useFormats, useText } from '../../device/language';
 import { shareText } from '../../device/share-text';
 import { Button } from '../../ui/Button';
 import { Row, Stack } from '../../ui/layout';
+import { QrCode } from '../../ui/QrCode';
 import { Text } from '../../ui/Text';
 import { radius, space, themedStyles } from '../../ui/theme';
 import { showToast } from '../../ui/toasts';
@@ -16,6 +18,7 @@ import { Pickup } from '../checkout/Pickup';
 
 const useStyles = themedStyles(({ colors }) => ({
   ticket: { padding: space.l, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.tint },
+  qrCode: { marginBottom: space.s },
   tear: { marginHorizontal: -space.l - 10, marginBottom: space.s },
   notch: { width: 20, height: 20, borderRadius: radius.round, backgroundColor: colors.paper },
   fold: { flex: 1, height: 2, backgroundColor: colors.paper },
@@ -26,9 +29,12 @@ function PickupCode({ order }: { order: Order }): ReactNode {
   const say = useText(myOrdersText);
   const { title } = useText(orderText);
   const format = useFormats();
+  const isOnline = useIsOnline();
   const { pickupCode, state, shop } = order;
   if (!pickupCode || state === 'collected' || state === 'cancelled') return null;
 
+  // Offline, the order may have become ready since it was last read.
+  const mayBeReady = state === 'ready' || state === 'uncollected' || !isOnline;
   const message = say.sharedCode(
     title(order.number),
     `${shop.name}, ${shop.addressText}`,
@@ -47,6 +53,11 @@ function PickupCode({ order }: { order: Order }): ReactNode {
       <Text variant={state === 'ready' ? 'code' : 'figure'} color="accent" centered selectable>
         {pickupCode}
       </Text>
+      {mayBeReady && (
+        <View style={styles.qrCode}>
+          <QrCode text={pickupCode} label={say.pickupQrCode} maxWidth={145} />
+        </View>
+      )}
       <Text variant="detail" centered>
         {say.pickupCodeHelp}
       </Text>

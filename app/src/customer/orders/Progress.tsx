@@ -32,6 +32,7 @@ const PROGRESS: Partial<Record<Order['state'], { steps: Step[]; done: number; ha
   requested: { steps: UNTIL_PAID, done: 1 },
   proposed: { steps: UNTIL_PAID, done: 1, hasBegun: true },
   awaiting_payment: { steps: UNTIL_PAID, done: 2, hasBegun: true },
+  booked: { steps: ONCE_PAID, done: 1 },
   paid: { steps: ONCE_PAID, done: 1 },
   preparing: { steps: ONCE_PAID, done: 1, hasBegun: true },
   ready: { steps: ONCE_PAID, done: 2, hasBegun: true },

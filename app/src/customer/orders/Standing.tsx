@@ -1,7 +1,15 @@
 import type { Order } from '@butcher/core/contract/orders';
+import { describeLineChange, lineChangeText } from '@butcher/core/locales/common/line-changes';
 import { orderText } from '@butcher/core/locales/common/order';
 import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
-import { describeAmountDue, describeDeadline, describeStage } from '@butcher/core/locales/customer/standing';
+import {
+  describeDueAtTill,
+  describeAmountDue,
+  describeDeadline,
+  describeStage,
+} from '@butcher/core/locales/customer/standing';
+import { shopChangesOf } from '@butcher/core/rules/line-changes';
+import { isOpen } from '@butcher/core/rules/order-states';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useLanguage, useText } from '../../device/language';
@@ -9,6 +17,16 @@ import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Heading, Text } from '../../ui/Text';
 import { Progress } from './Progress';
+
+/** What the shop changed without the customer's own tap. */
+function ShopChanges({ order }: { order: Order }): ReactNode {
+  const language = useLanguage();
+  const changes = shopChangesOf(order)
+    .filter(({ consent }) => consent !== 'app')
+    .flatMap(({ lineChanges = [] }) => lineChanges.map((change) => describeLineChange(change, language)));
+  if (changes.length === 0 || !isOpen(order.state) || order.proposedChange) return null;
+  return <Notice text={[lineChangeText[language].made, ...changes].join('\n')} />;
+}
 
 /** Where the order stands, and why. */
 export function Standing({ order }: { order: Order }): ReactNode {
@@ -19,6 +37,7 @@ export function Standing({ order }: { order: Order }): ReactNode {
   const { note, cause } = order.events.find(({ type }) => type === 'cancelled' || type === 'declined') ?? {};
   const deadline = describeDeadline(order, language);
   const amountDue = describeAmountDue(order, language);
+  const dueAtTill = describeDueAtTill(order, language);
   const isWeighedAgain =
     order.stage === 'weighing' && order.events.some(({ type }) => type === 'supplement_withdrawn');
   return (
@@ -38,6 +57,8 @@ export function Standing({ order }: { order: Order }): ReactNode {
       ) : (
         <Notice tone="warn" text={amountDue} />
       )}
+      {dueAtTill !== undefined && <Notice tone="warn" text={dueAtTill} />}
+      <ShopChanges order={order} />
     </Stack>
   );
 }

@@ -1,7 +1,10 @@
 import type { OrderPayment, OrderSummary } from '../../contract/orders.ts';
 import { isOpen } from '../../rules/order-states.ts';
+import { goesThroughTill } from '../../rules/till.ts';
 import { formats } from '../formats.ts';
 import { defineText, type Language } from '../text.ts';
+import { orderText } from './order.ts';
+import { describeTillAmount, tillLabelOf } from './till.ts';
 
 /** What both sides read about an order's money. */
 export const paymentText = defineText({
@@ -11,6 +14,7 @@ export const paymentText = defineText({
     heldOnCard: 'Réservé sur la carte',
     nothingYet: 'Rien n’est réservé ni débité pour l’instant.',
     nothingCharged: 'Rien n’a été débité.',
+    atTill: 'La caisse de la boucherie remet son propre ticket.',
     holdLapsed: 'La réservation sur la carte a expiré.',
     partPaid: (amount: string) => `${amount} déjà débités. Plus rien n’est réservé sur la carte.`,
     disputed: 'Ce paiement est contesté auprès de la banque.',
@@ -49,6 +53,7 @@ export const paymentText = defineText({
     heldOnCard: 'Held on the card',
     nothingYet: 'Nothing is held or charged yet.',
     nothingCharged: 'Nothing was charged.',
+    atTill: 'The shop’s till gives its own receipt.',
     holdLapsed: 'The hold on the card has expired.',
     partPaid: (amount) => `${amount} is already charged. Nothing more is held on the card.`,
     disputed: 'This payment is disputed with the bank.',
@@ -98,6 +103,7 @@ export function describePayment(
   const say = paymentText[language];
   const sentences: ByStatus<string> = {
     unpaid: isOpen(state) ? say.nothingYet : say.nothingCharged,
+    due_at_till: say.atTill,
     hold_lapsed: say.holdLapsed,
     charging: state === 'cancelled' ? say.chargingCancelled : say.charging,
     part_paid: say.partPaid(formats[language].euros(payment.paidCents)),
@@ -117,6 +123,11 @@ export function describeCost(order: OrderSummary, language: Language): string | 
   const { brief, refundUnderWay } = paymentText[language];
   const { euros } = formats[language];
   const { payment, estimateCents, finalCents } = order;
+  if (goesThroughTill(payment) && !hasLostHold(payment)) {
+    const [label, amount] = [tillLabelOf(order, language), describeTillAmount(order, language)];
+    const atTill = amount === undefined ? label : orderText[language].lineChange(label, amount);
+    return payment.paidCents > 0 ? `${brief.paid(euros(payment.paidCents))} · ${atTill}` : atTill;
+  }
   const estimated = brief.estimated(euros(estimateCents));
   const phrases: ByStatus<string> = {
     unpaid: isOpen(order.state) ? estimated : brief.nothingCharged,

@@ -1,5 +1,5 @@
 import type { OrderLine } from '../../contract/order-lines.ts';
-import type { OrderPayment } from '../../contract/orders.ts';
+import type { OrderSummary, OrderPayment } from '../../contract/orders.ts';
 import { isUnpriced } from '../../rules/till.ts';
 import { formats } from '../formats.ts';
 import { defineText, type Language } from '../text.ts';
@@ -36,3 +36,7 @@ export function describeTillAmount({ payment, lines }: TillOrder, language: Lang
   const unpriced = lines.filter((line) => isUnpriced(line) && !line.unavailable).length;
   return unpriced > 0 ? say.plusUnpriced(amount, unpriced) : amount;
 }
+
+/** Once the order has left, nothing is called due: whether it was paid is for the till to say. */
+export const tillLabelOf = ({ state }: Pick<OrderSummary, 'state'>, language: Language): string =>
+  tillText[language][state === 'collected' ? 'leftToTill' : 'due'];

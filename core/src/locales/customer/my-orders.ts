@@ -66,6 +66,7 @@ export const myOrdersText = defineText({
     },
     pickupCode: 'Code de retrait',
     pickupCodeHelp: 'À donner au comptoir.',
+    pickupQrCode: 'QR code à montrer au comptoir',
     shareCode: 'Envoyer le code à un proche',
     sharedCode: (order: string, place: string, moment: string, code: string) =>
       `${order} à retirer ${moment} : ${place}. Code de retrait : ${code}`,
@@ -77,6 +78,16 @@ export const myOrdersText = defineText({
     restToPay: (paid: string, due: string) => `Vous avez déjà payé ${paid} : il reste ${due} à régler.`,
     holdToRenew: (amount: string) =>
       `La réservation sur votre carte a expiré. Présentez-la à nouveau : ${amount} seront réservés, et vous ne paierez que le prix réel.`,
+    allAtTill: (amount: string) =>
+      `Vous réglerez ${amount} en caisse, au retrait. Rien n’est débité en ligne.`,
+    restAtTill: (final: string, due: string) =>
+      `Après pesée, la commande revient à ${final}. Il reste ${due} à régler en caisse, au retrait. Vous pourrez encore y refuser ce complément.`,
+    acceptChange: 'Accepter le changement',
+    declineChange: {
+      title: 'Refuser le changement ?',
+      text: 'Votre commande reste telle quelle. Ce qui manque ne vous sera pas facturé.',
+      confirm: 'Refuser le changement',
+    },
     supplementWithdrawn: 'Le boucher reprend la pesée : vous n’avez rien à régler pour l’instant.',
     approveSupplement: (amount: string) => `Accepter et payer ${amount}`,
     refuseSupplement: {
@@ -165,6 +176,7 @@ export const myOrdersText = defineText({
     },
     pickupCode: 'Pickup code',
     pickupCodeHelp: 'Give it at the counter.',
+    pickupQrCode: 'QR code to show at the counter',
     shareCode: 'Send the code to someone',
     sharedCode: (order, place, moment, code) =>
       `${order} to collect ${moment}: ${place}. Pickup code: ${code}`,
@@ -176,6 +188,15 @@ export const myOrdersText = defineText({
     restToPay: (paid, due) => `You have already paid ${paid}, which leaves ${due} to pay.`,
     holdToRenew: (amount) =>
       `The hold on your card has expired. Enter your card again: ${amount} will be held, and you will pay only the real price.`,
+    allAtTill: (amount) => `You will pay ${amount} at the till when you collect. Nothing is charged online.`,
+    restAtTill: (final, due) =>
+      `Once weighed, the order comes to ${final}. That leaves ${due} to pay at the till when you collect. You can still refuse this supplement there.`,
+    acceptChange: 'Accept the change',
+    declineChange: {
+      title: 'Decline the change?',
+      text: 'Your order stays as it is. You will not be charged for anything that is missing.',
+      confirm: 'Decline the change',
+    },
     supplementWithdrawn: 'The butcher is weighing it again: there is nothing to pay for now.',
     approveSupplement: (amount) => `Approve and pay ${amount}`,
     refuseSupplement: {

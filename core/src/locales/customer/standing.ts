@@ -2,7 +2,9 @@ import type { OrderSummary } from '../../contract/orders.ts';
 import { UNPAID_STATES } from '../../rules/order-states.ts';
 import { holdFor } from '../../rules/pricing.ts';
 import { HOURS_OF_NOTICE } from '../../rules/proposals.ts';
+import { goesThroughTill } from '../../rules/till.ts';
 import { describePayment, hasLostHold, type ByStatus } from '../common/payment.ts';
+import { describeTillAmount } from '../common/till.ts';
 import { formats } from '../formats.ts';
 import type { Language } from '../text.ts';
 import { myOrdersText } from './my-orders.ts';
@@ -34,6 +36,16 @@ export function describeAmountDue(order: OrderSummary, language: Language): stri
     part_paid: say.restToPay(euros(paidCents), due),
   };
   return sentences[status];
+}
+
+/** What the customer is to pay on collecting, if anything. */
+export function describeDueAtTill(order: OrderSummary, language: Language): string | undefined {
+  const say = myOrdersText[language];
+  const { state, payment, finalCents } = order;
+  const due = describeTillAmount(order, language);
+  if (!goesThroughTill(payment) || state === 'collected' || due === undefined) return undefined;
+  if (finalCents === null || finalCents === payment.tillCents) return say.allAtTill(due);
+  return say.restAtTill(formats[language].euros(finalCents), due);
 }
 
 /** By when somebody must act. A mail gives no `today`, since it may be read on any day. */
