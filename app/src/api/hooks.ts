@@ -15,7 +15,7 @@ import { useCallback } from 'react';
 import { queryClient, refresh, type Freshness } from './cache';
 import { call } from './call';
 
-interface OperationQuery<Output> {
+export interface OperationQuery<Output> {
   queryKey: [OperationName, unknown];
   queryFn: () => Promise<Output>;
   meta: Freshness;

@@ -14,3 +14,10 @@ export function isPhoneNumber(written: string): boolean {
   const dialled = written.replace(/[ .()/-]/g, '').replace(/^00/, '+');
   return FRENCH.test(dialled) || FOREIGN.test(dialled);
 }
+
+/** A French number as it is dialled at home, so that "+33 6 12" finds "06 12". */
+export const digitsOf = (phone: string): string =>
+  phone
+    .replace(/[^\d+]/g, '')
+    .replace(/^(?:\+|00)330?/, '0')
+    .replace('+', '');

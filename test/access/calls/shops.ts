@@ -24,7 +24,11 @@ export const shopCalls: Rows = {
   get_shop: { allowed: EVERYBODY, input: ({ shop }) => ({ qrSlug: shop.qrSlug }) },
   list_slots: { allowed: EVERYBODY, input: inShop({ orderId: randomUUID() }) },
 
-  get_board: { allowed: TEAM, input: afterASale() },
+  get_board: { allowed: TEAM, input: afterASale({ day: 'nearest' }) },
+  find_orders_by_product: {
+    allowed: TEAM,
+    input: afterASale({ query: 'Bavette', from: '2027-01-12', to: '2027-01-12' }),
+  },
   find_orders: { allowed: TEAM, input: afterASale({ query: 'Odette' }) },
   get_cutting_list: { allowed: TEAM, input: afterASale({ date: '2027-01-12' }) },
   get_takings: { allowed: ['owner'], input: afterASale({ period: '2027-01' }) },

@@ -1,9 +1,10 @@
 import { boardText } from '@butcher/core/locales/butcher/board';
 import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactNode } from 'react';
-import { useRead } from '../../api/hooks';
+import { boardQuery } from '../../api/board';
 import { NotificationsButton } from '../../common/notifications/NotificationsButton';
 import { useNeedsTapForSound } from '../../device/chime';
 import { useText } from '../../device/language';
@@ -24,7 +25,7 @@ export function BoardScreen(): ReactNode {
   const isTablet = useIsTablet();
   const needsTapForSound = useNeedsTapForSound();
   const { shopId, role } = useWorkplace();
-  const reading = useRead('get_board', { shopId }, { live: true, kept: true });
+  const reading = useQuery(boardQuery(shopId));
   const standing = useStanding().data;
 
   // A shop that has yet to open gets what is left to do, not four empty columns.

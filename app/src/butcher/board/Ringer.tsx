@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { operationQuery } from '../../api/hooks';
+import { boardQuery } from '../../api/board';
 import { chime } from '../../device/chime';
 
 const RING_EVERY_MS = 15_000;
@@ -9,7 +9,7 @@ const RING_EVERY_MS = 15_000;
 /** Rings, on any of the shop's screens, for as long as an order or a request has not been seen. */
 export function Ringer({ shopId }: { shopId: string }): ReactNode {
   const { data, isFetchedAfterMount } = useQuery({
-    ...operationQuery('get_board', { shopId }, { live: true, kept: true }),
+    ...boardQuery(shopId),
     // A kept board never rings, and this is how a fresh one is told from it.
     refetchOnMount: 'always',
   });
