@@ -8,6 +8,8 @@ import { Loading } from './states';
 import { radius, THEMES } from './theme';
 
 const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
+/** Some decoders take an EAN-13 that starts with a zero for a UPC-A. */
+const WITH_BARCODES: BarcodeSettings = { barcodeTypes: ['qr', 'ean13', 'upc_a'] };
 
 const { colors } = THEMES.light.customer;
 
@@ -33,9 +35,10 @@ interface QrCameraProps {
   onScan: (text: string) => void;
   /** Permission was refused, or no camera works. Mount it afresh to try again. */
   onRefusal: (refusal: CameraRefusal) => void;
+  readsBarcodes?: boolean;
 }
 
-export function QrCamera({ onScan, onRefusal }: QrCameraProps): ReactNode {
+export function QrCamera({ onScan, onRefusal, readsBarcodes = false }: QrCameraProps): ReactNode {
   const isFocused = useIsFocused();
   const [permission] = useCameraPermissions({ request: true });
   useEffect(() => {
@@ -50,7 +53,7 @@ export function QrCamera({ onScan, onRefusal }: QrCameraProps): ReactNode {
           <CameraView
             style={StyleSheet.absoluteFill}
             facing="back"
-            barcodeScannerSettings={QR_ONLY}
+            barcodeScannerSettings={readsBarcodes ? WITH_BARCODES : QR_ONLY}
             onBarcodeScanned={({ data }) => onScan(data)}
             onMountError={() => onRefusal({})}
           />
