@@ -66,7 +66,10 @@ export function ScannableField({
       onSubmitEditing={(event) => {
         const scanned = scanIn(burst.current.typed);
         burst.current.typed = '';
-        if (scanned === null) return onSubmitEditing?.(event);
+        if (scanned === null) {
+          onSubmitEditing?.(event);
+          return;
+        }
         onChangeText?.(burst.current.textBefore);
         // Once the screen has rendered the field's old text.
         setTimeout(() => deliverScan(scanned));
