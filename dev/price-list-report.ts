@@ -58,6 +58,7 @@ function plainRow({ listed, name, priceCents, pricingMode, details, terms, ...ro
     questions: row.questions,
     doubts: [
       ...(terms?.doubt && !pricingMode ? [terms.doubt] : []),
+      ...listed.marks.flatMap(({ cell }) => cell || []),
       ...listed.unread.map((cell) => describeRowProblem(cell, 'en')),
     ],
   };

@@ -94,10 +94,10 @@ test('accessibility: importing a price list that leaves questions open', async (
   await inspect(page, 'import-refused');
 
   const Tarif = [
-    ['Produit', 'Prix HT 2026', 'Prix HT 2027'],
-    ['Merguez', 13, 14],
+    ['Produit', 'Prix HT 2026', 'Prix HT 2027', 'Fin de série'],
+    ['Merguez', 13, 14, 'non'],
     ['Chapon', null, 'selon arrivage'],
-    ['Poulet rôti', 9, 10],
+    ['Poulet rôti', 9, 10, 'oui'],
   ];
   await giveFile(page, 'Choisir un fichier', 'tarif.xlsx', await workbook({ Tarif, Notes: [['À revoir']] }));
   await expect(heading(page, /votre prix de vente/)).toBeVisible();
@@ -109,7 +109,9 @@ test('accessibility: importing a price list that leaves questions open', async (
   await choose(sheet(page), 'Prix HT 2027');
   await tap(sheet(page), 'Fermer');
   await expect(button(page, 'Importer 2 produits')).toBeDisabled();
+  await page.getByRole('checkbox', { name: 'oui Poulet rôti' }).click();
   await inspect(page, 'import-questions');
+  await tap(page, 'Le reste ne change rien');
 
   await choose(page, /^5,5/);
   await choose(row(page, 'Poulet rôti'), 'À la pièce');
@@ -136,7 +138,7 @@ test('accessibility: importing a price list that leaves questions open', async (
     await tapAndConfirm(page, 'Importer 3 produits');
     await expectText(page, '3 produits importés');
   });
-  expect(await named('Merguez')).toMatchObject([{ pricePerKgCents: 1477 }]);
-  expect(await named('Poulet rôti')).toMatchObject([{ unitPriceCents: 1055 }]);
+  expect(await named('Merguez')).toMatchObject([{ pricePerKgCents: 1477, visible: true }]);
+  expect(await named('Poulet rôti')).toMatchObject([{ unitPriceCents: 1055, visible: false }]);
   expect(await named('Chapon')).toMatchObject([{ pricePerKgCents: 2790 }]);
 });

@@ -128,3 +128,33 @@ test('allergens are understood whole, or asked about', async () => {
     [undefined],
   ]);
 });
+
+test('a column of unknown marks is asked about, and next month only for a new mark', async () => {
+  const file = (mark) => `Nom;Prix/kg;Fin de série\nHampe;24,90;non\nOie;19,90;oui\nDinde;17;${mark}`;
+  const { questions, rows } = await previewFile(file('non'));
+  expect(questions).toEqual(['other_column']);
+  const marks = rows
+    .flatMap(({ listed }) => listed.marks)
+    .map(({ key, cell }) => ({ key, isOffSale: cell === 'oui' }));
+  const answers = withLayoutAnswer(NO_ANSWERS, await tablesOf(file('non')), { marks });
+
+  const next = await previewFile(file('OUI'), answers);
+  expect(next.questions).toEqual([]);
+  expect(productsOf(next).map(({ visible }) => visible)).toEqual([undefined, false, false]);
+  expect((await previewFile(file('bientôt'), answers)).questions).toEqual(['other_column']);
+});
+
+test('a column of unknown numbers holds back the prices beside them', async () => {
+  const file = 'Nom;Prix;Unité;Stock;PCB\nAssortiment;72;kg;3;4\nHaché;54;kg;8;3';
+  const { questions, rows } = await previewFile(file);
+  expect([questions, rows.map(({ priceCents }) => priceCents)]).toEqual([['other_column'], [null, null]]);
+  const marks = rows[0].listed.marks.map(({ key }) => ({ key, isOffSale: false }));
+  const answers = withLayoutAnswer(NO_ANSWERS, await tablesOf(file), { marks });
+  expect(await previewFile(file, answers)).toMatchObject({ questions: [], rows: [{ priceCents: 7200 }, {}] });
+});
+
+test('a numbering, and a column that is the same on every row, raise no question', async () => {
+  expect((await previewFile('Art.;Nom;Prix/kg;Bio\n7;Hampe;24,90;oui\n4;Oie;19,90;oui')).questions).toEqual(
+    [],
+  );
+});

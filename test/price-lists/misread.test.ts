@@ -60,6 +60,12 @@ lists('a heading ends the one before', {
     *** Marée, vendu au kilo ***
     Arrivage le mardi.
     Bulots;16 → 1600/kg Marée`,
+  'whatever it calls a piece': `
+    Nom;Prix
+    Plats du jour - la portion
+    Blanquette;8,50 → 850/pc Plats du jour
+    Le pot-au-feu (au kg)
+    Gîte;16,50 → 1650/kg Le pot-au-feu`,
   'with no header': `
     AUTRUCHE €/kg
     Pavé;41,00 → 4100/kg AUTRUCHE
@@ -133,6 +139,9 @@ lists('a row that is off sale stays so', {
     productName,priceTTC,saleUnit,vatRate,isActive
     Hampe,24.9,kg,5.5,true → 2490/kg 5.5%
     Oie,19,piece,10,false → 1900/pc 10% hidden`,
+  'by a word after its name': `
+    Nom;Prix;Unité
+    Oie (ARRÊTÉ);19,90;kg → 1990/kg hidden`,
   'by its words alone': `
     Name,Price per kg,Lifecycle
     Skirt,24.90,active → 2490/kg
@@ -314,6 +323,14 @@ lists('a name that says what is sold is heard', {
     Produit;€/kg
     Mousse de canard, le ramequin;4,50 → ?
     Boudin (cercle);9,00 → ?
+    Choucroute, cuvette;29 → ?
+    Rillettes godet;4,50 → ?
+    Pâté en croûte 1/2;14 → ?
+    Demi-poulet rôti;9 → ?
+    Saint-Joseph 2022;24 → ?
+    Os à moelle;4,90 → 490/kg
+    Palette demi-sel;9,90 → 990/kg
+    Boudin blanc;19,90 → 1990/kg
     Escargots x12;8,90 → ?
     Chinon 75cl;11 → ?
     Tripes bocal 600g;8,50 → ?
@@ -361,6 +378,8 @@ lists('a rate of VAT is found', {
 test.each([
   ['vat_code', 'Nom;Prix;Unité;Code TVA\nHampe;24,90;kg;1\nChinon;12;U;3'],
   ['alcohol', 'Nom;Prix;Unité\nChinon 75 cl;12;U'],
+  ['alcohol', 'Nom;Prix;Unité\nChinon rouge;12;U'],
+  ['alcohol', 'Nom;Prix;Unité\nLe Petit Canon;8;bouteille'],
   ['alcohol', 'Famille;Nom;Prix;Unité\nVins;Chinon;12;U'],
 ])('wine is not put at 5.5%% without the question %s', async (question, file) => {
   expect((await report(file)).questions).toEqual([question]);

@@ -131,6 +131,8 @@ const LayoutAnswer = v.object({
   /** For prices marked as before VAT: the rate to add where neither the row nor the catalog has one. */
   vat: v.optional(v.union([VatRate, v.literal('included')])),
   vatCodes: v.optional(listOf(v.object({ key: Key, rate: VatRate }), 0, ANSWER_LIMITS.rows)),
+  /** What the cells of the columns that have no role stand for. */
+  marks: v.optional(listOf(v.object({ key: Key, isOffSale: v.boolean() }), 0, ANSWER_LIMITS.rows)),
   roundsToCents: v.optional(v.boolean()),
   /** Lines that stand alone as headings do, and are products. */
   notHeadings: v.optional(listOf(Key, 0, ANSWER_LIMITS.rows)),

@@ -8,7 +8,7 @@ import {
 import { nameKey } from '@butcher/core/rules/item-names';
 import { isMoney, amountIn, vatRateIn } from '@butcher/core/rules/price-lists/amounts';
 import { cellAt } from '@butcher/core/rules/price-lists/cells';
-import { saysOffSale, saysOnSale } from '@butcher/core/rules/price-lists/details';
+import { isZeroOrOne } from '@butcher/core/rules/price-lists/marks';
 import {
   namesOffer,
   isBesideThePrice,
@@ -25,6 +25,8 @@ import {
   isPassingRemark,
   saysBeforeVat,
   saysBuying,
+  saysOffSale,
+  saysOnSale,
   saysSelling,
   saysWithVat,
   sectionIn,
@@ -210,26 +212,19 @@ function guessPrices(columns: Column[], name: number, { sheet, preamble }: Table
   return titledPrices(filled.length > 0 ? filled : candidates);
 }
 
-/** Whatever its title, a column of numbers that stands by the unit, or holds some ones, may be a quantity. */
-function guessQuantity(columns: Column[], { name = 0, unit, price = 0 }: Columns): Column | undefined {
+function guessQuantity(columns: Column[]): Column | undefined {
   const possible = columns.filter(
     ({ title, cells }) =>
       ![isBesideThePrice, namesPrice, namesOffer].some((names) => names(title)) &&
       !namesRole(title, 'family') &&
       cells.some((cell) => /\d/.test(cell)),
   );
-  const isByTheUnit = (index: number): boolean => index + 1 === unit || (index - 1 === unit && index < price);
-  const counts = ({ index, cells }: Column): boolean =>
-    index > name &&
-    cells.every(amountIn) &&
-    cells.some((cell) => !/^[01]$/.test(cell)) &&
-    (cells.some(isOne) || (isByTheUnit(index) && !cells.every(isMoney)));
-  return titled(possible, 'quantity') ?? possible.find(counts);
+  return titled(possible, 'quantity');
 }
 
 function guessVisible(columns: Column[]): Column | undefined {
   const possible = columns.filter(
-    ({ cells }) => !cells.some((cell) => /^(?![01](?:[.,]0+)?$)[\d.,]+$/.test(cell)),
+    ({ cells }) => !cells.some((cell) => /^[\d.,]+$/.test(cell) && !isZeroOrOne(cell)),
   );
   const candidates = [
     ...allTitled(possible, 'visible'),
@@ -274,7 +269,7 @@ export function guessColumns(table: Table): Columns {
   for (const role of PRICE_ROLES) give(role, prices[role]);
   give('visible', guessVisible(free));
   give('code', titled(free, 'code'));
-  give('quantity', guessQuantity(free, guessed));
+  give('quantity', guessQuantity(free));
   give('description', titled(free, 'description'));
   const isExport = guessed.id !== undefined;
   give(

@@ -51,6 +51,7 @@ export const priceListText = defineText({
     questions: {
       name_column: 'Quelle colonne contient le nom des produits ?',
       price_column: 'Quelle colonne contient votre prix de vente ?',
+      other_column: 'Ces colonnes changent-elles ce qui est vendu ?',
       vat_code: 'À quel taux de TVA correspond chaque code ?',
       vat: 'Des prix sont indiqués hors taxes. Quelle TVA ajouter ?',
       same_product: 'Est-ce un produit de votre catalogue ?',
@@ -80,6 +81,15 @@ export const priceListText = defineText({
       notAlcohol: 'Non pour le reste',
       accept: 'Tout accepter',
       skip: 'Importer sans ces cases',
+    },
+    marks: {
+      words: (column: string) => `${column} : touchez ce qui veut dire « pas en vente »`,
+      numbers: (column: string, cell: string, name: string) => `${column} : « ${cell} » pour ${name}`,
+      empty: 'Case vide',
+      offSale: (cell: string) => `${cell} : pas en vente`,
+      holds: { quantity: 'C’est la quantité vendue à ce prix', family: 'Ce sont mes familles' },
+      none: 'Non, elles ne changent rien',
+      noOther: 'Le reste ne change rien',
     },
     vatHint: (words: string) =>
       `Le fichier dit « ${words} ». Un produit qui a déjà son taux, dans le fichier ou dans votre catalogue, le garde.`,
@@ -184,6 +194,7 @@ export const priceListText = defineText({
     questions: {
       name_column: 'Which column holds the products’ names?',
       price_column: 'Which column holds your selling price?',
+      other_column: 'Do these columns change what is sold?',
       vat_code: 'Which VAT rate does each code stand for?',
       vat: 'Some prices are marked as before VAT. Which rate is to be added?',
       same_product: 'Is it a product of your catalog?',
@@ -213,6 +224,15 @@ export const priceListText = defineText({
       notAlcohol: 'No for the rest',
       accept: 'Accept them all',
       skip: 'Import without those cells',
+    },
+    marks: {
+      words: (column) => `${column}: tap what means “not on sale”`,
+      numbers: (column, cell, name) => `${column}: “${cell}” for ${name}`,
+      empty: 'Empty cell',
+      offSale: (cell) => `${cell}: not on sale`,
+      holds: { quantity: 'It is the quantity sold at that price', family: 'These are my families' },
+      none: 'No, they change nothing',
+      noOther: 'The rest changes nothing',
     },
     vatHint: (words) =>
       `The file says “${words}”. A product that already has a rate, in the file or in your catalog, keeps it.`,

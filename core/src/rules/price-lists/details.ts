@@ -19,19 +19,13 @@ import { fold } from '../search.ts';
 import { numbersIn, weightsIn } from './amounts.ts';
 import { checked, type CellProblem } from './cells.ts';
 import { namesHiding } from './titles.ts';
-import { saying, sectionIn } from './words.ts';
+import { saying, saysOffSale, saysOnSale, sectionIn } from './words.ts';
 
 /** What is absent was not given. Null, like an empty list of choices, clears what the product has. */
 export type Details = { [Name in Detail]?: Product[Name] | undefined };
 
 const isYes = saying(/^(?:1(?: 0+)?|o|oui|x|y|yes|vrai|true|on)$/);
 const isNo = saying(/^(?:0(?: 0+)?|n|non|no|faux|false|off)$/);
-export const saysOnSale = saying(
-  /^(?:acti(?:f|ve)|en vente|en ligne|publie|publish(?:ed)?|visible|dispo(?:nible)?|available|enabled)e?$/,
-);
-export const saysOffSale = saying(
-  /^(?:inacti(?:f|ve)|desactive|hors (?:vente|ligne|saison)|masque|cache|archived?|supprime|retire|arrete|suspendu|brouillon|indisponible|draft|hidden|private|disabled)e?$/,
-);
 
 function yesOrNo(cell: string): boolean | undefined {
   if (isNo(cell) || /^(?:-1|[✗✘❌])$/.test(cell)) return false;

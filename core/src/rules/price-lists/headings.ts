@@ -2,11 +2,13 @@
 import { fold } from '../search.ts';
 import type { VatRate } from '../vat.ts';
 import { vatRateIn } from './amounts.ts';
-import { clueInText, clueInUnit, type Clue } from './units.ts';
+import { clueInText, clueInUnit, PIECE_NOUNS, type Clue } from './units.ts';
 import { mentionsAmount, isPassingRemark, saying, saysBeforeVat, saysWithVat } from './words.ts';
 
-const TERMS =
-  /(?:(?:prix|prices?|vendue?s?|vente|sold) )?(?:(?:€ ?)?\/ ?|à l(?:a |['’])|\b(?:aux?|les?|la|par|per) |\bl['’]|(?<=\())(?:kg|kilo|poids|pi[èe]ce|pce|unit[ée]|part|bouteille|each|\d+ ?gr?)(?!\p{L}| d[eu])|(?:prix )?\b(?:ttc|ht)\b|\b(?:tva|vat) ?[\d.,]+ ?%|^tarifs? (?=\p{L})/giu;
+const TERMS = new RegExp(
+  String.raw`(?:(?:prix|prices?|vendue?s?|vente|sold) )?(?:(?:€ ?)?/ ?|à l(?:a |['’])|\b(?:aux?|les?|la|par|per) |\bl['’]|(?<=\())(?:kg|kilo|poids|pi[èe]ce|pce|unit[ée]|each|boîte|${PIECE_NOUNS}|\d+ ?gr?)(?![\p{L}-]| d[eu])|(?:prix )?\b(?:ttc|ht)\b|\b(?:tva|vat) ?[\d.,]+ ?%|^tarifs? (?=\p{L})`,
+  'giu',
+);
 
 const MONTH = 'janvier|fevrier|mars|avril|mai|juin|juillet|aout|septembre|octobre|novembre|decembre';
 const isDated = saying(new RegExp(String.raw`\d|\b(?:${MONTH})\b`));

@@ -12,7 +12,7 @@ import { nameKey } from '../item-names.ts';
 import { amountIn, vatRateIn } from './amounts.ts';
 import { keyOf, layoutKey, sheetKey } from './answers.ts';
 import { cellAt, type CellProblem } from './cells.ts';
-import { saysOffSale, readDetails, type DetailCell, type Details } from './details.ts';
+import { readDetails, type DetailCell, type Details } from './details.ts';
 import {
   beforeVatMention,
   clueInStatement,
@@ -22,12 +22,13 @@ import {
   vatRateInHeading,
 } from './headings.ts';
 import { groupsOf } from './imported-products.ts';
+import { markKey, marksIn, type Mark } from './marks.ts';
 import { sortLines, type OtherLine, type ProductLine } from './product-lines.ts';
 import { pricesOf, type Layout } from './row-prices.ts';
 import { termsOf, type Terms } from './row-terms.ts';
 import { isBesideThePrice } from './titles.ts';
-import { clueInText } from './units.ts';
-import { isPassingRemark, saysWithVat } from './words.ts';
+import { bracketsIn, clueInText } from './units.ts';
+import { isPassingRemark, saysOffSale, saysWithVat } from './words.ts';
 
 export interface ListedRow extends FileLine {
   sheet: string;
@@ -36,6 +37,8 @@ export interface ListedRow extends FileLine {
   /** From the catalog's own export. */
   id: string;
   name: string;
+  /** The cell of its unit column. */
+  unit: string;
   /** Its amounts as the file gives them, to tell whether a correction still stands. */
   priceKey: string;
   terms: Terms | CellProblem;
@@ -47,6 +50,8 @@ export interface ListedRow extends FileLine {
   /** The answer on prices before VAT, which is the row's own rate where its column leaves no doubt. */
   vat: LayoutAnswer['vat'];
   unread: CellProblem[];
+  /** `isOffSale` is undefined until the butcher has said. */
+  marks: (Mark & { isOffSale: boolean | undefined })[];
 }
 
 export interface ListedSheet {
@@ -88,11 +93,17 @@ function layoutOf(
   const [unit, ...moreUnits] = edges.flatMap(
     (cell) => (/prix|tarif|price/i.test(cell) && clueInStatement(cell)) || [],
   );
+  const looseColumns = unusedColumns(table, columns).filter(
+    (column) => !isBesideThePrice(cellAt(table.titles, column)),
+  );
   return {
     titles: table.titles,
     columns,
-    looseColumns: unusedColumns(table, columns).filter(
-      (column) => !isBesideThePrice(cellAt(table.titles, column)),
+    looseColumns,
+    marks: new Map(
+      looseColumns
+        .flatMap((column) => marksIn(products, column, cellAt(table.titles, column), columns.name))
+        .map((mark) => [markKey(mark.column, mark.cell), mark]),
     ),
     beforeVatRemark: beforeVatMention([table.sheet, ...remarks].filter((text) => !saysWithVat(text))),
     unitRemark:
@@ -141,21 +152,33 @@ function readRow(line: ProductLine, layout: Layout, answer: LayoutAnswer, sheet:
       : [];
   });
   const { details, unread } = readDetails(detailCells, id !== '');
-  if (layout.looseColumns.some((column) => saysOffSale(cellAt(line.cells, column)))) details.visible = false;
+  const markKeys = layout.looseColumns.map((column) => markKey(column, cellAt(line.cells, column)));
+  const asides = [...bracketsIn(name), ...layout.looseColumns.map((column) => cellAt(line.cells, column))];
+  if (
+    asides.some(saysOffSale) ||
+    answer.marks?.some(({ key, isOffSale }) => isOffSale && markKeys.includes(key))
+  )
+    details.visible = false;
   const listedRate = vatCell
     ? (vatRateIn(vatCell) ?? answer.vatCodes?.find(({ key }) => key === keyOf(vatCell))?.rate)
     : line.headings.map(vatRateInHeading).find(Boolean);
   const prices = pricesOf(line, layout, listedRate);
+  const marks = markKeys
+    .flatMap((key) => layout.marks.get(key) ?? [])
+    .filter(({ cell }) => 'problem' in prices || amountIn(cell)?.micros !== prices.listed[0].micros)
+    .map((mark) => ({ ...mark, isOffSale: answer.marks?.find(({ key }) => key === mark.key)?.isOffSale }));
   const row = {
     sheet,
     row: line.row,
     cells: line.cells,
     id,
     name,
+    unit: cellAt(line.cells, columns.unit),
     ...(vatCell &&
       !vatRateIn(vatCell) &&
       (/\d[.,]\d|%/.test(vatCell) ? { unknownRate: vatCell } : { vatCode: vatCell })),
     unread,
+    marks,
   };
   const identity = [details.family ?? '', name, id, vatCell];
   if ('problem' in prices)

@@ -14,7 +14,7 @@ import type { OtherLine } from './product-lines.ts';
 import { centsOf } from './row-prices.ts';
 import type { Terms } from './row-terms.ts';
 import { MODES, type Mode } from './units.ts';
-import { mayBeAlcohol } from './words.ts';
+import { isNamedLikeWine, mayBeAlcohol } from './words.ts';
 
 const ALCOHOL_VAT = VAT_RATES[2];
 
@@ -29,7 +29,14 @@ export const ROW_QUESTIONS = [
 export type RowQuestion = (typeof ROW_QUESTIONS)[number];
 
 /** In the order in which they are best answered. */
-const QUESTIONS = ['name_column', 'price_column', 'vat_code', 'vat', ...ROW_QUESTIONS] as const;
+const QUESTIONS = [
+  'name_column',
+  'price_column',
+  'other_column',
+  'vat_code',
+  'vat',
+  ...ROW_QUESTIONS,
+] as const;
 export type OpenQuestion = (typeof QUESTIONS)[number];
 
 /** A row with its corrections. */
@@ -166,9 +173,16 @@ function againstCatalog(row: AnsweredRow, existing: Product | undefined, namesak
     typeof listed.vat === 'number' ? (details.vatRate ?? existing?.vatRate ?? listed.vat) : undefined;
   const centsFor = ({ micros, beforeVat: isBefore }: Terms['prices'][Mode]): number =>
     centsOf(micros, isBefore ? addedRate : 0);
-  const isNewDrink = !existing && details.alcohol === undefined && mayBeAlcohol(row.name, row.family ?? '');
+  const isNewDrink =
+    !existing &&
+    details.alcohol === undefined &&
+    (mayBeAlcohol(row.name, row.family ?? '') ||
+      (pricingMode === 'unit' && [row.name, row.family ?? '', listed.unit].some(isNamedLikeWine)));
+  const openMarks = listed.marks.filter(({ isOffSale }) => isOffSale === undefined);
+  const hasRival = listed.hasRival && !answer.price;
   const asks: Partial<Record<OpenQuestion, unknown>> = {
-    price_column: listed.hasRival && !answer.price,
+    price_column: hasRival,
+    other_column: !hasRival && openMarks.length > 0,
     vat_code: listed.vatCode && !details.vatRate,
     vat: beforeVat && !listed.vat,
     same_product: namesakes.length > 0 && answer.productId !== null,
@@ -176,9 +190,13 @@ function againstCatalog(row: AnsweredRow, existing: Product | undefined, namesak
     alcohol: isNewDrink && !details.vatRate && !listed.vatCode,
     unread_cell: listed.unread.length > 0 && !answer.skipsUnreadCells,
   };
-  const isInDoubt = [asks.price_column, asks.vat, beforeVat && asks.vat_code, beforeVat && asks.alcohol].some(
-    Boolean,
-  );
+  const isInDoubt = [
+    asks.price_column,
+    openMarks.some(({ isNumber }) => isNumber),
+    asks.vat,
+    beforeVat && asks.vat_code,
+    beforeVat && asks.alcohol,
+  ].some(Boolean);
   const centsByMode =
     terms && !isInDoubt
       ? { weight: centsFor(terms.prices.weight), unit: centsFor(terms.prices.unit) }

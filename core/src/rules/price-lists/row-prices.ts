@@ -6,6 +6,7 @@ import { VAT_RATES, type VatRate } from '../vat.ts';
 import { amountIn, MICROS_PER_CENT, weightsIn } from './amounts.ts';
 import { cellAt, type CellProblem } from './cells.ts';
 import { isRemark, beforeVatMention } from './headings.ts';
+import type { Mark } from './marks.ts';
 import type { ProductLine } from './product-lines.ts';
 import { namesWeight, namesPrice, priceRoleOf } from './titles.ts';
 import { clueInText, clueInUnit, modeInTitle, type Clue } from './units.ts';
@@ -21,6 +22,8 @@ export interface Layout {
   columns: Columns;
   /** The columns that have no role, and are not known to be beside the price. */
   looseColumns: number[];
+  /** What to ask about in those columns, by `markKey`. */
+  marks: Map<string, Mark>;
   /** What a title or a footer says of the whole list. */
   beforeVatRemark: string | undefined;
   unitRemark: Clue | undefined;

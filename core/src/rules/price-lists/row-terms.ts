@@ -7,21 +7,25 @@ import { cellAt } from './cells.ts';
 import { clueInStatement, isRemark } from './headings.ts';
 import type { ProductLine } from './product-lines.ts';
 import { centsOf, type Layout, type ListedPrice, type RowPrices } from './row-prices.ts';
-import { namesOffer, namesWeight } from './titles.ts';
+import { namesWeight } from './titles.ts';
 import {
   clueInText,
   clueInUnit,
-  hasUnknownAside,
+  bracketsIn,
+  isUnknownAside,
   isApproximate,
   modeOf,
   namesPack,
   type Clue,
   type Mode,
 } from './units.ts';
-import { mayBeAlcohol, saying } from './words.ts';
+import { isNamedLikeWine, mayBeAlcohol, saying } from './words.ts';
 
 /** How far a piece's price may be from its weight at the price of a kilo, since shops round it. */
 const ROUNDING = 0.04;
+
+/** Little but bones costs less than this for a kilo, where many a pot or a slice does. */
+const CHEAP_KILO_CENTS = 800;
 
 export interface Terms {
   /** Undefined where the butcher must say. */
@@ -77,16 +81,6 @@ function clueInAside(cell: string): Clue | undefined {
   return clue.states ? { cell, suggests: clue.states } : clue;
 }
 
-/** A discount or a rise, which the price may or may not include. */
-const cluesOfChange = ({ cells }: ProductLine, { looseColumns, titles }: Layout): Clue[] =>
-  looseColumns.flatMap((column) => {
-    const [title, cell] = [cellAt(titles, column), cellAt(cells, column)];
-    const isChange = namesOffer(title)
-      ? /%/.test(title + cell) && /[1-9]/.test(cell)
-      : /^[+-] ?\d.*[%€]$/.test(cell);
-    return isChange ? { cell: `${title} ${cell}` } : [];
-  });
-
 function clueInHeading(text: string): Clue | undefined {
   return isRemark(text) ? clueInStatement(text) : (clueInText(text) ?? (modeOf(text) && clueInUnit(text)));
 }
@@ -101,8 +95,17 @@ function ownClues(line: ProductLine, layout: Layout, price: ListedPrice): Clue[]
     price.ownUnit,
     clueInText(name) ?? drink,
     ...asidesOf(line, layout).map(clueInAside),
-    ...cluesOfChange(line, layout),
   ].filter((clue) => clue !== undefined);
+}
+
+/** "Boudin (cercle)" and "Choucroute, cuvette" may name what is sold. So may "Rillettes godet", at a low price. */
+function mayNameAUnit(name: string, { micros }: ListedPrice): boolean {
+  const ending =
+    centsOf(micros) < CHEAP_KILO_CENTS ? /(?:\p{L}{4}|[,:–—/-]) (\p{L}+)$/u : /(?:,| [:–—/-]) (\p{L}+)$/u;
+  return (
+    isNamedLikeWine(name) ||
+    [...bracketsIn(name), ...(ending.exec(name)?.slice(1) ?? [])].some(isUnknownAside)
+  );
 }
 
 /** A row that states its own unit is an exception to its heading, and either is one to a remark on the whole list. */
@@ -112,7 +115,10 @@ function cluesAround(line: ProductLine, layout: Layout, price: ListedPrice, own:
   const headings = [...line.headings, cellAt(line.cells, layout.columns.family)];
   const clues = [...ofColumn, ...headings.flatMap((text) => clueInHeading(text) ?? [])];
   if (layout.unitRemark && !clues.some((clue) => clue.states)) clues.push(layout.unitRemark);
-  const unknown = [cellAt(line.cells, layout.columns.name), ...headings].filter(hasUnknownAside);
+  const unknown = [
+    ...[cellAt(line.cells, layout.columns.name)].filter((name) => mayNameAUnit(name, price)),
+    ...headings.filter((text) => bracketsIn(text).some(isUnknownAside)),
+  ];
   return clues.some((clue) => clue.states === 'weight')
     ? [...clues, ...unknown.map((cell) => ({ cell }))]
     : clues;

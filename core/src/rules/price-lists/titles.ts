@@ -1,7 +1,9 @@
 import type { ColumnRole, PriceRole } from '../../contract/price-lists.ts';
 import { amountIn } from './amounts.ts';
 import { modeInTitle } from './units.ts';
-import { wordsOf, mentionsPrice, saying, saysBuying } from './words.ts';
+import { OFF_SALE, ON_SALE, wordsOf, mentionsPrice, saying, saysBuying } from './words.ts';
+
+const WEIGHT = /\b(?:poids|pds|masse|grammage|weight|grams|contenance)\b/;
 
 /** For each role, the folded titles that name it, the surest first. */
 export const TITLES = {
@@ -13,18 +15,15 @@ export const TITLES = {
     /^(?:uv|u v|vendu (?:au|a|par|en)|sold by|(?:unite|mode|type) (?:de )?(?:vente|prix|facturation))$/,
     /^(?:unites?|units?|u|uom|par|per|unite (?:de )?mesure)$/,
   ],
-  quantity: [
-    /\b(?:quantite|qte|quantity|qty|nombre|nb|contenance|contenu|colisage)\b/,
-    /\b(?:poids|pds|grammage|weight|grams)\b/,
-  ],
+  quantity: [/\b(?:quantite|qte|quantity|qty|nombre|nb|contenance|contenu|colisage)\b/, WEIGHT],
   family: [
     /^(?:libelle |nom |product )?(?:de la )?(?:familles?|categories?|groupe|gamme|category|family)\b/,
-    /^(?:rayons?|sections?|sous (?:famille|categorie)|especes?)$/,
+    /^(?:rayons?|sections?|sous (?:famille|categorie)|especes?|collections?)$/,
   ],
   section: [/^(?:rayons?|sections?)$/],
   vatRate: [/\b(?:tva|t v a|vat|taxes?|tax)\b(?! status)|^taux$/],
   visible: [
-    /\b(?:(?:in|des)?acti(?:f|ve)|en vente|a la vente|a vendre|commercialise|for sale|vendable|on sale|publie|published|visible|en ligne|online|affiche|enabled|masque|cache|archived?|supprime|hidden|disabled|en sommeil|hors vente|retire|arrete|bloque|obsolete|indisponible)r?\b/,
+    new RegExp(String.raw`\b(?:${ON_SALE}|${OFF_SALE})r?\b`),
     /^(?:product )?(?:statut|status|etat|dispo\w*|availab\w*|visibilit[ey])\b/,
   ],
   origin: [/^(?:origines?|provenance|origin)\b/],
@@ -55,14 +54,12 @@ export function priceRoleOf(title: string): PriceRole {
   return mode === 'weight' ? 'kiloPrice' : 'piecePrice';
 }
 
-export const namesWeight = saying(/\b(?:poids|pds|masse|grammage|weight|grams|contenance)\b/);
+export const namesWeight = saying(WEIGHT);
 
 export const namesOffer = saying(/\b(?:promo\w*|solde|remise|reduction|hausse|sale price|discount\w*)\b/);
 
 /** Under such a title, "oui" takes a product off sale. */
-export const namesHiding = saying(
-  /\b(?:inacti|desacti|masque|cache|archive|supprime|hidden|disabled|sommeil|hors vente|retire|arrete|bloque|obsolete|indispo)|^non /,
-);
+export const namesHiding = saying(new RegExp(String.raw`\b(?:${OFF_SALE})|^(?:non|pas|plus|not) `));
 
 const namesCode = saying(
   /\b(?:codes?|id|identifiant|ref|reference|sku|ugs|plu|ean\d*|gtin|barcode|handle|slug|url|numero)\b|^n\b/,

@@ -19,9 +19,13 @@ export interface Clue {
 
 const FILLER =
   /\b(?:prix|prices?|tarifs?|vendue?s?|sold|vente|a|au|aux|du|de|en|l|le|la|les|par|per|pour|by|the|e|eur|euros?|ttc|t t c|ht|h t)\b/g;
+
+/** What one piece may be called. */
+export const PIECE_NOUNS = 'barquette|bocal|boite|bouteille|portion|part|pot(?! au feu)|sachet';
+
 const UNITS: Record<Mode, RegExp> = {
   weight: /^(?:k|kgs?|kilos?|kilogram(?:me)?s?|poids|pesee?|vrac|weight)$/,
-  unit: /^(?:u|un|uni|unites?|units?|pieces?|pces?|pcs?|each|ea|item|barquette|bocal|boite|bouteille|part|portion|pot|sachet|tranche)$/,
+  unit: new RegExp(`^(?:u|un|uni|unites?|units?|pieces?|pces?|pcs?|each|ea|item|tranche|${PIECE_NOUNS})$`),
 };
 
 /** What is left of a cell once the words around a unit are gone: "kg" for "€ TTC le kg". */
@@ -62,7 +66,9 @@ export const isApproximate = (text: string): boolean =>
   );
 
 export const namesPack = saying(
-  /\b(?:barquette|boca(?:l|ux)|boite|bouteille|btl|part|portion|pot(?! au feu)|sachet|lot|paquet|pack|colis|caissette|coffret|carton|plateaux?|verrine|conserve|magnum|litre|personne|pers|paire|douzaine|individuel(?:le)?|jar|bottle|box|slice)s?\b/,
+  new RegExp(
+    String.raw`\b(?:${PIECE_NOUNS}|bocaux|lot|paquet|pack|colis|caisse(?:tte)?|coffret|carton|panier|seau|bac|ramequin|flacon|plateaux?|verrine|conserve|magnum|litre|personne|pers|paire|douzaine|demie?(?! se[lc])|quart|individuel(?:le)?|jar|bottle|box|slice)s?\b`,
+  ),
 );
 
 const namesCount = saying(
@@ -70,7 +76,9 @@ const namesCount = saying(
 );
 const saysPerKilo = saying(/\bau poids\b|\b(?:le|au|du|par|per|en|prix) (?:kg|kilo)\b|[a-z] (?:kg|kilo)$/);
 const saysPerPiece = saying(
-  /\b(?:la|l|par|per|prix) (?:piece|pce|unite)\b(?! (?:du|de [a-z]|d|a|noire))|[a-z] (?:piece|pce|pc|unite|each)$|\S (?:la|le|par|per) (?:part|portion|bouteille|barquette|bocal|boite|pot|sachet)$/,
+  new RegExp(
+    String.raw`\b(?:la|l|par|per|prix) (?:piece|pce|unite)\b(?! (?:du|de [a-z]|d|a|noire))|[a-z] (?:piece|pce|pc|unite|each)$|\S (?:la|le|par|per) (?:${PIECE_NOUNS})$`,
+  ),
 );
 
 /** "Les 100 g" and "/100g", but not the range "150/180 g". */
@@ -96,7 +104,7 @@ export function clueInText(cell: string): Clue | undefined {
   return hasFixedWeight ||
     namesPack(cell) ||
     namesCount(cell) ||
-    /(?<!de|la) tranche$/i.test(cell) ||
+    /(?<!de|la) tranche$|\b\d\/\d\b(?! se[lc])|[¼½]/i.test(cell) ||
     endsWithWhatIsSold(cell)
     ? { cell, suggests: 'unit' }
     : undefined;
@@ -106,12 +114,12 @@ const describesMeat = saying(
   /^(?:sans|avec|a|au|aux|en|origine|race|label|bio|aop|aoc|igp|maison|nature|frais|fraiche|cru|cuit|fermier|entier|ttc|ht|tva)e?s?\b|\d+ (?:jours|mois|semaines)/,
 );
 
-/** Brackets often hold a unit, unless they hold a proper name, a participle, a rough weight or a word for meat. */
-export const hasUnknownAside = (text: string): boolean =>
-  [...text.matchAll(/[([]([^()[\]]+)[)\]]/g)].some(
-    ([, aside = '']) =>
-      !/^\p{Lu}\p{Ll}|ée?s?$|%/u.test(aside) &&
-      !isApproximate(aside) &&
-      !describesMeat(aside) &&
-      modeInTitle(aside) !== 'weight',
-  );
+export const bracketsIn = (text: string): string[] =>
+  [...text.matchAll(/[([]([^()[\]]+)[)\]]/g)].map(([, aside = '']) => aside);
+
+/** What is added to a name is often a unit, unless it is a proper name, a participle, a rough weight or a word for meat. */
+export const isUnknownAside = (aside: string): boolean =>
+  !/^\p{Lu}\p{Ll}|ée?s?$|%/u.test(aside) &&
+  !isApproximate(aside) &&
+  !describesMeat(aside) &&
+  modeInTitle(aside) !== 'weight';

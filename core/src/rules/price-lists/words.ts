@@ -43,6 +43,14 @@ export const mentionsAmount = (text: string): boolean => /(?:^|\D)\d{1,3} ?(?:â‚
 /** "Livraison 5 â‚¬ HT" and "Tarif HT sur demande" say nothing of the prices in the list. */
 export const isPassingRemark = (text: string): boolean => mentionsAmount(text) || namesOtherBusiness(text);
 
+export const ON_SALE =
+  'acti(?:f|ve)|en vente|a la vente|a vendre|commercialise|vendable|(?:for|on) sale|publie|publish(?:ed)?|visible|en ligne|online|affiche|enabled';
+export const OFF_SALE =
+  '(?:in|des)acti(?:f|ve)|hors (?:vente|ligne|saison)|masque|cache|archived?|supprime|retire|arrete|suspendu|bloque|obsolete|(?:en )?sommeil|brouillon|indispo(?:nible)?|draft|hidden|private|disabled';
+
+export const saysOnSale = saying(new RegExp(`^(?:${ON_SALE}|dispo(?:nible)?|available)e?$`));
+export const saysOffSale = saying(new RegExp(`^(?:${OFF_SALE})e?$`));
+
 const namesDrink = saying(
   /\d ?cl\b|^(?:vins?|bieres?|cidres?|champagne|cremant|whisky|rhum|pastis|liqueur|beaujolais|bordeaux|bourgogne|cotes? du rhone|wine|beer|cider)\b/,
 );
@@ -53,6 +61,11 @@ const namesCellar = saying(
 /** Only ever a reason to ask. */
 export const mayBeAlcohol = (name: string, family: string): boolean =>
   namesDrink(name) || namesCellar(family);
+
+/** Too little to doubt a row that says "kilo" itself: red cabbage and this year's lamb are named so too. */
+export const isNamedLikeWine = saying(
+  /\b(?:bouteille|btl|bottle|magnum|cubi|cuvee|domaine|chateau|boissons?|20\d\d)\b|(?<!label|boudin|jambon|fromage) (?:rouge|blanc|rose|brut)$/,
+);
 
 const SECTION_WORDS: [Section, RegExp][] = [
   ['grill', /\b(?:barbecue|bbq|grill|brochette|plancha)/],

@@ -1,15 +1,17 @@
 import { COLUMN_ROLES, PRICE_ROLES, type ColumnRole, type Columns } from '@butcher/core/contract/price-lists';
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import { amountIn } from '@butcher/core/rules/price-lists/amounts';
+import { withEntries } from '@butcher/core/rules/price-lists/answers';
 import { cellAt } from '@butcher/core/rules/price-lists/cells';
+import { groupsOf } from '@butcher/core/rules/price-lists/imported-products';
 import { unusedColumns, type ListedSheet } from '@butcher/core/rules/price-lists/listed-rows';
 import { priceRoleOf } from '@butcher/core/rules/price-lists/titles';
 import Table from 'lucide-react-native/icons/table';
 import { useState, type ReactNode } from 'react';
 import { useText } from '../../../device/language';
 import { Button } from '../../../ui/Button';
-import { Choices } from '../../../ui/Choices';
-import { Ruled, Stack } from '../../../ui/layout';
+import { Chip, Choices } from '../../../ui/Choices';
+import { Row, Ruled, Stack } from '../../../ui/layout';
 import { LinkRow } from '../../../ui/rows';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
@@ -103,6 +105,72 @@ export function PriceColumnChoice({ draft, sheet }: SheetProps): ReactNode {
       value={undefined}
       onChange={choose}
     />
+  );
+}
+
+/** Each column that has no role and sets some rows apart, with what it might mean. */
+export function MarkChoices({ draft, sheet }: SheetProps): ReactNode {
+  const { marks: say, products } = useText(priceListText);
+  const labelOf = useColumnLabel();
+  const marks = sheet.rows.flatMap((row) => row.marks.map((mark) => ({ ...mark, name: row.name })));
+  const kinds = [...groupsOf(marks, ({ key }) => key).values()].map((group) => ({
+    ...group[0],
+    count: group.length,
+  }));
+  const hasFamilies = sheet.rows.some(({ details }) => details.family);
+  const open = kinds.filter(({ isOffSale }) => isOffSale === undefined);
+  const answer = (answered: { key: string }[], isOffSale: boolean): void =>
+    draft.answerLayout(
+      {
+        marks: withEntries(
+          sheet.answer.marks ?? [],
+          answered.map(({ key }) => ({ key, isOffSale })),
+        ),
+      },
+      sheet,
+    );
+  return (
+    <>
+      {[...groupsOf(kinds, ({ column }) => String(column)).values()].map((ofColumn) => {
+        const [{ column, isNumber, ...first }] = ofColumn;
+        const title = labelOf(sheet, column);
+        const role = isNumber ? 'quantity' : 'family';
+        return (
+          <Stack key={column} gap="xs" role="group" aria-label={title}>
+            <Text variant="label">
+              {isNumber ? say.numbers(title, first.cell, first.name) : say.words(title)}
+            </Text>
+            <Row wrap gap="s">
+              {!isNumber &&
+                ofColumn.map(({ key, cell, name, count, isOffSale = false }) => (
+                  <Chip
+                    key={key}
+                    role="checkbox"
+                    label={isOffSale ? say.offSale(cell || say.empty) : cell || say.empty}
+                    detail={count > 1 ? products(count) : name}
+                    chosen={isOffSale}
+                    onPress={() => answer([{ key }], !isOffSale)}
+                  />
+                ))}
+              {(isNumber || (!hasFamilies && ofColumn.every(({ cell }) => cell.length > 3))) && (
+                <Chip
+                  label={say.holds[role]}
+                  onPress={() =>
+                    draft.answerLayout({ columns: withColumn(sheet.columns, role, column) }, sheet)
+                  }
+                />
+              )}
+            </Row>
+          </Stack>
+        );
+      })}
+      {open.length > 0 && (
+        <Chip
+          label={open.length < kinds.length ? say.noOther : say.none}
+          onPress={() => answer(open, false)}
+        />
+      )}
+    </>
   );
 }
 

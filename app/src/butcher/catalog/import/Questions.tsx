@@ -21,7 +21,7 @@ import { Card, Row } from '../../../ui/layout';
 import { Heading, Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
 import { Toggle } from '../../../ui/Toggle';
-import { ColumnChoice, PriceColumnChoice } from './Columns';
+import { ColumnChoice, MarkChoices, PriceColumnChoice } from './Columns';
 import type { Draft } from './draft';
 
 function Question({
@@ -73,6 +73,22 @@ function ColumnQuestion(draft: Draft): ReactNode {
       {isOneOfMany && (
         <Button label={say.leaveSheetOut} look="link" onPress={() => draft.setLeftOut(sheet, true)} />
       )}
+    </Question>
+  );
+}
+
+/** It stays once it is answered, so that the answer can be changed. */
+function MarksQuestion(draft: Draft): ReactNode {
+  const say = useText(priceListText);
+  const waiting = draft.preview.rows.find(({ questions }) => questions.includes('other_column'))?.listed;
+  const sheet = draft.sheets.find(({ rows }) =>
+    rows.some((row) => (waiting ? row === waiting : row.marks.length > 0)),
+  );
+  if (!sheet || draft.preview.questions.includes('price_column')) return null;
+  return (
+    <Question about="other_column" isOpen={waiting !== undefined}>
+      {draft.spansSheets && <Text variant="detail">{say.sheet(sheet.table.sheet)}</Text>}
+      <MarkChoices draft={draft} sheet={sheet} />
     </Question>
   );
 }
@@ -192,6 +208,7 @@ export function Questions(draft: Draft): ReactNode {
   return (
     <>
       <ColumnQuestion {...draft} />
+      <MarksQuestion {...draft} />
       <VatQuestions {...draft} />
       {onRows && <QuestionForTheRest about={onRows} draft={draft} />}
       {(hasLongDecimals || roundsToCents) && (
