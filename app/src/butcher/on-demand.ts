@@ -19,4 +19,7 @@ export { ShopProfileScreen } from './shop/ShopProfileScreen';
 export { StaffScreen } from './shop/StaffScreen';
 export { OpeningHoursScreen } from './slots/OpeningHoursScreen';
 export { SlotsScreen } from './slots/SlotsScreen';
+export { ChangeTakenOrderScreen } from './taking/ChangeTakenOrderScreen';
+export { TakenOrderSender } from './taking/TakenOrderSender';
+export { TakeOrderScreen } from './taking/TakeOrderScreen';
 export { TakingsScreen } from './takings/TakingsScreen';

@@ -21,4 +21,6 @@ export const butcherScreens = {
   Families: onDemand(async () => (await import('./on-demand')).FamiliesScreen),
   Payments: onDemand(async () => (await import('./on-demand')).PaymentsScreen),
   PaymentsDone: onDemand(async () => (await import('./on-demand')).PaymentsDoneScreen),
+  TakeOrder: onDemand(async () => (await import('./on-demand')).TakeOrderScreen),
+  ChangeTakenOrder: onDemand(async () => (await import('./on-demand')).ChangeTakenOrderScreen),
 } satisfies Partial<Screens>;

@@ -43,6 +43,8 @@ export const STACK_PATHS = {
   Families: 'counter/catalog/families',
   Payments: 'counter/shop/payments',
   PaymentsDone: 'payments/done',
+  TakeOrder: 'counter/new-order',
+  ChangeTakenOrder: 'counter/orders/:orderId/change',
   CounterAccount: 'counter/account',
 } as const;
 
