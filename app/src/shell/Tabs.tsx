@@ -80,6 +80,7 @@ const { Navigator, Screen } = createBottomTabNavigator();
 
 const Ringer = onDemand(async () => (await import('../butcher/board/Ringer')).Ringer);
 const WeightSender = onDemand(async () => (await import('../butcher/on-demand')).WeightSender);
+const TakenOrderSender = onDemand(async () => (await import('../butcher/on-demand')).TakenOrderSender);
 
 function Tabs({ paths }: { paths: object }): ReactNode {
   return (
@@ -104,6 +105,7 @@ export function CounterTabs(): ReactNode {
       <Tabs paths={COUNTER_TAB_PATHS} />
       <Background>{membership && <Ringer key={membership.shopId} shopId={membership.shopId} />}</Background>
       <Background>{membership && <WeightSender />}</Background>
+      <Background>{membership && <TakenOrderSender shopId={membership.shopId} />}</Background>
     </>
   );
 }

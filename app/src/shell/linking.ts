@@ -16,6 +16,7 @@ const OPENERS: Partial<Record<string, keyof typeof STACK_PATHS>> = {
   EditOrder: 'Order',
   Chat: 'Order',
   Proposal: 'CounterOrder',
+  ChangeTakenOrder: 'CounterOrder',
   CounterChat: 'CounterOrder',
 };
 

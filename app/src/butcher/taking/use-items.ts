@@ -6,7 +6,7 @@ import { useMemo } from 'react';
 import { operationQuery } from '../../api/hooks';
 
 /** Under a key of its own, since the catalog's screens read the same answer without keeping it. */
-function keptCatalog(shopId: string): UseQueryOptions<OutputOf<'get_catalog'>> {
+export function keptCatalog(shopId: string): UseQueryOptions<OutputOf<'get_catalog'>> {
   const { queryKey, ...query } = operationQuery('get_catalog', { shopId }, { kept: true });
   return { ...query, queryKey: [...queryKey, 'kept'] };
 }

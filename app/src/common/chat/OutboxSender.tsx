@@ -1,14 +1,11 @@
 import type { Message } from '@butcher/core/contract/chat';
-import { ApiError } from '@butcher/core/contract/errors';
 import type { OutputOf } from '@butcher/core/contract/operations';
 import type { InfiniteData } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { queryClient, refreshLive } from '../../api/cache';
 import { call } from '../../api/call';
-import { useIsOnline } from '../../api/connection';
-import { dequeue, isStored, setRefusal, useOutbox, type Outgoing } from './outbox';
-
-const REST_MS = 3000;
+import { useDelivery } from '../../api/outbox';
+import { deliver, useOutbox, type Outgoing } from './outbox';
 
 /** So that a message never blinks out between leaving the outbox and coming back from the server. */
 function showDelivered({ orderId, side }: Outgoing, message: Message): void {
@@ -18,35 +15,19 @@ function showDelivered({ orderId, side }: Outgoing, message: Message): void {
     if (!known || !newest || newest.messages.some(({ id }) => id === message.id)) return known;
     return { ...known, pages: [{ ...newest, messages: [message, ...newest.messages] }, ...older] };
   });
+}
+
+/** The server knows a repeat by its id, and answers as it first did. */
+async function deliverMessage(outgoing: Outgoing): Promise<void> {
+  const { id, orderId, side, body, imageUrl } = outgoing;
+  await deliver(id, async () =>
+    showDelivered(outgoing, await call('send_message', { id, orderId, side, body, imageUrl })),
+  );
   refreshLive(orderId);
 }
 
-/** Fails when it is worth trying again. The server knows a repeat by its id, and answers as it first did. */
-async function deliver(outgoing: Outgoing): Promise<void> {
-  const { id, orderId, side, body, imageUrl } = outgoing;
-  try {
-    if (await isStored(id)) {
-      showDelivered(outgoing, await call('send_message', { id, orderId, side, body, imageUrl }));
-    }
-    await dequeue(id);
-  } catch (error) {
-    if (!(error instanceof ApiError) || error.temporary || error.code === 'signed_out') throw error;
-    await setRefusal(id, { code: error.code, limit: error.details.limit });
-    refreshLive(orderId);
-  }
-}
-
 function Delivery({ outgoing }: { outgoing: Outgoing }): ReactNode {
-  // A failure is followed by a rest even if the connection is back, or a flickering one would make this spin.
-  const [isResting, setResting] = useState(false);
-  const canTry = useIsOnline() && !isResting;
-  useEffect(() => {
-    if (!canTry) return;
-    deliver(outgoing).catch(() => {
-      setResting(true);
-      setTimeout(() => setResting(false), REST_MS);
-    });
-  }, [outgoing, canTry]);
+  useDelivery(outgoing, deliverMessage);
   return null;
 }
 

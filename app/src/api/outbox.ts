@@ -1,0 +1,114 @@
+import { ApiError, ERROR_STATUS, type ErrorCode } from '@butcher/core/contract/errors';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import * as v from 'valibot';
+import { personalKey } from '../device/stored-state';
+import { refresh } from './cache';
+import { useIsOnline } from './connection';
+
+const ANY_OUTBOX = personalKey('outbox');
+const VERSION = 0;
+const REST_MS = 3000;
+
+const Standing = v.object({
+  position: v.number(),
+  /** Why the server turned it down. It then stays until its writer tries again or deletes it. */
+  refusal: v.nullable(
+    v.object({ code: v.picklist(Object.keys(ERROR_STATUS) as ErrorCode[]), limit: v.optional(v.number()) }),
+  ),
+  version: v.optional(v.literal(VERSION)),
+});
+type Standing = v.InferOutput<typeof Standing>;
+
+export type Queued<Entry> = Entry & Standing;
+
+interface Outbox<Entry> {
+  /** What the server does not have yet, oldest first. */
+  useQueued: () => Queued<Entry>[];
+  /** Settles once the entry is safe on the device. */
+  enqueue: (entry: Entry) => Promise<void>;
+  /** Null puts the entry back in the queue. One that a sign-out has wiped meanwhile is not written again. */
+  setRefusal: (id: string, refusal: Standing['refusal']) => Promise<void>;
+  dequeue: (id: string) => Promise<void>;
+  /** Sends an entry and takes it out, or notes its refusal. Fails when it is worth trying again. */
+  deliver: (id: string, send: () => Promise<void>) => Promise<void>;
+}
+
+const keysFrom = async (prefix: string): Promise<string[]> =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+
+const reread = (): void => refresh(({ queryKey }) => queryKey[0] === ANY_OUTBOX);
+
+/** Writes that wait on the device until the server has them. The server must know a repeat for what it is. */
+export function createOutbox<Entry extends { id: string }>(
+  name: `outbox${string}`,
+  schema: v.GenericSchema<unknown, Entry>,
+): Outbox<Entry> {
+  // A key for each entry, so that two browser tabs never write over each other's.
+  const prefix = personalKey(`${name}:`);
+  const Stored = v.pipe(v.string(), v.parseJson(), v.intersect([schema, Standing]));
+
+  async function read(): Promise<Queued<Entry>[]> {
+    return (await AsyncStorage.multiGet(await keysFrom(prefix)))
+      .map(([, stored]) => v.safeParse(Stored, stored))
+      .flatMap((parsed) => (parsed.success ? [parsed.output] : []))
+      .sort((one, other) => one.position - other.position);
+  }
+
+  async function store(entry: Queued<Entry>): Promise<void> {
+    await AsyncStorage.setItem(prefix + entry.id, JSON.stringify({ ...entry, version: VERSION }));
+    reread();
+  }
+
+  async function setRefusal(id: string, refusal: Standing['refusal']): Promise<void> {
+    const entry = (await read()).find((each) => each.id === id);
+    if (entry) await store({ ...entry, refusal });
+    else reread();
+  }
+
+  async function dequeue(id: string): Promise<void> {
+    await AsyncStorage.removeItem(prefix + id);
+    reread();
+  }
+
+  return {
+    useQueued: () => useQuery({ queryKey: [ANY_OUTBOX, name], queryFn: read }).data ?? [],
+    setRefusal,
+    dequeue,
+
+    async enqueue(entry) {
+      const last = (await read()).at(-1);
+      await store({ ...entry, position: (last?.position ?? 0) + 1, refusal: null });
+    },
+
+    async deliver(id, send) {
+      try {
+        // Another browser tab may have sent it, or signed out.
+        if ((await AsyncStorage.getItem(prefix + id)) !== null) await send();
+        await dequeue(id);
+      } catch (error) {
+        if (!(error instanceof ApiError) || error.temporary || error.code === 'signed_out') throw error;
+        await setRefusal(id, { code: error.code, limit: error.details.limit });
+      }
+    },
+  };
+}
+
+/** Whether any outbox holds something, those of screens that were never loaded included. */
+export const useHasUnsent = (): boolean =>
+  Boolean(useQuery({ queryKey: [ANY_OUTBOX], queryFn: () => keysFrom(ANY_OUTBOX) }).data?.length);
+
+/** Tries `deliver` whenever the server can be reached, until it succeeds. */
+export function useDelivery<Entry>(entry: Entry, deliver: (entry: Entry) => Promise<void>): void {
+  // A failure is followed by a rest even if the connection is back, or a flickering one would make this spin.
+  const [isResting, setResting] = useState(false);
+  const canTry = useIsOnline() && !isResting;
+  useEffect(() => {
+    if (!canTry) return;
+    deliver(entry).catch(() => {
+      setResting(true);
+      setTimeout(() => setResting(false), REST_MS);
+    });
+  }, [entry, deliver, canTry]);
+}

@@ -1,0 +1,156 @@
+import { describePickup, takingText } from '@butcher/core/locales/butcher/taking';
+import { capitalize } from '@butcher/core/locales/formats';
+import { estimateOfEntered } from '@butcher/core/rules/entered-lines';
+import type { TypedOrder } from '@butcher/core/rules/typed-orders';
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState, type ReactNode } from 'react';
+import { useFormats, useLanguage } from '../../device/language';
+import { Button } from '../../ui/Button';
+import { ConfirmButton } from '../../ui/confirm';
+import { Field } from '../../ui/Field';
+import { Stack, TwoPanes } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Heading, Text } from '../../ui/Text';
+import { problemsIn, warningOfLine, type Problems } from './checks';
+import { ContactFields } from './ContactFields';
+import { dropDraft, isUntouched, keepDraft, typeInto, type Draft } from './drafts';
+import { LastOrder } from './LastOrder';
+import { LinesEditor, type LinesEditorHandle } from './LinesEditor';
+import { PickupFields } from './PickupFields';
+import { dequeue, enqueue, useSavedOrders } from './saved-orders';
+import { useDay } from './use-day';
+import { useItems } from './use-items';
+
+/** What is read back to the caller: when, and about how much. */
+function Summary({ typed }: { typed: TypedOrder }): ReactNode {
+  const language = useLanguage();
+  const say = takingText[language];
+  const cents = estimateOfEntered(typed.lines);
+  const about = say.about(useFormats().euros(cents));
+  const amount = typed.lines.every(({ offer }) => offer.priceCents > 0) ? about : say.plusUnpriced(about);
+  const summary = [describePickup(typed, language), cents > 0 && amount].filter(Boolean).join(' · ');
+  return (
+    summary !== '' && (
+      <Text variant="label" centered>
+        {capitalize(summary)}
+      </Text>
+    )
+  );
+}
+
+interface OrderFormProps {
+  title: string;
+  actions?: ReactNode;
+  draft: Draft;
+  /** Why it cannot be saved, whatever is typed. What to do about it is among the children. */
+  obstacle?: string;
+  /** The draft is in the queue, or has been cleared. */
+  onDone?: () => void;
+  /** Shown above the form. */
+  children: ReactNode;
+}
+
+/** The screen on which an order is taken or changed. Every key and tap is kept on the device. */
+export function OrderForm({ title, actions, draft, obstacle, onDone, children }: OrderFormProps): ReactNode {
+  const language = useLanguage();
+  const say = takingText[language];
+  const { items } = useItems(draft.shopId);
+  const day = useDay(draft);
+  const linesEditor = useRef<LinesEditorHandle>(null);
+
+  const [hasTried, setTried] = useState(false);
+  const found = problemsIn(draft, day.now.date, language);
+  const wrongParts = (Object.keys(say.parts) as (keyof Problems)[]).filter((part) => found[part]);
+  // A day that has passed since it was chosen is said at once.
+  const problems: Problems = hasTried ? found : { date: draft.typed.date === '' ? undefined : found.date };
+
+  function finish(): void {
+    dropDraft(draft.id);
+    onDone?.();
+  }
+
+  const earlierSavings = useSavedOrders().filter((saved) => saved.draft.id === draft.id);
+  const saving = useMutation({
+    async mutationFn() {
+      await enqueue({ id: randomUUID(), draft });
+      await Promise.all(earlierSavings.map(({ id }) => dequeue(id)));
+    },
+    onSuccess: finish,
+  });
+
+  const footer = (
+    <>
+      {hasTried && wrongParts.length > 0 ? (
+        <Notice tone="bad" text={say.toCheck(wrongParts.map((part) => say.parts[part]))} />
+      ) : (
+        <Summary typed={draft.typed} />
+      )}
+      {obstacle !== undefined && <Notice tone="warn" text={obstacle} />}
+      {saving.isError && <Notice tone="bad" text={say.notStored} />}
+      <Button
+        label={draft.seen ? say.saveChange : say.save}
+        busy={saving.isPending}
+        disabled={obstacle !== undefined || (draft.seen !== null && isUntouched(draft))}
+        onPress={() => (wrongParts.length > 0 ? setTried(true) : saving.mutate())}
+      />
+    </>
+  );
+
+  return (
+    <Screen wide title={title} actions={actions} footer={footer} scrollsToTopOn={obstacle}>
+      {children}
+      <TwoPanes
+        aside={
+          <>
+            <Stack gap="s">
+              <Heading>{say.pickup.heading}</Heading>
+              <PickupFields draft={draft} day={day} problems={problems} />
+            </Stack>
+            <Field
+              label={say.pickup.teamNote}
+              value={draft.typed.teamNote}
+              onChangeText={(teamNote) => typeInto(draft, { teamNote })}
+              error={problems.teamNote}
+              growing
+            />
+            {!isUntouched(draft) && (
+              <ConfirmButton
+                label={say.discard.confirm}
+                look="danger"
+                writes={false}
+                question={say.discard}
+                onPress={finish}
+              />
+            )}
+          </>
+        }
+      >
+        <Stack gap="s">
+          <Heading>{say.contact.heading}</Heading>
+          <ContactFields
+            draft={draft}
+            problems={problems}
+            onDone={() => linesEditor.current?.focusSearch()}
+          />
+        </Stack>
+        <Stack gap="s">
+          <Heading>{say.lines.heading}</Heading>
+          <LinesEditor
+            ref={linesEditor}
+            lines={draft.typed.lines}
+            onChange={(lines) => typeInto(draft, { lines })}
+            warningOf={items && ((line) => warningOfLine(line, draft, items, day, language))}
+            search={{
+              value: draft.soughtProduct,
+              onChangeText: (soughtProduct) => keepDraft({ ...draft, soughtProduct }),
+              error: problems.lines,
+            }}
+          />
+          {items && <LastOrder draft={draft} items={items} />}
+        </Stack>
+      </TwoPanes>
+    </Screen>
+  );
+}

@@ -1,0 +1,147 @@
+import { HalfDay } from '@butcher/core/contract/orders';
+import { takingText } from '@butcher/core/locales/butcher/taking';
+import { capitalize } from '@butcher/core/locales/formats';
+import { LIMITS } from '@butcher/core/rules/limits';
+import { isHalfDay, pickupTimeIn, warningOfPickup } from '@butcher/core/rules/pickup-warnings';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFormats, useText } from '../../device/language';
+import { Chip } from '../../ui/Choices';
+import { Field } from '../../ui/Field';
+import { Row, Stack } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { Calendar } from '../slots/Calendar';
+import { useSchedule } from '../slots/use-schedule';
+import type { Problems } from './checks';
+import { typeInto, type Draft } from './drafts';
+import type { Day } from './use-day';
+
+const NEAR_DAYS = 7;
+
+const styles = StyleSheet.create({
+  chips: { alignItems: 'stretch' },
+  day: { flexGrow: 1, minWidth: '22%', paddingHorizontal: space.xs },
+  otherDay: { flexBasis: '22%' },
+  halfDay: { flexGrow: 1 },
+});
+
+const addDays = (date: string, days: number): string =>
+  new Date(Date.parse(date) + days * 86_400_000).toISOString().slice(0, 10);
+
+interface DayProps {
+  today: string;
+  date: string;
+  onPick: (date: string) => void;
+}
+
+function CalendarSheet({ today, date, onPick, onClose }: DayProps & { onClose: () => void }): ReactNode {
+  const closures = useSchedule().data?.closures ?? [];
+  return (
+    <Sheet title={useText(takingText).pickup.otherDay} onClose={onClose}>
+      <Calendar
+        bounds={{ from: today, to: addDays(today, LIMITS.daysAheadByStaff) }}
+        opensOn={date > today ? date : today}
+        closed={closures}
+        chosen={{ from: date, to: date }}
+        onPick={(picked) => {
+          onPick(picked);
+          onClose();
+        }}
+      />
+    </Sheet>
+  );
+}
+
+function DayChips(props: DayProps): ReactNode {
+  const { today, date, onPick } = props;
+  const say = useText(takingText).pickup;
+  const format = useFormats();
+  const [isBrowsing, setBrowsing] = useState(false);
+  const nearDays = Array.from({ length: NEAR_DAYS }, (_, days) => addDays(today, days));
+  const isOtherDay = date !== '' && !nearDays.includes(date);
+  return (
+    <>
+      <Row role="radiogroup" aria-label={say.day} gap="s" wrap style={styles.chips}>
+        {nearDays.map((day, index) => (
+          <Chip
+            key={day}
+            label={say.nearDays[index] ?? format.dayTile(day).label}
+            detail={format.dayTile(day).detail}
+            chosen={day === date}
+            style={styles.day}
+            onPress={() => onPick(day)}
+          />
+        ))}
+        <Chip
+          label={say.otherDay}
+          chosen={isOtherDay}
+          style={[styles.day, styles.otherDay]}
+          onPress={() => setBrowsing(true)}
+        />
+      </Row>
+      {isOtherDay && (
+        <Text variant="strong">{`${capitalize(format.weekday(new Date(date).getUTCDay()))} ${format.date(date)}`}</Text>
+      )}
+      {isBrowsing && <CalendarSheet {...props} onClose={() => setBrowsing(false)} />}
+    </>
+  );
+}
+
+const Problem = ({ text }: { text: string | undefined }): ReactNode =>
+  text !== undefined && (
+    <Text variant="label" color="bad" role="alert">
+      {text}
+    </Text>
+  );
+
+export function PickupFields({
+  draft,
+  day,
+  problems,
+}: {
+  draft: Draft;
+  day: Day;
+  problems: Problems;
+}): ReactNode {
+  const say = useText(takingText).pickup;
+  const { date, time } = draft.typed;
+  const warning = warningOfPickup({ date, time: pickupTimeIn(time) }, day.now, day.load);
+  return (
+    <>
+      <DayChips today={day.now.date} date={date} onPick={(picked) => typeInto(draft, { date: picked })} />
+      <Problem text={problems.date} />
+      <Row gap="s" wrap>
+        <Row role="radiogroup" aria-label={say.halfDay} gap="s" basis={220} wrap>
+          {HalfDay.options.map((half) => (
+            <Chip
+              key={half}
+              label={say.halfDays[half]}
+              chosen={time === half}
+              style={styles.halfDay}
+              onPress={() => typeInto(draft, { time: half })}
+            />
+          ))}
+        </Row>
+        <Stack basis={90}>
+          <Field
+            label={say.time}
+            hideLabel
+            placeholder={say.time}
+            value={isHalfDay(time) ? '' : time}
+            onChangeText={(typed) => typeInto(draft, { time: typed })}
+            aria-invalid={problems.time !== undefined}
+            inputMode="decimal"
+            autoComplete="off"
+            selectTextOnFocus
+          />
+        </Stack>
+      </Row>
+      <Problem text={problems.time} />
+      {warning && <Notice tone="warn" text={say.warnings[warning]} />}
+      {!warning && day.isUnchecked && <Notice text={say.unchecked} />}
+    </>
+  );
+}

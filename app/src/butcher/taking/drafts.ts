@@ -1,0 +1,90 @@
+import { Offer } from '@butcher/core/contract/order-lines';
+import type { Order } from '@butcher/core/contract/orders';
+import { isSameOrder, typedOrderOf, type TypedOrder } from '@butcher/core/rules/typed-orders';
+import { randomUUID } from 'expo-crypto';
+import * as v from 'valibot';
+import { createStoredState, personalKey } from '../../device/stored-state';
+
+const StoredOrder: v.GenericSchema<unknown, TypedOrder> = v.object({
+  contact: v.object({ id: v.string(), name: v.string(), phone: v.string() }),
+  lines: v.array(
+    v.object({
+      id: v.string(),
+      isKept: v.boolean(),
+      offer: Offer,
+      quantity: v.number(),
+      choices: v.array(v.string()),
+      note: v.nullable(v.string()),
+      replaces: v.optional(v.string()),
+    }),
+  ),
+  date: v.string(),
+  time: v.string(),
+  teamNote: v.string(),
+});
+
+export const Draft = v.object({
+  /** A new order's `draftId`, or the id of the order that is being changed. */
+  id: v.string(),
+  shopId: v.string(),
+  typed: StoredOrder,
+  /** While it is `sought`, the contact's name is what stands in the search. */
+  contactIs: v.picklist(['sought', 'new', 'known']),
+  soughtProduct: v.string(),
+  /** The order that is being changed, as this person last saw it. */
+  seen: v.nullable(v.object({ number: v.number(), version: v.number(), typed: StoredOrder })),
+});
+export type Draft = v.InferOutput<typeof Draft>;
+
+const useStored = createStoredState(personalKey('order-drafts'), v.object({ drafts: v.array(Draft) }), {
+  drafts: [],
+});
+
+/** What was typed at this shop's counter and not saved, the latest last. */
+export const useDrafts = (shopId: string): Draft[] =>
+  useStored().drafts.filter((draft) => draft.shopId === shopId);
+
+export const draftsRestored: Promise<void> = useStored.restored;
+
+export const blankContact = (): TypedOrder['contact'] => ({ id: randomUUID(), name: '', phone: '' });
+
+export const blankDraft = (shopId: string, id: string = randomUUID()): Draft => ({
+  id,
+  shopId,
+  typed: { contact: blankContact(), lines: [], date: '', time: '', teamNote: '' },
+  contactIs: 'sought',
+  soughtProduct: '',
+  seen: null,
+});
+
+export function draftOf(order: Order): Draft {
+  const { id, shop, number, version } = order;
+  const typed = typedOrderOf(order);
+  return {
+    id,
+    shopId: shop.id,
+    typed,
+    contactIs: 'known',
+    soughtProduct: '',
+    seen: { number, version, typed },
+  };
+}
+
+export function isUntouched({ typed, contactIs, soughtProduct, seen }: Draft): boolean {
+  if (soughtProduct !== '') return false;
+  if (seen) return isSameOrder(typed, seen.typed);
+  const { contact, lines, date, time, teamNote } = typed;
+  return contactIs === 'sought' && lines.length === 0 && [contact.name, date, time, teamNote].join('') === '';
+}
+
+const allBut = (id: string): Draft[] => useStored.getState().drafts.filter((draft) => draft.id !== id);
+
+export const dropDraft = (id: string): void => useStored.setState({ drafts: allBut(id) });
+
+export function keepDraft(draft: Draft): void {
+  if (isUntouched(draft)) dropDraft(draft.id);
+  else useStored.setState({ drafts: [...allBut(draft.id), draft] });
+}
+
+export const typeInto = (draft: Draft, change: Partial<TypedOrder>): void =>
+  keepDraft({ ...draft, typed: { ...draft.typed, ...change } });

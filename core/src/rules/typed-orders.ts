@@ -1,0 +1,80 @@
+import type { OrderLine } from '../contract/order-lines.ts';
+import type { Order } from '../contract/orders.ts';
+import { isSameValue } from './edits.ts';
+import { enteredLinesOf, itemFor, staffLineOf, type EnteredLine } from './entered-lines.ts';
+import type { Item } from './items.ts';
+import { itemIdOf } from './offers.ts';
+
+/** An order as staff have typed it so far. What is still missing is blank. */
+export interface TypedOrder {
+  contact: { id: string; name: string; phone: string };
+  lines: EnteredLine[];
+  date: string;
+  /** A half of the day, or a time as it was typed. */
+  time: string;
+  teamNote: string;
+}
+
+export const typedOrderOf = (order: Order): TypedOrder => ({
+  contact: { id: order.contactId ?? '', name: order.customerName ?? '', phone: order.customerPhone ?? '' },
+  lines: enteredLinesOf(order.lines),
+  date: order.slotStart.date,
+  time: order.halfDay ?? order.slotStart.time,
+  teamNote: order.teamNote ?? '',
+});
+
+const isSameLine = (one: EnteredLine, other: EnteredLine): boolean =>
+  isSameValue(staffLineOf(one), staffLineOf(other));
+
+/** The lines of `after` that `before` does not have as they are. */
+export const linesNewIn = (after: TypedOrder, before: TypedOrder): EnteredLine[] =>
+  after.lines.filter((line) => !before.lines.some((other) => isSameLine(line, other)));
+
+const wordingOf = (order: TypedOrder): unknown => ({ ...order, lines: order.lines.map(staffLineOf) });
+
+export const isSameOrder = (one: TypedOrder, other: TypedOrder): boolean =>
+  isSameValue(wordingOf(one), wordingOf(other));
+
+/** Two people's changes to what both had `seen`. Where both changed one thing, `own` stands. */
+export function combineChanges(seen: TypedOrder, own: TypedOrder, theirs: TypedOrder): TypedOrder {
+  const pick = <Part extends keyof TypedOrder>(part: Part): TypedOrder[Part] =>
+    isSameValue(own[part], seen[part]) ? theirs[part] : own[part];
+  const twinIn = ({ lines }: TypedOrder, line: EnteredLine): EnteredLine | undefined =>
+    lines.find(({ id }) => id === line.id);
+
+  const ownLines = own.lines.flatMap((line) => {
+    const [before, now] = [twinIn(seen, line), twinIn(theirs, line)];
+    if (before && isSameLine(line, before)) return now ?? [];
+    return now ? line : { ...line, isKept: false };
+  });
+  return {
+    contact: pick('contact'),
+    lines: [...ownLines, ...theirs.lines.filter((line) => !twinIn(seen, line))],
+    date: pick('date'),
+    time: pick('time'),
+    teamNote: pick('teamNote'),
+  };
+}
+
+/** An earlier order at today's prices, which a free line does not have. `gone` names what cannot be had again. */
+export function repeatLines(
+  earlier: readonly OrderLine[],
+  items: readonly Item[],
+): { lines: EnteredLine[]; gone: string[] } {
+  const gone: string[] = [];
+  const lines = enteredLinesOf(earlier).flatMap(({ offer, ...line }) => {
+    if (!itemIdOf(offer)) return { ...line, isKept: false, offer: { ...offer, priceCents: 0 } };
+    const item = itemFor(offer, items);
+    if (!item) {
+      gone.push(offer.label);
+      return [];
+    }
+    const choices = item.choices.flatMap(
+      ({ options }) => options.find((each) => line.choices.includes(each)) ?? [],
+    );
+    const lost = line.choices.filter((choice) => !choices.includes(choice));
+    if (lost.length > 0) gone.push(`${lost.join(', ')} (${item.label})`);
+    return { ...line, isKept: false, offer: item, choices };
+  });
+  return { lines, gone };
+}

@@ -1,0 +1,331 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
+import { button, doubleTap, expectText, field, sheet, tap, tapAndConfirm } from '../support/gestures.ts';
+import { inspect, TABLET, test } from '../support/journey.ts';
+import { fromCatalog, kept, takeOrder, telephoneOrder } from '../support/order-book.ts';
+import { grams } from '../support/ordering.ts';
+import { addProduct } from '../support/shops.ts';
+
+const contactSearch = (page) => field(page, 'Name or phone');
+const productSearch = (page) => field(page, 'Product, code or free text');
+const choose = (scope, name) => scope.getByRole('radio', { name }).click();
+const reread = (shop, { id }) => shop.owner.call('get_order', { orderId: id, side: 'shop' });
+
+async function ordersOf(world, shop) {
+  const rows = await world.sql('select id from orders where shop_id = $1 order by number', [shop.id]);
+  return Promise.all(rows.map((row) => reread(shop, row)));
+}
+
+const addHam = (world, shop) =>
+  addProduct(world, shop.id, {
+    name: 'Jambon blanc',
+    pricePerKgCents: 2400,
+    code: '0042',
+    usualQuantity: 200,
+    choices: [{ options: ['Fines', 'Épaisses'] }],
+  });
+
+/** Types and presses the return key, once the focus has come to that field by itself. */
+async function enter(page, name, typed) {
+  await expect(field(page, name)).toBeFocused();
+  await page.keyboard.type(typed);
+  await page.keyboard.press('Enter');
+}
+
+async function addLine(page, sought) {
+  await productSearch(page).fill(sought);
+  await tap(page, new RegExp(`^${sought}`));
+  await tap(sheet(page), 'Add the line');
+}
+
+async function fillIn(page, name, product) {
+  await contactSearch(page).fill(name);
+  await addLine(page, product);
+  await choose(page, 'Sat 16');
+  await choose(page, 'Morning');
+}
+
+test('order book: a known contact’s three lines take at most 12 taps', async ({ open, world, shop }) => {
+  await addHam(world, shop);
+  const { contactId } = await takeOrder(shop);
+  const page = await open(shop.owner, '/counter', TABLET);
+  let taps = 0;
+  await page.exposeFunction('countTap', () => taps++);
+  await page.evaluate('addEventListener("pointerdown", () => countTap(), true)');
+
+  await tap(page, 'New order');
+  await expect(contactSearch(page)).toBeFocused();
+  await page.keyboard.type('3998');
+  await tap(page, /^Mme D’Arcy/);
+  await expectText(page, 'Last order, for 16 January 2027');
+  await page.keyboard.type('bav');
+  await inspect(page, 'taking-search-tablet');
+  await tap(page, /^Bavette/);
+  await expect(field(page, 'Weight')).toBeFocused();
+  await page.keyboard.type('1,2');
+  await tap(page, 'Add the line');
+
+  await page.keyboard.type('42');
+  await tap(page, /^Jambon blanc/);
+  await choose(page, 'Fines');
+  await inspect(page, 'taking-line-tablet');
+  await tap(page, 'Add the line');
+
+  await page.keyboard.type('rôti pour 6');
+  await tap(page, /^Free line/);
+  await tap(page, 'Add the line');
+  await choose(page, 'Sat 16');
+  await choose(page, 'Morning');
+  await inspect(page, 'taking-tablet');
+  await tap(page, 'Save the order');
+
+  await expectText(page, /Order no.\s2 saved/);
+  await expect(contactSearch(page)).toBeFocused();
+  await inspect(page, 'taking-saved-tablet');
+  expect(taps).toBe(12);
+  expect((await ordersOf(world, shop))[1]).toMatchObject({
+    contactId,
+    halfDay: 'morning',
+    slotStart: { date: '2027-01-16' },
+    lines: [
+      { label: 'Bavette', grams: 1200, estimateCents: 3600 },
+      { label: 'Jambon blanc', grams: 200, choices: ['Fines'] },
+      { label: 'rôti pour 6', priceCents: 0 },
+    ],
+  });
+
+  await test.step('the next call, from the keyboard alone', async () => {
+    const tabTo = async (target) => {
+      while (!(await target.evaluate((element) => element.matches(':focus'))))
+        await page.keyboard.press('Tab');
+    };
+    await page.keyboard.type('M. Roux 06 39 98 00 07');
+    await page.keyboard.press('ArrowDown');
+    await page.keyboard.press('Enter');
+    await enter(page, 'Phone (optional)', '');
+    await page.keyboard.type('cote');
+    await page.keyboard.press('ArrowDown');
+    await page.keyboard.press('Enter');
+    await enter(page, 'Number of pieces', '1,5');
+    await expectText(page, 'This item is counted');
+    await page.keyboard.press('ControlOrMeta+a');
+    await enter(page, 'Number of pieces', '3');
+    await enter(page, 'Product, code or free text', 'os à moelle');
+    await enter(page, 'Price (optional)', '2,5');
+    await tabTo(page.getByRole('radio', { name: 'Fri 15' }));
+    await page.keyboard.press('Space');
+    await tabTo(field(page, 'Time'));
+    await page.keyboard.type('17h30');
+    await page.keyboard.press('Tab');
+    await page.keyboard.type('Sa fille passera');
+    await tabTo(button(page, 'Save the order'));
+    await page.keyboard.press('Enter');
+
+    await expectText(page, /Order no.\s3 saved/);
+    expect(taps).toBe(12);
+    expect((await ordersOf(world, shop))[2]).toMatchObject({
+      customerName: 'M. Roux',
+      customerPhone: '06 39 98 00 07',
+      slotStart: { date: '2027-01-15', time: '17:30' },
+      teamNote: 'Sa fille passera',
+      lines: [
+        { label: 'Côtes-du-rhône', qty: 3 },
+        { label: 'os à moelle', priceCents: 250 },
+      ],
+    });
+  });
+});
+
+test('order book: the last order comes at today’s prices, and warnings never stop', async ({
+  open,
+  world,
+  shop,
+}) => {
+  await takeOrder(shop, {
+    time: '10:00',
+    lines: [grams(shop.beef, 500), grams(shop.pork, 800)].map((line) => fromCatalog(line)),
+  });
+  const former = await takeOrder(shop, { contact: { id: randomUUID(), name: 'M. Parti' } });
+  await shop.owner.call('cancel_order', { orderId: former.id, side: 'shop', reason: 'Déménage' });
+  const shopId = shop.id;
+  await shop.owner.call('delete_item', { shopId, id: shop.pork, kind: 'product' });
+  await shop.owner.call('set_item_price', { shopId, id: shop.beef, pricingMode: 'weight', priceCents: 3200 });
+  await shop.owner.call('set_item_sold_out', { shopId, id: shop.beef, kind: 'product', soldOut: true });
+  await shop.owner.call('close_dates', { shopId, from: '2027-02-14', to: '2027-02-14' });
+  await addProduct(world, shopId, { name: 'Paëlla', unitPriceCents: 900, weekdays: [5] });
+  await world.sql('update slot_templates set capacity = 1');
+  await world.sql('update shops set daily_limits = $1', [
+    JSON.stringify([{ itemId: shop.beef, measure: 'grams', quantity: 800 }]),
+  ]);
+  const page = await open(shop.owner, '/counter/new-order');
+
+  await test.step('what is missing is named', async () => {
+    await tap(page, 'Save the order');
+    await expectText(page, 'To fill in or correct: the name, the products, the day, the time.');
+    await inspect(page, 'taking-missing');
+  });
+
+  await test.step('a contact is erased on request', async () => {
+    await contactSearch(page).fill('parti');
+    await tap(page, 'M. Parti');
+    await tap(page, 'Correct or erase the contact');
+    await tapAndConfirm(page, 'Erase the contact');
+    await expect(contactSearch(page)).toHaveValue('');
+    expect((await reread(shop, former)).customerName).toBeNull();
+    expect(await page.evaluate('localStorage["personal:contacts"]')).not.toContain('Parti');
+  });
+
+  await contactSearch(page).fill('darcy');
+  await tap(page, /^Mme D’Arcy/);
+  await inspect(page, 'taking-last-order');
+  await tap(page, 'Repeat at today’s prices');
+  await expectText(page, 'No longer offered: Rôti de porc.');
+  await expect(button(page, /^Bavette/)).toContainText('€16.00');
+  await addLine(page, 'Paëlla');
+
+  await choose(page, 'Today');
+  await expectText(page, 'Sold out that day');
+  await choose(page, 'Other day');
+  await tap(page, 'Next month');
+  await page.getByRole('checkbox', { name: 'Sunday 14 February' }).click();
+  await expectText(page, 'The shop is closed that day.');
+  await choose(page, 'Sat 16');
+  await field(page, 'Time').fill('10h15');
+  await expectText(page, 'That slot is already full.');
+  await expectText(page, 'Only on Fridays');
+  await expectText(page, /Only 300\sg left/);
+  await inspect(page, 'taking-warnings');
+
+  await tap(page, 'Correct or erase the contact');
+  await field(page, 'Name').fill('Mme Darcy');
+  await inspect(page, 'taking-contact');
+  await tap(page, 'Save the order');
+  await expectText(page, /Order no.\s3 saved/);
+  expect(await ordersOf(world, shop)).toMatchObject([
+    { customerName: 'Mme Darcy' },
+    { customerName: null },
+    { customerName: 'Mme Darcy', estimateCents: 2500, slotStart: { time: '10:15' } },
+  ]);
+});
+
+test('order book: an order survives a reload, a second call, a lost reply and a cut network', async ({
+  open,
+  world,
+  shop,
+}) => {
+  const page = await open(shop.owner, '/counter/new-order');
+  const names = async () => (await ordersOf(world, shop)).map(({ customerName }) => customerName);
+
+  await test.step('a reload, Back and a second call', async () => {
+    await fillIn(page, 'Mme Blanc', 'Bavette');
+    await page.reload();
+    await expect(contactSearch(page)).toHaveValue('Mme Blanc');
+    await tap(page, 'Back');
+    await tap(page, 'Mme Blanc');
+    await tap(page, 'Another call');
+    await fillIn(page, 'M. Noir', 'Poulet');
+  });
+
+  await test.step('a double tap, and a lost reply', async () => {
+    await page.route('/api/take_order', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await doubleTap(page, 'Save the order');
+    await expectText(page, /Order no.\s1 saved/);
+    expect(await names()).toEqual(['M. Noir']);
+  });
+
+  await test.step('several wait offline, and one is corrected there', async () => {
+    await page.route('/api/*', (route) => route.abort());
+    await page.reload();
+    await expect(contactSearch(page)).toHaveValue('Mme Blanc');
+    await tap(page, 'Save the order');
+    await expectText(page, /1\sorder not yet sent/);
+    await fillIn(page, 'noir', 'Rôti de porc');
+    await tap(page, 'M. Noir');
+    await tap(page, 'Save the order');
+    await tap(page, /^Mme Blanc/);
+    await tap(sheet(page), 'Correct');
+    await choose(page, 'Afternoon');
+    await tap(page, 'Save the order');
+    await expect(button(page, /^Mme Blanc/)).toContainText('afternoon');
+    await expectText(page, /2\sorders not yet sent/);
+    await inspect(page, 'taking-offline');
+  });
+
+  await test.step('they leave from the board, where a refusal stays with its content', async () => {
+    await shop.owner.call('delete_item', { shopId: shop.id, id: shop.pork, kind: 'product' });
+    await tap(page, 'Back');
+    await expectText(page, /2\sorders not yet sent/);
+    await page.unroute('/api/*');
+    await expectText(page, /^Not saved: M. Noir/);
+    await expect.poll(names).toEqual(['M. Noir', 'Mme Blanc']);
+    await page.reload();
+    await expectText(page, /^Rôti de porc · 50\sg/);
+    await inspect(page, 'taking-refused');
+    await tap(page, 'Correct');
+    await expectText(page, 'No longer offered this way');
+    await tap(page, 'Remove Rôti de porc');
+    await addLine(page, 'Bavette');
+    await tap(page, 'Save the order');
+    await expectText(page, /Order no.\s3 saved/);
+  });
+
+  const orders = await ordersOf(world, shop);
+  expect(orders).toMatchObject([{}, { halfDay: 'afternoon' }, { contactId: orders[0].contactId }]);
+});
+
+test('order book: a taken order is changed, and a colleague’s change is shown first', async ({
+  open,
+  shop,
+}) => {
+  const taken = telephoneOrder(shop);
+  const order = await shop.owner.call('take_order', taken);
+  await shop.owner.call('set_item_price', {
+    shopId: shop.id,
+    id: shop.beef,
+    pricingMode: 'weight',
+    priceCents: 4000,
+  });
+  const page = await open(shop.owner, `/counter/orders/${order.id}/change`, { locale: 'fr-FR' });
+  await tap(page, /^Bavette/);
+  await field(page, 'Poids').fill('375');
+  await inspect(page, 'changing-line');
+  await tap(page, 'Valider la ligne');
+
+  await shop.owner.call('change_taken_order', {
+    ...taken,
+    orderId: order.id,
+    version: order.version,
+    time: 'afternoon',
+    lines: [kept(order.lines[0]), fromCatalog(grams(shop.pork, 800))],
+  });
+  await expectText(page, /^Rôti de porc · 800\sg/);
+  await expectText(page, 'Samedi 16 janvier, l’après-midi');
+  await expect(button(page, 'Enregistrer la modification')).toBeDisabled();
+  await inspect(page, 'changing-overtaken');
+  await tap(page, 'Réunir nos modifications');
+  await field(page, 'Note pour l’équipe').fill('Bien parer');
+  await inspect(page, 'changing');
+
+  await page.route('/api/change_taken_order', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await tap(page, 'Enregistrer la modification');
+  await expect(page).toHaveURL(`/counter/orders/${order.id}`);
+  expect(await reread(shop, order)).toMatchObject({
+    version: order.version + 2,
+    halfDay: 'afternoon',
+    teamNote: 'Bien parer',
+    lines: [
+      { label: 'Bavette', grams: 375, priceCents: 3000 },
+      { label: 'Rôti de porc', grams: 800 },
+    ],
+  });
+
+  await test.step('an order that closes meanwhile leaves what was typed in sight', async () => {
+    await page.goto(`/counter/orders/${order.id}/change`);
+    await field(page, 'Note pour l’équipe').fill('Rappeler avant midi');
+    await shop.owner.call('cancel_order', { orderId: order.id, side: 'shop', reason: 'A rappelé' });
+    await expectText(page, 'Cette commande ne peut plus être modifiée ici.');
+    await expectText(page, 'Rappeler avant midi');
+  });
+});
