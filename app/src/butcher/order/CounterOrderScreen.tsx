@@ -11,8 +11,12 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { shownData } from '../../ui/states';
 import { ActionButton } from './ActionButton';
+import { useAmountAsEntered } from './as-entered';
+import { AwaitedConsent } from './AwaitedConsent';
 import { Handover } from './Handover';
+import { BackToBoard } from './MovingOn';
 import { OrderFrame } from './OrderFrame';
+import { TillPreparation } from './TillPreparation';
 import { UnreadOrder } from './UnreadOrder';
 import { Weighing } from './Weighing';
 
@@ -31,21 +35,21 @@ function NextStep({ order }: { order: Order }): ReactNode {
     );
   }
   if (order.paymentInProgress) return <Notice tone="warn" text={say.waitingForBank} />;
-  return (
-    <Button
-      label={say.backToBoard}
-      onPress={() => navigation.navigate('Counter', { screen: 'Board' }, { pop: true })}
-    />
-  );
+  return <BackToBoard />;
 }
 
-function CurrentStep({ order }: { order: Order }): ReactNode {
-  // Whoever opens one of today's ready orders has its customer in front of them. Whoever marks it ready has not.
-  const [isPickup] = useState(
-    order.state === 'ready' && order.slotStart.date === order.today && order.unreadMessages === 0,
-  );
-  if (order.actions.includes('finalize_order')) return <Weighing order={order} />;
-  if (order.actions.includes('collect_order')) return <Handover order={order} startsFocused={isPickup} />;
+function CurrentStep({ stored, isArriving }: { stored: Order; isArriving: boolean }): ReactNode {
+  const order = useAmountAsEntered({ ...stored, seen: stored.seen || isArriving });
+  const { actions, payment, proposedChange, state } = order;
+  // The device's copy may be older than the order, so only what is read after arriving counts.
+  const [sawItPrepared, setSawItPrepared] = useState(false);
+  if (!sawItPrepared && !isArriving && state !== 'ready' && state !== 'uncollected') setSawItPrepared(true);
+
+  if (proposedChange && actions.includes('answer_change'))
+    return <AwaitedConsent key={proposedChange.id} order={order} change={proposedChange} />;
+  if (actions.includes('finalize_order'))
+    return payment.method === 'till' ? <TillPreparation order={order} /> : <Weighing order={order} />;
+  if (actions.includes('collect_order')) return <Handover order={order} isJustPrepared={sawItPrepared} />;
   return (
     <OrderFrame order={order} footer={<NextStep order={order} />}>
       <OrderLines order={order} side="shop" />
@@ -66,5 +70,5 @@ export function CounterOrderScreen({ orderId }: ScreenProps<'CounterOrder'>): Re
   );
 
   if (!order) return <UnreadOrder orderId={orderId} reading={reading} />;
-  return <CurrentStep order={{ ...order, seen: order.seen || isIdle || isPending }} />;
+  return <CurrentStep stored={order} isArriving={isIdle || isPending} />;
 }

@@ -112,9 +112,10 @@ function RefundSheet({ order, onClose }: SheetProps): ReactNode {
   );
 }
 
-function useCancelHelp({ payment: { status, refundableCents } }: Order): string {
+function useCancelHelp({ customerKind, payment: { status, refundableCents } }: Order): string {
   const say = { ...useText(counterText), ...useText(refundText) };
   const { euros } = useFormats();
+  if (customerKind === 'contact') return say.cancelForContact;
   if (status === 'charging') return say.cancelWhileCharging;
   if (status === 'disputed') return say.cancelWhileDisputed;
   return refundableCents > 0 ? say.cancelRefunds(euros(refundableCents)) : say.cancelHelp;
@@ -142,7 +143,11 @@ function EndingSheet({ order, onClose, title }: SheetProps & { title: string }):
   return (
     <Sheet title={title} onClose={onClose}>
       <Text>{isRequest ? say.rejectHelp : cancelHelp}</Text>
-      <FormField control={control} name="reason" label={say.reason} />
+      <FormField
+        control={control}
+        name="reason"
+        label={order.customerKind === 'contact' ? say.reasonForTeam : say.reason}
+      />
       <Failure error={end.error} />
       <Button
         label={title}

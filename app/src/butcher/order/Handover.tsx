@@ -1,47 +1,93 @@
 import { SixDigits } from '@butcher/core/contract/fields';
 import type { Order } from '@butcher/core/contract/orders';
 import { counterText } from '@butcher/core/locales/butcher/counter';
-import { cuttingText } from '@butcher/core/locales/butcher/cutting';
 import { describeError } from '@butcher/core/locales/errors';
-import { hasAlcohol } from '@butcher/core/rules/cutting';
-import Wine from 'lucide-react-native/icons/wine';
-import type { ReactNode } from 'react';
+import Scale from 'lucide-react-native/icons/scale';
+import { useEffect, useState, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { useOrderWrite } from '../../api/orders';
 import { OrderLines } from '../../common/order/OrderLines';
+import { TillRow } from '../../common/order/TillRow';
 import { useLanguage, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { FormField, useSchemaForm } from '../../ui/form';
-import { Notice } from '../../ui/Notice';
+import { Stack } from '../../ui/layout';
+import { ChangeButton } from './ChangeButton';
+import { useHasUnsavedWeights } from './draft-weights';
+import { AgeCheck, HandOverWithoutCode } from './HandOverWithoutCode';
+import { MovingOn } from './MovingOn';
 import { OrderFrame } from './OrderFrame';
+import { forgetPresentedCode, usePresentedCode } from './presented-code';
+import { LooseWeighing } from './WeighingLines';
 
 const CodeForm = v.object({ pickupCode: SixDigits });
 
-export function Handover({ order, startsFocused }: { order: Order; startsFocused: boolean }): ReactNode {
+/** An order that is paid at the till can be weighed until it leaves. */
+function Contents({ order }: { order: Order }): ReactNode {
+  const say = useText(counterText);
+  const [isWeighing, setWeighing] = useState(useHasUnsavedWeights(order.id));
+  const takesWeights = order.actions.includes('save_weights');
+  if (takesWeights && isWeighing) return <LooseWeighing order={order} />;
+  return (
+    <>
+      <OrderLines order={order} side="shop" />
+      {takesWeights && order.lines.some(({ grams }) => grams !== null) && (
+        <Button label={say.enterWeights} look="quiet" glyph={Scale} onPress={() => setWeighing(true)} />
+      )}
+    </>
+  );
+}
+
+/** Whoever opens a ready order has its customer in front of them. Whoever has just prepared it has not. */
+export function Handover({ order, isJustPrepared }: { order: Order; isJustPrepared: boolean }): ReactNode {
   const say = useText(counterText);
   const language = useLanguage();
-  const form = useSchemaForm(CodeForm, { pickupCode: '' });
+  const [presented] = useState(usePresentedCode(order.id));
+  useEffect(forgetPresentedCode, []);
+  const form = useSchemaForm(CodeForm, { pickupCode: presented ?? '' });
   const collect = useOrderWrite('collect_order', 'shop');
-  const submit = form.submit((code) => collect.mutate({ orderId: order.id, ...code }));
+  const { id: orderId, codeRule, payment, slotStart, today, unreadMessages } = order;
+  const submit = form.submit((code) => collect.mutate({ orderId, ...code }));
+
+  const look = isJustPrepared ? 'outline' : 'main';
+  const handOver =
+    codeRule === 'none' ? (
+      <HandOverWithoutCode order={order} look={look} />
+    ) : (
+      <Button label={say.handOver} look={look} writes busy={collect.isPending} onPress={submit} />
+    );
+  const footer = isJustPrepared ? (
+    <MovingOn order={order} />
+  ) : (
+    <>
+      <TillRow order={order} />
+      {handOver}
+    </>
+  );
+
   return (
-    <OrderFrame
-      order={order}
-      footer={<Button label={say.handOver} writes busy={collect.isPending} onPress={submit} />}
-    >
-      {hasAlcohol(order) && <Notice tone="warn" glyph={Wine} text={cuttingText[language].checkAge} />}
-      <FormField
-        control={form.control}
-        name="pickupCode"
-        label={say.pickupCode}
-        large
-        autoFocus={startsFocused}
-        inputMode="numeric"
-        autoComplete="off"
-        selectTextOnFocus={collect.isError}
-        error={collect.error ? describeError(collect.error, language) : undefined}
-        onSubmitEditing={submit}
-      />
-      <OrderLines order={order} side="shop" />
+    <OrderFrame order={order} footer={footer}>
+      <AgeCheck order={order} />
+      {codeRule !== 'none' && (
+        <FormField
+          control={form.control}
+          name="pickupCode"
+          label={say.pickupCode}
+          large
+          autoFocus={!isJustPrepared && !presented && slotStart.date === today && unreadMessages === 0}
+          inputMode="numeric"
+          autoComplete="off"
+          selectTextOnFocus={collect.isError}
+          error={collect.error ? describeError(collect.error, language) : undefined}
+          onSubmitEditing={submit}
+        />
+      )}
+      {isJustPrepared && handOver}
+      {codeRule === 'optional' && !presented && <HandOverWithoutCode order={order} look="quiet" />}
+      <Stack gap="s">
+        <Contents order={order} />
+        <ChangeButton order={order} />
+      </Stack>
     </OrderFrame>
   );
 }

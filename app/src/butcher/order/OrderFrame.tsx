@@ -1,12 +1,15 @@
 import type { Order } from '@butcher/core/contract/orders';
-import { counterText } from '@butcher/core/locales/butcher/counter';
+import { changingLinesText } from '@butcher/core/locales/butcher/changing-lines';
+import { headlineOf, counterText } from '@butcher/core/locales/butcher/counter';
 import { cuttingText } from '@butcher/core/locales/butcher/cutting';
-import { orderText } from '@butcher/core/locales/common/order';
+import { describePickup } from '@butcher/core/locales/common/pickup-time';
 import { capitalize } from '@butcher/core/locales/formats';
 import { isToWeigh } from '@butcher/core/rules/cutting';
+import { latestAnswerOf } from '@butcher/core/rules/line-changes';
 import { isOpen, isUnpaid, UNPAID_STATES } from '@butcher/core/rules/order-states';
 import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactNode } from 'react';
 import { useOrderWrite } from '../../api/orders';
@@ -24,23 +27,26 @@ import { Failure } from '../../ui/states';
 import { showToast } from '../../ui/toasts';
 import { BlockCustomer } from '../blocking/BlockCustomer';
 import { printTickets } from '../cutting/printouts';
+import { UnsentOrders } from '../taking/UnsentOrders';
 import { ActionButton } from './ActionButton';
+import { BagPlace } from './BagPlace';
 import { GivingBack } from './GivingBack';
 import { UnusedEntries } from './OvertakenEntries';
+import { PaymentStamp } from './PaymentStamp';
 import { StatusBadges } from './StatusBadges';
 
-function News({ orderId }: { orderId: string }): ReactNode {
+function News({ order }: { order: Order }): ReactNode {
   const say = useText(counterText);
   const seeing = useOrderWrite('mark_seen', 'shop');
   return (
-    <Notice tone="bad" glyph={Bell} text={say.hasNews}>
+    <Notice tone="bad" glyph={Bell} text={latestAnswerOf(order) ? say.hasAnswered : say.hasNews}>
       <Failure error={seeing.error} />
       <Button
         label={say.seen}
         look="outline"
         writes
         busy={seeing.isPending}
-        onPress={() => seeing.mutate({ orderId })}
+        onPress={() => seeing.mutate({ orderId: order.id })}
       />
     </Notice>
   );
@@ -74,9 +80,8 @@ export function OrderFrame({
   children: ReactNode;
 }): ReactNode {
   const say = useText(counterText);
-  const { number } = useText(orderText);
   const language = useLanguage();
-  const format = useFormats();
+  const answer = latestAnswerOf(order);
   const aside = (
     <>
       <OrderLinks order={order} side="shop" />
@@ -103,30 +108,50 @@ export function OrderFrame({
           action="mark_uncollected"
           look="quiet"
           label={say.uncollected.confirm}
-          question={say.uncollected}
+          question={
+            order.payment.method === 'till'
+              ? { ...say.uncollected, text: say.uncollectedAtTill }
+              : say.uncollected
+          }
         />
         <GivingBack order={order} />
       </Stack>
       <Timeline order={order} side="shop" />
-      <BlockCustomer order={order} />
+      {order.customerKind === 'account' && <BlockCustomer order={order} />}
     </>
   );
   return (
     <Screen
-      title={`${number(order.number)} · ${order.customerName ?? say.deletedCustomer}`}
+      title={headlineOf(order, language)}
       wide
       footer={footer}
       // The first weight begins the weighing, and must not scroll its own field away.
-      scrollsToTopOn={`${order.actions.includes('save_weights') ? 'weighing' : order.stage} ${order.version}`}
+      scrollsToTopOn={`${order.actions.includes('finalize_order') ? 'weighing' : order.stage} ${order.version}`}
     >
       <TwoPanes aside={aside}>
-        {!order.seen && <News orderId={order.id} />}
+        {!order.seen && <News order={order} />}
+        <UnsentOrders orderId={order.id} />
         <Row wrap spread gap="s">
           <Stack style={{ maxWidth: '100%' }}>
-            <Fact glyph={Clock} strong text={capitalize(format.moment(order.slotStart, order.today))} />
+            <Fact glyph={Clock} strong text={capitalize(describePickup(order, language, order.today))} />
           </Stack>
           <StatusBadges order={order} />
         </Row>
+        {order.lines.length > 0 && !isUnpaid(order.state) && (
+          <Row wrap spread gap="s">
+            <Stack style={{ maxWidth: '100%' }}>
+              <PaymentStamp order={order} />
+            </Stack>
+            <BagPlace order={order} />
+          </Row>
+        )}
+        {order.teamNote !== null && <Notice glyph={StickyNote} text={order.teamNote} />}
+        {answer && (
+          <Notice
+            tone={answer === 'accepted' ? 'good' : 'warn'}
+            text={changingLinesText[language].answers[answer]}
+          />
+        )}
         <UnusedEntries order={order} />
         <Deadline order={order} />
         <RequestCard order={order} />

@@ -16,12 +16,20 @@ const TONES: Partial<Record<OrderStage, Tone>> = {
   ready: 'good',
 };
 
+interface StatusBadgesProps {
+  order: OrderSummary;
+  /** The list's name already tells it. */
+  hidesStage?: boolean;
+  children?: ReactNode;
+}
+
 /** Its children are further badges. */
-export function StatusBadges({ order, children }: { order: OrderSummary; children?: ReactNode }): ReactNode {
+export function StatusBadges({ order, hidesStage, children }: StatusBadgesProps): ReactNode {
   const say = useText(counterText);
   const { paymentRefused, brief } = useText(paymentText);
   const { stage, payment } = order;
   const troubles: ByStatus<string> = {
+    hold_failed: say.holdFailed,
     hold_lapsed: say.holdLapsed,
     refund_failed: brief.refundFailed,
     disputed: brief.disputed,
@@ -33,7 +41,7 @@ export function StatusBadges({ order, children }: { order: OrderSummary; childre
   return (
     <Row wrap gap="xs" style={{ maxWidth: '100%' }}>
       {!order.seen && <Badge tone="bad" glyph={BellRing} text={say.isNew} />}
-      <Badge tone={TONES[stage]} text={withoutHold[stage] ?? say.stages[stage]} />
+      {!hidesStage && <Badge tone={TONES[stage]} text={withoutHold[stage] ?? say.stages[stage]} />}
       {trouble !== undefined && <Badge tone="bad" text={trouble} />}
       {order.late && <Badge tone="bad" text={say.late} />}
       <UnreadBadge count={order.unreadMessages} />

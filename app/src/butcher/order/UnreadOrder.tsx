@@ -1,13 +1,16 @@
 import type { Board } from '@butcher/core/contract/board';
-import { counterText } from '@butcher/core/locales/butcher/counter';
+import { headlineOf, counterText } from '@butcher/core/locales/butcher/counter';
+import { handoverText } from '@butcher/core/locales/common/handover';
 import { orderText } from '@butcher/core/locales/common/order';
+import { describePickup } from '@butcher/core/locales/common/pickup-time';
 import { capitalize } from '@butcher/core/locales/formats';
 import Clock from 'lucide-react-native/icons/clock';
+import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import type { ReactNode } from 'react';
 import { queryClient } from '../../api/cache';
 import { useIsOnline } from '../../api/connection';
 import { operationQuery } from '../../api/hooks';
-import { useFormats, useText } from '../../device/language';
+import { useLanguage, useFormats, useText } from '../../device/language';
 import { useWorkplace } from '../../navigation/workplace';
 import { Card, Row, Ruled } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
@@ -15,12 +18,14 @@ import { Fact } from '../../ui/rows';
 import { PendingScreen, Screen } from '../../ui/Screen';
 import type { Reading } from '../../ui/states';
 import { Text } from '../../ui/Text';
+import { PaymentStamp } from './PaymentStamp';
 import { StatusBadges } from './StatusBadges';
 
 /** An order that this device has never read. Offline, the board still knows what goes in the bag. */
 export function UnreadOrder({ orderId, reading }: { orderId: string; reading: Reading<unknown> }): ReactNode {
   const say = useText(counterText);
-  const { untitled, number } = useText(orderText);
+  const { untitled } = useText(orderText);
+  const language = useLanguage();
   const format = useFormats();
   const isOnline = useIsOnline();
   const { shopId } = useWorkplace();
@@ -28,9 +33,13 @@ export function UnreadOrder({ orderId, reading }: { orderId: string; reading: Re
   const order = board?.orders.find(({ id }) => id === orderId);
   if (isOnline || !order) return <PendingScreen title={untitled} reading={reading} />;
   return (
-    <Screen title={`${number(order.number)} · ${order.customerName ?? say.deletedCustomer}`}>
-      <Fact glyph={Clock} strong text={capitalize(format.moment(order.slotStart))} />
+    <Screen title={headlineOf(order, language)}>
+      <Fact glyph={Clock} strong text={capitalize(describePickup(order, language))} />
       <StatusBadges order={order} />
+      <PaymentStamp order={order} />
+      {order.bagPlace !== null && (
+        <Fact glyph={Refrigerator} strong text={handoverText[language].bagIsAt(order.bagPlace)} />
+      )}
       {order.lines.length > 0 && (
         <Card>
           <Ruled>

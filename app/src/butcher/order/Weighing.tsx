@@ -3,16 +3,16 @@ import { counterText } from '@butcher/core/locales/butcher/counter';
 import { describePayment } from '@butcher/core/locales/common/payment';
 import { sum } from '@butcher/core/rules/money';
 import { useState, type ReactNode } from 'react';
-import { useIsOnline } from '../../api/connection';
 import { useOrderWrite } from '../../api/orders';
 import { useFormats, useLanguage, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
-import { Stack } from '../../ui/layout';
+import { useIsTablet, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { AmountRow } from '../../ui/rows';
 import { Failure } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { ActionButton } from './ActionButton';
+import { ChangeButton } from './ChangeButton';
 import { ConfirmWeights, type Excess } from './ConfirmWeights';
 import { useDraftLines } from './draft-weights';
 import { OrderFrame } from './OrderFrame';
@@ -54,21 +54,22 @@ export function Weighing({ order }: { order: Order }): ReactNode {
   const say = useText(counterText);
   const { euros } = useFormats();
   const lines = useDraftLines(order);
-  // Only for work already begun: a keyboard would hide an order that somebody has come to read.
-  const [isResumed] = useState(order.state === 'preparing' && order.unreadMessages === 0);
-  const fields = useWeightFields(lines, isResumed);
+  // A phone's keyboard would hide an order that somebody has only come to read.
+  const isDue = useIsTablet() && order.slotStart.date <= order.today;
+  const [startsFocused] = useState((isDue || order.state === 'preparing') && order.unreadMessages === 0);
+  const fields = useWeightFields(lines, startsFocused);
   const finalize = useOrderWrite('finalize_order', 'shop');
   const waive = useOrderWrite('waive_supplement', 'shop');
-  const sendingFailure = useSendingFailure(order.id);
+  const leaveAtTill = useOrderWrite('leave_at_till', 'shop');
+  const savingError = useSendingFailure(order.id);
   const [showsMissing, setShowsMissing] = useState(false);
   const [confirming, setConfirming] = useState<Excess | null>(null);
 
   const totalCents = sum(lines.map(({ cents }) => cents ?? 0));
   const isSaved = !lines.some(({ isUnsaved }) => isUnsaved);
   const awaitsCustomer = isSaved && order.actions.includes('waive_supplement');
-  const isBusy = finalize.isPending || waive.isPending;
-  // Offline, the banner and each line's own mark say it all.
-  const savingError = useIsOnline() && !isSaved ? sendingFailure : undefined;
+  const isBusy = finalize.isPending || waive.isPending || leaveAtTill.isPending;
+  const supplement = euros(order.supplementCents ?? 0);
 
   function review(): void {
     if (awaitsCustomer) return;
@@ -78,10 +79,11 @@ export function Weighing({ order }: { order: Order }): ReactNode {
     else fields.focusMissing();
   }
 
-  function confirm(excess: Excess): void {
+  function confirm(excess: Excess, markReady: boolean): void {
     const seen = { orderId: order.id, version: order.version, finalCents: totalCents };
     if (awaitsCustomer && excess === 'waive') waive.mutate(seen);
-    else finalize.mutate({ ...seen, excess, lines: lines.map(({ weighing }) => weighing) });
+    else if (awaitsCustomer && excess === 'till') leaveAtTill.mutate(seen);
+    else finalize.mutate({ ...seen, excess, markReady, lines: lines.map(({ weighing }) => weighing) });
   }
 
   const footer = (
@@ -90,7 +92,7 @@ export function Weighing({ order }: { order: Order }): ReactNode {
         <AmountRow label={say.total} cents={totalCents} isTotal />
         <Cover order={order} totalCents={totalCents} />
       </Stack>
-      <Failure error={finalize.error ?? waive.error} />
+      <Failure error={finalize.error ?? waive.error ?? leaveAtTill.error} />
       <Failure lasting error={savingError} />
       <Button
         label={awaitsCustomer ? say.markReady : say.confirmWeights}
@@ -106,8 +108,17 @@ export function Weighing({ order }: { order: Order }): ReactNode {
     <OrderFrame order={order} footer={footer}>
       {order.actions.includes('waive_supplement') && (
         <AmountAsked order={order}>
+          {order.actions.includes('leave_at_till') && (
+            <Button
+              label={say.atTill(supplement)}
+              look="outline"
+              writes
+              disabled={!isSaved || isBusy}
+              onPress={() => setConfirming('till')}
+            />
+          )}
           <Button
-            label={say.waiveAmount(euros(order.supplementCents ?? 0))}
+            label={say.waiveAmount(supplement)}
             look="outline"
             writes
             disabled={!isSaved || isBusy}
@@ -116,7 +127,7 @@ export function Weighing({ order }: { order: Order }): ReactNode {
         </AmountAsked>
       )}
       <WeighingLines
-        orderId={order.id}
+        order={order}
         lines={lines}
         showsMissing={showsMissing}
         fieldOf={(entry) => fields.propsOf(entry, review)}
@@ -128,6 +139,7 @@ export function Weighing({ order }: { order: Order }): ReactNode {
         label={say.startPreparing}
         onDone={fields.focusMissing}
       />
+      <ChangeButton order={order} />
       {confirming && (
         <ConfirmWeights
           order={order}

@@ -1,7 +1,10 @@
+import type { Order } from '@butcher/core/contract/orders';
+import { changingLinesText } from '@butcher/core/locales/butcher/changing-lines';
 import { counterText } from '@butcher/core/locales/butcher/counter';
-import { instructionsOf } from '@butcher/core/locales/common/order-line';
+import { describeLinePrice, instructionsOf } from '@butcher/core/locales/common/order-line';
 import { describeProblem } from '@butcher/core/locales/problems';
 import { isSurprisingWeight } from '@butcher/core/rules/pricing';
+import { isUnpriced } from '@butcher/core/rules/till';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { useState, useEffect, type ReactNode } from 'react';
 import { BoxContents } from '../../common/catalog/OfferDetails';
@@ -10,23 +13,37 @@ import { Chip } from '../../ui/Choices';
 import { Field, type FieldProps } from '../../ui/Field';
 import { Card, Row, Ruled, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
+import { Failure } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { useTextWidth } from '../../ui/text-width';
-import { enterWeight, type DraftLine } from './draft-weights';
+import { ChangeButton } from './ChangeButton';
+import { useDraftLines, enterWeight, type DraftLine } from './draft-weights';
 import { OvertakenEntries } from './OvertakenEntries';
-import { holdBack, release } from './WeightSender';
+import { useWeightFields } from './use-weight-fields';
+import { useSendingFailure, holdBack, release } from './WeightSender';
 
 const TYPING_PAUSE_MS = 1500;
 
 interface WeighingProps {
-  orderId: string;
+  order: Order;
   /** Set once somebody has tried to confirm: an empty field is then a problem too. */
   showsMissing: boolean;
 }
 
+/** What the customer asked for at checkout, and the way to do it. */
+function IfMissing({ order, label }: { order: Order; label: string }): ReactNode {
+  const say = useText(changingLinesText);
+  if (!order.actions.includes('change_lines')) return null;
+  return (
+    <Notice text={say.wishes[order.ifMissing]}>
+      <ChangeButton order={order} look="outline" label={say.replace} aria-label={say.replaceNamed(label)} />
+    </Notice>
+  );
+}
+
 function Line({
   entry,
-  orderId,
+  order,
   showsMissing,
   field,
 }: WeighingProps & { entry: DraftLine; field: Partial<FieldProps> }): ReactNode {
@@ -61,14 +78,15 @@ function Line({
   const instructions = instructionsOf(line, language);
   const ordered = (
     <Text>
-      <Text variant="strong">{format.ordered(line)}</Text> ·{' '}
+      <Text variant="strong">{format.ordered(line)}</Text>
+      {(entry.isUnsaved || !isUnpriced(line)) && ' · '}
       {/* In the price's place, so that nothing moves under a finger when it comes and goes. */}
       {entry.isUnsaved ? (
         <Text variant="strong" color="warn">
           {say.unsaved}
         </Text>
       ) : (
-        format.unitPrice(line)
+        !isUnpriced(line) && format.unitPrice(line)
       )}
     </Text>
   );
@@ -79,7 +97,11 @@ function Line({
         <Text variant="figure" struck={unavailable}>
           {line.label}
         </Text>
-        {cents !== null && <Text variant="figure">{format.euros(cents)}</Text>}
+        {cents !== null && (
+          <Text variant={isUnpriced(line) ? 'detail' : 'figure'}>
+            {describeLinePrice(line, cents, language)}
+          </Text>
+        )}
       </Row>
       {isWeighed && ordered}
       <BoxContents contents={line.contents} guests={line.qty} />
@@ -103,12 +125,12 @@ function Line({
               error={problem && describeProblem(problem, language)}
               onChangeText={(text) => {
                 holdBack(line.id);
-                enterWeight(orderId, entry, { typed: text });
+                enterWeight(order.id, entry, { typed: text });
               }}
               onFocus={() => {
                 setTyping(true);
                 // From here on the line is this person's, and a colleague's change to it is news.
-                if (!entry.overtaken) enterWeight(orderId, entry, {});
+                if (!entry.overtaken) enterWeight(order.id, entry, {});
               }}
               onBlur={() => setTyping(false)}
             />
@@ -119,9 +141,10 @@ function Line({
           label={say.markUnavailable}
           aria-label={say.markUnavailableNamed(line.label)}
           chosen={unavailable}
-          onPress={() => enterWeight(orderId, entry, { unavailable: !unavailable })}
+          onPress={() => enterWeight(order.id, entry, { unavailable: !unavailable })}
         />
       </Row>
+      {unavailable && <IfMissing order={order} label={line.label} />}
     </Stack>
   );
 }
@@ -139,5 +162,17 @@ export function WeighingLines({
         ))}
       </Ruled>
     </Card>
+  );
+}
+
+/** For an order whose weights are only kept: nothing confirms them here. */
+export function LooseWeighing({ order }: { order: Order }): ReactNode {
+  const lines = useDraftLines(order);
+  const fields = useWeightFields(lines, false);
+  return (
+    <>
+      <WeighingLines order={order} lines={lines} showsMissing={false} fieldOf={fields.propsOf} />
+      <Failure lasting error={useSendingFailure(order.id)} />
+    </>
   );
 }

@@ -11,6 +11,7 @@ import { useIsOnline } from '../../api/connection';
 import { operationQuery } from '../../api/hooks';
 import { rememberOrder } from '../../api/orders';
 import {
+  useHasUnsavedWeights,
   forgetWeights,
   markSent,
   markStored,
@@ -30,10 +31,13 @@ export const release = (lineId: string): void =>
 
 const sendingKey = (orderId: string): string[] => ['save_weights', orderId];
 
-/** Why an order's weights were last refused or lost. */
+/** Why an order's unsaved weights were last refused or lost. */
 export function useSendingFailure(orderId: string): ApiError | undefined {
   const tries = useMutationState({ filters: { mutationKey: sendingKey(orderId) } });
   const error = tries.filter(({ status }) => status !== 'pending').at(-1)?.error;
+  const isUnsaved = useHasUnsavedWeights(orderId);
+  // Offline, the banner and each line's own mark say it all.
+  if (!useIsOnline() || !isUnsaved) return undefined;
   // The order that is read next says what changed, on the line concerned.
   return error && error.code !== 'order_changed' ? error : undefined;
 }

@@ -4,7 +4,7 @@ import type { DraftLine } from './draft-weights';
 
 interface WeightFields {
   /** The return key moves to the next weight, and after the last one calls `onDone`. */
-  propsOf: (entry: DraftLine, onDone: () => void) => Partial<FieldProps>;
+  propsOf: (entry: DraftLine, onDone?: () => void) => Partial<FieldProps>;
   focusMissing: () => void;
 }
 

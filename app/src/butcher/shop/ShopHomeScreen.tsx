@@ -20,6 +20,7 @@ import { LinkRow } from '../../ui/rows';
 import { Screen } from '../../ui/Screen';
 import { Failure, Loaded } from '../../ui/states';
 import { BlockedCustomersLink } from '../blocking/BlockedCustomersLink';
+import { HandoverSwitch } from './HandoverSwitch';
 import { PauseSwitch } from './PauseSwitch';
 import { SetUpList } from './SetUpList';
 import { ShopStatusNotice } from './ShopStatusNotice';
@@ -96,6 +97,7 @@ export function ShopHomeScreen(): ReactNode {
           ))}
         </Ruled>
       </Card>
+      {isOwner && <HandoverSwitch />}
       <BlockedCustomersLink />
       {!isOwner && <LeaveTeam />}
     </Screen>

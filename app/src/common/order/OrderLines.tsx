@@ -51,7 +51,7 @@ function Line({ line, order }: { line: OrderLine; order: Order }): ReactNode {
         </Text>
       )}
       <BoxContents contents={line.contents} guests={line.qty} />
-      {order.kind === 'custom' && <AllergenLine allergens={line.allergens} />}
+      {isShopsChoice && <AllergenLine allergens={line.allergens} />}
       {instructionsOf(line, language).map((words) => (
         <Text key={words}>{words}</Text>
       ))}

@@ -1,4 +1,6 @@
-import { orElse, defineText } from '../text.ts';
+import type { OrderSummary } from '../../contract/orders.ts';
+import { orderText } from '../common/order.ts';
+import { orElse, defineText, type Language } from '../text.ts';
 
 /** What a shop reads about its orders. */
 export const counterText = defineText({
@@ -23,9 +25,16 @@ export const counterText = defineText({
     }),
     isNew: 'Nouveau',
     hasNews: 'Le client vient de modifier ou de régler cette commande.',
+    hasAnswered: 'Le client vient de vous répondre.',
     seen: 'C’est vu',
     late: 'En retard',
     deletedCustomer: 'Compte supprimé',
+    erasedContact: 'Contact effacé',
+    changeTakenOrder: 'Modifier la commande',
+    weighingIsOptional: 'La pesée est facultative : elle donne le montant exact à régler.',
+    enterWeights: 'Saisir les poids',
+    nothingLeft: 'Il ne reste rien à préparer : modifiez ou annulez la commande.',
+    checkWeights: 'Vérifiez la pesée',
     partOffline: 'Les consignes de découpe, la pesée et la remise attendent le retour de la connexion.',
     compose: 'Faire une proposition',
     revise: 'Modifier la proposition',
@@ -44,6 +53,18 @@ export const counterText = defineText({
       title: 'Valider la pesée ?',
       text: `La carte du client sera débitée de ${amount}.`,
       confirm: `Débiter ${amount}`,
+    }),
+    chargeAndMarkReady: (amount: string) => `Débiter ${amount} et marquer prête`,
+    atTill: (due: string) => `${due} à régler en caisse`,
+    leaveAtTill: (due: string, charged: string) => ({
+      title: 'À régler en caisse ?',
+      text: `La carte du client sera débitée de ${charged}. Il est prévenu qu’il reste ${due} à régler au retrait, et pourra encore le refuser.`,
+      confirm: `Débiter ${charged}, et ${due} à régler en caisse`,
+    }),
+    leaveAllAtTill: (due: string) => ({
+      title: 'À régler en caisse ?',
+      text: `La carte ne couvre plus rien : elle ne sera pas débitée. Le client est prévenu qu’il a ${due} à régler au retrait.`,
+      confirm: `${due} à régler en caisse, sans rien débiter`,
     }),
     willWaive: (amount: string) =>
       `Les ${amount} restants sont offerts : une carte ne peut pas être débitée de si peu.`,
@@ -108,6 +129,7 @@ export const counterText = defineText({
       text: `La carte ne couvre plus rien : elle ne sera pas débitée, et vous perdez ${amount}.`,
       confirm: `Offrir ${amount}, sans rien débiter`,
     }),
+    holdFailed: 'Carte refusée',
     holdLapsed: 'Réservation expirée',
     cardAwaited:
       'La réservation sur sa carte a expiré, et le client est invité à la présenter à nouveau. Sinon, il devra régler après la pesée.',
@@ -131,6 +153,9 @@ export const counterText = defineText({
       text: 'Ce que le client a payé vous reste acquis. Le code de retrait reste valable.',
       confirm: 'Classer non retirée',
     },
+    uncollectedAtTill: 'Vous pourrez toujours la remettre si le client passe.',
+    cancelForContact: 'Le client n’est pas prévenu par l’application.',
+    reasonForTeam: 'Motif, pour l’équipe',
     reason: 'Motif, que le client lira',
     refund: 'Rembourser le client',
     refundAmount: 'Montant à rembourser',
@@ -164,9 +189,16 @@ export const counterText = defineText({
     }),
     isNew: 'New',
     hasNews: 'The customer has just changed or paid for this order.',
+    hasAnswered: 'The customer has just answered you.',
     seen: 'Seen',
     late: 'Late',
     deletedCustomer: 'Deleted account',
+    erasedContact: 'Erased contact',
+    changeTakenOrder: 'Change the order',
+    weighingIsOptional: 'Weighing is optional: it gives the exact amount to pay.',
+    enterWeights: 'Enter the weights',
+    nothingLeft: 'Nothing is left to prepare: change or cancel the order.',
+    checkWeights: 'Check the weights',
     partOffline: 'Cutting notes, weighing and handing over wait for the connection.',
     compose: 'Make a proposal',
     revise: 'Revise the proposal',
@@ -185,6 +217,18 @@ export const counterText = defineText({
       title: 'Confirm the weights?',
       text: `The customer’s card will be charged ${amount}.`,
       confirm: `Charge ${amount}`,
+    }),
+    chargeAndMarkReady: (amount) => `Charge ${amount} and mark ready`,
+    atTill: (due) => `${due} due at the till`,
+    leaveAtTill: (due, charged) => ({
+      title: 'Leave it due at the till?',
+      text: `The customer’s card will be charged ${charged}. They are told that ${due} is left to pay when they collect, and can still refuse it.`,
+      confirm: `Charge ${charged}, with ${due} due at the till`,
+    }),
+    leaveAllAtTill: (due) => ({
+      title: 'Leave it due at the till?',
+      text: `The card no longer covers anything, and will not be charged. The customer is told that they have ${due} to pay when they collect.`,
+      confirm: `Charge nothing, with ${due} due at the till`,
     }),
     willWaive: (amount) => `The other ${amount} is waived: a card cannot be charged so little.`,
     ask: (amount) => ({
@@ -246,6 +290,7 @@ export const counterText = defineText({
       text: `The card no longer covers anything: it will not be charged, and you lose ${amount}.`,
       confirm: `Waive ${amount} and charge nothing`,
     }),
+    holdFailed: 'Card hold failed',
     holdLapsed: 'Hold expired',
     cardAwaited:
       'The hold on their card has expired, and the customer is asked to enter it again. Otherwise they will have to pay once it is weighed.',
@@ -268,6 +313,9 @@ export const counterText = defineText({
       text: 'You keep whatever the customer has paid. The pickup code still works.',
       confirm: 'Close as not collected',
     },
+    uncollectedAtTill: 'You can still hand it over if the customer comes.',
+    cancelForContact: 'The app does not tell the customer.',
+    reasonForTeam: 'Reason, for the team',
     reason: 'Reason, which the customer will read',
     refund: 'Make a refund',
     refundAmount: 'Amount to refund',
@@ -281,3 +329,12 @@ export const counterText = defineText({
     cancelRefunds: (amount) => `The customer is told and refunded ${amount}.`,
   },
 });
+
+type Named = Pick<OrderSummary, 'number' | 'customerKind' | 'customerName'>;
+
+export const customerNameOf = ({ customerKind, customerName }: Named, language: Language): string =>
+  customerName ?? counterText[language][customerKind === 'contact' ? 'erasedContact' : 'deletedCustomer'];
+
+/** "No. 12 · Mme Roche" */
+export const headlineOf = (order: Named, language: Language): string =>
+  `${orderText[language].number(order.number)} · ${customerNameOf(order, language)}`;

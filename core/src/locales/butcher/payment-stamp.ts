@@ -63,6 +63,9 @@ export function paymentStampOf(order: StampedOrder, language: Language): Stamp |
   const nothingCharged: Stamp = { word: say.nothingCharged, tone: 'neutral' };
   const stamps: ByStatus<Stamp> = {
     unpaid: isOpen(state) ? { word: say.unpaid, tone: 'neutral' } : nothingCharged,
+    hold_planned: { word: say.held, tone: 'neutral' },
+    hold_asked: { word: say.held, tone: 'neutral' },
+    hold_failed: { word: say.unpaid, tone: 'bad' },
     held: { word: say.held, tone: 'neutral' },
     hold_lapsed: { word: say.unpaid, tone: 'bad' },
     charging: { word: say.charging, tone: 'neutral' },

@@ -19,6 +19,12 @@ export const orderMailText = defineText({
     },
     holdLapsed:
       'La réservation sur la carte du client a expiré : cette commande n’est plus couverte. Nous lui demandons de présenter sa carte à nouveau.',
+    changeProposed:
+      'Le boucher vous propose ce changement, et attend votre réponse pour finir votre commande.',
+    asItNowStands: 'Voici ce qu’elle contient désormais.',
+    ifNotAgreed: 'Si cela ne vous convient pas, écrivez à la boucherie ou appelez-la.',
+    codeSkipped: (moment: string) =>
+      `Votre commande a été remise le ${moment}, sans son code de retrait. Si ce n’était ni à vous ni à quelqu’un de votre part, contactez la boucherie.`,
     rejected: 'La boucherie ne peut pas donner suite à votre demande.',
     unavailable: 'La boucherie ne peut pas fournir ce qui suit, qui ne vous sera pas facturé\u00a0:',
     ready:
@@ -63,6 +69,11 @@ export const orderMailText = defineText({
     },
     holdLapsed:
       'The hold on the customer’s card has expired, so this order is no longer covered. We are asking them to enter their card again.',
+    changeProposed: 'The butcher proposes this change, and needs your answer to finish your order.',
+    asItNowStands: 'Here is what it now holds.',
+    ifNotAgreed: 'If this does not suit you, write to the shop or call it.',
+    codeSkipped: (moment) =>
+      `Your order was handed over on ${moment}, without its pickup code. If that was neither to you nor to somebody you sent, contact the shop.`,
     rejected: 'The shop cannot take on your request.',
     unavailable: 'The shop cannot supply the following, which you will not be charged for:',
     ready: 'Your order is waiting for you. Give this code at the counter, or pass it on to whoever collects.',

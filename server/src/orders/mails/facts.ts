@@ -1,6 +1,7 @@
+import type { OrderLine } from '@butcher/core/contract/order-lines';
 import type { OrderEvent, Order, OrderSummary } from '@butcher/core/contract/orders';
 import { sql, type InferResult } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { outgoingNotifications, UNREAD_MESSAGES } from '../../notifications/outgoing.ts';
 import type { Transaction } from '../../platform/db/database.ts';
 import { idAmong } from '../../platform/db/fragments.ts';
@@ -37,6 +38,25 @@ const mailFacts = outgoingNotifications
       select json_build_object('note', note, 'cause', cause) from order_events
       where order_id = orders.id and type in ('proposed', 'declined', 'cancelled') order by id desc limit 1
     )`.as('lastWord'),
+    jsonArrayFrom(
+      eb
+        .selectFrom('orderAmendments as amendment')
+        .select(['lineChanges', 'consent'])
+        .where('event', '=', 'lines_changed')
+        .whereRef('amendment.orderId', '=', 'orders.id')
+        .where('proposedBy', '=', 'shop')
+        .where('decision', '=', 'accepted')
+        .orderBy('orderVersion'),
+    ).as('shopChanges'),
+    jsonObjectFrom(
+      eb
+        .selectFrom('orderAmendments as amendment')
+        .select('lines')
+        .whereRef('amendment.orderId', '=', 'orders.id')
+        .whereRef('amendment.id', '=', 'proposedAmendmentId'),
+    )
+      .$castTo<{ lines: OrderLine[] } | null>()
+      .as('proposedChange'),
     sql<string[]>`array(
       select body from ${UNREAD_MESSAGES} order by messages.created_at desc limit ${sql.lit(MESSAGES_QUOTED)}
     )`.as('latestMessages'),

@@ -1,13 +1,20 @@
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import { describeAllergens } from '@butcher/core/locales/common/catalog';
+import {
+  describeConsent,
+  describeCover,
+  describeLineChange,
+  lineChangeText,
+} from '@butcher/core/locales/common/line-changes';
 import { orderText } from '@butcher/core/locales/common/order';
-import { instructionsOf } from '@butcher/core/locales/common/order-line';
+import { describeLinePrice, describeTerms, instructionsOf } from '@butcher/core/locales/common/order-line';
 import { describePayment, paymentText } from '@butcher/core/locales/common/payment';
 import { checkoutText } from '@butcher/core/locales/customer/checkout';
 import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
 import { formats } from '@butcher/core/locales/formats';
 import { orderMailText } from '@butcher/core/locales/mails/order';
 import type { Language } from '@butcher/core/locales/text';
+import { differencesBetween } from '@butcher/core/rules/line-changes';
 import type { MailBlock, MailRow } from '../../platform/mail/compose.ts';
 import { parisMoment } from '../../platform/time/paris.ts';
 import type { MailedOrder, MailFacts } from './facts.ts';
@@ -16,15 +23,16 @@ import type { MailedOrder, MailFacts } from './facts.ts';
 export const momentIn = (language: Language, instant: Date): string =>
   formats[language].moment(parisMoment(instant));
 
-function rowOf(line: OrderLine, language: Language): MailRow {
+function rowOf(line: OrderLine, language: Language, former?: OrderLine): MailRow {
   const format = formats[language];
   const details = [
-    `${format.ordered(line)} · ${format.unitPrice(line)}`,
+    ...describeTerms(line, language),
+    ...(former ? [lineChangeText[language].formerly(format.ordered(former))] : []),
     ...format.boxContents(line),
     describeAllergens(line.allergens, language),
     ...instructionsOf(line, language),
   ];
-  return [line.label, format.euros(line.estimateCents), details.join('\n')];
+  return [line.label, describeLinePrice(line, line.estimateCents, language), details.join('\n')];
 }
 
 export function estimate(
@@ -51,6 +59,39 @@ export function contract(order: MailedOrder, language: Language): (MailBlock | u
       : [estimate(order, language), describePayment(order, language)];
   return [...amounts, { smallPrint: terms }];
 }
+
+/** What the order's screen shows above Accept. */
+export function proposedChange(
+  { proposedChange: change, language }: MailFacts,
+  order: MailedOrder,
+): (MailBlock | undefined)[] {
+  const say = lineChangeText[language];
+  const format = formats[language];
+  const { brought, leftOut, estimateCents } = differencesBetween(order.lines, change?.lines ?? order.lines);
+  const missing = leftOut.map(
+    (line) => `${line.label}, ${format.ordered(line)} · ${format.euros(line.estimateCents)}`,
+  );
+  return [
+    { rows: brought.map(({ line, former }) => rowOf(line, language, former)) },
+    missing.length > 0 ? [say.insteadOf, ...missing].join('\n') : undefined,
+    {
+      rows: [
+        [say.formerEstimate, format.euros(order.estimateCents)],
+        [say.newEstimate, format.euros(estimateCents)],
+      ],
+    },
+    describeCover(order, estimateCents, language),
+  ];
+}
+
+/** Every change so far, since two that follow closely share one mail. */
+export const shopChanges = ({ shopChanges: changes, language }: MailFacts): MailBlock[] =>
+  changes.map(({ lineChanges, consent }) =>
+    [
+      ...lineChanges.map((change) => describeLineChange(change, language)),
+      ...(consent ? [describeConsent(consent, 'customer', language)] : []),
+    ].join('\n'),
+  );
 
 export function pickup({ slotStart, seller, side, language }: MailFacts): MailBlock {
   const when = orderMailText[language].pickup(momentIn(language, slotStart));

@@ -1,10 +1,16 @@
 import type { NotificationEvent } from '@butcher/core/contract/notifications';
 import { counterText } from '@butcher/core/locales/butcher/counter';
+import { lineChangeText } from '@butcher/core/locales/common/line-changes';
 import { describeNotification } from '@butcher/core/locales/common/notifications';
 import { orderText } from '@butcher/core/locales/common/order';
 import { describePayment, hasLostHold } from '@butcher/core/locales/common/payment';
 import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
-import { describeAmountDue, describeDeadline, describeStage } from '@butcher/core/locales/customer/standing';
+import {
+  describeDueAtTill,
+  describeAmountDue,
+  describeDeadline,
+  describeStage,
+} from '@butcher/core/locales/customer/standing';
 import { storefrontText } from '@butcher/core/locales/customer/storefront';
 import { formats } from '@butcher/core/locales/formats';
 import { orderMailText } from '@butcher/core/locales/mails/order';
@@ -15,7 +21,16 @@ import { parisDate } from '../../platform/time/paris.ts';
 import type { Mail } from '../../ports/mailer.ts';
 import { receiptMail } from '../../receipts/mail.ts';
 import type { MailedOrder, MailFacts } from './facts.ts';
-import { code, contract, estimate, lastWord, momentIn, pickup } from './parts.ts';
+import {
+  proposedChange,
+  shopChanges,
+  code,
+  contract,
+  estimate,
+  lastWord,
+  momentIn,
+  pickup,
+} from './parts.ts';
 
 type Body = (
   facts: MailFacts,
@@ -35,6 +50,8 @@ const amountDue: Body = ({ language }, _, order) => [
   describeAmountDue(order, language),
   describeStage(order, language).help,
 ];
+
+const collecting: Body = (facts, _, order) => [...code(facts), describeDueAtTill(order, facts.language)];
 
 /** An event that is not here says it all in its subject, and only adds the pickup time. */
 const BODIES: Partial<Record<NotificationEvent, Body>> = {
@@ -72,9 +89,27 @@ const BODIES: Partial<Record<NotificationEvent, Body>> = {
     ...(facts.side === 'shop' ? [say.holdLapsed] : amountDue(facts, say, order)),
     pickup(facts),
   ],
-  order_ready: (facts, say) => [say.ready, ...code(facts), pickup(facts)],
-  pickup_reminder: (facts, say) => [say.reminder, ...code(facts), pickup(facts)],
-  order_uncollected: (facts) => [myOrdersText[facts.language].stages.uncollected.help, ...code(facts)],
+  change_proposed: (facts, say, order) => [
+    say.changeProposed,
+    ...proposedChange(facts, order),
+    pickup(facts),
+  ],
+  lines_changed: (facts, say, order) => [
+    lineChangeText[facts.language].made,
+    ...shopChanges(facts),
+    say.asItNowStands,
+    estimate(order, facts.language),
+    say.ifNotAgreed,
+    pickup(facts),
+  ],
+  due_at_till: (facts, _, order) => [describeDueAtTill(order, facts.language), pickup(facts)],
+  code_skipped: ({ createdAt, language }, say) => [say.codeSkipped(momentIn(language, createdAt))],
+  order_ready: (facts, say, order) => [say.ready, ...collecting(facts, say, order), pickup(facts)],
+  pickup_reminder: (facts, say, order) => [say.reminder, ...collecting(facts, say, order), pickup(facts)],
+  order_uncollected: (facts, say, order) => [
+    myOrdersText[facts.language].stages.uncollected.help,
+    ...collecting(facts, say, order),
+  ],
   order_cancelled: (facts, say, order) => [
     say.cancelled(momentIn(facts.language, facts.slotStart)),
     ...lastWord(facts),
@@ -105,6 +140,7 @@ function linkOf({ event, side, orderId, language }: MailFacts, publicUrl: string
     proposal_sent: say.answer,
     proposal_revised: say.answer,
     supplement_needed: say.answer,
+    change_proposed: say.answer,
     payment_awaited: say.enterCard,
     hold_lapsed: say.enterCard,
   };
