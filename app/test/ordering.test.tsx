@@ -1,4 +1,3 @@
-import { drawingOf } from '@butcher/core/look/drawings';
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
@@ -9,6 +8,7 @@ jest.mock('@butcher/core/look/drawings', () => {
   const drawings = jest.requireActual('@butcher/core/look/drawings');
   return { ...drawings, drawingOf: jest.fn(drawings.drawingOf) };
 });
+const { drawingOf } = jest.requireMock('@butcher/core/look/drawings');
 
 const tap = async (name, role = 'button') => userEvent.press(await screen.findByRole(role, { name }));
 

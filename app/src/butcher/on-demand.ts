@@ -8,6 +8,7 @@ export { FamiliesScreen } from './catalog/families/FamiliesScreen';
 export { PriceListImportScreen } from './catalog/import/PriceListImportScreen';
 export { CatalogScreen } from './catalog/list/CatalogScreen';
 export { CuttingListScreen } from './cutting/CuttingListScreen';
+export { ChangeLinesScreen } from './order/ChangeLinesScreen';
 export { CounterOrderScreen } from './order/CounterOrderScreen';
 export { WeightSender } from './order/WeightSender';
 export { PaymentsScreen } from './payments/PaymentsScreen';

@@ -23,4 +23,5 @@ export const butcherScreens = {
   PaymentsDone: onDemand(async () => (await import('./on-demand')).PaymentsDoneScreen),
   TakeOrder: onDemand(async () => (await import('./on-demand')).TakeOrderScreen),
   ChangeTakenOrder: onDemand(async () => (await import('./on-demand')).ChangeTakenOrderScreen),
+  ChangeLines: onDemand(async () => (await import('./on-demand')).ChangeLinesScreen),
 } satisfies Partial<Screens>;

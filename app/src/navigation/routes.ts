@@ -45,6 +45,7 @@ export const STACK_PATHS = {
   PaymentsDone: 'payments/done',
   TakeOrder: 'counter/new-order',
   ChangeTakenOrder: 'counter/orders/:orderId/change',
+  ChangeLines: 'counter/orders/:orderId/lines',
   CounterAccount: 'counter/account',
 } as const;
 
