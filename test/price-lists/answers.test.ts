@@ -158,3 +158,13 @@ test('a numbering, and a column that is the same on every row, raise no question
     [],
   );
 });
+
+test('a price for 100 g that becomes a kilo’s takes "les 100 g" out of the name, and makes no twin', async () => {
+  const file = 'Nom;Prix au kg\nFoie gras (les 100 g);13,90';
+  const answers = await answering(file, () => ({ pricingMode: 'weight' }));
+  expect(productsOf(await previewFile(file, answers))).toMatchObject([
+    { name: 'Foie gras', priceCents: 13_900 },
+  ]);
+  for (const existing of [sold('Foie gras', 13_900), sold('Foie gras (les 100 g)', 1390)])
+    expect((await previewFile(file, answers, { products: [existing] })).rows).toMatchObject([{ existing }]);
+});

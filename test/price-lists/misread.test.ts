@@ -189,6 +189,22 @@ lists('one name in two families is two products', {
     Bête;Nom;Prix/kg
     Veau;Foie;32 → 3200/kg Veau
     Génisse;Foie;14 → 1400/kg Génisse`,
+  'under headings on two levels': `
+    Nom;Prix/kg
+    PORC
+    À griller
+    Côte;11,90 → 1190/kg PORC
+    À rôtir
+    Épaule;9,90 → 990/kg PORC
+    AGNEAU
+    À griller
+    Côte;26,90 → 2690/kg AGNEAU
+    À rôtir
+    Épaule;21,90 → 2190/kg AGNEAU`,
+  'behind a category that every row is in': `
+    Nom;Catégories;Prix/kg
+    Jarret;Accueil,Veau;19,90 → 1990/kg Veau
+    Jarret;Accueil,Viandes > Porc,Promotions;8,90 → 890/kg Porc`,
   'under a sub-family': `
     Rayon;Sous-famille;Article;Prix/kg
     Boucherie;Veau;Jarret;19,90 → 1990/kg Veau

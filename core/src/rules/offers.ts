@@ -40,10 +40,11 @@ function rangeOf({ pricingMode, pieceGrams, minGrams }: Product): Range {
   return { minQuantity: Math.min(divideUp(leastGrams, pieceGrams), maxQuantity), maxQuantity };
 }
 
-export const offerOfProduct = (product: Product): Offer => ({
+/** Away from its heading, as in a basket or on a ticket, "Épaule" must say which of the shop's shoulders it is. */
+export const offerOfProduct = (product: Product & { hasNamesake?: boolean }): Offer => ({
   productId: product.id,
   boxId: null,
-  label: product.name,
+  label: product.hasNamesake && product.family ? `${product.name} (${product.family})` : product.name,
   pricingMode: product.pricingMode,
   priceCents: product.pricePerKgCents ?? product.unitPriceCents,
   pieceGrams: product.pieceGrams,

@@ -74,6 +74,9 @@ test('VAT is the part included in a price', () => {
 
 test('a minimum off the step starts at the next step', () => {
   const product = { pricingMode: 'weight', pieceGrams: null, minGrams: 120 };
+  expect(offerOfProduct({ ...product, name: 'Épaule', family: 'Veau', hasNamesake: true }).label).toBe(
+    'Épaule (Veau)',
+  );
   expect(offerOfProduct(product)).toMatchObject({ minQuantity: 150, maxQuantity: 10_000 });
   expect(offerOfProduct({ ...product, pieceGrams: 90 })).toMatchObject({ minQuantity: 2, maxQuantity: 99 });
   expect(offerOfProduct({ ...product, pieceGrams: 1600 })).toMatchObject({ minQuantity: 1, maxQuantity: 6 });

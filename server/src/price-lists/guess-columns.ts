@@ -25,8 +25,6 @@ import {
   isPassingRemark,
   saysBeforeVat,
   saysBuying,
-  saysOffSale,
-  saysOnSale,
   saysSelling,
   saysWithVat,
   sectionIn,
@@ -226,10 +224,9 @@ function guessVisible(columns: Column[]): Column | undefined {
   const possible = columns.filter(
     ({ cells }) => !cells.some((cell) => /^[\d.,]+$/.test(cell) && !isZeroOrOne(cell)),
   );
-  const candidates = [
-    ...allTitled(possible, 'visible'),
-    ...possible.filter((column) => holdsMostly(column, (cell) => saysOnSale(cell) || saysOffSale(cell))),
-  ].filter(({ title, cells }) => !namesPrice(title) && !namesOffer(title) && cells.length > 0);
+  const candidates = allTitled(possible, 'visible').filter(
+    ({ title, cells }) => !namesPrice(title) && !namesOffer(title) && cells.length > 0,
+  );
   return candidates.find((column) => varietyOf(column) > 1) ?? candidates[0];
 }
 

@@ -18,7 +18,7 @@ const isAboutTheList = saying(
 );
 
 /** "RÔTISSERIE" for "— RÔTISSERIE (à la pièce) —", and nothing for "Au kilo". */
-const withoutTerms = (text: string): string =>
+export const withoutTerms = (text: string): string =>
   text
     .replace(TERMS, '')
     .replace(/\(\P{L}*\)/gu, '')

@@ -122,16 +122,21 @@ function filledIn(
   const valuesAt = (column: number | undefined): string[] =>
     lines.map(({ cells }) => cellAt(cells, column)).filter(Boolean);
   const families = valuesAt(family);
-  const isGivenOnce = family !== undefined && family < name && new Set(families).size === families.length;
+  const distinct = [...new Set(families)];
+  const isGivenOnce = family !== undefined && family < name && distinct.length === families.length;
   const isTicked = valuesAt(visible).length > 0 && valuesAt(visible).every((cell) => /^[x✓✔]$/i.test(cell));
   const listsSeveral = /^cat[ée]gories/i.test(cellAt(titles, family));
+  // A web shop writes "Accueil, Viandes > Bœuf, Promotions". What every row is in sets none apart.
+  const firstOwn = (cell: string): string => {
+    const listed = cell.split(/, ?/);
+    const own = listed.find((category) => !distinct.every((other) => other.includes(category)));
+    return (own ?? listed[0] ?? '').replace(/.*> ?/, '');
+  };
   let above = '';
   return lines.map((line) => {
     const cells = [...line.cells];
     const given = cellAt(cells, family);
-    // A web shop writes "Viandes > Bœuf, Promotions".
-    above =
-      (listsSeveral ? given.replace(/,.*/, '').replace(/.*> ?/, '') : given) || (isGivenOnce ? above : '');
+    above = (listsSeveral ? firstOwn(given) : given) || (isGivenOnce ? above : '');
     if (family !== undefined) cells[family] = above;
     if (visible !== undefined && isTicked && !cells[visible]) cells[visible] = '0';
     return { ...line, cells: Array.from(cells.keys(), (column) => cellAt(cells, column)) };

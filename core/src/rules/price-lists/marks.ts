@@ -24,7 +24,7 @@ export const isZeroOrOne = (cell: string): boolean => /^[01](?:[.,]0+)?$/.test(c
 const isNumber = (cell: string): boolean => /^[+-]? ?\d[\d.,]* ?[%€]?$/.test(cell) && !isZeroOrOne(cell);
 
 const isUnknownWord = (cell: string): boolean =>
-  /^[^\d ]+(?: [^\d ]+){0,3}$/.test(cell) && !modeOf(cell) && !saysOnSale(cell) && !saysOffSale(cell);
+  /^[^\d <]+(?: [^\d ]+){0,3}$/.test(cell) && !modeOf(cell) && !saysOnSale(cell) && !saysOffSale(cell);
 
 /** The cells of a column that set some rows apart from the others. */
 export function marksIn(lines: ProductLine[], column: number, title: string, nameColumn = 0): Mark[] {

@@ -8,6 +8,7 @@ import { isSteepMove } from '../price-moves.ts';
 import { VAT_RATES } from '../vat.ts';
 import { checked, type CellProblem } from './cells.ts';
 import type { Details } from './details.ts';
+import { withoutTerms } from './headings.ts';
 import { groupsOf, matchProducts } from './imported-products.ts';
 import { missingColumn, type ListedRow, type ListedSheet } from './listed-rows.ts';
 import type { OtherLine } from './product-lines.ts';
@@ -93,12 +94,22 @@ function priceProblem({ terms }: ListedRow, answer: RowAnswer): CellProblem | un
   return problemIn(checked(Price, role, cell, centsOf(micros)));
 }
 
-function answered(listed: ListedRow, given: RowAnswer = { key: listed.key }): AnsweredRow {
+/** "Foie gras (les 100 g)" would mislead beside the price of a kilo. A name that the catalog has must still find it. */
+function nameOf({ name, terms }: ListedRow, { pricingMode }: RowAnswer, known: ReadonlySet<string>): string {
+  const isConverted = !('problem' in terms) && terms.isOtherQuantity && pricingMode === 'weight';
+  return isConverted && !known.has(nameKey(name)) ? withoutTerms(name) : name;
+}
+
+function answered(
+  listed: ListedRow,
+  knownNames: ReadonlySet<string>,
+  given: RowAnswer = { key: listed.key },
+): AnsweredRow {
   const isOutdated = given.price && given.price.replaces !== listed.priceKey;
   const answer = isOutdated ? { ...given, price: undefined, pricingMode: undefined } : given;
   const corrected = Object.entries<unknown>(answer.details ?? {}).filter(([, value]) => value !== undefined);
   const details: Details = { ...listed.details, ...Object.fromEntries(corrected) };
-  const name = answer.name ?? listed.name;
+  const name = answer.name ?? nameOf(listed, answer, knownNames);
   const terms = 'problem' in listed.terms ? undefined : listed.terms;
   const { unknownRate } = listed;
   const vatProblem: CellProblem | undefined =
@@ -236,8 +247,9 @@ export function previewOf(
   { products, boxes }: Catalog,
 ): Preview {
   const answersByKey = new Map(answers.map((answer) => [answer.key, answer]));
+  const knownNames = new Set(products.map(({ name }) => nameKey(name)));
   const all = sheets.flatMap(({ rows }) =>
-    rows.map((listed) => answered(listed, answersByKey.get(listed.key))),
+    rows.map((listed) => answered(listed, knownNames, answersByKey.get(listed.key))),
   );
   const readable = all.filter(({ answer, problem }) => !answer.isLeftOut && !problem);
   const { repeats, clashes } = settleRepeats(readable);

@@ -13,6 +13,8 @@ interface Place {
   /** The lines that stand alone just above its block of rows. */
   headings: string[];
   family: string;
+  /** Its heading, in capitals, had a lesser one under it. So a later one in small letters is no new family. */
+  hasSubheadings?: boolean;
   /** From a header further down the file, which may name another unit than the first. */
   laterTitles?: string[] | undefined;
   /** The header's unit may not reach this far, as when it was a heading too and another has followed. */
@@ -126,7 +128,12 @@ function nextPlace(
   const titles = laterTitles ?? table.titles;
   const isForOneFamily = unitsOf(titles) === 'unit' || unitsOf(titles) !== unitsOf(table.titles);
   const mayHaveLeftTitles = isForOneFamily && familyInHeader(titles, columns) !== '';
-  return { headings, family: named ?? before.family, laterTitles, mayHaveLeftTitles };
+  const isMain = named !== undefined && (isInCapitals(named) || namesMeat(named));
+  const hasSubheadings = naming !== alone.at(-1) && familyIn(headings.at(-1) ?? '') !== '';
+  const place = { headings, laterTitles, mayHaveLeftTitles };
+  return before.hasSubheadings && !isMain
+    ? { ...before, ...place }
+    : { ...place, family: named ?? before.family, hasSubheadings };
 }
 
 const pastDoubtfulHeading = (before: Place, line: FileLine): Place => ({
