@@ -16,7 +16,7 @@ export type Board = v.InferOutput<typeof Board>;
 export const MOST_DAYS_SEARCHED = 92;
 
 const OrderWithProduct = v.object({
-  ...v.pick(Order, ['id', 'number', 'customerName', 'customerPhone']).entries,
+  ...v.pick(Order, ['id', 'number', 'customerKind', 'customerName', 'customerPhone']).entries,
   date: ParisDate,
   /** It stays true if the order is then cancelled and refunded. */
   handedOver: v.boolean(),

@@ -1,3 +1,4 @@
+import type { Board } from '../contract/board.ts';
 import type { OrderSummary } from '../contract/orders.ts';
 import { isOpen, isUnpaid } from './order-states.ts';
 
@@ -15,13 +16,17 @@ export const hasCardTrouble = (
     (weighBy !== null && Date.parse(weighBy.date) - Date.parse(today) <= DAY_MS));
 
 /** What the board keeps in sight, whichever day it shows. */
-export const CONCERNS = {
+const CONCERNS = {
+  unseen: ({ seen, state }) => !seen && isOpen(state),
   late: ({ late }) => late,
   uncollected: ({ state, actions }) => state === 'uncollected' || actions.includes('mark_uncollected'),
   unread: ({ unreadMessages }) => unreadMessages > 0,
   card: hasCardTrouble,
 } satisfies Record<string, (order: OrderSummary, today: string) => boolean>;
 export type Concern = keyof typeof CONCERNS;
+
+export const ordersOfConcern = (concern: Concern, { orders, today }: Board): OrderSummary[] =>
+  orders.filter((order) => CONCERNS[concern](order, today));
 
 export const GROUPS = ['requests', 'toPrepare', 'ready', 'pickups'] as const;
 export type Group = (typeof GROUPS)[number];
@@ -44,7 +49,7 @@ export function daysOf(
     if (date === null) continue;
     const day = days.get(date) ?? { orderCount: 0, unseenCount: 0 };
     if (isOpen(order.state)) day.orderCount++;
-    if (!order.seen) day.unseenCount++;
+    if (CONCERNS.unseen(order)) day.unseenCount++;
     days.set(date, day);
   }
   return days;
@@ -87,3 +92,11 @@ export function shareLanes(lengths: readonly number[], laneCount: number): numbe
     lists.reduce((a, b) => (b.length / b.lanes > a.length / a.lanes ? b : a)).lanes++;
   return lists.map(({ lanes }) => lanes);
 }
+
+/** The six digits in what was typed or scanned, however they are spaced. */
+export const pickupCodeIn = (text: string): string | null =>
+  /^\d{6}$/.exec(text.replace(/\s/g, ''))?.[0] ?? null;
+
+/** A ticket's barcode holds its order's address. */
+export const orderIdInTicket = (scanned: string): string | null =>
+  /\/counter\/orders\/([\da-f-]{36})$/.exec(scanned.trim().toLowerCase())?.[1] ?? null;

@@ -47,6 +47,7 @@ const selectOrders = precompile((sought: Period & { names: string[]; productIds:
       'id',
       'number',
       'slotStart',
+      'customerId',
       CUSTOMER_NAME,
       sql<string | null>`coalesce(
         (select phone from profiles where id = orders.customer_id),
@@ -81,5 +82,11 @@ export const findOrdersByProduct: Handler<'find_orders_by_product'> = (
         productIds: products.filter(({ name }) => matches(name)).map(({ id }) => id),
       }),
     );
-    return { orders: rows.map(({ slotStart, ...order }) => ({ ...order, date: parisDate(slotStart) })) };
+    return {
+      orders: rows.map(({ slotStart, customerId, ...order }) => ({
+        ...order,
+        customerKind: customerId ? ('account' as const) : ('contact' as const),
+        date: parisDate(slotStart),
+      })),
+    };
   });

@@ -1,4 +1,5 @@
 import { boardText } from '@butcher/core/locales/butcher/board';
+import { ordersOfConcern } from '@butcher/core/rules/board';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -18,6 +19,7 @@ import { NextSetUpStep, SetUpList } from '../shop/SetUpList';
 import { ShopStatusNotice } from '../shop/ShopStatusNotice';
 import { useStanding } from '../shop/use-standing';
 import { BoardOrders } from './BoardOrders';
+import { NewOrderButton } from './NewOrderButton';
 
 export function BoardScreen(): ReactNode {
   const say = useText(boardText);
@@ -28,7 +30,7 @@ export function BoardScreen(): ReactNode {
   const reading = useQuery(boardQuery(shopId));
   const standing = useStanding().data;
 
-  // A shop that has yet to open gets what is left to do, not four empty columns.
+  // A shop that has yet to open gets what is left to do, not an empty board.
   if (role === 'owner' && standing?.status === 'pending' && !reading.data?.orders.length) {
     const [step] = standing.stepsLeft;
     return (
@@ -39,16 +41,6 @@ export function BoardScreen(): ReactNode {
     );
   }
 
-  // A new order for next week is far down its column, and it rings until it is opened.
-  const unseen = reading.data?.orders.filter((order) => !order.seen) ?? [];
-  const [firstUnseen] = unseen;
-  const seeNew = firstUnseen && (
-    <Button
-      label={say.seeNew(unseen.length)}
-      glyph={BellRing}
-      onPress={() => navigation.navigate('CounterOrder', { orderId: firstUnseen.id })}
-    />
-  );
   const cuttingList = {
     label: say.cuttingList,
     glyph: Scissors,
@@ -56,13 +48,17 @@ export function BoardScreen(): ReactNode {
   } satisfies ButtonProps;
   const actions = (
     <>
+      {isTablet && <NewOrderButton look="quiet" />}
       {isTablet ? <Button {...cuttingList} look="quiet" /> : <IconButton {...cuttingList} />}
       <NotificationsButton />
     </>
   );
+  // While it rings, the new orders take the footer's place.
+  const isRinging = reading.data !== undefined && ordersOfConcern('unseen', reading.data).length > 0;
+  const footer = !isTablet && !isRinging && <NewOrderButton look="main" />;
   return (
-    <Screen title={say.title} actions={actions} footer={!isTablet && seeNew} wide scrolls={false}>
-      <Loaded reading={reading}>{(board) => <BoardOrders board={board} besideSearch={seeNew} />}</Loaded>
+    <Screen title={say.title} actions={actions} footer={footer} wide scrolls={false}>
+      <Loaded reading={reading}>{(board) => <BoardOrders board={board} />}</Loaded>
       {/* Last, so that nothing moves under the finger that makes it go. */}
       {needsTapForSound && <Notice tone="warn" glyph={BellRing} text={say.tapForSound} />}
     </Screen>

@@ -1,43 +1,54 @@
-import type { Board } from '@butcher/core/contract/board';
+import type { OrderWithProduct } from '@butcher/core/contract/board';
+import type { OrderSummary } from '@butcher/core/contract/orders';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { BoardCard } from './BoardCard';
+import { BoardCard, type CardContext } from './BoardCard';
+import { BuyerCard } from './BuyerCard';
 
 const styles = StyleSheet.create({
   list: { marginHorizontal: -space.xs },
-  content: { paddingBottom: space.m },
   cell: { padding: space.xs },
 });
 
-interface CardsProps extends Board {
-  empty: string;
-  across?: number;
+export interface Listing extends Pick<CardContext, 'date' | 'isGrouped'> {
+  orders: (OrderSummary | OrderWithProduct)[];
+  empty: string | ReactElement;
   /** Scrolls away with the cards. */
   header?: ReactElement;
 }
 
-export function Cards({ orders, today, empty, across = 1, header }: CardsProps): ReactNode {
+export function Cards({
+  orders,
+  empty,
+  header,
+  across,
+  ...context
+}: Listing & CardContext & { across: number }): ReactNode {
   return (
     <FlatList
       key={across}
       data={orders}
       numColumns={across}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       style={styles.list}
-      contentContainerStyle={styles.content}
       renderItem={({ item }) => (
         <View style={[styles.cell, { width: `${100 / across}%` }]}>
-          <BoardCard order={item} today={today} />
+          {'handedOver' in item ? <BuyerCard order={item} /> : <BoardCard order={item} {...context} />}
         </View>
       )}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.cell}
       ListEmptyComponent={
-        <Text color="muted" style={styles.cell}>
-          {empty}
-        </Text>
+        typeof empty === 'string' ? (
+          <Text color="muted" style={styles.cell}>
+            {empty}
+          </Text>
+        ) : (
+          empty
+        )
       }
     />
   );

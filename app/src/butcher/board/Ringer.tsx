@@ -1,3 +1,4 @@
+import { ordersOfConcern } from '@butcher/core/rules/board';
 import { useQuery } from '@tanstack/react-query';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef, type ReactNode } from 'react';
@@ -13,7 +14,7 @@ export function Ringer({ shopId }: { shopId: string }): ReactNode {
     // A kept board never rings, and this is how a fresh one is told from it.
     refetchOnMount: 'always',
   });
-  const unseen = data?.orders.filter((order) => !order.seen).length;
+  const unseen = data && ordersOfConcern('unseen', data).length;
   const unseenBefore = useRef(unseen);
 
   useEffect(() => {

@@ -1,0 +1,61 @@
+import type { OrderWithProduct } from '@butcher/core/contract/board';
+import { boardText } from '@butcher/core/locales/butcher/board';
+import { customerNameOf } from '@butcher/core/locales/butcher/counter';
+import { orderText } from '@butcher/core/locales/common/order';
+import { useNavigation } from '@react-navigation/native';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { useLanguage, useFormats, useText } from '../../device/language';
+import { Button } from '../../ui/Button';
+import { Card, Stack } from '../../ui/layout';
+import { Badge } from '../../ui/Notice';
+import { Tappable } from '../../ui/Tappable';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+
+/** Somebody who ordered a product, and the way to reach them. */
+export function BuyerCard({ order }: { order: OrderWithProduct }): ReactNode {
+  const say = useText(boardText).byProduct;
+  const { number } = useText(orderText);
+  const language = useLanguage();
+  const format = useFormats();
+  const navigation = useNavigation();
+  const phone = order.customerPhone;
+  return (
+    <Card gap="xs" style={{ flexGrow: 1, padding: space.m }}>
+      <Tappable onPress={() => navigation.navigate('CounterOrder', { orderId: order.id })}>
+        <Stack gap="xs">
+          <Text variant="strong">
+            <Text variant="strong" color="accent">
+              {number(order.number)}
+            </Text>{' '}
+            {customerNameOf(order, language)}
+          </Text>
+          <Text variant="label">{format.date(order.date)}</Text>
+          {order.lines.map((line, index) => (
+            <Text key={index} variant="detail">
+              {line.label}, {format.ordered(line)}
+            </Text>
+          ))}
+          <Badge
+            tone={order.handedOver ? 'warn' : 'neutral'}
+            text={order.handedOver ? say.handedOver : say.notHandedOver}
+          />
+        </Stack>
+      </Tappable>
+      {phone === null ? (
+        <Text variant="detail">{say.noPhone}</Text>
+      ) : (
+        <Button
+          label={phone}
+          look="link"
+          glyph={Phone}
+          onPress={() =>
+            void Linking.openURL(`tel:${phone.replace(/\(0\)|[^\d+]/g, '')}`).catch(() => undefined)
+          }
+        />
+      )}
+    </Card>
+  );
+}
