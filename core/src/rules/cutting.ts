@@ -1,44 +1,129 @@
-import type { OrderToCut } from '../contract/board.ts';
+import type { Amount, BoxedProduct, OrderToCut, ProductTotal } from '../contract/cutting.ts';
 import type { OrderLine } from '../contract/order-lines.ts';
-
-/** All of one product for the day, as a single line. */
-export interface Cut extends OrderLine {
-  /** The portions that come with a choice or a note. */
-  notes: { orderNumber: number; line: OrderLine }[];
-}
+import { groupsOf } from './groups.ts';
+import { nameKey, productKey } from './item-names.ts';
+import { sum } from './money.ts';
+import { measureOf, quantityOf } from './offers.ts';
 
 export const isToWeigh = ({ stage }: Pick<OrderToCut, 'stage'>): boolean =>
-  stage === 'booked' || stage === 'paid' || stage === 'weighing';
+  stage === 'booked' || stage === 'paid' || stage === 'weighing' || stage === 'change_proposed';
 
 export const hasAlcohol = ({ lines }: Pick<OrderToCut, 'lines'>): boolean =>
   lines.some(({ alcohol, unavailable }) => alcohol && !unavailable);
 
-/** Totals what is still to be weighed. A product whose terms changed between orders is counted apart. */
-export function cutsOf(orders: readonly OrderToCut[]): Cut[] {
-  const cuts = new Map<string, Cut>();
-  for (const order of orders.filter(isToWeigh)) {
-    for (const line of order.lines.filter(({ unavailable }) => !unavailable)) {
-      const key = JSON.stringify([line.family, line.label, line.pricingMode, line.pieceGrams, line.contents]);
-      const { qty, grams, notes } = cuts.get(key) ?? { qty: 0, grams: 0, notes: [] };
-      cuts.set(key, {
-        ...line,
-        qty: qty + line.qty,
-        grams: line.grams && (grams ?? 0) + line.grams,
-        notes: line.note || line.choices.length > 0 ? [...notes, { orderNumber: order.number, line }] : notes,
-      });
-    }
-  }
-  return [...cuts.values()].sort((a, b) => a.label.localeCompare(b.label, 'fr'));
+/** One thing to cut for one order: a line, or something in its box. */
+export interface Portion {
+  order: OrderToCut;
+  line: OrderLine;
+  part: number;
+  label: string;
+  family: string | null;
+  amount: Amount;
+  status: 'to_cut' | 'cut' | 'to_cut_again';
 }
 
-export interface FamilyOfCuts {
+/** All of one product. */
+export interface Cut extends ProductTotal {
+  portions: Portion[];
+}
+
+type Part = Pick<Portion, 'label' | 'family' | 'amount'>;
+
+function partsOf(line: OrderLine, boxed: readonly BoxedProduct[]): Part[] {
+  const contents = (line.contents ?? []).map(({ label, measure, perGuest }): Part => {
+    const product = boxed.find((each) => nameKey(each.label) === nameKey(label));
+    const quantity = perGuest * line.qty;
+    const pieceGrams = product?.pieceGrams ?? null;
+    const amount: Amount =
+      measure === 'grams'
+        ? { pricingMode: 'weight', pieceGrams: null, qty: 1, grams: quantity }
+        : { pricingMode: 'unit', pieceGrams, qty: quantity, grams: pieceGrams && pieceGrams * quantity };
+    return { label: product?.label ?? label, family: product?.family ?? null, amount };
+  });
+  return [{ label: line.label, family: line.family, amount: line }, ...contents];
+}
+
+/** What a portion is cut to, if the line has such a part. A tick holds while this stays the same. */
+export function termsOf(line: OrderLine, part: number): string | undefined {
+  const portion = partsOf(line, [])[part];
+  return portion && JSON.stringify([portion.label, quantityOf(portion.amount), line.choices, line.note]);
+}
+
+function statusOf({ ticks }: OrderToCut, lineId: string, part: number): Portion['status'] {
+  const tick = ticks.find((each) => each.lineId === lineId && each.part === part);
+  if (!tick) return 'to_cut';
+  return tick.isOutdated ? 'to_cut_again' : 'cut';
+}
+
+const portionsOf = (order: OrderToCut, boxed: readonly BoxedProduct[]): Portion[] =>
+  order.lines
+    .filter(({ unavailable }) => !unavailable)
+    .flatMap((line) =>
+      partsOf(line, boxed).map((each, part) => ({
+        ...each,
+        order,
+        line,
+        part,
+        status: statusOf(order, line.id, part),
+      })),
+    );
+
+/** Pieces are never added to grams, nor pieces of a known weight to others. */
+const totalsOf = (amounts: readonly Amount[]): Amount[] =>
+  groupsOf(amounts, (amount) => JSON.stringify([measureOf(amount), amount.grams === null])).map((alike) => {
+    const [{ pricingMode, pieceGrams, grams }] = alike;
+    return {
+      pricingMode,
+      pieceGrams,
+      qty: sum(alike.map(({ qty }) => qty)),
+      grams: grams && sum(alike.map((each) => each.grams ?? 0)),
+    };
+  });
+
+/** What is still to be weighed, by product. A box is counted to be put together, and its contents to be cut. */
+export function cutsOf(orders: readonly OrderToCut[], boxed: readonly BoxedProduct[] = []): Cut[] {
+  const idOf = ({ label, family }: Portion): string => productKey({ name: label, family });
+  const all = orders.filter(isToWeigh).flatMap((order) => portionsOf(order, boxed));
+  return groupsOf(all, idOf)
+    .map((portions) => ({
+      id: idOf(portions[0]),
+      label: portions[0].label,
+      family: portions[0].family,
+      totals: totalsOf(portions.map(({ amount }) => amount)),
+      orderCount: new Set(portions.map(({ order }) => order)).size,
+      portions,
+    }))
+    .sort((a, b) => a.label.localeCompare(b.label, 'fr'));
+}
+
+/** How many portions of each size are left to cut, the smallest first. */
+export const sizesLeftOf = ({ portions }: Cut): { amount: Amount; count: number }[] =>
+  groupsOf(
+    portions.filter(({ status }) => status !== 'cut'),
+    ({ amount }) => `${measureOf(amount)} ${quantityOf(amount)}`,
+  )
+    .map((alike) => ({ amount: alike[0].amount, count: alike.length }))
+    .sort((a, b) => quantityOf(a.amount) - quantityOf(b.amount));
+
+export interface Family<Item> {
   family: string | null;
-  cuts: Cut[];
+  cuts: Item[];
 }
 
 /** What has no family comes last. */
-export function byFamily(cuts: readonly Cut[], families: readonly string[]): FamilyOfCuts[] {
+export function byFamily<Item extends ProductTotal>(
+  cuts: readonly Item[],
+  families: readonly string[],
+): Family<Item>[] {
   return [...families, null]
     .map((family) => ({ family, cuts: cuts.filter((cut) => cut.family === family) }))
     .filter((group) => group.cuts.length > 0);
+}
+
+const TITLES = /^(?:(?:m|mr|mrs|ms|mme|mlle|dr|monsieur|madame|mademoiselle|famille|et|&)(?:\.\s*|\s+))+/i;
+
+/** "Mme Durand" is under D. */
+export function fromAToZ<Named extends Pick<OrderToCut, 'customerName'>>(orders: readonly Named[]): Named[] {
+  const nameOf = ({ customerName }: Named): string => (customerName ?? '').replace(TITLES, '');
+  return [...orders].sort((a, b) => nameOf(a).localeCompare(nameOf(b), 'fr'));
 }

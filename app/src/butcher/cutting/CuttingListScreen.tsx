@@ -1,37 +1,59 @@
+import type { OutputOf } from '@butcher/core/contract/operations';
 import { cuttingText } from '@butcher/core/locales/butcher/cutting';
+import { describeProgress, sectionsOf } from '@butcher/core/locales/butcher/portions';
 import { capitalize } from '@butcher/core/locales/formats';
-import { byFamily, isToWeigh, cutsOf, type Cut } from '@butcher/core/rules/cutting';
+import { byFamily, isToWeigh, cutsOf } from '@butcher/core/rules/cutting';
+import { useNavigation } from '@react-navigation/native';
+import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z';
 import Printer from 'lucide-react-native/icons/printer';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Tags from 'lucide-react-native/icons/tags';
+import Truck from 'lucide-react-native/icons/truck';
 import { useState, type ReactNode } from 'react';
-import { SectionList } from 'react-native';
 import { useRead } from '../../api/hooks';
-import { BoxContents } from '../../common/catalog/OfferDetails';
 import { useFormats, useLanguage, useText } from '../../device/language';
 import { useWorkplace } from '../../navigation/workplace';
 import { Button, IconButton } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
-import { Card, Row, Stack } from '../../ui/layout';
-import { Notice } from '../../ui/Notice';
-import { PendingScreen, Screen, SCREEN_LIST } from '../../ui/Screen';
+import { Row, Stack } from '../../ui/layout';
+import { PendingScreen, Screen } from '../../ui/Screen';
 import { Empty, shownData } from '../../ui/states';
-import { Heading, Text } from '../../ui/Text';
+import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { headingOf, notesOf, printCuttingList, printTickets } from './printouts';
+import { CutCard } from './CutCard';
+import { FamilyList } from './FamilyList';
+import { printCuttingList, printFromAToZ } from './printed-lists';
+import { printTickets } from './tickets';
 
-function CutCard({ cut }: { cut: Cut }): ReactNode {
+/** Orders are taken up to a year ahead, and their days would push the list out of sight. */
+const FIRST_DAYS = 6;
+
+function Days({
+  list,
+  onChange,
+}: {
+  list: OutputOf<'get_cutting_list'>;
+  onChange: (date: string) => void;
+}): ReactNode {
+  const say = useText(cuttingText);
   const format = useFormats();
-  const notes = notesOf(cut, useLanguage());
+  const [showsAll, setShowsAll] = useState(false);
+  const options = list.days
+    .filter(({ date }, index) => showsAll || index < FIRST_DAYS || date === list.date)
+    .map(({ date, orderCount }) => ({
+      value: date,
+      label: capitalize(format.day(date, list.today)),
+      detail: say.orders(orderCount),
+    }));
   return (
-    <Card gap="s" role="group" aria-label={cut.label} style={{ marginTop: space.s }}>
-      <Row spread wrap gap="s">
-        <Text variant="strong">{cut.label}</Text>
-        <Text variant="figure">{format.ordered(cut)}</Text>
-      </Row>
-      <BoxContents contents={cut.contents} guests={cut.qty} />
-      {notes.length > 0 && <Notice tone="warn" glyph={Scissors} text={notes.join('\n')} />}
-    </Card>
+    <>
+      {options.length > 0 && (
+        <Choices label={say.day} options={options} value={list.date} onChange={onChange} />
+      )}
+      {options.length < list.days.length && (
+        <Button label={say.otherDays} look="link" onPress={() => setShowsAll(true)} />
+      )}
+    </>
   );
 }
 
@@ -39,6 +61,7 @@ export function CuttingListScreen(): ReactNode {
   const say = useText(cuttingText);
   const format = useFormats();
   const language = useLanguage();
+  const navigation = useNavigation();
   const [chosenDate, chooseDate] = useState<string>();
   const reading = useRead(
     'get_cutting_list',
@@ -48,28 +71,23 @@ export function CuttingListScreen(): ReactNode {
   const list = shownData(reading);
   if (!list) return <PendingScreen title={say.title} reading={reading} />;
 
-  const { today, date, days, orders } = list;
-  const families = byFamily(cutsOf(orders), list.families);
-  const sections = families.map((family) => ({
-    heading: headingOf(family, families, language),
-    data: family.cuts,
-  }));
-  const weighed = orders.filter((order) => !isToWeigh(order)).length;
-  const options = days.map((day) => ({
-    value: day.date,
-    label: capitalize(format.day(day.date, today)),
-    detail: say.orders(day.orderCount),
-  }));
+  const { orders } = list;
+  const cuts = cutsOf(orders, list.boxedProducts);
+  const sections = sectionsOf(byFamily(cuts, list.families), language);
+  const summary = describeProgress(cuts, orders.filter((order) => !isToWeigh(order)).length, language).join(
+    ' ',
+  );
+  const sheet = { period: format.day(list.date), summary, readAt: reading.dataUpdatedAt, language };
   return (
     <Screen
       title={say.title}
       scrolls={false}
       actions={
-        families.length > 0 && (
+        cuts.length > 0 && (
           <IconButton
             label={say.printList}
             glyph={Printer}
-            onPress={() => void printCuttingList(date, families, language)}
+            onPress={() => void printCuttingList(sections, sheet)}
           />
         )
       }
@@ -79,23 +97,34 @@ export function CuttingListScreen(): ReactNode {
         )
       }
     >
-      <SectionList
-        {...SCREEN_LIST}
+      <FamilyList
         sections={sections}
-        stickySectionHeadersEnabled={false}
-        renderSectionHeader={({ section: { heading } }) =>
-          heading === null ? null : <Heading style={{ marginTop: space.l }}>{heading}</Heading>
-        }
-        renderItem={({ item }) => <CutCard cut={item} />}
-        ListHeaderComponent={
-          <Stack gap="s">
-            {days.length > 0 && (
-              <Choices label={say.day} options={options} value={date} onChange={chooseDate} />
-            )}
-            {weighed > 0 && <Text variant="detail">{say.alreadyWeighed(weighed)}</Text>}
+        renderItem={(cut) => <CutCard cut={cut} />}
+        header={
+          <Stack gap="xs">
+            <Days list={list} onChange={chooseDate} />
+            <Row wrap gap="none" style={{ columnGap: space.xl }}>
+              {list.days.length > 0 && (
+                <Button
+                  label={say.totals.title}
+                  look="link"
+                  glyph={Truck}
+                  onPress={() => navigation.navigate('ProductTotals')}
+                />
+              )}
+              {orders.length > 0 && (
+                <Button
+                  label={say.aToZ.print}
+                  look="link"
+                  glyph={ArrowDownAZ}
+                  onPress={() => void printFromAToZ(orders, { ...sheet, summary: say.orders(orders.length) })}
+                />
+              )}
+            </Row>
+            <Text variant="detail">{summary}</Text>
           </Stack>
         }
-        ListEmptyComponent={<Empty glyph={Scissors} title={say.empty} text={say.emptyHelp} />}
+        empty={<Empty glyph={Scissors} title={say.empty} text={say.emptyHelp} />}
       />
     </Screen>
   );

@@ -1,0 +1,125 @@
+import type { ProductTotal } from '@butcher/core/contract/cutting';
+import { cuttingText } from '@butcher/core/locales/butcher/cutting';
+import { describeTotal, sectionsOf } from '@butcher/core/locales/butcher/portions';
+import { capitalize } from '@butcher/core/locales/formats';
+import { byFamily } from '@butcher/core/rules/cutting';
+import { daysAfter } from '@butcher/core/rules/special-days';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Printer from 'lucide-react-native/icons/printer';
+import Truck from 'lucide-react-native/icons/truck';
+import { useState, type ReactNode } from 'react';
+import { useRead } from '../../api/hooks';
+import { useFormats, useLanguage, useText } from '../../device/language';
+import { useWorkplace } from '../../navigation/workplace';
+import { Button } from '../../ui/Button';
+import { Card, Row, Stack } from '../../ui/layout';
+import { LinkRow } from '../../ui/rows';
+import { PendingScreen, Screen } from '../../ui/Screen';
+import { Sheet } from '../../ui/Sheet';
+import { Empty, shownData } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { Calendar } from '../slots/Calendar';
+import { FamilyList } from './FamilyList';
+import { printTotals } from './printed-lists';
+
+interface Dates {
+  from: string;
+  to: string;
+}
+
+interface DatesSheetProps {
+  earliest: string;
+  opensOn: string;
+  onChoose: (dates: Dates) => void;
+  onClose: () => void;
+}
+
+function DatesSheet({ earliest, opensOn, onChoose, onClose }: DatesSheetProps): ReactNode {
+  const say = useText(cuttingText).totals;
+  const [first, setFirst] = useState<string>();
+  function pick(date: string): void {
+    setFirst(date);
+    if (!first) return;
+    onClose();
+    onChoose({ from: first, to: date });
+  }
+  return (
+    <Sheet title={say.chooseDates} onClose={onClose}>
+      <Text aria-live="polite">{first ? say.pickLast : say.pickFirst}</Text>
+      <Calendar
+        bounds={{ from: earliest, to: daysAfter(earliest, 366) }}
+        opensOn={opensOn}
+        closed={[]}
+        chosen={first ? { from: first, to: first } : null}
+        onPick={pick}
+      />
+    </Sheet>
+  );
+}
+
+function TotalCard({ product }: { product: ProductTotal }): ReactNode {
+  return (
+    <Card role="group" aria-label={product.label} style={{ marginTop: space.s, paddingVertical: space.s }}>
+      <Row spread wrap gap="s">
+        <Stack gap="none" basis={140}>
+          <Text variant="strong">{product.label}</Text>
+          <Text variant="detail">{useText(cuttingText).orders(product.orderCount)}</Text>
+        </Stack>
+        <Text variant="figure">{describeTotal(product, useLanguage())}</Text>
+      </Row>
+    </Card>
+  );
+}
+
+export function ProductTotalsScreen(): ReactNode {
+  const { totals: say, printList } = useText(cuttingText);
+  const format = useFormats();
+  const language = useLanguage();
+  const [dates, setDates] = useState<Dates>();
+  const [isChoosing, setChoosing] = useState(false);
+  const reading = useRead('get_product_totals', { shopId: useWorkplace().shopId, ...dates }, { live: true });
+  const totals = shownData(reading);
+  if (!totals) return <PendingScreen title={say.title} reading={reading} />;
+
+  const { today, from, to, products, families } = totals;
+  const sections = sectionsOf(byFamily(products, families), language);
+  const period = from === to ? capitalize(format.day(from)) : say.period(format.day(from), format.day(to));
+  const sheet = { period, summary: say.help, readAt: reading.dataUpdatedAt, language };
+  return (
+    <Screen
+      title={say.title}
+      scrolls={false}
+      footer={
+        products.length > 0 && (
+          <Button label={printList} glyph={Printer} onPress={() => void printTotals(sections, sheet)} />
+        )
+      }
+    >
+      <FamilyList
+        sections={sections}
+        renderItem={(product) => <TotalCard product={product} />}
+        header={
+          <Stack gap="s">
+            <LinkRow
+              glyph={CalendarDays}
+              label={period}
+              detail={say.chooseDates}
+              onPress={() => setChoosing(true)}
+            />
+            <Text variant="detail">{say.help}</Text>
+          </Stack>
+        }
+        empty={<Empty glyph={Truck} title={say.empty} />}
+      />
+      {isChoosing && (
+        <DatesSheet
+          earliest={today || from}
+          opensOn={from}
+          onChoose={setDates}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </Screen>
+  );
+}
