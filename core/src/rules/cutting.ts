@@ -27,6 +27,10 @@ export interface Cut extends ProductTotal {
   portions: Portion[];
 }
 
+const grouped = <Item>(items: readonly Item[], keyOf: (item: Item) => string): [Item, ...Item[]][] => [
+  ...groupsOf(items, keyOf).values(),
+];
+
 type Part = Pick<Portion, 'label' | 'family' | 'amount'>;
 
 function partsOf(line: OrderLine, boxed: readonly BoxedProduct[]): Part[] {
@@ -70,7 +74,7 @@ const portionsOf = (order: OrderToCut, boxed: readonly BoxedProduct[]): Portion[
 
 /** Pieces are never added to grams, nor pieces of a known weight to others. */
 const totalsOf = (amounts: readonly Amount[]): Amount[] =>
-  groupsOf(amounts, (amount) => JSON.stringify([measureOf(amount), amount.grams === null])).map((alike) => {
+  grouped(amounts, (amount) => JSON.stringify([measureOf(amount), amount.grams === null])).map((alike) => {
     const [{ pricingMode, pieceGrams, grams }] = alike;
     return {
       pricingMode,
@@ -84,7 +88,7 @@ const totalsOf = (amounts: readonly Amount[]): Amount[] =>
 export function cutsOf(orders: readonly OrderToCut[], boxed: readonly BoxedProduct[] = []): Cut[] {
   const idOf = ({ label, family }: Portion): string => productKey({ name: label, family });
   const all = orders.filter(isToWeigh).flatMap((order) => portionsOf(order, boxed));
-  return groupsOf(all, idOf)
+  return grouped(all, idOf)
     .map((portions) => ({
       id: idOf(portions[0]),
       label: portions[0].label,
@@ -98,7 +102,7 @@ export function cutsOf(orders: readonly OrderToCut[], boxed: readonly BoxedProdu
 
 /** How many portions of each size are left to cut, the smallest first. */
 export const sizesLeftOf = ({ portions }: Cut): { amount: Amount; count: number }[] =>
-  groupsOf(
+  grouped(
     portions.filter(({ status }) => status !== 'cut'),
     ({ amount }) => `${measureOf(amount)} ${quantityOf(amount)}`,
   )

@@ -1,5 +1,8 @@
-/** The items that share a key, in the order met. Hermes lacks `Map.groupBy`. */
-export function groupsOf<Item>(items: readonly Item[], keyOf: (item: Item) => string): [Item, ...Item[]][] {
+/** `Map.groupBy`, which Hermes lacks. */
+export function groupsOf<Item>(
+  items: readonly Item[],
+  keyOf: (item: Item) => string,
+): Map<string, [Item, ...Item[]]> {
   const groups = new Map<string, [Item, ...Item[]]>();
   for (const item of items) {
     const key = keyOf(item);
@@ -7,5 +10,5 @@ export function groupsOf<Item>(items: readonly Item[], keyOf: (item: Item) => st
     if (group) group.push(item);
     else groups.set(key, [item]);
   }
-  return [...groups.values()];
+  return groups;
 }
