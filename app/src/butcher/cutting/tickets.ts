@@ -14,7 +14,7 @@ import { goesThroughTill } from '@butcher/core/rules/till';
 import { queryClient } from '../../api/cache';
 import { operationQuery } from '../../api/hooks';
 import { SERVER_URL } from '../../device/server-url';
-import { drawQrCode } from '../shop/qr-drawing';
+import { drawQrCode } from '../../ui/qr-drawing';
 import { print, smallLines } from './paper';
 
 type TicketOrder = Omit<OrderToCut, 'ticks'>;
