@@ -42,6 +42,8 @@ const SIGNS_OF_LIFE = {
   Poster: /Print/,
   Staff: /Hélène Vernay/,
   Takings: /€15\.00/,
+  ProductTotals: 'Totals by product',
+  Scale: 'Scale labels',
   TakeOrder: /morning/i,
   ChangeTakenOrder: /no longer|cannot/i,
   ChangeLines: /no longer|cannot/i,

@@ -6,6 +6,7 @@ import { sendApprovalMails } from './approval/mails.ts';
 import { boardHandlers } from './board/handlers.ts';
 import { catalogHandlers } from './catalog/handlers.ts';
 import { chatHandlers } from './chat/handlers.ts';
+import { cuttingHandlers } from './cutting/handlers.ts';
 import { placeHandlers } from './finding/handlers.ts';
 import { shopHandlers } from './finding/shop-listing.ts';
 import { notificationHandlers, notificationJobs } from './notifications/handlers.ts';
@@ -33,6 +34,7 @@ import { serveSockets } from './platform/realtime/sockets.ts';
 import type { Dependencies, Services } from './platform/services.ts';
 import { priceListHandlers } from './price-lists/handlers.ts';
 import { receiptHandlers } from './receipts/handlers.ts';
+import { scaleHandlers } from './scale/handlers.ts';
 import { shopSettingsHandlers } from './shop-settings/handlers.ts';
 import { signInHandlers } from './sign-in/handlers.ts';
 import { freeExpiredPlaces } from './slots/bookings.ts';
@@ -54,6 +56,8 @@ const handlers: Handlers<Operations> = {
   ...orderHandlers,
   ...boardHandlers,
   ...orderBookHandlers,
+  ...cuttingHandlers,
+  ...scaleHandlers,
   ...receiptHandlers,
   ...chatHandlers,
   ...blockingHandlers,

@@ -24,4 +24,6 @@ export const butcherScreens = {
   TakeOrder: onDemand(async () => (await import('./on-demand')).TakeOrderScreen),
   ChangeTakenOrder: onDemand(async () => (await import('./on-demand')).ChangeTakenOrderScreen),
   ChangeLines: onDemand(async () => (await import('./on-demand')).ChangeLinesScreen),
+  ProductTotals: onDemand(async () => (await import('./on-demand')).ProductTotalsScreen),
+  Scale: onDemand(async () => (await import('./on-demand')).ScaleScreen),
 } satisfies Partial<Screens>;

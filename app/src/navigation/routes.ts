@@ -46,6 +46,8 @@ export const STACK_PATHS = {
   TakeOrder: 'counter/new-order',
   ChangeTakenOrder: 'counter/orders/:orderId/change',
   ChangeLines: 'counter/orders/:orderId/lines',
+  ProductTotals: 'counter/totals',
+  Scale: 'counter/shop/scale',
   CounterAccount: 'counter/account',
 } as const;
 

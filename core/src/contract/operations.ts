@@ -6,6 +6,7 @@ import { catalogEditingOperations } from './catalog-editing.ts';
 import { catalogOperations } from './catalog.ts';
 import { chatOperations } from './chat.ts';
 import { counterOperations } from './counter.ts';
+import { cuttingOperations } from './cutting.ts';
 import { notificationOperations } from './notifications.ts';
 import { orderBookOperations } from './order-book.ts';
 import { orderingOperations } from './ordering.ts';
@@ -14,6 +15,7 @@ import { photoOperations } from './photos.ts';
 import { placeOperations } from './places.ts';
 import { priceListOperations } from './price-lists.ts';
 import { receiptOperations } from './receipts.ts';
+import { scaleOperations } from './scale.ts';
 import { serviceOperations } from './service.ts';
 import { shopSettingsOperations } from './shop-settings.ts';
 import { shopOperations } from './shops.ts';
@@ -40,6 +42,8 @@ export const operations = {
   ...priceListOperations,
   ...shopSettingsOperations,
   ...orderBookOperations,
+  ...cuttingOperations,
+  ...scaleOperations,
   ...receiptOperations,
 };
 

@@ -2,6 +2,7 @@ import { accountCalls } from './accounts.ts';
 import { blockingCalls } from './blocking.ts';
 import { catalogCalls } from './catalog.ts';
 import { chatCalls } from './chat.ts';
+import { cuttingCalls } from './cutting.ts';
 import { orderBookCalls } from './order-book.ts';
 import { orderCalls } from './orders.ts';
 import { paymentCalls } from './payments.ts';
@@ -15,6 +16,7 @@ const TABLES: Rows[] = [
   paymentCalls,
   blockingCalls,
   catalogCalls,
+  cuttingCalls,
   ...orderBookCalls,
   ...orderCalls,
   ...chatCalls,

@@ -55,6 +55,10 @@ export const SUBJECTS: Subject[] = [
     user: { select: EVERYBODY, insert: OWNER, delete: OWNER },
   })),
 
+  { table: 'cut_portions', where: 'shop_id = :shop', user: EDITED_BY_TEAM },
+  { table: 'scale_layouts', where: 'shop_id = :shop', user: { select: TEAM, insert: TEAM, update: TEAM } },
+  { table: 'scanned_weights', where: 'shop_id = :shop', user: { select: TEAM, insert: TEAM, update: TEAM } },
+  { table: 'scale_codes', where: 'shop_id = :shop', user: { select: TEAM, insert: TEAM, delete: TEAM } },
   { table: 'contacts', where: 'shop_id = :shop', user: { select: TEAM }, clerk: EDITED_BY_TEAM },
   {
     table: 'orders',

@@ -33,6 +33,13 @@ export async function fillTables({ world, shop, customer, owner }: Scene) {
      values ($1, 'Colis de Noël', 2500, 4, 10, false)`,
     [shop.id, shop.wine],
   );
+  await world.sql(
+    `with cut as (insert into cut_portions values ($2, $3, 0, $1, '')),
+     scanned as (insert into scanned_weights values ($2, $3, 700, $1, '[]')),
+     taught as (insert into scale_layouts values ($1, 5, false, 'grams'))
+     insert into scale_codes values ($1, 145, $4)`,
+    [shop.id, order.id, order.lines[0]!.id, shop.beef],
+  );
   await owner.call('block_customer', { orderId: order.id });
   return order;
 }

@@ -1,16 +1,16 @@
-import type { Ordering, SpecialDay } from '@butcher/core/contract/special-days';
-import type { QuantityLimit } from '@butcher/core/contract/occasions';
-import type { Consent } from '@butcher/core/contract/orders';
 // The types of the text and JSON columns, which the generated schema cannot infer.
 import type { BoxContent } from '@butcher/core/contract/catalog';
 import type { ErrorBody } from '@butcher/core/contract/errors';
 import type { Side } from '@butcher/core/contract/fields';
 import type { NotificationEvent } from '@butcher/core/contract/notifications';
+import type { QuantityLimit } from '@butcher/core/contract/occasions';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
-import type { RefundedLine, LineChange, Order, OrderEvent } from '@butcher/core/contract/orders';
+import type { Consent, LineChange, Order, OrderEvent, RefundedLine } from '@butcher/core/contract/orders';
 import type { CreditedRefund } from '@butcher/core/contract/receipts';
+import type { CountedLabel, ScaleLayout } from '@butcher/core/contract/scale';
 import type { OpeningPeriod, Seller, ShopStatus } from '@butcher/core/contract/shops';
 import type { Account } from '@butcher/core/contract/sign-in';
+import type { Ordering, SpecialDay } from '@butcher/core/contract/special-days';
 import type { Language } from '@butcher/core/locales/text';
 import type { Allergen, Section } from '@butcher/core/rules/catalog';
 import type { VatRate, VatShare } from '@butcher/core/rules/vat';
@@ -73,6 +73,8 @@ export interface Columns {
   'order_events.type': OrderEvent['type'];
   'order_events.side': Side | null;
   'order_events.cause': OrderEvent['cause'];
+  'scale_layouts.unit': ScaleLayout['unit'];
+  'scanned_weights.labels': CountedLabel[];
   'payment_sessions.kind': 'hold' | 'sale' | 'save';
   'payment_steps.kind': 'hold' | 'sale' | 'save' | 'capture' | 'void' | 'refund';
   /**
