@@ -4,6 +4,7 @@ import { test } from '../support/api-test.ts';
 import { chatOf } from '../support/chat.ts';
 import { cutOff } from '../support/interference.ts';
 import { addPhone, headlinesTo, mailsTo, mailText } from '../support/notifications.ts';
+import { fromCatalog, kept } from '../support/order-book.ts';
 import {
   about,
   finalize,
@@ -311,4 +312,65 @@ test('what people typed stays text', async ({ world }) => {
   expect(subject).toBe('Order confirmed · No. 1 · <b>Chez</b> "Paul" & fils');
   expect(html).toContain('&lt;/td&gt;&lt;script&gt;');
   expect(html).not.toMatch(/<(b|img|script)[ >]/);
+});
+
+test('a change is mailed with its prices and allergens, then with how it was agreed', async ({
+  world,
+  shop,
+  customer,
+}) => {
+  const pie = await addProduct(world, shop.id, {
+    name: 'Pâté croûte',
+    unitPriceCents: 1100,
+    allergens: ['gluten'],
+  });
+  const order = await placeOrder(customer, shop, { lines: [grams(shop.beef, 500), pieces(shop.chicken, 2)] });
+  const lines = [fromCatalog(pieces(pie, 2), order.lines[0]), kept(order.lines[1])];
+  const asked = await shop.owner.call('change_lines', { ...about(order), lines });
+  await world.pass(0);
+  expectAll(mailText(world, customer, 'Change to approve'), [
+    'Pâté croûte — €22.00\n  2 pieces · €11.00 each\n  Allergens: gluten',
+    'In place of\nBavette, 500 g · €15.00',
+    'Former estimate — €39.00\nNew estimate — €46.00',
+    'more than the €44.85 held',
+    'Give my answer',
+  ]);
+
+  const answer = { orderId: order.id, amendmentId: asked.proposedChange.id, accepts: true };
+  const agreed = await shop.owner.call('answer_change', { ...answer, side: 'shop', consent: 'telephone' });
+  await shop.owner.call('change_lines', {
+    ...about(agreed),
+    lines: [kept(agreed.lines[0]), kept(agreed.lines[1], 1)],
+  });
+  await world.pass(0);
+  expectAll(mailText(world, customer, 'Order changed by the butcher'), [
+    'Bavette: 500 g removed\nPâté croûte: 2 pieces added\nWith your consent, given by telephone.',
+    'Poulet rôti: 2 pieces → 1 piece\n\n',
+    '— €34.00',
+  ]);
+});
+
+test('mails name what is due at the till, and a handover without the code', async ({
+  world,
+  shop,
+  customer,
+}) => {
+  const order = await finalize(shop, await placeOrder(customer, shop), 700);
+  await shop.owner.call('leave_at_till', about(order));
+  await shop.owner.call('mark_ready', about(order));
+  await world.pass(0);
+  for (const headline of ['Left to pay at the till', 'Order ready'])
+    expectAll(mailText(world, customer, headline), [
+      'comes to €21.00',
+      '€3.75 to pay at the till',
+      'can still refuse',
+    ]);
+
+  await shop.owner.call('set_handover_rule', { shopId: shop.id, handsOverWithoutCode: true });
+  await shop.owner.call('collect_order', { orderId: order.id });
+  await world.pass(0);
+  expect(world.mailer.mails.at(-1)).toMatchObject({
+    to: customer.email,
+    text: expect.stringMatching(/handed over on Tuesday 12 January at .*, without its pickup code/),
+  });
 });

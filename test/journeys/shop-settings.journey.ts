@@ -1,18 +1,12 @@
 import { expect } from '@playwright/test';
-import jsQR from 'jsqr';
-import sharp from 'sharp';
 import { button, expectText, field, heading, signInByCode, tap, tapAndConfirm } from '../support/gestures.ts';
 import { test } from '../support/journey.ts';
 import { placeOrder } from '../support/ordering.ts';
 import { tapToPrint } from '../support/printing.ts';
+import { readQrCode } from '../support/qr-codes.ts';
 import { openShop } from '../support/shops.ts';
 
-async function scan(page) {
-  const shown = await page.getByRole('img', { name: 'The shop’s QR code' }).screenshot();
-  const { data, info } = await sharp(shown).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
-  return jsQR(new Uint8ClampedArray(data), info.width, info.height, { inversionAttempts: 'dontInvert' })
-    ?.data;
-}
+const scan = (page) => readQrCode(page, 'The shop’s QR code');
 
 test('check 11: the QR code on the butcher’s screen and poster opens that shop', async ({ open, world }) => {
   const name =

@@ -1,0 +1,21 @@
+import { expect, test } from 'vitest';
+import type { OrderPayment } from '../../contract/orders.ts';
+import { paymentStampOf, type StampedOrder } from './payment-stamp.ts';
+
+const estimated = { status: 'due_at_till', tillIsEstimate: true } as const;
+
+test.for<[string, StampedOrder['state'], Partial<OrderPayment>, number[]]>([
+  ['PAYÉ', 'ready', { status: 'paid' }, [1500]],
+  ['CARTE À DÉBITER', 'paid', { status: 'held' }, [1500]],
+  ['NON PAYÉ', 'preparing', { status: 'hold_lapsed', tillCents: 444 }, [1500]],
+  ['À RÉGLER 4,44 €', 'ready', { status: 'due_at_till', tillCents: 444 }, [1500]],
+  ['À RÉGLER 4,44 €', 'ready', { status: 'partly_refunded', tillCents: 444 }, [1500]],
+  ['À RÉGLER env. 15,00 € + 1 sans prix', 'booked', { ...estimated, tillCents: 1500 }, [1500, 0]],
+  ['À RÉGLER', 'booked', estimated, [0]],
+  ['EN CAISSE 4,44 €', 'collected', { status: 'due_at_till', tillCents: 444 }, [1500]],
+  ['AUCUN DÉBIT', 'cancelled', { status: 'unpaid' }, [1500]],
+])('%s is the stamp of a %s order with %j', ([expected, state, payment, prices]) => {
+  const lines = prices.map((estimateCents) => ({ estimateCents, unavailable: false }));
+  const stamp = paymentStampOf({ state, lines, payment: { tillCents: 0, ...payment } as OrderPayment }, 'fr');
+  expect([stamp?.word, stamp?.amount].join(' ').replace(/\s/g, ' ').trim()).toBe(expected);
+});
