@@ -18,3 +18,13 @@ export async function scanWithKeys(page: Page, text: string, last: 'Enter' | 'Ta
   }
   await keyboard.detach();
 }
+
+/** Twelve digits, spaced for reading, with their check digit added. */
+export function ean13(spaced: string) {
+  const digits = spaced.replaceAll(' ', '');
+  const sum = Array.from(digits, Number).reduce(
+    (total, digit, index) => total + digit * (index % 2 ? 3 : 1),
+    0,
+  );
+  return digits + String((10 - (sum % 10)) % 10);
+}

@@ -1,0 +1,118 @@
+import { expect } from '@playwright/test';
+import { plugInCamera } from '../support/camera.ts';
+import { button, expectText, field, sheet, tap } from '../support/gestures.ts';
+import { inspect, TABLET, test } from '../support/journey.ts';
+import { grams, placeOrder } from '../support/ordering.ts';
+import { ean13, scanWithKeys } from '../support/scanner.ts';
+import { hireStaff } from '../support/shops.ts';
+
+const onAzerty = (digits: string) => digits.replace(/\d/g, (digit) => `à&é"'(-è_ç`[digit]);
+
+async function copyLabel(page, weight: string, price: string) {
+  await field(page, 'Printed weight').fill(weight);
+  await field(page, 'Printed price to pay').fill(price);
+  await tap(sheet(page), 'Save');
+}
+
+test('order book: the scale is taught once, and its labels then fill in the right lines', async ({
+  open,
+  world,
+  shop,
+  customer,
+}) => {
+  await world.sql(`update products set code = '22' where id = $1`, [shop.pork]);
+  const order = await placeOrder(customer, shop, {
+    lines: [grams(shop.beef, 800), grams(shop.pork, 750), { ...grams(shop.pork, 1000), note: 'Sans barde' }],
+  });
+  const page = await open(shop.owner, `/counter/orders/${order.id}`, TABLET);
+  const [beef, pork] = [field(page, 'Weight: Bavette'), field(page, 'Weight: Rôti de porc')];
+  const [first, second, roast] = ['21 00145 00520', '21 00145 00310', '21 00022 01040'].map(ean13);
+
+  await pork.first().fill('760');
+  await page.waitForLoadState('networkidle');
+  await scanWithKeys(page, first);
+  await copyLabel(page, '250', '15,60');
+  await expectText(page, 'holds neither this weight nor this price');
+  await inspect(page, 'scale-teaching');
+  await copyLabel(page, '0,520', '15,60');
+  await expectText(page, 'This code is new');
+  await scanWithKeys(page, second);
+  await expectText(page, 'was not counted');
+  await inspect(page, 'scale-which-line');
+  await tap(sheet(page), /^Bavette/);
+  await expect(beef).toHaveValue('520');
+  await expect(pork.first()).toHaveValue('760');
+
+  await beef.focus();
+  await scanWithKeys(page, onAzerty(second), 'Tab');
+  await expectText(page, /Bavette: 520\sg \+ 310\sg = 830\sg/);
+  await inspect(page, 'scale-added-up');
+  await scanWithKeys(page, first.replace('520', '620'));
+  await expectText(page, 'its check digit is wrong');
+  await expect(beef).toHaveValue('830');
+
+  await page.reload({ waitUntil: 'networkidle' });
+  await scanWithKeys(page, first);
+  await expectText(page, 'Label already scanned');
+  await tap(page, 'Do not count it');
+  await expect(beef).toHaveValue('830');
+
+  await scanWithKeys(page, roast);
+  await expectText(page, 'Several lines or products have this code');
+  await tap(sheet(page), /already 760/);
+  await tap(sheet(page), /^Replace it with 1.04/);
+  await tap(page, 'Undo this scan');
+  await expect(pork.first()).toHaveValue('760');
+  await scanWithKeys(page, roast);
+  await tap(sheet(page), /Sans barde/);
+  const saved = () => shop.owner.call('get_order', { orderId: order.id, side: 'shop' });
+  await expect
+    .poll(async () => (await saved()).lines.map((line) => line.finalGrams))
+    .toEqual([830, 760, 1040]);
+});
+
+test('order book: a weight worked out from a price says so on a colleague’s device, even scanned offline', async ({
+  open,
+  world,
+  shop,
+  customer,
+}) => {
+  const order = await placeOrder(customer, shop, { lines: [grams(shop.beef, 250)] });
+  await shop.owner.call('set_scale_code', {
+    shopId: shop.id,
+    code: 145,
+    productId: shop.beef,
+    isRemembered: true,
+  });
+  const phone = await open(shop.owner, '/counter/shop');
+  await tap(phone, /^Scale labels/);
+  await tap(phone, 'Set up the scale');
+  await scanWithKeys(phone, '200145007135');
+  await expect(field(phone, 'Barcode digits')).toHaveValue('0200145007135');
+  await copyLabel(phone, '238', '7,13');
+  await expectText(phone, 'can be read in several ways');
+  await scanWithKeys(phone, '2611008003214');
+  await copyLabel(phone, '107', '3,21');
+  await expectText(phone, 'The barcode holds the price in euros');
+  await expect(button(phone, 'Forget code 145, Bavette')).toBeVisible();
+  await inspect(phone, 'scale-settings');
+
+  const camera = await plugInCamera(phone);
+  await phone.goto(`/counter/orders/${order.id}`);
+  await camera.showBarcode(ean13('02 00145 00150'));
+  await tap(phone, 'Scan a label');
+  await expect(field(phone, 'Weight: Bavette')).toHaveValue('50');
+  await expect.poll(camera.isFilming).toBe(false);
+
+  await phone.context().setOffline(true);
+  await scanWithKeys(phone, '0200145007135');
+  await inspect(phone, 'scale-from-price');
+  await tap(phone, 'Keep only the last one');
+  await phone.context().setOffline(false);
+
+  const colleague = await open(await hireStaff(world, shop), `/counter/orders/${order.id}`);
+  await expect(field(colleague, 'Weight: Bavette')).toHaveValue('238');
+  await tap(colleague, 'Confirm the weights');
+  await expectText(sheet(colleague), /Bavette: 238\sg, worked out from a price of €7.13 at €30.00\/kg/);
+  await inspect(colleague, 'scale-confirming');
+});
