@@ -8,20 +8,36 @@ const REFOCUS_MS = 500;
 
 const styles = StyleSheet.create({ unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 } });
 
+/** A sheet's comes after its screen's, which Android gives no keys while the sheet is open. */
+const unseenFields: FieldHandle[] = [];
+
+async function takeFreeFocus(): Promise<void> {
+  // It would pull a screen reader away from what it is reading.
+  if (await AccessibilityInfo.isScreenReaderEnabled()) return;
+  if (!TextInput.State.currentlyFocusedInput() || unseenFields.some((field) => field.isFocused()))
+    unseenFields.at(-1)?.focus();
+}
+
 /** A phone gives keys to a field or to nobody, so an unseen one holds the focus while no other wants it. */
 export function TypingScanner({ onScan }: TypingScannerProps): ReactNode {
   const isListening = useScans(onScan);
   const field = useRef<FieldHandle>(null);
   useEffect(() => {
-    if (!isListening) return;
-    async function takeFreeFocus(): Promise<void> {
-      // It would pull a screen reader away from what it is reading.
-      if (await AccessibilityInfo.isScreenReaderEnabled()) return;
-      if (!TextInput.State.currentlyFocusedInput()) field.current?.focus();
-    }
+    const own = field.current;
+    if (!isListening || !own) return;
+    unseenFields.push(own);
     const timer = setInterval(() => void takeFreeFocus(), REFOCUS_MS);
-    return () => clearInterval(timer);
+    return () => {
+      clearInterval(timer);
+      unseenFields.splice(unseenFields.indexOf(own), 1);
+    };
   }, [isListening]);
+
+  function finish({ nativeEvent }: { nativeEvent: { text: string } }): void {
+    field.current?.clear();
+    const scanned = scanIn(nativeEvent.text);
+    if (scanned !== null) deliverScan(scanned);
+  }
 
   if (!isListening) return null;
   return (
@@ -33,23 +49,27 @@ export function TypingScanner({ onScan }: TypingScannerProps): ReactNode {
       autoCapitalize="none"
       autoCorrect={false}
       submitBehavior="submit"
-      onSubmitEditing={({ nativeEvent }) => {
-        field.current?.clear();
-        const scanned = scanIn(nativeEvent.text);
-        if (scanned !== null) deliverScan(scanned);
-      }}
+      onSubmitEditing={finish}
+      // A scan that ends in Tab leaves the field.
+      onEndEditing={finish}
     />
   );
 }
 
 /** A field that hands a scan to the screen's `TypingScanner`, and keeps the text that it had. */
-export function ScannableField({
-  value = '',
-  onChangeText,
-  onSubmitEditing,
-  ...props
-}: FieldProps): ReactNode {
+export function ScannableField({ value = '', onChangeText, onSubmitEditing, ...props }: FieldProps): ReactNode {
   const burst = useRef({ typed: '', lastKeyAt: 0, textBefore: '' });
+
+  function handOverScan(): boolean {
+    const scanned = scanIn(burst.current.typed);
+    burst.current.typed = '';
+    if (scanned === null) return false;
+    onChangeText?.(burst.current.textBefore);
+    // Once the screen has rendered the field's old text.
+    setTimeout(() => deliverScan(scanned));
+    return true;
+  }
+
   return (
     <Field
       {...props}
@@ -64,16 +84,9 @@ export function ScannableField({
             : { typed: typed + key, lastKeyAt: timeStamp, textBefore };
       }}
       onSubmitEditing={(event) => {
-        const scanned = scanIn(burst.current.typed);
-        burst.current.typed = '';
-        if (scanned === null) {
-          onSubmitEditing?.(event);
-          return;
-        }
-        onChangeText?.(burst.current.textBefore);
-        // Once the screen has rendered the field's old text.
-        setTimeout(() => deliverScan(scanned));
+        if (!handOverScan()) onSubmitEditing?.(event);
       }}
+      onEndEditing={handOverScan}
     />
   );
 }
