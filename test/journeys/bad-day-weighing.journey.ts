@@ -1,7 +1,15 @@
 import { expect } from '@playwright/test';
 import { button, expectText, field, sheet, tap, tapAndConfirm, text } from '../support/gestures.ts';
 import { inspect, TABLET, test } from '../support/journey.ts';
-import { finalize, grams, paySupplement, placeOrder, weightsOf } from '../support/ordering.ts';
+import {
+  about,
+  enterCard,
+  finalize,
+  grams,
+  paySupplement,
+  placeOrder,
+  weightsOf,
+} from '../support/ordering.ts';
 import { hireStaff } from '../support/shops.ts';
 
 const beef = (page) => field(page, 'Weight: Bavette');
@@ -194,4 +202,24 @@ test('bad day: a trim that the customer’s payment outran is reported', async (
   await tap(page, 'Understood');
   await tap(page, 'Back');
   await expect(button(page, /Odette Martin/)).not.toContainText('Weights not saved');
+});
+
+test('bad day: a weight waits until the customer’s edit has been read', async ({ open, shop, customer }) => {
+  const order = await placeOrder(customer, shop);
+  const page = await open(shop.owner, `/counter/orders/${order.id}`);
+  await expect.poll(async () => (await reread(shop, order)).seen).toBe(true);
+  await beef(page).pressSequentially('5');
+  const lines = [{ lineId: order.lines[0].id, quantity: 1000 }];
+  await customer.call('edit_order', {
+    ...about(order),
+    lines,
+    payment: await enterCard(customer, shop, 3450),
+  });
+  await expect(button(page, 'Seen')).toBeVisible();
+  await page.keyboard.type('20', { delay: 100 });
+  await beef(page).blur();
+  await expect(button(page, 'Confirm the weights')).toBeDisabled();
+  await expectStored(shop, order, [null]);
+  await tap(page, 'Seen');
+  await expectStored(shop, order, [520]);
 });

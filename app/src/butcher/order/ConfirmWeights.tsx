@@ -12,6 +12,7 @@ import type { Question } from '../../ui/confirm';
 import { Stack } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { WeightsFromPrices } from '../scale/WeightsFromPrices';
 import type { DraftLine } from './draft-weights';
 import { OvertakenEntries } from './OvertakenEntries';
 import { SurprisingWeights } from './SurprisingWeights';
@@ -75,6 +76,7 @@ export function ConfirmWeights({
       <Sheet title={title} onClose={onClose}>
         <OvertakenEntries lines={lines} />
         <SurprisingWeights lines={lines} />
+        <WeightsFromPrices order={order} lines={lines} />
         <Text>{text}</Text>
         {waivedCents > 0 && <Text>{say.willWaive(euros(waivedCents))}</Text>}
         {children}

@@ -14,6 +14,7 @@ import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Failure } from '../../ui/states';
 import { Text } from '../../ui/Text';
+import { WeightsFromPrices } from '../scale/WeightsFromPrices';
 import { useDraftLines } from './draft-weights';
 import { PaymentStamp } from './PaymentStamp';
 import { SurprisingWeights } from './SurprisingWeights';
@@ -52,7 +53,12 @@ export function HandOverWithoutCode({
         <WhileUnchanged terms={[version, payment.tillCents]} otherwise={say.changedMeanwhile} onClose={close}>
           <Sheet title={say.toWhom(customerNameOf(order, language))} onClose={close}>
             <PaymentStamp order={order} />
-            {payment.method === 'till' && <SurprisingWeights lines={lines} />}
+            {payment.method === 'till' && (
+              <>
+                <SurprisingWeights lines={lines} />
+                <WeightsFromPrices order={order} lines={lines} />
+              </>
+            )}
             <AgeCheck order={order} />
             {codeRule === 'optional' && <Text>{say.skippingCode}</Text>}
             <Stack gap="s">

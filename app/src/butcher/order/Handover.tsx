@@ -12,8 +12,9 @@ import { useLanguage, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { FormField, useSchemaForm } from '../../ui/form';
 import { Stack } from '../../ui/layout';
+import { WeightsFromPrices } from '../scale/WeightsFromPrices';
 import { ChangeButton } from './ChangeButton';
-import { useHasUnsavedWeights } from './draft-weights';
+import { useDraftLines } from './draft-weights';
 import { AgeCheck, HandOverWithoutCode } from './HandOverWithoutCode';
 import { MovingOn } from './MovingOn';
 import { OrderFrame } from './OrderFrame';
@@ -25,11 +26,13 @@ const CodeForm = v.object({ pickupCode: SixDigits });
 /** An order that is paid at the till can be weighed until it leaves. */
 function Contents({ order }: { order: Order }): ReactNode {
   const say = useText(counterText);
-  const [isWeighing, setWeighing] = useState(useHasUnsavedWeights(order.id));
+  const lines = useDraftLines(order);
+  const [isWeighing, setWeighing] = useState(lines.some(({ isUnsaved }) => isUnsaved));
   const takesWeights = order.actions.includes('save_weights');
   if (takesWeights && isWeighing) return <LooseWeighing order={order} />;
   return (
     <>
+      {takesWeights && <WeightsFromPrices order={order} lines={lines} />}
       <OrderLines order={order} side="shop" />
       {takesWeights && order.lines.some(({ grams }) => grams !== null) && (
         <Button label={say.enterWeights} look="quiet" glyph={Scale} onPress={() => setWeighing(true)} />

@@ -26,7 +26,7 @@ import { Screen } from '../../ui/Screen';
 import { Failure } from '../../ui/states';
 import { showToast } from '../../ui/toasts';
 import { BlockCustomer } from '../blocking/BlockCustomer';
-import { printTickets } from '../cutting/printouts';
+import { printTickets } from '../cutting/tickets';
 import { UnsentOrders } from '../taking/UnsentOrders';
 import { ActionButton } from './ActionButton';
 import { BagPlace } from './BagPlace';
@@ -62,6 +62,8 @@ function Deadline({ order }: { order: Order }): ReactNode {
     const text = say.deadlines[waitingIn](format.moment(answerBy, today));
     return <Notice tone={state === 'requested' ? 'warn' : 'neutral'} text={text} />;
   }
+  if (state === 'paid' && payment.status === 'part_paid')
+    return <Notice tone="warn" text={say.chargedOutside} />;
   if (payment.weighBy)
     return <Notice tone="warn" text={say.holdEnds(format.moment(payment.weighBy, today))} />;
   return (

@@ -68,11 +68,12 @@ export function Weighing({ order }: { order: Order }): ReactNode {
   const totalCents = sum(lines.map(({ cents }) => cents ?? 0));
   const isSaved = !lines.some(({ isUnsaved }) => isUnsaved);
   const awaitsCustomer = isSaved && order.actions.includes('waive_supplement');
+  const isBlocked = awaitsCustomer || (!order.seen && !isSaved);
   const isBusy = finalize.isPending || waive.isPending || leaveAtTill.isPending;
   const supplement = euros(order.supplementCents ?? 0);
 
   function review(): void {
-    if (awaitsCustomer) return;
+    if (isBlocked) return;
     const isComplete = lines.every(({ cents }) => cents !== null);
     setShowsMissing(!isComplete);
     if (isComplete) setConfirming('ask');
@@ -97,7 +98,7 @@ export function Weighing({ order }: { order: Order }): ReactNode {
       <Button
         label={awaitsCustomer ? say.markReady : say.confirmWeights}
         writes
-        disabled={awaitsCustomer}
+        disabled={isBlocked}
         busy={isBusy}
         onPress={review}
       />

@@ -10,12 +10,14 @@ import { useState, useEffect, type ReactNode } from 'react';
 import { BoxContents } from '../../common/catalog/OfferDetails';
 import { useFormats, useLanguage, useText } from '../../device/language';
 import { Chip } from '../../ui/Choices';
-import { Field, type FieldProps } from '../../ui/Field';
+import type { FieldProps } from '../../ui/Field';
 import { Card, Row, Ruled, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Failure } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { useTextWidth } from '../../ui/text-width';
+import { ScaleLabels } from '../scale/ScaleLabels';
+import { ScannableField } from '../scanning/TypingScanner';
 import { ChangeButton } from './ChangeButton';
 import { useDraftLines, enterWeight, type DraftLine } from './draft-weights';
 import { OvertakenEntries } from './OvertakenEntries';
@@ -111,7 +113,7 @@ function Line({
         <Stack basis={textWidth(140)}>
           {!isWeighed && ordered}
           {isWeighed && !unavailable && (
-            <Field
+            <ScannableField
               {...field}
               label={say.weightOf(line.label)}
               hideLabel
@@ -155,13 +157,23 @@ export function WeighingLines({
   ...weighing
 }: WeighingProps & { lines: DraftLine[]; fieldOf: (entry: DraftLine) => Partial<FieldProps> }): ReactNode {
   return (
-    <Card>
-      <Ruled>
-        {lines.map((entry) => (
-          <Line key={entry.line.id} {...weighing} entry={entry} field={fieldOf(entry)} />
-        ))}
-      </Ruled>
-    </Card>
+    <>
+      <ScaleLabels
+        order={weighing.order}
+        lines={lines}
+        onWeight={(entry, input) => {
+          release(entry.line.id);
+          enterWeight(weighing.order.id, entry, input);
+        }}
+      />
+      <Card>
+        <Ruled>
+          {lines.map((entry) => (
+            <Line key={entry.line.id} {...weighing} entry={entry} field={fieldOf(entry)} />
+          ))}
+        </Ruled>
+      </Card>
+    </>
   );
 }
 

@@ -10,6 +10,7 @@ import { call } from '../../api/call';
 import { useIsOnline } from '../../api/connection';
 import { operationQuery } from '../../api/hooks';
 import { rememberOrder } from '../../api/orders';
+import { sendScannedWeights } from '../scale/scanned-weights';
 import {
   useHasUnsavedWeights,
   forgetWeights,
@@ -52,8 +53,11 @@ function Delivery({ order }: { order: Order }): ReactNode {
   );
   const { mutate, reset, isPending, isError } = useMutation({
     mutationKey: sendingKey(orderId),
-    mutationFn: (lines: OrderLine[]) =>
-      call('save_weights', { orderId, version, lines: lines.flatMap(markSent) }),
+    async mutationFn(lines: OrderLine[]) {
+      const weighings = lines.flatMap(markSent);
+      await sendScannedWeights(orderId);
+      return call('save_weights', { orderId, version, lines: weighings });
+    },
     onSuccess(saved, lines) {
       saved.lines.filter(({ id }) => lines.some((line) => line.id === id)).forEach(markStored);
       rememberOrder(saved, 'shop');
@@ -62,7 +66,8 @@ function Delivery({ order }: { order: Order }): ReactNode {
   });
 
   const takesWeights = order.actions.includes('save_weights');
-  const canSend = useIsOnline() && takesWeights && due.length > 0 && !isPending && !isError;
+  // A save would mark the customer's change as seen before anybody had read it.
+  const canSend = useIsOnline() && order.seen && takesWeights && due.length > 0 && !isPending && !isError;
   const send = useEffectEvent(() => mutate(due.map(({ line }) => line)));
   useEffect(() => {
     if (canSend) send();

@@ -4,6 +4,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Clock from 'lucide-react-native/icons/clock';
 import Landmark from 'lucide-react-native/icons/landmark';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Store from 'lucide-react-native/icons/store';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -32,6 +33,7 @@ const LINKS = [
   { screen: 'ShopProfile', glyph: Store, forStaff: false },
   { screen: 'OpeningHours', glyph: Clock, forStaff: false },
   { screen: 'Poster', glyph: QrCode, forStaff: true },
+  { screen: 'Scale', glyph: ScanBarcode, forStaff: true },
   { screen: 'Staff', glyph: UsersRound, forStaff: false },
   { screen: 'CounterAccount', glyph: UserRound, forStaff: true },
 ] as const;

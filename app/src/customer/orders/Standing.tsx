@@ -33,10 +33,12 @@ export function Standing({ order }: { order: Order }): ReactNode {
   const say = useText(myOrdersText);
   const { quoted, causes } = useText(orderText);
   const language = useLanguage();
-  const { name, help } = describeStage(order, language);
+  const awaitsBank =
+    order.pendingAmendment && (order.actions.includes('pay_order') || order.actions.includes('renew_hold'));
+  const { name, help } = awaitsBank ? say.awaitingBank : describeStage(order, language);
   const { note, cause } = order.events.find(({ type }) => type === 'cancelled' || type === 'declined') ?? {};
-  const deadline = describeDeadline(order, language);
-  const amountDue = describeAmountDue(order, language);
+  const deadline = awaitsBank ? undefined : describeDeadline(order, language);
+  const amountDue = awaitsBank ? undefined : describeAmountDue(order, language);
   const dueAtTill = describeDueAtTill(order, language);
   const isWeighedAgain =
     order.stage === 'weighing' && order.events.some(({ type }) => type === 'supplement_withdrawn');
@@ -51,6 +53,7 @@ export function Standing({ order }: { order: Order }): ReactNode {
       <Progress state={order.state} />
       {cause && <Notice text={causes[cause]} />}
       {typeof note === 'string' && <Notice text={quoted(note)} />}
+      {order.pendingAmendment && !awaitsBank && <Notice tone="warn" text={say.editAwaitsBank} />}
       {deadline !== undefined && <Notice glyph={Clock} text={deadline} />}
       {amountDue === undefined ? (
         isWeighedAgain && <Notice text={say.supplementWithdrawn} />

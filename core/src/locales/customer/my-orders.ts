@@ -44,6 +44,9 @@ export const myOrdersText = defineText({
         declined: { name: 'Sans suite', help: 'Cette demande est close.' },
       },
     ),
+    awaitingBank: { name: 'Paiement en cours', help: 'Nous attendons la réponse de votre banque.' },
+    editAwaitsBank:
+      'Votre modification attend la réponse de la banque. D’ici là, la commande reste telle que ci-dessous.',
     cardNeeded: { name: 'Carte à présenter', help: 'Votre commande attend votre carte.' },
     paymentRefused: { name: 'Paiement refusé', help: 'La boucherie est prévenue. Vous pouvez encore payer.' },
     deadlines: {
@@ -80,8 +83,8 @@ export const myOrdersText = defineText({
       `La réservation sur votre carte a expiré. Présentez-la à nouveau : ${amount} seront réservés, et vous ne paierez que le prix réel.`,
     allAtTill: (amount: string) =>
       `Vous réglerez ${amount} en caisse, au retrait. Rien n’est débité en ligne.`,
-    restAtTill: (final: string, due: string) =>
-      `Après pesée, la commande revient à ${final}. Il reste ${due} à régler en caisse, au retrait. Vous pourrez encore y refuser ce complément.`,
+    restAtTill: (final: string, covered: string, due: string) =>
+      `Après pesée, la commande revient à ${final}. Votre carte couvre ${covered} : il reste ${due} à régler en caisse, au retrait. Vous pourrez encore y refuser ce complément.`,
     acceptChange: 'Accepter le changement',
     declineChange: {
       title: 'Refuser le changement ?',
@@ -157,6 +160,9 @@ export const myOrdersText = defineText({
         declined: { name: 'Declined', help: 'This request is closed.' },
       },
     ),
+    awaitingBank: { name: 'Payment under way', help: 'We are waiting for your bank’s answer.' },
+    editAwaitsBank:
+      'Your change is waiting for the bank’s answer. Until then, the order stays as shown below.',
     cardNeeded: { name: 'Card needed', help: 'Your order is waiting for your card.' },
     paymentRefused: { name: 'Payment refused', help: 'The shop has been told. You can still pay.' },
     deadlines: {
@@ -189,8 +195,8 @@ export const myOrdersText = defineText({
     holdToRenew: (amount) =>
       `The hold on your card has expired. Enter your card again: ${amount} will be held, and you will pay only the real price.`,
     allAtTill: (amount) => `You will pay ${amount} at the till when you collect. Nothing is charged online.`,
-    restAtTill: (final, due) =>
-      `Once weighed, the order comes to ${final}. That leaves ${due} to pay at the till when you collect. You can still refuse this supplement there.`,
+    restAtTill: (final, covered, due) =>
+      `Once weighed, the order comes to ${final}. Your card covers ${covered}, which leaves ${due} to pay at the till when you collect. You can still refuse this supplement there.`,
     acceptChange: 'Accept the change',
     declineChange: {
       title: 'Decline the change?',

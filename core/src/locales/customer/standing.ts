@@ -45,7 +45,8 @@ export function describeDueAtTill(order: OrderSummary, language: Language): stri
   const due = describeTillAmount(order, language);
   if (!goesThroughTill(payment) || state === 'collected' || due === undefined) return undefined;
   if (finalCents === null || finalCents === payment.tillCents) return say.allAtTill(due);
-  return say.restAtTill(formats[language].euros(finalCents), due);
+  const { euros } = formats[language];
+  return say.restAtTill(euros(finalCents), euros(finalCents - payment.tillCents), due);
 }
 
 /** By when somebody must act. A mail gives no `today`, since it may be read on any day. */

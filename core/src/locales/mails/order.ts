@@ -34,8 +34,11 @@ export const orderMailText = defineText({
     unseen: 'Personne à la boucherie n’a ouvert cette commande depuis que le client l’a envoyée ou modifiée.',
     holdLapsing: (moment: string) =>
       `Encaissez cette commande avant le ${moment}. Ensuite, la somme ne sera plus réservée et le client devra présenter sa carte à nouveau.`,
-    refundFailed:
-      'La banque a rejeté un remboursement. La somme reste due au client, et l’exploitant du service la voit dans ses paiements à reprendre.',
+    refundFailed: {
+      customer:
+        'Votre banque a rejeté un remboursement. La somme vous reste due : contactez la boucherie si votre carte ou votre compte a changé.',
+      shop: 'La banque a rejeté un remboursement. La somme reste due au client, et l’exploitant du service la voit dans ses paiements à reprendre.',
+    },
     refundAwaitsFunds:
       'Votre solde chez votre prestataire de paiement ne couvre pas ce remboursement. Il partira dès que de nouveaux paiements le permettront, ou que vous aurez ajouté des fonds dans son tableau de bord.',
     disputed:
@@ -82,8 +85,11 @@ export const orderMailText = defineText({
     unseen: 'Nobody at the shop has opened this order since the customer sent or changed it.',
     holdLapsing: (moment) =>
       `Charge this order before ${moment}. After that the amount is no longer held, and the customer has to enter their card again.`,
-    refundFailed:
-      'The bank rejected a refund. The customer is still owed the money, and the service’s operator sees it among the payments to put right.',
+    refundFailed: {
+      customer:
+        'Your bank rejected a refund. The money is still owed to you: contact the shop if your card or account has changed.',
+      shop: 'The bank rejected a refund. The customer is still owed the money, and the service’s operator sees it among the payments to put right.',
+    },
     refundAwaitsFunds:
       'Your balance with your payment provider does not cover this refund. It will go out as soon as new payments allow it, or you add funds in its dashboard.',
     disputed:

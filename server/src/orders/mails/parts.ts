@@ -15,6 +15,7 @@ import { formats } from '@butcher/core/locales/formats';
 import { orderMailText } from '@butcher/core/locales/mails/order';
 import type { Language } from '@butcher/core/locales/text';
 import { differencesBetween } from '@butcher/core/rules/line-changes';
+import { estimateOf } from '@butcher/core/rules/pricing';
 import type { MailBlock, MailRow } from '../../platform/mail/compose.ts';
 import { parisMoment } from '../../platform/time/paris.ts';
 import type { MailedOrder, MailFacts } from './facts.ts';
@@ -46,6 +47,12 @@ export function estimate(
     orderMailText[language].vatIncluded,
   ];
   return { rows: [...lines.map((line) => rowOf(line, language)), total, ...moreRows] };
+}
+
+/** The estimate without what is missing. */
+export function supplied(order: MailedOrder, language: Language): MailBlock {
+  const lines = order.lines.filter(({ unavailable }) => !unavailable);
+  return estimate({ ...order, lines, estimateCents: estimateOf(lines) }, language);
 }
 
 /** What Checkout showed above its button. The hold is named only while it stands. */

@@ -3,7 +3,7 @@ import { counterText } from '@butcher/core/locales/butcher/counter';
 import { lineChangeText } from '@butcher/core/locales/common/line-changes';
 import { describeNotification } from '@butcher/core/locales/common/notifications';
 import { orderText } from '@butcher/core/locales/common/order';
-import { describePayment, hasLostHold } from '@butcher/core/locales/common/payment';
+import { describePayment } from '@butcher/core/locales/common/payment';
 import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
 import {
   describeDueAtTill,
@@ -22,6 +22,7 @@ import type { Mail } from '../../ports/mailer.ts';
 import { receiptMail } from '../../receipts/mail.ts';
 import type { MailedOrder, MailFacts } from './facts.ts';
 import {
+  supplied,
   proposedChange,
   shopChanges,
   code,
@@ -98,7 +99,7 @@ const BODIES: Partial<Record<NotificationEvent, Body>> = {
     lineChangeText[facts.language].made,
     ...shopChanges(facts),
     say.asItNowStands,
-    estimate(order, facts.language),
+    supplied(order, facts.language),
     say.ifNotAgreed,
     pickup(facts),
   ],
@@ -120,10 +121,10 @@ const BODIES: Partial<Record<NotificationEvent, Body>> = {
     holdExpiresAt ? [say.holdLapsing(momentIn(language, holdExpiresAt))] : [],
   supplement_approved: (facts, say) => [say.supplementApproved, pickup(facts)],
   supplement_refused: (facts, say, { payment }) => [
-    hasLostHold(payment) ? say.paymentRefused : say.supplementRefused,
+    payment.status === 'hold_lapsed' ? say.paymentRefused : say.supplementRefused,
     pickup(facts),
   ],
-  refund_failed: (_, say) => [say.refundFailed],
+  refund_failed: ({ side }, say) => [say.refundFailed[side]],
   refund_awaits_funds: (_, say) => [say.refundAwaitsFunds],
   payment_disputed: (_, say) => [say.disputed],
   dispute_won: (_, say) => [say.disputeWon],

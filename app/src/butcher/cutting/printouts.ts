@@ -1,1 +1,0 @@
-export { printTickets } from './tickets';
