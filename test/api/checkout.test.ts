@@ -3,13 +3,13 @@ import { describe, expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { around, beforeReply, cutOff, loseReplies } from '../support/interference.ts';
 import {
+  pieces,
   answerChallenge,
   enterCard,
   freeSlots,
   grams,
   guests,
   orderOf,
-  pieces,
   placeOrder,
   prepareCheckout,
 } from '../support/ordering.ts';
@@ -240,4 +240,12 @@ describe('the slot', () => {
       expect(await codeOf(placeOrder(customer, shop, { slotStart }))).toBe('slot_unavailable');
     },
   );
+});
+
+test('a line names its family where two products have its name', async ({ world, shop, customer }) => {
+  const add = (family) => addProduct(world, shop.id, { name: 'Épaule', unitPriceCents: 2000, family });
+  const [veal] = [await add('Veau'), await add('Porc')];
+  expect((await placeOrder(customer, shop, { lines: [pieces(veal, 1)] })).lines).toMatchObject([
+    { label: 'Épaule (Veau)' },
+  ]);
 });

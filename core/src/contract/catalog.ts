@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { ALLERGENS, SECTIONS } from '../rules/catalog.ts';
 import { LIMITS } from '../rules/limits.ts';
 import { Count, Id, integer, line, listOf, Name, ParisDate, VatRate, Weekday } from './fields.ts';
+import { Occasion, Stock } from './occasions.ts';
 import type { OperationGroup } from './operation.ts';
 import { Shop } from './shops.ts';
 
@@ -66,7 +67,8 @@ export type Box = v.InferOutput<typeof Box>;
 
 export const catalogOperations = {
   get_shop: {
-    summary: 'An approved shop with its visible products and boxes.',
+    summary:
+      'An approved shop with its visible products and boxes, but for those kept for special days that are out of sight.',
     access: 'public',
     input: v.object({ qrSlug: v.pipe(line(1, 200), v.toLowerCase()) }),
     output: v.object({
@@ -76,6 +78,9 @@ export const catalogOperations = {
       families: v.array(v.string()),
       products: v.array(Product),
       boxes: v.array(Box),
+      occasions: v.array(Occasion),
+      /** Today's, and those of the occasions. */
+      stocks: v.array(Stock),
     }),
   },
 } satisfies OperationGroup;

@@ -83,13 +83,18 @@ export const counterOperations = {
     v.object({ ...AboutOrderVersion.entries, finalCents: SeenTotal }),
   ),
   leave_at_till: onOrder(
-    'Capture the hold, and leave the supplement to be paid at the till.',
+    'Capture the hold, and leave the supplement to be paid at the till. Where a saved card gave no hold, leave all of the order.',
     v.object({ ...AboutOrderVersion.entries, finalCents: SeenTotal }),
   ),
   mark_ready: onOrder('Tell the customer that the fully paid order is ready.', AboutOrder),
   collect_order: onOrder(
     'Hand the order over: against its pickup code, unless its `codeRule` says otherwise.',
-    v.object({ orderId: Id, pickupCode: v.optional(SixDigits) }),
+    v.object({
+      orderId: Id,
+      pickupCode: v.optional(SixDigits),
+      /** What the screen said to take at the till. Any other amount refuses the handover. */
+      tillCents: v.optional(Count),
+    }),
   ),
   mark_uncollected: onOrder(
     'Close a ready order from the day after its slot, keeping the money.',

@@ -26,7 +26,8 @@ const NewOrder = v.object({ draftId: Id, shopId: Id, slotStart: Instant });
 
 export const orderingOperations = {
   create_order: {
-    summary: 'Price a basket, take a place in its slot, hold the amount on the card and create the order.',
+    summary:
+      'Price a basket, take a place in its slot, hold the amount on the card and create the order. More than 7 days ahead, the payment is a `save`.',
     access: 'account',
     input: v.object({
       ...NewOrder.entries,
@@ -83,7 +84,7 @@ export const orderingOperations = {
   },
   edit_order: {
     summary:
-      'Change the slot or the quantities, or add items at today’s prices; lines left out are removed. Fails with payment_needed if it takes a new hold.',
+      'Change the slot or the quantities, or add items at today’s prices; lines left out are removed. Fails with payment_needed if the card must be asked again.',
     access: 'account',
     input: v.object({
       ...AboutOrderVersion.entries,
@@ -113,7 +114,13 @@ export const orderingOperations = {
     output: PaymentOutcome,
   },
   renew_hold: {
-    summary: 'Replace a hold that lapsed before the order was weighed.',
+    summary: 'Replace a hold that lapsed before the order was weighed, or that a saved card refused.',
+    access: 'account',
+    input: v.object({ orderId: Id, payment: CardPayment }),
+    output: PaymentOutcome,
+  },
+  replace_card: {
+    summary: 'Save another card for an order whose hold is still to come.',
     access: 'account',
     input: v.object({ orderId: Id, payment: CardPayment }),
     output: PaymentOutcome,

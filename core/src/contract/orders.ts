@@ -119,6 +119,8 @@ const OrderEvent = v.object({
     'captured',
     'hold_lapsed',
     'hold_renewed',
+    'card_saved',
+    'hold_failed',
     'supplement_withdrawn',
     'surplus_found',
     'change_proposed',
@@ -146,6 +148,7 @@ const OrderEvent = v.object({
       'proposal_unanswered',
       'unpaid',
       'not_prepared',
+      'hold_failed',
       'shop_suspended',
       'nothing_to_charge',
     ]),
@@ -225,7 +228,7 @@ export const Order = v.object({
   budgetCents: v.nullable(Count),
   proposalNote: v.nullable(v.string()),
   authorizedCents: Count,
-  /** What the live hold and the money already taken cover together. */
+  /** What the live hold and the money already taken cover together, or else the hold to come. */
   coveredCents: Count,
   takenCents: Count,
   waivedCents: Count,

@@ -2,10 +2,12 @@ import * as v from 'valibot';
 import { SHOP_LIMITS } from '../rules/shop-limits.ts';
 import { parseTime } from '../rules/typed-times.ts';
 import { Count, Id, listOf, Moment, ParisDate, ParisTime, text } from './fields.ts';
+import { QuantityLimit } from './occasions.ts';
 import type { OperationGroup } from './operation.ts';
 import { rule } from './problems.ts';
 import { OpeningPeriod } from './shops.ts';
 import { SlotTemplate } from './slots.ts';
+import { SpecialDays, SpecialDaysPlan } from './special-days.ts';
 
 /** For forms: a time as a person types it. */
 export const TypedTime = v.pipe(
@@ -71,13 +73,17 @@ const ShopSchedule = v.object({
   /** By weekday: how many of the template's slots lie inside opening hours. */
   slotCounts: v.array(Count),
   closures: v.array(Closure),
+  /** Soonest first, past ones included. */
+  specialDays: v.array(SpecialDays),
+  dailyLimits: v.array(QuantityLimit),
   stranded: v.array(StrandedBooking),
 });
 export type ShopSchedule = v.InferOutput<typeof ShopSchedule>;
 
 export const scheduleOperations = {
   get_schedule: {
-    summary: 'The shop’s hours, weekly slots and closures, and the bookings that no longer fit them.',
+    summary:
+      'The shop’s hours, weekly slots, closures, special days and daily limits, and the bookings that no longer fit them.',
     access: 'account',
     input: v.object({ shopId: Id }),
     output: ShopSchedule,
@@ -114,6 +120,30 @@ export const scheduleOperations = {
     summary: 'For the owner: open a range of dates again.',
     access: 'account',
     input: ShopClosure,
+    output: ShopSchedule,
+  },
+  save_special_days: {
+    summary:
+      'For the owner: give up to 14 dates, within a year, their own hours, slots, products and quantities. Bookings stand. A stale `version` is refused.',
+    access: 'account',
+    input: v.object({ shopId: Id, specialDaysId: Id, version: v.optional(Count), plan: SpecialDaysPlan }),
+    output: ShopSchedule,
+  },
+  delete_special_days: {
+    summary:
+      'For the owner: make those dates, and the products kept for them, ordinary again. Bookings stand.',
+    access: 'account',
+    input: v.object({ shopId: Id, specialDaysId: Id }),
+    output: ShopSchedule,
+  },
+  set_daily_limit: {
+    summary: 'For the owner: say how much of an item each day’s orders may take, or null for no limit.',
+    access: 'account',
+    input: v.object({
+      shopId: Id,
+      ...QuantityLimit.entries,
+      quantity: v.nullable(QuantityLimit.entries.quantity),
+    }),
     output: ShopSchedule,
   },
 } satisfies OperationGroup;

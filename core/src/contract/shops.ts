@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { Count, Id, integer, Moment, ParisDate, ParisTime, Weekday } from './fields.ts';
+import { Announcement } from './occasions.ts';
 import type { OperationGroup } from './operation.ts';
 
 export const ShopStatus = v.picklist(['pending', 'approved', 'suspended']);
@@ -37,6 +38,7 @@ const Storefront = v.object({
   /** Set while a closure takes the shop's next usual day. */
   reopensOn: v.nullable(ParisDate),
   takesOrders: v.boolean(),
+  announcements: v.array(Announcement),
 });
 
 const ShopListing = v.object({

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { Id, Instant, integer, Moment, ParisDate } from './fields.ts';
+import { Stock } from './occasions.ts';
 import type { OperationGroup } from './operation.ts';
 import { OpeningPeriod } from './shops.ts';
 
@@ -11,11 +12,12 @@ export const SlotTemplate = v.object({
 export type SlotTemplate = v.InferOutput<typeof SlotTemplate>;
 
 const Slot = v.object({ ...Moment.entries, full: v.boolean() });
+const Days = v.array(v.object({ date: ParisDate, slots: v.array(Slot) }));
 
 export const slotOperations = {
   list_slots: {
     summary:
-      'The slots of the next 7 days, from today. The order named, if any, does not count against them.',
+      'The slots of the next 7 days and of the special days that can be booked, with what is left of limited items. The order named, if any, does not count against them.',
     access: 'public',
     input: v.object({ shopId: Id, orderId: v.optional(Id) }),
     output: v.object({
@@ -23,7 +25,9 @@ export const slotOperations = {
       now: Instant,
       /** The first day after a closure that has begun, or begins tomorrow. */
       reopensOn: v.nullable(ParisDate),
-      days: v.array(v.object({ date: ParisDate, slots: v.array(Slot) })),
+      days: Days,
+      specialDays: v.array(v.object({ name: v.string(), days: Days })),
+      stocks: v.array(Stock),
     }),
   },
 } satisfies OperationGroup;

@@ -1,33 +1,56 @@
 import type { Box, Product } from '../contract/catalog.ts';
+import type { Occasion, Stock } from '../contract/occasions.ts';
 import type { Offer } from '../contract/order-lines.ts';
 import type { Availability } from './availability.ts';
 import { firstQuantityOf, offerOfBox, offerOfProduct, stepOf } from './offers.ts';
 import { searchAmong } from './search.ts';
+import { seasonOf, type Season } from './special-days.ts';
 
 /** A product or a box, as anything that lists both sees it. */
 export interface Item
   extends
     Offer,
     Availability,
+    Season,
     Pick<Product, 'id' | 'section' | 'description' | 'origin' | 'photoUrl' | 'choices' | 'visible'> {
   /** What Add gives. */
   usualQuantity: number;
+  /** What is left of it today, and for the special days in sight. */
+  stocks: Stock[];
 }
 
-export const itemsOf = ({ products, boxes }: { products: Product[]; boxes: Box[] }): Item[] => [
-  ...boxes.map((box): Item => ({
-    ...box,
-    ...offerOfBox(box),
-    section: 'gift',
-    choices: [],
-    usualQuantity: box.minGuests,
-  })),
-  ...products.map((product) => ({
-    ...product,
-    ...offerOfProduct(product),
-    usualQuantity: firstQuantityOf(product),
-  })),
-];
+interface Catalog {
+  products: Product[];
+  boxes: Box[];
+  occasions?: Occasion[];
+  stocks?: Stock[];
+}
+
+const limitsOf = (id: string, { occasions = [], stocks = [] }: Catalog): Season & Pick<Item, 'stocks'> => ({
+  ...seasonOf(id, occasions),
+  stocks: stocks.filter(({ itemId }) => itemId === id),
+});
+
+export function itemsOf(catalog: Catalog): Item[] {
+  const counts = new Map<string, number>();
+  for (const { name } of catalog.products) counts.set(name, (counts.get(name) ?? 0) + 1);
+  return [
+    ...catalog.boxes.map((box): Item => ({
+      ...box,
+      ...offerOfBox(box),
+      ...limitsOf(box.id, catalog),
+      section: 'gift',
+      choices: [],
+      usualQuantity: box.minGuests,
+    })),
+    ...catalog.products.map((product) => ({
+      ...product,
+      ...offerOfProduct({ ...product, hasNamesake: counts.get(product.name) !== 1 }),
+      ...limitsOf(product.id, catalog),
+      usualQuantity: firstQuantityOf(product),
+    })),
+  ];
+}
 
 /** Names outrank families, and families descriptions. */
 export const searchAmongItems = (items: readonly Item[]): ((query: string) => Item[]) =>

@@ -11,9 +11,9 @@ export const isUnpaid = (state: OrderState): boolean => UNPAID_STATES.some((unpa
 export const NEXT_STATES: Record<OrderState, readonly OrderState[]> = {
   requested: ['proposed', 'declined', 'cancelled'],
   proposed: ['proposed', 'awaiting_payment', 'declined', 'cancelled'],
-  awaiting_payment: ['paid', 'cancelled'],
-  booked: ['preparing', 'cancelled'],
-  paid: ['preparing', 'cancelled'],
+  awaiting_payment: ['booked', 'paid', 'cancelled'],
+  booked: ['paid', 'preparing', 'cancelled'],
+  paid: ['booked', 'preparing', 'cancelled'],
   preparing: ['ready', 'cancelled'],
   ready: ['preparing', 'collected', 'uncollected', 'cancelled'],
   uncollected: ['collected', 'cancelled'],

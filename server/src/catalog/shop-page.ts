@@ -1,6 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Box, Product } from '@butcher/core/contract/catalog';
 import { ApiError } from '@butcher/core/contract/errors';
 import { familiesOf } from '@butcher/core/rules/families';
+import { seasonOf } from '@butcher/core/rules/special-days';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { LRUCache } from 'lru-cache';
@@ -9,14 +11,16 @@ import { EncodedJson } from '../platform/http/encoded-json.ts';
 import type { Handler, PublicContext } from '../platform/http/handlers.ts';
 import { parisDate } from '../platform/time/paris.ts';
 import {
-  hoursOn,
   IS_APPROVED,
   OPENNESS_COLUMNS,
   SELLER_COLUMNS,
   STOREFRONT_COLUMNS,
   takesOrders,
 } from '../shops/storefront.ts';
-import { reopeningDate } from '../slots/calendar.ts';
+import { hoursOn, reopeningDate } from '../slots/calendar.ts';
+import { announcementsOf, isInSight, occasionOf, OCCASION_COLUMNS } from '../slots/occasions.ts';
+import { limitsFrom, stocksOn } from '../slots/quantities.ts';
+import { specialDaysWith } from '../slots/schedule.ts';
 import { BOX_COLUMNS, PRODUCT_COLUMNS } from './columns.ts';
 
 const IS_ON_SALE = sql<boolean>`shop_id = shops.id and visible`;
@@ -35,6 +39,7 @@ const selectShop = precompile(({ qrSlug, today }: { qrSlug: string; today: strin
         select date::text from slot_closures where shop_id = shops.id and date >= ${today} order by date
       )`.as('closedDates'),
     )
+    .select([specialDaysWith(...OCCASION_COLUMNS, 'ordering'), limitsFrom(today)])
     .where('qrSlug', '=', qrSlug)
     .where(IS_APPROVED),
 );
@@ -58,6 +63,7 @@ const selectItems = precompile(({ id }: { id: string }) =>
 
 interface Items {
   catalogStamp: string;
+  outOfSeason: string[];
   families: string[];
   products: EncodedJson<Product[]>;
   boxes: EncodedJson<Box[]>;
@@ -69,17 +75,25 @@ const itemsByShop = new LRUCache<string, Items>({
   sizeCalculation: ({ products, boxes }) => products.bytes.length + boxes.bytes.length,
 });
 
-async function itemsOf({ db }: PublicContext, id: string, catalogStamp: string): Promise<Items> {
+async function itemsOf(
+  { db }: PublicContext,
+  id: string,
+  catalogStamp: string,
+  outOfSeason: string[],
+): Promise<Items> {
   const known = itemsByShop.get(id);
-  if (known?.catalogStamp === catalogStamp) return known;
+  if (known?.catalogStamp === catalogStamp && isDeepStrictEqual(known.outOfSeason, outOfSeason)) return known;
   // As a visitor, since everybody will be shown what is read here.
   const [row] = await db.asUser(null).run(selectItems({ id }));
   if (!row) throw new ApiError('shop_unavailable');
+  const isInSeason = (item: { id: string }): boolean => !outOfSeason.includes(item.id);
+  const products = row.products.filter(isInSeason);
   const items = {
     catalogStamp: row.catalogStamp,
-    families: familiesOf(row.products, row.familyOrder),
-    products: new EncodedJson<Product[]>(row.products),
-    boxes: new EncodedJson<Box[]>(row.boxes),
+    outOfSeason,
+    families: familiesOf(products, row.familyOrder),
+    products: new EncodedJson<Product[]>(products),
+    boxes: new EncodedJson<Box[]>(row.boxes.filter(isInSeason)),
   };
   itemsByShop.set(id, items);
   return items;
@@ -90,18 +104,28 @@ export const getShop: Handler<'get_shop'> = async ({ qrSlug }, context) => {
   const today = parisDate(clock.now());
   const [row] = await db.asUser(caller).run(selectShop({ qrSlug, today }));
   if (!row) throw new ApiError('shop_unavailable');
-  const { closedDates, paused, paymentAccount, catalogStamp, ...shop } = row;
-  const { families, products, boxes } = await itemsOf(context, shop.id, catalogStamp);
+  const { closedDates, specialDays, limits, paused, paymentAccount, catalogStamp, ...shop } = row;
+  const schedule = { hours: shop.hours, closedDates, specialDays };
+  const occasions = specialDays.filter((special) => isInSight(special, today)).map(occasionOf);
+  const outOfSeason = specialDays
+    .flatMap(({ onlyItemIds }) => onlyItemIds)
+    .filter((itemId) => seasonOf(itemId, occasions).onlyFor.length === 0);
+  const { families, products, boxes } = await itemsOf(context, shop.id, catalogStamp, outOfSeason);
   return {
     today,
     shop: {
       ...shop,
-      todayHours: hoursOn(today, shop.hours, closedDates.includes(today)),
-      reopensOn: reopeningDate({ hours: shop.hours, closedDates }, today),
+      todayHours: hoursOn(today, schedule),
+      reopensOn: reopeningDate(schedule, today),
+      announcements: announcementsOf(schedule, today),
       takesOrders: takesOrders({ paused, paymentAccount }, gateway),
     },
     families,
     products,
     boxes,
+    occasions,
+    stocks: stocksOn([...new Set([today, ...occasions.flatMap(({ dates }) => dates)])], limits).filter(
+      ({ occasion, dates }) => occasion ?? dates.includes(today),
+    ),
   };
 };

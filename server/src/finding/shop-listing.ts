@@ -3,14 +3,16 @@ import { sql, type InferResult, type RawBuilder } from 'kysely';
 import { query } from '../platform/db/statements.ts';
 import type { Handlers } from '../platform/http/handlers.ts';
 import { parisDate } from '../platform/time/paris.ts';
+import { IS_APPROVED, OPENNESS_COLUMNS, STOREFRONT_COLUMNS, takesOrders } from '../shops/storefront.ts';
 import {
+  bookableDates,
   hoursOn,
-  IS_APPROVED,
-  OPENNESS_COLUMNS,
-  STOREFRONT_COLUMNS,
-  takesOrders,
-} from '../shops/storefront.ts';
-import { bookableSlots, bookingDates, isFull, reopeningDate } from '../slots/calendar.ts';
+  bookableSlots,
+  bookingDates,
+  isFull,
+  reopeningDate,
+} from '../slots/calendar.ts';
+import { announcementsOf } from '../slots/occasions.ts';
 import { placesTakenAhead, SCHEDULE_COLUMNS } from '../slots/schedule.ts';
 
 const PAGE_SIZE = 20;
@@ -32,7 +34,7 @@ export const shopHandlers: Handlers<typeof shopOperations> = {
     db.asUser(caller).transaction(async (tx) => {
       const now = clock.now();
       const today = parisDate(now);
-      const dates = bookingDates(now);
+      const week = bookingDates(now);
       const order = near ? chordTo(near) : sql`name collate french, id`;
 
       const listings = query
@@ -42,13 +44,15 @@ export const shopHandlers: Handlers<typeof shopOperations> = {
         .where(IS_APPROVED);
 
       function listingOf(row: InferResult<typeof listings>[number]): ShopListing {
-        const { hours, templates, closedDates, taken, paused, paymentAccount, ...shop } = row;
+        const { hours, templates, closedDates, specialDays, taken, paused, paymentAccount, ...shop } = row;
+        const schedule = { hours, templates, closedDates, specialDays };
         const isTakingOrders = takesOrders({ paused, paymentAccount }, gateway);
-        const slots = bookableSlots({ hours, templates, closedDates }, now, isTakingOrders ? dates : []);
+        const slots = bookableSlots(schedule, now, isTakingOrders ? bookableDates(schedule, now, week) : []);
         return {
           ...shop,
-          todayHours: hoursOn(today, hours, closedDates.includes(today)),
-          reopensOn: reopeningDate({ hours, closedDates }, today),
+          todayHours: hoursOn(today, schedule),
+          reopensOn: reopeningDate(schedule, today),
+          announcements: announcementsOf(schedule, today),
           takesOrders: isTakingOrders,
           nextSlot: slots.find((slot) => !isFull(slot, taken))?.moment ?? null,
         };

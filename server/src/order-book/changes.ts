@@ -34,7 +34,8 @@ export const changeLines: Handler<'change_lines'> = (input, context) =>
       lines.map((line, index) => ({ ...input.lines[index], ...line })),
     );
 
-    reopenWeighing(change);
+    // Weeks ahead, a change neither starts the preparation nor asks the card.
+    if (order.paymentMethod !== 'hold_later') reopenWeighing(change);
     change.revise();
     if (needed === 'nothing') return apply(change, amendment, input.consent);
     if (needed === 'beforehand' || input.consent)

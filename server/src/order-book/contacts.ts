@@ -1,6 +1,6 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { Contact } from '@butcher/core/contract/order-book';
-import { fold } from '@butcher/core/rules/search';
+import { MOST_CONTACTS_FOUND, searchKeyOf, soughtWordsOf } from '@butcher/core/rules/contacts';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { WHOLE_LINES } from '../orders/model/store.ts';
@@ -13,23 +13,11 @@ import { HOUR } from '../platform/time/durations.ts';
 import { parisMoment } from '../platform/time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
 
-const MOST_FOUND = 5;
-
-/** A French number as it is dialled at home, so that "+33 6 12" finds "06 12". */
-const digitsOf = (phone: string): string =>
-  phone
-    .replace(/[^\d+]/g, '')
-    .replace(/^(?:\+|00)330?/, '0')
-    .replace('+', '');
-
-const wordsOf = (typed: string): string[] =>
-  /\p{L}/u.test(typed) ? fold(typed).split(' ') : [digitsOf(typed)];
-
 export function saveContact(tx: Transaction, shopId: string, { id, name, phone }: Contact, now: Date): void {
   const details = {
     name,
     phone,
-    searchKey: `${fold(name).replaceAll(' ', '')} ${digitsOf(phone ?? '')}`,
+    searchKey: searchKeyOf({ name, phone }),
     lastOrderAt: now,
   };
   void tx.run(
@@ -42,7 +30,7 @@ export function saveContact(tx: Transaction, shopId: string, { id, name, phone }
 
 /** For `contacts.search_key like all (…)`. A search of punctuation alone matches nobody. */
 export const contactPatternsOf = (typed: string): string[] =>
-  wordsOf(typed).map((word) => word && `%${word}%`);
+  soughtWordsOf(typed).map((word) => word && `%${word}%`);
 
 const selectContacts = precompile(({ shopId, patterns }: { shopId: string; patterns: string[] }) =>
   query
@@ -65,7 +53,7 @@ const selectContacts = precompile(({ shopId, patterns }: { shopId: string; patte
     .where(sql<boolean>`search_key like all (${patterns})`)
     // As an expression, so that the planner reads this shop's contacts and not every shop's latest.
     .orderBy(sql`last_order_at + interval '0'`, 'desc')
-    .limit(sql.lit(MOST_FOUND)),
+    .limit(sql.lit(MOST_CONTACTS_FOUND)),
 );
 
 export const findContacts: Handler<'find_contacts'> = async ({ shopId, query: typed }, context) => {

@@ -1,21 +1,17 @@
 import type { OutputOf } from '@butcher/core/contract/operations';
 import type { TakenOrder } from '@butcher/core/contract/order-book';
+import { HALF_DAYS, isHalfDay } from '@butcher/core/rules/pickup-warnings';
 import { sql } from 'kysely';
 import type { Transaction } from '../platform/db/database.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import { query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { parisDate, parisDay, parisInstant, parisMoment } from '../platform/time/paris.ts';
-import { dayOf, minutesOf, slotsOn } from '../slots/calendar.ts';
+import { hoursOn, minutesOf, slotsOn } from '../slots/calendar.ts';
 import { limitsFrom, stocksOn } from '../slots/quantities.ts';
 import { SCHEDULE_COLUMNS } from '../slots/schedule.ts';
 
 type DayLoad = Pick<OutputOf<'get_day_load'>, 'slots'> & { hours: { start: string; end: string }[] };
-
-const HALF_DAYS = {
-  morning: { from: '00:00', to: '13:00', whenClosed: '09:00' },
-  afternoon: { from: '14:00', to: '24:00', whenClosed: '15:00' },
-};
 
 /** The order named does not count against the slots. */
 export async function readDayLoad(
@@ -46,7 +42,7 @@ export async function readDayLoad(
   ]);
   const others = bookings.filter((booking) => booking.orderId !== orderId);
   return {
-    hours: dayOf(date, schedule).hours,
+    hours: hoursOn(date, schedule),
     slots: Array.from(slotsOn(date, schedule), ({ start, end, moment, capacity }) => ({
       time: moment.time,
       end: parisMoment(end).time,
@@ -62,7 +58,7 @@ export function timesOf(
   { hours, slots }: DayLoad,
 ): { readyAt: Date; placeAt: Date } {
   const at = (clockTime: string): Date => parisInstant(date, minutesOf(clockTime));
-  if (time !== 'morning' && time !== 'afternoon') return { readyAt: at(time), placeAt: at(time) };
+  if (!isHalfDay(time)) return { readyAt: at(time), placeAt: at(time) };
   const { from, to, whenClosed } = HALF_DAYS[time];
   const opening = hours.find(({ start, end }) => start < to && end > from)?.start ?? whenClosed;
   const readyAt = at(opening < from ? from : opening);

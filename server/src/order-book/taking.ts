@@ -3,6 +3,7 @@ import { ApiError } from '@butcher/core/contract/errors';
 import type { TakenOrder } from '@butcher/core/contract/order-book';
 import type { Order } from '@butcher/core/contract/orders';
 import { LIMITS } from '@butcher/core/rules/limits';
+import { isHalfDay } from '@butcher/core/rules/pickup-warnings';
 import { beginChange, withOrder } from '../orders/act.ts';
 import { applyAmendment, openOrder } from '../orders/model/agreement.ts';
 import { proposeAmendment } from '../orders/model/amendments.ts';
@@ -45,7 +46,7 @@ async function writeDown(change: OrderChange, taken: TakenOrder, callDigest: str
   change.update({
     contactId: contact.id,
     teamNote,
-    halfDay: time === 'morning' || time === 'afternoon' ? time : null,
+    halfDay: isHalfDay(time) ? time : null,
   });
   if (lock.stored) change.revise();
   await change.save();

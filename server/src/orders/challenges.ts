@@ -22,10 +22,13 @@ const abandonChallenges = (
     return challenged.length > 0;
   });
 
-async function freeOwnPlace(context: Context, slotStart: string): Promise<boolean> {
+async function freeOwnPlace(
+  context: Context,
+  where: { slotStart: Date } | { shopId: string },
+): Promise<boolean> {
   const [place] = await context.db
     .asUser(context.caller)
-    .run(ownChallengedPlaces.where('slotStart', '=', new Date(slotStart)));
+    .run(ownChallengedPlaces.where((eb) => eb.and(where)));
   return place !== undefined && abandonChallenges(context, { ...place, side: 'customer' });
 }
 
@@ -42,10 +45,10 @@ export const abandonPayment: Handler<'abandon_payment'> = async ({ sessionId: id
   return {};
 };
 
-/** A 3-D Secure challenge that somebody walked away from blocks neither its order nor its own customer's slot. */
+/** A 3-D Secure challenge that somebody walked away from blocks neither its order, nor its customer's slot or quantities. */
 export async function pastChallenge<Result>(
   context: Context,
-  about: AboutOrder & { slotStart?: string },
+  about: AboutOrder & { slotStart?: string; shopId?: string },
   attempt: () => Promise<Result>,
 ): Promise<Result> {
   try {
@@ -53,8 +56,14 @@ export async function pastChallenge<Result>(
   } catch (error) {
     const code = error instanceof ApiError && error.code;
     if (code === 'payment_in_progress' && (await abandonChallenges(context, about))) return attempt();
-    if (code === 'slot_full' && about.slotStart && (await freeOwnPlace(context, about.slotStart)))
+    const { slotStart, shopId } = about;
+    if (
+      code === 'slot_full' &&
+      slotStart &&
+      (await freeOwnPlace(context, { slotStart: new Date(slotStart) }))
+    )
       return attempt();
+    if (code === 'not_enough_left' && shopId && (await freeOwnPlace(context, { shopId }))) return attempt();
     throw error;
   }
 }

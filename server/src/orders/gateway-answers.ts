@@ -7,10 +7,11 @@ import { NO_MONEY } from '../payments/reconciler.ts';
 import type { Parties } from '../platform/db/access.ts';
 import type { Services } from '../platform/services.ts';
 import { after, MINUTE } from '../platform/time/durations.ts';
-import { acceptWithHold } from './model/agreement.ts';
+import { acceptWithCard } from './model/agreement.ts';
 import { decideAmendment, selectAmendment, type Amendment } from './model/amendments.ts';
+import { recordLateHold } from './model/late-hold.ts';
 import { OrderChange } from './model/order-change.ts';
-import { dueCentsOf, hasOpenSupplement } from './model/record.ts';
+import { coverBy, dueCentsOf, hasOpenSupplement } from './model/record.ts';
 import { paidShares, returnSurplus } from './model/refunds.ts';
 import { loseHold, settle } from './model/settlement.ts';
 import { lockOrder, type OrderLock } from './model/store.ts';
@@ -100,10 +101,8 @@ async function recordAnswer(
   if (answer.type === 'succeeded' && (step.kind === 'hold' || step.kind === 'void'))
     payments.enter(step, step.kind);
   if (answer.type === 'succeeded' && amendment) {
-    const { paymentRef, holdExpiresAt = null } = answer;
-    const hold = { paymentRef, holdExpiresAt, authorizedCents: step.amountCents };
     try {
-      return await acceptWithHold(lock, step, amendment, hold);
+      return await acceptWithCard(lock, step, amendment, coverBy(step, answer.holdExpiresAt));
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       // No order wants this hold now, so the next step voids it.
@@ -130,6 +129,7 @@ function endingOf({ kind, abandoned }: PaymentStep, answer: FinalAnswer, now: Da
 }
 
 function recordMoney(books: Books, step: PaymentStep, answer: FinalAnswer): void {
+  if (step.cardRef && books.change) recordLateHold(books.change, step, answer);
   if (answer.type === 'captured') recordTaking(books, step, 'capture', answer.amountCents);
   if (answer.type === 'hold_lapsed') recordLapse(books, step);
   if (answer.type === 'succeeded' && step.kind === 'sale')

@@ -2,7 +2,7 @@ import type { counterOperations } from '@butcher/core/contract/counter';
 import type { orderingOperations } from '@butcher/core/contract/ordering';
 import type { Handlers } from '../platform/http/handlers.ts';
 import { act } from './act.ts';
-import { renewHold, editOrder } from './actions/editing.ts';
+import { renewHold, replaceCard, editOrder } from './actions/editing.ts';
 import { cancelOrder, refundOrder } from './actions/giving-back.ts';
 import { collectOrder, markReady, markUncollected, remindCustomer } from './actions/pickup.ts';
 import {
@@ -28,6 +28,7 @@ export const orderHandlers: Handlers<typeof orderingOperations & typeof counterO
   get_checkout: getCheckout,
   edit_order: editOrder,
   renew_hold: renewHold,
+  replace_card: replaceCard,
 
   create_request: createRequest,
   send_proposal: sendProposal,

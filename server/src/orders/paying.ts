@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { ApiError } from '@butcher/core/contract/errors';
 import type { PaymentOutcome } from '@butcher/core/contract/ordering';
 import type { CardPayment } from '@butcher/core/contract/payments';
+import { isFarAhead } from '@butcher/core/rules/late-hold';
 import { estimateOf, holdFor } from '@butcher/core/rules/pricing';
 import { admitCard, admitNewOrder, countDecline, readConduct } from '../admission/guards.ts';
 import { offerFor, readOffers } from '../catalog/offers.ts';
@@ -15,12 +16,14 @@ import { pastChallenge } from './challenges.ts';
 import { sendStep } from './gateway-answers.ts';
 import { selectAmendment, proposeAmendment, type Terms } from './model/amendments.ts';
 import { priceLines } from './model/lines.ts';
+import { takeQuantities } from './model/quantities.ts';
 import { orderIdOf } from './model/record.ts';
 import { lockOrder, type OrderLock } from './model/store.ts';
 import { viewOrder } from './views.ts';
 
-/** What the server itself works out that the card is asked for: a hold for these terms, or else a sale. */
+/** What the server itself works out that the card is asked for. All but a sale are for some terms. */
 interface Charge {
+  kind: 'hold' | 'save' | 'sale';
   shopId: string;
   amountCents: number;
   terms: Terms | null;
@@ -33,15 +36,24 @@ interface PayingCall {
   slotStart?: string;
   lines?: unknown;
   added?: unknown;
+  ifMissing?: unknown;
 }
 
 type Pricing = (lock: OrderLock) => Promise<Charge> | Charge;
 
-export const holdToCover = (shopId: string, terms: Terms): Charge => ({
-  shopId,
-  amountCents: holdFor(estimateOf(terms.lines)),
-  terms,
-});
+export function chargeToCover(kind: 'hold' | 'save', shopId: string, terms: Terms): Charge {
+  const amountCents = holdFor(estimateOf(terms.lines));
+  return {
+    kind,
+    shopId,
+    amountCents,
+    terms: kind === 'save' ? { ...terms, agreedCents: amountCents } : terms,
+  };
+}
+
+/** A hold, or a saved card for a slot that no hold would last until. */
+export const chargeFor = (shopId: string, terms: Terms, now: Date): Charge =>
+  chargeToCover(isFarAhead(terms.slotStart, now) ? 'save' : 'hold', shopId, terms);
 
 export function refuseCharge(
   code: 'price_changed' | 'payment_needed',
@@ -55,14 +67,17 @@ export const createOrder: Handler<'create_order'> = (input, context) => {
   const orderId = orderIdOf(context.caller.profileId, input);
   const slotStart = new Date(input.slotStart);
 
-  return payByCard(context, { ...input, orderId }, async ({ tx, now, stored }) => {
+  return payByCard(context, { ...input, orderId }, async (lock) => {
+    const { tx, now, stored } = lock;
     if (stored) throw new ApiError('already_ordered', { orderId });
-    const [, offers] = await Promise.all([
+    const [, { offers, isLimited }] = await Promise.all([
       requireShopTakingOrders(tx, shopId, context.gateway),
       readOffers(tx, { shopId, itemIds: input.lines.map((line) => line.itemId) }, slotStart, now),
     ]);
     const lines = priceLines(input.lines.map((line) => ({ ...line, offer: offerFor(line, offers) })));
-    return holdToCover(shopId, { slotStart, lines, ifMissing: input.ifMissing });
+    const terms = { slotStart, lines, ifMissing: input.ifMissing };
+    if (isLimited) await takeQuantities(lock, { orderId, shopId }, terms);
+    return chargeFor(shopId, terms, now);
   });
 };
 
@@ -84,12 +99,12 @@ export async function payByCard(context: Context, call: PayingCall, price: Prici
 /** Commits the intent to charge, or finds the step that this payment already began. */
 function beginCharge(
   context: Context,
-  { orderId, payment, slotStart, lines, added }: PayingCall,
+  { orderId, payment, slotStart, lines, added, ifMissing }: PayingCall,
   price: Pricing,
 ): Promise<{ step: PaymentStep; isForOtherTerms?: boolean }> {
   const { db, caller, clock } = context;
   const { sessionId, methodToken } = payment;
-  const callDigest = hash('sha256', JSON.stringify([slotStart, lines, added]), 'base64');
+  const callDigest = hash('sha256', JSON.stringify([slotStart, lines, added, ifMissing]), 'base64');
   const customerId = caller.profileId;
   return db.asClerk(caller).transaction(async (tx) => {
     const now = clock.now();
@@ -112,17 +127,16 @@ function beginCharge(
     ]);
     admitCard(conduct);
     if (!stored) admitNewOrder(conduct);
-    const { shopId, amountCents, terms } = charge;
-    const kind = terms ? 'hold' : 'sale';
+    const { kind, shopId, amountCents, terms } = charge;
     if (amountCents !== payment.amountCents) refuseCharge('price_changed', charge);
     requireNoChargeInFlight(lock, kind);
-    if (session?.shopId !== shopId || session.kind !== kind || session.amountCents !== amountCents) {
-      throw new ApiError('payment_session_expired');
-    }
 
     const parties = { orderId, customerId, shopId };
     if (terms && terms.slotStart.getTime() !== stored?.order.slotStart.getTime()) {
       await holdPlace(tx, { ...parties, slotStart: terms.slotStart }, now);
+    }
+    if (session?.shopId !== shopId || session.kind !== kind || session.amountCents !== amountCents) {
+      throw new ApiError('payment_session_expired');
     }
     const amendmentId = terms && proposeAmendment(lock, parties, terms, callDigest).id;
     return {
@@ -137,11 +151,11 @@ function beginCharge(
   });
 }
 
-/** A hold that was given up will pay for nothing, whereas a supplement that lands is paid. */
-export function requireNoChargeInFlight({ payments }: OrderLock, kind: 'hold' | 'sale'): void {
-  if (payments.inFlight.some((step) => step.kind === kind && (kind === 'sale' || !step.abandoned))) {
-    throw new ApiError('payment_in_progress');
-  }
+/** A hold or a saving that was given up will cover nothing, whereas a supplement that lands is paid. */
+export function requireNoChargeInFlight({ payments }: OrderLock, kind: Charge['kind']): void {
+  const isInTheWay = (step: PaymentStep): boolean =>
+    step.kind === 'sale' ? kind === 'sale' : kind !== 'sale' && isCharge(step) && !step.abandoned;
+  if (payments.inFlight.some(isInTheWay)) throw new ApiError('payment_in_progress');
 }
 
 export const getCheckout: Handler<'get_checkout'> = async (draft, context) => {

@@ -5,12 +5,14 @@ import { query } from '../platform/db/statements.ts';
 import { longestDue } from '../platform/jobs/claims.ts';
 import type { Job } from '../platform/jobs/runner.ts';
 import type { Services } from '../platform/services.ts';
-import { after, SECOND } from '../platform/time/durations.ts';
+import { DAY, after, SECOND } from '../platform/time/durations.ts';
 import { withOrder } from './act.ts';
 import { reminderOf } from './model/allowed-actions.ts';
+import { askLateHold } from './model/late-hold.ts';
 import { OrderChange } from './model/order-change.ts';
+import { awaitsLateHold } from './model/record.ts';
 import { cancel, loseHold, settle } from './model/settlement.ts';
-import { pendingTimers, type TimerName } from './model/timers.ts';
+import { lateHoldTimeOf, pendingTimers, type TimerName } from './model/timers.ts';
 
 const BATCH = 20;
 const LEASE = 30 * SECOND;
@@ -19,12 +21,21 @@ const EXPIRY_CAUSES: Partial<Record<OrderState, OrderEvent['cause']>> = {
   requested: 'request_unanswered',
   proposed: 'proposal_unanswered',
   awaiting_payment: 'unpaid',
+  booked: 'hold_failed',
   paid: 'not_prepared',
 };
 
-const EFFECTS: Record<TimerName, (change: OrderChange) => void> = {
+const EFFECTS: Record<TimerName, (change: OrderChange, dueAt: Date) => void> = {
   expiry: (change) => cancel(change, { cause: EXPIRY_CAUSES[change.order.state] }),
   request_warning: (change) => change.notify('request_waiting'),
+  // These two say nothing once the next timer has overtaken them, as after an outage.
+  hold_notice(change) {
+    if (change.lock.now < lateHoldTimeOf(change.order)) change.notify('hold_coming');
+  },
+  card_reminder(change, dueAt) {
+    if (change.lock.now < after(dueAt, DAY)) change.notify('card_needed');
+  },
+  hold: askLateHold,
   hold_lapse(change) {
     loseHold(change);
     settle(change);
@@ -44,7 +55,7 @@ function fireDueTimers(change: OrderChange): void {
   const [timer] = pendingTimers(change.order, change.lock.payments.inFlight);
   if (!timer || timer.at > change.lock.now) return;
   change.update({ firedTimers: [...change.order.firedTimers, timer.key] });
-  EFFECTS[timer.name](change);
+  EFFECTS[timer.name](change, timer.at);
   fireDueTimers(change);
 }
 
@@ -96,11 +107,12 @@ export const cancelOrdersOfSuspendedShops: Job = {
         .select('orders.id')
         .where(sql<boolean>`shops.status = 'suspended'`)
         .where('closedAt', 'is', null)
-        .where('state', 'in', UNPAID_STATES),
+        .where((eb) => eb('state', 'in', UNPAID_STATES).or('paymentMethod', '=', 'hold_later')),
     );
     for (const { id } of stranded) {
       await attendTo(services, id, (change) => {
-        if (isUnpaid(change.order.state)) cancel(change, { cause: 'shop_suspended' });
+        if (isUnpaid(change.order.state) || awaitsLateHold(change.order))
+          cancel(change, { cause: 'shop_suspended' });
       });
     }
     return false;

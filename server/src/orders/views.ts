@@ -13,7 +13,7 @@ import { parisDate, parisMoment } from '../platform/time/paris.ts';
 import { SELLER_COLUMNS } from '../shops/storefront.ts';
 import { earliestSlot } from '../slots/calendar.ts';
 import { allowedActions } from './model/allowed-actions.ts';
-import { appliedCentsOf, liveHoldCents } from './model/record.ts';
+import { awaitsLateHold, lateHoldCentsOf, appliedCentsOf, liveHoldCents } from './model/record.ts';
 import { paymentOf, stageOf, STANDING_COLUMNS, type UnsettledStep } from './model/standing.ts';
 import { linesOfOrder, WHOLE_LINES } from './model/store.ts';
 import { lateFrom, answerDeadlineOf } from './model/timers.ts';
@@ -32,7 +32,6 @@ const headlines = query
     'number',
     'kind',
     'guests',
-    'estimateCents',
     'supplementCents',
     'unseenSince',
     'stateSince',
@@ -185,7 +184,7 @@ export async function viewOrder({ db, caller, clock }: Context, orderId: string,
     budgetCents: row.budgetCents,
     proposalNote: row.events.findLast((event) => event.type === 'proposed')?.note ?? null,
     authorizedCents: row.authorizedCents,
-    coveredCents: liveHoldCents(row, now) + appliedCentsOf(row),
+    coveredCents: awaitsLateHold(row) ? lateHoldCentsOf(row) : liveHoldCents(row, now) + appliedCentsOf(row),
     takenCents: row.takenCents,
     waivedCents: row.waivedCents,
     refundDueCents: row.refundDueCents,
@@ -194,7 +193,9 @@ export async function viewOrder({ db, caller, clock }: Context, orderId: string,
     paymentInProgress: row.unsettledSteps?.some(({ status }) => status !== 'refused') ?? false,
     pendingAmendment:
       row.isAmending &&
-      (row.unsettledSteps ?? []).some(({ kind, status }) => kind === 'hold' && status !== 'waiting'),
+      (row.unsettledSteps ?? []).some(
+        ({ kind, status }) => (kind === 'hold' || kind === 'save') && status !== 'waiting',
+      ),
     needsNewSlot: isUnpaid(row.state) && row.slotStart < earliestSlot(now),
     lines: row.lines,
     events: row.events.map(({ createdAt, lineChanges, slotBefore, slotAfter, consent, ...event }) => ({

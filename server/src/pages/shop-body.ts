@@ -59,7 +59,7 @@ function sign(shop: Shop, language: Language): Html {
 
 function header(shop: Shop, today: string, language: Language): Html {
   const say = storefrontText[language];
-  const { hours, warning, canOrder } = describeStanding(shop, today, language);
+  const { hours, warning, canOrder, announcements } = describeStanding(shop, today, language);
   const welcome = html`<div class="welcome">
     ${shop.photoUrl === null && picture(null, specialityOf(shop), 72)}
     <div>
@@ -70,6 +70,7 @@ function header(shop: Shop, today: string, language: Language): Html {
   return html`<div class="header">
     ${shop.photoUrl !== null && picture(shop.photoUrl, specialityOf(shop), 140)}
     ${warning !== null && html`<div class="notice">${fact(glyph('CircleAlert'), warning)}</div>`}
+    ${announcements.map(({ text }) => html`<div class="notice plain">${fact(glyph('Info'), text)}</div>`)}
     ${canOrder && welcome}
     <div class="facts">
       ${fact(glyph('MapPin', 20), shop.addressText)} ${hours !== null && fact(glyph('Clock', 20), hours)}

@@ -35,6 +35,7 @@ export const SHOP_STYLES = `
 .one-line { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
 .badge { width: fit-content; padding: 2px var(--s); border-radius: 6px; background: var(--warnTint) }
 .notice { padding: var(--m); border-radius: var(--control); background: var(--warnTint); color: var(--warn) }
+.notice.plain { background: var(--tint); color: var(--ink) }
 .glyph { flex: none; fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round }
 .fact { display: flex; gap: var(--s) }
 .fact .glyph { height: 1.375rem }

@@ -1,3 +1,4 @@
+import { ApiError } from '@butcher/core/contract/errors';
 import type { InferResult } from 'kysely';
 import { precompile, query } from '../platform/db/statements.ts';
 import type { Context, Handler } from '../platform/http/handlers.ts';
@@ -32,7 +33,25 @@ export const listSavedCards: Handler<'list_saved_cards'> = async (_, context) =>
   return { cards: (await orUnavailable(context, Promise.all(byShop))).flat() };
 };
 
+/** A card that has failed its hold is asked for nothing more. */
+async function requireNotDependedOn({ db, caller }: Context, cardId: string): Promise<void> {
+  const [dependent] = await db
+    .asClerk(caller)
+    .run(
+      query
+        .selectFrom('orders')
+        .innerJoin('paymentSteps as saving', 'saving.id', 'cardStepId')
+        .select('orderId')
+        .where('orders.customerId', '=', caller.profileId)
+        .where('closedAt', 'is', null)
+        .where('holdFailedAt', 'is', null)
+        .where('saving.paymentRef', '=', cardId),
+    );
+  if (dependent) throw new ApiError('card_in_use', dependent);
+}
+
 export const removeSavedCard: Handler<'remove_saved_card'> = async ({ shopId, cardId }, context) => {
+  await requireNotDependedOn(context, cardId);
   const removals = (await readPayees(context))
     .filter((payee) => payee.shopId === shopId)
     .map((payee) => context.gateway.removeCard({ ...payee, cardId }));

@@ -1,15 +1,20 @@
 import type { Closure, ShopSchedule, StrandedBooking } from '@butcher/core/contract/schedule';
+import { SpecialDays } from '@butcher/core/contract/special-days';
 import { SHOP_LIMITS } from '@butcher/core/rules/shop-limits';
 import { sql } from 'kysely';
+import { keyof } from 'valibot';
 import type { Transaction } from '../platform/db/database.ts';
 import { CUSTOMER_NAME } from '../platform/db/fragments.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import { query } from '../platform/db/statements.ts';
 import { addDays, datesBetween, parisDate, parisInstant, parisMoment } from '../platform/time/paris.ts';
 import { slotsOn, type Schedule } from '../slots/calendar.ts';
-import { SCHEDULE_COLUMNS } from '../slots/schedule.ts';
+import { specialDaysWith, WEEK_COLUMNS } from '../slots/schedule.ts';
 
 type Booking = Omit<StrandedBooking, 'reason'>;
+
+export type WholeSchedule = Omit<Schedule, 'specialDays'> &
+  Pick<ShopSchedule, 'today' | 'specialDays' | 'dailyLimits'>;
 
 /** Any week from Sunday to Saturday in which the clocks do not change. */
 const ORDINARY_WEEK = datesBetween('2023-01-01', '2023-01-07');
@@ -48,18 +53,21 @@ function strandedOn(date: string, bookings: Booking[], schedule: Schedule): Stra
     .sort((a, b) => a.slot.at.localeCompare(b.slot.at));
 }
 
+export async function readWholeSchedule(tx: Transaction, shopId: string, now: Date): Promise<WholeSchedule> {
+  const rows = await tx.run(
+    query
+      .selectFrom('shops')
+      .select([...WEEK_COLUMNS, specialDaysWith(...keyof(SpecialDays).options), 'dailyLimits'])
+      .where('id', '=', shopId)
+      .where(sql<boolean>`app.works_at(id)`),
+  );
+  return { ...firstOrRefuse(rows), today: parisDate(now) };
+}
+
 export async function readSchedule(tx: Transaction, shopId: string, now: Date): Promise<ShopSchedule> {
   const today = parisDate(now);
   const [schedule, orders] = await Promise.all([
-    tx
-      .run(
-        query
-          .selectFrom('shops')
-          .select(SCHEDULE_COLUMNS)
-          .where('id', '=', shopId)
-          .where(sql<boolean>`app.works_at(id)`),
-      )
-      .then(firstOrRefuse),
+    readWholeSchedule(tx, shopId, now),
     tx.run(
       query
         .selectFrom('orders')
@@ -68,6 +76,13 @@ export async function readSchedule(tx: Transaction, shopId: string, now: Date): 
         .where('shopId', '=', shopId)
         .where('slotStart', '>=', parisInstant(today))
         .where('closedAt', 'is', null)
+        // Slots never bound an order that staff took, so only a closure strands one.
+        .where(
+          sql<boolean>`(customer_id is not null or exists (
+          select from slot_closures
+          where shop_id = orders.shop_id and date = (slot_start at time zone 'Europe/Paris')::date
+        ))`,
+        )
         .orderBy('slotStart')
         .orderBy('number'),
     ),
@@ -80,6 +95,8 @@ export async function readSchedule(tx: Transaction, shopId: string, now: Date): 
     templates: schedule.templates,
     slotCounts: slotCountsOf(schedule),
     closures: closuresOf(schedule.closedDates.filter((date) => date >= today)),
+    specialDays: schedule.specialDays,
+    dailyLimits: schedule.dailyLimits,
     stranded: [...Map.groupBy(bookings, ({ slot }) => slot.date)].flatMap(([date, ofDay]) =>
       strandedOn(date, ofDay, schedule),
     ),

@@ -4,13 +4,11 @@ import type { OpeningPeriod } from '@butcher/core/contract/shops';
 import { mergeEdit } from '@butcher/core/rules/edits';
 import { requireRole } from '../platform/db/access.ts';
 import type { Transaction } from '../platform/db/database.ts';
-import { firstOrRefuse } from '../platform/db/rows.ts';
 import { takeLock, query } from '../platform/db/statements.ts';
 import type { Context, Handlers } from '../platform/http/handlers.ts';
-import { datesBetween, parisDate } from '../platform/time/paris.ts';
-import type { Schedule } from '../slots/calendar.ts';
-import { SCHEDULE_COLUMNS } from '../slots/schedule.ts';
-import { lastClosableDate, readSchedule } from './schedule-view.ts';
+import { datesBetween } from '../platform/time/paris.ts';
+import { readWholeSchedule, lastClosableDate, readSchedule, type WholeSchedule } from './schedule-view.ts';
+import { deleteSpecialDays, saveSpecialDays, setDailyLimit } from './special-days.ts';
 
 /** Merges day by day. Each week comes sorted by time. */
 function mergeWeek<Period extends OpeningPeriod>(
@@ -31,15 +29,12 @@ function mergeWeek<Period extends OpeningPeriod>(
 const changeSchedule = (
   { db, caller, clock }: Context,
   shopId: string,
-  change: (tx: Transaction, current: Schedule & { today: string }) => void,
+  change: (tx: Transaction, current: WholeSchedule) => void,
 ): Promise<ShopSchedule> =>
   db.asUser(caller).transaction(async (tx) => {
     await requireRole(tx, shopId, 'owner');
     void tx.run(takeLock(`schedule ${shopId}`));
-    const current = await tx
-      .run(query.selectFrom('shops').select(SCHEDULE_COLUMNS).where('id', '=', shopId))
-      .then(firstOrRefuse);
-    change(tx, { ...current, today: parisDate(clock.now()) });
+    change(tx, await readWholeSchedule(tx, shopId, clock.now()));
     return readSchedule(tx, shopId, clock.now());
   });
 
@@ -75,6 +70,15 @@ export const scheduleHandlers: Handlers<typeof scheduleOperations> = {
           .onConflict((conflict) => conflict.doNothing()),
       );
     }),
+
+  save_special_days: (input, context) =>
+    changeSchedule(context, input.shopId, (tx, current) => saveSpecialDays(tx, input, current)),
+
+  delete_special_days: ({ shopId, specialDaysId }, context) =>
+    changeSchedule(context, shopId, (tx) => deleteSpecialDays(tx, shopId, [specialDaysId])),
+
+  set_daily_limit: (input, context) =>
+    changeSchedule(context, input.shopId, (tx, current) => setDailyLimit(tx, input, current)),
 
   reopen_dates: ({ shopId, from, to }, context) =>
     changeSchedule(

@@ -1,9 +1,7 @@
 import { ApiError } from '@butcher/core/contract/errors';
-import type { OpeningPeriod } from '@butcher/core/contract/shops';
 import { sql } from 'kysely';
 import type { Transaction } from '../platform/db/database.ts';
 import { precompile, query } from '../platform/db/statements.ts';
-import { weekdayOf } from '../platform/time/paris.ts';
 import type { PaymentGateway } from '../ports/payment-gateway.ts';
 
 /** A literal, because a parameter would keep a prepared statement off the partial indexes. */
@@ -46,11 +44,6 @@ export const takesCards = (
   shop: { cardsBlocked: boolean; paymentAccount: string | null },
   gateway: PaymentGateway,
 ): boolean => takesOrders({ ...shop, paused: shop.cardsBlocked }, gateway);
-
-export const hoursOn = (date: string, hours: OpeningPeriod[], isClosed: boolean): OpeningPeriod[] => {
-  const weekday = weekdayOf(date);
-  return isClosed ? [] : hours.filter((period) => period.weekday === weekday);
-};
 
 const selectOpenness = precompile(({ shopId }: { shopId: string }) =>
   query.selectFrom('shops').select(OPENNESS_COLUMNS).where('id', '=', shopId).where(IS_APPROVED),

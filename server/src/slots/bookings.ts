@@ -8,8 +8,8 @@ import type { Job } from '../platform/jobs/runner.ts';
 import { after, MINUTE, SECOND } from '../platform/time/durations.ts';
 import { parisDate } from '../platform/time/paris.ts';
 import { IS_APPROVED } from '../shops/storefront.ts';
-import { bookableSlots, isFull } from './calendar.ts';
-import { placesTaken, SCHEDULE_COLUMNS } from './schedule.ts';
+import { withoutCutOff, bookableSlots, isFull } from './calendar.ts';
+import { requestedFor, placesTaken, SCHEDULE_COLUMNS } from './schedule.ts';
 
 const HELD_FOR = 10 * MINUTE;
 
@@ -20,7 +20,7 @@ export interface Place {
   slotStart: Date;
 }
 
-const selectOccupancy = precompile(({ shopId, customerId, slotStart }: Place) =>
+const selectOccupancy = precompile(({ orderId, shopId, customerId, slotStart }: Place) =>
   query
     .selectFrom('shops')
     .select(SCHEDULE_COLUMNS)
@@ -29,6 +29,7 @@ const selectOccupancy = precompile(({ shopId, customerId, slotStart }: Place) =>
       sql<number>`(
         select count(*) from slot_bookings where customer_id = ${customerId} and held_until is not null
       )`.as('unfinished'),
+      requestedFor(orderId),
     ])
     .where('id', '=', shopId)
     .where(IS_APPROVED),
@@ -43,7 +44,8 @@ export async function requireBookable(
   const { slotStart } = place;
   const [occupancy] = await tx.run(selectOccupancy(place));
   if (!occupancy) throw new ApiError('shop_unavailable');
-  const slot = bookableSlots(occupancy, askedAt, [parisDate(slotStart)]).find(
+  const schedule = withoutCutOff(occupancy, occupancy.requestedFor);
+  const slot = bookableSlots(schedule, askedAt, [parisDate(slotStart)]).find(
     ({ start }) => +start === +slotStart,
   );
   if (!slot) throw new ApiError('slot_unavailable');

@@ -9,6 +9,7 @@ const schedule = {
   hours: everyDay({ start: '09:00', end: '12:30' }, { start: '15:30', end: '19:00' }),
   templates: everyDay({ start: '09:00', end: '19:00', lengthMin: 30, capacity: 2 }),
   closedDates: ['2027-01-14'],
+  specialDays: [],
 };
 
 test('a lunch break leaves 14 slots, none at 12:30', () => {
@@ -62,6 +63,7 @@ test('any schedule gives distinct slots, inside its hours and the window, at the
           hours: everyDay(open),
           templates: everyDay({ ...template, lengthMin, capacity: 1 }),
           closedDates: [],
+          specialDays: [],
         };
         let previousEnd = +now + 2 * HOUR;
         for (const { start, end, moment } of bookableSlots(any, now)) {

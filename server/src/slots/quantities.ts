@@ -3,6 +3,7 @@ import type { SpecialDays } from '@butcher/core/contract/special-days';
 import { sum } from '@butcher/core/rules/money';
 import { amountIn } from '@butcher/core/rules/stocks';
 import { sql, type AliasedRawBuilder, type Expression } from 'kysely';
+import { datesOf } from './calendar.ts';
 
 interface Limits {
   daily: QuantityLimit[];
@@ -41,15 +42,7 @@ export function stocksOn(dates: readonly string[], { daily, special, taken }: Li
     };
   }
   const ofOccasions = special
-    .flatMap(({ name, days, limits }) =>
-      limits.map((limit) =>
-        stockOf(
-          limit,
-          days.map(({ date }) => date),
-          name,
-        ),
-      ),
-    )
+    .flatMap((each) => each.limits.map((limit) => stockOf(limit, datesOf(each), each.name)))
     .filter((stock) => dates.some((date) => stock.dates.includes(date)));
   const ofDays = dates.flatMap((date) =>
     daily

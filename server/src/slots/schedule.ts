@@ -1,5 +1,13 @@
 import type { SpecialDays } from '@butcher/core/contract/special-days';
-import { expressionBuilder, sql, type AliasedRawBuilder, type Expression, type RawBuilder } from 'kysely';
+import { UNPAID_STATES } from '@butcher/core/rules/order-states';
+import {
+  expressionBuilder,
+  sql,
+  type AliasedExpression,
+  type AliasedRawBuilder,
+  type Expression,
+  type RawBuilder,
+} from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { DB } from '../platform/db/schema.generated.ts';
 import type { PlacesTaken } from './calendar.ts';
@@ -20,8 +28,7 @@ export const specialDaysWith = <Column extends keyof SpecialDays>(
     .$castTo<Pick<SpecialDays, Column>[]>()
     .as('specialDays');
 
-/** Selected from `shops`, these make a `Schedule`. */
-export const SCHEDULE_COLUMNS = [
+export const WEEK_COLUMNS = [
   'shops.hours',
   jsonArrayFrom(
     ofShop
@@ -34,8 +41,10 @@ export const SCHEDULE_COLUMNS = [
   sql<string[]>`array(
     select date::text from slot_closures where shop_id = shops.id order by date
   )`.as('closedDates'),
-  specialDaysWith('name', 'days', 'ordering'),
 ] as const;
+
+/** Selected from `shops`, these make a `Schedule`. */
+export const SCHEDULE_COLUMNS = [...WEEK_COLUMNS, specialDaysWith('name', 'days', 'ordering')] as const;
 
 /** Counts every customer's bookings, which the row rules would hide. */
 export const placesTaken = (
@@ -48,3 +57,13 @@ export const placesTaken = (
 /** Selected from `shops`: the places taken in every slot that can be booked now. */
 export const placesTakenAhead = (now: Date): RawBuilder<PlacesTaken[]> =>
   placesTaken(sql`shops.id`, now, sql`'infinity'`);
+
+/** The slot of this order, while it is a request or a proposal. */
+export const requestedFor = (orderId: string | null): AliasedExpression<Date | null, 'requestedFor'> =>
+  ofShop
+    .selectFrom('orders')
+    .select('slotStart')
+    .where('orders.id', '=', orderId)
+    .where('state', 'in', UNPAID_STATES)
+    .$asScalar()
+    .as('requestedFor');

@@ -1,4 +1,4 @@
-import type { Order } from '@butcher/core/contract/orders';
+import { IfMissing, type Order } from '@butcher/core/contract/orders';
 import type { Item } from '@butcher/core/rules/items';
 import { randomUUID } from 'expo-crypto';
 import * as v from 'valibot';
@@ -23,6 +23,7 @@ const Basket = v.object({
   draftId: v.string(),
   shop: v.nullable(BasketShop),
   slot: v.nullable(v.object({ at: v.string(), date: v.string(), time: v.string() })),
+  ifMissing: v.optional(IfMissing, 'ask'),
   /** The order that this basket became while the customer, who had no answer, went on changing it. */
   earlierOrder: v.nullable(v.object({ id: v.string(), lines: v.array(ChosenLine) })),
 });
@@ -33,6 +34,7 @@ const EMPTY: v.InferOutput<typeof Basket> = {
   draftId: '',
   shop: null,
   slot: null,
+  ifMissing: 'ask',
   earlierOrder: null,
 };
 

@@ -4,6 +4,7 @@ import type { Order } from '@butcher/core/contract/orders';
 import type { Item } from '@butcher/core/rules/items';
 import { itemIdOf, measureOf, quantityOf, stepOf } from '@butcher/core/rules/offers';
 import { priceLine } from '@butcher/core/rules/pricing';
+import type { CountedLine } from '@butcher/core/rules/stocks';
 import { randomUUID } from 'expo-crypto';
 import * as v from 'valibot';
 
@@ -177,3 +178,8 @@ export function isOutdated(lines: ChosenLine[], items: readonly Item[]): boolean
   const { withdrawn, changes } = followCatalog({ ...NO_NEWS, lines }, items);
   return withdrawn.length + changes.length > 0;
 }
+
+export const countedLineOf = ({ item, quantity }: PricedLine): CountedLine => ({
+  ...item,
+  ...priceLine(item, quantity),
+});

@@ -15,9 +15,10 @@ import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toasts';
 import { emptyBasket, useBasket } from '../basket/basket';
 import { BasketNews } from '../basket/BasketNews';
-import { basketLineOf } from '../basket/selection';
+import { countedLineOf, basketLineOf } from '../basket/selection';
 import { LineWishes } from './ChosenLineEditor';
 import { HoldSummary } from './HoldSummary';
+import { IfMissingChoice } from './IfMissingChoice';
 import { PayButton } from './PayButton';
 import { Pickup } from './Pickup';
 import { useReview } from './review';
@@ -35,14 +36,20 @@ function Checkout(basket: PricedBasket): ReactNode {
   const format = useFormats();
   const language = useLanguage();
   const navigation = useNavigation();
-  const { draftId, slot, ...selection } = useBasket();
-  const review = useReview(shop, { slot, wanted: lines.map(({ item }) => item), estimateCents }, selection);
+  const { draftId, slot, ifMissing, ...selection } = useBasket();
+  const intent = {
+    slot,
+    wanted: lines.map(({ item }) => item),
+    lines: lines.map(countedLineOf),
+    estimateCents,
+  };
+  const review = useReview(shop, intent, selection);
   const sent = useSentBasket();
   if (!slot) return <SlotChoice {...basket} />;
 
   const earlierPayment = sent?.shopId === shop.id ? sent.status : 'none';
   const chooseAnotherSlot = (): void => navigation.dispatch(StackActions.popTo('Slot'));
-  const order = { draftId, shopId: shop.id, slotStart: slot.at, lines: lines.map(basketLineOf) };
+  const order = { draftId, shopId: shop.id, slotStart: slot.at, lines: lines.map(basketLineOf), ifMissing };
 
   function onRefused(error: ApiError): void {
     if (!NEEDS_ANOTHER_SLOT.includes(error.code)) return;
@@ -60,6 +67,7 @@ function Checkout(basket: PricedBasket): ReactNode {
           label={say.placeOrder}
           shopId={shop.id}
           kind="hold"
+          holdOn={review.holdOn}
           amountCents={holdFor(estimateCents)}
           review={review}
           awaitsBank={earlierPayment === 'pending'}
@@ -90,8 +98,9 @@ function Checkout(basket: PricedBasket): ReactNode {
           </Stack>
         ))}
         <Rule />
-        <HoldSummary estimateCents={estimateCents} />
+        <HoldSummary estimateCents={estimateCents} holdOn={review.holdOn} />
       </Card>
+      <IfMissingChoice value={ifMissing} onChange={(answer) => useBasket.setState({ ifMissing: answer })} />
       <Text variant="detail">{say.terms}</Text>
       <SoldBy seller={shop} />
     </Screen>

@@ -19,6 +19,7 @@ import { Sheet } from '../../ui/Sheet';
 import { Failure } from '../../ui/states';
 import { Toggle } from '../../ui/Toggle';
 import { WebFrame } from '../../ui/WebFrame';
+import { LateHoldAgreement } from './HoldSummary';
 import { Obstacles, type Review } from './review';
 
 const PostedMessage = v.pipe(v.string(), v.parseJson(), CardPageMessage);
@@ -30,6 +31,9 @@ interface PayButtonProps {
   label: string;
   shopId: string;
   kind: 'hold' | 'sale';
+  /** For a hold that is to come on that day: the card is only saved. */
+  holdOn?: string | null;
+  look?: 'outline';
   /** The amount on screen. The one at the moment of the tap is what the server is told was seen. */
   amountCents: number;
   /** For whatever must meet the shop's rules. It is checked once more before the card is asked for. */
@@ -48,6 +52,8 @@ export function PayButton({
   label,
   shopId,
   kind,
+  holdOn = null,
+  look,
   amountCents,
   review,
   awaitsBank,
@@ -75,7 +81,11 @@ export function PayButton({
     async mutationFn(seen: Pick<PayButtonProps, 'amountCents' | 'review'>) {
       const [stands, session] = await Promise.all([
         seen.review?.stillStands() ?? Promise.resolve(true),
-        call('open_payment_session', { shopId, kind, amountCents: seen.amountCents }),
+        call('open_payment_session', {
+          shopId,
+          kind: holdOn === null ? kind : 'save',
+          amountCents: seen.amountCents,
+        }),
       ]);
       return stands ? { ...session, amountCents: seen.amountCents } : null;
     },
@@ -133,8 +143,10 @@ export function PayButton({
           onChange={(isOfAge) => setAge(isOfAge ? 'confirmed' : 'unsaid')}
         />
       )}
+      {holdOn !== null && !isExplained && <LateHoldAgreement amountCents={amountCents} holdOn={holdOn} />}
       <Button
         label={unanswered ? retry : label}
+        look={look}
         writes
         disabled={!unanswered && (disabled || awaitsBank || review?.isReady === false)}
         busy={open.isPending || charge.isPending}

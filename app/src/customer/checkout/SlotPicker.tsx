@@ -1,7 +1,7 @@
 import type { Moment } from '@butcher/core/contract/fields';
+import { describeOccasion } from '@butcher/core/locales/common/special-days';
 import { checkoutText } from '@butcher/core/locales/customer/checkout';
 import { capitalize } from '@butcher/core/locales/formats';
-import type { Item } from '@butcher/core/rules/items';
 import { useState, type ReactNode } from 'react';
 import { useRead } from '../../api/hooks';
 import { useFormats, useText, useLanguage } from '../../device/language';
@@ -9,14 +9,16 @@ import { Choices } from '../../ui/Choices';
 import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Pending, shownData } from '../../ui/states';
-import { describeUnavailability, unavailableAt, type Intent } from './obstacles';
+import { describeUnavailability, runningOutOn, unavailableAt, type Contents, type Intent } from './obstacles';
+
+const NOTHING_YET: Contents = { intent: { wanted: [] }, items: [] };
 
 interface SlotPickerProps {
   shopId: string;
   /** An order that is being moved. Its own place counts as free, and going back to its day restores it. */
   order?: Intent['order'];
-  /** The items that must be available for a pickup on that date. */
-  itemsDueOn?: (date: string) => readonly Item[];
+  /** What must be available at the pickup. */
+  contents?: Contents;
   value: Moment | null;
   /** Null once another day is chosen, until a time on it is. */
   onChange: (slot: Moment | null) => void;
@@ -25,7 +27,7 @@ interface SlotPickerProps {
 export function SlotPicker({
   shopId,
   order,
-  itemsDueOn = () => [],
+  contents = NOTHING_YET,
   value,
   onChange,
 }: SlotPickerProps): ReactNode {
@@ -37,26 +39,36 @@ export function SlotPicker({
   const week = shownData(reading);
   if (!week) return <Pending reading={reading} />;
 
-  const days = week.days.map(({ date, slots }) => {
-    const items = itemsDueOn(date);
-    const judged = slots.map((slot) => ({ slot, against: unavailableAt(slot, items, week) }));
-    return {
-      date,
-      slots: judged.filter(({ against }) => against.length === 0).map(({ slot }) => slot),
-      against: judged.flatMap(({ against }) => against),
-    };
-  });
-  const limits = new Set(
-    days.flatMap(({ against }) => against.map((each) => describeUnavailability(each, language))),
-  );
-  const openDays = days.filter(({ slots }) => slots.length > 0);
-  const firstFree = openDays.find(({ slots }) => slots.some((slot) => !slot.full));
+  const rows = [
+    { label: week.specialDays.length > 0 ? say.comingDays : say.day, days: week.days },
+    ...week.specialDays.map(({ name, days }) => ({
+      label: describeOccasion({ name, dates: days.map(({ date }) => date) }, language),
+      days,
+    })),
+  ];
+  const days = rows
+    .flatMap((row) => row.days)
+    .map(({ date, slots }) => {
+      const judged = slots.map((slot) => ({ slot, against: unavailableAt(slot, contents, week) }));
+      return {
+        date,
+        slots: judged.filter(({ against }) => against.length === 0).map(({ slot }) => slot),
+        against: judged.flatMap(({ against }) => against),
+      };
+    });
+  const firstFree = days.find(({ slots }) => slots.some((slot) => !slot.full));
   // An order may stay on its own day, even if that has no other slot to offer.
-  const choosable = days.filter((each) => openDays.includes(each) || each.date === order?.slotStart.date);
+  const choosable = days.filter(({ date, slots }) => slots.length > 0 || date === order?.slotStart.date);
   const isStaying = value !== null && value.at === order?.slotStart.at;
   const day =
     choosable.find(({ date }) => date === (value?.date ?? browsedDate)) ??
     (isStaying ? undefined : firstFree);
+  const against = days.flatMap((each) => each.against);
+  const limits = new Set(
+    [...against, ...(day ? runningOutOn(day.date, contents, week) : [])].map((each) =>
+      describeUnavailability(each, language),
+    ),
+  );
 
   function chooseDate(date: string): void {
     setBrowsedDate(date);
@@ -69,22 +81,24 @@ export function SlotPicker({
         <Notice tone="warn" text={say.reopens(format.day(week.reopensOn, week.today))} />
       )}
       {limits.size > 0 && <Notice text={[...limits].join('\n')} />}
-      {!firstFree && (limits.size > 0 || week.reopensOn === null) && (
-        <Notice tone="warn" text={limits.size > 0 ? say.noSlotsForItems : say.noSlots} />
+      {!firstFree && (against.length > 0 || week.reopensOn === null) && (
+        <Notice tone="warn" text={against.length > 0 ? say.noSlotsForItems : say.noSlots} />
       )}
-      {(day ?? firstFree) && (
-        <Choices
-          label={say.day}
-          columns={4}
-          options={days.map((each) => ({
-            value: each.date,
-            ...format.dayTile(each.date),
-            disabled: !choosable.includes(each),
-          }))}
-          value={day?.date}
-          onChange={chooseDate}
-        />
-      )}
+      {(day ?? firstFree) &&
+        rows.map((row) => (
+          <Choices
+            key={row.label}
+            label={row.label}
+            columns={4}
+            options={row.days.map(({ date }) => ({
+              value: date,
+              ...format.dayTile(date),
+              disabled: !choosable.some((each) => each.date === date),
+            }))}
+            value={day?.date}
+            onChange={chooseDate}
+          />
+        ))}
       {day && day.slots.length > 0 && (
         <Choices
           label={capitalize(format.day(day.date, week.today))}

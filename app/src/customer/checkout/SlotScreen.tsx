@@ -4,17 +4,19 @@ import type { ReactNode } from 'react';
 import { useText } from '../../device/language';
 import { Screen } from '../../ui/Screen';
 import { useBasket } from '../basket/basket';
+import { countedLineOf } from '../basket/selection';
 import { SlotPicker } from './SlotPicker';
 import { WithBasket, type PricedBasket } from './WithBasket';
 
 export function SlotChoice({ shop, lines }: PricedBasket): ReactNode {
   const say = useText(checkoutText);
   const navigation = useNavigation();
+  const items = [...new Set(lines.map(({ item }) => item))];
   return (
     <Screen title={say.slotTitle}>
       <SlotPicker
         shopId={shop.id}
-        itemsDueOn={() => lines.map(({ item }) => item)}
+        contents={{ intent: { wanted: items, lines: lines.map(countedLineOf) }, items }}
         value={useBasket().slot}
         onChange={(slot) => {
           useBasket.setState({ slot });

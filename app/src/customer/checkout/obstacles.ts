@@ -1,9 +1,11 @@
 import { ApiError, type ErrorCode } from '@butcher/core/contract/errors';
 import type { Moment } from '@butcher/core/contract/fields';
+import type { Stock } from '@butcher/core/contract/occasions';
 import type { OutputOf } from '@butcher/core/contract/operations';
 import type { Offer } from '@butcher/core/contract/order-lines';
 import type { Order } from '@butcher/core/contract/orders';
 import { catalogText } from '@butcher/core/locales/common/catalog';
+import { describeSeason, describeStock } from '@butcher/core/locales/common/special-days';
 import { checkoutText } from '@butcher/core/locales/customer/checkout';
 import { describeError } from '@butcher/core/locales/errors';
 import { formats, MONDAY_FIRST } from '@butcher/core/locales/formats';
@@ -12,6 +14,7 @@ import { whyUnavailable } from '@butcher/core/rules/availability';
 import type { Item } from '@butcher/core/rules/items';
 import { itemIdOf, itemIdsOf } from '@butcher/core/rules/offers';
 import { refusalOfEstimate } from '@butcher/core/rules/pricing';
+import { isRunningOut, shortagesOf, type CountedLine } from '@butcher/core/rules/stocks';
 import type { ShopPage } from '../basket/use-shop';
 
 type Week = OutputOf<'list_slots'>;
@@ -19,12 +22,14 @@ type Week = OutputOf<'list_slots'>;
 /** What a customer is about to ask of a shop: an order, a request, an edit or a proposal's payment. */
 export interface Intent {
   /** The order that it changes or pays for, as it stands. */
-  order?: Pick<Order, 'id' | 'slotStart'>;
+  order?: Pick<Order, 'id' | 'slotStart' | 'lines'>;
   slot: Moment | null;
   /** What must meet the rules of a new order. Null for an edit that adds nothing. */
   wanted: readonly Offer[] | null;
   /** What the order already has and keeps, which matters only on another day. */
   kept?: readonly Offer[];
+  /** All that the order would then have, for limited quantities. */
+  lines?: readonly CountedLine[];
   /** Left out when nothing is priced anew. */
   estimateCents?: number;
 }
@@ -35,26 +40,44 @@ export type Obstacle =
   | { kind: 'withdrawn' | 'cannot_grow'; label: string }
   | Unavailability;
 
-interface Unavailability {
-  kind: NonNullable<ReturnType<typeof whyUnavailable>>;
-  item: Item;
+type Unavailability =
+  | { kind: NonNullable<ReturnType<typeof whyUnavailable>>; item: Item }
+  | { kind: 'few_left'; item: Item; stock: Stock };
+
+/** What is to be collected, whenever that is, and the catalog that it comes from. */
+export interface Contents {
+  intent: Omit<Intent, 'slot'>;
+  items: readonly Item[];
 }
 
 /** The items that must be available for the pickup to be on that date. */
-export function itemsDueOn(
-  date: string,
-  { order, wanted, kept = [] }: Intent,
-  items: readonly Item[],
-): Item[] {
+function itemsDueOn(date: string, { intent: { order, wanted, kept = [] }, items }: Contents): Item[] {
   const ids = itemIdsOf([...(wanted ?? []), ...(date === order?.slotStart.date ? [] : kept)]);
   return items.filter(({ id }) => ids.includes(id));
 }
 
-export const unavailableAt = (slot: Moment, items: readonly Item[], { now }: Week): Unavailability[] =>
-  items.flatMap((item) => {
+const fewLeftOf = (stocks: readonly Stock[], items: readonly Item[]): Unavailability[] =>
+  stocks.flatMap((stock) =>
+    items.filter(({ id }) => id === stock.itemId).map((item) => ({ kind: 'few_left' as const, item, stock })),
+  );
+
+export function unavailableAt(slot: Moment, contents: Contents, { now, stocks }: Week): Unavailability[] {
+  const { order, lines = [] } = contents.intent;
+  const due = itemsDueOn(slot.date, contents);
+  const refused = due.flatMap((item) => {
     const kind = whyUnavailable(item, slot, new Date(now));
     return kind ? [{ kind, item }] : [];
   });
+  const had = order && { date: order.slotStart.date, lines: order.lines };
+  return refused.length > 0 ? refused : fewLeftOf(shortagesOf(stocks, { date: slot.date, lines }, had), due);
+}
+
+/** No obstacle yet, but worth knowing. */
+export const runningOutOn = (date: string, contents: Contents, { stocks }: Week): Unavailability[] =>
+  fewLeftOf(
+    stocks.filter((stock) => stock.dates.includes(date) && isRunningOut(stock)),
+    itemsDueOn(date, contents),
+  );
 
 function* obstaclesToSlot(intent: Intent, items: readonly Item[], week: Week): Generator<Obstacle> {
   const { slot, order, wanted } = intent;
@@ -64,7 +87,7 @@ function* obstaclesToSlot(intent: Intent, items: readonly Item[], week: Week): G
     if (wanted && !offered) yield { kind: 'slot_closed' };
   } else if (!offered) yield { kind: 'refusal', code: 'slot_unavailable' };
   else if (offered.full) yield { kind: 'refusal', code: 'slot_full' };
-  yield* unavailableAt(slot, itemsDueOn(slot.date, intent, items), week);
+  yield* unavailableAt(slot, { intent, items }, week);
 }
 
 /** What the server would refuse it for, so that it is said before any card is asked. */
@@ -96,15 +119,25 @@ export const needsOtherSlot = (obstacle: Obstacle): boolean =>
     ? ['slot_full', 'slot_unavailable'].includes(obstacle.code)
     : !('label' in obstacle);
 
-export function describeUnavailability({ kind, item }: Unavailability, language: Language): string {
+function describeCondition(unavailability: Unavailability, language: Language): string {
+  const { kind, item } = unavailability;
+  if (kind === 'few_left') return describeStock(unavailability.stock, language);
   const say = catalogText[language];
   const weekdays = MONDAY_FIRST.filter((weekday) => item.weekdays?.includes(weekday));
-  const condition = {
+  return {
     sold_out: say.soldOut,
+    season: describeSeason(item, language) ?? '',
     notice: say.notice(item.noticeHours ?? 0),
     weekday: say.onlyOn(weekdays.map(formats[language].weekday)),
   }[kind];
-  return checkoutText[language].limitedBy(item.label, condition.charAt(0).toLowerCase() + condition.slice(1));
+}
+
+export function describeUnavailability(unavailability: Unavailability, language: Language): string {
+  const condition = describeCondition(unavailability, language);
+  return checkoutText[language].limitedBy(
+    unavailability.item.label,
+    condition.charAt(0).toLowerCase() + condition.slice(1),
+  );
 }
 
 export function describeObstacle(obstacle: Obstacle, language: Language): string {
@@ -118,6 +151,8 @@ export function describeObstacle(obstacle: Obstacle, language: Language): string
       return say.withdrawn(obstacle.label);
     case 'cannot_grow':
       return say.cannotGrow(obstacle.label);
+    case 'few_left':
+      return `${describeUnavailability(obstacle, language)} ${obstacle.stock.left > 0 ? say.orderLess : say.otherTimeOrRemove}`;
     default:
       return `${describeUnavailability(obstacle, language)} ${say.otherTimeOrRemove}`;
   }

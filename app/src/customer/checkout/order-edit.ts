@@ -3,9 +3,11 @@ import type { InputOf } from '@butcher/core/contract/operations';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import type { Order } from '@butcher/core/contract/orders';
 import type { Item } from '@butcher/core/rules/items';
+import { agreementCovers, holdDayOf } from '@butcher/core/rules/late-hold';
 import { quantityOf } from '@butcher/core/rules/offers';
-import { estimateOf, priceLine } from '@butcher/core/rules/pricing';
+import { holdFor, estimateOf, priceLine } from '@butcher/core/rules/pricing';
 import {
+  countedLineOf,
   basketLineOf,
   chosenLineOf,
   findLine,
@@ -16,6 +18,7 @@ import {
   type Selection,
 } from '../basket/selection';
 import type { Intent } from './obstacles';
+import type { Review } from './review';
 
 /** What a customer has changed about an order, and not saved yet. */
 interface OrderEdit {
@@ -69,6 +72,10 @@ export function outcomeOf(edit: OrderEdit, items: readonly Item[]): EditOutcome 
       slot,
       wanted: wanted.length > 0 ? wanted : null,
       kept: kept.map(({ line }) => line),
+      lines: [
+        ...kept.map(({ line, quantity }) => ({ ...line, ...priceLine(line, quantity) })),
+        ...added.map(countedLineOf),
+      ],
       estimateCents: changesLines ? estimateCents : undefined,
     },
     input: {
@@ -79,6 +86,30 @@ export function outcomeOf(edit: OrderEdit, items: readonly Item[]): EditOutcome 
       added: added.map(basketLineOf),
     },
   };
+}
+
+export interface EditCover {
+  asksCard: boolean;
+  /** The day of the hold, if it is then still to come. */
+  holdOn: string | null;
+}
+
+/** What the edit means for the card, as the server will decide it. */
+export function coverAfter(
+  { stage, payment }: Order,
+  outcome: EditOutcome,
+  { holdOn, now }: Review,
+): EditCover {
+  const { changesAnything, changesLines, estimateCents, intent } = outcome;
+  const { lateHold, status } = payment;
+  if (!lateHold || !intent.slot)
+    return { asksCard: stage === 'paid' && (changesLines || (changesAnything && holdOn !== null)), holdOn };
+  const terms = { holdCents: holdFor(estimateCents), slotStart: new Date(intent.slot.at) };
+  const isAgreed =
+    status !== 'hold_failed' && (!changesAnything || agreementCovers(lateHold.agreedCents, terms, now));
+  return isAgreed
+    ? { asksCard: false, holdOn: holdDayOf(intent.slot.date) }
+    : { asksCard: changesAnything, holdOn };
 }
 
 /** Carries an edit over to a newer version of its order. A line that both added is not added twice. */

@@ -1,5 +1,6 @@
 import type { InputOf, OperationName, OutputOf } from '@butcher/core/contract/operations';
-import { itemsOf, type Item } from '@butcher/core/rules/items';
+import { itemsOf } from '@butcher/core/rules/items';
+import { holdDayOf, isFarAhead } from '@butcher/core/rules/late-hold';
 import { useState, type ReactNode } from 'react';
 import { queryClient } from '../../api/cache';
 import { operationQuery, useRead } from '../../api/hooks';
@@ -9,7 +10,7 @@ import { shownData } from '../../ui/states';
 import { describeNews } from '../basket/describe-news';
 import { isOutdated, priceSelection, NO_NEWS, type Selection } from '../basket/selection';
 import { useShop } from '../basket/use-shop';
-import { describeObstacle, itemsDueOn, obstaclesTo, type Intent, type Obstacle } from './obstacles';
+import { describeObstacle, obstaclesTo, type Contents, type Intent, type Obstacle } from './obstacles';
 
 export interface Review {
   obstacles: Obstacle[];
@@ -19,7 +20,11 @@ export interface Review {
   /** Changes that came while the screen was open, and so perhaps an instant before a tap. */
   lateNews: string[];
   /** For the slot picker. */
-  itemsDueOn: (date: string) => Item[];
+  contents: Contents;
+  /** By the server's clock. */
+  now: Date;
+  /** The day of the hold, if a card asked for now would only be saved. */
+  holdOn: string | null;
   /** Asks the shop afresh. If not, the screen by then says why. */
   stillStands: () => Promise<boolean>;
 }
@@ -35,6 +40,9 @@ async function readAfresh<Name extends OperationName>(
   return answer;
 }
 
+const lateHoldDayOf = ({ slot }: Intent, now: Date): string | null =>
+  slot && isFarAhead(new Date(slot.at), now) ? holdDayOf(slot.date) : null;
+
 /** Holds an intent against the shop as it is now. `selection` is the part of it that follows the catalog. */
 export function useReview(
   { id: shopId, qrSlug }: { id: string; qrSlug: string },
@@ -49,12 +57,17 @@ export function useReview(
   const language = useLanguage();
   const knownNews = describeNews(known, language);
   const hasAlcohol = intent.wanted?.some((offer) => offer.alcohol) ?? false;
+  // Until the slots are read, the date is all that is known.
+  const now = new Date(week?.now ?? `${page?.today ?? ''}T22:00:00Z`);
+  const holdOn = lateHoldDayOf(intent, now);
   return {
     obstacles,
     isReady: intent.slot !== null && obstacles.length === 0,
     hasAlcohol,
     lateNews: describeNews(selection, language).filter((sentence) => !knownNews.includes(sentence)),
-    itemsDueOn: (date) => itemsDueOn(date, intent, page?.items ?? []),
+    contents: { intent, items: page?.items ?? [] },
+    now,
+    holdOn,
     async stillStands() {
       const [catalog, slots] = await Promise.all([
         readAfresh('get_shop', { qrSlug }),
@@ -65,6 +78,7 @@ export function useReview(
         !hasAlcohol && priceSelection(selection.lines, items).some(({ item }) => item.alcohol);
       return (
         !gainsAlcohol &&
+        lateHoldDayOf(intent, new Date(slots.now)) === holdOn &&
         !isOutdated(selection.lines, items) &&
         obstaclesTo(intent, { ...catalog, items }, slots).length === 0
       );

@@ -3,6 +3,7 @@ import { describeStanding } from '@butcher/core/locales/customer/shop-standing';
 import { shopsText } from '@butcher/core/locales/customer/shops';
 import { specialityOf } from '@butcher/core/look/shopfront';
 import { useNavigation } from '@react-navigation/native';
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
@@ -46,7 +47,7 @@ interface ShopCardProps {
 export const ShopCard = memo(function ShopCard({ shop, today, isCompact }: ShopCardProps): ReactNode {
   const format = useFormats();
   const navigation = useNavigation();
-  const { hours, closure } = describeStanding(shop, today, useLanguage());
+  const { hours, closure, announcements } = describeStanding(shop, today, useLanguage());
   return (
     <Tappable onPress={() => navigation.navigate('Shop', { qrSlug: shop.qrSlug })}>
       <Card gap="none" style={styles.card}>
@@ -76,6 +77,10 @@ export const ShopCard = memo(function ShopCard({ shop, today, isCompact }: ShopC
           {hours !== null && !isCompact && <Fact glyph={Clock} text={hours} />}
           {closure !== null && <Badge tone="warn" text={closure} />}
           {today !== '' && (closure === null || shop.nextSlot) && <NextSlot shop={shop} today={today} />}
+          {announcements.map(
+            ({ text, isOpen }) =>
+              isOpen && !isCompact && <Fact key={text} glyph={CalendarHeart} text={text} />,
+          )}
         </Stack>
       </Card>
     </Tappable>

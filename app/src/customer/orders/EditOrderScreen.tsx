@@ -1,6 +1,7 @@
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import type { Order } from '@butcher/core/contract/orders';
 import { basicText } from '@butcher/core/locales/common/basics';
+import { lateHoldText } from '@butcher/core/locales/common/late-hold';
 import { paymentText } from '@butcher/core/locales/common/payment';
 import { checkoutText } from '@butcher/core/locales/customer/checkout';
 import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
@@ -40,8 +41,16 @@ import {
 } from '../basket/selection';
 import { useShop } from '../basket/use-shop';
 import { ChosenLineEditor, LineWishes } from '../checkout/ChosenLineEditor';
-import { HoldSummary } from '../checkout/HoldSummary';
-import { blankEdit, carryOver, isFulfilledBy, outcomeOf, type EditOutcome } from '../checkout/order-edit';
+import { LateHoldAgreement, HoldSummary } from '../checkout/HoldSummary';
+import {
+  coverAfter,
+  blankEdit,
+  carryOver,
+  isFulfilledBy,
+  outcomeOf,
+  type EditCover,
+  type EditOutcome,
+} from '../checkout/order-edit';
 import { PayButton } from '../checkout/PayButton';
 import { Obstacles, useReview, type Review } from '../checkout/review';
 import { SlotPicker } from '../checkout/SlotPicker';
@@ -50,12 +59,15 @@ interface SaveEditProps {
   order: Order;
   outcome: EditOutcome;
   review: Review;
+  cover: EditCover;
   onSaved: () => void;
 }
 
-function SaveEdit({ order, outcome, review, onSaved }: SaveEditProps): ReactNode {
+function SaveEdit({ order, outcome, review, cover, onSaved }: SaveEditProps): ReactNode {
   const say = useText(myOrdersText);
   const { save: saveLabel } = useText(basicText);
+  const { askedAgain, formerHoldReleased } = useText(lateHoldText);
+  const amountCents = holdFor(outcome.estimateCents);
   const save = useWrite('edit_order', {
     onSuccess(saved) {
       if (saved.status === 'done') rememberOrder(saved.order, 'customer');
@@ -66,15 +78,20 @@ function SaveEdit({ order, outcome, review, onSaved }: SaveEditProps): ReactNode
   const wouldLapse =
     save.error?.code === 'payment_needed' && save.variables?.slotStart === outcome.input.slotStart;
 
-  if (wouldLapse || order.pendingAmendment || (outcome.changesLines && order.stage === 'paid'))
+  const fateOfHold = review.holdOn === null ? say.newHold : formerHoldReleased;
+
+  if (wouldLapse || order.pendingAmendment || cover.asksCard)
     return (
       <>
-        {review.isReady && !order.pendingAmendment && <Text variant="detail">{say.newHold}</Text>}
+        {review.isReady && !order.pendingAmendment && (
+          <Text variant="detail">{order.payment.lateHold ? askedAgain : fateOfHold}</Text>
+        )}
         <PayButton
           label={say.payEdit}
           shopId={order.shop.id}
           kind="hold"
-          amountCents={holdFor(outcome.estimateCents)}
+          holdOn={review.holdOn}
+          amountCents={amountCents}
           review={review}
           awaitsBank={order.pendingAmendment}
           pay={(payment) => call('edit_order', { ...outcome.input, payment })}
@@ -85,6 +102,9 @@ function SaveEdit({ order, outcome, review, onSaved }: SaveEditProps): ReactNode
   return (
     <>
       {review.isReady ? <Failure error={save.error} /> : <Obstacles obstacles={review.obstacles} />}
+      {order.payment.lateHold && cover.holdOn !== null && outcome.changesAnything && review.isReady && (
+        <LateHoldAgreement amountCents={amountCents} holdOn={cover.holdOn} />
+      )}
       <Button
         label={saveLabel}
         writes
@@ -144,6 +164,7 @@ function Editor({ order }: { order: Order }): ReactNode {
   const outcome = outcomeOf(edit, items);
   const { rows, added, intent } = outcome;
   const review = useReview(order.shop, intent, edit.added);
+  const cover = coverAfter(order, outcome, review);
   const [isAdding, setAdding] = useState(false);
 
   const setQuantity = ({ id }: OrderLine, quantity: number): void =>
@@ -183,6 +204,7 @@ function Editor({ order }: { order: Order }): ReactNode {
             order={order}
             outcome={outcome}
             review={review}
+            cover={cover}
             onSaved={() => setSaved(true)}
           />
         </>
@@ -214,6 +236,7 @@ function Editor({ order }: { order: Order }): ReactNode {
             <Stack gap="s">
               <HoldSummary
                 estimateCents={outcome.estimateCents}
+                holdOn={cover.holdOn}
                 holdLabel={order.payment.status === 'held' && !outcome.changesLines ? heldOnCard : toHold}
               />
             </Stack>
@@ -225,7 +248,7 @@ function Editor({ order }: { order: Order }): ReactNode {
       <SlotPicker
         shopId={order.shop.id}
         order={order}
-        itemsDueOn={review.itemsDueOn}
+        contents={review.contents}
         value={intent.slot}
         onChange={(slot) => setEdit({ ...edit, slot })}
       />

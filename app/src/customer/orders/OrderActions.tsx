@@ -1,5 +1,6 @@
 import type { Moment } from '@butcher/core/contract/fields';
-import type { Order } from '@butcher/core/contract/orders';
+import type { IfMissing, Order } from '@butcher/core/contract/orders';
+import { lateHoldText } from '@butcher/core/locales/common/late-hold';
 import { checkoutText } from '@butcher/core/locales/customer/checkout';
 import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
 import { holdFor } from '@butcher/core/rules/pricing';
@@ -9,8 +10,10 @@ import { useOrderWrite } from '../../api/orders';
 import { useFormats, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { ConfirmButton } from '../../ui/confirm';
+import { Stack } from '../../ui/layout';
 import { Failure } from '../../ui/states';
 import { Heading } from '../../ui/Text';
+import { showToast } from '../../ui/toasts';
 import { needsOtherSlot } from '../checkout/obstacles';
 import { PayButton } from '../checkout/PayButton';
 import { useReview, type Review } from '../checkout/review';
@@ -65,7 +68,7 @@ export function AnswerProposal({ order }: { order: Order }): ReactNode {
 
 /** Paying for a proposal meets the rules of a new order. */
 const useProposalReview = (order: Order, slot: Moment): Review =>
-  useReview(order.shop, { order, slot, wanted: order.lines });
+  useReview(order.shop, { order, slot, wanted: order.lines, lines: order.lines });
 
 /** Offers other slots, when an accepted proposal can no longer be had in its own. */
 export function ProposalSlot({
@@ -78,7 +81,7 @@ export function ProposalSlot({
   onChange: (slot: Moment | null) => void;
 }): ReactNode {
   const { slotTitle } = useText(checkoutText);
-  const { obstacles, itemsDueOn } = useProposalReview(order, order.slotStart);
+  const { obstacles, contents } = useProposalReview(order, order.slotStart);
   return (
     (value !== null || order.needsNewSlot || obstacles.some(needsOtherSlot)) && (
       <>
@@ -86,7 +89,7 @@ export function ProposalSlot({
         <SlotPicker
           shopId={order.shop.id}
           order={order}
-          itemsDueOn={itemsDueOn}
+          contents={contents}
           value={value}
           onChange={onChange}
         />
@@ -95,16 +98,24 @@ export function ProposalSlot({
   );
 }
 
-export function PayProposal({ order, newSlot }: { order: Order; newSlot: Moment | null }): ReactNode {
+interface PayProposalProps {
+  order: Order;
+  newSlot: Moment | null;
+  ifMissing?: IfMissing;
+}
+
+export function PayProposal({ order, newSlot, ifMissing }: PayProposalProps): ReactNode {
+  const review = useProposalReview(order, newSlot ?? order.slotStart);
   return (
     <PayButton
       label={useText(checkoutText).placeOrder}
       shopId={order.shop.id}
       kind="hold"
       amountCents={holdFor(order.estimateCents)}
-      review={useProposalReview(order, newSlot ?? order.slotStart)}
+      holdOn={review.holdOn}
+      review={review}
       awaitsBank={order.pendingAmendment}
-      pay={(payment) => call('pay_order', { orderId: order.id, slotStart: newSlot?.at, payment })}
+      pay={(payment) => call('pay_order', { orderId: order.id, slotStart: newSlot?.at, ifMissing, payment })}
     />
   );
 }
@@ -119,6 +130,28 @@ export function RenewHold({ order }: { order: Order }): ReactNode {
       awaitsBank={order.pendingAmendment}
       pay={(payment) => call('renew_hold', { orderId: order.id, payment })}
     />
+  );
+}
+
+/** For an order whose hold is still to come, if it allows it. */
+export function ChangeCard({ order }: { order: Order }): ReactNode {
+  const say = useText(lateHoldText);
+  const { lateHold, status } = order.payment;
+  if (!lateHold || status === 'hold_asked' || !order.actions.includes('replace_card')) return null;
+  return (
+    <Stack gap="s">
+      <PayButton
+        label={say.changeCard}
+        look="outline"
+        shopId={order.shop.id}
+        kind="hold"
+        holdOn={lateHold.on}
+        amountCents={holdFor(order.estimateCents)}
+        awaitsBank={order.pendingAmendment}
+        pay={(payment) => call('replace_card', { orderId: order.id, payment })}
+        onPaid={() => showToast(say.cardChanged)}
+      />
+    </Stack>
   );
 }
 

@@ -17,7 +17,7 @@ import { Welcome } from '../../ui/Welcome';
 
 export function ShopHeader({ shop, today }: { shop: Shop; today: string }): ReactNode {
   const say = useText(storefrontText);
-  const { hours, warning, canOrder } = describeStanding(shop, today, useLanguage());
+  const { hours, warning, canOrder, announcements } = describeStanding(shop, today, useLanguage());
   const navigation = useNavigation();
   return (
     <>
@@ -25,6 +25,9 @@ export function ShopHeader({ shop, today }: { shop: Shop; today: string }): Reac
         <Picture banner photoUrl={shop.photoUrl} drawing={specialityOf(shop)} size={140} />
       )}
       {warning !== null && <Notice tone="warn" text={warning} />}
+      {announcements.map(({ text }) => (
+        <Notice key={text} text={text} />
+      ))}
       {canOrder && (
         <Welcome drawing={shop.photoUrl === null ? specialityOf(shop) : undefined} {...say.welcome} />
       )}

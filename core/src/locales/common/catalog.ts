@@ -1,7 +1,11 @@
+import type { Stock } from '../../contract/occasions.ts';
 import type { Availability } from '../../rules/availability.ts';
 import type { Allergen } from '../../rules/catalog.ts';
+import type { Season } from '../../rules/special-days.ts';
+import { isRunningOut } from '../../rules/stocks.ts';
 import { formats, MONDAY_FIRST } from '../formats.ts';
 import { defineText, type Language } from '../text.ts';
+import { describeSeason, describeStock } from './special-days.ts';
 
 export const catalogText = defineText({
   fr: {
@@ -92,13 +96,16 @@ export function describeAllergens(allergens: readonly Allergen[] | null, languag
 
 /** When an item can be had, and by whom: a phrase for each condition that it has. */
 export function describeConditions(
-  { noticeHours, weekdays, alcohol }: Omit<Availability, 'soldOutOn'> & { alcohol: boolean },
+  item: Omit<Availability, 'soldOutOn'> & { alcohol: boolean } & Partial<Season & { stocks: Stock[] }>,
   language: Language,
 ): string[] {
+  const { noticeHours, weekdays, alcohol, onlyFor = [], stocks = [] } = item;
   const say = catalogText[language];
   const days = MONDAY_FIRST.filter((day) => weekdays?.includes(day)).map(formats[language].weekday);
   return [
-    days.length > 0 && say.onlyOn(days),
+    describeSeason(item, language),
+    ...stocks.filter(isRunningOut).map((stock) => describeStock(stock, language)),
+    days.length > 0 && onlyFor.length === 0 && say.onlyOn(days),
     noticeHours && say.notice(noticeHours),
     alcohol && say.alcohol,
   ].filter((phrase) => typeof phrase === 'string');

@@ -1,7 +1,10 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { ValidInputOf } from '@butcher/core/contract/operations';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
+import { agreementCovers, isFarAhead } from '@butcher/core/rules/late-hold';
 import { itemIdOf, itemIdsOf, quantityOf } from '@butcher/core/rules/offers';
+import { isUnpaid } from '@butcher/core/rules/order-states';
+import { estimateOf, holdFor } from '@butcher/core/rules/pricing';
 import { requireNotBlocked } from '../../admission/guards.ts';
 import { offerFor, readOffers, requireOnSale } from '../../catalog/offers.ts';
 import type { Handler } from '../../platform/http/handlers.ts';
@@ -16,7 +19,8 @@ import { acceptEdit } from '../model/agreement.ts';
 import { lineChangesBetween, proposeAmendment, type Terms } from '../model/amendments.ts';
 import { priceLines, type WantedLine } from '../model/lines.ts';
 import type { OrderChange } from '../model/order-change.ts';
-import { holdToCover, payByCard, refuseCharge } from '../paying.ts';
+import { takeQuantities } from '../model/quantities.ts';
+import { chargeFor, chargeToCover, requireNoChargeInFlight, payByCard, refuseCharge } from '../paying.ts';
 
 /** Each one mails both sides. */
 const EDITS: RateLimit = { name: 'edits', uses: 40, perMs: DAY };
@@ -52,15 +56,30 @@ async function termsAfter({ order, lines, lock, parties }: OrderChange, edit: Ed
 
   const isOtherDay = parisDate(slotStart) !== parisDate(order.slotStart);
   const itemIds = isOtherDay ? [...wantedIds, ...itemIdsOf(kept.map(({ offer }) => offer))] : wantedIds;
-  const offers = await readOffers(lock.tx, { shopId: order.shopId, itemIds }, slotStart, lock.now);
+  const { offers, isLimited } = await readOffers(
+    lock.tx,
+    { shopId: order.shopId, itemIds },
+    slotStart,
+    lock.now,
+  );
   requireOnSale(wantedIds, offers);
 
   const added = edit.added.map((line) => ({ ...line, offer: offerFor(line, offers) }));
-  return { slotStart, lines: edit.lines || added.length > 0 ? priceLines([...kept, ...added]) : lines };
+  const terms = {
+    slotStart,
+    lines: edit.lines || added.length > 0 ? priceLines([...kept, ...added]) : lines,
+  };
+  if (isLimited) await takeQuantities(lock, parties, terms);
+  return terms;
 }
 
-function needsNewHold({ order, lines }: OrderChange, terms: Terms): boolean {
-  const wouldLapse = !order.holdExpiresAt || order.holdExpiresAt < terms.slotStart;
+function needsCard({ order, lines, lock: { now } }: OrderChange, terms: Terms): boolean {
+  const { slotStart } = terms;
+  if (order.paymentMethod === 'hold_later') {
+    const holdCents = holdFor(estimateOf(terms.lines));
+    return order.holdFailedAt !== null || !agreementCovers(order.agreedCents, { holdCents, slotStart }, now);
+  }
+  const wouldLapse = !order.holdExpiresAt || order.holdExpiresAt < slotStart || isFarAhead(slotStart, now);
   return order.state === 'paid' && (wouldLapse || lineChangesBetween(lines, terms.lines).length > 0);
 }
 
@@ -70,8 +89,8 @@ export const editOrder: Handler<'edit_order'> = async (edit, context) => {
   if (edit.payment) {
     return payByCard(context, { ...edit, payment: edit.payment }, async (lock) => {
       const change = beginChange(lock, request);
-      if (change.order.state !== 'paid') throw new ApiError('order_changed');
-      return holdToCover(change.order.shopId, await termsAfter(change, edit));
+      if (isUnpaid(change.order.state)) throw new ApiError('order_changed');
+      return chargeFor(change.order.shopId, await termsAfter(change, edit), lock.now);
     });
   }
 
@@ -79,7 +98,13 @@ export const editOrder: Handler<'edit_order'> = async (edit, context) => {
     act(context, request, async (change) => {
       const { lock, parties } = change;
       const terms = await termsAfter(change, edit);
-      if (needsNewHold(change, terms)) refuseCharge('payment_needed', holdToCover(parties.shopId, terms));
+      if (needsCard(change, terms))
+        refuseCharge('payment_needed', chargeFor(parties.shopId, terms, lock.now));
+      if (change.order.paymentMethod === 'hold_later') {
+        // A hold that is on its way was asked for the terms as they are.
+        requireNoChargeInFlight(lock, 'hold');
+        terms.agreedCents = change.order.agreedCents;
+      }
       await keepPlace(lock.tx, { ...parties, slotStart: terms.slotStart }, lock.now);
       acceptEdit(change, proposeAmendment(lock, parties, terms), 'rules');
     }),
@@ -90,5 +115,11 @@ export const editOrder: Handler<'edit_order'> = async (edit, context) => {
 export const renewHold: Handler<'renew_hold'> = (input, context) =>
   payByCard(context, input, (lock) => {
     const { order, lines } = beginChange(lock, { action: 'renew_hold' });
-    return holdToCover(order.shopId, { slotStart: order.slotStart, lines });
+    return chargeToCover('hold', order.shopId, { slotStart: order.slotStart, lines });
+  });
+
+export const replaceCard: Handler<'replace_card'> = (input, context) =>
+  payByCard(context, input, (lock) => {
+    const { order, lines } = beginChange(lock, { action: 'replace_card' });
+    return chargeToCover('save', order.shopId, { slotStart: order.slotStart, lines });
   });

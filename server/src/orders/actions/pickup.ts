@@ -49,10 +49,11 @@ async function skipCode(change: OrderChange): Promise<void> {
   change.notify('code_skipped');
 }
 
-export const collectOrder: Handler<'collect_order'> = async ({ orderId, pickupCode }, context) => {
+export const collectOrder: Handler<'collect_order'> = async ({ orderId, pickupCode, tillCents }, context) => {
   if (pickupCode) await requireRightCode(context, orderId, pickupCode);
   return act(context, { orderId, side: 'shop', action: 'collect_order' }, async (change) => {
     const { customerId, state } = change.order;
+    if (tillCents !== undefined && tillCents !== change.order.tillCents) throw new ApiError('order_changed');
     if (customerId && !pickupCode) await skipCode(change);
     if (state === 'booked' || state === 'preparing') announceReady(change);
     change.moveTo('collected');

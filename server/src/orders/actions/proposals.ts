@@ -14,9 +14,10 @@ import { withOrder, act, beginChange } from '../act.ts';
 import { pastChallenge } from '../challenges.ts';
 import { openOrder } from '../model/agreement.ts';
 import { priceLines } from '../model/lines.ts';
+import { takeQuantities } from '../model/quantities.ts';
 import { orderIdOf } from '../model/record.ts';
 import type { OrderLock } from '../model/store.ts';
-import { requireNoChargeInFlight, holdToCover, payByCard } from '../paying.ts';
+import { requireNoChargeInFlight, chargeFor, payByCard } from '../paying.ts';
 import { viewOrder } from '../views.ts';
 
 async function requireRoomForRequest(tx: Transaction, customerId: string): Promise<void> {
@@ -71,7 +72,7 @@ export const sendProposal: Handler<'send_proposal'> = (input, context) =>
   act(context, { ...input, side: 'shop', action: 'send_proposal' }, async (change) => {
     const { shopId, slotStart } = change.order;
     const itemIds = input.lines.flatMap((line) => (line.source === 'catalog' ? [line.itemId] : []));
-    const offers = await readOffers(change.lock.tx, { shopId, itemIds }, slotStart, change.lock.now);
+    const { offers } = await readOffers(change.lock.tx, { shopId, itemIds }, slotStart, change.lock.now);
     // A line that is already in the proposal keeps the price that the butcher sees on it.
     const wanted = input.lines.map((line) =>
       line.source === 'catalog'
@@ -113,6 +114,9 @@ export const payOrder: Handler<'pay_order'> = (input, context) =>
     await requireNotBlocked(lock.tx, order.id);
     await requireShopTakingOrders(lock.tx, shopId, context.gateway);
     await requireBookable(lock.tx, { ...parties, slotStart }, lock.now);
-    requireOnSale(itemIds, await readOffers(lock.tx, { shopId, itemIds }, slotStart, lock.now));
-    return holdToCover(shopId, { slotStart, lines, ifMissing: input.ifMissing });
+    const { offers, isLimited } = await readOffers(lock.tx, { shopId, itemIds }, slotStart, lock.now);
+    requireOnSale(itemIds, offers);
+    const terms = { slotStart, lines, ifMissing: input.ifMissing };
+    if (isLimited) await takeQuantities(lock, parties, terms);
+    return chargeFor(shopId, terms, lock.now);
   });

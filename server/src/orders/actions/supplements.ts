@@ -3,6 +3,7 @@ import type { Order } from '@butcher/core/contract/orders';
 import type { Context, Handler } from '../../platform/http/handlers.ts';
 import { act, beginChange, type ActionRequest } from '../act.ts';
 import { pastChallenge } from '../challenges.ts';
+import { leaveOrderAtTill } from '../model/late-hold.ts';
 import type { OrderChange } from '../model/order-change.ts';
 import { leaveExcessAtTill, waiveExcess, settle } from '../model/settlement.ts';
 import { payByCard, requireNoChargeInFlight } from '../paying.ts';
@@ -27,7 +28,7 @@ export function requireSeenTotal({ order }: OrderChange, seenCents: number | und
 export const approveSupplement: Handler<'approve_supplement'> = (input, context) =>
   payByCard(context, input, (lock) => {
     const { order } = beginChange(lock, { action: 'approve_supplement' });
-    return { shopId: order.shopId, amountCents: order.supplementCents ?? 0, terms: null };
+    return { kind: 'sale', shopId: order.shopId, amountCents: order.supplementCents ?? 0, terms: null };
   });
 
 export const refuseSupplement: Handler<'refuse_supplement'> = ({ orderId }, context) =>
@@ -46,6 +47,7 @@ export const waiveSupplement: Handler<'waive_supplement'> = (input, context) =>
 
 export const leaveAtTill: Handler<'leave_at_till'> = (input, context) =>
   actOnAmountDue(context, { ...input, side: 'shop', action: 'leave_at_till' }, (change) => {
+    if (change.order.paymentMethod === 'hold_later') return leaveOrderAtTill(change);
     requireSeenTotal(change, input.finalCents);
     leaveExcessAtTill(change);
     settle(change);

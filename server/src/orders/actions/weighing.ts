@@ -2,15 +2,18 @@ import type { Weighing } from '@butcher/core/contract/counter';
 import { ApiError } from '@butcher/core/contract/errors';
 import type { ValidInputOf } from '@butcher/core/contract/operations';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
+import type { Order } from '@butcher/core/contract/orders';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { sum } from '@butcher/core/rules/money';
 import { finalPriceOf } from '@butcher/core/rules/pricing';
 import { ofKind } from '../../payments/ledger.ts';
-import type { Handler } from '../../platform/http/handlers.ts';
-import { act } from '../act.ts';
+import type { Context, Handler } from '../../platform/http/handlers.ts';
+import { act, type ActionRequest } from '../act.ts';
+import { askLateHold } from '../model/late-hold.ts';
 import type { OrderChange } from '../model/order-change.ts';
 import { wasRefused, appliedCentsOf, hasOpenSupplement } from '../model/record.ts';
 import { announceReady, leaveExcessAtTill, waiveExcess, cancel, settle } from '../model/settlement.ts';
+import { requireNoChargeInFlight } from '../paying.ts';
 import { requireSeenTotal, actOnAmountDue } from './supplements.ts';
 
 function weighed(lines: readonly OrderLine[], weighings: readonly Weighing[]): OrderLine[] {
@@ -45,11 +48,27 @@ export function reopenWeighing(change: OrderChange): void {
   });
 }
 
+/** A saved card is asked for its hold first. Nothing is weighed unless that is granted. */
+async function weigh(
+  context: Context,
+  request: ActionRequest,
+  apply: (change: OrderChange) => void,
+): Promise<Order> {
+  const first = { askedHold: false };
+  const order = await actOnAmountDue(context, request, (change) => {
+    if (change.order.paymentMethod !== 'hold_later') return apply(change);
+    requireNoChargeInFlight(change.lock, 'hold');
+    askLateHold(change);
+    first.askedHold = true;
+  });
+  return first.askedHold ? weigh(context, request, apply) : order;
+}
+
 export const startPreparing: Handler<'start_preparing'> = ({ orderId }, context) =>
   act(context, { orderId, side: 'shop', action: 'start_preparing' }, startIfNeeded);
 
 export const saveWeights: Handler<'save_weights'> = (input, context) =>
-  actOnAmountDue(context, { ...input, side: 'shop', action: 'save_weights' }, (change) => {
+  weigh(context, { ...input, side: 'shop', action: 'save_weights' }, (change) => {
     const lines = weighed(change.lines, input.lines);
     if (lines.some((line) => !change.lines.includes(line))) reopenWeighing(change);
     startIfNeeded(change);
@@ -94,7 +113,7 @@ function chargeFor(change: OrderChange, drafts: OrderLine[], input: ValidInputOf
 }
 
 export const finalizeOrder: Handler<'finalize_order'> = (input, context) =>
-  actOnAmountDue(context, { ...input, side: 'shop', action: 'finalize_order' }, (change) => {
+  weigh(context, { ...input, side: 'shop', action: 'finalize_order' }, (change) => {
     const drafts = weighed(change.lines, input.lines);
     if (change.order.paymentMethod !== 'till') return chargeFor(change, drafts, input);
     change.setLines(drafts);

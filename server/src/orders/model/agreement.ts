@@ -8,11 +8,9 @@ import { randomSixDigits } from '../../platform/random-code.ts';
 import { keepPlace } from '../../slots/bookings.ts';
 import { decideAmendment, type Amendment, type Decider } from './amendments.ts';
 import { OrderChange } from './order-change.ts';
-import { appliedCentsOf, liveHoldCents, newRecord, type OrderRecord } from './record.ts';
+import { appliedCentsOf, liveHoldCents, newRecord, type Cover } from './record.ts';
 import { returnSurplus } from './refunds.ts';
 import type { OrderLock } from './store.ts';
-
-type Hold = Pick<OrderRecord, 'paymentRef' | 'authorizedCents' | 'holdExpiresAt'>;
 
 /** Every order begins here, however it will be paid. */
 export const openOrder = (lock: OrderLock, fields: Parameters<typeof newRecord>[0]): OrderChange =>
@@ -56,21 +54,21 @@ export function acceptEdit(change: OrderChange, amendment: Amendment, by: Decide
   change.revise({ unseenSince: change.order.unseenSince ?? change.lock.now });
   change.notify('order_edited');
   // The confirmation that the customer keeps must say what is now agreed.
-  if (change.order.state === 'paid') change.notify('order_confirmed');
+  if (!isUnpaid(change.order.state)) change.notify('order_confirmed');
 }
 
 /**
- * Accepts the amendment that waited for this hold: a checkout, a proposal's payment or an edit.
+ * Accepts the amendment that waited for this hold or saved card: a checkout, a proposal's payment or an edit.
  * If the world has moved on since, it throws before changing anything.
  */
-export async function acceptWithHold(
+export async function acceptWithCard(
   lock: OrderLock,
   step: PaymentStep,
   amendment: Amendment,
-  hold: Hold,
+  cover: Cover,
 ): Promise<void> {
   const { tx, now, stored } = lock;
-  const { orderId, customerId, shopId } = step;
+  const { orderId, customerId, shopId, amountCents } = step;
   const { orderState, orderVersion, slotAfter: slotStart } = amendment;
   if (orderState !== (stored?.order.state ?? null) || orderVersion !== (stored?.order.version ?? null)) {
     throw new ApiError('order_changed');
@@ -92,17 +90,20 @@ export async function acceptWithHold(
         state: 'awaiting_payment',
         slotStart,
       });
-  if (isEdit && liveHoldCents(change.order, now) === 0)
-    change.record('hold_renewed', { amountCents: hold.authorizedCents });
-  change.update(hold);
-  // The new hold covers everything, even if the shop had captured the old one.
+  const { state } = change.order;
+  if (step.kind === 'save') {
+    if (state !== 'booked') change.moveTo('booked');
+    change.record('card_saved', { amountCents });
+  } else if (!isEdit || state === 'booked') change.moveTo('paid', { amountCents });
+  else if (liveHoldCents(change.order, now) === 0) change.record('hold_renewed', { amountCents });
+  change.update(cover);
+  // The card covers everything anew, even if the shop had captured the old hold.
   returnSurplus(change, appliedCentsOf(change.order));
   if (isEdit) {
     acceptEdit(change, amendment, 'bank');
   } else {
     accept(change, amendment, 'bank');
     change.update({ unseenSince: now });
-    change.moveTo('paid', { amountCents: hold.authorizedCents });
     change.notify('order_confirmed');
     change.notify('new_order');
   }

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import type { Consent, IfMissing, LineChange } from '@butcher/core/contract/orders';
+import { holdDayOf } from '@butcher/core/rules/late-hold';
 import { measureOf, quantityOf } from '@butcher/core/rules/offers';
 import type { Selectable } from 'kysely';
 import type { PaymentStep } from '../../payments/order-payments.ts';
 import type { OrderScope } from '../../platform/db/access.ts';
 import type { OrderAmendments } from '../../platform/db/schema.generated.ts';
 import { insertRow, precompile, query, updateRow } from '../../platform/db/statements.ts';
+import { parisDate } from '../../platform/time/paris.ts';
 import { freeHeldPlace } from '../../slots/bookings.ts';
 import type { OrderLock } from './store.ts';
 
@@ -31,6 +33,8 @@ export interface Terms {
   slotStart: Date;
   lines: readonly OrderLine[];
   ifMissing?: IfMissing;
+  /** The largest hold that the customer agrees to, where it is to come later. */
+  agreedCents?: number;
 }
 
 export function lineChangesBetween(before: readonly OrderLine[], after: readonly OrderLine[]): LineChange[] {
@@ -64,6 +68,8 @@ export function proposeAmendment(
     lineChanges: lineChangesBetween(stored?.lines ?? [], terms.lines),
     lines: terms.lines,
     ifMissing: terms.ifMissing ?? null,
+    agreedHoldCents: terms.agreedCents ?? null,
+    agreedHoldOn: terms.agreedCents ? holdDayOf(parisDate(terms.slotStart)) : null,
     callDigest,
     proposedBy: actor.side,
     proposerId: actor.profileId,

@@ -3,6 +3,7 @@ import type { OrderLine } from '@butcher/core/contract/order-lines';
 import type { OrderEvent } from '@butcher/core/contract/orders';
 import { NEXT_STATES, type OrderState } from '@butcher/core/rules/order-states';
 import { estimateOf } from '@butcher/core/rules/pricing';
+import { tillAmountsOf } from '@butcher/core/rules/till';
 import { recordNotification } from '../../notifications/routes.ts';
 import { isCharge } from '../../payments/order-payments.ts';
 import type { OrderScope, Parties } from '../../platform/db/access.ts';
@@ -10,7 +11,7 @@ import { insertRow } from '../../platform/db/statements.ts';
 import { issueReceipts, NO_GOODS } from '../../receipts/issue.ts';
 import { freeAllPlaces } from '../../slots/bookings.ts';
 import { decideAmendment, abandonCharge } from './amendments.ts';
-import { tillAmountsOf, isPaidInFull, kindOfBasket, moneyGoalOf, type OrderRecord } from './record.ts';
+import { isPaidInFull, kindOfBasket, moneyGoalOf, type OrderRecord } from './record.ts';
 import { writeOrder, type OrderLock, type StoredOrder } from './store.ts';
 import { pendingTimers } from './timers.ts';
 
@@ -75,9 +76,11 @@ export class OrderChange {
     // They were begun for the state that the order has just left.
     for (const step of payments.inFlight.filter(isCharge)) abandonCharge(this.lock, step);
     const { id: orderId, proposedAmendmentId: id } = this.#order;
-    if (id) decideAmendment(this.lock, { orderId, id }, 'declined', this.lock.actor?.side ?? 'rules');
+    if (state === 'cancelled' || state === 'declined') freeAllPlaces(tx, orderId);
+    // A change that the shop proposed weeks ahead still waits for its answer.
+    if (!id || state === 'paid' || state === 'preparing') return;
+    decideAmendment(this.lock, { orderId, id }, 'declined', this.lock.actor?.side ?? 'rules');
     this.update({ proposedAmendmentId: null });
-    if (state === 'cancelled' || state === 'declined') freeAllPlaces(tx, this.#order.id);
   }
 
   /** Adds an event to the timeline. */

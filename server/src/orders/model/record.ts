@@ -1,8 +1,9 @@
 import type { OrderLine } from '@butcher/core/contract/order-lines';
-import { sum } from '@butcher/core/rules/money';
-import { finalPriceOf } from '@butcher/core/rules/pricing';
+import { LIMITS } from '@butcher/core/rules/limits';
+import { holdFor } from '@butcher/core/rules/pricing';
 import type { Selectable } from 'kysely';
 import { v5 as uuidFromName } from 'uuid';
+import type { PaymentStep } from '../../payments/order-payments.ts';
 import type { MoneyGoal } from '../../payments/reconciler.ts';
 import type { Orders } from '../../platform/db/schema.generated.ts';
 
@@ -14,6 +15,34 @@ export const orderIdOf = (authorId: string, draft: { shopId: string; draftId: st
 
 const ESSENTIALS = ['id', 'customerId', 'shopId', 'kind', 'state', 'slotStart'] as const;
 type Essential = (typeof ESSENTIALS)[number];
+
+export const UNCOVERED = {
+  authorizedCents: 0,
+  paymentRef: null,
+  holdExpiresAt: null,
+  cardStepId: null,
+  agreedCents: 0,
+  holdFailedAt: null,
+};
+
+/** What stands for an order's price until it is weighed. */
+export type Cover = Pick<OrderRecord, 'paymentMethod' | keyof typeof UNCOVERED>;
+
+/** For a hold or a saving that has succeeded. It replaces whatever covered the order before. */
+export const coverBy = (
+  { id, kind, amountCents, paymentRef }: PaymentStep,
+  holdExpiresAt: Date | null = null,
+): Cover =>
+  kind === 'save'
+    ? { ...UNCOVERED, paymentMethod: 'hold_later', cardStepId: id, agreedCents: amountCents }
+    : { ...UNCOVERED, paymentMethod: 'hold', paymentRef, authorizedCents: amountCents, holdExpiresAt };
+
+export const awaitsLateHold = (order: Pick<OrderRecord, 'paymentMethod' | 'state'>): boolean =>
+  order.paymentMethod === 'hold_later' && order.state === 'booked';
+
+/** Never more than was agreed, whatever the shop has added since. */
+export const lateHoldCentsOf = (order: Pick<OrderRecord, 'estimateCents' | 'agreedCents'>): number =>
+  Math.min(order.agreedCents, Math.max(LIMITS.minChargeCents, holdFor(order.estimateCents)));
 
 const defaultsAt = (now: Date): Omit<OrderRecord, Essential> => ({
   version: 1,
@@ -29,8 +58,8 @@ const defaultsAt = (now: Date): Omit<OrderRecord, Essential> => ({
   proposedAmendmentId: null,
   readyOncePaid: false,
   paymentMethod: 'hold',
+  ...UNCOVERED,
   estimateCents: 0,
-  authorizedCents: 0,
   finalCents: null,
   supplementCents: null,
   supplementStatus: null,
@@ -43,11 +72,6 @@ const defaultsAt = (now: Date): Omit<OrderRecord, Essential> => ({
   refundGrants: [],
   surplusCents: 0,
   disputedCents: 0,
-  paymentRef: null,
-  holdExpiresAt: null,
-  cardStepId: null,
-  agreedCents: 0,
-  holdFailedAt: null,
   unseenSince: now,
   firedTimers: [],
   dueAt: null,
@@ -71,15 +95,6 @@ export const newRecord = (
 
 export const kindOfBasket = (lines: readonly OrderLine[]): OrderRecord['kind'] =>
   lines.every((line) => line.boxId) ? 'box' : 'catalog';
-
-/** An order that is paid at the till is never finalized: it has a final amount while every line has one. */
-export function tillAmountsOf(lines: readonly OrderLine[]): Pick<OrderRecord, 'tillCents' | 'finalCents'> {
-  const tillCents = sum(lines.map((line) => finalPriceOf(line) ?? line.estimateCents));
-  const isExact = lines.every(
-    (line) => line.unavailable || (line.priceCents > 0 && finalPriceOf(line) !== null),
-  );
-  return { tillCents, finalCents: isExact ? tillCents : null };
-}
 
 export const hasOpenSupplement = ({ supplementStatus }: Pick<OrderRecord, 'supplementStatus'>): boolean =>
   supplementStatus === 'pending' || supplementStatus === 'refused';

@@ -1,7 +1,15 @@
 import type { OrderPayment, OrderStage } from '@butcher/core/contract/orders';
+import { holdDayOf } from '@butcher/core/rules/late-hold';
 import type { PaymentStep } from '../../payments/order-payments.ts';
-import { parisMoment } from '../../platform/time/paris.ts';
-import { appliedCentsOf, isPaidInFull, liveHoldCents, type OrderRecord } from './record.ts';
+import { parisDate, parisMoment } from '../../platform/time/paris.ts';
+import {
+  awaitsLateHold,
+  lateHoldCentsOf,
+  appliedCentsOf,
+  isPaidInFull,
+  liveHoldCents,
+  type OrderRecord,
+} from './record.ts';
 import { weighingDeadlineOf } from './timers.ts';
 
 /** All that it takes to say where an order and its payment stand. */
@@ -11,6 +19,9 @@ export const STANDING_COLUMNS = [
   'customerId',
   'proposedAmendmentId',
   'paymentMethod',
+  'estimateCents',
+  'agreedCents',
+  'holdFailedAt',
   'authorizedCents',
   'holdExpiresAt',
   'finalCents',
@@ -30,8 +41,8 @@ export type Standing = Pick<OrderRecord, (typeof STANDING_COLUMNS)[number]>;
 export type UnsettledStep = Pick<PaymentStep, 'kind' | 'status'>;
 
 export function stageOf(order: Standing): OrderStage {
-  if (order.state !== 'preparing') return order.state;
   if (order.proposedAmendmentId) return 'change_proposed';
+  if (order.state !== 'preparing') return order.state;
   if (order.finalCents === null || order.paymentMethod === 'till') return 'weighing';
   if (order.supplementStatus === 'pending') return 'supplement_pending';
   if (order.supplementStatus === 'refused') return 'supplement_refused';
@@ -52,6 +63,10 @@ function statusOf(
     unsettled.some((step) => step.kind === kind && step.status !== 'waiting');
 
   if (order.paymentMethod === 'till') return order.state === 'cancelled' ? 'unpaid' : 'due_at_till';
+  if (awaitsLateHold(order)) {
+    if (order.holdFailedAt) return 'hold_failed';
+    return awaits('hold') ? 'hold_asked' : 'hold_planned';
+  }
   if (order.disputedCents > 0) return 'disputed';
   if (unsettled.some((step) => step.status === 'refused')) return 'refund_failed';
   if (awaits('capture') || awaits('sale')) return 'charging';
@@ -74,6 +89,13 @@ export function paymentOf(order: Standing, unsettled: readonly UnsettledStep[], 
     method: order.paymentMethod,
     status: statusOf(order, unsettled, heldCents),
     heldCents,
+    ...(awaitsLateHold(order) && {
+      lateHold: {
+        amountCents: lateHoldCentsOf(order),
+        agreedCents: order.agreedCents,
+        on: holdDayOf(parisDate(order.slotStart)),
+      },
+    }),
     weighBy: weighBy && parisMoment(weighBy),
     paidCents: order.takenCents - order.refundedCents,
     refundableCents: refundableCentsOf(order),

@@ -1,11 +1,23 @@
+import { holdDayOf } from '@butcher/core/rules/late-hold';
 import { isOpen, isUnpaid } from '@butcher/core/rules/order-states';
 import { HOURS_TO_ANSWER } from '@butcher/core/rules/proposals';
-import type { PaymentStep } from '../../payments/order-payments.ts';
+import { isCharge, type PaymentStep } from '../../payments/order-payments.ts';
 import { after, before, DAY, HOUR, MINUTE } from '../../platform/time/durations.ts';
-import type { OrderRecord } from './record.ts';
+import { parisInstant, parisMoment } from '../../platform/time/paris.ts';
+import { minutesOf } from '../../slots/calendar.ts';
+import { awaitsLateHold, type OrderRecord } from './record.ts';
 
 export type TimerName =
-  'expiry' | 'request_warning' | 'hold_lapse' | 'hold_warning' | 'unseen' | 'reminder' | 'late';
+  | 'expiry'
+  | 'request_warning'
+  | 'hold_notice'
+  | 'hold'
+  | 'card_reminder'
+  | 'hold_lapse'
+  | 'hold_warning'
+  | 'unseen'
+  | 'reminder'
+  | 'late';
 
 export interface Timer {
   name: TimerName;
@@ -45,14 +57,38 @@ export const lateFrom = ({
 const requestWarningOf = ({ slotStart, createdAt }: OrderRecord): Date =>
   before(slotStart, Math.min(DAY, (slotStart.getTime() - createdAt.getTime()) / 2));
 
+/** When a saved card is asked for its hold: on the day agreed, at the slot's own time. */
+export function lateHoldTimeOf({ slotStart }: Pick<OrderRecord, 'slotStart'>): Date {
+  const { date, time } = parisMoment(slotStart);
+  return parisInstant(holdDayOf(date), minutesOf(time));
+}
+
+type Times = [TimerName, Date | null][];
+
+function lateHoldTimes(order: OrderRecord, inFlight: readonly PaymentStep[]): Times {
+  const { holdFailedAt, slotStart } = order;
+  if (holdFailedAt) {
+    const length = (slotStart.getTime() - holdFailedAt.getTime()) / DAY;
+    return Array.from({ length }, (_, day) => ['card_reminder', after(holdFailedAt, (day + 1) * DAY)]);
+  }
+  const holdAt = lateHoldTimeOf(order);
+  // Its answer may be the order's hold, or another card.
+  const isCardAsked = inFlight.some((step) => isCharge(step) && !step.abandoned);
+  return [
+    ['hold_notice', before(holdAt, 2 * DAY)],
+    ['hold', isCardAsked ? null : holdAt],
+  ];
+}
+
 /** The timers yet to fire, soonest first. They follow from the order, so none is ever scheduled or cancelled. */
 export function pendingTimers(order: OrderRecord, inFlight: readonly PaymentStep[]): Timer[] {
   if (!isOpen(order.state)) return [];
   const { state, slotStart, holdExpiresAt, unseenSince } = order;
   const urgentHoldEnd = state === 'preparing' ? holdExpiresAt : weighingDeadlineOf(order);
   const isBeingCharged = inFlight.some(({ kind }) => kind === 'capture' || kind === 'sale');
-  const times: [TimerName, Date | null][] = [
-    ['expiry', state === 'paid' ? after(slotStart, DAY) : answerDeadlineOf(order)],
+  const times: Times = [
+    ...(awaitsLateHold(order) ? lateHoldTimes(order, inFlight) : []),
+    ['expiry', state === 'paid' || awaitsLateHold(order) ? after(slotStart, DAY) : answerDeadlineOf(order)],
     ['request_warning', state === 'requested' ? requestWarningOf(order) : null],
     // A capture whose reply is late may have beaten the lapse.
     ['hold_lapse', isBeingCharged ? null : holdExpiresAt],

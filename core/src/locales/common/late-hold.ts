@@ -1,0 +1,85 @@
+import type { OrderPayment } from '../../contract/orders.ts';
+import { HOLD_MARGIN_PERCENT } from '../../rules/pricing.ts';
+import { formats } from '../formats.ts';
+import { defineText, type Language } from '../text.ts';
+
+/** What both sides read about a card that is saved now and held later. */
+export const lateHoldText = defineText({
+  fr: {
+    toBeHeld: (day: string) => `Sera réservé le ${day}`,
+    agreement: (amount: string, day: string) =>
+      `Rien n’est réservé aujourd’hui : votre carte est enregistrée, et ${amount} au plus y seront réservés le ${day}, ou à la pesée si elle a lieu avant.`,
+    margin: `C’est l’estimation plus ${HOLD_MARGIN_PERCENT} %. Vous ne payez que le prix réel, une fois la commande préparée.`,
+    planned: (amount: string, day: string) =>
+      `Rien n’est réservé pour l’instant. ${amount} seront réservés sur la carte le ${day}, ou à la pesée si elle a lieu avant.`,
+    asked: (amount: string) => `La réservation de ${amount} attend la réponse de la banque.`,
+    failed: (amount: string) => `${amount} n’ont pas pu être réservés sur la carte. Rien n’a été débité.`,
+    booked: {
+      name: 'Commande confirmée',
+      help: 'Ses prix ne changeront plus. Nous vous préviendrons avant de réserver la somme sur votre carte.',
+    },
+    cardNeeded: {
+      name: 'Votre carte est attendue',
+      help: 'La réservation n’a pas abouti. Présentez votre carte à nouveau, ou une autre : sans cela, la boucherie peut annuler la commande.',
+    },
+    held: 'Montant réservé sur la carte',
+    changeCard: 'Changer de carte',
+    cardChanged: 'Nouvelle carte enregistrée',
+    askedAgain: 'Ce changement demande votre accord : votre carte est redemandée.',
+    formerHoldReleased: 'La somme déjà réservée sera libérée, et votre carte enregistrée pour plus tard.',
+    comingSoon:
+      'Votre retrait approche. Si votre carte a changé, remplacez-la dès maintenant depuis la commande.',
+    shop: {
+      failed:
+        'La somme n’a pas pu être réservée sur la carte du client. Nous lui en demandons une autre chaque jour. Vous pouvez attendre, laisser la commande à régler en caisse, ou l’annuler.',
+      leaveAtTill: {
+        title: 'Laisser à régler en caisse ?',
+        text: 'La carte ne sera plus demandée : le client paiera toute la commande au retrait. Il en est prévenu.',
+        confirm: 'Laisser à régler en caisse',
+      },
+    },
+  },
+  en: {
+    toBeHeld: (day) => `To be held on ${day}`,
+    agreement: (amount, day) =>
+      `Nothing is held today: your card is saved, and at most ${amount} will be held on it on ${day}, or when the order is weighed if that is sooner.`,
+    margin: `That is the estimate plus ${HOLD_MARGIN_PERCENT}%. You pay only the real price once the order is prepared.`,
+    planned: (amount, day) =>
+      `Nothing is held yet. ${amount} will be held on the card on ${day}, or when the order is weighed if that is sooner.`,
+    asked: (amount) => `The hold of ${amount} is waiting for the bank’s answer.`,
+    failed: (amount) => `${amount} could not be held on the card. Nothing was charged.`,
+    booked: {
+      name: 'Order confirmed',
+      help: 'Its prices will not change. We will tell you before the amount is held on your card.',
+    },
+    cardNeeded: {
+      name: 'Your card is needed',
+      help: 'The hold did not go through. Enter your card again, or another one: without it, the shop may cancel the order.',
+    },
+    held: 'Amount held on the card',
+    changeCard: 'Change the card',
+    cardChanged: 'New card saved',
+    askedAgain: 'This change needs your agreement, so your card is asked for again.',
+    formerHoldReleased: 'The amount already held will be released, and your card saved for later.',
+    comingSoon: 'Your pickup is coming up. If your card has changed, replace it now from the order.',
+    shop: {
+      failed:
+        'The amount could not be held on the customer’s card. We ask them for another every day. You can wait, leave the order due at the till, or cancel it.',
+      leaveAtTill: {
+        title: 'Leave it due at the till?',
+        text: 'The card will no longer be asked for: the customer pays the whole order at pickup, and is told so.',
+        confirm: 'Leave due at the till',
+      },
+    },
+  },
+});
+
+/** Where the hold of a saved card stands. Nothing for any other order. */
+export function describeLateHold({ status, lateHold }: OrderPayment, language: Language): string | undefined {
+  if (!lateHold) return undefined;
+  const say = lateHoldText[language];
+  const format = formats[language];
+  const amount = format.euros(lateHold.amountCents);
+  if (status === 'hold_planned') return say.planned(amount, format.day(lateHold.on));
+  return status === 'hold_asked' ? say.asked(amount) : say.failed(amount);
+}
