@@ -46,7 +46,7 @@ export async function enterCard(
   customer: Caller,
   shop: { id: string },
   amountCents: number,
-  { card = 'approve', kind = 'hold' }: { card?: CardBehaviour; kind?: 'hold' | 'sale' } = {},
+  { card = 'approve', kind = 'hold' }: { card?: CardBehaviour; kind?: 'hold' | 'sale' | 'save' } = {},
 ) {
   const { sessionId, url } = await customer.call('open_payment_session', {
     shopId: shop.id,

@@ -8,6 +8,7 @@ import { orderCalls } from './orders.ts';
 import { paymentCalls } from './payments.ts';
 import type { Rows } from './row.ts';
 import { shopCalls } from './shops.ts';
+import { specialDayCalls } from './special-days.ts';
 
 /** An operation that either side of an order may call has a row for each. */
 const TABLES: Rows[] = [
@@ -16,6 +17,7 @@ const TABLES: Rows[] = [
   paymentCalls,
   blockingCalls,
   catalogCalls,
+  specialDayCalls,
   cuttingCalls,
   ...orderBookCalls,
   ...orderCalls,
