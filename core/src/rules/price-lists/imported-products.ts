@@ -1,25 +1,11 @@
 // Which product of the catalog each row is, and what it makes of it. The preview and the server run the same code.
 import type { Product } from '../../contract/catalog.ts';
 import { DETAILS, type Detail, type ImportedProduct } from '../../contract/price-lists.ts';
+import { groupsOf } from '../groups.ts';
 import { nameKey, productKey } from '../item-names.ts';
 import { measureOf } from '../offers.ts';
 import { VAT_RATES } from '../vat.ts';
 import { sectionIn } from './words.ts';
-
-/** `Map.groupBy`, which Hermes lacks. */
-export function groupsOf<Item>(
-  items: readonly Item[],
-  keyOf: (item: Item) => string,
-): Map<string, [Item, ...Item[]]> {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
 
 type Named = Pick<ImportedProduct, 'id' | 'name' | 'family'>;
 

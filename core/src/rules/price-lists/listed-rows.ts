@@ -8,6 +8,7 @@ import {
   type LayoutAnswer,
   type PriceTable,
 } from '../../contract/price-lists.ts';
+import { groupsOf } from '../groups.ts';
 import { nameKey } from '../item-names.ts';
 import { amountIn, vatRateIn } from './amounts.ts';
 import { keyOf, layoutKey, sheetKey } from './answers.ts';
@@ -21,7 +22,6 @@ import {
   namesMeat,
   vatRateInHeading,
 } from './headings.ts';
-import { groupsOf } from './imported-products.ts';
 import { markKey, marksIn, type Mark } from './marks.ts';
 import { sortLines, type OtherLine, type ProductLine } from './product-lines.ts';
 import { pricesOf, type Layout } from './row-prices.ts';

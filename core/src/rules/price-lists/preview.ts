@@ -2,6 +2,7 @@
 import type { Box, Product } from '../../contract/catalog.ts';
 import { Name, Price } from '../../contract/fields.ts';
 import type { RowAnswer } from '../../contract/price-lists.ts';
+import { groupsOf } from '../groups.ts';
 import { nameKey, productKey } from '../item-names.ts';
 import { offerOfProduct } from '../offers.ts';
 import { isSteepMove } from '../price-moves.ts';
@@ -9,7 +10,7 @@ import { VAT_RATES } from '../vat.ts';
 import { checked, type CellProblem } from './cells.ts';
 import type { Details } from './details.ts';
 import { withoutTerms } from './headings.ts';
-import { groupsOf, matchProducts } from './imported-products.ts';
+import { matchProducts } from './imported-products.ts';
 import { missingColumn, type ListedRow, type ListedSheet } from './listed-rows.ts';
 import type { OtherLine } from './product-lines.ts';
 import { centsOf } from './row-prices.ts';

@@ -1,9 +1,9 @@
 import { COLUMN_ROLES, PRICE_ROLES, type ColumnRole, type Columns } from '@butcher/core/contract/price-lists';
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
+import { groupsOf } from '@butcher/core/rules/groups';
 import { amountIn } from '@butcher/core/rules/price-lists/amounts';
 import { withEntries } from '@butcher/core/rules/price-lists/answers';
 import { cellAt } from '@butcher/core/rules/price-lists/cells';
-import { groupsOf } from '@butcher/core/rules/price-lists/imported-products';
 import { unusedColumns, type ListedSheet } from '@butcher/core/rules/price-lists/listed-rows';
 import { priceRoleOf } from '@butcher/core/rules/price-lists/titles';
 import Table from 'lucide-react-native/icons/table';

@@ -1,7 +1,7 @@
 import type { RowAnswer } from '@butcher/core/contract/price-lists';
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
+import { groupsOf } from '@butcher/core/rules/groups';
 import { keyOf, withEntries } from '@butcher/core/rules/price-lists/answers';
-import { groupsOf } from '@butcher/core/rules/price-lists/imported-products';
 import { missingColumn, type ListedSheet } from '@butcher/core/rules/price-lists/listed-rows';
 import {
   alcoholAnswer,
