@@ -53,6 +53,10 @@ export const estimateOfEntered = (lines: readonly EnteredLine[]): number =>
 export const itemFor = (offer: Offer, items: readonly Item[]): Item | undefined =>
   items.find((item) => item.id === itemIdOf(offer) && measureOf(item) === measureOf(offer));
 
+/** The server prices a new line when it is saved, however long ago it was typed. */
+export const atTodaysPrices = (lines: readonly EnteredLine[], items: readonly Item[]): EnteredLine[] =>
+  lines.map((line) => (line.isKept ? line : { ...line, offer: itemFor(line.offer, items) ?? line.offer }));
+
 /** Scales pad their codes with zeros, and people do not. */
 const bareCode = (code: string): string => fold(code).replace(/^0+(?=.)/, '');
 

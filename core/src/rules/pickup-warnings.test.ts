@@ -17,6 +17,7 @@ test.each([
   ['2027-01-12', '09:30', 'past'],
   ['2027-01-12', 'morning', 'past'],
   ['2027-01-12', '', null],
+  ['2027-01-11', '', 'past'],
 ])('%s at "%s" warns of %s', (date, time, warning) =>
   expect(warningOfPickup({ date, time }, now, { isClosed: false, slots })).toBe(warning),
 );

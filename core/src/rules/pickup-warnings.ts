@@ -23,6 +23,8 @@ export function warningOfPickup(
   load: Pick<OutputOf<'get_day_load'>, 'isClosed' | 'slots'> | undefined,
 ): PickupWarning | null {
   const half = isHalfDay(time) ? HALF_DAYS[time] : null;
+  if (date === '') return null;
+  if (date < now.date) return 'past';
   if (load?.isClosed) return 'closed';
   if (time === '') return null;
   if (date === now.date && (half?.to ?? time) < now.time) return 'past';

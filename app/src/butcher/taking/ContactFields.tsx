@@ -120,7 +120,11 @@ function EraseButton({ draft }: { draft: Draft }): ReactNode {
         busy={erase.isPending}
         onPress={() => erase.mutate({ shopId, contactId: typed.contact.id })}
       />
-      <Failure error={erase.error} />
+      {erase.error && (
+        <Stack basis={320}>
+          <Failure error={erase.error} />
+        </Stack>
+      )}
     </>
   );
 }
@@ -154,8 +158,10 @@ function ChosenContact(props: ContactProps): ReactNode {
     <Stack gap="xs">
       <NameAndPhone {...props} />
       {isKnown && <Text variant="detail">{say.correction}</Text>}
-      <Button label={say.other} look="link" onPress={() => seekAnother(draft)} />
-      {isKnown && <EraseButton draft={draft} />}
+      <Row wrap spread gap="xs">
+        <Button label={say.other} look="link" onPress={() => seekAnother(draft)} />
+        {isKnown && <EraseButton draft={draft} />}
+      </Row>
     </Stack>
   );
 }

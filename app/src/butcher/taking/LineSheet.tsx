@@ -43,7 +43,7 @@ function ItemLineSheet({ line, isNew, needsPrice, onDone, onClose }: LineSheetPr
   const measure = measureOf(line.offer);
   const isWeight = measure === 'grams';
   const [choices, setChoices] = useState(line.choices);
-  const { control, submit, setError } = useSchemaForm(TypedItemLine, {
+  const { control, submit, setError, setFocus } = useSchemaForm(TypedItemLine, {
     quantity: isWeight ? format.weight(line.quantity) : String(line.quantity),
     note: line.note ?? '',
   });
@@ -55,8 +55,13 @@ function ItemLineSheet({ line, isNew, needsPrice, onDone, onClose }: LineSheetPr
   const priced = { ...chosen.offer, ...priceLine(chosen.offer, quantity) };
   const reading = quantity > 0 ? [format.ordered(priced), format.euros(priced.estimateCents)] : [];
 
+  function refuse(message: string): void {
+    setError('quantity', { message });
+    // After the return key has dropped the focus.
+    setTimeout(() => setFocus('quantity'));
+  }
+
   const finish = submit(({ note }) => {
-    const refuse = (message: string): void => setError('quantity', { message }, { shouldFocus: true });
     const most = isWeight ? LIMITS.grams : LIMITS.piecesByStaff;
     if (quantity === 0) return refuse(isWeight ? say.notAWeight : say.notACount);
     if (quantity > most) return refuse(say.atMost(format.quantity(measure, most)));

@@ -42,13 +42,13 @@ function LineRow({ line, warning, onEdit, onRemove }: LineRowProps): ReactNode {
           <Stack gap="none" fill>
             <Text variant="strong">{priced.label}</Text>
             {details.length > 0 && <Text>{details.join(' · ')}</Text>}
+            {warning !== undefined && <Badge tone="warn" text={warning} />}
           </Stack>
           <Text variant="detail">
             {priced.priceCents > 0 ? format.euros(priced.estimateCents) : enteredLinesText[language].noPrice}
           </Text>
           <Icon glyph={Pencil} size={18} />
         </Row>
-        {warning !== undefined && <Badge tone="warn" text={warning} />}
       </Tappable>
       <IconButton
         label={catalogText[language].remove(priced.label)}
@@ -84,9 +84,9 @@ export function LinesEditor({
   search,
 }: LinesEditorProps): ReactNode {
   const say = useText(enteredLinesText);
-  const [edited, setEdited] = useState<EnteredLine | null>(null);
+  const [picked, setPicked] = useState<EnteredLine>();
+  const [edited, setEdited] = useState<{ line: EnteredLine; onDone: (line: EnteredLine) => void }>();
   const [lastAddedId, setLastAddedId] = useState<string>();
-  const isNew = !lines.some(({ id }) => id === edited?.id);
 
   const searchField = useRef<FieldHandle>(null);
   useImperativeHandle(ref, () => ({ focusSearch: () => searchField.current?.focus() }), []);
@@ -94,9 +94,14 @@ export function LinesEditor({
     if (lastAddedId) searchField.current?.focus();
   }, [lastAddedId]);
 
-  function put(line: EnteredLine): void {
-    onChange(isNew ? [...lines, line] : lines.map((each) => (each.id === line.id ? line : each)));
-    if (isNew) setLastAddedId(line.id);
+  function add(line: EnteredLine): void {
+    onChange([...lines, line]);
+    setLastAddedId(line.id);
+  }
+
+  /** The edit is to the lines as they were when the sheet hid them, so a change made behind it shows as one. */
+  function edit(line: EnteredLine): void {
+    setEdited({ line, onDone: (done) => onChange(lines.map((each) => (each === line ? done : each))) });
   }
 
   return (
@@ -109,7 +114,7 @@ export function LinesEditor({
                 key={line.id}
                 line={line}
                 warning={warningOf?.(line)}
-                onEdit={() => setEdited(line)}
+                onEdit={() => edit(line)}
                 onRemove={() => onChange(lines.filter((each) => each !== line))}
               />
             ))}
@@ -117,19 +122,20 @@ export function LinesEditor({
         </Stack>
       )}
       {lines.length < LIMITS.basketLines ? (
-        <ProductSearch {...search} ref={searchField} onPick={setEdited} />
+        <ProductSearch {...search} ref={searchField} onPick={setPicked} />
       ) : (
         <Text variant="detail">{say.full(LIMITS.basketLines)}</Text>
       )}
-      {edited && (
+      {picked && (
         <LineSheet
-          line={edited}
-          isNew={isNew}
+          line={picked}
+          isNew
           needsPrice={needsPrice}
-          onDone={put}
-          onClose={() => setEdited(null)}
+          onDone={add}
+          onClose={() => setPicked(undefined)}
         />
       )}
+      {edited && <LineSheet {...edited} needsPrice={needsPrice} onClose={() => setEdited(undefined)} />}
     </Stack>
   );
 }

@@ -1,6 +1,6 @@
 import { describePickup, takingText } from '@butcher/core/locales/butcher/taking';
 import { capitalize } from '@butcher/core/locales/formats';
-import { estimateOfEntered } from '@butcher/core/rules/entered-lines';
+import { estimateOfEntered, atTodaysPrices } from '@butcher/core/rules/entered-lines';
 import type { TypedOrder } from '@butcher/core/rules/typed-orders';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
@@ -57,14 +57,16 @@ export function OrderForm({ title, actions, draft, obstacle, onDone, children }:
   const language = useLanguage();
   const say = takingText[language];
   const { items } = useItems(draft.shopId);
+  const lines = atTodaysPrices(draft.typed.lines, items ?? []);
   const day = useDay(draft);
   const linesEditor = useRef<LinesEditorHandle>(null);
 
-  const [hasTried, setTried] = useState(false);
   const found = problemsIn(draft, day.now.date, language);
-  const wrongParts = (Object.keys(say.parts) as (keyof Problems)[]).filter((part) => found[part]);
-  // A day that has passed since it was chosen is said at once.
-  const problems: Problems = hasTried ? found : { date: draft.typed.date === '' ? undefined : found.date };
+  const parts = Object.keys(say.parts) as (keyof Problems)[];
+  // Only what stopped the last try is pointed out, and never what is being typed since.
+  const [refused, setRefused] = useState<Problems>({});
+  const wrongParts = parts.filter((part) => found[part] !== undefined && found[part] === refused[part]);
+  const problems: Problems = Object.fromEntries(wrongParts.map((part) => [part, found[part]]));
 
   function finish(): void {
     dropDraft(draft.id);
@@ -82,10 +84,10 @@ export function OrderForm({ title, actions, draft, obstacle, onDone, children }:
 
   const footer = (
     <>
-      {hasTried && wrongParts.length > 0 ? (
+      {wrongParts.length > 0 ? (
         <Notice tone="bad" text={say.toCheck(wrongParts.map((part) => say.parts[part]))} />
       ) : (
-        <Summary typed={draft.typed} />
+        <Summary typed={{ ...draft.typed, lines }} />
       )}
       {obstacle !== undefined && <Notice tone="warn" text={obstacle} />}
       {saving.isError && <Notice tone="bad" text={say.notStored} />}
@@ -93,7 +95,7 @@ export function OrderForm({ title, actions, draft, obstacle, onDone, children }:
         label={draft.seen ? say.saveChange : say.save}
         busy={saving.isPending}
         disabled={obstacle !== undefined || (draft.seen !== null && isUntouched(draft))}
-        onPress={() => (wrongParts.length > 0 ? setTried(true) : saving.mutate())}
+        onPress={() => (parts.some((part) => found[part]) ? setRefused(found) : saving.mutate())}
       />
     </>
   );
@@ -139,8 +141,8 @@ export function OrderForm({ title, actions, draft, obstacle, onDone, children }:
           <Heading>{say.lines.heading}</Heading>
           <LinesEditor
             ref={linesEditor}
-            lines={draft.typed.lines}
-            onChange={(lines) => typeInto(draft, { lines })}
+            lines={lines}
+            onChange={(changed) => typeInto(draft, { lines: changed })}
             warningOf={items && ((line) => warningOfLine(line, draft, items, day, language))}
             search={{
               value: draft.soughtProduct,

@@ -2,7 +2,12 @@ import { HalfDay } from '@butcher/core/contract/orders';
 import { takingText } from '@butcher/core/locales/butcher/taking';
 import { capitalize } from '@butcher/core/locales/formats';
 import { LIMITS } from '@butcher/core/rules/limits';
-import { isHalfDay, pickupTimeIn, warningOfPickup } from '@butcher/core/rules/pickup-warnings';
+import {
+  isHalfDay,
+  pickupTimeIn,
+  warningOfPickup,
+  type DayAndTime,
+} from '@butcher/core/rules/pickup-warnings';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormats, useText } from '../../device/language';
@@ -12,6 +17,7 @@ import { Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { useTextWidth } from '../../ui/text-width';
 import { space } from '../../ui/theme';
 import { Calendar } from '../slots/Calendar';
 import { useSchedule } from '../slots/use-schedule';
@@ -23,8 +29,7 @@ const NEAR_DAYS = 7;
 
 const styles = StyleSheet.create({
   chips: { alignItems: 'stretch' },
-  day: { flexGrow: 1, minWidth: '22%', paddingHorizontal: space.xs },
-  otherDay: { flexBasis: '22%' },
+  day: { flexGrow: 1, flexBasis: '22%', paddingHorizontal: space.xs },
   halfDay: { flexGrow: 1 },
 });
 
@@ -61,6 +66,7 @@ function DayChips(props: DayProps): ReactNode {
   const format = useFormats();
   const [isBrowsing, setBrowsing] = useState(false);
   const nearDays = Array.from({ length: NEAR_DAYS }, (_, days) => addDays(today, days));
+  const chip = [styles.day, { minWidth: useTextWidth()(70) }];
   const isOtherDay = date !== '' && !nearDays.includes(date);
   return (
     <>
@@ -71,16 +77,11 @@ function DayChips(props: DayProps): ReactNode {
             label={say.nearDays[index] ?? format.dayTile(day).label}
             detail={format.dayTile(day).detail}
             chosen={day === date}
-            style={styles.day}
+            style={chip}
             onPress={() => onPick(day)}
           />
         ))}
-        <Chip
-          label={say.otherDay}
-          chosen={isOtherDay}
-          style={[styles.day, styles.otherDay]}
-          onPress={() => setBrowsing(true)}
-        />
+        <Chip label={say.otherDay} chosen={isOtherDay} style={chip} onPress={() => setBrowsing(true)} />
       </Row>
       {isOtherDay && (
         <Text variant="strong">{`${capitalize(format.weekday(new Date(date).getUTCDay()))} ${format.date(date)}`}</Text>
@@ -97,21 +98,26 @@ const Problem = ({ text }: { text: string | undefined }): ReactNode =>
     </Text>
   );
 
-export function PickupFields({
-  draft,
-  day,
-  problems,
-}: {
+interface PickupFieldsProps {
   draft: Draft;
   day: Day;
   problems: Problems;
-}): ReactNode {
+}
+
+export function PickupFields({ draft, day, problems }: PickupFieldsProps): ReactNode {
   const say = useText(takingText).pickup;
   const { date, time } = draft.typed;
   const warning = warningOfPickup({ date, time: pickupTimeIn(time) }, day.now, day.load);
+  const [hasChosen, setChosen] = useState(false);
+
+  function choose(change: Partial<DayAndTime>): void {
+    setChosen(true);
+    typeInto(draft, change);
+  }
+
   return (
     <>
-      <DayChips today={day.now.date} date={date} onPick={(picked) => typeInto(draft, { date: picked })} />
+      <DayChips today={day.now.date} date={date} onPick={(picked) => choose({ date: picked })} />
       <Problem text={problems.date} />
       <Row gap="s" wrap>
         <Row role="radiogroup" aria-label={say.halfDay} gap="s" basis={220} wrap>
@@ -121,7 +127,7 @@ export function PickupFields({
               label={say.halfDays[half]}
               chosen={time === half}
               style={styles.halfDay}
-              onPress={() => typeInto(draft, { time: half })}
+              onPress={() => choose({ time: half })}
             />
           ))}
         </Row>
@@ -131,7 +137,7 @@ export function PickupFields({
             hideLabel
             placeholder={say.time}
             value={isHalfDay(time) ? '' : time}
-            onChangeText={(typed) => typeInto(draft, { time: typed })}
+            onChangeText={(typed) => choose({ time: typed })}
             aria-invalid={problems.time !== undefined}
             inputMode="decimal"
             autoComplete="off"
@@ -140,7 +146,7 @@ export function PickupFields({
         </Stack>
       </Row>
       <Problem text={problems.time} />
-      {warning && <Notice tone="warn" text={say.warnings[warning]} />}
+      {warning && <Notice tone="warn" isResult={hasChosen} text={say.warnings[warning]} />}
       {!warning && day.isUnchecked && <Notice text={say.unchecked} />}
     </>
   );

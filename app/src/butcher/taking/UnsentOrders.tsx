@@ -123,12 +123,7 @@ export function UnsentOrders({ orderId, inHand }: UnsentOrdersProps): ReactNode 
         <Notice tone="warn" glyph={CloudUpload} text={say.waiting(waiting.length)}>
           <Row wrap gap="s">
             {waiting.map(({ id, draft }) => (
-              <Chip
-                key={id}
-                label={nameOf(draft, language)}
-                detail={describePickup(draft.typed, language)}
-                onPress={() => setShownId(id)}
-              />
+              <Chip key={id} label={nameOf(draft, language)} onPress={() => setShownId(id)} />
             ))}
           </Row>
         </Notice>

@@ -83,7 +83,7 @@ export const takingText = defineText({
       needsTime: 'Choisissez le matin, l’après-midi ou une heure.',
       unchecked: 'Les créneaux et les fermetures de ce jour n’ont pas pu être vérifiés.',
       warnings: {
-        past: 'Cette heure est déjà passée.',
+        past: 'Ce moment est déjà passé.',
         closed: 'La boutique est fermée ce jour-là.',
         no_slot: 'Aucun créneau de retrait à ce moment-là.',
         slot_full: 'Ce créneau est déjà complet.',
