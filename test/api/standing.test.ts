@@ -54,3 +54,19 @@ test('no hold, a hold being released and a lapsed one are told apart', async ({ 
   expect(await standingOf(customer, cancelled)).toBe('cancelled, released: 0 held, 0 paid');
   expect(await standingOf(customer, forgotten)).toBe('weighing, hold_lapsed: 0 held, 0 paid');
 });
+
+test('an uncollected order comes with the first page of the list, however old', async ({
+  world,
+  shop,
+  customer,
+}) => {
+  const order = await makeReady(shop, await placeOrder(customer, shop));
+  world.clock.advance(DAY);
+  await shop.owner.call('mark_uncollected', about(order));
+  for (let count = 0; count < 22; count++) {
+    world.clock.advance(DAY);
+    await customer.call('cancel_order', about(await sendRequest(customer, shop)));
+  }
+  const { olderOpenOrders } = await customer.call('list_orders', {});
+  expect(olderOpenOrders).toMatchObject([{ id: order.id, state: 'uncollected' }]);
+});

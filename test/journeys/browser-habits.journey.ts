@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { button, expectText, field, goToCheckout, heading, tap } from '../support/gestures.ts';
+import { button, expectText, field, goToCheckout, heading, payWith, tap } from '../support/gestures.ts';
 import { test } from '../support/journey.ts';
 import { placeOrder } from '../support/ordering.ts';
 import { codeMailedTo } from '../support/people.ts';
@@ -34,6 +34,28 @@ test('Back, reload and the focus follow a visitor to the checkout', async ({ ope
   await tap(page, 'Back');
   await expect(heading(page, 'Pickup time')).toBeFocused();
   await expect(page).toHaveURL('/basket/slot');
+});
+
+test('bad day: Back after paying passes over the basket, after a reload too', async ({
+  open,
+  shop,
+  customer,
+}) => {
+  const page = await open(customer, `/s/${shop.qrSlug}`);
+  await tap(page, 'Add Bavette');
+  await goToCheckout(page);
+  await expect(page).toHaveURL('/basket/checkout');
+  await page.reload();
+  await tap(page, 'Change the time');
+  await page.getByRole('radio', { name: '10:00' }).click();
+  await tap(page, 'Order with obligation to pay');
+  await payWith(page, 'approve');
+  await expect(page).toHaveURL(/orders\/./);
+  await page.goBack();
+  await expect(heading(page, 'Orders')).toBeVisible();
+  await page.goBack();
+  await expect(button(page, 'Add Bavette')).toBeVisible();
+  await expect(page).toHaveURL(`/s/${shop.qrSlug}`);
 });
 
 test('a pasted link to a chat leads back to its order, then to the orders', async ({

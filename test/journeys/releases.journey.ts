@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { WEB_DIR } from '../support/build-web-app.ts';
 import { chatOf } from '../support/chat.ts';
-import { button, expectText, heading, tap, tapAndConfirm, text } from '../support/gestures.ts';
+import { button, expectText, heading, tap, tapAndConfirm, text, field } from '../support/gestures.ts';
 import { inspect, signedInState, test } from '../support/journey.ts';
 import { placeOrder } from '../support/ordering.ts';
 import { upgradeFrom } from '../upgrade/release.ts';
@@ -49,6 +49,11 @@ test('an app that the server no longer serves says to update, and still shows it
   await expectText(page, order.pickupCode);
   await inspect(page, 'must-update');
   expect(await world.sql('select state from orders')).toEqual([{ state: 'paid' }]);
+
+  const visitor = await open(null, '/sign-in');
+  await field(visitor, 'E-mail address').fill(customer.email);
+  await tap(visitor, 'Send me a code');
+  await expect(visitor.getByRole('alert')).toContainText('Update the app to go on');
 });
 
 const upgraded = test.extend({

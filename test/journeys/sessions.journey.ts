@@ -1,6 +1,15 @@
 import { expect, type Page } from '@playwright/test';
 import { chatOf } from '../support/chat.ts';
-import { button, expectText, field, heading, signInByCode, tap, tapAndConfirm } from '../support/gestures.ts';
+import {
+  button,
+  expectText,
+  field,
+  heading,
+  signInByCode,
+  tap,
+  tapAndConfirm,
+  goToCheckout,
+} from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';
 import { about, placeOrder } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
@@ -64,6 +73,41 @@ test('bad day: a session that ends keeps the basket and the outbox for its accou
   await signInByCode(page, world, 'next@example.com', { name: 'Bernard' });
   await expectText(page, 'Not allowed');
   await storedOn(page).not.toMatch(/For nobody else|Bavette|Odette/);
+});
+
+test('bad day: a basket filled after somebody else’s session ended outlives signing in', async ({
+  open,
+  world,
+  shop,
+  customer,
+}) => {
+  const page = await open(customer, '/account');
+  await world.sql('delete from private.sessions where profile_id = $1', [customer.id]);
+  await page.reload();
+  await expectText(page, 'Your session has ended');
+  await page.goto(`/s/${shop.qrSlug}`);
+  await tap(page, 'Add Bavette');
+  await goToCheckout(page);
+  await expectText(page, 'Your basket is kept');
+  await signInByCode(page, world, 'next@example.com', { name: 'Bernard' });
+  await expect(heading(page, 'Checkout')).toBeVisible();
+  await storedOn(page).toContain('Bavette');
+  await storedOn(page).not.toContain(customer.id);
+});
+
+test('bad day: an account whose deletion lost its reply is said to be deleted', async ({
+  open,
+  customer,
+}) => {
+  const page = await open(customer, '/account/delete');
+  await page.route('**/api/delete_account', (route) => route.abort(), { times: 1 });
+  await tapAndConfirm(page, 'Delete my account', 'Delete for good');
+  await expectText(page, 'No connection');
+
+  await page.route('**/api/delete_account', (route) => route.fetch().then(() => route.abort()));
+  await tapAndConfirm(page, 'Delete my account', 'Delete for good');
+  await expectText(page, /Your account .* deleted/);
+  await storedOn(page).not.toContain(customer.id);
 });
 
 test('bad day: a link offers to switch account, and signing out offline ends the session later', async ({

@@ -121,3 +121,23 @@ test('bad day: a card page that does not load has a retry', async ({ open, shop,
   await payWith(page, 'approve');
   await expect(heading(page, 'Confirmed')).toBeVisible();
 });
+
+test('bad day: alcohol added to an order asks for 18, and the button stays in sight on a small phone', async ({
+  open,
+  world,
+  shop,
+  customer,
+}) => {
+  await world.sql('update products set alcohol = true where id = $1', [shop.wine]);
+  const order = await placeOrder(customer, shop);
+  const page = await open(customer, `/orders/${order.id}/edit`, {
+    locale: 'fr-FR',
+    viewport: { width: 360, height: 640 },
+  });
+  await tap(page, 'Ajouter un produit');
+  await tap(sheet(page), 'Ajouter Côtes-du-rhône');
+  await tap(sheet(page), 'Terminé');
+  await tap(page, /^Modifier avec/);
+  await expect(text(page, 'Confirmez votre âge')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, /^Modifier avec/)).toBeInViewport({ ratio: 1 });
+});

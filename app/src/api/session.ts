@@ -50,9 +50,13 @@ export const useHasLostSession = (): boolean => useSession(({ awaitedId }) => aw
 /** Differs from one sign-in to the next, and is null for a visitor. */
 export const currentSession = (): number | null => useSession.getState().account && signInCount;
 
-export async function beginSession({ account, token, lifetimeMs }: SignedIn): Promise<void> {
+/** What waited for another account is wiped, apart from the state under `sparedKey`. */
+export async function beginSession(
+  { account, token, lifetimeMs }: SignedIn,
+  sparedKey?: string,
+): Promise<void> {
   const { awaitedId } = useSession.getState();
-  if (awaitedId !== null && awaitedId !== account.id) await forgetSession();
+  if (awaitedId !== null && awaitedId !== account.id) await forgetSession(sparedKey);
   await keepToken(token);
   signInCount++;
   useSession.setState({ account, expiresAt: Date.now() + lifetimeMs, awaitedId: null });
@@ -69,9 +73,9 @@ export async function loseSession(): Promise<void> {
 }
 
 /** Leaves nothing of this person on the device. */
-export async function forgetSession(): Promise<void> {
+export async function forgetSession(sparedKey?: string): Promise<void> {
   await Promise.all([
-    wipePersonalState(),
+    wipePersonalState(sparedKey),
     owedSignOut.getState().isOwed ? Promise.resolve() : keepToken(null),
   ]);
   await dropAnswers();

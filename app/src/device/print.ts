@@ -1,5 +1,5 @@
+import type { Html } from '@butcher/core/rules/html';
 import { printAsync } from 'expo-print';
-import type { Html } from './html';
 
 /** iOS lays the pages out before it knows the printer, by default on US Letter with no margin. */
 const A4_POINTS = { width: 595, height: 842, margins: { top: 22, right: 22, bottom: 22, left: 22 } };

@@ -1,4 +1,4 @@
-import type { Html } from './html';
+import type { Html } from '@butcher/core/rules/html';
 
 /** Phones' browsers say that printing is over while their dialog still reads the frame. */
 const KEPT_MS = 5 * 60_000;

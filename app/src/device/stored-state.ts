@@ -8,7 +8,7 @@ const PERSONAL = 'personal:';
 
 export const personalKey = (name: string): string => PERSONAL + name;
 
-const resets: (() => void)[] = [];
+const resets = new Map<string, () => void>();
 
 /** Turns what one release stored into what the next reads. State's version is the count of its upgrades. */
 export type Upgrade = (stored: Record<string, unknown>) => Record<string, unknown>;
@@ -44,14 +44,15 @@ export function createStoredState<State extends object>(
       },
     }),
   );
-  if (key.startsWith(PERSONAL)) resets.push(() => store.setState(initial, true));
+  resets.set(key, () => store.setState(initial, true));
   if (followsOtherTabs) onStoredElsewhere(key, () => void store.persist.rehydrate());
   return Object.assign(store, { restored: Promise.resolve(store.persist.rehydrate()) });
 }
 
-export async function wipePersonalState(): Promise<void> {
-  for (const reset of resets) reset();
+export async function wipePersonalState(sparedKey?: string): Promise<void> {
+  const isWiped = (key: string): boolean => key.startsWith(PERSONAL) && key !== sparedKey;
+  for (const [key, reset] of resets) if (isWiped(key)) reset();
   // By key as well, for the state of screens that have not been loaded since the start.
   const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(PERSONAL)));
+  await AsyncStorage.multiRemove(keys.filter(isWiped));
 }

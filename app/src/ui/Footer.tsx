@@ -14,7 +14,7 @@ export function Footer({
   children,
 }: Pick<ComponentProps<typeof Scroller>, 'style' | 'children'>): ReactNode {
   const styles = useStyles();
-  const maxHeight = Math.max(240, 0.4 * useWindowDimensions().height);
+  const maxHeight = Math.max(240, 0.5 * useWindowDimensions().height);
   if (!children) return null;
   return (
     <Scroller

@@ -7,8 +7,6 @@ import { SERVER_URL } from '../device/server-url';
 import { CoverPhoto } from './CoverPhoto';
 import { radius, themedStyles, useTheme } from './theme';
 
-export type { Drawing };
-
 const useStyles = themedStyles(({ colors }) => ({
   tile: {
     alignItems: 'center',

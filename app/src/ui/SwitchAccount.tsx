@@ -16,7 +16,7 @@ export function SwitchAccount(): ReactNode {
       <Text color="muted" centered>
         {say.text(account.email)}
       </Text>
-      <Button label={say.action} look="outline" onPress={() => void signOut()} />
+      <Button label={say.action} look="outline" writes onPress={() => void signOut()} />
     </>
   );
 }

@@ -15,10 +15,15 @@ const latestOwn = (condition: RawBuilder<unknown>): RawBuilder<string[]> => sql`
   order by created_at desc, id desc limit ${sql.lit(PAGE_SIZE + 1)}
 )`;
 
-const OWN_OPEN = sql`array(select id from orders where customer_id = app.user_id() and closed_at is null)`;
+/** An uncollected order is closed, but its code still works. */
+const OWN_TO_COLLECT = sql`array(
+  select id from orders where customer_id = app.user_id() and closed_at is null
+  union all
+  select id from orders where customer_id = app.user_id() and state = 'uncollected'
+)`;
 
 const firstPage = newestFirst
-  .where(sql<boolean>`id = any (${latestOwn(sql`true`)} || ${OWN_OPEN})`)
+  .where(sql<boolean>`id = any (${latestOwn(sql`true`)} || ${OWN_TO_COLLECT})`)
   .compile();
 
 const pageBefore = precompile(({ before }: { before: string }) => {
@@ -31,6 +36,7 @@ export const listOrders: Handler<'list_orders'> = async ({ before }, { db, calle
   const now = clock.now();
   const summaries = rows.map((row) => summaryOf(row, 'customer', now));
   const { page: orders, nextBefore } = pageOf(summaries, PAGE_SIZE);
-  const olderOpenOrders = before ? [] : summaries.slice(PAGE_SIZE).filter(({ state }) => isOpen(state));
+  const older = before ? [] : summaries.slice(PAGE_SIZE);
+  const olderOpenOrders = older.filter(({ state }) => isOpen(state) || state === 'uncollected');
   return { today: parisDate(now), orders, olderOpenOrders, nextBefore };
 };

@@ -1,6 +1,9 @@
+import { ApiError } from '@butcher/core/contract/errors';
+import type { OutputOf } from '@butcher/core/contract/operations';
 import { deletionText } from '@butcher/core/locales/common/account-deletion';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { call } from '../../api/call';
 import { useWrite } from '../../api/hooks';
 import { useOwnOrders } from '../../api/own-orders';
 import { forgetSession, useAccount } from '../../api/session';
@@ -16,6 +19,18 @@ import { Heading, Text } from '../../ui/Text';
 import { showToast } from '../../ui/toasts';
 import { DeletionRefusal } from './DeletionRefusal';
 
+async function deleteAccount(): Promise<OutputOf<'delete_account'>> {
+  try {
+    return await call('delete_account', {});
+  } catch (error) {
+    if (!(error as ApiError).temporary) throw error;
+    // If only the answer was lost, the session has gone with the account.
+    const answer = await call('get_account', {}).catch((refusal: unknown) => refusal);
+    if (answer instanceof ApiError && answer.code === 'signed_out') return {};
+    throw error;
+  }
+}
+
 /** Its button comes after the consequences and not in the footer, so that they are read first. */
 export function DeleteAccountScreen(): ReactNode {
   const say = useText(deletionText);
@@ -25,6 +40,7 @@ export function DeleteAccountScreen(): ReactNode {
     .filter(({ state, payment }) => state === 'uncollected' && payment.paidCents > 0)
     .map(({ shop, payment }) => say.uncollected(shop.name, format.euros(payment.paidCents)));
   const { mutate, reset, error, isPending } = useWrite('delete_account', {
+    mutationFn: deleteAccount,
     async onSuccess() {
       await forgetSession();
       goHome('Customer');

@@ -25,7 +25,7 @@ export function InvitationScreen(): ReactNode {
             <Invitations />
           ) : (
             <Empty glyph={MailOpen} title={say.none} text={say.noneFor(account?.email ?? '')}>
-              <Button label={otherAccount.action} look="outline" onPress={() => void signOut()} />
+              <Button label={otherAccount.action} look="outline" writes onPress={() => void signOut()} />
               <Button label={say.goOn} onPress={() => goHome(homeOf(account))} />
             </Empty>
           )

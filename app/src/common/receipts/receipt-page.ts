@@ -1,6 +1,6 @@
 import type { ReceiptRow, WordedReceipt } from '@butcher/core/locales/common/receipt';
 import type { Language } from '@butcher/core/locales/text';
-import { html, type Html } from '../../device/html';
+import { html, type Html } from '@butcher/core/rules/html';
 
 const rowOf = ({ label, detail, amount }: ReceiptRow): Html =>
   html`<tr>

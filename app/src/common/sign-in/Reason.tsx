@@ -1,9 +1,9 @@
 import { signInText } from '@butcher/core/locales/common/sign-in';
+import type { Drawing } from '@butcher/core/look/drawings';
 import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useText } from '../../device/language';
 import { audienceOf, type ScreenName } from '../../navigation/routes';
-import type { Drawing } from '../../ui/Picture';
 import { Welcome } from '../../ui/Welcome';
 
 const DRAWINGS = {

@@ -3,13 +3,14 @@ import { signInText } from '@butcher/core/locales/common/sign-in';
 import { useState, type ReactNode } from 'react';
 import { beginSession, useHasLostSession } from '../../api/session';
 import { useText } from '../../device/language';
+import { personalKey } from '../../device/stored-state';
 import { goHome, homeOf } from '../../navigation/navigator';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { awaitCode, stopAwaitingCode, useAwaitedCode } from './awaited-code';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
-import { Reason } from './Reason';
+import { Reason, usePurpose } from './Reason';
 
 interface SignInProps {
   /** Opened by itself, and not in the place of a screen that needs an account. */
@@ -21,10 +22,12 @@ export function SignIn({ leadsHome = false, children }: SignInProps): ReactNode 
   const say = useText(signInText);
   const hasLostSession = useHasLostSession();
   const { email, sentAt } = useAwaitedCode();
+  const isAtCheckout = usePurpose() === 'checkout';
   const [typedBefore, setTypedBefore] = useState('');
 
   async function onSignedIn(session: SignedIn): Promise<void> {
-    await beginSession(session);
+    // A basket belongs to whoever brings it to the checkout, even after somebody else's session.
+    await beginSession(session, isAtCheckout ? personalKey('basket') : undefined);
     stopAwaitingCode();
     if (leadsHome) goHome(homeOf(session.account));
   }
