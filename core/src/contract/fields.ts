@@ -69,6 +69,8 @@ const typedAs =
 /** For forms: what a person typed, read as cents and then held to the contract's own rule. */
 export const typedEuros = typedAs(parseEuros);
 export const typedGrams = typedAs(parseGrams);
+/** Read as grams. */
+export const typedKilograms = typedAs((typed) => parseDecimal(typed, 3));
 export const typedInteger = typedAs((typed) => parseDecimal(typed, 0));
 
 const isRealDate = (iso: string): boolean => {

@@ -47,7 +47,9 @@ interface CalendarProps {
   /** A date of the month shown first, if that is not the earliest. */
   opensOn?: string;
   closed: Closure[];
-  chosen: Closure | null;
+  /** Dates within the bounds that cannot be picked. */
+  taken?: string[];
+  chosen: Closure | Closure[] | null;
   onPick: (date: string) => void;
 }
 
@@ -55,6 +57,7 @@ export function Calendar({
   bounds,
   opensOn = bounds.from,
   closed,
+  taken = [],
   chosen,
   onPick,
 }: CalendarProps): ReactNode {
@@ -98,7 +101,7 @@ export function Calendar({
         ))}
         {cells.map((date, index) => {
           if (!date) return <View key={index} style={[styles.column, styles.cell]} />;
-          const isChosen = chosen !== null && covers(chosen, date);
+          const isChosen = [chosen ?? []].flat().some((range) => covers(range, date));
           const isClosed = closed.some((closure) => covers(closure, date));
           return (
             <Tappable
@@ -106,7 +109,7 @@ export function Calendar({
               role="checkbox"
               aria-label={format.day(date)}
               aria-checked={isChosen}
-              disabled={!covers(bounds, date)}
+              disabled={!covers(bounds, date) || (taken.includes(date) && !isChosen)}
               style={[styles.column, styles.cell, isClosed && styles.closed, isChosen && styles.chosen]}
               onPress={() => onPick(date)}
             >

@@ -3,7 +3,6 @@ import { Weekday } from '@butcher/core/contract/fields';
 import { periodsOf, TypedTime } from '@butcher/core/contract/schedule';
 import { scheduleText } from '@butcher/core/locales/butcher/schedule';
 import { basicText } from '@butcher/core/locales/common/basics';
-import { capitalize } from '@butcher/core/locales/formats';
 import { SHOP_LIMITS } from '@butcher/core/rules/shop-limits';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
@@ -20,7 +19,6 @@ import { Failure } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { useTextWidth } from '../../ui/text-width';
 import { space } from '../../ui/theme';
-import { OtherDays } from './OtherDays';
 import { TypedPace, type Pace, type Period } from './periods';
 import { SlotLength } from './SlotLength';
 
@@ -32,39 +30,50 @@ const TypedPeriod = v.object({
 });
 const TypedDay = v.object({ periods: periodsOf(TypedPeriod) });
 
+export interface Saving {
+  isPending: boolean;
+  error: ApiError | null;
+  reset: () => void;
+}
+
 export interface DayEditing {
   /** For the slot template: the pace of a new period. Opening hours have none. */
   pace?: Pace;
   /** Says what a day without periods means. */
   emptyDay: string;
-  saving: { isPending: boolean; error: ApiError | null; reset: () => void };
 }
 
 interface DaySheetProps extends DayEditing {
+  title: string;
   weekday: number;
   periods: Period[];
-  /** What another device has made of a day since the sheet was opened, if anything. */
-  newsOf: (weekday: number) => string[];
-  onSave: (weekdays: number[], periods: Period[]) => void;
+  /** What another device has made of the day since the sheet was opened, if anything. */
+  news?: string[];
+  /** Left out where the periods only go into a draft. */
+  saving?: Saving;
+  onSave: (periods: Period[]) => void;
   onClose: () => void;
+  /** Offers to copy them to other days. */
+  children: ReactNode;
 }
 
 export function DaySheet({
+  title,
   weekday,
   periods,
-  newsOf,
+  news = [],
   pace,
   emptyDay,
   saving,
   onSave,
   onClose,
+  children,
 }: DaySheetProps): ReactNode {
   const say = useText(scheduleText).day;
   const format = useFormats();
   const common = useText(basicText);
   const timeWidth = useTextWidth()(100);
   const [isLeaving, setLeaving] = useState(false);
-  const [otherDays, setOtherDays] = useState<number[]>([]);
   const asTyped = ({ start, end, capacity, ...rest }: Period): v.InferInput<typeof TypedPeriod> => ({
     ...rest,
     start: format.time(start),
@@ -82,7 +91,7 @@ export function DaySheet({
       (start + end).trim() ? [] : [index],
     );
     remove(blankRows);
-    submit((day) => onSave([weekday, ...otherDays], day.periods))();
+    submit((day) => onSave(day.periods))();
   }
 
   // In the same sheet: iOS cannot close two stacked ones at once.
@@ -99,13 +108,18 @@ export function DaySheet({
   }
   return (
     <Sheet
-      title={capitalize(format.weekday(weekday))}
+      title={title}
       onClose={formState.isDirty ? () => setLeaving(true) : onClose}
       footer={
         <>
-          {!saving.isPending && <ChangedElsewhere lines={[weekday, ...otherDays].flatMap(newsOf)} />}
-          <Failure error={saving.error} />
-          <Button label={common.save} writes busy={saving.isPending} onPress={save} />
+          {!saving?.isPending && <ChangedElsewhere lines={news} />}
+          <Failure error={saving?.error ?? null} />
+          <Button
+            label={saving ? common.save : common.done}
+            writes={saving !== undefined}
+            busy={saving?.isPending}
+            onPress={save}
+          />
         </>
       }
     >
@@ -151,7 +165,7 @@ export function DaySheet({
       {fields.length < SHOP_LIMITS.periodsPerDay && (
         <Button label={say.add} look="outline" glyph={Plus} onPress={() => append(blank)} />
       )}
-      <OtherDays weekday={weekday} chosen={otherDays} onChange={setOtherDays} />
+      {children}
     </Sheet>
   );
 }

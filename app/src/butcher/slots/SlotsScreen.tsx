@@ -1,5 +1,6 @@
 import type { ShopSchedule } from '@butcher/core/contract/schedule';
 import { scheduleText } from '@butcher/core/locales/butcher/schedule';
+import { specialDaysText } from '@butcher/core/locales/butcher/special-days';
 import { useState, type ReactNode } from 'react';
 import { useText } from '../../device/language';
 import { useWorkplace } from '../../navigation/workplace';
@@ -13,22 +14,28 @@ import { NextSetUpStep } from '../shop/SetUpList';
 import { useStanding } from '../shop/use-standing';
 import { Closures } from './Closures';
 import { SlotWeek } from './SlotWeek';
+import { DailyLimits } from './special/DailyLimits';
+import { SpecialDaysList } from './special/SpecialDaysList';
 import { StrandedBookings } from './StrandedBookings';
 import { useSchedule } from './use-schedule';
 
 /** One tree for both widths, so that turning a tablet keeps an open sheet and what is typed in it. */
-function WeekAndClosures({ schedule }: { schedule: ShopSchedule }): ReactNode {
+function Parts({ schedule }: { schedule: ShopSchedule }): ReactNode {
   const say = useText(scheduleText);
+  const specialDays = useText(specialDaysText).title;
   const isTablet = useIsTablet();
-  const [part, setPart] = useState<'week' | 'closures'>('week');
+  const [part, setPart] = useState<'week' | 'closures' | 'special'>('week');
   const options = [
     { value: 'week', label: say.slots.week },
     { value: 'closures', label: say.closures.title },
+    { value: 'special', label: specialDays },
   ] as const;
   const aside = (
     <>
       {isTablet && <Heading>{say.closures.title}</Heading>}
       {(isTablet || part === 'closures') && <Closures schedule={schedule} />}
+      {isTablet && <Heading>{specialDays}</Heading>}
+      {(isTablet || part === 'special') && <SpecialDaysList schedule={schedule} />}
     </>
   );
   return (
@@ -39,6 +46,7 @@ function WeekAndClosures({ schedule }: { schedule: ShopSchedule }): ReactNode {
         <Segments label={say.slots.title} options={options} value={part} onChange={setPart} />
       )}
       {(isTablet || part === 'week') && <SlotWeek schedule={schedule} />}
+      {(isTablet || part === 'week') && schedule.templates.length > 0 && <DailyLimits schedule={schedule} />}
     </TwoPanes>
   );
 }
@@ -55,7 +63,7 @@ export function SlotsScreen(): ReactNode {
           <>
             {role !== 'owner' && <Notice text={say.ownerOnly} />}
             <StrandedBookings schedule={schedule} />
-            <WeekAndClosures schedule={schedule} />
+            <Parts schedule={schedule} />
           </>
         )}
       </Loaded>

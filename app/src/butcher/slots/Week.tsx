@@ -10,11 +10,13 @@ import { Icon } from '../../ui/Icon';
 import { Card, Row, Ruled, Stack } from '../../ui/layout';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
-import { DaySheet, type DayEditing } from './DaySheet';
+import { DaySheet, type DayEditing, type Saving } from './DaySheet';
+import { OtherDays } from './OtherDays';
 import { periodsOn, replaceDays, type Period } from './periods';
 
 interface WeekProps extends DayEditing {
   week: Period[];
+  saving: Saving;
   describeDay: (weekday: number) => ReactNode;
   /** `seen` is the week that the edit started from. */
   onSave: (edit: { week: Period[]; seen: Period[] }, onSuccess: () => void) => void;
@@ -26,10 +28,12 @@ export function Week({ week, describeDay, onSave, ...editing }: WeekProps): Reac
   const isOwner = useWorkplace().role === 'owner';
   const say = useText(scheduleText).slots;
   const [opened, setOpened] = useState<{ weekday: number; week: Period[] } | null>(null);
+  const [otherDays, setOtherDays] = useState<number[]>([]);
   const started = opened?.week ?? week;
 
   function close(): void {
     setOpened(null);
+    setOtherDays([]);
     editing.saving.reset();
   }
 
@@ -71,12 +75,15 @@ export function Week({ week, describeDay, onSave, ...editing }: WeekProps): Reac
       {opened && (
         <DaySheet
           {...editing}
+          title={capitalize(format.weekday(opened.weekday))}
           weekday={opened.weekday}
           periods={periodsOn(opened.weekday, started)}
-          newsOf={newsOf}
-          onSave={save}
+          news={[opened.weekday, ...otherDays].flatMap(newsOf)}
+          onSave={(periods) => save([opened.weekday, ...otherDays], periods)}
           onClose={close}
-        />
+        >
+          <OtherDays weekday={opened.weekday} chosen={otherDays} onChange={setOtherDays} />
+        </DaySheet>
       )}
     </Card>
   );

@@ -35,7 +35,7 @@ const words = defineText({
 });
 
 /** "on Thursday 23 and Friday 24 December". The dates come sorted. */
-function describeDates(dates: readonly string[], language: Language): string {
+export function describeDates(dates: readonly string[], language: Language): string {
   const say = words[language];
   const { day } = formats[language];
   const [first = '', last = ''] = [dates[0], dates.at(-1)];

@@ -1,0 +1,127 @@
+import { typedInteger, typedKilograms } from '@butcher/core/contract/fields';
+import { QuantityLimit } from '@butcher/core/contract/occasions';
+import { specialDaysText } from '@butcher/core/locales/butcher/special-days';
+import { basicText } from '@butcher/core/locales/common/basics';
+import type { Item } from '@butcher/core/rules/items';
+import { measureOf } from '@butcher/core/rules/offers';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import * as v from 'valibot';
+import { useFormats, useText } from '../../../device/language';
+import { Button, IconButton } from '../../../ui/Button';
+import { FormField, useSchemaForm } from '../../../ui/form';
+import { Card, Row, Stack } from '../../../ui/layout';
+import { Sheet } from '../../../ui/Sheet';
+import { Failure } from '../../../ui/states';
+import { Tappable } from '../../../ui/Tappable';
+import { Heading, Text } from '../../../ui/Text';
+import type { Saving } from '../DaySheet';
+import { ItemSearch } from './ItemSearch';
+
+interface Setting {
+  /** Left out where the limit only goes into a draft. */
+  saving?: Saving;
+  onSet: (limit: QuantityLimit, onDone: () => void) => void;
+}
+
+function QuantityForm({
+  item,
+  saving,
+  onSet,
+  onDone,
+}: Setting & { item: Item; onDone: () => void }): ReactNode {
+  const say = useText(specialDaysText).limits;
+  const { save, done } = useText(basicText);
+  const measure = measureOf(item);
+  const typed = measure === 'grams' ? typedKilograms : typedInteger;
+  const { control, submit } = useSchemaForm(v.object({ quantity: typed(QuantityLimit.entries.quantity) }), {
+    quantity: '',
+  });
+  const set = submit(({ quantity }) => onSet({ itemId: item.id, measure, quantity }, onDone));
+  return (
+    <>
+      <FormField
+        control={control}
+        name="quantity"
+        label={say.quantity}
+        unit={say.units[measure]}
+        inputMode={measure === 'grams' ? 'decimal' : 'numeric'}
+        autoFocus
+        onSubmitEditing={set}
+      />
+      <Failure error={saving?.error ?? null} />
+      <Button
+        label={saving ? save : done}
+        writes={saving !== undefined}
+        busy={saving?.isPending}
+        onPress={set}
+      />
+    </>
+  );
+}
+
+interface LimitFieldsProps extends Setting {
+  kind: 'special' | 'daily';
+  limits: QuantityLimit[];
+  items: readonly Item[];
+  readOnly?: boolean;
+  onLift: (limit: QuantityLimit) => void;
+}
+
+export function LimitFields({
+  kind,
+  limits,
+  items,
+  readOnly = false,
+  onLift,
+  ...setting
+}: LimitFieldsProps): ReactNode {
+  const say = useText(specialDaysText).limits;
+  const format = useFormats();
+  const [sheet, setSheet] = useState<{ item?: Item } | null>(null);
+  const close = (): void => setSheet(null);
+  const rows = items.flatMap((item) =>
+    limits.filter(({ itemId }) => itemId === item.id).map((limit) => ({ item, limit })),
+  );
+  const named = ({ label }: Item, detail: string | null): ReactNode => (
+    <Stack gap="none">
+      <Text variant="strong">{label}</Text>
+      {detail !== null && <Text variant="detail">{detail}</Text>}
+    </Stack>
+  );
+  return (
+    <Card gap="xs">
+      <Heading>{say[kind].title}</Heading>
+      <Text variant="detail">{say[kind].lead}</Text>
+      {rows.map(({ item, limit }) => {
+        const words = named(item, format.quantity(limit.measure, limit.quantity));
+        if (readOnly) return <Row key={item.id}>{words}</Row>;
+        return (
+          <Row key={item.id}>
+            <Tappable style={{ flex: 1 }} onPress={() => setSheet({ item })}>
+              {words}
+            </Tappable>
+            <IconButton label={say.lift(item.label)} glyph={Trash} onPress={() => onLift(limit)} />
+          </Row>
+        );
+      })}
+      {!sheet && <Failure error={setting.saving?.error ?? null} />}
+      {!readOnly && <Button label={say.add} look="link" glyph={Plus} onPress={() => setSheet({})} />}
+      {sheet && (
+        <Sheet title={sheet.item?.label ?? say.add} scrolls={sheet.item !== undefined} onClose={close}>
+          {sheet.item ? (
+            <QuantityForm {...setting} item={sheet.item} onDone={close} />
+          ) : (
+            <ItemSearch
+              items={items}
+              rowOf={(item) => (
+                <Tappable onPress={() => setSheet({ item })}>{named(item, item.family)}</Tappable>
+              )}
+            />
+          )}
+        </Sheet>
+      )}
+    </Card>
+  );
+}
