@@ -44,6 +44,7 @@ const SIGNS_OF_LIFE = {
   Takings: /€15\.00/,
   ProductTotals: 'Totals by product',
   Scale: 'Scale labels',
+  SpecialDays: /special days/i,
   TakeOrder: /morning/i,
   ChangeTakenOrder: /no longer|cannot/i,
   ChangeLines: /no longer|cannot/i,
@@ -70,7 +71,7 @@ test.each(Object.entries({ ...CUSTOMER_TAB_PATHS, ...COUNTER_TAB_PATHS, ...STACK
     useBasket.setState({ slot: orders.paid.slotStart });
     await startApp(
       path.startsWith('counter') ? shop.owner : customer,
-      `/${path.replace(/:(\w+)\??/, (_, key) => PARAMETERS[key])}`,
+      `/${path.replace(/:(\w+)\??/, (_, key) => PARAMETERS[key] ?? '')}`,
     );
     expect((await screen.findAllByText(SIGNS_OF_LIFE[name]))[0]).toBeOnTheScreen();
   },

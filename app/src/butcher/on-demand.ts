@@ -22,6 +22,7 @@ export { ShopProfileScreen } from './shop/ShopProfileScreen';
 export { StaffScreen } from './shop/StaffScreen';
 export { OpeningHoursScreen } from './slots/OpeningHoursScreen';
 export { SlotsScreen } from './slots/SlotsScreen';
+export { SpecialDaysScreen } from './slots/special/SpecialDaysScreen';
 export { ChangeTakenOrderScreen } from './taking/ChangeTakenOrderScreen';
 export { TakenOrderSender } from './taking/TakenOrderSender';
 export { TakeOrderScreen } from './taking/TakeOrderScreen';

@@ -26,4 +26,5 @@ export const butcherScreens = {
   ChangeLines: onDemand(async () => (await import('./on-demand')).ChangeLinesScreen),
   ProductTotals: onDemand(async () => (await import('./on-demand')).ProductTotalsScreen),
   Scale: onDemand(async () => (await import('./on-demand')).ScaleScreen),
+  SpecialDays: onDemand(async () => (await import('./on-demand')).SpecialDaysScreen),
 } satisfies Partial<Screens>;
