@@ -1,63 +1,67 @@
-import { cuttingText } from '@butcher/core/locales/butcher/cutting';
 import { describePortion, describeSizesLeft, describeTotal } from '@butcher/core/locales/butcher/portions';
-import { describeError } from '@butcher/core/locales/errors';
 import type { Cut, Portion } from '@butcher/core/rules/cutting';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import { memo, type ReactNode } from 'react';
 import { queryClient } from '../../api/cache';
 import { useWrite } from '../../api/hooks';
-import { useLanguage, useText } from '../../device/language';
+import { useLanguage } from '../../device/language';
 import { Icon } from '../../ui/Icon';
 import { Card, Row, Rule, Ruled, Stack } from '../../ui/layout';
 import { Badge } from '../../ui/Notice';
+import { Failure } from '../../ui/states';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { showToast } from '../../ui/toasts';
 
 function PortionRow({ portion }: { portion: Portion }): ReactNode {
-  const say = useText(cuttingText);
   const language = useLanguage();
-  const { order, line, part, label, status } = portion;
+  const { order, line, part, status } = portion;
   const { size, forWhom, instructions, remarks, warnings } = describePortion(portion, language);
   const tick = useWrite('tick_portion', {
     scope: { id: `tick ${line.id} ${part}` },
     // The write lasts until the list shows it, or the box would flicker.
     onSuccess: () => queryClient.invalidateQueries({ queryKey: ['get_cutting_list'] }),
-    onError: (error) =>
-      showToast(say.tickFailed(`${label}, ${size}`), { description: describeError(error, language) }),
   });
   const isCut = tick.isPending ? tick.variables.isCut : status === 'cut';
+  // A reply may be lost on its way back from a tick that was kept.
+  const hasFailed = tick.isError && tick.variables.isCut !== isCut;
 
   return (
-    <Tappable
-      role="checkbox"
-      aria-checked={isCut}
-      style={{ paddingVertical: space.s }}
-      onPress={() =>
-        tick.mutate({ orderId: order.id, version: order.version, lineId: line.id, part, isCut: !isCut })
-      }
-    >
-      <Row>
-        <Icon glyph={isCut ? SquareCheckBig : Square} color={isCut ? 'good' : 'muted'} size={28} />
-        <Stack gap="none" fill>
-          <Row spread wrap gap="none" style={{ columnGap: space.m }}>
-            <Text variant="strong" color={isCut ? 'muted' : 'ink'} struck={isCut}>
-              {size}
-            </Text>
-            <Text variant="detail">{forWhom}</Text>
-          </Row>
-          {instructions.length > 0 && (
-            <Text variant="label" color={isCut ? 'muted' : 'accent'}>
-              {instructions.join('\n')}
-            </Text>
-          )}
-          {remarks.length > 0 && <Text variant="detail">{remarks.join('\n')}</Text>}
-          {warnings.length > 0 && <Badge tone="warn" text={warnings.join('\n')} />}
+    <>
+      <Tappable
+        role="checkbox"
+        aria-checked={isCut}
+        style={{ paddingVertical: space.s }}
+        onPress={() =>
+          tick.mutate({ orderId: order.id, version: order.version, lineId: line.id, part, isCut: !isCut })
+        }
+      >
+        <Row>
+          <Icon glyph={isCut ? SquareCheckBig : Square} color={isCut ? 'good' : 'muted'} size={28} />
+          <Stack gap="none" fill>
+            <Row spread wrap gap="none" style={{ columnGap: space.m }}>
+              <Text variant="strong" color={isCut ? 'muted' : 'ink'} struck={isCut}>
+                {size}
+              </Text>
+              <Text variant="detail">{forWhom}</Text>
+            </Row>
+            {instructions.length > 0 && (
+              <Text variant="label" color={isCut ? 'muted' : 'accent'}>
+                {instructions.join('\n')}
+              </Text>
+            )}
+            {remarks.length > 0 && <Text variant="detail">{remarks.join('\n')}</Text>}
+            {warnings.length > 0 && <Badge tone="warn" text={warnings.join('\n')} />}
+          </Stack>
+        </Row>
+      </Tappable>
+      {hasFailed && (
+        <Stack style={{ paddingBottom: space.s }}>
+          <Failure error={tick.error} />
         </Stack>
-      </Row>
-    </Tappable>
+      )}
+    </>
   );
 }
 
