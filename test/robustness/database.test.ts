@@ -1,10 +1,17 @@
-import { expect } from 'vitest';
+import { LIMITS } from '@butcher/core/rules/limits';
+import { openDatabase } from '@butcher/server/platform/db/database';
+import { insertRow } from '@butcher/server/platform/db/statements';
+import { sql } from 'kysely';
+import { describe, expect, onTestFinished, vi } from 'vitest';
 import { relationsOf } from '../access/tables.ts';
 import { codeOf, test } from '../support/api-test.ts';
 import { signUp } from '../support/people.ts';
 import { trade } from '../upgrade/trade.ts';
 
 test('a running server carries on when every table gains a column', async ({ world, shop, customer }) => {
+  // One customer holds an order in every state.
+  const limit = vi.spyOn(LIMITS, 'openOrders', 'get').mockReturnValue(30);
+  onTestFinished(() => limit.mockRestore());
   const gateway = { ...world.gateway };
   async function statesAfterTrade(person) {
     await trade(world, shop, person);
@@ -25,4 +32,26 @@ test('a signed-out caller’s refusal reaches nobody else', async ({ world, cust
   const callers = Array.from({ length: 120 }, (_, index) => (index % 4 === 0 ? gone : customer));
   const codes = await Promise.all(callers.map((caller) => codeOf(caller.call('list_orders', {}))));
   expect(codes).toEqual(callers.map((caller) => (caller === gone ? 'signed_out' : 'ok')));
+});
+
+describe('a transaction that fails keeps nothing', () => {
+  const mark = (key, expiresAt = new Date()) => insertRow('private.rateLimits', { key, uses: 1, expiresAt });
+  const failures = {
+    async 'of work that goes on beside what was refused'(tx) {
+      const slower = tx.run(sql`select`).then(() => tx.run(mark('late')));
+      await Promise.all([slower, Promise.reject(new Error('refused'))]);
+    },
+    'when a statement that nobody awaits cannot even be sent'(tx) {
+      void tx.run(mark('first'));
+      void tx.run(mark('second', new Date(NaN)));
+    },
+  };
+
+  test.for(Object.keys(failures))('%s', async (name, { world }) => {
+    const db = openDatabase(world.settings, world.clock);
+    // The second time, its statements are prepared.
+    for (const _ of [1, 2]) await expect(db.asOwner().transaction(failures[name])).rejects.toThrow();
+    await db.close();
+    expect(await world.sql(`select key from private.rate_limits where key in ('late', 'first')`)).toEqual([]);
+  });
 });

@@ -67,13 +67,17 @@ async function transact<Result>(
   const connection = await pool.reserve();
   const sent: Promise<unknown>[] = [];
   const failures: unknown[] = [];
+  let hasEnded = false;
   function run<Row>(statement: Statement<Row>): Promise<Row[]> {
+    // Work can go on beside a part that has failed. Behind the rollback, it would commit by itself.
+    if (hasEnded) throw new Error('The transaction has ended');
     const rows = prepare(connection, statement).execute();
     sent.push(rows.catch((error: unknown) => failures.push(error)));
     return rows as unknown as Promise<Row[]>;
   }
   async function end(statement: Statement): Promise<void> {
     void run(statement);
+    hasEnded = true;
     await Promise.all(sent);
     connection.release();
     // The first failure is the cause of any that came after it.
