@@ -43,33 +43,52 @@ test.for([
   expect(parse.mock.calls.some(([text]) => text.length === body.length)).toBe(false);
 });
 
+/** Sends the headers of a large photo, and never the photo. */
+function announceUpload(world, { token }, refusals) {
+  const headers = {
+    authorization: `Bearer ${token}`,
+    'content-type': 'application/json',
+    'content-length': 7e6,
+  };
+  const sending = request(`${world.url}/api/upload_photo`, { method: 'POST', headers }, async (response) =>
+    refusals.push((await json(response)).error),
+  );
+  sending.on('error', () => undefined).flushHeaders();
+  return sending;
+}
+
 test('large bodies are taken a few at a time, the rest is refused unread, and checkouts go on', async ({
   world,
   shop,
   customer,
 }) => {
   const refusals = [];
-  function announceUpload({ token }) {
-    const headers = {
-      authorization: `Bearer ${token}`,
-      'content-type': 'application/json',
-      'content-length': 7e6,
-    };
-    const sending = request(`${world.url}/api/upload_photo`, { method: 'POST', headers }, async (response) =>
-      refusals.push((await json(response)).error),
-    );
-    sending.on('error', () => undefined).flushHeaders();
-    return sending;
-  }
-  const uploads = Array.from({ length: 10 }, () => announceUpload(customer));
+  const announce = (person) => announceUpload(world, person, refusals);
+  const uploads = Array.from({ length: 10 }, () => announce(customer));
   await expect.poll(() => refusals, PATIENCE).toEqual([{ code: 'rate_limited', retryAfterSeconds: 5 }]);
-  uploads.push(...(await Array.fromAsync({ length: 38 }, () => signUp(world))).map(announceUpload));
+  uploads.push(...(await Array.fromAsync({ length: 38 }, () => signUp(world))).map(announce));
   await expect.poll(() => refusals.slice(1), PATIENCE).toEqual([{ code: 'busy', retryAfterSeconds: 5 }]);
   const order = await placeOrder(customer, shop);
 
   for (const upload of uploads) upload.destroy();
   await expect.poll(() => codeOf(uploadPhoto(customer, { orderId: order.id })), PATIENCE).toBe('ok');
 });
+
+test('somebody who hangs up while others’ photos go first can send again at once', async ({
+  world,
+  shop,
+}) => {
+  const uploads = [];
+  for (const person of [...(await Array.fromAsync({ length: 6 }, () => signUp(world))), shop.owner]) {
+    uploads.push(announceUpload(world, person, []));
+    await person.call('get_account', {});
+  }
+  for (const upload of uploads.reverse()) {
+    upload.destroy();
+    await shop.owner.call('get_account', {});
+  }
+  expect(await codeOf(uploadPhoto(shop.owner, { shopId: shop.id }))).toBe('ok');
+}, 20_000);
 
 test('a photo that would take over 150 MB to decode is refused from its header', async ({ shop }) => {
   const jpeg = await picture().toColourspace('cmyk').jpeg({ progressive: true }).toBuffer();

@@ -82,8 +82,9 @@ function openRoom(room: Room): (key: string, reply: FastifyReply, answered: Prom
       line
         .add(async () => {
           begin();
-          // Hanging up gives a place in the line back, but not a turn: the work goes on.
-          if (!reply.raw.destroyed) await answered;
+          // Hanging up in a line gives back the turn in every room. Once the work has begun, it goes on.
+          if (reply.raw.destroyed) reply.endTurn?.();
+          await answered;
           const isAlone = latest.key === key && performance.now() - latest.since > ALONE_AFTER;
           const rest = room.isPaced ? restAfter(reply, isAlone ? 0 : line.size) : 0;
           if (rest > 0) await sleep(rest);
