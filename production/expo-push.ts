@@ -1,5 +1,5 @@
 import { PUSH_CHANNEL } from '@butcher/core/contract/notifications';
-import { SECOND } from '@butcher/server/platform/time/durations';
+import { DAY, SECOND } from '@butcher/server/platform/time/durations';
 import type { Push, PushResult, PushSender } from '@butcher/server/ports/push-sender';
 import { Expo, type ExpoPushMessage, type ExpoPushReceipt, type ExpoPushTicket } from 'expo-server-sdk';
 import pTimeout from 'p-timeout';
@@ -19,6 +19,8 @@ const messageOf = ({ token, title, body, data }: Push): ExpoPushMessage => ({
   channelId: PUSH_CHANNEL,
   // Android would otherwise hold it back while the phone sleeps.
   priority: 'high',
+  // A phone that was off would otherwise be told of an order four weeks late.
+  ttl: DAY / SECOND,
 });
 
 function resultOf(answer: ExpoPushReceipt | ExpoPushTicket | undefined): PushResult {

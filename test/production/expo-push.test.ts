@@ -66,7 +66,9 @@ test('a push goes out with its order, sound and channel, and gives a receipt to 
   expect(requests).toEqual([
     {
       authorization: 'Bearer project-token',
-      body: [{ to: token, ...content, sound: 'default', priority: 'high', channelId: PUSH_CHANNEL }],
+      body: [
+        { to: token, ...content, sound: 'default', priority: 'high', ttl: 86_400, channelId: PUSH_CHANNEL },
+      ],
     },
   ]);
 });

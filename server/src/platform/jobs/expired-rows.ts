@@ -22,7 +22,7 @@ function expiredAt(now: Date): Partial<Record<keyof DB, RawBuilder<unknown>>> {
     paymentSessions: hasExpired,
     shopInvitations: hasExpired,
     notifications: sql`created_at <= ${longAgo}`,
-    paymentSteps: sql`status = 'failed' and kind in ('hold', 'sale') and due_at is null and created_at <= ${longAgo}`,
+    paymentSteps: sql`status = 'failed' and kind in ('hold', 'sale', 'save') and due_at is null and created_at <= ${longAgo}`,
     orderAmendments: sql`decision = 'declined' and decided_at <= ${longAgo} and order_state is null`,
     slotBookings: sql`slot_start <= ${longAgo} and ${ORDER_CLOSED_AT} <= ${longAgo}`,
     // An order that was not collected can still be, with its code.
