@@ -88,6 +88,7 @@ console.log(`
   Pay with the test card ${TEST_CARDS.approve}.
   To stand behind a counter, sign in as its owner in a private window:
 ${SAMPLE_SHOPS.map((shop) => `    ${shop.name.padEnd(28)}${ownerEmailOf(shop)}`).join('\n')}
+  Shop > Payments then opens the card provider's dashboard, to capture, refund or dispute there.
 `);
 
 const expoEnded = once(expo, 'exit');

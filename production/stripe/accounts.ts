@@ -65,10 +65,11 @@ export function createAccounts(
 
   return {
     // No identity is filled in: a French platform that collects any must use account tokens.
-    async openAccount(shopId) {
+    async openAccount(shopId, ownerEmail) {
       const requested = { requested: true };
       const { id } = await stripe.v2.core.accounts.create(
         {
+          contact_email: ownerEmail,
           dashboard: 'full',
           identity: { country: 'fr' },
           configuration: {

@@ -1,5 +1,5 @@
 import { DAY, HOUR } from '@butcher/server/platform/time/durations';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { codeOf } from '../support/api-test.ts';
 import { cutOff, loseReplies } from '../support/interference.ts';
 import { operate } from '../support/operator.ts';
@@ -242,6 +242,16 @@ describe.each(PROVIDERS)('with %s', (_, start) => {
     await place();
     await provider.sendWebhook(await firstPayment());
     expect(await provider.descriptionOf(await firstPayment())).toBe('Commande n°\u00a01 · Bavette');
+  });
+
+  test('a description that cannot be written fails no webhook, and holds back no reading', async () => {
+    await place();
+    onTestFinished(cutOff(world.gateway, 'describe'));
+    await announced('cancel');
+    await world.pass(HOUR);
+    expect(await world.sql('select read_until from private.payment_accounts')).toEqual([
+      { read_until: expect.any(Date) },
+    ]);
   });
 
   test('a customer lists and removes their own saved cards, and nobody else’s', async () => {

@@ -62,8 +62,14 @@ describe('the shop’s account', () => {
   });
 
   test('is opened so that the shop, not the operator, bears Stripe’s fees and losses', async () => {
-    expect(world.stripe.objects.get(await world.gateway.openAccount(shop.id))).toMatchObject({
-      id: await world.gateway.openAccount(shop.id),
+    const { id: shopId, owner } = await openShop(world);
+    await owner.call('set_up_payments', { shopId, from: 'phone' });
+    const [{ payment_account: opened }] = await world.sql('select payment_account from shops where id = $1', [
+      shopId,
+    ]);
+    expect(world.stripe.objects.get(opened)).toMatchObject({
+      id: await world.gateway.openAccount(shopId, owner.email),
+      contact_email: owner.email,
       dashboard: 'full',
       defaults: { responsibilities: { fees_collector: 'stripe', losses_collector: 'stripe' } },
     });

@@ -66,3 +66,15 @@ test('logs hold no code, token, address or message text, even of what fails', as
   }
   expect(log).not.toMatch(new RegExp(`\\b(${signInCode}|${order.pickupCode})\\b`));
 });
+
+test('a provider’s refusal that ends a request is logged with what its support asks for', async () => {
+  using stdout = vi.spyOn(process.stdout, 'write').mockReturnValue(true);
+  const world = await startWorld({ logLevel: 'warn' });
+  onTestFinished(world.stop);
+  const shop = await openShop(world);
+  const details = { code: 'invalid_fields', param: 'dashboard', requestId: 'req_1' };
+  around(world.gateway, 'openAccount', () => Promise.reject(Object.assign(new Error('No'), details)));
+
+  await codeOf(shop.owner.call('set_up_payments', { shopId: shop.id, from: 'phone' }));
+  expect(stdout.mock.calls.map(([line]) => JSON.parse(String(line)))).toMatchObject([{ err: details }]);
+});

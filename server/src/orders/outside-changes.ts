@@ -19,6 +19,8 @@ import { catchUpOnRefunds } from './refund-answers.ts';
 const BATCH = 5;
 /** The provider's clock is not ours, and its lists lag a little. */
 const REREAD = 5 * MINUTE;
+/** A first reading goes back a month, over many pages. Cut short, it would begin again for ever. */
+const LONGEST_LISTING = 5 * MINUTE;
 
 const selectPayment = precompile(({ paymentId }: { paymentId: string }) =>
   query
@@ -37,7 +39,7 @@ const selectPayment = precompile(({ paymentId }: { paymentId: string }) =>
 
 /** Brings the ledger up to what the provider says of one payment. Throws if it could not. */
 export async function followPayment(services: Services, paymentId: string): Promise<void> {
-  const { db, gateway } = services;
+  const { db, gateway, log } = services;
   const [payment] = await db.asOwner().run(selectPayment({ paymentId }));
   if (!payment) return;
   const { orderId, amountCents, number, labels } = payment;
@@ -64,7 +66,9 @@ export async function followPayment(services: Services, paymentId: string): Prom
   // An order has no number until its hold has been granted.
   if (!history.isDescribed && number !== null) {
     const description = providerText.payment(number, labels);
-    await withDeadline(gateway.describe({ ...payment, paymentId, description }));
+    await withDeadline(gateway.describe({ ...payment, paymentId, description })).catch((err: unknown) =>
+      log.warn({ err, paymentId }, 'a payment was not described'),
+    );
   }
 }
 
@@ -92,7 +96,7 @@ async function readAccount(
     const until = await settledUntil(services, payee.shopId);
     const since = readUntil && before(readUntil, REREAD);
     const failures: unknown[] = [];
-    for (const paymentId of await withDeadline(gateway.listChanged({ ...payee, since })))
+    for (const paymentId of await withDeadline(gateway.listChanged({ ...payee, since }), LONGEST_LISTING))
       await followPayment(services, paymentId).catch((err: unknown) => failures.push(err));
     if (failures.length > 0) throw failures[0];
     await db.asOwner().run(updateRow('private.paymentAccounts', { id }, { readUntil: until }));

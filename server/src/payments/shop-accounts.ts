@@ -2,7 +2,7 @@ import type { PaymentAccount } from '@butcher/core/contract/payments';
 import { sql } from 'kysely';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import { precompile, query } from '../platform/db/statements.ts';
-import type { Handler } from '../platform/http/handlers.ts';
+import type { Context, Handler } from '../platform/http/handlers.ts';
 import { spend } from '../platform/http/rate-limits.ts';
 import type { Services } from '../platform/services.ts';
 import type { Payee } from '../ports/payment-gateway.ts';
@@ -41,8 +41,12 @@ export const getPaymentAccount: Handler<'get_payment_account'> = async (input, c
 };
 
 /** Gives the account that the shop then has, which is the operator's if they recorded one meanwhile. */
-async function openAccount({ db, gateway }: Services, shopId: string): Promise<string> {
-  const opened = await gateway.openAccount(shopId);
+async function openAccount({ db, caller, gateway }: Context, shopId: string): Promise<string> {
+  const { email } = await db
+    .asUser(caller)
+    .run(query.selectFrom('identities').select('email').where('profileId', '=', caller.profileId))
+    .then(firstOrRefuse);
+  const opened = await gateway.openAccount(shopId, email);
   const [shop] = await db.asOwner().run(sql<{ paymentAccount: string }>`
     update shops set
       payment_account = coalesce(payment_account, ${opened}), cards_blocked = cards_blocked or payment_account is null

@@ -135,7 +135,7 @@ export interface PaymentGateway {
   forgetCustomer: (parties: PaymentParties) => Promise<void>;
 
   /** Gives the id of a new, empty account. Asked again for the same shop, it gives the same. */
-  openAccount: (shopId: string) => Promise<string>;
+  openAccount: (shopId: string, ownerEmail: string) => Promise<string>;
   /** The provider's own pages, for a real browser. Coming back from them proves nothing. */
   openOnboarding: (call: { paymentAccount: string; returnUrl: string }) => Promise<{ url: string }>;
   checkAccount: (paymentAccount: string) => Promise<PaymentAccount>;

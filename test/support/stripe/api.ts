@@ -23,8 +23,8 @@ const routesOver = ({
   createRefund,
   readAccount,
 }: StripeRecords) => ({
-  'POST /v2/core/accounts': (_, { dashboard, defaults }) =>
-    make('acct', null, { stage: 'new', dashboard, defaults }),
+  'POST /v2/core/accounts': (_, { contact_email, dashboard, defaults }) =>
+    make('acct', null, { stage: 'new', contact_email, dashboard, defaults }),
   'GET /v2/core/accounts/:id': (_, { id }) => readAccount(id),
   'GET /v1/accounts/:id': (_, { id }) => ({ id, charges_enabled: !get('acct', null, id).cannotCharge }),
   'POST /v2/core/account_links': (_, { account, use_case }) => ({

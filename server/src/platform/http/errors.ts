@@ -19,12 +19,17 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
   return { error: { code, ...details } };
 }
 
+/** What a provider's support asks for. */
+type ProviderDetails = Partial<Record<'param' | 'requestId', string>>;
+
 /** Errors from PostgreSQL and from providers carry rows and request bodies, which must stay out of the logs. */
 export const loggableError = (
-  error: FastifyError,
-): { type: string; code: string; message: string; stack: string } => ({
+  error: FastifyError & ProviderDetails,
+): ProviderDetails & { type: string; code: string; message: string; stack: string } => ({
   type: error.name,
   code: error.code,
+  param: error.param,
+  requestId: error.requestId,
   message: error.message,
   stack: error.stack ?? '',
 });
