@@ -2,7 +2,8 @@ import { DAY } from '@butcher/server/platform/time/durations';
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { chatOf } from '../support/chat.ts';
-import { placeOrder } from '../support/ordering.ts';
+import { cutOff } from '../support/interference.ts';
+import { finalize, paySupplement, placeOrder } from '../support/ordering.ts';
 import { hireStaff } from '../support/shops.ts';
 import { listenAs } from '../support/sockets.ts';
 
@@ -66,6 +67,19 @@ test('the team alone hears of a closure and of notifications being read', async 
   await expect
     .poll(() => colleague.events.slice(-2))
     .toEqual([{ type: 'shop_changed', shopId: shop.id }, { type: 'notifications_read' }]);
+});
+
+test('the counter hears of a supplement that the bank has not answered', async ({
+  world,
+  shop,
+  customer,
+}) => {
+  const order = await finalize(shop, await placeOrder(customer, shop), 800);
+  const counter = await listenAs(world, shop.owner);
+  cutOff(world.gateway, 'sale');
+  cutOff(world.gateway, 'lookup');
+  expect(await codeOf(paySupplement(customer, order))).toBe('payment_unconfirmed');
+  await expect.poll(() => counter.events).toContainEqual({ type: 'order_changed', orderId: order.id });
 });
 
 test('a conversation takes one line under the bell, and is read as one', async ({
