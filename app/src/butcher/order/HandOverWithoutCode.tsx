@@ -42,7 +42,7 @@ export function HandOverWithoutCode({
   const close = (): void => setAsking(false);
   function handOver(): void {
     close();
-    collect.mutate({ orderId });
+    collect.mutate({ orderId, tillCents: payment.tillCents });
   }
 
   return (

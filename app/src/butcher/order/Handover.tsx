@@ -50,7 +50,7 @@ export function Handover({ order, isJustPrepared }: { order: Order; isJustPrepar
   const form = useSchemaForm(CodeForm, { pickupCode: presented ?? '' });
   const collect = useOrderWrite('collect_order', 'shop');
   const { id: orderId, codeRule, payment, slotStart, today, unreadMessages } = order;
-  const submit = form.submit((code) => collect.mutate({ orderId, ...code }));
+  const submit = form.submit((code) => collect.mutate({ orderId, tillCents: payment.tillCents, ...code }));
 
   const look = isJustPrepared ? 'outline' : 'main';
   const handOver =

@@ -31,6 +31,7 @@ import { UnsentOrders } from '../taking/UnsentOrders';
 import { ActionButton } from './ActionButton';
 import { BagPlace } from './BagPlace';
 import { GivingBack } from './GivingBack';
+import { LateHold } from './LateHold';
 import { UnusedEntries } from './OvertakenEntries';
 import { PaymentStamp } from './PaymentStamp';
 import { StatusBadges } from './StatusBadges';
@@ -156,6 +157,7 @@ export function OrderFrame({
         )}
         <UnusedEntries order={order} />
         <Deadline order={order} />
+        <LateHold order={order} />
         <RequestCard order={order} />
         {children}
       </TwoPanes>

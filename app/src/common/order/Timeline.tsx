@@ -1,6 +1,7 @@
 import type { Side } from '@butcher/core/contract/fields';
 import type { Order, OrderEvent } from '@butcher/core/contract/orders';
 import { handoverText } from '@butcher/core/locales/common/handover';
+import { lateHoldText } from '@butcher/core/locales/common/late-hold';
 import { describeConsent, describeLineChange } from '@butcher/core/locales/common/line-changes';
 import { orderText } from '@butcher/core/locales/common/order';
 import { paymentText } from '@butcher/core/locales/common/payment';
@@ -66,6 +67,11 @@ export function Timeline({
     supplement_waived: say.waived,
     supplement_withdrawn: money.weighedAgain,
   };
+  function nameOf(type: OrderEvent['type'], earlier: OrderEvent[]): string {
+    if (type === 'paid' && earlier.some((event) => event.type === 'card_saved'))
+      return lateHoldText[language].held;
+    return (leaveNoHold(earlier) ? withoutHold[type] : undefined) ?? say.events[type];
+  }
   const authorOf = (side: Side): string =>
     side === 'customer' && reader === side ? say.byYou : say.by[side];
   return (
@@ -77,7 +83,7 @@ export function Timeline({
             {index < events.length - 1 && <View style={styles.thread} />}
             <View style={styles.dot} />
             <Text variant="label">
-              {(leaveNoHold(events.slice(0, index)) ? withoutHold[type] : undefined) ?? say.events[type]}
+              {nameOf(type, events.slice(0, index))}
               {amountCents !== null && ` · ${format.euros(amountCents)}`}
             </Text>
             <Text variant="detail">

@@ -22,8 +22,10 @@ import { Rule, Stack } from '../../ui/layout';
 import { PendingScreen, Screen } from '../../ui/Screen';
 import { shownData } from '../../ui/states';
 import { Text } from '../../ui/Text';
+import { IfMissingChoice } from '../checkout/IfMissingChoice';
 import { AnswerChange } from './AnswerChange';
 import {
+  ChangeCard,
   AnswerProposal,
   AnswerSupplement,
   PayProposal,
@@ -41,13 +43,14 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
   const { terms } = useText(checkoutText);
   const navigation = useNavigation();
   const [newSlot, setNewSlot] = useState<Moment | null>(null);
+  const [ifMissing, setIfMissing] = useState(order.ifMissing);
   const can = (action: OrderAction): boolean => order.actions.includes(action);
 
   const change = can('answer_change') && order.proposedChange;
   const mainAction =
     (change && <AnswerChange key={change.id} orderId={order.id} amendmentId={change.id} />) ||
     (can('accept_proposal') && <AnswerProposal order={order} />) ||
-    (can('pay_order') && <PayProposal order={order} newSlot={newSlot} />) ||
+    (can('pay_order') && <PayProposal order={order} newSlot={newSlot} ifMissing={ifMissing} />) ||
     (can('renew_hold') && <RenewHold order={order} />) ||
     (can('approve_supplement') && <AnswerSupplement order={order} />) ||
     (canOrderAgain(order) && <OrderAgain orderId={order.id} />);
@@ -69,12 +72,13 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
       <Standing order={order} />
       {change && <ProposedChange order={order} lines={change.lines} side="customer" />}
       {can('pay_order') && <ProposalSlot order={order} value={newSlot} onChange={setNewSlot} />}
-      <Refusal order={order} action="refuse_supplement" />
+      {order.payment.status !== 'charging' && <Refusal order={order} action="refuse_supplement" />}
       {leadsWithLines && lines}
       <Refusal order={order} action="decline_proposal" />
       <PickupTicket order={order} slot={newSlot && can('pay_order') ? newSlot : order.slotStart} />
       <OrderLinks order={order} side="customer" />
       {!leadsWithLines && lines}
+      {can('pay_order') && <IfMissingChoice value={ifMissing} onChange={setIfMissing} />}
       {can('pay_order') && <Text variant="detail">{terms}</Text>}
       <RequestCard order={order} />
       {isOpen(order.state) && <NotificationTip />}
@@ -87,6 +91,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
           onPress={() => navigation.navigate('EditOrder', { orderId: order.id })}
         />
       )}
+      <ChangeCard order={order} />
       <Refusal order={order} action="cancel_order" />
       <Timeline order={order} side="customer" />
       <Rule />

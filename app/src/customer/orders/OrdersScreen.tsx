@@ -89,8 +89,8 @@ export function OrdersScreen(): ReactNode {
   function rowsOf(pages: OutputOf<'list_orders'>[]): ReactElement[] {
     // An old open order comes with the first page, and again with its own.
     const byId = new Map(
-      pages.flatMap(({ orders, olderOpenOrders, today }) =>
-        [...orders, ...olderOpenOrders].map((order) => [order.id, { order, today }] as const),
+      (['orders', 'olderOpenOrders'] as const).flatMap((list) =>
+        pages.flatMap((page) => page[list].map((order) => [order.id, { order, today: page.today }] as const)),
       ),
     );
     return [say.current, say.past].flatMap((title) => {

@@ -3,6 +3,7 @@ import { isOpen } from '../../rules/order-states.ts';
 import { goesThroughTill } from '../../rules/till.ts';
 import { formats } from '../formats.ts';
 import { defineText, type Language } from '../text.ts';
+import { describeLateHold } from './late-hold.ts';
 import { orderText } from './order.ts';
 import { describeTillAmount, tillLabelOf } from './till.ts';
 
@@ -115,7 +116,7 @@ export function describePayment(
     refund_failed: say.refundFailed,
     refunded: say.refunded,
   };
-  return sentences[payment.status];
+  return describeLateHold(payment, language) ?? sentences[payment.status];
 }
 
 /** What the order costs its customer, in a few words for a list. */
@@ -131,6 +132,9 @@ export function describeCost(order: OrderSummary, language: Language): string | 
   const estimated = brief.estimated(euros(estimateCents));
   const phrases: ByStatus<string> = {
     unpaid: isOpen(order.state) ? estimated : brief.nothingCharged,
+    hold_planned: estimated,
+    hold_asked: estimated,
+    hold_failed: estimated,
     held: finalCents === null ? estimated : brief.weighed(euros(finalCents)),
     hold_lapsed: finalCents === null ? estimated : brief.toPay(euros(finalCents - payment.paidCents)),
     charging: brief.charging,

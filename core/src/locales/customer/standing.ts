@@ -3,6 +3,7 @@ import { UNPAID_STATES } from '../../rules/order-states.ts';
 import { holdFor } from '../../rules/pricing.ts';
 import { HOURS_OF_NOTICE } from '../../rules/proposals.ts';
 import { goesThroughTill } from '../../rules/till.ts';
+import { describeLateHold, lateHoldText } from '../common/late-hold.ts';
 import { describePayment, hasLostHold, type ByStatus } from '../common/payment.ts';
 import { describeTillAmount } from '../common/till.ts';
 import { formats } from '../formats.ts';
@@ -14,6 +15,8 @@ import { myOrdersText } from './my-orders.ts';
 export function describeStage(order: OrderSummary, language: Language): { name: string; help: string } {
   const { stages, cardNeeded, paymentRefused } = myOrdersText[language];
   const { stage, payment, actions } = order;
+  if (stage === 'booked' && payment.lateHold)
+    return lateHoldText[language][payment.status === 'hold_failed' ? 'cardNeeded' : 'booked'];
   if (actions.includes('renew_hold')) return cardNeeded;
   if (hasLostHold(payment) && stage === 'supplement_pending') return cardNeeded;
   if (hasLostHold(payment) && stage === 'supplement_refused') return paymentRefused;
@@ -28,6 +31,7 @@ export function describeAmountDue(order: OrderSummary, language: Language): stri
   const { euros } = formats[language];
   const { status, heldCents, paidCents } = order.payment;
   const due = euros(order.supplementCents ?? 0);
+  if (status === 'hold_failed') return describeLateHold(order.payment, language);
   if (order.actions.includes('renew_hold')) return say.holdToRenew(euros(holdFor(order.estimateCents)));
   if (!order.actions.includes('approve_supplement')) return undefined;
   const sentences: ByStatus<string> = {

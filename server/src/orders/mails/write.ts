@@ -21,6 +21,7 @@ import { parisDate } from '../../platform/time/paris.ts';
 import type { Mail } from '../../ports/mailer.ts';
 import { receiptMail } from '../../receipts/mail.ts';
 import type { MailedOrder, MailFacts } from './facts.ts';
+import { LATE_HOLD_BODIES } from './late-hold.ts';
 import {
   supplied,
   proposedChange,
@@ -62,6 +63,7 @@ const BODIES: Partial<Record<NotificationEvent, Body>> = {
     ...code(facts),
     ...contract(order, facts.language),
   ],
+  ...LATE_HOLD_BODIES,
   proposal_sent: proposal,
   proposal_revised: proposal,
   payment_awaited: (facts, say, order) =>
@@ -144,6 +146,8 @@ function linkOf({ event, side, orderId, language }: MailFacts, publicUrl: string
     change_proposed: say.answer,
     payment_awaited: say.enterCard,
     hold_lapsed: say.enterCard,
+    hold_failed: say.enterCard,
+    card_needed: say.enterCard,
   };
   return { link, label: (side === 'customer' ? labels[event] : undefined) ?? say.open };
 }
