@@ -102,6 +102,7 @@ test('order book: a weight worked out from a price says so on a colleague’s de
   await camera.showBarcode(ean13('02 00145 00150'));
   await tap(phone, 'Scan a label');
   await expect(field(phone, 'Weight: Bavette')).toHaveValue('50');
+  await expectText(phone, 'right only if the scale has the same price per kilo');
   await expect.poll(camera.isFilming).toBe(false);
 
   await phone.context().setOffline(true);
@@ -114,5 +115,6 @@ test('order book: a weight worked out from a price says so on a colleague’s de
   await expect(field(colleague, 'Weight: Bavette')).toHaveValue('238');
   await tap(colleague, 'Confirm the weights');
   await expectText(sheet(colleague), /Bavette: 238\sg, worked out from a price of €7.13 at €30.00\/kg/);
+  await expectText(sheet(colleague), 'The scale has another price per kilo');
   await inspect(colleague, 'scale-confirming');
 });

@@ -65,6 +65,7 @@ export async function plugInCamera(page: Page) {
     );
   return {
     show: (text: string) => hold(renderSVG(text, { border: 3 })),
+    showDrawing: hold,
     showBarcode: (barcode: string) => hold(drawEan13(barcode)),
     isFilming: () => page.evaluate(() => window.camera.tracks.some((track) => track.readyState === 'live')),
   };

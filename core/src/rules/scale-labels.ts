@@ -1,6 +1,7 @@
 import type { OrderLine } from '../contract/order-lines.ts';
 import type { CountedLabel, ScaleCode, ScaleLayout } from '../contract/scale.ts';
 import { divideHalfUp, sum } from './money.ts';
+import { priceOfWeight } from './pricing.ts';
 
 /** 6.55957 francs to the euro. */
 const FRANC_RATE = { francs: 655_957, euros: 100_000 };
@@ -66,10 +67,13 @@ export interface SampleLabel {
   cents: number;
 }
 
+/** A scale may round its francs otherwise. */
+const isSameValue = (one: number, other: number, unit: ScaleLayout['unit']): boolean =>
+  Math.abs(one - other) <= (unit === 'francs' ? 1 : 0);
+
 function explains(layout: ScaleLayout, { barcode, grams, cents }: SampleLabel): boolean {
   const { value, isPrice } = readLabel(barcode, layout);
-  // A scale may round its francs otherwise.
-  return Math.abs(value - (isPrice ? cents : grams)) <= (layout.unit === 'francs' ? 1 : 0);
+  return isSameValue(value, isPrice ? cents : grams, layout.unit);
 }
 
 /** Every layout under which all these labels say what is printed on them. */
@@ -97,6 +101,13 @@ export const countLabel = ({ barcode, value, isPrice }: ScaleLabel, line: OrderL
   isPrice
     ? { barcode, grams: divideHalfUp(value * 1000, line.priceCents), cents: value }
     : { barcode, grams: value, cents: null };
+
+/** No weight gives this label's price at the line's price per kilo, so the scale must have another. */
+export const betraysOtherPrice = (
+  { grams, cents }: CountedLabel,
+  line: OrderLine,
+  unit: ScaleLayout['unit'],
+): boolean => cents !== null && !isSameValue(priceOfWeight(grams, line.priceCents), cents, unit);
 
 export const gramsOf = (labels: readonly CountedLabel[]): number => sum(labels.map(({ grams }) => grams));
 

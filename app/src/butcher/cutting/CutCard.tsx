@@ -1,11 +1,13 @@
 import { describePortion, describeSizesLeft, describeTotal } from '@butcher/core/locales/butcher/portions';
+import { basicText } from '@butcher/core/locales/common/basics';
 import type { Cut, Portion } from '@butcher/core/rules/cutting';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { queryClient } from '../../api/cache';
 import { useWrite } from '../../api/hooks';
-import { useLanguage } from '../../device/language';
+import { useLanguage, useText } from '../../device/language';
+import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Card, Row, Rule, Ruled, Stack } from '../../ui/layout';
 import { Badge } from '../../ui/Notice';
@@ -14,6 +16,8 @@ import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 
+const PORTIONS_AT_ONCE = 60;
+
 function PortionRow({ portion }: { portion: Portion }): ReactNode {
   const language = useLanguage();
   const { order, line, part, status } = portion;
@@ -21,7 +25,7 @@ function PortionRow({ portion }: { portion: Portion }): ReactNode {
   const tick = useWrite('tick_portion', {
     scope: { id: `tick ${line.id} ${part}` },
     // The write lasts until the list shows it, or the box would flicker.
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['get_cutting_list'] }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: ['get_cutting_list'] }),
   });
   const isCut = tick.isPending ? tick.variables.isCut : status === 'cut';
   // A reply may be lost on its way back from a tick that was kept.
@@ -74,6 +78,8 @@ const SteadyPortionRow = memo(
 
 export function CutCard({ cut }: { cut: Cut }): ReactNode {
   const language = useLanguage();
+  const { showMore } = useText(basicText);
+  const [shown, setShown] = useState(PORTIONS_AT_ONCE);
   const sizesLeft = describeSizesLeft(cut, language);
   return (
     <Card gap="none" role="group" aria-label={cut.label} style={{ marginTop: space.s, paddingVertical: 0 }}>
@@ -86,13 +92,20 @@ export function CutCard({ cut }: { cut: Cut }): ReactNode {
       </Stack>
       <Rule />
       <Ruled>
-        {cut.portions.map((portion) => (
+        {cut.portions.slice(0, shown).map((portion) => (
           <SteadyPortionRow
             key={`${portion.order.id} ${portion.line.id} ${portion.part}`}
             portion={portion}
           />
         ))}
       </Ruled>
+      {shown < cut.portions.length && (
+        <Button
+          label={`${showMore} (${cut.portions.length - shown})`}
+          look="quiet"
+          onPress={() => setShown(shown + PORTIONS_AT_ONCE)}
+        />
+      )}
     </Card>
   );
 }

@@ -4,7 +4,6 @@ import { describeProgress, sectionsOf } from '@butcher/core/locales/butcher/port
 import { capitalize } from '@butcher/core/locales/formats';
 import { byFamily, isToWeigh, cutsOf } from '@butcher/core/rules/cutting';
 import { useNavigation } from '@react-navigation/native';
-import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z';
 import Printer from 'lucide-react-native/icons/printer';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Tags from 'lucide-react-native/icons/tags';
@@ -114,9 +113,10 @@ export function CuttingListScreen(): ReactNode {
               )}
               {orders.length > 0 && (
                 <Button
-                  label={say.aToZ.print}
+                  label={say.aToZ.short}
+                  aria-label={say.aToZ.print}
                   look="link"
-                  glyph={ArrowDownAZ}
+                  glyph={Printer}
                   onPress={() => void printFromAToZ(orders, { ...sheet, summary: say.orders(orders.length) })}
                 />
               )}

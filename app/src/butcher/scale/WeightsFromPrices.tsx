@@ -1,7 +1,7 @@
 import type { Order } from '@butcher/core/contract/orders';
 import { scaleText } from '@butcher/core/locales/butcher/scale';
 import { sum } from '@butcher/core/rules/money';
-import { gramsOf } from '@butcher/core/rules/scale-labels';
+import { betraysOtherPrice, gramsOf } from '@butcher/core/rules/scale-labels';
 import type { ReactNode } from 'react';
 import { useFormats, useText } from '../../device/language';
 import { Notice } from '../../ui/Notice';
@@ -19,13 +19,26 @@ export function WeightsFromPrices({
   const { weight, euros, unitPrice } = useFormats();
   const unit = useScale(order.shop.id).data?.layout?.unit ?? 'grams';
   const { labelsOn, isKnown } = useScannedWeights(order.id);
-  const notices = lines.flatMap((entry) => {
+  const workedOut = lines.flatMap((entry) => {
     const { line } = entry;
     const priced = labelsOn(entry).filter(({ cents }) => cents !== null);
     if (priced.length === 0) return [];
     const price = euros(sum(priced.map(({ cents }) => cents ?? 0)));
-    return say.fromPrice(line.label, weight(gramsOf(priced)), price, unitPrice(line));
+    return {
+      text: say.fromPrice(line.label, weight(gramsOf(priced)), price, unitPrice(line)),
+      isWrong: priced.some((label) => betraysOtherPrice(label, line, unit)),
+    };
   });
-  if (notices.length > 0) return <Notice tone="warn" text={[...notices, say.compare].join('\n')} />;
-  return !isKnown && unit !== 'grams' && <Notice tone="warn" text={say.unchecked} />;
+  const wrong = workedOut.filter(({ isWrong }) => isWrong).map(({ text }) => text);
+  const likely = workedOut.filter(({ isWrong }) => !isWrong).map(({ text }) => text);
+  const hasUnexplained = lines.some(
+    (entry) => entry.line.finalGrams !== null && labelsOn(entry).length === 0,
+  );
+  return (
+    <>
+      {wrong.length > 0 && <Notice tone="bad" text={[...wrong, say.otherPrice].join('\n')} />}
+      {likely.length > 0 && <Notice tone="warn" text={[...likely, say.compare].join('\n')} />}
+      {hasUnexplained && !isKnown && unit !== 'grams' && <Notice tone="warn" text={say.unchecked} />}
+    </>
+  );
 }

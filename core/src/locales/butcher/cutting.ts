@@ -30,6 +30,7 @@ export const cuttingText = defineText({
     opensOrder: 'QR code de la commande',
     asOf: (moment: string) => `État au ${moment}`,
     aToZ: {
+      short: 'De A à Z',
       print: 'Imprimer de A à Z',
       title: 'Commandes de A à Z',
       columns: ['Remis', 'Client', 'Commande', 'Emplacement', 'Paiement'],
@@ -87,6 +88,7 @@ export const cuttingText = defineText({
     opensOrder: 'The order’s QR code',
     asOf: (moment) => `As of ${moment}`,
     aToZ: {
+      short: 'A to Z',
       print: 'Print from A to Z',
       title: 'Orders from A to Z',
       columns: ['Given', 'Customer', 'Order', 'Place', 'Payment'],

@@ -54,7 +54,7 @@ export function describePortion(
       .join(' · '),
     instructions: instructionsOf(line, language),
     remarks: [
-      part > 0 ? say.inBox(line.label) : [],
+      part > 0 ? say.inBox(line.label) : formats[language].boxContents(line),
       order.teamNote ? say.teamNote(order.teamNote) : [],
     ].flat(),
     warnings: [

@@ -21,6 +21,7 @@ export const scaleText = defineText({
     fromPrice: (label: string, weight: string, price: string, perKilo: string) =>
       `${label} : ${weight}, poids calculé d’après un prix de ${price} à ${perKilo}.`,
     compare: 'Ce n’est juste que si la balance a le même prix au kilo : comparez avec l’étiquette.',
+    otherPrice: 'La balance a un autre prix au kilo : saisissez le poids imprimé.',
     unchecked: 'Un poids scanné peut avoir été calculé d’après un prix : comparez-le à l’étiquette.',
     whichLine: {
       title: 'Pour quelle ligne ?',
@@ -93,6 +94,7 @@ export const scaleText = defineText({
     fromPrice: (label, weight, price, perKilo) =>
       `${label}: ${weight}, worked out from a price of ${price} at ${perKilo}.`,
     compare: 'That is right only if the scale has the same price per kilo: compare with the label.',
+    otherPrice: 'The scale has another price per kilo: type the printed weight.',
     unchecked: 'A scanned weight may have been worked out from a price: compare it with the label.',
     whichLine: {
       title: 'Which line is it for?',
