@@ -140,6 +140,23 @@ export default defineConfig(
     ignores: TESTS,
     rules: { 'no-restricted-imports': ['error', { patterns: ['node:*', 'react', 'react-*'] }] },
   },
+  {
+    files: ['core/src/**', 'app/src/**'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { property: 'toSorted' },
+          { object: 'Array', property: 'fromAsync' },
+          ...['PluralRules', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+            object: 'Intl',
+            property,
+          })),
+        ].map((missing) => ({ ...missing, message: 'Hermes, the phones’ engine, lacks it.' })),
+      ],
+    },
+  },
   // Its packages are installed only for the comparison.
   { files: ['bench/peer/**'], rules: { 'import/no-unresolved': 'off' } },
   {
