@@ -28,6 +28,7 @@ import {
   Price,
   VatRate,
 } from './fields.ts';
+import { Occasion } from './occasions.ts';
 import type { OperationGroup } from './operation.ts';
 import { OrderLine } from './order-lines.ts';
 import { PhotoUrl } from './photos.ts';
@@ -121,6 +122,8 @@ export const catalogEditingOperations = {
       families: v.array(v.string()),
       products: v.array(Product),
       boxes: v.array(Box),
+      /** Past ones included, since they still keep their items off sale. */
+      occasions: v.array(Occasion),
     }),
   },
   get_product: {

@@ -65,7 +65,7 @@ export const orderingOperations = {
     output: v.object({
       today: ParisDate,
       orders: v.array(OrderSummary),
-      /** With the first page: the open orders that only a later one holds. */
+      /** With the first page: the open or uncollected orders that only a later one holds. */
       olderOpenOrders: v.array(OrderSummary),
       nextBefore: v.nullable(Id),
     }),

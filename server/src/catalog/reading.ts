@@ -3,6 +3,7 @@ import { precompile, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { parisDate } from '../platform/time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
+import { occasionOf, OCCASION_COLUMNS } from '../slots/occasions.ts';
 import { BOX_COLUMNS, PRODUCT_COLUMNS, VERSION } from './columns.ts';
 import { readFamilies } from './families.ts';
 
@@ -14,15 +15,26 @@ const selectBoxes = precompile(({ shopId }: { shopId: string }) =>
   query.selectFrom('boxes').select(BOX_COLUMNS).where('shopId', '=', shopId).orderBy('name'),
 );
 
+const selectOccasions = precompile(({ shopId }: { shopId: string }) =>
+  query.selectFrom('specialDays').select(OCCASION_COLUMNS).where('shopId', '=', shopId).orderBy('name'),
+);
+
 export const getCatalog: Handler<'get_catalog'> = async ({ shopId }, context) => {
-  const [families, products, boxes] = await asStaff(context, shopId, (tx) =>
+  const [families, products, boxes, special] = await asStaff(context, shopId, (tx) =>
     Promise.all([
       readFamilies(tx, shopId),
       tx.run(selectProducts({ shopId })),
       tx.run(selectBoxes({ shopId })),
+      tx.run(selectOccasions({ shopId })),
     ]),
   );
-  return { today: parisDate(context.clock.now()), families, products, boxes };
+  return {
+    today: parisDate(context.clock.now()),
+    families,
+    products,
+    boxes,
+    occasions: special.map(occasionOf),
+  };
 };
 
 export const getProduct: Handler<'get_product'> = (item, context) =>

@@ -43,8 +43,9 @@ const EFFECTS: Record<TimerName, (change: OrderChange, dueAt: Date) => void> = {
   hold_warning: (change) => change.notify('hold_lapsing'),
   unseen: (change) => change.notify('order_unseen'),
   reminder(change) {
-    const { slotStart, supplementStatus } = change.order;
+    const { slotStart, supplementStatus, holdFailedAt } = change.order;
     if (change.lock.now >= slotStart) return;
+    if (holdFailedAt) return change.notify('card_needed');
     change.notify((supplementStatus === 'pending' && reminderOf(change.order)) || 'pickup_reminder');
   },
   // Firing announces the order, and the board then flags it.

@@ -1,6 +1,8 @@
 import type { OutputOf } from '@butcher/core/contract/operations';
+import { deletionText } from '@butcher/core/locales/common/account-deletion';
 import { basicText } from '@butcher/core/locales/common/basics';
 import { savedCardsText } from '@butcher/core/locales/common/saved-cards';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useRead, useWrite } from '../../api/hooks';
 import { useText } from '../../device/language';
@@ -16,6 +18,9 @@ function CardRow({ card }: { card: OutputOf<'list_saved_cards'>['cards'][number]
   const say = useText(savedCardsText);
   const { cardId, shopId, shopName } = card;
   const removal = useWrite('remove_saved_card', { onSuccess: () => showToast(say.removed) });
+  const navigation = useNavigation();
+  const { seeOrder } = useText(deletionText);
+  const orderId = removal.error?.details.orderId;
   const name = `${card.brand} ••••\u00a0${card.lastFour}`;
   return (
     <>
@@ -36,6 +41,9 @@ function CardRow({ card }: { card: OutputOf<'list_saved_cards'>['cards'][number]
         />
       </Row>
       <Failure error={removal.error} />
+      {orderId !== undefined && (
+        <Button label={seeOrder} look="outline" onPress={() => navigation.navigate('Order', { orderId })} />
+      )}
     </>
   );
 }

@@ -68,7 +68,7 @@ function InGroup({ title, children }: { title: string | undefined; children: Rea
 
 /** A tablet has the search and the filters at its side, which leaves its whole height to the rows. */
 export function CatalogList({ catalog }: { catalog: Catalog }): ReactNode {
-  const { today, families, products, boxes } = catalog;
+  const { today, families, products, boxes, occasions } = catalog;
   const say = useText(catalogListText);
   const language = useLanguage();
   const styles = useStyles();
@@ -139,7 +139,7 @@ export function CatalogList({ catalog }: { catalog: Catalog }): ReactNode {
         data={rows}
         renderItem={({ item: { entry, title } }) => {
           const lines = entry.soldOutOn === today ? soldOut.data?.lines : undefined;
-          const row = <CatalogRow entry={entry} today={today} soldOutLines={lines} />;
+          const row = <CatalogRow entry={entry} today={today} occasions={occasions} soldOutLines={lines} />;
           return families.length > 0 ? <InGroup title={title}>{row}</InGroup> : row;
         }}
         ListHeaderComponent={isTablet ? undefined : filters}

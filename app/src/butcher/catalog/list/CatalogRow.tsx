@@ -1,7 +1,9 @@
 import type { CatalogEntry, SoldOutLine } from '@butcher/core/contract/catalog-editing';
+import type { Occasion } from '@butcher/core/contract/occasions';
 import { catalogListText } from '@butcher/core/locales/butcher/catalog-list';
 import { catalogText, describeConditions } from '@butcher/core/locales/common/catalog';
 import { drawingOf } from '@butcher/core/look/drawings';
+import { seasonOf } from '@butcher/core/rules/special-days';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactNode } from 'react';
@@ -32,6 +34,7 @@ const useStyles = themedStyles(({ colors }) => ({
 interface CatalogRowProps {
   entry: CatalogEntry;
   today: string;
+  occasions: Occasion[];
   soldOutLines: SoldOutLine[] | undefined;
 }
 
@@ -39,6 +42,7 @@ interface CatalogRowProps {
 export const CatalogRow = memo(function CatalogRow({
   entry,
   today,
+  occasions,
   soldOutLines,
 }: CatalogRowProps): ReactNode {
   const say = useText(catalogListText);
@@ -53,7 +57,7 @@ export const CatalogRow = memo(function CatalogRow({
   const ownLines = soldOutLines?.filter((line) => line.itemId === entry.id) ?? [];
   const orderCount = new Set(ownLines.map((line) => line.orderId)).size;
   const details = [
-    ...describeConditions(entry, language),
+    ...describeConditions({ ...entry, onlyFor: seasonOf(entry.id, occasions).onlyFor }, language),
     offer.code && say.code(offer.code),
     offer.pieceGrams && pieceOf(format.weight(offer.pieceGrams)),
   ]
