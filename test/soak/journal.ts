@@ -1,3 +1,4 @@
+import type { Contact } from '@butcher/core/contract/order-book';
 import type { Order } from '@butcher/core/contract/orders';
 import type { Resident, Shop } from './town/town.ts';
 
@@ -5,7 +6,11 @@ import type { Resident, Shop } from './town/town.ts';
 export interface Deal {
   draftId: string;
   orderId: string;
+  /** For a telephone order, whoever took the call. */
   customer: Resident;
+  contact?: Contact;
+  /** When staff first tried to weigh it, by the servers' clock. */
+  firstWeighingAt?: number;
   shop: Shop;
   /** By the real clock. */
   begunAt: number;

@@ -1,4 +1,4 @@
-// npm run soak -- --seed 1 --orders 10000 [--defect mails]
+// npm run soak -- --seed 1 --orders 10000 [--days 30] [--defect mails]
 import { parseArgs } from 'node:util';
 import { DEFECTS, type Defect } from './defects.ts';
 import { soak } from './soak.ts';
@@ -10,11 +10,17 @@ const { values } = parseArgs({
   options: {
     seed: { type: 'string', default: '1' },
     orders: { type: 'string', default: '1000' },
+    days: { type: 'string' },
     defect: { type: 'string', multiple: true, default: [] },
   },
 });
-if (!/^\d+$/.test(values.seed) || !/^[1-9]\d*$/.test(values.orders)) {
-  console.error('--seed and --orders take whole numbers, as in: npm run soak -- --seed 1 --orders 10000');
+if (
+  !/^\d+$/.test(values.seed) ||
+  ![values.orders, values.days ?? '1'].every((typed) => /^[1-9]\d*$/.test(typed))
+) {
+  console.error(
+    '--seed, --orders and --days take whole numbers, as in: npm run soak -- --seed 1 --orders 10000',
+  );
   process.exit(2);
 }
 if (!values.defect.every((name) => name in DEFECTS)) {
@@ -30,6 +36,7 @@ const seed = Number(values.seed);
 const { orders, kills, faults, outcomes, violations } = await soak({
   seed,
   orders: Number(values.orders),
+  days: Number(values.days) || undefined,
   defects: values.defect as Defect[],
   signal: interruption.signal,
   onProgress: console.log,

@@ -8,7 +8,17 @@ test('a short soak loses no cent, order or message', { timeout: 240_000 }, async
   expect(orders).toBeGreaterThanOrEqual(200);
   expect(kills).toBeGreaterThanOrEqual(6);
   expect(Object.keys(outcomes)).toEqual(
-    expect.arrayContaining(['collected', 'cancelled', 'proposed', 'supplement_paid', 'refunded', 'messages']),
+    expect.arrayContaining([
+      'collected',
+      'cancelled',
+      'proposed',
+      'supplement_paid',
+      'refunded',
+      'messages',
+      'card_saved',
+      'left_at_till',
+      'change_proposed',
+    ]),
   );
 });
 

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startWorld } from '../support/world.ts';
 import { findViolations } from './checks/index.ts';
+import { oversoldQuantities } from './checks/quantities.ts';
 import { overbookedSlots } from './checks/slots.ts';
 import { DEFECTS, type Defect } from './defects.ts';
 import { createDice } from './dice.ts';
@@ -21,6 +22,8 @@ const DAYS = { min: 3, max: 60 };
 interface Plan {
   seed: number;
   orders: number;
+  /** To spread them over, if not at the usual pace. */
+  days?: number;
   defects?: Defect[];
   signal?: AbortSignal;
   onProgress?: (line: string) => void;
@@ -31,7 +34,7 @@ function scheduleOf({ world, fleet, journal }: Town, ordersPerDay: number, { onP
   const kill = async () => {
     await fleet.killOne();
     // A later cancellation could hide an overbooking from the last check.
-    journal.report(await overbookedSlots(world));
+    journal.report([...(await overbookedSlots(world)), ...(await oversoldQuantities(world))]);
   };
   const night = async () => {
     onProgress?.(`Day ${fleet.day}: ${journal.orders} orders, ${journal.kills} kills`);
@@ -47,7 +50,7 @@ function scheduleOf({ world, fleet, journal }: Town, ordersPerDay: number, { onP
 
 /** Trades through two failing servers, lets them recover, and checks what they left. */
 export async function soak(plan: Plan) {
-  const days = Math.min(Math.max(plan.orders / ORDERS_PER_DAY, DAYS.min), DAYS.max);
+  const days = Math.min(Math.max(plan.days ?? plan.orders / ORDERS_PER_DAY, DAYS.min), DAYS.max);
   const ordersPerDay = Math.ceil(plan.orders / days);
   const dice = createDice(plan.seed);
   const journal = new Journal();
@@ -71,6 +74,9 @@ export async function soak(plan: Plan) {
 
   const outcomes = await world.sql<{ name: string; count: number }>(
     `select type as name, count(*)::integer from order_events group by type
+     union all select event, count(*)::integer from notifications
+       where event in ('hold_coming', 'card_needed') group by event
+     union all select 'telephone_orders', count(*)::integer from orders where customer_id is null
      union all select 'messages', count(*)::integer from messages
      union all select 'receipts', count(*)::integer from receipts order by 2 desc`,
   );

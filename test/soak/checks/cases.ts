@@ -40,7 +40,8 @@ export async function readCases(world: World, { deals }: Journal, now: Date) {
   // A payment is traced to its deal by the card page that it came from, and by nothing that the server wrote.
   const payments = await world.sql(
     `select payments.*, sessions.id as session_id, expires_at <= $1 as has_lapsed
-     from local_gateway.payments left join local_gateway.sessions using (method_token)`,
+     from local_gateway.payments left join local_gateway.lasting_cards card on card.id = card_id
+     left join local_gateway.sessions on sessions.method_token = coalesce(card.method_token, payments.method_token)`,
     [now],
   );
   const bySession = Map.groupBy(payments, (payment) => payment.session_id);

@@ -7,7 +7,7 @@ import type { Case } from './cases.ts';
 
 type Way = 'mail' | 'push' | 'either' | 'both';
 
-const OPEN = ['requested', 'proposed', 'awaiting_payment', 'paid', 'preparing', 'ready'];
+const OPEN = ['requested', 'proposed', 'awaiting_payment', 'booked', 'paid', 'preparing', 'ready'];
 const NOT_CANCELLED = [...OPEN, 'collected', 'uncollected'];
 
 /**
@@ -20,6 +20,10 @@ const PROMISES: Record<string, [Way, states?: string[]]> = {
   refund_issued: ['push'],
   proposal_sent: ['either', ['proposed', 'awaiting_payment']],
   request_rejected: ['either'],
+  lines_changed: ['both', NOT_CANCELLED],
+  due_at_till: ['both', OPEN],
+  change_accepted: ['push', OPEN],
+  change_declined: ['push', OPEN],
   order_ready: ['either', ['ready']],
   order_uncollected: ['either', ['uncollected']],
   order_cancelled: ['either'],

@@ -9,9 +9,9 @@ export function* checkHistory({ deal, order, events, messages }: Case) {
   }
 
   const path = events.map(({ type }) => type as OrderState).filter((type) => type in NEXT_STATES);
-  const first = order.kind === 'custom' ? 'requested' : 'paid';
+  const first = order.kind === 'custom' ? ['requested'] : ['booked', 'paid'];
   const isLegal = path.every((state, step) =>
-    step === 0 ? state === first : NEXT_STATES[path[step - 1]!].includes(state),
+    step === 0 ? first.includes(state) : NEXT_STATES[path[step - 1]!].includes(state),
   );
   if (!isLegal || path.at(-1) !== order.state) yield `it is ${order.state} by way of ${path.join(', ')}`;
 

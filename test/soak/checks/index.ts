@@ -6,6 +6,7 @@ import { checkHistory } from './history.ts';
 import { checkHolds, checkMoney, checkApprovals } from './money.ts';
 import { checkNotifications } from './notifications.ts';
 import { gapsInNumbers } from './numbers.ts';
+import { oversoldQuantities, strandedAmendments } from './quantities.ts';
 import { misplacedBookings, overbookedSlots } from './slots.ts';
 import { checkSockets } from './sockets.ts';
 import { checkTimers } from './timers.ts';
@@ -35,6 +36,8 @@ export async function findViolations({ world, journal, fleet }: Town, deliveries
     ...checkSockets(journal),
     ...(await overbookedSlots(world)),
     ...(await misplacedBookings(world)),
+    ...(await oversoldQuantities(world)),
+    ...(await strandedAmendments(world)),
     ...(await gapsInNumbers(world)),
   ];
 }

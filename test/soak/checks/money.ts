@@ -51,7 +51,15 @@ export function* checkMoney({ order, lines, events, ledger, receipts, payments, 
   if (order.state !== 'cancelled' && paid > (order.final_cents ?? entered('sale')) && !isCapturedEarly)
     yield `${paid} kept, above its final price`;
   const accountedFor = paid + order.waived_cents + order.till_cents;
-  if (HANDED_OVER.includes(order.state)) {
+  if (order.payment_method === 'till' && order.state !== 'cancelled') {
+    const asOrdered = lines.map((line) => priceOf({ ...line, final_grams: line.final_grams ?? line.grams }));
+    yield* differing(
+      'due at the till',
+      order.till_cents,
+      asOrdered.reduce((sum, cents) => sum + cents),
+    );
+    yield* differing('paid by card as well', paid, 0);
+  } else if (HANDED_OVER.includes(order.state)) {
     const price = lines.reduce((sum, line) => sum + priceOf(line), 0);
     yield* differing('paid or waived', accountedFor, price);
     yield* differing('waived in the ledger', entered('waiver'), order.waived_cents);
@@ -93,10 +101,16 @@ export function* checkHolds({ order, ledger, payments }: Case) {
   }
 }
 
-/** Each payment is for the amount that the customer saw, and the server captures only one hold. */
+/** Each payment is for the amount that the customer saw, or a saved card's one hold for no more, and the server captures only one hold. */
 export function* checkApprovals({ deal, events, payments }: Case) {
-  for (const { session_id, amount_cents, customer_id, shop_id } of payments) {
-    yield* differing('asked of the card', amount_cents, deal.approvals.get(session_id));
+  for (const { session_id, card_id, amount_cents, customer_id, shop_id } of payments) {
+    const agreed = deal.approvals.get(session_id)!;
+    yield* differing('asked of the card', amount_cents, card_id ? Math.min(amount_cents, agreed) : agreed);
+    yield* differing(
+      'payments from one card page',
+      payments.filter((each) => each.session_id === session_id).length,
+      1,
+    );
     yield* differing('paid by and to', `${customer_id} ${shop_id}`, `${deal.customer.id} ${deal.shop.id}`);
   }
   const captured = payments.filter(

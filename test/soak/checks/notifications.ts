@@ -4,7 +4,8 @@ const otherThan = (side: string | null) => ['customer', 'shop'].filter((each) =>
 
 const FOR_EVENT: Record<string, string[]> = {
   requested: ['shop new_request'],
-  paid: ['customer order_confirmed', 'shop new_order'],
+  change_proposed: ['customer change_proposed'],
+  change_declined: ['shop change_declined'],
   supplement_needed: ['customer supplement_needed'],
   supplement_refused: ['shop supplement_refused'],
   left_at_till: ['customer due_at_till'],
@@ -19,14 +20,16 @@ const FOR_EVENT: Record<string, string[]> = {
 const FOR_OTHER_SIDES: Record<string, string> = {
   cancelled: 'order_cancelled',
   hold_lapsed: 'hold_lapsed',
+  hold_failed: 'hold_failed',
   refund_failed: 'refund_failed',
 };
-const OF_TIMERS = ['order_unseen', 'request_waiting', 'hold_lapsing', 'pickup_reminder'];
+const OF_TIMERS = ['order_unseen', 'request_waiting', 'hold_coming', 'hold_lapsing', 'pickup_reminder'];
 
-/** Tells the notices of timers from those of the timeline. A reminder asks again for a supplement that is open. */
+/** Tells the notices of timers from those of the timeline. A reminder asks again for any card or supplement. */
 export function byCause({ notifications, events }: Case) {
   const asked = new Set(events.filter(({ type }) => type === 'supplement_needed'));
   const notices = notifications.map(({ event, side, created_at }) => {
+    if (event === 'card_needed') return { event: 'pickup_reminder', side, created_at };
     if (event !== 'supplement_needed' && event !== 'payment_awaited') return { event, side, created_at };
     const isAsking = asked.delete(asked.values().find((each) => +each.created_at === +created_at)!);
     return { event: isAsking ? 'supplement_needed' : 'pickup_reminder', side, created_at };
@@ -39,12 +42,19 @@ export function byCause({ notifications, events }: Case) {
 
 function* dueForHistory(events: Case['events']) {
   const types = events.map(({ type }) => type);
-  for (const [step, { type, side, created_at }] of events.entries()) {
+  for (const [step, { type, side, created_at, amendment_id }] of events.entries()) {
     const follows = (earlier: string) => types.slice(0, step).includes(earlier);
     const comesWith = (earlier: string) =>
       types[step - 1] === earlier && +events[step - 1]!.created_at === +created_at;
 
+    const isConfirmed = follows('paid') || follows('booked');
+    const isShopsChange = events.some(
+      (each) => each.type === 'change_proposed' && each.amendment_id === amendment_id,
+    );
+
     yield* FOR_EVENT[type] ?? [];
+    if ((type === 'paid' || type === 'booked') && !isConfirmed)
+      yield* ['customer order_confirmed', 'shop new_order'];
     if (type in FOR_OTHER_SIDES) yield* otherThan(side).map((told) => `${told} ${FOR_OTHER_SIDES[type]}`);
     if (type === 'proposed')
       yield follows('proposed') ? 'customer proposal_revised' : 'customer proposal_sent';
@@ -52,9 +62,11 @@ function* dueForHistory(events: Case['events']) {
     if (type === 'weighed' && comesWith('line_unavailable')) yield 'customer line_unavailable';
     if (type === 'supplement_paid' && !follows('cancelled') && !paysForNothing(events, step))
       yield 'shop supplement_approved';
-    if (type === 'slot_changed' || (type === 'edited' && !comesWith('slot_changed'))) {
+    if (type === 'edited' && side === 'shop') yield 'customer lines_changed';
+    else if (type === 'edited' && isShopsChange) yield 'shop change_accepted';
+    else if (type === 'slot_changed' || (type === 'edited' && !comesWith('slot_changed'))) {
       yield 'shop order_edited';
-      if (follows('paid')) yield 'customer order_confirmed';
+      if (isConfirmed) yield 'customer order_confirmed';
     }
   }
 }
@@ -70,7 +82,7 @@ function paysForNothing(events: Case['events'], step: number) {
 }
 
 function* due({ order, events, receipts, messages }: Case) {
-  if (!order) return;
+  if (!order?.customer_id) return;
   yield* dueForHistory(events);
   yield* receipts.map(() => 'customer receipt_issued');
   yield* messages.map(({ side }) => `${otherThan(side)} new_message`);

@@ -15,6 +15,8 @@ interface Spell {
   stateSince: number;
   slot: number;
   unseenSince: number | null;
+  /** While its card is saved and not held. */
+  savedCard: { failedAt?: number } | null;
 }
 
 interface Calendar extends Pick<Journal, 'outages'> {
@@ -23,9 +25,11 @@ interface Calendar extends Pick<Journal, 'outages'> {
 
 function spellsOf({ order, events }: Case, amendments: Case['events']) {
   const slotsBefore = events.map(
-    ({ type, amendment_id, created_at }) =>
+    ({ type, side, amendment_id, created_at }) =>
       amendments.find(({ id, decided_at }) =>
-        type === 'paid' ? +decided_at === +created_at : type === 'slot_changed' && id === amendment_id,
+        ['paid', 'booked'].includes(type) && side === 'customer'
+          ? +decided_at === +created_at
+          : type === 'slot_changed' && id === amendment_id,
       )?.slot_before,
   );
   const spells: Spell[] = [];
@@ -35,9 +39,12 @@ function spellsOf({ order, events }: Case, amendments: Case['events']) {
     const spell = { ...last, from, until: +(events[step + 1]?.created_at ?? Infinity) };
     spell.slot = +(slotsBefore.slice(step + 1).find(Boolean) ?? order!.slot_start);
     if (type in NEXT_STATES) Object.assign(spell, { state: type, stateSince: from });
-    if (type === 'requested' || type === 'paid') spell.unseenSince = from;
-    if (type === 'edited' || type === 'slot_changed') spell.unseenSince ??= from;
+    if (step === 0 || (type in NEXT_STATES && last.state === 'awaiting_payment')) spell.unseenSince = from;
+    if (['edited', 'slot_changed', 'change_declined'].includes(type)) spell.unseenSince ??= from;
     if (side === 'shop') spell.unseenSince = null;
+    if (type === 'card_saved') spell.savedCard = {};
+    if (type === 'hold_failed') spell.savedCard = { failedAt: from };
+    if (type === 'paid' || type === 'left_at_till') spell.savedCard = null;
     spells.push(spell);
   }
   return spells.filter(({ state }) => !['collected', 'uncollected', 'cancelled', 'declined'].includes(state));
@@ -45,15 +52,18 @@ function spellsOf({ order, events }: Case, amendments: Case['events']) {
 
 /** The table of timers in the docs, written out a second time: what is due when, and until when it makes sense. */
 function* timersOf(
-  { state, stateSince, slot, unseenSince }: Spell,
+  { state, stateSince, slot, unseenSince, savedCard }: Spell,
   placedAt: number,
 ): Generator<[string, number, number?]> {
   if (unseenSince) yield ['order_unseen', unseenSince + 10 * MINUTE];
   if (state === 'requested') yield ['request_waiting', slot - Math.min(DAY, (slot - placedAt) / 2)];
   if (state === 'requested') yield ['expiry', slot];
   if (state === 'proposed' || state === 'awaiting_payment') yield ['expiry', stateSince + 48 * HOUR];
-  if (state === 'paid') yield ['expiry', slot + DAY];
-  if (['paid', 'preparing', 'ready'].includes(state)) yield ['pickup_reminder', slot - HOUR, slot];
+  if (state === 'paid' || savedCard) yield ['expiry', slot + DAY];
+  if (['booked', 'paid', 'preparing', 'ready'].includes(state)) yield ['pickup_reminder', slot - HOUR, slot];
+  if (savedCard && !savedCard.failedAt) yield ['hold_coming', slot - 5 * DAY, slot - 3 * DAY];
+  for (let due = (savedCard?.failedAt ?? slot) + DAY; due <= slot; due += DAY)
+    yield ['pickup_reminder', due, due + DAY];
 }
 
 function hadTime(from: number, until: number, { outages, now }: Calendar) {
@@ -74,9 +84,24 @@ function* checkHoldTimers({ order, events, payments }: Case, warnings: number[],
   if (!isTold) yield 'the timer of its hold never fired';
 }
 
+/** A saved card is asked three days before the slot, or when staff weigh. It then gives a hold or a flag. */
+function* checkLateHold({ deal, steps }: Case, spells: Spell[], now: number) {
+  for (const { created_at } of steps.filter(({ card_ref }) => card_ref)) {
+    const at = +created_at;
+    const wasDue = spells.some(({ from, until, slot }) => from <= at && at <= until && at >= slot - 3 * DAY);
+    if (!wasDue && at < (deal.firstWeighingAt ?? Infinity)) yield 'its card was asked before the day agreed';
+  }
+  const { savedCard, slot, until } = spells.at(-1)!;
+  if (until === Infinity && savedCard && !savedCard.failedAt && slot - 3 * DAY <= now)
+    yield 'timer hold never fired';
+}
+
 /** Works out from an order's timeline which timers were due. Each fired once, neither early nor late. */
 export function* checkTimers(facts: Case, amendments: Case['events'], calendar: Calendar) {
   if (!facts.order) return;
+  const { contact, firstWeighingAt = Infinity } = facts.deal;
+  const spells = spellsOf(facts, amendments);
+  yield* checkLateHold(facts, spells, calendar.now);
   const fired = [
     ...byCause(facts).ofTimers.filter(({ event, side }) => event !== 'request_waiting' || side === 'shop'),
     ...facts.events
@@ -90,10 +115,12 @@ export function* checkTimers(facts: Case, amendments: Case['events'], calendar: 
     calendar.now,
   );
 
-  const chances = spellsOf(facts, amendments).flatMap((spell) =>
+  const chances = (contact ? [] : spells).flatMap((spell) =>
     [...timersOf(spell, +facts.events[0]!.created_at)].map(([name, due, end = Infinity]) => {
       const until = Math.min(spell.until, end);
-      return { name, due, until, isOwed: hadTime(Math.max(due, spell.from), until, calendar) };
+      // A try at weighing shows that staff have seen it, even if it leaves nothing in the timeline.
+      const owedUntil = name === 'order_unseen' ? Math.min(until, firstWeighingAt) : until;
+      return { name, due, until, isOwed: hadTime(Math.max(due, spell.from), owedUntil, calendar) };
     }),
   );
   const unexplained = new Set(fired).difference(new Set(warnings));

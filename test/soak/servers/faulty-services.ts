@@ -12,6 +12,9 @@ const STALL_MS = 6300;
 const GATEWAY_CALLS = [
   'openSession',
   'authorize',
+  'saveCard',
+  'lookupSaving',
+  'authorizeSavedCard',
   'sale',
   'capture',
   'void',

@@ -15,6 +15,8 @@ const OPEN_SUPPLEMENT = {
   paySupplement: 55,
   refuseSupplement: 12,
   waive: 10,
+  leaveAtTill: 10,
+  changeLines: 4,
   weigh: 12,
   overweigh: 4,
   cancel: 5,
@@ -25,7 +27,33 @@ const HABITS = {
   requested: { propose: 75, reject: 6, withdraw: 4, changeSlot: 4 },
   proposed: { accept: 65, decline: 7, propose: 8, changeQuantities: 5, withdraw: 2, cancel: 2 },
   awaiting_payment: { payProposal: 80, changeQuantities: 4, changeSlot: 3, withdraw: 4, cancel: 3 },
+  booked: {
+    wait: 20,
+    changeDay: 25,
+    changeSlot: 6,
+    changeQuantities: 10,
+    addProducts: 5,
+    replaceCard: 6,
+    changeLines: 6,
+    weigh: 15,
+    draftWeights: 4,
+    withdraw: 4,
+    cancel: 2,
+  },
+  hold_failed: {
+    renewHold: 30,
+    replaceCard: 20,
+    leaveAtTill: 25,
+    changeSlot: 6,
+    wait: 15,
+    withdraw: 3,
+    cancel: 6,
+  },
+  at_till: { start: 10, draftWeights: 10, weigh: 45, changeLines: 10, ready: 15, withdraw: 3, cancel: 3 },
+  by_telephone: { callAgain: 20, start: 8, draftWeights: 8, weigh: 35, ready: 10, handOver: 10, cancel: 4 },
+  change_proposed: { answerChange: 60, hearAnswer: 25, draftWeights: 5, cancel: 3 },
   paid: {
+    changeLines: 8,
     weigh: 42,
     overweigh: 20,
     start: 6,
@@ -36,7 +64,7 @@ const HABITS = {
     withdraw: 6,
     cancel: 2,
   },
-  weighing: { weigh: 55, overweigh: 30, draftWeights: 8, cancel: 4, wait: 12 },
+  weighing: { weigh: 55, overweigh: 30, draftWeights: 8, changeLines: 8, cancel: 4, wait: 12 },
   supplement_pending: OPEN_SUPPLEMENT,
   supplement_refused: OPEN_SUPPLEMENT,
   charging: { look: 70, cancel: 10, wait: 20 },
@@ -49,8 +77,12 @@ const HABITS = {
   declined: { leave: 100, wait: 0 },
 } satisfies Record<string, Partial<Record<Choice, number>>>;
 
-const stageOf = ({ stage, today, slotStart }: Order): keyof typeof HABITS =>
-  stage === 'ready' && today > slotStart.date ? 'overdue' : stage;
+function stageOf({ stage, today, slotStart, payment, contactId }: Order): keyof typeof HABITS {
+  if (payment.method === 'till' && (stage === 'booked' || stage === 'weighing'))
+    return contactId ? 'by_telephone' : 'at_till';
+  if (stage === 'booked' && payment.status === 'hold_failed') return 'hold_failed';
+  return stage === 'ready' && today > slotStart.date ? 'overdue' : stage;
+}
 
 async function make(town: Town, deal: Deal, move: Move) {
   const scene = {
@@ -74,7 +106,9 @@ export async function carryOn(town: Town, deal: Deal): Promise<'wait' | 'leave'>
     town.dice.weighted<Choice>({
       ...ALWAYS,
       ...HABITS[stageOf(deal.order!)],
-      renewHold: deal.order!.payment.status === 'hold_lapsed' ? 30 : 0,
+      ...(deal.order!.payment.status === 'hold_lapsed' && { renewHold: 30 }),
+      ...(deal.contact && { ask: 0, reply: 0 }),
+      ...(deal.contact && deal.order!.state === 'ready' && { callAgain: 10 }),
     });
   for (let turn = 0; turn < MAX_TURNS; turn++) {
     const choice = choose();

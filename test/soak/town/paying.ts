@@ -1,13 +1,18 @@
 import type { PaymentOutcome } from '@butcher/core/contract/ordering';
 import type { CardPayment } from '@butcher/core/contract/payments';
+import { isFarAhead } from '@butcher/core/rules/late-hold';
+import type { CardBehaviour } from '@butcher/dev/stand-ins/test-cards';
 import { answerChallenge, enterCard } from '../../support/ordering.ts';
 import type { Deal } from '../journal.ts';
 import { clientOf, shrugOffRefusal } from './requests.ts';
 import type { Town } from './town.ts';
 
+const CARDS = { approve: 80, decline: 6, challenge: 10, lose_reply: 4 };
+const FAILING_LATER = { later_decline: 15, later_expire: 10, later_challenge: 10, later_lose_reply: 15 };
+
 /** The customer reads the amount on the card page, and enters whichever card comes to hand. */
-export async function approve(town: Town, deal: Deal, kind: 'hold' | 'sale', amountCents: number) {
-  const card = town.dice.weighted({ approve: 80, decline: 6, challenge: 10, lose_reply: 4 });
+export async function approve(town: Town, deal: Deal, kind: 'hold' | 'save' | 'sale', amountCents: number) {
+  const card = town.dice.weighted<CardBehaviour>({ ...CARDS, ...(kind === 'save' && FAILING_LATER) });
   const payment = await enterCard({ call: clientOf(town, deal.customer) }, deal.shop, amountCents, {
     card,
     kind,
@@ -17,6 +22,9 @@ export async function approve(town: Town, deal: Deal, kind: 'hold' | 'sale', amo
   deal.approvals.set(payment.sessionId, amountCents);
   return payment;
 }
+
+export const coverFor = (town: Town, deal: Deal, slotStart: string, amountCents: number) =>
+  approve(town, deal, isFarAhead(new Date(slotStart), town.fleet.now()) ? 'save' : 'hold', amountCents);
 
 /** Sends a payment and meets any 3-D Secure challenge in one of the ways that people do. */
 export async function pay(

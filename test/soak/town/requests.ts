@@ -38,6 +38,7 @@ export function clientOf({ fleet, dice, journal }: Town, { token }: { token: str
         return answer;
       } catch (error) {
         if (!(error instanceof ApiError)) throw error;
+        if (error.code === 'not_enough_left') journal.countFault('quantity ran out');
         if (UNDESERVED.includes(error.code)) {
           journal.report([`${name} was refused as ${error.code} ${JSON.stringify(error.details)}`]);
         }

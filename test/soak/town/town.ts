@@ -7,6 +7,7 @@ import type { World } from '../../support/world.ts';
 import type { Dice } from '../dice.ts';
 import type { Journal } from '../journal.ts';
 import type { Fleet } from '../servers/fleet.ts';
+import { planFeasts } from './special-days.ts';
 
 /** A shop has 14 slots a day, so its first free one is nearly always about to fill. */
 const CAPACITY = 4;
@@ -21,6 +22,8 @@ export interface Shop {
   name: string;
   staff: Resident[];
   offers: Offer[];
+  /** Its quantity is limited. */
+  capon: Offer;
 }
 
 interface Grounds {
@@ -42,12 +45,14 @@ const withPhone = async (world: World, person: Person) => ({
 
 async function openStaffedShop(world: World, index: number): Promise<Shop> {
   const shop = await openShop(world, { capacity: CAPACITY, name: `Boucherie ${index + 1}` });
+  const caponId = await planFeasts(world, shop, CAPACITY);
   const { products, boxes } = await shop.owner.call('get_shop', shop);
   return {
     id: shop.id,
     name: shop.name,
     staff: [await withPhone(world, shop.owner), await hireStaff(world, shop)],
-    offers: [...products.map(offerOfProduct), ...boxes.map(offerOfBox)],
+    offers: [...products.filter(({ id }) => id !== caponId).map(offerOfProduct), ...boxes.map(offerOfBox)],
+    capon: offerOfProduct(products.find(({ id }) => id === caponId)!),
   };
 }
 
