@@ -30,7 +30,7 @@ export const planFeast = (shop: TestShop, plan = {}) =>
   shop.owner.call('save_special_days', feastOf(shop, plan));
 
 export const saveCard = (customer: Person, shop: { id: string }, amountCents: number, card?: CardBehaviour) =>
-  enterCard(customer, shop, amountCents, { card, kind: 'save' as 'hold' });
+  enterCard(customer, shop, amountCents, { card, kind: 'save' });
 
 interface Booking {
   lines?: BasketLine[];

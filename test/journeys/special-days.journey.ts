@@ -1,0 +1,252 @@
+import { TEST_CARDS } from '@butcher/dev/stand-ins/test-cards';
+import { expect } from '@playwright/test';
+import {
+  button,
+  expectText,
+  field,
+  heading,
+  payWith,
+  sheet,
+  tap,
+  tapAndConfirm,
+  text,
+} from '../support/gestures.ts';
+import { inspect, TABLET, test } from '../support/journey.ts';
+import { mailText } from '../support/notifications.ts';
+import { fromCatalog, takeOrder } from '../support/order-book.ts';
+import { about, pieces, placeOrder, weightsOf } from '../support/ordering.ts';
+import { signUp } from '../support/people.ts';
+import { addProduct, LYON, openShop } from '../support/shops.ts';
+import { book, FEAST_HOLD, planFeast, specialDay } from '../support/special-days.ts';
+
+const PAY = 'Order with obligation to pay';
+const radio = (scope, name) => scope.getByRole('radio', { name });
+const date = (scope, name) => scope.getByRole('checkbox', { name });
+
+async function saveCard(page, card) {
+  const number = page.frameLocator('iframe').getByRole('textbox');
+  await number.fill(TEST_CARDS[card]);
+  await number.press('Enter');
+}
+
+test('special days: from an order on 25 November to its receipt on 24 December', async ({ open, world }) => {
+  world.clock.set('2027-11-25T09:00:00Z');
+  const [shop, customer] = [await openShop(world), await signUp(world)];
+  const capon = await addProduct(world, shop.id, { name: 'Chapon', pricePerKgCents: 2500, pieceGrams: 3000 });
+  await planFeast(shop, {
+    name: 'Noël',
+    days: [specialDay('2027-12-23'), specialDay('2027-12-24')],
+    ordering: { from: '2027-11-25', until: '2027-12-20' },
+    onlyItemIds: [capon],
+  });
+
+  const page = await open(customer, '/', {
+    geolocation: { latitude: LYON.lat, longitude: LYON.lng },
+    permissions: ['geolocation'],
+  });
+  const announcement = 'Noël: pickup on Thursday 23 and Friday 24 December. Order by Monday 20 December.';
+  await expect(button(page, /Maison Vernay/)).toContainText(announcement);
+  await inspect(page, 'special-card');
+  await tap(page, /Maison Vernay/);
+  await expect(page.getByRole('group', { name: 'Chapon' })).toContainText('Only for Noël');
+  await expectText(page, announcement);
+  await tap(page, 'Add Chapon');
+  await tap(page, /^Basket/);
+  await tap(page, 'Choose a pickup time');
+  await expect(radio(page, 'Fri 26')).toBeDisabled();
+  await radio(page, 'Fri 24').click();
+  await inspect(page, 'special-slots');
+  await radio(page, '10:00').click();
+  await expectText(
+    page,
+    'Nothing is held today: your card is saved, and at most €86.25 will be held on it on Tuesday 21 December',
+  );
+  await expect(radio(page, 'Ask me')).toBeChecked();
+  await radio(page, 'A similar product').click();
+  await inspect(page, 'special-checkout');
+  await tap(page, PAY);
+  await saveCard(page, 'approve');
+  await expect(heading(page, 'Order confirmed')).toBeVisible();
+  await inspect(page, 'special-booked');
+  const promise = '€86.25 will be held on the card on Tuesday 21 December';
+  await expect.poll(() => mailText(world, customer, 'Order confirmed')).toContain(promise);
+
+  world.clock.set('2027-12-19T09:00:00Z');
+  await expect.poll(() => mailText(world, customer, 'Card hold coming up')).toContain(promise);
+  expect(await world.paymentsAt(shop)).toEqual([]);
+  world.clock.set('2027-12-21T09:00:00Z');
+  await expect(page.getByRole('main')).toContainText('Authorization on your card€86.25');
+
+  world.clock.set('2027-12-24T07:00:00Z');
+  const [{ id: orderId }] = (await customer.call('list_orders', {})).orders;
+  const order = await customer.call('get_order', { orderId });
+  expect(order.ifMissing).toBe('similar');
+  await shop.owner.call('finalize_order', { ...weightsOf(order, 3200), markReady: true });
+  await shop.owner.call('collect_order', { orderId, pickupCode: order.pickupCode });
+  await tap(page, /^Receipt no/);
+  await expectText(page, /24 December 2027/);
+  await expectText(page, '€80.00');
+  expect(await world.paymentsAt(shop)).toMatchObject([{ amount: 8625, captured: 8000 }]);
+});
+
+test('special days: the owner plans them, and copies them the next year', async ({ open, world, shop }) => {
+  const page = await open(shop.owner, '/counter/slots');
+  await page.getByRole('tab', { name: 'Special days' }).click();
+  await tap(page, 'Add special days');
+  await tap(page, 'Save');
+  await expectText(page, 'Choose at least one day.');
+  await field(page, 'Name').fill('Carnaval');
+  await tap(page, 'Next month');
+  await date(page, 'Monday 15 February').click();
+  await date(page, 'Tuesday 16 February').click();
+  await tap(page, /^Monday 15 February/);
+  await tap(sheet(page), 'Remove period 2');
+  await field(sheet(page), 'From').fill('7h30');
+  await field(sheet(page), 'Orders per slot').fill('12');
+  await sheet(page).getByRole('switch').click();
+  await tap(sheet(page), 'Done');
+  await tap(page, /^Last day to order/);
+  await date(sheet(page), 'Wednesday 10 February').click();
+  await inspect(page, 'special-editor');
+
+  await page.setViewportSize(TABLET.viewport);
+  for (const [list, product] of [
+    ['Kept for these days', 'Poulet rôti'],
+    ['Left out of these days', 'Bavette'],
+  ]) {
+    await tap(page.getByRole('group', { name: list }), 'Choose products');
+    await sheet(page).getByRole('switch', { name: product }).click();
+    await tap(sheet(page), 'Done');
+  }
+  await tap(page, 'Limit a product');
+  await tap(sheet(page), 'Poulet rôti');
+  await field(sheet(page), /^Quantity to sell/).fill('60');
+  await tap(sheet(page), 'Done');
+  await inspect(page, 'special-editor-tablet');
+  await tap(page, 'Save');
+  await expectText(page, 'Orders from Tuesday 12 January to Wednesday 10 February');
+  await inspect(page, 'special-list-tablet');
+  const stored = async () => (await shop.owner.call('get_schedule', { shopId: shop.id })).specialDays;
+  const plannedFor = (year) => ({
+    days: [15, 16].map((day) =>
+      specialDay(`${year}-02-${day}`, { start: '07:30', end: '12:30', capacity: 12 }),
+    ),
+    ordering: { from: `${year}-01-12`, until: `${year}-02-10` },
+    onlyItemIds: [shop.chicken],
+    leftOutItemIds: [shop.beef],
+    limits: [{ itemId: shop.chicken, measure: 'pieces', quantity: 60 }],
+  });
+  expect(await stored()).toMatchObject([plannedFor(2027)]);
+
+  world.clock.set('2027-02-20T09:00:00Z');
+  await page.reload();
+  await tap(page, /^Carnaval.*copy them/);
+  await expectText(page, 'Copied from last time');
+  await tap(page, 'Save');
+  await expect.poll(stored).toMatchObject([plannedFor(2028)]);
+});
+
+test('special days: an order is moved to them, enlarged and given another card', async ({
+  open,
+  world,
+  shop,
+  customer,
+}) => {
+  await planFeast(shop);
+  const order = await placeOrder(customer, shop);
+  const page = await open(customer, `/orders/${order.id}/edit`);
+  await page
+    .getByRole('radiogroup', { name: /^Carnaval/ })
+    .getByRole('radio')
+    .last()
+    .click();
+  await radio(page, '10:00').click();
+  await expectText(page, 'The amount already held will be released');
+  await inspect(page, 'special-moving');
+  await tap(page, 'Change with obligation to pay');
+  await saveCard(page, 'approve');
+  await expect(heading(page, 'Order confirmed')).toBeVisible();
+  expect(await world.paymentsAt(shop)).toMatchObject([{ status: 'voided' }]);
+
+  await page.goto(`/orders/${order.id}/edit`);
+  await tap(page, 'Less: Bavette');
+  await expect(button(page, 'Save')).toBeEnabled();
+  await tap(page, /^Bavette, 450/);
+  await radio(page, /^1\skg/).click();
+  await expectText(page, 'at most €34.50 will be held on it on Saturday 13 February');
+  await tap(page, 'Change with obligation to pay');
+  await saveCard(page, 'later_expire');
+  await tap(page, 'Change the card');
+  await saveCard(page, 'approve');
+  await expectText(page, 'New card saved');
+  await inspect(page, 'special-card-changed');
+  world.clock.set(FEAST_HOLD);
+  await expect(page.getByRole('main')).toContainText('Authorization on your card€34.50');
+});
+
+test('special days: a hold that fails is answered with a card, or left due at the till', async ({
+  open,
+  world,
+  shop,
+  customer,
+}) => {
+  await planFeast(shop);
+  const renewed = await book(customer, shop, { card: 'later_challenge' });
+  const left = await book(customer, shop, { card: 'later_decline' });
+  world.clock.set(FEAST_HOLD);
+  const phone = await open(customer, `/orders/${renewed.id}`);
+  await expect(heading(phone, 'Your card is needed')).toBeVisible();
+  await expect
+    .poll(() => mailText(world, customer, 'Card hold failed'))
+    .toContain('€17.25 could not be held');
+  await inspect(phone, 'special-card-needed');
+  await tap(phone, 'Enter my card again');
+  await payWith(phone, 'approve');
+  await expect(heading(phone, 'Confirmed')).toBeVisible();
+
+  const counter = await open(shop.owner, `/counter/orders/${left.id}`, TABLET);
+  await expectText(counter, 'could not be held on the customer’s card');
+  await inspect(counter, 'special-flagged');
+  await tapAndConfirm(counter, 'Leave due at the till');
+  await expectText(counter, 'TO PAY');
+  expect(await customer.call('get_order', about(left))).toMatchObject({
+    pickupCode: left.pickupCode,
+    payment: { method: 'till', tillCents: 1500 },
+  });
+});
+
+test('special days: few are left, and the telephone takes the last before any card is asked', async ({
+  open,
+  shop,
+  customer,
+}) => {
+  const counter = await open(shop.owner, '/counter/slots');
+  await tap(counter, 'Limit a product');
+  await tap(sheet(counter), 'Poulet rôti');
+  await field(sheet(counter), /^Quantity to sell/).fill('12');
+  await tap(sheet(counter), 'Save');
+  await expectText(counter, '12 pieces');
+  await inspect(counter, 'special-daily');
+  const telephone = (count) =>
+    takeOrder(shop, { date: '2027-01-12', lines: [fromCatalog(pieces(shop.chicken, count))] });
+  await telephone(10);
+
+  const page = await open(customer, `/s/${shop.qrSlug}`);
+  await page.getByRole('searchbox').or(page.getByRole('textbox')).first().fill('poulet');
+  await expectText(page, 'Only 2 pieces left for Tuesday 12 January');
+  await inspect(page, 'special-few-left');
+  await tap(page, 'Add Poulet rôti');
+  await tap(page, /^Basket/);
+  await tap(page, 'Choose a pickup time');
+  await radio(page, '10:00').click();
+  await expect(button(page, PAY)).toBeEnabled();
+  await telephone(2);
+  await tap(page, PAY);
+  await expectText(page, 'Poulet rôti: none left for Tuesday 12 January.');
+  await expect(page.locator('iframe')).toHaveCount(0);
+  await tap(page, 'Change the time');
+  await expect(radio(page, 'Tue 12')).toBeDisabled();
+  await radio(page, '10:00').click();
+  await expect(text(page, 'Tomorrow at 10:00')).toBeVisible();
+  await expect(button(page, PAY)).toBeEnabled();
+});
