@@ -4,12 +4,14 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createServer } from '@butcher/server/create-server';
 import { openDatabase } from '@butcher/server/platform/db/database';
+import { parisDate } from '@butcher/server/platform/time/paris';
 import { systemClock as clock } from '@butcher/server/ports/clock';
 import Fastify from 'fastify';
 import { sql } from 'kysely';
 import { createDatabaseIfMissing, DATABASE_URL } from './databases.ts';
 import { runExpo } from './expo.ts';
 import { addSampleShops, ownerEmailOf, SAMPLE_SHOPS } from './samples/shops.ts';
+import { addSampleSpecialDays } from './samples/special-days.ts';
 import { localSettings, randomSecret } from './settings.ts';
 import { serveCardPages } from './stand-ins/card-pages.ts';
 import { serveDashboard } from './stand-ins/gateway-dashboard.ts';
@@ -60,6 +62,7 @@ const server = await createServer({ settings, gateway, push, mailer, clock });
 
 const db = openDatabase(settings, clock);
 await db.asOwner().transaction(addSampleShops);
+await db.asOwner().transaction((tx) => addSampleSpecialDays(tx, parisDate(clock.now())));
 await db.asOwner().run(sql`
   update shops set payment_account = 'acct_' || id
   where payment_account is null and email = any (${SAMPLE_SHOPS.map(ownerEmailOf)})`);

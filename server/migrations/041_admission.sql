@@ -50,8 +50,9 @@ begin
 end $$;
 grant execute on function app.block_on to butcher_user;
 
+-- A hold on a saved card is the server's own attempt, and is not held against its customer.
 create index unaccepted_cards on payment_steps (customer_id, created_at)
-where kind in ('hold', 'sale') and status <> 'succeeded';
+where kind in ('hold', 'sale', 'save') and card_ref is null and status <> 'succeeded';
 
 -- What the caller has done lately, under all their aliases. The lock keeps it true until the commit.
 create function app.conduct(shop uuid, this_order uuid, network_key text, network_limit integer, at timestamptz)
@@ -74,7 +75,8 @@ begin
   with unaccepted as (
     select order_id, shop_id, created_at, ended_at is null and not abandoned as is_awaited
     from public.payment_steps
-    where customer_id = any (aliases) and created_at > yesterday and kind in ('hold', 'sale') and status <> 'succeeded'
+    where customer_id = any (aliases) and created_at > yesterday
+      and kind in ('hold', 'sale', 'save') and card_ref is null and status <> 'succeeded'
   ), unfinished as materialized (
     select id, shop_id from public.orders where customer_id = any (aliases) and closed_at is null
     union select order_id, shop_id from unaccepted where is_awaited

@@ -49,6 +49,15 @@ describe('declined cards', () => {
     expect(await codeOf(placeOrder(customer, shop))).toBe('ok');
   });
 
+  test.for([
+    ['a card that was to be saved counts', `kind = 'save'`, 'too_many_declines'],
+    ['a hold asked for in the customer’s absence does not', `card_ref = 'saved'`, 'ok'],
+  ])('%s', async ([, madeSo, outcome], { world, shop, customer }) => {
+    await repeat(10, () => codeOf(decline(customer, shop)));
+    await world.sql(`update payment_steps set ${madeSo} where shop_id = $1`, [shop.id]);
+    expect(await codeOf(placeOrder(customer, shop))).toBe(outcome);
+  });
+
   test('a network has a hundred a day, which spares those who have collected an order', async ({
     world,
     shop,
