@@ -24,6 +24,7 @@ import {
 } from '../support/ordering.ts';
 import { readQrCode } from '../support/qr-codes.ts';
 import { addProduct, hireStaff } from '../support/shops.ts';
+import { book, planFeast } from '../support/special-days.ts';
 
 const main = (page) => page.getByRole('main');
 const reread = (shop, { id }) => shop.owner.call('get_order', { orderId: id, side: 'shop' });
@@ -225,4 +226,25 @@ test('order book: an excess is left due at the till, and the order leaves withou
     await expectText(counter, 'TO PAY €2.25');
   });
   await expect.poll(() => world.paymentsAt(shop)).toMatchObject([{ captured: 1725 }, { captured: 1725 }]);
+});
+
+test('order book: a customer’s order that goes to the till keeps its code and the weight typed', async ({
+  open,
+  shop,
+  customer,
+}) => {
+  await planFeast(shop);
+  const order = await book(customer, shop, { card: 'later_decline' });
+  const page = await open(shop.owner, `/counter/orders/${order.id}`, TABLET);
+  await expectText(page, 'To be held: €17.25');
+  await field(page, 'Weight: Bavette').fill('520');
+  await expectText(page, 'Card hold failed');
+  await expect(text(page, /The weighing was closed/)).toHaveCount(0);
+  await tapAndConfirm(page, 'Leave due at the till');
+  await expectText(page, 'TO PAY €15.60');
+  await inspect(page, 'left-at-the-till');
+  await tap(page, 'Mark ready');
+  await field(page, 'Customer’s pickup code').fill(order.pickupCode);
+  await tap(page, 'Hand over the order');
+  await expectText(page, 'AT THE TILL €15.60');
 });

@@ -14,7 +14,7 @@ import { FormField, useSchemaForm } from '../../ui/form';
 import { Stack } from '../../ui/layout';
 import { WeightsFromPrices } from '../scale/WeightsFromPrices';
 import { ChangeButton } from './ChangeButton';
-import { useDraftLines } from './draft-weights';
+import { useHasUnsavedWeights, useDraftLines } from './draft-weights';
 import { AgeCheck, HandOverWithoutCode } from './HandOverWithoutCode';
 import { MovingOn } from './MovingOn';
 import { OrderFrame } from './OrderFrame';
@@ -49,6 +49,7 @@ export function Handover({ order, isJustPrepared }: { order: Order; isJustPrepar
   useEffect(forgetPresentedCode, []);
   const form = useSchemaForm(CodeForm, { pickupCode: presented ?? '' });
   const collect = useOrderWrite('collect_order', 'shop');
+  const isSaving = useHasUnsavedWeights(order.id) && order.actions.includes('save_weights');
   const { id: orderId, codeRule, payment, slotStart, today, unreadMessages } = order;
   const submit = form.submit((code) => collect.mutate({ orderId, tillCents: payment.tillCents, ...code }));
 
@@ -57,7 +58,7 @@ export function Handover({ order, isJustPrepared }: { order: Order; isJustPrepar
     codeRule === 'none' ? (
       <HandOverWithoutCode order={order} look={look} />
     ) : (
-      <Button label={say.handOver} look={look} writes busy={collect.isPending} onPress={submit} />
+      <Button label={say.handOver} look={look} writes busy={collect.isPending || isSaving} onPress={submit} />
     );
   const footer = isJustPrepared ? (
     <MovingOn order={order} />

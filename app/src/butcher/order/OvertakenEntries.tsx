@@ -33,7 +33,9 @@ export function OvertakenEntries({ lines }: { lines: DraftLine[] }): ReactNode {
 export function UnusedEntries({ order }: { order: Order }): ReactNode {
   const say = useText(counterText);
   const differences = useDifferences(useDraftLines(order).filter(({ overtaken }) => overtaken?.entry));
-  if (differences.length === 0 || order.actions.includes('save_weights')) return null;
+  // An order whose hold has failed only waits for its card, and so do its weights.
+  const isStillToWeigh = order.actions.includes('save_weights') || order.state === 'booked';
+  if (differences.length === 0 || isStillToWeigh) return null;
   return (
     <Notice tone="bad" isResult text={[say.tooLate, ...differences].join('\n')}>
       <Button label={say.understood} look="outline" onPress={() => forgetWeights(order.id)} />

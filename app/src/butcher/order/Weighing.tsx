@@ -40,12 +40,12 @@ function Cover({ order, totalCents }: { order: Order; totalCents: number }): Rea
   const standing = describePayment(order, useLanguage());
   const { coveredCents, payment } = order;
   const overCents = totalCents - coveredCents;
-  const isHeld = payment.status === 'held';
-  const cover =
-    overCents > 0 ? say.overBy(euros(coveredCents), euros(overCents)) : say.covered(euros(coveredCents));
+  const hasCover = payment.status === 'held' || payment.lateHold !== null;
+  const { covered, overBy } = payment.lateHold ? say.holdToCome : say;
+  const cover = overCents > 0 ? overBy(euros(coveredCents), euros(overCents)) : covered(euros(coveredCents));
   return (
-    <Text variant="label" color={isHeld && overCents <= 0 ? 'good' : 'bad'}>
-      {isHeld ? cover : standing}
+    <Text variant="label" color={hasCover && overCents <= 0 ? 'good' : 'bad'}>
+      {hasCover ? cover : standing}
     </Text>
   );
 }

@@ -46,6 +46,10 @@ export const counterText = defineText({
     total: 'Total',
     covered: (covered: string) => `Réservé\u00a0: ${covered}`,
     overBy: (covered: string, over: string) => `Dépasse de ${over} les ${covered} réservés`,
+    holdToCome: {
+      covered: (covered: string) => `À réserver : ${covered}`,
+      overBy: (covered: string, over: string) => `Dépasse de ${over} les ${covered} à réserver`,
+    },
     confirmWeights: 'Valider la pesée',
     unsaved: 'Non enregistré',
     unsavedWeights: 'Pesée non enregistrée',
@@ -212,6 +216,10 @@ export const counterText = defineText({
     total: 'Total',
     covered: (covered) => `Covered: ${covered}`,
     overBy: (covered, over) => `${over} over the ${covered} covered`,
+    holdToCome: {
+      covered: (covered) => `To be held: ${covered}`,
+      overBy: (covered, over) => `${over} over the ${covered} to be held`,
+    },
     confirmWeights: 'Confirm the weights',
     unsaved: 'Not saved',
     unsavedWeights: 'Weights not saved',
