@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { plugInCamera } from '../support/camera.ts';
 import { chatOf } from '../support/chat.ts';
+import { copyOrder } from '../support/copied-orders.ts';
 import { button, expectText, field, heading, sheet, tap } from '../support/gestures.ts';
 import { inspect, TABLET, test } from '../support/journey.ts';
 import { fromCatalog, takeOrder } from '../support/order-book.ts';
@@ -168,4 +169,59 @@ test('order book: an order is found by its code, its ticket, a phone number or a
   await tap(page, /Odette Martin/);
   await tap(page, 'Back');
   await expect(button(page, /^No\./)).toHaveText([/Odette Martin/]);
+});
+
+test('bad day: on a slow line, a board of 400 shows each answer, merges the news and drops what nobody wants', async ({
+  open,
+  world,
+  shop,
+  customer,
+}) => {
+  const first = await takeOrder(shop, { date: '2027-01-12' });
+  await copyOrder(world, await takeOrder(shop), 399);
+  const page = await open(shop.owner, 'about:blank');
+  let events = 0;
+  page.on('websocket', (socket) =>
+    socket.on('framereceived', ({ payload }) => (events += Number(payload.includes(first.id)))),
+  );
+  await page.goto('/counter');
+  const moveBag = (bagPlace) => shop.owner.call('set_bag_place', { orderId: first.id, bagPlace });
+  await expect.poll(() => moveBag('A1').then(() => events)).toBeGreaterThan(0);
+  await expectText(page, 'A1');
+
+  const held = [];
+  await page.route('**/get_board', async (route) => {
+    const response = await route.fetch();
+    if ((await response.text()).includes('"A1"')) await route.fulfill({ response });
+    else held.push(() => route.fulfill({ response }));
+  });
+  await moveBag('B1');
+  await expect.poll(() => held.length).toBe(1);
+  events = 0;
+  await placeOrder(customer, shop);
+  for (const place of ['B2', 'B3', 'B4']) await moveBag(place);
+  await expect.poll(() => events).toBe(3);
+  await held[0]();
+  await expectText(page, 'B1');
+  await expect.poll(() => held.length).toBe(2);
+  await held[1]();
+  await expectText(page, 'B4');
+  await expect(button(page, /Odette Martin/)).toBeVisible();
+  expect(held).toHaveLength(2);
+
+  const chooseDay = (name) => page.getByRole('radio', { name }).click();
+  await chooseDay(/^Saturday 16 January 400/);
+  await expect.poll(() => held.length).toBe(3);
+  const dropped = page.waitForEvent('requestfailed');
+  await chooseDay(/^Today/);
+  expect((await dropped).postDataJSON()).toMatchObject({ day: '2027-01-16' });
+  await expect(button(page, 'All seen')).toBeEnabled();
+
+  await page.unroute('**/get_board');
+  await chooseDay(/^Saturday/);
+  await expect(button(page, /^No\.\s3 /)).toBeVisible();
+  const { orders } = await shop.owner.call('find_orders', { shopId: shop.id, query: '3' });
+  await shop.owner.call('mark_ready', about(orders[0]));
+  await expect(page.getByRole('tab', { name: '399 To prepare' })).toBeVisible();
+  await expect(button(page, /^No\.\s3 /)).toBeHidden();
 });

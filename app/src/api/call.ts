@@ -20,13 +20,13 @@ async function endOwedSession(): Promise<void> {
   owedSignOut.setState({ isOwed: false });
 }
 
-export const call: Call = async (name, input) => {
+export const call: Call = async (name, input, options) => {
   const session = currentSession();
   try {
     // It goes first, so that nothing more is said in that person's name and no new session is ended in its place.
     if (owedSignOut.getState().isOwed)
       await (signingOut ??= endOwedSession().finally(() => (signingOut = undefined)));
-    const output = await send(name, input);
+    const output = await send(name, input, options);
     setOnline(true);
     return output;
   } catch (error) {

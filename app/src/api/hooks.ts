@@ -1,3 +1,4 @@
+import type { KnownParts } from '@butcher/core/contract/answer-parts';
 import type { ApiError } from '@butcher/core/contract/errors';
 import type { InputOf, OperationName, OutputOf } from '@butcher/core/contract/operations';
 import { isSameValue } from '@butcher/core/rules/edits';
@@ -6,6 +7,7 @@ import {
   useInfiniteQuery,
   useMutation,
   useQuery,
+  type QueryFunctionContext,
   type UseInfiniteQueryResult,
   type UseMutationOptions,
   type UseMutationResult,
@@ -14,10 +16,26 @@ import {
 import { useCallback } from 'react';
 import { queryClient, refresh, type Freshness } from './cache';
 import { call } from './call';
+import { touchedByWrite } from './changes';
+
+type ReadContext = Pick<QueryFunctionContext, 'queryKey' | 'signal'>;
+
+const knownParts = new WeakMap<object, KnownParts>();
+
+function read<Name extends OperationName>(
+  name: Name,
+  input: InputOf<Name>,
+  context: ReadContext,
+): Promise<OutputOf<Name>> {
+  const known = knownParts.get(context.queryKey) ?? { lines: [] };
+  knownParts.set(context.queryKey, known);
+  // Taking the signal has a read aborted once no screen wants it. An order is still wanted, to be shown offline.
+  return call(name, input, { known, signal: name === 'get_order' ? undefined : context.signal });
+}
 
 export interface OperationQuery<Output> {
   queryKey: [OperationName, unknown];
-  queryFn: () => Promise<Output>;
+  queryFn: (context: ReadContext) => Promise<Output>;
   meta: Freshness;
 }
 
@@ -28,7 +46,7 @@ export const operationQuery = <Name extends OperationName>(
   freshness: Freshness = {},
 ): OperationQuery<OutputOf<Name>> => ({
   queryKey: [name, input],
-  queryFn: () => call(name, input),
+  queryFn: (context) => read(name, input, context),
   meta: freshness,
 });
 
@@ -45,7 +63,7 @@ type NextPage<Name extends OperationName> = (page: OutputOf<Name>) => Partial<In
 
 interface PagesQuery<Output> {
   queryKey: [OperationName, unknown, 'pages'];
-  queryFn: (context: { pageParam: unknown }) => Promise<Output>;
+  queryFn: (context: { pageParam: unknown; signal: AbortSignal }) => Promise<Output>;
   initialPageParam: unknown;
   getNextPageParam: (page: Output) => unknown;
   meta: Freshness | undefined;
@@ -59,7 +77,7 @@ export const pagesQuery = <Name extends OperationName>(
   freshness?: Freshness,
 ): PagesQuery<OutputOf<Name>> => ({
   queryKey: [name, input, 'pages'],
-  queryFn: ({ pageParam }) => call(name, { ...input, ...(pageParam as object) }),
+  queryFn: ({ pageParam, signal }) => call(name, { ...input, ...(pageParam as object) }, { signal }),
   initialPageParam: {},
   getNextPageParam: next,
   meta: freshness,
@@ -78,7 +96,7 @@ export function useReadPages<Name extends OperationName>(
 export type Write<Name extends OperationName> = UseMutationResult<OutputOf<Name>, ApiError, InputOf<Name>>;
 
 /**
- * Writes, then refreshes whatever is on screen: a refusal too may mean that it was out of date.
+ * Writes, then refreshes what that touched, or after a failure whatever is on screen, which may be out of date.
  * What is already on its way is not sent a second time, as a return key pressed twice would have it.
  */
 export function useWrite<Name extends OperationName>(
@@ -88,7 +106,11 @@ export function useWrite<Name extends OperationName>(
   const write: Write<Name> = useMutation({
     mutationKey: [name],
     mutationFn: (input) => call(name, input),
-    onSettled: () => refresh(),
+    onSettled(_, error, input) {
+      const isTouched = touchedByWrite(name, input);
+      // What is out of sight is only marked, which costs nothing.
+      refresh((query) => error !== null || !query.isActive() || isTouched(query));
+    },
     ...options,
   });
   const send = write.mutate;

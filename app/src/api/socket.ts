@@ -1,4 +1,3 @@
-import type { OperationName } from '@butcher/core/contract/operations';
 import {
   CLOSED_SIGNED_OUT,
   HEARTBEAT_MS,
@@ -10,39 +9,14 @@ import { focusManager } from '@tanstack/react-query';
 import { ReconnectingSocket } from '../device/reconnecting-socket';
 import { SERVER_URL } from '../device/server-url';
 import { getToken } from '../device/session-token';
-import { refresh, refreshLive, refreshReads } from './cache';
+import { refreshInTurn, refresh } from './cache';
+import { touchedByEvent } from './changes';
 import { useIsOnline } from './connection';
 import { checkDeployment } from './release';
 import { loseSession } from './session';
 
 const POLL_MS = 30_000;
 const SILENCE_MS = 2.5 * HEARTBEAT_MS;
-
-const CATALOG_READS: OperationName[] = [
-  'get_catalog',
-  'get_product',
-  'get_box',
-  'list_sold_out_lines',
-  'get_shop_standing',
-  'get_shop',
-];
-
-const SHOP_READS: OperationName[] = [
-  'get_schedule',
-  'get_shop_profile',
-  'get_shop_standing',
-  'get_shop',
-  'list_slots',
-];
-
-function follow(event: RealtimeEvent): void {
-  if ('orderId' in event) refreshLive(event.orderId);
-  else if (event.type === 'catalog_changed') refreshReads(CATALOG_READS);
-  else if (event.type === 'shop_changed') refreshReads(SHOP_READS);
-  else if (event.type === 'notifications_read')
-    refreshReads(['list_notifications', 'list_unread_notifications']);
-  else if (event.type !== 'heartbeat') refresh();
-}
 
 /** Keeps live queries fresh until the function returned is called. */
 export function followChanges(): () => void {
@@ -67,8 +41,8 @@ export function followChanges(): () => void {
     const event = JSON.parse(data) as RealtimeEvent;
     const day = event.type === 'heartbeat' ? event.today : today;
     // Anything may have changed at midnight, or while no event could arrive.
-    if (!isLive || day !== today) refresh();
-    else follow(event);
+    if (!isLive || day !== today) refreshInTurn();
+    else if (event.type !== 'heartbeat') refreshInTurn(touchedByEvent(event));
     isLive = true;
     today = day;
   };
@@ -80,7 +54,7 @@ export function followChanges(): () => void {
   };
 
   const polling = setInterval(() => {
-    if (!isLive) refresh();
+    if (!isLive) refreshInTurn();
   }, POLL_MS);
   const skipBackoff = (isBack: boolean): void => {
     if (isBack && !isLive) socket.reconnect();

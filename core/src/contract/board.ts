@@ -25,9 +25,6 @@ const OrderWithProduct = v.object({
 });
 export type OrderWithProduct = v.InferOutput<typeof OrderWithProduct>;
 
-const OrderToCut = v.object({ ...OrderSummary.entries, lines: v.array(OrderLine) });
-export type OrderToCut = v.InferOutput<typeof OrderToCut>;
-
 export const boardOperations = {
   get_board: {
     summary:
@@ -48,19 +45,5 @@ export const boardOperations = {
     access: 'account',
     input: v.object({ shopId: Id, query: line(1, 100), from: ParisDate, to: ParisDate }),
     output: v.object({ orders: v.array(OrderWithProduct) }),
-  },
-  get_cutting_list: {
-    summary:
-      'The confirmed orders still in the shop for one day, which is the next that has any unless it is given.',
-    access: 'account',
-    input: v.object({ shopId: Id, date: v.optional(ParisDate) }),
-    output: v.object({
-      today: ParisDate,
-      date: ParisDate,
-      days: v.array(v.object({ date: ParisDate, orderCount: Count })),
-      orders: v.array(OrderToCut),
-      /** In the order that the shop gave them. */
-      families: v.array(v.string()),
-    }),
   },
 } satisfies OperationGroup;

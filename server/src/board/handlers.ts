@@ -1,7 +1,6 @@
 import type { boardOperations } from '@butcher/core/contract/board';
 import type { Handlers } from '../platform/http/handlers.ts';
 import { getBoard } from './board.ts';
-import { getCuttingList } from './cutting-list.ts';
 import { findOrdersByProduct } from './product-search.ts';
 import { findOrders } from './search.ts';
 
@@ -9,5 +8,4 @@ export const boardHandlers: Handlers<typeof boardOperations> = {
   get_board: getBoard,
   find_orders: findOrders,
   find_orders_by_product: findOrdersByProduct,
-  get_cutting_list: getCuttingList,
 };

@@ -65,7 +65,7 @@ export const BoardCard = memo(function BoardCard({
           </Text>{' '}
           {customerNameOf(order, language)}
         </Text>
-        {slotStart.date !== listDate && (
+        {(slotStart.date !== listDate || isUnpaid(order.state)) && (
           <Text variant="label">{capitalize(format.day(slotStart.date, today))}</Text>
         )}
         <Row gap="s" top>

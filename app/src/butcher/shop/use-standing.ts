@@ -4,4 +4,4 @@ import { useRead } from '../../api/hooks';
 import { useWorkplace } from '../../navigation/workplace';
 
 export const useStanding = (): UseQueryResult<ShopStanding> =>
-  useRead('get_shop_standing', { shopId: useWorkplace().shopId }, { live: true, kept: true });
+  useRead('get_shop_standing', { shopId: useWorkplace().shopId }, { kept: true });

@@ -1,12 +1,15 @@
+import { KNOWN_PARTS_HEADER, PARTS_TYPE } from '@butcher/core/contract/answer-parts';
 import { ApiError } from '@butcher/core/contract/errors';
 import type { Operation } from '@butcher/core/contract/operation';
 import { operations, type OperationName, type Operations } from '@butcher/core/contract/operations';
 import { problemsOf } from '@butcher/core/contract/problems';
 import { VERSION_HEADER } from '@butcher/core/contract/version';
+import compress from '@fastify/compress';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import type { Caller } from '../db/database.ts';
 import type { Services } from '../services.ts';
+import { encodeParts, SMALLEST_IN_PARTS } from './answer-parts.ts';
 import { encodeAnswer } from './encoded-json.ts';
 import type { Handlers, PublicContext } from './handlers.ts';
 
@@ -34,11 +37,15 @@ function requireRecentApp({ headers }: FastifyRequest, oldestServed: string): vo
   if (byVersion.compare(version, oldestServed) < 0) throw new ApiError('update_required');
 }
 
-export function serveOperations(
-  http: FastifyInstance,
-  services: Services,
-  handlers: Handlers<Operations>,
-): void {
+function bodyOf(answer: object, reply: FastifyReply): Buffer {
+  const json = encodeAnswer(answer);
+  const knownParts = reply.request.headers[KNOWN_PARTS_HEADER];
+  const isInParts = typeof knownParts === 'string' && json.length >= SMALLEST_IN_PARTS;
+  reply.type(`${isInParts ? PARTS_TYPE : 'application/json'}; charset=utf-8`);
+  return isInParts ? encodeParts(json, knownParts) : json;
+}
+
+function addRoutes(http: FastifyInstance, services: Services, handlers: Handlers<Operations>): void {
   for (const [name, operation] of Object.entries<Operation>(operations)) {
     const handler = handlers[name as OperationName] as AnyHandler;
     const isPublic = operation.access === 'public';
@@ -58,9 +65,19 @@ export function serveOperations(
           if (!isNowVisitor) throw error;
           return handler(input, { ...context, caller: null });
         });
-        reply.type('application/json; charset=utf-8');
-        return encodeAnswer(answer);
+        return bodyOf(answer, reply);
       },
     );
   }
+}
+
+export function serveOperations(
+  http: FastifyInstance,
+  services: Services,
+  handlers: Handlers<Operations>,
+): void {
+  http.register(async (api) => {
+    await api.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+    addRoutes(api, services, handlers);
+  });
 }

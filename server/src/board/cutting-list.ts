@@ -1,1 +1,0 @@
-export { getCuttingList } from '../cutting/lists.ts';
