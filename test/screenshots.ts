@@ -1,6 +1,7 @@
 // Makes the README's strip from the real app: a Saturday morning at the first sample shop.
 import { join } from 'node:path';
-import { addSampleShops, ownerEmailOf, SAMPLE_SHOPS } from '@butcher/dev/samples/shops';
+import { addSampleOrders } from '@butcher/dev/samples/orders';
+import { addSampleShops, SAMPLE_SHOPS } from '@butcher/dev/samples/shops';
 import { openDatabase } from '@butcher/server/platform/db/database';
 import { chromium, expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
@@ -8,17 +9,7 @@ import buildWebApp, { WEB_DIR } from './support/build-web-app.ts';
 import { chromiumOptions } from './support/chromium.ts';
 import { button, expectText, heading, tap } from './support/gestures.ts';
 import { signedInState } from './support/journey.ts';
-import {
-  finalize,
-  freeSlots,
-  grams,
-  makeReady,
-  pieces,
-  placeOrder,
-  propose,
-  sendRequest,
-} from './support/ordering.ts';
-import { signUp, type Person } from './support/people.ts';
+import type { Person } from './support/people.ts';
 import { startWorld, type World } from './support/world.ts';
 
 const STRIP = join(import.meta.dirname, '../docs/screenshots.png');
@@ -27,45 +18,6 @@ const [PHONE, TABLET] = [390, 1180];
 const SCALE = 1.25;
 const GAP = 36;
 const BEZEL = 'border: 12px solid #43372f; border-radius: 40px';
-
-async function openSampleShop(world: World) {
-  const db = openDatabase(world.settings, world.clock);
-  await db.asOwner().transaction(addSampleShops).finally(db.close);
-  const owner = await signUp(world, { email: ownerEmailOf(SAMPLE_SHOPS[0]), language: 'fr' });
-  const { shopId: id, qrSlug } = owner.memberships[0];
-  const { products } = await owner.call('get_shop', { qrSlug });
-  return { id, qrSlug, owner, idOf: (name: string) => products.find((each) => each.name === name).id };
-}
-
-/** Fills the board, and gives the first customer with her ready order. */
-async function takeOrders(world: World, shop) {
-  const { idOf, owner } = shop;
-  const ready = (order) => makeReady(shop, order);
-  const heavy = (order) => finalize(shop, order, Math.round(order.lines[0].grams * 1.25));
-  const started = (order) => owner.call('start_preparing', { orderId: order.id });
-  const seen = (order) => owner.call('mark_seen', { orderId: order.id });
-  const baskets = [
-    ['Odette Martin', [grams(idOf('Rôti de bœuf'), 800), pieces(idOf('Merguez'), 6)], ready],
-    ['Luc Perrin', [pieces(idOf('Poulet fermier'), 1), grams(idOf('Lardons fumés'), 200)], ready],
-    ['Aïcha Benali', [pieces(idOf('Épaule d’agneau'), 1)], ready],
-    ['Henri Dumas', [pieces(idOf('Côte de bœuf'), 1)], heavy],
-    ['Camille Roux', [grams(idOf('Blanquette de veau'), 1200)], started],
-    ['Minh Nguyen', [pieces(idOf('Magret de canard'), 2)]],
-    ['Sofia Costa', [pieces(idOf('Paupiette de veau'), 6)], seen],
-  ];
-  const newCustomer = (displayName: string) => signUp(world, { displayName, language: 'fr' });
-  const slots = await freeSlots(owner, shop);
-  const placed = [];
-  for (const [index, [name, lines, work]] of baskets.entries()) {
-    const customer = await newCustomer(name);
-    const order = await placeOrder(customer, shop, { lines, slotStart: slots[Math.floor(index / 2)] });
-    await work?.(order);
-    placed.push({ customer, order });
-  }
-  await propose(shop, await sendRequest(await newCustomer('Paul Girard'), shop, slots[16]));
-  await sendRequest(await newCustomer('Inès Lambert'), shop);
-  return placed[0];
-}
 
 /** The screen as it shows now, in a device's bezel. */
 async function picture(page: Page) {
@@ -84,10 +36,15 @@ async function takePictures(
   world: World,
   open: (person: Person, path: string, width: number) => Promise<Page>,
 ) {
-  const shop = await openSampleShop(world);
-  const { customer, order } = await takeOrders(world, shop);
+  const db = openDatabase(world.settings, world.clock);
+  await db.asOwner().transaction(addSampleShops).finally(db.close);
+  const {
+    owner,
+    customers: [customer],
+  } = await addSampleOrders(world);
+  const [order] = (await customer.call('list_orders', {})).orders;
 
-  const phone = await open(customer, `/s/${shop.qrSlug}`, PHONE);
+  const phone = await open(customer, `/s/${SAMPLE_SHOPS[0].qrSlug}`, PHONE);
   await tap(phone, 'Ajouter Bavette d’aloyau');
   for (let weight = 150; weight < 500; weight += 50) await tap(phone, /^Plus\s: Bavette/);
   await phone.mouse.wheel(0, -HEIGHT);
@@ -103,7 +60,7 @@ async function takePictures(
   await expectText(phone, /code de retrait/i);
   const readyOrder = await picture(phone);
 
-  const tablet = await open(shop.owner, '/counter', TABLET);
+  const tablet = await open(owner, '/counter', TABLET);
   await expectText(tablet, 'Inès Lambert');
   // The board asks for a touch before it may ring.
   await heading(tablet, 'Commandes').click();
