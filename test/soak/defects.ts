@@ -9,6 +9,7 @@ export const DEFECTS = {
   mails: sabotage('private.pending_mails', 'insert', LOSE_ONE_IN_FIVE),
   pushes: sabotage('private.unsent_pushes', 'insert', LOSE_ONE_IN_FIVE),
   timers: sabotage('orders', 'insert or update', 'new.due_at = null'),
+  quantities: 'alter function app.quantities_taken security invoker',
   sockets: 'drop trigger announce on orders',
 };
 

@@ -79,7 +79,7 @@ export const catalogOperations = {
       products: v.array(Product),
       boxes: v.array(Box),
       occasions: v.array(Occasion),
-      /** Today's, and those of the occasions. */
+      /** Those of the occasions, and today's once some is taken. */
       stocks: v.array(Stock),
     }),
   },

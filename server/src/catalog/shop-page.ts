@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Box, Product } from '@butcher/core/contract/catalog';
 import { ApiError } from '@butcher/core/contract/errors';
+import type { Stock } from '@butcher/core/contract/occasions';
 import { familiesOf } from '@butcher/core/rules/families';
 import { seasonOf } from '@butcher/core/rules/special-days';
 import { sql } from 'kysely';
@@ -111,6 +112,10 @@ export const getShop: Handler<'get_shop'> = async ({ qrSlug }, context) => {
     .flatMap(({ onlyItemIds }) => onlyItemIds)
     .filter((itemId) => seasonOf(itemId, occasions).onlyFor.length === 0);
   const { families, products, boxes } = await itemsOf(context, shop.id, catalogStamp, outOfSeason);
+  // A daily limit says nothing of a day on which nobody has had the item.
+  const isWorthShowing = ({ occasion, dates, itemId }: Stock): boolean =>
+    occasion !== null ||
+    (dates.includes(today) && limits.taken.some((each) => each.date === today && each.itemId === itemId));
   return {
     today,
     shop: {
@@ -124,8 +129,9 @@ export const getShop: Handler<'get_shop'> = async ({ qrSlug }, context) => {
     products,
     boxes,
     occasions,
-    stocks: stocksOn([...new Set([today, ...occasions.flatMap(({ dates }) => dates)])], limits).filter(
-      ({ occasion, dates }) => occasion ?? dates.includes(today),
-    ),
+    stocks: stocksOn(
+      [today, ...occasions.flatMap(({ dates }) => dates.filter((date) => date > today))],
+      limits,
+    ).filter(isWorthShowing),
   };
 };

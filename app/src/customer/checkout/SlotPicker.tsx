@@ -59,6 +59,7 @@ export function SlotPicker({
   const firstFree = days.find(({ slots }) => slots.some((slot) => !slot.full));
   // An order may stay on its own day, even if that has no other slot to offer.
   const choosable = days.filter(({ date, slots }) => slots.length > 0 || date === order?.slotStart.date);
+  const isChoosable = (date: string): boolean => choosable.some((each) => each.date === date);
   const isStaying = value !== null && value.at === order?.slotStart.at;
   const day =
     choosable.find(({ date }) => date === (value?.date ?? browsedDate)) ??
@@ -85,20 +86,22 @@ export function SlotPicker({
         <Notice tone="warn" text={against.length > 0 ? say.noSlotsForItems : say.noSlots} />
       )}
       {(day ?? firstFree) &&
-        rows.map((row) => (
-          <Choices
-            key={row.label}
-            label={row.label}
-            columns={4}
-            options={row.days.map(({ date }) => ({
-              value: date,
-              ...format.dayTile(date),
-              disabled: !choosable.some((each) => each.date === date),
-            }))}
-            value={day?.date}
-            onChange={chooseDate}
-          />
-        ))}
+        rows
+          .filter((row) => row.days.some(({ date }) => isChoosable(date)))
+          .map((row) => (
+            <Choices
+              key={row.label}
+              label={row.label}
+              columns={4}
+              options={row.days.map(({ date }) => ({
+                value: date,
+                ...format.dayTile(date),
+                disabled: !isChoosable(date),
+              }))}
+              value={day?.date}
+              onChange={chooseDate}
+            />
+          ))}
       {day && day.slots.length > 0 && (
         <Choices
           label={capitalize(format.day(day.date, week.today))}

@@ -82,7 +82,9 @@ export const runningOutOn = (date: string, contents: Contents, { stocks }: Week)
 function* obstaclesToSlot(intent: Intent, items: readonly Item[], week: Week): Generator<Obstacle> {
   const { slot, order, wanted } = intent;
   if (!slot) return;
-  const offered = week.days.flatMap((day) => day.slots).find(({ at }) => at === slot.at);
+  const offered = [week, ...week.specialDays]
+    .flatMap(({ days }) => days.flatMap((day) => day.slots))
+    .find(({ at }) => at === slot.at);
   if (slot.at === order?.slotStart.at) {
     if (wanted && !offered) yield { kind: 'slot_closed' };
   } else if (!offered) yield { kind: 'refusal', code: 'slot_unavailable' };
