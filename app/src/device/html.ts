@@ -1,1 +1,0 @@
-export { html, type Html } from '@butcher/core/rules/html';
