@@ -50,7 +50,8 @@ describe('a transaction that fails keeps nothing', () => {
   test.for(Object.keys(failures))('%s', async (name, { world }) => {
     const db = openDatabase(world.settings, world.clock);
     // The second time, its statements are prepared.
-    for (const _ of [1, 2]) await expect(db.asOwner().transaction(failures[name])).rejects.toThrow();
+    for (let tries = 0; tries < 2; tries++)
+      await expect(db.asOwner().transaction(failures[name])).rejects.toThrow();
     await db.close();
     expect(await world.sql(`select key from private.rate_limits where key in ('late', 'first')`)).toEqual([]);
   });

@@ -1,6 +1,7 @@
 import type { Order } from '@butcher/core/contract/orders';
 import { staffLineOf } from '@butcher/core/rules/entered-lines';
 import { pickupTimeIn } from '@butcher/core/rules/pickup-warnings';
+import { noop } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { queryClient, refreshLive } from '../../api/cache';
 import { call } from '../../api/call';
@@ -42,7 +43,8 @@ function Delivery({ saved }: { saved: SavedOrder }): ReactNode {
 /** Sends saved orders one at a time whichever screen is showing, and has the catalog at hand for a cut network. */
 export function TakenOrderSender({ shopId }: { shopId: string }): ReactNode {
   useEffect(() => {
-    const readCatalog = (): void => void queryClient.prefetchQuery(keptCatalog(shopId));
+    // If it fails, the copy that the device has goes on serving.
+    const readCatalog = (): void => void queryClient.query(keptCatalog(shopId)).catch(noop);
     readCatalog();
     const reading = setInterval(readCatalog, CATALOG_READ_EVERY_MS);
     return () => clearInterval(reading);

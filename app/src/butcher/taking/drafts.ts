@@ -44,11 +44,11 @@ const useStored = createStoredState(personalKey('order-drafts'), v.object({ draf
 export const useDrafts = (shopId: string): Draft[] =>
   useStored().drafts.filter((draft) => draft.shopId === shopId);
 
-export const draftsRestored: Promise<void> = useStored.restored;
+export const draftsRestored = useStored.restored;
 
 export const blankContact = (): TypedOrder['contact'] => ({ id: randomUUID(), name: '', phone: '' });
 
-export const blankDraft = (shopId: string, id: string = randomUUID()): Draft => ({
+export const blankDraft = (shopId: string, id = randomUUID()): Draft => ({
   id,
   shopId,
   typed: { contact: blankContact(), lines: [], date: '', time: '', teamNote: '' },

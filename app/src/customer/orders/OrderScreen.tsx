@@ -46,9 +46,9 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
   const [ifMissing, setIfMissing] = useState(order.ifMissing);
   const can = (action: OrderAction): boolean => order.actions.includes(action);
 
-  const change = can('answer_change') && order.proposedChange;
+  const change = can('answer_change') ? order.proposedChange : null;
   const mainAction =
-    (change && <AnswerChange key={change.id} orderId={order.id} amendmentId={change.id} />) ||
+    (change !== null && <AnswerChange key={change.id} orderId={order.id} amendmentId={change.id} />) ||
     (can('accept_proposal') && <AnswerProposal order={order} />) ||
     (can('pay_order') && <PayProposal order={order} newSlot={newSlot} ifMissing={ifMissing} />) ||
     (can('renew_hold') && <RenewHold order={order} />) ||

@@ -90,9 +90,9 @@ function layoutOf(
   const edges = [...table.preamble, ...others.filter(({ row }) => row > lastRow)].flatMap(
     ({ cells }) => cells,
   );
-  const [unit, ...moreUnits] = edges.flatMap(
-    (cell) => (/prix|tarif|price/i.test(cell) && clueInStatement(cell)) || [],
-  );
+  const [unit, ...moreUnits] = edges
+    .filter((cell) => /prix|tarif|price/i.test(cell))
+    .flatMap((cell) => clueInStatement(cell) ?? []);
   const looseColumns = unusedColumns(table, columns).filter(
     (column) => !isBesideThePrice(cellAt(table.titles, column)),
   );
