@@ -71,7 +71,7 @@ function ticketOf(order: TicketOrder, publicUrl: string, language: Language): Ht
 
 export async function printTickets(orders: readonly TicketOrder[], language: Language): Promise<void> {
   const { publicUrl } = await queryClient
-    .ensureQueryData(operationQuery('get_service_info', {}, { kept: true }))
+    .query({ ...operationQuery('get_service_info', {}, { kept: true }), staleTime: 'static' })
     // A ticket is needed most when the network is down.
     .catch(() => ({ publicUrl: SERVER_URL }));
   const tickets = orders.map((order) => ticketOf(order, publicUrl, language));

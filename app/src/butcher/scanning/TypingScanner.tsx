@@ -57,7 +57,12 @@ export function TypingScanner({ onScan }: TypingScannerProps): ReactNode {
 }
 
 /** A field that hands a scan to the screen's `TypingScanner`, and keeps the text that it had. */
-export function ScannableField({ value = '', onChangeText, onSubmitEditing, ...props }: FieldProps): ReactNode {
+export function ScannableField({
+  value = '',
+  onChangeText,
+  onSubmitEditing,
+  ...props
+}: FieldProps): ReactNode {
   const burst = useRef({ typed: '', lastKeyAt: 0, textBefore: '' });
 
   function handOverScan(): boolean {
