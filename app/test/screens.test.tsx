@@ -45,6 +45,7 @@ const SIGNS_OF_LIFE = {
   ProductTotals: 'Totals by product',
   Scale: 'Scale labels',
   SpecialDays: /special days/i,
+  Guide: 'Telephone orders',
   TakeOrder: /morning/i,
   ChangeTakenOrder: /no longer|cannot/i,
   ChangeLines: /no longer|cannot/i,
