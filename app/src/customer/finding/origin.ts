@@ -2,7 +2,7 @@ import type { Position } from '@butcher/core/contract/shops';
 import { AppState } from 'react-native';
 import * as v from 'valibot';
 import { queryClient, refresh } from '../../api/cache';
-import { locateDevice } from '../../device/location';
+import { locateDevice, type Asking } from '../../device/location';
 import { createStoredState, personalKey } from '../../device/stored-state';
 
 const Origin = v.object({
@@ -42,12 +42,12 @@ function followsDevice(): boolean {
   return town === null && unknownPlace === null;
 }
 
-async function catchUpWithDevice(mayAsk: boolean): Promise<void> {
+async function catchUpWithDevice(asking: Asking): Promise<void> {
   await useOrigin.restored;
   if (!followsDevice()) return;
-  const position = await locateDevice({ mayAsk });
+  const position = await locateDevice(asking);
   // Some browsers forget a permission between two uses. That is no refusal.
-  if (!position && !mayAsk) return;
+  if (!position && asking === 'nothing') return;
   const former = useOrigin.getState().position;
   // A town may have been typed while the prompt was waiting for its answer.
   if (!followsDevice() || (position?.lat === former?.lat && position?.lng === former?.lng)) return;
@@ -57,9 +57,9 @@ async function catchUpWithDevice(mayAsk: boolean): Promise<void> {
 
 /** Unless a town was typed, moves the origin to the device: now, and on each return to the app. */
 export function followDevice(): () => void {
-  void catchUpWithDevice(true);
+  void catchUpWithDevice('permission');
   const returns = AppState.addEventListener('change', (state) => {
-    if (state === 'active') void catchUpWithDevice(false);
+    if (state === 'active') void catchUpWithDevice('nothing');
   });
   return () => returns.remove();
 }
