@@ -2,6 +2,7 @@ import { withoutPunctuation } from '@butcher/core/rules/scanned-link';
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { SERVER_URL } from '../device/server-url';
 import { COUNTER_TAB_PATHS, CUSTOMER_TAB_PATHS, STACK_PATHS, type RootParams } from '../navigation/routes';
+import { incomingLinks } from './incoming-links';
 
 interface Place {
   name: string;
@@ -35,6 +36,7 @@ function tabsBehind(path: string): Place & { state?: { routes: Place[] } } {
 
 /** `home` is where the bare address leads this person. */
 export const linkingFor = (home: 'Customer' | 'Counter'): LinkingOptions<RootParams> => ({
+  ...incomingLinks,
   prefixes: [SERVER_URL, 'monboucher://'],
   config: {
     screens: {

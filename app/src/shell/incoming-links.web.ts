@@ -1,0 +1,2 @@
+/** A browser loads the app afresh for each link. */
+export const incomingLinks = {};
