@@ -1,8 +1,10 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { useState, type ReactNode } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { openInOtherApp } from '../device/other-apps';
 import { Loading, Pending } from './states';
+import { useTheme } from './theme';
 
 export interface WebFrameProps {
   url: string;
@@ -20,7 +22,7 @@ const PAGE_OR_FRAME = /^(https?|about|blob|data):/i;
 function loadOrHandOver({ url }: { url: string }): boolean {
   if (PAGE_OR_FRAME.test(url)) return true;
   // Without that app, the bank's page stays and offers its other ways.
-  Linking.openURL(url).catch(() => undefined);
+  void openInOtherApp(url);
   return false;
 }
 
@@ -30,6 +32,8 @@ const isSameOrigin = (sender: string, url: string): boolean =>
 
 export function WebFrame({ url, title, onMessage }: WebFrameProps): ReactNode {
   const [error, setError] = useState<ApiError | null>(null);
+  // A WebView is white until its page has drawn itself.
+  const ground = { backgroundColor: useTheme().colors.card };
   const [life, setLife] = useState(0);
   // The system may end the page's process while the person is in the bank's app.
   const revive = (): void => setLife(life + 1);
@@ -41,15 +45,17 @@ export function WebFrame({ url, title, onMessage }: WebFrameProps): ReactNode {
       key={life}
       source={{ uri: url }}
       aria-label={title}
-      style={{ backgroundColor: 'transparent' }}
+      style={ground}
       startInLoadingState
       renderLoading={() => (
-        <View style={StyleSheet.absoluteFill}>
+        <View style={[StyleSheet.absoluteFill, ground]}>
           <Loading />
         </View>
       )}
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={loadOrHandOver}
+      // A new window would replace the challenge on iOS, and be lost on Android.
+      onOpenWindow={({ nativeEvent }) => void openInOtherApp(nativeEvent.targetUrl)}
       onError={() => setError(new ApiError('unreachable'))}
       onHttpError={({ nativeEvent }) => {
         if (nativeEvent.statusCode >= 500) setError(new ApiError('gateway_unavailable'));

@@ -46,7 +46,8 @@ function Attempt({ url, title, onMessage, onRetry }: WebFrameProps & { onRetry: 
         src={url}
         title={title}
         allow="payment"
-        style={{ flex: 1, border: 0 }}
+        // An empty frame is white, in the dark theme too.
+        style={{ flex: 1, border: 0, opacity: status === 'loading' ? 0 : 1 }}
         onLoad={() => setStatus((known) => (known === 'loading' ? 'loaded' : known))}
       />
     </>
