@@ -1,3 +1,4 @@
+import { RING_SOUND } from '@butcher/core/contract/ring';
 import { APP_VERSION } from '@butcher/core/contract/version';
 import type { ExpoConfig } from 'expo/config';
 
@@ -53,6 +54,7 @@ const config: ExpoConfig = {
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     associatedDomains: domain ? [`applinks:${domain}`, `webcredentials:${domain}`] : undefined,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
@@ -106,7 +108,10 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: OXBLOOD }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: OXBLOOD, sounds: [`./assets/${RING_SOUND}`] },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

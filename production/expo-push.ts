@@ -1,5 +1,6 @@
 import { PUSH_CHANNEL } from '@butcher/core/contract/notifications';
-import { DAY, SECOND } from '@butcher/server/platform/time/durations';
+import { RING_CHANNEL, RING_SOUND, rings } from '@butcher/core/contract/ring';
+import { DAY, MINUTE, SECOND } from '@butcher/server/platform/time/durations';
 import type { Push, PushResult, PushSender } from '@butcher/server/ports/push-sender';
 import { Expo, type ExpoPushMessage, type ExpoPushReceipt, type ExpoPushTicket } from 'expo-server-sdk';
 import pTimeout from 'p-timeout';
@@ -9,6 +10,16 @@ const DEADLINE = { milliseconds: 10 * SECOND };
 
 /** A message may weigh 4,096 bytes, and a character four. */
 const BEYOND_THE_LIMIT = /^(.{500}).+$/su;
+
+/** Gets through a Focus, takes the place of the order's earlier ring, and is soon outdated by the next. */
+const ringFor = (orderId: string): Partial<ExpoPushMessage> => ({
+  sound: RING_SOUND,
+  channelId: RING_CHANNEL,
+  interruptionLevel: 'time-sensitive',
+  collapseId: orderId,
+  tag: orderId,
+  ttl: (15 * MINUTE) / SECOND,
+});
 
 const messageOf = ({ token, title, body, data }: Push): ExpoPushMessage => ({
   to: token,
@@ -21,6 +32,7 @@ const messageOf = ({ token, title, body, data }: Push): ExpoPushMessage => ({
   priority: 'high',
   // A phone that was off would otherwise be told of an order four weeks late.
   ttl: DAY / SECOND,
+  ...(rings(data.event) && ringFor(data.orderId)),
 });
 
 function resultOf(answer: ExpoPushReceipt | ExpoPushTicket | undefined): PushResult {

@@ -8,6 +8,8 @@ import { stage, startApp } from './start-app';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
+  scheduleNotificationAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   getExpoPushTokenAsync: async () => ({ type: 'expo', data: 'ExponentPushToken[phone]' }),
@@ -81,4 +83,22 @@ test('a tapped push opens its order from a cold start, and a message its side’
   await expectScreen('Chat');
   await act(() => onTap(tapOn('new_message', 'shop')));
   await expectScreen('CounterChat');
+});
+
+test('a counter has a channel for new orders, which sound in the open app and can be tested', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+  await startApp(stage.shop.owner, '/counter/shop');
+  await userEvent.press(await screen.findByRole('button', { name: 'Test the ring' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Test with the screen locked' }));
+  await screen.findByText(/^Lock the screen/);
+  expect(Notifications.scheduleNotificationAsync.mock.lastCall).toMatchObject([
+    { content: { sound: 'new_order.wav' }, trigger: { channelId: 'new-orders' } },
+  ]);
+  const channels = Object.fromEntries(Notifications.setNotificationChannelAsync.mock.calls);
+  expect(channels['new-orders']?.sound).toBe(Platform.OS === 'android' ? 'new_order.wav' : undefined);
+
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+  const sounds = async (event) =>
+    (await handleNotification(tapOn(event, 'shop').notification)).shouldPlaySound;
+  expect([await sounds('new_order'), await sounds('new_message')]).toEqual([true, false]);
 });

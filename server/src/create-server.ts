@@ -10,6 +10,7 @@ import { cuttingHandlers } from './cutting/handlers.ts';
 import { placeHandlers } from './finding/handlers.ts';
 import { shopHandlers } from './finding/shop-listing.ts';
 import { notificationHandlers, notificationJobs } from './notifications/handlers.ts';
+import { repeatRings } from './notifications/rings.ts';
 import { eraseFormerContacts } from './order-book/contacts.ts';
 import { orderBookHandlers } from './order-book/handlers.ts';
 import { orderHandlers } from './orders/handlers.ts';
@@ -71,6 +72,7 @@ const jobs = [
   fireOrderTimers,
   recoverPayments,
   readPaymentAccounts,
+  repeatRings,
   ...notificationJobs,
   sendMails,
   sendApprovalMails,

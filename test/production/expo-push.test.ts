@@ -110,3 +110,19 @@ test('receipts that are not ready are left out, and a failure is reported withou
   expect(requests.map(({ body }) => body.ids.length)).toEqual([300, 3]);
   expect(failures).toEqual(['Expo refused a push: InvalidCredentials']);
 });
+
+test.each(['new_order', 'new_request', 'order_unseen'])('%s rings, and soon expires', async (event) => {
+  const push = pushTo('counter');
+  await sender.send([{ ...push, data: { ...push.data, event, side: 'shop' } }]);
+  const { orderId } = push.data;
+  expect(requests[0].body).toMatchObject([
+    {
+      sound: 'new_order.wav',
+      channelId: 'new-orders',
+      interruptionLevel: 'time-sensitive',
+      collapseId: orderId,
+      tag: orderId,
+      ttl: 900,
+    },
+  ]);
+});

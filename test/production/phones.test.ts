@@ -42,6 +42,10 @@ test('iOS ties links and passkeys to the server’s domain, on phones and tablet
   expect(config.ios).toMatchObject({ bundleIdentifier: 'fr.example.boucher', supportsTablet: true });
 });
 
+test('iOS lets a new order through a Focus', () => {
+  expect(ios.entitlements['com.apple.developer.usernotifications.time-sensitive']).toBe(true);
+});
+
 test('iOS asks for three things, in both languages, and does nothing in the background', () => {
   const asked = [
     'NSCameraUsageDescription',

@@ -1,5 +1,6 @@
 import { NotificationTopic, PUSH_CHANNEL } from '@butcher/core/contract/notifications';
 import type { InputOf } from '@butcher/core/contract/operations';
+import { RING_CHANNEL, RING_SOUND, rings } from '@butcher/core/contract/ring';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import * as v from 'valibot';
@@ -15,6 +16,10 @@ export interface Push {
   enable: () => Promise<void>;
   /** Android lists the channel under this name in its settings. */
   nameChannel: (name: string) => Promise<void>;
+  /** The same for the channel of new orders, which only a shop's people need. */
+  nameRingChannel: (name: string) => Promise<void>;
+  /** Has the phone itself show a notification that sounds like a new order's. */
+  ringLater: (words: { title: string; body: string }, seconds: number) => Promise<void>;
   /** Asks Expo's service, so it fails offline. */
   getToken: () => Promise<InputOf<'register_device'>>;
   /** Reports each push that is tapped, from the one that started the app, until the function returned is called. */
@@ -30,6 +35,19 @@ const question = createStoredState('push-question', v.object({ isAsked: v.boolea
 async function ask(): Promise<void> {
   question.setState({ isAsked: true });
   usePermission.setState((await Notifications.requestPermissionsAsync()).granted, true);
+}
+
+const TEST_RING = 'test-ring';
+
+/** While the app is open it shows the news itself. A ring still sounds, since the media volume may be at zero. */
+function behaviorInFront({ request }: Notifications.Notification): Notifications.NotificationBehavior {
+  const isTest = request.identifier === TEST_RING;
+  return {
+    shouldShowBanner: isTest,
+    shouldShowList: false,
+    shouldPlaySound: isTest || rings(String(request.content.data?.event)),
+    shouldSetBadge: false,
+  };
 }
 
 /** Null in a browser. */
@@ -54,21 +72,36 @@ export const push: Push | null = {
     await Notifications.setNotificationChannelAsync(PUSH_CHANNEL, { name, importance });
   },
 
+  async nameRingChannel(name) {
+    if (Platform.OS !== 'android') return;
+    await Notifications.setNotificationChannelAsync(RING_CHANNEL, {
+      name,
+      importance: Notifications.AndroidImportance.HIGH,
+      sound: RING_SOUND,
+      vibrationPattern: [0, 600, 650, 600, 650, 600],
+    });
+  },
+
+  async ringLater(words, seconds) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: TEST_RING,
+      content: { ...words, sound: RING_SOUND, interruptionLevel: 'timeSensitive' },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+        seconds,
+        channelId: RING_CHANNEL,
+      },
+    });
+  },
+
   async getToken() {
     const { data: token } = await Notifications.getExpoPushTokenAsync();
     return { token, platform: Platform.OS === 'ios' ? 'ios' : 'android' };
   },
 
   followTaps(onTap) {
-    // While the app is open it shows the news itself.
     Notifications.setNotificationHandler({
-      handleNotification: () =>
-        Promise.resolve({
-          shouldShowBanner: false,
-          shouldShowList: false,
-          shouldPlaySound: false,
-          shouldSetBadge: false,
-        }),
+      handleNotification: (notification) => Promise.resolve(behaviorInFront(notification)),
     });
     const report = (response: Notifications.NotificationResponse | null): void => {
       if (!response) return;

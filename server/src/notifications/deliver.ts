@@ -6,6 +6,7 @@ import { SECOND } from '../platform/time/durations.ts';
 import { FollowUp } from './follow-up.ts';
 import { outgoingNotifications } from './outgoing.ts';
 import { devicesOfReader, IS_ADDRESSEE } from './readers.ts';
+import { nextRing } from './rings.ts';
 import { goesBy, worthSending } from './routes.ts';
 
 const selectOutgoing = precompile(({ ids, now }: { ids: number[]; now: Date }) =>
@@ -47,7 +48,12 @@ export const deliverNotifications = queueJob({
     await db.asOwner().transaction((tx) => {
       // Locked in the same order as by somebody marking them read, so that the two cannot deadlock.
       void tx.run(query.selectFrom('notifications').select('id').where(done).orderBy('id').forNoKeyUpdate());
-      void tx.run(query.updateTable('notifications').set({ dueAt: null }).where(done));
+      void tx.run(
+        query
+          .updateTable('notifications')
+          .set({ dueAt: null, ringsAt: nextRing(now) })
+          .where(done),
+      );
       followUp.save(tx);
     });
   },

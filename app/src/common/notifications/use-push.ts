@@ -9,16 +9,21 @@ import { openTopic, type Place } from './topics';
 
 /** Keeps the server told of this phone's token, and opens the pushes that are tapped. */
 export function usePush(place: Place, isInFront: boolean): void {
-  const { channel } = useText(pushSettingText);
+  const { channel, ringChannel } = useText(pushSettingText);
   const isAllowed = useIsPushAllowed();
   const isOnline = useIsOnline();
-  const isWanted = useAccount()?.pushEnabled;
+  const account = useAccount();
+  const isWanted = account?.pushEnabled;
+  const hasCounter = Boolean(account?.memberships.length);
   const canNavigate = place.name !== undefined;
   // Where it is plain what the notifications will be about.
   const isGoodMoment = place.name === 'Order' || place.name === 'Board';
   const reported = useRef<boolean>(null);
 
   useEffect(() => void push?.nameChannel(channel), [channel]);
+  useEffect(() => {
+    if (hasCounter) void push?.nameRingChannel(ringChannel);
+  }, [hasCounter, ringChannel]);
   useEffect(() => (canNavigate ? push?.followTaps(openTopic) : undefined), [canNavigate]);
   useEffect(() => {
     if (isInFront) void push?.checkPermission();

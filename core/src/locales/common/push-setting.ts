@@ -8,6 +8,7 @@ export const pushSettingText = defineText({
     denied: 'Cet appareil n’affiche pas nos notifications. Activez-les pour ne rien manquer.',
     enable: 'Activer les notifications',
     channel: 'Suivi des commandes',
+    ringChannel: 'Nouvelles commandes',
   },
   en: {
     label: 'Phone notifications',
@@ -16,5 +17,6 @@ export const pushSettingText = defineText({
     denied: 'This device does not show our notifications. Enable them so that you miss nothing.',
     enable: 'Enable notifications',
     channel: 'Order updates',
+    ringChannel: 'New orders',
   },
 });
