@@ -21,8 +21,15 @@ const LINKED_PATHS = ['/s/', '/orders/', '/counter/', '/invitation'];
 
 const OXBLOOD = '#7a1f23';
 
+/** Only iOS 16 ever asks, but the plugin always declares both. */
+const calendarTexts = (text: string): Record<string, string> => ({
+  NSCalendarsUsageDescription: text,
+  NSCalendarsFullAccessUsageDescription: text,
+});
+
 const PERMISSION_TEXTS = {
   fr: {
+    ...calendarTexts('Le calendrier sert à y noter le retrait de votre commande.'),
     NSLocationWhenInUseUsageDescription: 'Votre position sert à afficher les boucheries les plus proches.',
     NSCameraUsageDescription:
       'L’appareil photo sert à lire le QR code d’une boucherie et à prendre les photos que vous envoyez.',
@@ -30,6 +37,7 @@ const PERMISSION_TEXTS = {
       'La photo que vous choisissez illustre un message, un produit ou votre boucherie.',
   },
   en: {
+    ...calendarTexts('The calendar is used to note when to pick up your order.'),
     NSLocationWhenInUseUsageDescription: 'Your location is used to show the nearest butchers.',
     NSCameraUsageDescription:
       'The camera is used to read a shop’s QR code and to take the photos that you send.',
@@ -87,6 +95,8 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
     ],
   },
 
@@ -96,6 +106,7 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    ['expo-calendar', { remindersPermission: false }],
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],

@@ -46,8 +46,10 @@ test('iOS lets a new order through a Focus', () => {
   expect(ios.entitlements['com.apple.developer.usernotifications.time-sensitive']).toBe(true);
 });
 
-test('iOS asks for three things, in both languages, and does nothing in the background', () => {
+test('iOS asks for four things, in both languages, and does nothing in the background', () => {
   const asked = [
+    'NSCalendarsFullAccessUsageDescription',
+    'NSCalendarsUsageDescription',
     'NSCameraUsageDescription',
     'NSLocationWhenInUseUsageDescription',
     'NSPhotoLibraryUsageDescription',

@@ -12,7 +12,7 @@ const stack = () => navigator.getRootState().routes;
 
 test('a link opens on top of the counter, and only once', async () => {
   await startApp(shop.owner, '/counter');
-  await screen.findAllByText('Odette Martin');
+  await screen.findByRole('button', { name: 'Cutting list' });
   const counter = { key: stack()[0].key };
 
   for (const link of [poster, poster, 'monboucher://']) await follow(link);

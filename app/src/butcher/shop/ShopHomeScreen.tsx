@@ -23,6 +23,7 @@ import { Failure, Loaded } from '../../ui/states';
 import { BlockedCustomersLink } from '../blocking/BlockedCustomersLink';
 import { HandoverSwitch } from './HandoverSwitch';
 import { PauseSwitch } from './PauseSwitch';
+import { RingTest } from './RingTest';
 import { SetUpList } from './SetUpList';
 import { ShopStatusNotice } from './ShopStatusNotice';
 import { useStanding } from './use-standing';
@@ -97,6 +98,7 @@ export function ShopHomeScreen(): ReactNode {
               onPress={() => navigation.navigate(screen)}
             />
           ))}
+          <RingTest />
         </Ruled>
       </Card>
       {isOwner && <HandoverSwitch />}

@@ -3,6 +3,7 @@ import type { PaymentOutcome } from '@butcher/core/contract/ordering';
 import type { Order } from '@butcher/core/contract/orders';
 import { CardPageMessage, type CardPayment } from '@butcher/core/contract/payments';
 import { basicText } from '@butcher/core/locales/common/basics';
+import { abandonChallengeText } from '@butcher/core/locales/customer/challenge';
 import { checkoutText } from '@butcher/core/locales/customer/checkout';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -11,6 +12,7 @@ import { refresh } from '../../api/cache';
 import { call } from '../../api/call';
 import { useWrite } from '../../api/hooks';
 import { rememberOrder } from '../../api/orders';
+import { tick } from '../../device/haptics';
 import { useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
@@ -26,6 +28,18 @@ const PostedMessage = v.pipe(v.string(), v.parseJson(), CardPageMessage);
 
 /** A page of the gateway's: the card form, or the bank's challenge for a card already entered. */
 type GatewayPage = Omit<CardPayment, 'methodToken'> & { url: string; methodToken?: string };
+
+/** Under the bank's page and not over it, since the bank's answer may come meanwhile and close both. */
+function AbandonQuestion({ onAbandon, onStay }: Record<'onAbandon' | 'onStay', () => void>): ReactNode {
+  const say = useText(abandonChallengeText);
+  return (
+    <>
+      <Notice tone="warn" isResult text={say.question} />
+      <Button label={say.stay} onPress={onStay} />
+      <Button label={say.abandon} look="danger" onPress={onAbandon} />
+    </>
+  );
+}
 
 interface PayButtonProps {
   label: string;
@@ -65,12 +79,14 @@ export function PayButton({
   const say = useText(checkoutText);
   const { retry } = useText(basicText);
   const [page, setPage] = useState<GatewayPage | null>(null);
+  const [isAbandoning, setAbandoning] = useState(false);
   const [age, setAge] = useState<'unsaid' | 'missing' | 'confirmed'>('unsaid');
   const abandon = useWrite('abandon_payment');
   const charge = useMutation({
     mutationFn: pay,
     onSuccess(outcome, payment) {
       if (outcome.status === 'action_required') return setPage({ ...payment, url: outcome.actionUrl });
+      tick();
       rememberOrder(outcome.order, 'customer');
       onPaid?.(outcome.order);
     },
@@ -93,17 +109,28 @@ export function PayButton({
     onSuccess: setPage,
   });
 
+  function closePage(): void {
+    setPage(null);
+    setAbandoning(false);
+  }
+
   function onMessage(text: string): void {
     const { success, output: message } = v.safeParse(PostedMessage, text);
     if (!success || message.sessionId !== page?.sessionId) return;
     const methodToken = message.type === 'payment_method' ? message.methodToken : page.methodToken;
-    setPage(null);
+    closePage();
     if (methodToken) charge.mutate({ sessionId: page.sessionId, amountCents: page.amountCents, methodToken });
   }
 
   function onClose(): void {
-    if (page?.methodToken) abandon.mutate({ sessionId: page.sessionId });
-    setPage(null);
+    // Coming back from the bank's app, one Back too many is soon pressed.
+    if (page?.methodToken) setAbandoning(!isAbandoning);
+    else closePage();
+  }
+
+  function onAbandon(): void {
+    if (page) abandon.mutate({ sessionId: page.sessionId });
+    closePage();
   }
 
   // Without an answer the card may have been charged: the same payment is sent again, never a new one.
@@ -153,7 +180,14 @@ export function PayButton({
         onPress={onPress}
       />
       {page && (
-        <Sheet title={say.cardSheet} scrolls={false} onClose={onClose}>
+        <Sheet
+          title={say.cardSheet}
+          scrolls={false}
+          footer={
+            isAbandoning && <AbandonQuestion onAbandon={onAbandon} onStay={() => setAbandoning(false)} />
+          }
+          onClose={onClose}
+        >
           {review && review.lateNews.length > 0 && (
             <Stack style={{ paddingHorizontal: 20 }}>
               <Notice tone="warn" text={review.lateNews.join('\n')} />

@@ -2,13 +2,13 @@ import { defineText } from '../text.ts';
 
 export const abandonChallengeText = defineText({
   fr: {
-    title: 'Abandonner ce paiement ?',
-    text: 'Votre banque attend votre confirmation, ici ou dans son application.',
-    confirm: 'Abandonner le paiement',
+    question: 'Votre banque attend votre confirmation. Abandonner ce paiement ?',
+    stay: 'Continuer le paiement',
+    abandon: 'Abandonner le paiement',
   },
   en: {
-    title: 'Abandon this payment?',
-    text: 'Your bank is waiting for you to confirm it, here or in its app.',
-    confirm: 'Abandon the payment',
+    question: 'Your bank is waiting for your answer. Abandon this payment?',
+    stay: 'Go on with the payment',
+    abandon: 'Abandon the payment',
   },
 });

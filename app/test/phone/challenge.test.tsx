@@ -1,0 +1,37 @@
+import { expect, jest, test } from '@jest/globals';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { stage, startApp } from '../start-app';
+
+const requests = jest.spyOn(globalThis, 'fetch');
+const abandons = () => requests.mock.calls.filter(([url]) => String(url).endsWith('/abandon_payment'));
+const tap = async (name, role = 'button') => userEvent.press(await screen.findByRole(role, { name }));
+const partOfSheet = (type) => screen.queryAllByLabelText('Secure payment').find((each) => each.type === type);
+
+test('Back asks before it abandons a bank’s challenge', async () => {
+  await startApp(stage.customer, `/s/${stage.shop.qrSlug}`);
+  await tap('Add Bavette');
+  await tap(/^Basket/);
+  await tap('Choose a pickup time');
+  await tap('11:30', 'radio');
+  await tap('Order with obligation to pay');
+  const url = await waitFor(() => partOfSheet('WebView').props.source.uri);
+  const card = {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: '{"number":"4000000000003220"}',
+  };
+  const data = await (await fetch(url, card)).text();
+  await fireEvent(partOfSheet('WebView'), 'message', { nativeEvent: { url, data } });
+  await waitFor(() => expect(partOfSheet('WebView').props.source.uri).not.toBe(url));
+  const challenge = partOfSheet('WebView');
+
+  await fireEvent(partOfSheet('Modal'), 'requestClose');
+  await tap('Go on with the payment');
+  expect(challenge).toBeOnTheScreen();
+  expect(abandons()).toEqual([]);
+
+  await fireEvent(partOfSheet('Modal'), 'requestClose');
+  await tap('Abandon the payment');
+  await waitFor(() => expect(abandons()).toHaveLength(1));
+  expect(challenge).not.toBeOnTheScreen();
+});
