@@ -7,7 +7,8 @@ function apiErrorOf(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
   if (statusCode === 413) return new ApiError('too_large', { limit: request.routeOptions.bodyLimit });
   if (statusCode < 500) return new ApiError('invalid_input');
-  request.log.error({ err: error }, 'request failed');
+  const callerHungUp = error.code === 'ERR_STREAM_PREMATURE_CLOSE' && request.socket.destroyed;
+  if (!callerHungUp) request.log.error({ err: error }, 'request failed');
   return new ApiError('server_error');
 }
 
