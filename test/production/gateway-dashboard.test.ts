@@ -8,6 +8,7 @@ import { signUp } from '../support/people.ts';
 import { PROVIDERS } from '../support/providers.ts';
 import { refund } from '../support/refunds.ts';
 import { openShop } from '../support/shops.ts';
+import { FEAST_HOLD, FEAST_SLOT, planFeast } from '../support/special-days.ts';
 
 describe.each(PROVIDERS)('with %s', (_, start) => {
   let provider, world, shop, customer, morning;
@@ -216,6 +217,30 @@ describe.each(PROVIDERS)('with %s', (_, start) => {
       { rate: 550, netCents: 2100 },
       { rate: 2000, netCents: 1150 },
     ]);
+  });
+
+  test('an order whose hold was captured there counts as started, and no timer cancels it', async () => {
+    const placed = await place();
+    await announced('capture');
+    world.clock.set(placed.slotStart.at);
+    await world.pass(2 * DAY);
+    expect(await reread(placed)).toMatchObject({ state: 'paid', late: true, refundDueCents: 0 });
+  });
+
+  test('a card saved weeks ahead is held three days before the slot, then charged the real weight', async () => {
+    await planFeast(shop);
+    const basket = { draftId: crypto.randomUUID(), shopId: shop.id, lines: [grams(shop.beef, 500)] };
+    const payment = await card(1725, { kind: 'save' });
+    const booked = orderOf(
+      await customer.call('create_order', { ...basket, slotStart: FEAST_SLOT, payment }),
+    );
+    const [saved] = (await customer.call('list_saved_cards', {})).cards;
+    expect(await codeOf(customer.call('remove_saved_card', saved))).toBe('card_in_use');
+    world.clock.set(FEAST_HOLD);
+    await world.pass(0);
+    await world.pass(3 * DAY);
+    await finalize(shop, booked, 520);
+    expect(await ledger()).toEqual(['hold 1725', 'capture 1560']);
   });
 
   test('a hold captured and refunded there pays for nothing, and a card is asked for', async () => {

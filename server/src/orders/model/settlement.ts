@@ -6,7 +6,7 @@ import { appliedCentsOf, dueCentsOf, hasOpenSupplement, isPaidInFull, liveHoldCe
 import { paidShares, returnSurplus } from './refunds.ts';
 
 /** The final amount that is not yet taken, by VAT rate. */
-export const unpaidShares = (change: OrderChange): VatShare[] =>
+const unpaidShares = (change: OrderChange): VatShare[] =>
   netShares(
     change.lines.map((line) => ({ rate: line.vatRate, cents: line.finalCents ?? 0 })),
     paidShares(change),

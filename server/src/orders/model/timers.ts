@@ -5,7 +5,7 @@ import { isCharge, type PaymentStep } from '../../payments/order-payments.ts';
 import { after, before, DAY, HOUR, MINUTE } from '../../platform/time/durations.ts';
 import { parisInstant, parisMoment } from '../../platform/time/paris.ts';
 import { minutesOf } from '../../slots/calendar.ts';
-import { awaitsLateHold, type OrderRecord } from './record.ts';
+import { appliedCentsOf, awaitsLateHold, type OrderRecord } from './record.ts';
 
 export type TimerName =
   | 'expiry'
@@ -86,9 +86,11 @@ export function pendingTimers(order: OrderRecord, inFlight: readonly PaymentStep
   const { state, slotStart, holdExpiresAt, unseenSince } = order;
   const urgentHoldEnd = state === 'preparing' ? holdExpiresAt : weighingDeadlineOf(order);
   const isBeingCharged = inFlight.some(({ kind }) => kind === 'capture' || kind === 'sale');
+  // A shop that has captured the hold in the provider's dashboard has begun.
+  const isUntouched = (state === 'paid' && appliedCentsOf(order) === 0) || awaitsLateHold(order);
   const times: Times = [
     ...(awaitsLateHold(order) ? lateHoldTimes(order, inFlight) : []),
-    ['expiry', state === 'paid' || awaitsLateHold(order) ? after(slotStart, DAY) : answerDeadlineOf(order)],
+    ['expiry', isUntouched ? after(slotStart, DAY) : answerDeadlineOf(order)],
     ['request_warning', state === 'requested' ? requestWarningOf(order) : null],
     // A capture whose reply is late may have beaten the lapse.
     ['hold_lapse', isBeingCharged ? null : holdExpiresAt],
