@@ -1,9 +1,13 @@
-import { expect } from 'vitest';
+import { addSampleShops } from '@butcher/dev/samples/shops';
+import { addSampleSpecialDays } from '@butcher/dev/samples/special-days';
+import { openDatabase } from '@butcher/server/platform/db/database';
+import { onTestFinished, expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { takeOrder } from '../support/order-book.ts';
 import { about, grams, orderOf, pieces, placeOrder, propose, sendRequest } from '../support/ordering.ts';
 import { openShop } from '../support/shops.ts';
 import { book, FEAST_SLOT, feastOf, planFeast, saveCard, specialDay } from '../support/special-days.ts';
+import { startWorld } from '../support/world.ts';
 
 const slotsOf = (person, shop, order?) => person.call('list_slots', { shopId: shop.id, orderId: order?.id });
 const pageOf = (person, shop) => person.call('get_shop', { qrSlug: shop.qrSlug });
@@ -149,4 +153,20 @@ test('a plan is saved once, never over a colleague’s, and refused if it cannot
   expect(await codeOf(planFeast(shop, { days, ordering: { from: '2027-02-01', until: '2027-06-01' } }))).toBe(
     'ok',
   );
+});
+
+test('a sample shop has special days a month from whenever it is started', async () => {
+  const world = await startWorld();
+  const db = openDatabase(world.settings, world.clock);
+  onTestFinished(() => db.close().then(world.stop));
+  await db.asOwner().transaction(addSampleShops);
+  async function startOn(today) {
+    world.clock.set(`${today}T09:00:00Z`);
+    await db.asOwner().transaction((tx) => addSampleSpecialDays(tx, today));
+    const { shop, stocks } = await pageOf(world.visitor, { qrSlug: 'maison-vernay' });
+    return [shop.announcements.map(({ dates }) => dates[0]), stocks.map(({ left }) => left)];
+  }
+  expect(await startOn('2027-01-12')).toEqual([['2027-02-11'], [8]]);
+  expect(await startOn('2027-01-13')).toEqual([['2027-02-11'], [8]]);
+  expect(await startOn('2027-06-01')).toEqual([['2027-07-01'], [8]]);
 });

@@ -14,10 +14,10 @@ import {
 import { inspect, TABLET, test } from '../support/journey.ts';
 import { mailText } from '../support/notifications.ts';
 import { fromCatalog, takeOrder } from '../support/order-book.ts';
-import { about, pieces, placeOrder, weightsOf } from '../support/ordering.ts';
+import { propose, sendRequest, about, pieces, placeOrder, weightsOf } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
 import { addProduct, LYON, openShop } from '../support/shops.ts';
-import { book, FEAST_HOLD, planFeast, specialDay } from '../support/special-days.ts';
+import { FEAST_SLOT, book, FEAST_HOLD, planFeast, specialDay } from '../support/special-days.ts';
 
 const PAY = 'Order with obligation to pay';
 const radio = (scope, name) => scope.getByRole('radio', { name });
@@ -183,6 +183,25 @@ test('special days: an order is moved to them, enlarged and given another card',
   await inspect(page, 'special-card-changed');
   world.clock.set(FEAST_HOLD);
   await expect(page.getByRole('main')).toContainText('Authorization on your card€34.50');
+});
+
+test('special days: a proposal for them is paid by saving the card', async ({ open, shop, customer }) => {
+  await planFeast(shop);
+  const proposal = await propose(shop, await sendRequest(customer, shop, FEAST_SLOT));
+  await customer.call('accept_proposal', { ...about(proposal), estimateCents: 4200 });
+  const page = await open(customer, `/orders/${proposal.id}`, { locale: 'fr-FR' });
+  await expectText(page, /48,30\s€ au plus y seront réservés le samedi 13 février/);
+  await tap(page, /^S’il manque un article/);
+  await radio(page, 'M’en passer').click();
+  await inspect(page, 'special-proposal');
+  await tap(page, 'Commander avec obligation de paiement');
+  await saveCard(page, 'lose_reply');
+  await tap(page, 'Réessayer');
+  await expect(heading(page, 'Commande confirmée')).toBeVisible();
+  expect(await customer.call('get_order', about(proposal))).toMatchObject({
+    state: 'booked',
+    ifMissing: 'leave_out',
+  });
 });
 
 test('special days: a hold that fails is answered with a card, or left due at the till', async ({

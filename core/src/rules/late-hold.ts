@@ -2,7 +2,7 @@ import { daysAfter } from './special-days.ts';
 
 const DAY_MS = 86_400_000;
 
-export const DAYS_FROM_HOLD_TO_SLOT = 3;
+const DAYS_FROM_HOLD_TO_SLOT = 3;
 
 /** A hold would lapse before such a slot, so the card is saved instead. */
 export const isFarAhead = (slotStart: Date, now: Date): boolean =>

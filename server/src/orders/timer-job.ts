@@ -46,7 +46,8 @@ const EFFECTS: Record<TimerName, (change: OrderChange, dueAt: Date) => void> = {
     const { slotStart, supplementStatus, holdFailedAt } = change.order;
     if (change.lock.now >= slotStart) return;
     if (holdFailedAt) return change.notify('card_needed');
-    change.notify((supplementStatus === 'pending' && reminderOf(change.order)) || 'pickup_reminder');
+    const awaited = supplementStatus === 'pending' ? reminderOf(change.order) : undefined;
+    change.notify(awaited ?? 'pickup_reminder');
   },
   // Firing announces the order, and the board then flags it.
   late: () => undefined,

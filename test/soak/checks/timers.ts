@@ -7,6 +7,8 @@ import { byCause } from './notifications.ts';
 /** How long the servers may have been up, by their own fast clock, before a timer is called late. */
 const SLACK = 20 * MINUTE;
 
+const PAYMENT_SIGNS: Record<string, number> = { captured: 1, surplus_found: -1 };
+
 /** A time during which an order stood still. The last has no end. */
 interface Spell {
   from: number;
@@ -15,6 +17,8 @@ interface Spell {
   stateSince: number;
   slot: number;
   unseenSince: number | null;
+  /** Taken, and not found to be a surplus. */
+  paidCents: number;
   /** While its card is saved and not held. */
   savedCard: { failedAt?: number } | null;
 }
@@ -33,7 +37,7 @@ function spellsOf({ order, events }: Case, amendments: Case['events']) {
       )?.slot_before,
   );
   const spells: Spell[] = [];
-  for (const [step, { type, side, created_at }] of events.entries()) {
+  for (const [step, { type, side, created_at, amount_cents }] of events.entries()) {
     const last = spells.at(-1)!;
     const from = +created_at;
     const spell = { ...last, from, until: +(events[step + 1]?.created_at ?? Infinity) };
@@ -42,6 +46,7 @@ function spellsOf({ order, events }: Case, amendments: Case['events']) {
     if (step === 0 || (type in NEXT_STATES && last.state === 'awaiting_payment')) spell.unseenSince = from;
     if (['edited', 'slot_changed', 'change_declined'].includes(type)) spell.unseenSince ??= from;
     if (side === 'shop') spell.unseenSince = null;
+    spell.paidCents = (step === 0 ? 0 : last.paidCents) + (PAYMENT_SIGNS[type] ?? 0) * amount_cents;
     if (type === 'card_saved') spell.savedCard = {};
     if (type === 'hold_failed') spell.savedCard = { failedAt: from };
     if (type === 'paid' || type === 'left_at_till') spell.savedCard = null;
@@ -52,14 +57,14 @@ function spellsOf({ order, events }: Case, amendments: Case['events']) {
 
 /** The table of timers in the docs, written out a second time: what is due when, and until when it makes sense. */
 function* timersOf(
-  { state, stateSince, slot, unseenSince, savedCard }: Spell,
+  { state, stateSince, slot, unseenSince, savedCard, paidCents }: Spell,
   placedAt: number,
 ): Generator<[string, number, number?]> {
   if (unseenSince) yield ['order_unseen', unseenSince + 10 * MINUTE];
   if (state === 'requested') yield ['request_waiting', slot - Math.min(DAY, (slot - placedAt) / 2)];
   if (state === 'requested') yield ['expiry', slot];
   if (state === 'proposed' || state === 'awaiting_payment') yield ['expiry', stateSince + 48 * HOUR];
-  if (state === 'paid' || savedCard) yield ['expiry', slot + DAY];
+  if ((state === 'paid' && paidCents === 0) || savedCard) yield ['expiry', slot + DAY];
   if (['booked', 'paid', 'preparing', 'ready'].includes(state)) yield ['pickup_reminder', slot - HOUR, slot];
   if (savedCard && !savedCard.failedAt) yield ['hold_coming', slot - 5 * DAY, slot - 3 * DAY];
   for (let due = (savedCard?.failedAt ?? slot) + DAY; due <= slot; due += DAY)
@@ -123,6 +128,11 @@ export function* checkTimers(facts: Case, amendments: Case['events'], calendar: 
       return { name, due, until, isOwed: hadTime(Math.max(due, spell.from), owedUntil, calendar) };
     }),
   );
+  // After such a try, each of the customer's changes may have made it unseen afresh.
+  for (const { side, created_at } of facts.events) {
+    if (side === 'customer' && +created_at >= firstWeighingAt)
+      chances.push({ name: 'order_unseen', due: +created_at + 10 * MINUTE, until: Infinity, isOwed: false });
+  }
   const unexplained = new Set(fired).difference(new Set(warnings));
   const owedFirst = chances.toSorted((a, b) => +b.isOwed - +a.isOwed);
   for (const same of Map.groupBy(owedFirst, ({ name, due }) => `${name} ${due}`).values()) {

@@ -9,6 +9,7 @@ import { about, orderOf, weightsOf } from '../../support/ordering.ts';
 import type { Deal } from '../journal.ts';
 import { someStaffLines, someTelephoneTerms, someBasket, someQuantity, someSlot } from './opening.ts';
 import { coverFor, approve, pay } from './paying.ts';
+import { CAPONS } from './special-days.ts';
 import type { Town } from './town.ts';
 
 interface Scene {
@@ -59,7 +60,9 @@ function changedLines({ town: { dice }, deal, order }: Scene) {
   const staying = order.lines.filter(() => dice.chance(0.7));
   const replaces = order.lines.find((line) => !staying.includes(line))?.id;
   return [
-    ...staying.map((line) => kept(line, dice.chance(0.3) ? someQuantity(dice, line) : undefined)),
+    ...staying.map((line) =>
+      kept(line, line.label !== CAPONS.name && dice.chance(0.3) ? someQuantity(dice, line) : undefined),
+    ),
     { ...someStaffLines(dice, deal.shop)[0]!, replaces },
   ];
 }

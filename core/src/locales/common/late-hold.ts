@@ -16,7 +16,7 @@ export const lateHoldText = defineText({
     failed: (amount: string) => `${amount} n’ont pas pu être réservés sur la carte. Rien n’a été débité.`,
     booked: {
       name: 'Commande confirmée',
-      help: 'Ses prix ne changeront plus. Nous vous préviendrons avant de réserver la somme sur votre carte.',
+      help: 'Vous paierez le poids réel, aux tarifs du jour de votre commande.',
     },
     cardNeeded: {
       name: 'Votre carte est attendue',
@@ -26,7 +26,7 @@ export const lateHoldText = defineText({
     changeCard: 'Changer de carte',
     cardChanged: 'Nouvelle carte enregistrée',
     askedAgain: 'Ce changement demande votre accord : votre carte est redemandée.',
-    formerHoldReleased: 'La somme déjà réservée sera libérée, et votre carte enregistrée pour plus tard.',
+    formerHoldReleased: 'La somme déjà réservée sera libérée.',
     comingSoon:
       'Votre retrait approche. Si votre carte a changé, remplacez-la dès maintenant depuis la commande.',
     shop: {
@@ -50,7 +50,7 @@ export const lateHoldText = defineText({
     failed: (amount) => `${amount} could not be held on the card. Nothing was charged.`,
     booked: {
       name: 'Order confirmed',
-      help: 'Its prices will not change. We will tell you before the amount is held on your card.',
+      help: 'You will pay for the real weight, at the prices of the day you ordered.',
     },
     cardNeeded: {
       name: 'Your card is needed',
@@ -60,7 +60,7 @@ export const lateHoldText = defineText({
     changeCard: 'Change the card',
     cardChanged: 'New card saved',
     askedAgain: 'This change needs your agreement, so your card is asked for again.',
-    formerHoldReleased: 'The amount already held will be released, and your card saved for later.',
+    formerHoldReleased: 'The amount already held will be released.',
     comingSoon: 'Your pickup is coming up. If your card has changed, replace it now from the order.',
     shop: {
       failed:

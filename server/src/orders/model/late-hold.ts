@@ -2,7 +2,7 @@ import type { GatewayAnswer } from '../../payments/ask-gateway.ts';
 import { isCharge, type PaymentStep } from '../../payments/order-payments.ts';
 import { abandonCharge } from './amendments.ts';
 import type { OrderChange } from './order-change.ts';
-import { coverBy, lateHoldCentsOf, UNCOVERED } from './record.ts';
+import { awaitsLateHold, coverBy, lateHoldCentsOf, UNCOVERED } from './record.ts';
 
 // What becomes of an order whose card was saved: one hold, or a flag that the customer or the shop answers.
 
@@ -17,8 +17,8 @@ export function askLateHold({ lock: { payments }, order, parties }: OrderChange)
 /** A hold that was given up stays out of the order, and so is voided. */
 export function recordLateHold(change: OrderChange, step: PaymentStep, answer: GatewayAnswer): void {
   const { abandoned, amountCents } = step;
-  if (abandoned) return;
-  if (answer.type === 'succeeded') {
+  if (!awaitsLateHold(change.order)) return;
+  if (answer.type === 'succeeded' && !abandoned) {
     change.update(coverBy(step, answer.holdExpiresAt));
     change.moveTo('paid', { amountCents });
     return;
