@@ -69,8 +69,17 @@ test('order book: a telephone order is prepared without a weight, and handed ove
     await tap(sheet(page), 'Review the order');
   });
 
-  await tap(page, 'Enter the weights');
-  await field(page, 'Weight: Bavette').fill('550');
+  await test.step('signing out asks first while a weight is not sent', async () => {
+    await page.route('/api/save_weights', () => undefined);
+    await tap(page, 'Enter the weights');
+    await field(page, 'Weight: Bavette').fill('550');
+    await page.goto('/account');
+    await tap(page, 'Sign out');
+    await expectText(sheet(page), 'Whatever has not been sent yet will be lost');
+    await page.unroute('/api/save_weights');
+    await page.goto(`/counter/orders/${order.id}`);
+  });
+
   await tap(page, 'Hand over the order');
   await expectText(sheet(page), 'TO PAY about €16.50');
   await page.route('/api/collect_order', (route) => route.fetch().then(() => route.abort()), { times: 1 });
@@ -127,6 +136,7 @@ test('order book: a missing cut is replaced once the customer has agreed', async
     await tap(counter, 'Ask for their consent');
     await tapAndConfirm(counter, 'The customer agrees', 'Agreed by telephone');
     await expectText(counter, 'With the customer’s consent, given by telephone.');
+    await expectText(counter, /^Recorded by \w/);
     await expectText(phone, /The butcher has changed your order\.\sPaupiette: 1\spiece added/);
   });
   expect((await reread(shop, order)).lines.map(({ label }) => label)).toEqual([
@@ -191,7 +201,6 @@ test('order book: an excess is left due at the till, and the order leaves withou
   const counter = await open(await hireStaff(world, shop), `/counter/orders/${order.id}`);
 
   await tapAndConfirm(counter, '€3.75 due at the till', 'Charge €17.25, with €3.75 due at the till');
-  await tap(counter, 'Mark ready');
   await expectText(counter, 'TO PAY €3.75');
   await expectText(phone, '€3.75 to pay at the till when you collect. You can still refuse');
   await expect(heading(phone, 'Ready')).toBeVisible();
@@ -222,8 +231,10 @@ test('order book: an excess is left due at the till, and the order leaves withou
     await tap(counter, 'Confirm the weights');
     await expect(button(sheet(counter), 'Ask for the supplement')).toBeEnabled();
     await inspect(counter, 'over-the-hold');
+    await counter.getByRole('switch', { name: 'Mark ready at the same time' }).click();
     await tap(sheet(counter), 'Charge €17.25, with €2.25 due at the till');
     await expectText(counter, 'TO PAY €2.25');
+    await expect(button(counter, 'Mark ready')).toBeEnabled();
   });
   await expect.poll(() => world.paymentsAt(shop)).toMatchObject([{ captured: 1725 }, { captured: 1725 }]);
 });

@@ -12,7 +12,7 @@ import {
 } from '../support/gestures.ts';
 import { inspect, TABLET, test } from '../support/journey.ts';
 import { fromCatalog, kept, takeOrder, telephoneOrder } from '../support/order-book.ts';
-import { grams } from '../support/ordering.ts';
+import { about, grams } from '../support/ordering.ts';
 import { addProduct } from '../support/shops.ts';
 
 const contactSearch = (page) => page.getByRole('searchbox', { name: 'Name or phone' });
@@ -281,6 +281,81 @@ test('order book: an order survives a reload, a second call, a lost reply and a 
 
   const orders = await ordersOf(world, shop);
   expect(orders).toMatchObject([{}, { halfDay: 'afternoon' }, { contactId: orders[0].contactId }]);
+});
+
+test('order book: a correction to an order that has arrived meanwhile undoes nothing that colleagues did', async ({
+  open,
+  world,
+  shop,
+}) => {
+  const page = await open(shop.owner, '/counter/new-order');
+  const booked = async () => (await ordersOf(world, shop)).at(-1);
+  const loseReplies = () => page.route('/api/take_order', (route) => route.fetch().then(() => route.abort()));
+  async function correct(name) {
+    await tap(page, name);
+    await tap(sheet(page), 'Correct');
+  }
+
+  await test.step('it is corrected twice while every reply is lost', async () => {
+    await fillIn(page, 'Mme Blanc 06 39 98 00 07', 'Bavette');
+    await loseReplies();
+    await tap(page, 'Save the order');
+    await expect.poll(booked).toMatchObject({ customerName: 'Mme Blanc', customerPhone: '06 39 98 00 07' });
+    for (const day of ['Fri 15', 'Sun 17']) {
+      await correct('Mme Blanc');
+      await choose(page, day);
+      await tap(page, 'Save the order');
+      await expect(contactSearch(page)).toHaveValue('');
+    }
+    await page.unrouteAll({ behavior: 'wait' });
+    await expectText(page, 'Mme Blanc · Sunday 17 January');
+    expect(await booked()).toMatchObject({ number: 1, slotStart: { date: '2027-01-17' } });
+  });
+
+  await fillIn(page, 'M. Noir', 'Bavette');
+  await loseReplies();
+  await tap(page, 'Save the order');
+  await expect.poll(booked).toMatchObject({ number: 2 });
+  await correct('M. Noir');
+  await choose(page, 'Afternoon');
+  await page.unrouteAll({ behavior: 'wait' });
+  await expect(text(page, /not yet sent/)).toHaveCount(0);
+
+  await test.step('signing out asks first while it is unfinished', async () => {
+    await page.goto('/account');
+    await tap(page, 'Sign out');
+    await expectText(sheet(page), 'Whatever has not been sent yet will be lost');
+    await page.goto('/counter/new-order');
+  });
+
+  const order = await booked();
+  const changed = await shop.owner.call('change_taken_order', {
+    ...telephoneOrder(shop, { contact: { id: order.contactId, name: 'M. Noir' } }),
+    ...about(order),
+    lines: [kept(order.lines[0]), fromCatalog(grams(shop.pork, 800))],
+  });
+  await shop.owner.call('save_weights', {
+    ...about(changed),
+    lines: changed.lines.map(({ id, revision }, index) => ({
+      lineId: id,
+      revision,
+      finalGrams: 60,
+      unavailable: index === 1,
+    })),
+  });
+  await tap(page, 'Save the order');
+  await expectText(page, /^Not saved: M. Noir/);
+  await inspect(page, 'correction-overtaken');
+  await tap(page, 'Correct');
+  await tap(page, /^Combine/);
+  await expect(button(page, /^Rôti de porc/)).toContainText('Unavailable');
+  await expectText(page, /, afternoon · about\s€1\.50/);
+  await tap(page, 'Save the change');
+  await expect.poll(booked).toMatchObject({
+    halfDay: 'afternoon',
+    teamNote: changed.teamNote,
+    lines: [{ finalGrams: 60 }, { label: 'Rôti de porc' }],
+  });
 });
 
 test('order book: a taken order is changed, and a colleague’s change is shown first', async ({

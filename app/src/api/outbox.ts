@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import * as v from 'valibot';
-import { personalKey } from '../device/stored-state';
+import { personalKey, type StoredState } from '../device/stored-state';
 import { refresh } from './cache';
 import { useIsOnline } from './connection';
 
@@ -93,6 +93,19 @@ export function createOutbox<Entry extends { id: string }>(
       }
     },
   };
+}
+
+/** For state that is stored elsewhere: a mark among the outboxes says when it holds what the server lacks. */
+export function countAsUnsent<State>(
+  name: `outbox${string}`,
+  store: StoredState<State>,
+  holdsUnsent: (state: State) => boolean,
+): void {
+  const key = personalKey(name);
+  store.subscribe((state, before) => {
+    if (holdsUnsent(state) === holdsUnsent(before)) return;
+    void (holdsUnsent(state) ? AsyncStorage.setItem(key, 'true') : AsyncStorage.removeItem(key)).then(reread);
+  });
 }
 
 /** Whether any outbox holds something, those of screens that were never loaded included. */

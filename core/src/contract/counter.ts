@@ -45,6 +45,9 @@ const Weights = v.object({
 /** The total on the butcher's screen. No other is settled. */
 const SeenTotal = v.optional(Count);
 
+/** As soon as the card has paid its part. */
+const MarkReady = v.optional(v.boolean(), false);
+
 const onOrder = <Input extends Operation['input']>(
   summary: string,
   input: Input,
@@ -74,17 +77,16 @@ export const counterOperations = {
       ...Weights.entries,
       finalCents: SeenTotal,
       excess: v.optional(v.picklist(['ask', 'waive', 'till']), 'ask'),
-      /** As soon as it is paid for. */
-      markReady: v.optional(v.boolean(), false),
+      markReady: MarkReady,
     }),
   ),
   waive_supplement: onOrder(
     'Give up the supplement and capture the hold.',
-    v.object({ ...AboutOrderVersion.entries, finalCents: SeenTotal }),
+    v.object({ ...AboutOrderVersion.entries, finalCents: SeenTotal, markReady: MarkReady }),
   ),
   leave_at_till: onOrder(
     'Capture the hold, and leave the supplement to be paid at the till. Where a saved card gave no hold, leave all of the order.',
-    v.object({ ...AboutOrderVersion.entries, finalCents: SeenTotal }),
+    v.object({ ...AboutOrderVersion.entries, finalCents: SeenTotal, markReady: MarkReady }),
   ),
   mark_ready: onOrder('Tell the customer that the fully paid order is ready.', AboutOrder),
   collect_order: onOrder(

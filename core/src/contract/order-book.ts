@@ -100,7 +100,7 @@ export const orderBookOperations = {
   },
   take_order: {
     summary:
-      'Book an order for a contact, within a year, to be paid at the till. One draft makes one order, which holds what was last sent.',
+      'Book an order for a contact, within a year, to be paid at the till. One draft makes one order: sent again, it gives that order as it stands.',
     access: 'account',
     input: v.object({ draftId: Id, shopId: Id, ...TakenOrder.entries }),
     output: Order,

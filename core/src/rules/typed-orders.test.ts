@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import type { EnteredLine } from './entered-lines.ts';
 import { offerOfFreeLine } from './offers.ts';
-import { combineChanges, type TypedOrder } from './typed-orders.ts';
+import { combineChanges, withBookedLines, type TypedOrder } from './typed-orders.ts';
 
 const line = (id: string, quantity: number, isKept = true): EnteredLine => ({
   id,
@@ -45,4 +45,18 @@ test('both people’s lines are added, changed and removed', () => {
 test('a line that a colleague removed goes, unless one had changed it', () => {
   const { lines } = combined({ lines: [line('a', 2), line('b', 1)] }, { lines: [line('d', 1)] });
   expect(lines).toEqual([line('a', 2, false), line('d', 1)]);
+});
+
+test('a correction typed before the order was booked combines with a colleague’s change, and doubles no line', () => {
+  const typed = (id: string, quantity: number) => ({ ...line(id, quantity, false), id: `typed ${id}` });
+  const theirs = { ...seen, lines: [line('a', 1), line('b', 5), line('c', 1), line('d', 1)] };
+  const booked = (...lines: EnteredLine[]) => withBookedLines({ ...seen, lines }, theirs);
+  const first = booked(typed('a', 1), typed('b', 1), typed('c', 1));
+  const corrected = booked(typed('a', 2), typed('b', 1), typed('d', 1), typed('e', 1));
+  expect(combineChanges(first, corrected, theirs).lines).toEqual([
+    line('a', 2),
+    line('b', 5),
+    line('d', 1),
+    typed('e', 1),
+  ]);
 });

@@ -3,7 +3,7 @@ import type { Order } from '../contract/orders.ts';
 import { isSameValue } from './edits.ts';
 import { enteredLinesOf, itemFor, staffLineOf, type EnteredLine } from './entered-lines.ts';
 import type { Item } from './items.ts';
-import { itemIdOf } from './offers.ts';
+import { itemIdOf, measureOf } from './offers.ts';
 
 /** An order as staff have typed it so far. What is still missing is blank. */
 export interface TypedOrder {
@@ -49,11 +49,29 @@ export function combineChanges(seen: TypedOrder, own: TypedOrder, theirs: TypedO
   });
   return {
     contact: pick('contact'),
-    lines: [...ownLines, ...theirs.lines.filter((line) => !twinIn(seen, line))],
+    lines: [...ownLines, ...theirs.lines.filter((line) => !twinIn(seen, line) && !twinIn(own, line))],
     date: pick('date'),
     time: pick('time'),
     teamNote: pick('teamNote'),
   };
+}
+
+/** All of a line that cannot change while it is kept. */
+function fixedTermsOf({ offer, choices }: EnteredLine): unknown {
+  const itemId = itemIdOf(offer);
+  return itemId ? [itemId, measureOf(offer), choices] : [offer.label, offer.priceCents, offer.vatRate];
+}
+
+/** For what was typed before its order was `booked`: each line becomes the order's own, where it has one. */
+export function withBookedLines(typed: TypedOrder, booked: TypedOrder): TypedOrder {
+  const unmatched = new Set(booked.lines);
+  const lines = typed.lines.map((line) => {
+    const twin = [...unmatched].find((other) => isSameValue(fixedTermsOf(other), fixedTermsOf(line)));
+    if (!twin) return line;
+    unmatched.delete(twin);
+    return { ...twin, quantity: line.quantity, note: line.note };
+  });
+  return { ...typed, lines };
 }
 
 /** An earlier order at today's prices, which a free line does not have. `gone` names what cannot be had again. */

@@ -1,6 +1,7 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { Consent } from '@butcher/core/contract/orders';
 import { consentNeeded } from '@butcher/core/rules/consent';
+import { sql } from 'kysely';
 import { act } from '../orders/act.ts';
 import { actOnAmountDue } from '../orders/actions/supplements.ts';
 import { reopenWeighing } from '../orders/actions/weighing.ts';
@@ -13,11 +14,20 @@ import {
 } from '../orders/model/amendments.ts';
 import type { OrderChange } from '../orders/model/order-change.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
+import { query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { priceStaffLines } from './staff-lines.ts';
 
-function apply(change: OrderChange, amendment: Amendment, consent: Consent | undefined): void {
-  applyAmendment(change, amendment, consent ? 'customer' : 'rules', consent);
+const selectOwnName = query
+  .selectFrom('profiles')
+  .select('displayName')
+  .where('id', '=', sql<string>`app.user_id()`);
+
+/** The timeline names whoever heard a spoken consent. */
+async function apply(change: OrderChange, amendment: Amendment, consent: Consent | undefined): Promise<void> {
+  const isSpoken = consent === 'telephone' || consent === 'counter';
+  const [hearer] = isSpoken ? await change.lock.tx.run(selectOwnName) : [];
+  applyAmendment(change, amendment, consent ? 'customer' : 'rules', consent, hearer?.displayName);
   change.notify(consent === 'app' ? 'change_accepted' : 'lines_changed');
 }
 

@@ -1,7 +1,6 @@
 import { hash } from 'node:crypto';
 import { ApiError } from '@butcher/core/contract/errors';
 import type { TakenOrder } from '@butcher/core/contract/order-book';
-import type { Order } from '@butcher/core/contract/orders';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { isHalfDay } from '@butcher/core/rules/pickup-warnings';
 import { beginChange, withOrder } from '../orders/act.ts';
@@ -13,7 +12,7 @@ import type { OrderLock } from '../orders/model/store.ts';
 import { viewOrder } from '../orders/views.ts';
 import { requireRole } from '../platform/db/access.ts';
 import { query } from '../platform/db/statements.ts';
-import type { Context, Handler } from '../platform/http/handlers.ts';
+import type { Handler } from '../platform/http/handlers.ts';
 import { addDays, parisDate } from '../platform/time/paris.ts';
 import { takePlaceRegardless } from '../slots/bookings.ts';
 import { saveContact } from './contacts.ts';
@@ -28,7 +27,7 @@ function requireDateWithinReach({ lock }: OrderChange, date: string): void {
     throw new ApiError('invalid_input', { fields: { date: { rule: 'date' } } });
 }
 
-async function writeDown(change: OrderChange, taken: TakenOrder, callDigest: string): Promise<void> {
+async function writeDown(change: OrderChange, taken: TakenOrder, callDigest: string | null): Promise<void> {
   const { lock, scope } = change;
   const { contact, date, time, teamNote } = taken;
   requireDateWithinReach(change, date);
@@ -40,9 +39,13 @@ async function writeDown(change: OrderChange, taken: TakenOrder, callDigest: str
   takePlaceRegardless(lock.tx, { ...scope, slotStart: placeAt });
   saveContact(lock.tx, scope.shopId, contact, lock.now);
   const amendment = proposeAmendment(lock, scope, { slotStart: readyAt, lines }, callDigest);
+  const isRecut = change.lines.some((old) =>
+    lines.some(({ id, note }) => id === old.id && note !== old.note),
+  );
   applyAmendment(change, amendment, 'shop');
   // Its bag no longer holds what was ordered.
-  if (change.order.state === 'ready' && amendment.lineChanges.length > 0) change.moveTo('preparing');
+  if (change.order.state === 'ready' && (isRecut || amendment.lineChanges.length > 0))
+    change.moveTo('preparing');
   change.update({
     contactId: contact.id,
     teamNote,
@@ -52,13 +55,40 @@ async function writeDown(change: OrderChange, taken: TakenOrder, callDigest: str
   await change.save();
 }
 
-/** A call whose reply was lost is known by its digest, and changes nothing the second time. */
-async function once(
-  context: Context,
-  orderId: string,
-  call: TakenOrder,
-  begin: (lock: OrderLock) => Promise<OrderChange> | OrderChange,
-): Promise<Order> {
+async function openTakenOrder(lock: OrderLock, id: string, shopId: string): Promise<OrderChange> {
+  const [, [suspended]] = await Promise.all([
+    requireRole(lock.tx, shopId, 'staff'),
+    lock.tx.run(
+      query.selectFrom('shops').select('id').where('id', '=', shopId).where('status', '=', 'suspended'),
+    ),
+  ]);
+  if (suspended) throw new ApiError('shop_unavailable');
+  const change = openOrder(lock, {
+    id,
+    shopId,
+    customerId: null,
+    kind: 'catalog',
+    state: 'booked',
+    paymentMethod: 'till',
+    slotStart: lock.now,
+    unseenSince: null,
+  });
+  change.record('booked');
+  return change;
+}
+
+/** A draft that has made its order changes nothing more: it cannot know what colleagues have done since. */
+export const takeOrder: Handler<'take_order'> = async (call, context) => {
+  const id = orderIdOf(call.shopId, call);
+  await withOrder(context, id, { ...context.caller, side: 'shop' }, async (lock) => {
+    if (!lock.stored) await writeDown(await openTakenOrder(lock, id, call.shopId), call, null);
+  });
+  return viewOrder(context, id, 'shop');
+};
+
+/** A call whose reply was lost is known by its digest, which covers the version that it names. */
+export const changeTakenOrder: Handler<'change_taken_order'> = async (call, context) => {
+  const { orderId } = call;
   const callDigest = hash('sha256', JSON.stringify(call), 'base64');
   await withOrder(context, orderId, { ...context.caller, side: 'shop' }, async (lock) => {
     const [done] = await lock.tx.run(
@@ -67,37 +97,8 @@ async function once(
         .select('id')
         .where((eb) => eb.and({ orderId, callDigest })),
     );
-    if (!done) await writeDown(await begin(lock), call, callDigest);
+    if (!done)
+      await writeDown(beginChange(lock, { ...call, action: 'change_taken_order' }), call, callDigest);
   });
   return viewOrder(context, orderId, 'shop');
-}
-
-export const takeOrder: Handler<'take_order'> = (call, context) => {
-  const { shopId } = call;
-  const id = orderIdOf(shopId, call);
-  return once(context, id, call, async (lock) => {
-    if (lock.stored) return beginChange(lock, { action: 'change_taken_order' });
-    const [, [suspended]] = await Promise.all([
-      requireRole(lock.tx, shopId, 'staff'),
-      lock.tx.run(
-        query.selectFrom('shops').select('id').where('id', '=', shopId).where('status', '=', 'suspended'),
-      ),
-    ]);
-    if (suspended) throw new ApiError('shop_unavailable');
-    const change = openOrder(lock, {
-      id,
-      shopId,
-      customerId: null,
-      kind: 'catalog',
-      state: 'booked',
-      paymentMethod: 'till',
-      slotStart: lock.now,
-      unseenSince: null,
-    });
-    change.record('booked');
-    return change;
-  });
 };
-
-export const changeTakenOrder: Handler<'change_taken_order'> = (call, context) =>
-  once(context, call.orderId, call, (lock) => beginChange(lock, { ...call, action: 'change_taken_order' }));

@@ -5,13 +5,14 @@ import { hasLostHold } from '@butcher/core/locales/common/payment';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { shortfallOf } from '@butcher/core/rules/pricing';
 import { mayLeaveAtTill } from '@butcher/core/rules/till';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormats, useText } from '../../device/language';
 import { Button, type ButtonProps } from '../../ui/Button';
 import type { Question } from '../../ui/confirm';
-import { Stack } from '../../ui/layout';
+import { Card, Stack } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { Toggle } from '../../ui/Toggle';
 import { WeightsFromPrices } from '../scale/WeightsFromPrices';
 import type { DraftLine } from './draft-weights';
 import { OvertakenEntries } from './OvertakenEntries';
@@ -45,6 +46,7 @@ export function ConfirmWeights({
   const { goBack } = useText(basicText);
   const { euros } = useFormats();
   const { payment, coveredCents } = order;
+  const [marksReady, setMarksReady] = useState(true);
 
   const { supplementCents, waivedCents } = shortfallOf(totalCents, coveredCents);
   const chargeCents = Math.max(0, totalCents - supplementCents - waivedCents - payment.paidCents);
@@ -69,6 +71,10 @@ export function ConfirmWeights({
   });
   const isCovered = supplementCents === 0 && chargeCents > 0 && totalCents >= LIMITS.minChargeCents;
   const hasOtherWays = excess === 'ask' && supplementCents > 0;
+  const mayGoToTill = hasOtherWays && mayLeaveAtTill(order, totalCents);
+  const mayWaive = hasOtherWays && chargeCents > 0;
+  const settlesExcess = excess !== 'ask' && supplementCents > 0;
+  const readyToggle = <Toggle label={say.alsoMarkReady} value={marksReady} onChange={setMarksReady} />;
   const terms = [order.version, coveredCents, lines.map(({ typed, cents }) => [typed, cents])];
 
   return (
@@ -80,14 +86,29 @@ export function ConfirmWeights({
         <Text>{text}</Text>
         {waivedCents > 0 && <Text>{say.willWaive(euros(waivedCents))}</Text>}
         {children}
+        {settlesExcess && readyToggle}
         <Stack gap="s">
           {isCovered && <Button label={say.chargeAndMarkReady(charge)} {...answer(excess, true)} />}
-          <Button label={confirm} look={isCovered ? 'outline' : 'main'} {...answer(excess)} />
-          {hasOtherWays && mayLeaveAtTill(order, totalCents) && (
-            <Button label={atTill.confirm} look="outline" {...answer('till')} />
-          )}
-          {hasOtherWays && chargeCents > 0 && (
-            <Button label={say.waiveAndCharge(over, charge)} look="outline" {...answer('waive')} />
+          <Button
+            label={confirm}
+            look={isCovered ? 'outline' : 'main'}
+            {...answer(excess, settlesExcess && marksReady)}
+          />
+          {(mayGoToTill || mayWaive) && (
+            <Card role="group" aria-label={say.withoutAsking}>
+              <Text variant="label">{say.withoutAsking}</Text>
+              {readyToggle}
+              {mayGoToTill && (
+                <Button label={atTill.confirm} look="outline" {...answer('till', marksReady)} />
+              )}
+              {mayWaive && (
+                <Button
+                  label={say.waiveAndCharge(over, charge)}
+                  look="outline"
+                  {...answer('waive', marksReady)}
+                />
+              )}
+            </Card>
           )}
           <Button label={goBack} look="quiet" onPress={onClose} />
         </Stack>

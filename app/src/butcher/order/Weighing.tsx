@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useOrderWrite } from '../../api/orders';
 import { useFormats, useLanguage, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
-import { useIsTablet, Stack } from '../../ui/layout';
+import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { AmountRow } from '../../ui/rows';
 import { Failure } from '../../ui/states';
@@ -54,8 +54,8 @@ export function Weighing({ order }: { order: Order }): ReactNode {
   const say = useText(counterText);
   const { euros } = useFormats();
   const lines = useDraftLines(order);
-  // A phone's keyboard would hide an order that somebody has only come to read.
-  const isDue = useIsTablet() && order.slotStart.date <= order.today;
+  // The keyboard would hide a later day's order, which somebody has only come to read.
+  const isDue = order.slotStart.date <= order.today;
   const [startsFocused] = useState((isDue || order.state === 'preparing') && order.unreadMessages === 0);
   const fields = useWeightFields(lines, startsFocused);
   const finalize = useOrderWrite('finalize_order', 'shop');
@@ -81,10 +81,10 @@ export function Weighing({ order }: { order: Order }): ReactNode {
   }
 
   function confirm(excess: Excess, markReady: boolean): void {
-    const seen = { orderId: order.id, version: order.version, finalCents: totalCents };
-    if (awaitsCustomer && excess === 'waive') waive.mutate(seen);
-    else if (awaitsCustomer && excess === 'till') leaveAtTill.mutate(seen);
-    else finalize.mutate({ ...seen, excess, markReady, lines: lines.map(({ weighing }) => weighing) });
+    const confirmed = { orderId: order.id, version: order.version, finalCents: totalCents, markReady };
+    if (awaitsCustomer && excess === 'waive') waive.mutate(confirmed);
+    else if (awaitsCustomer && excess === 'till') leaveAtTill.mutate(confirmed);
+    else finalize.mutate({ ...confirmed, excess, lines: lines.map(({ weighing }) => weighing) });
   }
 
   const footer = (

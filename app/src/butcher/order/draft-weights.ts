@@ -5,6 +5,7 @@ import type { Order } from '@butcher/core/contract/orders';
 import { problemsOf, type FieldProblem } from '@butcher/core/contract/problems';
 import { finalPriceOf } from '@butcher/core/rules/pricing';
 import * as v from 'valibot';
+import { countAsUnsent } from '../../api/outbox';
 import { createStoredState, personalKey } from '../../device/stored-state';
 
 const TypedWeight = orBlank(typedGrams(FinalGrams));
@@ -33,6 +34,10 @@ const useDrafts = createStoredState(
   { drafts: {} },
   // Another tab is a colleague like any other.
   { followsOtherTabs: false },
+);
+
+countAsUnsent('outbox-weights', useDrafts, ({ drafts }) =>
+  Object.values(drafts).some(({ isStored }) => !isStored),
 );
 
 export const entryOn = (line: Pick<Weighing, 'finalGrams' | 'unavailable'>): Entry =>

@@ -69,7 +69,12 @@ function Change({ order }: { order: Order }): ReactNode {
   // Weighing moves the version on and leaves the terms alone, so it is no reason to stop anybody.
   const draft = own && isOvertaken ? own : { ...(own ?? current), seen: current.seen };
   return (
-    <OrderForm title={title} draft={draft} obstacle={isOvertaken ? say.colleague.decideFirst : undefined}>
+    <OrderForm
+      title={title}
+      draft={draft}
+      unavailable={order.lines.filter((line) => line.unavailable)}
+      obstacle={isOvertaken ? say.colleague.decideFirst : undefined}
+    >
       {isOvertaken && (
         <Notice tone="warn" isResult text={say.colleague.changed}>
           <Stack gap="none">

@@ -1,6 +1,9 @@
+import type { OrderLine } from '@butcher/core/contract/order-lines';
 import { describePickup, takingText } from '@butcher/core/locales/butcher/taking';
+import { orderText } from '@butcher/core/locales/common/order';
 import { capitalize } from '@butcher/core/locales/formats';
-import { estimateOfEntered, atTodaysPrices } from '@butcher/core/rules/entered-lines';
+import { estimateOfEntered, atTodaysPrices, type EnteredLine } from '@butcher/core/rules/entered-lines';
+import { quantityOf } from '@butcher/core/rules/offers';
 import type { TypedOrder } from '@butcher/core/rules/typed-orders';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
@@ -15,7 +18,7 @@ import { Screen } from '../../ui/Screen';
 import { Heading, Text } from '../../ui/Text';
 import { problemsIn, warningOfLine, type Problems } from './checks';
 import { ContactFields } from './ContactFields';
-import { dropDraft, isUntouched, keepDraft, typeInto, type Draft } from './drafts';
+import { dropDraft, isUntouched, keepDraft, toSave, typeInto, type Draft } from './drafts';
 import { LastOrder } from './LastOrder';
 import { LinesEditor, type LinesEditorHandle } from './LinesEditor';
 import { PickupFields } from './PickupFields';
@@ -46,6 +49,8 @@ interface OrderFormProps {
   draft: Draft;
   /** Why it cannot be saved, whatever is typed. What to do about it is among the children. */
   obstacle?: string;
+  /** The order's lines that were marked unavailable. One stays so unless its quantity changes. */
+  unavailable?: OrderLine[];
   /** The draft is in the queue, or has been cleared. */
   onDone?: () => void;
   /** Shown above the form. */
@@ -53,15 +58,25 @@ interface OrderFormProps {
 }
 
 /** The screen on which an order is taken or changed. Every key and tap is kept on the device. */
-export function OrderForm({ title, actions, draft, obstacle, onDone, children }: OrderFormProps): ReactNode {
+export function OrderForm({
+  title,
+  actions,
+  draft,
+  obstacle,
+  unavailable = [],
+  onDone,
+  children,
+}: OrderFormProps): ReactNode {
   const language = useLanguage();
   const say = takingText[language];
   const { items } = useItems(draft.shopId);
   const lines = atTodaysPrices(draft.typed.lines, items ?? []);
+  const isMissing = ({ id, isKept, quantity }: EnteredLine): boolean =>
+    isKept && unavailable.some((line) => line.id === id && quantityOf(line) === quantity);
   const day = useDay(draft);
   const linesEditor = useRef<LinesEditorHandle>(null);
 
-  const found = problemsIn(draft, day.now.date, language);
+  const found = problemsIn(toSave(draft), day.now.date, language);
   const parts = Object.keys(say.parts) as (keyof Problems)[];
   // Only what stopped the last try is pointed out, and never what is being typed since.
   const [refused, setRefused] = useState<Problems>({});
@@ -76,18 +91,25 @@ export function OrderForm({ title, actions, draft, obstacle, onDone, children }:
   const earlierSavings = useSavedOrders().filter((saved) => saved.draft.id === draft.id);
   const saving = useMutation({
     async mutationFn() {
-      await enqueue({ id: randomUUID(), draft });
+      await enqueue({ id: randomUUID(), draft: toSave(draft) });
       await Promise.all(earlierSavings.map(({ id }) => dequeue(id)));
     },
     onSuccess: finish,
   });
+
+  function save(): void {
+    if (!parts.some((part) => found[part])) return saving.mutate();
+    setRefused(found);
+    // A number that was typed in the search gets a field to be corrected in.
+    if (found.phone) keepDraft(toSave(draft));
+  }
 
   const footer = (
     <>
       {wrongParts.length > 0 ? (
         <Notice tone="bad" text={say.toCheck(wrongParts.map((part) => say.parts[part]))} />
       ) : (
-        <Summary typed={{ ...draft.typed, lines }} />
+        <Summary typed={{ ...draft.typed, lines: lines.filter((line) => !isMissing(line)) }} />
       )}
       {obstacle !== undefined && <Notice tone="warn" text={obstacle} />}
       {saving.isError && <Notice tone="bad" text={say.notStored} />}
@@ -95,7 +117,7 @@ export function OrderForm({ title, actions, draft, obstacle, onDone, children }:
         label={draft.seen ? say.saveChange : say.save}
         busy={saving.isPending}
         disabled={obstacle !== undefined || (draft.seen !== null && isUntouched(draft))}
-        onPress={() => (parts.some((part) => found[part]) ? setRefused(found) : saving.mutate())}
+        onPress={save}
       />
     </>
   );
@@ -143,7 +165,11 @@ export function OrderForm({ title, actions, draft, obstacle, onDone, children }:
             ref={linesEditor}
             lines={lines}
             onChange={(changed) => typeInto(draft, { lines: changed })}
-            warningOf={items && ((line) => warningOfLine(line, draft, items, day, language))}
+            warningOf={(line) =>
+              isMissing(line)
+                ? orderText[language].unavailable
+                : items && warningOfLine(line, draft, items, day, language)
+            }
             search={{
               value: draft.soughtProduct,
               onChangeText: (soughtProduct) => keepDraft({ ...draft, soughtProduct }),

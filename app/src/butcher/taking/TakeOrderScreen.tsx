@@ -56,8 +56,8 @@ export function TakeOrderScreen(): ReactNode {
   const takeUp = (next?: Draft): void => setBlank(blankDraft(shopId, next?.id));
 
   const [booked, setBooked] = useState<Order>();
-  useOnDelivery((order, { seen }) => {
-    if (!seen) setBooked(order);
+  useOnDelivery((order, { seen, firstSaved }) => {
+    if (!seen || firstSaved) setBooked(order);
   });
   // The order may be changed or cancelled while this screen is out of sight.
   useFocusEffect(useCallback(() => () => setBooked(undefined), []));

@@ -9,8 +9,8 @@ import { rememberOrder } from '../../api/orders';
 import { useDelivery } from '../../api/outbox';
 import { currentSession } from '../../api/session';
 import { rememberContactOf } from './contacts';
-import type { Draft } from './drafts';
-import { deliver, announceDelivery, useSavedOrders, type SavedOrder } from './saved-orders';
+import { correctionOf, type Draft } from './drafts';
+import { deliver, enqueue, announceDelivery, useSavedOrders, type SavedOrder } from './saved-orders';
 import { keptCatalog } from './use-items';
 
 const CATALOG_READ_EVERY_MS = 30 * 60_000;
@@ -30,7 +30,9 @@ async function deliverOrder({ id, draft }: SavedOrder): Promise<void> {
     if (session !== currentSession()) return;
     rememberOrder(order, 'shop');
     rememberContactOf(order);
-    announceDelivery(order, draft);
+    const correction = correctionOf(order, draft);
+    if (correction) await enqueue({ id: `${id}:correction`, draft: correction });
+    else announceDelivery(order, draft);
   });
   refreshLive();
 }

@@ -16,7 +16,7 @@ import { Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { keepDraft, useDrafts, type Draft } from './drafts';
+import { keepDraft, toCorrect, useDrafts, type Draft } from './drafts';
 import { dequeue, useSavedOrders, type SavedOrder } from './saved-orders';
 
 function nameOf({ typed, seen }: Draft, language: Language): string {
@@ -97,7 +97,7 @@ export function UnsentOrders({ orderId, inHand }: UnsentOrdersProps): ReactNode 
   /** One that waits goes on waiting until its correction is saved. */
   function correct({ id, draft, refusal }: SavedOrder): void {
     setShownId(undefined);
-    resume(drafts.find((begun) => begun.id === draft.id) ?? draft);
+    resume(drafts.find((begun) => begun.id === draft.id) ?? toCorrect(draft));
     if (refusal) void dequeue(id);
   }
 

@@ -1,8 +1,15 @@
 import { Offer } from '@butcher/core/contract/order-lines';
 import type { Order } from '@butcher/core/contract/orders';
-import { isSameOrder, typedOrderOf, type TypedOrder } from '@butcher/core/rules/typed-orders';
+import { nameAndPhoneIn } from '@butcher/core/rules/contacts';
+import {
+  isSameOrder,
+  typedOrderOf,
+  withBookedLines,
+  type TypedOrder,
+} from '@butcher/core/rules/typed-orders';
 import { randomUUID } from 'expo-crypto';
 import * as v from 'valibot';
+import { countAsUnsent } from '../../api/outbox';
 import { createStoredState, personalKey } from '../../device/stored-state';
 
 const StoredOrder: v.GenericSchema<unknown, TypedOrder> = v.object({
@@ -33,12 +40,16 @@ export const Draft = v.object({
   soughtProduct: v.string(),
   /** The order that is being changed, as this person last saw it. */
   seen: v.nullable(v.object({ number: v.number(), version: v.number(), typed: StoredOrder })),
+  /** On a correction to a new order: what was saved first, which the server may have by now. */
+  firstSaved: v.optional(StoredOrder),
 });
 export type Draft = v.InferOutput<typeof Draft>;
 
 const useStored = createStoredState(personalKey('order-drafts'), v.object({ drafts: v.array(Draft) }), {
   drafts: [],
 });
+
+countAsUnsent('outbox-drafts', useStored, ({ drafts }) => drafts.length > 0);
 
 /** What was typed at this shop's counter and not saved, the latest last. */
 export const useDrafts = (shopId: string): Draft[] =>
@@ -67,6 +78,36 @@ export function draftOf(order: Order): Draft {
     contactIs: 'known',
     soughtProduct: '',
     seen: { number, version, typed },
+  };
+}
+
+/** What is left standing in the search is a new contact's name, and perhaps their number. */
+export function toSave(draft: Draft): Draft {
+  if (draft.contactIs !== 'sought') return draft;
+  const { contact } = draft.typed;
+  return {
+    ...draft,
+    contactIs: 'new',
+    typed: { ...draft.typed, contact: { ...contact, ...nameAndPhoneIn(contact.name) } },
+  };
+}
+
+export const toCorrect = (saved: Draft): Draft =>
+  saved.seen ? saved : { firstSaved: saved.typed, ...saved };
+
+const FIRST_VERSION = 1;
+
+/** What a correction still changes of the order that its draft made. Nobody here has seen a later version. */
+export function correctionOf(order: Order, { typed, seen, firstSaved }: Draft): Draft | undefined {
+  if (seen || !firstSaved) return undefined;
+  const booked = draftOf(order);
+  const corrected = withBookedLines(typed, booked.typed);
+  if (isSameOrder(corrected, booked.typed)) return undefined;
+  return {
+    ...booked,
+    typed: corrected,
+    seen: { number: order.number, version: FIRST_VERSION, typed: withBookedLines(firstSaved, booked.typed) },
+    firstSaved,
   };
 }
 

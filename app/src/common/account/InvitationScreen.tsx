@@ -1,8 +1,6 @@
-import { basicText } from '@butcher/core/locales/common/basics';
 import { invitationText } from '@butcher/core/locales/common/invitations';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import type { ReactNode } from 'react';
-import { signOut } from '../../api/call';
 import { useRead } from '../../api/hooks';
 import { useAccount } from '../../api/session';
 import { useText } from '../../device/language';
@@ -10,12 +8,12 @@ import { goHome, homeOf } from '../../navigation/navigator';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { Empty, Loaded } from '../../ui/states';
+import { SwitchAccountButton } from '../../ui/SwitchAccount';
 import { Invitations } from './Invitations';
 
 /** Where an invitation's e-mail leads. */
 export function InvitationScreen(): ReactNode {
   const say = useText(invitationText);
-  const { otherAccount } = useText(basicText);
   const account = useAccount();
   return (
     <Screen title={say.title}>
@@ -25,7 +23,7 @@ export function InvitationScreen(): ReactNode {
             <Invitations />
           ) : (
             <Empty glyph={MailOpen} title={say.none} text={say.noneFor(account?.email ?? '')}>
-              <Button label={otherAccount.action} look="outline" writes onPress={() => void signOut()} />
+              <SwitchAccountButton />
               <Button label={say.goOn} onPress={() => goHome(homeOf(account))} />
             </Empty>
           )

@@ -2,7 +2,11 @@ import type { Side } from '@butcher/core/contract/fields';
 import type { Order, OrderEvent } from '@butcher/core/contract/orders';
 import { handoverText } from '@butcher/core/locales/common/handover';
 import { lateHoldText } from '@butcher/core/locales/common/late-hold';
-import { describeConsent, describeLineChange } from '@butcher/core/locales/common/line-changes';
+import {
+  describeConsent,
+  describeLineChange,
+  lineChangeText,
+} from '@butcher/core/locales/common/line-changes';
 import { orderText } from '@butcher/core/locales/common/order';
 import { paymentText } from '@butcher/core/locales/common/payment';
 import { capitalize } from '@butcher/core/locales/formats';
@@ -72,6 +76,10 @@ export function Timeline({
       return lateHoldText[language].held;
     return (leaveNoHold(earlier) ? withoutHold[type] : undefined) ?? say.events[type];
   }
+  const namingStaff: Partial<Record<OrderEvent['type'], (name: string) => string>> = {
+    code_skipped: handoverText[language].handedOverBy,
+    edited: lineChangeText[language].heardBy,
+  };
   const authorOf = (side: Side): string =>
     side === 'customer' && reader === side ? say.byYou : say.by[side];
   return (
@@ -93,11 +101,7 @@ export function Timeline({
             <Changes {...changes} />
             {consent && <Text>{describeConsent(consent, reader, language)}</Text>}
             {cause && <Text>{say.causes[cause]}</Text>}
-            {note !== null && (
-              <Text>
-                {type === 'code_skipped' ? handoverText[language].handedOverBy(note) : say.quoted(note)}
-              </Text>
-            )}
+            {note !== null && <Text>{(namingStaff[type] ?? say.quoted)(note)}</Text>}
           </View>
         ))}
       </View>

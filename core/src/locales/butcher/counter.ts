@@ -59,6 +59,8 @@ export const counterText = defineText({
       confirm: `Débiter ${amount}`,
     }),
     chargeAndMarkReady: (amount: string) => `Débiter ${amount} et marquer prête`,
+    withoutAsking: 'Ou sans attendre le client',
+    alsoMarkReady: 'Marquer prête en même temps',
     atTill: (due: string) => `${due} à régler en caisse`,
     leaveAtTill: (due: string, charged: string) => ({
       title: 'À régler en caisse ?',
@@ -229,6 +231,8 @@ export const counterText = defineText({
       confirm: `Charge ${amount}`,
     }),
     chargeAndMarkReady: (amount) => `Charge ${amount} and mark ready`,
+    withoutAsking: 'Or without waiting for the customer',
+    alsoMarkReady: 'Mark ready at the same time',
     atTill: (due) => `${due} due at the till`,
     leaveAtTill: (due, charged) => ({
       title: 'Leave it due at the till?',

@@ -19,6 +19,7 @@ export const lineChangeText = defineText({
       `C’est plus que les ${held} réservés sur votre carte : la différence pourra vous être demandée après la pesée.`,
     made: 'Le boucher a modifié votre commande.',
     agreed: { customer: 'Avec votre accord', shop: 'Avec l’accord du client' },
+    heardBy: (name: string) => `Accord recueilli par ${name}.`,
     consents: orElse('donné à la boucherie', {
       app: 'donné dans l’application',
       telephone: 'donné par téléphone',
@@ -39,6 +40,7 @@ export const lineChangeText = defineText({
       `That is more than the ${held} held on your card: you may be asked for the difference once it is weighed.`,
     made: 'The butcher has changed your order.',
     agreed: { customer: 'With your consent', shop: 'With the customer’s consent' },
+    heardBy: (name) => `Recorded by ${name}.`,
     consents: orElse('given to the shop', {
       app: 'given in the app',
       telephone: 'given by telephone',

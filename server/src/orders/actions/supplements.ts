@@ -42,6 +42,7 @@ export const waiveSupplement: Handler<'waive_supplement'> = (input, context) =>
   actOnAmountDue(context, { ...input, side: 'shop', action: 'waive_supplement' }, (change) => {
     requireSeenTotal(change, input.finalCents);
     waiveExcess(change);
+    change.update({ readyOncePaid: input.markReady });
     settle(change);
   });
 
@@ -50,5 +51,6 @@ export const leaveAtTill: Handler<'leave_at_till'> = (input, context) =>
     if (change.order.paymentMethod === 'hold_later') return leaveOrderAtTill(change);
     requireSeenTotal(change, input.finalCents);
     leaveExcessAtTill(change);
+    change.update({ readyOncePaid: input.markReady });
     settle(change);
   });

@@ -37,6 +37,7 @@ export function applyAmendment(
   amendment: Amendment,
   by: Decider,
   consent?: Consent,
+  heardBy?: string,
 ): boolean {
   const { id: amendmentId, slotAfter, lineChanges } = amendment;
   const isMoved = slotAfter.getTime() !== change.order.slotStart.getTime();
@@ -44,7 +45,8 @@ export function applyAmendment(
   accept(change, amendment, by, consent);
   if (!change.lock.stored) return false;
   if (isMoved) change.record('slot_changed', { amendmentId });
-  if (isEdited) change.record('edited', { amendmentId, amountCents: change.order.estimateCents });
+  if (isEdited)
+    change.record('edited', { amendmentId, amountCents: change.order.estimateCents, note: heardBy ?? null });
   return isMoved || isEdited;
 }
 
