@@ -178,9 +178,10 @@ test('special days: an order is moved to them, enlarged and given another card',
   await tap(page, 'Change with obligation to pay');
   await saveCard(page, 'later_expire');
   await tap(page, 'Change the card');
+  await expect(sheet(page)).toContainText('at most €34.50');
+  await inspect(page, 'special-card-change');
   await saveCard(page, 'approve');
   await expectText(page, 'New card saved');
-  await inspect(page, 'special-card-changed');
   world.clock.set(FEAST_HOLD);
   await expect(page.getByRole('main')).toContainText('Authorization on your card€34.50');
 });

@@ -47,7 +47,8 @@ interface PayButtonProps {
   kind: 'hold' | 'sale';
   /** For a hold that is to come on that day: the card is only saved. */
   holdOn?: string | null;
-  look?: 'outline';
+  /** Not what its screen is for, so the agreement waits for the card page. */
+  isSecondary?: boolean;
   /** The amount on screen. The one at the moment of the tap is what the server is told was seen. */
   amountCents: number;
   /** For whatever must meet the shop's rules. It is checked once more before the card is asked for. */
@@ -67,7 +68,7 @@ export function PayButton({
   shopId,
   kind,
   holdOn = null,
-  look,
+  isSecondary = false,
   amountCents,
   review,
   awaitsBank,
@@ -149,6 +150,8 @@ export function PayButton({
     resetOpen();
   }, [isExplained, isOpening, resetCharge, resetOpen]);
 
+  const agreement = holdOn !== null && <LateHoldAgreement amountCents={amountCents} holdOn={holdOn} />;
+
   function onPress(): void {
     if (asksAge && age !== 'confirmed') setAge('missing');
     else if (unanswered) charge.mutate(unanswered);
@@ -170,10 +173,10 @@ export function PayButton({
           onChange={(isOfAge) => setAge(isOfAge ? 'confirmed' : 'unsaid')}
         />
       )}
-      {holdOn !== null && !isExplained && <LateHoldAgreement amountCents={amountCents} holdOn={holdOn} />}
+      {!isSecondary && !isExplained && agreement}
       <Button
         label={unanswered ? retry : label}
-        look={look}
+        look={isSecondary ? 'outline' : 'main'}
         writes
         disabled={!unanswered && (disabled || awaitsBank || review?.isReady === false)}
         busy={open.isPending || charge.isPending}
@@ -188,6 +191,7 @@ export function PayButton({
           }
           onClose={onClose}
         >
+          {isSecondary && <Stack style={{ paddingHorizontal: 20 }}>{agreement}</Stack>}
           {review && review.lateNews.length > 0 && (
             <Stack style={{ paddingHorizontal: 20 }}>
               <Notice tone="warn" text={review.lateNews.join('\n')} />

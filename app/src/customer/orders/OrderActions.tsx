@@ -142,7 +142,7 @@ export function ChangeCard({ order }: { order: Order }): ReactNode {
     <Stack gap="s">
       <PayButton
         label={say.changeCard}
-        look="outline"
+        isSecondary
         shopId={order.shop.id}
         kind="hold"
         holdOn={lateHold.on}
