@@ -86,6 +86,7 @@ export class Fleet {
   }
 
   async endFaults() {
+    if (!this.#isFaulty) for (const post of this.#posts) post.relief = new Server(this.#journal);
     this.#isFaulty = false;
     await this.#restartAfter(LULL);
   }

@@ -18,7 +18,7 @@ const UNFINISHED = `
   union all select format('mail %s was never sent', id) from private.pending_mails where due_at <= $1`;
 
 /** Leaves healthy servers to their own jobs until nothing is unfinished, then lets them close. */
-export async function recover(world: World, fleet: Fleet, journal: Journal) {
+export async function recover(world: World, fleet: Fleet, journal: Journal, roundsLeft = 2): Promise<void> {
   await fleet.endFaults();
   const unfinished = () => world.sql<{ work: string }>(UNFINISHED, [fleet.now()]);
   let fewest = { count: Infinity, since: Date.now() };
@@ -28,5 +28,9 @@ export async function recover(world: World, fleet: Fleet, journal: Journal) {
     if (count < fewest.count) fewest = { count, since: Date.now() };
   }
   await fleet.stop('SIGTERM');
-  journal.report((await unfinished()).map(({ work }) => work));
+  const left = await unfinished();
+  // An account that is being read no longer shows as due, and what it reveals as the servers close is new work.
+  if (left.length > 0 && fewest.count === 0 && roundsLeft > 0)
+    return recover(world, fleet, journal, roundsLeft - 1);
+  journal.report(left.map(({ work }) => work));
 }
