@@ -4,7 +4,7 @@ import { plugInCamera } from '../support/camera.ts';
 import { chatOf } from '../support/chat.ts';
 import { copyOrder } from '../support/copied-orders.ts';
 import { button, expectText, field, heading, sheet, tap } from '../support/gestures.ts';
-import { inspect, TABLET, test } from '../support/journey.ts';
+import { inspect, test } from '../support/journey.ts';
 import { fromCatalog, takeOrder } from '../support/order-book.ts';
 import { about, grams, guests, makeReady, pieces, placeOrder, sendRequest } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
@@ -96,7 +96,7 @@ test('order book: a Saturday of forty orders shows a dozen at once, and hides no
 });
 
 test('order book: from the ring to the handover takes six taps', async ({ open, world, shop, customer }) => {
-  const page = await open(shop.owner, '/counter', TABLET);
+  const page = await open(shop.owner, '/counter');
   await expectText(page, 'Nothing to prepare');
   await page.evaluate(() =>
     addEventListener('pointerdown', () => (window.taps = (window.taps ?? 0) + 1), true),

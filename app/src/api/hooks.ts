@@ -1,4 +1,3 @@
-import type { KnownParts } from '@butcher/core/contract/answer-parts';
 import type { ApiError } from '@butcher/core/contract/errors';
 import type { InputOf, OperationName, OutputOf } from '@butcher/core/contract/operations';
 import { isSameValue } from '@butcher/core/rules/edits';
@@ -7,7 +6,6 @@ import {
   useInfiniteQuery,
   useMutation,
   useQuery,
-  type QueryFunctionContext,
   type UseInfiniteQueryResult,
   type UseMutationOptions,
   type UseMutationResult,
@@ -17,21 +15,7 @@ import { useCallback } from 'react';
 import { queryClient, refresh, type Freshness } from './cache';
 import { call } from './call';
 import { touchedByWrite } from './changes';
-
-type ReadContext = Pick<QueryFunctionContext, 'queryKey' | 'signal'>;
-
-const knownParts = new WeakMap<object, KnownParts>();
-
-function read<Name extends OperationName>(
-  name: Name,
-  input: InputOf<Name>,
-  context: ReadContext,
-): Promise<OutputOf<Name>> {
-  const known = knownParts.get(context.queryKey) ?? { lines: [] };
-  knownParts.set(context.queryKey, known);
-  // Taking the signal has a read aborted once no screen wants it. An order is still wanted, to be shown offline.
-  return call(name, input, { known, signal: name === 'get_order' ? undefined : context.signal });
-}
+import { read, type ReadContext } from './read';
 
 export interface OperationQuery<Output> {
   queryKey: [OperationName, unknown];

@@ -3,7 +3,7 @@
  *
  * The client names the parts that it holds by their fingerprints, end to end in this header. The server
  * answers with a line for each part of the JSON text: its fingerprint and its text, or else its position
- * in that header.
+ * in that header, counted from the last position given so that a run of them compresses to nothing.
  */
 export const KNOWN_PARTS_HEADER = 'x-known-parts';
 
@@ -26,12 +26,16 @@ export const nameParts = (lines: readonly string[]): string =>
     .map((line) => line.slice(0, FINGERPRINT_LENGTH))
     .join('') || 'none';
 
-export const fillInParts = (sent: string, named: readonly string[]): string[] =>
-  sent.split('\n').map((line) => {
-    const part = line.length > FINGERPRINT_LENGTH ? line : named[Number.parseInt(line)];
+export function fillInParts(sent: string, named: readonly string[]): string[] {
+  let position = 0;
+  return sent.split('\n').map((line) => {
+    if (line.length > FINGERPRINT_LENGTH) return line;
+    position += Number.parseInt(line);
+    const part = named[position];
     if (part === undefined) throw new Error('The answer names a part that was not offered');
     return part;
   });
+}
 
 export const joinParts = (lines: readonly string[]): unknown =>
   JSON.parse(lines.map((line) => line.slice(FINGERPRINT_LENGTH)).join(''));

@@ -45,6 +45,7 @@ export function createClient(serverUrl: string, getToken: () => string | null): 
     const body = JSON.stringify(input);
     const deadline = new AbortController();
     const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS + body.length / SLOWEST_BYTES_PER_MS);
+    if (signal?.aborted) deadline.abort();
     signal?.addEventListener('abort', () => deadline.abort());
     const named = known?.lines ?? [];
     try {

@@ -38,10 +38,14 @@ function partsOf(json: Buffer): Buffer[] {
 /** Leaves out what the caller holds. Nothing is remembered, so any server can answer any read. */
 export function encodeParts(json: Buffer, knownParts: string): Buffer {
   const positions = new Map(knownParts.match(FINGERPRINTS)?.map((known, position) => [known, position]));
-  const lines = partsOf(json).flatMap((part) => {
+  const lines: Buffer[] = [];
+  let previous = 0;
+  for (const part of partsOf(json)) {
     const fingerprint = hash('sha256', part, 'base64url').slice(0, FINGERPRINT_LENGTH);
     const position = positions.get(fingerprint);
-    return position === undefined ? [Buffer.from(`\n${fingerprint}`), part] : [Buffer.from(`\n${position}`)];
-  });
+    if (position === undefined) lines.push(Buffer.from(`\n${fingerprint}`), part);
+    else lines.push(Buffer.from(`\n${position - previous}`));
+    previous = position ?? previous;
+  }
   return Buffer.concat(lines).subarray(1);
 }

@@ -25,6 +25,23 @@ function refuseIntricateBodies(http: FastifyInstance): void {
   });
 }
 
+/** An operation's answer is no page, and a page's headers would outweigh most answers. */
+const setOperationHeaders = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  },
+  crossOriginResourcePolicy: { policy: 'same-site' },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+});
+
 export async function createHttp(dependencies: Dependencies): Promise<FastifyInstance> {
   const { settings, gateway } = dependencies;
   const http = Fastify({
@@ -62,8 +79,10 @@ export async function createHttp(dependencies: Dependencies): Promise<FastifyIns
       },
     },
   });
-  http.addHook('onRequest', (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, () => done()),
-  );
+  http.addHook('onRequest', ({ method, url, raw }, reply, done) => {
+    const setHeaders =
+      method === 'POST' && url.startsWith('/api/') ? setOperationHeaders : setSecurityHeaders;
+    setHeaders(raw, reply.raw, () => done());
+  });
   return http;
 }
