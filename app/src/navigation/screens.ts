@@ -1,4 +1,4 @@
-import { lazy, type ComponentType } from 'react';
+import { createElement, lazy, type ReactNode, type ComponentType } from 'react';
 import { checkDeployment, reloadIfReplaced } from '../api/release';
 import type { ScreenName, ScreenProps } from './routes';
 
@@ -6,11 +6,16 @@ export type Screens = {
   [Name in ScreenName]: ComponentType<[ScreenProps<Name>] extends [never] ? object : ScreenProps<Name>>;
 };
 
+const loaders: (() => Promise<unknown>)[] = [];
+
+/** Loads every `onDemand` component ahead of the first render. One that fails does so again where it is shown. */
+export const loadAllOnDemand = (): Promise<unknown> => Promise.allSettled(loaders.map((load) => load()));
+
 /** A component whose code a browser fetches only when it is first shown. */
-export const onDemand = <Props extends object>(
+export function onDemand<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
-): ComponentType<Props> =>
-  lazy(async () => {
+): ComponentType<Props> {
+  let component: ComponentType<Props> = lazy(async () => {
     try {
       return { default: await load() };
     } catch (error) {
@@ -19,3 +24,9 @@ export const onDemand = <Props extends object>(
       throw error;
     }
   });
+  // `lazy` would suspend once even for code that is there.
+  loaders.push(async () => (component = await load()));
+  return function OnDemand(props: Props): ReactNode {
+    return createElement(component, props);
+  };
+}

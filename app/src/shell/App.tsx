@@ -10,6 +10,7 @@ import { languageRestored } from '../device/language';
 import { ToastHost } from '../ui/toasts';
 import { loadTypeface } from '../ui/typeface';
 import { Navigation } from './Navigation';
+import { loadBehindSplash } from './splash';
 import { Themed } from './Themed';
 import { watchConnection } from './watch-connection';
 
@@ -21,6 +22,7 @@ export function App(): ReactNode {
       basketRestored,
       languageRestored,
       loadTypeface(),
+      loadBehindSplash(),
     ];
     void Promise.allSettled(restoring).then(() => setRestored(true));
     return watchConnection();

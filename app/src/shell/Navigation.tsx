@@ -13,6 +13,7 @@ import { Background } from '../ui/Background';
 import { useTheme } from '../ui/theme';
 import { GuardedScreen } from './GuardedScreen';
 import { linkingFor } from './linking';
+import { hideSplash } from './splash';
 import { CounterTabs, CustomerTabs } from './Tabs';
 
 const { Navigator, Screen } = createNativeStackNavigator();
@@ -50,6 +51,7 @@ export function Navigation(): ReactNode {
       linking={linking}
       theme={theme}
       documentTitle={documentTitle}
+      onReady={hideSplash}
       onStateChange={reloadBetweenScreens}
     >
       <Navigator initialRouteName={home} screenOptions={{ headerShown: false }}>

@@ -1,14 +1,35 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
+import * as SplashScreen from 'expo-splash-screen';
 import { Linking } from 'react-native';
 import { navigator } from '../../src/navigation/navigator';
+import { Loading } from '../../src/ui/states';
 import { stage, startApp } from '../start-app';
+
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+// Only other modules get this one, so it counts the spinners that stand for a whole screen.
+jest.mock('../../src/ui/states', () => ({
+  ...jest.requireActual('../../src/ui/states'),
+  Loading: jest.fn(),
+}));
 
 const { shop } = stage;
 const poster = `${stage.url}/s/${shop.qrSlug}`;
 
 const follow = (url) => act(() => jest.mocked(Linking.addEventListener).mock.lastCall[1]({ url }));
 const stack = () => navigator.getRootState().routes;
+
+test('the splash stays until a screen is there, and no screen opens on a bare spinner', async () => {
+  SplashScreen.hide.mockImplementation(() => navigator.getCurrentRoute().name);
+  await startApp(shop.owner, '/counter');
+  await screen.findByRole('button', { name: 'Cutting list' });
+  expect(SplashScreen.preventAutoHideAsync).toHaveBeenCalled();
+  expect(SplashScreen.hide.mock.results).toMatchObject([{ value: 'Board' }]);
+
+  await act(() => navigator.navigate('Notifications'));
+  await screen.findByRole('heading', { name: 'Notifications' });
+  expect(Loading).not.toHaveBeenCalled();
+});
 
 test('a link opens on top of the counter, and only once', async () => {
   await startApp(shop.owner, '/counter');
