@@ -1,5 +1,4 @@
 import type { Passkey } from '@butcher/core/contract/account';
-import { ApiError } from '@butcher/core/contract/errors';
 import { accountText } from '@butcher/core/locales/common/account';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -7,19 +6,21 @@ import { refresh } from '../../api/cache';
 import { call } from '../../api/call';
 import { useRead, useWrite } from '../../api/hooks';
 import { useFormats, useText } from '../../device/language';
-import { createPasskey, hasPasskeys } from '../../device/passkeys';
+import { createPasskey, hasPasskeys, type PasskeyObstacle } from '../../device/passkeys';
 import { Button } from '../../ui/Button';
 import { ConfirmButton } from '../../ui/confirm';
 import { Card, Row, Rule, Stack } from '../../ui/layout';
 import { Failure, Loaded } from '../../ui/states';
 import { Heading, Text } from '../../ui/Text';
 import { showToast } from '../../ui/toasts';
+import { PasskeyNotice } from '../sign-in/PasskeyNotice';
 
-async function addPasskey(): Promise<void> {
+async function addPasskey(): Promise<PasskeyObstacle | null> {
   const { challengeId, options } = await call('start_passkey_registration', {});
   const credential = await createPasskey(options);
-  if (!credential) throw new ApiError('passkey_refused');
+  if (typeof credential === 'string') return credential;
   await call('finish_passkey_registration', { challengeId, credential });
+  return null;
 }
 
 function PasskeyRow({ passkey: { id, createdAt, lastUsedAt } }: { passkey: Passkey }): ReactNode {
@@ -56,7 +57,7 @@ export function Passkeys(): ReactNode {
   const reading = useRead('list_passkeys', {}, { kept: true });
   const addition = useMutation({
     mutationFn: addPasskey,
-    onSuccess: () => showToast(say.passkeyAdded),
+    onSuccess: (obstacle) => obstacle ?? showToast(say.passkeyAdded),
     onSettled: () => refresh(),
   });
   return (
@@ -69,6 +70,7 @@ export function Passkeys(): ReactNode {
         {({ passkeys }) => passkeys.map((passkey) => <PasskeyRow key={passkey.id} passkey={passkey} />)}
       </Loaded>
       <Failure error={addition.error} />
+      <PasskeyNotice obstacle={addition.data} />
       {hasPasskeys() ? (
         <Button
           label={say.addPasskey}

@@ -1,4 +1,3 @@
-import { ApiError } from '@butcher/core/contract/errors';
 import { Email } from '@butcher/core/contract/fields';
 import type { SignedIn } from '@butcher/core/contract/sign-in';
 import { signInText } from '@butcher/core/locales/common/sign-in';
@@ -9,20 +8,24 @@ import * as v from 'valibot';
 import { call } from '../../api/call';
 import { useWrite } from '../../api/hooks';
 import { useLanguage, useText } from '../../device/language';
-import { hasPasskeys, signWithPasskey } from '../../device/passkeys';
+import { hasPasskeys, signWithPasskey, type PasskeyObstacle } from '../../device/passkeys';
 import { KEEP_SESSION_IN } from '../../device/session-token';
 import { Button } from '../../ui/Button';
 import { FormField, useSchemaForm } from '../../ui/form';
 import { Failure } from '../../ui/states';
+import { PasskeyNotice } from './PasskeyNotice';
 import { signInErrorOf } from './sign-in-error';
 
 const EmailForm = v.object({ email: Email });
 
-async function signInWithPasskey(): Promise<SignedIn> {
+async function signInWithPasskey(onSignedIn: EmailStepProps['onSignedIn']): Promise<PasskeyObstacle | null> {
   const { challengeId, options } = await call('start_passkey_sign_in', {});
   const credential = await signWithPasskey(options);
-  if (!credential) throw new ApiError('passkey_refused');
-  return call('finish_passkey_sign_in', { challengeId, credential, keepIn: KEEP_SESSION_IN });
+  if (typeof credential === 'string') return credential;
+  await onSignedIn(
+    await call('finish_passkey_sign_in', { challengeId, credential, keepIn: KEEP_SESSION_IN }),
+  );
+  return null;
 }
 
 interface EmailStepProps {
@@ -39,7 +42,7 @@ export function EmailStep({ typedBefore, onSent, onSignedIn }: EmailStepProps): 
     onSuccess: (_, { email }) => onSent(email),
     onError: form.showRefusal,
   });
-  const passkey = useMutation({ mutationFn: signInWithPasskey, onSuccess: onSignedIn });
+  const passkey = useMutation({ mutationFn: () => signInWithPasskey(onSignedIn) });
   const submit = form.submit(({ email }) => request.mutate({ email, language }));
 
   return (
@@ -56,6 +59,7 @@ export function EmailStep({ typedBefore, onSent, onSignedIn }: EmailStepProps): 
         onSubmitEditing={submit}
       />
       <Failure error={signInErrorOf(request.error ?? passkey.error)} />
+      <PasskeyNotice obstacle={passkey.data} />
       <Button label={say.sendCode} busy={request.isPending} onPress={submit} />
       {hasPasskeys() && (
         <Button

@@ -28,6 +28,15 @@ export const signInText = defineText({
     email: 'Adresse e-mail',
     sendCode: 'Recevoir mon code',
     usePasskey: 'Utiliser une clé d’accès',
+    passkeyObstacles: {
+      noBiometrics:
+        'Une clé d’accès demande Face ID ou Touch ID, à activer dans les Réglages. Le code par e-mail reste possible.',
+      noneHere:
+        'Cet appareil n’a pas encore de clé d’accès. Connectez-vous par e-mail, puis ajoutez-en une dans votre compte.',
+      alreadyHere: 'Cet appareil a déjà une clé d’accès pour votre compte.',
+      unsupported: 'Les clés d’accès ne sont pas disponibles ici. Le code par e-mail reste possible.',
+      failed: 'L’appareil n’a pas pu fournir de clé d’accès. Le code par e-mail reste possible.',
+    },
     checkMail: 'Ouvrez votre messagerie',
     codeSent: (email: string) =>
       `Nous avons envoyé un code à ${email}. Pensez à regarder dans les courriers indésirables.`,
@@ -63,6 +72,14 @@ export const signInText = defineText({
     email: 'E-mail address',
     sendCode: 'Send me a code',
     usePasskey: 'Use a passkey',
+    passkeyObstacles: {
+      noBiometrics:
+        'A passkey needs Face ID or Touch ID, which you can turn on in Settings. You can still use a code by e-mail.',
+      noneHere: 'This device has no passkey yet. Sign in by e-mail, then add one in your account.',
+      alreadyHere: 'This device already has a passkey for your account.',
+      unsupported: 'Passkeys are not available here. You can still use a code by e-mail.',
+      failed: 'The device could not provide a passkey. You can still use a code by e-mail.',
+    },
     checkMail: 'Check your mail',
     codeSent: (email) => `We have sent a code to ${email}. Look in your junk mail too.`,
     code: '6-digit code',
