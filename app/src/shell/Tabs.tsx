@@ -6,7 +6,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Store from 'lucide-react-native/icons/store';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useText } from '../device/language';
 import { COUNTER_TAB_PATHS, CUSTOMER_TAB_PATHS } from '../navigation/routes';
 import { onDemand } from '../navigation/screens';
@@ -55,7 +55,10 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
               role="tab"
               aria-selected={isCurrent}
               style={styles.tab}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => {
+                navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+                navigation.navigate(name);
+              }}
             >
               <View style={[styles.pill, isCurrent && styles.current]}>
                 <Icon glyph={GLYPHS[name as TabName]} color={color} size={24} />
@@ -85,7 +88,8 @@ const TakenOrderSender = onDemand(async () => (await import('../butcher/on-deman
 function Tabs({ paths }: { paths: object }): ReactNode {
   return (
     <Navigator
-      backBehavior="fullHistory"
+      // A browser's Back retraces each step. Android's goes to the first tab, and then leaves.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >

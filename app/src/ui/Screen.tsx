@@ -15,6 +15,7 @@ import { Footer } from './Footer';
 import { Icon } from './Icon';
 import { Row, Stack } from './layout';
 import { useArrivalFocus } from './navigation-habits';
+import { SCREEN_SCROLLING } from './scroll-views';
 import { Scroller } from './Scroller';
 import { Pending, type Reading } from './states';
 import { ScreenTitle, Text } from './Text';
@@ -28,6 +29,7 @@ const frame = StyleSheet.create({
 
 /** Spread on a list that does a screen's scrolling itself, inside `<Screen scrolls={false}>`. */
 export const SCREEN_LIST = {
+  ...SCREEN_SCROLLING,
   contentContainerStyle: [frame.column, frame.padded],
   keyboardShouldPersistTaps: 'handled',
 } as const;
@@ -127,7 +129,11 @@ export function Screen({
       <ConnectionBanner />
       {sign ? sign(header) : header}
       {scrolls ? (
-        <Scroller toTopOn={scrollsToTopOn} contentContainerStyle={[column, frame.padded, { gap: space.l }]}>
+        <Scroller
+          isScreen
+          toTopOn={scrollsToTopOn}
+          contentContainerStyle={[column, frame.padded, { gap: space.l }]}
+        >
           {children}
         </Scroller>
       ) : (

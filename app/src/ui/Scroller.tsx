@@ -8,44 +8,36 @@ import {
   type ComponentRef,
   type ReactNode,
 } from 'react';
-import { ScrollView, type View } from 'react-native';
-import { space } from './theme';
-
-type Box = ComponentRef<typeof View>;
+import type { ScrollView, View } from 'react-native';
+import { scrollIntoView, type Box, type ScrollHandle } from './scroll-into-view';
+import { FieldsScrollView, ScreenScrollView } from './scroll-views';
 
 const Reveal = createContext<((box: Box) => void) | null>(null);
 
 interface ScrollerProps extends ComponentProps<typeof ScrollView> {
   /** It returns to the top whenever this changes. */
   toTopOn?: string | number | boolean | null;
+  /** It is the main scrolling of a screen. */
+  isScreen?: boolean;
 }
 
 /** The scrolling of a screen or a sheet, which keeps the result of an action in view. */
-export function Scroller({ toTopOn, children, ...props }: ScrollerProps): ReactNode {
-  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+export function Scroller({ toTopOn, isScreen, children, ...props }: ScrollerProps): ReactNode {
+  const scroller = useRef<ScrollHandle>(null);
   useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [toTopOn]);
 
-  const reveal = useCallback((box: Box) => {
-    const frame = scroller.current?.getNativeScrollRef();
-    if (!frame) return;
-    const [seen, wanted] = [frame.getBoundingClientRect(), box.getBoundingClientRect()];
-    const down = Math.min(
-      wanted.top - seen.top - space.s,
-      Math.max(0, wanted.bottom - seen.bottom + space.s),
-    );
-    if (down !== 0) scroller.current?.scrollTo({ y: frame.scrollTop + down, animated: false });
-  }, []);
-
+  const reveal = useCallback((box: Box) => scrollIntoView(scroller.current, box), []);
+  const Scrolling = isScreen ? ScreenScrollView : FieldsScrollView;
   return (
-    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" {...props}>
+    <Scrolling ref={scroller} keyboardShouldPersistTaps="handled" {...props}>
       <Reveal value={reveal}>{children}</Reveal>
-    </ScrollView>
+    </Scrolling>
   );
 }
 
 /** Spread on a view, which is then scrolled into sight when it appears or grows. */
 export function useRevealed(): Pick<ComponentProps<typeof View>, 'ref' | 'onLayout'> {
   const reveal = use(Reveal);
-  const ref = useRef<Box>(null);
+  const ref = useRef<ComponentRef<typeof View>>(null);
   return { ref, onLayout: () => ref.current && reveal?.(ref.current) };
 }

@@ -24,7 +24,8 @@ export function ThreadList({ ref, label, newestFirst, top, onNearTop }: ThreadLi
   }));
   return (
     <FlatList
-      {...SCREEN_LIST}
+      contentContainerStyle={SCREEN_LIST.contentContainerStyle}
+      keyboardShouldPersistTaps="handled"
       ref={list}
       inverted
       aria-label={label}

@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 import { Linking } from 'react-native';
 import { navigator } from '../../src/navigation/navigator';
@@ -50,4 +50,13 @@ test('the link that started the app is waited for', async () => {
     .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 400, poster)));
   await startApp(null, '/');
   expect(await screen.findByText('Bavette')).toBeOnTheScreen();
+});
+
+test('Back goes to the first tab, and not through every tab that was opened', async () => {
+  await startApp(shop.owner, '/counter');
+  for (const name of ['Catalog', 'Slots', 'Shop'])
+    await userEvent.press(await screen.findByRole('tab', { name }));
+  await act(() => navigator.goBack());
+  expect(navigator.getCurrentRoute().name).toBe('Board');
+  expect(navigator.canGoBack()).toBe(false);
 });

@@ -134,7 +134,7 @@ export function DaySheet({
                     control={control}
                     name={`periods.${index}.${edge}`}
                     label={say[edge]}
-                    keyboardType="numbers-and-punctuation"
+                    inputMode="decimal"
                     autoCorrect={false}
                     selectTextOnFocus
                   />

@@ -31,7 +31,8 @@ export const scheduleText = defineText({
       period: (number: number) => `Plage ${number}`,
       start: 'De',
       end: 'À',
-      timeHint: 'Écrivez par exemple 9, 9h30 ou 9:30. Pour une pause à midi, faites deux plages.',
+      timeHint:
+        'Écrivez par exemple 9 pour 9 h, ou 930 pour 9 h 30. Pour une pause à midi, faites deux plages.',
       add: 'Ajouter une plage',
       remove: (number: number) => `Supprimer la plage ${number}`,
       length: 'Durée d’un créneau',
@@ -94,7 +95,7 @@ export const scheduleText = defineText({
       period: (number) => `Period ${number}`,
       start: 'From',
       end: 'To',
-      timeHint: 'Type 9, 9h30 or 9:30, for example. For a lunch break, make two periods.',
+      timeHint: 'Type 9 for 09:00, or 930 for 09:30. For a lunch break, make two periods.',
       add: 'Add a period',
       remove: (number) => `Remove period ${number}`,
       length: 'Slot length',
