@@ -24,6 +24,7 @@ import { servePhotos } from './photos/serve.ts';
 import { photoJobs } from './photos/sweep.ts';
 import { openDatabase } from './platform/db/database.ts';
 import { migrate } from './platform/db/migrate.ts';
+import { reportCrash } from './platform/http/crashes.ts';
 import { createHttp } from './platform/http/create-http.ts';
 import type { Handlers } from './platform/http/handlers.ts';
 import { serveHealth } from './platform/http/health.ts';
@@ -45,6 +46,7 @@ import { uploadPhoto } from './uploads/handlers.ts';
 const handlers: Handlers<Operations> = {
   get_service_info: (_, { settings: { publicUrl, mapTiles, operator } }) =>
     Promise.resolve({ publicUrl, mapTiles, operator }),
+  report_crash: reportCrash,
   ...signInHandlers,
   ...accountHandlers,
   ...placeHandlers,

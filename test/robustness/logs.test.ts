@@ -78,3 +78,28 @@ test('a provider’s refusal that ends a request is logged with what its support
   await codeOf(shop.owner.call('set_up_payments', { shopId: shop.id, from: 'phone' }));
   expect(stdout.mock.calls.map(([line]) => JSON.parse(String(line)))).toMatchObject([{ err: details }]);
 });
+
+test('an app’s crash is logged without its sender, never as free text, and 30 times an hour at most', async () => {
+  const stdout = vi.spyOn(process.stdout, 'write').mockReturnValue(true);
+  onTestFinished(() => stdout.mockRestore());
+  const world = await startWorld({ logLevel: 'warn' });
+  onTestFinished(world.stop);
+  const customer = await signUp(world);
+  const crash = {
+    part: 'Ringer',
+    kind: 'TypeError',
+    frames: ['main.jsbundle:1:42'],
+    platform: 'ios',
+    version: '1.0.0',
+  };
+
+  expect(await codeOf(customer.call('report_crash', { ...crash, kind: MESSAGE }))).toBe('invalid_input');
+  for (let sent = 0; sent < 30; sent++) await customer.call('report_crash', crash);
+  expect(await codeOf(customer.call('report_crash', crash))).toBe('rate_limited');
+
+  const lines = stdout.mock.calls
+    .map(([line]) => String(line))
+    .filter((line) => line.includes('the app crashed'));
+  expect(lines.map((line) => JSON.parse(line).crash)).toEqual(Array(30).fill(crash));
+  for (const personal of [customer.id, customer.email, '127.0.0.1']) expect(lines[0]).not.toContain(personal);
+});

@@ -12,7 +12,10 @@ import { loadTypeface } from '../ui/typeface';
 import { Navigation } from './Navigation';
 import { loadBehindSplash } from './splash';
 import { Themed } from './Themed';
+import { reportUncaughtErrors } from './uncaught-errors';
 import { watchConnection } from './watch-connection';
+
+reportUncaughtErrors();
 
 export function App(): ReactNode {
   const [isRestored, setRestored] = useState(false);

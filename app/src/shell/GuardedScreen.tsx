@@ -3,6 +3,7 @@ import { reloadAppAsync } from 'expo';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Suspense, type ComponentType, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { reportCrash } from '../api/crashes';
 import { useAccount } from '../api/session';
 import { useText } from '../device/language';
 import { goHome } from '../navigation/navigator';
@@ -52,7 +53,10 @@ export function GuardedScreen({ route }: { route: { name: string; params?: objec
   const name = route.name as ScreenName;
   const Content = screens[name] as ComponentType;
   return (
-    <ErrorBoundary fallback={<Obstacle kind="broken" onPress={() => void reloadAppAsync()} />}>
+    <ErrorBoundary
+      onError={(error) => void reportCrash(name, error)}
+      fallback={<Obstacle kind="broken" onPress={() => void reloadAppAsync()} />}
+    >
       <Suspense fallback={<Loading />}>
         <Admitted name={name}>
           <Content key={JSON.stringify(route.params)} {...route.params} />

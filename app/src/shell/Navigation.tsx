@@ -9,9 +9,9 @@ import { declareLanguage } from '../device/page-language';
 import { homeOf, navigator } from '../navigation/navigator';
 import { STACK_PATHS } from '../navigation/routes';
 import { onDemand } from '../navigation/screens';
-import { Background } from '../ui/Background';
 import { useTheme } from '../ui/theme';
 import { GuardedScreen } from './GuardedScreen';
+import { KeptRunning } from './KeptRunning';
 import { linkingFor } from './linking';
 import { hideSplash } from './splash';
 import { CounterTabs, CustomerTabs } from './Tabs';
@@ -61,7 +61,7 @@ export function Navigation(): ReactNode {
           <Screen key={name} name={name} component={GuardedScreen} />
         ))}
       </Navigator>
-      <Background>{account && <WhileSignedIn key={account.id} />}</Background>
+      <KeptRunning name="WhileSignedIn">{account && <WhileSignedIn key={account.id} />}</KeptRunning>
     </NavigationContainer>
   );
 }

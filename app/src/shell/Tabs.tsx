@@ -11,12 +11,12 @@ import { useText } from '../device/language';
 import { COUNTER_TAB_PATHS, CUSTOMER_TAB_PATHS } from '../navigation/routes';
 import { onDemand } from '../navigation/screens';
 import { useChosenMembership } from '../navigation/workplace';
-import { Background } from '../ui/Background';
 import { Icon, type Glyph } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { radius, space, themedStyles, width } from '../ui/theme';
 import { GuardedScreen } from './GuardedScreen';
+import { KeptRunning } from './KeptRunning';
 
 type TabName = keyof typeof CUSTOMER_TAB_PATHS | keyof typeof COUNTER_TAB_PATHS;
 
@@ -107,9 +107,13 @@ export function CounterTabs(): ReactNode {
   return (
     <>
       <Tabs paths={COUNTER_TAB_PATHS} />
-      <Background>{membership && <Ringer key={membership.shopId} shopId={membership.shopId} />}</Background>
-      <Background>{membership && <WeightSender />}</Background>
-      <Background>{membership && <TakenOrderSender shopId={membership.shopId} />}</Background>
+      <KeptRunning name="Ringer">
+        {membership && <Ringer key={membership.shopId} shopId={membership.shopId} />}
+      </KeptRunning>
+      <KeptRunning name="WeightSender">{membership && <WeightSender />}</KeptRunning>
+      <KeptRunning name="TakenOrderSender">
+        {membership && <TakenOrderSender shopId={membership.shopId} />}
+      </KeptRunning>
     </>
   );
 }

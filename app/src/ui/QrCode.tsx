@@ -5,14 +5,9 @@ import { drawQrCode } from './qr-drawing';
 import { radius } from './theme';
 
 const styles = StyleSheet.create({
+  frame: { alignSelf: 'center', width: '100%' },
   // Black on white in the dark theme too: not every camera reads an inverted code.
-  code: {
-    alignSelf: 'center',
-    width: '100%',
-    aspectRatio: 1,
-    borderRadius: radius.control,
-    backgroundColor: 'white',
-  },
+  code: { width: '100%', aspectRatio: 1, borderRadius: radius.control, backgroundColor: 'white' },
 });
 
 export function QrCode({
@@ -26,10 +21,13 @@ export function QrCode({
 }): ReactNode {
   const { viewBox, path } = drawQrCode(text);
   return (
-    <View accessible role="img" aria-label={label} style={[styles.code, { maxWidth }]}>
-      <Svg width="100%" height="100%" viewBox={viewBox}>
-        <Path d={path} fill="black" />
-      </Svg>
+    // Phones work out a ratio's height before they apply the same box's `maxWidth`.
+    <View style={[styles.frame, { maxWidth }]}>
+      <View accessible role="img" aria-label={label} style={styles.code}>
+        <Svg width="100%" height="100%" viewBox={viewBox}>
+          <Path d={path} fill="black" />
+        </Svg>
+      </View>
     </View>
   );
 }

@@ -24,6 +24,16 @@ async function afterAnOrder({ customer, shop }: Scene) {
 
 export const accountCalls: Rows = {
   get_service_info: { allowed: EVERYBODY, input: nothing },
+  report_crash: {
+    allowed: EVERYBODY,
+    input: () => ({
+      part: 'Ringer',
+      kind: 'TypeError',
+      frames: ['main.jsbundle:1:42'],
+      platform: 'ios',
+      version: '1.0.0',
+    }),
+  },
   request_code: { allowed: EVERYBODY, input: newAddress },
   verify_code: {
     allowed: EVERYBODY,
