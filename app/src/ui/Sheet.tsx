@@ -1,19 +1,22 @@
 import { basicText } from '@butcher/core/locales/common/basics';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, useWindowDimensions, View } from 'react-native';
+import { useReducer, useState, type ReactNode } from 'react';
+import { StyleSheet, KeyboardAvoidingView, Modal, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../device/language';
-import { IconButton } from './Button';
+import { Button, IconButton } from './Button';
 import { Footer } from './Footer';
 import { Row, Stack } from './layout';
 import { useBackToClose } from './navigation-habits';
 import { Scroller } from './Scroller';
-import { Heading } from './Text';
+import { MovingView, useSheetMotion } from './sheet-motion';
+import { Text, Heading } from './Text';
 import { space, themedStyles, width } from './theme';
+import { UnsavedFields } from './unsaved-fields';
 
 const useStyles = themedStyles(({ colors }) => ({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  window: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  scrim: { backgroundColor: colors.scrim },
   centered: { justifyContent: 'center' },
   sheet: {
     flexShrink: 1,
@@ -27,6 +30,18 @@ const useStyles = themedStyles(({ colors }) => ({
   floating: { marginBottom: space.xl, borderRadius: 20 },
   tall: { height: 640 },
   header: { padding: space.s, paddingLeft: 20 },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: space.s,
+    marginBottom: -space.s,
+    borderRadius: 2,
+    backgroundColor: colors.outline,
+  },
+  content: { flexShrink: 1 },
+  filling: { flex: 1 },
+  hidden: { display: 'none' },
   footer: { paddingHorizontal: 20 },
 }));
 
@@ -39,6 +54,8 @@ export const SHEET_LIST = {
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** Something in it would be lost, so it asks before it is dismissed. A `FormField` says so by itself. */
+  unsaved?: boolean;
   /** False for a child that fills the sheet and scrolls by itself. */
   scrolls?: boolean;
   /** Stays in sight under a long content. */
@@ -46,42 +63,89 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** Takes the content's place, since iOS cannot close two stacked sheets at once. */
+function LeaveQuestion({ onLeave, onStay }: Record<'onLeave' | 'onStay', () => void>): ReactNode {
+  const { leaveUnsaved, goBack } = useText(basicText);
+  return (
+    <Scroller {...SHEET_LIST}>
+      <Text>{leaveUnsaved.text}</Text>
+      <Stack gap="s">
+        <Button label={leaveUnsaved.confirm} onPress={onLeave} />
+        <Button label={goBack} look="quiet" onPress={onStay} />
+      </Stack>
+    </Scroller>
+  );
+}
+
 /** Shown for as long as it is rendered: from the bottom on a phone, in the middle of anything wider. */
-export function Sheet({ title, onClose, scrolls = true, footer, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  unsaved = false,
+  scrolls = true,
+  footer,
+  children,
+}: SheetProps): ReactNode {
   const styles = useStyles();
+  const say = useText(basicText);
   const insets = useSafeAreaInsets();
   const floats = useWindowDimensions().width > width.column;
-  useBackToClose(onClose);
+  const motion = useSheetMotion(onClose);
+  const [unsavedFields, countUnsaved] = useReducer((count: number, change: number) => count + change, 0);
+  const [isAsking, setAsking] = useState(false);
+  const heading = isAsking ? say.leaveUnsaved.title : title;
+
+  function dismiss(): void {
+    if (isAsking || unsaved || unsavedFields > 0) setAsking(!isAsking);
+    else motion.leave();
+  }
+  useBackToClose(onClose, dismiss);
+
   return (
     <Modal
+      visible={motion.isShown}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
+      aria-label={heading}
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
+      onRequestClose={dismiss}
     >
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={floats ? 0 : -insets.bottom}
-        style={[styles.scrim, floats && styles.centered, { paddingTop: insets.top + space.xl }]}
+        style={[styles.window, floats && styles.centered, { paddingTop: insets.top + space.xl }]}
       >
-        <View
+        <MovingView
+          // What fills a sheet, such as the card page, holds too much to lose to a stray tap.
+          {...(scrolls && motion.outside(dismiss))}
+          style={[StyleSheet.absoluteFill, styles.scrim, motion.scrimStyle]}
+        />
+        <MovingView
           style={[
             styles.sheet,
             floats ? styles.floating : { paddingBottom: insets.bottom },
             !scrolls && styles.tall,
+            motion.panelStyle,
           ]}
         >
-          <Row style={styles.header}>
-            <Stack fill>
-              <Heading>{title}</Heading>
-            </Stack>
-            <IconButton label={useText(basicText).close} glyph={X} color="ink" onPress={onClose} />
-          </Row>
-          {scrolls ? <Scroller {...SHEET_LIST}>{children}</Scroller> : children}
-          <Footer style={styles.footer}>{footer}</Footer>
-        </View>
+          <View {...motion.grip?.(dismiss)}>
+            {motion.grip && <View style={styles.handle} />}
+            <Row style={styles.header}>
+              <Stack fill>
+                <Heading>{heading}</Heading>
+              </Stack>
+              <IconButton label={say.close} glyph={X} color="ink" onPress={dismiss} />
+            </Row>
+          </View>
+          {isAsking && <LeaveQuestion onLeave={motion.leave} onStay={dismiss} />}
+          <View style={[scrolls ? styles.content : styles.filling, isAsking && styles.hidden]}>
+            <UnsavedFields value={countUnsaved}>
+              {scrolls ? <Scroller {...SHEET_LIST}>{children}</Scroller> : children}
+              <Footer style={styles.footer}>{footer}</Footer>
+            </UnsavedFields>
+          </View>
+        </MovingView>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -18,6 +18,7 @@ import {
 import * as v from 'valibot';
 import { useLanguage } from '../device/language';
 import { Field, type FieldProps } from './Field';
+import { useUnsavedField } from './unsaved-fields';
 
 const inWords = (
   problems: FieldProblems,
@@ -76,6 +77,7 @@ export function FormField<Typed extends FieldValues, Valid>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  useUnsavedField(fieldState.isDirty);
   return (
     <Field
       ref={ref}

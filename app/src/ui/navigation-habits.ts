@@ -5,7 +5,7 @@ export function useArrivalFocus(_titleRef: RefObject<ComponentRef<typeof View> |
   // A phone's screen reader moves to each new screen by itself.
 }
 
-export function useBackToClose(_onClose: () => void): void {
+export function useBackToClose(_onClose: () => void, _onBack?: () => void): void {
   // Android's Back goes to the open sheet by itself, and iOS has none.
 }
 

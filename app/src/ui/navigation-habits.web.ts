@@ -53,15 +53,16 @@ navigator.addListener('state', () => {
   matchHistorySoon();
 });
 
-/** The browser's Back closes the sheet and stays on its screen, as Android's does. */
-export function useBackToClose(onClose: () => void): void {
+/** The browser's Back closes the sheet and stays on its screen, as Android's does. `onBack` may ask first. */
+export function useBackToClose(onClose: () => void, onBack = onClose): void {
   const navigation = use(NavigationContext);
-  const onBack = useEffectEvent(onClose);
+  const goBack = useEffectEvent(onBack);
+  const leaveScreen = useEffectEvent(onClose);
   useEffect(() => {
-    const close = (): void => onBack();
+    const close = (): void => goBack();
     sheets.push(close);
     matchHistorySoon();
-    const stopFollowing = navigation?.addListener('blur', close);
+    const stopFollowing = navigation?.addListener('blur', () => leaveScreen());
     return () => {
       stopFollowing?.();
       sheets.splice(sheets.indexOf(close), 1);

@@ -1,5 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { stage, startApp } from '../start-app';
 
 const requests = jest.spyOn(globalThis, 'fetch');
@@ -7,7 +8,7 @@ const abandons = () => requests.mock.calls.filter(([url]) => String(url).endsWit
 const tap = async (name, role = 'button') => userEvent.press(await screen.findByRole(role, { name }));
 const partOfSheet = (type) => screen.queryAllByLabelText('Secure payment').find((each) => each.type === type);
 
-test('Back asks before it abandons a bank’s challenge', async () => {
+test('a bank’s challenge outlasts a link, and Back asks before it abandons it', async () => {
   await startApp(stage.customer, `/s/${stage.shop.qrSlug}`);
   await tap('Add Bavette');
   await tap(/^Basket/);
@@ -23,6 +24,11 @@ test('Back asks before it abandons a bank’s challenge', async () => {
   const data = await (await fetch(url, card)).text();
   await fireEvent(partOfSheet('WebView'), 'message', { nativeEvent: { url, data } });
   await waitFor(() => expect(partOfSheet('WebView').props.source.uri).not.toBe(url));
+
+  const [, onLink] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  await act(() => onLink({ url: `${stage.url}/notifications` }));
+  expect(partOfSheet('WebView')).toBeUndefined();
+  await tap('Back');
   const challenge = partOfSheet('WebView');
 
   await fireEvent(partOfSheet('Modal'), 'requestClose');

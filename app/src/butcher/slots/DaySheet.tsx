@@ -6,7 +6,7 @@ import { basicText } from '@butcher/core/locales/common/basics';
 import { SHOP_LIMITS } from '@butcher/core/rules/shop-limits';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import * as v from 'valibot';
 import { useFormats, useText } from '../../device/language';
@@ -73,7 +73,6 @@ export function DaySheet({
   const format = useFormats();
   const common = useText(basicText);
   const timeWidth = useTextWidth()(100);
-  const [isLeaving, setLeaving] = useState(false);
   const asTyped = ({ start, end, capacity, ...rest }: Period): v.InferInput<typeof TypedPeriod> => ({
     ...rest,
     start: format.time(start),
@@ -94,22 +93,11 @@ export function DaySheet({
     submit((day) => onSave(day.periods))();
   }
 
-  // In the same sheet: iOS cannot close two stacked ones at once.
-  if (isLeaving) {
-    return (
-      <Sheet title={common.leaveUnsaved.title} onClose={() => setLeaving(false)}>
-        <Text>{common.leaveUnsaved.text}</Text>
-        <Stack gap="s">
-          <Button label={common.leaveUnsaved.confirm} onPress={onClose} />
-          <Button label={common.goBack} look="quiet" onPress={() => setLeaving(false)} />
-        </Stack>
-      </Sheet>
-    );
-  }
   return (
     <Sheet
       title={title}
-      onClose={formState.isDirty ? () => setLeaving(true) : onClose}
+      unsaved={formState.isDirty}
+      onClose={onClose}
       footer={
         <>
           {!saving?.isPending && <ChangedElsewhere lines={news} />}

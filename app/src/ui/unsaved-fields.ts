@@ -1,0 +1,14 @@
+import { createContext, use, useEffect } from 'react';
+
+/** Given by a sheet, to count its fields that hold something unsaved. */
+export const UnsavedFields = createContext<((change: 1 | -1) => void) | null>(null);
+
+/** While `isUnsaved`, the sheet around this field asks before it is dismissed. */
+export function useUnsavedField(isUnsaved: boolean): void {
+  const count = use(UnsavedFields);
+  useEffect(() => {
+    if (!isUnsaved) return;
+    count?.(1);
+    return () => count?.(-1);
+  }, [count, isUnsaved]);
+}
