@@ -36,9 +36,8 @@ test('accessibility: from a sample shop to pickup, in French', async ({ open, wo
   await inspect(page, 'sign-in');
   await tap(page, 'Recevoir mon code');
   await expect(field(page, 'Code à 6 chiffres')).toBeFocused();
-  await page.keyboard.type(codeMailedTo(world, 'odette@example.com'));
   await inspect(page, 'sign-in-code');
-  await tap(page, 'Me connecter');
+  await field(page, 'Code à 6 chiffres').pressSequentially(codeMailedTo(world, 'odette@example.com'));
   await field(page, 'Votre nom').fill('Odette Martin');
   await inspect(page, 'sign-in-name');
   await tap(page, 'Créer mon compte');

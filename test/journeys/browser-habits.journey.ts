@@ -26,7 +26,6 @@ test('Back, reload and the focus follow a visitor to the checkout', async ({ ope
   await expect(field(page, '6-digit code')).toBeFocused();
   await page.reload();
   await field(page, '6-digit code').fill(codeMailedTo(world, 'odette@example.com'));
-  await tap(page, 'Sign in');
   await field(page, 'Your name').fill('Odette');
   await expect(page.getByRole('radio', { name: 'Register my shop' })).toBeHidden();
   await page.keyboard.press('Enter');

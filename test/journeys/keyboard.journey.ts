@@ -27,7 +27,7 @@ test('accessibility: an order is placed by keyboard alone', async ({ open, world
   await tabTo(page.getByRole('radio', { name: '09:00' }), ' ');
   await tabTo(field(page, 'E-mail address'), 'odette@example.com\n');
   await expect(field(page, '6-digit code')).toBeFocused();
-  await keyboard.type(`${codeMailedTo(world, 'odette@example.com')}\n`);
+  await keyboard.type(codeMailedTo(world, 'odette@example.com'));
   await tabTo(field(page, 'Your name'), 'Odette');
   await tabTo(button(page, 'Create my account'), '\n');
   await tabTo(button(page, 'Order with obligation to pay'), '\n');

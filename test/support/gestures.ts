@@ -40,7 +40,7 @@ export async function signInByCode(
   await tap(page, 'Send me a code');
   await expect(field(page, '6-digit code')).toBeVisible();
   await field(page, '6-digit code').fill(codeMailedTo(world, email));
-  await tap(page, 'Sign in');
+  await expect(field(page, '6-digit code')).toBeHidden();
   if (!newcomer) return;
   await field(page, 'Your name').fill(newcomer.name);
   if (newcomer.isButcher) await page.getByRole('radio', { name: 'Register my shop' }).click();

@@ -71,6 +71,7 @@ export function FormField<Typed extends FieldValues, Valid>({
   control,
   name,
   error,
+  onChangeText,
   ...props
 }: FormFieldProps<Typed, Valid>): ReactNode {
   const {
@@ -82,7 +83,10 @@ export function FormField<Typed extends FieldValues, Valid>({
     <Field
       ref={ref}
       value={value}
-      onChangeText={onChange}
+      onChangeText={(typed) => {
+        onChange(typed);
+        onChangeText?.(typed);
+      }}
       onBlur={onBlur}
       error={fieldState.error?.message ?? error}
       {...props}

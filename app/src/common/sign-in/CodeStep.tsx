@@ -16,6 +16,7 @@ import { Failure } from '../../ui/states';
 import { Welcome } from '../../ui/Welcome';
 import { usePurpose } from './Reason';
 import { signInErrorOf } from './sign-in-error';
+import { Terms } from './Terms';
 
 const CodeForm = v.object({ code: SixDigits });
 const ProfileForm = v.omit(NewProfile, ['language', 'languageChosen']);
@@ -78,11 +79,23 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
         )}
         {failure}
         <Button label={say.createAccount} busy={verify.isPending} onPress={create} />
+        <Terms />
       </>
     );
   }
 
-  const submit = codeForm.submit(({ code }) => verify.mutate({ email, code, keepIn: KEEP_SESSION_IN }));
+  const send = (code: string): void => verify.mutate({ email, code, keepIn: KEEP_SESSION_IN });
+  const lastSent = verify.variables?.code;
+
+  /** A code goes by itself at its sixth digit. */
+  function onTyped(typed: string): void {
+    const { success, output: code } = v.safeParse(SixDigits, typed);
+    if (success && code !== lastSent) send(code);
+  }
+
+  const submit = codeForm.submit(({ code }) => {
+    if (code !== lastSent || verify.isError) send(code);
+  });
   return (
     <>
       <Welcome title={say.checkMail} text={say.codeSent(email)} />
@@ -95,6 +108,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
+        onChangeText={onTyped}
         onSubmitEditing={submit}
       />
       {failure}

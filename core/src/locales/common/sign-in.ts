@@ -51,6 +51,11 @@ export const signInText = defineText({
     role: 'Vous venez pour',
     roles: { customer: 'Commander', butcher: 'Inscrire ma boucherie' },
     createAccount: 'Créer mon compte',
+    terms: {
+      agreement: 'En créant votre compte, vous acceptez les conditions d’utilisation.',
+      termsUrl: 'Lire les conditions',
+      privacyUrl: 'Ce que deviennent vos données',
+    },
   },
   en: {
     title: 'Sign in',
@@ -93,5 +98,10 @@ export const signInText = defineText({
     role: 'You are here to',
     roles: { customer: 'Order', butcher: 'Register my shop' },
     createAccount: 'Create my account',
+    terms: {
+      agreement: 'By creating your account, you accept the terms of use.',
+      termsUrl: 'Read the terms',
+      privacyUrl: 'How your data is used',
+    },
   },
 });
