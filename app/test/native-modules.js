@@ -23,6 +23,10 @@ jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(),
   createAudioPlayer: () => ({ seekTo: jest.fn(), play: jest.fn() }),
 }));
+jest.mock('expo-calendar/legacy', () => ({
+  createEventInCalendarAsync: jest.fn(),
+  requestCalendarPermissionsAsync: jest.fn(),
+}));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 

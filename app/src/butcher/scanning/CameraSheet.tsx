@@ -1,6 +1,7 @@
 import { scanningText } from '@butcher/core/locales/butcher/scanning';
 import { basicText } from '@butcher/core/locales/common/basics';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { tick } from '../../device/haptics';
 import { useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
@@ -26,6 +27,7 @@ export function CameraSheet({ title, hint, onScan, onClose }: CameraSheetProps):
   useEffect(() => {
     if (scanned === undefined || isDelivered.current) return;
     isDelivered.current = true;
+    tick();
     onClose();
     onScan(scanned);
   }, [scanned, onClose, onScan]);

@@ -19,6 +19,7 @@ import { useBackToClose } from '../../ui/navigation-habits';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { radius, space, themedStyles } from '../../ui/theme';
+import { Zoomable } from '../../ui/Zoomable';
 
 const useStyles = themedStyles(({ colors }) => ({
   tile: { maxWidth: '100%', overflow: 'hidden', borderRadius: radius.control, backgroundColor: colors.line },
@@ -94,7 +95,9 @@ function FullSize({ imageUrl, onClose }: { imageUrl: string; onClose: () => void
         {hasFailed ? (
           <NotLoaded onRetry={() => setFailed(false)} />
         ) : (
-          <PrivateImage path={imageUrl} fit="contain" onError={() => setFailed(true)} />
+          <Zoomable>
+            <PrivateImage path={imageUrl} fit="contain" onError={() => setFailed(true)} />
+          </Zoomable>
         )}
         <Button label={useText(basicText).close} glyph={X} style={styles.close} onPress={onClose} />
       </Stack>

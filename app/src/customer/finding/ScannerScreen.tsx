@@ -5,6 +5,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useRead } from '../../api/hooks';
+import { tick } from '../../device/haptics';
 import { useText } from '../../device/language';
 import { SERVER_URL } from '../../device/server-url';
 import { goHome } from '../../navigation/navigator';
@@ -37,8 +38,10 @@ export function ScannerScreen(): ReactNode {
 
   const qrSlug = slugInLink(scanned ?? '', service.data?.publicUrl ?? SERVER_URL);
   useEffect(() => {
+    if (!qrSlug) return;
+    tick();
     // In the scanner's place, or going back would scan the same code again.
-    if (qrSlug) navigation.dispatch(StackActions.replace('Shop', { qrSlug }));
+    navigation.dispatch(StackActions.replace('Shop', { qrSlug }));
   }, [navigation, qrSlug]);
 
   if (refusal) return <NoCamera {...refusal} onRetry={() => setRefusal(undefined)} />;

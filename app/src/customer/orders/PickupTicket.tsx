@@ -15,6 +15,7 @@ import { Text } from '../../ui/Text';
 import { radius, space, themedStyles } from '../../ui/theme';
 import { showToast } from '../../ui/toasts';
 import { Pickup } from '../checkout/Pickup';
+import { GettingThere } from './GettingThere';
 
 const useStyles = themedStyles(({ colors }) => ({
   ticket: { padding: space.l, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.tint },
@@ -77,6 +78,7 @@ export function PickupTicket({ order, slot }: { order: Order; slot: Moment }): R
     <View style={useStyles().ticket}>
       <PickupCode order={order} />
       <Pickup slot={slot} shop={order.shop} today={order.today} />
+      <GettingThere order={order} />
     </View>
   );
 }
