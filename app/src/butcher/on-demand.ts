@@ -16,6 +16,7 @@ export { PaymentsScreen } from './payments/PaymentsScreen';
 export { PaymentsDoneScreen } from './payments/PaymentsScreen';
 export { ProposalScreen } from './proposal/ProposalScreen';
 export { ScaleScreen } from './scale/ScaleScreen';
+export { GuideScreen } from './shop/GuideScreen';
 export { PosterScreen } from './shop/PosterScreen';
 export { ShopHomeScreen } from './shop/ShopHomeScreen';
 export { ShopProfileScreen } from './shop/ShopProfileScreen';

@@ -11,6 +11,7 @@ export const butcherScreens = {
   PriceListImport: onDemand(async () => (await import('./on-demand')).PriceListImportScreen),
   Slots: onDemand(async () => (await import('./on-demand')).SlotsScreen),
   OpeningHours: onDemand(async () => (await import('./on-demand')).OpeningHoursScreen),
+  Guide: onDemand(async () => (await import('./on-demand')).GuideScreen),
   ShopHome: onDemand(async () => (await import('./on-demand')).ShopHomeScreen),
   ShopProfile: onDemand(async () => (await import('./on-demand')).ShopProfileScreen),
   Poster: onDemand(async () => (await import('./on-demand')).PosterScreen),

@@ -48,6 +48,7 @@ export const STACK_PATHS = {
   ChangeLines: 'counter/orders/:orderId/lines',
   ProductTotals: 'counter/totals',
   Scale: 'counter/shop/scale',
+  Guide: 'counter/shop/guide',
   SpecialDays: 'counter/slots/special-days/:specialDaysId?',
   CounterAccount: 'counter/account',
 } as const;

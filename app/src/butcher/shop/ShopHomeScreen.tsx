@@ -1,5 +1,6 @@
 import { shopHomeText } from '@butcher/core/locales/butcher/shop-home';
 import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Clock from 'lucide-react-native/icons/clock';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -36,6 +37,7 @@ const LINKS = [
   { screen: 'Poster', glyph: QrCode, forStaff: true },
   { screen: 'Scale', glyph: ScanBarcode, forStaff: true },
   { screen: 'Staff', glyph: UsersRound, forStaff: false },
+  { screen: 'Guide', glyph: BookOpen, forStaff: true },
   { screen: 'CounterAccount', glyph: UserRound, forStaff: true },
 ] as const;
 
