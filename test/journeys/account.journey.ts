@@ -30,6 +30,7 @@ test('two devices share a person’s details, and their language once it is chos
   await expectText(phone, 'Enter a number like');
   await field(phone, /^Phone/).clear();
   await tap(phone, 'Close');
+  await tap(phone, 'Leave anyway');
   await customer.call('update_account', { displayName: 'Odette Martin', phone: '06 98 76 54 32' });
   await expectText(phone, '06 98 76 54 32');
   await tap(phone, 'Edit my details');

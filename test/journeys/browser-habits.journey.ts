@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { button, expectText, field, goToCheckout, heading, payWith, tap } from '../support/gestures.ts';
-import { test } from '../support/journey.ts';
+import { inspect, test } from '../support/journey.ts';
 import { placeOrder } from '../support/ordering.ts';
 import { codeMailedTo } from '../support/people.ts';
 
@@ -69,4 +69,23 @@ test('a pasted link to a chat leads back to its order, then to the orders', asyn
   await expect(heading(page, 'Confirmed')).toBeVisible();
   await tap(page, 'Back');
   await expect(heading(page, 'Orders')).toBeFocused();
+});
+
+test('a click outside closes a sheet, but asks before it drops what was typed', async ({ open, shop }) => {
+  const page = await open(shop.owner, '/counter/shop');
+  await tap(page, 'Test the ring');
+  await inspect(page, 'ring-test');
+  await page.mouse.click(5, 5);
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await tap(page, 'My account');
+  await tap(page, 'Edit my details');
+  await field(page, /^Phone/).fill('06 39');
+  await page.mouse.click(5, 5);
+  await inspect(page, 'sheet-unsaved');
+  await tap(page, 'No, go back');
+  await expect(field(page, /^Phone/)).toHaveValue('06 39');
+  await page.goBack();
+  await tap(page, 'Leave anyway');
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { expectText, field, heading, signInByCode, tap } from '../support/gestures.ts';
-import { test } from '../support/journey.ts';
+import { inspect, test } from '../support/journey.ts';
 import { placeOrder } from '../support/ordering.ts';
+import { codeMailedTo } from '../support/people.ts';
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
@@ -59,4 +60,26 @@ test('an unreachable server says "Sign-in unavailable, retry" and keeps the addr
   await expectText(page, 'Sign-in unavailable, retry');
   await tap(page, 'Send me a code');
   await expectText(page, 'We have sent a code to odette@example.com');
+});
+
+test('a code goes once at its sixth digit, and a new account is shown the terms', async ({ open, world }) => {
+  const termsUrl = `${world.url}/terms`;
+  world.settings.operator = {
+    termsUrl,
+    privacyUrl: `${world.url}/privacy`,
+    contactEmail: 'bonjour@example.com',
+  };
+  const page = await open(null, '/sign-in');
+  const requests = [];
+  page.context().on('request', (request) => requests.push(request.url()));
+  await field(page, 'E-mail address').fill('odette@example.com');
+  await tap(page, 'Send me a code');
+  await expect(field(page, '6-digit code')).toBeFocused();
+  await page.keyboard.type(`${codeMailedTo(world, 'odette@example.com')}\n`);
+
+  await expectText(page, 'By creating your account, you accept the terms of use.');
+  await inspect(page, 'sign-up-terms');
+  expect(requests.filter((url) => url.endsWith('/verify_code'))).toHaveLength(1);
+  await tap(page, 'Read the terms');
+  await expect.poll(() => requests).toContain(termsUrl);
 });

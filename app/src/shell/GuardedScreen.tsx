@@ -3,7 +3,6 @@ import { reloadAppAsync } from 'expo';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Suspense, type ComponentType, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { reportCrash } from '../api/crashes';
 import { useAccount } from '../api/session';
 import { useText } from '../device/language';
 import { goHome } from '../navigation/navigator';
@@ -14,6 +13,7 @@ import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { Empty, Loading } from '../ui/states';
 import { SwitchAccount } from '../ui/SwitchAccount';
+import { reportCrash } from './crashes';
 import { screens } from './screens';
 import { Themed } from './Themed';
 

@@ -1,4 +1,4 @@
-import { reportCrash } from '../api/crashes';
+import { reportCrash } from './crashes';
 
 declare const ErrorUtils: {
   getGlobalHandler: () => (error: unknown, isFatal: boolean) => void;

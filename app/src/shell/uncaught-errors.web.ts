@@ -1,4 +1,4 @@
-import { reportCrash } from '../api/crashes';
+import { reportCrash } from './crashes';
 
 export function reportUncaughtErrors(): void {
   addEventListener('error', (event) => void reportCrash('uncaught', event.error));

@@ -7,11 +7,10 @@ import { Zoomable } from '../../src/ui/Zoomable';
 
 jest.mock('react-native-gesture-handler', () => {
   const real = jest.requireActual('react-native-gesture-handler');
-  return {
-    ...real,
-    usePanGesture: jest.fn(real.usePanGesture),
-    usePinchGesture: jest.fn(real.usePinchGesture),
-  };
+  return Object.create(real, {
+    usePanGesture: { value: jest.fn(real.usePanGesture) },
+    usePinchGesture: { value: jest.fn(real.usePinchGesture) },
+  });
 });
 
 const perform = (useGesture, change) => useGesture.mock.lastCall[0].onUpdate(change);
