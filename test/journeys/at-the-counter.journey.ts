@@ -127,6 +127,7 @@ test('order book: a missing cut is replaced once the customer has agreed', async
     await tap(counter, 'Ask for their consent');
     await tap(phone, 'Accept the change');
     await expect(field(counter, 'Weight: Rôti de porc')).toBeVisible();
+    await expectText(counter, 'Total so far');
     await expectText(phone, 'With your consent, given in the app.');
   });
 

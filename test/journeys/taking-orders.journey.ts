@@ -68,7 +68,7 @@ test('order book: a known contact’s three lines take at most 12 taps', async (
   await expect(contactSearch(page)).toBeFocused();
   await page.keyboard.type('3998');
   await tap(page, /^Mme D’Arcy/);
-  await expectText(page, 'Last order, for 16 January 2027');
+  await expectText(page, 'Has already ordered for Saturday 16 January');
   await page.keyboard.type('bav');
   await inspect(page, 'taking-search-tablet');
   await tap(page, /^Bavette/);
@@ -183,6 +183,15 @@ test('order book: the last order comes at today’s prices, and warnings never s
     await expect(contactSearch(page)).toHaveValue('');
     expect((await reread(shop, former)).customerName).toBeNull();
     expect(await page.evaluate('localStorage["personal:contacts"]')).not.toContain('Parti');
+  });
+
+  await test.step('a regular who rings about their order is led to it, and leaves no draft', async () => {
+    await contactSearch(page).fill('darcy');
+    await tap(page, /^Mme D’Arcy/);
+    await tap(page, 'Open that order');
+    await expect(button(page, 'Change the order')).toBeVisible();
+    await tap(page, 'Back');
+    await expect(contactSearch(page)).toHaveValue('');
   });
 
   await contactSearch(page).fill('darcy');

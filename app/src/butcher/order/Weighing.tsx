@@ -66,6 +66,7 @@ export function Weighing({ order }: { order: Order }): ReactNode {
   const [confirming, setConfirming] = useState<Excess | null>(null);
 
   const totalCents = sum(lines.map(({ cents }) => cents ?? 0));
+  const isComplete = lines.every(({ cents }) => cents !== null);
   const isSaved = !lines.some(({ isUnsaved }) => isUnsaved);
   const awaitsCustomer = isSaved && order.actions.includes('waive_supplement');
   const isBlocked = awaitsCustomer || (!order.seen && !isSaved);
@@ -74,7 +75,6 @@ export function Weighing({ order }: { order: Order }): ReactNode {
 
   function review(): void {
     if (isBlocked) return;
-    const isComplete = lines.every(({ cents }) => cents !== null);
     setShowsMissing(!isComplete);
     if (isComplete) setConfirming('ask');
     else fields.focusMissing();
@@ -90,7 +90,7 @@ export function Weighing({ order }: { order: Order }): ReactNode {
   const footer = (
     <>
       <Stack gap="none">
-        <AmountRow label={say.total} cents={totalCents} isTotal />
+        <AmountRow label={isComplete ? say.total : say.totalSoFar} cents={totalCents} isTotal />
         <Cover order={order} totalCents={totalCents} />
       </Stack>
       <Failure error={finalize.error ?? waive.error ?? leaveAtTill.error} />

@@ -176,7 +176,7 @@ export function OrderForm({
               error: problems.lines,
             }}
           />
-          {items && <LastOrder draft={draft} items={items} />}
+          {items && <LastOrder draft={draft} items={items} today={day.now.date} />}
         </Stack>
       </TwoPanes>
     </Screen>

@@ -44,6 +44,7 @@ export const counterText = defineText({
     markUnavailable: 'Indisponible',
     markUnavailableNamed: (label: string) => `Indisponible : ${label}`,
     total: 'Total',
+    totalSoFar: 'Total provisoire',
     covered: (covered: string) => `Réservé\u00a0: ${covered}`,
     overBy: (covered: string, over: string) => `Dépasse de ${over} les ${covered} réservés`,
     holdToCome: {
@@ -216,6 +217,7 @@ export const counterText = defineText({
     markUnavailable: 'Unavailable',
     markUnavailableNamed: (label) => `Unavailable: ${label}`,
     total: 'Total',
+    totalSoFar: 'Total so far',
     covered: (covered) => `Covered: ${covered}`,
     overBy: (covered, over) => `${over} over the ${covered} covered`,
     holdToCome: {
