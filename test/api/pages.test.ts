@@ -37,7 +37,9 @@ test('a shop’s page comes with its first products and all its data, in the bro
 test('search engines and shared links get a title, a description, a photo and structured data', async () => {
   const { qrSlug } = await openShop(world);
   const { publicUrl } = world.settings;
-  const { body } = await get(`/s/${qrSlug}`);
+  const { body, headers } = await get(`/s/${qrSlug}?from=flyer`);
+  expect(headers.link).toBe(`<${publicUrl}/s/${qrSlug}>; rel="canonical"`);
+  expect(body).not.toContain('canonical');
   expect(body.match(/<title>.*<\/title>/g)).toEqual(['<title>Maison Vernay · Mon Boucher</title>']);
   expect(body).toContain('name="description" content="Maison Vernay, 14 rue d’Austerlitz, 69004 Lyon.');
   expect(body).toContain(`property="og:image" content="${publicUrl}/icon-512.png"`);

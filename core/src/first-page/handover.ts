@@ -1,6 +1,6 @@
 // A shop's first page is drawn by the server, answers taps through a small script, and is then replaced by the app.
 // The three meet only in the page's own markup:
-// - a row has `data-item`, and `data-quantity` once its stepper has been tapped;
+// - a row has its id in `data-item`, its item in `data-json`, and `data-quantity` once its stepper has been tapped;
 // - a button that only the app can answer has `data-tap`, and the last one tapped is `aria-busy`;
 // - the page has `data-in-use` while a finger is on it or it scrolls.
 

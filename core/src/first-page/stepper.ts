@@ -1,5 +1,5 @@
 import { catalogText } from '../locales/common/catalog.ts';
-import { describePrice } from '../locales/customer/storefront.ts';
+import { describePrice, storefrontText } from '../locales/customer/storefront.ts';
 import { formats } from '../locales/formats.ts';
 import type { Language } from '../locales/text.ts';
 import { GLYPHS } from '../look/glyphs.generated.ts';
@@ -10,6 +10,25 @@ import { measureOf } from '../rules/offers.ts';
 // prettier-ignore
 export const glyph = (name: keyof typeof GLYPHS, size = 22): Html =>
   html`<svg class="glyph" aria-hidden="true" width="${size}" height="${size}" viewBox="0 0 24 24">${{ markup: GLYPHS[name] }}</svg>`;
+
+/** What a box holds for the guests chosen, or for those that Add would give. */
+export function boxContents(
+  { contents, usualQuantity }: Item,
+  quantity: number,
+  language: Language,
+): Html | null {
+  const format = formats[language];
+  const guests = quantity || usualQuantity;
+  if (!contents?.length) return null;
+  return html`<p class="label">${storefrontText[language].contentsFor(format.quantity('guests', guests))}</p>
+    ${contents.map(
+      ({ label, measure, perGuest }) =>
+        html`<div class="spread">
+          <p>${label}</p>
+          <p>${format.quantity(measure, perGuest * guests)}</p>
+        </div>`,
+    )}`;
+}
 
 /** A row's price and stepper, for the server to draw and the page's script to draw again. */
 export function priceAndStepper(item: Item, quantity: number, language: Language): Html {

@@ -33,12 +33,10 @@ function serveShopPages(http: FastifyInstance, services: Services, webDir: strin
       const input = parseInput(catalogOperations.get_shop.input, { qrSlug: withoutPunctuation(slug) });
       const answer = await getShop(input, { ...services, caller: null, callerAddress: request.ip, reply });
       if (input.qrSlug !== slug) return await reply.redirect(shopUrl('', input.qrSlug), 301);
-      return shopDocument(
-        appPage,
-        encodeAnswer(answer).toString(),
-        services.settings.publicUrl,
-        languageOf(request),
-      );
+      const { publicUrl } = services.settings;
+      // As a tag it would outlive this screen, and a phone's Share would give it for any other.
+      reply.header('link', `<${shopUrl(publicUrl, slug)}>; rel="canonical"`);
+      return shopDocument(appPage, encodeAnswer(answer).toString(), publicUrl, languageOf(request));
     } catch (error) {
       const isUnknown = error instanceof ApiError && !error.temporary;
       if (!isUnknown) request.log.error({ err: error }, 'A shop’s page could not be drawn');

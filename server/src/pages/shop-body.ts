@@ -1,12 +1,11 @@
 import type { OutputOf } from '@butcher/core/contract/operations';
 import type { Shop } from '@butcher/core/contract/shops';
 import { FIRST_PAGE_ID, type FirstPageTap } from '@butcher/core/first-page/handover';
-import { glyph, priceAndStepper } from '@butcher/core/first-page/stepper';
+import { boxContents, glyph, priceAndStepper } from '@butcher/core/first-page/stepper';
 import { basicText } from '@butcher/core/locales/common/basics';
 import { catalogText, describeAllergens, describeConditions } from '@butcher/core/locales/common/catalog';
 import { describeStanding } from '@butcher/core/locales/customer/shop-standing';
 import { directoryOf, storefrontText } from '@butcher/core/locales/customer/storefront';
-import { formats } from '@butcher/core/locales/formats';
 import type { Language } from '@butcher/core/locales/text';
 import { drawingOf, type Drawing } from '@butcher/core/look/drawings';
 import { DRAWINGS } from '@butcher/core/look/drawings.generated';
@@ -105,23 +104,15 @@ function bar(current: Section, hasFamilies: boolean, language: Language): Html {
   </div>`;
 }
 
-function boxContents({ contents, usualQuantity: guests }: Item, language: Language): Html | null {
-  const format = formats[language];
-  if (!contents?.length) return null;
-  return html`<p class="label">${storefrontText[language].contentsFor(format.quantity('guests', guests))}</p>
-    ${contents.map(
-      ({ label, measure, perGuest }) =>
-        html`<div class="spread">
-          <p>${label}</p>
-          <p>${format.quantity(measure, perGuest * guests)}</p>
-        </div>`,
-    )}`;
-}
-
 function row(item: Item, today: string, language: Language): Html {
   const say = storefrontText[language];
   const options = item.choices.flatMap((choice) => choice.options);
-  return html`<div role="group" aria-label="${item.label}" data-item="${item.id}">
+  return html`<div
+    role="group"
+    aria-label="${item.label}"
+    data-item="${item.id}"
+    data-json="${JSON.stringify(item)}"
+  >
     <button ${tap('item', item.id)} aria-label="${say.see(item.label)}"></button>
     <div class="about">
       ${picture(item.photoUrl && `${item.photoUrl}/thumbnail`, drawingOf(item), 64)}
@@ -134,7 +125,7 @@ function row(item: Item, today: string, language: Language): Html {
         ${options.length > 0 && html`<p class="one-line">${say.choices(options)}</p>`}
         ${item.soldOutOn === today && html`<p class="condition badge">${catalogText[language].soldOut}</p>`}
         ${describeConditions(item, language).map((condition) => html`<p class="condition">${condition}</p>`)}
-        ${boxContents(item, language)}
+        <div class="contents">${boxContents(item, 0, language)}</div>
       </div>
     </div>
     <div class="buying">${priceAndStepper(item, 0, language)}</div>

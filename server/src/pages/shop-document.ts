@@ -48,7 +48,6 @@ function shopHead(shop: Shop, publicUrl: string, language: Language): Html {
   const description = storefrontText[language].pageDescription(shop.name, shop.addressText);
   return html`<title>${shop.name} · ${APP_NAME}</title>
     <meta name="description" content="${description}" />
-    <link rel="canonical" href="${url}" />
     <meta property="og:type" content="website" />
     <meta property="og:site_name" content="${APP_NAME}" />
     <meta property="og:title" content="${shop.name}" />
@@ -63,9 +62,9 @@ function shopHead(shop: Shop, publicUrl: string, language: Language): Html {
 export function shopDocument(appPage: string, json: string, publicUrl: string, language: Language): string {
   const answer = JSON.parse(json) as OutputOf<'get_shop'>;
   const script = SCRIPT_NAMED.exec(appPage)?.[1];
-  const body = html`${shopBody(answer, language)}
-  ${dataBlock(`type="application/json" id="${FIRST_PAGE_DATA_ID}"`, json)}
-  ${script && html`<script src="${script}"></script>`}`;
+  // The data goes last: a large shop's is still on its way when the first tap comes.
+  const body = html`${shopBody(answer, language)} ${script && html`<script src="${script}"></script>`}
+  ${dataBlock(`type="application/json" id="${FIRST_PAGE_DATA_ID}"`, json)}`;
   // Functions, because a "$" in a replacement string has a meaning.
   return appPage
     .replace(/<html lang="\w+"/, `<html lang="${language}"`)

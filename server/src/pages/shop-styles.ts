@@ -70,7 +70,7 @@ export const SHOP_STYLES = `
 .welcome > :last-child { flex: 1 11.25rem }
 
 .bar { padding-top: var(--s); background: var(--paper) }
-@media (min-width: 21em) { .bar { position: sticky; top: 0; z-index: 1 } }
+@media (min-width: 20em) { .bar { position: sticky; top: 0; z-index: 1 } }
 .bar > div { display: flex; flex-wrap: wrap }
 .bar > :first-child { gap: var(--s) }
 .bar .outline { padding-inline: var(--m) }
@@ -100,6 +100,7 @@ export const SHOP_STYLES = `
 [data-quantity] .price .strong { color: var(--accent) }
 .rest { padding: var(--xxl); text-align: center }
 
+noscript { position: fixed; inset: auto 0 0; z-index: 1; padding: ${space.l}px; background: Canvas; font-family: sans-serif }
 .late { position: absolute; inset: auto var(--l) var(--l); visibility: hidden; animation: late 0s 20s forwards }
 .late a { display: inline-block; padding: var(--m) 0 }
 @keyframes late { to { visibility: visible } }

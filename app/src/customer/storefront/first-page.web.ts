@@ -12,6 +12,8 @@ import { operationQuery } from '../../api/hooks';
 /** If no shop screen has come by then, the app has an error to show instead. */
 const LONGEST_WAIT_MS = 5000;
 const LONGEST_WAIT_FOR_ROWS_MS = 2000;
+/** An app that takes longer to load asks again, since prices and what is left may have changed. */
+const DATA_TRUSTED_FOR_MS = 30_000;
 
 const firstPage = (): HTMLElement | null => document.getElementById(FIRST_PAGE_ID);
 
@@ -29,7 +31,8 @@ export function adoptFirstPageData(): void {
   const answer = JSON.parse(block.textContent) as OutputOf<'get_shop'>;
   const { queryKey, meta } = operationQuery('get_shop', { qrSlug: answer.shop.qrSlug }, { kept: true });
   queryClient.setQueryDefaults(queryKey, { meta });
-  queryClient.setQueryData(queryKey, answer);
+  const updatedAt = Math.min(Date.now(), performance.timeOrigin + DATA_TRUSTED_FOR_MS);
+  queryClient.setQueryData(queryKey, answer, { updatedAt });
 }
 
 function visitOf(page: HTMLElement): FirstPageVisit {
@@ -42,16 +45,18 @@ function visitOf(page: HTMLElement): FirstPageVisit {
   };
 }
 
-/** Scrolls the app's list as far as the page's, and says whether it has drawn the rows that show there. */
+const nameOf = (element: Element): string => element.getAttribute('aria-label') ?? element.textContent.trim();
+
+/** Scrolls the app's list as far as the page's, and says whether it has drawn every row down to there. */
 function catchUp(list: HTMLElement, page: HTMLElement): boolean {
   list.scrollTop = page.querySelector('.scroller')?.scrollTop ?? 0;
   const reached = Array.from(page.querySelectorAll('[data-item]')).filter(
     (row) => row.getBoundingClientRect().top < innerHeight,
   );
-  return list.querySelectorAll('[role=group]').length >= reached.length;
+  // A row that the list has skipped has only a guessed height, which would shift those under it.
+  const drawn = Array.from(list.querySelectorAll('[role=group]'), nameOf);
+  return reached.every((row, index) => nameOf(row) === drawn[index]);
 }
-
-const nameOf = (element: Element): string => element.getAttribute('aria-label') ?? element.textContent.trim();
 
 /** The app's control of the same name. A stepper has none yet, and gives its row's Add. */
 function twinOf(control: Element, screen: HTMLElement): HTMLElement | null | undefined {
@@ -67,6 +72,8 @@ function replace(page: HTMLElement, screen: HTMLElement): void {
   const twin = focused && twinOf(focused, screen);
   screen.style.visibility = 'visible';
   (twin ?? screen.querySelector('h1'))?.focus({ preventScroll: true });
+  // The next letter may come before React has drawn the search.
+  if (twin instanceof HTMLInputElement) twin.value = visitOf(page).query;
   page.remove();
   screen.style.visibility = '';
 }
@@ -78,6 +85,8 @@ export function useFirstPageVisit(
 ): void {
   const passOn = useEffectEvent(onVisit);
   useEffect(() => {
+    // Before any frame, since a phone that is put away draws none.
+    clearTimeout(givingUp);
     let frame = requestAnimationFrame(takeOver);
     let lastInUse = performance.now();
     function takeOver(): void {
@@ -85,7 +94,6 @@ export function useFirstPageVisit(
       const list = listRef.current?.getScrollableNode();
       const screen = list?.closest('main');
       if (!page || !list || !screen) return;
-      clearTimeout(givingUp);
       const isInUse = 'inUse' in page.dataset;
       if (isInUse) lastInUse = performance.now();
       const isReady = catchUp(list, page) || performance.now() - lastInUse > LONGEST_WAIT_FOR_ROWS_MS;
