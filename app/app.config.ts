@@ -56,6 +56,8 @@ const config: ExpoConfig = {
   locales: { fr: { ios: PERMISSION_TEXTS.fr }, en: { ios: PERMISSION_TEXTS.en } },
   extra: projectId ? { eas: { projectId } } : undefined,
   web: { output: 'single' },
+  // What screens share comes with those screens. By default, all of it would come before the first one.
+  experiments: { chunking: { mode: 'granular' } },
 
   ios: {
     bundleIdentifier: appId,

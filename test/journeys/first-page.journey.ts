@@ -4,11 +4,18 @@ import { button, expectText, sheet, tap } from '../support/gestures.ts';
 import { inspect, TABLET, test } from '../support/journey.ts';
 import { fillShelves } from '../support/shelves.ts';
 import { addProduct, openShop } from '../support/shops.ts';
+import { planFeast } from '../support/special-days.ts';
 
-/** Opens a shop with the app's scripts held back. What it gives lets them through. */
-async function arrive(page: Page, { qrSlug }: { qrSlug: string }) {
+/** What it gives lets the script through. */
+async function holdBack(page: Page, script: 'index' | 'first-page') {
   const { promise: released, resolve: release } = Promise.withResolvers();
-  await page.route('**/index-*.js', (route) => released.then(() => route.continue()));
+  await page.route(`**/${script}-*.js`, (route) => released.then(() => route.continue()));
+  return release;
+}
+
+/** Opens a shop with the app held back. */
+async function arrive(page: Page, { qrSlug }: { qrSlug: string }) {
+  const release = await holdBack(page, 'index');
   await page.goto(`/s/${qrSlug}`, { waitUntil: 'commit' });
   await expect(page.locator('#root')).toBeAttached();
   await page.evaluate(() => document.fonts.load('1em Fraunces'));
@@ -40,12 +47,24 @@ test('the app takes over a shop’s page without moving a pixel, and without ask
     soldOutOn: '2027-01-12',
     choices: [{ options: ['Avec son os à moelle', 'Désossée et ficelée'] }],
   });
+  const capon = await addProduct(world, shop.id, { name: 'Chapon', family: 'Bœuf', unitPriceCents: 6500 });
+  await planFeast(shop, {
+    onlyItemIds: [capon],
+    limits: [{ itemId: capon, measure: 'pieces', quantity: 3 }],
+  });
   for (const [name, options] of Object.entries({
     phone: { locale: 'fr-FR' },
+    scrolled: { viewport: { width: 320, height: 568 }, locale: 'fr-FR' },
     wide: { ...TABLET, colorScheme: 'dark' },
   })) {
     const page = await open(null, 'about:blank', options);
     const letAppLoad = await arrive(page, shop);
+    await expect(page.getByRole('group', { name: 'Chapon' })).toContainText(/Carnaval.*3\spi.ces/s);
+    if (name === 'scrolled')
+      await page
+        .getByRole('group')
+        .last()
+        .evaluate((row) => row.scrollIntoView(false));
     const before = await pixelsOf(page, `first-page-${name}`);
     letAppLoad();
     await appInCharge(page);
@@ -87,9 +106,17 @@ test('bad day: on a slow line, taps, scrolling and typing all outlive the app’
 
   letAppLoad = await arrive(page, shop);
   await page.getByRole('searchbox').pressSequentially('gig');
+  // A letter falls at the very moment of the change.
+  await page.evaluate(() =>
+    new MutationObserver((_, observer) => {
+      if (document.getElementById('first-page')) return;
+      observer.disconnect();
+      document.execCommand('insertText', false, 'o');
+    }).observe(document.body, { childList: true }),
+  );
   letAppLoad();
   await appInCharge(page);
-  await page.keyboard.type('ots');
+  await page.keyboard.type('ts');
   await expect(page.getByRole('searchbox')).toHaveValue('gigots');
   await expect(page.getByRole('group')).toHaveText([/^Gigot.*850\sg/]);
 
@@ -103,11 +130,55 @@ test('bad day: on a slow line, taps, scrolling and typing all outlive the app’
   await expect(button(page, 'Add Colis barbecue')).toBeVisible();
 });
 
-test('accessibility: a shop’s page that the app never reaches', async ({ open, shop }) => {
+test('bad day: a tap comes before any script, and the phone is put away while a price changes', async ({
+  open,
+  world,
+  shop,
+}) => {
+  const page = await open(null, 'about:blank', { hasTouch: true, isMobile: true });
+  await page.clock.install();
+  const letTapsBeAnswered = await holdBack(page, 'first-page');
+  const letAppLoad = await holdBack(page, 'index');
+  await page.goto(`/s/${shop.qrSlug}`, { waitUntil: 'commit' });
+  await button(page, 'Add Bavette').tap();
+  letTapsBeAnswered();
+  await expect(page.getByRole('group', { name: 'Bavette' })).toContainText('€1.50');
+
+  // Out of sight, a page is given no frames.
+  const takeOut = await page.evaluateHandle(() => {
+    const { requestAnimationFrame } = window;
+    const waiting: FrameRequestCallback[] = [];
+    window.requestAnimationFrame = (draw) => -waiting.push(draw);
+    return () => waiting.forEach((window.requestAnimationFrame = requestAnimationFrame));
+  });
+  await world.sql('update products set price_per_kg_cents = 4000 where id = $1', [shop.beef]);
+  await page.clock.fastForward('05:00');
+  letAppLoad();
+  await expect(page.locator('#root').getByText('€40.00/kg')).toBeAttached();
+  await page.clock.fastForward('01:00');
+  await takeOut.evaluate((drawAgain) => drawAgain());
+  await expect(button(page, 'Basket · 1 item · €2.00')).toBeVisible();
+});
+
+test('bad day: the first toast of a visit shows after the network has gone', async ({ open, shop }) => {
+  const page = await open(shop.owner, 'about:blank', { permissions: ['clipboard-write'] });
+  const toaster = page.waitForEvent('requestfinished', (request) => request.url().includes('WebToaster'));
+  await page.goto('/counter/shop/poster');
+  await expect(button(page, 'Share the link')).toBeVisible();
+  await toaster;
+  await page.context().setOffline(true);
+  await tap(page, 'Share the link');
+  await expectText(page, 'Link copied');
+});
+
+test('accessibility: a shop’s page that the app never reaches', async ({ open, world, shop }) => {
+  await world.sql('delete from products');
   const page = await open(null, 'about:blank');
   await page.route('**/index-*.js', (route) => route.abort());
   await page.goto(`/s/${shop.qrSlug}`);
-  await tap(page, 'Add Bavette');
+  await tap(page, 'Add Colis barbecue');
+  await tap(page, 'More: Colis barbecue');
+  await expect(page.getByRole('group')).toContainText(/3\sguests.*6\spieces.*€28\.50/s);
   await page.evaluate(() => document.getAnimations().forEach((wait) => wait.finish()));
   await expect(page.getByRole('link', { name: 'Reload' })).toBeVisible();
   await inspect(page, 'first-page-alone');

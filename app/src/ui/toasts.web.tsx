@@ -1,24 +1,29 @@
-import { lazy, type ReactNode } from 'react';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { create } from 'zustand';
-import { Background } from './Background';
 import type { ToastOptions } from './toasts';
 import type { Toast } from './WebToaster';
 
-// Most visits see no toast, so the library waits for the first one.
-const WebToaster = lazy(async () => ({ default: (await import('./WebToaster')).WebToaster }));
+const useToasts = create<{ Toaster?: ComponentType<{ latest: Toast }>; latest?: Toast }>(() => ({}));
 
-const useLatest = create<{ latest?: Toast }>(() => ({}));
+/** The library comes behind the first screen, while there is still a network. Failing that, each toast tries again. */
+function fetchToaster(): void {
+  import('./WebToaster')
+    .then(({ WebToaster }) => useToasts.setState({ Toaster: WebToaster }))
+    .catch(() => undefined);
+}
 
 export function showToast(text: string, options?: ToastOptions): void {
-  useLatest.setState({ latest: { text, options } });
+  useToasts.setState({ latest: { text, options } });
+  fetchToaster();
 }
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
-  const { latest } = useLatest();
+  const { Toaster, latest } = useToasts();
+  useEffect(() => fetchToaster(), []);
   return (
     <>
       {children}
-      <Background>{latest && <WebToaster latest={latest} />}</Background>
+      {Toaster && latest && <Toaster latest={latest} />}
     </>
   );
 }
