@@ -90,6 +90,8 @@ test('the butcher refunds a part, then cancels with a reason', async ({ open, wo
   await tap(page, 'Make a refund');
   await field(page, 'Amount to refund').fill('2,555');
   await field(page, /^Reason/).fill('Weighed with the paper');
+  await tap(sheet(page), 'Close');
+  await tap(sheet(page), 'No, go back');
   await tap(page, 'Refund');
   await expectText(page, 'Too many digits after the decimal point.');
   await field(page, 'Amount to refund').fill('2,5');

@@ -245,6 +245,17 @@ test('order book: an order survives a reload, a second call, a lost reply and a 
     await fillIn(page, 'M. Noir', 'Poulet');
   });
 
+  await test.step('Back asks before it drops a free line', async () => {
+    await productSearch(page).fill('rôti pour 6');
+    await tap(page, /^Free line/);
+    await expect(field(page, 'Price (optional)')).toBeFocused();
+    await page.goBack();
+    await expectText(sheet(page), 'What you typed will be lost.');
+    await tap(sheet(page), 'No, go back');
+    await expect(sheet(page).getByRole('textbox').first()).toHaveValue('rôti pour 6');
+    await tapAndConfirm(page, 'Close', 'Leave anyway');
+  });
+
   await test.step('a double tap, and a lost reply', async () => {
     await page.route('/api/take_order', (route) => route.fetch().then(() => route.abort()), { times: 1 });
     await doubleTap(page, 'Save the order');

@@ -121,6 +121,8 @@ function FreeLineSheet({ line, isNew, needsPrice, onDone, onClose }: LineSheetPr
     <Sheet
       title={say.freeLine}
       onClose={onClose}
+      // A new one's words were typed in the search, which is empty again.
+      unsaved={isNew}
       footer={<Button label={isNew ? say.add : say.save} onPress={finish} />}
     >
       <FormField control={control} name="label" label={say.label} onSubmitEditing={finish} />

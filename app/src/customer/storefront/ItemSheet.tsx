@@ -1,4 +1,3 @@
-import { basicText } from '@butcher/core/locales/common/basics';
 import { describePrice, storefrontText } from '@butcher/core/locales/customer/storefront';
 import { drawingOf } from '@butcher/core/look/drawings';
 import type { Item } from '@butcher/core/rules/items';
@@ -10,7 +9,6 @@ import { AllergenLine, ItemMarks } from '../../common/catalog/OfferDetails';
 import { Stepper } from '../../common/catalog/Stepper';
 import { useFormats, useLanguage, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
-import { ConfirmSheet } from '../../ui/confirm';
 import { Field } from '../../ui/Field';
 import { Row, Stack } from '../../ui/layout';
 import { Picture } from '../../ui/Picture';
@@ -57,14 +55,12 @@ interface ItemSheetProps {
 /** All about one product. Nothing reaches the basket until the button at the bottom is pressed. */
 export function ItemSheet({ item, lineId, today, onAdd, onClose }: ItemSheetProps): ReactNode {
   const say = useText(storefrontText);
-  const { leaveUnsaved } = useText(basicText);
   const format = useFormats();
   const lines = useBasket((basket) => basket.lines);
   const opened = lines.find((each) => (lineId ? each.id === lineId : each.itemId === item.id));
   const [wish, setWish] = useState<Wish>(() =>
     opened ? wishOf(opened) : { quantity: item.usualQuantity, choices: [], note: null },
   );
-  const [isLeaving, setLeaving] = useState(false);
   const lineWith = (choices: string[]): ChosenLine | undefined =>
     findLine(opened ? [opened, ...lines] : lines, item.id, choices);
   const alike = lineWith(wish.choices);
@@ -90,7 +86,8 @@ export function ItemSheet({ item, lineId, today, onAdd, onClose }: ItemSheetProp
   return (
     <Sheet
       title={item.label}
-      onClose={hasNewNote ? () => setLeaving(true) : onClose}
+      onClose={onClose}
+      unsaved={hasNewNote}
       footer={
         <>
           <Row wrap gap="s">
@@ -118,9 +115,6 @@ export function ItemSheet({ item, lineId, today, onAdd, onClose }: ItemSheetProp
         value={wish.note ?? ''}
         onChangeText={(note) => setWish({ ...wish, note })}
       />
-      {isLeaving && (
-        <ConfirmSheet question={leaveUnsaved} onConfirm={onClose} onClose={() => setLeaving(false)} />
-      )}
     </Sheet>
   );
 }
