@@ -1,5 +1,5 @@
 import { describeSizesLeft, describeTotal } from '@butcher/core/locales/butcher/portions';
-import { byFamily, cutsOf, fromAToZ } from '@butcher/core/rules/cutting';
+import { byFamily, cutsOf } from '@butcher/core/rules/cutting';
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { fromCatalog, kept, takeOrder, telephoneOrder } from '../support/order-book.ts';
@@ -179,10 +179,4 @@ test('totals by product cover both ends of a range of dates, given in either ord
     to: '2027-01-18',
     products: [{ orderCount: 1 }],
   });
-});
-
-test('from A to Z, a name comes before its title', () => {
-  const names = ['M. et Mme Albert', 'Mme Durand', 'Émile', 'Etienne', 'Martin', 'M.Zola'];
-  const orders = names.toReversed().map((customerName) => ({ customerName }));
-  expect(fromAToZ(orders).map(({ customerName }) => customerName)).toEqual(names);
 });

@@ -103,8 +103,9 @@ test('order book: tickets, the A to Z list and the suppliers’ totals go on pap
   await inspect(tickets, 'tickets-printed');
   const list = await tapToPrint(page, 'Print from A to Z');
   await expect(list.locator('tbody tr')).toHaveText([
-    /Mme D’Arcy.*06\s39\s98\s12\s34.*B3.*TO PAY.*€15.00/s,
-    /Odette Martin.*PAID/s,
+    /D’Arcy, Mme.*06\s39\s98\s12\s34.*B3.*TO PAY.*€15.00/s,
+    /Martin, Odette.*4\spieces.*PAID/s,
+    /Odette Martin.*see “Martin, Odette”.*PAID/s,
   ]);
   await inspect(list, 'a-to-z-printed');
 

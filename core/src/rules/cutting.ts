@@ -123,11 +123,3 @@ export function byFamily<Item extends ProductTotal>(
     .map((family) => ({ family, cuts: cuts.filter((cut) => cut.family === family) }))
     .filter((group) => group.cuts.length > 0);
 }
-
-const TITLES = /^(?:(?:m|mr|mrs|ms|mme|mlle|dr|monsieur|madame|mademoiselle|famille|et|&)(?:\.\s*|\s+))+/i;
-
-/** "Mme Durand" is under D. */
-export function fromAToZ<Named extends Pick<OrderToCut, 'customerName'>>(orders: readonly Named[]): Named[] {
-  const nameOf = ({ customerName }: Named): string => (customerName ?? '').replace(TITLES, '');
-  return [...orders].sort((a, b) => nameOf(a).localeCompare(nameOf(b), 'fr'));
-}

@@ -88,6 +88,10 @@ export const print = (title: string, body: Html | Html[], language: Language): P
             width: 1%;
             white-space: nowrap;
           }
+          .pointer td {
+            padding-block: 0.5mm;
+            font-size: 10pt;
+          }
           .tick {
             width: 4.5mm;
             height: 4.5mm;

@@ -1,6 +1,6 @@
 import type { OrderToCut, ProductTotal } from '@butcher/core/contract/cutting';
 import { cuttingText } from '@butcher/core/locales/butcher/cutting';
-import { paymentStampOf } from '@butcher/core/locales/butcher/payment-stamp';
+import { describeUncovered, paymentStampOf } from '@butcher/core/locales/butcher/payment-stamp';
 import {
   describePortion,
   describeSizesLeft,
@@ -11,7 +11,8 @@ import {
 import { orderText } from '@butcher/core/locales/common/order';
 import { formats } from '@butcher/core/locales/formats';
 import type { Language } from '@butcher/core/locales/text';
-import { fromAToZ, type Cut, type Portion } from '@butcher/core/rules/cutting';
+import { fromAToZ, type Filing } from '@butcher/core/rules/a-to-z';
+import { hasAlcohol, type Cut, type Portion } from '@butcher/core/rules/cutting';
 import { html, type Html } from '@butcher/core/rules/html';
 import { print, smallLines } from './paper';
 
@@ -95,20 +96,33 @@ export function printTotals(sections: Section<ProductTotal>[], sheet: Sheet): Pr
   return printList(say.totals.title, tables, sheet);
 }
 
-function pickupRowOf(order: OrderToCut, language: Language): Html {
+/** Under a name's other words, it has no contents and no box to tick. */
+function pickupRowOf({ order, heading, see }: Filing<OrderToCut>, language: Language): Html {
+  const say = cuttingText[language];
   const stamp = paymentStampOf(order, language);
+  const number = orderText[language].number(order.number);
+  const amount = stamp?.amount ?? describeUncovered(order, language);
+  if (see !== null) {
+    return html`<tr class="pointer">
+      <td></td>
+      <td>${heading}</td>
+      <td>${number} · ${say.aToZ.see(see)}</td>
+      <td>${order.bagPlace}</td>
+      <td>${stamp?.word} ${amount}</td>
+    </tr>`;
+  }
   const contents = order.lines
     .filter(({ unavailable }) => !unavailable)
     .map((line) => `${line.label}, ${formats[language].ordered(line)}`);
   return html`<tr>
     ${tickCell(false)}
-    <td style="width: 24%"><b>${order.customerName}</b> ${smallLines([order.customerPhone])}</td>
+    <td style="width: 24%"><b>${heading}</b> ${smallLines([order.customerPhone])}</td>
     <td>
-      ${orderText[language].number(order.number)} · ${describeTime(order, language)}
-      ${smallLines([...contents, order.teamNote && cuttingText[language].teamNote(order.teamNote)])}
+      ${number} · ${describeTime(order, language)}
+      ${smallLines([...contents, order.teamNote && say.teamNote(order.teamNote), hasAlcohol(order) ? say.checkAge : null])}
     </td>
     <td><b>${order.bagPlace}</b></td>
-    <td style="width: 22%"><b>${stamp?.word}</b><br />${stamp?.amount}</td>
+    <td style="width: 22%"><b>${stamp?.word}</b><br />${amount}</td>
   </tr>`;
 }
 
@@ -121,7 +135,7 @@ export function printFromAToZ(orders: readonly OrderToCut[], sheet: Sheet): Prom
         ${columns.map((column) => html`<th>${column}</th>`)}
       </tr>
     </thead>
-    ${fromAToZ(orders).map((order) => pickupRowOf(order, sheet.language))}
+    ${fromAToZ(orders).map((filing) => pickupRowOf(filing, sheet.language))}
   </table>`;
   return printList(title, table, sheet);
 }

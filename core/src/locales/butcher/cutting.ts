@@ -34,6 +34,7 @@ export const cuttingText = defineText({
       print: 'Imprimer de A à Z',
       title: 'Commandes de A à Z',
       columns: ['Remis', 'Client', 'Commande', 'Emplacement', 'Paiement'],
+      see: (heading: string) => `voir « ${heading} »`,
     },
     totals: {
       title: 'Totaux par produit',
@@ -92,6 +93,7 @@ export const cuttingText = defineText({
       print: 'Print from A to Z',
       title: 'Orders from A to Z',
       columns: ['Given', 'Customer', 'Order', 'Place', 'Payment'],
+      see: (heading) => `see “${heading}”`,
     },
     totals: {
       title: 'Totals by product',

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import type { OrderPayment } from '../../contract/orders.ts';
-import { paymentStampOf, type StampedOrder } from './payment-stamp.ts';
+import { describeUncovered, paymentStampOf, type StampedOrder } from './payment-stamp.ts';
 
 const estimated = { status: 'due_at_till', tillIsEstimate: true } as const;
 
@@ -18,4 +18,17 @@ test.for<[string, StampedOrder['state'], Partial<OrderPayment>, number[]]>([
   const lines = prices.map((estimateCents) => ({ estimateCents, unavailable: false }));
   const stamp = paymentStampOf({ state, lines, payment: { tillCents: 0, ...payment } as OrderPayment }, 'fr');
   expect([stamp?.word, stamp?.amount].join(' ').replace(/\s/g, ' ').trim()).toBe(expected);
+});
+
+test.for([
+  ['env. 15,00 €', 'booked', 'hold_failed', null, 0],
+  ['20,00 €', 'supplement_pending', 'hold_lapsed', 2000, 0],
+  ['5,00 €', 'supplement_pending', 'part_paid', 2000, 1500],
+  ['Complément de 2,75 € non payé', 'supplement_refused', 'held', 2000, 0],
+  [undefined, 'paid', 'held', null, 0],
+  [undefined, 'ready', 'paid', 2000, 2000],
+] as const)('%s is uncovered at the stage %s with %s', ([expected, stage, status, finalCents, paidCents]) => {
+  const payment = { status, paidCents } as OrderPayment;
+  const order = { stage, payment, finalCents, estimateCents: 1500, supplementCents: 275 };
+  expect(describeUncovered(order, 'fr')?.replace(/\s/g, ' ')).toBe(expected);
 });

@@ -2,7 +2,8 @@ import type { OrderSummary } from '../../contract/orders.ts';
 import { isOpen } from '../../rules/order-states.ts';
 import { goesThroughTill } from '../../rules/till.ts';
 import { hasLostHold, type ByStatus } from '../common/payment.ts';
-import { describeTillAmount, type TillOrder } from '../common/till.ts';
+import { describeTillAmount, tillText, type TillOrder } from '../common/till.ts';
+import { formats } from '../formats.ts';
 import { defineText, type Language } from '../text.ts';
 
 const words = defineText({
@@ -21,6 +22,7 @@ const words = defineText({
     partlyRefunded: 'PAYÉ, REMBOURSÉ EN PARTIE',
     refunded: 'REMBOURSÉ',
     disputed: 'CONTESTÉ',
+    supplementUnpaid: (amount: string) => `Complément de ${amount} non payé`,
   },
   en: {
     due: 'TO PAY',
@@ -37,6 +39,7 @@ const words = defineText({
     partlyRefunded: 'PAID, PARTLY REFUNDED',
     refunded: 'REFUNDED',
     disputed: 'DISPUTED',
+    supplementUnpaid: (amount) => `Supplement of ${amount} unpaid`,
   },
 });
 
@@ -81,4 +84,20 @@ export function paymentStampOf(order: StampedOrder, language: Language): Stamp |
     disputed: { word: say.disputed, tone: 'bad' },
   };
   return stamps[payment.status];
+}
+
+/** What no card covers and no till expects. On paper, there is no order to open for it. */
+export function describeUncovered(
+  order: Pick<OrderSummary, 'stage' | 'payment' | 'estimateCents' | 'finalCents' | 'supplementCents'>,
+  language: Language,
+): string | undefined {
+  const { stage, payment, estimateCents, finalCents, supplementCents } = order;
+  const { euros } = formats[language];
+  if (payment.status === 'hold_failed' || hasLostHold(payment)) {
+    const amount = euros(Math.max(0, (finalCents ?? estimateCents) - payment.paidCents));
+    return finalCents === null ? tillText[language].about(amount) : amount;
+  }
+  const isAsked =
+    payment.status === 'held' && (stage === 'supplement_pending' || stage === 'supplement_refused');
+  return isAsked ? words[language].supplementUnpaid(euros(supplementCents ?? 0)) : undefined;
 }
