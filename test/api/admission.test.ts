@@ -44,6 +44,7 @@ describe('declined cards', () => {
       23 * 60,
     ]);
     expect(await world.paymentsAt(shop)).toHaveLength(10);
+    expect(await codeOf(enterCard(customer, shop, 1725))).toBe('too_many_declines');
 
     world.clock.advance(23 * HOUR);
     expect(await codeOf(placeOrder(customer, shop))).toBe('ok');
@@ -108,6 +109,20 @@ describe('open orders', () => {
     world.clock.advance(DAY);
     expect(await codeOf(sendRequest(customer, shop))).toBe('ok');
   });
+});
+
+test('whoever would be refused is told before the card page opens', async ({ shop, customer }) => {
+  const opening = (purpose) =>
+    codeOf(customer.call('open_payment_session', { shopId: shop.id, amountCents: 1725, ...purpose }));
+  const openings = () => Promise.all([{ draftId: randomUUID() }, { isForNewTerms: true }, {}].map(opening));
+  const [{ id: orderId }] = await repeat(9, () => placeOrder(customer, shop));
+  const tenth = await prepareCheckout(customer, shop, { card: 'challenge' });
+  await customer.call('create_order', tenth);
+  expect(await opening({ draftId: tenth.draftId })).toBe('ok');
+  expect(await openings()).toEqual(['too_many_orders_open', 'ok', 'ok']);
+
+  await shop.owner.call('block_customer', { orderId });
+  expect(await openings()).toEqual(['customer_blocked', 'customer_blocked', 'ok']);
 });
 
 describe('a blocked customer', () => {

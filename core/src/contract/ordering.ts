@@ -25,6 +25,22 @@ export const CustomRequest = v.object({
 const NewOrder = v.object({ draftId: Id, shopId: Id, slotStart: Instant });
 
 export const orderingOperations = {
+  open_payment_session: {
+    summary:
+      'Get the address of the card page for one payment, unless the caller would be refused whatever the card.',
+    access: 'account',
+    input: v.object({
+      shopId: Id,
+      amountCents: CardPayment.entries.amountCents,
+      /** `save` keeps the card for a later hold of at most that amount. */
+      kind: v.optional(v.picklist(['hold', 'sale', 'save']), 'hold'),
+      /** The basket that it is to pay for. */
+      draftId: v.optional(Id),
+      /** It is to pay for what the shop has not yet taken on, such as an edit or a proposal. */
+      isForNewTerms: v.optional(v.boolean(), false),
+    }),
+    output: v.object({ sessionId: Id, url: v.string() }),
+  },
   create_order: {
     summary:
       'Price a basket, take a place in its slot, hold the amount on the card and create the order. More than 7 days ahead, the payment is a `save`.',

@@ -43,17 +43,6 @@ const PaymentAccount = v.object({
 export type PaymentAccount = v.InferOutput<typeof PaymentAccount>;
 
 export const paymentOperations = {
-  open_payment_session: {
-    summary: 'Get the address of the card page for one payment.',
-    access: 'account',
-    input: v.object({
-      shopId: Id,
-      amountCents: Charge,
-      /** `save` keeps the card for a later hold of at most that amount. */
-      kind: v.optional(v.picklist(['hold', 'sale', 'save']), 'hold'),
-    }),
-    output: v.object({ sessionId: Id, url: v.string() }),
-  },
   list_saved_cards: {
     summary: 'The cards that the caller has saved, shop by shop.',
     access: 'account',

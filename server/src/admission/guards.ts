@@ -22,7 +22,8 @@ interface Conduct {
 }
 
 interface Attempt {
-  orderId: string;
+  /** Without one, open orders are not counted. */
+  orderId: string | null;
   shopId: string | null;
 }
 
@@ -61,8 +62,13 @@ export async function countDecline(context: Context): Promise<void> {
   );
 }
 
-export function admitNewOrder({ isBlocked, openOrders, cancelledSince, now }: Conduct): void {
+export function admitNewTerms({ isBlocked }: Conduct): void {
   if (isBlocked) throw new ApiError('customer_blocked');
+}
+
+export function admitNewOrder(conduct: Conduct): void {
+  const { openOrders, cancelledSince, now } = conduct;
+  admitNewTerms(conduct);
   if (openOrders >= LIMITS.openOrders)
     throw new ApiError('too_many_orders_open', { limit: LIMITS.openOrders });
   const oldest = cancelledSince[LIMITS.cancelledOrdersPerDay - 1];

@@ -17,12 +17,13 @@ import { leaveAtTill, approveSupplement, refuseSupplement, waiveSupplement } fro
 import { finalizeOrder, saveWeights, startPreparing } from './actions/weighing.ts';
 import { abandonPayment } from './challenges.ts';
 import { listOrders } from './history.ts';
-import { createOrder, getCheckout } from './paying.ts';
+import { createOrder, getCheckout, openPaymentSession } from './paying.ts';
 import { viewOrder } from './views.ts';
 
 export const orderHandlers: Handlers<typeof orderingOperations & typeof counterOperations> = {
   list_orders: listOrders,
   get_order: ({ orderId, side }, context) => viewOrder(context, orderId, side),
+  open_payment_session: openPaymentSession,
   create_order: createOrder,
   abandon_payment: abandonPayment,
   get_checkout: getCheckout,

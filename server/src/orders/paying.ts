@@ -4,10 +4,10 @@ import type { PaymentOutcome } from '@butcher/core/contract/ordering';
 import type { CardPayment } from '@butcher/core/contract/payments';
 import { isFarAhead } from '@butcher/core/rules/late-hold';
 import { estimateOf, holdFor } from '@butcher/core/rules/pricing';
-import { admitCard, admitNewOrder, countDecline, readConduct } from '../admission/guards.ts';
+import { admitCard, admitNewOrder, admitNewTerms, countDecline, readConduct } from '../admission/guards.ts';
 import { offerFor, readOffers } from '../catalog/offers.ts';
 import { isCharge, type PaymentStep } from '../payments/order-payments.ts';
-import { spendSession } from '../payments/sessions.ts';
+import { openSession, spendSession } from '../payments/sessions.ts';
 import type { Context, Handler } from '../platform/http/handlers.ts';
 import { requireShopTakingOrders } from '../shops/storefront.ts';
 import { holdPlace } from '../slots/bookings.ts';
@@ -61,6 +61,22 @@ export function refuseCharge(
 ): never {
   throw new ApiError(code, { amountCents, ...(terms && { estimateCents: estimateOf(terms.lines) }) });
 }
+
+/** Whoever the payment itself would turn away is told before typing a card. */
+export const openPaymentSession: Handler<'open_payment_session'> = (
+  { draftId, isForNewTerms, ...session },
+  context,
+) => {
+  const { db, caller } = context;
+  const { shopId } = session;
+  const orderId = draftId ? orderIdOf(caller.profileId, { shopId, draftId }) : null;
+  const admission = readConduct(db.asClerk(caller), context, { orderId, shopId }).then((conduct) => {
+    admitCard(conduct);
+    if (draftId) admitNewOrder(conduct);
+    if (isForNewTerms) admitNewTerms(conduct);
+  });
+  return openSession(context, session, admission);
+};
 
 export const createOrder: Handler<'create_order'> = (input, context) => {
   const { shopId } = input;

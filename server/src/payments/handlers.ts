@@ -1,11 +1,9 @@
 import type { paymentOperations } from '@butcher/core/contract/payments';
 import type { Handlers } from '../platform/http/handlers.ts';
 import { listSavedCards, removeSavedCard } from './saved-cards.ts';
-import { openPaymentSession } from './sessions.ts';
 import { getPaymentAccount, setUpPayments } from './shop-accounts.ts';
 
 export const paymentHandlers: Handlers<typeof paymentOperations> = {
-  open_payment_session: openPaymentSession,
   list_saved_cards: listSavedCards,
   remove_saved_card: removeSavedCard,
   get_payment_account: getPaymentAccount,

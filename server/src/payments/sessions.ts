@@ -5,7 +5,7 @@ import { sql, type Selectable } from 'kysely';
 import type { Transaction } from '../platform/db/database.ts';
 import type { PaymentSessions } from '../platform/db/schema.generated.ts';
 import { precompile, query } from '../platform/db/statements.ts';
-import type { Handler } from '../platform/http/handlers.ts';
+import type { Context } from '../platform/http/handlers.ts';
 import { after, HOUR, SECOND } from '../platform/time/durations.ts';
 import { takesCards } from '../shops/storefront.ts';
 import type { PaymentStep } from './order-payments.ts';
@@ -41,13 +41,21 @@ const insertSession = precompile((session: Selectable<PaymentSessions> & { now: 
     .where('id', '=', session.shopId),
 );
 
-export const openPaymentSession: Handler<'open_payment_session'> = async (input, context) => {
+/** The gateway is asked only once `admission` has resolved. */
+export async function openSession(
+  context: Context,
+  input: Pick<Selectable<PaymentSessions>, 'shopId' | 'kind' | 'amountCents'>,
+  admission: Promise<void>,
+): Promise<{ sessionId: string; url: string }> {
   const { db, caller, clock, gateway } = context;
   const now = clock.now();
   const key = randomUUID();
   const session = { ...input, customerId: caller.profileId };
   const expiresAt = after(now, SESSION_LIFETIME);
-  const [payee] = await db.asClerk(caller).run(insertSession({ ...session, id: key, expiresAt, now }));
+  const [[payee]] = await Promise.all([
+    db.asClerk(caller).run(insertSession({ ...session, id: key, expiresAt, now })),
+    admission,
+  ]);
   if (!payee) throw new ApiError('shop_unavailable');
   const { paymentAccount, language, isOpened } = payee;
   if (!takesCards(payee, gateway)) throw new ApiError('shop_paused');
@@ -57,7 +65,7 @@ export const openPaymentSession: Handler<'open_payment_session'> = async (input,
     gateway.openSession({ ...session, key, paymentAccount, language }),
   );
   return { sessionId: key, url };
-};
+}
 
 type SpentSession = Pick<PaymentStep, 'shopId' | 'kind' | 'amountCents' | 'language' | 'paymentAccount'>;
 

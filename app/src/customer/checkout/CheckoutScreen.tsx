@@ -66,6 +66,7 @@ function Checkout(basket: PricedBasket): ReactNode {
           key={draftId}
           label={say.placeOrder}
           shopId={shop.id}
+          draftId={draftId}
           kind="hold"
           holdOn={review.holdOn}
           amountCents={holdFor(estimateCents)}

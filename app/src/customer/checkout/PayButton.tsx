@@ -44,6 +44,8 @@ function AbandonQuestion({ onAbandon, onStay }: Record<'onAbandon' | 'onStay', (
 interface PayButtonProps {
   label: string;
   shopId: string;
+  /** The basket, if it makes a new order. */
+  draftId?: string;
   kind: 'hold' | 'sale';
   /** For a hold that is to come on that day: the card is only saved. */
   holdOn?: string | null;
@@ -66,6 +68,7 @@ interface PayButtonProps {
 export function PayButton({
   label,
   shopId,
+  draftId,
   kind,
   holdOn = null,
   isSecondary = false,
@@ -102,6 +105,8 @@ export function PayButton({
           shopId,
           kind: holdOn === null ? kind : 'save',
           amountCents: seen.amountCents,
+          draftId,
+          isForNewTerms: seen.review !== undefined,
         }),
       ]);
       return stands ? { ...session, amountCents: seen.amountCents } : null;
