@@ -10,6 +10,7 @@ import Fastify from 'fastify';
 import { sql } from 'kysely';
 import { createDatabaseIfMissing, DATABASE_URL } from './databases.ts';
 import { runExpo } from './expo.ts';
+import { addSampleOrders } from './samples/orders.ts';
 import { addSampleShops, ownerEmailOf, SAMPLE_SHOPS } from './samples/shops.ts';
 import { addSampleSpecialDays } from './samples/special-days.ts';
 import { localSettings, randomSecret } from './settings.ts';
@@ -61,7 +62,7 @@ const push = createPushLog(({ title, body }) => console.log(`Push: ${title}: ${b
 const server = await createServer({ settings, gateway, push, mailer, clock });
 
 const db = openDatabase(settings, clock);
-await db.asOwner().transaction(addSampleShops);
+const isFirstRun = await db.asOwner().transaction(addSampleShops);
 await db.asOwner().transaction((tx) => addSampleSpecialDays(tx, parisDate(clock.now())));
 await db.asOwner().run(sql`
   update shops set payment_account = 'acct_' || id
@@ -75,6 +76,7 @@ serveMailbox(standIns, mailer);
 await Promise.all([server.http.listen({ host, port }), standIns.listen({ host, port: standInPort })]).catch(
   (error: unknown) => stopWith(`Cannot listen (${(error as Error).message}). Free the port, or set PORT.`),
 );
+if (isFirstRun) await addSampleOrders({ server, mailer, url: urlOf(port) });
 server.startJobs();
 
 const expo = runExpo(['start', '--port', String(appPort), host === 'localhost' ? '--localhost' : '--lan'], {

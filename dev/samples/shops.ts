@@ -92,11 +92,11 @@ function catalogOf(range: number, extraCents: number): SampleProduct[] {
   }));
 }
 
-/** Does nothing in a database that already has a shop. */
-export async function addSampleShops(tx: Transaction): Promise<void> {
+/** Does nothing in a database that already has a shop. Says whether it added them. */
+export async function addSampleShops(tx: Transaction): Promise<boolean> {
   void tx.run(takeLock('sample shops'));
   const [anyShop] = await tx.run(query.selectFrom('shops').select('id').limit(1));
-  if (anyShop) return;
+  if (anyShop) return false;
 
   for (const [index, { owner, range, hours, ...shop }] of SAMPLE_SHOPS.entries()) {
     const email = ownerEmailOf(shop);
@@ -140,4 +140,5 @@ export async function addSampleShops(tx: Transaction): Promise<void> {
     );
     void tx.run(query.insertInto('boxes').values(SAMPLE_BOXES.map((box) => ({ ...box, shopId }))));
   }
+  return true;
 }

@@ -60,7 +60,7 @@ export const guideText = defineText({
         topics: [
           {
             name: 'Le client',
-            text: 'Touchez **Nouvelle commande**. Quelques lettres ou chiffres retrouvent un habitué, et proposent sa dernière commande aux prix du jour. Pour un nouveau, le nom suffit. Le crayon corrige sa fiche, ou l’efface s’il le demande.',
+            text: 'Touchez **Nouvelle commande**. Quelques lettres ou chiffres retrouvent un habitué, et proposent sa dernière commande aux prix du jour. S’il en a déjà une en cours, **Ouvrir cette commande** y mène. Pour un nouveau, le nom suffit. Le crayon corrige sa fiche, ou l’efface s’il le demande.',
           },
           {
             name: 'Les produits',
@@ -168,7 +168,7 @@ export const guideText = defineText({
           },
           {
             name: 'La carte',
-            text: 'À plus de 7 jours, la carte est seulement enregistrée. Elle est réservée 3 jours avant le retrait, ou dès que vous pesez. Si la banque refuse, le client est relancé chaque jour et la commande est signalée : attendez, annulez-la, ou laissez-la à régler en caisse.',
+            text: 'À plus de 7 jours, la carte est seulement enregistrée. Elle est réservée 3 jours avant le retrait, ou dès que vous pesez. Si la banque refuse, le client est relancé chaque jour et la commande est signalée : attendez, annulez-la, ou laissez-la à régler en caisse. Si personne n’agit, elle est annulée un jour après son créneau.',
           },
           {
             name: 'Le jour venu',
@@ -236,7 +236,7 @@ export const guideText = defineText({
         topics: [
           {
             name: 'The customer',
-            text: 'Tap **New order**. A few letters or digits find a regular, and offer their last order at today’s prices. A new one needs only a name. The pencil corrects a contact, or erases them if they ask.',
+            text: 'Tap **New order**. A few letters or digits find a regular, and offer their last order at today’s prices. If they already have one to come, **Open that order** leads to it. A new one needs only a name. The pencil corrects a contact, or erases them if they ask.',
           },
           {
             name: 'The products',
@@ -344,7 +344,7 @@ export const guideText = defineText({
           },
           {
             name: 'The card',
-            text: 'More than 7 days ahead, the card is only saved. It is held 3 days before the pickup, or as soon as you weigh. If the bank refuses, the customer is reminded daily and the order is flagged: wait, cancel it, or leave it due at the till.',
+            text: 'More than 7 days ahead, the card is only saved. It is held 3 days before the pickup, or as soon as you weigh. If the bank refuses, the customer is reminded daily and the order is flagged: wait, cancel it, or leave it due at the till. If nobody acts, it is cancelled a day after its slot.',
           },
           {
             name: 'On the day',

@@ -8,7 +8,14 @@ import { OrderPayments } from '../../payments/order-payments.ts';
 import { onSide, type OrderScope } from '../../platform/db/access.ts';
 import type { Transaction } from '../../platform/db/database.ts';
 import type { DB } from '../../platform/db/schema.generated.ts';
-import { insertRow, takeLock, precompile, query, updateRow } from '../../platform/db/statements.ts';
+import {
+  insertRows,
+  insertRow,
+  takeLock,
+  precompile,
+  query,
+  updateRow,
+} from '../../platform/db/statements.ts';
 import { ORDER_COLUMNS, type OrderRecord } from './record.ts';
 
 export interface StoredOrder {
@@ -80,12 +87,14 @@ function writeLines(
 ): void {
   const { orderId } = scope;
   const left = new Map(stored.map((line, position) => [line.id, { ...line, position }]));
+  const added: (OrderLine & OrderScope & { position: number })[] = [];
   for (const row of lines.map((line, position) => ({ ...line, position }))) {
     const before = left.get(row.id);
     const changes = before && differences(before, row);
     if (changes) void tx.run(updateRow('orderLines', { orderId, id: row.id }, changes));
-    if (!left.delete(row.id)) void tx.run(insertRow('orderLines', { ...row, ...scope }));
+    if (!left.delete(row.id)) added.push({ ...row, ...scope });
   }
+  if (added.length > 0) void tx.run(insertRows('orderLines', added));
   for (const id of left.keys())
     void tx.run(query.deleteFrom('orderLines').where((eb) => eb.and({ orderId, id })));
 }

@@ -12,6 +12,7 @@ import {
   type RawBuilder,
   type Updateable,
 } from 'kysely';
+import postgres from 'postgres';
 import type { DB } from './schema.generated.ts';
 
 export type Statement<Row = unknown> = CompiledQuery<Row> | Compilable<Row> | RawBuilder<Row>;
@@ -66,7 +67,11 @@ const untyped = query as unknown as Kysely<Record<string, AnyRow>>;
 const byShape = new Map<string, (values: AnyRow) => Statement>();
 
 /** A plain write's text depends only on its table and columns, so each such shape is built once. */
-function plainWrite(shape: unknown[], values: object, build: (values: AnyRow) => Compilable): Statement {
+function plainWrite(
+  shape: unknown[],
+  values: object,
+  build: (values: AnyRow) => Compilable | RawBuilder<unknown>,
+): Statement {
   const key = shape.join(' ');
   const statementOf = byShape.get(key) ?? precompile(build);
   byShape.set(key, statementOf);
@@ -81,6 +86,18 @@ export function insertRow<Table extends keyof DB>(table: Table, row: Insertable<
   return plainWrite([table, columns], row, (values) =>
     untyped.insertInto(table).values(pick(values, columns)),
   );
+}
+
+/** One statement, with the same text however many they are. They go as JSON, so none may hold bytes. */
+export function insertRows<Table extends keyof DB>(table: Table, rows: Insertable<DB[Table]>[]): Statement {
+  const columns = [...new Set(rows.flatMap((row) => Object.keys(row)))];
+  const records = rows.map((row) =>
+    Object.fromEntries(Object.entries(row).map(([column, value]) => [postgres.fromCamel(column), value])),
+  );
+  return plainWrite([table, columns, 'rows'], { records }, (values) => {
+    const [into, names] = [sql.table(table), sql.join(columns.map((column) => sql.ref(column)))];
+    return sql`insert into ${into} (${names}) select ${names} from json_populate_recordset(null::${into}, ${values.records})`;
+  });
 }
 
 /** No column may be in both `key` and `changes`. */
