@@ -2,6 +2,7 @@ import type { OrderWithProduct } from '@butcher/core/contract/board';
 import type { OrderSummary } from '@butcher/core/contract/orders';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { SCREEN_SCROLLING } from '../../ui/scroll-views';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { BoardCard, type CardContext } from './BoardCard';
@@ -29,6 +30,7 @@ export function Cards({
   return (
     <FlatList
       key={across}
+      {...SCREEN_SCROLLING}
       data={orders}
       numColumns={across}
       windowSize={5}
