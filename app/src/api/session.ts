@@ -1,4 +1,5 @@
 import { Account, SESSION_LIFETIME_MS, type SignedIn } from '@butcher/core/contract/sign-in';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
 import * as v from 'valibot';
 import { followAccountLanguage } from '../device/language';
@@ -34,12 +35,20 @@ useSession.subscribe(({ account }) =>
   followAccountLanguage(account?.languageChosen ? account.language : null),
 );
 
-// This tab still holds in memory what the other has wiped.
+/** This tab still holds in memory what the other has wiped. */
+async function followWipe(accountId: string): Promise<void> {
+  isWipedElsewhere = true;
+  // It may have heard of the session's end first, and stored that it waits for this account.
+  if ((await AsyncStorage.getItem(KEY))?.includes(`"awaitedId":"${accountId}"`))
+    await AsyncStorage.removeItem(KEY);
+  await dropAnswers();
+  await reloadAppAsync();
+}
+
 onStoredElsewhere(KEY, (isRemoved) => {
   const { account, awaitedId } = useSession.getState();
-  if (!isRemoved || !(account ?? awaitedId)) return;
-  isWipedElsewhere = true;
-  void dropAnswers().then(() => reloadAppAsync());
+  const accountId = account?.id ?? awaitedId;
+  if (isRemoved && accountId) void followWipe(accountId);
 });
 
 /** Null for a visitor. It is known offline too, until the session expires. */

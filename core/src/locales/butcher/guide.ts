@@ -168,7 +168,7 @@ export const guideText = defineText({
           },
           {
             name: 'La carte',
-            text: 'À plus de 7 jours, la carte est seulement enregistrée. Elle est réservée 3 jours avant le retrait, ou dès que vous pesez. Si la banque refuse, le client est relancé chaque jour et la commande est signalée : attendez, annulez-la, ou laissez-la à régler en caisse. Si personne n’agit, elle est annulée un jour après son créneau.',
+            text: 'À plus de 7 jours, la carte est seulement enregistrée. Elle est réservée 3 jours avant le retrait, ou dès que vous validez la pesée. Si la banque refuse, le client est relancé chaque jour et la commande est signalée : attendez, annulez-la, ou laissez-la à régler en caisse. Si personne n’agit, elle est annulée un jour après son créneau.',
           },
           {
             name: 'Le jour venu',
@@ -344,7 +344,7 @@ export const guideText = defineText({
           },
           {
             name: 'The card',
-            text: 'More than 7 days ahead, the card is only saved. It is held 3 days before the pickup, or as soon as you weigh. If the bank refuses, the customer is reminded daily and the order is flagged: wait, cancel it, or leave it due at the till. If nobody acts, it is cancelled a day after its slot.',
+            text: 'More than 7 days ahead, the card is only saved. It is held 3 days before the pickup, or as soon as you confirm the weights. If the bank refuses, the customer is reminded daily and the order is flagged: wait, cancel it, or leave it due at the till. If nobody acts, it is cancelled a day after its slot.',
           },
           {
             name: 'On the day',
