@@ -64,9 +64,23 @@ test('order book: a known contact’s three lines take at most 12 taps', async (
   await page.exposeFunction('countTap', () => taps++);
   await page.evaluate('addEventListener("pointerdown", () => countTap(), true)');
 
+  // On a slow tablet the first key comes as the field appears, before the screen's effects have run.
+  await page.evaluate(() => {
+    const typeFirstKey = ({ target }) => {
+      if (target.ariaLabel !== 'Name or phone') return;
+      removeEventListener('focusin', typeFirstKey);
+      queueMicrotask(() => {
+        target.dispatchEvent(new KeyboardEvent('keydown', { key: '3', bubbles: true }));
+        target.setRangeText('3', 0, 0, 'end');
+        target.dispatchEvent(new Event('input', { bubbles: true }));
+      });
+    };
+    addEventListener('focusin', typeFirstKey);
+  });
   await tap(page, 'New order');
   await expect(contactSearch(page)).toBeFocused();
-  await page.keyboard.type('3998');
+  await page.keyboard.type('998');
+  expect(await contactSearch(page).inputValue()).toBe('3998');
   await tap(page, /^Mme D’Arcy/);
   await expectText(page, 'Has already ordered for Saturday 16 January');
   await page.keyboard.type('bav');

@@ -1,4 +1,11 @@
-import { useId, type ComponentProps, type ComponentRef, type ReactNode } from 'react';
+import {
+  useId,
+  useLayoutEffect,
+  useReducer,
+  type ComponentProps,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
 import { TextInput } from 'react-native';
 import { useAnnouncement } from '../device/announce';
 import { noteCorrection } from './failure-causes';
@@ -52,6 +59,17 @@ export interface FieldProps extends ComponentProps<typeof TextInput> {
   growing?: boolean;
 }
 
+/**
+ * In a browser, `TextInput` puts its caret back in an effect when it mounts. On a slow device the first key
+ * comes sooner, and "3998" reads "9983". Rendering again at once makes that effect run before any key.
+ */
+function useReadyForFirstKey(autoFocus: boolean | undefined): void {
+  const [, renderAgain] = useReducer(() => true, false);
+  useLayoutEffect(() => {
+    if (autoFocus) renderAgain();
+  }, [autoFocus]);
+}
+
 export function Field({
   label,
   hideLabel,
@@ -68,6 +86,7 @@ export function Field({
   const helpId = useId();
   const help = error ?? hint;
   useAnnouncement(error);
+  useReadyForFirstKey(props.autoFocus);
   return (
     <Stack gap="xs">
       {!hideLabel && <Text variant="label">{label}</Text>}
