@@ -108,6 +108,8 @@ export function openDatabase(
       // Read as the migrations' driver reads it, for which `sslmode=require` checks the certificate too.
       ssl: parseIntoClientConfig(databaseUrl).ssl,
       max: poolSize,
+      // A request sent behind another would wait for its locks, and lose a statement that it failed to prepare.
+      max_pipeline: 1,
       idle_timeout: 10,
       connect_timeout: 10,
       queue_timeout: 10,
