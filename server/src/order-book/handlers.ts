@@ -3,8 +3,9 @@ import type { orderBookOperations } from '@butcher/core/contract/order-book';
 import { sql } from 'kysely';
 import { act } from '../orders/act.ts';
 import { requireRole } from '../platform/db/access.ts';
+import { idAmong } from '../platform/db/fragments.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
-import { query, takeLock, updateRow } from '../platform/db/statements.ts';
+import { query, takeLock } from '../platform/db/statements.ts';
 import type { Handlers } from '../platform/http/handlers.ts';
 import { answerChange, changeLines } from './changes.ts';
 import { eraseContact, findContacts } from './contacts.ts';
@@ -25,8 +26,15 @@ export const orderBookHandlers: Handlers<typeof orderBookOperations> = {
       await requireRole(tx, shopId, 'staff');
       void tx.run(takeLock(...orders.map(({ orderId }) => `order ${orderId}`).sort()));
       const seen = { unseenSince: null, updatedAt: clock.now() };
-      for (const { orderId: id, version } of orders)
-        void tx.run(updateRow('orders', { id, shopId, version }, seen));
+      const versions = Object.fromEntries(orders.map(({ orderId, version }) => [orderId, version]));
+      void tx.run(
+        query
+          .updateTable('orders')
+          .set(seen)
+          .where('shopId', '=', shopId)
+          .where(idAmong(Object.keys(versions)))
+          .where(sql<boolean>`to_jsonb(version) = ${versions}::jsonb -> id::text`),
+      );
       return {};
     }),
 
