@@ -35,7 +35,7 @@ export const guideText = defineText({
         topics: [
           {
             name: 'La sonnerie',
-            text: 'Laissez **Commandes** ouvert au comptoir. Dans un navigateur, touchez l’écran une fois pour qu’il puisse sonner. Il sonne toutes les 15 secondes, jusqu’à ce qu’on ouvre la commande ou qu’on touche **Tout vu**. Après 10 minutes, la boutique reçoit un e-mail.',
+            text: 'Laissez **Commandes** ouvert au comptoir. Dans un navigateur, touchez l’écran une fois pour qu’il puisse sonner. Il sonne toutes les 15 secondes, jusqu’à ce qu’on ouvre la commande ou qu’on touche **Tout vu**. Après 10 minutes, la boutique reçoit un e-mail. Un téléphone verrouillé sonne toutes les 2 minutes aux heures d’ouverture, sauf en mode silencieux. Vérifiez-le avec **Boutique › Tester la sonnerie**.',
           },
           {
             name: 'Un jour à la fois',
@@ -211,7 +211,7 @@ export const guideText = defineText({
         topics: [
           {
             name: 'The ring',
-            text: 'Leave **Orders** open at the counter. In a browser, touch the screen once so that it may ring. It rings every 15 seconds until somebody opens the order or taps **All seen**. After 10 minutes the shop gets an e-mail.',
+            text: 'Leave **Orders** open at the counter. In a browser, touch the screen once so that it may ring. It rings every 15 seconds until somebody opens the order or taps **All seen**. After 10 minutes the shop gets an e-mail. A locked phone rings every 2 minutes during opening hours, unless it is on silent. Check it with **Shop › Test the ring**.',
           },
           {
             name: 'One day at a time',
