@@ -14,6 +14,8 @@ alter table orders
 grant update (surplus_cents, refund_grants) on orders to butcher_clerk;
 
 -- What a credit note gives back, and why.
+-- A refund's reason is its event's note, and so goes with its author's account. Credit notes read it there.
+alter table order_events add refund_id uuid;
 alter table receipts add refunds jsonb not null default '[]';
 
 alter table ledger drop constraint ledger_kind_check, add constraint ledger_kind_check check (kind in (

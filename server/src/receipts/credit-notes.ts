@@ -1,8 +1,7 @@
-import type { CreditedRefund } from '@butcher/core/contract/receipts';
 import { allocate, sum } from '@butcher/core/rules/money';
 import { centsAt, taxOf, totalOf, vatIncluded, type VatShare } from '@butcher/core/rules/vat';
 import { sharesToReturn } from '../payments/refund-grants.ts';
-import type { RefundGrant } from '../platform/db/columns.ts';
+import type { StoredCredit, RefundGrant } from '../platform/db/columns.ts';
 
 /** The shares of an order's receipts, and of its credit notes so far. */
 type Billed = Record<'taken' | 'returned', readonly VatShare[]>;
@@ -17,8 +16,8 @@ function withVat(share: VatShare, { taken, returned }: Billed): VatShare {
 }
 
 /** What an order's refunds from the `from`th cent to the `to`th were for. */
-function refundsBetween(from: number, to: number, grants: readonly RefundGrant[]): CreditedRefund[] {
-  return grants.flatMap(({ cause, reason, lines, vat, dueAfter }) => {
+function refundsBetween(from: number, to: number, grants: readonly RefundGrant[]): StoredCredit[] {
+  return grants.flatMap(({ cause, id: grantId, lines, vat, dueAfter }) => {
     const cents = Math.min(to, totalOf(dueAfter)) - Math.max(from, totalOf(dueAfter) - totalOf(vat));
     if (cents <= 0) return [];
     const parts = allocate(
@@ -26,7 +25,7 @@ function refundsBetween(from: number, to: number, grants: readonly RefundGrant[]
       lines.map((line) => line.cents),
     );
     return [
-      { cause, reason, cents, lines: lines.map((line, index) => ({ ...line, cents: parts[index] ?? 0 })) },
+      { cause, grantId, cents, lines: lines.map((line, index) => ({ ...line, cents: parts[index] ?? 0 })) },
     ];
   });
 }
@@ -36,11 +35,11 @@ export function creditNoteFor(
   cents: number,
   billed: Billed,
   { grants, isCancelled }: { grants: readonly RefundGrant[]; isCancelled: boolean },
-): { vat: VatShare[]; refunds: CreditedRefund[] } {
+): { vat: VatShare[]; refunds: StoredCredit[] } {
   const from = totalOf(billed.returned);
   const refunds = refundsBetween(from, from + cents, grants);
   const restCents = cents - sum(refunds.map((refund) => refund.cents));
   if (isCancelled && restCents > 0)
-    refunds.push({ cause: 'cancellation', reason: null, cents: restCents, lines: [] });
+    refunds.push({ cause: 'cancellation', grantId: null, cents: restCents, lines: [] });
   return { refunds, vat: sharesToReturn(cents, grants, billed).map((share) => withVat(share, billed)) };
 }

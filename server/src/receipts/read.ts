@@ -12,8 +12,13 @@ const CORRECTED_RECEIPTS = sql<number[]>`array(
   order by earlier.number
 )`;
 
+const REFUND_REASONS = sql<{ id: string; note: string | null }[]>`to_json(array(
+  select json_build_object('id', refund_id, 'note', note) from order_events
+  where order_id = receipts.order_id and refund_id is not null
+))`;
+
 export async function readReceipt(tx: Transaction, receiptId: string): Promise<Receipt> {
-  const receipt = await tx
+  const { reasons, ...receipt } = await tx
     .run(
       query
         .selectFrom('receipts')
@@ -28,9 +33,13 @@ export async function readReceipt(tx: Transaction, receiptId: string): Promise<R
           'totalCents',
           'vat',
         ])
-        .select(CORRECTED_RECEIPTS.as('corrects'))
+        .select([CORRECTED_RECEIPTS.as('corrects'), REFUND_REASONS.as('reasons')])
         .where('receipts.id', '=', receiptId),
     )
     .then(firstOrRefuse);
-  return { ...receipt, issuedAt: parisMoment(receipt.issuedAt) };
+  const refunds = receipt.refunds.map(({ grantId, ...refund }) => ({
+    ...refund,
+    reason: reasons.find(({ id }) => id === grantId)?.note ?? null,
+  }));
+  return { ...receipt, refunds, issuedAt: parisMoment(receipt.issuedAt) };
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { ApiError } from '@butcher/core/contract/errors';
 import type { RefundedLine } from '@butcher/core/contract/orders';
 import { allocate, sum } from '@butcher/core/rules/money';
@@ -54,18 +55,17 @@ function sharesOf(change: OrderChange, lines: RefundedLine[], amountCents: numbe
 
 export const refundOrder: Handler<'refund_order'> = (input, context) =>
   act(context, { orderId: input.orderId, side: 'shop', action: null }, (change) => {
-    const { refundId: id, version, amountCents, reason, lineIds } = input;
+    const { refundId: id = randomUUID(), version, amountCents, reason, lineIds } = input;
     if (change.order.refundGrants.some((grant) => grant.id === id)) return;
     // Only now, since the first sending of a repeated refund has itself changed the order.
     beginChange(change.lock, { action: 'refund_order', version });
     requireWithin(refundableCentsOf(change.order), amountCents);
     const lines = refundedLines(change, lineIds, amountCents);
     grantRefund(change, {
-      ...(id && { id }),
+      id,
       cause: 'shop',
-      reason,
       lines,
       vat: sharesOf(change, lines, amountCents),
     });
-    change.record('refund_granted', { amountCents, note: reason });
+    change.record('refund_granted', { amountCents, note: reason, refundId: id });
   });

@@ -15,7 +15,9 @@ import { isPaidInFull, kindOfBasket, moneyGoalOf, type OrderRecord } from './rec
 import { writeOrder, type OrderLock, type StoredOrder } from './store.ts';
 import { pendingTimers } from './timers.ts';
 
-type EventDetails = Partial<Pick<OrderEvent, 'note' | 'cause' | 'amountCents'> & { amendmentId: string }>;
+type EventDetails = Partial<
+  Pick<OrderEvent, 'note' | 'cause' | 'amountCents'> & { amendmentId: string; refundId: string }
+>;
 
 /** Collects what happens to one order in one transaction. `save` writes it, and all that follows from it. */
 export class OrderChange {

@@ -39,7 +39,7 @@ export function grantRefund(
   change.revise({
     refundDueCents: refundDueCents + cents,
     surplusCents: surplusCents + (grant.cause === 'surplus' ? cents : 0),
-    refundGrants: [...refundGrants, { id: randomUUID(), reason: null, lines: [], ...grant, dueAfter }],
+    refundGrants: [...refundGrants, { id: randomUUID(), lines: [], ...grant, dueAfter }],
   });
 }
 

@@ -24,12 +24,13 @@ export type ReceiptLine = Pick<
 export interface RefundGrant {
   id: string;
   cause: Exclude<CreditedRefund['cause'], 'cancellation'>;
-  reason: string | null;
   lines: RefundedLine[];
   vat: VatShare[];
   /** All that the order was to give back once this was granted. */
   dueAfter: VatShare[];
 }
+
+export type StoredCredit = Omit<CreditedRefund, 'reason'> & { grantId: string | null };
 
 /** Keyed by table and column, as SQL spells them. */
 export interface Columns {
@@ -99,7 +100,7 @@ export interface Columns {
   'ledger.vat': VatShare[];
   'receipts.kind': 'receipt' | 'credit_note';
   'receipts.vat': VatShare[];
-  'receipts.refunds': Generated<CreditedRefund[]>;
+  'receipts.refunds': Generated<StoredCredit[]>;
   'receipts.seller': Seller;
   'receipts.lines': ReceiptLine[];
   'notifications.side': Side;
