@@ -67,7 +67,7 @@ test('accessibility: slots, closures, staff and poster, in French', async ({
   await hireStaff(world, shop);
   await shop.owner.call('invite_staff', { shopId: shop.id, email: 'apprenti@example.com' });
   const page = await open(shop.owner, '/counter/shop', FRENCH);
-  await expect(page.getByRole('switch')).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Mettre les commandes en pause' })).toBeVisible();
   await inspect(page, 'shop-home');
   await tap(page, 'Équipe');
   await expectText(page, 'Karim Saïdi');
