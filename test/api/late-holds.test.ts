@@ -12,6 +12,7 @@ import {
   pieces,
   placeOrder,
   prepareCheckout,
+  weightsOf,
 } from '../support/ordering.ts';
 import {
   book,
@@ -138,6 +139,23 @@ test('weighing sooner asks for the hold first, and weighs nothing if that fails'
     { status: 'declined' },
     { status: 'authorized' },
   ]);
+});
+
+test('a draft weeks ahead neither holds the card nor takes the order from its customer', async ({
+  world,
+  shop,
+  customer,
+}) => {
+  const order = await book(customer, shop);
+  const missing = await shop.owner.call('save_weights', weightsOf(order, 'unavailable'));
+  await shop.owner.call('save_weights', weightsOf(missing, 520));
+  expect(await world.paymentsAt(shop)).toEqual([]);
+  expect((await read(customer, order)).actions).toEqual(['replace_card', 'edit_order', 'cancel_order']);
+
+  await reach(world, FEAST_HOLD);
+  await reach(world, FEAST_SLOT);
+  await finalize(shop, await atCounter(shop, order));
+  expect(await world.paymentsAt(shop)).toMatchObject([{ amount: 1725, captured: 1560 }]);
 });
 
 test.for(['later_decline', 'later_expire', 'later_challenge'] as const)(

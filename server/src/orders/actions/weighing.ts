@@ -11,7 +11,7 @@ import type { Context, Handler } from '../../platform/http/handlers.ts';
 import { act, type ActionRequest } from '../act.ts';
 import { askLateHold } from '../model/late-hold.ts';
 import type { OrderChange } from '../model/order-change.ts';
-import { wasRefused, appliedCentsOf, hasOpenSupplement } from '../model/record.ts';
+import { awaitsLateHold, wasRefused, appliedCentsOf, hasOpenSupplement } from '../model/record.ts';
 import { announceReady, leaveExcessAtTill, waiveExcess, cancel, settle } from '../model/settlement.ts';
 import { requireNoChargeInFlight } from '../paying.ts';
 import { requireSeenTotal, actOnAmountDue } from './supplements.ts';
@@ -30,7 +30,9 @@ function weighed(lines: readonly OrderLine[], weighings: readonly Weighing[]): O
   });
 }
 
+/** Not before a saved card is held. A draft never asks for that hold, which could lapse before the slot. */
 function startIfNeeded(change: OrderChange): void {
+  if (awaitsLateHold(change.order)) return;
   if (change.order.state === 'paid' || change.order.state === 'booked') change.moveTo('preparing');
 }
 
@@ -48,7 +50,7 @@ export function reopenWeighing(change: OrderChange): void {
   });
 }
 
-/** A saved card is asked for its hold first. Nothing is weighed unless that is granted. */
+/** A saved card is asked for its hold first. No weight is confirmed unless that is granted. */
 async function weigh(
   context: Context,
   request: ActionRequest,
@@ -68,7 +70,7 @@ export const startPreparing: Handler<'start_preparing'> = ({ orderId }, context)
   act(context, { orderId, side: 'shop', action: 'start_preparing' }, startIfNeeded);
 
 export const saveWeights: Handler<'save_weights'> = (input, context) =>
-  weigh(context, { ...input, side: 'shop', action: 'save_weights' }, (change) => {
+  actOnAmountDue(context, { ...input, side: 'shop', action: 'save_weights' }, (change) => {
     const lines = weighed(change.lines, input.lines);
     if (lines.some((line) => !change.lines.includes(line))) reopenWeighing(change);
     startIfNeeded(change);
