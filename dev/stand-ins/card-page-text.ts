@@ -8,7 +8,7 @@ export const cardPageText = defineText({
     hold: (amount: string) => `Autoriser ${amount}`,
     sale: (amount: string) => `Payer ${amount}`,
     save: () => 'Enregistrer ma carte',
-    nothingToday: 'Rien n’est débité ni réservé aujourd’hui.',
+    nothingToday: 'Aucune somme n’est débitée ni réservée aujourd’hui.',
     useSaved: (lastFour: string) => `Utiliser ma carte •••• ${lastFour}`,
     unknownCard: 'Saisissez l’une des cartes d’essai ci-dessous.',
     unavailable: 'Le service de paiement ne répond pas. Vérifiez votre connexion, puis réessayez.',

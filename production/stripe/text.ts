@@ -7,7 +7,7 @@ export const stripeText = defineText({
     hold: (amount: string) => `Autoriser ${amount}`,
     sale: (amount: string) => `Payer ${amount}`,
     save: () => 'Enregistrer ma carte',
-    nothingToday: 'Rien n’est débité ni réservé aujourd’hui.',
+    nothingToday: 'Aucune somme n’est débitée ni réservée aujourd’hui.',
     loading: 'Chargement du formulaire…',
     assurance: 'Votre numéro de carte n’est transmis qu’à Stripe, notre prestataire de paiement.',
     challenge: 'Votre banque demande une confirmation. Suivez ses instructions sans fermer cette fenêtre.',

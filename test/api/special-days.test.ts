@@ -1,3 +1,5 @@
+import { describeConditions } from '@butcher/core/locales/common/catalog';
+import { itemsOf } from '@butcher/core/rules/items';
 import { addSampleShops } from '@butcher/dev/samples/shops';
 import { addSampleSpecialDays } from '@butcher/dev/samples/special-days';
 import { openDatabase } from '@butcher/server/platform/db/database';
@@ -61,6 +63,26 @@ test('they are booked from the day chosen until midnight of the cut-off', async 
   expect(await outcomeAt('2027-01-20T23:00:00Z')).toEqual([1, 0, 'slot_unavailable']);
   world.clock.set('2027-02-14T09:00:00Z');
   expect(await codeOf(placeOrder(customer, shop, { slotStart: FEAST_SLOT }))).toBe('slot_unavailable');
+});
+
+test('after the cut-off, the page and the slots say so, and tempt nobody with what is left', async ({
+  world,
+  shop,
+  customer,
+}) => {
+  const limits = [{ itemId: shop.chicken, measure: 'pieces', quantity: 8 }];
+  await planFeast(shop, { onlyItemIds: [shop.chicken], limits });
+  const marks = async () =>
+    describeConditions(
+      itemsOf(await pageOf(customer, shop)).find(({ id }) => id === shop.chicken)!,
+      'en',
+    );
+  expect(await marks()).toEqual(['Only for Carnaval', 'Only 8\u00a0pieces left for Carnaval']);
+  expect((await slotsOf(customer, shop)).closedSpecialDays).toEqual([]);
+
+  world.clock.set('2027-02-13T09:00:00Z');
+  expect(await marks()).toEqual(['Online orders closed for Carnaval']);
+  expect((await slotsOf(customer, shop)).closedSpecialDays).toMatchObject([{ name: 'Carnaval' }]);
 });
 
 test('an ordinary date can have other hours, within the usual week', async ({ shop, customer }) => {

@@ -139,8 +139,15 @@ test('special days: the owner plans them, and copies them the next year', async 
   });
   expect(await stored()).toMatchObject([plannedFor(2027)]);
 
+  await takeOrder(shop, { date: '2027-02-16', lines: [fromCatalog(pieces(shop.chicken, 5))] });
+  await tap(page, /^Carnaval/);
+  await expectText(page, 'Already ordered: 5 pieces');
+  await page.goto('/counter/totals');
+  await tap(page, 'Carnaval');
+  await expect(page.getByRole('group', { name: 'Poulet rôti' })).toContainText('5 pieces');
+
   world.clock.set('2027-02-20T09:00:00Z');
-  await page.reload();
+  await page.goto('/counter/slots');
   await tap(page, /^Carnaval.*copy them/);
   await expectText(page, 'Copied from last time');
   await tap(page, 'Save');
@@ -214,6 +221,14 @@ test('special days: a hold that fails is answered with a card, or left due at th
   await planFeast(shop);
   const renewed = await book(customer, shop, { card: 'later_challenge' });
   const left = await book(customer, shop, { card: 'later_decline' });
+  const counter = await open(shop.owner, `/counter/orders/${left.id}`, TABLET);
+  const unavailable = counter.getByText('Unavailable', { exact: true }).last();
+  await unavailable.click();
+  await expectText(counter, 'To tell them now');
+  await unavailable.click();
+  await expect(text(counter, 'To tell them now')).toBeHidden();
+  expect(await world.paymentsAt(shop)).toEqual([]);
+
   world.clock.set(FEAST_HOLD);
   const phone = await open(customer, `/orders/${renewed.id}`);
   await expect(heading(phone, 'Your card is needed')).toBeVisible();
@@ -225,7 +240,6 @@ test('special days: a hold that fails is answered with a card, or left due at th
   await payWith(phone, 'approve');
   await expect(heading(phone, 'Confirmed')).toBeVisible();
 
-  const counter = await open(shop.owner, `/counter/orders/${left.id}`, TABLET);
   await expectText(counter, 'could not be held on the customer’s card');
   await inspect(counter, 'special-flagged');
   await tapAndConfirm(counter, 'Leave due at the till');

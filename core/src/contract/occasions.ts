@@ -17,6 +17,8 @@ export const Occasion = v.object({
   /** Products and boxes that are kept for these dates. */
   onlyItemIds: v.array(Id),
   leftOutItemIds: v.array(Id),
+  /** On a shop's page, once the last day to order is past. */
+  isClosed: v.optional(v.boolean()),
 });
 export type Occasion = v.InferOutput<typeof Occasion>;
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { Id, Instant, integer, Moment, ParisDate } from './fields.ts';
-import { Stock } from './occasions.ts';
+import { Announcement, Stock } from './occasions.ts';
 import type { OperationGroup } from './operation.ts';
 import { OpeningPeriod } from './shops.ts';
 
@@ -27,6 +27,8 @@ export const slotOperations = {
       reopensOn: v.nullable(ParisDate),
       days: Days,
       specialDays: v.array(v.object({ name: v.string(), days: Days })),
+      /** Special days ahead whose last day to order is past. */
+      closedSpecialDays: v.array(Announcement),
       stocks: v.array(Stock),
     }),
   },

@@ -107,7 +107,10 @@ export const getShop: Handler<'get_shop'> = async ({ qrSlug }, context) => {
   if (!row) throw new ApiError('shop_unavailable');
   const { closedDates, specialDays, limits, paused, paymentAccount, catalogStamp, ...shop } = row;
   const schedule = { hours: shop.hours, closedDates, specialDays };
-  const occasions = specialDays.filter((special) => isInSight(special, today)).map(occasionOf);
+  const occasions = specialDays
+    .filter((special) => isInSight(special, today))
+    .map((special) => ({ ...occasionOf(special), isClosed: (special.ordering?.until ?? today) < today }));
+  const closed = occasions.filter(({ isClosed }) => isClosed).flatMap(({ dates }) => dates);
   const outOfSeason = specialDays
     .flatMap(({ onlyItemIds }) => onlyItemIds)
     .filter((itemId) => seasonOf(itemId, occasions).onlyFor.length === 0);
@@ -130,7 +133,9 @@ export const getShop: Handler<'get_shop'> = async ({ qrSlug }, context) => {
     boxes,
     occasions,
     stocks: stocksOn(
-      [today, ...occasions.flatMap(({ dates }) => dates.filter((date) => date > today))],
+      [today, ...occasions.flatMap(({ dates }) => dates.filter((date) => date > today))].filter(
+        (date) => !closed.includes(date),
+      ),
       limits,
     ).filter(isWorthShowing),
   };

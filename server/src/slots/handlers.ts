@@ -61,14 +61,16 @@ export const slotHandlers: Handlers<typeof slotOperations> = {
           full: isFull(slot, taken),
         })),
       }));
+    const announcements = announcementsOf(schedule, today);
     return {
       today,
       now: now.toISOString(),
       reopensOn: reopeningDate(shop, today) ?? reopeningDate(shop, addDays(today, 1)),
       days: daysOf(bookingDates(now)),
-      specialDays: announcementsOf(schedule, today)
+      specialDays: announcements
         .filter(({ orderUntil }) => orderUntil >= today)
         .map(({ name, dates }) => ({ name, days: daysOf(dates) })),
+      closedSpecialDays: announcements.filter(({ orderUntil }) => orderUntil < today),
       stocks: stocksOn(bookableDates(schedule, now), shop.limits),
     };
   },

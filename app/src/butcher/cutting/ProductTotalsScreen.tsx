@@ -12,6 +12,7 @@ import { useRead } from '../../api/hooks';
 import { useFormats, useLanguage, useText } from '../../device/language';
 import { useWorkplace } from '../../navigation/workplace';
 import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Choices';
 import { Card, Row, Stack } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
 import { PendingScreen, Screen } from '../../ui/Screen';
@@ -20,6 +21,7 @@ import { Empty, shownData } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { Calendar } from '../slots/Calendar';
+import { useSchedule } from '../slots/use-schedule';
 import { FamilyList } from './FamilyList';
 import { printTotals } from './printed-lists';
 
@@ -55,6 +57,26 @@ function DatesSheet({ earliest, opensOn, onChoose, onClose }: DatesSheetProps): 
         onPick={pick}
       />
     </Sheet>
+  );
+}
+
+/** One tap for all the dates of special days that are still ahead. */
+function SpecialDaysChips({
+  today,
+  onChoose,
+}: { today: string } & Pick<DatesSheetProps, 'onChoose'>): ReactNode {
+  const periods = (useSchedule().data?.specialDays ?? [])
+    .filter(({ ordering }) => ordering)
+    .map(({ id, name, days }) => ({ id, name, from: days[0]?.date ?? '', to: days.at(-1)?.date ?? '' }))
+    .filter(({ to }) => to >= today);
+  return (
+    periods.length > 0 && (
+      <Row wrap gap="s">
+        {periods.map(({ id, name, ...dates }) => (
+          <Chip key={id} label={name} onPress={() => onChoose(dates)} />
+        ))}
+      </Row>
+    )
   );
 }
 
@@ -107,6 +129,7 @@ export function ProductTotalsScreen(): ReactNode {
               detail={say.chooseDates}
               onPress={() => setChoosing(true)}
             />
+            <SpecialDaysChips today={today} onChoose={setDates} />
             <Text variant="detail">{say.help}</Text>
           </Stack>
         }

@@ -20,6 +20,7 @@ export function LateHold({ order }: { order: Order }): ReactNode {
       ) : (
         <Notice text={standing} />
       )}
+      {order.lines.some(({ unavailable }) => unavailable) && <Notice tone="warn" text={say.missingUntold} />}
       <Failure error={leave.error} />
       {order.actions.includes('leave_at_till') && (
         <ConfirmButton

@@ -1,5 +1,5 @@
 import type { Moment } from '@butcher/core/contract/fields';
-import { describeOccasion } from '@butcher/core/locales/common/special-days';
+import { describeAnnouncement, describeOccasion } from '@butcher/core/locales/common/special-days';
 import { checkoutText } from '@butcher/core/locales/customer/checkout';
 import { capitalize } from '@butcher/core/locales/formats';
 import { useState, type ReactNode } from 'react';
@@ -65,11 +65,15 @@ export function SlotPicker({
     choosable.find(({ date }) => date === (value?.date ?? browsedDate)) ??
     (isStaying ? undefined : firstFree);
   const against = days.flatMap((each) => each.against);
-  const limits = new Set(
-    [...against, ...(day ? runningOutOn(day.date, contents, week) : [])].map((each) =>
+  const limits = new Set([
+    // Their greyed days would otherwise pass for a closure.
+    ...week.closedSpecialDays
+      .filter(({ dates }) => week.days.some(({ date }) => dates.includes(date)))
+      .map((closed) => describeAnnouncement(closed, week.today, language)),
+    ...[...against, ...(day ? runningOutOn(day.date, contents, week) : [])].map((each) =>
       describeUnavailability(each, language),
     ),
-  );
+  ]);
 
   function chooseDate(date: string): void {
     setBrowsedDate(date);

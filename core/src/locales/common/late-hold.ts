@@ -5,14 +5,15 @@ import { defineText, type Language } from '../text.ts';
 
 /** What both sides read about a card that is saved now and held later. */
 export const lateHoldText = defineText({
+  // In French, a bare « réservé » would be read as being about the meat.
   fr: {
-    toBeHeld: (day: string) => `Sera réservé le ${day}`,
+    toBeHeld: (day: string) => `Sera réservé sur votre carte le ${day}`,
     agreement: (amount: string, day: string) =>
-      `Rien n’est réservé aujourd’hui : votre carte est enregistrée, et ${amount} au plus y seront réservés le ${day}, ou à la pesée si elle a lieu avant.`,
+      `Aucune somme n’est réservée aujourd’hui : votre carte est enregistrée, et ${amount} au plus y seront réservés le ${day}, ou à la pesée si elle a lieu avant.`,
     margin: `C’est l’estimation plus ${HOLD_MARGIN_PERCENT} %. Vous ne payez que le prix réel, une fois la commande préparée.`,
     planned: (amount: string, day: string) =>
-      `Rien n’est réservé pour l’instant. ${amount} seront réservés sur la carte le ${day}, ou à la pesée si elle a lieu avant.`,
-    asked: (amount: string) => `La réservation de ${amount} attend la réponse de la banque.`,
+      `Aucune somme n’est réservée pour l’instant. ${amount} seront réservés sur la carte le ${day}, ou à la pesée si elle a lieu avant.`,
+    asked: (amount: string) => `La réservation bancaire de ${amount} attend la réponse de la banque.`,
     failed: (amount: string) => `${amount} n’ont pas pu être réservés sur la carte. Rien n’a été débité.`,
     booked: {
       name: 'Commande confirmée',
@@ -20,7 +21,7 @@ export const lateHoldText = defineText({
     },
     cardNeeded: {
       name: 'Votre carte est attendue',
-      help: 'La réservation n’a pas abouti. Présentez votre carte à nouveau, ou une autre : sans cela, la boucherie peut annuler la commande.',
+      help: 'La carte enregistrée n’a pas pu être utilisée. Présentez-la à nouveau, ou une autre : sans cela, la boucherie peut annuler la commande.',
     },
     held: 'Montant réservé sur la carte',
     changeCard: 'Changer de carte',
@@ -32,6 +33,8 @@ export const lateHoldText = defineText({
     shop: {
       failed:
         'La somme n’a pas pu être réservée sur la carte du client. Nous lui en demandons une autre chaque jour. Vous pouvez attendre, laisser la commande à régler en caisse, ou l’annuler.',
+      missingUntold:
+        'Le client ne saura qu’un article manque qu’à la validation de la pesée. Pour le prévenir dès maintenant, remplacez l’article ou écrivez-lui.',
       leaveAtTill: {
         title: 'Laisser à régler en caisse ?',
         text: 'La carte ne sera plus demandée : le client paiera toute la commande au retrait. Il en est prévenu.',
@@ -65,6 +68,8 @@ export const lateHoldText = defineText({
     shop: {
       failed:
         'The amount could not be held on the customer’s card. We ask them for another every day. You can wait, leave the order due at the till, or cancel it.',
+      missingUntold:
+        'The customer only learns that something is missing when the weights are confirmed. To tell them now, replace it or write to them.',
       leaveAtTill: {
         title: 'Leave it due at the till?',
         text: 'The card will no longer be asked for: the customer pays the whole order at pickup, and is told so.',

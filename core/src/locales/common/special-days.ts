@@ -12,8 +12,9 @@ const words = defineText({
     moreDates: (first: string, last: string) => `entre le ${first} et le ${last}`,
     pickup: (name: string, dates: string) => `${name} : retrait ${dates}`,
     orderUntil: (day: string) => `Commandez jusqu’au ${day}.`,
-    closed: 'Les commandes en ligne sont closes.',
+    closed: 'Les commandes en ligne sont closes pour cette occasion.',
     onlyFor: (names: string) => `Seulement pour « ${names} »`,
+    closedFor: (names: string) => `Commandes en ligne closes pour « ${names} »`,
     notFor: (names: string) => `Non proposé pour « ${names} »`,
     named: (name: string) => `« ${name} »`,
     left: (quantity: string, when: string) => `Plus que ${quantity} pour ${when}`,
@@ -25,8 +26,9 @@ const words = defineText({
     moreDates: (first, last) => `between ${first} and ${last}`,
     pickup: (name, dates) => `${name}: pickup ${dates}`,
     orderUntil: (day) => `Order by ${day}.`,
-    closed: 'Online orders are closed.',
+    closed: 'Online orders for it are closed.',
     onlyFor: (names) => `Only for ${names}`,
+    closedFor: (names) => `Online orders closed for ${names}`,
     notFor: (names) => `Not offered for ${names}`,
     named: (name) => name,
     left: (quantity, when) => `Only ${quantity} left for ${when}`,
@@ -63,7 +65,9 @@ export function describeSeason(
 ): string | null {
   const say = words[language];
   const namesOf = (occasions: Season['onlyFor']): string => occasions.map(({ name }) => name).join(', ');
-  if (onlyFor.length > 0) return say.onlyFor(namesOf(onlyFor));
+  const open = onlyFor.filter(({ isClosed }) => !isClosed);
+  if (open.length > 0) return say.onlyFor(namesOf(open));
+  if (onlyFor.length > 0) return say.closedFor(namesOf(onlyFor));
   return notFor.length > 0 ? say.notFor(namesOf(notFor)) : null;
 }
 

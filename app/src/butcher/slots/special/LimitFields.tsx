@@ -65,6 +65,8 @@ interface LimitFieldsProps extends Setting {
   kind: 'special' | 'daily';
   limits: QuantityLimit[];
   items: readonly Item[];
+  /** How much of each item is ordered so far. */
+  ordered?: readonly QuantityLimit[];
   readOnly?: boolean;
   onLift: (limit: QuantityLimit) => void;
 }
@@ -73,6 +75,7 @@ export function LimitFields({
   kind,
   limits,
   items,
+  ordered = [],
   readOnly = false,
   onLift,
   ...setting
@@ -84,10 +87,17 @@ export function LimitFields({
   const rows = items.flatMap((item) =>
     limits.filter(({ itemId }) => itemId === item.id).map((limit) => ({ item, limit })),
   );
-  const named = ({ label }: Item, detail: string | null): ReactNode => (
+  const orderedOf = ({ id }: Item): ReactNode => {
+    const soFar = ordered.find(({ itemId, quantity }) => itemId === id && quantity > 0);
+    return (
+      soFar && <Text variant="detail">{say.ordered(format.quantity(soFar.measure, soFar.quantity))}</Text>
+    );
+  };
+  const named = (item: Item, detail: string | null): ReactNode => (
     <Stack gap="none">
-      <Text variant="strong">{label}</Text>
+      <Text variant="strong">{item.label}</Text>
       {detail !== null && <Text variant="detail">{detail}</Text>}
+      {orderedOf(item)}
     </Stack>
   );
   return (
@@ -110,6 +120,7 @@ export function LimitFields({
       {!readOnly && <Button label={say.add} look="link" glyph={Plus} onPress={() => setSheet({})} />}
       {sheet && (
         <Sheet title={sheet.item?.label ?? say.add} scrolls={sheet.item !== undefined} onClose={close}>
+          {sheet.item && orderedOf(sheet.item)}
           {sheet.item ? (
             <QuantityForm {...setting} item={sheet.item} onDone={close} />
           ) : (

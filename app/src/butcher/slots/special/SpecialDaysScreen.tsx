@@ -1,6 +1,6 @@
 import { problemsOf } from '@butcher/core/contract/problems';
 import type { ShopSchedule } from '@butcher/core/contract/schedule';
-import { SpecialDaysPlan } from '@butcher/core/contract/special-days';
+import { SpecialDaysPlan, type SpecialDays } from '@butcher/core/contract/special-days';
 import { shopHomeText } from '@butcher/core/locales/butcher/shop-home';
 import { specialDaysText } from '@butcher/core/locales/butcher/special-days';
 import { basicText } from '@butcher/core/locales/common/basics';
@@ -35,6 +35,19 @@ interface EditorProps extends ScreenProps<'SpecialDays'> {
   items: Item[];
 }
 
+/** What web and telephone have taken of the limits as they are stored. */
+function useOrdered(stored: SpecialDays | undefined, today: string): Draft['limits'] {
+  const { shopId } = useWorkplace();
+  const date = stored?.days.find((day) => day.date >= today)?.date;
+  const stocks = useRead('get_day_load', { shopId, date }, { live: true }).data?.limits ?? [];
+  if (!stored || date === undefined) return [];
+  return stored.limits.flatMap((limit) =>
+    stocks
+      .filter(({ itemId, occasion }) => itemId === limit.itemId && occasion !== null)
+      .map(({ left }) => ({ ...limit, quantity: limit.quantity - left })),
+  );
+}
+
 function Editor({ specialDaysId, schedule, items }: EditorProps): ReactNode {
   const say = useText(specialDaysText);
   const basics = useText(basicText);
@@ -52,6 +65,7 @@ function Editor({ specialDaysId, schedule, items }: EditorProps): ReactNode {
   const today = schedule.today || opened.today;
   const [draft, setDraft] = useState(opened.draft);
   const [hasTried, setTried] = useState(false);
+  const ordered = useOrdered(stored, today);
   const saving = useScheduleWrite('save_special_days');
   const deletion = useScheduleWrite('delete_special_days');
 
@@ -99,6 +113,7 @@ function Editor({ specialDaysId, schedule, items }: EditorProps): ReactNode {
       <LimitFields
         kind="special"
         limits={draft.limits}
+        ordered={ordered}
         items={items}
         onSet={(limit, onDone) => {
           change({ limits: [...limitsBut(limit.itemId), limit] });
