@@ -60,7 +60,7 @@ test('special days: from an order on 25 November to its receipt on 24 December',
   await radio(page, '10:00').click();
   await expectText(
     page,
-    'Nothing is held today: your card is saved, and at most €86.25 will be held on it on Tuesday 21 December',
+    'Nothing is held today: your card will be saved, and at most €86.25 will be held on it on Tuesday 21 December',
   );
   await inspect(page, 'special-checkout');
   await tap(page, 'If something is missing Ask me');

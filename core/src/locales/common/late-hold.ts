@@ -9,7 +9,7 @@ export const lateHoldText = defineText({
   fr: {
     toBeHeld: (day: string) => `Sera réservé sur votre carte le ${day}`,
     agreement: (amount: string, day: string) =>
-      `Aucune somme n’est réservée aujourd’hui : votre carte est enregistrée, et ${amount} au plus y seront réservés le ${day}, ou à la pesée si elle a lieu avant.`,
+      `Aucune somme n’est réservée aujourd’hui : votre carte sera enregistrée, et ${amount} au plus y seront réservés le ${day}, ou à la pesée si elle a lieu avant.`,
     margin: `C’est l’estimation plus ${HOLD_MARGIN_PERCENT} %. Vous ne payez que le prix réel, une fois la commande préparée.`,
     planned: (amount: string, day: string) =>
       `Aucune somme n’est réservée pour l’instant. ${amount} seront réservés sur la carte le ${day}, ou à la pesée si elle a lieu avant.`,
@@ -45,7 +45,7 @@ export const lateHoldText = defineText({
   en: {
     toBeHeld: (day) => `To be held on ${day}`,
     agreement: (amount, day) =>
-      `Nothing is held today: your card is saved, and at most ${amount} will be held on it on ${day}, or when the order is weighed if that is sooner.`,
+      `Nothing is held today: your card will be saved, and at most ${amount} will be held on it on ${day}, or when the order is weighed if that is sooner.`,
     margin: `That is the estimate plus ${HOLD_MARGIN_PERCENT}%. You pay only the real price once the order is prepared.`,
     planned: (amount, day) =>
       `Nothing is held yet. ${amount} will be held on the card on ${day}, or when the order is weighed if that is sooner.`,

@@ -16,9 +16,9 @@ export const basketNewsText = defineText({
     allergensOf: (label: string) => `${label}, allergènes`,
     contents: (label: string, contents: string) => `${label} contient désormais : ${contents}`,
     understood: 'Compris',
-    wentThrough: (moment: string) => `Votre paiement a abouti : la commande est passée pour ${moment}.`,
+    wentThrough: (moment: string) => `Votre carte a été acceptée : la commande est passée pour ${moment}.`,
     alreadyOrdered: (lines: string) =>
-      `Votre paiement précédent a abouti, et ceci est déjà commandé : ${lines}. Régler ce panier fera une seconde commande.`,
+      `Votre carte avait été acceptée, et ceci est déjà commandé : ${lines}. Régler ce panier fera une seconde commande.`,
     seeOrder: 'Voir cette commande',
   },
   en: {
@@ -34,9 +34,9 @@ export const basketNewsText = defineText({
     allergensOf: (label) => `${label}, allergens`,
     contents: (label, contents) => `${label} now contains: ${contents}`,
     understood: 'Got it',
-    wentThrough: (moment) => `Your payment went through: the order is placed for ${moment}.`,
+    wentThrough: (moment) => `Your card was accepted: the order is placed for ${moment}.`,
     alreadyOrdered: (lines) =>
-      `Your earlier payment went through, and this is already ordered: ${lines}. Paying for this basket makes a second order.`,
+      `Your card had been accepted, and this is already ordered: ${lines}. Paying for this basket makes a second order.`,
     seeOrder: 'See that order',
   },
 });
