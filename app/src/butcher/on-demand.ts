@@ -1,4 +1,4 @@
-// The whole counter is one script: what two scripts share would be sent to every visitor.
+// The whole counter loads at once, so that no screen of it needs the network to open.
 export { BlockedCustomersScreen } from './blocking/BlockedCustomersScreen';
 export { BoardScreen } from './board/BoardScreen';
 export { AllergensScreen } from './catalog/allergens/AllergensScreen';

@@ -43,7 +43,7 @@ const errorText = defineText<Record<ErrorCode, string | ((details: ErrorDetails)
     too_many_requests_open: `Vous avez déjà ${LIMITS.openRequests} demandes en cours. Attendez une réponse ou annulez-en une.`,
     too_many_checkouts: 'Plusieurs paiements sont restés en suspens. Réessayez dans dix minutes.',
     already_ordered:
-      'Votre paiement précédent a abouti : la commande est déjà passée. Rien de plus n’a été débité.',
+      'Votre essai précédent a abouti : la commande est déjà passée. Rien de plus n’a été débité.',
     payment_declined: ({ providerMessage }) =>
       providerMessage ?? 'Le paiement n’a pas abouti. Essayez une autre carte.',
     payment_needed: 'Ce changement demande une nouvelle autorisation de votre carte.',
@@ -111,8 +111,7 @@ const errorText = defineText<Record<ErrorCode, string | ((details: ErrorDetails)
     slot_unavailable: 'This slot is no longer offered, pick another',
     too_many_requests_open: `You already have ${LIMITS.openRequests} open requests. Wait for an answer or cancel one.`,
     too_many_checkouts: 'Several payments were left unfinished. Try again in ten minutes.',
-    already_ordered:
-      'Your earlier payment went through: the order is already placed. Nothing more was charged.',
+    already_ordered: 'Your earlier try went through: the order is already placed. Nothing more was charged.',
     payment_declined: ({ providerMessage }) =>
       providerMessage ?? 'The payment did not go through. Try another card.',
     payment_needed: 'This change needs a new authorization on your card.',

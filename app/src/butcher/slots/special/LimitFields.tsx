@@ -8,7 +8,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
-import { useFormats, useText } from '../../../device/language';
+import { useLanguage, useFormats, useText } from '../../../device/language';
 import { Button, IconButton } from '../../../ui/Button';
 import { FormField, useSchemaForm } from '../../../ui/form';
 import { Card, Row, Stack } from '../../../ui/layout';
@@ -27,16 +27,20 @@ interface Setting {
 
 function QuantityForm({
   item,
+  limits,
   saving,
   onSet,
   onDone,
-}: Setting & { item: Item; onDone: () => void }): ReactNode {
+}: Setting & { item: Item; limits: QuantityLimit[]; onDone: () => void }): ReactNode {
   const say = useText(specialDaysText).limits;
   const { save, done } = useText(basicText);
   const measure = measureOf(item);
   const typed = measure === 'grams' ? typedKilograms : typedInteger;
+  const language = useLanguage();
+  const current = limits.find((limit) => limit.itemId === item.id && limit.measure === measure);
+  const units = current && current.quantity / (measure === 'grams' ? 1000 : 1);
   const { control, submit } = useSchemaForm(v.object({ quantity: typed(QuantityLimit.entries.quantity) }), {
-    quantity: '',
+    quantity: units?.toLocaleString(language, { useGrouping: false }) ?? '',
   });
   const set = submit(({ quantity }) => onSet({ itemId: item.id, measure, quantity }, onDone));
   return (
@@ -122,7 +126,7 @@ export function LimitFields({
         <Sheet title={sheet.item?.label ?? say.add} scrolls={sheet.item !== undefined} onClose={close}>
           {sheet.item && orderedOf(sheet.item)}
           {sheet.item ? (
-            <QuantityForm {...setting} item={sheet.item} onDone={close} />
+            <QuantityForm {...setting} item={sheet.item} limits={limits} onDone={close} />
           ) : (
             <ItemSearch
               items={items}
