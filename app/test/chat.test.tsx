@@ -18,7 +18,9 @@ jest.mock('expo-image-manipulator', () => {
 const tap = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('with the camera refused, a library photo is sent, then fetched with the token and kept off the disk', async () => {
-  await startApp(stage.customer, `/orders/${stage.orders.paid.id}/chat`);
+  // The two presets share the server, and each must see only its own photo.
+  const order = Platform.select({ ios: stage.orders.paid, android: stage.orders.ready });
+  await startApp(stage.customer, `/orders/${order.id}/chat`);
   await tap('Add a photo');
   await tap('Take a photo');
   await tap('Open the settings');

@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { waitFor, screen } from '@testing-library/react-native';
 import { startBasket, useBasket } from '../src/customer/basket/basket';
 import { chosenLineOf } from '../src/customer/basket/selection';
 import { COUNTER_TAB_PATHS, CUSTOMER_TAB_PATHS, STACK_PATHS } from '../src/navigation/routes';
@@ -74,7 +74,7 @@ test.each(Object.entries({ ...CUSTOMER_TAB_PATHS, ...COUNTER_TAB_PATHS, ...STACK
       path.startsWith('counter') ? shop.owner : customer,
       `/${path.replace(/:(\w+)\??/, (_, key) => PARAMETERS[key] ?? '')}`,
     );
-    expect((await screen.findAllByText(SIGNS_OF_LIFE[name]))[0]).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getAllByText(SIGNS_OF_LIFE[name])[0]).toBeOnTheScreen());
   },
 );
 

@@ -125,7 +125,7 @@ export async function addSampleOrders(local: LocalServer): Promise<{ owner: Pers
       contact: { id: randomUUID(), name, phone: `06 39 98 10 0${index}` },
       date: counter.page.today,
       time: 'afternoon',
-      lines: linesOf(counter, basket).lines.map((line) => ({ ...line, source: 'catalog' })),
+      lines: linesOf(counter, basket).lines.map((line) => ({ ...line, source: 'catalog' as const })),
       teamNote: null,
     });
     await work(counter, order, progress);

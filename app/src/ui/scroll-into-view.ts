@@ -6,7 +6,7 @@ export type ScrollHandle = ComponentRef<typeof ScrollView>;
 export type Box = Pick<ComponentRef<typeof View>, 'getBoundingClientRect'>;
 
 /** Scrolls as little as will show `box` with `roomBelow` under it. If both cannot fit, its top comes first. */
-export function scrollIntoView(scroller: ScrollHandle | null, box: Box, roomBelow: number = space.s): void {
+export function scrollIntoView(scroller: ScrollHandle | null, box: Box, roomBelow = space.s): void {
   const frame = scroller?.getNativeScrollRef();
   if (!frame) return;
   const [seen, wanted] = [frame.getBoundingClientRect(), box.getBoundingClientRect()];
