@@ -228,6 +228,7 @@ test('special days: a hold that fails is answered with a card, or left due at th
   await unavailable.click();
   await expect(text(counter, 'To tell them now')).toBeHidden();
   expect(await world.paymentsAt(shop)).toEqual([]);
+  await expectText(counter, 'To be held: €17.25');
 
   world.clock.set(FEAST_HOLD);
   const phone = await open(customer, `/orders/${renewed.id}`);
@@ -241,6 +242,7 @@ test('special days: a hold that fails is answered with a card, or left due at th
   await expect(heading(phone, 'Confirmed')).toBeVisible();
 
   await expectText(counter, 'could not be held on the customer’s card');
+  await expect(text(counter, 'To be held: €17.25')).toBeHidden();
   await inspect(counter, 'special-flagged');
   await tapAndConfirm(counter, 'Leave due at the till');
   await expectText(counter, 'TO PAY');

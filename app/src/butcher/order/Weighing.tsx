@@ -40,7 +40,7 @@ function Cover({ order, totalCents }: { order: Order; totalCents: number }): Rea
   const standing = describePayment(order, useLanguage());
   const { coveredCents, payment } = order;
   const overCents = totalCents - coveredCents;
-  const hasCover = payment.status === 'held' || payment.lateHold !== undefined;
+  const hasCover = ['held', 'hold_planned', 'hold_asked'].includes(payment.status);
   const { covered, overBy } = payment.lateHold ? say.holdToCome : say;
   const cover = overCents > 0 ? overBy(euros(coveredCents), euros(overCents)) : covered(euros(coveredCents));
   return (
