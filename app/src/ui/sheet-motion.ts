@@ -30,7 +30,7 @@ export interface SheetMotion {
 
 const SWIPE_LENGTH = 80;
 const COMING = { duration: 280, easing: Easing.out(Easing.poly(3)), useNativeDriver: true };
-const GOING = { duration: 180, easing: Easing.in(Easing.quad), useNativeDriver: true };
+const GOING = { duration: 180, easing: Easing.in(Easing.poly(2)), useNativeDriver: true };
 
 /** A link or a push may open a screen over the sheet's own. The sheet then waits for the way back. */
 function useIsScreenInFront(): boolean {
