@@ -1,10 +1,13 @@
 import { LIMITS } from '@butcher/core/rules/limits';
+import { firstPage } from '@butcher/server/orders/history';
 import { openDatabase } from '@butcher/server/platform/db/database';
 import { insertRow } from '@butcher/server/platform/db/statements';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, vi } from 'vitest';
 import { relationsOf } from '../access/tables.ts';
 import { codeOf, test } from '../support/api-test.ts';
+import { copyOrder } from '../support/copied-orders.ts';
+import { takeOrder } from '../support/order-book.ts';
 import { signUp } from '../support/people.ts';
 import { trade } from '../upgrade/trade.ts';
 
@@ -32,6 +35,17 @@ test('a signed-out caller’s refusal reaches nobody else', async ({ world, cust
   const callers = Array.from({ length: 120 }, (_, index) => (index % 4 === 0 ? gone : customer));
   const codes = await Promise.all(callers.map((caller) => codeOf(caller.call('list_orders', {}))));
   expect(codes).toEqual(callers.map((caller) => (caller === gone ? 'signed_out' : 'ok')));
+});
+
+test('a customer’s history is found without reading other people’s orders', async ({ world, shop }) => {
+  await copyOrder(world, await takeOrder(shop), 2000);
+  await world.sql('analyze orders');
+  const db = openDatabase(world.settings, world.clock);
+  const plan = await db
+    .asUser(null)
+    .run(sql.raw(`explain ${firstPage.sql}`))
+    .finally(db.close);
+  expect(JSON.stringify(plan)).toContain('Index Cond: (id = ANY');
 });
 
 describe('a transaction that fails keeps nothing', () => {

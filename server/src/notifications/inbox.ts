@@ -23,7 +23,8 @@ const IS_NOT_OVERTAKEN = sql`(listed.event <> 'new_message' or not exists (
 
 /** These, and the earlier messages that each stands for. */
 const withOvertaken = (ids: number[]): RawBuilder<boolean> =>
-  sql`id = any (${ids}::bigint[] || array(
+  sql`id = any (array(
+    select unnest(${ids}::bigint[]) union all
     select earlier.id from notifications named join notifications earlier using (order_id, side, event)
     where named.id = any (${ids}) and event = 'new_message' and earlier.id < named.id
   ))`;
