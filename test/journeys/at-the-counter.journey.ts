@@ -250,6 +250,7 @@ test('order book: a customer’s order that goes to the till keeps its code and 
   const page = await open(shop.owner, `/counter/orders/${order.id}`, TABLET);
   await expectText(page, 'To be held: €17.25');
   await field(page, 'Weight: Bavette').fill('520');
+  await tapAndConfirm(page, 'Confirm the weights', 'Charge €15.60');
   await expectText(page, 'Card hold failed');
   await expect(text(page, /The weighing was closed/)).toHaveCount(0);
   await tapAndConfirm(page, 'Leave due at the till');
