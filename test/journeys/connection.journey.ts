@@ -10,13 +10,13 @@ const SOCKETS = {
 
 for (const [fate, serve] of Object.entries(SOCKETS)) {
   test(`an order shows within 30 s when the butcher’s socket ${fate}`, async ({ open, shop, customer }) => {
-    const page = await open(shop.owner, '/counter');
+    const page = await open(shop.owner, 'about:blank');
     await page.clock.install();
     let sockets = 0;
     await page.routeWebSocket('**/api/events', (socket) =>
       sockets++ === 0 ? serve(socket) : socket.close(),
     );
-    await page.reload({ waitUntil: 'networkidle' });
+    await page.goto('/counter', { waitUntil: 'networkidle' });
     await expectText(page, 'Nothing to prepare');
 
     await placeOrder(customer, shop);

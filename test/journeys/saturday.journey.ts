@@ -23,12 +23,13 @@ test('shop day: the board rings for a new order until somebody has seen it', asy
   shop,
   customer,
 }) => {
-  const page = await open(shop.owner, '/counter', TABLET);
+  // While it is being installed the clock reads 1970, by which a running app would date its session.
+  const page = await open(shop.owner, 'about:blank', TABLET);
   let rings = 0;
   await page.exposeFunction('onRing', () => rings++);
   await page.addInitScript(() => (HTMLMediaElement.prototype.play = () => window.onRing()));
   await page.clock.install();
-  await page.reload({ waitUntil: 'networkidle' });
+  await page.goto('/counter', { waitUntil: 'networkidle' });
   await expectText(page, 'Nothing to prepare');
 
   await placeOrder(customer, shop);
