@@ -36,7 +36,7 @@ function partsOf(json: Buffer): Buffer[] {
 }
 
 /** Leaves out what the caller holds. Nothing is remembered, so any server can answer any read. */
-export function encodeParts(json: Buffer, knownParts: string): Buffer {
+export function encodeParts(json: Buffer, knownParts: string): string {
   const positions = new Map(knownParts.match(FINGERPRINTS)?.map((known, position) => [known, position]));
   const lines: Buffer[] = [];
   let previous = 0;
@@ -47,5 +47,6 @@ export function encodeParts(json: Buffer, knownParts: string): Buffer {
     else lines.push(Buffer.from(`\n${position - previous}`));
     previous = position ?? previous;
   }
-  return Buffer.concat(lines).subarray(1);
+  // As bytes, a fingerprint can pass for a zlib header, and the answer would be labelled but not compressed.
+  return Buffer.concat(lines).subarray(1).toString();
 }

@@ -37,7 +37,7 @@ function requireRecentApp({ headers }: FastifyRequest, oldestServed: string): vo
   if (byVersion.compare(version, oldestServed) < 0) throw new ApiError('update_required');
 }
 
-function bodyOf(answer: object, reply: FastifyReply): Buffer {
+function bodyOf(answer: object, reply: FastifyReply): Buffer | string {
   const json = encodeAnswer(answer);
   const knownParts = reply.request.headers[KNOWN_PARTS_HEADER];
   const isInParts = typeof knownParts === 'string' && json.length >= SMALLEST_IN_PARTS;
