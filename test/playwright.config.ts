@@ -8,8 +8,6 @@ export default defineConfig({
   globalSetup: './support/build-web-app.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // A journey that passes only the second time is still reported, as flaky.
-  retries: process.env.CI ? 1 : 0,
   workers: 3,
   timeout: 120_000,
   expect: { timeout: 15_000 },
