@@ -38,6 +38,34 @@ test.for([
   },
 );
 
+test('each similar replacement is measured against what the customer last agreed to', async ({
+  world,
+  shop,
+  customer,
+}) => {
+  await world.sql(`update products set allergens = '{milk}' where id = $1`, [shop.beef]);
+  const checkout = { ...(await prepareCheckout(customer, shop)), ifMissing: 'similar' };
+  let order = orderOf(await customer.call('create_order', checkout));
+  async function isAsked(priceCents, allergens, consent?) {
+    const lines = [{ source: 'free', label: 'Onglet', priceCents, allergens, replaces: order.lines[0].id }];
+    order = await shop.owner.call('change_lines', { ...about(order), lines, consent });
+    const amendmentId = order.proposedChange?.id;
+    if (amendmentId)
+      order = await customer.call('answer_change', { orderId: order.id, amendmentId, accepts: false });
+    return amendmentId !== undefined;
+  }
+
+  expect(await isAsked(1725, [])).toBe(false);
+  expect(await isAsked(1726, [])).toBe(true);
+  expect(await isAsked(1000, [])).toBe(false);
+  expect(await isAsked(1725, ['milk'])).toBe(false);
+
+  await isAsked(2000, [], 'telephone');
+  expect(await isAsked(2000, ['milk'])).toBe(true);
+  expect(await isAsked(2300, [])).toBe(false);
+  expect(await isAsked(2301, [])).toBe(true);
+});
+
 test('a change waits for the customer’s tap, and keeps a weight entered meanwhile', async ({
   shop,
   customer,

@@ -144,12 +144,19 @@ test('a contact is found by letters or digits, in their own shop, until erased o
   expect(await contacts()).toEqual([]);
 });
 
-test('“all seen” leaves an order that has changed since it was shown', async ({ shop, customer }) => {
+test('“all seen” clears the bell too, and leaves an order that has changed since it was shown', async ({
+  shop,
+  customer,
+}) => {
   const orders = [await placeOrder(customer, shop), await placeOrder(customer, shop)];
   await customer.call('edit_order', { ...about(orders[1]), slotStart: (await freeSlots(customer, shop))[3] });
   await shop.owner.call('mark_all_seen', { shopId: shop.id, orders: orders.map(about) });
   expect(await Promise.all(orders.map((order) => read(shop, order)))).toMatchObject([
     { seen: true },
     { seen: false },
+  ]);
+  expect((await shop.owner.call('list_unread_notifications', {})).notifications).toMatchObject([
+    { event: 'order_edited', orderNumber: 2 },
+    { event: 'new_order', orderNumber: 2 },
   ]);
 });

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { test } from '../support/api-test.ts';
-import { fromCatalog, kept, telephoneOrder } from '../support/order-book.ts';
+import { fromCatalog, kept, takeOrder, telephoneOrder } from '../support/order-book.ts';
 import { about, finalize, pieces, placeOrder, weightsOf } from '../support/ordering.ts';
 import { hireStaff } from '../support/shops.ts';
 
@@ -9,6 +9,23 @@ test('a draft that is sent again on other terms undoes nothing', async ({ shop }
   const order = await shop.owner.call('take_order', draft);
   const weighed = await shop.owner.call('save_weights', weightsOf(order, 520));
   expect(await shop.owner.call('take_order', { ...draft, time: 'afternoon' })).toEqual(weighed);
+});
+
+test('a draft that has waited leaves what colleagues have corrected of its contact', async ({ shop }) => {
+  const { contact } = telephoneOrder(shop);
+  async function takeFor(typed, seen = contact) {
+    const { customerName, customerPhone } = await takeOrder(shop, {
+      contact: { ...contact, ...typed, seen },
+    });
+    return `${customerName}, ${customerPhone}`;
+  }
+  const asNew = { name: '', phone: '' };
+
+  expect(await takeFor({}, asNew)).toBe('Mme D’Arcy, 06 39 98 12 34');
+  expect(await takeFor({ name: 'Mme Darcy' })).toBe('Mme Darcy, 06 39 98 12 34');
+  expect(await takeFor({ phone: '06 39 98 00 07' })).toBe('Mme Darcy, 06 39 98 00 07');
+  expect(await takeFor({ name: 'Mme Darcie' })).toBe('Mme Darcy, 06 39 98 00 07');
+  expect(await takeFor({}, asNew)).toBe('Mme Darcy, 06 39 98 00 07');
 });
 
 test('a taken order can be changed back to what it was', async ({ shop }) => {

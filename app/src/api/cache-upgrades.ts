@@ -42,6 +42,7 @@ export const CACHE_UPGRADES: Upgrade[] = [
       bagPlace: null,
       teamNote: null,
       ifMissing: 'ask',
+      agreedLines: [],
       proposedChange: null,
       codeRule: 'required',
       ticks: [],

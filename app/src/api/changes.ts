@@ -40,11 +40,11 @@ const WRITES: Partial<Record<OperationName, Touched>> = {
   set_scale_layout: SETTINGS,
   set_scale_code: SETTINGS,
   mark_notifications_read: NOTIFICATIONS,
-  mark_all_seen: touchedByOrder(),
+  mark_all_seen: isLiveFor(),
 };
 
 /** A notification has an event of its own. */
-function touchedByOrder(orderId?: string): Touched {
+function touchedByOrder(orderId: string): Touched {
   const isLive = isLiveFor(orderId);
   return (query) => isLive(query) && !NOTIFICATIONS(query);
 }

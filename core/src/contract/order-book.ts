@@ -25,7 +25,13 @@ import { BasketLine, linesOf, OrderLine, Quantity } from './order-lines.ts';
 import { AboutOrderAs, AboutOrderVersion, HalfDay, Order } from './orders.ts';
 
 /** The client makes a new contact's id. Sending a known one with another name or number corrects it. */
-export const Contact = v.object({ id: Id, name: Name, phone: orBlank(Phone) });
+export const Contact = v.object({
+  id: Id,
+  name: Name,
+  phone: orBlank(Phone),
+  /** The copy that this started from, blank for a new contact. What has been corrected since then stays. */
+  seen: v.optional(v.object({ name: orBlank(Name), phone: orBlank(Phone) })),
+});
 export type Contact = v.InferOutput<typeof Contact>;
 
 /** The line of the order that this one stands in for. */
@@ -131,7 +137,8 @@ export const orderBookOperations = {
     output: Order,
   },
   mark_all_seen: {
-    summary: 'Record that somebody has seen these orders, unless they have changed since.',
+    summary:
+      'Record that somebody has seen these orders and the notices of their arrival, unless they have changed since.',
     access: 'account',
     input: v.object({ shopId: Id, orders: listOf(AboutOrderVersion, 1, LIMITS.ordersSeenAtOnce) }),
     output: Nothing,

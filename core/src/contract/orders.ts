@@ -209,6 +209,14 @@ export const OrderSummary = v.object({
 });
 export type OrderSummary = v.InferOutput<typeof OrderSummary>;
 
+/** What the customer last agreed to in place of a line. It lapses when they agree to another quantity. */
+const AgreedLine = v.object({
+  lineId: Id,
+  quantity: Count,
+  ...v.pick(OrderLine, ['estimateCents', 'allergens', 'alcohol']).entries,
+});
+export type AgreedLine = v.InferOutput<typeof AgreedLine>;
+
 export const Order = v.object({
   ...OrderSummary.entries,
   today: ParisDate,
@@ -217,6 +225,8 @@ export const Order = v.object({
   contactId: v.nullable(Id),
   teamNote: v.nullable(v.string()),
   ifMissing: IfMissing,
+  /** What “similar” is measured against, once the shop has changed the lines without asking. */
+  agreedLines: v.array(AgreedLine),
   /** The shop's change that waits for an answer, with the lines that the order would then have. */
   proposedChange: v.nullable(
     v.object({ id: Id, lineChanges: v.array(LineChange), lines: v.array(OrderLine) }),

@@ -1,6 +1,6 @@
 import type { OrderLine } from '../contract/order-lines.ts';
 import type { Order } from '../contract/orders.ts';
-import { consentNeeded } from './consent.ts';
+import { consentNeeded, type OrderToChange } from './consent.ts';
 import { enteredLinesOf, type EnteredLine } from './entered-lines.ts';
 import { quantityOf } from './offers.ts';
 import { priceLine } from './pricing.ts';
@@ -21,10 +21,8 @@ const isReplaced = ({ id }: OrderLine, entered: readonly EnteredLine[]): boolean
   entered.some(({ replaces }) => replaces === id);
 
 /** What the lines that staff have entered would do to a customer's order. */
-export function draftedChange(
-  { lines, ifMissing }: Pick<Order, 'lines' | 'ifMissing'>,
-  entered: readonly EnteredLine[],
-): DraftedChange {
+export function draftedChange(order: OrderToChange, entered: readonly EnteredLine[]): DraftedChange {
+  const { lines } = order;
   const gone = goneFrom(lines, entered);
   const stillMissing = gone.filter((line) => line.unavailable && !isReplaced(line, entered));
   const wanted = [...entered, ...enteredLinesOf(stillMissing)];
@@ -41,7 +39,7 @@ export function draftedChange(
     gone,
     wanted,
     isChanged: after.length !== lines.length || !lines.every(isUntouched),
-    needs: consentNeeded(ifMissing, lines, after),
+    needs: consentNeeded(order, after),
   };
 }
 

@@ -32,6 +32,13 @@ test('each keeps what only they changed, and one’s own stands where both did',
   });
 });
 
+test('a contact’s name and number combine, but never with another contact’s', () => {
+  const own = { contact: { ...seen.contact, phone: '06 39 98 00 07' } };
+  const renamed = { ...seen.contact, name: 'Mme Darcy' };
+  expect(combined(own, { contact: renamed }).contact).toEqual({ ...own.contact, name: 'Mme Darcy' });
+  expect(combined(own, { contact: { ...renamed, id: 'another' } }).contact).toEqual(own.contact);
+});
+
 test('both people’s lines are added, changed and removed', () => {
   const own = [line('a', 1), line('c', 1, false)];
   const theirs = [line('a', 3), line('b', 1), line('d', 1)];

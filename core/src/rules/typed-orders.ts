@@ -35,10 +35,16 @@ const wordingOf = (order: TypedOrder): unknown => ({ ...order, lines: order.line
 export const isSameOrder = (one: TypedOrder, other: TypedOrder): boolean =>
   isSameValue(wordingOf(one), wordingOf(other));
 
+/** Each field is `theirs`, unless `own` has changed it. */
+const combineFields = <Fields extends object>(seen: Fields, own: Fields, theirs: Fields): Fields => ({
+  ...theirs,
+  ...Object.fromEntries(
+    Object.entries(own).filter(([field, value]) => !isSameValue(value, seen[field as keyof Fields])),
+  ),
+});
+
 /** Two people's changes to what both had `seen`. Where both changed one thing, `own` stands. */
 export function combineChanges(seen: TypedOrder, own: TypedOrder, theirs: TypedOrder): TypedOrder {
-  const pick = <Part extends keyof TypedOrder>(part: Part): TypedOrder[Part] =>
-    isSameValue(own[part], seen[part]) ? theirs[part] : own[part];
   const twinIn = ({ lines }: TypedOrder, line: EnteredLine): EnteredLine | undefined =>
     lines.find(({ id }) => id === line.id);
 
@@ -48,11 +54,11 @@ export function combineChanges(seen: TypedOrder, own: TypedOrder, theirs: TypedO
     return now ? line : { ...line, isKept: false };
   });
   return {
-    contact: pick('contact'),
+    ...combineFields(seen, own, theirs),
+    ...(own.contact.id === theirs.contact.id && {
+      contact: combineFields(seen.contact, own.contact, theirs.contact),
+    }),
     lines: [...ownLines, ...theirs.lines.filter((line) => !twinIn(seen, line) && !twinIn(own, line))],
-    date: pick('date'),
-    time: pick('time'),
-    teamNote: pick('teamNote'),
   };
 }
 

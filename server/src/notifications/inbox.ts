@@ -1,5 +1,6 @@
 import { MOST_UNREAD_LISTED, type Notification } from '@butcher/core/contract/notifications';
 import { CompiledQuery, sql, type RawBuilder } from 'kysely';
+import type { Transaction } from '../platform/db/database.ts';
 import { CUSTOMER_NAME } from '../platform/db/fragments.ts';
 import { pageOf } from '../platform/db/rows.ts';
 import { precompile, query } from '../platform/db/statements.ts';
@@ -92,25 +93,29 @@ export const listUnreadNotifications: Handler<'list_unread_notifications'> = asy
   notifications: await read(context, selectUnread),
 });
 
+/** Those of the caller's inboxes that match. */
+export function markRead(tx: Transaction, filter: RawBuilder<boolean>, now: Date): void {
+  // Locked in the same order as by the delivery job, so that the two cannot deadlock.
+  const unread = query
+    .selectFrom('notifications')
+    .select('id')
+    .where(sql<boolean>`inbox_id = any (${OWN_INBOXES}) and inbox_id is not null and read_at is null`)
+    .where(filter)
+    .orderBy('id')
+    .forNoKeyUpdate();
+  void tx.run(
+    query
+      .updateTable('notifications')
+      .set({ readAt: now })
+      .where(sql<boolean>`id = any (array${unread})`),
+  );
+}
+
 export const markNotificationsRead: Handler<'mark_notifications_read'> = async (
   { ids, upTo = Number.MAX_SAFE_INTEGER },
   { db, caller, clock },
 ) => {
-  await db.asUser(caller).transaction((tx) => {
-    // Locked in the same order as by the delivery job, so that the two cannot deadlock.
-    const unread = query
-      .selectFrom('notifications')
-      .select('id')
-      .where(sql<boolean>`inbox_id = any (${OWN_INBOXES}) and inbox_id is not null and read_at is null`)
-      .where(ids ? withOvertaken(ids) : sql<boolean>`id <= ${upTo}`)
-      .orderBy('id')
-      .forNoKeyUpdate();
-    void tx.run(
-      query
-        .updateTable('notifications')
-        .set({ readAt: clock.now() })
-        .where(sql<boolean>`id = any (array${unread})`),
-    );
-  });
+  const named = ids ? withOvertaken(ids) : sql<boolean>`id <= ${upTo}`;
+  await db.asUser(caller).transaction((tx) => markRead(tx, named, clock.now()));
   return {};
 };

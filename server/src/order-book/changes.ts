@@ -1,6 +1,6 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { Consent } from '@butcher/core/contract/orders';
-import { consentNeeded } from '@butcher/core/rules/consent';
+import { agreedLinesAfter, consentNeeded } from '@butcher/core/rules/consent';
 import { sql } from 'kysely';
 import { act } from '../orders/act.ts';
 import { actOnAmountDue } from '../orders/actions/supplements.ts';
@@ -38,18 +38,18 @@ export const changeLines: Handler<'change_lines'> = (input, context) =>
     const amendment = proposeAmendment(lock, scope, { slotStart: order.slotStart, lines });
     if (amendment.lineChanges.length === 0)
       throw new ApiError('invalid_input', { fields: { lines: { rule: 'invalid' } } });
-    const needed = consentNeeded(
-      order.ifMissing,
-      change.lines,
-      lines.map((line, index) => ({ ...input.lines[index], ...line })),
-    );
+    const before = { ...order, lines: change.lines };
+    const after = lines.map((line, index) => ({ ...input.lines[index], ...line }));
+    const needed = consentNeeded(before, after);
 
     // Weeks ahead, a change neither starts the preparation nor asks the card.
     if (order.paymentMethod !== 'hold_later') reopenWeighing(change);
     change.revise();
-    if (needed === 'nothing') return apply(change, amendment, input.consent);
-    if (needed === 'beforehand' || input.consent)
-      return apply(change, amendment, input.consent ?? 'beforehand');
+    if (input.consent) return apply(change, amendment, input.consent);
+    if (needed !== 'answer') {
+      change.update({ agreedLines: agreedLinesAfter(before, after) });
+      return apply(change, amendment, needed === 'beforehand' ? needed : undefined);
+    }
     change.update({ proposedAmendmentId: amendment.id });
     change.record('change_proposed', { amendmentId: amendment.id });
     change.notify('change_proposed');

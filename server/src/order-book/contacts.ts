@@ -13,13 +13,24 @@ import { HOUR } from '../platform/time/durations.ts';
 import { parisMoment } from '../platform/time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
 
-export function saveContact(tx: Transaction, shopId: string, { id, name, phone }: Contact, now: Date): void {
-  const details = {
-    name,
-    phone,
-    searchKey: searchKeyOf({ name, phone }),
-    lastOrderAt: now,
-  };
+/** A draft may have waited for days, and an order is never refused over a name: a colleague's correction stands. */
+export async function saveContact(
+  tx: Transaction,
+  shopId: string,
+  { id, seen, ...sent }: Contact,
+  now: Date,
+): Promise<void> {
+  const [stored] = await tx.run(
+    query
+      .selectFrom('contacts')
+      .select(['name', 'phone'])
+      .where((eb) => eb.and({ shopId, id }))
+      .forNoKeyUpdate(),
+  );
+  const latest = (field: keyof typeof sent): typeof sent =>
+    stored && seen && stored[field] !== seen[field] ? stored : sent;
+  const contact = { name: latest('name').name, phone: latest('phone').phone };
+  const details = { ...contact, searchKey: searchKeyOf(contact), lastOrderAt: now };
   void tx.run(
     query
       .insertInto('contacts')

@@ -1,6 +1,8 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { orderBookOperations } from '@butcher/core/contract/order-book';
+import { REPEATED_EVENTS } from '@butcher/core/contract/ring';
 import { sql } from 'kysely';
+import { markRead } from '../notifications/inbox.ts';
 import { act } from '../orders/act.ts';
 import { requireRole } from '../platform/db/access.ts';
 import { idAmong } from '../platform/db/fragments.ts';
@@ -25,16 +27,19 @@ export const orderBookHandlers: Handlers<typeof orderBookOperations> = {
     db.asClerk(caller).transaction(async (tx) => {
       await requireRole(tx, shopId, 'staff');
       void tx.run(takeLock(...orders.map(({ orderId }) => `order ${orderId}`).sort()));
-      const seen = { unseenSince: null, updatedAt: clock.now() };
+      const now = clock.now();
       const versions = Object.fromEntries(orders.map(({ orderId, version }) => [orderId, version]));
-      void tx.run(
+      const seen = await tx.run(
         query
           .updateTable('orders')
-          .set(seen)
+          .set({ unseenSince: null, updatedAt: now })
           .where('shopId', '=', shopId)
           .where(idAmong(Object.keys(versions)))
-          .where(sql<boolean>`to_jsonb(version) = ${versions}::jsonb -> id::text`),
+          .where(sql<boolean>`to_jsonb(version) = ${versions}::jsonb -> id::text`)
+          .returning('id'),
       );
+      const ids = seen.map(({ id }) => id);
+      markRead(tx, sql`order_id = any (${ids}) and event in (${sql.join(REPEATED_EVENTS)})`, now);
       return {};
     }),
 

@@ -37,7 +37,7 @@ async function writeDown(change: OrderChange, taken: TakenOrder, callDigest: str
   ]);
   const { readyAt, placeAt } = timesOf(taken, load);
   takePlaceRegardless(lock.tx, { ...scope, slotStart: placeAt });
-  saveContact(lock.tx, scope.shopId, contact, lock.now);
+  await saveContact(lock.tx, scope.shopId, contact, lock.now);
   const amendment = proposeAmendment(lock, scope, { slotStart: readyAt, lines }, callDigest);
   const isRecut = change.lines.some((old) =>
     lines.some(({ id, note }) => id === old.id && note !== old.note),

@@ -1,8 +1,8 @@
 import { boardText } from '@butcher/core/locales/butcher/board';
-import { ordersOfConcern } from '@butcher/core/rules/board';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import Plus from 'lucide-react-native/icons/plus';
 import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactNode } from 'react';
 import { boardQuery } from '../../api/board';
@@ -19,7 +19,6 @@ import { NextSetUpStep, SetUpList } from '../shop/SetUpList';
 import { ShopStatusNotice } from '../shop/ShopStatusNotice';
 import { useStanding } from '../shop/use-standing';
 import { BoardOrders } from './BoardOrders';
-import { NewOrderButton } from './NewOrderButton';
 
 export function BoardScreen(): ReactNode {
   const say = useText(boardText);
@@ -41,6 +40,11 @@ export function BoardScreen(): ReactNode {
     );
   }
 
+  const newOrder = {
+    label: say.newOrder,
+    glyph: Plus,
+    onPress: () => navigation.navigate('TakeOrder'),
+  } satisfies ButtonProps;
   const cuttingList = {
     label: say.cuttingList,
     glyph: Scissors,
@@ -48,14 +52,12 @@ export function BoardScreen(): ReactNode {
   } satisfies ButtonProps;
   const actions = (
     <>
-      {isTablet && <NewOrderButton look="quiet" />}
+      {isTablet && <Button {...newOrder} look="quiet" />}
       {isTablet ? <Button {...cuttingList} look="quiet" /> : <IconButton {...cuttingList} />}
       <NotificationsButton />
     </>
   );
-  // While it rings, the new orders take the footer's place.
-  const isRinging = reading.data !== undefined && ordersOfConcern('unseen', reading.data).length > 0;
-  const footer = !isTablet && !isRinging && <NewOrderButton look="main" />;
+  const footer = !isTablet && <Button {...newOrder} />;
   return (
     <Screen title={say.title} actions={actions} footer={footer} wide scrolls={false}>
       <Loaded reading={reading}>{(board) => <BoardOrders board={board} />}</Loaded>

@@ -16,7 +16,6 @@ import { Failure } from '../../ui/states';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { radius, space, TONES, useTheme } from '../../ui/theme';
-import { NewOrderButton } from './NewOrderButton';
 
 const styles = StyleSheet.create({
   bar: { paddingBottom: space.xs },
@@ -63,7 +62,6 @@ function Unseen({ orders, onShow }: { orders: OrderSummary[]; onShow: () => void
           busy={markSeen.isPending}
           onPress={() => markSeen.mutate({ shopId, orders: seen })}
         />
-        {!isTablet && <NewOrderButton look="icon" />}
       </Row>
     </Stack>
   );

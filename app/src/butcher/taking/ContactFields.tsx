@@ -53,7 +53,8 @@ function ContactSearch({ draft, problems, onDone }: ContactProps): ReactNode {
         label: name,
         detail: phone ?? undefined,
         pick() {
-          setContact(draft, 'known', { id, name, phone: phone ?? '' });
+          const foundContact = { id, name, phone: phone ?? '' };
+          setContact({ ...draft, foundContact }, 'known', foundContact);
           onDone();
         },
       }))}

@@ -9,15 +9,17 @@ import { rememberOrder } from '../../api/orders';
 import { useDelivery } from '../../api/outbox';
 import { currentSession } from '../../api/session';
 import { rememberContactOf } from './contacts';
-import { correctionOf, type Draft } from './drafts';
+import { correctionOf, seenContactOf, type Draft } from './drafts';
 import { deliver, enqueue, announceDelivery, useSavedOrders, type SavedOrder } from './saved-orders';
 import { keptCatalog } from './use-items';
 
 const CATALOG_READ_EVERY_MS = 30 * 60_000;
 
 /** The same draft always makes the same call, which is how the server knows a repeat. */
-function send({ id, shopId, typed, seen }: Draft): Promise<Order> {
-  const taken = { ...typed, time: pickupTimeIn(typed.time), lines: typed.lines.map(staffLineOf) };
+function send(draft: Draft): Promise<Order> {
+  const { id, shopId, typed, seen } = draft;
+  const contact = { ...typed.contact, seen: seenContactOf(draft) };
+  const taken = { ...typed, contact, time: pickupTimeIn(typed.time), lines: typed.lines.map(staffLineOf) };
   return seen
     ? call('change_taken_order', { orderId: id, version: seen.version, ...taken })
     : call('take_order', { draftId: id, shopId, ...taken });

@@ -12,8 +12,10 @@ import * as v from 'valibot';
 import { countAsUnsent } from '../../api/outbox';
 import { createStoredState, personalKey } from '../../device/stored-state';
 
+const StoredContact = v.object({ id: v.string(), name: v.string(), phone: v.string() });
+
 const StoredOrder: v.GenericSchema<unknown, TypedOrder> = v.object({
-  contact: v.object({ id: v.string(), name: v.string(), phone: v.string() }),
+  contact: StoredContact,
   lines: v.array(
     v.object({
       id: v.string(),
@@ -37,6 +39,8 @@ export const Draft = v.object({
   typed: StoredOrder,
   /** While it is `sought`, the contact's name is what stands in the search. */
   contactIs: v.picklist(['sought', 'new', 'known']),
+  /** The contact as the search gave them, before any correction. */
+  foundContact: v.optional(StoredContact),
   soughtProduct: v.string(),
   /** The order that is being changed, as this person last saw it. */
   seen: v.nullable(v.object({ number: v.number(), version: v.number(), typed: StoredOrder })),
@@ -92,13 +96,23 @@ export function toSave(draft: Draft): Draft {
   };
 }
 
+/** The copy that the draft's contact was typed over. A new contact's is blank. */
+export function seenContactOf({ typed, foundContact, seen }: Draft): { name: string; phone: string } {
+  const { name = '', phone = '' } =
+    [seen?.typed.contact, foundContact].find((each) => each?.id === typed.contact.id) ?? {};
+  return { name, phone };
+}
+
 export const toCorrect = (saved: Draft): Draft =>
   saved.seen ? saved : { firstSaved: saved.typed, ...saved };
 
 const FIRST_VERSION = 1;
 
 /** What a correction still changes of the order that its draft made. Nobody here has seen a later version. */
-export function correctionOf(order: Order, { typed, seen, firstSaved }: Draft): Draft | undefined {
+export function correctionOf(
+  order: Order,
+  { typed, seen, firstSaved, foundContact }: Draft,
+): Draft | undefined {
   if (seen || !firstSaved) return undefined;
   const booked = draftOf(order);
   const corrected = withBookedLines(typed, booked.typed);
@@ -108,6 +122,7 @@ export function correctionOf(order: Order, { typed, seen, firstSaved }: Draft): 
     typed: corrected,
     seen: { number: order.number, version: FIRST_VERSION, typed: withBookedLines(firstSaved, booked.typed) },
     firstSaved,
+    foundContact,
   };
 }
 

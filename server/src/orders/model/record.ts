@@ -55,6 +55,7 @@ const defaultsAt = (now: Date): Omit<OrderRecord, Essential> => ({
   teamNote: null,
   bagPlace: null,
   ifMissing: 'ask',
+  agreedLines: [],
   proposedAmendmentId: null,
   readyOncePaid: false,
   paymentMethod: 'hold',

@@ -57,6 +57,7 @@ export interface Columns {
   'orders.half_day': Order['halfDay'];
   'orders.if_missing': Generated<Order['ifMissing']>;
   'orders.supplement_status': Order['supplementStatus'];
+  'orders.agreed_lines': Generated<Order['agreedLines']>;
   'orders.refund_grants': Generated<RefundGrant[]>;
   'orders.closed_at': GeneratedAlways<Date | null>;
   'order_lines.pricing_mode': OrderLine['pricingMode'];
