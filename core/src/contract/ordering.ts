@@ -24,6 +24,9 @@ export const CustomRequest = v.object({
 /** The client names its basket or form with `draftId`: however often it is sent, it makes one order. */
 const NewOrder = v.object({ draftId: Id, shopId: Id, slotStart: Instant });
 
+/** The customer declares that they are 18 or over. It is kept with the terms, and the shop checks at the counter. */
+const IsOfAge = v.optional(v.boolean());
+
 export const orderingOperations = {
   open_payment_session: {
     summary:
@@ -49,6 +52,7 @@ export const orderingOperations = {
       ...NewOrder.entries,
       lines: linesOf(BasketLine),
       ifMissing: v.optional(IfMissing),
+      isOfAge: IsOfAge,
       payment: CardPayment,
     }),
     output: PaymentOutcome,
@@ -107,6 +111,7 @@ export const orderingOperations = {
       slotStart: v.optional(Instant),
       lines: v.optional(listOf(v.object({ lineId: Id, quantity: Quantity }), 0, LIMITS.basketLines)),
       added: v.optional(listOf(BasketLine, 0, LIMITS.basketLines), []),
+      isOfAge: IsOfAge,
       payment: v.optional(CardPayment),
     }),
     output: PaymentOutcome,
@@ -125,6 +130,7 @@ export const orderingOperations = {
       orderId: Id,
       slotStart: v.optional(Instant),
       ifMissing: v.optional(IfMissing),
+      isOfAge: IsOfAge,
       payment: CardPayment,
     }),
     output: PaymentOutcome,

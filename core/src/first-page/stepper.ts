@@ -3,6 +3,7 @@ import { describePrice, storefrontText } from '../locales/customer/storefront.ts
 import { formats } from '../locales/formats.ts';
 import type { Language } from '../locales/text.ts';
 import { GLYPHS } from '../look/glyphs.generated.ts';
+import { canStillBeOrdered } from '../rules/availability.ts';
 import { html, type Html } from '../rules/html.ts';
 import { stepsFrom, type Item } from '../rules/items.ts';
 import { measureOf } from '../rules/offers.ts';
@@ -64,5 +65,5 @@ export function priceAndStepper(item: Item, quantity: number, language: Language
       <p class="strong">${price}</p>
       ${detail !== null && html`<p>${detail}</p>`}
     </div>
-    <div class="stepper strong">${buttons}</div>`;
+    ${canStillBeOrdered(item) && html`<div class="stepper strong">${buttons}</div>`}`;
 }

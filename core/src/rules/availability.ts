@@ -1,12 +1,20 @@
 import type { Product } from '../contract/catalog.ts';
 import type { Moment } from '../contract/fields.ts';
-import type { Occasion } from '../contract/occasions.ts';
+import type { Occasion, Stock } from '../contract/occasions.ts';
 import type { Season } from './special-days.ts';
 
 const HOUR_MS = 3_600_000;
 
 /** When a product or a box can be had. */
 export type Availability = Pick<Product, 'soldOutOn' | 'noticeHours' | 'weekdays'>;
+
+/** False for an item that is kept for special days, once each of them is past its cut-off or has none left. */
+export function canStillBeOrdered({ onlyFor, stocks }: Season & { stocks: Stock[] }): boolean {
+  const soldOutDates = stocks.filter(({ left }) => left <= 0).flatMap(({ dates }) => dates);
+  const isOpen = ({ isClosed, dates }: Occasion): boolean =>
+    !isClosed && dates.some((date) => !soldOutDates.includes(date));
+  return onlyFor.length === 0 || onlyFor.some(isOpen);
+}
 
 /** Why an item that is ordered `now` cannot be collected at `slot`, or null if it can. */
 export function whyUnavailable(

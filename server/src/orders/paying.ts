@@ -91,7 +91,7 @@ export const createOrder: Handler<'create_order'> = (input, context) => {
       readOffers(tx, { shopId, itemIds: input.lines.map((line) => line.itemId) }, slotStart, now),
     ]);
     const lines = priceLines(input.lines.map((line) => ({ ...line, offer: offerFor(line, offers) })));
-    const terms = { slotStart, lines, ifMissing: input.ifMissing };
+    const terms = { slotStart, lines, ifMissing: input.ifMissing, isOfAge: input.isOfAge };
     if (isLimited) await takeQuantities(lock, { orderId, shopId }, terms);
     return chargeFor(shopId, terms, now);
   });

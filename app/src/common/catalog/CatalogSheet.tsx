@@ -18,12 +18,21 @@ import { Stepper } from './Stepper';
 interface CatalogSheetProps {
   title: string;
   qrSlug: string;
+  /** By default, anything. */
+  canAdd?: (item: Item) => boolean;
   quantityOf: (item: Item) => number;
   onChange: (item: Item, quantity: number) => void;
   onClose: () => void;
 }
 
-export function CatalogSheet({ title, qrSlug, quantityOf, onChange, onClose }: CatalogSheetProps): ReactNode {
+export function CatalogSheet({
+  title,
+  qrSlug,
+  canAdd = () => true,
+  quantityOf,
+  onChange,
+  onClose,
+}: CatalogSheetProps): ReactNode {
   const say = useText(basicText);
   const { search, nothingFound } = useText(storefrontText);
   const format = useFormats();
@@ -55,11 +64,13 @@ export function CatalogSheet({ title, qrSlug, quantityOf, onChange, onClose }: C
                   </Text>
                   <ItemMarks item={item} today={today} />
                 </Stack>
-                <Stepper
-                  offer={item}
-                  quantity={quantityOf(item)}
-                  onChange={(quantity) => onChange(item, quantity)}
-                />
+                {(quantityOf(item) > 0 || canAdd(item)) && (
+                  <Stepper
+                    offer={item}
+                    quantity={quantityOf(item)}
+                    onChange={(quantity) => onChange(item, quantity)}
+                  />
+                )}
               </Row>
             )}
           />

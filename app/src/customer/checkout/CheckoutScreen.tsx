@@ -73,7 +73,7 @@ function Checkout(basket: PricedBasket): ReactNode {
           review={review}
           awaitsBank={earlierPayment === 'pending'}
           disabled={earlierPayment !== 'none'}
-          pay={(payment) => sendDraft('create_order', { ...order, payment })}
+          pay={(payment) => sendDraft('create_order', { ...order, isOfAge: review.age.isOfAge, payment })}
           onPaid={({ id }) => {
             showNewOrder(id);
             emptyBasket();

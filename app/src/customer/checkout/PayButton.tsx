@@ -19,7 +19,6 @@ import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Failure } from '../../ui/states';
-import { Toggle } from '../../ui/Toggle';
 import { WebFrame } from '../../ui/WebFrame';
 import { LateHoldAgreement } from './HoldSummary';
 import { Obstacles, type Review } from './review';
@@ -84,7 +83,6 @@ export function PayButton({
   const { retry } = useText(basicText);
   const [page, setPage] = useState<GatewayPage | null>(null);
   const [isAbandoning, setAbandoning] = useState(false);
-  const [age, setAge] = useState<'unsaid' | 'missing' | 'confirmed'>('unsaid');
   const abandon = useWrite('abandon_payment');
   const charge = useMutation({
     mutationFn: pay,
@@ -143,7 +141,7 @@ export function PayButton({
   const unanswered = charge.error?.temporary ? charge.variables : undefined;
   // An earlier payment may be what fills the slot.
   const obstacles = unanswered || disabled || awaitsBank || charge.isPending ? [] : (review?.obstacles ?? []);
-  const asksAge = review?.hasAlcohol === true && obstacles.length === 0 && !awaitsBank;
+  const age = obstacles.length === 0 && !awaitsBank ? review?.age : undefined;
 
   // An obstacle names what a refusal only hints at, and goes when its cause does.
   const isExplained = obstacles.length > 0;
@@ -158,8 +156,8 @@ export function PayButton({
   const agreement = holdOn !== null && <LateHoldAgreement amountCents={amountCents} holdOn={holdOn} />;
 
   function onPress(): void {
-    if (asksAge && age !== 'confirmed') setAge('missing');
-    else if (unanswered) charge.mutate(unanswered);
+    if (age && !age.check()) return;
+    if (unanswered) charge.mutate(unanswered);
     else open.mutate({ amountCents, review });
   }
 
@@ -169,15 +167,7 @@ export function PayButton({
       {!isExplained && <Failure error={charge.error ?? open.error} />}
       {!isExplained && open.data === null && <Notice tone="warn" text={say.justChanged} />}
       {awaitsBank && !unanswered && !charge.isPending && <Notice tone="warn" text={say.awaitsBank} />}
-      {asksAge && age === 'missing' && <Notice tone="bad" text={say.ageMissing} />}
-      {asksAge && (
-        <Toggle
-          label={say.ofAge}
-          detail={say.hasAlcohol}
-          value={age === 'confirmed'}
-          onChange={(isOfAge) => setAge(isOfAge ? 'confirmed' : 'unsaid')}
-        />
-      )}
+      {age?.question}
       {!isSecondary && !isExplained && agreement}
       <Button
         label={unanswered ? retry : label}

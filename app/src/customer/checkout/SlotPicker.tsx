@@ -39,8 +39,12 @@ export function SlotPicker({
   const week = shownData(reading);
   if (!week) return <Pending reading={reading} />;
 
+  const specialDates = week.specialDays.flatMap(({ days }) => days.map(({ date }) => date));
   const rows = [
-    { label: week.specialDays.length > 0 ? say.comingDays : say.day, days: week.days },
+    {
+      label: specialDates.length > 0 ? say.comingDays : say.day,
+      days: week.days.filter(({ date }) => !specialDates.includes(date)),
+    },
     ...week.specialDays.map(({ name, days }) => ({
       label: describeOccasion({ name, dates: days.map(({ date }) => date) }, language),
       days,
@@ -48,6 +52,7 @@ export function SlotPicker({
   ];
   const days = rows
     .flatMap((row) => row.days)
+    .sort((a, b) => a.date.localeCompare(b.date))
     .map(({ date, slots }) => {
       const judged = slots.map((slot) => ({ slot, against: unavailableAt(slot, contents, week) }));
       return {

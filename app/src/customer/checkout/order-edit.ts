@@ -98,18 +98,15 @@ export interface EditCover {
 export function coverAfter(
   { stage, payment }: Order,
   outcome: EditOutcome,
-  { holdOn, now, hasAlcohol }: Review,
+  { holdOn, now }: Review,
 ): EditCover {
   const { changesAnything, changesLines, estimateCents, intent } = outcome;
   const { lateHold, status } = payment;
   if (!lateHold || !intent.slot)
     return { asksCard: stage === 'paid' && (changesLines || (changesAnything && holdOn !== null)), holdOn };
   const terms = { holdCents: holdFor(estimateCents), slotStart: new Date(intent.slot.at) };
-  // Age is asked with the card.
   const isAgreed =
-    status !== 'hold_failed' &&
-    !hasAlcohol &&
-    (!changesAnything || agreementCovers(lateHold.agreedCents, terms, now));
+    status !== 'hold_failed' && (!changesAnything || agreementCovers(lateHold.agreedCents, terms, now));
   return isAgreed
     ? { asksCard: false, holdOn: holdDayOf(intent.slot.date) }
     : { asksCard: changesAnything, holdOn };

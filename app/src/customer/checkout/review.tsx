@@ -12,12 +12,13 @@ import { describeNews } from '../basket/describe-news';
 import { isOutdated, priceSelection, NO_NEWS, type Selection } from '../basket/selection';
 import { useShop } from '../basket/use-shop';
 import { describeObstacle, obstaclesTo, type Contents, type Intent, type Obstacle } from './obstacles';
+import { useAgeQuestion, type AgeQuestion } from './use-age-question';
 
 export interface Review {
   obstacles: Obstacle[];
   /** It has a slot, and nothing is known against it. */
   isReady: boolean;
-  hasAlcohol: boolean;
+  age: AgeQuestion;
   /** Changes that came while the screen was open, and so perhaps an instant before a tap. */
   lateNews: string[];
   /** For the slot picker. */
@@ -57,13 +58,14 @@ export function useReview(
   const language = useLanguage();
   const knownNews = describeNews(known, language);
   const hasAlcohol = intent.wanted?.some((offer) => offer.alcohol) ?? false;
+  const age = useAgeQuestion(hasAlcohol);
   // Until the slots are read, the date is all that is known.
   const now = new Date(week?.now ?? `${page?.today ?? ''}T22:00:00Z`);
   const holdOn = lateHoldDayOf(intent, now);
   return {
     obstacles,
     isReady: intent.slot !== null && obstacles.length === 0,
-    hasAlcohol,
+    age,
     lateNews: describeNews(selection, language).filter((sentence) => !knownNews.includes(sentence)),
     contents: { intent, items: page?.items ?? [] },
     now,

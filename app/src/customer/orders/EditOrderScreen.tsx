@@ -5,6 +5,7 @@ import { lateHoldText } from '@butcher/core/locales/common/late-hold';
 import { paymentText } from '@butcher/core/locales/common/payment';
 import { checkoutText } from '@butcher/core/locales/customer/checkout';
 import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
+import { canStillBeOrdered } from '@butcher/core/rules/availability';
 import type { Item } from '@butcher/core/rules/items';
 import { itemIdOf, measureOf, quantityOf } from '@butcher/core/rules/offers';
 import { holdFor } from '@butcher/core/rules/pricing';
@@ -68,6 +69,7 @@ function SaveEdit({ order, outcome, review, cover, onSaved }: SaveEditProps): Re
   const { save: saveLabel } = useText(basicText);
   const { askedAgain, formerHoldReleased } = useText(lateHoldText);
   const amountCents = holdFor(outcome.estimateCents);
+  const input = { ...outcome.input, isOfAge: review.age.isOfAge };
   const save = useWrite('edit_order', {
     onSuccess(saved) {
       if (saved.status === 'done') rememberOrder(saved.order, 'customer');
@@ -94,7 +96,7 @@ function SaveEdit({ order, outcome, review, cover, onSaved }: SaveEditProps): Re
           amountCents={amountCents}
           review={review}
           awaitsBank={order.pendingAmendment}
-          pay={(payment) => call('edit_order', { ...outcome.input, payment })}
+          pay={(payment) => call('edit_order', { ...input, payment })}
           onPaid={onSaved}
         />
       </>
@@ -102,6 +104,7 @@ function SaveEdit({ order, outcome, review, cover, onSaved }: SaveEditProps): Re
   return (
     <>
       {review.isReady ? <Failure error={save.error} /> : <Obstacles obstacles={review.obstacles} />}
+      {review.isReady && review.age.question}
       {order.payment.lateHold && cover.holdOn !== null && outcome.changesAnything && review.isReady && (
         <LateHoldAgreement amountCents={amountCents} holdOn={cover.holdOn} />
       )}
@@ -110,7 +113,9 @@ function SaveEdit({ order, outcome, review, cover, onSaved }: SaveEditProps): Re
         writes
         disabled={!outcome.changesAnything || !review.isReady}
         busy={save.isPending}
-        onPress={() => save.mutate(outcome.input)}
+        onPress={() => {
+          if (review.age.check()) save.mutate(input);
+        }}
       />
     </>
   );
@@ -256,6 +261,7 @@ function Editor({ order }: { order: Order }): ReactNode {
         <CatalogSheet
           title={say.addProduct}
           qrSlug={order.shop.qrSlug}
+          canAdd={canStillBeOrdered}
           quantityOf={(item) => (rowOf(item) ?? findLine(added, item.id))?.quantity ?? 0}
           onChange={choose}
           onClose={() => setAdding(false)}

@@ -106,6 +106,7 @@ interface PayProposalProps {
 
 export function PayProposal({ order, newSlot, ifMissing }: PayProposalProps): ReactNode {
   const review = useProposalReview(order, newSlot ?? order.slotStart);
+  const terms = { orderId: order.id, slotStart: newSlot?.at, ifMissing, isOfAge: review.age.isOfAge };
   return (
     <PayButton
       label={useText(checkoutText).placeOrder}
@@ -115,7 +116,7 @@ export function PayProposal({ order, newSlot, ifMissing }: PayProposalProps): Re
       holdOn={review.holdOn}
       review={review}
       awaitsBank={order.pendingAmendment}
-      pay={(payment) => call('pay_order', { orderId: order.id, slotStart: newSlot?.at, ifMissing, payment })}
+      pay={(payment) => call('pay_order', { ...terms, payment })}
     />
   );
 }

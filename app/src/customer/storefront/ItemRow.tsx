@@ -1,5 +1,6 @@
 import { describePrice, storefrontText } from '@butcher/core/locales/customer/storefront';
 import { drawingOf } from '@butcher/core/look/drawings';
+import { canStillBeOrdered } from '@butcher/core/rules/availability';
 import type { Item } from '@butcher/core/rules/items';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
@@ -76,11 +77,13 @@ function PriceAndStepper({
           </Text>
           {detail !== null && <Text variant="detail">{detail}</Text>}
         </Stack>
-        <Stepper
-          offer={item}
-          quantity={line?.quantity ?? 0}
-          onChange={(quantity) => (line ? amendLine(line.id, { quantity }) : onAdd({ item, quantity }))}
-        />
+        {(line !== undefined || canStillBeOrdered(item)) && (
+          <Stepper
+            offer={item}
+            quantity={line?.quantity ?? 0}
+            onChange={(quantity) => (line ? amendLine(line.id, { quantity }) : onAdd({ item, quantity }))}
+          />
+        )}
       </Row>
       {line && line.choices.length > 0 && (
         <Text variant="label" color="accent" style={styles.inert}>

@@ -1,5 +1,6 @@
 import { describePrice, storefrontText } from '@butcher/core/locales/customer/storefront';
 import { drawingOf } from '@butcher/core/look/drawings';
+import { canStillBeOrdered } from '@butcher/core/rules/availability';
 import type { Item } from '@butcher/core/rules/items';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { priceLine } from '@butcher/core/rules/pricing';
@@ -81,6 +82,14 @@ export function ItemSheet({ item, lineId, today, onAdd, onClose }: ItemSheetProp
     if (into) amendLine(into.id, saved);
     else onAdd({ item, ...saved });
   }
+
+  if (!line && !canStillBeOrdered(item))
+    return (
+      <Sheet title={item.label} onClose={onClose}>
+        <Presentation item={item} today={today} />
+        <Contents item={item} guests={item.usualQuantity} />
+      </Sheet>
+    );
 
   const changeLabel = wish.quantity > 0 ? say.updateBasket : say.removeFromBasket;
   return (

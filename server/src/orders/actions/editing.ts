@@ -68,6 +68,7 @@ async function termsAfter({ order, lines, lock, parties }: OrderChange, edit: Ed
   const terms = {
     slotStart,
     lines: edit.lines || added.length > 0 ? priceLines([...kept, ...added]) : lines,
+    isOfAge: edit.isOfAge,
   };
   if (isLimited) await takeQuantities(lock, parties, terms);
   return terms;

@@ -116,7 +116,7 @@ export const payOrder: Handler<'pay_order'> = (input, context) =>
     await requireBookable(lock.tx, { ...parties, slotStart }, lock.now);
     const { offers, isLimited } = await readOffers(lock.tx, { shopId, itemIds }, slotStart, lock.now);
     requireOnSale(itemIds, offers);
-    const terms = { slotStart, lines, ifMissing: input.ifMissing };
+    const terms = { slotStart, lines, ifMissing: input.ifMissing, isOfAge: input.isOfAge };
     if (isLimited) await takeQuantities(lock, parties, terms);
     return chargeFor(shopId, terms, lock.now);
   });

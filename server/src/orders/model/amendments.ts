@@ -33,6 +33,8 @@ export interface Terms {
   slotStart: Date;
   lines: readonly OrderLine[];
   ifMissing?: IfMissing;
+  /** The customer's own word, given for alcohol. */
+  isOfAge?: boolean;
   /** The largest hold that the customer agrees to, where it is to come later. */
   agreedCents?: number;
 }
@@ -68,6 +70,7 @@ export function proposeAmendment(
     lineChanges: lineChangesBetween(stored?.lines ?? [], terms.lines),
     lines: terms.lines,
     ifMissing: terms.ifMissing ?? null,
+    isOfAge: terms.isOfAge ?? false,
     agreedHoldCents: terms.agreedCents ?? null,
     agreedHoldOn: terms.agreedCents ? holdDayOf(parisDate(terms.slotStart)) : null,
     callDigest,

@@ -1,0 +1,2 @@
+-- With these terms, the customer declared that they are 18 or over.
+alter table order_amendments add is_of_age boolean not null default false;
