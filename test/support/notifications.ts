@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
 import type { Person } from './people.ts';
 import type { World } from './world.ts';
@@ -22,3 +23,7 @@ export const mailText = (world: World, person: { email: string }, headline: stri
   mailsTo(world, person)
     .findLast(({ subject }) => subject.startsWith(headline))
     ?.text.replace(/[\u00a0\u202f]/g, ' ') ?? '';
+
+export function expectAll(text: string, phrases: string[]) {
+  for (const phrase of phrases) assert(text.includes(phrase), `"${phrase}" is not in:\n${text}`);
+}

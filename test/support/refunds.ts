@@ -27,3 +27,12 @@ export async function bounceRefund(world: World, order: Order, amountCents: numb
     await world.pass(0);
   };
 }
+
+/** The banks drop a shop's holds early, and tell nobody. Gives their ids at the gateway. */
+export async function dropHolds(world: World, shop: TestShop) {
+  const dropped = await world.sql<{ id: string }>(
+    `update local_gateway.payments set status = 'voided' where shop_id = $1 and status = 'authorized' returning id`,
+    [shop.id],
+  );
+  return dropped.map(({ id }) => id);
+}

@@ -17,6 +17,8 @@ export const outgoingNotifications = query
   .select([
     'state',
     'slotStart',
+    'finalCents',
+    'tillCents',
     'supplementStatus',
     'holdExpiresAt',
     'unseenSince',

@@ -26,9 +26,11 @@ const whileIn =
   (...states: OrderState[]): Condition =>
   ({ state }) =>
     states.includes(state);
-// Once the order is weighed, `supplement_needed` tells the customer.
-const whileUncovered: Condition = ({ state, side, holdExpiresAt, supplementStatus }) =>
-  (state === 'paid' || state === 'preparing') && !holdExpiresAt && (side === 'shop' || !supplementStatus);
+// Once the order is weighed, `payment_awaited` tells the customer.
+const whileUncovered: Condition = ({ state, side, holdExpiresAt, finalCents, supplementStatus }) =>
+  (state === 'paid' || state === 'preparing') &&
+  !holdExpiresAt &&
+  (finalCents === null || (side === 'shop' && supplementStatus === 'pending'));
 const whileCardNeeded: Condition = ({ state, holdFailedAt }) => state === 'booked' && holdFailedAt !== null;
 
 /** Whom each event goes to, how, and for how long it stays true. */
@@ -38,14 +40,19 @@ const ROUTES: Record<NotificationEvent, Route> = {
   // The receipt or the credit note says these two by mail.
   payment_captured: ['customer', PUSH, unlessCancelled],
   refund_issued: ['customer', PUSH, always],
-  proposal_sent: ['customer', PUSH_OR_MAIL, whileIn('proposed', 'awaiting_payment')],
+  proposal_sent: ['customer', PUSH_OR_MAIL, whileIn('proposed')],
   request_rejected: ['customer', PUSH_OR_MAIL, always],
   line_unavailable: [
     'customer',
     PUSH_OR_MAIL,
     ({ hasUnavailableLine, state }) => hasUnavailableLine && isOpen(state),
   ],
-  supplement_needed: ['customer', PUSH_OR_MAIL, ({ supplementStatus }) => supplementStatus === 'pending'],
+  // Once the hold has lapsed, what is asked for is the price.
+  supplement_needed: [
+    'customer',
+    PUSH_OR_MAIL,
+    ({ supplementStatus, holdExpiresAt }) => supplementStatus === 'pending' && holdExpiresAt !== null,
+  ],
   proposal_revised: ['customer', PUSH_OR_MAIL, whileIn('proposed')],
   payment_awaited: [
     'customer',
@@ -54,7 +61,7 @@ const ROUTES: Record<NotificationEvent, Route> = {
   ],
   change_proposed: ['customer', PUSH_AND_MAIL, ({ proposedAmendmentId }) => proposedAmendmentId !== null],
   lines_changed: ['customer', PUSH_AND_MAIL, unlessCancelled],
-  due_at_till: ['customer', PUSH_AND_MAIL, whileOpen],
+  due_at_till: ['customer', PUSH_AND_MAIL, ({ state, tillCents }) => isOpen(state) && tillCents > 0],
   code_skipped: ['customer', PUSH_AND_MAIL, always],
   hold_coming: [
     'customer',

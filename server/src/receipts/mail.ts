@@ -1,4 +1,5 @@
 import { describeReceipt, type ReceiptRow } from '@butcher/core/locales/common/receipt';
+import { orderMailText } from '@butcher/core/locales/mails/order';
 import type { Language } from '@butcher/core/locales/text';
 import type { Transaction } from '../platform/db/database.ts';
 import type { MailBlock } from '../platform/mail/compose.ts';
@@ -14,10 +15,14 @@ export async function receiptMail(
   receiptId: string,
   language: Language,
 ): Promise<{ subject: string; blocks: MailBlock[] }> {
-  const receipt = describeReceipt(await readReceipt(tx, receiptId), language);
+  const voucher = await readReceipt(tx, receiptId);
+  const receipt = describeReceipt(voucher, language);
+  const say = orderMailText[language];
   return {
     subject: `${receipt.title} · ${receipt.shopName}`,
     blocks: [
+      say.vouchers[voucher.kind](receipt.total.amount),
+      ...(voucher.kind === 'credit_note' ? [say.bankDelay] : []),
       receipt.references.join('\n'),
       tableOf([...receipt.goods, receipt.total]),
       receipt.vatTitle,

@@ -18,7 +18,7 @@ const PROMISES: Record<string, [Way, states?: string[]]> = {
   order_confirmed: ['mail', NOT_CANCELLED],
   payment_captured: ['push', NOT_CANCELLED],
   refund_issued: ['push'],
-  proposal_sent: ['either', ['proposed', 'awaiting_payment']],
+  proposal_sent: ['either', ['proposed']],
   request_rejected: ['either'],
   lines_changed: ['both', NOT_CANCELLED],
   due_at_till: ['both', OPEN],
@@ -86,6 +86,7 @@ export function* checkDeliveries(cases: Case[], deliveries: Delivery[], { givenU
         );
         const sent = sentTo(reader, orderId, (headline) => headline.startsWith(`${title} · `));
         if (!way || states?.includes(order.state) === false) continue;
+        if (event === 'due_at_till' && order.till_cents === 0) continue;
         for (const channels of channelsFor(way, reader)) {
           if (sent.filter(({ channel }) => channels.includes(channel)).length < owed)
             yield `order ${orderId}: no ${channels.join(' or ')} carried ${event} to the ${side}`;

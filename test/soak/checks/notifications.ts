@@ -59,7 +59,8 @@ function* dueForHistory(events: Case['events']) {
     if (type === 'proposed')
       yield follows('proposed') ? 'customer proposal_revised' : 'customer proposal_sent';
     if (type === 'declined') yield side === 'shop' ? 'customer request_rejected' : 'shop proposal_declined';
-    if (type === 'weighed' && comesWith('line_unavailable')) yield 'customer line_unavailable';
+    if ((type === 'weighed' || type === 'ready') && comesWith('line_unavailable'))
+      yield 'customer line_unavailable';
     if (type === 'supplement_paid' && !follows('cancelled') && !paysForNothing(events, step))
       yield 'shop supplement_approved';
     if (type === 'edited' && side === 'shop') yield 'customer lines_changed';

@@ -1,4 +1,5 @@
 import type { Order } from '@butcher/core/contract/orders';
+import { describeAmountAsked } from '@butcher/core/locales/butcher/amount-asked';
 import { counterText } from '@butcher/core/locales/butcher/counter';
 import { describePayment } from '@butcher/core/locales/common/payment';
 import { sum } from '@butcher/core/rules/money';
@@ -20,20 +21,6 @@ import { useWeightFields } from './use-weight-fields';
 import { WeighingLines } from './WeighingLines';
 import { useSendingFailure } from './WeightSender';
 
-/** What the customer has been asked to pay: a supplement, or the price that a lapsed hold no longer covers. */
-function AmountAsked({ order, children }: { order: Order; children: ReactNode }): ReactNode {
-  const say = useText(counterText);
-  const amount = useFormats().euros(order.supplementCents ?? 0);
-  const { status } = order.payment;
-  if (status === 'charging') return <Notice tone="warn" text={say.waitingForBank} />;
-  const { pending, refused } = status === 'hold_lapsed' ? say.paymentAsked : say.supplementAsked;
-  return (
-    <Notice tone="warn" text={(order.stage === 'supplement_refused' ? refused : pending)(amount)}>
-      {children}
-    </Notice>
-  );
-}
-
 function Cover({ order, totalCents }: { order: Order; totalCents: number }): ReactNode {
   const say = useText(counterText);
   const { euros } = useFormats();
@@ -53,6 +40,7 @@ function Cover({ order, totalCents }: { order: Order; totalCents: number }): Rea
 export function Weighing({ order }: { order: Order }): ReactNode {
   const say = useText(counterText);
   const { euros } = useFormats();
+  const language = useLanguage();
   const lines = useDraftLines(order);
   // The keyboard would hide a later day's order, which somebody has only come to read.
   const isDue = order.slotStart.date <= order.today;
@@ -108,7 +96,7 @@ export function Weighing({ order }: { order: Order }): ReactNode {
   return (
     <OrderFrame order={order} footer={footer}>
       {order.actions.includes('waive_supplement') && (
-        <AmountAsked order={order}>
+        <Notice tone="warn" text={describeAmountAsked(order, language) ?? say.waitingForBank}>
           {order.actions.includes('leave_at_till') && (
             <Button
               label={say.atTill(supplement)}
@@ -125,7 +113,7 @@ export function Weighing({ order }: { order: Order }): ReactNode {
             disabled={!isSaved || isBusy}
             onPress={() => setConfirming('waive')}
           />
-        </AmountAsked>
+        </Notice>
       )}
       <WeighingLines
         order={order}

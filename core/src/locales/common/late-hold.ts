@@ -21,7 +21,7 @@ export const lateHoldText = defineText({
     },
     cardNeeded: {
       name: 'Votre carte est attendue',
-      help: 'La carte enregistrée n’a pas pu être utilisée. Présentez-la à nouveau, ou une autre : sans cela, la boucherie peut annuler la commande.',
+      help: 'La carte enregistrée n’a pas pu être utilisée. Présentez-la à nouveau, ou utilisez-en une autre : sans cela, la boucherie peut annuler la commande.',
     },
     held: 'Montant réservé sur la carte',
     changeCard: 'Changer de carte',
@@ -29,10 +29,10 @@ export const lateHoldText = defineText({
     askedAgain: 'Ce changement demande votre accord : votre carte est redemandée.',
     formerHoldReleased: 'La somme déjà réservée sera libérée.',
     comingSoon:
-      'Votre retrait approche. Si votre carte a changé, remplacez-la dès maintenant depuis la commande.',
+      'Votre retrait approche. Si votre carte a changé, ouvrez votre commande dès maintenant pour en enregistrer une autre.',
     shop: {
       failed:
-        'La somme n’a pas pu être réservée sur la carte du client. Nous lui en demandons une autre chaque jour. Vous pouvez attendre, laisser la commande à régler en caisse, ou l’annuler.',
+        'La somme n’a pas pu être réservée sur la carte du client. Nous lui redemandons une carte chaque jour. Vous pouvez attendre, laisser la commande à régler en caisse, ou l’annuler.',
       missingUntold:
         'Le client ne saura qu’un article manque qu’à la validation de la pesée. Pour le prévenir dès maintenant, remplacez l’article ou écrivez-lui.',
       leaveAtTill: {
@@ -64,10 +64,10 @@ export const lateHoldText = defineText({
     cardChanged: 'New card saved',
     askedAgain: 'This change needs your agreement, so your card is asked for again.',
     formerHoldReleased: 'The amount already held will be released.',
-    comingSoon: 'Your pickup is coming up. If your card has changed, replace it now from the order.',
+    comingSoon: 'Your pickup is coming up. If your card has changed, open your order now to replace it.',
     shop: {
       failed:
-        'The amount could not be held on the customer’s card. We ask them for another every day. You can wait, leave the order due at the till, or cancel it.',
+        'The amount could not be held on the customer’s card. We ask them for a card every day. You can wait, leave the order due at the till, or cancel it.',
       missingUntold:
         'The customer only learns that something is missing when the weights are confirmed. To tell them now, replace it or write to them.',
       leaveAtTill: {

@@ -33,7 +33,7 @@ export const myOrdersText = defineText({
         supplement_pending: { name: 'Complément à valider', help: 'Votre commande attend votre réponse.' },
         supplement_refused: {
           name: 'Complément refusé',
-          help: 'La boucherie va réduire les quantités ou vous l’offrir.',
+          help: 'La boucherie va réduire les quantités, ou vous offrir le complément.',
         },
         ready: { name: 'Prête', help: 'Elle vous attend à la boucherie.' },
         collected: { name: 'Retirée', help: 'Merci, et bon appétit !' },
@@ -78,13 +78,16 @@ export const myOrdersText = defineText({
       `Après pesée, la commande revient à ${final}. Votre carte couvre ${covered} : il reste un complément de ${supplement}.`,
     holdLapsed: (amount: string) =>
       `La réservation sur votre carte a expiré et rien n’a été débité : il reste ${amount} à régler.`,
-    restToPay: (paid: string, due: string) => `Vous avez déjà payé ${paid} : il reste ${due} à régler.`,
+    restToPay: (paid: string, due: string) =>
+      `Plus rien n’est réservé sur votre carte. Vous avez déjà payé ${paid} : il reste ${due} à régler.`,
     holdToRenew: (amount: string) =>
       `La réservation sur votre carte a expiré. Présentez-la à nouveau : ${amount} seront réservés, et vous ne paierez que le prix réel.`,
     allAtTill: (amount: string) =>
       `Vous réglerez ${amount} en caisse, au retrait. Rien n’est débité en ligne.`,
     restAtTill: (final: string, covered: string, due: string) =>
       `Après pesée, la commande revient à ${final}. Votre carte couvre ${covered} : il reste ${due} à régler en caisse, au retrait. Vous pourrez encore y refuser ce complément.`,
+    alsoAtTill: (due: string) =>
+      `En plus du paiement par carte, vous aurez ${due} à régler en caisse, au retrait.`,
     acceptChange: 'Accepter le changement',
     declineChange: {
       title: 'Refuser le changement ?',
@@ -191,12 +194,15 @@ export const myOrdersText = defineText({
       `Once weighed, the order comes to ${final}. Your card covers ${covered}, which leaves a supplement of ${supplement}.`,
     holdLapsed: (amount) =>
       `The hold on your card has expired and nothing was charged, which leaves ${amount} to pay.`,
-    restToPay: (paid, due) => `You have already paid ${paid}, which leaves ${due} to pay.`,
+    restToPay: (paid, due) =>
+      `Nothing is held on your card any more. You have already paid ${paid}, which leaves ${due} to pay.`,
     holdToRenew: (amount) =>
       `The hold on your card has expired. Enter your card again: ${amount} will be held, and you will pay only the real price.`,
     allAtTill: (amount) => `You will pay ${amount} at the till when you collect. Nothing is charged online.`,
     restAtTill: (final, covered, due) =>
       `Once weighed, the order comes to ${final}. Your card covers ${covered}, which leaves ${due} to pay at the till when you collect. You can still refuse this supplement there.`,
+    alsoAtTill: (due) =>
+      `Besides the card payment, you will have ${due} to pay at the till when you collect.`,
     acceptChange: 'Accept the change',
     declineChange: {
       title: 'Decline the change?',

@@ -49,6 +49,7 @@ export function describeDueAtTill(order: OrderSummary, language: Language): stri
   const due = describeTillAmount(order, language);
   if (!goesThroughTill(payment) || state === 'collected' || due === undefined) return undefined;
   if (finalCents === null || finalCents === payment.tillCents) return say.allAtTill(due);
+  if (hasLostHold(payment)) return say.alsoAtTill(due);
   const { euros } = formats[language];
   return say.restAtTill(euros(finalCents), euros(finalCents - payment.tillCents), due);
 }

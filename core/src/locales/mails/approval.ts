@@ -10,7 +10,7 @@ export const approvalMailText = defineText({
     },
     approved: {
       subject: 'Votre boutique est validée',
-      text: 'Les clients la voient dès maintenant. Dans l’onglet Boutique, vous trouverez l’affiche avec votre QR code, et ce qu’il resterait à faire.',
+      text: 'Les clients voient votre boutique dès maintenant. Dans l’onglet Boutique, vous trouverez l’affiche avec votre QR code et, s’il en reste, les étapes à terminer.',
       open: 'Ouvrir ma boutique',
     },
   },
@@ -23,7 +23,7 @@ export const approvalMailText = defineText({
     },
     approved: {
       subject: 'Your shop is approved',
-      text: 'Customers see it from now on. The Shop tab has the poster with your QR code, and anything that is left to set up.',
+      text: 'Customers see your shop from now on. The Shop tab has the poster with your QR code, and anything that is left to set up.',
       open: 'Open my shop',
     },
   },

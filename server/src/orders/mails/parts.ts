@@ -55,6 +55,11 @@ export function supplied(order: MailedOrder, language: Language): MailBlock {
   return estimate({ ...order, lines, estimateCents: estimateOf(lines) }, language);
 }
 
+export function missing({ lines }: MailedOrder, language: Language): MailBlock[] {
+  const labels = lines.flatMap(({ label, unavailable }) => (unavailable ? [label] : []));
+  return labels.length > 0 ? [orderMailText[language].unavailable, labels.join('\n')] : [];
+}
+
 /** What Checkout showed above its button. The hold is named only while it stands. */
 export function contract(order: MailedOrder, language: Language): (MailBlock | undefined)[] {
   const { holdExplained, terms } = checkoutText[language];
@@ -75,12 +80,12 @@ export function proposedChange(
   const say = lineChangeText[language];
   const format = formats[language];
   const { brought, leftOut, estimateCents } = differencesBetween(order.lines, change?.lines ?? order.lines);
-  const missing = leftOut.map(
+  const replaced = leftOut.map(
     (line) => `${line.label}, ${format.ordered(line)} · ${format.euros(line.estimateCents)}`,
   );
   return [
     { rows: brought.map(({ line, former }) => rowOf(line, language, former)) },
-    missing.length > 0 ? [say.insteadOf, ...missing].join('\n') : undefined,
+    replaced.length > 0 ? [say.insteadOf, ...replaced].join('\n') : undefined,
     {
       rows: [
         [say.formerEstimate, format.euros(order.estimateCents)],

@@ -1,4 +1,5 @@
 import type { NotificationEvent } from '@butcher/core/contract/notifications';
+import { describeAmountAsked } from '@butcher/core/locales/butcher/amount-asked';
 import { counterText } from '@butcher/core/locales/butcher/counter';
 import { lineChangeText } from '@butcher/core/locales/common/line-changes';
 import { describeNotification } from '@butcher/core/locales/common/notifications';
@@ -30,6 +31,7 @@ import {
   contract,
   estimate,
   lastWord,
+  missing,
   momentIn,
   pickup,
 } from './parts.ts';
@@ -48,12 +50,53 @@ const proposal: Body = (facts, say, order) => [
   describeDeadline(order, facts.language),
 ];
 
-const amountDue: Body = ({ language }, _, order) => [
-  describeAmountDue(order, language),
-  describeStage(order, language).help,
+const amountDue: Body = (facts, say, order) => [
+  describeAmountDue(order, facts.language),
+  order.payment.status === 'held' ? say.supplementChoice : describeStage(order, facts.language).help,
+  describeDueAtTill(order, facts.language),
+  pickup(facts),
 ];
 
-const collecting: Body = (facts, _, order) => [...code(facts), describeDueAtTill(order, facts.language)];
+const collecting: Body = (facts, say, order) => [
+  ...code(facts),
+  ['paid', 'waived'].includes(order.payment.status)
+    ? say.nothingToPay
+    : describeDueAtTill(order, facts.language),
+];
+
+const reminder: Body = (facts, say, order) => [
+  order.state === 'ready' ? say.reminder : say.reminderNotReady,
+  ...collecting(facts, say, order),
+  order.actions.includes('answer_change') ? say.changeAwaited : undefined,
+  order.actions.includes('renew_hold') ? describeAmountDue(order, facts.language) : undefined,
+  pickup(facts),
+];
+
+const uncollected: Body = (facts, say, order) => {
+  const { language, slotStart } = facts;
+  const { status, paidCents } = order.payment;
+  const isKept = paidCents > 0 && ['paid', 'partly_refunded', 'due_at_till'].includes(status);
+  return [
+    say.uncollected(momentIn(language, slotStart)),
+    isKept ? say.moneyKept(formats[language].euros(paidCents)) : undefined,
+    myOrdersText[language].stages.uncollected.help,
+    ...code(facts),
+    describeDueAtTill(order, language),
+  ];
+};
+
+const cancellation: Body = (facts, say, order) => {
+  const { side, language, slotStart } = facts;
+  const cause = facts.lastWord?.cause;
+  const isGivenBack = side === 'customer' && ['released', 'refunded'].includes(order.payment.status);
+  return [
+    (cause ? say.cancelled : say.cancelledByOtherSide[side])(momentIn(language, slotStart)),
+    ...(cause === 'nothing_to_charge' ? missing(order, language) : []),
+    ...lastWord(facts),
+    describePayment(order, language),
+    isGivenBack ? say.bankDelay : undefined,
+  ];
+};
 
 /** An event that is not here says it all in its subject, and only adds the pickup time. */
 const BODIES: Partial<Record<NotificationEvent, Body>> = {
@@ -83,15 +126,10 @@ const BODIES: Partial<Record<NotificationEvent, Body>> = {
         ]
       : [say.requestWaiting.customer, describeDeadline(order, language)],
   request_rejected: (facts, say) => [say.rejected, ...lastWord(facts)],
-  line_unavailable: (_, say, { lines }) => [
-    say.unavailable,
-    lines.flatMap(({ label, unavailable }) => (unavailable ? [label] : [])).join('\n'),
-  ],
+  line_unavailable: (facts, _, order) => [...missing(order, facts.language), pickup(facts)],
   supplement_needed: amountDue,
-  hold_lapsed: (facts, say, order) => [
-    ...(facts.side === 'shop' ? [say.holdLapsed] : amountDue(facts, say, order)),
-    pickup(facts),
-  ],
+  hold_lapsed: (facts, say, order) =>
+    facts.side === 'shop' ? [say.holdLapsed, pickup(facts)] : amountDue(facts, say, order),
   change_proposed: (facts, say, order) => [
     say.changeProposed,
     ...proposedChange(facts, order),
@@ -108,24 +146,28 @@ const BODIES: Partial<Record<NotificationEvent, Body>> = {
   due_at_till: (facts, _, order) => [describeDueAtTill(order, facts.language), pickup(facts)],
   code_skipped: ({ createdAt, language }, say) => [say.codeSkipped(momentIn(language, createdAt))],
   order_ready: (facts, say, order) => [say.ready, ...collecting(facts, say, order), pickup(facts)],
-  pickup_reminder: (facts, say, order) => [say.reminder, ...collecting(facts, say, order), pickup(facts)],
-  order_uncollected: (facts, say, order) => [
-    myOrdersText[facts.language].stages.uncollected.help,
-    ...collecting(facts, say, order),
-  ],
-  order_cancelled: (facts, say, order) => [
-    say.cancelled(momentIn(facts.language, facts.slotStart)),
-    ...lastWord(facts),
-    describePayment(order, facts.language),
+  pickup_reminder: reminder,
+  order_uncollected: uncollected,
+  order_cancelled: cancellation,
+  order_edited: (facts, say, order) => [
+    say.edited,
+    pickup(facts),
+    order.lines.length > 0 ? estimate(order, facts.language) : undefined,
   ],
   order_unseen: (facts, say) => [say.unseen, pickup(facts)],
-  hold_lapsing: ({ holdExpiresAt, language }, say) =>
-    holdExpiresAt ? [say.holdLapsing(momentIn(language, holdExpiresAt))] : [],
-  supplement_approved: (facts, say) => [say.supplementApproved, pickup(facts)],
-  supplement_refused: (facts, say, { payment }) => [
-    payment.status === 'hold_lapsed' ? say.paymentRefused : say.supplementRefused,
+  hold_lapsing: (facts, say, order) => [
+    facts.holdExpiresAt ? say.holdLapsing(momentIn(facts.language, facts.holdExpiresAt)) : undefined,
+    describeAmountAsked(order, facts.language),
     pickup(facts),
   ],
+  supplement_approved: (facts, say, order) => [
+    say.supplementApproved,
+    order.stage === 'packing'
+      ? say.toMarkReady
+      : (describeAmountAsked(order, facts.language) ?? describePayment(order, facts.language)),
+    pickup(facts),
+  ],
+  supplement_refused: (facts, _, order) => [describeAmountAsked(order, facts.language), pickup(facts)],
   refund_failed: ({ side }, say) => [say.refundFailed[side]],
   refund_awaits_funds: (_, say) => [say.refundAwaitsFunds],
   payment_disputed: (_, say) => [say.disputed],
@@ -159,11 +201,11 @@ export async function writeMail(
   publicUrl: string,
 ): Promise<Mail> {
   const { email, language, receiptId } = facts;
+  const say = orderMailText[language];
   if (receiptId) {
     const { subject, blocks } = await receiptMail(tx, receiptId, language);
-    return composeMail(email, language, subject, blocks);
+    return composeMail(email, language, subject, [say.greeting(facts.readerName), ...blocks]);
   }
-  const say = orderMailText[language];
   const { title, body } = describeNotification(facts, language);
   const seller = storefrontText[language].soldBy(identityOf(facts.seller).join(' · '));
   return composeMail(

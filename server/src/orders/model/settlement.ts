@@ -45,8 +45,16 @@ export function leaveExcessAtTill(change: OrderChange): void {
   change.notify('due_at_till');
 }
 
+/** An order that is left to the till has no weighing to confirm, which is when others say this. */
+function announceMissing(change: OrderChange): void {
+  const missing = change.lines.filter(({ unavailable }) => unavailable);
+  for (const { label } of missing) change.record('line_unavailable', { note: label });
+  if (missing.length > 0) change.notify('line_unavailable');
+}
+
 export function announceReady(change: OrderChange): void {
   if (change.order.state === 'booked') change.moveTo('preparing');
+  if (change.order.paymentMethod === 'till' && change.order.customerId) announceMissing(change);
   change.moveTo('ready');
   change.notify('order_ready');
 }

@@ -1,0 +1,17 @@
+import type { OrderSummary } from '../../contract/orders.ts';
+import { hasLostHold } from '../common/payment.ts';
+import { formats } from '../formats.ts';
+import type { Language } from '../text.ts';
+import { counterText } from './counter.ts';
+
+/** What the customer has yet to pay, on screen and in a mail: a supplement, or a price that no hold covers. */
+export function describeAmountAsked(
+  { stage, payment, supplementCents }: OrderSummary,
+  language: Language,
+): string | undefined {
+  const isAsked = stage === 'supplement_pending' || stage === 'supplement_refused';
+  if (!isAsked || payment.status === 'charging') return undefined;
+  const { paymentAsked, supplementAsked } = counterText[language];
+  const { pending, refused } = hasLostHold(payment) ? paymentAsked : supplementAsked;
+  return (stage === 'supplement_refused' ? refused : pending)(formats[language].euros(supplementCents ?? 0));
+}
