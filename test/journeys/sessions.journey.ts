@@ -11,10 +11,13 @@ import {
   goToCheckout,
 } from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';
-import { about, placeOrder } from '../support/ordering.ts';
+import { about, placeOrder, sendRequest } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
+import type { World } from '../support/world.ts';
 
 const storedOn = (page: Page) => expect.poll(() => page.evaluate(() => JSON.stringify(localStorage)));
+const endSessionsOf = (world: World, { id }: { id: string }) =>
+  world.sql('delete from private.sessions where profile_id = $1', [id]);
 
 test('bad day: orders that were never opened show offline, as their list tells them', async ({
   open,
@@ -44,7 +47,6 @@ test('bad day: a session that ends keeps the basket and the outbox for its accou
   shop,
   customer,
 }) => {
-  const endSession = () => world.sql('delete from private.sessions where profile_id = $1', [customer.id]);
   const order = await placeOrder(customer, shop);
   const page = await open(customer, `/s/${shop.qrSlug}`);
   async function writeUnsent(words: string) {
@@ -53,7 +55,7 @@ test('bad day: a session that ends keeps the basket and the outbox for its accou
     await field(page, 'Your message').fill(words);
     await tap(page, 'Send');
     await storedOn(page).toContain('outbox');
-    await endSession();
+    await endSessionsOf(world, customer);
     await expectText(page, 'Your session has ended');
     await page.unrouteAll();
   }
@@ -75,6 +77,68 @@ test('bad day: a session that ends keeps the basket and the outbox for its accou
   await storedOn(page).not.toMatch(/For nobody else|Bavette|Odette/);
 });
 
+test('bad day: what is being typed when a session ends waits for its account alone', async ({
+  open,
+  world,
+  shop,
+  customer,
+}) => {
+  const page = await open(customer, `/s/${shop.qrSlug}/request`);
+  await field(page, 'Your meal').fill('A roast for Sunday');
+  await field(page, 'Number of guests').fill('6');
+  await page.getByRole('radio', { name: '10:00' }).click();
+  await page.route(
+    '**/api/create_request',
+    (route) => endSessionsOf(world, customer).then(() => route.continue()),
+    { times: 1 },
+  );
+  await tap(page, 'Send the request');
+  await expectText(page, 'Your session has ended');
+  await expect(field(page, 'Your meal')).toBeHidden();
+  await signInByCode(page, world, customer.email);
+  await expectText(page, 'Your session had ended before this was sent');
+  await field(page, 'Number of guests').fill('8');
+  await tap(page, 'Send the request');
+  await expect(heading(page, 'Requested')).toBeVisible();
+  expect(await world.sql('select request_text as meal, guests from orders')).toEqual([
+    { meal: 'A roast for Sunday', guests: 8 },
+  ]);
+
+  await tap(page, 'Chat');
+  await field(page, 'Your message').fill('No garlic');
+  await endSessionsOf(world, customer);
+  await signInByCode(page, world, customer.email);
+  await expect(field(page, 'Your message')).toHaveValue('No garlic');
+  await endSessionsOf(world, customer);
+  await signInByCode(page, world, 'next@example.com', { name: 'Bernard' });
+  await expectText(page, 'Not allowed');
+  expect(await page.content()).not.toMatch(/No garlic|A roast/);
+  await storedOn(page).not.toMatch(/No garlic|A roast/);
+});
+
+test('bad day: a butcher whose session ends finds the proposal and its open sheet again', async ({
+  open,
+  world,
+  shop,
+  customer,
+}) => {
+  const request = await sendRequest(customer, shop);
+  const page = await open(shop.owner, `/counter/orders/${request.id}/proposal`);
+  await field(page, /^A note/).fill('An hour in the oven');
+  await tap(page, 'Add a free line');
+  await field(page, 'Description').fill('Gigot');
+  await endSessionsOf(world, shop.owner);
+  await signInByCode(page, world, shop.owner.email);
+  await field(page, /^Fixed price/).fill('45');
+  await tap(page, 'Add the line');
+  await tap(page, 'Send the proposal');
+  await expect(button(page, 'Revise the proposal')).toBeVisible();
+  expect(await customer.call('get_order', about(request))).toMatchObject({
+    lines: [{ label: 'Gigot', estimateCents: 4500 }],
+    proposalNote: 'An hour in the oven',
+  });
+});
+
 test('bad day: a basket filled after somebody else’s session ended outlives signing in', async ({
   open,
   world,
@@ -82,7 +146,7 @@ test('bad day: a basket filled after somebody else’s session ended outlives si
   customer,
 }) => {
   const page = await open(customer, '/account');
-  await world.sql('delete from private.sessions where profile_id = $1', [customer.id]);
+  await endSessionsOf(world, customer);
   await page.reload();
   await expectText(page, 'Your session has ended');
   await page.goto(`/s/${shop.qrSlug}`);

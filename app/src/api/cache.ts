@@ -2,7 +2,7 @@ import type { ApiError } from '@butcher/core/contract/errors';
 import type { OperationName } from '@butcher/core/contract/operations';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { dehydrate, hydrate, QueryClient, type Query } from '@tanstack/react-query';
 import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 import { upgrade, personalKey } from '../device/stored-state';
 import { CACHE_UPGRADES } from './cache-upgrades';
@@ -64,6 +64,15 @@ export function dropAnswers(): Promise<void> {
   queryClient.removeQueries({ type: 'inactive' });
   void queryClient.resetQueries();
   return AsyncStorage.removeItem(KEY);
+}
+
+/** Copies the answers in memory, and gives the way to put them back. Signing in brings a newer account. */
+export function copyAnswers(): () => void {
+  const copy = dehydrate(queryClient, {
+    shouldDehydrateQuery: ({ queryKey, state }) => queryKey[0] !== 'get_account' && state.data !== undefined,
+    shouldDehydrateMutation: () => false,
+  });
+  return () => hydrate(queryClient, copy);
 }
 
 const parisDays = new Intl.DateTimeFormat('fr', { timeZone: 'Europe/Paris' });

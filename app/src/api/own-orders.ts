@@ -3,7 +3,8 @@ import type { OutputOf } from '@butcher/core/contract/operations';
 import type { Order, OrderSummary } from '@butcher/core/contract/orders';
 import { isSameValue } from '@butcher/core/rules/edits';
 import { isOpen } from '@butcher/core/rules/order-states';
-import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { queryClient } from './cache';
 import { operationQuery, pagesQuery } from './hooks';
@@ -67,5 +68,9 @@ export function useOwnOrdersKept(): void {
   useEffect(() => listedIn(data?.pages ?? []).forEach(keepOrder), [data, dataUpdatedAt]);
 }
 
+/** The person's orders, page after page, for a screen. */
+export const useOrderList = (): UseInfiniteQueryResult<{ pages: Page[] }> =>
+  useInfiniteQuery({ ...listQuery, subscribed: useIsFocused() });
+
 /** The person's latest orders and all their open ones, as far as they are known. */
-export const useOwnOrders = (): OrderSummary[] => listedIn(useInfiniteQuery(listQuery).data?.pages ?? []);
+export const useOwnOrders = (): OrderSummary[] => listedIn(useOrderList().data?.pages ?? []);

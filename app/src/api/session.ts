@@ -6,7 +6,7 @@ import { followAccountLanguage } from '../device/language';
 import { onStoredElsewhere } from '../device/other-tabs';
 import { keepToken } from '../device/session-token';
 import { createStoredState, personalKey, wipePersonalState } from '../device/stored-state';
-import { dropAnswers, refresh } from './cache';
+import { copyAnswers, dropAnswers, refresh } from './cache';
 
 const KEY = personalKey('session');
 
@@ -30,6 +30,8 @@ export const owedSignOut = createStoredState('sign-out', v.object({ isOwed: v.bo
 
 let signInCount = 0;
 let isWipedElsewhere = false;
+/** For the screens that wait for the same account: their forms stand on those answers. */
+let restoreAnswers: (() => void) | undefined;
 
 useSession.subscribe(({ account }) =>
   followAccountLanguage(account?.languageChosen ? account.language : null),
@@ -68,6 +70,8 @@ export async function beginSession(
   if (awaitedId !== null && awaitedId !== account.id) await forgetSession(sparedKey);
   await keepToken(token);
   signInCount++;
+  restoreAnswers?.();
+  restoreAnswers = undefined;
   useSession.setState({ account, expiresAt: Date.now() + lifetimeMs, awaitedId: null });
   refresh();
 }
@@ -76,6 +80,7 @@ export async function beginSession(
 export async function loseSession(): Promise<void> {
   const { account } = useSession.getState();
   if (!account || isWipedElsewhere) return;
+  restoreAnswers = copyAnswers();
   useSession.setState({ account: null, expiresAt: 0, awaitedId: account.id });
   await keepToken(null);
   await dropAnswers();
@@ -83,6 +88,7 @@ export async function loseSession(): Promise<void> {
 
 /** Leaves nothing of this person on the device. */
 export async function forgetSession(sparedKey?: string): Promise<void> {
+  restoreAnswers = undefined;
   await Promise.all([
     wipePersonalState(sparedKey),
     owedSignOut.getState().isOwed ? Promise.resolve() : keepToken(null),

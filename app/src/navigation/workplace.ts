@@ -1,4 +1,4 @@
-import type { Membership } from '@butcher/core/contract/sign-in';
+import type { Account, Membership } from '@butcher/core/contract/sign-in';
 import { createContext, use } from 'react';
 import * as v from 'valibot';
 import { useAccount } from '../api/session';
@@ -14,11 +14,13 @@ const useChoice = createStoredState(
 
 export const chooseWorkplace = (shopId: string): void => useChoice.setState({ shopId });
 
-export function useChosenMembership(): Membership | undefined {
+export function useMembershipOf(account: Account | null): Membership | undefined {
   const { shopId } = useChoice();
-  const memberships = useAccount()?.memberships;
+  const memberships = account?.memberships;
   return memberships?.find((membership) => membership.shopId === shopId) ?? memberships?.[0];
 }
+
+export const useChosenMembership = (): Membership | undefined => useMembershipOf(useAccount());
 
 export const Workplace = createContext<Membership | null>(null);
 

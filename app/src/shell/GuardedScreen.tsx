@@ -1,15 +1,16 @@
+import type { Account } from '@butcher/core/contract/sign-in';
 import { basicText } from '@butcher/core/locales/common/basics';
 import { reloadAppAsync } from 'expo';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Suspense, type ComponentType, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useAccount } from '../api/session';
 import { useText } from '../device/language';
 import { goHome } from '../navigation/navigator';
 import { audienceOf, type ScreenName } from '../navigation/routes';
 import { onDemand } from '../navigation/screens';
-import { useChosenMembership, Workplace } from '../navigation/workplace';
+import { useMembershipOf, Workplace } from '../navigation/workplace';
 import { Button } from '../ui/Button';
+import { ForAccount } from '../ui/ForAccount';
 import { Screen } from '../ui/Screen';
 import { Empty, Loading } from '../ui/states';
 import { SwitchAccount } from '../ui/SwitchAccount';
@@ -31,8 +32,8 @@ function Obstacle({ kind, onPress }: { kind: 'notStaff' | 'broken'; onPress: () 
   );
 }
 
-function StaffOnly({ children }: { children: ReactNode }): ReactNode {
-  const membership = useChosenMembership();
+function StaffOnly({ account, children }: { account: Account; children: ReactNode }): ReactNode {
+  const membership = useMembershipOf(account);
   if (!membership) return <Obstacle kind="notStaff" onPress={() => goHome('Customer')} />;
   return (
     <Workplace key={membership.shopId} value={membership}>
@@ -43,10 +44,13 @@ function StaffOnly({ children }: { children: ReactNode }): ReactNode {
 
 /** Sign-in stands in a screen's place and at its address, so the person is where they meant to be afterwards. */
 function Admitted({ name, children }: { name: ScreenName; children: ReactNode }): ReactNode {
-  const account = useAccount();
   const audience = audienceOf(name);
-  if (audience !== 'anybody' && !account) return <SignIn />;
-  return audience === 'staff' ? <StaffOnly>{children}</StaffOnly> : children;
+  if (audience === 'anybody') return children;
+  return (
+    <ForAccount otherwise={() => <SignIn />}>
+      {(account) => (audience === 'staff' ? <StaffOnly account={account}>{children}</StaffOnly> : children)}
+    </ForAccount>
+  );
 }
 
 export function GuardedScreen({ route }: { route: { name: string; params?: object } }): ReactNode {

@@ -1,6 +1,6 @@
 import { basicText } from '@butcher/core/locales/common/basics';
 import X from 'lucide-react-native/icons/x';
-import { useReducer, useState, type ReactNode } from 'react';
+import { use, useReducer, useState, type ReactNode } from 'react';
 import { StyleSheet, KeyboardAvoidingView, Modal, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../device/language';
@@ -9,6 +9,7 @@ import { Footer } from './Footer';
 import { Row, Stack } from './layout';
 import { useBackToClose } from './navigation-habits';
 import { Scroller } from './Scroller';
+import { SetAside } from './set-aside';
 import { MovingView, useSheetMotion } from './sheet-motion';
 import { Text, Heading } from './Text';
 import { space, themedStyles, width } from './theme';
@@ -101,6 +102,7 @@ export function Sheet({
   }
   useBackToClose(onClose, dismiss);
 
+  if (use(SetAside)) return null;
   return (
     <Modal
       visible={motion.isShown}

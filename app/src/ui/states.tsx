@@ -4,6 +4,7 @@ import { describeError } from '@butcher/core/locales/errors';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { useAccount } from '../api/session';
 import { useLanguage, useText } from '../device/language';
 import { goHome } from '../navigation/navigator';
 import { Button } from './Button';
@@ -73,9 +74,11 @@ function StandingFailure({ error, lasting }: { error: ApiError; lasting?: boolea
   const language = useLanguage();
   const say = useText(basicText);
   const isReconnected = useIsReconnected(error);
+  const isSignedInAgain = useAccount() !== null && error.code === 'signed_out';
   if (useHasCauseGone(error) && !lasting) return null;
   // The write is still not done, which silence would not say.
   if (isReconnected) return <Notice text={say.reconnected} />;
+  if (isSignedInAgain) return <Notice text={say.signedInAgain} />;
   return <Notice tone="bad" isResult text={describeError(error, language)} />;
 }
 

@@ -2,9 +2,9 @@ import type { Account } from '@butcher/core/contract/sign-in';
 import { accountText } from '@butcher/core/locales/common/account';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useAccount } from '../../api/session';
 import { useText } from '../../device/language';
 import { Button } from '../../ui/Button';
+import { ForAccount } from '../../ui/ForAccount';
 import { Card } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { SavedCards } from '../cards/SavedCards';
@@ -40,12 +40,16 @@ function OwnAccount({ account }: { account: Account }): ReactNode {
 }
 
 export function AccountScreen(): ReactNode {
-  const account = useAccount();
-  if (account) return <OwnAccount account={account} />;
   return (
-    <SignIn leadsHome>
-      <LanguageChoice />
-      <AboutService />
-    </SignIn>
+    <ForAccount
+      otherwise={(isInterrupting) => (
+        <SignIn leadsHome={!isInterrupting}>
+          <LanguageChoice />
+          <AboutService />
+        </SignIn>
+      )}
+    >
+      {(account) => <OwnAccount account={account} />}
+    </ForAccount>
   );
 }

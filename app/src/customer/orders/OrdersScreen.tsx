@@ -11,7 +11,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement, ReactNode } from 'react';
-import { useReadPages } from '../../api/hooks';
+import { useOrderList } from '../../api/own-orders';
 import { NotificationsButton } from '../../common/notifications/NotificationsButton';
 import { contentsOf } from '../../common/order/contents';
 import { UnreadBadge } from '../../common/order/OrderLinks';
@@ -79,12 +79,7 @@ export function OrdersScreen(): ReactNode {
   const say = useText(myOrdersText);
   const { seeShops } = useText(basicText);
   const navigation = useNavigation();
-  const reading = useReadPages(
-    'list_orders',
-    {},
-    ({ nextBefore }) => (nextBefore ? { before: nextBefore } : null),
-    { live: true, kept: true },
-  );
+  const reading = useOrderList();
 
   function rowsOf(pages: OutputOf<'list_orders'>[]): ReactElement[] {
     // An old open order comes with the first page, and again with its own.

@@ -101,6 +101,7 @@ export function LeafletMap(props: LeafletMapProps): ReactNode {
     return () => {
       resizing.disconnect();
       created.remove();
+      setMap(undefined);
     };
   }, []);
 
