@@ -1,7 +1,6 @@
-import { sql } from 'kysely';
 import type { Transaction } from '../platform/db/database.ts';
 import { idAmong } from '../platform/db/fragments.ts';
-import { query } from '../platform/db/statements.ts';
+import { insertRows, query } from '../platform/db/statements.ts';
 import { after, MINUTE } from '../platform/time/durations.ts';
 import type { Outgoing } from './outgoing.ts';
 import { isUrgent } from './routes.ts';
@@ -11,13 +10,13 @@ const DELIVERY_DELAY = 15 * MINUTE;
 const MESSAGE_MAIL_DELAY = 5 * MINUTE;
 
 interface Pending {
-  notification_id: number;
-  profile_id: string;
-  created_at: Date;
-  due_at: Date;
+  notificationId: number;
+  profileId: string;
+  createdAt: Date;
+  dueAt: Date;
 }
 
-type Queued = Pending & { is_urgent: boolean };
+type Queued = Pending & { isUrgent: boolean };
 
 /** Collects what a batch leads to, so that each kind takes one statement. */
 export class FollowUp {
@@ -25,7 +24,7 @@ export class FollowUp {
   readonly #rows = {
     unsentPushes: [] as Queued[],
     pendingMails: [] as Queued[],
-    pendingPushes: [] as (Pending & { device_ids: string[]; delivery_ids: string[] })[],
+    pendingPushes: [] as (Pending & { deviceIds: string[]; deliveryIds: string[] })[],
   };
   readonly #deadDeviceIds: string[] = [];
 
@@ -34,12 +33,12 @@ export class FollowUp {
   }
 
   #pending(outgoing: Outgoing, profileId: string, dueAt: Date): Pending {
-    return { notification_id: outgoing.id, profile_id: profileId, created_at: this.#now, due_at: dueAt };
+    return { notificationId: outgoing.id, profileId, createdAt: this.#now, dueAt };
   }
 
   #queued(outgoing: Outgoing, profileId: string, delay: number): Queued {
     const dueAt = after(outgoing.createdAt, delay);
-    return { ...this.#pending(outgoing, profileId, dueAt), is_urgent: isUrgent(outgoing) };
+    return { ...this.#pending(outgoing, profileId, dueAt), isUrgent: isUrgent(outgoing) };
   }
 
   push(outgoing: Outgoing, profileId: string): void {
@@ -59,8 +58,8 @@ export class FollowUp {
     if (tickets.length === 0) return;
     this.#rows.pendingPushes.push({
       ...this.#pending(outgoing, profileId, after(this.#now, DELIVERY_DELAY)),
-      device_ids: tickets.map(({ deviceId }) => deviceId),
-      delivery_ids: tickets.map(({ deliveryId }) => deliveryId),
+      deviceIds: tickets.map(({ deviceId }) => deviceId),
+      deliveryIds: tickets.map(({ deliveryId }) => deliveryId),
     });
   }
 
@@ -69,14 +68,9 @@ export class FollowUp {
   }
 
   save(tx: Transaction): void {
-    for (const [name, rows] of Object.entries(this.#rows)) {
-      if (!rows[0]) continue;
-      const table = sql.table(`private.${name}`);
-      const columns = sql.join(Object.keys(rows[0]).map((column) => sql.ref(column)));
-      void tx.run(sql`
-        insert into ${table} (${columns})
-        select ${columns} from json_populate_recordset(null::${table}, ${rows})
-        on conflict do nothing`);
+    for (const table of ['unsentPushes', 'pendingMails', 'pendingPushes'] as const) {
+      const rows = this.#rows[table];
+      if (rows.length > 0) void tx.run(insertRows(`private.${table}`, rows, { skipsExisting: true }));
     }
     if (this.#deadDeviceIds.length > 0) {
       void tx.run(query.deleteFrom('private.deviceTokens').where(idAmong(this.#deadDeviceIds)));

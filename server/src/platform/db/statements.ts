@@ -89,14 +89,20 @@ export function insertRow<Table extends keyof DB>(table: Table, row: Insertable<
 }
 
 /** One statement, with the same text however many they are. They go as JSON, so none may hold bytes. */
-export function insertRows<Table extends keyof DB>(table: Table, rows: Insertable<DB[Table]>[]): Statement {
+export function insertRows<Table extends keyof DB>(
+  table: Table,
+  rows: Insertable<DB[Table]>[],
+  { skipsExisting = false } = {},
+): Statement {
   const columns = [...new Set(rows.flatMap((row) => Object.keys(row)))];
-  const records = rows.map((row) =>
-    Object.fromEntries(Object.entries(row).map(([column, value]) => [postgres.fromCamel(column), value])),
+  const spellings = columns.map((column) => [column, postgres.fromCamel(column)] as const);
+  const records = rows.map((row: AnyRow) =>
+    Object.fromEntries(spellings.map(([ours, its]) => [its, row[ours]])),
   );
-  return plainWrite([table, columns, 'rows'], { records }, (values) => {
+  return plainWrite([table, columns, 'rows', skipsExisting], { records }, (values) => {
     const [into, names] = [sql.table(table), sql.join(columns.map((column) => sql.ref(column)))];
-    return sql`insert into ${into} (${names}) select ${names} from json_populate_recordset(null::${into}, ${values.records})`;
+    return sql`insert into ${into} (${names}) select ${names} from json_populate_recordset(null::${into}, ${values.records})
+      ${sql.raw(skipsExisting ? 'on conflict do nothing' : '')}`;
   });
 }
 
