@@ -3,6 +3,7 @@ import { ApiError, ERROR_STATUS } from '@butcher/core/contract/errors';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
+import pTimeout from 'p-timeout';
 import { MINUTE, SECOND } from '../time/durations.ts';
 import { networkOf } from './rate-limits.ts';
 
@@ -67,7 +68,7 @@ const restAfter = ({ request, statusCode }: FastifyReply, waiting: number): numb
 function openRoom(room: Room): (key: string, reply: FastifyReply, answered: Promise<void>) => Promise<void> {
   const lines = new LRUCache<string, PQueue>({
     max: 1000,
-    memoMethod: () => new PQueue({ concurrency: room.atOnce, timeout: room.turnMs }),
+    memoMethod: () => new PQueue({ concurrency: room.atOnce }),
   });
   let latest = { key: '', since: 0 };
   return async (key, reply, answered) => {
@@ -78,18 +79,19 @@ function openRoom(room: Room): (key: string, reply: FastifyReply, answered: Prom
       await sleep((room.retryAfterSeconds * SECOND) / 5);
       throw new ApiError(room.refusal, { retryAfterSeconds: room.retryAfterSeconds });
     }
+    async function useTurn(): Promise<void> {
+      // Hanging up in a line gives back the turn in every room. Once the work has begun, it goes on.
+      if (reply.raw.destroyed) reply.endTurn?.();
+      await answered;
+      const isAlone = latest.key === key && performance.now() - latest.since > ALONE_AFTER;
+      const rest = room.isPaced ? restAfter(reply, isAlone ? 0 : line.size) : 0;
+      if (rest > 0) await sleep(rest);
+    }
     await new Promise<void>((begin) => {
-      line
-        .add(async () => {
-          begin();
-          // Hanging up in a line gives back the turn in every room. Once the work has begun, it goes on.
-          if (reply.raw.destroyed) reply.endTurn?.();
-          await answered;
-          const isAlone = latest.key === key && performance.now() - latest.since > ALONE_AFTER;
-          const rest = room.isPaced ? restAfter(reply, isAlone ? 0 : line.size) : 0;
-          if (rest > 0) await sleep(rest);
-        })
-        .catch(() => undefined);
+      void line.add(() => {
+        begin();
+        return pTimeout(useTurn(), { milliseconds: room.turnMs, message: false });
+      });
     });
   };
 }

@@ -90,7 +90,8 @@ export function queueJob<Table extends QueueTable>({ table, batchSize, work, ...
       const batch = new Batch(ids);
       await work(batch, services).finally(() => clearInterval(renewing));
       await recordFailures(services, batch);
-      return ids.length === batchSize;
+      // Work comes in runs, so a queue that had some is looked at again without its usual wait.
+      return true;
     },
   };
 }
