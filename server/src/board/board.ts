@@ -3,10 +3,10 @@ import { hasCardTrouble } from '@butcher/core/rules/board';
 import { isUnpaid } from '@butcher/core/rules/order-states';
 import { sql, type RawBuilder } from 'kysely';
 import { paymentOf, STANDING_COLUMNS } from '../orders/model/standing.ts';
-import { orderSummaries, summaryOf } from '../orders/views.ts';
+import { encodeSummaries, orderSummaries } from '../orders/views.ts';
 import type { Transaction } from '../platform/db/database.ts';
 import { precompile, query } from '../platform/db/statements.ts';
-import type { Handler } from '../platform/http/handlers.ts';
+import type { Answer, Handler } from '../platform/http/handlers.ts';
 import { before, DAY } from '../platform/time/durations.ts';
 import { parisDate, parisDay } from '../platform/time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
@@ -92,9 +92,9 @@ export const getBoard: Handler<'get_board'> = ({ shopId, day }, context) =>
   asStaff(context, shopId, async (tx) => {
     const now = context.clock.now();
     const today = parisDate(now);
-    const read = async (statement: ReturnType<typeof selectDay>): Promise<Board> => ({
+    const read = async (statement: ReturnType<typeof selectDay>): Promise<Answer<Board>> => ({
       today,
-      orders: (await tx.run(statement)).map((row) => summaryOf(row, 'shop', now)),
+      orders: encodeSummaries(await tx.run(statement), 'shop', now),
     });
     if (day === undefined) return read(selectAll({ shopId, ...parisDay(today) }));
     if (day !== 'nearest') return read(selectDay({ shopId, ...parisDay(day) }));

@@ -3,7 +3,7 @@ import { digitsOf } from '@butcher/core/rules/phone-numbers';
 import { matcherFor } from '@butcher/core/rules/search';
 import { sql } from 'kysely';
 import { contactPatternsOf } from '../order-book/contacts.ts';
-import { orderSummaries, summaryOf } from '../orders/views.ts';
+import { encodeSummaries, orderSummaries } from '../orders/views.ts';
 import type { Transaction } from '../platform/db/database.ts';
 import { precompile } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
@@ -68,7 +68,7 @@ export const findOrders: Handler<'find_orders'> = ({ shopId, query: typed }, con
     const now = context.clock.now();
     return {
       today: parisDate(now),
-      orders: (await tx.run(found)).map((row) => summaryOf(row, 'shop', now)),
+      orders: encodeSummaries(await tx.run(found), 'shop', now),
       hasOlder: closed.length > LATEST_FOUND,
     };
   });

@@ -7,6 +7,7 @@ import { seasonOf } from '@butcher/core/rules/special-days';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { LRUCache } from 'lru-cache';
+import { jsonTextFrom } from '../platform/db/json-text.ts';
 import { precompile, query } from '../platform/db/statements.ts';
 import { EncodedJson } from '../platform/http/encoded-json.ts';
 import type { Handler, PublicContext } from '../platform/http/handlers.ts';
@@ -23,8 +24,6 @@ import { announcementsOf, isInSight, occasionOf, OCCASION_COLUMNS } from '../slo
 import { limitsFrom, stocksOn } from '../slots/quantities.ts';
 import { specialDaysWith } from '../slots/schedule.ts';
 import { BOX_COLUMNS, PRODUCT_COLUMNS } from './columns.ts';
-
-const IS_ON_SALE = sql<boolean>`shop_id = shops.id and visible`;
 
 const selectShop = precompile(({ qrSlug, today }: { qrSlug: string; today: string }) =>
   query
@@ -45,22 +44,22 @@ const selectShop = precompile(({ qrSlug, today }: { qrSlug: string; today: strin
     .where(IS_APPROVED),
 );
 
-const selectItems = precompile(({ id }: { id: string }) =>
-  query
+const selectItems = precompile(({ id, outOfSeason }: { id: string; outOfSeason: string[] }) => {
+  const isOnSale = sql<boolean>`shop_id = ${id} and visible and id <> all (${outOfSeason})`;
+  const products = query.selectFrom('products').where(isOnSale);
+  const boxes = query.selectFrom('boxes').where(isOnSale);
+  return query
     .selectFrom('shops')
     .select([
       'catalogStamp',
       'familyOrder',
-      jsonArrayFrom(
-        query.selectFrom('products').select(PRODUCT_COLUMNS).where(IS_ON_SALE).orderBy('name'),
-      ).as('products'),
-      jsonArrayFrom(query.selectFrom('boxes').select(BOX_COLUMNS).where(IS_ON_SALE).orderBy('name')).as(
-        'boxes',
-      ),
+      jsonArrayFrom(products.select('family').distinct().where('family', 'is not', null)).as('families'),
+      jsonTextFrom(products.select(PRODUCT_COLUMNS).orderBy('name'), PRODUCT_COLUMNS).as('products'),
+      jsonTextFrom(boxes.select(BOX_COLUMNS).orderBy('name'), BOX_COLUMNS).as('boxes'),
     ])
     .where('id', '=', id)
-    .where(IS_APPROVED),
-);
+    .where(IS_APPROVED);
+});
 
 interface Items {
   catalogStamp: string;
@@ -84,26 +83,24 @@ async function itemsOf(
 ): Promise<Items> {
   const known = itemsByShop.get(id);
   if (known?.catalogStamp === catalogStamp && isDeepStrictEqual(known.outOfSeason, outOfSeason)) return known;
-  // As a visitor, since everybody will be shown what is read here.
-  const [row] = await db.asUser(null).run(selectItems({ id }));
+  const [row] = await db.asUser(null).run(selectItems({ id, outOfSeason }));
   if (!row) throw new ApiError('shop_unavailable');
-  const isInSeason = (item: { id: string }): boolean => !outOfSeason.includes(item.id);
-  const products = row.products.filter(isInSeason);
   const items = {
     catalogStamp: row.catalogStamp,
     outOfSeason,
-    families: familiesOf(products, row.familyOrder),
-    products: new EncodedJson<Product[]>(products),
-    boxes: new EncodedJson<Box[]>(row.boxes.filter(isInSeason)),
+    families: familiesOf(row.families, row.familyOrder),
+    products: new EncodedJson<Product[]>(row.products),
+    boxes: new EncodedJson<Box[]>(row.boxes),
   };
   itemsByShop.set(id, items);
   return items;
 }
 
+/** Reads as a visitor, since everybody is shown the same. */
 export const getShop: Handler<'get_shop'> = async ({ qrSlug }, context) => {
-  const { db, caller, clock, gateway } = context;
+  const { db, clock, gateway } = context;
   const today = parisDate(clock.now());
-  const [row] = await db.asUser(caller).run(selectShop({ qrSlug, today }));
+  const [row] = await db.asUser(null).run(selectShop({ qrSlug, today }));
   if (!row) throw new ApiError('shop_unavailable');
   const { closedDates, specialDays, limits, paused, paymentAccount, catalogStamp, ...shop } = row;
   const schedule = { hours: shop.hours, closedDates, specialDays };

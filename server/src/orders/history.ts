@@ -4,7 +4,7 @@ import { pageOf } from '../platform/db/rows.ts';
 import { precompile } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { parisDate } from '../platform/time/paris.ts';
-import { orderSummaries, summaryOf } from './views.ts';
+import { encodeSummaries, orderSummaries } from './views.ts';
 
 const PAGE_SIZE = 20;
 
@@ -33,9 +33,13 @@ const pageBefore = precompile(({ before }: { before: string }) => {
 export const listOrders: Handler<'list_orders'> = async ({ before }, { db, caller, clock }) => {
   const rows = await db.asUser(caller).run(before ? pageBefore({ before }) : firstPage);
   const now = clock.now();
-  const summaries = rows.map((row) => summaryOf(row, 'customer', now));
-  const { page: orders, nextBefore } = pageOf(summaries, PAGE_SIZE);
-  const older = before ? [] : summaries.slice(PAGE_SIZE);
-  const olderOpenOrders = older.filter(({ state }) => isOpen(state) || state === 'uncollected');
-  return { today: parisDate(now), orders, olderOpenOrders, nextBefore };
+  const { page, nextBefore } = pageOf(rows, PAGE_SIZE);
+  const older = before ? [] : rows.slice(PAGE_SIZE);
+  const toCollect = older.filter(({ state }) => isOpen(state) || state === 'uncollected');
+  return {
+    today: parisDate(now),
+    orders: encodeSummaries(page, 'customer', now),
+    olderOpenOrders: encodeSummaries(toCollect, 'customer', now),
+    nextBefore,
+  };
 };

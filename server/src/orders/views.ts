@@ -6,8 +6,10 @@ import { expressionBuilder, sql, type InferResult } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { onSide } from '../platform/db/access.ts';
 import { CUSTOMER_NAME } from '../platform/db/fragments.ts';
+import { jsonTextFrom, withMember } from '../platform/db/json-text.ts';
 import type { DB } from '../platform/db/schema.generated.ts';
 import { precompile, query } from '../platform/db/statements.ts';
+import { EncodedJson } from '../platform/http/encoded-json.ts';
 import type { Context } from '../platform/http/handlers.ts';
 import { parisDate, parisMoment } from '../platform/time/paris.ts';
 import { SELLER_COLUMNS } from '../shops/storefront.ts';
@@ -20,10 +22,6 @@ import { lateFrom, answerDeadlineOf } from './model/timers.ts';
 
 const ofOrder = expressionBuilder<DB, 'orders'>();
 const shopOfOrder = ofOrder.selectFrom('shops').whereRef('shops.id', '=', 'orders.shopId');
-
-const SHOP_NAME = jsonObjectFrom(shopOfOrder.select(['shops.id', 'qrSlug', 'name']))
-  .$notNull()
-  .as('shop');
 
 const headlines = query
   .selectFrom('orders')
@@ -51,32 +49,38 @@ const headlines = query
     ),
   ]);
 
-/** The start of every list of orders: add a filter and an order, run it, and map with `summaryOf`. */
+const LINE_SUMMARY_COLUMNS = [
+  'label',
+  'pricingMode',
+  'pieceGrams',
+  'qty',
+  'grams',
+  'choices',
+  'estimateCents',
+  'unavailable',
+] as const;
+
+const SHOP_NAME = jsonObjectFrom(shopOfOrder.select(['shops.id', 'qrSlug', 'name']))
+  .$notNull()
+  .as('shop');
+
+/** The start of every list of orders: add a filter and an order, run it, and answer with `encodeSummaries`. */
 export const orderSummaries = headlines.select([
   SHOP_NAME,
-  jsonArrayFrom(
-    linesOfOrder.select([
-      'label',
-      'pricingMode',
-      'pieceGrams',
-      'qty',
-      'grams',
-      'choices',
-      'orderLines.estimateCents',
-      'unavailable',
-    ]),
-  ).as('lines'),
+  jsonTextFrom(linesOfOrder.select(LINE_SUMMARY_COLUMNS), LINE_SUMMARY_COLUMNS).as('lines'),
 ]);
+
+type SummaryRow = InferResult<typeof orderSummaries>[number];
 
 export const ordersWithWholeLines = headlines.select([SHOP_NAME, WHOLE_LINES]);
 
 const momentOrNull = (instant: Date | null): Moment | null => instant && parisMoment(instant);
 
 export const summaryOf = (
-  row: InferResult<typeof orderSummaries>[number],
+  row: Omit<SummaryRow, 'lines'>,
   side: Side,
   now: Date,
-): OrderSummary => ({
+): Omit<OrderSummary, 'lines'> => ({
   id: row.id,
   number: row.number,
   kind: row.kind,
@@ -95,13 +99,17 @@ export const summaryOf = (
   finalCents: row.finalCents,
   supplementCents: row.supplementCents,
   supplementStatus: row.supplementStatus,
-  lines: row.lines,
   answerBy: momentOrNull(answerDeadlineOf(row)),
   unreadMessages: row.unreadFrom.filter((sender) => sender !== side).length,
   seen: row.unseenSince === null,
   late: (lateFrom(row)?.getTime() ?? Infinity) <= now.getTime(),
   actions: allowedActions(row, side, now),
 });
+
+export function encodeSummaries(rows: SummaryRow[], side: Side, now: Date): EncodedJson<OrderSummary[]> {
+  const orders = rows.map((row) => withMember(JSON.stringify(summaryOf(row, side, now)), 'lines', row.lines));
+  return new EncodedJson(`[${orders.join()}]`);
+}
 
 const selectOrder = precompile(({ orderId, side }: { orderId: string; side: Side }) =>
   headlines

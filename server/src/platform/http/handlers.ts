@@ -14,7 +14,7 @@ export interface Context extends PublicContext {
   caller: Caller;
 }
 
-type Answer<Output> = { [Key in keyof Output]: Output[Key] | EncodedJson<Output[Key]> };
+export type Answer<Output> = { [Key in keyof Output]: Output[Key] | EncodedJson<Output[Key]> };
 
 export type Handler<Name extends OperationName> = (
   input: ValidInputOf<Name>,
