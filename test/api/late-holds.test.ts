@@ -2,15 +2,13 @@ import { DAY, HOUR, MINUTE } from '@butcher/server/platform/time/durations';
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { beforeReply, cutOff, loseReplies } from '../support/interference.ts';
-import { fromCatalog, kept } from '../support/order-book.ts';
+import { agreementsOf, atCounter, reach, read } from '../support/late-holds.ts';
 import {
   about,
   answerChallenge,
   enterCard,
   finalize,
   orderOf,
-  pieces,
-  placeOrder,
   prepareCheckout,
   weightsOf,
 } from '../support/ordering.ts';
@@ -27,15 +25,6 @@ test.beforeEach(async ({ shop }) => {
   await planFeast(shop);
 });
 
-const read = (customer, order) => customer.call('get_order', { orderId: order.id });
-const atCounter = (shop, order) => shop.owner.call('get_order', { orderId: order.id, side: 'shop' });
-const resized = (order, quantity) => ({ ...about(order), lines: [{ lineId: order.lines[0].id, quantity }] });
-
-async function reach(world, instant, later = 0) {
-  world.clock.set(instant);
-  await world.pass(later);
-}
-
 async function toldTo(world, side, order) {
   const rows = await world.sql(
     'select event from notifications where order_id = $1 and side = $2 order by id',
@@ -43,13 +32,6 @@ async function toldTo(world, side, order) {
   );
   return rows.map(({ event }) => event);
 }
-
-const agreementsOf = (world, order) =>
-  world.sql(
-    `select agreed_hold_cents as cents, agreed_hold_on::text as day from order_amendments
-     where order_id = $1 and decision = 'accepted' order by proposed_at`,
-    [order.id],
-  );
 
 test('the card is saved, held three days ahead, and charged the real weight', async ({
   world,
@@ -261,114 +243,6 @@ test('a hold that lands once the order is cancelled, or left at the till, is rel
   await world.pass(HOUR);
   expect(await world.paymentsAt(shop)).toMatchObject([{ status: 'voided' }, { status: 'voided' }]);
   expect(await read(customer, left)).toMatchObject({ state: 'booked', payment: { method: 'till' } });
-});
-
-test('an edit asks the card again only for an amount that was not agreed', async ({
-  world,
-  shop,
-  customer,
-}) => {
-  const order = await book(customer, shop);
-  const smaller = orderOf(
-    await customer.call('edit_order', { ...resized(order, 400), slotStart: '2027-02-15T09:00:00.000Z' }),
-  );
-  expect(smaller.payment.lateHold).toEqual({ amountCents: 1380, agreedCents: 1725, on: '2027-02-12' });
-
-  const larger = resized(smaller, 1000);
-  expect(await codeOf(customer.call('edit_order', larger))).toBe('payment_needed');
-  const pay = async (card?) =>
-    customer.call('edit_order', { ...larger, payment: await saveCard(customer, shop, 3450, card) });
-  expect(await codeOf(pay('decline'))).toBe('payment_declined');
-  expect((await read(customer, order)).payment).toEqual(smaller.payment);
-  await pay();
-  expect(await agreementsOf(world, order)).toEqual([
-    { cents: 1725, day: '2027-02-13' },
-    { cents: 1725, day: '2027-02-12' },
-    { cents: 3450, day: '2027-02-12' },
-  ]);
-  await reach(world, FEAST_HOLD, -DAY);
-  expect(await world.paymentsAt(shop)).toMatchObject([{ status: 'authorized', amount: 3450 }]);
-});
-
-test('an order moved out of the coming week is released, and held again when it is moved back', async ({
-  world,
-  shop,
-  customer,
-}) => {
-  const order = await placeOrder(customer, shop);
-  const away = { ...about(order), slotStart: FEAST_SLOT };
-  expect(await codeOf(customer.call('edit_order', away))).toBe('payment_needed');
-  const booked = orderOf(
-    await customer.call('edit_order', { ...away, payment: await saveCard(customer, shop, 1725) }),
-  );
-  expect(booked).toMatchObject({ state: 'booked', pickupCode: order.pickupCode });
-  expect(await world.paymentsAt(shop)).toMatchObject([{ status: 'voided' }]);
-
-  const nextMonday = orderOf(
-    await customer.call('edit_order', { ...about(booked), slotStart: '2027-01-18T09:00:00.000Z' }),
-  );
-  expect(nextMonday.payment.lateHold).toMatchObject({ on: '2027-01-15' });
-  const back = { ...about(nextMonday), slotStart: order.slotStart.at };
-  expect(await codeOf(customer.call('edit_order', back))).toBe('payment_needed');
-  const payment = await enterCard(customer, shop, 1725);
-  expect(orderOf(await customer.call('edit_order', { ...back, payment })).state).toBe('paid');
-  expect(await world.paymentsAt(shop)).toMatchObject([{ status: 'voided' }, { status: 'authorized' }]);
-});
-
-test('what the shop adds weeks ahead holds nothing early, and never more than was agreed', async ({
-  world,
-  shop,
-  customer,
-}) => {
-  const order = await book(customer, shop);
-  const lines = [kept(order.lines[0]), fromCatalog(pieces(shop.chicken, 1))];
-  const { proposedChange } = await shop.owner.call('change_lines', { ...about(order), lines });
-  const answer = { orderId: order.id, amendmentId: proposedChange.id, accepts: true };
-  expect(await customer.call('answer_change', answer)).toMatchObject({
-    stage: 'booked',
-    estimateCents: 2700,
-  });
-  expect(await world.paymentsAt(shop)).toEqual([]);
-  await reach(world, FEAST_HOLD);
-  expect(await finalize(shop, await atCounter(shop, order), 500, null)).toMatchObject({
-    authorizedCents: 1725,
-    supplementCents: 975,
-  });
-});
-
-test('a card that an order depends on is replaced before it is removed', async ({
-  world,
-  shop,
-  customer,
-}) => {
-  const order = await book(customer, shop, { card: 'later_expire' });
-  const [card] = (await customer.call('list_saved_cards', {})).cards;
-  await expect(customer.call('remove_saved_card', card)).rejects.toMatchObject({
-    code: 'card_in_use',
-    details: { orderId: order.id },
-  });
-  await customer.call('replace_card', { orderId: order.id, payment: await saveCard(customer, shop, 1725) });
-  await customer.call('remove_saved_card', card);
-  await reach(world, FEAST_HOLD);
-  expect((await read(customer, order)).state).toBe('paid');
-});
-
-test('the hold waits for a challenge that its customer left unanswered', async ({
-  world,
-  shop,
-  customer,
-}) => {
-  const order = await book(customer, shop);
-  await reach(world, FEAST_HOLD, -MINUTE);
-  await customer.call('replace_card', {
-    orderId: order.id,
-    payment: await saveCard(customer, shop, 1725, 'challenge'),
-  });
-  await world.pass(2 * MINUTE);
-  expect(await world.paymentsAt(shop)).toEqual([]);
-  await world.pass(HOUR);
-  await world.pass(0);
-  expect(await world.paymentsAt(shop)).toMatchObject([{ status: 'authorized' }]);
 });
 
 test('a suspended shop holds no saved card', async ({ world, shop, customer }) => {

@@ -101,7 +101,8 @@ test('order book: tickets, the A to Z list and the suppliers’ totals go on pap
     /in the morning.*Place: B3.*Rôti pour 6.*Sonner à l’arrière.*TO PAY.*€15.00/s,
   ]);
   await inspect(tickets, 'tickets-printed');
-  const list = await tapToPrint(page, 'Print from A to Z');
+  await tap(page, 'Print from A to Z');
+  const list = await tapToPrint(page, 'Print');
   await expect(list.locator('tbody tr')).toHaveText([
     /D’Arcy, Mme.*06\s39\s98\s12\s34.*B3.*TO PAY.*€15.00/s,
     /Martin, Odette.*4\spieces.*PAID/s,
@@ -109,7 +110,19 @@ test('order book: tickets, the A to Z list and the suppliers’ totals go on pap
   ]);
   await inspect(list, 'a-to-z-printed');
 
+  await sheet(page)
+    .getByRole('switch', { name: /^Saturday 30 January/ })
+    .click();
+  await expectText(page, 'The orders for Saturday 30 January could not be read');
   await page.context().setOffline(false);
+  const both = await tapToPrint(page, 'Print these 2 days as one list');
+  await expect(both.locator('tbody tr')).toHaveText([
+    /D’Arcy, Mme.*Tue\s+12/s,
+    /D’Arcy, Mme.*Sat\s+30/s,
+    /Martin, Odette.*Tue\s+12/s,
+    /Odette Martin/,
+  ]);
+
   const camera = await plugInCamera(page);
   await page.goto('/counter');
   const code = tickets.getByRole('img', { name: 'The order’s QR code' }).last();

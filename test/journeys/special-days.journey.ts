@@ -75,8 +75,21 @@ test('special days: from an order on 25 November to its receipt on 24 December',
   world.clock.set('2027-12-19T09:00:00Z');
   await expect.poll(() => mailText(world, customer, 'Card hold coming up')).toContain(promise);
   expect(await world.paymentsAt(shop)).toEqual([]);
+  const latecomer = await open(null, `/s/${shop.qrSlug}`);
+  await tap(latecomer, 'Add Bavette');
+  await tap(latecomer, /^Basket/);
+  await tap(latecomer, 'Choose a pickup time');
+  await expect(radio(latecomer, 'Fri 24')).toHaveCount(1);
+
   world.clock.set('2027-12-21T09:00:00Z');
   await expect(page.getByRole('main')).toContainText('Authorization on your card€86.25');
+  const drawn = await (await latecomer.request.get(`/s/${shop.qrSlug}`)).text();
+  expect(drawn).toMatch(/"(Add|Ajouter) Bavette"/);
+  expect(drawn).not.toMatch(/"(Add|Ajouter) Chapon"/);
+  await latecomer.goto(`/s/${shop.qrSlug}`);
+  await tap(latecomer.getByRole('group', { name: 'Chapon' }), /Chapon/);
+  await expect(sheet(latecomer)).toContainText('Online orders closed for Noël');
+  await expect(button(sheet(latecomer), /^Add/)).toHaveCount(0);
 
   world.clock.set('2027-12-24T07:00:00Z');
   const [{ id: orderId }] = (await customer.call('list_orders', {})).orders;
@@ -193,6 +206,29 @@ test('special days: an order is moved to them, enlarged and given another card',
   await expect(page.getByRole('main')).toContainText('Authorization on your card€34.50');
 });
 
+test('special days: wine added within what was agreed asks for an age, and for no card', async ({
+  open,
+  world,
+  shop,
+  customer,
+}) => {
+  await world.sql('update products set alcohol = true where id = $1', [shop.wine]);
+  await planFeast(shop);
+  const order = await book(customer, shop);
+  const page = await open(customer, `/orders/${order.id}/edit`);
+  await tap(page, 'Add a product');
+  await tap(sheet(page), 'Add Côtes-du-rhône');
+  await tap(sheet(page), 'Done');
+  await tap(page, /^Bavette, 500/);
+  await radio(page, /^100\sg/).click();
+  await tap(page, 'Save');
+  await expectText(page, 'Confirm your age');
+  await page.getByRole('switch', { name: /^I am 18 or over/ }).click();
+  await tap(page, 'Save');
+  await expect(heading(page, 'Order confirmed')).toBeVisible();
+  expect(await world.sql('select id from order_amendments where is_of_age')).toHaveLength(1);
+});
+
 test('special days: a proposal for them is paid by saving the card', async ({ open, shop, customer }) => {
   await planFeast(shop);
   const proposal = await propose(shop, await sendRequest(customer, shop, FEAST_SLOT));
@@ -267,6 +303,7 @@ test('special days: few are left, and the telephone takes the last before any ca
   const telephone = (count) =>
     takeOrder(shop, { date: '2027-01-12', lines: [fromCatalog(pieces(shop.chicken, count))] });
   await telephone(10);
+  await expectText(counter, 'Already ordered: 10 pieces for today');
 
   const page = await open(customer, `/s/${shop.qrSlug}`);
   await page.getByRole('searchbox').or(page.getByRole('textbox')).first().fill('poulet');

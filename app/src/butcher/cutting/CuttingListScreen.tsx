@@ -21,7 +21,8 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { CutCard } from './CutCard';
 import { FamilyList } from './FamilyList';
-import { printCuttingList, printFromAToZ } from './printed-lists';
+import { printCuttingList } from './printed-lists';
+import { PrintFromAToZ } from './PrintFromAToZ';
 import { printTickets } from './tickets';
 
 /** Orders are taken up to a year ahead, and their days would push the list out of sight. */
@@ -111,15 +112,7 @@ export function CuttingListScreen(): ReactNode {
                   onPress={() => navigation.navigate('ProductTotals')}
                 />
               )}
-              {orders.length > 0 && (
-                <Button
-                  label={say.aToZ.short}
-                  aria-label={say.aToZ.print}
-                  look="link"
-                  glyph={Printer}
-                  onPress={() => void printFromAToZ(orders, { ...sheet, summary: say.orders(orders.length) })}
-                />
-              )}
+              {orders.length > 0 && <PrintFromAToZ list={list} readAt={sheet.readAt} />}
             </Row>
             <Text variant="detail">{summary}</Text>
           </Stack>

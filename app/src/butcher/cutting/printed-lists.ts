@@ -114,11 +114,12 @@ function pickupRowOf({ order, heading, see }: Filing<OrderToCut>, language: Lang
   const contents = order.lines
     .filter(({ unavailable }) => !unavailable)
     .map((line) => `${line.label}, ${formats[language].ordered(line)}`);
+  const day = formats[language].dayTile(order.slotStart.date);
   return html`<tr>
     ${tickCell(false)}
     <td style="width: 24%"><b>${heading}</b> ${smallLines([order.customerPhone])}</td>
     <td>
-      ${number} · ${describeTime(order, language)}
+      ${number} · ${day.label} ${day.detail} · ${describeTime(order, language)}
       ${smallLines([...contents, order.teamNote && say.teamNote(order.teamNote), hasAlcohol(order) ? say.checkAge : null])}
     </td>
     <td><b>${order.bagPlace}</b></td>
@@ -126,7 +127,7 @@ function pickupRowOf({ order, heading, see }: Filing<OrderToCut>, language: Lang
   </tr>`;
 }
 
-/** Enough to hand a day's orders over without the network. */
+/** Enough to hand these orders over without the network. */
 export function printFromAToZ(orders: readonly OrderToCut[], sheet: Sheet): Promise<void> {
   const { title, columns } = cuttingText[sheet.language].aToZ;
   const table = html`<table>

@@ -33,6 +33,9 @@ export const cuttingText = defineText({
       short: 'De A à Z',
       print: 'Imprimer de A à Z',
       title: 'Commandes de A à Z',
+      printDays: (count: number) => (count > 1 ? `Imprimer ces ${count} jours en une liste` : 'Imprimer'),
+      unread: (day: string) =>
+        `Les commandes du ${day} n’ont pas pu être lues. Vérifiez le réseau, ou imprimez sans ce jour.`,
       columns: ['Remis', 'Client', 'Commande', 'Emplacement', 'Paiement'],
       see: (heading: string) => `voir « ${heading} »`,
     },
@@ -92,6 +95,9 @@ export const cuttingText = defineText({
       short: 'A to Z',
       print: 'Print from A to Z',
       title: 'Orders from A to Z',
+      printDays: (count) => (count > 1 ? `Print these ${count} days as one list` : 'Print'),
+      unread: (day) =>
+        `The orders for ${day} could not be read. Check the network, or print without that day.`,
       columns: ['Given', 'Customer', 'Order', 'Place', 'Payment'],
       see: (heading) => `see “${heading}”`,
     },

@@ -20,12 +20,14 @@ import type { Saving } from '../DaySheet';
 import { ItemSearch } from './ItemSearch';
 
 interface Setting {
+  kind: 'special' | 'daily';
   /** Left out where the limit only goes into a draft. */
   saving?: Saving;
   onSet: (limit: QuantityLimit, onDone: () => void) => void;
 }
 
 function QuantityForm({
+  kind,
   item,
   limits,
   saving,
@@ -48,7 +50,7 @@ function QuantityForm({
       <FormField
         control={control}
         name="quantity"
-        label={say.quantity}
+        label={say[kind].quantity}
         unit={say.units[measure]}
         inputMode={measure === 'grams' ? 'decimal' : 'numeric'}
         autoFocus
@@ -66,11 +68,10 @@ function QuantityForm({
 }
 
 interface LimitFieldsProps extends Setting {
-  kind: 'special' | 'daily';
   limits: QuantityLimit[];
   items: readonly Item[];
-  /** How much of each item is ordered so far. */
-  ordered?: readonly QuantityLimit[];
+  /** How much of an item is ordered so far, in words. Empty while none is. */
+  ordered: (itemId: string) => string[];
   readOnly?: boolean;
   onLift: (limit: QuantityLimit) => void;
 }
@@ -79,7 +80,7 @@ export function LimitFields({
   kind,
   limits,
   items,
-  ordered = [],
+  ordered,
   readOnly = false,
   onLift,
   ...setting
@@ -92,10 +93,8 @@ export function LimitFields({
     limits.filter(({ itemId }) => itemId === item.id).map((limit) => ({ item, limit })),
   );
   const orderedOf = ({ id }: Item): ReactNode => {
-    const soFar = ordered.find(({ itemId, quantity }) => itemId === id && quantity > 0);
-    return (
-      soFar && <Text variant="detail">{say.ordered(format.quantity(soFar.measure, soFar.quantity))}</Text>
-    );
+    const soFar = ordered(id);
+    return soFar.length > 0 && <Text variant="detail">{say.ordered(soFar.join(', '))}</Text>;
   };
   const named = (item: Item, detail: string | null): ReactNode => (
     <Stack gap="none">
@@ -126,7 +125,7 @@ export function LimitFields({
         <Sheet title={sheet.item?.label ?? say.add} scrolls={sheet.item !== undefined} onClose={close}>
           {sheet.item && orderedOf(sheet.item)}
           {sheet.item ? (
-            <QuantityForm {...setting} item={sheet.item} limits={limits} onDone={close} />
+            <QuantityForm {...setting} kind={kind} item={sheet.item} limits={limits} onDone={close} />
           ) : (
             <ItemSearch
               items={items}

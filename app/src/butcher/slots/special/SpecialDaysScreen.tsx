@@ -6,6 +6,7 @@ import { specialDaysText } from '@butcher/core/locales/butcher/special-days';
 import { basicText } from '@butcher/core/locales/common/basics';
 import { describeProblem } from '@butcher/core/locales/problems';
 import { itemsOf, type Item } from '@butcher/core/rules/items';
+import { orderedOf } from '@butcher/core/rules/stocks';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import Lock from 'lucide-react-native/icons/lock';
@@ -13,7 +14,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { useRead } from '../../../api/hooks';
-import { useLanguage, useText } from '../../../device/language';
+import { useFormats, useLanguage, useText } from '../../../device/language';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useWorkplace } from '../../../navigation/workplace';
 import { Button } from '../../../ui/Button';
@@ -36,16 +37,16 @@ interface EditorProps extends ScreenProps<'SpecialDays'> {
 }
 
 /** What web and telephone have taken of the limits as they are stored. */
-function useOrdered(stored: SpecialDays | undefined, today: string): Draft['limits'] {
+function useOrdered(stored: SpecialDays | undefined, today: string): (itemId: string) => string[] {
+  const format = useFormats();
   const { shopId } = useWorkplace();
   const date = stored?.days.find((day) => day.date >= today)?.date;
   const stocks = useRead('get_day_load', { shopId, date }, { live: true }).data?.limits ?? [];
-  if (!stored || date === undefined) return [];
-  return stored.limits.flatMap((limit) =>
-    stocks
-      .filter(({ itemId, occasion }) => itemId === limit.itemId && occasion !== null)
-      .map(({ left }) => ({ ...limit, quantity: limit.quantity - left })),
-  );
+  const limits = stored && date !== undefined ? stored.limits : [];
+  return (itemId) =>
+    orderedOf(itemId, limits, stocks)
+      .filter(({ occasion }) => occasion !== null)
+      .map(({ measure, ordered }) => format.quantity(measure, ordered));
 }
 
 function Editor({ specialDaysId, schedule, items }: EditorProps): ReactNode {
