@@ -20,8 +20,11 @@ const ACTS = {
     where id = $1`,
   dispute: `update payments set dispute = 'open', disputed_cents = captured_cents - refunded_cents
     where id = $1 and dispute is null and captured_cents > refunded_cents`,
+  dispute_despite_refunds: `update payments set dispute = 'open', disputed_cents = captured_cents
+    where id = $1 and dispute is null`,
   win_dispute: `update payments set dispute = 'won' where id = $1 and dispute = 'open'`,
   lose_dispute: `update payments set dispute = 'lost' where id = $1 and dispute = 'open'`,
+  overturn_dispute: `update payments set dispute = 'won' where id = $1 and dispute = 'lost'`,
 };
 
 export type OutsideAct = keyof typeof ACTS | 'refund';
@@ -76,8 +79,10 @@ const button = (choice: string, label: string): string =>
 function actsOn({ status, captured_cents, refunded_cents, dispute }: ListedPayment): OutsideAct[] {
   if (status === 'authorized') return ['capture', 'cancel'];
   if (dispute === 'open') return ['win_dispute', 'lose_dispute'];
+  if (dispute === 'lost') return ['overturn_dispute'];
   return [
-    ...(captured_cents > refunded_cents && !dispute ? (['refund', 'dispute'] as const) : []),
+    ...(captured_cents > refunded_cents ? (['refund'] as const) : []),
+    ...(captured_cents > refunded_cents && !dispute ? (['dispute'] as const) : []),
     ...(refunded_cents > 0 ? (['pay_pending_refunds', 'bounce_refunds'] as const) : []),
   ];
 }

@@ -19,6 +19,7 @@ import { followPayment, readPaymentAccounts } from './orders/outside-changes.ts'
 import { recheckStep, recoverPayments } from './orders/recovery-job.ts';
 import { cancelOrdersOfSuspendedShops, fireOrderTimers } from './orders/timer-job.ts';
 import { servePages } from './pages/serve.ts';
+import { sendCardMails } from './payments/account-mails.ts';
 import { paymentHandlers } from './payments/handlers.ts';
 import { servePhotos } from './photos/serve.ts';
 import { photoJobs } from './photos/sweep.ts';
@@ -78,6 +79,7 @@ const jobs = [
   ...notificationJobs,
   sendMails,
   sendApprovalMails,
+  sendCardMails,
   ...accountJobs,
   ...photoJobs,
   eraseFormerContacts,

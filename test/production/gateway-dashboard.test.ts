@@ -1,79 +1,18 @@
 import { DAY, HOUR } from '@butcher/server/platform/time/durations';
-import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { codeOf } from '../support/api-test.ts';
 import { cutOff, loseReplies } from '../support/interference.ts';
-import { operate } from '../support/operator.ts';
-import { about, finalize, freeSlots, grams, orderOf, pieces } from '../support/ordering.ts';
-import { signUp } from '../support/people.ts';
+import { about, finalize, grams, orderOf, pieces } from '../support/ordering.ts';
+import { tradeOn } from '../support/provider-test.ts';
 import { PROVIDERS } from '../support/providers.ts';
 import { refund } from '../support/refunds.ts';
-import { openShop } from '../support/shops.ts';
 import { FEAST_HOLD, FEAST_SLOT, planFeast } from '../support/special-days.ts';
 
 describe.each(PROVIDERS)('with %s', (_, start) => {
-  let provider, world, shop, customer, morning;
-  beforeAll(async () => {
-    provider = await start();
-    ({ world } = provider);
-    morning = world.clock.now().toISOString();
-  });
-  afterAll(() => provider.stop());
-  beforeEach(async () => {
-    world.clock.set(morning);
-    await world.sql('delete from private.payment_accounts');
-    shop = await openShop(world, { paymentAccount: provider.openAccount() });
-    customer = await signUp(world);
-  });
-
-  async function card(amountCents, { kind = 'hold', save = false } = {}) {
-    const { sessionId, url } = await customer.call('open_payment_session', {
-      shopId: shop.id,
-      amountCents,
-      kind,
-    });
-    return { sessionId, amountCents, methodToken: await provider.enterCard(url, { save }) };
-  }
-  async function place({ lines = [grams(shop.beef, 500)], holdCents = 1725, save = false } = {}) {
-    const slotStart = (await freeSlots(customer, shop))[20];
-    const payment = await card(holdCents, { save });
-    return orderOf(
-      await customer.call('create_order', {
-        draftId: crypto.randomUUID(),
-        shopId: shop.id,
-        slotStart,
-        lines,
-        payment,
-      }),
-    );
-  }
-  const weighed = async () => finalize(shop, await place(), 520);
-  const reread = ({ id }) => shop.owner.call('get_order', { orderId: id, side: 'shop' });
-  const cancel = ({ id }) =>
-    shop.owner.call('cancel_order', { orderId: id, side: 'shop', reason: 'The cold room failed' });
-  const entries = () => world.sql('select * from ledger where shop_id = $1 order by id', [shop.id]);
-  const ledger = async () => (await entries()).map((entry) => `${entry.kind} ${entry.amount_cents}`);
-  const firstPayment = async () => (await entries())[0].payment_ref;
-  const vouchers = ({ receipts }) => receipts.map(({ kind, totalCents }) => `${kind} ${totalCents}`);
-  const takings = () => shop.owner.call('get_takings', { shopId: shop.id, period: 'month' });
-  const stuck = async () =>
-    (await operate(world, 'See stuck payments')).filter(({ slug }) => slug === shop.qrSlug);
-  const told = async (event) =>
-    (
-      await world.sql('select side from notifications where shop_id = $1 and event = $2 order by side', [
-        shop.id,
-        event,
-      ])
-    ).map(({ side }) => side);
-  const unheard = async (act, amountCents?) => provider.act(await firstPayment(), act, amountCents);
-
-  const WAYS = {
-    'a webhook, sent twice': async () => {
-      const paymentId = await firstPayment();
-      await Promise.all([provider.sendWebhook(paymentId), provider.sendWebhook(paymentId)]);
-    },
-    'the hourly reading': () => world.pass(HOUR),
-    'nothing but its next call': () => undefined,
-  };
+  let provider, world, shop, customer;
+  const trade = tradeOn(start, (made) => ({ provider, world, shop, customer } = made));
+  const { card, place, weighed, cancel, unheard, announced, WAYS } = trade;
+  const { reread, ledger, firstPayment, vouchers, takings, stuck, told } = trade;
 
   describe.each(Object.entries(WAYS))('when the server learns by %s', (way, learn) => {
     const there = (act, amountCents?) => unheard(act, amountCents).then(learn);
@@ -145,47 +84,6 @@ describe.each(PROVIDERS)('with %s', (_, start) => {
       expect(after.payment).toMatchObject({ status: 'partly_refunded', paidCents: 1060 });
       expect([vouchers(after), await stuck()]).toEqual([['receipt 1560', 'credit_note 500'], []]);
     });
-
-    whenTold('a dispute is told to the shop, leaves the takings, and comes back when it is won', async () => {
-      const order = await weighed();
-      await there('dispute');
-      expect(await told('payment_disputed')).toEqual(['shop']);
-      expect(await takings()).toMatchObject({
-        takenCents: 1560,
-        refundedCents: 0,
-        disputedCents: 1560,
-        netCents: 0,
-      });
-      expect((await reread(order)).payment).toMatchObject({ status: 'disputed', refundableCents: 0 });
-
-      await there('win_dispute');
-      expect(await told('dispute_won')).toEqual(['shop']);
-      expect(await takings()).toMatchObject({ disputedCents: 0, netCents: 1560 });
-      expect((await reread(order)).payment.status).toBe('paid');
-      const { csv } = await shop.owner.call('export_takings', {
-        shopId: shop.id,
-        period: 'month',
-        language: 'en',
-      });
-      expect(csv).toMatch(
-        /Withheld over a dispute;1;;Bavette;-15,60;[^]*Returned after a dispute;1;;Bavette;15,60;/,
-      );
-    });
-  });
-
-  const announced = (act, amountCents?) => unheard(act, amountCents).then(WAYS['a webhook, sent twice']);
-
-  test.each([
-    ['lose_dispute', 'dispute_lost 1560'],
-    ['win_dispute', 'refund 1560'],
-  ])('an order cancelled during a dispute goes back to the customer once: %s', async (ending, last) => {
-    const order = await weighed();
-    await unheard('dispute');
-    await cancel(order);
-    await announced(ending);
-    expect((await ledger()).at(-1)).toBe(last);
-    expect((await reread(order)).payment).toMatchObject({ status: 'refunded', paidCents: 0 });
-    expect([(await takings()).netCents, await stuck()]).toEqual([0, []]);
   });
 
   test('a refund that waits for funds is explained to the shop once, and listed for the operator', async () => {
@@ -225,6 +123,16 @@ describe.each(PROVIDERS)('with %s', (_, start) => {
     world.clock.set(placed.slotStart.at);
     await world.pass(2 * DAY);
     expect(await reread(placed)).toMatchObject({ state: 'paid', late: true, refundDueCents: 0 });
+  });
+
+  test('a hold that ends near its slot is announced, and a card is asked for when it lapses', async () => {
+    const order = await place({ slot: -1 });
+    expect(Date.parse(order.payment.weighBy!.at) - world.clock.now().getTime()).toBeCloseTo(7 * DAY, -5);
+    await world.pass(6 * DAY + HOUR);
+    expect([await told('hold_lapsing'), await told('hold_lapsed')]).toEqual([['shop'], []]);
+    await world.pass(DAY);
+    expect(await told('hold_lapsed')).toEqual(['customer', 'shop']);
+    expect((await customer.call('get_order', about(order))).actions).toContain('renew_hold');
   });
 
   test('a card saved weeks ahead is held three days before the slot, then charged the real weight', async () => {
@@ -277,54 +185,5 @@ describe.each(PROVIDERS)('with %s', (_, start) => {
     expect(await world.sql('select read_until from private.payment_accounts')).toEqual([
       { read_until: expect.any(Date) },
     ]);
-  });
-
-  test('a customer lists and removes their own saved cards, and nobody else’s', async () => {
-    await place({ save: true });
-    const { cards } = await customer.call('list_saved_cards', {});
-    expect(cards).toMatchObject([
-      { shopId: shop.id, shopName: 'Maison Vernay', brand: 'Visa', lastFour: '4242' },
-    ]);
-
-    const owner = customer;
-    customer = await signUp(world);
-    await card(1725);
-    await customer.call('remove_saved_card', cards[0]);
-    expect(await customer.call('list_saved_cards', {})).toEqual({ cards: [] });
-    expect(await owner.call('list_saved_cards', {})).toEqual({ cards });
-
-    for (let tries = 0; tries < 2; tries++) await owner.call('remove_saved_card', cards[0]);
-    expect(await owner.call('list_saved_cards', {})).toEqual({ cards: [] });
-  });
-
-  test('an owner sets up payments, and the shop takes orders only while its account can', async () => {
-    shop = await openShop(world);
-    const input = { shopId: shop.id };
-    const account = () => shop.owner.call('get_payment_account', input);
-    const onboard = async (choice, from?) =>
-      provider.onboard((await shop.owner.call('set_up_payments', { ...input, from })).url, choice);
-    const standing = async () => [
-      (await shop.owner.call('get_shop_standing', input)).stepsLeft,
-      (await customer.call('get_shop', { qrSlug: shop.qrSlug })).shop.takesOrders,
-      await codeOf(card(1725)),
-    ];
-    const CLOSED = [['payments'], false, 'shop_paused'];
-    expect([(await account()).status, await standing()]).toEqual(['none', CLOSED]);
-
-    expect(await onboard('no_bank')).toBe(`${world.url}/counter/shop/payments`);
-    expect(await standing()).toEqual(CLOSED);
-    expect(await account()).toMatchObject({ status: 'incomplete', missing: ['bank_account'] });
-    expect(await onboard('in_review', 'phone')).toBe(`${world.url}/payments/done`);
-    expect(await account()).toMatchObject({ status: 'in_review', missing: [] });
-
-    await onboard('active');
-    await world.pass(HOUR);
-    expect(await standing()).toEqual([[], true, 'ok']);
-    await onboard('no_bank');
-    await world.pass(HOUR);
-    expect(await standing()).toEqual(CLOSED);
-
-    await operate(world, 'Record a payment account', { slug: shop.qrSlug, account: provider.openAccount() });
-    expect((await place()).state).toBe('paid');
   });
 });

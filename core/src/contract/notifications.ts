@@ -39,6 +39,7 @@ export const NotificationEvent = v.picklist([
   'payment_disputed',
   'dispute_won',
   'dispute_lost',
+  'dispute_overturned',
   // To either
   'order_cancelled',
   'request_waiting',

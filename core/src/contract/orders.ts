@@ -42,6 +42,7 @@ const OrderPayment = v.object({
     'partly_refunded',
     'refunded',
     'disputed',
+    'charged_back',
   ]),
   heldCents: Count,
   /** For an open order with a saved card: the hold to come, the largest that was agreed, and its day. */
@@ -50,6 +51,8 @@ const OrderPayment = v.object({
   weighBy: v.nullable(Moment),
   /** Taken from the card, less what the bank has given back. */
   paidCents: Count,
+  /** The part of the order's `refundedCents` that went back through a lost dispute, if any did. */
+  chargedBackCents: v.optional(Count),
   refundableCents: Count,
   /** What the till is to take: all of an order, or the part that its card did not pay. */
   tillCents: Count,
@@ -135,6 +138,7 @@ const OrderEvent = v.object({
     'disputed',
     'dispute_won',
     'dispute_lost',
+    'dispute_overturned',
   ]),
   /** Null when nobody acted: a timer, or the bank. */
   side: v.nullable(Side),

@@ -93,6 +93,7 @@ const ROUTES: Record<NotificationEvent, Route> = {
   payment_disputed: ['shop', PUSH_AND_MAIL, always],
   dispute_won: ['shop', PUSH_AND_MAIL, always],
   dispute_lost: ['shop', PUSH_AND_MAIL, always],
+  dispute_overturned: ['shop', PUSH_AND_MAIL, always],
 
   order_cancelled: ['others', PUSH_OR_MAIL, always],
   request_waiting: ['others', PUSH_AND_MAIL, whileIn('requested')],

@@ -1,26 +1,35 @@
+// What a lost dispute gave the customer counts as refunded, so that nobody pays it to them twice.
 import { sum } from '@butcher/core/rules/money';
-import { centsOf, ofPayment } from '../payments/ledger.ts';
+import { totalOf } from '@butcher/core/rules/vat';
+import { centsOf, chargedBackCents, ofPayment } from '../payments/ledger.ts';
 import type { OnPayment } from '../payments/order-payments.ts';
 import { insertRow, query, updateRow } from '../platform/db/statements.ts';
 import type { Dispute, PaymentHistory } from '../ports/payment-gateway.ts';
-import { acceptReturnedMoney, type Books } from './refund-answers.ts';
+import { acceptReturnedMoney, catchUpOnRefunds, type Books } from './refund-answers.ts';
 
-type DisputeEntry = 'dispute_withdrawal' | 'dispute_return' | 'dispute_lost';
+/** A dispute that is won in part counts as lost, with that part returned. */
+const lostCentsOf = ({ status, amountCents, returnedCents }: Dispute): number =>
+  status === 'lost' ? Math.max(0, amountCents - returnedCents) : 0;
 
-/** Tells the shop once when a dispute opens, and once when it closes. */
+/** Tells the shop once when a dispute opens, once when it closes, and whenever the bank changes its mind. */
 async function announce(
-  { tx, change }: Books,
+  { tx, payments, change }: Books,
   { orderId }: OnPayment,
   disputes: readonly Dispute[],
 ): Promise<void> {
   const told = await tx.run(
     query
       .selectFrom('private.disputes')
-      .select(['disputeRef', 'isOpen', 'amountCents'])
+      .select(['disputeRef', 'isOpen', 'amountCents', 'lostCents'])
       .where('orderId', '=', orderId),
   );
+  function tell(verdict: 'won' | 'lost' | 'overturned', amountCents: number): void {
+    change?.record(`dispute_${verdict}`, { amountCents });
+    change?.notify(`dispute_${verdict}`);
+  }
+
   for (const dispute of disputes) {
-    const { id: disputeRef, status } = dispute;
+    const disputeRef = dispute.id;
     const known = told.find((each) => each.disputeRef === disputeRef);
     const { amountCents } = known ?? dispute;
     if (!known) {
@@ -29,43 +38,75 @@ async function announce(
       change?.record('disputed', { amountCents });
       change?.notify('payment_disputed');
     }
-    if (status !== 'open' && known?.isOpen !== false) {
-      void tx.run(updateRow('private.disputes', { orderId, disputeRef }, { isOpen: false }));
-      change?.revise({ disputedCents: change.order.disputedCents - amountCents });
-      change?.record(`dispute_${status}`, { amountCents });
-      change?.notify(`dispute_${status}`);
-      // A refund that the dispute stood in the way of can be tried again.
-      change?.lock.payments.dismissRefusals();
-    }
+    const wasOpen = known?.isOpen ?? true;
+    const lostCents = lostCentsOf(dispute);
+    const newlyLostCents = lostCents - (known?.lostCents ?? 0);
+    if (dispute.status === 'open' || (!wasOpen && newlyLostCents === 0)) continue;
+
+    void tx.run(updateRow('private.disputes', { orderId, disputeRef }, { isOpen: false, lostCents }));
+    change?.revise({ disputedCents: change.order.disputedCents - (wasOpen ? amountCents : 0) });
+    if (newlyLostCents === 0) tell('won', amountCents);
+    else tell(newlyLostCents > 0 ? 'lost' : 'overturned', Math.abs(newlyLostCents));
+    // A refund that the dispute stood in the way of can be tried again.
+    payments.dismissRefusals();
   }
 }
 
-/** What a lost dispute gave the customer counts as refunded, so that nobody pays it to them twice. */
+function chargeBack({ payments, change }: Books, payment: OnPayment, amountCents: number): void {
+  if (amountCents <= 0) return;
+  payments.enter({ ...payment, id: null, amountCents }, 'dispute_lost');
+  if (!change) return;
+  const { order } = change;
+  change.update({
+    refundedCents: order.refundedCents + amountCents,
+    chargedBackCents: order.chargedBackCents + amountCents,
+  });
+  acceptReturnedMoney(change, 'bank');
+}
+
+/** The money is the shop's again, except where it stood for a refund, which is then owed afresh. */
+function overturn({ payments, change }: Books, payment: OnPayment, amountCents: number): void {
+  if (amountCents <= 0) return;
+  payments.enter({ ...payment, id: null, amountCents }, 'dispute_overturned');
+  if (!change) return;
+  const { order } = change;
+  const grantedCents =
+    order.state === 'cancelled' ? order.takenCents : totalOf(order.refundGrants.flatMap(({ vat }) => vat));
+  change.update({
+    refundedCents: order.refundedCents - amountCents,
+    chargedBackCents: order.chargedBackCents - amountCents,
+    refundDueCents: Math.max(grantedCents, order.refundDueCents - amountCents),
+  });
+}
+
+/** Learns from the provider's account of a disputed payment, its refunds included. */
 export async function catchUpOnDisputes(
   books: Books,
   payment: OnPayment,
   { disputes, refunds }: PaymentHistory,
 ): Promise<void> {
-  if (disputes.length === 0) return;
-  await announce(books, payment, disputes);
-
-  const { payments, change } = books;
+  const { payments } = books;
   const entries = ofPayment(payments.ledger, payment);
-  /** These totals only grow, so an answer that comes late adds nothing. */
-  function raiseTo(totalCents: number, kind: DisputeEntry): number {
-    const amountCents = Math.max(0, totalCents - centsOf(entries, kind));
-    if (amountCents > 0) payments.enter({ ...payment, id: null, amountCents }, kind);
-    return amountCents;
-  }
+  const moves = (
+    [
+      ['dispute_withdrawal', sum(disputes.map((each) => each.withdrawnCents))],
+      ['dispute_return', sum(disputes.map((each) => each.returnedCents))],
+    ] as const
+  ).map(([kind, totalCents]) => ({ kind, amountCents: totalCents - centsOf(entries, kind) }));
+  // These totals only grow, so a later answer has been recorded already.
+  if (moves.some(({ amountCents }) => amountCents < 0)) return catchUpOnRefunds(books, payment, refunds);
 
+  await announce(books, payment, disputes);
+  for (const { kind, amountCents } of moves)
+    if (amountCents > 0) payments.enter({ ...payment, id: null, amountCents }, kind);
+
+  const lostCents = sum(disputes.map(lostCentsOf));
+  const undecidedCents = sum(disputes.map((each) => (each.status === 'open' ? each.amountCents : 0)));
   const keptCents =
     centsOf(entries, 'capture', 'sale') -
     sum(refunds.map((refund) => (refund.status === 'failed' ? 0 : refund.amountCents)));
-  const claimedCents = sum(disputes.map((each) => (each.status === 'lost' ? each.amountCents : 0)));
-  raiseTo(sum(disputes.map((each) => each.withdrawnCents)), 'dispute_withdrawal');
-  raiseTo(sum(disputes.map((each) => each.returnedCents)), 'dispute_return');
-  const lostCents = raiseTo(Math.min(claimedCents, keptCents), 'dispute_lost');
-  if (!change) return;
-  change.update({ refundedCents: change.order.refundedCents + lostCents });
-  acceptReturnedMoney(change, 'bank');
+  // In this order: a refund may be of money that has come back, and a loss may stand for one that bounced.
+  overturn(books, payment, chargedBackCents(entries) - lostCents - undecidedCents);
+  catchUpOnRefunds(books, payment, refunds);
+  chargeBack(books, payment, Math.min(lostCents, keptCents) - chargedBackCents(entries));
 }

@@ -58,8 +58,8 @@ export async function followPayment(services: Services, paymentId: string): Prom
       keepBooks(lock, payment, async (books) => {
         if (ofKind(ofPayment(lock.payments.ledger, payment), 'capture', 'sale').length === 0)
           throw new Error('The capture of a refunded payment is not recorded yet');
-        catchUpOnRefunds(books, payment, history.refunds);
-        await catchUpOnDisputes(books, payment, history);
+        if (history.disputes.length > 0) await catchUpOnDisputes(books, payment, history);
+        else catchUpOnRefunds(books, payment, history.refunds);
       }),
     );
   }

@@ -28,14 +28,19 @@ export const centsOf = (entries: Entries, ...kinds: LedgerEntry['kind'][]): numb
 export const isOpenHold = (entries: Entries, payment: AboutPayment): boolean =>
   ofPayment(entries, payment).every((entry) => entry.kind === 'hold');
 
+/** What lost disputes gave the customer, and no bank has since overturned. */
+export const chargedBackCents = (entries: Entries): number =>
+  centsOf(entries, 'dispute_lost') - centsOf(entries, 'dispute_overturned');
+
 /** What the customer has back, through a refund or through their bank. */
 export const givenBackCents = (entries: Entries): number =>
-  centsOf(entries, 'refund', 'dispute_lost') - centsOf(entries, 'refund_failed');
+  centsOf(entries, 'refund') - centsOf(entries, 'refund_failed') + chargedBackCents(entries);
 
 /** What one payment took, less what has gone back and what a bank withholds while it decides. */
 export function refundableCents(entries: Entries, payment: AboutPayment): number {
   const own = ofPayment(entries, payment);
-  const withheldCents = centsOf(own, 'dispute_withdrawal') - centsOf(own, 'dispute_return', 'dispute_lost');
+  const withheldCents =
+    centsOf(own, 'dispute_withdrawal') - centsOf(own, 'dispute_return') - chargedBackCents(own);
   return centsOf(own, 'capture', 'sale') - givenBackCents(own) - Math.max(0, withheldCents);
 }
 

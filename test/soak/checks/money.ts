@@ -18,11 +18,14 @@ export function* checkMoney({ order, lines, events, ledger, receipts, payments, 
   const disputed = (...endings: string[]) => payments.filter(({ dispute }) => endings.includes(dispute));
   const taken = total(payments, 'captured_cents');
   const refunded = total(payments, 'refunded_cents');
-  const givenBack = refunded + total(disputed('lost'), 'disputed_cents');
+  const lost = total(disputed('lost'), 'disputed_cents');
+  const givenBack = refunded + lost;
   yield* differing('taken at the gateway', taken, order?.taken_cents ?? taken);
   yield* differing('given back at the gateway', givenBack, order?.refunded_cents ?? givenBack);
   yield* differing('taken in the ledger', entered('capture', 'sale'), taken);
   yield* differing('refunded in the ledger', entered('refund') - entered('refund_failed'), refunded);
+  yield* differing('lost at the gateway', lost, order?.charged_back_cents ?? lost);
+  yield* differing('lost in the ledger', entered('dispute_lost') - entered('dispute_overturned'), lost);
   yield* differing(
     'withheld in the ledger',
     entered('dispute_withdrawal') - entered('dispute_return'),

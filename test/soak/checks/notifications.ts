@@ -16,6 +16,7 @@ const FOR_EVENT: Record<string, string[]> = {
   disputed: ['shop payment_disputed'],
   dispute_won: ['shop dispute_won'],
   dispute_lost: ['shop dispute_lost'],
+  dispute_overturned: ['shop dispute_overturned'],
 };
 const FOR_OTHER_SIDES: Record<string, string> = {
   cancelled: 'order_cancelled',

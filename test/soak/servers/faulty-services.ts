@@ -78,6 +78,8 @@ export function injectFaults(
           ['refund', 'refund'],
           ['dispute', 'win_dispute'],
           ['dispute', 'lose_dispute'],
+          ['dispute', 'lose_dispute', 'overturn_dispute'],
+          ['refund', 'dispute', 'lose_dispute', 'overturn_dispute', 'refund'],
         ]),
       );
     return payment;

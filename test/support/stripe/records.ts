@@ -182,6 +182,22 @@ export function createStripeRecords(clock: Clock) {
 
   const ofIntent = (prefix, { account, id }) => list(prefix, account, { payment_intent: id });
 
+  function openDispute(intent, amount: number) {
+    const { account, id } = Object.assign(intent, { isDisputed: true });
+    const dispute = make('du', account, {
+      payment_intent: id,
+      amount,
+      balance_transactions: [{ amount: -amount }],
+    });
+    change(dispute, 'charge.dispute.created', { status: 'needs_response' });
+  }
+
+  function winDispute(intent) {
+    const [dispute] = ofIntent('du', Object.assign(intent, { isDisputed: false }));
+    dispute.balance_transactions.push({ amount: dispute.amount });
+    change(dispute, 'charge.dispute.closed', { status: 'won' });
+  }
+
   /** What a shop does in its dashboard, and what banks do. */
   const dashboard = {
     capture: (intent) => capture(intent, intent.amount),
@@ -192,19 +208,15 @@ export function createStripeRecords(clock: Clock) {
     bounce_refunds: (intent) =>
       ofIntent('re', intent).map((each) => change(each, 'refund.failed', { status: 'failed' })),
     dispute(intent) {
-      const { account, id, amount_received: amount } = Object.assign(intent, { isDisputed: true });
-      const dispute = make('du', account, {
-        payment_intent: id,
-        amount,
-        balance_transactions: [{ amount: -amount }],
-      });
-      change(dispute, 'charge.dispute.created', { status: 'needs_response' });
+      const refunds = ofIntent('re', intent).filter(({ status }) => status !== 'failed');
+      openDispute(
+        intent,
+        refunds.reduce((left, { amount }) => left - amount, intent.amount_received),
+      );
     },
-    win_dispute(intent) {
-      const [dispute] = ofIntent('du', Object.assign(intent, { isDisputed: false }));
-      dispute.balance_transactions.push({ amount: dispute.amount });
-      change(dispute, 'charge.dispute.closed', { status: 'won' });
-    },
+    dispute_despite_refunds: (intent) => openDispute(intent, intent.amount_received),
+    win_dispute: winDispute,
+    overturn_dispute: winDispute,
     lose_dispute: (intent) => change(ofIntent('du', intent)[0], 'charge.dispute.closed', { status: 'lost' }),
   };
 

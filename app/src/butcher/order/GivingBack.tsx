@@ -112,13 +112,14 @@ function RefundSheet({ order, onClose }: SheetProps): ReactNode {
   );
 }
 
-function useCancelHelp({ customerKind, payment: { status, refundableCents } }: Order): string {
+function useCancelHelp({ customerKind, takenCents, payment: { status, refundableCents } }: Order): string {
   const say = { ...useText(counterText), ...useText(refundText) };
   const { euros } = useFormats();
   if (customerKind === 'contact') return say.cancelForContact;
   if (status === 'charging') return say.cancelWhileCharging;
   if (status === 'disputed') return say.cancelWhileDisputed;
-  return refundableCents > 0 ? say.cancelRefunds(euros(refundableCents)) : say.cancelHelp;
+  if (refundableCents > 0) return say.cancelRefunds(euros(refundableCents));
+  return takenCents > 0 ? say.cancelOnceGivenBack : say.cancelHelp;
 }
 
 /** Whether some refund that the shop's balance held up has had no ending since. */

@@ -30,6 +30,7 @@ import { printTickets } from '../cutting/tickets';
 import { UnsentOrders } from '../taking/UnsentOrders';
 import { ActionButton } from './ActionButton';
 import { BagPlace } from './BagPlace';
+import { DisputeNotice } from './DisputeNotice';
 import { GivingBack } from './GivingBack';
 import { LateHold } from './LateHold';
 import { UnusedEntries } from './OvertakenEntries';
@@ -157,6 +158,7 @@ export function OrderFrame({
         )}
         <UnusedEntries order={order} />
         <Deadline order={order} />
+        <DisputeNotice order={order} />
         <LateHold order={order} />
         <RequestCard order={order} />
         {children}

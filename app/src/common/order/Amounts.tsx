@@ -1,8 +1,9 @@
 import type { Side } from '@butcher/core/contract/fields';
-import type { Order } from '@butcher/core/contract/orders';
+import type { Order, OrderEvent } from '@butcher/core/contract/orders';
 import { orderText } from '@butcher/core/locales/common/order';
 import { describePayment, paymentText, type ByStatus } from '@butcher/core/locales/common/payment';
 import { checkoutText } from '@butcher/core/locales/customer/checkout';
+import { sum } from '@butcher/core/rules/money';
 import { isOpen } from '@butcher/core/rules/order-states';
 import { holdFor } from '@butcher/core/rules/pricing';
 import type { ReactNode } from 'react';
@@ -11,6 +12,9 @@ import { Stack } from '../../ui/layout';
 import { AmountRow } from '../../ui/rows';
 import { Text } from '../../ui/Text';
 import { TillRow } from './TillRow';
+
+const totalOf = (events: OrderEvent[], type: OrderEvent['type']): number =>
+  sum(events.map((event) => (event.type === type ? (event.amountCents ?? 0) : 0)));
 
 /** What the order comes to, what money has moved, and where the rest stands. */
 export function Amounts({ order, side }: { order: Order; side: Side }): ReactNode {
@@ -28,11 +32,15 @@ export function Amounts({ order, side }: { order: Order; side: Side }): ReactNod
     held: { [side === 'customer' ? money.heldOnYourCard : money.heldOnCard]: payment.heldCents },
     refunding: { [money.refundUnderWay]: owedCents },
     refund_failed: { [money.refundOwed]: owedCents },
+    disputed: { [money.refundOwed]: owedCents },
   };
   const movements = {
     [say.waived]: order.waivedCents,
     [say.taken]: order.takenCents,
-    [say.refunded]: order.refundedCents,
+    [say.refunded]: order.refundedCents - (payment.chargedBackCents ?? 0),
+    // That is more than `chargedBackCents` if the bank overlooked a refund.
+    [money.returnedByBank]:
+      totalOf(order.events, 'dispute_lost') - totalOf(order.events, 'dispute_overturned'),
     ...pending[payment.status],
   };
   const sentence =

@@ -22,6 +22,7 @@ const words = defineText({
     partlyRefunded: 'PAYÉ, REMBOURSÉ EN PARTIE',
     refunded: 'REMBOURSÉ',
     disputed: 'CONTESTÉ',
+    chargedBack: 'LITIGE PERDU',
     supplementUnpaid: (amount: string) => `Complément de ${amount} non payé`,
   },
   en: {
@@ -39,6 +40,7 @@ const words = defineText({
     partlyRefunded: 'PAID, PARTLY REFUNDED',
     refunded: 'REFUNDED',
     disputed: 'DISPUTED',
+    chargedBack: 'DISPUTE LOST',
     supplementUnpaid: (amount) => `Supplement of ${amount} unpaid`,
   },
 });
@@ -82,6 +84,7 @@ export function paymentStampOf(order: StampedOrder, language: Language): Stamp |
     partly_refunded: { word: say.partlyRefunded, tone: 'good' },
     refunded: { word: say.refunded, tone: 'neutral' },
     disputed: { word: say.disputed, tone: 'bad' },
+    charged_back: { word: say.chargedBack, tone: 'bad' },
   };
   return stamps[payment.status];
 }

@@ -69,6 +69,7 @@ export const orderText = defineText({
       disputed: 'Paiement contesté auprès de la banque',
       dispute_won: 'Litige clos, paiement maintenu',
       dispute_lost: 'Litige clos, montant rendu par la banque',
+      dispute_overturned: 'Décision revue par la banque, paiement rétabli',
     }),
     causes: orElse('Annulée automatiquement.', {
       unanswered: 'Restée sans réponse.',
@@ -148,6 +149,7 @@ export const orderText = defineText({
       disputed: 'Payment disputed with the bank',
       dispute_won: 'Dispute closed, payment upheld',
       dispute_lost: 'Dispute closed, amount returned by the bank',
+      dispute_overturned: 'Decision overturned by the bank, payment restored',
     }),
     causes: orElse('It was cancelled automatically.', {
       unanswered: 'It got no answer.',

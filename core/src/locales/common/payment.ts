@@ -19,6 +19,7 @@ export const paymentText = defineText({
     holdLapsed: 'La réservation sur la carte a expiré.',
     partPaid: (amount: string) => `${amount} déjà débités. Plus rien n’est réservé sur la carte.`,
     disputed: 'Ce paiement est contesté auprès de la banque.',
+    chargedBack: 'À l’issue du litige, la banque a rendu le montant contesté sur la carte.',
     charging: 'Un débit attend la réponse de la banque.',
     chargingCancelled: 'Un débit attend la réponse de la banque. S’il aboutit, il sera remboursé.',
     waived: 'La boucherie offre cette commande : rien n’a été débité.',
@@ -29,6 +30,7 @@ export const paymentText = defineText({
     refunded: 'Tout ce qui a été débité est remboursé.',
     refundUnderWay: 'Remboursement en cours',
     refundOwed: 'Reste à rembourser',
+    returnedByBank: 'Rendu par la banque',
     paymentAsked: 'Paiement demandé',
     paymentRefused: 'Paiement refusé',
     paymentMade: 'Paiement effectué',
@@ -39,6 +41,7 @@ export const paymentText = defineText({
       toPay: (amount: string) => `À régler : ${amount}`,
       paid: (amount: string) => `Payé : ${amount}`,
       paidAfterRefund: (amount: string) => `Payé : ${amount} après remboursement`,
+      paidAfterDispute: (amount: string) => `Payé : ${amount} après litige`,
       charging: 'En attente de la banque',
       partPaid: (amount: string) => `Déjà payé : ${amount}`,
       disputed: 'Paiement contesté',
@@ -58,6 +61,7 @@ export const paymentText = defineText({
     holdLapsed: 'The hold on the card has expired.',
     partPaid: (amount) => `${amount} is already charged. Nothing more is held on the card.`,
     disputed: 'This payment is disputed with the bank.',
+    chargedBack: 'After the dispute, the bank returned the disputed amount to the card.',
     charging: 'A charge is waiting for the bank’s answer.',
     chargingCancelled: 'A charge is waiting for the bank’s answer. If it goes through, it will be refunded.',
     waived: 'The shop has waived this order’s price: nothing was charged.',
@@ -68,6 +72,7 @@ export const paymentText = defineText({
     refunded: 'Everything that was charged has been refunded.',
     refundUnderWay: 'Refund under way',
     refundOwed: 'Still to be refunded',
+    returnedByBank: 'Returned by the bank',
     paymentAsked: 'Payment asked for',
     paymentRefused: 'Payment refused',
     paymentMade: 'Payment made',
@@ -78,6 +83,7 @@ export const paymentText = defineText({
       toPay: (amount) => `To pay: ${amount}`,
       paid: (amount) => `Paid: ${amount}`,
       paidAfterRefund: (amount) => `Paid: ${amount} after a refund`,
+      paidAfterDispute: (amount) => `Paid: ${amount} after a dispute`,
       charging: 'Waiting for the bank',
       partPaid: (amount) => `Paid so far: ${amount}`,
       disputed: 'Payment disputed',
@@ -109,6 +115,7 @@ export function describePayment(
     charging: state === 'cancelled' ? say.chargingCancelled : say.charging,
     part_paid: say.partPaid(formats[language].euros(payment.paidCents)),
     disputed: say.disputed,
+    charged_back: say.chargedBack,
     waived: say.waived,
     releasing: say.releasing,
     released: say.released,
@@ -121,7 +128,7 @@ export function describePayment(
 
 /** What the order costs its customer, in a few words for a list. */
 export function describeCost(order: OrderSummary, language: Language): string | undefined {
-  const { brief, refundUnderWay } = paymentText[language];
+  const { brief, refundUnderWay, returnedByBank } = paymentText[language];
   const { euros } = formats[language];
   const { payment, estimateCents, finalCents } = order;
   if (goesThroughTill(payment) && !hasLostHold(payment)) {
@@ -141,6 +148,7 @@ export function describeCost(order: OrderSummary, language: Language): string | 
     paid: brief.paid(euros(payment.paidCents)),
     part_paid: brief.partPaid(euros(payment.paidCents)),
     disputed: brief.disputed,
+    charged_back: payment.paidCents > 0 ? brief.paidAfterDispute(euros(payment.paidCents)) : returnedByBank,
     waived: brief.waived,
     releasing: brief.nothingCharged,
     released: brief.nothingCharged,

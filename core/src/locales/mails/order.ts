@@ -66,6 +66,8 @@ export const orderMailText = defineText({
     disputeWon: 'La banque a clos le litige en votre faveur. Tout montant retenu vous est rendu.',
     disputeLost:
       'La banque a donné raison au client et lui a rendu le montant contesté. Il est déduit de vos recettes.',
+    disputeOverturned:
+      'La banque est revenue sur sa décision. Le montant qu’elle vous rend figure dans le suivi de la commande et dans vos recettes.',
     supplementApproved: 'Le client a payé la somme demandée.',
     toMarkReady: 'Il ne vous reste qu’à marquer la commande comme prête.',
     photo: '(photo)',
@@ -132,6 +134,8 @@ export const orderMailText = defineText({
     disputeWon: 'The bank closed the dispute in your favour. Any amount withheld is returned to you.',
     disputeLost:
       'The bank found for the customer and gave them back the disputed amount. It is deducted from your takings.',
+    disputeOverturned:
+      'The bank has gone back on its decision. The amount that it returns to you is in the order’s timeline and in your takings.',
     supplementApproved: 'The customer has paid the amount asked for.',
     toMarkReady: 'All that is left is to mark the order ready.',
     photo: '(photo)',

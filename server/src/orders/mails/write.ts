@@ -173,6 +173,7 @@ const BODIES: Partial<Record<NotificationEvent, Body>> = {
   payment_disputed: (_, say) => [say.disputed],
   dispute_won: (_, say) => [say.disputeWon],
   dispute_lost: (_, say) => [say.disputeLost],
+  dispute_overturned: (_, say) => [say.disputeOverturned],
   new_message: ({ latestMessages, language }, say) =>
     latestMessages.toReversed().map((body) => (body ? orderText[language].quoted(body) : say.photo)),
 };

@@ -73,6 +73,7 @@ const defaultsAt = (now: Date): Omit<OrderRecord, Essential> => ({
   refundGrants: [],
   surplusCents: 0,
   disputedCents: 0,
+  chargedBackCents: 0,
   unseenSince: now,
   firedTimers: [],
   dueAt: null,

@@ -34,6 +34,7 @@ export const STANDING_COLUMNS = [
   'refundedCents',
   'surplusCents',
   'disputedCents',
+  'chargedBackCents',
 ] as const;
 export type Standing = Pick<OrderRecord, (typeof STANDING_COLUMNS)[number]>;
 
@@ -75,6 +76,8 @@ function statusOf(
     return appliedCentsOf(order) > 0 ? 'part_paid' : 'hold_lapsed';
   }
   if (order.refundDueCents > order.refundedCents) return 'refunding';
+  // What a bank took back before the price was settled is a surplus, and has been paid again.
+  if (order.chargedBackCents > 0 && order.refundedCents > order.surplusCents) return 'charged_back';
   if (order.refundedCents > 0) return order.refundedCents < order.takenCents ? 'partly_refunded' : 'refunded';
   if (order.authorizedCents === 0) return 'unpaid';
   if (order.state === 'cancelled') return awaits('void') ? 'releasing' : 'released';
@@ -98,6 +101,7 @@ export function paymentOf(order: Standing, unsettled: readonly UnsettledStep[], 
     }),
     weighBy: weighBy && parisMoment(weighBy),
     paidCents: order.takenCents - order.refundedCents,
+    ...(order.chargedBackCents > 0 && { chargedBackCents: order.chargedBackCents }),
     refundableCents: refundableCentsOf(order),
     tillCents: order.state === 'cancelled' ? 0 : order.tillCents,
     tillIsEstimate: order.paymentMethod === 'till' && order.finalCents === null,

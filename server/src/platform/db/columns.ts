@@ -97,7 +97,8 @@ export interface Columns {
     | 'waiver'
     | 'dispute_withdrawal'
     | 'dispute_return'
-    | 'dispute_lost';
+    | 'dispute_lost'
+    | 'dispute_overturned';
   'ledger.vat': VatShare[];
   'receipts.kind': 'receipt' | 'credit_note';
   'receipts.vat': VatShare[];
