@@ -86,8 +86,11 @@ test('order book: a Saturday of forty orders shows a dozen at once, and hides no
     }
   });
 
+  await expect(button(phone, 'Nouvelle commande')).toHaveText('Nouvelle commande');
+  await expect(button(page, /^Notifications/)).toHaveAccessibleName(/3/);
   await tap(phone, 'Tout vu');
   await expect(button(page, 'Tout vu')).toBeHidden();
+  await expect(button(page, /^Notifications/)).toHaveAccessibleName(/1/);
   await page.getByRole('radio', { name: /^Aujourd’hui/ }).click();
   await shop.owner.call('collect_order', { orderId: orders[4].id });
   await tap(page, /^Retraits du jour 1\sfait sur 41/);

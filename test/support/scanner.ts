@@ -28,3 +28,10 @@ export function ean13(spaced: string) {
   );
   return digits + String((10 - (sum % 10)) % 10);
 }
+
+/** Loads an order's screen, and waits until it can read a label. */
+export async function goToWeighing(page: Page, order: { id: string }) {
+  const reads = ['get_scale', 'list_scanned_weights'].map((name) => page.waitForResponse(`/api/${name}`));
+  await page.goto(`/counter/orders/${order.id}`);
+  for (const response of await Promise.all(reads)) await response.finished();
+}

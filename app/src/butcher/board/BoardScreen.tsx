@@ -1,4 +1,5 @@
 import { boardText } from '@butcher/core/locales/butcher/board';
+import { ordersOfConcern } from '@butcher/core/rules/board';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -57,7 +58,8 @@ export function BoardScreen(): ReactNode {
       <NotificationsButton />
     </>
   );
-  const footer = !isTablet && <Button {...newOrder} />;
+  const isRinging = reading.data !== undefined && ordersOfConcern('unseen', reading.data).length > 0;
+  const footer = !isTablet && <Button {...newOrder} look={isRinging ? 'outline' : 'main'} />;
   return (
     <Screen title={say.title} actions={actions} footer={footer} wide scrolls={false}>
       <Loaded reading={reading}>{(board) => <BoardOrders board={board} />}</Loaded>

@@ -1,11 +1,12 @@
 import type { ApiError } from '@butcher/core/contract/errors';
-import { orderIdInTicket, pickupCodeIn } from '@butcher/core/rules/board';
+import { pickupCodeIn } from '@butcher/core/rules/board';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { call } from '../../api/call';
 import { useWorkplace } from '../../navigation/workplace';
 import { presentCode } from '../order/presented-code';
+import { useTicketScan } from '../scanning/use-ticket-scan';
 
 export interface CodeReader {
   /** Opens the order that a pickup code or a ticket leads to. */
@@ -34,9 +35,7 @@ export function useCodeReader(): CodeReader {
     mutationFn: (pickupCode: string) => call('find_by_pickup_code', { shopId, pickupCode }),
   });
 
-  function read(scanned: string): void {
-    const orderId = orderIdInTicket(scanned);
-    if (orderId !== null) return navigation.navigate('CounterOrder', { orderId });
+  const read = useTicketScan((scanned) => {
     setText(scanned);
     const pickupCode = pickupCodeIn(scanned);
     if (pickupCode === null) return reset();
@@ -45,7 +44,7 @@ export function useCodeReader(): CodeReader {
         if (only !== undefined && other === undefined) openHandover(only, pickupCode);
       },
     });
-  }
+  });
   function forget(): void {
     setText(undefined);
     reset();

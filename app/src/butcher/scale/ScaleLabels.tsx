@@ -9,6 +9,7 @@ import { Notice } from '../../ui/Notice';
 import { space } from '../../ui/theme';
 import { CameraSheet } from '../scanning/CameraSheet';
 import { TypingScanner } from '../scanning/TypingScanner';
+import { useTicketScan } from '../scanning/use-ticket-scan';
 import { SameLabel, TypedWeight, WhichLine } from './LabelQuestions';
 import type { WeighedLine } from './scanned-weights';
 import { TeachSheet } from './TeachSheet';
@@ -79,16 +80,18 @@ function Scanning<Line extends WeighedLine>(props: LabelScansProps<Line>): React
   const { order, lines } = props;
   const say = useText(scaleText);
   const scans = useLabelScans(props);
+  const scan = useTicketScan(scans.scan);
   const [isFilming, setFilming] = useState(false);
   return (
     <Stack gap="s">
-      <Button label={say.scan} look="link" glyph={ScanBarcode} onPress={() => setFilming(true)} />
       {!scans.question && <Problem scans={scans} />}
       <LastScan scans={scans} lines={lines} />
+      {/* Under the result, which scrolls what is above it away. */}
+      <Button label={say.scan} look="link" glyph={ScanBarcode} onPress={() => setFilming(true)} />
       <WeightsFromPrices order={order} lines={lines} />
-      <TypingScanner onScan={scans.scan} />
+      <TypingScanner onScan={scans.question ? scans.scan : scan} />
       {isFilming && (
-        <CameraSheet title={say.scan} hint={say.aim} onScan={scans.scan} onClose={() => setFilming(false)} />
+        <CameraSheet title={say.scan} hint={say.aim} onScan={scan} onClose={() => setFilming(false)} />
       )}
       <OpenQuestion scans={scans} lines={lines} shopId={order.shop.id} />
     </Stack>

@@ -3,6 +3,7 @@ import { Price, text, typedEuros, typedGrams } from '@butcher/core/contract/fiel
 import type { ScaleLayout } from '@butcher/core/contract/scale';
 import { scaleText } from '@butcher/core/locales/butcher/scale';
 import { basicText } from '@butcher/core/locales/common/basics';
+import { isSameValue } from '@butcher/core/rules/edits';
 import {
   barcodeIn,
   differOnlyByCode,
@@ -11,7 +12,7 @@ import {
   type SampleLabel,
 } from '@butcher/core/rules/scale-labels';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { useWrite } from '../../api/hooks';
@@ -24,6 +25,7 @@ import { Failure } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { CameraSheet } from '../scanning/CameraSheet';
 import { TypingScanner } from '../scanning/TypingScanner';
+import { useScale } from './scanned-weights';
 
 const TypedLabel = v.object({
   scanned: text(1, 200),
@@ -53,7 +55,16 @@ export function TeachSheet({ shopId, barcode = '', onTaught, onClose }: TeachShe
   /** The labels so far, which leave several layouts possible. */
   const [samples, setSamples] = useState<SampleLabel[]>([]);
   const [isUnexplained, setUnexplained] = useState(false);
-  const keep = useWrite('set_scale_layout', { onSuccess: (_, { layout }) => onTaught(layout) });
+  const keep = useWrite('set_scale_layout');
+
+  // A reply may be lost on its way back from a layout that was kept.
+  const stored = useScale(shopId).data?.layout;
+  const isKept = keep.isSuccess || (keep.isError && isSameValue(stored, keep.variables.layout));
+  const taught = isKept && keep.variables.layout;
+  const finish = useEffectEvent(onTaught);
+  useEffect(() => {
+    if (taught) finish(taught);
+  }, [taught]);
 
   function check(scanned: string): string | undefined {
     const read = barcodeIn(scanned);

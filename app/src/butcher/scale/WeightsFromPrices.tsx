@@ -36,8 +36,8 @@ export function WeightsFromPrices({
   );
   return (
     <>
-      {wrong.length > 0 && <Notice tone="bad" text={[...wrong, say.otherPrice].join('\n')} />}
-      {likely.length > 0 && <Notice tone="warn" text={[...likely, say.compare].join('\n')} />}
+      {wrong.length > 0 && <Notice tone="bad" text={[say.otherPrice, ...wrong].join('\n')} />}
+      {likely.length > 0 && <Notice tone="warn" text={[say.compare, ...likely].join('\n')} />}
       {hasUnexplained && !isKnown && unit !== 'grams' && <Notice tone="warn" text={say.unchecked} />}
     </>
   );

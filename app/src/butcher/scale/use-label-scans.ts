@@ -148,10 +148,16 @@ export function useLabelScans<Line extends WeighedLine>({
   if (question && 'lineId' in question && !entryOf(question.lineId))
     show({ question: { about: 'line', label: question.label } });
 
+  // A reply may be lost on its way back from a code that was kept.
+  const sent = setCode.variables;
+  const isCodeAsSent =
+    sent?.isRemembered ===
+    codes.some(({ code, productId }) => code === sent?.code && productId === sent.productId);
+
   return {
     codes,
     question,
-    problem,
+    problem: problem === 'not_remembered' && isCodeAsSent ? undefined : problem,
     counted: counted && countedEntry?.weighing.finalGrams === gramsOf(counted.labels) ? counted : undefined,
     scan,
     readWith,

@@ -19,9 +19,10 @@ export const scaleText = defineText({
     undo: 'Annuler ce scan',
     keepLast: 'Garder la dernière seulement',
     fromPrice: (label: string, weight: string, price: string, perKilo: string) =>
-      `${label} : ${weight}, poids calculé d’après un prix de ${price} à ${perKilo}.`,
-    compare: 'Ce n’est juste que si la balance a le même prix au kilo : comparez avec l’étiquette.',
-    otherPrice: 'La balance a un autre prix au kilo : saisissez le poids imprimé.',
+      `${label} : ${weight} (${price} à ${perKilo})`,
+    compare: 'Calculé d’après le prix. Comparez au poids de l’étiquette :',
+    otherPrice:
+      'Calculé d’après le prix, mais la balance a un autre prix au kilo. Saisissez le poids imprimé :',
     unchecked: 'Un poids scanné peut avoir été calculé d’après un prix : comparez-le à l’étiquette.',
     whichLine: {
       title: 'Pour quelle ligne ?',
@@ -63,7 +64,7 @@ export const scaleText = defineText({
       code: (code: number) => `Code ${code}`,
     },
     untaught: 'Scannez les étiquettes au lieu de saisir les poids',
-    untaughtHelp: 'Avec l’appareil photo ou une douchette. Il suffit d’en montrer une.',
+    untaughtHelp: 'Avec l’appareil photo ou une douchette. Une étiquette suffit pour le réglage.',
     units: {
       grams: 'Le code-barres contient le poids.',
       euros: 'Le code-barres contient le prix en euros. Le poids en est déduit.',
@@ -91,10 +92,10 @@ export const scaleText = defineText({
     counted: (label, weights) => `${label}: ${weights}`,
     undo: 'Undo this scan',
     keepLast: 'Keep only the last one',
-    fromPrice: (label, weight, price, perKilo) =>
-      `${label}: ${weight}, worked out from a price of ${price} at ${perKilo}.`,
-    compare: 'That is right only if the scale has the same price per kilo: compare with the label.',
-    otherPrice: 'The scale has another price per kilo: type the printed weight.',
+    fromPrice: (label, weight, price, perKilo) => `${label}: ${weight} (${price} at ${perKilo})`,
+    compare: 'Worked out from the price. Compare with the label’s weight:',
+    otherPrice:
+      'Worked out from the price, but the scale has another price per kilo. Type the printed weight:',
     unchecked: 'A scanned weight may have been worked out from a price: compare it with the label.',
     whichLine: {
       title: 'Which line is it for?',
@@ -132,7 +133,7 @@ export const scaleText = defineText({
       code: (code) => `Code ${code}`,
     },
     untaught: 'Scan labels instead of typing weights',
-    untaughtHelp: 'With the camera or a handheld scanner. Just show it one.',
+    untaughtHelp: 'With the camera or a handheld scanner. One label is enough to set it up.',
     units: {
       grams: 'The barcode holds the weight.',
       euros: 'The barcode holds the price in euros. The weight is worked out from it.',
