@@ -38,6 +38,25 @@ test('a profile saved from an old copy is merged by field, or refused', async ({
   expect(await owner.call('get_shop_profile', { shopId })).toEqual({ ...seen, name: 'Vernay et Fille', pin });
 });
 
+test('hours saved from an old copy are merged by weekday, or refused', async ({
+  shop: { owner, id: shopId },
+}) => {
+  const { hours: seen } = await owner.call('get_schedule', { shopId });
+  const openOnly = (weekday, end) =>
+    owner.call('save_opening_hours', {
+      shopId,
+      seen,
+      hours: [...seen.filter((period) => period.weekday !== weekday), { weekday, start: '08:00', end }],
+    });
+  await openOnly(6, '12:00');
+  const { hours } = await openOnly(0, '11:00');
+  expect(hours.filter(({ weekday }) => weekday === 0 || weekday === 6)).toEqual([
+    { weekday: 0, start: '08:00', end: '11:00' },
+    { weekday: 6, start: '08:00', end: '12:00' },
+  ]);
+  await expect(openOnly(6, '19:00')).rejects.toMatchObject({ code: 'changed_elsewhere' });
+});
+
 test('details saved from an old copy are merged by field, or refused', async ({ customer }) => {
   const seen = { displayName: 'Odette Martin', phone: '' };
   const save = (edit) => customer.call('update_account', { ...seen, ...edit, seen });

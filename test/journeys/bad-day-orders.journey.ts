@@ -1,6 +1,16 @@
 import { DAY, HOUR, MINUTE } from '@butcher/server/platform/time/durations';
 import { expect } from '@playwright/test';
-import { button, expectText, field, heading, sheet, tap, tapAndConfirm } from '../support/gestures.ts';
+import {
+  button,
+  expectText,
+  field,
+  heading,
+  payWith,
+  sheet,
+  tap,
+  tapAndConfirm,
+  text,
+} from '../support/gestures.ts';
 import { cutOff } from '../support/interference.ts';
 import { inspect, TABLET, test } from '../support/journey.ts';
 import {
@@ -53,8 +63,19 @@ test('bad day: what is said of the money follows the payment', async ({ open, wo
     await inspect(page, 'proposal-deadline');
   });
 
+  const order = await placeOrder(customer, shop, { slotStart: (await freeSlots(customer, shop))[4] });
+  await test.step('a declined edit holds nothing more', async () => {
+    await page.goto(`/orders/${order.id}/edit`);
+    await tap(page, 'More: Bavette');
+    await tap(page, 'Change with obligation to pay');
+    await payWith(page, 'decline');
+    await expectText(page, /declined/);
+    await expectText(page, 'To be held on your card');
+    await expect(text(page, 'Authorization on your card')).toHaveCount(0);
+    page.once('dialog', (leaving) => leaving.accept());
+  });
+
   await test.step('a charge that the bank has not answered may yet go through', async () => {
-    const order = await placeOrder(customer, shop);
     cutOff(world.gateway, 'capture');
     cutOff(world.gateway, 'lookup');
     await finalize(shop, order, 500);
@@ -158,6 +179,14 @@ test('bad day: an old open order stays in sight, and so does what became of it',
   await tap(page, 'Cancel the order');
   await shop.owner.call('start_preparing', about(started));
   await expect(page.getByText(/^The butcher has started/)).toBeInViewport();
+
+  const counter = await open(shop.owner, `/counter/orders/${started.id}`, {
+    viewport: { width: 390, height: 600 },
+  });
+  await tap(counter, 'Cancel the order');
+  await field(counter, /^Reason/).fill('No more beef');
+  await tap(sheet(counter), 'Cancel the order');
+  await expect(text(counter, /^Cancelled$/)).toBeInViewport();
 });
 
 test('choices follow a line from the proposal to the ticket, and alcohol asks for an age', async ({

@@ -186,8 +186,18 @@ test('bad day: weights typed offline, or left by Back or a reload, reach the ser
     await expect(page.getByRole('alert')).toHaveCount(0);
   });
 
-  await tapAndConfirm(page, 'Confirm the weights', 'Charge €30.35');
-  await expect.poll(() => world.paymentsAt(shop)).toMatchObject([{ captured: 3035 }]);
+  await test.step('an entry that never arrived, whose correction a colleague enters too', async () => {
+    await page.route('/api/save_weights', (route) => route.fulfill({ status: 503 }));
+    await enter(beef(page), '550');
+    await expect(page.getByRole('alert')).toHaveCount(1);
+    await enter(beef(page), '510');
+    await saveAsColleague(shop, order, 510);
+    await page.unroute('/api/save_weights');
+    await expect(text(page, 'Not saved')).toHaveCount(0);
+  });
+
+  await tapAndConfirm(page, 'Confirm the weights', 'Charge €30.50');
+  await expect.poll(() => world.paymentsAt(shop)).toMatchObject([{ captured: 3050 }]);
 });
 
 test('bad day: a trim that the customer’s payment outran is reported', async ({ open, shop, customer }) => {

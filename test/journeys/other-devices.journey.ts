@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { chatOf } from '../support/chat.ts';
-import { button, expectText, field, sheet, tap, text } from '../support/gestures.ts';
+import { button, expectText, field, heading, sheet, tap, text } from '../support/gestures.ts';
 import { inspect, TABLET, test } from '../support/journey.ts';
-import { placeOrder } from '../support/ordering.ts';
+import { finalize, placeOrder } from '../support/ordering.ts';
 
 test('bad day: a save from an old screen is merged or refused, and keeps what was typed', async ({
   open,
@@ -52,6 +52,81 @@ test('bad day: a save from an old screen is merged or refused, and keeps what wa
   });
 });
 
+test('bad day: a setting whose reply is lost shows as saved, and not as another device’s', async ({
+  open,
+  shop: { id: shopId, owner },
+}) => {
+  const page = await open(owner, '/counter/shop/profile');
+  const siret = field(page, /^SIRE/);
+  await siret.fill('123 456 782');
+
+  await test.step('a save that never arrived keeps what was typed, and Back asks', async () => {
+    await page.route('/api/save_*', (route) => route.abort(), { times: 1 });
+    await tap(page, 'Save');
+    await expect(page.getByRole('alert').last()).toContainText(/connection/i);
+    await tap(page, 'Back');
+    await tap(sheet(page), 'No, go back');
+    await expect(siret).toHaveValue('123 456 782');
+  });
+
+  await page.route('/api/save_*', (route) => route.fetch().then(() => route.abort()));
+  await tap(page, 'Save');
+  await expect(page).toHaveURL('/counter/shop');
+  expect(await owner.call('get_shop_profile', { shopId })).toMatchObject({ registrationNumber: '123456782' });
+
+  await page.goto('/counter/shop/hours');
+  await tap(page, /^Sunday/);
+  await sheet(page).getByRole('textbox').first().fill('7h15');
+  await tap(page, 'Save');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(button(page, /^Sunday/)).toContainText('07:15');
+
+  await page.route('/api/update_account', (route) => route.fetch().then(() => route.abort()));
+  await page.goto('/counter/account');
+  await tap(page, /^(Edit|Change) my details/);
+  await field(page, /^Phone/).fill('0639981234');
+  await tap(page, 'Save');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('bad day: the takings follow the counter and midnight, and export the dates on screen', async ({
+  open,
+  world,
+  shop,
+  customer,
+}) => {
+  world.clock.set('2027-01-31T22:50:00Z');
+  const order = await placeOrder(customer, shop);
+  const page = await open(shop.owner, 'about:blank');
+  await page.clock.setSystemTime(world.clock.now());
+  const socket = page.waitForEvent('websocket').then((opened) => opened.waitForEvent('framereceived'));
+  await page.goto('/counter/shop');
+  await socket;
+  await tap(page, /^Takings/);
+  await expectText(page, 'Nothing was taken in this period');
+  await finalize(shop, order, 520);
+  await expectText(page, 'Best day: Sunday 31 January, €15.60');
+
+  await test.step('January stays whole while February cannot be read', async () => {
+    await page.route('/api/get_takings', (route) => route.fulfill({ status: 503 }));
+    const reading = page.waitForResponse('/api/get_takings');
+    world.clock.set('2027-01-31T23:01:00Z');
+    await page.clock.setSystemTime(world.clock.now());
+    await reading;
+    const download = page.waitForEvent('download');
+    await tap(page, /^Export/);
+    expect((await download).suggestedFilename()).toContain('2027-01-01_2027-01-31');
+    await page.getByRole('radio', { name: 'Other dates' }).click();
+    await expect(sheet(page).getByRole('checkbox', { name: 'Sunday 31 January' })).toBeEnabled();
+    await tap(sheet(page), 'Close');
+    await page.unroute('/api/get_takings');
+  });
+
+  await finalize(shop, await placeOrder(customer, shop), 480);
+  await expect(heading(page, 'February 2027')).toBeVisible();
+  await expectText(page, 'Best day: Monday 1 February, €14.40');
+});
+
 test('bad day: the bell follows a colleague, and a chat does not bury the order', async ({
   open,
   shop,
@@ -75,6 +150,8 @@ test('bad day: "tomorrow" ends at midnight in Paris, whatever the device’s zon
 }) => {
   world.clock.set('2027-01-12T22:50:00Z');
   await placeOrder(customer, shop);
+  const bell = await open(shop.owner, '/notifications');
+  await expectText(bell, /Today at 23:5/);
   const wrongClock = await open(customer, '/orders');
   const visitor = await open(null, 'about:blank', { timezoneId: 'America/Martinique' });
   await visitor.clock.setSystemTime(world.clock.now());
@@ -87,4 +164,5 @@ test('bad day: "tomorrow" ends at midnight in Paris, whatever the device’s zon
     await expectText(page, /today at 09:00/i);
     await expect(text(page, /tomorrow/i)).toHaveCount(0);
   }
+  await expectText(bell, /Yesterday at 23:5/);
 });

@@ -1,7 +1,7 @@
 import type { ApiError } from '@butcher/core/contract/errors';
 import { basicText } from '@butcher/core/locales/common/basics';
 import { isSameValue } from '@butcher/core/rules/edits';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
 import { useText } from '../device/language';
 import type { Form } from './form';
@@ -49,6 +49,36 @@ export function useFollowedForm<Typed extends FieldValues, Valid, Saved extends 
   useEffect(() => follow(), [stamp]);
 
   return { started, clashes: changed.filter((field) => !isFree(field)) };
+}
+
+/** Whether each field of what is `saved` is as it was last `sent`. */
+export const isAsSent = (saved: FieldValues, sent: FieldValues | undefined): boolean =>
+  sent !== undefined && Object.keys(saved).every((field) => isSameValue(saved[field], sent[field]));
+
+export interface SentSave {
+  error: ApiError | null;
+  /** What has been read since is what was sent. */
+  hasLanded: boolean;
+}
+
+/** Ends a save whose reply was lost once it is seen to have gone through, unless more has been typed since. */
+export function useLostReply<Typed extends FieldValues, Valid>(
+  { formState: { submitCount }, getValues }: Form<Typed, Valid>,
+  save: SentSave | undefined,
+  onSaved: () => void,
+): void {
+  const submitted = useRef('');
+  useEffect(() => {
+    submitted.current = JSON.stringify(getValues());
+  }, [submitCount, getValues]);
+
+  const finish = useEffectEvent(() => {
+    if (submitted.current === JSON.stringify(getValues())) onSaved();
+  });
+  const wentThrough = save?.error?.temporary === true && save.hasLanded;
+  useEffect(() => {
+    if (wentThrough) finish();
+  }, [wentThrough]);
 }
 
 /** Says what another device saved where the person has typed something else. */

@@ -133,12 +133,15 @@ export function forgetWeights(orderId: string, kept: readonly OrderLine[] = []):
 }
 
 /** What to send for a line. An unanswered entry goes again before a newer one, since it may have arrived. */
-export function markSent({ id }: OrderLine): Weighing[] {
-  const draft = draftOf(id);
+export function markSent(line: OrderLine): Weighing[] {
+  const draft = draftOf(line.id);
   if (!draft) return [];
-  const { sent = entryIn(draft) } = draft;
-  keep(id, { ...draft, sent });
-  return [weighingOf(id, draft.revision, sent)];
+  const { sent: unanswered = entryIn(draft) } = draft;
+  // Once a colleague has entered the newer one, the older would be refused for ever.
+  const isEnteredSince = line.revision > draft.revision && entryOn(line) === entryIn(draft);
+  const sent = isEnteredSince ? entryIn(draft) : unanswered;
+  keep(line.id, { ...draft, sent });
+  return [weighingOf(line.id, draft.revision, sent)];
 }
 
 /** Takes note that the line holds what this person sent or entered, if it does. */

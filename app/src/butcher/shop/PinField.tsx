@@ -1,5 +1,6 @@
 import type { Position } from '@butcher/core/contract/shops';
 import { shopProfileText } from '@butcher/core/locales/butcher/shop-profile';
+import { isSameValue } from '@butcher/core/rules/edits';
 import { useMutation } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactNode } from 'react';
@@ -20,11 +21,17 @@ interface PinFieldProps {
 
 export function PinField({ value, onChange, error }: PinFieldProps): ReactNode {
   const say = useText(shopProfileText);
-  // Apart from the pin, so that the map stays still under a finger that moves the pin.
+  // The map follows the pin, which another device may move too, but stays still under a finger that places it.
   const [focus, setFocus] = useState(value);
+  const [placed, setPlaced] = useState(value);
+  if (![focus, placed].some((known) => isSameValue(known, value))) setFocus(value);
   function goTo({ lat, lng }: Position): void {
     setFocus({ lat, lng });
     onChange({ lat, lng });
+  }
+  function place(pin: Position): void {
+    setPlaced(pin);
+    onChange(pin);
   }
   const locate = useMutation({ mutationFn: locateDevice, onSuccess: (found) => found && goTo(found) });
 
@@ -45,7 +52,7 @@ export function PinField({ value, onChange, error }: PinFieldProps): ReactNode {
         label={say.pin}
         pins={value ? [{ id: 'shop', label: say.pin, ...value }] : []}
         focus={focus ? [focus] : []}
-        onPlace={onChange}
+        onPlace={place}
         height={260}
       />
       <Text variant="detail">{say.pinHint}</Text>

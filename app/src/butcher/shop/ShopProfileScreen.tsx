@@ -3,7 +3,7 @@ import { Position } from '@butcher/core/contract/shops';
 import { shopProfileText } from '@butcher/core/locales/butcher/shop-profile';
 import { basicText } from '@butcher/core/locales/common/basics';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import * as v from 'valibot';
 import { useRead, useWrite } from '../../api/hooks';
@@ -12,7 +12,13 @@ import { useText } from '../../device/language';
 import { useWorkplace } from '../../navigation/workplace';
 import { Button } from '../../ui/Button';
 import { UnsavedGuard } from '../../ui/confirm';
-import { ChangedElsewhere, seenBefore, useFollowedForm } from '../../ui/followed-form';
+import {
+  ChangedElsewhere,
+  isAsSent,
+  seenBefore,
+  useFollowedForm,
+  useLostReply,
+} from '../../ui/followed-form';
 import { FormField, useSchemaForm } from '../../ui/form';
 import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
@@ -43,14 +49,18 @@ function ProfileForm({ profile }: { profile: ShopProfile }): ReactNode {
   const form = useSchemaForm(TypedProfile, saved);
   const { control, submit, formState, showRefusal } = form;
   const { started, clashes } = useFollowedForm(form, saved);
-  const save = useWrite('save_shop_profile', {
-    onSuccess: () => showToast(common.saved),
-    onError: showRefusal,
-  });
+  const [isSaved, setSaved] = useState(false);
+  function finish(): void {
+    setSaved(true);
+    showToast(common.saved);
+  }
+  const save = useWrite('save_shop_profile', { onSuccess: finish, onError: showRefusal });
+  const hasLanded = isAsSent(saved, save.variables);
+  useLostReply(form, { error: save.error, hasLanded }, finish);
   // In an effect, so that the guard below has already let go.
   useEffect(() => {
-    if (save.isSuccess) navigation.goBack();
-  }, [save.isSuccess, navigation]);
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
   const hasProblems = Object.keys(formState.errors).length > 0;
 
   function describeSaved(field: keyof typeof saved): string {
@@ -64,7 +74,7 @@ function ProfileForm({ profile }: { profile: ShopProfile }): ReactNode {
       title={say.title}
       footer={
         <>
-          <ChangedElsewhere lines={clashes.map(describeSaved)} />
+          {!hasLanded && <ChangedElsewhere lines={clashes.map(describeSaved)} />}
           {hasProblems ? <Notice tone="bad" text={say.checkFields} /> : <Failure error={save.error} />}
           <Button
             label={common.save}
@@ -129,7 +139,7 @@ function ProfileForm({ profile }: { profile: ShopProfile }): ReactNode {
         label={say.registrationNumber}
         inputMode="numeric"
       />
-      <UnsavedGuard when={formState.isDirty && !save.isSuccess} />
+      <UnsavedGuard when={formState.isDirty && !isSaved} />
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ import { useFieldArray } from 'react-hook-form';
 import * as v from 'valibot';
 import { useFormats, useText } from '../../device/language';
 import { Button, IconButton } from '../../ui/Button';
-import { ChangedElsewhere } from '../../ui/followed-form';
+import { ChangedElsewhere, useLostReply, type SentSave } from '../../ui/followed-form';
 import { FormField, useSchemaForm } from '../../ui/form';
 import { Row, Ruled, Stack } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
@@ -50,7 +50,7 @@ interface DaySheetProps extends DayEditing {
   /** What another device has made of the day since the sheet was opened, if anything. */
   news?: string[];
   /** Left out where the periods only go into a draft. */
-  saving?: Saving;
+  saving?: Saving & SentSave;
   onSave: (periods: Period[]) => void;
   onClose: () => void;
   /** Offers to copy them to other days. */
@@ -80,9 +80,11 @@ export function DaySheet({
     capacity: capacity?.toString(),
   });
   const blank = asTyped({ weekday, start: '', end: '', ...pace });
-  const { control, submit, getValues, formState } = useSchemaForm(TypedDay, {
+  const form = useSchemaForm(TypedDay, {
     periods: periods.length > 0 ? periods.map(asTyped) : [blank],
   });
+  const { control, submit, getValues, formState } = form;
+  useLostReply(form, saving, onClose);
   const { fields, append, remove } = useFieldArray({ control, name: 'periods' });
 
   function save(): void {

@@ -1,6 +1,5 @@
 import { scheduleText } from '@butcher/core/locales/butcher/schedule';
 import { capitalize, MONDAY_FIRST } from '@butcher/core/locales/formats';
-import { isSameValue } from '@butcher/core/rules/edits';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { Fragment, useState, type ReactNode } from 'react';
 import { useText, useFormats } from '../../device/language';
@@ -12,7 +11,7 @@ import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { DaySheet, type DayEditing, type Saving } from './DaySheet';
 import { OtherDays } from './OtherDays';
-import { periodsOn, replaceDays, type Period } from './periods';
+import { isSameDay, periodsOn, replaceDays, type Period } from './periods';
 
 interface WeekProps extends DayEditing {
   week: Period[];
@@ -29,6 +28,7 @@ export function Week({ week, describeDay, onSave, ...editing }: WeekProps): Reac
   const say = useText(scheduleText).slots;
   const [opened, setOpened] = useState<{ weekday: number; week: Period[] } | null>(null);
   const [otherDays, setOtherDays] = useState<number[]>([]);
+  const [sent, setSent] = useState<{ weekdays: number[]; week: Period[] } | null>(null);
   const started = opened?.week ?? week;
 
   function close(): void {
@@ -39,12 +39,16 @@ export function Week({ week, describeDay, onSave, ...editing }: WeekProps): Reac
 
   function save(weekdays: number[], periods: Period[]): void {
     const seen = seenBefore(editing.saving.error, started, week);
-    onSave({ week: replaceDays(seen, weekdays, periods), seen }, close);
+    const edited = replaceDays(seen, weekdays, periods);
+    setSent({ weekdays, week: edited });
+    onSave({ week: edited, seen }, close);
   }
 
+  const hasLanded = sent?.weekdays.every((weekday) => isSameDay(weekday, week, sent.week)) === true;
+
   function newsOf(weekday: number): string[] {
+    if (isSameDay(weekday, week, started)) return [];
     const now = periodsOn(weekday, week);
-    if (isSameValue(now, periodsOn(weekday, started))) return [];
     const paces = now.flatMap(({ lengthMin, capacity }) =>
       lengthMin && capacity ? say.pace(lengthMin, capacity) : [],
     );
@@ -75,6 +79,7 @@ export function Week({ week, describeDay, onSave, ...editing }: WeekProps): Reac
       {opened && (
         <DaySheet
           {...editing}
+          saving={{ ...editing.saving, hasLanded }}
           title={capitalize(format.weekday(opened.weekday))}
           weekday={opened.weekday}
           periods={periodsOn(opened.weekday, started)}

@@ -25,6 +25,16 @@ export const withPace = (periods: Period[], pace: Pace): SlotTemplate[] =>
 export const periodsOn = <Each extends Period>(weekday: number, week: Each[]): Each[] =>
   week.filter((period) => period.weekday === weekday);
 
+export function isSameDay(weekday: number, week: Period[], otherWeek: Period[]): boolean {
+  const [one, other] = [week, otherWeek].map((periods) =>
+    periodsOn(weekday, periods)
+      .map(({ start, end, lengthMin, capacity }) => [start, end, lengthMin, capacity].join())
+      .sort()
+      .join(),
+  );
+  return one === other;
+}
+
 /** The week with each of `weekdays` made like `day`. */
 export const replaceDays = (week: Period[], weekdays: number[], day: Period[]): Period[] => [
   ...week.filter(({ weekday }) => !weekdays.includes(weekday)),

@@ -1,4 +1,4 @@
-import type { Period } from '@butcher/core/contract/receipts';
+import type { Period, Takings } from '@butcher/core/contract/receipts';
 import { takingsText } from '@butcher/core/locales/butcher/takings';
 import { useState, type ReactNode } from 'react';
 import { useRead } from '../../api/hooks';
@@ -16,16 +16,22 @@ function ShopTakings(): ReactNode {
   const { shopId } = useWorkplace();
   const [period, setPeriod] = useState<Period>('month');
   const reading = useRead('get_takings', { shopId, period }, { live: true });
-  // From the first period shown, so that the choices hold still while another loads.
-  const first = useRead('get_takings', { shopId, period: 'month' }).data;
   const shown = shownData(reading);
+  // The choices hold still while another period loads, and while `today` is blank after midnight.
+  const [lastDated, setLastDated] = useState<Takings>();
+  if (shown?.today && shown !== lastDated) setLastDated(shown);
   return (
     <Screen
       title={say.title}
       wide
-      footer={shown && hasMovements(shown) && <ExportButton shopId={shopId} period={period} />}
+      footer={
+        shown &&
+        hasMovements(shown) && (
+          <ExportButton shopId={shopId} period={{ firstDate: shown.firstDate, lastDate: shown.lastDate }} />
+        )
+      }
     >
-      <PeriodChoice value={period} past={shown ?? first} onChange={setPeriod} />
+      <PeriodChoice value={period} past={lastDated} onChange={setPeriod} />
       <Loaded reading={reading}>{(takings) => <Figures takings={takings} />}</Loaded>
     </Screen>
   );

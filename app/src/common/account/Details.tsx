@@ -8,7 +8,13 @@ import { useWrite } from '../../api/hooks';
 import { rememberAccount } from '../../api/session';
 import { useText } from '../../device/language';
 import { Button } from '../../ui/Button';
-import { ChangedElsewhere, seenBefore, useFollowedForm } from '../../ui/followed-form';
+import {
+  ChangedElsewhere,
+  isAsSent,
+  seenBefore,
+  useFollowedForm,
+  useLostReply,
+} from '../../ui/followed-form';
 import { FormField, useSchemaForm } from '../../ui/form';
 import { Card } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
@@ -33,14 +39,21 @@ export function Details({ account }: { account: Account }): ReactNode {
   const form = useSchemaForm(ContactDetails, saved);
   const { control, submit, reset, showRefusal } = form;
   const { started, clashes } = useFollowedForm(form, saved);
+  function finish(updated: Account): void {
+    setEditing(false);
+    reset(asTyped(updated));
+    showToast(common.saved);
+  }
   const update = useWrite('update_account', {
     onError: showRefusal,
     onSuccess(updated) {
-      setEditing(false);
       rememberAccount(updated);
-      reset(asTyped(updated));
-      showToast(common.saved);
+      finish(updated);
     },
+  });
+  useLostReply(form, { error: update.error, hasLanded: isAsSent(saved, update.variables) }, () => {
+    update.reset();
+    finish(account);
   });
   const save = submit((details) =>
     update.mutate({ ...details, seen: seenBefore(update.error, started, saved) }),
