@@ -1,12 +1,9 @@
 import { guideText } from '@butcher/core/locales/butcher/guide';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { useText } from '../../device/language';
-import { Icon } from '../../ui/Icon';
-import { Card, Row, Stack } from '../../ui/layout';
+import { Fold } from '../../ui/Fold';
+import { Card, Stack } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
-import { Tappable } from '../../ui/Tappable';
 import { Heading, Text } from '../../ui/Text';
 
 interface TopicProps {
@@ -35,15 +32,11 @@ function Chapter({ title, topics }: { title: string; topics: TopicProps[] }): Re
   const [isOpen, setOpen] = useState(false);
   return (
     <Card gap="l">
-      <Tappable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)}>
-        <Row>
-          <Stack fill>
-            <Text variant="heading">{title}</Text>
-          </Stack>
-          <Icon glyph={isOpen ? ChevronUp : ChevronDown} color="muted" />
-        </Row>
-      </Tappable>
-      {isOpen && topics.map((topic) => <Topic key={topic.name} {...topic} />)}
+      <Fold summary={<Text variant="heading">{title}</Text>} isOpen={isOpen} onChange={setOpen}>
+        {topics.map((topic) => (
+          <Topic key={topic.name} {...topic} />
+        ))}
+      </Fold>
     </Card>
   );
 }

@@ -4,12 +4,11 @@ import { capitalize } from '@butcher/core/locales/formats';
 import { toggleAllergen, type Statement } from '@butcher/core/rules/allergens';
 import { ALLERGENS } from '@butcher/core/rules/catalog';
 import Check from 'lucide-react-native/icons/check';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AllergenPicker } from '../../../common/catalog/AllergenPicker';
 import { useText } from '../../../device/language';
+import { Fold } from '../../../ui/Fold';
 import { Icon } from '../../../ui/Icon';
 import { Row, Stack } from '../../../ui/layout';
 import { Tappable } from '../../../ui/Tappable';
@@ -124,22 +123,22 @@ export const FoldedRow = memo(function FoldedRow({ entry, statement, onState }: 
   const listed = statement?.map((allergen) => say.allergens[allergen]).join(', ') ?? say.allergensNotStated;
   return (
     <Stack gap="none" role="group" aria-label={entry.name} style={styles.row}>
-      <Tappable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)}>
-        <Row>
-          <Stack gap="none" fill>
+      <Fold
+        summary={
+          <>
             <Text variant="strong">{entry.name}</Text>
             <Text variant="detail" color={statement ? 'muted' : 'warn'}>
               {capitalize(listed || say.noAllergens)}
             </Text>
-          </Stack>
-          <Icon glyph={isOpen ? ChevronUp : ChevronDown} color="muted" />
-        </Row>
-      </Tappable>
-      {isOpen && (
+          </>
+        }
+        isOpen={isOpen}
+        onChange={setOpen}
+      >
         <View style={styles.picker}>
           <AllergenPicker value={statement} onChange={(next) => onState([entry], next)} />
         </View>
-      )}
+      </Fold>
     </Stack>
   );
 });

@@ -1,15 +1,12 @@
 import { catalogEditorText } from '@butcher/core/locales/butcher/catalog-editors';
 import { capitalize, MONDAY_FIRST } from '@butcher/core/locales/formats';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { useController, useFormState, useWatch, useFormContext } from 'react-hook-form';
 import { useFormats, useText } from '../../../device/language';
 import { Chip } from '../../../ui/Choices';
+import { Fold } from '../../../ui/Fold';
 import { FormField } from '../../../ui/form';
-import { Icon } from '../../../ui/Icon';
 import { Card, Row, Stack } from '../../../ui/layout';
-import { Tappable } from '../../../ui/Tappable';
 import { Text } from '../../../ui/Text';
 import type { TypedDetails } from './typed-details';
 
@@ -58,29 +55,27 @@ export function MoreFields({ summary, names = [], children }: MoreFieldsProps): 
   if (!isOpen && ((isOpen === undefined && isInUse) || folded.some((name) => name in errors))) setOpen(true);
   return (
     <Card gap="l">
-      <Tappable aria-expanded={isOpen ?? false} onPress={() => setOpen(!isOpen)}>
-        <Row>
-          <Stack gap="none" fill>
+      <Fold
+        summary={
+          <>
             <Text variant="strong">{say.more}</Text>
             <Text variant="detail">{summary}</Text>
-          </Stack>
-          <Icon glyph={isOpen ? ChevronUp : ChevronDown} color="muted" />
-        </Row>
-      </Tappable>
-      {isOpen && (
-        <>
-          {children}
-          <FormField
-            control={control}
-            name="noticeHours"
-            label={say.notice}
-            hint={say.noticeHint}
-            unit="h"
-            inputMode="numeric"
-          />
-          <WeekdaysField />
-        </>
-      )}
+          </>
+        }
+        isOpen={isOpen ?? false}
+        onChange={setOpen}
+      >
+        {children}
+        <FormField
+          control={control}
+          name="noticeHours"
+          label={say.notice}
+          hint={say.noticeHint}
+          unit="h"
+          inputMode="numeric"
+        />
+        <WeekdaysField />
+      </Fold>
     </Card>
   );
 }
