@@ -157,6 +157,21 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['app/src/**'],
+    ignores: ['**/*.web.*', 'app/src/common/places/leaflet/**', 'app/src/shell/first-page-script.ts'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['window', 'document', 'location', 'history', 'navigator', 'localStorage', 'crypto'].map(
+          (name) => ({
+            name,
+            message: 'Phones lack the browser’s. Use it in a `.web` twin.',
+          }),
+        ),
+      ],
+    },
+  },
   // Its packages are installed only for the comparison.
   { files: ['bench/peer/**'], rules: { 'import/no-unresolved': 'off' } },
   {

@@ -32,7 +32,7 @@ const PERMISSION_TEXTS = {
     ...calendarTexts('Le calendrier sert à y noter le retrait de votre commande.'),
     NSLocationWhenInUseUsageDescription: 'Votre position sert à afficher les boucheries les plus proches.',
     NSCameraUsageDescription:
-      'L’appareil photo sert à lire le QR code d’une boucherie et à prendre les photos que vous envoyez.',
+      'L’appareil photo sert à lire les QR codes et les étiquettes de balance, et à prendre les photos que vous envoyez.',
     NSPhotoLibraryUsageDescription:
       'La photo que vous choisissez illustre un message, un produit ou votre boucherie.',
   },
@@ -40,7 +40,7 @@ const PERMISSION_TEXTS = {
     ...calendarTexts('The calendar is used to note when to pick up your order.'),
     NSLocationWhenInUseUsageDescription: 'Your location is used to show the nearest butchers.',
     NSCameraUsageDescription:
-      'The camera is used to read a shop’s QR code and to take the photos that you send.',
+      'The camera is used to read QR codes and scale labels, and to take the photos that you send.',
     NSPhotoLibraryUsageDescription: 'The photo that you choose goes with a message, a product or your shop.',
   },
 };

@@ -1,8 +1,11 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
 import { Linking } from 'react-native';
+import { navigator } from '../src/navigation/navigator';
 import { stage, startApp } from './start-app';
 
+jest.mock('expo-haptics', () => ({ ImpactFeedbackStyle: {}, impactAsync: jest.fn(async () => undefined) }));
 // Each row of a shop asks for its drawing once whenever it is drawn.
 jest.mock('@butcher/core/look/drawings', () => {
   const drawings = jest.requireActual('@butcher/core/look/drawings');
@@ -54,6 +57,10 @@ test('an order is paid through the WebView, which is believed only from the gate
   expect(webView).toBeOnTheScreen();
   await fireEvent(webView, 'message', { nativeEvent: { url, data } });
   expect(await screen.findByRole('heading', { name: 'Confirmed' })).toBeOnTheScreen();
+  expect(impactAsync).toHaveBeenCalledTimes(1);
+  await tap('Back');
+  expect(navigator.getRootState().routes).toHaveLength(1);
+  expect(navigator.getCurrentRoute().name).toBe('Orders');
 });
 
 test('a tap on a stepper redraws its own row and no other', async () => {

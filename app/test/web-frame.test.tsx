@@ -1,14 +1,28 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
-import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { ThemeContext, THEMES } from '../src/ui/theme';
 import { WebFrame } from '../src/ui/WebFrame';
 
 const url = 'https://pay.example/card';
 const onMessage = jest.fn();
+const FALLBACK = 'S.browser_fallback_url=https%3A%2F%2Fbank.example%2Fapp';
 const webView = () => screen.getByLabelText('Card');
+const expectTried = (addresses) =>
+  waitFor(() => expect(jest.mocked(Linking.openURL).mock.calls.flat()).toEqual(addresses));
 
 beforeEach(async () => {
-  await render(<WebFrame url={url} title="Card" onMessage={onMessage} />);
+  jest
+    .mocked(Linking.openURL)
+    .mockReset()
+    .mockImplementation(async (address) => {
+      if (address.startsWith('missing:')) throw new Error('No such app');
+    });
+  await render(
+    <ThemeContext value={THEMES.dark.customer}>
+      <WebFrame url={url} title="Card" onMessage={onMessage} />
+    </ThemeContext>,
+  );
 });
 
 test('only the gateway’s page is heard, whichever way the phone names the sender', async () => {
@@ -18,7 +32,6 @@ test('only the gateway’s page is heard, whichever way the phone names the send
 });
 
 test('a bank’s frames load in place, and the link to its app goes to the system', () => {
-  jest.mocked(Linking.openURL).mockRejectedValue(new Error('No such app'));
   const loads = (address) => webView().props.onShouldStartLoadWithRequest({ url: address });
   expect(['https://bank.example/', 'about:srcdoc', 'mabanque://3ds'].map(loads)).toEqual([true, true, false]);
   expect(jest.mocked(Linking.openURL).mock.calls).toEqual([['mabanque://3ds']]);
@@ -40,3 +53,21 @@ test.each(['contentProcessDidTerminate', 'renderProcessGone'])(
     expect(webView()).toBeOnTheScreen();
   },
 );
+
+test.each([
+  [`intent://3ds?id=1#Intent;scheme=mabanque;package=fr.banque;${FALLBACK};end`, ['mabanque://3ds?id=1']],
+  [`intent://3ds#Intent;scheme=missing;${FALLBACK};end`, ['missing://3ds', 'https://bank.example/app']],
+  [`intent:///notes#Intent;scheme=file;${FALLBACK};end`, ['https://bank.example/app']],
+])('%s opens %j', async (link, addresses) => {
+  expect(webView().props.onShouldStartLoadWithRequest({ url: link })).toBe(false);
+  await expectTried(addresses);
+});
+
+test('a link to a new window goes to the system', async () => {
+  await fireEvent(webView(), 'openWindow', { nativeEvent: { targetUrl: 'https://bank.example/app' } });
+  await expectTried(['https://bank.example/app']);
+});
+
+test('the page’s ground is the sheet’s until it has drawn its own', () => {
+  expect(webView()).toHaveStyle({ backgroundColor: THEMES.dark.customer.colors.card });
+});

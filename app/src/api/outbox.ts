@@ -6,6 +6,7 @@ import * as v from 'valibot';
 import { personalKey, type StoredState } from '../device/stored-state';
 import { refresh } from './cache';
 import { useIsOnline } from './connection';
+import { reportCrash } from './crashes';
 
 const ANY_OUTBOX = personalKey('outbox');
 const VERSION = 0;
@@ -119,7 +120,8 @@ export function useDelivery<Entry>(entry: Entry, deliver: (entry: Entry) => Prom
   const canTry = useIsOnline() && !isResting;
   useEffect(() => {
     if (!canTry) return;
-    deliver(entry).catch(() => {
+    deliver(entry).catch((error: unknown) => {
+      if (!(error instanceof ApiError)) void reportCrash('outbox', error);
       setResting(true);
       setTimeout(() => setResting(false), REST_MS);
     });

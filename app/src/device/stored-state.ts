@@ -46,7 +46,10 @@ export function createStoredState<State extends object>(
   );
   resets.set(key, () => store.setState(initial, true));
   if (followsOtherTabs) onStoredElsewhere(key, () => void store.persist.rehydrate());
-  return Object.assign(store, { restored: Promise.resolve(store.persist.rehydrate()) });
+  const restored = Promise.resolve(store.persist.rehydrate());
+  // Without this mark, React's `use` shows a spinner even for a promise that settled long ago.
+  void restored.then(() => Object.assign(restored, { status: 'fulfilled' }));
+  return Object.assign(store, { restored });
 }
 
 export async function wipePersonalState(sparedKey?: string): Promise<void> {

@@ -4,6 +4,8 @@ import { reloadAppAsync } from 'expo';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Suspense, type ComponentType, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { reportCrash } from '../api/crashes';
+import { UnseenField } from '../butcher/scanning/UnseenField';
 import { useText } from '../device/language';
 import { goHome } from '../navigation/navigator';
 import { audienceOf, type ScreenName } from '../navigation/routes';
@@ -14,7 +16,6 @@ import { ForAccount } from '../ui/ForAccount';
 import { Screen } from '../ui/Screen';
 import { Empty, Loading } from '../ui/states';
 import { SwitchAccount } from '../ui/SwitchAccount';
-import { reportCrash } from './crashes';
 import { screens } from './screens';
 import { Themed } from './Themed';
 
@@ -37,7 +38,10 @@ function StaffOnly({ account, children }: { account: Account; children: ReactNod
   if (!membership) return <Obstacle kind="notStaff" onPress={() => goHome('Customer')} />;
   return (
     <Workplace key={membership.shopId} value={membership}>
-      <Themed side="counter">{children}</Themed>
+      <Themed side="counter">
+        <UnseenField />
+        {children}
+      </Themed>
     </Workplace>
   );
 }

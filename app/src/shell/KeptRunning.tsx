@@ -1,9 +1,9 @@
 import { basicText } from '@butcher/core/locales/common/basics';
 import { Suspense, useEffect, useRef, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { reportCrash } from '../api/crashes';
 import { useText } from '../device/language';
 import { showToast } from '../ui/toasts';
-import { reportCrash } from './crashes';
 
 const RESTART_AFTER_MS = 5000;
 const CRASHES_BEFORE_TELLING = 3;

@@ -1,4 +1,4 @@
-import { reportCrash } from './crashes';
+import { reportCrash } from '../api/crashes';
 
 declare const ErrorUtils: {
   getGlobalHandler: () => (error: unknown, isFatal: boolean) => void;

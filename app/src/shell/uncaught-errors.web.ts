@@ -1,4 +1,4 @@
-import { reportCrash } from './crashes';
+import { reportCrash } from '../api/crashes';
 
 export function reportUncaughtErrors(): void {
   addEventListener('error', (event) => void reportCrash('uncaught', event.error));

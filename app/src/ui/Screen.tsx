@@ -5,11 +5,12 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Download from 'lucide-react-native/icons/download';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { use, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../api/connection';
 import { useMustUpdate } from '../api/release';
 import { useText } from '../device/language';
+import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
 import { Footer } from './Footer';
 import { Icon } from './Icon';
@@ -116,9 +117,8 @@ export function Screen({
   );
 
   return (
-    <KeyboardAvoidingView
+    <AboveKeyboard
       role="main"
-      behavior="padding"
       // The keyboard covers the home bar, whose inset would otherwise count twice.
       keyboardVerticalOffset={isTab ? 0 : -insets.bottom}
       style={[
@@ -144,7 +144,7 @@ export function Screen({
       <View style={[Boolean(footer) && styles.footer, { paddingBottom: isTab ? 0 : insets.bottom }]}>
         <Footer style={[frame.column, styles.footerContent]}>{footer}</Footer>
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

@@ -1,9 +1,10 @@
 import { basicText } from '@butcher/core/locales/common/basics';
 import X from 'lucide-react-native/icons/x';
 import { use, useReducer, useState, type ReactNode } from 'react';
-import { StyleSheet, KeyboardAvoidingView, Modal, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, Modal, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../device/language';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Button, IconButton } from './Button';
 import { Footer } from './Footer';
 import { Row, Stack } from './layout';
@@ -113,8 +114,7 @@ export function Sheet({
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={dismiss}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
+      <AboveKeyboard
         keyboardVerticalOffset={floats ? 0 : -insets.bottom}
         style={[styles.window, floats && styles.centered, { paddingTop: insets.top + space.xl }]}
       >
@@ -148,7 +148,7 @@ export function Sheet({
             </UnsavedFields>
           </View>
         </MovingView>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { RefreshControl, ScrollView, TextInput, type FlatListProps } from 'react-native';
 import { queryClient } from '../api/cache';
-import { scrollIntoView, type ScrollHandle } from './scroll-into-view';
+import { scrollIntoView, type Box, type ScrollHandle } from './scroll-into-view';
 import { useTheme } from './theme';
 
 type Props = ComponentProps<typeof ScrollView>;
@@ -27,18 +27,21 @@ function useSharedRef(ref: Props['ref']): RefObject<ScrollHandle | null> {
 /** Keeps the field being typed in above the keyboard, which shortens the view as it opens. */
 export function FieldsScrollView({ ref, onLayout, ...props }: Props): ReactNode {
   const scroller = useSharedRef(ref);
+  const lastFocused = useRef<Box>(null);
 
   function showField(): void {
     const field = TextInput.State.currentlyFocusedInput();
-    if (field && scroller.current?.getNativeScrollRef()?.contains(field))
-      scrollIntoView(scroller.current, field, ROOM_FOR_HELP);
+    if (field && field === lastFocused.current) scrollIntoView(scroller.current, field, ROOM_FOR_HELP);
   }
 
   return (
     <ScrollView
       {...props}
       ref={scroller}
-      onFocus={showField}
+      onFocus={() => {
+        lastFocused.current = TextInput.State.currentlyFocusedInput() ?? null;
+        showField();
+      }}
       onLayout={(event) => {
         onLayout?.(event);
         showField();

@@ -29,6 +29,8 @@ export interface SheetMotion {
 }
 
 const SWIPE_LENGTH = 80;
+/** iOS reports a keyboard even when it shows no keys, as for a scanner. */
+const KEYLESS_HEIGHT = 100;
 const COMING = { duration: 280, easing: Easing.out(Easing.poly(3)), useNativeDriver: true };
 const GOING = { duration: 180, easing: Easing.in(Easing.poly(2)), useNativeDriver: true };
 
@@ -91,7 +93,7 @@ export function useSheetMotion(onClose: () => void): SheetMotion {
       onStartShouldSetResponder: () => true,
       onResponderRelease(event) {
         if (isSecondTap(event)) return;
-        if (Keyboard.isVisible()) Keyboard.dismiss();
+        if ((Keyboard.metrics()?.height ?? 0) > KEYLESS_HEIGHT) Keyboard.dismiss();
         else onTap();
       },
     }),

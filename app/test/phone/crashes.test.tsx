@@ -1,11 +1,16 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, render, screen } from '@testing-library/react-native';
-import { Platform, Text } from 'react-native';
+import { act, render, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Platform, Text } from 'react-native';
+import { useDelivery } from '../../src/api/outbox';
 import { KeptRunning } from '../../src/shell/KeptRunning';
+import { reportUncaughtErrors } from '../../src/shell/uncaught-errors';
+import { dial, printPage } from '../../src/ui/hand-over';
 import { showToast } from '../../src/ui/toasts';
 
 jest.mock('../../src/ui/toasts', () => ({ showToast: jest.fn() }));
+jest.mock('expo-print', () => ({ printAsync: () => Promise.reject(new Error('No print service')) }));
 const requests = jest.spyOn(globalThis, 'fetch');
+const reports = () => requests.mock.calls.map(([, { body }]) => JSON.parse(body));
 
 const MESSAGE = 'odette@example.com sent odette.js:1:2';
 const STACK = `TypeError: ${MESSAGE}
@@ -36,7 +41,7 @@ test('a crashed ringer is reported once without its message, started again, and 
   await restart();
   expect(screen.getByText('Ringing')).toBeOnTheScreen();
 
-  expect(requests.mock.calls.map(([, { body }]) => JSON.parse(body))).toEqual([
+  expect(reports()).toEqual([
     {
       part: 'Ringer',
       kind: 'TypeError',
@@ -46,4 +51,28 @@ test('a crashed ringer is reported once without its message, started again, and 
     },
   ]);
   jest.useRealTimers();
+});
+
+test('a crash in an outbox is reported', async () => {
+  const deliver = () => Promise.reject(new RangeError(MESSAGE));
+  await renderHook(() => useDelivery('entry', deliver));
+  await waitFor(() => expect(reports().at(-1)).toMatchObject({ part: 'outbox', kind: 'RangeError' }));
+});
+
+test('in a release, an uncaught error is reported before it ends the app', async () => {
+  const endApp = jest.fn(() => reports().at(-1).part);
+  ErrorUtils.setGlobalHandler(endApp);
+  Object.assign(globalThis, { __DEV__: false, HermesInternal: { enablePromiseRejectionTracker: jest.fn() } });
+  reportUncaughtErrors();
+  Object.assign(globalThis, { __DEV__: true, HermesInternal: undefined });
+  ErrorUtils.getGlobalHandler()(new TypeError(MESSAGE), true);
+  await waitFor(() => expect(endApp).toHaveReturnedWith('uncaught'), { timeout: 30_000 });
+});
+
+test('a page that cannot be printed, and a number that cannot be dialled, are told of', async () => {
+  await printPage({ markup: '' }, 'en');
+  expect(showToast).toHaveBeenLastCalledWith('Printing could not start. Try again.');
+  jest.mocked(Linking.openURL).mockRejectedValue(new Error('No such app'));
+  dial('04 78 00 00 00', 'en');
+  await waitFor(() => expect(showToast).toHaveBeenLastCalledWith('No app on this device opens 0478000000'));
 });

@@ -2,6 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 import { Linking } from 'react-native';
+import { showNewOrder } from '../../src/customer/checkout/show-new-order';
 import { navigator } from '../../src/navigation/navigator';
 import { Loading } from '../../src/ui/states';
 import { stage, startApp } from '../start-app';
@@ -28,16 +29,21 @@ test('the splash stays until a screen is there, and no screen opens on a bare sp
 
   await act(() => navigator.navigate('Notifications'));
   await screen.findByRole('heading', { name: 'Notifications' });
+  await act(() => navigator.navigate('TakeOrder'));
+  await screen.findByText(/morning/i);
   expect(Loading).not.toHaveBeenCalled();
 });
 
-test('a link opens on top of the counter, and only once', async () => {
+test('a link opens once, on top of a counter that outlasts an order too', async () => {
   await startApp(shop.owner, '/counter');
   await screen.findByRole('button', { name: 'Cutting list' });
   const counter = { key: stack()[0].key };
 
   for (const link of [poster, poster, 'monboucher://']) await follow(link);
   expect(stack()).toMatchObject([counter, { name: 'Shop', params: { qrSlug: shop.qrSlug } }]);
+
+  await act(() => showNewOrder(stage.orders.paid.id));
+  expect(stack()).toMatchObject([counter, { name: 'Order' }]);
 
   await follow(`${stage.url}/counter/shop`);
   expect(stack()).toMatchObject([counter]);

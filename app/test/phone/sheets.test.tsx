@@ -1,5 +1,6 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import * as v from 'valibot';
 import { FormField, useSchemaForm } from '../../src/ui/form';
 import { Sheet } from '../../src/ui/Sheet';
@@ -41,6 +42,15 @@ beforeEach(async () => {
 test.each(WAYS_OUT)('%s closes a sheet', async (_, dismiss) => {
   await dismiss();
   await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+});
+
+test('a tap outside first puts the keyboard away, unless it shows no keys', async () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  jest.spyOn(Keyboard, 'metrics').mockReturnValueOnce({ height: 300 }).mockReturnValueOnce({ height: 0 });
+  await tapOutside();
+  await tapOutside();
+  await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+  expect(dismiss).toHaveBeenCalledTimes(1);
 });
 
 test.each(WAYS_OUT)('%s asks before it drops what was typed', async (_, dismiss) => {

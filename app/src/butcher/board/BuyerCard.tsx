@@ -5,9 +5,9 @@ import { orderText } from '@butcher/core/locales/common/order';
 import { useNavigation } from '@react-navigation/native';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { useLanguage, useFormats, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
+import { dial } from '../../ui/hand-over';
 import { Card, Stack } from '../../ui/layout';
 import { Badge } from '../../ui/Notice';
 import { Tappable } from '../../ui/Tappable';
@@ -47,14 +47,7 @@ export function BuyerCard({ order }: { order: OrderWithProduct }): ReactNode {
       {phone === null ? (
         <Text variant="detail">{say.noPhone}</Text>
       ) : (
-        <Button
-          label={phone}
-          look="link"
-          glyph={Phone}
-          onPress={() =>
-            void Linking.openURL(`tel:${phone.replace(/\(0\)|[^\d+]/g, '')}`).catch(() => undefined)
-          }
-        />
+        <Button label={phone} look="link" glyph={Phone} onPress={() => dial(phone, language)} />
       )}
     </Card>
   );

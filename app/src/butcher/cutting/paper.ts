@@ -1,13 +1,13 @@
 import type { Language } from '@butcher/core/locales/text';
 import { html, type Html } from '@butcher/core/rules/html';
-import { printHtml } from '../../device/print';
+import { printPage } from '../../ui/hand-over';
 
 export const smallLines = (lines: readonly (string | null | undefined)[]): Html[] =>
   lines.flatMap((line) => (line ? html`<small>${line}</small>` : []));
 
 /** Tickets are 72 mm wide: one across a till roll, two across a sheet of A4. */
 export const print = (title: string, body: Html | Html[], language: Language): Promise<void> =>
-  printHtml(
+  printPage(
     html`<!doctype html>
       <html lang="${language}">
         <meta charset="utf-8" /><title>${title}</title>
@@ -82,6 +82,7 @@ export const print = (title: string, body: Html | Html[], language: Language): P
           }
           .figure {
             width: 40%;
+            overflow-wrap: break-word;
             text-align: right;
           }
           .narrow {
@@ -109,4 +110,5 @@ export const print = (title: string, body: Html | Html[], language: Language): P
         </style>
         ${body}
       </html>`,
+    language,
   );

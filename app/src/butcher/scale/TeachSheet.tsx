@@ -25,6 +25,7 @@ import { Failure } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { CameraSheet } from '../scanning/CameraSheet';
 import { TypingScanner } from '../scanning/TypingScanner';
+import { UnseenField } from '../scanning/UnseenField';
 import { useScale } from './scanned-weights';
 
 const TypedLabel = v.object({
@@ -119,7 +120,12 @@ export function TeachSheet({ shopId, barcode = '', onTaught, onClose }: TeachShe
     <Sheet
       title={say.title}
       onClose={onClose}
-      footer={<Button label={save} writes busy={keep.isPending} onPress={learn} />}
+      footer={
+        <>
+          <Button label={save} writes busy={keep.isPending} onPress={learn} />
+          <UnseenField />
+        </>
+      }
     >
       {last ? <Notice tone="warn" isResult text={say.undecided} /> : <Text>{say.help}</Text>}
       <Button label={scan} look="outline" glyph={ScanBarcode} onPress={() => setFilming(true)} />

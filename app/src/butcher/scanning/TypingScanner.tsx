@@ -1,60 +1,17 @@
 import { scanIn, SCANNER_GAP_MS } from '@butcher/core/rules/typed-scans';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, TextInput } from 'react-native';
-import { Field, type FieldHandle, type FieldProps } from '../../ui/Field';
+import { useRef, type ReactNode } from 'react';
+import type { TextInputChangeEvent } from 'react-native';
+import { noteCorrection } from '../../ui/failure-causes';
+import { Field, type FieldProps } from '../../ui/Field';
 import { deliverScan, useScans, type TypingScannerProps } from './use-scans';
 
-const REFOCUS_MS = 500;
-
-const styles = StyleSheet.create({ unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 } });
-
-/** A sheet's comes after its screen's, which Android gives no keys while the sheet is open. */
-const unseenFields: FieldHandle[] = [];
-
-async function takeFreeFocus(): Promise<void> {
-  // It would pull a screen reader away from what it is reading.
-  if (await AccessibilityInfo.isScreenReaderEnabled()) return;
-  if (!TextInput.State.currentlyFocusedInput() || unseenFields.some((field) => field.isFocused()))
-    unseenFields.at(-1)?.focus();
-}
-
-/** A phone gives keys to a field or to nobody, so an unseen one holds the focus while no other wants it. */
+/** Hears a scanner that acts as a keyboard, through a `ScannableField` or else the `UnseenField`. */
 export function TypingScanner({ onScan }: TypingScannerProps): ReactNode {
-  const isListening = useScans(onScan);
-  const field = useRef<FieldHandle>(null);
-  useEffect(() => {
-    const own = field.current;
-    if (!isListening || !own) return;
-    unseenFields.push(own);
-    const timer = setInterval(() => void takeFreeFocus(), REFOCUS_MS);
-    return () => {
-      clearInterval(timer);
-      unseenFields.splice(unseenFields.indexOf(own), 1);
-    };
-  }, [isListening]);
-
-  function finish({ nativeEvent }: { nativeEvent: { text: string } }): void {
-    field.current?.clear();
-    const scanned = scanIn(nativeEvent.text);
-    if (scanned !== null) deliverScan(scanned);
-  }
-
-  if (!isListening) return null;
-  return (
-    <TextInput
-      ref={field}
-      aria-hidden
-      style={styles.unseen}
-      showSoftInputOnFocus={false}
-      autoCapitalize="none"
-      autoCorrect={false}
-      submitBehavior="submit"
-      onSubmitEditing={finish}
-      // A scan that ends in Tab leaves the field.
-      onEndEditing={finish}
-    />
-  );
+  useScans(onScan);
+  return null;
 }
+
+const NO_BURST = { typed: '', lastKeyAt: -Infinity, textBefore: '', text: '' };
 
 /** A field that hands a scan to the screen's `TypingScanner`, and keeps the text that it had. */
 export function ScannableField({
@@ -63,13 +20,26 @@ export function ScannableField({
   onSubmitEditing,
   ...props
 }: FieldProps): ReactNode {
-  const burst = useRef({ typed: '', lastKeyAt: 0, textBefore: '' });
+  const burst = useRef(NO_BURST);
+
+  /** Android reports no key of a scanner's, only the text that results, and at times several keys at once. */
+  function follow({ nativeEvent: { text, selection }, timeStamp }: TextInputChangeEvent): void {
+    noteCorrection();
+    const { text: lastText, lastKeyAt } = burst.current;
+    const goesOn = timeStamp - lastKeyAt <= SCANNER_GAP_MS * (text.length - lastText.length);
+    const from = goesOn ? burst.current : { typed: '', textBefore: value, text: value };
+    const caret = selection?.end ?? text.length;
+    // A first key may take the place of what was selected.
+    const keys = text.slice(0, caret).slice(-Math.max(1, text.length - from.text.length));
+    burst.current = { ...from, typed: from.typed + keys, text, lastKeyAt: timeStamp };
+  }
 
   function handOverScan(): boolean {
-    const scanned = scanIn(burst.current.typed);
-    burst.current.typed = '';
+    const { typed, textBefore } = burst.current;
+    burst.current = NO_BURST;
+    const scanned = scanIn(typed);
     if (scanned === null) return false;
-    onChangeText?.(burst.current.textBefore);
+    onChangeText?.(textBefore);
     // Once the screen has rendered the field's old text.
     setTimeout(() => deliverScan(scanned));
     return true;
@@ -79,15 +49,8 @@ export function ScannableField({
     <Field
       {...props}
       value={value}
+      onChange={follow}
       onChangeText={onChangeText}
-      onKeyPress={({ nativeEvent: { key }, timeStamp }) => {
-        if (key.length > 1) return;
-        const { typed, lastKeyAt, textBefore } = burst.current;
-        burst.current =
-          timeStamp - lastKeyAt > SCANNER_GAP_MS
-            ? { typed: key, lastKeyAt: timeStamp, textBefore: value }
-            : { typed: typed + key, lastKeyAt: timeStamp, textBefore };
-      }}
       onSubmitEditing={(event) => {
         if (!handOverScan()) onSubmitEditing?.(event);
       }}

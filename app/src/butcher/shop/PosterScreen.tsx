@@ -5,10 +5,10 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useRead } from '../../api/hooks';
 import { useLanguage, useText } from '../../device/language';
-import { printHtml } from '../../device/print';
 import { shareText } from '../../device/share-text';
 import { useWorkplace } from '../../navigation/workplace';
 import { Button } from '../../ui/Button';
+import { printPage } from '../../ui/hand-over';
 import { Card } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { QrCode } from '../../ui/QrCode';
@@ -21,7 +21,7 @@ function Poster({ link }: { link: string }): ReactNode {
   const say = useText(posterText);
   const language = useLanguage();
   const { name, status } = useWorkplace();
-  const print = useMutation({ mutationFn: () => printHtml(posterOf(name, link, language)) });
+  const print = useMutation({ mutationFn: () => printPage(posterOf(name, link, language), language) });
   const share = useMutation({
     mutationFn: () => shareText(link),
     onSuccess: (outcome) => outcome === 'copied' && showToast(say.copied),
@@ -29,12 +29,7 @@ function Poster({ link }: { link: string }): ReactNode {
   return (
     <Screen
       title={say.title}
-      footer={
-        <>
-          {print.isError && <Notice tone="bad" text={say.notPrinted} />}
-          <Button label={say.print} glyph={Printer} busy={print.isPending} onPress={print.mutate} />
-        </>
-      }
+      footer={<Button label={say.print} glyph={Printer} busy={print.isPending} onPress={print.mutate} />}
     >
       {status !== 'approved' && <Notice tone="warn" text={say.notOpen} />}
       <Card>

@@ -4,15 +4,14 @@ import Copyright from 'lucide-react-native/icons/copyright';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Shield from 'lucide-react-native/icons/shield';
 import { useState, type ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { useRead } from '../../api/hooks';
-import { useText } from '../../device/language';
+import { useLanguage, useText } from '../../device/language';
+import { openLink } from '../../ui/hand-over';
 import type { Glyph } from '../../ui/Icon';
 import { Card, Ruled } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
 import { Sheet } from '../../ui/Sheet';
 import { space } from '../../ui/theme';
-import { showToast } from '../../ui/toasts';
 
 const CREDITS = [
   {
@@ -37,10 +36,8 @@ function OutsideLink({
   label: string;
   detail?: string;
 }): ReactNode {
-  const say = useText(accountText);
-  const open = (): void =>
-    void Linking.openURL(url).catch(() => showToast(say.cannotOpen(row.detail ?? url)));
-  return <LinkRow {...row} onPress={open} />;
+  const language = useLanguage();
+  return <LinkRow {...row} onPress={() => openLink(url, language)} />;
 }
 
 /** The operator's pages and address, and whose work the app is built on. */

@@ -3,9 +3,9 @@ import { storefrontText } from '@butcher/core/locales/customer/storefront';
 import { identityOf } from '@butcher/core/rules/seller';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
-import { useText } from '../../device/language';
+import { useLanguage, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
+import { dial } from '../../ui/hand-over';
 import { Text } from '../../ui/Text';
 
 /** Keeps a phone number on one line. */
@@ -21,9 +21,7 @@ export function SoldBy({ seller }: { seller: Seller }): ReactNode {
 
 export function CallButton({ phone }: { phone: string | null }): ReactNode {
   const say = useText(storefrontText);
+  const language = useLanguage();
   if (!phone) return null;
-  // A tablet cannot call, and then the number on the button is all that it has to offer.
-  const dial = (): void =>
-    void Linking.openURL(`tel:${phone.replace(/\(0\)|[^\d+]/g, '')}`).catch(() => undefined);
-  return <Button label={say.call(phone)} look="link" glyph={Phone} onPress={dial} />;
+  return <Button label={say.call(phone)} look="link" glyph={Phone} onPress={() => dial(phone, language)} />;
 }

@@ -3,14 +3,13 @@ import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { useRead } from '../../api/hooks';
 import { useLanguage, useText } from '../../device/language';
-import { printHtml } from '../../device/print';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
+import { printPage } from '../../ui/hand-over';
 import { Card, Row, Ruled, Stack } from '../../ui/layout';
 import { PendingScreen, Screen } from '../../ui/Screen';
 import { shownData } from '../../ui/states';
 import { Heading, Text } from '../../ui/Text';
-import { showToast } from '../../ui/toasts';
 import { receiptPage } from './receipt-page';
 
 function Entry({ label, detail, amount, isTotal }: ReceiptRow & { isTotal?: boolean }): ReactNode {
@@ -39,8 +38,7 @@ export function ReceiptScreen({ receiptId }: ScreenProps<'Receipt'>): ReactNode 
   if (!issued) return <PendingScreen title={say.untitled} reading={reading} />;
 
   const receipt = describeReceipt(issued, language);
-  const print = (): void =>
-    void printHtml(receiptPage(receipt, language)).catch(() => showToast(say.notPrinted));
+  const print = (): void => void printPage(receiptPage(receipt, language), language);
   return (
     <Screen title={receipt.title} footer={<Button label={say.print} glyph={Printer} onPress={print} />}>
       {/* Focusable, so that a long receipt can be scrolled from the keyboard. */}

@@ -58,7 +58,7 @@ export function BasketPane({ items, onOpen }: BasketPaneProps): ReactNode {
         <Text variant="detail">{say.emptyBasket}</Text>
       ) : (
         <>
-          <ScrollView>
+          <ScrollView keyboardShouldPersistTaps="handled">
             <Ruled>
               {lines.map(({ id, item, measure, quantity, choices, estimateCents }) => (
                 <Tappable key={id} style={styles.line} onPress={() => onOpen(item.id, id)}>

@@ -37,7 +37,6 @@ export const accountText = defineText({
       positions: 'Position des communes',
       towns: 'Communes et codes postaux',
     },
-    cannotOpen: (address: string) => `Aucune application de cet appareil n’ouvre ${address}`,
     signOut: 'Me déconnecter',
     signOutUnsent: {
       title: 'Vous déconnecter\u00a0?',
@@ -75,7 +74,6 @@ export const accountText = defineText({
     contact: 'Write to us',
     credits: 'Credits',
     credited: { drawings: 'Product drawings', positions: 'Positions of towns', towns: 'Towns and postcodes' },
-    cannotOpen: (address) => `No app on this device opens ${address}`,
     signOut: 'Sign out',
     signOutUnsent: {
       title: 'Sign out?',

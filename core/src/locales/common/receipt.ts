@@ -10,7 +10,6 @@ export const receiptText = defineText({
   fr: {
     untitled: 'Reçu',
     print: 'Imprimer',
-    notPrinted: 'L’impression n’a pas pu démarrer. Réessayez.',
     issued: (date: string, time: string) => `Le ${date} à ${time}`,
     corrects: (number: number) => `Remboursement sur le reçu n°\u00a0${number}`,
     totals: { receipt: 'Payé par carte, TTC', credit_note: 'Remboursé sur la carte, TTC' },
@@ -30,7 +29,6 @@ export const receiptText = defineText({
   en: {
     untitled: 'Receipt',
     print: 'Print',
-    notPrinted: 'Printing could not start. Try again.',
     issued: (date, time) => `${date} at ${time}`,
     corrects: (number) => `Refund on receipt no.\u00a0${number}`,
     totals: { receipt: 'Paid by card, with VAT', credit_note: 'Refunded to the card, with VAT' },

@@ -1,6 +1,6 @@
 import { APP_VERSION } from '@butcher/core/contract/version';
 import { Platform } from 'react-native';
-import { call } from '../api/call';
+import { call } from './call';
 
 const POSITION_IN_CODE = /[\w.-]{1,80}\.(?:js|hbc|bundle|jsbundle):\d+:\d+/g;
 
