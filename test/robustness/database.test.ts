@@ -8,6 +8,7 @@ import { relationsOf } from '../access/tables.ts';
 import { codeOf, test } from '../support/api-test.ts';
 import { copyOrder } from '../support/copied-orders.ts';
 import { takeOrder } from '../support/order-book.ts';
+import { placeOrder } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
 import { trade } from '../upgrade/trade.ts';
 
@@ -46,6 +47,29 @@ test('a customer’s history is found without reading other people’s orders', 
     .run(sql.raw(`explain ${firstPage.sql}`))
     .finally(db.close);
   expect(JSON.stringify(plan)).toContain('Index Cond: (id = ANY');
+});
+
+test('a checkout’s limits are checked without reading other people’s orders', async ({
+  world,
+  shop,
+  customer,
+}) => {
+  for (const regular of [await signUp(world), await signUp(world)])
+    await copyOrder(world, await placeOrder(regular, shop), 100);
+  await world.sql(`update orders set state = 'declined' where number % 2 = 0; analyze orders`);
+  const { id } = await customer.call('get_account', {});
+  const db = openDatabase(world.settings, world.clock);
+  const rowsRead = await db
+    .asOwner()
+    .transaction((tx) => {
+      void tx.run(sql`select set_config('app.user_id', ${id}, true)`);
+      void tx.run(sql`select from app.conduct(${shop.id}, gen_random_uuid(), '', 1, now())`);
+      return tx.run(
+        sql`select seq_tup_read + idx_tup_fetch as count from pg_stat_xact_user_tables where relname = 'orders'`,
+      );
+    })
+    .finally(db.close);
+  expect([...rowsRead]).toEqual([{ count: 0 }]);
 });
 
 describe('a transaction that fails keeps nothing', () => {

@@ -20,7 +20,7 @@ interface Items {
   itemIds: string[];
 }
 
-const HAS_NAMESAKE = sql<boolean>`(
+const HAS_NAMESAKE = sql<boolean>`family is not null and (
   select count(*) > 1 from products namesake where namesake.shop_id = products.shop_id and namesake.name = products.name
 )`.as('hasNamesake');
 

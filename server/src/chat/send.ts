@@ -1,7 +1,7 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { ValidInputOf } from '@butcher/core/contract/operations';
 import { CHAT_LIMITS } from '@butcher/core/rules/chat';
-import { recordNotification } from '../notifications/routes.ts';
+import { recordNotifications } from '../notifications/routes.ts';
 import { requireChatPhoto } from '../photos/references.ts';
 import type { Transaction } from '../platform/db/database.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
@@ -57,7 +57,7 @@ export const sendMessage: Handler<'send_message'> = (input, { db, caller, clock 
 
     const message = { ...input, ...parties, senderId: caller.profileId, createdAt: clock.now() };
     await Promise.all([requireRoom(tx, message), requireChatPhoto(tx, message)]);
-    recordNotification(tx, parties, { event: 'new_message', from: side }, message.createdAt);
+    recordNotifications(tx, parties, [{ event: 'new_message', from: side }], message.createdAt);
     return messageOf(
       await tx
         .run(query.insertInto('messages').values(message).returning(MESSAGE_COLUMNS))

@@ -3,7 +3,7 @@ import type { NotificationEvent } from '@butcher/core/contract/notifications';
 import { isOpen, type OrderState } from '@butcher/core/rules/order-states';
 import type { Parties } from '../platform/db/access.ts';
 import type { Transaction } from '../platform/db/database.ts';
-import { insertRow } from '../platform/db/statements.ts';
+import { insertRows } from '../platform/db/statements.ts';
 import type { Services } from '../platform/services.ts';
 import { after, DAY } from '../platform/time/durations.ts';
 import type { Outgoing } from './outgoing.ts';
@@ -128,20 +128,23 @@ interface Happening {
   receiptId?: string;
 }
 
-/** Called in the transaction that makes it true, so that the notification exists exactly if that commits. */
-export function recordNotification(
+/** Called in the transaction that makes them true, so that a notification exists exactly if that commits. */
+export function recordNotifications(
   tx: Transaction,
   parties: Parties,
-  { from, ...what }: Happening,
+  happenings: Happening[],
   now: Date,
 ): void {
-  const [to] = ROUTES[what.event];
-  for (const side of Side.options.filter((each) => (to === 'others' ? each !== from : each === to))) {
-    const inboxId = goesBy(what, 'inbox') ? parties[`${side}Id`] : null;
-    void tx.run(
-      insertRow('notifications', { ...parties, ...what, side, inboxId, createdAt: now, dueAt: now }),
-    );
-  }
+  const rows = happenings.flatMap(({ from, ...what }) => {
+    const [to] = ROUTES[what.event];
+    return Side.options
+      .filter((side) => (to === 'others' ? side !== from : side === to))
+      .map((side) => {
+        const inboxId = goesBy(what, 'inbox') ? parties[`${side}Id`] : null;
+        return { ...parties, ...what, side, inboxId, createdAt: now, dueAt: now };
+      });
+  });
+  if (rows.length > 0) void tx.run(insertRows('notifications', rows));
 }
 
 export const isTooOld = ({ createdAt }: Outgoing, now: Date): boolean => now >= after(createdAt, DAY);

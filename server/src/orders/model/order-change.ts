@@ -4,7 +4,7 @@ import type { OrderEvent } from '@butcher/core/contract/orders';
 import { NEXT_STATES, type OrderState } from '@butcher/core/rules/order-states';
 import { estimateOf } from '@butcher/core/rules/pricing';
 import { tillAmountsOf } from '@butcher/core/rules/till';
-import { recordNotification } from '../../notifications/routes.ts';
+import { recordNotifications } from '../../notifications/routes.ts';
 import { isCharge } from '../../payments/order-payments.ts';
 import type { OrderScope, Parties } from '../../platform/db/access.ts';
 import { insertRow } from '../../platform/db/statements.ts';
@@ -109,14 +109,19 @@ export class OrderChange {
       void tx.run(insertRow('orderEvents', { ...scope, ...author, ...event }));
     if (!parties) return;
 
-    for (const event of this.#notifications) recordNotification(tx, parties, { event, from }, now);
+    recordNotifications(
+      tx,
+      parties,
+      this.#notifications.map((event) => ({ event, from })),
+      now,
+    );
 
     if (order.takenCents > 0 && (isPaidInFull(order) || order.state === 'cancelled')) {
       const goods = isPaidInFull(order)
         ? { lines: this.#lines, waivedCents: order.waivedCents, tillCents: order.tillCents }
         : NO_GOODS;
       for (const receiptId of await issueReceipts(tx, parties, { entries: payments.ledger, goods, now }))
-        recordNotification(tx, parties, { event: 'receipt_issued', from, receiptId }, now);
+        recordNotifications(tx, parties, [{ event: 'receipt_issued', from, receiptId }], now);
     }
   }
 }
