@@ -8,6 +8,7 @@ import { reread } from '../support/taking.ts';
 
 test('order book: ticking, teaching and scanning survive a double tap, a lost reply, a cut network and a reload', async ({
   open,
+  world,
   shop,
 }) => {
   const order = await takeOrder(shop, {
@@ -28,8 +29,10 @@ test('order book: ticking, teaching and scanning survive a double tap, a lost re
     await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/^800\sg/]);
   });
 
+  await goToWeighing(page, () => scanWithKeys(page, `${world.url}/counter/orders/${order.id}`));
+  await expect(beef).toBeVisible();
+
   await test.step('nor do a layout and a code that were kept', async () => {
-    await goToWeighing(page, order);
     await scanWithKeys(page, first);
     await field(page, 'Poids imprimé').fill('0,520');
     await field(page, 'Prix à payer imprimé').fill('15,60');

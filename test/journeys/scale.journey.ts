@@ -25,7 +25,7 @@ test('order book: the scale is taught once, and its labels then fill in the righ
     lines: [grams(shop.beef, 800), grams(shop.pork, 750), { ...grams(shop.pork, 1000), note: 'Sans barde' }],
   });
   const page = await open(shop.owner, 'about:blank', TABLET);
-  await goToWeighing(page, order);
+  await goToWeighing(page, () => page.goto(`/counter/orders/${order.id}`));
   const [beef, pork] = [field(page, 'Weight: Bavette'), field(page, 'Weight: Rôti de porc')];
   const [first, second, roast] = ['21 00145 00520', '21 00145 00310', '21 00022 01040'].map(ean13);
 
@@ -51,7 +51,8 @@ test('order book: the scale is taught once, and its labels then fill in the righ
   await expectText(page, 'its check digit is wrong');
   await expect(beef).toHaveValue('830');
 
-  await goToWeighing(page, order);
+  await goToWeighing(page, () => page.reload());
+  await expect(beef).toHaveValue('830');
   await scanWithKeys(page, first);
   await expectText(page, 'Label already scanned');
   await tap(page, 'Do not count it');

@@ -29,9 +29,9 @@ export function ean13(spaced: string) {
   return digits + String((10 - (sum % 10)) % 10);
 }
 
-/** Loads an order's screen, and waits until it can read a label. */
-export async function goToWeighing(page: Page, order: { id: string }) {
-  const reads = ['get_scale', 'list_scanned_weights'].map((name) => page.waitForResponse(`/api/${name}`));
-  await page.goto(`/counter/orders/${order.id}`);
-  for (const response of await Promise.all(reads)) await response.finished();
-}
+/** Waits until the order's screen that `go` leads to can read a label. */
+export const goToWeighing = (page: Page, go: () => Promise<unknown>) =>
+  Promise.all([
+    page.waitForEvent('requestfinished', (request) => request.url().endsWith('/get_scale')),
+    go(),
+  ]);

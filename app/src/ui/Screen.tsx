@@ -24,7 +24,7 @@ import { space, themedStyles, width } from './theme';
 
 const frame = StyleSheet.create({
   column: { width: '100%', maxWidth: width.column, alignSelf: 'center' },
-  wide: { maxWidth: 1400 },
+  wide: { maxWidth: width.wide },
   padded: { flexGrow: 1, padding: space.l, paddingTop: space.s },
 });
 

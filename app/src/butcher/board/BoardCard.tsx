@@ -75,7 +75,7 @@ export const BoardCard = memo(function BoardCard({
           </Text>
         </Row>
         <StatusBadges order={order} hidesStage={isGrouped && TOLD_BY_GROUP.includes(order.stage)}>
-          {!isUnpaid(order.state) && <PaymentStamp order={order} small />}
+          {!isUnpaid(order.state) && <PaymentStamp order={order} small brief={isCompact} />}
           {bagPlace !== null && isToCollect(order) && <Badge glyph={Refrigerator} text={bagPlace} />}
           {payment.weighBy && <Badge tone="warn" text={weighBy(format.moment(payment.weighBy, today))} />}
           {hasUnsavedWeights && <Badge tone="bad" text={unsavedWeights} />}

@@ -9,7 +9,7 @@ import { useWrite } from '../../api/hooks';
 import { useLanguage, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
-import { Card, Row, Rule, Ruled, Stack } from '../../ui/layout';
+import { Card, Row, Rule, Stack, useIsTablet } from '../../ui/layout';
 import { Badge } from '../../ui/Notice';
 import { Failure } from '../../ui/states';
 import { Tappable } from '../../ui/Tappable';
@@ -79,6 +79,7 @@ const SteadyPortionRow = memo(
 export function CutCard({ cut }: { cut: Cut }): ReactNode {
   const language = useLanguage();
   const { showMore } = useText(basicText);
+  const isTablet = useIsTablet();
   const [shown, setShown] = useState(PORTIONS_AT_ONCE);
   const sizesLeft = describeSizesLeft(cut, language);
   return (
@@ -90,15 +91,18 @@ export function CutCard({ cut }: { cut: Cut }): ReactNode {
         </Row>
         {sizesLeft !== undefined && <Text variant="detail">{sizesLeft}</Text>}
       </Stack>
-      <Rule />
-      <Ruled>
+      <Row wrap spread top gap="none">
         {cut.portions.slice(0, shown).map((portion) => (
-          <SteadyPortionRow
+          <Stack
             key={`${portion.order.id} ${portion.line.id} ${portion.part}`}
-            portion={portion}
-          />
+            gap="none"
+            style={{ width: isTablet ? '48%' : '100%' }}
+          >
+            <Rule />
+            <SteadyPortionRow portion={portion} />
+          </Stack>
         ))}
-      </Ruled>
+      </Row>
       {shown < cut.portions.length && (
         <Button
           label={`${showMore} (${cut.portions.length - shown})`}

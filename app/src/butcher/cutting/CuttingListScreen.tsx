@@ -19,6 +19,8 @@ import { PendingScreen, Screen } from '../../ui/Screen';
 import { Empty, shownData } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { TypingScanner } from '../scanning/TypingScanner';
+import { useTicketScan } from '../scanning/use-ticket-scan';
 import { CutCard } from './CutCard';
 import { FamilyList } from './FamilyList';
 import { printCuttingList } from './printed-lists';
@@ -62,6 +64,7 @@ export function CuttingListScreen(): ReactNode {
   const format = useFormats();
   const language = useLanguage();
   const navigation = useNavigation();
+  const openTicket = useTicketScan();
   const [chosenDate, chooseDate] = useState<string>();
   const reading = useRead(
     'get_cutting_list',
@@ -81,6 +84,7 @@ export function CuttingListScreen(): ReactNode {
   return (
     <Screen
       title={say.title}
+      wide
       scrolls={false}
       actions={
         cuts.length > 0 && (
@@ -97,7 +101,9 @@ export function CuttingListScreen(): ReactNode {
         )
       }
     >
+      <TypingScanner onScan={openTicket} />
       <FamilyList
+        wide
         sections={sections}
         renderItem={(cut) => <CutCard cut={cut} />}
         header={

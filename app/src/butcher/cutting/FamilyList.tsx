@@ -4,10 +4,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { SectionList } from 'react-native';
 import { SCREEN_LIST } from '../../ui/Screen';
 import { Heading } from '../../ui/Text';
-import { space } from '../../ui/theme';
+import { space, width } from '../../ui/theme';
 
 interface FamilyListProps<Item> {
   sections: Section<Item>[];
+  /** As its screen is. */
+  wide?: boolean;
   header: ReactElement;
   empty: ReactElement;
   renderItem: (item: Item) => ReactElement;
@@ -15,6 +17,7 @@ interface FamilyListProps<Item> {
 
 export function FamilyList<Item extends ProductTotal>({
   sections,
+  wide,
   header,
   empty,
   renderItem,
@@ -22,6 +25,7 @@ export function FamilyList<Item extends ProductTotal>({
   return (
     <SectionList
       {...SCREEN_LIST}
+      contentContainerStyle={[...SCREEN_LIST.contentContainerStyle, wide && { maxWidth: width.wide }]}
       sections={sections.map((section) => ({ ...section, key: section.heading ?? '' }))}
       stickySectionHeadersEnabled={false}
       renderSectionHeader={({ section: { heading } }) =>

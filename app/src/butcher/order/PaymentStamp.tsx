@@ -16,12 +16,19 @@ const styles = StyleSheet.create({
   large: { paddingHorizontal: space.m, paddingVertical: space.xs },
 });
 
-/** `small` is for a row of a list. */
-export function PaymentStamp({ order, small = false }: { order: StampedOrder; small?: boolean }): ReactNode {
+interface PaymentStampProps {
+  order: StampedOrder;
+  /** For a row of a list. */
+  small?: boolean;
+  brief?: boolean;
+}
+
+export function PaymentStamp({ order, small = false, brief = false }: PaymentStampProps): ReactNode {
   const { colors } = useTheme();
   const stamp = paymentStampOf(order, useLanguage());
   if (!stamp) return null;
-  const { word, amount, tone } = stamp;
+  const { amount, tone } = stamp;
+  const word = brief ? (stamp.briefWord ?? stamp.word) : stamp.word;
   const { ink, ground } = TONES[tone];
   // Only what decides a handover stands out.
   const isLoud = tone !== 'neutral';

@@ -14,7 +14,7 @@ export const cuttingText = defineText({
     emptyHelp: 'Les commandes confirmées s’additionnent ici, produit par produit.',
     printList: 'Imprimer la liste',
     printTickets: 'Imprimer les étiquettes',
-    printTicket: 'Imprimer l’étiquette',
+    printTicket: 'Imprimer l’étiquette du sac',
     otherProducts: 'Autres produits',
     otherDays: 'Autres jours',
     halfDays: { morning: 'matin', afternoon: 'après-midi' },

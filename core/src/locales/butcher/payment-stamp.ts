@@ -12,6 +12,7 @@ const words = defineText({
     leftToTill: 'EN CAISSE',
     paid: 'PAYÉ',
     held: 'CARTE À DÉBITER',
+    card: 'CARTE',
     charging: 'DÉBIT EN COURS',
     unpaid: 'NON PAYÉ',
     partPaid: 'SOLDE NON PAYÉ',
@@ -30,6 +31,7 @@ const words = defineText({
     leftToTill: 'AT THE TILL',
     paid: 'PAID',
     held: 'CARD TO CHARGE',
+    card: 'CARD',
     charging: 'CHARGING',
     unpaid: 'UNPAID',
     partPaid: 'BALANCE UNPAID',
@@ -49,6 +51,8 @@ export type StampedOrder = Pick<OrderSummary, 'state' | 'payment'> & Pick<TillOr
 
 interface Stamp {
   word: string;
+  /** For a crowded board, where the word would take a line of its own. */
+  briefWord?: string;
   /** What the till is to take. */
   amount?: string;
   tone: 'neutral' | 'good' | 'warn' | 'bad';
@@ -66,12 +70,13 @@ export function paymentStampOf(order: StampedOrder, language: Language): Stamp |
       : { word: say.due, amount, tone: 'warn' };
   }
   const nothingCharged: Stamp = { word: say.nothingCharged, tone: 'neutral' };
+  const toCharge: Stamp = { word: say.held, briefWord: say.card, tone: 'neutral' };
   const stamps: ByStatus<Stamp> = {
     unpaid: isOpen(state) ? { word: say.unpaid, tone: 'neutral' } : nothingCharged,
-    hold_planned: { word: say.held, tone: 'neutral' },
-    hold_asked: { word: say.held, tone: 'neutral' },
+    hold_planned: toCharge,
+    hold_asked: toCharge,
     hold_failed: { word: say.unpaid, tone: 'bad' },
-    held: { word: say.held, tone: 'neutral' },
+    held: toCharge,
     hold_lapsed: { word: say.unpaid, tone: 'bad' },
     charging: { word: say.charging, tone: 'neutral' },
     part_paid: { word: say.partPaid, tone: 'bad' },
