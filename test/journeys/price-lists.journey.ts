@@ -39,8 +39,8 @@ test('a new shop imports 200 products in 14 families, and next month is asked on
   };
 
   await importing('janvier.csv', january);
-  await expect(heading(page, '24 produits à vérifier')).toBeVisible();
-  await tap(page, 'Le reste au kilo 17 produits');
+  await expect(heading(page, '27 produits à vérifier')).toBeVisible();
+  await tap(page, 'Le reste au kilo 20 produits');
   await inspect(page, 'import-tablet');
   await tap(page, 'Le reste à la pièce 1 produit');
   await choose(row(page, 'Jus de pomme'), 'Sans alcool');
@@ -50,11 +50,17 @@ test('a new shop imports 200 products in 14 families, and next month is asked on
   await choose(sheet(page), 'Au kilo');
   await expect(field(sheet(page), 'Prix TTC')).toHaveValue('139,00');
   await tap(sheet(page), 'Valider');
+  await tap(page, 'Changer la TVA d’une famille');
+  await choose(sheet(page).getByRole('radiogroup', { name: 'RÔTISSERIE' }), /^10/);
+  await tap(sheet(page), 'Fermer');
+  await expect(page.getByText(/^10\s%\s: RÔTISSERIE$/)).toBeVisible();
   await tapAndConfirm(page, 'Importer 200 produits');
   await expectText(page, '200 produits importés');
   const { families } = await catalog();
   expect([families.length, families[0], families[13]]).toEqual([14, 'BŒUF', 'CAVE']);
   expect(await named('Épaule')).toHaveLength(3);
+  expect(await named('Rosbif')).toMatchObject([{ usualQuantity: 500, vatRate: 550 }]);
+  expect(await named('Poulet rôti')).toMatchObject([{ unitPriceCents: 1350, vatRate: 1000 }]);
   expect(await named('Morgon')).toMatchObject([{ unitPriceCents: 1250, vatRate: 2000, alcohol: true }]);
 
   const february = january
@@ -94,20 +100,19 @@ test('accessibility: importing a price list that leaves questions open', async (
   await inspect(page, 'import-refused');
 
   const Tarif = [
-    ['Produit', 'Prix HT 2026', 'Prix HT 2027', 'Fin de série'],
-    ['Merguez', 13, 14, 'non'],
+    ['Produit', 'Prix HT 2026', 'Prix HT 2027', 'Fin de série', 'Élevage'],
+    ['Merguez', 13, 14, 'non', 'Aubrac'],
     ['Chapon', null, 'selon arrivage'],
     ['Poulet rôti', 9, 10, 'oui'],
   ];
   await giveFile(page, 'Choisir un fichier', 'tarif.xlsx', await workbook({ Tarif, Notes: [['À revoir']] }));
-  await expect(heading(page, /votre prix de vente/)).toBeVisible();
-  await choose(page, 'Prix HT 2026');
   await tap(page, /^Feuilles\s: 1 sur 2/);
   await tap(sheet(page), 'Corriger les colonnes');
   await inspect(page, 'import-columns');
-  await tap(sheet(page), 'Prix Prix HT 2026');
-  await choose(sheet(page), 'Prix HT 2027');
+  await tap(sheet(page), 'Origine Aucune colonne');
+  await choose(sheet(page), 'Élevage');
   await tap(sheet(page), 'Fermer');
+  await tap(row(page, 'Prix HT 2027'), 'C’est mon prix de vente');
   await expect(button(page, 'Importer 2 produits')).toBeDisabled();
   await page.getByRole('checkbox', { name: 'oui Poulet rôti' }).click();
   await inspect(page, 'import-questions');
@@ -138,7 +143,7 @@ test('accessibility: importing a price list that leaves questions open', async (
     await tapAndConfirm(page, 'Importer 3 produits');
     await expectText(page, '3 produits importés');
   });
-  expect(await named('Merguez')).toMatchObject([{ pricePerKgCents: 1477, visible: true }]);
+  expect(await named('Merguez')).toMatchObject([{ pricePerKgCents: 1477, visible: true, origin: 'Aubrac' }]);
   expect(await named('Poulet rôti')).toMatchObject([{ unitPriceCents: 1055, visible: false }]);
   expect(await named('Chapon')).toMatchObject([{ pricePerKgCents: 2790 }]);
 });

@@ -1,7 +1,7 @@
 import { keyOf, NO_ANSWERS, withLayoutAnswer, withRowAnswers } from '@butcher/core/rules/price-lists/answers';
 import { detailsAfter } from '@butcher/core/rules/price-lists/imported-products';
 import { correctionOf, outcomeOf, productsOf } from '@butcher/core/rules/price-lists/outcomes';
-import { moveKey } from '@butcher/core/rules/price-lists/preview';
+import { moveKey, rowsWithAssumedVat } from '@butcher/core/rules/price-lists/preview';
 import { priceColumns } from '@butcher/server/catalog/prices';
 import { expect, test } from 'vitest';
 import { previewFile, tablesOf } from '../support/price-lists.ts';
@@ -51,7 +51,7 @@ test('a name that the catalog has in another family is asked about, and stays wh
     { id: 'Veau Épaule', family: 'Veau', priceCents: 2300 },
   ]);
   expect(await savedAs(null)).toEqual([
-    { name: 'Épaule', family: 'Boucherie', pricingMode: 'weight', priceCents: 2300 },
+    { name: 'Épaule', family: 'Boucherie', pricingMode: 'weight', priceCents: 2300, usualQuantity: 500 },
   ]);
 });
 
@@ -153,10 +153,64 @@ test('a column of unknown numbers holds back the prices beside them', async () =
   expect(await previewFile(file, answers)).toMatchObject({ questions: [], rows: [{ priceCents: 7200 }, {}] });
 });
 
-test('a numbering, and a column that is the same on every row, raise no question', async () => {
-  expect((await previewFile('Art.;Nom;Prix/kg;Bio\n7;Hampe;24,90;oui\n4;Oie;19,90;oui')).questions).toEqual(
-    [],
-  );
+test('a numbering raises no question', async () => {
+  expect((await previewFile('Art.;Nom;Prix/kg\n7;Hampe;24,90\n4;Oie;19,90')).questions).toEqual([]);
+});
+
+test.each([
+  ['Remarque', (index) => `voir avec le chef pour le lot ${index}`],
+  ['Date de fin de vente', (index) => `${index + 1}/12/2026`],
+  ['Date de fin', () => '2026-12-31'],
+  ['Code état', () => 'S'],
+])('the column "%s" is asked about, and can take its rows off sale', async (title, cellOf) => {
+  const marked = Array.from({ length: 25 }, (_, index) => `Morceau ${index};20;kg;${cellOf(index)}`);
+  const file = [`Nom;Prix;Unité;${title}`, 'Hampe;24,90;kg;', ...marked].join('\n');
+  const { questions, rows } = await previewFile(file);
+  expect(questions).toEqual(['other_column']);
+
+  const marks = rows
+    .flatMap(({ listed }) => listed.marks)
+    .map(({ key, cell }) => ({ key, isOffSale: cell !== '' }));
+  const answered = await previewFile(file, withLayoutAnswer(NO_ANSWERS, await tablesOf(file), { marks }));
+  expect(answered.questions).toEqual([]);
+  expect(productsOf(answered).filter(({ visible }) => visible !== false)).toMatchObject([{ name: 'Hampe' }]);
+});
+
+test('once the price is chosen, the other prices are not asked about', async () => {
+  const file = 'Nom;Unité;Prix;Nouveau prix\nHampe;kg;24,90;25,90';
+  const chosen = { columns: { name: 0, unit: 1, price: 3 }, isPriceChosen: true };
+  expect(await previewFile(file, withLayoutAnswer(NO_ANSWERS, await tablesOf(file), chosen))).toMatchObject({
+    questions: [],
+    rows: [{ priceCents: 2590 }],
+  });
+});
+
+test('VAT is assumed only for a new product that has no rate, and is 20% for alcohol', async () => {
+  const file =
+    'Nom;Prix;Unité;TVA;Alcool\nOnglet;30;kg\nGratin;9;U;10\nLes Hauts de Pez;18;U\nPineau;14;U;;oui';
+  const preview = await previewFile(file, NO_ANSWERS, { products: [sold('Onglet', 3000)] });
+  expect(rowsWithAssumedVat(preview).map((row) => [row.name, outcomeOf(row).details.vatRate])).toEqual([
+    ['Les Hauts de Pez', 550],
+    ['Pineau', 2000],
+  ]);
+});
+
+test('a new product that is ordered in grams gets a usual portion, by its price', async () => {
+  const file = [
+    'Nom;Prix;Unité;Portion habituelle;Poids moyen',
+    ...['Rôti;27,90;kg', 'Bayonne;39,90;kg', 'Foie gras;139;kg', 'Gigot;26;kg;2 kg'],
+    ...['Pavé;30;kg;;150', 'Caille;4;U', 'Onglet;30;kg'],
+  ].join('\n');
+  const products = productsOf(await previewFile(file, NO_ANSWERS, { products: [sold('Onglet', 3000)] }));
+  expect(products.map(({ usualQuantity }) => usualQuantity ?? null)).toEqual([
+    500,
+    250,
+    100,
+    2000,
+    null,
+    null,
+    null,
+  ]);
 });
 
 test('a price for 100 g that becomes a kilo’s takes "les 100 g" out of the name, and makes no twin', async () => {

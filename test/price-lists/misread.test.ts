@@ -66,6 +66,14 @@ lists('a heading ends the one before', {
     Blanquette;8,50 → 850/pc Plats du jour
     Le pot-au-feu (au kg)
     Gîte;16,50 → 1650/kg Le pot-au-feu`,
+  'however long, and even as a sentence': `
+    Prix TTC au kilo sauf mention contraire
+    Le bœuf
+    Entrecôte;34,90 € → 3490/kg Le bœuf
+    Notre agneau de lait des Pyrénées élevé sous la mère
+    Gigot;29,90 € → 2990/kg Notre agneau de lait des Pyrénées élevé sous la mère
+    Toutes nos volailles sont élevées en plein air.
+    Poulet jaune;12,90 € → 1290/kg`,
   'with no header': `
     AUTRUCHE €/kg
     Pavé;41,00 → 4100/kg AUTRUCHE
@@ -223,7 +231,7 @@ test('a workbook is read whole, and its sheets are families', async () => {
   const file = await workbook({ Veau: sheet(22.9), Notes: [['Appeler Paul']], Porc: sheet(9.9) });
   const { rows, questions } = await report(file);
   expect([rows.map(inShort), questions]).toEqual([['2290/kg Veau', '990/kg Porc'], []]);
-  expect((await report(file, ['--sheet', 'Porc'])).rows.map(inShort)).toEqual(['990/kg Porc']);
+  expect((await report(file, ['--sheet', 'Porc'])).rows.map(inShort)).toEqual(['990/kg À rôtir']);
 });
 
 lists('a price for a pack is not for a kilo', {
@@ -299,6 +307,10 @@ lists('lists side by side are all read', {
     1;Côte;26,90;;7;Côte;11,90 → 2690/kg AGNEAU, 1190/kg PORC
     2;Selle;29;;;LAPIN → 2900/kg AGNEAU
     3;Collier;14;;9;Râble;18,50 → 1400/kg AGNEAU, 1850/kg LAPIN`,
+  'each under its own headings': `
+    Nom;Prix;;Nom;Prix
+    VEAU (au kg);;;Merguez;14,90 → ?
+    Épaule;22,90;;Diot;15 → 2290/kg VEAU, ?`,
   'with no header': `
     Hampe;24,90;kg;Caille;3,90;pièce → 2490/kg, 390/pc
     Gîte;16,50;kg;Pigeon;9,80;pièce → 1650/kg, 980/pc`,
@@ -344,7 +356,8 @@ lists('a name that says what is sold is heard', {
     Pâté en croûte 1/2;14 → ?
     Demi-poulet rôti;9 → ?
     Saint-Joseph 2022;24 → ?
-    Os à moelle;4,90 → 490/kg
+    Tripes la bourriche;22 → ?
+    Saucisses cocktail;12 la cagette → ?
     Palette demi-sel;9,90 → 990/kg
     Boudin blanc;19,90 → 1990/kg
     Escargots x12;8,90 → ?
@@ -352,10 +365,21 @@ lists('a name that says what is sold is heard', {
     Tripes bocal 600g;8,50 → ?
     Truffe /10 g;12 → !
     Tripes à la mode de Caen;12,90 → 1290/kg
-    Rôti dans la tranche (Aubrac);24 → 2400/kg
-    Pot-au-feu (sans os);14 → 1400/kg
+    Rôti dans la tranche;24 → 2400/kg
+    Pot-au-feu;14 → 1400/kg
     Pièce du boucher;26 → 2600/kg
-    Poularde (env. 2 kg);15,90 → 1590/kg`,
+    Poularde (env. 2 kg);15,90 €/kg → 1590/kg`,
+  'in another cell or in a heading, even with an answer for all': [
+    `Article;Prix au kg;Conditionnement
+    Paleron;18,90; → 1890/kg
+    Assortiment;32;la cagette → ?
+    COQUILLAGES (la bourriche)
+    Huîtres;19 → ? COQUILLAGES (la bourriche)
+    Les vins
+    Brouilly;13 → ? Les vins`,
+    '--unit',
+    'kg',
+  ],
   'against a heading, and against an answer for all': [
     `Nom;Prix
     TRAITEUR AU KILO
@@ -393,6 +417,7 @@ lists('a rate of VAT is found', {
 
 test.each([
   ['vat_code', 'Nom;Prix;Unité;Code TVA\nHampe;24,90;kg;1\nChinon;12;U;3'],
+  ['vat_code', 'Nom;Prix;Unité;TVA\nChinon;12;U;19,6'],
   ['alcohol', 'Nom;Prix;Unité\nChinon 75 cl;12;U'],
   ['alcohol', 'Nom;Prix;Unité\nChinon rouge;12;U'],
   ['alcohol', 'Nom;Prix;Unité\nLe Petit Canon;8;bouteille'],
@@ -407,7 +432,9 @@ lists('a piece that has a price per kilo is weighed', {
     Magret env. 400 g (27,50 €/kg);11,00; → 2750/kg 400g
     Tournedos;15,60;2 x 150 g, 52€00 le kilo → 5200/kg 300g
     Pintade;20,25;1,2 à 1,5 kg. Prix au kg : 15 € → 1500/kg 1350g
-    Escalope;4,50;30 €/kg → 3000/kg 150g
+    Côtelettes x4;9,60;80gr pièce - 30€/kg → 3000/kg 320g
+    Rôti 1kg;14,90;14,90 €/kg → 1490/kg 1000g
+    Escalope;4,50;30 €/kg → ?
     Gigot ±2 kg;45;28 €/kg → ?
     Croque;3,50;au comté → 350/pc`,
     '--unit',

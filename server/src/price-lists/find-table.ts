@@ -17,27 +17,23 @@ const namesMoney = ({ cells }: FileLine): boolean =>
 
 const hasAmount = ({ cells }: FileLine): boolean => cells.some(amountIn);
 
-function headerByTitles(wide: FileLine[]): FileLine | undefined {
-  const named = wide.filter(({ cells }) => cells.some((cell) => namesRole(cell, 'name')));
-  return (
-    named.find(namesMoney) ??
-    named[0] ??
-    wide.slice(0, Math.max(wide.findIndex(hasAmount), 0)).findLast(namesMoney)
-  );
-}
+const namesProducts = ({ cells }: FileLine): boolean => cells.some((cell) => namesRole(cell, 'name'));
 
-/** Whatever its words, the line that has a title over every cell of the first priced row is its header. */
-function headerByShape(wide: FileLine[]): FileLine | undefined {
-  const firstPriced = wide.findIndex(hasAmount);
-  const [above, priced] = [wide[firstPriced - 1], wide[firstPriced]];
-  const isTitle = (cell = ''): boolean => cell !== '' && !/^(?:kg|pi[èe]ce)$/i.test(cell);
-  return priced?.cells.every((cell, column) => !cell || isTitle(above?.cells[column])) ? above : undefined;
-}
-
+/** By its titles or, whatever its words, as the line that has a title over every cell of the first priced row. */
 function headerOf(top: FileLine[]): FileLine | undefined {
   const wide = top.filter((line) => new Set(filled(line)).size > 1);
-  const untilPrices = wide.slice(0, wide.findIndex(({ cells }) => cells.some(isMoney)) + 1);
-  return headerByTitles(untilPrices) ?? headerByTitles(wide) ?? headerByShape(wide);
+  const isOverPrices = (line: FileLine, next?: FileLine): boolean =>
+    !hasAmount(line) && !!next && hasAmount(next);
+  const first = wide.findIndex(hasAmount);
+  const above = wide[first - 1];
+  const isTitle = (cell = ''): boolean => cell !== '' && !/^(?:kg|pi[èe]ce)$/i.test(cell);
+  return (
+    wide.find(
+      (line, index) => namesMoney(line) && (namesProducts(line) || isOverPrices(line, wide[index + 1])),
+    ) ??
+    wide.find(namesProducts) ??
+    (wide[first]?.cells.every((cell, column) => !cell || isTitle(above?.cells[column])) ? above : undefined)
+  );
 }
 
 /** "HT" and "TTC" under a merged "Prix". */

@@ -1,16 +1,15 @@
+// A guess need not be clever: a column that gets no role here is asked about in the preview.
 import {
   PRICE_ROLES,
   type ColumnRole,
   type Columns,
-  type PriceRole,
   type PriceTable,
 } from '@butcher/core/contract/price-lists';
 import { nameKey } from '@butcher/core/rules/item-names';
-import { isMoney, amountIn, vatRateIn } from '@butcher/core/rules/price-lists/amounts';
+import { amountIn, isMoney, vatRateIn } from '@butcher/core/rules/price-lists/amounts';
 import { cellAt } from '@butcher/core/rules/price-lists/cells';
-import { isZeroOrOne } from '@butcher/core/rules/price-lists/marks';
+import { isNumbering, isZeroOrOne } from '@butcher/core/rules/price-lists/marks';
 import {
-  namesOffer,
   isBesideThePrice,
   namesPrice,
   namesRole,
@@ -21,13 +20,13 @@ import {
 import { clueInText, modeOf } from '@butcher/core/rules/price-lists/units';
 import {
   isTotal,
-  wordsOf,
-  isPassingRemark,
   saysBeforeVat,
   saysBuying,
   saysSelling,
   saysWithVat,
   sectionIn,
+  wordsOf,
+  isPassingRemark,
 } from '@butcher/core/rules/price-lists/words';
 
 type Table = Omit<PriceTable, 'guessedColumns'>;
@@ -35,6 +34,7 @@ type Table = Omit<PriceTable, 'guessedColumns'>;
 export interface Column {
   index: number;
   title: string;
+  /** Those of the priced rows that are not empty. */
   cells: string[];
 }
 
@@ -52,37 +52,43 @@ const PLAIN_ROLES = [
   'alcohol',
 ] as const;
 
+/** Enough cells to tell what a column holds. */
+const SAMPLE = 100;
+
 /** Headings, remarks, totals and later headers say nothing of what a column holds. */
 const pricedRows = ({ lines }: Pick<Table, 'lines'>): string[][] =>
   lines
     .map(({ cells }) => cells)
-    .filter(
-      (cells) =>
-        cells.some((cell) => /\p{L}/u.test(cell)) &&
-        cells.filter(Boolean).length > 1 &&
-        !isTotal(cells.find(Boolean) ?? '') &&
-        cells.some(amountIn),
-    );
+    .filter((cells) => cells.filter(Boolean).length > 1 && /\p{L}/u.test(cells.join()))
+    .filter((cells) => cells.some(amountIn) && !isTotal(cells.find(Boolean) ?? ''));
 
 export function columnsOf(table: Pick<Table, 'titles' | 'lines'>): Column[] {
   const rows = pricedRows(table);
-  return Array.from(
-    { length: Math.max(table.titles.length, ...rows.map(({ length }) => length)) },
-    (_, index) => ({
-      index,
-      title: cellAt(table.titles, index),
-      cells: rows.map((cells) => cellAt(cells, index)).filter(Boolean),
-    }),
-  );
+  const length = Math.max(table.titles.length, ...rows.map((cells) => cells.length));
+  return Array.from({ length }, (_, index) => ({
+    index,
+    title: cellAt(table.titles, index),
+    cells: rows.map((cells) => cellAt(cells, index)).filter(Boolean),
+  }));
 }
-
-/** Enough cells to tell what a column holds. */
-const SAMPLE = 100;
 
 export function holdsMostly({ cells }: Column, read: (cell: string) => unknown): boolean {
   const sample = cells.slice(0, SAMPLE);
   return sample.length > 0 && sample.filter((cell) => read(cell)).length >= sample.length / 2;
 }
+
+const holding = (columns: Column[], read: (cell: string) => unknown): Column[] =>
+  columns.filter((column) => holdsMostly(column, read));
+
+/** The surest title first. */
+const titled = (columns: Column[], role: keyof typeof TITLES): Column[] =>
+  TITLES[role].flatMap((pattern) => columns.filter(({ title }) => pattern.test(wordsOf(title))));
+
+const bearing = (columns: Column[]): Column[] => columns.filter(({ title }) => !isBesideThePrice(title));
+
+/** The first of those that score highest. */
+const best = (columns: Column[], score: (column: Column) => number): Column | undefined =>
+  columns.toSorted((a, b) => score(b) - score(a))[0];
 
 /** "CR-4", "ART 012" and "saucisson-sec". */
 const isCode = (cell: string): boolean => /^\S*[\d_]\S*$|^[A-Z]{1,4}\.? \d+$|^[a-z]+(?:-[a-z]+)+$/.test(cell);
@@ -90,166 +96,73 @@ const isCode = (cell: string): boolean => /^\S*[\d_]\S*$|^[A-Z]{1,4}\.? \d+$|^[a
 export const isWording = (cell: string): boolean =>
   /\p{L}{2}/u.test(cell) && !isCode(cell) && !amountIn(cell) && !modeOf(cell);
 
-const isUnit = (cell: string): boolean => !amountIn(cell) && modeOf(cell) !== undefined;
-
-const isOne = (cell: string): boolean => /^1(?:[.,]0+)?$/.test(cell);
-
-const varietyOf = ({ cells }: Column): number => new Set(cells).size;
-
-const allTitled = (columns: Column[], role: keyof typeof TITLES): Column[] =>
-  TITLES[role].flatMap((pattern) => columns.filter(({ title }) => pattern.test(wordsOf(title))));
-
-const titled = (columns: Column[], role: keyof typeof TITLES): Column | undefined =>
-  allTitled(columns, role)[0];
-
-/** The first of those that score highest. */
-const best = (columns: Column[], score: (column: Column) => number): Column | undefined =>
-  columns.toSorted((a, b) => score(b) - score(a))[0];
-
 /** Names differ from row to row, where families and origins repeat. A column of codes is never the name. */
 function guessName(columns: Column[]): Column | undefined {
-  const worded = columns.filter(
-    (column) =>
-      holdsMostly(column, isWording) && !isBesideThePrice(column.title) && !namesRole(column.title, 'family'),
-  );
-  return (
-    titled(worded, 'name') ??
-    titled(
-      columns.filter((column) => !holdsMostly(column, isCode)),
-      'name',
-    ) ??
-    best(worded, varietyOf)
-  );
+  const worded = holding(bearing(columns), isWording).filter(({ title }) => !namesRole(title, 'family'));
+  const named = titled(columns, 'name').find((column) => !holdsMostly(column, isCode));
+  return titled(worded, 'name')[0] ?? named ?? best(worded, ({ cells }) => new Set(cells).size);
 }
 
-/** Rates, or else a till's few codes for them, which the butcher is asked about. */
+/** Rates, or else a till's codes for them, which the butcher is asked about. */
 function guessVat(columns: Column[]): Column | undefined {
-  const candidates = allTitled(columns, 'vatRate').filter(
+  const named = titled(columns, 'vatRate').filter(
     ({ title }) =>
       !saysBuying(title) &&
-      (/^(?:taux|tva|vat)\b/.test(wordsOf(title)) || !(namesPrice(title) || saysBeforeVat(title))),
+      (/^(?:taux|tva|vat)\b/i.test(title) || !(namesPrice(title) || saysBeforeVat(title))),
   );
-  const holdsOnlyRates = ({ title, cells }: Column): boolean =>
-    !namesPrice(title) &&
-    !isBesideThePrice(title) &&
-    cells.every(vatRateIn) &&
-    cells.some((cell) => /^(?:5[.,]50? ?%|0[.,]055)/.test(cell));
+  const holdsRates = ({ cells }: Column): boolean =>
+    cells.every(vatRateIn) && /5[.,]50? ?%|0[.,]055/.test(cells.join());
   return (
-    best(
-      candidates.filter((column) => holdsMostly(column, vatRateIn)),
-      ({ title }) => Number(/emporter|take/i.test(title)),
-    ) ??
-    columns.find(holdsOnlyRates) ??
-    candidates.find((column) => varietyOf(column) <= 5 && holdsMostly(column, (cell) => !isMoney(cell)))
+    holding(named, vatRateIn)[0] ??
+    bearing(columns).find(holdsRates) ??
+    holding(named, (cell) => !isMoney(cell))[0]
   );
 }
 
-/** A column that never says "piece" may be the unit of a column of weights, and not of the price. */
+/** Beside a column of weights, one that never says "piece" may be their unit, and not that of the price. */
 function guessUnit(columns: Column[]): Column | undefined {
-  const tellsPieces = ({ cells }: Column): boolean => cells.some((cell) => modeOf(cell) === 'unit');
+  const isOfPrice = ({ title, cells }: Column): boolean =>
+    saysSelling(title) || cells.some((cell) => modeOf(cell) === 'unit');
+  const ofUnits = holding(bearing(columns), (cell) => !amountIn(cell) && modeOf(cell));
   const unit =
-    titled(columns, 'unit') ??
-    columns.find(
-      (column) =>
-        holdsMostly(column, isUnit) &&
-        !isBesideThePrice(column.title) &&
-        (tellsPieces(column) || /^$|vente|vendu|prix/i.test(column.title)),
-    );
-  if (!unit || tellsPieces(unit)) return unit;
-  const isWeighedInIt = ({ index, title, cells }: Column): boolean =>
-    namesWeight(title) &&
-    (2 * cells.filter((cell) => !isOne(cell)).length >= unit.cells.length ||
-      (index + 1 === unit.index && cells.length < unit.cells.length));
-  return columns.some(isWeighedInIt) && !saysSelling(unit.title) ? undefined : unit;
+    titled(columns, 'unit')[0] ??
+    ofUnits.find((column) => isOfPrice(column) || /^$|prix/i.test(column.title));
+  return unit && (isOfPrice(unit) || !columns.some(({ title, cells }) => namesWeight(title) && cells[0]))
+    ? unit
+    : undefined;
 }
 
-/** The likelier selling price scores higher. The preview asks about every row on which the other disagrees. */
-const sellingScore = ({ title, cells }: Column, rowCount: number): number =>
-  2 * Number(cells.length > rowCount / 2) +
-  3 * Number(saysWithVat(title)) +
-  Number(saysSelling(title)) -
-  4 * Number(namesOffer(title)) +
-  cells.length / (rowCount + 1);
-
-type Prices = Partial<Record<PriceRole, Column | undefined>>;
-
-function titledPrices(candidates: Column[]): Prices {
-  const withVat = candidates.filter(({ title }) => !saysBeforeVat(title));
-  const eligible = withVat.some(({ title }) => !namesOffer(title)) ? withVat : candidates;
-  const rowCount = Math.max(...eligible.map(({ cells }) => cells.length));
-  const prices: Prices = {};
-  for (const role of PRICE_ROLES) {
-    const rivals = eligible.filter(({ title }) => priceRoleOf(title) === role);
-    const top = Math.max(...rivals.map((column) => sellingScore(column, rowCount)));
-    const [likeliest, tied] = rivals.filter((column) => sellingScore(column, rowCount) === top);
-    if (tied && tied.cells.join() !== likeliest?.cells.join()) return {};
-    prices[role] = likeliest;
-  }
-  return prices;
-}
-
-/** Without a title that says so, a column is the price only where no other could be. */
-function untitledPrice(columns: Column[], name: number): Prices {
-  const isNumbering = ({ index, cells }: Column): boolean =>
-    index < name && cells.every((cell) => /^\d+$/.test(cell));
-  const [only, rival] = columns.filter((column) => holdsMostly(column, amountIn) && !isNumbering(column));
-  if (!only || rival) return {};
-  return only.title === '' || holdsMostly(only, (cell) => cell.includes('€')) ? { price: only } : {};
-}
-
-function guessPrices(columns: Column[], name: number, { sheet, preamble }: Table): Prices {
-  const isSuppliersList = [sheet, ...preamble.flatMap((line) => line.cells)].some(
-    (text) => saysBuying(text) && !isPassingRemark(text),
+/** Without a title that says so, a column is the price only where no other could be. A supplier's list has none. */
+function priceColumns(columns: Column[], name: number | undefined, { sheet, preamble }: Table): Column[] {
+  const notes = [sheet, ...preamble.flatMap(({ cells }) => cells)];
+  const isSuppliers = notes.some((text) => saysBuying(text) && !isPassingRemark(text));
+  const possible = bearing(columns).filter(({ title }) => !isSuppliers || saysSelling(title));
+  const named = possible.filter(({ title }) => namesPrice(title));
+  const filled = named.filter(({ cells }) => cells.some(amountIn));
+  const withVat = filled.filter(({ title }) => !saysBeforeVat(title));
+  const amounts = holding(possible, amountIn).filter(({ cells, index }) => !isNumbering(cells, index, name));
+  const lone = amounts.filter(
+    ({ title, cells }) => amounts.length === 1 && (!title || cells[0]?.includes('€')),
   );
-  const possible = columns.filter(
-    ({ title }) => !isBesideThePrice(title) && (!isSuppliersList || saysSelling(title)),
-  );
-  const candidates = possible.filter(({ title }) => namesPrice(title));
-  if (candidates.length === 0) return untitledPrice(possible, name);
-  const filled = candidates.filter(({ cells }) => cells.some(amountIn));
-  return titledPrices(filled.length > 0 ? filled : candidates);
-}
-
-function guessQuantity(columns: Column[]): Column | undefined {
-  const possible = columns.filter(
-    ({ title, cells }) =>
-      ![isBesideThePrice, namesPrice, namesOffer].some((names) => names(title)) &&
-      !namesRole(title, 'family') &&
-      cells.some((cell) => /\d/.test(cell)),
-  );
-  return titled(possible, 'quantity');
-}
-
-function guessVisible(columns: Column[]): Column | undefined {
-  const possible = columns.filter(
-    ({ cells }) => !cells.some((cell) => /^[\d.,]+$/.test(cell) && !isZeroOrOne(cell)),
-  );
-  const candidates = allTitled(possible, 'visible').filter(
-    ({ title, cells }) => !namesPrice(title) && !namesOffer(title) && cells.length > 0,
-  );
-  return candidates.find((column) => varietyOf(column) > 1) ?? candidates[0];
+  return [withVat, filled, named].find(({ length }) => length > 0) ?? lone;
 }
 
 /** Whatever its title, the column that best tells rows of one name apart holds their families. */
-function guessFamily(columns: Column[], name: number | undefined, table: Table): Column | undefined {
+function guessFamily(columns: Column[], { name = 0, id }: Columns, table: Table): Column | undefined {
   const rows = pricedRows(table);
   const productsUnder = (column?: Column): number =>
     new Set(rows.map((cells) => `${cellAt(cells, column?.index)}\n${nameKey(cellAt(cells, name))}`)).size;
-  const named = allTitled(columns, 'family').filter(
-    (column) => !holdsMostly(column, (cell) => /^\d+$/.test(cell)),
-  );
-  const grouping = columns.filter(
+  const named = titled(columns, 'family');
+  if (id !== undefined) return named[0];
+  const grouping = holding(bearing(columns), (cell) => isWording(cell) && !clueInText(cell)).filter(
     (column) =>
       column.cells.length === rows.length &&
-      column.cells.every((cell) => cell.split(' ').length <= 4) &&
-      holdsMostly(column, (cell) => isWording(cell) && !clueInText(cell)) &&
-      !isBesideThePrice(column.title) &&
-      (productsUnder(column) > productsUnder() || (column.title === '' && column.index < (name ?? 0))),
+      (productsUnder(column) > productsUnder() || (!column.title && column.index < name)),
   );
-  return best([...named, ...grouping], productsUnder);
+  return best([...holding(named, (cell) => /\D/.test(cell)), ...grouping], productsUnder);
 }
 
-/** By title first, then by what the cells hold. A price column that is a toss-up is left out, which makes it a question. */
+/** By title first, then by what the cells hold. */
 export function guessColumns(table: Table): Columns {
   const guessed: Columns = {};
   let free = columnsOf(table);
@@ -257,28 +170,21 @@ export function guessColumns(table: Table): Columns {
     if (column) guessed[role] = column.index;
     free = free.filter((other) => other !== column);
   }
+  const likelihood = ({ title, cells }: Column): number =>
+    Number(saysWithVat(title)) + cells.length / table.lines.length;
 
-  for (const role of PLAIN_ROLES) give(role, titled(free, role));
+  for (const role of PLAIN_ROLES) give(role, titled(free, role)[0]);
   give('name', guessName(free));
   give('vatRate', guessVat(free));
   give('unit', guessUnit(free));
-  const prices = guessPrices(free, guessed.name ?? 0, table);
-  for (const role of PRICE_ROLES) give(role, prices[role]);
-  give('visible', guessVisible(free));
-  give('code', titled(free, 'code'));
-  give('quantity', guessQuantity(free));
-  give('description', titled(free, 'description'));
-  const isExport = guessed.id !== undefined;
-  give(
-    'family',
-    isExport ? free.find(({ title }) => /^famil/i.test(title)) : guessFamily(free, guessed.name, table),
-  );
-  give(
-    'section',
-    titled(
-      free.filter((column) => holdsMostly(column, sectionIn)),
-      'section',
-    ),
-  );
+  const prices = Map.groupBy(priceColumns(free, guessed.name, table), ({ title }) => priceRoleOf(title));
+  for (const role of PRICE_ROLES) give(role, best(prices.get(role) ?? [], likelihood));
+  free = free.filter(({ title }) => !namesPrice(title));
+  give('visible', holding(titled(free, 'visible'), (cell) => isZeroOrOne(cell) || !amountIn(cell))[0]);
+  give('code', titled(free, 'code')[0]);
+  give('quantity', holding(titled(bearing(free), 'quantity'), (cell) => /\d/.test(cell))[0]);
+  give('description', titled(free, 'description')[0]);
+  give('family', guessFamily(free, guessed, table));
+  give('section', holding(titled(free, 'section'), sectionIn)[0]);
   return guessed;
 }

@@ -52,7 +52,6 @@ const cellText = defineText({
   fr: {
     about: (column: string, cell: string) => (cell ? `${column} « ${cell} » :` : `${column} :`),
     other_quantity: 'Il faut un prix pour un kilo ou pour une pièce.',
-    unknown_vat: 'Le taux doit être 5,5 %, 10 % ou 20 %.',
     split_price: 'La virgule coupe ce prix en deux colonnes. Écrivez-le avec un point.',
     other_price: 'Ce produit figure plusieurs fois, à des prix différents. Renommez ou écartez une ligne.',
     box_name: 'Un de vos colis porte ce nom. Son prix se change dans le catalogue.',
@@ -61,7 +60,6 @@ const cellText = defineText({
   en: {
     about: (column, cell) => (cell ? `${column} “${cell}”:` : `${column}:`),
     other_quantity: 'The price must be for one kilo or one piece.',
-    unknown_vat: 'The rate must be 5.5%, 10% or 20%.',
     split_price: 'The comma splits this price into two columns. Write it with a point.',
     other_price: 'This product is listed more than once, at different prices. Rename a row or leave it out.',
     box_name: 'One of your boxes has this name. Change its price in the catalog.',

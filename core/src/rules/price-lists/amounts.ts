@@ -13,7 +13,7 @@ export interface Amount {
   suffix: string;
 }
 
-/** Reads "19,9", "€19.90", "14€90", "1.250,00", "12.-" and "24,50 € le kg". */
+/** Reads "19,9", "€19.90", "14€90", "1.250,00", "12.-" and "24,50 € le kg", but not a date. */
 export function amountIn(cell: string): Amount | undefined {
   const plain = cell
     .replace(/^(?:€|eur) ?/i, '')
@@ -23,7 +23,7 @@ export function amountIn(cell: string): Amount | undefined {
   const [, whole = '', fraction = '', suffix = ''] =
     /^(\d{1,3}(?: \d{3})+|\d+)(?:[.,](\d*))?((?:[\p{L} €/(*][\p{L}\d €/().'’*]*)?)$/u.exec(plain) ?? [];
   const parsed = parseDecimal(`${whole}.${fraction.slice(0, DECIMALS)}`, DECIMALS);
-  if ('problem' in parsed) return undefined;
+  if ('problem' in parsed || /^\/\d+\//.test(suffix)) return undefined;
   return { micros: parsed.value, isAmbiguous: /^[12]$/.test(whole) && fraction.length === 3, suffix };
 }
 

@@ -18,8 +18,9 @@ export const tidyCell = (cell: string): string =>
 export const cellAt = (cells: readonly string[], column: number | undefined): string =>
   column === undefined ? '' : (cells[column] ?? '');
 
-type ListRule =
-  'other_quantity' | 'unknown_vat' | 'split_price' | 'other_price' | 'box_name' | 'not_understood';
+export const isBlank = (cell: string): boolean => /^[-–—/ €]*$/.test(cell);
+
+type ListRule = 'other_quantity' | 'split_price' | 'other_price' | 'box_name' | 'not_understood';
 
 export interface CellProblem {
   column: ColumnRole;

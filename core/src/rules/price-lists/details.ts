@@ -13,11 +13,11 @@ import {
   Weekdays,
 } from '../../contract/catalog-fields.ts';
 import { Allergens, Product, type ChoiceGroup } from '../../contract/catalog.ts';
-import type { Detail } from '../../contract/price-lists.ts';
+import { DETAILS, type Detail } from '../../contract/price-lists.ts';
 import { ALLERGENS, type Allergen } from '../catalog.ts';
 import { fold } from '../search.ts';
 import { numbersIn, weightsIn } from './amounts.ts';
-import { checked, type CellProblem } from './cells.ts';
+import { checked, isBlank, type CellProblem } from './cells.ts';
 import { namesHiding } from './titles.ts';
 import { saying, saysOffSale, saysOnSale, sectionIn } from './words.ts';
 
@@ -34,9 +34,7 @@ function yesOrNo(cell: string): boolean | undefined {
 
 function isOnSale(cell: string, title: string): boolean | undefined {
   if (saysOnSale(cell) || saysOffSale(cell)) return saysOnSale(cell);
-  const isDateOfRemoval = namesHiding(title) && /\d[/-]\d\d[/-]\d/.test(cell);
-  const answer = isDateOfRemoval || yesOrNo(cell);
-  return answer === undefined ? undefined : answer !== namesHiding(title);
+  return namesHiding(title) ? yesOrNo(cell) === false : yesOrNo(cell);
 }
 
 const ALLERGEN_WORDS: Record<Allergen, RegExp> = {
@@ -134,39 +132,26 @@ const READERS = {
   ];
 };
 
-/** What an emptied cell of the catalog's own export stands for. A section, a rate and "on sale" cannot be nothing. */
-const EMPTIED: Details = {
-  family: null,
-  origin: null,
-  description: null,
-  allergens: null,
-  pieceGrams: null,
-  minGrams: null,
-  usualQuantity: null,
-  choices: [],
-  noticeHours: null,
-  weekdays: null,
-  code: null,
-};
-
-export interface DetailCell {
-  detail: keyof typeof READERS;
-  title: string;
-  cell: string;
+/** What an emptied cell of the catalog's own export stands for. A section and a yes or no cannot be nothing. */
+function emptied(detail: Detail): null | [] | undefined {
+  if (detail === 'choices') return [];
+  return ['section', 'visible', 'alcohol'].includes(detail) ? undefined : null;
 }
 
+/** `cellOf` gives undefined for a detail that the file does not have. */
 export function readDetails(
-  cells: DetailCell[],
+  cellOf: (detail: Detail) => { cell: string; title: string } | undefined,
   isExported: boolean,
 ): { details: Details; unread: CellProblem[] } {
   const details: Details = {};
   const unread: CellProblem[] = [];
-  for (const { detail, title, cell } of cells) {
+  for (const detail of DETAILS) {
+    const { cell, title = '' } = cellOf(detail) ?? {};
+    if (cell === undefined || detail === 'vatRate' || (!isExported && isBlank(cell))) continue;
     const [schema, read] = READERS[detail];
-    const isEmpty = isExported ? cell === '' : /^[-–—/]*$/.test(cell);
-    const reading = isEmpty
-      ? { value: isExported ? EMPTIED[detail] : undefined }
-      : checked<unknown>(schema, detail, cell, read(cell, title));
+    const reading = cell
+      ? checked<unknown>(schema, detail, cell, read(cell, title))
+      : { value: emptied(detail) };
     if ('problem' in reading) unread.push(reading);
     else if (reading.value !== undefined) Object.assign(details, { [detail]: reading.value });
   }

@@ -1,43 +1,56 @@
-// A column that has no role may still take a row off sale, or change what its price is for. Only the butcher knows.
+// No cell is ignored. A column that has no role may hold a newer price, a pack's size or an end of sale: the butcher knows.
+import type { Columns, FileLine, PriceTable } from '../../contract/price-lists.ts';
+import { amountIn } from './amounts.ts';
 import { cellAt } from './cells.ts';
-import type { ProductLine } from './product-lines.ts';
-import { namesPrice, namesRole } from './titles.ts';
-import { modeOf } from './units.ts';
-import { saysOffSale, saysOnSale } from './words.ts';
+import { isBesideThePrice, namesCode } from './titles.ts';
 
-/** A column with more different words than this is free text. */
+/** A column with more different cells than this gets one answer for them all. */
 const MOST_MARKS = 20;
 
+/** A cell that nothing explains. */
 export interface Mark {
-  /** What its answer is kept by. The numbers of one column share theirs. */
+  /** What its answer is kept by. */
   key: string;
   column: number;
+  title: string;
   cell: string;
+  /** It may be the price, or what the price is for, so the row's price waits for the answer. */
   isNumber: boolean;
 }
 
-/** Not folded, since a tick and a cross would both fold to nothing. */
-export const markKey = (column: number, cell: string): string => `${column}|${cell.toLowerCase()}`;
+/** The columns that hold something and have no role. */
+export function unusedColumns({ lines }: Pick<PriceTable, 'lines'>, columns: Columns): number[] {
+  const filled = new Set(lines.flatMap(({ cells }) => [...cells.keys()].filter((column) => cells[column])));
+  return [...filled].filter((column) => !Object.values(columns).includes(column)).sort((a, b) => a - b);
+}
 
 export const isZeroOrOne = (cell: string): boolean => /^[01](?:[.,]0+)?$/.test(cell);
 
-const isNumber = (cell: string): boolean => /^[+-]? ?\d[\d.,]* ?[%€]?$/.test(cell) && !isZeroOrOne(cell);
+/** Whole numbers before the name, each on one row. */
+export const isNumbering = (cells: string[], column: number, nameColumn = 0): boolean =>
+  column < nameColumn && cells.every((cell) => /^\d+$/.test(cell)) && new Set(cells).size === cells.length;
 
-const isUnknownWord = (cell: string): boolean =>
-  /^[^\d <]+(?: [^\d ]+){0,3}$/.test(cell) && !modeOf(cell) && !saysOnSale(cell) && !saysOffSale(cell);
+/** A column that has no role, and is not known to be beside the price. */
+export interface LooseColumn {
+  column: number;
+  markOf: (cell: string) => Mark | undefined;
+}
 
-/** The cells of a column that set some rows apart from the others. */
-export function marksIn(lines: ProductLine[], column: number, title: string, nameColumn = 0): Mark[] {
-  const cells = [...new Set(lines.map((line) => cellAt(line.cells, column)))];
-  const isNumbering =
-    column < nameColumn && cells.length === lines.length && cells.every((cell) => /^\d*$/.test(cell));
-  if (isNumbering || namesPrice(title) || namesRole(title, 'family')) return [];
-  if (cells.some(isNumber))
-    return cells.filter(isNumber).map((cell) => ({ key: String(column), column, cell, isNumber: true }));
-
-  const words = cells.filter((cell) => isZeroOrOne(cell) || (cell.length < 40 && isUnknownWord(cell)));
-  if (words.length === 0 || words.length > MOST_MARKS || cells.length === 1) return [];
-  return cells
-    .filter((cell) => cell === '' || words.includes(cell))
-    .map((cell) => ({ key: markKey(column, cell), column, cell, isNumber: false }));
+export function looseColumnsOf(lines: FileLine[], titles: string[], columns: Columns): LooseColumn[] {
+  return unusedColumns({ lines }, columns).flatMap((column) => {
+    const cells = lines.map((line) => cellAt(line.cells, column)).filter(Boolean);
+    const [title, variety] = [cellAt(titles, column), new Set(cells).size];
+    // A code that rows share is no identifier, and may mean anything.
+    const isKnown = isBesideThePrice(title) && (!namesCode(title) || variety === cells.length);
+    if (isKnown || isNumbering(cells, column, columns.name)) return [];
+    const isNumber = (cell: string): boolean =>
+      !isZeroOrOne(cell) && !!amountIn(cell.replace(/^[+-] ?|%$/g, ''));
+    const hasOneAnswer = variety > MOST_MARKS || cells.some(isNumber);
+    function markOf(cell: string): Mark | undefined {
+      // Not folded, since a tick and a cross would both fold to nothing.
+      const key = hasOneAnswer ? String(column) : `${column}|${cell.toLowerCase().slice(0, 100).trim()}`;
+      return hasOneAnswer && !cell ? undefined : { key, column, title, cell, isNumber: isNumber(cell) };
+    }
+    return { column, markOf };
+  });
 }

@@ -16,15 +16,20 @@ function asCell(details: Details, detail: Detail): string {
   return tidyCell(detail === 'choices' ? choicesCell(details.choices ?? []) : String(details[detail] ?? ''));
 }
 
+const FIRST_GRAMS = [500, 250, 100];
+const FIRST_CENTS = 1500;
+
+/** So that Add does not give 50 g of a roast, a new product that is ordered in grams starts at a portion of modest cost. */
+function firstPortionOf({ pricingMode, priceCents, details }: PreviewRow): number | undefined {
+  if (pricingMode !== 'weight' || !priceCents || details.pieceGrams || details.minGrams) return undefined;
+  return FIRST_GRAMS.find((grams) => grams * priceCents <= 1000 * FIRST_CENTS);
+}
+
 /** Holds only what differs from the catalog. Only an exported row or a correction renames a product or moves it. */
-function changesIn({
-  listed,
-  answer,
-  name,
-  details,
-  existing,
-}: PreviewRow): Omit<ImportedProduct, 'pricingMode' | 'priceCents'> {
-  if (!existing) return { ...details, name, family: details.family ?? null };
+function changesIn(row: PreviewRow): Omit<ImportedProduct, 'pricingMode' | 'priceCents'> {
+  const { listed, answer, name, details, existing } = row;
+  if (!existing)
+    return { usualQuantity: firstPortionOf(row), ...details, name, family: details.family ?? null };
   const isExported = listed.id.toLowerCase() === existing.id;
   const moves = isExported || answer.details?.family !== undefined || !existing.family;
   const changed = DETAILS.filter(
@@ -119,7 +124,6 @@ export function correctionOf(
     acceptedMove: isPlainMove ? moveKey({ existing, pricingMode, priceCents }) : answer.acceptedMove,
     details: {
       ...answer.details,
-      ...(listed.unknownRate && { vatRate: typed.vatRate }),
       ...Object.fromEntries(changed.map((detail) => [detail, typed[detail]])),
     },
   };

@@ -9,16 +9,15 @@ import { isSteepMove } from '../price-moves.ts';
 import { VAT_RATES } from '../vat.ts';
 import { checked, type CellProblem } from './cells.ts';
 import type { Details } from './details.ts';
-import { withoutTerms } from './headings.ts';
 import { matchProducts } from './imported-products.ts';
 import { missingColumn, type ListedRow, type ListedSheet } from './listed-rows.ts';
 import type { OtherLine } from './product-lines.ts';
 import { centsOf } from './row-prices.ts';
 import type { Terms } from './row-terms.ts';
-import { MODES, type Mode } from './units.ts';
-import { isNamedLikeWine, mayBeAlcohol } from './words.ts';
+import { MODES, withoutTerms, type Mode } from './units.ts';
+import { isNamedLikeWine, namesDrink } from './words.ts';
 
-const ALCOHOL_VAT = VAT_RATES[2];
+export const ALCOHOL_VAT = VAT_RATES[2];
 
 /** Each row has its own answer to these. */
 export const ROW_QUESTIONS = [
@@ -40,6 +39,8 @@ const QUESTIONS = [
   ...ROW_QUESTIONS,
 ] as const;
 export type OpenQuestion = (typeof QUESTIONS)[number];
+
+export const VAT_QUESTIONS: readonly OpenQuestion[] = ['vat_code', 'vat', 'alcohol'];
 
 /** A row with its corrections. */
 interface AnsweredRow {
@@ -112,11 +113,6 @@ function answered(
   const details: Details = { ...listed.details, ...Object.fromEntries(corrected) };
   const name = answer.name ?? nameOf(listed, answer, knownNames);
   const terms = 'problem' in listed.terms ? undefined : listed.terms;
-  const { unknownRate } = listed;
-  const vatProblem: CellProblem | undefined =
-    unknownRate && !details.vatRate
-      ? { column: 'vatRate', cell: unknownRate, problem: 'unknown_vat' }
-      : undefined;
   return {
     listed,
     answer,
@@ -126,7 +122,7 @@ function answered(
     terms,
     pricingMode: answer.pricingMode ?? terms?.mode ?? null,
     details,
-    problem: problemIn(checked(Name, 'name', name, name)) ?? priceProblem(listed, answer) ?? vatProblem,
+    problem: problemIn(checked(Name, 'name', name, name)) ?? priceProblem(listed, answer),
   };
 }
 
@@ -177,7 +173,9 @@ function queriesMove(row: Omit<PreviewRow, 'questions'>): boolean {
 }
 
 function againstCatalog(row: AnsweredRow, existing: Product | undefined, namesakes: Product[]): PreviewRow {
-  const { listed, answer, terms, pricingMode, details } = row;
+  const { listed, answer, terms, pricingMode } = row;
+  const rateOfAlcohol = !existing && row.details.alcohol ? ALCOHOL_VAT : undefined;
+  const details = { ...row.details, vatRate: row.details.vatRate ?? rateOfAlcohol };
   const prices =
     terms && !answer.price ? (pricingMode ? [pricingMode] : MODES).map((mode) => terms.prices[mode]) : [];
   const beforeVat = prices.find((price) => price.beforeVat)?.beforeVat;
@@ -188,13 +186,11 @@ function againstCatalog(row: AnsweredRow, existing: Product | undefined, namesak
   const isNewDrink =
     !existing &&
     details.alcohol === undefined &&
-    (mayBeAlcohol(row.name, row.family ?? '') ||
+    ([row.name, row.family ?? ''].some(namesDrink) ||
       (pricingMode === 'unit' && [row.name, row.family ?? '', listed.unit].some(isNamedLikeWine)));
   const openMarks = listed.marks.filter(({ isOffSale }) => isOffSale === undefined);
-  const hasRival = listed.hasRival && !answer.price;
   const asks: Partial<Record<OpenQuestion, unknown>> = {
-    price_column: hasRival,
-    other_column: !hasRival && openMarks.length > 0,
+    other_column: openMarks.length > 0,
     vat_code: listed.vatCode && !details.vatRate,
     vat: beforeVat && !listed.vat,
     same_product: namesakes.length > 0 && answer.productId !== null,
@@ -203,7 +199,6 @@ function againstCatalog(row: AnsweredRow, existing: Product | undefined, namesak
     unread_cell: listed.unread.length > 0 && !answer.skipsUnreadCells,
   };
   const isInDoubt = [
-    asks.price_column,
     openMarks.some(({ isNumber }) => isNumber),
     asks.vat,
     beforeVat && asks.vat_code,
@@ -324,3 +319,10 @@ export const modeAnswers = ({ rows }: Preview, modeFor: (row: PreviewRow) => Mod
 export const alcoholAnswer = ({ answer }: PreviewRow, alcohol: boolean): Omit<RowAnswer, 'key'> => ({
   details: { ...answer.details, alcohol, vatRate: alcohol ? ALCOHOL_VAT : undefined },
 });
+
+/** The new products whose rate the file does not give, and that no open question will settle. */
+export const rowsWithAssumedVat = ({ rows }: Preview): PreviewRow[] =>
+  rows.filter(
+    ({ existing, listed, questions }) =>
+      !existing && !listed.details.vatRate && !questions.some((about) => VAT_QUESTIONS.includes(about)),
+  );

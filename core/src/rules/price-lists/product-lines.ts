@@ -3,28 +3,27 @@ import { PRICE_ROLES, type Columns, type FileLine, type PriceTable } from '../..
 import { amountIn, isMoney } from './amounts.ts';
 import { keyOf } from './answers.ts';
 import { cellAt } from './cells.ts';
-import { familyIn, isInCapitals, namesMeat } from './headings.ts';
 import { namesRole } from './titles.ts';
-import { clueInText, modeInTitle, modeOf } from './units.ts';
-import { isTotal, mentionsPrice, saying } from './words.ts';
+import { clueInText, modeOf, withoutTerms } from './units.ts';
+import { isTotal, mentionsPrice, MONTHS, saying } from './words.ts';
 
 /** What stands above a line. */
 interface Place {
   /** The lines that stand alone just above its block of rows. */
   headings: string[];
   family: string;
-  /** Its heading, in capitals, had a lesser one under it. So a later one in small letters is no new family. */
+  /** Those of the nearest header. */
+  titles: string[];
+  /** Its header named a family, as in "Broche; Prix à la pièce", so the next heading ends the header's unit too. */
+  headerAsHeading?: 'current' | 'ended' | undefined;
+  /** Its heading had a lesser one just under it, so only capitals begin the next family. */
   hasSubheadings?: boolean;
-  /** From a header further down the file, which may name another unit than the first. */
-  laterTitles?: string[] | undefined;
-  /** The header's unit may not reach this far, as when it was a heading too and another has followed. */
-  mayHaveLeftTitles?: boolean;
 }
 
 export type ProductLine = FileLine & Place;
 
 export interface OtherLine extends FileLine {
-  /** The family that it begins, if any. */
+  /** For a heading: the family that it begins, which is empty if it names none. */
   family?: string | undefined;
 }
 
@@ -34,113 +33,82 @@ type Kind = 'product' | 'unpriced' | 'header' | 'alone' | 'noise';
 const textOf = ({ cells }: FileLine): string =>
   [...new Set(cells.filter((cell) => /\p{L}/u.test(cell)))].join(' ');
 
-/** What the answer "this is a product" is remembered by. */
+/** What the answer "this is no heading" is remembered by. */
 export const headingKey = (line: FileLine): string => keyOf(textOf(line));
 
-const priceCells = (cells: string[], columns: Columns): string[] =>
-  PRICE_ROLES.map((role) => cellAt(cells, columns[role])).filter(Boolean);
+const isDatedOrNumbered = saying(new RegExp(String.raw`\d$|\b(?:${MONTHS})$`));
 
-const putsOffThePrice = saying(
-  /\b(?:selon|suivant|demande|cours|consulter|marche|jour|venir|definir|request|market)\b/,
-);
-
-const isPriceTitle = (cell: string): boolean =>
-  /\p{L}/u.test(cell) &&
-  !amountIn(cell) &&
-  !/\d[.,]\d|\d ?€/.test(cell) &&
-  !putsOffThePrice(cell) &&
-  (mentionsPrice(cell) || (modeOf(cell) ?? clueInText(cell)) !== undefined);
-
-const holdsMoney = ({ cells }: FileLine): boolean =>
-  cells.some((cell) => isMoney(cell) && /[1-9]/.test(cell));
-
-function kindOf(line: FileLine, titles: string[], columns: Columns, capitalsStandOut: boolean): Kind {
-  const { cells } = line;
-  const [first = '', ...rest] = new Set(cells.filter(Boolean));
-  const prices = priceCells(cells, columns);
-  const unit = cellAt(cells, columns.unit);
-  const hasUnit = modeOf(unit) !== undefined && !namesRole(unit, 'unit');
-  if (
-    cells.join() === titles.join() ||
-    (!hasUnit && prices.length > 0 && prices.every(isPriceTitle) && rest.length > 0)
-  )
-    return 'header';
-  if (cellAt(cells, columns.id)) return 'product';
-  if (!/[\p{L}1-9]/u.test(cells.join()) || isTotal(first)) return 'noise';
-  if (prices.some((cell) => /[1-9]/.test(cell) && (rest.length > 0 || amountIn(cell))) || holdsMoney(line))
-    return 'product';
-  if (hasUnit && rest.some((cell) => amountIn(cell)?.micros)) return 'product';
-  const addsOnlyItsUnit = (unit === '' || unit === first) && rest.every(modeOf);
-  if (addsOnlyItsUnit || (capitalsStandOut && isInCapitals(cellAt(cells, columns.name) || first)))
-    return 'alone';
-  return hasUnit || prices.some((cell) => /\p{L}/u.test(cell)) ? 'product' : 'unpriced';
+/** Nothing for a sentence, a footnote, a word on prices, "Janvier" or "Page 2". */
+export function familyIn(text: string): string {
+  const rest = withoutTerms(text);
+  return /^\*[^*]+$|^\(.*\)$|[^.][.!]$/.test(text) || mentionsPrice(rest) || isDatedOrNumbered(rest)
+    ? ''
+    : rest;
 }
 
-const familyInHeader = (cells: string[], columns: Columns): string => {
-  const title = cellAt(cells, columns.name);
-  return namesRole(title, 'name') || namesRole(title, 'description') ? '' : familyIn(title);
-};
+const isInCapitals = (text: string): boolean => /^\P{Ll}*\p{Lu}{3}\P{Ll}*(?:\(|$)/u.test(withoutTerms(text));
 
-/** What is over the first rows is the list's title, unless the same shape comes again further down. */
-function firstPlace({ preamble, titles }: PriceTable, columns: Columns, kinds: Kind[]): Place {
-  const above = preamble.slice(-1).map(textOf).join();
-  const inHeader = familyInHeader(titles, columns);
-  const family = inHeader || familyIn(above);
-  const comesAgain =
-    kinds.includes('header') ||
-    ((inHeader !== '' || titles.length === 0) &&
-      kinds.slice(0, kinds.lastIndexOf('product')).includes('alone'));
-  const isHeading = comesAgain || namesMeat(family);
-  return {
-    headings: [above, cellAt(titles, columns.name)].filter(
-      (text) => clueInText(text)?.states ?? clueInText(text)?.otherQuantity,
-    ),
-    family: isHeading ? family : '',
-  };
+const isPriceTitle = (cell: string): boolean =>
+  !amountIn(cell) &&
+  !/^\P{L}*$|\d[.,]\d|\d ?€|selon|demande|cours|jour/iu.test(cell) &&
+  (mentionsPrice(cell) || (modeOf(cell) ?? clueInText(cell)) !== undefined);
+
+function kindOf({ cells }: FileLine, next: FileLine | undefined, titles: string[], columns: Columns): Kind {
+  const [first = '', ...rest] = new Set(cells.filter(Boolean));
+  const prices = PRICE_ROLES.map((role) => cellAt(cells, columns[role])).filter(Boolean);
+  const unit = cellAt(cells, columns.unit);
+  if (cells.join() === titles.join()) return 'header';
+  if (cellAt(cells, columns.id)) return 'product';
+  if (!/[\p{L}1-9]/u.test(cells.join()) || isTotal(first)) return 'noise';
+  if (rest.length === 0 && !prices.some(amountIn)) return 'alone';
+  if (modeOf(unit) && !namesRole(unit, 'unit')) return 'product';
+  if (prices.length > 0 && prices.every(isPriceTitle)) return 'header';
+  if ([...prices, ...cells.filter(isMoney)].some((cell) => /[\p{L}1-9]/u.test(cell))) return 'product';
+  const standsOut =
+    isInCapitals(cellAt(cells, columns.name) || first) &&
+    !isInCapitals(cellAt(next?.cells ?? cells, columns.name));
+  return standsOut || rest.every(modeOf) ? 'alone' : 'unpriced';
 }
 
 /** Of several lines that stand alone together, the nearest names the family, unless capitals single one out. */
-function namingLine(alone: FileLine[]): FileLine | undefined {
+function headingAmong(alone: FileLine[]): FileLine | undefined {
   const naming = alone.filter((line) => familyIn(textOf(line))).reverse();
-  return naming.find((line) => isInCapitals(textOf(line))) ?? naming[0];
+  return naming.find((line) => isInCapitals(textOf(line))) ?? naming[0] ?? alone.at(-1);
 }
 
-function nextPlace(
-  before: Place,
-  alone: FileLine[],
-  header: string[] | undefined,
-  table: PriceTable,
-  columns: Columns,
-): Place {
-  const naming = namingLine(alone);
+function placeUnder(alone: FileLine[], header: string[] | undefined, before: Place, columns: Columns): Place {
   const headings = alone.map(textOf);
-  const named = naming && familyIn(textOf(naming));
-  if (header) {
-    const isRepeat = header.join() === table.titles.join();
-    return {
-      headings: [...headings, cellAt(header, columns.name)],
-      family: named ?? (familyInHeader(header, columns) || before.family),
-      laterTitles: isRepeat ? undefined : header,
-    };
-  }
-  const { laterTitles } = before;
-  const unitsOf = (titles: string[]): string => priceCells(titles, columns).map(modeInTitle).join();
-  const titles = laterTitles ?? table.titles;
-  const isForOneFamily = unitsOf(titles) === 'unit' || unitsOf(titles) !== unitsOf(table.titles);
-  const mayHaveLeftTitles = isForOneFamily && familyInHeader(titles, columns) !== '';
-  const isMain = named !== undefined && (isInCapitals(named) || namesMeat(named));
-  const hasSubheadings = naming !== alone.at(-1) && familyIn(headings.at(-1) ?? '') !== '';
-  const place = { headings, laterTitles, mayHaveLeftTitles };
-  return before.hasSubheadings && !isMain
-    ? { ...before, ...place }
-    : { ...place, family: named ?? before.family, hasSubheadings };
+  const heading = headingAmong(alone);
+  const named = heading ? familyIn(textOf(heading)) : '';
+  const title = cellAt(header ?? [], columns.name);
+  const inHeader = namesRole(title, 'name') || namesRole(title, 'description') ? '' : familyIn(title);
+  const staysInFamily = before.hasSubheadings
+    ? !isInCapitals(named || inHeader)
+    : !inHeader && !headings.some(withoutTerms);
+  const ofHeader = inHeader && alone.length === 0 ? 'current' : undefined;
+  return {
+    headings: [...headings, title],
+    titles: header ?? before.titles,
+    headerAsHeading: header ? ofHeader : before.headerAsHeading && 'ended',
+    family: staysInFamily ? before.family : named || inHeader,
+    hasSubheadings: staysInFamily
+      ? before.hasSubheadings === true
+      : heading !== alone.at(-1) && familyIn(headings.at(-1) ?? '') !== '',
+  };
 }
 
-const pastDoubtfulHeading = (before: Place, line: FileLine): Place => ({
-  ...before,
-  headings: [],
-  ...(clueInText(textOf(line)) && { mayHaveLeftTitles: true }),
-});
+/** What is over the first rows is the list's title, unless the same shape comes again further down. */
+function firstPlace({ preamble, titles }: PriceTable, columns: Columns, kinds: Kind[]): Place {
+  const nowhere = { headings: [], family: '', titles };
+  const ofHeader = placeUnder([], titles, nowhere, columns);
+  const { headings, family } = placeUnder(preamble.slice(-1), titles, nowhere, columns);
+  if (kinds[0] === 'alone') return nowhere;
+  const comesAgain =
+    kinds.includes('header') ||
+    ((ofHeader.family !== '' || titles.length === 0) &&
+      kinds.lastIndexOf('alone', kinds.lastIndexOf('product')) > 0);
+  return { ...ofHeader, headings, family: comesAgain ? ofHeader.family || family : '' };
+}
 
 /** Tells the products from the headings, repeated headers, totals and footers between them. */
 export function sortLines(
@@ -149,13 +117,10 @@ export function sortLines(
   notHeadings: readonly string[] = [],
 ): { products: ProductLine[]; others: OtherLine[] } {
   const { titles, lines } = table;
-  const priced = lines.filter(({ cells }) => priceCells(cells, columns).some(amountIn));
-  const capitalsStandOut =
-    2 * priced.filter(({ cells }) => isInCapitals(cells.find(Boolean) ?? '')).length < priced.length;
-  const kinds = lines.map((line) =>
+  const kinds = lines.map((line, index) =>
     notHeadings.some((key) => key === headingKey(line))
       ? 'product'
-      : kindOf(line, titles, columns, capitalsStandOut),
+      : kindOf(line, lines[index + 1], titles, columns),
   );
   const products: ProductLine[] = [];
   const others: OtherLine[] = [];
@@ -163,32 +128,36 @@ export function sortLines(
   let alone: FileLine[] = [];
   let header: string[] | undefined;
 
-  /** A name that heads nothing is a product that lacks its price. */
-  function settleAlone(heading: FileLine | undefined): void {
+  /** A plain name that heads nothing is a product that lacks its price. */
+  function settleAlone(heading?: FileLine): void {
     for (const line of alone) {
-      const text = textOf(line);
-      const isName = cellAt(line.cells, columns.name) === familyIn(text) && familyIn(text) !== '';
-      if (line === heading) others.push({ ...line, family: place.family });
-      else if (isName && !(capitalsStandOut && isInCapitals(text)) && line.row < (heading?.row ?? Infinity))
+      const name = cellAt(line.cells, columns.name);
+      const isName =
+        name !== '' && name === familyIn(textOf(line)) && !isInCapitals(name) && !name.includes(':');
+      if (isName && line.row < (heading?.row ?? Infinity))
         products.push({ ...(products.at(-1) ?? place), ...line });
-      else others.push(line);
+      else others.push(line === heading ? { ...line, family: place.family } : line);
     }
-    alone = [];
+    [alone, header] = [[], undefined];
   }
 
   for (const [index, line] of lines.entries()) {
     const kind = kinds[index];
+    // Rows count from the top again where a list stood beside the one before.
+    if (line.row <= (lines[index - 1]?.row ?? 0)) {
+      settleAlone();
+      place = { ...place, headings: [], family: '', hasSubheadings: false };
+    }
     if (kind === 'header') header = line.cells;
     if (kind !== 'product' && kind !== 'unpriced') {
       (kind === 'alone' ? alone : others).push(line);
       continue;
     }
-    if (header ?? alone[0]) place = nextPlace(place, alone, header, table, columns);
-    settleAlone(namingLine(alone));
-    header = undefined;
+    if (header ?? alone[0]) place = placeUnder(alone, header, place, columns);
+    settleAlone(headingAmong(alone));
     products.push({ ...place, ...line });
-    if (kind === 'unpriced') place = pastDoubtfulHeading(place, line);
+    if (kind === 'unpriced') place = { ...place, headings: [] };
   }
-  settleAlone(undefined);
+  settleAlone();
   return { products, others };
 }

@@ -21,7 +21,7 @@ export const TITLES = {
     /^(?:rayons?|sections?|sous (?:famille|categorie)|especes?|collections?)$/,
   ],
   section: [/^(?:rayons?|sections?)$/],
-  vatRate: [/\b(?:tva|t v a|vat|taxes?|tax)\b(?! status)|^taux$/],
+  vatRate: [/(?<!etat de la )\b(?:tva|t v a|vat|taxes?|tax)\b(?! status)|^taux$/],
   visible: [
     new RegExp(String.raw`\b(?:${ON_SALE}|${OFF_SALE})r?\b`),
     /^(?:product )?(?:statut|status|etat|dispo\w*|availab\w*|visibilit[ey])\b/,
@@ -56,23 +56,19 @@ export function priceRoleOf(title: string): PriceRole {
 
 export const namesWeight = saying(WEIGHT);
 
-export const namesOffer = saying(/\b(?:promo\w*|solde|remise|reduction|hausse|sale price|discount\w*)\b/);
-
 /** Under such a title, "oui" takes a product off sale. */
 export const namesHiding = saying(new RegExp(String.raw`\b(?:${OFF_SALE})|^(?:non|pas|plus|not) `));
 
-const namesCode = saying(
+export const namesCode = saying(
   /\b(?:codes?|id|identifiant|ref|reference|sku|ugs|plu|ean\d*|gtin|barcode|handle|slug|url|numero)\b|^n\b/,
 );
 
-const namesPastOrTrade = saying(
-  /\b(?:marges?|marque|margin|coeff?|coefficient|total|stock|inventory|ancien|precedent|old|compare at|gros|pro|ca|ecart)\b|^date\b/,
+const namesBookkeeping = saying(
+  /\b(?:marges?|margin|coeff?|coefficient|stock|inventory|ancien|old|compare at|dlc|tare)\b/,
 );
-
-const namesBookkeeping = saying(/\b(?:dlc|ddm|dluo|jours|ordre|position|rang|touche|tare|cm)\b/);
 
 /** A column that is known not to bear on what a customer pays today. Any other may. */
 export const isBesideThePrice = (title: string): boolean =>
   saysBuying(title) ||
-  namesPastOrTrade(title) ||
-  (!mentionsPrice(title) && (namesCode(title) || namesBookkeeping(title) || namesRole(title, 'vatRate')));
+  namesBookkeeping(title) ||
+  (!mentionsPrice(title) && (namesCode(title) || namesRole(title, 'vatRate')));

@@ -1,8 +1,8 @@
-// What a piece of text says that a price is for.
+// What a piece of text says that a price is for. A word that is not known states nothing, and so leads to a question.
 import type { Product } from '../../contract/catalog.ts';
 import { fold } from '../search.ts';
 import { weightsIn } from './amounts.ts';
-import { saying, wordsOf } from './words.ts';
+import { isNamedLikeWine, MONTHS, namesDrink, saying, wordsOf } from './words.ts';
 
 export type Mode = Product['pricingMode'];
 export const MODES: readonly Mode[] = ['weight', 'unit'];
@@ -17,18 +17,21 @@ export interface Clue {
   otherQuantity?: { grams: number | undefined };
 }
 
-const FILLER =
-  /\b(?:prix|prices?|tarifs?|vendue?s?|sold|vente|a|au|aux|du|de|en|l|le|la|les|par|per|pour|by|the|e|eur|euros?|ttc|t t c|ht|h t)\b/g;
-
-/** What one piece may be called. */
-export const PIECE_NOUNS = 'barquette|bocal|boite|bouteille|portion|part|pot(?! au feu)|sachet';
+const KILO = 'kg|kilo|kilogram(?:me)?';
+const PIECE = 'pi[eè]ce|pce|pc|unit[eé]?|each';
+const PACK = 'barquette|bocal|bo[iî]te|bouteille|portion|part|pot(?!.au.feu)|sachet';
 
 const UNITS: Record<Mode, RegExp> = {
-  weight: /^(?:k|kgs?|kilos?|kilogram(?:me)?s?|poids|pesee?|vrac|weight)$/,
-  unit: new RegExp(`^(?:u|un|uni|unites?|units?|pieces?|pces?|pcs?|each|ea|item|tranche|${PIECE_NOUNS})$`),
+  weight: new RegExp(`^(?:${KILO}|k|poids|pesee?|vrac|weight)s?$`),
+  unit: new RegExp(`^(?:${PIECE}|${PACK}|u|un|uni|ea|item|tranche)(?: ?s)?$`),
 };
 
-/** What is left of a cell once the words around a unit are gone: "kg" for "€ TTC le kg". */
+const FILLER = new RegExp(
+  String.raw`\b(?:prix|prices?|tarifs?|vendue?s?|sold|vente|a|aux?|d[eu]|en|l|les?|la|par|per|pour|by|the|e|eur|euros?|ttc|t t c|ht|h t|tous|nos|sont|indiques|sauf (?:mention|indication)s? contraires?|all|our|are|${MONTHS}|20[2-9]\d)\b`,
+  'g',
+);
+
+/** What is left once the words around a unit are gone: "kg" for "€ TTC le kg" and for "Tous nos prix sont au kg". */
 export const bareUnit = (text: string): string =>
   fold(text)
     .replace(FILLER, '')
@@ -50,76 +53,57 @@ export function clueInUnit(cell: string): Clue | undefined {
     : { cell, states: modeOf(unit) };
 }
 
-/** For a column's title. "Prix unitaire" names no unit: tills use it for kilos too. */
+/** For a column's title. "Prix unitaire" and "Unit price" name no unit: tills use them for kilos too. */
 export function modeInTitle(title: string): Mode | undefined {
-  const words = wordsOf(title);
-  const byWeight = /\b(?:kgs?|kilos?|kilogram(?:me)?s?)\b/.test(words);
-  const byPiece = /\b(?:pieces?|pces?|each|l unite)\b/.test(words);
-  if (byWeight && /\b(?:u|unites?|units?|ou|or)\b/.test(words)) return undefined;
-  if (byWeight === byPiece) return modeOf(title);
-  return byWeight ? 'weight' : 'unit';
+  const words = wordsOf(title).replace(/\bunit price\b|\b(?:p|prix) u(?:n|nit)?\b/, '');
+  const [mode, other] = new Set(words.split(' ').flatMap((word) => modeOf(word) ?? []));
+  return other || /\b(?:ou|or)\b/.test(words) ? undefined : mode;
 }
 
+const PER = String.raw`(?:€ ?|(?<!\d))/ ?|(?<!\p{L})(?:[àa] )?(?:(?:aux?|les?|la|par|per|pour|prix) |l['’])`;
+
+/** A unit among other words: "vendu au kg", "la part", "/100 g", or a bare "pièce" at the end. */
+const UNIT_PHRASE = new RegExp(
+  String.raw`(?:(?:prix|prices?|vendue?s?|vente|sold) )?(?:${PER})(?:${KILO}|poids|${PIECE}|${PACK}|\d+ ?(?:kg|grs?|grammes|g))(?![\p{L}-]| (?:d[eu'’]|à |noire))` +
+    String.raw`|(?<=\D |\()(?:${KILO}|${PIECE})(?=\)|$)`,
+  'giu',
+);
+
+/** "RÔTISSERIE" for "— RÔTISSERIE (à la pièce, TTC) —", and nothing for "Au kilo". */
+export const withoutTerms = (text: string): string =>
+  text
+    .replace(UNIT_PHRASE, '')
+    .replace(/(?:prix )?\b(?:ttc|ht)\b|\b(?:tva|vat) ?[\d.,]+ ?%|^tarifs? (?=\p{L})/giu, '')
+    .replace(/\(\P{L}*\)/gu, '')
+    .replace(/^[^\p{L}\d]+|[^\p{L}\d)]+$/gu, '');
+
 export const isApproximate = (text: string): boolean =>
-  /[±~≈]|\+ ?(?:\/|ou)? ?-|\b(?:env|environ|approx|about|ca|moyen|variable)\b|\d ?(?:k?g)? ?(?:[-–/à]|to) ?\d[\d.,]* ?k?g/i.test(
+  /[±~≈]|\+ ?(?:\/|ou)? ?-|\b(?:env|environ|approx|about|moyen)\b|\d ?(?:k?g)? ?(?:[-–/à]|to) ?\d[\d.,]* ?k?g/i.test(
     text,
   );
 
 export const namesPack = saying(
   new RegExp(
-    String.raw`\b(?:${PIECE_NOUNS}|bocaux|lot|paquet|pack|colis|caisse(?:tte)?|coffret|carton|panier|seau|bac|ramequin|flacon|plateaux?|verrine|conserve|magnum|litre|personne|pers|paire|douzaine|demie?(?! se[lc])|quart|individuel(?:le)?|jar|bottle|box|slice)s?\b`,
+    String.raw`\b(?:${PACK}|lot|paquet|pack|colis|caisse(?:tte)?|coffret|carton|panier|seau|plateau|verrine|personne|douzaine|demie?(?! se[lc])|jar|box)[sx]?\b`,
   ),
 );
 
-const namesCount = saying(
-  /\d ?(?:cl|ml|l|pieces?|pces?|pcs?|unites?|tranches?|x)\b|\b(?:x ?|par )\d|\dx\d|^\d+ [a-z]+s\b/,
-);
-const saysPerKilo = saying(/\bau poids\b|\b(?:le|au|du|par|per|en|prix) (?:kg|kilo)\b|[a-z] (?:kg|kilo)$/);
-const saysPerPiece = saying(
-  new RegExp(
-    String.raw`\b(?:la|l|par|per|prix) (?:piece|pce|unite)\b(?! (?:du|de [a-z]|d|a|noire))|[a-z] (?:piece|pce|pc|unite|each)$|\S (?:la|le|par|per) (?:${PIECE_NOUNS})$`,
-  ),
-);
+const COUNT =
+  /\d ?(?:[cm]?l|x|pi[eè]ces?|pce?s?|tranches?|pers)\b|(?:\bx ?|\dx|\bpar )\d|^\d+ \S+s\b|\b\d\/\d\b(?! se[lc])|[¼½]/i;
 
-/** "Les 100 g" and "/100g", but not the range "150/180 g". */
-const PER_WEIGHT = /(?:(?:^|\D)\/ ?|\b(?:les?|aux?|par|per|pour) )(\d[\d.,]* ?(?:kg|g|grs?|grammes))\b/i;
-
-/** Whatever its noun, "Terrine, le ramequin" says what is sold. "Jambon à l’os" and "Veau sous la mère" do not. */
-function endsWithWhatIsSold(text: string): boolean {
-  const before = /(\S+) (?:le|la|les|l|par|per) \S+(?: \S+)?$/.exec(fold(text))?.[1];
-  return (
-    before !== undefined &&
-    (!/^(?:a|de|dans|sur|sous|avec|sans|pour|et|ou)$/.test(before) || /\(à l/i.test(text))
-  );
-}
+/** Whatever its noun, "Huîtres, la bourriche" says what is sold. After a preposition, as in "Jambon à l’os", it does not. */
+const BARE_ARTICLE =
+  /(?<!(?:^| )(?:[àa]|de|dans|sur|sous|avec|sans|pour|selon|et|ou))[ (](?:l[ae] |les |l['’]|par |per )/i;
 
 /** For a name, a heading or a remark, where a unit may stand among other words. */
 export function clueInText(cell: string): Clue | undefined {
-  const [grams] = weightsIn(PER_WEIGHT.exec(cell)?.[1] ?? '');
-  if (grams) return grams === 1000 ? { cell, states: 'weight' } : { cell, otherQuantity: { grams } };
-  const [perKilo, perPiece] = [saysPerKilo(cell), saysPerPiece(cell)];
-  if (perKilo && perPiece) return { cell };
-  if (perKilo || perPiece) return { cell, states: perKilo ? 'weight' : 'unit' };
-  const hasFixedWeight = weightsIn(cell).length > 0 && !isApproximate(cell);
-  return hasFixedWeight ||
-    namesPack(cell) ||
-    namesCount(cell) ||
-    /(?<!de|la) tranche$|\b\d\/\d\b(?! se[lc])|[¼½]/i.test(cell) ||
-    endsWithWhatIsSold(cell)
-    ? { cell, suggests: 'unit' }
-    : undefined;
+  const [first, ...more] = (cell.match(UNIT_PHRASE) ?? []).map(clueInUnit);
+  if (first) return more.every((clue) => clue?.states === first.states) ? { ...first, cell } : { cell };
+  const isCounted = COUNT.test(cell) || (weightsIn(cell).length > 0 && !isApproximate(cell));
+  const saysWhatIsSold = BARE_ARTICLE.test(cell.replace(/^(?=\p{Ll})/u, ' ')) || namesPack(cell);
+  return isCounted || saysWhatIsSold || namesDrink(cell) ? { cell, suggests: 'unit' } : undefined;
 }
 
-const describesMeat = saying(
-  /^(?:sans|avec|a|au|aux|en|origine|race|label|bio|aop|aoc|igp|maison|nature|frais|fraiche|cru|cuit|fermier|entier|ttc|ht|tva)e?s?\b|\d+ (?:jours|mois|semaines)/,
-);
-
-export const bracketsIn = (text: string): string[] =>
-  [...text.matchAll(/[([]([^()[\]]+)[)\]]/g)].map(([, aside = '']) => aside);
-
-/** What is added to a name is often a unit, unless it is a proper name, a participle, a rough weight or a word for meat. */
-export const isUnknownAside = (aside: string): boolean =>
-  !/^\p{Lu}\p{Ll}|ée?s?$|%/u.test(aside) &&
-  !isApproximate(aside) &&
-  !describesMeat(aside) &&
-  modeInTitle(aside) !== 'weight';
+/** Words that are set apart, or a number: "Boudin (cercle)", "Choucroute, cuvette". They may name what is sold. */
+export const hasLeftovers = (text: string): boolean =>
+  /[([,:/\d]| [-–—] /.test(withoutTerms(text)) || isNamedLikeWine(text);

@@ -10,6 +10,8 @@ export const saying =
   (text: string): boolean =>
     text !== '' && pattern.test(wordsOf(text));
 
+export const MONTHS = 'janvier|fevrier|mars|avril|mai|juin|juillet|aout|septembre|octobre|novembre|decembre';
+
 export const saysWithVat = saying(
   /(?:\b|\bp[uv]|\bprix)(?:ttc|t t c|tvac|(?:tva|taxes?) (?:incluses?|comprises?)|(?:inc|incl|including|with) (?:vat|tax)|tax incl\w*)\b/,
 );
@@ -18,9 +20,7 @@ export const saysBeforeVat = saying(
   /(?:\b|\bp[uv]|\bprix)(?:ht|h t|htva|(?:hors|sans) (?:taxes?|tva)|(?:tva|taxes?) (?:en sus|non \w+ses?)|(?:ex|excl|excluding|before|without) (?:vat|tax)|tax excl\w*)\b/,
 );
 
-export const saysCents = saying(/(?:\b|price|prix)cent(?:ime)?s\b/);
-
-export const saysSelling = saying(/\b(?:vente|pv|p v|pvc|pvht|pvttc|public|selling|retail)\b/);
+export const saysSelling = saying(/\b(?:vente|vendu|sold|pv|p v|pvc|pvht|pvttc|public|selling|retail)\b/);
 
 export const saysBuying = saying(
   /achat|\b(?:pa|p a|paht|pamp|pmp|revient|couts?|fournisseurs?|grossistes?|costs?|purchases?|buying|supplier|wholesale)\b/,
@@ -31,17 +31,14 @@ const saysPrice = saying(/\b(?:prix\w*|tarifs?|prices?|p ?[uv](?:c|ht|ttc)?|ttc|
 export const mentionsPrice = (text: string): boolean => text.includes('€') || saysPrice(text);
 
 export const isTotal = saying(
-  /^(?:(?:sous |sub ?|grand )?total|totaux|somme|moyenne|average|nombre d|nombre de|nb)\b/,
+  /^(?:(?:sous |sub ?|grand )?total|totaux|somme|moyenne|average|nombre de?|nb)\b/,
 );
 
-const namesOtherBusiness = saying(
-  /\b(?:demande|request|consult|contact|disponible|available|possib|factur|invoice|devis|livraison|deliver|franco|remise|discount|pour (?:les|nos)\b)|^(?!tarif|price list).*\b(?:pros?\b|professionnel|restaura|collectivite|trade)/,
-);
-
-export const mentionsAmount = (text: string): boolean => /(?:^|\D)\d{1,3} ?(?:€|eur|ht\b)|€\d/i.test(text);
+const namesOtherBusiness = saying(/\b(?:demande|request|factur|devis|livraison|deliver|pour (?:les|nos)\b)/);
 
 /** "Livraison 5 € HT" and "Tarif HT sur demande" say nothing of the prices in the list. */
-export const isPassingRemark = (text: string): boolean => mentionsAmount(text) || namesOtherBusiness(text);
+export const isPassingRemark = (text: string): boolean =>
+  /(?:^|\D)\d{1,3} ?(?:€|eur|ht\b)|€\d/i.test(text) || namesOtherBusiness(text);
 
 export const ON_SALE =
   'acti(?:f|ve)|en vente|a la vente|a vendre|commercialise|vendable|(?:for|on) sale|publie|publish(?:ed)?|visible|en ligne|online|affiche|enabled';
@@ -51,20 +48,14 @@ export const OFF_SALE =
 export const saysOnSale = saying(new RegExp(`^(?:${ON_SALE}|dispo(?:nible)?|available)e?$`));
 export const saysOffSale = saying(new RegExp(`^(?:${OFF_SALE})e?$`));
 
-const namesDrink = saying(
-  /\d ?cl\b|^(?:vins?|bieres?|cidres?|champagne|cremant|whisky|rhum|pastis|liqueur|beaujolais|bordeaux|bourgogne|cotes? du rhone|wine|beer|cider)\b/,
-);
-const namesCellar = saying(
-  /\b(?:vins|cave|bieres?|cidres?|alcools?|spiritueux|champagnes?|wines?|beers?)\b|^vin\b/,
+/** For a name or a family. Like the next, it is only ever a reason to ask. */
+export const namesDrink = saying(
+  /\d ?cl\b|\b(?:vins|cave|bieres|cidres|alcools?|spiritueux)\b|^(?:vin|biere|cidre|champagne|cremant|whisky|rhum|pastis|liqueur|beaujolais|bordeaux|bourgogne|cotes? du rhone|wine|beer|cider)s?\b/,
 );
 
-/** Only ever a reason to ask. */
-export const mayBeAlcohol = (name: string, family: string): boolean =>
-  namesDrink(name) || namesCellar(family);
-
-/** Too little to doubt a row that says "kilo" itself: red cabbage and this year's lamb are named so too. */
+/** Too little to doubt a row that says "kilo" itself: red cabbage is named so too. */
 export const isNamedLikeWine = saying(
-  /\b(?:bouteille|btl|bottle|magnum|cubi|cuvee|domaine|chateau|boissons?|20\d\d)\b|(?<!label|boudin|jambon|fromage) (?:rouge|blanc|rose|brut)$/,
+  /\b(?:bouteille|btl|bottle|magnum|cuvee|domaine|chateau|boissons?|20\d\d)\b|(?<!label|boudin|jambon) (?:rouge|blanc|rose|brut)$/,
 );
 
 const SECTION_WORDS: [Section, RegExp][] = [

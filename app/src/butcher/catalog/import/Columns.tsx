@@ -1,17 +1,22 @@
-import { COLUMN_ROLES, PRICE_ROLES, type ColumnRole, type Columns } from '@butcher/core/contract/price-lists';
+import {
+  COLUMN_ROLES,
+  PRICE_ROLES,
+  type ColumnRole,
+  type Columns,
+  type LayoutAnswer,
+} from '@butcher/core/contract/price-lists';
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
-import { groupsOf } from '@butcher/core/rules/groups';
 import { amountIn } from '@butcher/core/rules/price-lists/amounts';
-import { withEntries } from '@butcher/core/rules/price-lists/answers';
 import { cellAt } from '@butcher/core/rules/price-lists/cells';
-import { unusedColumns, type ListedSheet } from '@butcher/core/rules/price-lists/listed-rows';
+import type { ListedSheet } from '@butcher/core/rules/price-lists/listed-rows';
+import { unusedColumns } from '@butcher/core/rules/price-lists/marks';
 import { priceRoleOf } from '@butcher/core/rules/price-lists/titles';
 import Table from 'lucide-react-native/icons/table';
 import { useState, type ReactNode } from 'react';
 import { useText } from '../../../device/language';
 import { Button } from '../../../ui/Button';
-import { Chip, Choices } from '../../../ui/Choices';
-import { Row, Ruled, Stack } from '../../../ui/layout';
+import { Choices } from '../../../ui/Choices';
+import { Ruled, Stack } from '../../../ui/layout';
 import { LinkRow } from '../../../ui/rows';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
@@ -25,7 +30,7 @@ const EXAMPLE_LENGTH = 30;
 const letterOf = (index: number): string =>
   index < 0 ? '' : letterOf(Math.floor(index / 26) - 1) + String.fromCharCode(65 + (index % 26));
 
-function useColumnLabel(): (sheet: ListedSheet, column: number | undefined) => string {
+export function useColumnLabel(): (sheet: ListedSheet, column: number | undefined) => string {
   const say = useText(priceListText);
   return ({ table }, column) =>
     column === undefined ? say.noColumn : cellAt(table.titles, column) || say.column(letterOf(column));
@@ -37,7 +42,7 @@ function useColumnOptions(
   fits: (cell: string) => unknown,
 ): { value: number; label: string; detail: string }[] {
   const labelOf = useColumnLabel();
-  const lines = [...sheet.rows.filter((row) => row.hasRival), ...sheet.rows, ...sheet.table.lines];
+  const lines = [...sheet.rows, ...sheet.table.lines];
   return unusedColumns(sheet.table, {}).flatMap((value) => {
     const example = lines.find(({ cells }) => fits(cellAt(cells, value)))?.cells[value];
     return example ? { value, label: labelOf(sheet, value), detail: example.slice(0, EXAMPLE_LENGTH) } : [];
@@ -45,7 +50,7 @@ function useColumnOptions(
 }
 
 /** A column has one role at most. */
-const withColumn = (
+export const withColumn = (
   columns: Columns,
   role: ColumnRole,
   column: number,
@@ -59,7 +64,7 @@ const withColumn = (
   ...(column !== NONE && { [role]: column }),
 });
 
-interface SheetProps {
+export interface SheetProps {
   draft: Draft;
   sheet: ListedSheet;
 }
@@ -91,86 +96,26 @@ export function ColumnChoice({
 }
 
 /** A column for kilos and one for pieces go together. Any other is the only price. */
+export function priceColumnAnswer(
+  { table, columns }: ListedSheet,
+  column: number,
+): Omit<LayoutAnswer, 'key'> {
+  const role = priceRoleOf(cellAt(table.titles, column));
+  return {
+    columns: withColumn(columns, role, column, role === 'price' ? PRICE_ROLES : ['price']),
+    isPriceChosen: true,
+  };
+}
+
 export function PriceColumnChoice({ draft, sheet }: SheetProps): ReactNode {
-  function choose(column: number): void {
-    const role = priceRoleOf(cellAt(sheet.table.titles, column));
-    const columns = withColumn(sheet.columns, role, column, role === 'price' ? PRICE_ROLES : ['price']);
-    draft.answerLayout({ columns, isPriceChosen: true }, sheet);
-  }
   return (
     <Choices
       label={useText(priceListText).roles.price}
       hideLabel
       options={useColumnOptions(sheet, amountIn)}
       value={undefined}
-      onChange={choose}
+      onChange={(column) => draft.answerLayout(priceColumnAnswer(sheet, column), sheet)}
     />
-  );
-}
-
-/** Each column that has no role and sets some rows apart, with what it might mean. */
-export function MarkChoices({ draft, sheet }: SheetProps): ReactNode {
-  const { marks: say, products } = useText(priceListText);
-  const labelOf = useColumnLabel();
-  const marks = sheet.rows.flatMap((row) => row.marks.map((mark) => ({ ...mark, name: row.name })));
-  const kinds = [...groupsOf(marks, ({ key }) => key).values()].map((group) => ({
-    ...group[0],
-    count: group.length,
-  }));
-  const hasFamilies = sheet.rows.some(({ details }) => details.family);
-  const open = kinds.filter(({ isOffSale }) => isOffSale === undefined);
-  const answer = (answered: { key: string }[], isOffSale: boolean): void =>
-    draft.answerLayout(
-      {
-        marks: withEntries(
-          sheet.answer.marks ?? [],
-          answered.map(({ key }) => ({ key, isOffSale })),
-        ),
-      },
-      sheet,
-    );
-  return (
-    <>
-      {[...groupsOf(kinds, ({ column }) => String(column)).values()].map((ofColumn) => {
-        const [{ column, isNumber, ...first }] = ofColumn;
-        const title = labelOf(sheet, column);
-        const role = isNumber ? 'quantity' : 'family';
-        return (
-          <Stack key={column} gap="xs" role="group" aria-label={title}>
-            <Text variant="label">
-              {isNumber ? say.numbers(title, first.cell, first.name) : say.words(title)}
-            </Text>
-            <Row wrap gap="s">
-              {!isNumber &&
-                ofColumn.map(({ key, cell, name, count, isOffSale = false }) => (
-                  <Chip
-                    key={key}
-                    role="checkbox"
-                    label={isOffSale ? say.offSale(cell || say.empty) : cell || say.empty}
-                    detail={count > 1 ? products(count) : name}
-                    chosen={isOffSale}
-                    onPress={() => answer([{ key }], !isOffSale)}
-                  />
-                ))}
-              {(isNumber || (!hasFamilies && ofColumn.every(({ cell }) => cell.length > 3))) && (
-                <Chip
-                  label={say.holds[role]}
-                  onPress={() =>
-                    draft.answerLayout({ columns: withColumn(sheet.columns, role, column) }, sheet)
-                  }
-                />
-              )}
-            </Row>
-          </Stack>
-        );
-      })}
-      {open.length > 0 && (
-        <Chip
-          label={open.length < kinds.length ? say.noOther : say.none}
-          onPress={() => answer(open, false)}
-        />
-      )}
-    </>
   );
 }
 

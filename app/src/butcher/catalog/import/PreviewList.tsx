@@ -34,7 +34,7 @@ function SkippedEntry({ line, draft }: { line: SkippedLine; draft: Draft }): Rea
       {line.family !== undefined && (
         <Button
           label={say.notHeading}
-          aria-label={say.detail(say.notHeading, line.family)}
+          aria-label={say.detail(say.notHeading, line.family || say.row(line.row))}
           look="link"
           onPress={() => draft.answerLayout({ notHeadings }, sheet)}
         />

@@ -2,7 +2,7 @@ import type { RowAnswer } from '@butcher/core/contract/price-lists';
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import { groupsOf } from '@butcher/core/rules/groups';
 import { keyOf, withEntries } from '@butcher/core/rules/price-lists/answers';
-import { missingColumn, type ListedSheet } from '@butcher/core/rules/price-lists/listed-rows';
+import { missingColumn } from '@butcher/core/rules/price-lists/listed-rows';
 import {
   alcoholAnswer,
   modeAnswers,
@@ -21,8 +21,10 @@ import { Card, Row } from '../../../ui/layout';
 import { Heading, Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
 import { Toggle } from '../../../ui/Toggle';
-import { ColumnChoice, MarkChoices, PriceColumnChoice } from './Columns';
+import { AssumedVat } from './AssumedVat';
+import { ColumnChoice, PriceColumnChoice } from './Columns';
 import type { Draft } from './draft';
+import { MarkChoices } from './MarkChoices';
 
 function Question({
   about,
@@ -43,23 +45,11 @@ function Question({
   );
 }
 
-function columnInDoubt(
-  { isLeftOut, columns, rows }: ListedSheet,
-  asked: OpenQuestion[],
-): OpenQuestion | undefined {
-  if (isLeftOut) return undefined;
-  return (
-    missingColumn(columns) ??
-    asked.find((about) => about === 'price_column' && rows.some((row) => row.hasRival))
-  );
-}
-
 /** One sheet at a time, since its answer may settle the others. */
 function ColumnQuestion(draft: Draft): ReactNode {
   const say = useText(priceListText);
-  const { questions } = draft.preview;
-  const sheet = draft.sheets.find((each) => columnInDoubt(each, questions));
-  const about = sheet && columnInDoubt(sheet, questions);
+  const sheet = draft.sheets.find(({ isLeftOut, columns }) => !isLeftOut && missingColumn(columns));
+  const about = sheet && missingColumn(sheet.columns);
   if (!about) return null;
   const isOneOfMany = draft.sheets.length > 1;
   return (
@@ -84,7 +74,7 @@ function MarksQuestion(draft: Draft): ReactNode {
   const sheet = draft.sheets.find(({ rows }) =>
     rows.some((row) => (waiting ? row === waiting : row.marks.length > 0)),
   );
-  if (!sheet || draft.preview.questions.includes('price_column')) return null;
+  if (!sheet) return null;
   return (
     <Question about="other_column" isOpen={waiting !== undefined}>
       {draft.spansSheets && <Text variant="detail">{say.sheet(sheet.table.sheet)}</Text>}
@@ -218,6 +208,7 @@ export function Questions(draft: Draft): ReactNode {
           onChange={(rounds) => draft.answerLayout({ roundsToCents: rounds })}
         />
       )}
+      {questions.length === 0 && <AssumedVat {...draft} />}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { describeRowProblem } from '@butcher/core/locales/butcher/price-list-pro
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import { offerOfProduct } from '@butcher/core/rules/offers';
 import { outcomeOf } from '@butcher/core/rules/price-lists/outcomes';
-import type { PreviewRow } from '@butcher/core/rules/price-lists/preview';
+import { VAT_QUESTIONS, type PreviewRow } from '@butcher/core/rules/price-lists/preview';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useFormats, useLanguage, useText } from '../../../device/language';
@@ -17,15 +17,20 @@ import { RowQuestions } from './RowQuestions';
 function Particulars({ row, draft }: { row: PreviewRow; draft: Draft }): ReactNode {
   const say = useText(priceListText);
   const language = useLanguage();
+  const format = useFormats();
   const { listed, answer, existing } = row;
   const { name, details, changed } = outcomeOf(row);
-  const awaitsRate = row.questions.some((about) => ['vat', 'vat_code', 'alcohol'].includes(about));
+  const awaitsRate = row.questions.some((about) => VAT_QUESTIONS.includes(about));
   const changes = changed
     .filter((detail) => !awaitsRate || detail !== 'vatRate')
     .filter((detail) => existing ?? detail !== 'family')
     .map((detail) => {
-      const cellOf = (product: typeof details): string =>
-        detailCell(product, detail, language) || say.nothing;
+      const cellOf = (product: typeof details): string => {
+        const portion = detail === 'usualQuantity' && !product.pieceGrams && product.usualQuantity;
+        return portion && row.pricingMode === 'weight'
+          ? format.weight(portion)
+          : detailCell(product, detail, language) || say.nothing;
+      };
       return say.detail(
         say.roles[detail],
         existing ? say.instead(cellOf(details), cellOf(existing)) : cellOf(details),
@@ -38,6 +43,10 @@ function Particulars({ row, draft }: { row: PreviewRow; draft: Draft }): ReactNo
     (answer.name ?? answer.price) && say.corrected,
     existing && existing.name !== name && say.was(existing.name),
     ...(row.problem || answer.isLeftOut ? [] : changes),
+    ...listed.marks.map(
+      ({ title, cell, isOffSale }) =>
+        isOffSale === undefined && cell && (title ? say.detail(title, cell) : cell),
+    ),
   ];
   return <Text variant="detail">{parts.filter(Boolean).join(' · ')}</Text>;
 }

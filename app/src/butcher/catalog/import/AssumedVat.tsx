@@ -1,0 +1,72 @@
+import { priceListText } from '@butcher/core/locales/butcher/price-lists';
+import { groupsOf } from '@butcher/core/rules/groups';
+import { ALCOHOL_VAT, rowsWithAssumedVat, type PreviewRow } from '@butcher/core/rules/price-lists/preview';
+import { VAT_RATES, type VatRate } from '@butcher/core/rules/vat';
+import { useState, type ReactNode } from 'react';
+import { useFormats, useText } from '../../../device/language';
+import { Button } from '../../../ui/Button';
+import { Choices } from '../../../ui/Choices';
+import { Card } from '../../../ui/layout';
+import { Sheet } from '../../../ui/Sheet';
+import { Heading, Text } from '../../../ui/Text';
+import type { Draft } from './draft';
+
+type Treatment = VatRate | 'alcohol';
+
+const treatmentOf = ({ details: { alcohol, vatRate = VAT_RATES[0] } }: PreviewRow): Treatment =>
+  alcohol && vatRate === ALCOHOL_VAT ? 'alcohol' : vatRate;
+
+/** Says which rate the new products get where the file gives none, and changes it for a family at once. */
+export function AssumedVat({ preview, answerRows }: Draft): ReactNode {
+  const { assumedVat: say, detail, isAlcohol } = useText(priceListText);
+  const format = useFormats();
+  const [isOpen, setOpen] = useState(false);
+  const families = [...groupsOf(rowsWithAssumedVat(preview), ({ family }) => family ?? say.noFamily)];
+  if (families.length === 0) return null;
+
+  const options: { value: Treatment; label: string }[] = [
+    ...VAT_RATES.map((value) => ({ value, label: format.vatRate(value) })),
+    { value: 'alcohol', label: `${isAlcohol}, ${format.vatRate(ALCOHOL_VAT)}` },
+  ];
+  const familiesAt = (treatment: Treatment): string[] =>
+    families.flatMap(([family, rows]) => {
+      const { length } = rows.filter((row) => treatmentOf(row) === treatment);
+      if (length === 0) return [];
+      return length === rows.length ? family : say.partOf(family, length, rows.length);
+    });
+  const choose = (rows: PreviewRow[], chosen: Treatment): void =>
+    answerRows(
+      rows.map(({ listed, answer }) => ({
+        key: listed.key,
+        details: {
+          ...answer.details,
+          vatRate: chosen === 'alcohol' ? ALCOHOL_VAT : chosen,
+          alcohol: chosen === 'alcohol' || listed.details.alcohol === true,
+        },
+      })),
+    );
+  return (
+    <Card>
+      <Heading variant="strong">{say.title}</Heading>
+      <Text variant="detail">{say.hint}</Text>
+      {options.map(({ value, label }) => {
+        const named = familiesAt(value).join(', ');
+        return named !== '' && <Text key={value}>{detail(label, named)}</Text>;
+      })}
+      <Button label={say.change} look="link" onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Sheet title={say.title} onClose={() => setOpen(false)}>
+          {families.map(([family, rows]) => (
+            <Choices
+              key={family}
+              label={family}
+              options={options}
+              value={options.find(({ value }) => rows.every((row) => treatmentOf(row) === value))?.value}
+              onChange={(chosen) => choose(rows, chosen)}
+            />
+          ))}
+        </Sheet>
+      )}
+    </Card>
+  );
+}
