@@ -1,7 +1,15 @@
 import { expect } from 'vitest';
 import { test } from '../support/api-test.ts';
-import { about, enterCard, orderOf, pieces, prepareCheckout, sendRequest } from '../support/ordering.ts';
-import { fromCatalog } from '../support/order-book.ts';
+import { fromCatalog, kept } from '../support/order-book.ts';
+import {
+  about,
+  enterCard,
+  orderOf,
+  pieces,
+  placeOrder,
+  prepareCheckout,
+  sendRequest,
+} from '../support/ordering.ts';
 import { book, planFeast } from '../support/special-days.ts';
 
 test.beforeEach(async ({ world, shop }) => {
@@ -43,4 +51,13 @@ test('so does the payment of a proposal', async ({ world, shop, customer }) => {
   const payment = await enterCard(customer, shop, 1150);
   await customer.call('pay_order', { orderId: proposal.id, payment, isOfAge: true });
   expect(await declarationsOf(world, proposal)).toEqual([true]);
+});
+
+test('so does the answer to a change that the shop proposes', async ({ world, shop, customer }) => {
+  const order = await placeOrder(customer, shop);
+  const lines = [kept(order.lines[0]), fromCatalog(pieces(shop.wine, 1))];
+  const { proposedChange } = await shop.owner.call('change_lines', { ...about(order), lines });
+  const answer = { orderId: order.id, amendmentId: proposedChange.id, accepts: true, isOfAge: true };
+  await customer.call('answer_change', answer);
+  expect(await declarationsOf(world, order)).toEqual([false, true]);
 });

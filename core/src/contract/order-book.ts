@@ -132,6 +132,8 @@ export const orderBookOperations = {
       ...AboutOrderAs.entries,
       amendmentId: Id,
       accepts: v.boolean(),
+      /** The customer's own word, for a change that brings alcohol. */
+      isOfAge: v.optional(v.boolean()),
       consent: SpokenConsent,
     }),
     output: Order,

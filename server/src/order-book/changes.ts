@@ -14,7 +14,7 @@ import {
 } from '../orders/model/amendments.ts';
 import type { OrderChange } from '../orders/model/order-change.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
-import { query } from '../platform/db/statements.ts';
+import { query, updateRow } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { priceStaffLines } from './staff-lines.ts';
 
@@ -66,6 +66,8 @@ export const answerChange: Handler<'answer_change'> = ({ amendmentId: id, accept
 
     const amendment = firstOrRefuse(await lock.tx.run(selectAmendment({ orderId: order.id, id })));
     change.revise({ proposedAmendmentId: null, ...(isCustomer && { unseenSince: lock.now }) });
+    if (isCustomer && input.isOfAge)
+      void lock.tx.run(updateRow('orderAmendments', { orderId: order.id, id }, { isOfAge: true }));
     if (accepts) return apply(change, amendment, consent);
     decideAmendment(lock, amendment, 'declined', input.side);
     change.record(isCustomer ? 'change_declined' : 'change_withdrawn');

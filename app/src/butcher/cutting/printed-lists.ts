@@ -9,7 +9,7 @@ import {
   type Section,
 } from '@butcher/core/locales/butcher/portions';
 import { orderText } from '@butcher/core/locales/common/order';
-import { formats } from '@butcher/core/locales/formats';
+import { capitalize, formats } from '@butcher/core/locales/formats';
 import type { Language } from '@butcher/core/locales/text';
 import { fromAToZ, type Filing } from '@butcher/core/rules/a-to-z';
 import { hasAlcohol, type Cut, type Portion } from '@butcher/core/rules/cutting';
@@ -30,15 +30,14 @@ function printList(
   body: Html | Html[],
   { period, summary, readAt, language }: Sheet,
 ): Promise<void> {
-  const title = `${name} · ${period}`;
   const moment = new Date(readAt).toLocaleString('fr-FR', {
     timeZone: 'Europe/Paris',
     dateStyle: 'short',
     timeStyle: 'short',
   });
   return print(
-    title,
-    html`<h1>${title}</h1>
+    `${name} · ${period}`,
+    html`<h1>${name} ${smallLines([capitalize(period)])}</h1>
       <p>${summary} ${smallLines([cuttingText[language].asOf(moment)])}</p>
       ${body}`,
     language,

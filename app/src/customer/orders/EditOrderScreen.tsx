@@ -42,7 +42,7 @@ import {
 } from '../basket/selection';
 import { useShop } from '../basket/use-shop';
 import { ChosenLineEditor, LineWishes } from '../checkout/ChosenLineEditor';
-import { LateHoldAgreement, HoldSummary } from '../checkout/HoldSummary';
+import { HoldSummary } from '../checkout/HoldSummary';
 import {
   coverAfter,
   blankEdit,
@@ -67,7 +67,8 @@ interface SaveEditProps {
 function SaveEdit({ order, outcome, review, cover, onSaved }: SaveEditProps): ReactNode {
   const say = useText(myOrdersText);
   const { save: saveLabel } = useText(basicText);
-  const { askedAgain, formerHoldReleased } = useText(lateHoldText);
+  const { askedAgain, formerHoldReleased, planned } = useText(lateHoldText);
+  const format = useFormats();
   const amountCents = holdFor(outcome.estimateCents);
   const input = { ...outcome.input, isOfAge: review.age.isOfAge };
   const save = useWrite('edit_order', {
@@ -106,7 +107,9 @@ function SaveEdit({ order, outcome, review, cover, onSaved }: SaveEditProps): Re
       {review.isReady ? <Failure error={save.error} /> : <Obstacles obstacles={review.obstacles} />}
       {review.isReady && review.age.question}
       {order.payment.lateHold && cover.holdOn !== null && outcome.changesAnything && review.isReady && (
-        <LateHoldAgreement amountCents={amountCents} holdOn={cover.holdOn} />
+        <Text variant="detail" color="ink">
+          {planned(format.euros(amountCents), format.day(cover.holdOn))}
+        </Text>
       )}
       <Button
         label={saveLabel}

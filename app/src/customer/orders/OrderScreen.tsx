@@ -48,7 +48,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
 
   const change = can('answer_change') ? order.proposedChange : null;
   const mainAction =
-    (change !== null && <AnswerChange key={change.id} orderId={order.id} amendmentId={change.id} />) ||
+    (change !== null && <AnswerChange key={change.id} order={order} change={change} />) ||
     (can('accept_proposal') && <AnswerProposal order={order} />) ||
     (can('pay_order') && <PayProposal order={order} newSlot={newSlot} ifMissing={ifMissing} />) ||
     (can('renew_hold') && <RenewHold order={order} />) ||

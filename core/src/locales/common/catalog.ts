@@ -102,11 +102,12 @@ export function describeConditions(
   const { noticeHours, weekdays, alcohol, onlyFor = [], stocks = [] } = item;
   const say = catalogText[language];
   const days = MONDAY_FIRST.filter((day) => weekdays?.includes(day)).map(formats[language].weekday);
+  const isPastCutOff = onlyFor.length > 0 && onlyFor.every(({ isClosed }) => isClosed);
   return [
     describeSeason(item, language),
     ...stocks.filter(isRunningOut).map((stock) => describeStock(stock, language)),
     days.length > 0 && onlyFor.length === 0 && say.onlyOn(days),
-    noticeHours && say.notice(noticeHours),
+    !isPastCutOff && noticeHours && say.notice(noticeHours),
     alcohol && say.alcohol,
   ].filter((phrase) => typeof phrase === 'string');
 }

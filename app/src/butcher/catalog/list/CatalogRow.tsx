@@ -56,8 +56,9 @@ export const CatalogRow = memo(function CatalogRow({
   const offer = offerOf(entry);
   const ownLines = soldOutLines?.filter((line) => line.itemId === entry.id) ?? [];
   const orderCount = new Set(ownLines.map((line) => line.orderId)).size;
+  const { onlyFor } = seasonOf(entry.id, occasions);
   const details = [
-    ...describeConditions({ ...entry, onlyFor: seasonOf(entry.id, occasions).onlyFor }, language),
+    ...describeConditions({ ...entry, onlyFor }, language),
     offer.code && say.code(offer.code),
     offer.pieceGrams && pieceOf(format.weight(offer.pieceGrams)),
   ]
@@ -89,7 +90,11 @@ export const CatalogRow = memo(function CatalogRow({
                   {entry.name}
                 </Text>
                 {details !== '' && (
-                  <Text variant="detail" numberOfLines={isNarrow ? undefined : 1}>
+                  <Text
+                    variant="detail"
+                    color={onlyFor.length > 0 ? 'warn' : 'muted'}
+                    numberOfLines={isNarrow ? undefined : 1}
+                  >
                     {details}
                   </Text>
                 )}
