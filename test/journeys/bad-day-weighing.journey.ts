@@ -10,6 +10,7 @@ import {
   placeOrder,
   weightsOf,
 } from '../support/ordering.ts';
+import { dropHolds } from '../support/refunds.ts';
 import { hireStaff } from '../support/shops.ts';
 
 const beef = (page) => field(page, 'Weight: Bavette');
@@ -212,6 +213,26 @@ test('bad day: a trim that the customer’s payment outran is reported', async (
   await tap(page, 'Understood');
   await tap(page, 'Back');
   await expect(button(page, /Odette Martin/)).not.toContainText('Weights not saved');
+});
+
+test('bad day: a hold lost after its excess went to the till waives only what is asked', async ({
+  open,
+  world,
+  shop,
+  customer,
+}) => {
+  const order = await finalize(shop, await placeOrder(customer, shop), 700);
+  await dropHolds(world, shop);
+  await shop.owner.call('leave_at_till', about(order));
+  const page = await open(shop.owner, `/counter/orders/${order.id}`);
+  await expectText(page, 'the customer has €17.25 to pay. Another €3.75 is due at the till.');
+  await tap(page, /^€21\.00/);
+  await expect(sheet(page)).toContainText('€21.00');
+  await tap(sheet(page), 'No, go back');
+  await tapAndConfirm(page, 'Waive €17.25', 'Waive €17.25 and charge nothing');
+  await expect
+    .poll(() => reread(shop, order))
+    .toMatchObject({ waivedCents: 1725, payment: { tillCents: 375 } });
 });
 
 test('bad day: a weight waits until the customer’s edit has been read', async ({ open, shop, customer }) => {

@@ -1,8 +1,13 @@
 import { globSync } from 'node:fs';
 import { expect, test } from 'vitest';
 
-const wordsIn = (text) =>
-  typeof text === 'object' ? Object.values(text).flatMap(wordsIn) : [typeof text === 'string' ? text : ''];
+/** Of a function, the fixed parts of its templates. */
+function wordsIn(text) {
+  if (typeof text === 'object') return Object.values(text).flatMap(wordsIn);
+  if (typeof text !== 'function') return [String(text)];
+  const withoutValues = (source) => source.replace(/\$\{[^{}]*\}/g, '_');
+  return withoutValues(withoutValues(String(text))).match(/`[^`]*`/g) ?? [];
+}
 
 test('French never lets a line start with its punctuation', async () => {
   const files = globSync('**/!(*.test).ts', { cwd: import.meta.dirname });

@@ -25,6 +25,7 @@ export type Excess = 'ask' | 'waive' | 'till';
 interface ConfirmWeightsProps {
   order: Order;
   lines: DraftLine[];
+  /** Less what is already waived or left to the till. */
   totalCents: number;
   excess: Excess;
   onConfirm: (excess: Excess, markReady: boolean) => void;
@@ -51,7 +52,8 @@ export function ConfirmWeights({
   const { supplementCents, waivedCents } = shortfallOf(totalCents, coveredCents);
   const chargeCents = Math.max(0, totalCents - supplementCents - waivedCents - payment.paidCents);
   const [charge, over] = [euros(chargeCents), euros(supplementCents)];
-  const atTill = chargeCents > 0 ? say.leaveAtTill(over, charge) : say.leaveAllAtTill(over);
+  const due = euros(supplementCents + payment.tillCents);
+  const atTill = chargeCents > 0 ? say.leaveAtTill(due, charge) : say.leaveAllAtTill(due);
   function question(): Question {
     if (totalCents < LIMITS.minChargeCents) return say.cancelEmpty;
     if (totalCents < payment.paidCents) return say.refundSurplus(euros(payment.paidCents - totalCents));
@@ -75,7 +77,7 @@ export function ConfirmWeights({
   const mayWaive = hasOtherWays && chargeCents > 0;
   const settlesExcess = excess !== 'ask' && supplementCents > 0;
   const readyToggle = <Toggle label={say.alsoMarkReady} value={marksReady} onChange={setMarksReady} />;
-  const terms = [order.version, coveredCents, lines.map(({ typed, cents }) => [typed, cents])];
+  const terms = [order.version, totalCents, coveredCents, lines.map(({ typed, cents }) => [typed, cents])];
 
   return (
     <WhileUnchanged terms={terms} otherwise={say.changedMeanwhile} onClose={onClose}>

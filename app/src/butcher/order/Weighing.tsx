@@ -59,7 +59,9 @@ export function Weighing({ order }: { order: Order }): ReactNode {
   const awaitsCustomer = isSaved && order.actions.includes('waive_supplement');
   const isBlocked = awaitsCustomer || (!order.seen && !isSaved);
   const isBusy = finalize.isPending || waive.isPending || leaveAtTill.isPending;
-  const supplement = euros(order.supplementCents ?? 0);
+  const askedCents = order.supplementCents ?? 0;
+  // A hold may be lost after its excess was waived or left to the till, which stands until the next weighing.
+  const settledCents = awaitsCustomer ? order.waivedCents + order.payment.tillCents : 0;
 
   function review(): void {
     if (isBlocked) return;
@@ -99,7 +101,7 @@ export function Weighing({ order }: { order: Order }): ReactNode {
         <Notice tone="warn" text={describeAmountAsked(order, language) ?? say.waitingForBank}>
           {order.actions.includes('leave_at_till') && (
             <Button
-              label={say.atTill(supplement)}
+              label={say.atTill(euros(askedCents + order.payment.tillCents))}
               look="outline"
               writes
               disabled={!isSaved || isBusy}
@@ -107,7 +109,7 @@ export function Weighing({ order }: { order: Order }): ReactNode {
             />
           )}
           <Button
-            label={say.waiveAmount(supplement)}
+            label={say.waiveAmount(euros(askedCents))}
             look="outline"
             writes
             disabled={!isSaved || isBusy}
@@ -133,7 +135,7 @@ export function Weighing({ order }: { order: Order }): ReactNode {
         <ConfirmWeights
           order={order}
           lines={lines}
-          totalCents={totalCents}
+          totalCents={totalCents - settledCents}
           excess={confirming}
           onClose={() => setConfirming(null)}
           onConfirm={confirm}

@@ -11,7 +11,9 @@ export function describeAmountAsked(
 ): string | undefined {
   const isAsked = stage === 'supplement_pending' || stage === 'supplement_refused';
   if (!isAsked || payment.status === 'charging') return undefined;
-  const { paymentAsked, supplementAsked } = counterText[language];
+  const { paymentAsked, supplementAsked, alsoAtTill } = counterText[language];
+  const { euros } = formats[language];
   const { pending, refused } = hasLostHold(payment) ? paymentAsked : supplementAsked;
-  return (stage === 'supplement_refused' ? refused : pending)(formats[language].euros(supplementCents ?? 0));
+  const asked = (stage === 'supplement_refused' ? refused : pending)(euros(supplementCents ?? 0));
+  return payment.tillCents > 0 ? `${asked} ${alsoAtTill(euros(payment.tillCents))}` : asked;
 }

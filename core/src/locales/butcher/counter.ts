@@ -124,6 +124,7 @@ export const counterText = defineText({
       refused: (amount: string) =>
         `Le client refuse de régler ${amount}, et sa carte ne couvre plus rien. Vous pouvez annuler la commande.`,
     },
+    alsoAtTill: (due: string) => `S’y ajoutent ${due} à régler en caisse.`,
     waiveAmount: (amount: string) => `Offrir ${amount}`,
     waiveAndCharge: (waived: string, charged: string) => `Offrir ${waived} et débiter ${charged}`,
     waive: (waived: string, charged: string) => ({
@@ -138,7 +139,7 @@ export const counterText = defineText({
     }),
     chargedOutside:
       'La carte a été débitée dans votre tableau de bord. Validez la pesée ici : sinon, la commande sera annulée et remboursée 24 h après son créneau.',
-    holdFailed: 'Carte refusée',
+    holdFailed: 'Réservation en échec',
     holdLapsed: 'Réservation expirée',
     cardAwaited:
       'La réservation sur sa carte a expiré, et le client est invité à la présenter à nouveau. Sinon, il devra régler après la pesée.',
@@ -294,6 +295,7 @@ export const counterText = defineText({
       refused: (amount) =>
         `The customer refuses to pay ${amount}, and their card no longer covers anything. You can cancel the order.`,
     },
+    alsoAtTill: (due) => `Another ${due} is due at the till.`,
     waiveAmount: (amount) => `Waive ${amount}`,
     waiveAndCharge: (waived, charged) => `Waive ${waived} and charge ${charged}`,
     waive: (waived, charged) => ({
