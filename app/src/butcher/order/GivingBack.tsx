@@ -12,7 +12,6 @@ import { useFormats, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { FormField, useSchemaForm } from '../../ui/form';
 import { Stack } from '../../ui/layout';
-import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Failure } from '../../ui/states';
 import { Text } from '../../ui/Text';
@@ -122,19 +121,6 @@ function useCancelHelp({ customerKind, takenCents, payment: { status, refundable
   return takenCents > 0 ? say.cancelOnceGivenBack : say.cancelHelp;
 }
 
-/** Whether some refund that the shop's balance held up has had no ending since. */
-const awaitsFunds = ({ payment, events }: Order): boolean =>
-  payment.status === 'refunding' &&
-  events.some(
-    ({ type, amountCents }, index) =>
-      type === 'refund_delayed' &&
-      !events
-        .slice(index)
-        .some(
-          (later) => ['refunded', 'refund_failed'].includes(later.type) && later.amountCents === amountCents,
-        ),
-  );
-
 function EndingSheet({ order, onClose, title }: SheetProps & { title: string }): ReactNode {
   const say = useText(counterText);
   const isRequest = order.actions.includes('reject_request');
@@ -162,13 +148,12 @@ function EndingSheet({ order, onClose, title }: SheetProps & { title: string }):
 
 /** Refunding, cancelling and turning down: each asks for a reason first. */
 export function GivingBack({ order }: { order: Order }): ReactNode {
-  const say = { ...useText(counterText), ...useText(refundText) };
+  const say = useText(counterText);
   const [sheet, setSheet] = useState<'refund' | 'ending' | null>(null);
   const onClose = (): void => setSheet(null);
   const ending = order.actions.includes('reject_request') ? say.reject : say.cancel;
   return (
     <>
-      {awaitsFunds(order) && <Notice tone="warn" text={say.awaitsFunds} />}
       {order.actions.includes('refund_order') && (
         <Button label={say.refund} look="quiet" writes onPress={() => setSheet('refund')} />
       )}

@@ -30,11 +30,11 @@ import { printTickets } from '../cutting/tickets';
 import { UnsentOrders } from '../taking/UnsentOrders';
 import { ActionButton } from './ActionButton';
 import { BagPlace } from './BagPlace';
-import { DisputeNotice } from './DisputeNotice';
 import { GivingBack } from './GivingBack';
 import { LateHold } from './LateHold';
 import { UnusedEntries } from './OvertakenEntries';
 import { PaymentStamp } from './PaymentStamp';
+import { ProviderNotice } from './ProviderNotice';
 import { StatusBadges } from './StatusBadges';
 
 function News({ order }: { order: Order }): ReactNode {
@@ -64,8 +64,6 @@ function Deadline({ order }: { order: Order }): ReactNode {
     const text = say.deadlines[waitingIn](format.moment(answerBy, today));
     return <Notice tone={state === 'requested' ? 'warn' : 'neutral'} text={text} />;
   }
-  if (state === 'paid' && payment.status === 'part_paid')
-    return <Notice tone="warn" text={say.chargedOutside} />;
   if (payment.weighBy)
     return <Notice tone="warn" text={say.holdEnds(format.moment(payment.weighBy, today))} />;
   return (
@@ -158,7 +156,7 @@ export function OrderFrame({
         )}
         <UnusedEntries order={order} />
         <Deadline order={order} />
-        <DisputeNotice order={order} />
+        <ProviderNotice order={order} />
         <LateHold order={order} />
         <RequestCard order={order} />
         {children}

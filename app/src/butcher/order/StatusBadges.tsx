@@ -26,13 +26,14 @@ interface StatusBadgesProps {
 /** Its children are further badges. */
 export function StatusBadges({ order, hidesStage, children }: StatusBadgesProps): ReactNode {
   const say = useText(counterText);
-  const { paymentRefused, brief } = useText(paymentText);
+  const { paymentRefused, takenBackByBank, brief } = useText(paymentText);
   const { stage, payment } = order;
   const troubles: ByStatus<string> = {
     hold_failed: say.holdFailed,
     hold_lapsed: say.holdLapsed,
     refund_failed: brief.refundFailed,
     disputed: brief.disputed,
+    charged_back: takenBackByBank,
   };
   const trouble = troubles[payment.status];
   const withoutHold: Partial<Record<OrderStage, string>> = hasLostHold(payment)

@@ -39,7 +39,7 @@ export function Amounts({ order, side }: { order: Order; side: Side }): ReactNod
     [say.taken]: order.takenCents,
     [say.refunded]: order.refundedCents - (payment.chargedBackCents ?? 0),
     // That is more than `chargedBackCents` if the bank overlooked a refund.
-    [money.returnedByBank]:
+    [side === 'customer' ? money.returnedByBank : money.takenBackByBank]:
       totalOf(order.events, 'dispute_lost') - totalOf(order.events, 'dispute_overturned'),
     ...pending[payment.status],
   };

@@ -137,8 +137,6 @@ export const counterText = defineText({
       text: `La carte ne couvre plus rien : elle ne sera pas débitée, et vous perdez ${amount}.`,
       confirm: `Offrir ${amount}, sans rien débiter`,
     }),
-    chargedOutside:
-      'La carte a été débitée dans votre tableau de bord. Validez la pesée ici : sinon, la commande sera annulée et remboursée 24 h après son créneau.',
     holdFailed: 'Réservation en échec',
     holdLapsed: 'Réservation expirée',
     cardAwaited:
@@ -308,8 +306,6 @@ export const counterText = defineText({
       text: `The card no longer covers anything: it will not be charged, and you lose ${amount}.`,
       confirm: `Waive ${amount} and charge nothing`,
     }),
-    chargedOutside:
-      'The card was charged in your dashboard. Confirm the weights here, or the order will be cancelled and refunded 24 hours after its slot.',
     holdFailed: 'Card hold failed',
     holdLapsed: 'Hold expired',
     cardAwaited:

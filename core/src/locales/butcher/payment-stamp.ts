@@ -16,6 +16,7 @@ const words = defineText({
     charging: 'DÉBIT EN COURS',
     unpaid: 'NON PAYÉ',
     partPaid: 'SOLDE NON PAYÉ',
+    chargedEarly: 'DÉBITÉ, À PESER',
     waived: 'OFFERT',
     nothingCharged: 'AUCUN DÉBIT',
     refunding: 'REMBOURSEMENT EN COURS',
@@ -35,6 +36,7 @@ const words = defineText({
     charging: 'CHARGING',
     unpaid: 'UNPAID',
     partPaid: 'BALANCE UNPAID',
+    chargedEarly: 'CHARGED, TO WEIGH',
     waived: 'WAIVED',
     nothingCharged: 'NO CHARGE',
     refunding: 'REFUNDING',
@@ -47,7 +49,7 @@ const words = defineText({
   },
 });
 
-export type StampedOrder = Pick<OrderSummary, 'state' | 'payment'> & Pick<TillOrder, 'lines'>;
+export type StampedOrder = Pick<OrderSummary, 'state' | 'payment' | 'finalCents'> & Pick<TillOrder, 'lines'>;
 
 interface Stamp {
   word: string;
@@ -79,7 +81,10 @@ export function paymentStampOf(order: StampedOrder, language: Language): Stamp |
     held: toCharge,
     hold_lapsed: { word: say.unpaid, tone: 'bad' },
     charging: { word: say.charging, tone: 'neutral' },
-    part_paid: { word: say.partPaid, tone: 'bad' },
+    part_paid:
+      order.finalCents === null
+        ? { word: say.chargedEarly, tone: 'warn' }
+        : { word: say.partPaid, tone: 'bad' },
     paid: { word: say.paid, tone: 'good' },
     waived: { word: say.waived, tone: 'good' },
     releasing: nothingCharged,
@@ -102,8 +107,9 @@ export function describeUncovered(
   const { stage, payment, estimateCents, finalCents, supplementCents } = order;
   const { euros } = formats[language];
   if (payment.status === 'hold_failed' || hasLostHold(payment)) {
-    const amount = euros(Math.max(0, (finalCents ?? estimateCents) - payment.paidCents));
-    return finalCents === null ? tillText[language].about(amount) : amount;
+    const cents = (finalCents ?? estimateCents) - payment.paidCents;
+    if (cents <= 0) return undefined;
+    return finalCents === null ? tillText[language].about(euros(cents)) : euros(cents);
   }
   const isAsked =
     payment.status === 'held' && (stage === 'supplement_pending' || stage === 'supplement_refused');

@@ -9,6 +9,8 @@ export const refundText = defineText({
       'Le remboursement attend\u00a0: votre solde chez le prestataire de paiement ne le couvre pas. Il partira dès que de nouveaux paiements le permettront, ou que vous y aurez ajouté des fonds.',
     answerDispute:
       'Répondez à ce litige dans le tableau de bord du prestataire de paiement, avant la date qu’il indique. Aucun remboursement n’est possible d’ici la décision de la banque.',
+    chargedOutside:
+      'La carte a été débitée dans votre tableau de bord. Validez la pesée ici\u00a0: le trop-perçu sera remboursé, ou le reste demandé au client.',
     cancelOnceGivenBack: 'Le client est prévenu. Il n’y a rien de plus à lui rembourser.',
     cancelWhileDisputed:
       'Le client est prévenu. Ce que sa banque ne lui rend pas à l’issue du litige lui est remboursé.',
@@ -21,6 +23,8 @@ export const refundText = defineText({
       'The refund is waiting: your balance with the payment provider does not cover it. It goes out as soon as new payments allow it, or you add funds there.',
     answerDispute:
       'Answer this dispute in the payment provider’s dashboard, by the date that it gives. Nothing can be refunded until the bank has decided.',
+    chargedOutside:
+      'The card was charged in your dashboard. Confirm the weights here: any surplus is then refunded, or the customer is asked for the rest.',
     cancelOnceGivenBack: 'The customer is told. There is nothing more to refund.',
     cancelWhileDisputed:
       'The customer is told. Whatever their bank does not return when the dispute ends is refunded.',

@@ -68,7 +68,7 @@ export const orderText = defineText({
       refund_failed: 'Remboursement rejeté par la banque',
       disputed: 'Paiement contesté auprès de la banque',
       dispute_won: 'Litige clos, paiement maintenu',
-      dispute_lost: 'Litige clos, montant rendu par la banque',
+      dispute_lost: 'Litige clos, montant rendu sur la carte',
       dispute_overturned: 'Décision revue par la banque, paiement rétabli',
     }),
     causes: orElse('Annulée automatiquement.', {
@@ -148,7 +148,7 @@ export const orderText = defineText({
       refund_failed: 'Refund rejected by the bank',
       disputed: 'Payment disputed with the bank',
       dispute_won: 'Dispute closed, payment upheld',
-      dispute_lost: 'Dispute closed, amount returned by the bank',
+      dispute_lost: 'Dispute closed, amount returned to the card',
       dispute_overturned: 'Decision overturned by the bank, payment restored',
     }),
     causes: orElse('It was cancelled automatically.', {
