@@ -69,6 +69,16 @@ test('so does a price among 2,000 products, whatever their texts hold', async ({
   expect(await read()).toBeLessThan(3000);
 });
 
+test('a brief catalog lacks only the products’ descriptions', async ({ world, shop }) => {
+  await world.sql(`update products set description = 'Persillée' where shop_id = $1`, [shop.id]);
+  const whole = await shop.owner.call('get_catalog', { shopId: shop.id });
+  expect(whole.products[0].description).toBe('Persillée');
+  expect(await shop.owner.call('get_catalog', { shopId: shop.id, brief: true })).toEqual({
+    ...whole,
+    products: whole.products.map((product) => ({ ...product, description: null })),
+  });
+});
+
 test('parts that match nothing give the whole answer, and a refusal stays a refusal', async ({
   world,
   shop,

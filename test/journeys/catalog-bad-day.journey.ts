@@ -1,3 +1,4 @@
+import { KNOWN_PARTS_HEADER } from '@butcher/core/contract/answer-parts';
 import { expect } from '@playwright/test';
 import { button, expectText, field, sheet, tap, text } from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';
@@ -48,6 +49,12 @@ test('bad day: the catalog follows another device and midnight, and a slip in a 
   shop,
 }) => {
   const other = colleague(shop);
+  // Enough for the catalog to travel in parts.
+  await world.sql(
+    `insert into products (shop_id, name, section, pricing_mode, unit_price_cents)
+     select $1, 'Terrine ' || n, 'gift', 'unit', 500 from generate_series(1, 20) n`,
+    [shop.id],
+  );
   const page = await open(shop.owner, '/counter/catalog');
   const price = field(page, 'Price: Bavette');
   await expect(price).toHaveValue('30.00');
@@ -55,6 +62,10 @@ test('bad day: the catalog follows another device and midnight, and a slip in a 
   await other.sellOut();
   await expect(price).toHaveValue('14.90');
   await expectText(page, 'Sold out today');
+  const wholeReads = (await page.requests()).filter(
+    (request) => request.url().endsWith('get_catalog') && request.headers()[KNOWN_PARTS_HEADER] === 'none',
+  );
+  expect(wholeReads.map((request) => request.postDataJSON())).toEqual([{ shopId: shop.id, brief: true }]);
   world.clock.set('2027-01-12T23:00:01Z');
   await expect(text(page, 'Sold out today')).toHaveCount(0, { timeout: 15_000 });
 

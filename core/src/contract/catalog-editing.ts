@@ -114,9 +114,10 @@ export type SoldOutLine = v.InferOutput<typeof SoldOutLine>;
 
 export const catalogEditingOperations = {
   get_catalog: {
-    summary: 'All of a shop’s products and boxes, hidden ones included, by name.',
+    summary:
+      'All of a shop’s products and boxes, hidden ones included, by name. With `brief`, every product’s description is given as null.',
     access: 'account',
-    input: v.object({ shopId: Id }),
+    input: v.object({ shopId: Id, brief: v.optional(v.boolean(), false) }),
     output: v.object({
       today: ParisDate,
       families: v.array(v.string()),

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import { precompile, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
@@ -11,6 +12,15 @@ export const selectProducts = precompile(({ shopId }: { shopId: string }) =>
   query.selectFrom('products').select(PRODUCT_COLUMNS).where('shopId', '=', shopId).orderBy('name'),
 );
 
+const selectBriefProducts = precompile(({ shopId }: { shopId: string }) =>
+  query
+    .selectFrom('products')
+    .select(PRODUCT_COLUMNS.filter((column) => column !== 'description'))
+    .select(sql<null>`null`.as('description'))
+    .where('shopId', '=', shopId)
+    .orderBy('name'),
+);
+
 const selectBoxes = precompile(({ shopId }: { shopId: string }) =>
   query.selectFrom('boxes').select(BOX_COLUMNS).where('shopId', '=', shopId).orderBy('name'),
 );
@@ -19,11 +29,11 @@ const selectOccasions = precompile(({ shopId }: { shopId: string }) =>
   query.selectFrom('specialDays').select(OCCASION_COLUMNS).where('shopId', '=', shopId).orderBy('name'),
 );
 
-export const getCatalog: Handler<'get_catalog'> = async ({ shopId }, context) => {
+export const getCatalog: Handler<'get_catalog'> = async ({ shopId, brief }, context) => {
   const [families, products, boxes, special] = await asStaff(context, shopId, (tx) =>
     Promise.all([
       readFamilies(tx, shopId),
-      tx.run(selectProducts({ shopId })),
+      brief ? tx.run(selectBriefProducts({ shopId })) : tx.run(selectProducts({ shopId })),
       tx.run(selectBoxes({ shopId })),
       tx.run(selectOccasions({ shopId })),
     ]),

@@ -7,7 +7,7 @@ import type { Language } from '@butcher/core/locales/text';
 import type { Section } from '@butcher/core/rules/catalog';
 import { offerOfBox, offerOfProduct } from '@butcher/core/rules/offers';
 import { queryClient } from '../../api/cache';
-import { operationQuery } from '../../api/hooks';
+import { catalogQuery } from './use-catalog';
 
 export type Catalog = OutputOf<'get_catalog'>;
 
@@ -21,7 +21,7 @@ export const offerOf = (entry: CatalogEntry): Offer =>
 /** Shows what the server has just accepted at once, ahead of the refresh that follows every write. */
 export function amendCatalog(shopId: string, amend: (catalog: Catalog) => Partial<Catalog>): void {
   queryClient.setQueryData<Catalog>(
-    operationQuery('get_catalog', { shopId }).queryKey,
+    catalogQuery(shopId).queryKey,
     (catalog) => catalog && { ...catalog, ...amend(catalog) },
   );
 }

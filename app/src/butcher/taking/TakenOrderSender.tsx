@@ -1,19 +1,17 @@
 import type { Order } from '@butcher/core/contract/orders';
 import { staffLineOf } from '@butcher/core/rules/entered-lines';
 import { pickupTimeIn } from '@butcher/core/rules/pickup-warnings';
-import { noop } from '@tanstack/react-query';
-import { useEffect, type ReactNode } from 'react';
-import { queryClient, refreshLive } from '../../api/cache';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { refreshLive } from '../../api/cache';
 import { call } from '../../api/call';
 import { rememberOrder } from '../../api/orders';
 import { useDelivery } from '../../api/outbox';
 import { currentSession } from '../../api/session';
+import { catalogQuery } from '../catalog/use-catalog';
 import { rememberContactOf } from './contacts';
 import { correctionOf, seenContactOf, type Draft } from './drafts';
 import { deliver, enqueue, announceDelivery, useSavedOrders, type SavedOrder } from './saved-orders';
-import { keptCatalog } from './use-items';
-
-const CATALOG_READ_EVERY_MS = 30 * 60_000;
 
 /** The same draft always makes the same call, which is how the server knows a repeat. */
 function send(draft: Draft): Promise<Order> {
@@ -46,13 +44,7 @@ function Delivery({ saved }: { saved: SavedOrder }): ReactNode {
 
 /** Sends saved orders one at a time whichever screen is showing, and has the catalog at hand for a cut network. */
 export function TakenOrderSender({ shopId }: { shopId: string }): ReactNode {
-  useEffect(() => {
-    // If it fails, the copy that the device has goes on serving.
-    const readCatalog = (): void => void queryClient.query(keptCatalog(shopId)).catch(noop);
-    readCatalog();
-    const reading = setInterval(readCatalog, CATALOG_READ_EVERY_MS);
-    return () => clearInterval(reading);
-  }, [shopId]);
+  useQuery({ ...catalogQuery(shopId), notifyOnChangeProps: [] });
 
   const next = useSavedOrders().find(({ refusal }) => !refusal);
   return next && <Delivery key={next.id} saved={next} />;

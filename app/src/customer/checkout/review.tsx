@@ -3,7 +3,6 @@ import { itemsOf } from '@butcher/core/rules/items';
 import { holdDayOf, isFarAhead } from '@butcher/core/rules/late-hold';
 import { useState, type ReactNode } from 'react';
 import { queryClient } from '../../api/cache';
-import { call } from '../../api/call';
 import { operationQuery, useRead } from '../../api/hooks';
 import { useLanguage } from '../../device/language';
 import { Notice } from '../../ui/Notice';
@@ -36,8 +35,9 @@ async function readAfresh<Name extends OperationName>(
   name: Name,
   input: InputOf<Name>,
 ): Promise<OutputOf<Name>> {
-  const answer = await call(name, input);
-  queryClient.setQueryData(operationQuery(name, input).queryKey, answer);
+  const { queryKey, queryFn } = operationQuery(name, input);
+  const answer = await queryFn({ queryKey });
+  queryClient.setQueryData(queryKey, answer);
   return answer;
 }
 

@@ -6,7 +6,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { useRead, useWrite } from '../../../api/hooks';
+import { useWrite } from '../../../api/hooks';
 import { useLanguage, useText } from '../../../device/language';
 import { useWorkplace } from '../../../navigation/workplace';
 import { Button } from '../../../ui/Button';
@@ -19,6 +19,7 @@ import { space } from '../../../ui/theme';
 import { showToast } from '../../../ui/toasts';
 import { Toggle } from '../../../ui/Toggle';
 import { groupsOf, showChanged, type Catalog, type Group } from '../entries';
+import { useCatalog } from '../use-catalog';
 import { FoldedRow, GridRow, GridTitles } from './AllergenRows';
 import { useStatements, type Statements } from './use-statements';
 
@@ -152,7 +153,7 @@ function AllergenGrid({ families, products, boxes }: Catalog): ReactNode {
 
 export function AllergensScreen(): ReactNode {
   const { title } = useText(allergenGridText);
-  const reading = useRead('get_catalog', { shopId: useWorkplace().shopId });
+  const reading = useCatalog(useWorkplace().shopId);
   const catalog = shownData(reading);
   return catalog ? <AllergenGrid {...catalog} /> : <PendingScreen title={title} reading={reading} />;
 }

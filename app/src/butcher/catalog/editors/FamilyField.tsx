@@ -2,12 +2,12 @@ import { catalogEditorText } from '@butcher/core/locales/butcher/catalog-editors
 import { matcherFor } from '@butcher/core/rules/search';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useRead } from '../../../api/hooks';
 import { useText } from '../../../device/language';
 import { useWorkplace } from '../../../navigation/workplace';
 import { Chip } from '../../../ui/Choices';
 import { FormField } from '../../../ui/form';
 import { Row, Stack } from '../../../ui/layout';
+import { useCatalog } from '../use-catalog';
 import type { TypedProduct } from './typed-product';
 
 /** Any word makes a family. Those that the shop has are one tap away, until one is chosen. */
@@ -15,7 +15,7 @@ export function FamilyField(): ReactNode {
   const say = useText(catalogEditorText);
   const { control, setValue } = useFormContext<TypedProduct>();
   const typed = useWatch({ control, name: 'family' }) ?? '';
-  const families = useRead('get_catalog', { shopId: useWorkplace().shopId }).data?.families ?? [];
+  const families = useCatalog(useWorkplace().shopId).data?.families ?? [];
   const offered = families.includes(typed) ? [] : families.filter(matcherFor(typed));
   return (
     <Stack gap="s">

@@ -8,7 +8,7 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '../../../api/connection';
-import { useRead, useWrite } from '../../../api/hooks';
+import { useWrite } from '../../../api/hooks';
 import { useText } from '../../../device/language';
 import { useWorkplace } from '../../../navigation/workplace';
 import { IconButton } from '../../../ui/Button';
@@ -19,6 +19,7 @@ import { Text } from '../../../ui/Text';
 import { useTextWidth } from '../../../ui/text-width';
 import { showToast } from '../../../ui/toasts';
 import { amendCatalog, type Catalog } from '../entries';
+import { useCatalog } from '../use-catalog';
 import { RenameSheet } from './RenameSheet';
 
 type Move = InputOf<'move_family'>;
@@ -107,7 +108,7 @@ function FamilyList({ families, products }: Catalog): ReactNode {
 
 export function FamiliesScreen(): ReactNode {
   const say = useText(familyText);
-  const reading = useRead('get_catalog', { shopId: useWorkplace().shopId });
+  const reading = useCatalog(useWorkplace().shopId);
   return (
     <Screen title={say.title}>
       <Loaded reading={reading}>

@@ -4,7 +4,6 @@ import Beef from 'lucide-react-native/icons/beef';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { useRead } from '../../../api/hooks';
 import { useText } from '../../../device/language';
 import { useWorkplace } from '../../../navigation/workplace';
 import { Button, IconButton } from '../../../ui/Button';
@@ -12,6 +11,7 @@ import { useIsTablet } from '../../../ui/layout';
 import { Screen, SCREEN_LIST } from '../../../ui/Screen';
 import { Empty, Loaded } from '../../../ui/states';
 import type { Catalog } from '../entries';
+import { useCatalog } from '../use-catalog';
 import { CatalogList, NewBox } from './CatalogList';
 import { CatalogTools } from './CatalogTools';
 
@@ -20,7 +20,7 @@ const hasItems = ({ products, boxes }: Catalog): boolean => products.length + bo
 export function CatalogScreen(): ReactNode {
   const say = useText(catalogListText);
   const navigation = useNavigation();
-  const reading = useRead('get_catalog', { shopId: useWorkplace().shopId });
+  const reading = useCatalog(useWorkplace().shopId);
   const isTablet = useIsTablet();
   const importing = {
     label: say.import,

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useRead } from '../../../api/hooks';
 import { useFormats, useText } from '../../../device/language';
 import { useWorkplace } from '../../../navigation/workplace';
+import { useCatalog } from '../../catalog/use-catalog';
 import { useScheduleWrite } from '../use-schedule';
 import { LimitFields } from './LimitFields';
 
@@ -25,7 +26,7 @@ function useOrdered(limits: ShopSchedule['dailyLimits']): (itemId: string) => st
 
 export function DailyLimits({ schedule: { dailyLimits } }: { schedule: ShopSchedule }): ReactNode {
   const { shopId, role } = useWorkplace();
-  const { data: catalog } = useRead('get_catalog', { shopId });
+  const { data: catalog } = useCatalog(shopId);
   const saving = useScheduleWrite('set_daily_limit');
   const ordered = useOrdered(dailyLimits);
   const items = catalog ? itemsOf(catalog) : [];

@@ -24,6 +24,7 @@ import { TwoPanes } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
 import { PendingScreen, Screen } from '../../../ui/Screen';
 import { Empty, Failure, shownData } from '../../../ui/states';
+import { useCatalog } from '../../catalog/use-catalog';
 import { useSchedule, useScheduleWrite } from '../use-schedule';
 import { DateFields } from './DateFields';
 import { draftOf, isPast, orderingOf, type Draft } from './draft';
@@ -181,7 +182,7 @@ export function SpecialDaysScreen({ specialDaysId }: ScreenProps<'SpecialDays'>)
   const { ownerOnly } = useText(shopHomeText);
   const { shopId, role } = useWorkplace();
   const scheduleReading = useSchedule();
-  const catalogReading = useRead('get_catalog', { shopId });
+  const catalogReading = useCatalog(shopId);
   const [schedule, catalog] = [shownData(scheduleReading), shownData(catalogReading)];
   if (role !== 'owner')
     return (
