@@ -16,7 +16,9 @@ async function buildScript(folder: string): Promise<string> {
     input: join(import.meta.dirname, '../src/shell/first-page-script.ts'),
     tsconfig: false,
     transform: { target: 'es2020' },
-    treeshake: { moduleSideEffects: false },
+    // The basket's module also makes ids and declares schemas, and the script needs neither.
+    external: ['expo-crypto'],
+    treeshake: { moduleSideEffects: false, propertyReadSideEffects: false, manualPureFunctions: ['v'] },
     output: { format: 'iife', minify: true },
     write: false,
   });

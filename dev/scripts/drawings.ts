@@ -35,6 +35,7 @@ const GLYPH_NAMES = [
   'Minus',
   'Plus',
   'Search',
+  'ShoppingBasket',
   'Trash',
 ] as const;
 

@@ -32,6 +32,11 @@ test('a shop’s page comes with its first products and all its data, in the bro
   const { body } = await get(`/s/${qrSlug}`);
   expect(body.match(/ data-item="/g)).toHaveLength(16);
   expect(dataIn(body, 'json')).toEqual(await world.visitor.call('get_shop', { qrSlug }));
+
+  await world.sql(`update products set description = repeat('Persillée.', 50) where shop_id = $1`, [id]);
+  const { body: brief } = await get(`/s/${qrSlug}`);
+  expect(brief).toContain(' data-brief>');
+  expect(brief).not.toContain('Persillée');
 });
 
 test('search engines and shared links get a title, a description, a photo and structured data', async () => {

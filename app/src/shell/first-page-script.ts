@@ -1,38 +1,75 @@
 // Answers taps on the page that the server drew, until the app has loaded. It is built apart from the app.
-import { FIRST_PAGE_ID } from '@butcher/core/first-page/handover';
-import { boxContents, priceAndStepper } from '@butcher/core/first-page/stepper';
+import type { OutputOf } from '@butcher/core/contract/operations';
+import { FIRST_PAGE_DATA_ID, FIRST_PAGE_ID } from '@butcher/core/first-page/handover';
+import { boxContents } from '@butcher/core/first-page/stepper';
 import type { Language } from '@butcher/core/locales/text';
-import type { Item } from '@butcher/core/rules/items';
+import type { Html } from '@butcher/core/rules/html';
+import { itemsOf } from '@butcher/core/rules/items';
+import { findLine } from '../customer/basket/selection';
+import { earlyWishesAt, keepEarlyWishes } from '../customer/storefront/early-wishes';
+import { basketAfter, basketButton, basketPane, steppers } from './first-page-basket';
 
 /** Long enough for a lifted finger's click to come, and for a flung list to move again. */
 const LULL_MS = 150;
 
 const language = document.documentElement.lang as Language;
+const answer = JSON.parse(
+  document.getElementById(FIRST_PAGE_DATA_ID)?.textContent ?? '',
+) as OutputOf<'get_shop'>;
+const shopId = answer.shop.id;
+const items = itemsOf(answer);
 
-function step(button: HTMLButtonElement): void {
-  const row = button.closest<HTMLElement>('[data-item]');
-  const buying = button.closest('.buying');
-  const contents = row?.querySelector('.contents');
-  if (!row?.dataset.json || !buying || !contents) return;
-  const item = JSON.parse(row.dataset.json) as Item;
-  const quantity = Number(button.value);
-  if (quantity === 0) delete row.dataset.quantity;
-  else row.dataset.quantity = button.value;
-  contents.innerHTML = boxContents(item, quantity, language)?.markup ?? '';
-  buying.innerHTML = priceAndStepper(item, quantity, language).markup;
-  buying
-    .querySelector<HTMLElement>(`[name=${button.name}], button:only-child`)
+function fill(place: Element | null, content: Html | null): void {
+  if (place) place.innerHTML = content?.markup ?? '';
+}
+
+/** Draws the basket, and the row just tapped or else those of all its lines. */
+function draw(page: HTMLElement, tappedId?: string): void {
+  const { lines, isAnotherShops } = basketAfter(earlyWishesAt(shopId), shopId, items);
+  const changedIds = tappedId ? [tappedId] : lines.map(({ itemId }) => itemId);
+  for (const item of items.filter(({ id }) => changedIds.includes(id))) {
+    const row = page.querySelector(`[data-item="${item.id}"]`);
+    if (!row) continue;
+    const ownLines = lines.filter((line) => line.item === item);
+    fill(row.querySelector('.contents'), boxContents(item, ownLines[0]?.quantity ?? 0, language));
+    row.querySelectorAll('.buying').forEach((buying) => buying.remove());
+    row.insertAdjacentHTML('beforeend', steppers(item, ownLines, language).markup);
+  }
+  const inBasket = isAnotherShops ? [] : lines;
+  fill(page.querySelector('.footer'), inBasket.length > 0 ? basketButton(inBasket, language) : null);
+  fill(page.querySelector('.basket > div'), basketPane(inBasket, language));
+}
+
+function step(page: HTMLElement, button: HTMLButtonElement): void {
+  const buying = button.closest<HTMLElement>('.buying');
+  const row = buying?.parentElement;
+  const itemId = row?.dataset.item;
+  if (!buying || !itemId) return;
+  const choices = JSON.parse(buying.dataset.choices ?? '[]') as string[];
+  const wishes = earlyWishesAt(shopId);
+  const earlier = findLine(wishes, itemId, choices);
+  const wish = { itemId, choices, quantity: Number(button.value) };
+  keepEarlyWishes(
+    shopId,
+    earlier ? wishes.map((each) => (each === earlier ? wish : each)) : [...wishes, wish],
+  );
+
+  const place = Array.from(row.children).indexOf(buying);
+  draw(page, itemId);
+  (row.children[place] ?? row.lastElementChild)
+    ?.querySelector<HTMLElement>(`[name=${button.name}], button:only-child`)
     ?.focus({ preventScroll: true });
 }
 
 function answerTaps(page: HTMLElement): void {
-  page.addEventListener('click', ({ target }) => {
+  page.addEventListener('click', ({ target, detail: count }) => {
     const control = target instanceof Element ? target.closest('button, input') : null;
-    if (!control) return;
+    // As in the app, only a stepper's + and − take a second quick tap.
+    if (!control || (count > 1 && control.matches('[data-tap]'))) return;
     // Whoever taps something else has stopped waiting.
     page.querySelector('[aria-busy]')?.removeAttribute('aria-busy');
     if (control.matches('[data-tap]')) control.setAttribute('aria-busy', 'true');
-    else if (control instanceof HTMLButtonElement) step(control);
+    else if (control instanceof HTMLButtonElement) step(page, control);
   });
   // A tap that came before this script has left the focus on its button, without the keyboard's ring.
   page.querySelector<HTMLElement>('button:focus:not(:focus-visible)')?.click();
@@ -57,6 +94,9 @@ function markWhileInUse(page: HTMLElement): void {
 
 const page = document.getElementById(FIRST_PAGE_ID);
 if (page) {
+  for (const skipped of page.querySelectorAll('noscript')) skipped.outerHTML = skipped.textContent;
+  draw(page);
+  page.dataset.live = '';
   answerTaps(page);
   markWhileInUse(page);
 }

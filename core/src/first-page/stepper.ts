@@ -65,5 +65,5 @@ export function priceAndStepper(item: Item, quantity: number, language: Language
       <p class="strong">${price}</p>
       ${detail !== null && html`<p>${detail}</p>`}
     </div>
-    ${canStillBeOrdered(item) && html`<div class="stepper strong">${buttons}</div>`}`;
+    ${(quantity > 0 || canStillBeOrdered(item)) && html`<div class="stepper strong">${buttons}</div>`}`;
 }

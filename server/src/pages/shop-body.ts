@@ -17,8 +17,11 @@ import { firstSectionOf, headedShelves, shelvesOf, type Shelf } from '@butcher/c
 
 /** About three screens of a phone. */
 const ITEMS_DRAWN = 16;
+/** More than a phone shows at first. */
+const ITEMS_PAINTED_FIRST = 6;
 
-const tap = (kind: FirstPageTap, value = ''): Html => html`data-tap="${kind}" value="${value}"`;
+/** Without `tabindex`, Safari gives a tapped button no focus, by which the script knows a tap that came before it. */
+const tap = (kind: FirstPageTap, value = ''): Html => html`data-tap="${kind}" value="${value}" tabindex="0"`;
 
 const picture = (photoUrl: string | null, drawing: Drawing, size: number): Html =>
   html`<div class="picture" aria-hidden="true" style="--size: ${size}px">
@@ -107,12 +110,7 @@ function bar(current: Section, hasFamilies: boolean, language: Language): Html {
 function row(item: Item, today: string, language: Language): Html {
   const say = storefrontText[language];
   const options = item.choices.flatMap((choice) => choice.options);
-  return html`<div
-    role="group"
-    aria-label="${item.label}"
-    data-item="${item.id}"
-    data-json="${JSON.stringify(item)}"
-  >
+  return html`<div role="group" aria-label="${item.label}" data-item="${item.id}">
     <button ${tap('item', item.id)} aria-label="${say.see(item.label)}"></button>
     <div class="about">
       ${picture(item.photoUrl && `${item.photoUrl}/thumbnail`, drawingOf(item), 64)}
@@ -136,11 +134,17 @@ function firstShelves(shelves: Shelf[], today: string, language: Language): Html
   const shown = headedShelves(shelves, firstSectionOf(shelves), storefrontText[language].otherProducts);
   const all = shown.flatMap(({ items }) => items);
   const first = new Set(all.slice(0, ITEMS_DRAWN));
+  const later = new Set(all.slice(ITEMS_PAINTED_FIRST));
+  // A browser skips over <noscript>, which the script opens after the first paint. A crawler reads it as it is.
+  const inTurn = (items: Item[], content: Html): Html =>
+    items.every((item) => later.has(item)) ? html`<noscript>${content}</noscript>` : content;
   const drawn = shown.map(({ heading, items }) => {
-    const rows = items.filter((item) => first.has(item)).map((item) => row(item, today, language));
+    const rows = items
+      .filter((item) => first.has(item))
+      .map((item) => inTurn([item], row(item, today, language)));
     return (
       rows.length > 0 &&
-      html`${heading !== null && html`<h2 class="heading">${heading}</h2>`}
+      html`${heading !== null && inTurn(items, html`<h2 class="heading">${heading}</h2>`)}
         <div class="shelf">${rows}</div>`
     );
   });
@@ -175,9 +179,10 @@ export function shopBody(answer: OutputOf<'get_shop'>, language: Language): Html
       </div>
       <div class="basket">
         <h2 class="heading">${say.yourBasket}</h2>
-        <p>${basicText[language].loading}…</p>
+        <div><p>${basicText[language].loading}…</p></div>
       </div>
     </div>
+    <div class="footer"></div>
     <div class="notice late">
       <p>${say.slowToLoad}</p>
       <a class="strong" href="/s/${shop.qrSlug}">${basicText[language].broken.action}</a>

@@ -5,11 +5,14 @@ import { storefrontText } from '@butcher/core/locales/customer/storefront';
 import { formats } from '@butcher/core/locales/formats';
 import { APP_NAME, type Language } from '@butcher/core/locales/text';
 import { html, type Html } from '@butcher/core/rules/html';
+import { sum } from '@butcher/core/rules/money';
 import { shopBody } from './shop-body.ts';
 import { SHOP_STYLES } from './shop-styles.ts';
 
 const SCRIPT_NAMED = new RegExp(`name="${FIRST_PAGE_SCRIPT}" content="([^"]+)"`);
 const STREET_POSTCODE_TOWN = /^(.+?),?\s+(\d{5})\s+(.+)$/;
+/** In characters. More would hold up the first tap, for words that no row shows. */
+const MOST_DESCRIBED = 100_000;
 
 export const shopUrl = (publicUrl: string, qrSlug: string): string =>
   `${publicUrl}/s/${encodeURIComponent(qrSlug)}`;
@@ -58,19 +61,25 @@ function shopHead(shop: Shop, publicUrl: string, language: Language): Html {
     ${dataBlock('type="application/ld+json"', JSON.stringify(structuredData(shop, url, image)))}`;
 }
 
+function shopData(answer: OutputOf<'get_shop'>, json: string): Html {
+  const attributes = `type="application/json" id="${FIRST_PAGE_DATA_ID}"`;
+  if (sum(answer.products.map(({ description }) => description?.length ?? 0)) <= MOST_DESCRIBED)
+    return dataBlock(attributes, json);
+  const products = answer.products.map((product) => ({ ...product, description: null }));
+  return dataBlock(`${attributes} data-brief`, JSON.stringify({ ...answer, products }));
+}
+
 /** The app's page with a shop drawn into it, followed by `json`, which is the answer of `get_shop`. */
 export function shopDocument(appPage: string, json: string, publicUrl: string, language: Language): string {
   const answer = JSON.parse(json) as OutputOf<'get_shop'>;
   const script = SCRIPT_NAMED.exec(appPage)?.[1];
-  // The data goes last: a large shop's is still on its way when the first tap comes.
-  const body = html`${shopBody(answer, language)} ${script && html`<script src="${script}"></script>`}
-  ${dataBlock(`type="application/json" id="${FIRST_PAGE_DATA_ID}"`, json)}`;
+  const head = html`${shopHead(answer.shop, publicUrl, language)}
+  ${script && html`<link rel="preload" as="script" href="${script}" />`}`;
+  const body = html`${shopBody(answer, language)} ${shopData(answer, json)}
+  ${script && html`<script src="${script}"></script>`}`;
   // Functions, because a "$" in a replacement string has a meaning.
   return appPage
     .replace(/<html lang="\w+"/, `<html lang="${language}"`)
-    .replace(
-      /<title>.*<\/title>/,
-      () => `${shopHead(answer.shop, publicUrl, language).markup}<style>${SHOP_STYLES}</style>`,
-    )
+    .replace(/<title>.*<\/title>/, () => `${head.markup}<style>${SHOP_STYLES}</style>`)
     .replace('<div id="root">', (root) => body.markup + root);
 }

@@ -7,6 +7,9 @@ const variablesOf = (values: Record<string, string | number>, unit = ''): string
     .map(([name, value]) => `--${name}: ${value}${unit};`)
     .join(' ');
 
+/** Add is not shown while it could neither work nor know the basket. */
+const BEFORE_SCRIPT = `#${FIRST_PAGE_ID}:not([data-live])`;
+
 /** The app's own styles for what `shopBody` draws. None of them reaches the app, which is laid out under it. */
 export const SHOP_STYLES = `
 #${FIRST_PAGE_ID} ~ #root { visibility: hidden }
@@ -96,11 +99,21 @@ export const SHOP_STYLES = `
 .stepper { display: flex; margin-left: auto; pointer-events: auto }
 .stepper [name=more] { gap: var(--xs); padding: 0 var(--m) }
 .quantity { flex-shrink: 1; min-width: 72px; color: var(--ink); text-decoration: underline dotted }
-[data-quantity] .stepper { background: var(--tint) }
-[data-quantity] .price .strong { color: var(--accent) }
+.buying + .buying { margin-top: 0; padding-top: var(--s) }
+.chosen .stepper { background: var(--tint) }
+.chosen :is(.price .strong, .label) { color: var(--accent) }
+.chosen .label { width: 100%; margin-top: calc(-1 * var(--xs)) }
 .rest { padding: var(--xxl); text-align: center }
 
-noscript { position: fixed; inset: auto 0 0; z-index: 1; padding: ${space.l}px; background: Canvas; font-family: sans-serif }
+.footer { padding: var(--m) var(--l); border-top: 1px solid var(--line); background: var(--card); box-shadow: 0 env(safe-area-inset-bottom) var(--card) }
+.footer:empty { display: none }
+.main {
+  gap: var(--s); width: 100%; max-width: ${width.column - 2 * space.l}px; min-height: 56px; margin: auto; padding: var(--s) var(--l);
+  border-radius: var(--control); background: var(--accent); color: var(--onAccent);
+}
+
+${BEFORE_SCRIPT} .stepper { visibility: hidden }
+body > noscript { position: fixed; inset: auto 0 0; z-index: 1; padding: ${space.l}px; background: Canvas; font-family: sans-serif }
 .late { position: absolute; inset: auto var(--l) var(--l); visibility: hidden; animation: late 0s 20s forwards }
 .late a { display: inline-block; padding: var(--m) 0 }
 @keyframes late { to { visibility: visible } }
@@ -114,11 +127,17 @@ noscript { position: fixed; inset: auto 0 0; z-index: 1; padding: ${space.l}px; 
 }
 @media (min-width: ${SHOP_PANES.fromWidth}px) {
   .sign div, .panes { max-width: 1400px }
-  .bar .outline { display: none }
+  .bar .outline, .footer { display: none }
   .panes > nav { display: grid; align-content: start; gap: var(--l); width: ${SHOP_PANES.families}px; padding: var(--l) 0 var(--l) var(--s); overflow: hidden auto }
   .panes > nav div > * { justify-content: start; width: 100%; padding: var(--xs) var(--m); border-radius: var(--control); color: var(--ink); text-align: start }
   .panes > nav button { font-size: 1.0625rem; line-height: 1.5rem }
   .panes > nav [aria-current=true] { background: var(--tint); color: var(--accent); font-weight: 600 }
-  .basket { display: grid; gap: var(--m); align-self: start; width: ${SHOP_PANES.basket}px; margin: var(--m) var(--l) 0 0; padding: var(--l) }
+  .basket { display: flex; flex-direction: column; gap: var(--m); align-self: start; width: ${SHOP_PANES.basket}px; max-height: 95%; margin: var(--m) var(--l) 0 0; padding: var(--l) }
   .basket h2 { color: var(--ink) }
+  .basket > div { display: contents }
+  .lines { overflow: hidden auto }
+  .lines button { display: block; width: 100%; padding: var(--s) 0; text-align: start }
+  .lines button + button { border-top: 1px solid var(--line) }
+  .lines .spread { gap: var(--m) }
+  .lines .spread > :last-child { font-weight: 400 }
 }`;

@@ -11,8 +11,9 @@ import type { ScreenProps } from '../../navigation/routes';
 import { IconButton } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { PendingScreen, Screen } from '../../ui/Screen';
-import { useBasket } from '../basket/basket';
+import { amendLine, useBasket } from '../basket/basket';
 import { BasketNews } from '../basket/BasketNews';
+import { findLine, priceSelection } from '../basket/selection';
 import { useShop, type ShopPage } from '../basket/use-shop';
 import { AboutShop } from './AboutShop';
 import { FamiliesPane, FamiliesSheet } from './Families';
@@ -22,7 +23,7 @@ import { Shelves } from './Shelves';
 import { BasketButton, BasketPane } from './ShopBasket';
 import { Shopfront } from './Shopfront';
 import { ShopHeader } from './ShopHeader';
-import { useAdding } from './use-adding';
+import { useAdding, type Addition } from './use-adding';
 import { useBrowsing } from './use-browsing';
 
 function Storefront({ page }: { page: ShopPage }): ReactNode {
@@ -48,11 +49,17 @@ function Storefront({ page }: { page: ShopPage }): ReactNode {
     section: (section) => browsing.showSection(section as Section),
     shelf: (key) => browsing.shelves.filter((shelf) => shelf.key === key).forEach(browsing.showShelf),
     item: open,
+    basket: () => navigation.navigate('Basket'),
   };
-  useFirstPageVisit(browsing.list.props.ref, ({ quantities, query, tap }) => {
-    const additions = items
-      .map((item) => ({ item, quantity: quantities[item.id] ?? 0 }))
-      .filter(({ quantity }) => quantity > 0);
+  useFirstPageVisit(shop.id, browsing.list.props.ref, ({ wishes, query, tap }) => {
+    const lines = priceSelection(useBasket.getState().lines, items);
+    const additions: Addition[] = [];
+    for (const { itemId, choices, quantity } of wishes) {
+      const line = findLine(lines, itemId, choices);
+      const item = items.find(({ id }) => id === itemId);
+      if (line) amendLine(line.id, { quantity });
+      else if (item && quantity > 0) additions.push({ item, choices, quantity });
+    }
     if (additions.length > 0) add(...additions);
     if (query !== '') browsing.search(query);
     if (tap) answers[tap.kind](tap.value);

@@ -7,6 +7,7 @@ export function adoptFirstPageData(): void {
 }
 
 export function useFirstPageVisit(
+  _shopId: string,
   _list: RefObject<Pick<FlatList, 'getScrollableNode'> | null>,
   _onVisit: (visit: FirstPageVisit) => void,
 ): void {

@@ -8,6 +8,7 @@ import {
 import { useEffect, useEffectEvent, type RefObject } from 'react';
 import { queryClient } from '../../api/cache';
 import { operationQuery } from '../../api/hooks';
+import { earlyWishesAt, keepEarlyWishes } from './early-wishes';
 
 /** If no shop screen has come by then, the app has an error to show instead. */
 const LONGEST_WAIT_MS = 5000;
@@ -33,15 +34,20 @@ export function adoptFirstPageData(): void {
   queryClient.setQueryDefaults(queryKey, { meta });
   const updatedAt = Math.min(Date.now(), performance.timeOrigin + DATA_TRUSTED_FOR_MS);
   queryClient.setQueryData(queryKey, answer, { updatedAt });
+  if ('brief' in block.dataset) void queryClient.invalidateQueries({ queryKey });
 }
 
-function visitOf(page: HTMLElement): FirstPageVisit {
-  const chosen = Array.from(page.querySelectorAll<HTMLElement>('[data-quantity]'), ({ dataset }) => dataset);
-  const tapped = page.querySelector<HTMLButtonElement>('[aria-busy]');
+const queryOn = (page: HTMLElement | null): string => page?.querySelector('input')?.value ?? '';
+
+/** With no page there may still be wishes, from before a reload that the server did not answer. */
+function takeVisit(shopId: string, page: HTMLElement | null): FirstPageVisit {
+  const wishes = earlyWishesAt(shopId);
+  if (wishes.length > 0) keepEarlyWishes(shopId, []);
+  const tapped = page?.querySelector<HTMLButtonElement>('[aria-busy]');
   return {
-    quantities: Object.fromEntries(chosen.map(({ item = '', quantity }) => [item, Number(quantity)])),
-    query: page.querySelector('input')?.value ?? '',
-    tap: tapped && { kind: tapped.dataset.tap as FirstPageTap, value: tapped.value },
+    wishes,
+    query: queryOn(page),
+    tap: tapped ? { kind: tapped.dataset.tap as FirstPageTap, value: tapped.value } : null,
   };
 }
 
@@ -73,13 +79,14 @@ function replace(page: HTMLElement, screen: HTMLElement): void {
   screen.style.visibility = 'visible';
   (twin ?? screen.querySelector('h1'))?.focus({ preventScroll: true });
   // The next letter may come before React has drawn the search.
-  if (twin instanceof HTMLInputElement) twin.value = visitOf(page).query;
+  if (twin instanceof HTMLInputElement) twin.value = queryOn(page);
   page.remove();
   screen.style.visibility = '';
 }
 
 /** Takes the place of the page that the server drew, between two gestures, and passes on what was done there. */
 export function useFirstPageVisit(
+  shopId: string,
   listRef: RefObject<{ getScrollableNode: () => HTMLElement } | null>,
   onVisit: (visit: FirstPageVisit) => void,
 ): void {
@@ -91,21 +98,22 @@ export function useFirstPageVisit(
     let lastInUse = performance.now();
     function takeOver(): void {
       const page = firstPage();
+      if (!page) return passOn(takeVisit(shopId, null));
       const list = listRef.current?.getScrollableNode();
       const screen = list?.closest('main');
-      if (!page || !list || !screen) return;
+      if (!list || !screen) return;
       const isInUse = 'inUse' in page.dataset;
       if (isInUse) lastInUse = performance.now();
       const isReady = catchUp(list, page) || performance.now() - lastInUse > LONGEST_WAIT_FOR_ROWS_MS;
       if (isInUse || !isReady) frame = requestAnimationFrame(takeOver);
       else {
         replace(page, screen);
-        passOn(visitOf(page));
+        passOn(takeVisit(shopId, page));
       }
     }
     return () => {
       cancelAnimationFrame(frame);
       firstPage()?.remove();
     };
-  }, [listRef]);
+  }, [shopId, listRef]);
 }
