@@ -1,3 +1,4 @@
+import { describeCover } from '@butcher/core/locales/common/line-changes';
 import { DAY, HOUR, MINUTE } from '@butcher/server/platform/time/durations';
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
@@ -72,6 +73,7 @@ test('what the shop adds weeks ahead holds nothing early, and never more than wa
   const order = await book(customer, shop);
   const lines = [kept(order.lines[0]), fromCatalog(pieces(shop.chicken, 1))];
   const { proposedChange } = await shop.owner.call('change_lines', { ...about(order), lines });
+  expect(describeCover(await read(customer, order), 2700, 'en')).toContain('more than the €17.25 to be held');
   const answer = { orderId: order.id, amendmentId: proposedChange.id, accepts: true };
   expect(await customer.call('answer_change', answer)).toMatchObject({
     stage: 'booked',

@@ -172,7 +172,7 @@ export const guideText = defineText({
           },
           {
             name: 'Le jour venu',
-            text: 'Depuis la liste de découpe, **Totaux par produit** dit quoi commander aux fournisseurs. La veille, touchez **Imprimer de A à Z** : si le réseau tombe, vous avez chaque client, la place de son sac et ce qu’il doit.',
+            text: 'Depuis la liste de découpe, **Totaux par produit** dit quoi commander aux fournisseurs. La veille, touchez **De A à Z** et choisissez les jours à imprimer : si le réseau tombe, vous avez chaque client, la place de son sac et ce qu’il doit.',
           },
         ],
       },
@@ -348,7 +348,7 @@ export const guideText = defineText({
           },
           {
             name: 'On the day',
-            text: 'From the cutting list, **Totals by product** says what to order from suppliers. The day before, **Print from A to Z**: if the network fails, you have each customer, their bag’s place and what they owe.',
+            text: 'From the cutting list, **Totals by product** says what to order from suppliers. The day before, tap **A to Z** and choose the days to print: if the network fails, you have each customer, their bag’s place and what they owe.',
           },
         ],
       },

@@ -17,6 +17,8 @@ export const lineChangeText = defineText({
       `Vous paierez le poids réel. Votre carte ne sera pas débitée de plus de ${held} sans votre accord.`,
     overHold: (held: string) =>
       `C’est plus que les ${held} réservés sur votre carte : la différence pourra vous être demandée après la pesée.`,
+    overLateHold: (agreed: string) =>
+      `C’est plus que les ${agreed} qui seront réservés sur votre carte : la différence pourra vous être demandée après la pesée.`,
     made: 'Le boucher a modifié votre commande.',
     agreed: { customer: 'Avec votre accord', shop: 'Avec l’accord du client' },
     heardBy: (name: string) => `Accord recueilli par ${name}.`,
@@ -38,6 +40,8 @@ export const lineChangeText = defineText({
       `You will pay for the real weight. Your card will not be charged more than ${held} unless you agree.`,
     overHold: (held) =>
       `That is more than the ${held} held on your card: you may be asked for the difference once it is weighed.`,
+    overLateHold: (agreed) =>
+      `That is more than the ${agreed} to be held on your card: you may be asked for the difference once it is weighed.`,
     made: 'The butcher has changed your order.',
     agreed: { customer: 'With your consent', shop: 'With the customer’s consent' },
     heardBy: (name) => `Recorded by ${name}.`,
@@ -69,15 +73,17 @@ export function describeConsent(consent: Consent, reader: Side, language: Langua
   return `${agreed[reader]}, ${consents[consent]}.`;
 }
 
-/** What a new estimate means for the customer's card, while an amount is held on it. */
+/** What a new estimate means for the customer's card, while an amount is held on it or is to be. */
 export function describeCover(
   { payment }: Pick<OrderSummary, 'payment'>,
   estimateCents: number,
   language: Language,
 ): string | undefined {
-  if (payment.status !== 'held') return undefined;
-  const { withinHold, overHold } = lineChangeText[language];
-  return (estimateCents > payment.heldCents ? overHold : withinHold)(
-    formats[language].euros(payment.heldCents),
-  );
+  const { status, heldCents, lateHold } = payment;
+  if (status !== 'held' && status !== 'hold_planned') return undefined;
+  const say = lineChangeText[language];
+  const coverCents = lateHold?.agreedCents ?? heldCents;
+  const cover = formats[language].euros(coverCents);
+  if (estimateCents <= coverCents) return say.withinHold(cover);
+  return lateHold ? say.overLateHold(cover) : say.overHold(cover);
 }
