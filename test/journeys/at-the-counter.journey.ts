@@ -25,9 +25,9 @@ import {
 import { readQrCode } from '../support/qr-codes.ts';
 import { addProduct, hireStaff } from '../support/shops.ts';
 import { book, planFeast } from '../support/special-days.ts';
+import { reread } from '../support/taking.ts';
 
 const main = (page) => page.getByRole('main');
-const reread = (shop, { id }) => shop.owner.call('get_order', { orderId: id, side: 'shop' });
 
 async function addLine(page, typed, measure, quantity) {
   const search = page.getByLabel('Product, code or free text').first();

@@ -82,8 +82,10 @@ export const print = (title: string, body: Html | Html[], language: Language): P
           }
           .figure {
             width: 40%;
-            overflow-wrap: break-word;
             text-align: right;
+          }
+          article .figure {
+            overflow-wrap: break-word;
           }
           .narrow {
             width: 1%;
