@@ -1,15 +1,12 @@
-import { addEventListener as onNetworkChange, configure } from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { followMidnight } from '../api/cache';
 import { probe } from '../api/call';
 import { setOnline, useIsOnline } from '../api/connection';
 import { owedSignOut } from '../api/session';
+import { onNetworkChange } from '../device/network';
 
 const PROBE_MS = 3000;
-
-// Only our own server's answer counts. Left alone, the library would call Google from every iPhone.
-configure({ reachabilityShouldRun: () => false });
 
 /** Notices going offline, coming back, returning from the background, and midnight. */
 export function watchConnection(): () => void {
@@ -20,8 +17,8 @@ export function watchConnection(): () => void {
     probeIfOffline();
     followMidnight();
   }, PROBE_MS);
-  const stopWatchingNetwork = onNetworkChange(({ isConnected }) => {
-    if (isConnected === false) setOnline(false);
+  const stopWatchingNetwork = onNetworkChange((isCut) => {
+    if (isCut) setOnline(false);
     probeIfOffline();
   });
   const appState = AppState.addEventListener('change', (state) =>
