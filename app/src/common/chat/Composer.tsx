@@ -14,6 +14,7 @@ import { useText } from '../../device/language';
 import { IconButton } from '../../ui/Button';
 import { UnsavedGuard } from '../../ui/confirm';
 import { FormField, useSchemaForm } from '../../ui/form';
+import { useKeptThroughSignIn } from '../../ui/interrupted-forms';
 import { Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
@@ -41,7 +42,9 @@ export function Composer({ orderId, side, isOpen, onQueued }: ComposerProps): Re
   const say = useText(chatText);
   const sayOfPhoto = useText(photoText);
   const isOnline = useIsOnline();
-  const { control, submit, reset, setError } = useSchemaForm(Draft, { body: '' });
+  const form = useSchemaForm(Draft, { body: '' });
+  useKeptThroughSignIn(`chat ${side} ${orderId}`, form);
+  const { control, submit, reset, setError } = form;
   // The draft's own, so that a double tap queues it once.
   const [id, setId] = useState(randomUUID);
   const [imageUrl, setImageUrl] = useState<string | null>(null);

@@ -18,6 +18,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { UnsavedGuard, ConfirmSheet } from '../../ui/confirm';
 import { FormField, useSchemaForm } from '../../ui/form';
+import { useKeptThroughSignIn } from '../../ui/interrupted-forms';
 import { Notice } from '../../ui/Notice';
 import { PendingScreen, Screen } from '../../ui/Screen';
 import { Failure } from '../../ui/states';
@@ -63,12 +64,14 @@ function RequestForm({ shop }: { shop: Shop }): ReactNode {
   const [placed, setPlaced] = useState<Order>();
   const [earlier, setEarlier] = useState<Order>();
   const [isReplacing, setReplacing] = useState(false);
-  const { control, submit, formState, getValues } = useSchemaForm(TypedRequest, {
+  const form = useSchemaForm(TypedRequest, {
     requestText: '',
     guests: '',
     preferences: '',
     budgetCents: '',
   });
+  useKeptThroughSignIn(`request ${shop.id}`, form);
+  const { control, submit, formState, getValues } = form;
   const review = useReview(shop, { order: earlier, slot, wanted: [] });
 
   const request = useWrite('create_request', {
