@@ -58,6 +58,12 @@ test('an address is the same whatever its case and spaces, and gets five codes a
   expect(codes.sort()).toEqual(['ok', 'ok', 'ok', 'ok', 'rate_limited']);
 });
 
+test('signing in on a French device leaves an English account English', async ({ world, customer }) => {
+  const { enter } = await askForCode(world, customer.email);
+  expect(await enter()).toBe('ok');
+  expect(await customer.call('get_account', {})).toMatchObject({ language: 'en' });
+});
+
 test('sign-in says that it is unavailable while mail is down', async ({ world }) => {
   cutOff(world.mailer, 'send');
   expect(await codeOf(askForCode(world))).toBe('sign_in_unavailable');

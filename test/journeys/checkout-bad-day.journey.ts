@@ -50,12 +50,15 @@ test('bad day: each change and refusal is named before the card is asked for', a
   await signInByCode(page, world, 'odette@example.com', { name: 'Odette Martin' });
   await expectText(page, 'Bavette: €30.00 → €40.00/kg');
 
-  // No read may bring the allergen before the tap does.
-  const tapped = Promise.withResolvers<void>();
-  await page.route('**/api/get_shop', (route) => tapped.promise.then(() => route.continue()));
-  await setProduct(world, shop.beef, `allergens = '{mustard}'`);
-  await tap(page, PAY);
-  tapped.resolve();
+  /** No read may bring the change before the tap does. */
+  async function payAfter(change: string) {
+    const tapped = Promise.withResolvers<void>();
+    await page.route('**/api/get_shop', (route) => tapped.promise.then(() => route.continue()));
+    await setProduct(world, shop.beef, change);
+    await tap(page, PAY);
+    tapped.resolve();
+  }
+  await payAfter(`allergens = '{mustard}'`);
   await expectText(page, 'Bavette, allergens: not stated → mustard');
   await inspect(page, 'checkout-changed');
   await expect(sheet(page)).toBeHidden();
@@ -71,6 +74,14 @@ test('bad day: each change and refusal is named before the card is asked for', a
   await expect(button(page, PAY)).toBeDisabled();
   await tap(page, 'Change the time');
   await radio(page, '16:00').click();
+  await expect(button(page, PAY)).toBeEnabled();
+
+  await payAfter(`sold_out_on = '2027-01-12'`);
+  await expectText(page, 'Bavette: sold out today');
+  await expect(button(page, PAY)).toBeDisabled();
+  await tap(page, 'Change the time');
+  await radio(page, 'Wed 13').click();
+  await radio(page, '10:00').click();
   await tap(page, PAY);
   await payWith(page, 'approve');
   await expect(heading(page, 'Confirmed')).toBeVisible();

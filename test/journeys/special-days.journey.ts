@@ -197,6 +197,12 @@ test('special days: an order is moved to them, enlarged and given another card',
   await expectText(page, 'at most €34.50 will be held on it on Saturday 13 February');
   await tap(page, 'Change with obligation to pay');
   await saveCard(page, 'later_expire');
+  await expect(button(page, 'Change the card')).toBeVisible();
+  await expect(page).toHaveURL(`/orders/${order.id}`);
+
+  await page.goto('/account');
+  await tapAndConfirm(page, new RegExp(`^Remove .*${TEST_CARDS.later_expire.slice(-4)}`), 'Remove the card');
+  await tap(page, 'See the order');
   await tap(page, 'Change the card');
   await expect(sheet(page)).toContainText('at most €34.50');
   await inspect(page, 'special-card-change');
