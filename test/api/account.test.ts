@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { test } from '../support/api-test.ts';
-import { placeOrder } from '../support/ordering.ts';
+import { enterCard, placeOrder, prepareCheckout } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
 
 test('the shop sees a new name and phone, and a blank phone removes it', async ({ shop, customer }) => {
@@ -30,6 +30,18 @@ test('the card page follows the language last set', async ({ shop, customer }) =
     kind: 'hold',
   });
   expect(await (await fetch(url)).text()).toContain('lang="fr"');
+});
+
+test('a decline is in the language of the screen that asked for the card, and the account keeps its own', async ({
+  shop,
+  customer,
+}) => {
+  const checkout = await prepareCheckout(customer, shop);
+  const payment = await enterCard(customer, shop, 1725, { card: 'decline', language: 'fr' });
+  await expect(customer.call('create_order', { ...checkout, payment })).rejects.toMatchObject({
+    details: { providerMessage: expect.stringContaining('Votre carte a été refusée') },
+  });
+  expect((await customer.call('get_account', {})).language).toBe('en');
 });
 
 test('a passkey is listed and removed by its owner alone', async ({ world, customer }) => {

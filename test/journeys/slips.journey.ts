@@ -53,7 +53,8 @@ test('bad day: an error comes into view, and goes with its cause', async ({ open
   const order = await placeOrder(customer, shop);
   const page = await open(customer, `/orders/${order.id}`, { viewport: { width: 390, height: 500 } });
   await page.route('**/api/cancel_order', (route) => route.abort());
-  await tapAndConfirm(page, 'Cancel the order');
+  await doubleTap(page, 'Cancel the order');
+  await tap(sheet(page), 'Cancel the order');
   await expect(text(page, 'No connection')).toBeInViewport({ ratio: 1 });
   await expectText(page, 'It is back, so you can try again');
   await expect(text(page, 'No connection')).toBeHidden();
@@ -138,4 +139,12 @@ test('bad day: alcohol added to an order asks for 18, and the button stays in si
   await tap(page, /^Modifier avec/);
   await expect(text(page, 'Confirmez votre âge')).toBeInViewport({ ratio: 1 });
   await expect(button(page, /^Modifier avec/)).toBeInViewport({ ratio: 1 });
+
+  await test.step('the card page and its decline are in French too, although the account is English', async () => {
+    await page.getByRole('switch').click();
+    await tap(page, /^Modifier avec/);
+    await expect(field(page.frameLocator('iframe'), 'Numéro de carte')).toBeVisible();
+    await payWith(page, 'decline');
+    await expectText(page, 'Votre carte a été refusée');
+  });
 });

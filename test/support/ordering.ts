@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Call } from '@butcher/core/contract/client';
+import type { InputOf } from '@butcher/core/contract/operations';
 import type { BasketLine } from '@butcher/core/contract/order-lines';
 import type { PaymentOutcome } from '@butcher/core/contract/ordering';
 import type { Order } from '@butcher/core/contract/orders';
@@ -46,12 +47,12 @@ export async function enterCard(
   customer: Caller,
   shop: { id: string },
   amountCents: number,
-  { card = 'approve', kind = 'hold' }: { card?: CardBehaviour; kind?: 'hold' | 'sale' | 'save' } = {},
+  { card = 'approve', ...session }: { card?: CardBehaviour } & Partial<InputOf<'open_payment_session'>> = {},
 ) {
   const { sessionId, url } = await customer.call('open_payment_session', {
     shopId: shop.id,
     amountCents,
-    kind,
+    ...session,
   });
   const { methodToken } = await submit(url, { number: TEST_CARDS[card] });
   return { sessionId, methodToken, amountCents };

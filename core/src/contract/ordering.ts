@@ -1,6 +1,18 @@
 import * as v from 'valibot';
 import { LIMITS } from '../rules/limits.ts';
-import { cents, Count, Guests, Id, Instant, listOf, Note, orBlank, ParisDate, text } from './fields.ts';
+import {
+  cents,
+  Count,
+  Guests,
+  Id,
+  Instant,
+  Language,
+  listOf,
+  Note,
+  orBlank,
+  ParisDate,
+  text,
+} from './fields.ts';
 import type { OperationGroup } from './operation.ts';
 import { BasketLine, linesOf, Quantity } from './order-lines.ts';
 import { IfMissing, AboutOrder, AboutOrderAs, AboutOrderVersion, Order, OrderSummary } from './orders.ts';
@@ -41,6 +53,8 @@ export const orderingOperations = {
       draftId: v.optional(Id),
       /** It is to pay for what the shop has not yet taken on, such as an edit or a proposal. */
       isForNewTerms: v.optional(v.boolean(), false),
+      /** Of the card page, the bank's challenge and a decline's reason. Left out, it is the account's. */
+      language: v.optional(Language),
     }),
     output: v.object({ sessionId: Id, url: v.string() }),
   },

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@butcher/core/contract/errors';
+import type { Language } from '@butcher/core/locales/text';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { sql, type Selectable } from 'kysely';
 import type { Transaction } from '../platform/db/database.ts';
@@ -13,8 +14,8 @@ import { orUnavailable } from './patience.ts';
 
 const SESSION_LIFETIME = HOUR;
 
-const callerLanguage = sql<NonNullable<PaymentStep['language']>>`(
-  select language from profiles where id = app.user_id()
+const sessionLanguage = sql<Language>`coalesce(
+  payment_sessions.language, (select language from profiles where id = app.user_id())
 )`.as('language');
 
 const insertSession = precompile((session: Selectable<PaymentSessions> & { now: Date }) =>
@@ -22,21 +23,21 @@ const insertSession = precompile((session: Selectable<PaymentSessions> & { now: 
     .with('opened', (cte) =>
       cte
         .insertInto('paymentSessions')
-        .columns(['id', 'customerId', 'shopId', 'kind', 'amountCents', 'expiresAt'])
+        .columns(['id', 'customerId', 'shopId', 'kind', 'amountCents', 'language', 'expiresAt'])
         .expression(
-          sql`select ${session.id}, ${session.customerId}, id, ${session.kind}, ${session.amountCents}, ${session.expiresAt}
+          sql`select ${session.id}, ${session.customerId}, id, ${session.kind}, ${session.amountCents},
+                ${session.language}, ${session.expiresAt}
               from shops where id = ${session.shopId} and ${sql.lit(LIMITS.unusedPaymentSessions)} > (
                 select count(*) from payment_sessions where customer_id = app.user_id() and expires_at > ${session.now}
               )`,
         )
-        .returning('id'),
+        .returning(sessionLanguage),
     )
     .selectFrom('shops')
     .select([
       'paymentAccount',
       'cardsBlocked',
-      callerLanguage,
-      sql<boolean>`exists (select from opened)`.as('isOpened'),
+      sql<Language | null>`(select language from opened)`.as('openedIn'),
     ])
     .where('id', '=', session.shopId),
 );
@@ -44,25 +45,25 @@ const insertSession = precompile((session: Selectable<PaymentSessions> & { now: 
 /** The gateway is asked only once `admission` has resolved. */
 export async function openSession(
   context: Context,
-  input: Pick<Selectable<PaymentSessions>, 'shopId' | 'kind' | 'amountCents'>,
+  input: Pick<Selectable<PaymentSessions>, 'shopId' | 'kind' | 'amountCents'> & { language?: Language },
   admission: Promise<void>,
 ): Promise<{ sessionId: string; url: string }> {
   const { db, caller, clock, gateway } = context;
   const now = clock.now();
   const key = randomUUID();
-  const session = { ...input, customerId: caller.profileId };
+  const session = { ...input, customerId: caller.profileId, language: input.language ?? null };
   const expiresAt = after(now, SESSION_LIFETIME);
   const [[payee]] = await Promise.all([
     db.asClerk(caller).run(insertSession({ ...session, id: key, expiresAt, now })),
     admission,
   ]);
   if (!payee) throw new ApiError('shop_unavailable');
-  const { paymentAccount, language, isOpened } = payee;
+  const { paymentAccount, openedIn } = payee;
   if (!takesCards(payee, gateway)) throw new ApiError('shop_paused');
-  if (!isOpened) throw new ApiError('rate_limited', { retryAfterSeconds: SESSION_LIFETIME / SECOND });
+  if (!openedIn) throw new ApiError('rate_limited', { retryAfterSeconds: SESSION_LIFETIME / SECOND });
   const { url } = await orUnavailable(
     context,
-    gateway.openSession({ ...session, key, paymentAccount, language }),
+    gateway.openSession({ ...session, key, paymentAccount, language: openedIn }),
   );
   return { sessionId: key, url };
 }
@@ -74,7 +75,7 @@ const deleteSession = precompile(({ sessionId, now }: { sessionId: string; now: 
     .deleteFrom('paymentSessions')
     .where('id', '=', sessionId)
     .where('expiresAt', '>', now)
-    .returning(['shopId', 'kind', 'amountCents', callerLanguage])
+    .returning(['shopId', 'kind', 'amountCents', sessionLanguage])
     .returning(
       sql<string | null>`(select payment_account from shops where id = shop_id)`.as('paymentAccount'),
     ),

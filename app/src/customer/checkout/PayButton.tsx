@@ -13,7 +13,7 @@ import { call } from '../../api/call';
 import { useWrite } from '../../api/hooks';
 import { rememberOrder } from '../../api/orders';
 import { tick } from '../../device/haptics';
-import { useText } from '../../device/language';
+import { useLanguage, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
@@ -81,6 +81,7 @@ export function PayButton({
 }: PayButtonProps): ReactNode {
   const say = useText(checkoutText);
   const { retry } = useText(basicText);
+  const language = useLanguage();
   const [page, setPage] = useState<GatewayPage | null>(null);
   const [isAbandoning, setAbandoning] = useState(false);
   const abandon = useWrite('abandon_payment');
@@ -105,6 +106,7 @@ export function PayButton({
           amountCents: seen.amountCents,
           draftId,
           isForNewTerms: seen.review !== undefined,
+          language,
         }),
       ]);
       return stands ? { ...session, amountCents: seen.amountCents } : null;

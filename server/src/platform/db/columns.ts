@@ -78,6 +78,7 @@ export interface Columns {
   'scale_layouts.unit': ScaleLayout['unit'];
   'scanned_weights.labels': CountedLabel[];
   'payment_sessions.kind': 'hold' | 'sale' | 'save';
+  'payment_sessions.language': Language | null;
   'payment_steps.kind': 'hold' | 'sale' | 'save' | 'capture' | 'void' | 'refund';
   /**
    * In flight: `pending` is to be sent, `waiting` is up to the customer or the bank, `stuck` is too old to send.
