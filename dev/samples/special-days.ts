@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { addDays } from '@butcher/core/rules/dates';
 import type { Transaction } from '@butcher/server/platform/db/database';
 import { insertRow, query, takeLock } from '@butcher/server/platform/db/statements';
-import { addDays } from '@butcher/server/platform/time/paris';
 import { sql } from 'kysely';
 import type { SampleProduct } from './products.ts';
 import { ownerEmailOf } from './shops.ts';

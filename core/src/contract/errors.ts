@@ -1,4 +1,4 @@
-import type { FieldProblems } from './problems.ts';
+import type { FieldProblems, Rule } from './problems.ts';
 
 /** The closed list of failures, with their HTTP status. */
 export const ERROR_STATUS = {
@@ -101,3 +101,7 @@ export class ApiError extends Error {
     return ERROR_STATUS[this.code] >= 500 || this.code === 'update_required';
   }
 }
+
+/** Refuses one field of the input, named by its dotted path. */
+export const invalidField = (path: string, rule: Rule, limit?: number): ApiError =>
+  new ApiError('invalid_input', { fields: { [path]: { rule, limit } } });

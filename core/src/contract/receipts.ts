@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { daysBetween } from '../rules/dates.ts';
 import { Count, Id, Language, Moment, ParisDate, VatRate } from './fields.ts';
 import type { OperationGroup } from './operation.ts';
 import { OrderLine } from './order-lines.ts';
@@ -46,8 +47,7 @@ export const LONGEST_SPAN_DAYS = 366;
 const Span = v.object({ firstDate: ParisDate, lastDate: ParisDate });
 export type Span = v.InferOutput<typeof Span>;
 
-export const daysIn = ({ firstDate, lastDate }: Span): number =>
-  1 + (Date.parse(lastDate) - Date.parse(firstDate)) / 86_400_000;
+export const daysIn = ({ firstDate, lastDate }: Span): number => 1 + daysBetween(firstDate, lastDate);
 
 /** In Paris: today, this week from Monday, this month, a month such as `2027-01`, or any dates up to a year apart. */
 const Period = v.union([v.picklist(['today', 'week', 'month']), Month, Span]);

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { daysBetween, SPECIAL_LIMITS } from '../rules/special-days.ts';
+import { daysBetween } from '../rules/dates.ts';
+import { SPECIAL_LIMITS } from '../rules/special-days.ts';
 import { Count, Id, listOf, Name, ParisDate } from './fields.ts';
 import { QuantityLimit } from './occasions.ts';
 import { rule } from './problems.ts';

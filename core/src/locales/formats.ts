@@ -1,10 +1,10 @@
 import type { Moment } from '../contract/fields.ts';
 import type { Measure, Offer, OrderLine } from '../contract/order-lines.ts';
 import type { OpeningPeriod } from '../contract/shops.ts';
+import { DAY_MS, daysBetween } from '../rules/dates.ts';
 import { measureOf, quantityOf } from '../rules/offers.ts';
 import { countEn, countFr, defineText, type Language, type Translated } from './text.ts';
 
-const DAY_MS = 86_400_000;
 const A_SUNDAY = Date.UTC(2023, 0, 1);
 
 const words = defineText({
@@ -113,7 +113,7 @@ function createFormats(language: Language): Formats {
     weekday: (index) => weekday(A_SUNDAY + index * DAY_MS),
     date: (date) => say.ordinalDay(fullDate(date)),
     day: (date, today = '') =>
-      say.nearDays[(Date.parse(date) - Date.parse(today)) / DAY_MS + 1] ?? say.ordinalDay(dayAndMonth(date)),
+      say.nearDays[daysBetween(today, date) + 1] ?? say.ordinalDay(dayAndMonth(date)),
     dayTile: (date) => ({ label: capitalize(shortWeekday(date)), detail: String(Number(date.slice(8))) }),
     moment: ({ date, time }, today) => `${format.day(date, today)} ${say.at} ${say.time(time)}`,
   };

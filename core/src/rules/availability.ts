@@ -1,6 +1,7 @@
 import type { Product } from '../contract/catalog.ts';
 import type { Moment } from '../contract/fields.ts';
 import type { Occasion, Stock } from '../contract/occasions.ts';
+import { weekdayOf } from './dates.ts';
 import type { Season } from './special-days.ts';
 
 const HOUR_MS = 3_600_000;
@@ -26,8 +27,7 @@ export function whyUnavailable(
   const isOnDate = ({ dates }: Occasion): boolean => dates.includes(slot.date);
   if (notFor.some(isOnDate) || (onlyFor.length > 0 && !onlyFor.some(isOnDate))) return 'season';
   // What is kept for special days is sold on them, whatever their weekday.
-  if (weekdays && onlyFor.length === 0 && !weekdays.includes(new Date(slot.date).getUTCDay()))
-    return 'weekday';
+  if (weekdays && onlyFor.length === 0 && !weekdays.includes(weekdayOf(slot.date))) return 'weekday';
   if (noticeHours && Date.parse(slot.at) - now.getTime() < noticeHours * HOUR_MS) return 'notice';
   return null;
 }

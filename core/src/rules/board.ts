@@ -1,8 +1,7 @@
 import type { Board } from '../contract/board.ts';
 import type { OrderSummary } from '../contract/orders.ts';
+import { daysBetween } from './dates.ts';
 import { isOpen, isUnpaid } from './order-states.ts';
-
-const DAY_MS = 86_400_000;
 
 const WITHOUT_ITS_HOLD = ['hold_failed', 'hold_lapsed', 'part_paid'];
 
@@ -12,8 +11,7 @@ export const hasCardTrouble = (
   today: string,
 ): boolean =>
   isOpen(state) &&
-  (WITHOUT_ITS_HOLD.includes(status) ||
-    (weighBy !== null && Date.parse(weighBy.date) - Date.parse(today) <= DAY_MS));
+  (WITHOUT_ITS_HOLD.includes(status) || (weighBy !== null && daysBetween(today, weighBy.date) <= 1));
 
 /** What the board keeps in sight, whichever day it shows. */
 const CONCERNS = {

@@ -1,15 +1,9 @@
+import { digitsOf } from './phone-numbers.ts';
 import { fold } from './search.ts';
 
 export const MOST_CONTACTS_FOUND = 5;
 
 export const hasLetters = (typed: string): boolean => /\p{L}/u.test(typed);
-
-/** A French number as it is dialled at home, so that "+33 6 12" finds "06 12". */
-const digitsOf = (phone: string): string =>
-  phone
-    .replace(/[^\d+]/g, '')
-    .replace(/^(?:\+|00)330?/, '0')
-    .replace('+', '');
 
 export const searchKeyOf = ({ name, phone }: { name: string; phone: string | null }): string =>
   `${fold(name).replaceAll(' ', '')} ${digitsOf(phone ?? '')}`;

@@ -18,6 +18,8 @@ export const LIMITS = {
   unfinishedCheckouts: 3,
   unusedPaymentSessions: 30,
   piecesByStaff: 999,
+  /** For a customer, special days apart. A hold lasts no longer. */
+  daysAhead: 7,
   daysAheadByStaff: 366,
   ordersSeenAtOnce: 2000,
   bagPlaceLength: 20,

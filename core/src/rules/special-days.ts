@@ -1,8 +1,6 @@
 import type { Occasion } from '../contract/occasions.ts';
 import { SHOP_LIMITS } from './shop-limits.ts';
 
-const DAY_MS = 86_400_000;
-
 export const SPECIAL_LIMITS = {
   /** Past ones included, which are kept to be copied. */
   perShop: 40,
@@ -13,11 +11,6 @@ export const SPECIAL_LIMITS = {
   items: 1000,
   limitedItems: 50,
 } as const;
-
-export const daysBetween = (from: string, to: string): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
-
-export const daysAfter = (date: string, days: number): string =>
-  new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 
 /** The special days that an item is kept for, and those that it is left out of. */
 export interface Season {

@@ -8,18 +8,12 @@ import type { Transaction } from '../platform/db/database.ts';
 import { precompile, query } from '../platform/db/statements.ts';
 import type { Answer, Handler } from '../platform/http/handlers.ts';
 import { before, DAY } from '../platform/time/durations.ts';
-import { parisDate, parisDay } from '../platform/time/paris.ts';
+import { parisDate, parisDays, type ShopDays } from '../platform/time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
 
 /** Most shops get all their days in one answer, and so have them offline too. */
 const NEAREST_ORDERS = 300;
 const UNCOLLECTED_IN_SIGHT = 7 * DAY;
-
-interface ShopDay {
-  shopId: string;
-  since: Date;
-  until: Date;
-}
 
 /** Each source is one index range, so that a shop's past orders are never read. */
 const summariesFrom = (...sources: RawBuilder<unknown>[]): typeof orderSummaries =>
@@ -28,20 +22,20 @@ const summariesFrom = (...sources: RawBuilder<unknown>[]): typeof orderSummaries
     .orderBy('slotStart')
     .orderBy('number');
 
-const ofDay = ({ shopId, since, until }: ShopDay): RawBuilder<unknown> =>
+const ofDay = ({ shopId, since, until }: ShopDays): RawBuilder<unknown> =>
   sql`select id from orders where shop_id = ${shopId} and slot_start >= ${since} and slot_start < ${until}
     and (closed_at is null or state = 'collected')`;
 
-const selectDay = precompile((day: ShopDay) => summariesFrom(ofDay(day)));
+const selectDay = precompile((day: ShopDays) => summariesFrom(ofDay(day)));
 
-const selectAll = precompile((today: ShopDay) =>
+const selectAll = precompile((today: ShopDays) =>
   summariesFrom(
     ofDay(today),
     sql`select id from orders where shop_id = ${today.shopId} and closed_at is null`,
   ),
 );
 
-const selectNearest = precompile((today: ShopDay & { openIds: string[]; closedSince: Date }) =>
+const selectNearest = precompile((today: ShopDays & { openIds: string[]; closedSince: Date }) =>
   summariesFrom(
     ofDay(today),
     sql`select unnest(${today.openIds}::uuid[])`,
@@ -96,13 +90,13 @@ export const getBoard: Handler<'get_board'> = ({ shopId, day }, context) =>
       today,
       orders: encodeSummaries(await tx.run(statement), 'shop', now),
     });
-    if (day === undefined) return read(selectAll({ shopId, ...parisDay(today) }));
-    if (day !== 'nearest') return read(selectDay({ shopId, ...parisDay(day) }));
+    if (day === undefined) return read(selectAll({ shopId, ...parisDays(today) }));
+    if (day !== 'nearest') return read(selectDay({ shopId, ...parisDays(day) }));
 
     const { openIds, laterDays } = await chooseNearest(tx, shopId, now);
     const closedSince = before(now, UNCOLLECTED_IN_SIGHT);
     return {
-      ...(await read(selectNearest({ shopId, ...parisDay(today), openIds, closedSince }))),
+      ...(await read(selectNearest({ shopId, ...parisDays(today), openIds, closedSince }))),
       laterDays,
     };
   });

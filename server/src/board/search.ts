@@ -1,3 +1,4 @@
+import { hasLetters } from '@butcher/core/rules/contacts';
 import { orderNumberIn } from '@butcher/core/rules/order-numbers';
 import { digitsOf } from '@butcher/core/rules/phone-numbers';
 import { matcherFor } from '@butcher/core/rules/search';
@@ -36,7 +37,7 @@ const selectOfContacts = precompile(
 );
 
 async function ordersOfPeople(tx: Transaction, shopId: string, typed: string): Promise<Match[]> {
-  const isName = /\p{L}/u.test(typed);
+  const isName = hasLetters(typed);
   const digits = digitsOf(typed);
   if (isName ? orderNumberIn(typed) !== null : digits.length < FEWEST_PHONE_DIGITS) return [];
 

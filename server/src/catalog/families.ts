@@ -1,4 +1,4 @@
-import { ApiError } from '@butcher/core/contract/errors';
+import { ApiError, invalidField } from '@butcher/core/contract/errors';
 import { familiesOf, moveBefore, spellingOf } from '@butcher/core/rules/families';
 import { nameKey } from '@butcher/core/rules/item-names';
 import { sql } from 'kysely';
@@ -57,7 +57,7 @@ export const renameFamily: Handler<'rename_family'> = ({ shopId, family, name: t
     );
     if (members.length === 0) throw new ApiError('changed_elsewhere');
     if (new Set(members.map((member) => nameKey(member.name))).size < members.length)
-      throw new ApiError('invalid_input', { fields: { name: { rule: 'duplicate' } } });
+      throw invalidField('name', 'duplicate');
     const order = others.includes(name) ? others : families.map((each) => (each === family ? name : each));
     void tx.run(storeFamilyOrder(shopId, order));
     return {};

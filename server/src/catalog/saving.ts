@@ -1,4 +1,4 @@
-import { ApiError } from '@butcher/core/contract/errors';
+import { ApiError, invalidField } from '@butcher/core/contract/errors';
 import { CATALOG_LIMITS } from '@butcher/core/rules/catalog-limits';
 import { familiesOf, spellingOf } from '@butcher/core/rules/families';
 import { productKey } from '@butcher/core/rules/item-names';
@@ -55,8 +55,7 @@ async function admit(tx: Transaction, table: Table, item: Saved, version?: strin
   const { family: typed = items.find(({ id }) => id === item.id)?.family ?? null } = item;
   const family = typed && spellingOf(typed, familiesOf(others, []));
   const key = productKey({ ...item, family });
-  if (others.some((other) => productKey(other) === key))
-    throw new ApiError('invalid_input', { fields: { name: { rule: 'duplicate' } } });
+  if (others.some((other) => productKey(other) === key)) throw invalidField('name', 'duplicate');
   return family;
 }
 
@@ -77,7 +76,7 @@ export const saveProduct: Handler<'save_product'> = ({ version, ...product }, { 
       )
       .then(firstOrRefuse);
     if (product.usualQuantity && !allowsQuantity(offerOfProduct(saved), product.usualQuantity))
-      throw new ApiError('invalid_input', { fields: { usualQuantity: { rule: 'quantity' } } });
+      throw invalidField('usualQuantity', 'quantity');
     return saved;
   });
 

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { CUSTOMER_NAME } from '../platform/db/fragments.ts';
 import { precompile, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
-import { addDays, parisDate, parisInstant, parisMoment } from '../platform/time/paris.ts';
+import { parisDate, parisDays, parisMoment } from '../platform/time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
 
 const selectLines = precompile(
@@ -38,7 +38,7 @@ const selectLines = precompile(
 
 export const listSoldOutLines: Handler<'list_sold_out_lines'> = async ({ shopId }, context) => {
   const today = parisDate(context.clock.now());
-  const midnight = parisInstant(addDays(today, 1));
+  const midnight = parisDays(today).until;
   const rows = await asStaff(context, shopId, (tx) => tx.run(selectLines({ shopId, today, midnight })));
   return { lines: rows.map(({ slotStart, ...line }) => ({ ...line, slot: parisMoment(slotStart) })) };
 };

@@ -1,4 +1,4 @@
-import { ApiError } from '@butcher/core/contract/errors';
+import { ApiError, invalidField } from '@butcher/core/contract/errors';
 import type { ValidInputOf } from '@butcher/core/contract/operations';
 import { CHAT_LIMITS } from '@butcher/core/rules/chat';
 import { recordNotifications } from '../notifications/routes.ts';
@@ -52,7 +52,7 @@ export const sendMessage: Handler<'send_message'> = (input, { db, caller, clock 
       ),
     ]);
     if (earlier?.senderId === caller.profileId) return messageOf(earlier);
-    if (earlier) throw new ApiError('invalid_input', { fields: { id: { rule: 'duplicate' } } });
+    if (earlier) throw invalidField('id', 'duplicate');
     if (!isOpen) throw new ApiError('chat_closed');
 
     const message = { ...input, ...parties, senderId: caller.profileId, createdAt: clock.now() };

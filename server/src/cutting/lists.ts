@@ -1,35 +1,24 @@
 import type { BoxedProduct, OrderToCut } from '@butcher/core/contract/cutting';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import { cutsOf } from '@butcher/core/rules/cutting';
+import { addDays } from '@butcher/core/rules/dates';
 import { familiesOf } from '@butcher/core/rules/families';
 import { nameKey } from '@butcher/core/rules/item-names';
 import { sql } from 'kysely';
 import { ordersWithWholeLines, summaryOf } from '../orders/views.ts';
 import type { Transaction } from '../platform/db/database.ts';
+import { CUSTOMER_PHONE } from '../platform/db/fragments.ts';
 import { precompile, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
-import { addDays, parisDate, parisDay } from '../platform/time/paris.ts';
+import { parisDate, parisDays, type ShopDays } from '../platform/time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
 import { STORED_TICKS, ticksOf } from './ticks.ts';
 
 const IS_IN_SHOP = sql<boolean>`closed_at is null and state in ('booked', 'paid', 'preparing', 'ready')`;
 
-interface Period {
-  shopId: string;
-  since: Date;
-  until: Date;
-}
-
-const selectOrders = precompile(({ shopId, since, until }: Period) =>
+const selectOrders = precompile(({ shopId, since, until }: ShopDays) =>
   ordersWithWholeLines
-    .select([
-      'teamNote',
-      STORED_TICKS,
-      sql<string | null>`coalesce(
-        (select phone from profiles where id = orders.customer_id),
-        (select phone from contacts where shop_id = orders.shop_id and id = orders.contact_id)
-      )`.as('customerPhone'),
-    ])
+    .select(['teamNote', STORED_TICKS, CUSTOMER_PHONE])
     .where('shopId', '=', shopId)
     .where('slotStart', '>=', since)
     .where('slotStart', '<', until)
@@ -60,7 +49,7 @@ async function readBoxedProducts(
 
 async function readPeriod(
   tx: Transaction,
-  period: Period,
+  period: ShopDays,
   now: Date,
 ): Promise<{ orders: OrderToCut[]; boxedProducts: BoxedProduct[]; families: string[] }> {
   const [rows, [shop]] = await Promise.all([
@@ -99,7 +88,7 @@ export const getCuttingList: Handler<'get_cutting_list'> = ({ shopId, ...asked }
         .orderBy('date'),
     );
     const date = asked.date ?? days.find((day) => day.date >= today)?.date ?? today;
-    return { today, date, days, ...(await readPeriod(tx, { shopId, ...parisDay(date) }, now)) };
+    return { today, date, days, ...(await readPeriod(tx, { shopId, ...parisDays(date) }, now)) };
   });
 
 export const getProductTotals: Handler<'get_product_totals'> = ({ shopId, ...asked }, context) =>
@@ -108,7 +97,7 @@ export const getProductTotals: Handler<'get_product_totals'> = ({ shopId, ...ask
     const today = parisDate(now);
     const { from: one = today, to: other = addDays(one, 6) } = asked;
     const [from, to] = one <= other ? [one, other] : [other, one];
-    const period = { shopId, since: parisDay(from).since, until: parisDay(to).until };
+    const period = { shopId, ...parisDays(from, to) };
     const { orders, boxedProducts, families } = await readPeriod(tx, period, now);
     const products = cutsOf(orders, boxedProducts).map(({ id, label, family, totals, orderCount }) => ({
       id,

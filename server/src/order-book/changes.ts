@@ -1,7 +1,6 @@
-import { ApiError } from '@butcher/core/contract/errors';
+import { ApiError, invalidField } from '@butcher/core/contract/errors';
 import type { Consent } from '@butcher/core/contract/orders';
 import { agreedLinesAfter, consentNeeded } from '@butcher/core/rules/consent';
-import { sql } from 'kysely';
 import { act } from '../orders/act.ts';
 import { actOnAmountDue } from '../orders/actions/supplements.ts';
 import { reopenWeighing } from '../orders/actions/weighing.ts';
@@ -13,21 +12,17 @@ import {
   type Amendment,
 } from '../orders/model/amendments.ts';
 import type { OrderChange } from '../orders/model/order-change.ts';
+import { CALLER_NAME } from '../platform/db/fragments.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import { query, updateRow } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { priceStaffLines } from './staff-lines.ts';
 
-const selectOwnName = query
-  .selectFrom('profiles')
-  .select('displayName')
-  .where('id', '=', sql<string>`app.user_id()`);
-
 /** The timeline names whoever heard a spoken consent. */
 async function apply(change: OrderChange, amendment: Amendment, consent: Consent | undefined): Promise<void> {
   const isSpoken = consent === 'telephone' || consent === 'counter';
-  const [hearer] = isSpoken ? await change.lock.tx.run(selectOwnName) : [];
-  applyAmendment(change, amendment, consent ? 'customer' : 'rules', consent, hearer?.displayName);
+  const [hearer] = isSpoken ? await change.lock.tx.run(query.selectNoFrom(CALLER_NAME.as('name'))) : [];
+  applyAmendment(change, amendment, consent ? 'customer' : 'rules', consent, hearer?.name);
   change.notify(consent === 'app' ? 'change_accepted' : 'lines_changed');
 }
 
@@ -36,8 +31,7 @@ export const changeLines: Handler<'change_lines'> = (input, context) =>
     const { lock, scope, order } = change;
     const lines = await priceStaffLines(change, input.lines);
     const amendment = proposeAmendment(lock, scope, { slotStart: order.slotStart, lines });
-    if (amendment.lineChanges.length === 0)
-      throw new ApiError('invalid_input', { fields: { lines: { rule: 'invalid' } } });
+    if (amendment.lineChanges.length === 0) throw invalidField('lines', 'invalid');
     const before = { ...order, lines: change.lines };
     const after = lines.map((line, index) => ({ ...input.lines[index], ...line }));
     const needed = consentNeeded(before, after);
@@ -61,8 +55,7 @@ export const answerChange: Handler<'answer_change'> = ({ amendmentId: id, accept
     const isCustomer = input.side === 'customer';
     const consent = isCustomer ? 'app' : input.consent;
     if (order.proposedAmendmentId !== id) throw new ApiError('order_changed');
-    if (accepts && !consent)
-      throw new ApiError('invalid_input', { fields: { consent: { rule: 'required' } } });
+    if (accepts && !consent) throw invalidField('consent', 'required');
 
     const amendment = firstOrRefuse(await lock.tx.run(selectAmendment({ orderId: order.id, id })));
     change.revise({ proposedAmendmentId: null, ...(isCustomer && { unseenSince: lock.now }) });

@@ -1,14 +1,14 @@
 import type { OutputOf } from '@butcher/core/contract/operations';
 import type { TakenOrder } from '@butcher/core/contract/order-book';
 import { HALF_DAYS, isHalfDay } from '@butcher/core/rules/pickup-warnings';
-import { sql } from 'kysely';
 import type { Transaction } from '../platform/db/database.ts';
+import { CALLER_WORKS_THERE } from '../platform/db/fragments.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import { query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
-import { parisDate, parisDay, parisInstant, parisMoment } from '../platform/time/paris.ts';
+import { parisDate, parisDays, parisInstant, parisMoment } from '../platform/time/paris.ts';
 import { hoursOn, minutesOf, slotsOn } from '../slots/calendar.ts';
-import { limitsFrom, stocksOn } from '../slots/quantities.ts';
+import { readStocks } from '../slots/quantities.ts';
 import { SCHEDULE_COLUMNS } from '../slots/schedule.ts';
 
 type DayLoad = Pick<OutputOf<'get_day_load'>, 'slots'> & { hours: { start: string; end: string }[] };
@@ -18,17 +18,13 @@ export async function readDayLoad(
   tx: Transaction,
   shopId: string,
   date: string,
-  orderId?: string,
+  orderId: string | null,
 ): Promise<DayLoad> {
-  const { since, until } = parisDay(date);
+  const { since, until } = parisDays(date);
   const [schedule, bookings] = await Promise.all([
     tx
       .run(
-        query
-          .selectFrom('shops')
-          .select(SCHEDULE_COLUMNS)
-          .where('id', '=', shopId)
-          .where(sql<boolean>`app.works_at(id)`),
+        query.selectFrom('shops').select(SCHEDULE_COLUMNS).where('id', '=', shopId).where(CALLER_WORKS_THERE),
       )
       .then(firstOrRefuse),
     tx.run(
@@ -69,19 +65,15 @@ export function timesOf(
 }
 
 export const getDayLoad: Handler<'get_day_load'> = async (
-  { shopId, orderId, ...asked },
+  { shopId, orderId = null, ...asked },
   { db, caller, clock },
 ) => {
   const today = parisDate(clock.now());
   const { date = today } = asked;
-  const limited = query
-    .selectFrom('shops')
-    .select(limitsFrom(date, sql`array[${orderId ?? null}::uuid]`))
-    .where('id', '=', shopId);
-  const [{ hours, slots }, { limits }] = await db
+  const [{ hours, slots }, limits] = await db
     .asUser(caller)
     .transaction((tx) =>
-      Promise.all([readDayLoad(tx, shopId, date, orderId), tx.run(limited).then(firstOrRefuse)]),
+      Promise.all([readDayLoad(tx, shopId, date, orderId), readStocks(tx, { shopId, date, orderId })]),
     );
-  return { today, date, isClosed: hours.length === 0, slots, limits: stocksOn([date], limits) };
+  return { today, date, isClosed: hours.length === 0, slots, limits };
 };

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { markRead } from '../notifications/inbox.ts';
 import { act } from '../orders/act.ts';
 import { requireRole } from '../platform/db/access.ts';
-import { idAmong } from '../platform/db/fragments.ts';
+import { CALLER_WORKS_THERE, idAmong } from '../platform/db/fragments.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import { query, takeLock } from '../platform/db/statements.ts';
 import type { Handlers } from '../platform/http/handlers.ts';
@@ -63,7 +63,7 @@ export const orderBookHandlers: Handlers<typeof orderBookOperations> = {
           .selectFrom('shops')
           .select('handsOverWithoutCode')
           .where('id', '=', shopId)
-          .where(sql<boolean>`app.works_at(id)`),
+          .where(CALLER_WORKS_THERE),
       )
       .then(firstOrRefuse),
 

@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError } from '@butcher/core/contract/errors';
+import { ApiError, invalidField } from '@butcher/core/contract/errors';
 import type { StaffLine } from '@butcher/core/contract/order-book';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { measureOf, offerOfFreeLine, quantityOf } from '@butcher/core/rules/offers';
 import { estimateOf, priceLine } from '@butcher/core/rules/pricing';
 import { offerFor, readOffersForStaff } from '../catalog/offers.ts';
+import { UNWEIGHED } from '../orders/model/lines.ts';
 import type { OrderChange } from '../orders/model/order-change.ts';
-
-const UNWEIGHED = { finalGrams: null, finalCents: null, unavailable: false };
 
 function keep(line: OrderLine | undefined, quantity: number): OrderLine {
   if (!line) throw new ApiError('order_changed');
@@ -45,13 +44,9 @@ export async function priceStaffLines(
   const result = wanted.map(priced);
   for (const [index, line] of result.entries()) {
     if (line.priceCents === 0 && order.paymentMethod !== 'till')
-      throw new ApiError('invalid_input', {
-        fields: { [`lines.${index}.priceCents`]: { rule: 'required' } },
-      });
-    if (measureOf(line) !== 'grams' && line.qty > LIMITS.piecesByStaff) {
-      const problem = { rule: 'max_value', limit: LIMITS.piecesByStaff } as const;
-      throw new ApiError('invalid_input', { fields: { [`lines.${index}.quantity`]: problem } });
-    }
+      throw invalidField(`lines.${index}.priceCents`, 'required');
+    if (measureOf(line) !== 'grams' && line.qty > LIMITS.piecesByStaff)
+      throw invalidField(`lines.${index}.quantity`, 'max_value', LIMITS.piecesByStaff);
   }
   if (estimateOf(result) > LIMITS.orderCents) throw new ApiError('amount_too_large');
   return result;

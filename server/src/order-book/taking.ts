@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
-import { ApiError } from '@butcher/core/contract/errors';
+import { ApiError, invalidField } from '@butcher/core/contract/errors';
 import type { TakenOrder } from '@butcher/core/contract/order-book';
+import { addDays } from '@butcher/core/rules/dates';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { isHalfDay } from '@butcher/core/rules/pickup-warnings';
 import { beginChange, withOrder } from '../orders/act.ts';
@@ -13,7 +14,7 @@ import { viewOrder } from '../orders/views.ts';
 import { requireRole } from '../platform/db/access.ts';
 import { query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
-import { addDays, parisDate } from '../platform/time/paris.ts';
+import { parisDate } from '../platform/time/paris.ts';
 import { takePlaceRegardless } from '../slots/bookings.ts';
 import { saveContact } from './contacts.ts';
 import { readDayLoad, timesOf } from './day-load.ts';
@@ -24,7 +25,7 @@ function requireDateWithinReach({ lock }: OrderChange, date: string): void {
   const today = parisDate(lock.now);
   const isKept = lock.stored && date === parisDate(lock.stored.order.slotStart);
   if (!isKept && (date < today || date > addDays(today, LIMITS.daysAheadByStaff)))
-    throw new ApiError('invalid_input', { fields: { date: { rule: 'date' } } });
+    throw invalidField('date', 'date');
 }
 
 async function writeDown(change: OrderChange, taken: TakenOrder, callDigest: string | null): Promise<void> {

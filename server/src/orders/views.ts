@@ -5,7 +5,7 @@ import { isUnpaid } from '@butcher/core/rules/order-states';
 import { expressionBuilder, sql, type InferResult } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { onSide } from '../platform/db/access.ts';
-import { CUSTOMER_NAME } from '../platform/db/fragments.ts';
+import { CUSTOMER_NAME, CUSTOMER_PHONE } from '../platform/db/fragments.ts';
 import { jsonTextFrom, withMember } from '../platform/db/json-text.ts';
 import type { DB } from '../platform/db/schema.generated.ts';
 import { precompile, query } from '../platform/db/statements.ts';
@@ -147,10 +147,7 @@ const selectOrder = precompile(({ orderId, side }: { orderId: string; side: Side
           .orderBy('kind', 'desc')
           .orderBy('number'),
       ).as('receipts'),
-      sql<string | null>`coalesce(
-        (select phone from profiles where id = orders.customer_id),
-        (select phone from contacts where shop_id = orders.shop_id and id = orders.contact_id)
-      )`.as('customerPhone'),
+      CUSTOMER_PHONE,
       sql<Order['codeRule']>`case
         when orders.customer_id is null then 'none'
         when (select hands_over_without_code from shops where id = orders.shop_id) then 'optional'

@@ -1,5 +1,6 @@
 import type { PaymentAccount } from '@butcher/core/contract/payments';
 import { sql } from 'kysely';
+import { CALLER_OWNS_IT } from '../platform/db/fragments.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import { precompile, query } from '../platform/db/statements.ts';
 import type { Context, Handler } from '../platform/http/handlers.ts';
@@ -13,7 +14,7 @@ const selectOwnAccount = precompile(({ shopId }: { shopId: string }) =>
     .selectFrom('shops')
     .select(['id as shopId', 'paymentAccount'])
     .where('id', '=', shopId)
-    .where(sql<boolean>`app.owns(id)`),
+    .where(CALLER_OWNS_IT),
 );
 
 /** Asks the provider where the account stands, and has its shop take cards only while it can. */

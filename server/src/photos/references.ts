@@ -1,4 +1,4 @@
-import { ApiError } from '@butcher/core/contract/errors';
+import { invalidField } from '@butcher/core/contract/errors';
 import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../platform/db/database.ts';
 import { takeLock, query } from '../platform/db/statements.ts';
@@ -15,7 +15,7 @@ async function requirePhoto(
   if (url === null) return;
   lockPhoto(tx, url);
   const [photo] = await tx.run(query.selectFrom('photos').select('id').where('url', '=', url).where(belongs));
-  if (!photo) throw new ApiError('invalid_input', { fields: { [field]: { rule: 'invalid' } } });
+  if (!photo) throw invalidField(field, 'invalid');
 }
 
 /** Refuses all but that shop's own public photos. Call it in the transaction that stores the address. */

@@ -1,4 +1,4 @@
-import { ApiError } from '@butcher/core/contract/errors';
+import { ApiError, invalidField } from '@butcher/core/contract/errors';
 import type { Invitation } from '@butcher/core/contract/staff';
 import { invitationText } from '@butcher/core/locales/common/invitations';
 import { invitationMailText } from '@butcher/core/locales/mails/invitation';
@@ -52,8 +52,7 @@ export const inviteStaff: Handler<'invite_staff'> = async ({ shopId, email }, co
   await db.asUser(caller).transaction(async (tx) => {
     void tx.run(takeLock(`team ${shopId}`));
     const { members, invitedEmails } = await readTeam(tx, shopId, clock.now());
-    if (members.some((member) => member.email === email))
-      throw new ApiError('invalid_input', { fields: { email: { rule: 'duplicate' } } });
+    if (members.some((member) => member.email === email)) throw invalidField('email', 'duplicate');
     if (members.length + new Set([...invitedEmails, email]).size > SHOP_LIMITS.teamSize)
       throw new ApiError('limit_reached', { limit: SHOP_LIMITS.teamSize });
 
@@ -71,7 +70,7 @@ export const inviteStaff: Handler<'invite_staff'> = async ({ shopId, email }, co
     .catch((err: unknown) => log.warn({ err }, 'an invitation was not mailed'));
   if (delivery === 'refused') {
     await removeStaff({ shopId, email }, context);
-    throw new ApiError('invalid_input', { fields: { email: { rule: 'email' } } });
+    throw invalidField('email', 'email');
   }
   return { mailed: delivery === 'sent' };
 };

@@ -1,10 +1,10 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { LEGAL_FIELDS, type ShopProfile } from '@butcher/core/contract/shop-profile';
 import { mergeEdit } from '@butcher/core/rules/edits';
-import { sql } from 'kysely';
 import { requireShopPhoto } from '../photos/references.ts';
 import { requireRole } from '../platform/db/access.ts';
 import type { Transaction } from '../platform/db/database.ts';
+import { CALLER_OWNS_IT } from '../platform/db/fragments.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import { takeLock, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
@@ -17,7 +17,7 @@ async function readProfile(tx: Transaction, shopId: string): Promise<ShopProfile
         .selectFrom('shops')
         .select([...SELLER_COLUMNS, 'photoUrl', 'lat', 'lng'])
         .where('id', '=', shopId)
-        .where(sql<boolean>`owner_id = app.user_id()`),
+        .where(CALLER_OWNS_IT),
     )
     .then(firstOrRefuse);
   return { ...profile, pin: lat === null || lng === null ? null : { lat, lng } };

@@ -1,13 +1,14 @@
 import type { Closure, ShopSchedule, StrandedBooking } from '@butcher/core/contract/schedule';
 import { SpecialDays } from '@butcher/core/contract/special-days';
+import { addDays, datesBetween } from '@butcher/core/rules/dates';
 import { SHOP_LIMITS } from '@butcher/core/rules/shop-limits';
 import { sql } from 'kysely';
 import { keyof } from 'valibot';
 import type { Transaction } from '../platform/db/database.ts';
-import { CUSTOMER_NAME } from '../platform/db/fragments.ts';
+import { CALLER_WORKS_THERE, CUSTOMER_NAME } from '../platform/db/fragments.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import { query } from '../platform/db/statements.ts';
-import { addDays, datesBetween, parisDate, parisInstant, parisMoment } from '../platform/time/paris.ts';
+import { parisDate, parisInstant, parisMoment } from '../platform/time/paris.ts';
 import { slotsOn, type Schedule } from '../slots/calendar.ts';
 import { specialDaysWith, WEEK_COLUMNS } from '../slots/schedule.ts';
 
@@ -59,7 +60,7 @@ export async function readWholeSchedule(tx: Transaction, shopId: string, now: Da
       .selectFrom('shops')
       .select([...WEEK_COLUMNS, specialDaysWith(...keyof(SpecialDays).options), 'dailyLimits'])
       .where('id', '=', shopId)
-      .where(sql<boolean>`app.works_at(id)`),
+      .where(CALLER_WORKS_THERE),
   );
   return { ...firstOrRefuse(rows), today: parisDate(now) };
 }

@@ -1,12 +1,12 @@
-import { ApiError } from '@butcher/core/contract/errors';
+import { ApiError, invalidField } from '@butcher/core/contract/errors';
 import type { scheduleOperations, ShopSchedule } from '@butcher/core/contract/schedule';
 import type { OpeningPeriod } from '@butcher/core/contract/shops';
+import { datesBetween } from '@butcher/core/rules/dates';
 import { mergeEdit } from '@butcher/core/rules/edits';
 import { requireRole } from '../platform/db/access.ts';
 import type { Transaction } from '../platform/db/database.ts';
 import { takeLock, query } from '../platform/db/statements.ts';
 import type { Context, Handlers } from '../platform/http/handlers.ts';
-import { datesBetween } from '../platform/time/paris.ts';
 import { readWholeSchedule, lastClosableDate, readSchedule, type WholeSchedule } from './schedule-view.ts';
 import { deleteSpecialDays, saveSpecialDays, setDailyLimit } from './special-days.ts';
 
@@ -58,9 +58,7 @@ export const scheduleHandlers: Handlers<typeof scheduleOperations> = {
   close_dates: ({ shopId, from, to }, context) =>
     changeSchedule(context, shopId, (tx, { today }) => {
       if (from < today || to > lastClosableDate(today))
-        throw new ApiError('invalid_input', {
-          fields: { [from < today ? 'from' : 'to']: { rule: 'invalid' } },
-        });
+        throw invalidField(from < today ? 'from' : 'to', 'invalid');
       // Every listing reads all of a shop's closures, so past ones must not pile up.
       void tx.run(query.deleteFrom('slotClosures').where('shopId', '=', shopId).where('date', '<', today));
       void tx.run(

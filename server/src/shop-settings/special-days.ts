@@ -1,16 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
-import { ApiError } from '@butcher/core/contract/errors';
+import { ApiError, invalidField } from '@butcher/core/contract/errors';
 import type { ValidInputOf } from '@butcher/core/contract/operations';
-import type { Rule } from '@butcher/core/contract/problems';
 import { SPECIAL_LIMITS } from '@butcher/core/rules/special-days';
 import type { Transaction } from '../platform/db/database.ts';
 import { idAmong } from '../platform/db/fragments.ts';
 import { insertRow, query, updateRow } from '../platform/db/statements.ts';
 import { datesOf } from '../slots/calendar.ts';
 import { lastClosableDate, type WholeSchedule } from './schedule-view.ts';
-
-const refusalOfDates = (rule: Rule): ApiError =>
-  new ApiError('invalid_input', { fields: { 'plan.days': { rule } } });
 
 export function deleteSpecialDays(tx: Transaction, shopId: string, ids: string[]): void {
   void tx.run(query.deleteFrom('specialDays').where('shopId', '=', shopId).where(idAmong(ids)));
@@ -28,8 +24,10 @@ export function saveSpecialDays(
 
   const others = specialDays.filter((each) => each !== stored);
   const added = datesOf(plan).filter((date) => !stored || !datesOf(stored).includes(date));
-  if (added.some((date) => date < today || date > lastClosableDate(today))) throw refusalOfDates('date');
-  if (others.flatMap(datesOf).some((date) => added.includes(date))) throw refusalOfDates('duplicate');
+  if (added.some((date) => date < today || date > lastClosableDate(today)))
+    throw invalidField('plan.days', 'date');
+  if (others.flatMap(datesOf).some((date) => added.includes(date)))
+    throw invalidField('plan.days', 'duplicate');
 
   // Every listing reads all of a shop's special days, so mere changes of hours go once they are past.
   const spent = others.filter(

@@ -1,6 +1,7 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { SET_UP_STEPS, type SetUpStep } from '@butcher/core/contract/shop-settings';
 import { sql, type InferResult } from 'kysely';
+import { CALLER_WORKS_THERE } from '../platform/db/fragments.ts';
 import { precompile, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import type { PaymentGateway } from '../ports/payment-gateway.ts';
@@ -44,7 +45,7 @@ const selectStanding = precompile(({ shopId }: { shopId: string }) =>
       ),
     )
     .where('id', '=', shopId)
-    .where(sql<boolean>`app.works_at(id)`),
+    .where(CALLER_WORKS_THERE),
 );
 
 export const getShopStanding: Handler<'get_shop_standing'> = async (input, { db, caller, gateway }) => {

@@ -2,6 +2,7 @@ import type { Team, TeamMember } from '@butcher/core/contract/staff';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Transaction } from '../platform/db/database.ts';
+import { CALLER_OWNS_IT } from '../platform/db/fragments.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import { query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
@@ -25,7 +26,7 @@ export const readTeam = (tx: Transaction, shopId: string, now: Date): Promise<Te
       )`.as('invitedEmails'),
         ])
         .where('id', '=', shopId)
-        .where(sql<boolean>`owner_id = app.user_id()`),
+        .where(CALLER_OWNS_IT),
     )
     .then(firstOrRefuse);
 

@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import { ApiError } from '@butcher/core/contract/errors';
+import { ApiError, invalidField } from '@butcher/core/contract/errors';
 import type { ValidInputOf } from '@butcher/core/contract/operations';
 import { signInMailText } from '@butcher/core/locales/mails/sign-in';
 import { sql } from 'kysely';
@@ -82,7 +82,7 @@ export const requestCode: Handler<'request_code'> = async ({ email, language }, 
     log.error({ err }, 'a sign-in code was not sent');
     throw new ApiError('sign_in_unavailable');
   });
-  if (delivery === 'refused') throw new ApiError('invalid_input', { fields: { email: { rule: 'email' } } });
+  if (delivery === 'refused') throw invalidField('email', 'email');
   return {};
 };
 

@@ -2,6 +2,7 @@ import { SESSION_LIFETIME_MS, type Account, type SignedIn } from '@butcher/core/
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Caller } from '../platform/db/database.ts';
+import { CALLER_WORKS_THERE } from '../platform/db/fragments.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import { query } from '../platform/db/statements.ts';
 import { clearSessionCookie, prolongSessionCookie, setSessionCookie } from '../platform/http/credentials.ts';
@@ -28,7 +29,7 @@ export const readAccount = ({ db }: Services, caller: Caller): Promise<Account> 
                   'role',
                 ),
               )
-              .where(sql<boolean>`app.works_at(id)`)
+              .where(CALLER_WORKS_THERE)
               .orderBy('status')
               .orderBy('name'),
           ).as('memberships'),

@@ -2,20 +2,15 @@ import type { Moment } from '@butcher/core/contract/fields';
 import type { OpeningPeriod } from '@butcher/core/contract/shops';
 import type { SlotTemplate } from '@butcher/core/contract/slots';
 import type { Ordering, SpecialDays } from '@butcher/core/contract/special-days';
+import { addDays, datesBetween, weekdayOf } from '@butcher/core/rules/dates';
+import { LIMITS } from '@butcher/core/rules/limits';
 import { sum } from '@butcher/core/rules/money';
 import { HOURS_OF_NOTICE } from '@butcher/core/rules/proposals';
 import { after, DAY, HOUR, MINUTE } from '../platform/time/durations.ts';
-import {
-  addDays,
-  datesBetween,
-  parisDate,
-  parisInstant,
-  parisMoment,
-  weekdayOf,
-} from '../platform/time/paris.ts';
+import { parisDate, parisInstant, parisMoment } from '../platform/time/paris.ts';
 
 export const earliestSlot = (now: Date): Date => after(now, HOURS_OF_NOTICE * HOUR);
-const latestSlot = (now: Date): Date => after(now, 7 * DAY);
+const latestSlot = (now: Date): Date => after(now, LIMITS.daysAhead * DAY);
 export const bookingDates = (now: Date): string[] => datesBetween(parisDate(now), parisDate(latestSlot(now)));
 
 export interface Schedule {

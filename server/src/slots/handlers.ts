@@ -1,10 +1,12 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { OutputOf } from '@butcher/core/contract/operations';
 import type { slotOperations } from '@butcher/core/contract/slots';
+import { addDays } from '@butcher/core/rules/dates';
 import { sql } from 'kysely';
 import { query } from '../platform/db/statements.ts';
 import type { Handlers } from '../platform/http/handlers.ts';
-import { addDays, parisDate } from '../platform/time/paris.ts';
+import { parisDate } from '../platform/time/paris.ts';
+import { IS_APPROVED } from '../shops/storefront.ts';
 import { ownChallengedPlaces } from './bookings.ts';
 import {
   withoutCutOff,
@@ -31,7 +33,7 @@ export const slotHandlers: Handlers<typeof slotOperations> = {
             .select([...SCHEDULE_COLUMNS, placesTakenAhead(now).as('taken')])
             .select([requestedFor(orderId), limitsFrom(today, ownOrderIds)])
             .where('id', '=', shopId)
-            .where('status', '=', 'approved'),
+            .where(IS_APPROVED),
         ),
         caller
           ? tx.run(

@@ -1,12 +1,15 @@
 import type { Announcement, Occasion } from '@butcher/core/contract/occasions';
 import type { SpecialDays } from '@butcher/core/contract/special-days';
-import { addDays } from '../platform/time/paris.ts';
+import { addDays } from '@butcher/core/rules/dates';
+import { LIMITS } from '@butcher/core/rules/limits';
 import { datesOf, type Schedule } from './calendar.ts';
 
 /** Customers know of special days from when they can first be booked, until the last is over. */
 export function isInSight(special: Pick<SpecialDays, 'days' | 'ordering'>, today: string): boolean {
   const from = special.ordering?.from;
-  return datesOf(special).some((date) => (from ?? addDays(date, -7)) <= today && today <= date);
+  return datesOf(special).some(
+    (date) => (from ?? addDays(date, -LIMITS.daysAhead)) <= today && today <= date,
+  );
 }
 
 export const announcementsOf = (

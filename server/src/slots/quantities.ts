@@ -3,6 +3,9 @@ import type { SpecialDays } from '@butcher/core/contract/special-days';
 import { sum } from '@butcher/core/rules/money';
 import { amountIn } from '@butcher/core/rules/stocks';
 import { sql, type AliasedRawBuilder, type Expression } from 'kysely';
+import type { Transaction } from '../platform/db/database.ts';
+import { firstOrRefuse } from '../platform/db/rows.ts';
+import { precompile, query } from '../platform/db/statements.ts';
 import { datesOf } from './calendar.ts';
 
 interface Limits {
@@ -52,4 +55,23 @@ export function stocksOn(dates: readonly string[], { daily, special, taken }: Li
       .map((limit) => stockOf(limit, [date], null)),
   );
   return [...ofOccasions, ...ofDays];
+}
+
+interface PickupDay {
+  shopId: string;
+  date: string;
+  /** What this order takes is not counted. */
+  orderId: string | null;
+}
+
+const selectLimits = precompile(({ shopId, date, orderId }: PickupDay) =>
+  query
+    .selectFrom('shops')
+    .select(limitsFrom(date, sql`array[${orderId}::uuid]`))
+    .where('id', '=', shopId),
+);
+
+export async function readStocks(tx: Transaction, day: PickupDay): Promise<Stock[]> {
+  const { limits } = await tx.run(selectLimits(day)).then(firstOrRefuse);
+  return stocksOn([day.date], limits);
 }

@@ -1,4 +1,5 @@
-import { addDays, parisDate } from '@butcher/server/platform/time/paris';
+import { addDays } from '@butcher/core/rules/dates';
+import { parisDate } from '@butcher/server/platform/time/paris';
 import { fromCatalog, kept, telephoneOrder } from '../../support/order-book.ts';
 import { about, pieces, placeOrder } from '../../support/ordering.ts';
 import { TEAM, type Scene } from '../cast.ts';

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Offer } from '@butcher/core/contract/order-lines';
 import { IfMissing } from '@butcher/core/contract/orders';
+import { addDays } from '@butcher/core/rules/dates';
 import { measureOf, stepOf } from '@butcher/core/rules/offers';
 import { estimateOf, holdFor, priceLine } from '@butcher/core/rules/pricing';
 import { orderIdOf } from '@butcher/server/orders/model/record';
-import { addDays, parisDate } from '@butcher/server/platform/time/paris';
+import { parisDate } from '@butcher/server/platform/time/paris';
 import type { Dice } from '../dice.ts';
 import type { Deal } from '../journal.ts';
 import { coverFor, pay } from './paying.ts';

@@ -1,4 +1,5 @@
-import { addDays, parisDate } from '@butcher/server/platform/time/paris';
+import { addDays } from '@butcher/core/rules/dates';
+import { parisDate } from '@butcher/server/platform/time/paris';
 import { addProduct, type TestShop } from '../../support/shops.ts';
 import { planFeast, specialDay } from '../../support/special-days.ts';
 import type { World } from '../../support/world.ts';

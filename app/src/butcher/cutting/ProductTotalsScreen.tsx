@@ -3,7 +3,7 @@ import { cuttingText } from '@butcher/core/locales/butcher/cutting';
 import { describeTotal, sectionsOf } from '@butcher/core/locales/butcher/portions';
 import { capitalize } from '@butcher/core/locales/formats';
 import { byFamily } from '@butcher/core/rules/cutting';
-import { daysAfter } from '@butcher/core/rules/special-days';
+import { addDays } from '@butcher/core/rules/dates';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Printer from 'lucide-react-native/icons/printer';
 import Truck from 'lucide-react-native/icons/truck';
@@ -50,7 +50,7 @@ function DatesSheet({ earliest, opensOn, onChoose, onClose }: DatesSheetProps): 
     <Sheet title={say.chooseDates} onClose={onClose}>
       <Text aria-live="polite">{first ? say.pickLast : say.pickFirst}</Text>
       <Calendar
-        bounds={{ from: earliest, to: daysAfter(earliest, 366) }}
+        bounds={{ from: earliest, to: addDays(earliest, 366) }}
         opensOn={opensOn}
         closed={[]}
         chosen={first ? { from: first, to: first } : null}

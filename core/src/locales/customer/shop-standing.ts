@@ -1,12 +1,12 @@
 import { ApiError } from '../../contract/errors.ts';
 import type { Shop } from '../../contract/shops.ts';
+import { daysBetween } from '../../rules/dates.ts';
+import { LIMITS } from '../../rules/limits.ts';
 import { describeAnnouncement } from '../common/special-days.ts';
 import { describeError } from '../errors.ts';
 import { formats } from '../formats.ts';
 import type { Language } from '../text.ts';
 import { storefrontText } from './storefront.ts';
-
-const BOOKING_WINDOW_MS = 7 * 86_400_000;
 
 interface ShopStanding {
   /** Today's, unless the shop is away. */
@@ -46,7 +46,7 @@ export function describeStanding(
   const closure = say.closedUntil(format.day(reopensOn, today));
   if (announcements.some(({ isOpen }) => isOpen))
     return { hours: null, closure, warning: `${closure}.`, canOrder: true, announcements };
-  const canOrder = takesOrders && Date.parse(reopensOn) - Date.parse(today) < BOOKING_WINDOW_MS;
+  const canOrder = takesOrders && daysBetween(today, reopensOn) < LIMITS.daysAhead;
   const advice = canOrder ? say.orderForReopening : say.orderLater;
   // A pause has no known end, so nothing is promised then.
   return {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError } from '@butcher/core/contract/errors';
+import { ApiError, invalidField } from '@butcher/core/contract/errors';
 import type { RefundedLine } from '@butcher/core/contract/orders';
 import { allocate, sum } from '@butcher/core/rules/money';
 import { refundableOnLine } from '@butcher/core/rules/refunds';
@@ -13,14 +13,12 @@ import { refundableCentsOf } from '../model/standing.ts';
 
 export const cancelOrder: Handler<'cancel_order'> = ({ orderId, side, reason }, context) =>
   act(context, { orderId, side, action: 'cancel_order' }, (change) => {
-    if (side === 'shop' && !reason)
-      throw new ApiError('invalid_input', { fields: { reason: { rule: 'required' } } });
+    if (side === 'shop' && !reason) throw invalidField('reason', 'required');
     cancel(change, { note: reason });
   });
 
 function requireWithin(limit: number, amountCents: number): void {
-  if (amountCents > limit)
-    throw new ApiError('invalid_input', { fields: { amountCents: { rule: 'max_cents', limit } } });
+  if (amountCents > limit) throw invalidField('amountCents', 'max_cents', limit);
 }
 
 /** Spreads the amount over the lines named, in proportion to what is left to refund on each. */

@@ -1,5 +1,6 @@
-import { ApiError } from '@butcher/core/contract/errors';
+import { ApiError, invalidField } from '@butcher/core/contract/errors';
 import { sql } from 'kysely';
+import { CALLER_NAME } from '../../platform/db/fragments.ts';
 import { firstOrRefuse } from '../../platform/db/rows.ts';
 import { query } from '../../platform/db/statements.ts';
 import type { Context, Handler } from '../../platform/http/handlers.ts';
@@ -36,15 +37,14 @@ async function requireRightCode(
 
 /** The timeline names whoever did it, and the customer is told. */
 async function skipCode(change: OrderChange): Promise<void> {
-  const staffName = sql<string>`(select display_name from profiles where id = app.user_id())`.as('note');
   const [allowed] = await change.lock.tx.run(
     query
       .selectFrom('shops')
-      .select(staffName)
+      .select(CALLER_NAME.as('note'))
       .where('id', '=', change.order.shopId)
       .where('handsOverWithoutCode', '=', true),
   );
-  if (!allowed) throw new ApiError('invalid_input', { fields: { pickupCode: { rule: 'required' } } });
+  if (!allowed) throw invalidField('pickupCode', 'required');
   change.record('code_skipped', allowed);
   change.notify('code_skipped');
 }

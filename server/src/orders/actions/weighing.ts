@@ -1,5 +1,5 @@
 import type { Weighing } from '@butcher/core/contract/counter';
-import { ApiError } from '@butcher/core/contract/errors';
+import { ApiError, invalidField } from '@butcher/core/contract/errors';
 import type { ValidInputOf } from '@butcher/core/contract/operations';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import type { Order } from '@butcher/core/contract/orders';
@@ -80,7 +80,7 @@ export const saveWeights: Handler<'save_weights'> = (input, context) =>
 function priced(line: OrderLine, index: number): OrderLine & { finalCents: number } {
   const finalCents = finalPriceOf(line);
   if (finalCents === null) {
-    throw new ApiError('invalid_input', { fields: { [`lines.${index}.finalGrams`]: { rule: 'required' } } });
+    throw invalidField(`lines.${index}.finalGrams`, 'required');
   }
   return { ...line, finalCents };
 }

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError } from '@butcher/core/contract/errors';
+import { ApiError, invalidField } from '@butcher/core/contract/errors';
 import type { Offer, OrderLine } from '@butcher/core/contract/order-lines';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { allowsQuantity } from '@butcher/core/rules/offers';
 import { estimateOf, priceLine, refusalOfEstimate } from '@butcher/core/rules/pricing';
+
+export const UNWEIGHED = { finalGrams: null, finalCents: null, unavailable: false };
 
 export interface WantedLine {
   /** Given for a line that the order already has. */
@@ -20,10 +22,9 @@ export function priceLines(wanted: readonly WantedLine[]): OrderLine[] {
   if (wanted.length > limit) throw new ApiError('limit_reached', { limit });
   const lines = wanted.map(({ id = randomUUID(), offer, quantity, note }, index): OrderLine => {
     if (!allowsQuantity(offer, quantity)) {
-      throw new ApiError('invalid_input', { fields: { [`lines.${index}.quantity`]: { rule: 'quantity' } } });
+      throw invalidField(`lines.${index}.quantity`, 'quantity');
     }
-    const unweighed = { finalGrams: null, finalCents: null, unavailable: false, revision: 0 };
-    return { choices: [], ...offer, ...priceLine(offer, quantity), ...unweighed, id, note };
+    return { choices: [], ...offer, ...priceLine(offer, quantity), ...UNWEIGHED, revision: 0, id, note };
   });
 
   const refusal = refusalOfEstimate(estimateOf(lines));

@@ -1,9 +1,10 @@
 import type { Moment } from '@butcher/core/contract/fields';
+import { addDays } from '@butcher/core/rules/dates';
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
 import { LRUCache } from 'lru-cache';
-import { DAY, HOUR, MINUTE } from './durations.ts';
+import { HOUR, MINUTE } from './durations.ts';
 
 dayjs.extend(utc);
 dayjs.extend(timezone);
@@ -45,18 +46,10 @@ export function parisInstant(date: string, minutes = 0): Date {
   return new Date(wallClock - offsetAt(wallClock - offsetAt(wallClock)));
 }
 
-export const addDays = (date: string, days: number): string =>
-  new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
-
-export const parisDay = (date: string): { since: Date; until: Date } => ({
-  since: parisInstant(date),
-  until: parisInstant(addDays(date, 1)),
+/** From the midnight that begins `first` to the one that ends `last`. */
+export const parisDays = (first: string, last = first): { since: Date; until: Date } => ({
+  since: parisInstant(first),
+  until: parisInstant(addDays(last, 1)),
 });
 
-/** Both ends included. */
-export function datesBetween(first: string, last: string): string[] {
-  const length = (Date.parse(last) - Date.parse(first)) / DAY + 1;
-  return Array.from({ length }, (_, index) => addDays(first, index));
-}
-
-export const weekdayOf = (date: string): number => new Date(date).getUTCDay();
+export type ShopDays = ReturnType<typeof parisDays> & { shopId: string };

@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 import Papa from 'papaparse';
 import { requireRole } from '../../platform/db/access.ts';
 import type { Transaction } from '../../platform/db/database.ts';
+import { idAmong } from '../../platform/db/fragments.ts';
 import { query } from '../../platform/db/statements.ts';
 import type { Handler } from '../../platform/http/handlers.ts';
 import { parisDate } from '../../platform/time/paris.ts';
@@ -26,7 +27,7 @@ async function readOutlines(tx: Transaction, movements: Movement[]): Promise<Map
     query
       .selectFrom('orders')
       .select(['id', 'number', products.as('products')])
-      .where(sql<boolean>`id = any (${movements.map(({ orderId }) => orderId)})`),
+      .where(idAmong(movements.map(({ orderId }) => orderId))),
   );
   return new Map(orders.map((order) => [order.id, order]));
 }

@@ -4,7 +4,7 @@ import { netShares } from '@butcher/core/rules/vat';
 import { sql } from 'kysely';
 import type { Transaction } from '../../platform/db/database.ts';
 import { query } from '../../platform/db/statements.ts';
-import { addDays, parisDate, parisInstant, parisMoment } from '../../platform/time/paris.ts';
+import { parisDate, parisDays, parisMoment } from '../../platform/time/paris.ts';
 import { matchVouchers, type Matched } from './match-vouchers.ts';
 
 /** A ledger entry that moved money. Its amounts are negative where the money left the shop. */
@@ -43,10 +43,10 @@ export async function readFirstTakingDate(tx: Transaction, shopId: string): Prom
 
 /** Oldest first. Each order's whole history is read, since a voucher's entries can straddle a month end. */
 export async function readMovements(tx: Transaction, shopId: string, span: Span): Promise<Movement[]> {
-  const [start, end] = [parisInstant(span.firstDate), parisInstant(addDays(span.lastDate, 1))];
+  const { since, until } = parisDays(span.firstDate, span.lastDate);
   const isOfSpan = sql<boolean>`order_id = any (array(
     select order_id from ledger
-    where shop_id = ${shopId} and ${MOVES_MONEY} and created_at >= ${start} and created_at < ${end}
+    where shop_id = ${shopId} and ${MOVES_MONEY} and created_at >= ${since} and created_at < ${until}
   ))`;
   const [entries, vouchers] = await Promise.all([
     tx.run(
@@ -71,7 +71,7 @@ export async function readMovements(tx: Transaction, shopId: string, span: Span)
   const series = Map.groupBy(entries, (each) => `${voucherKindOf(each)} ${each.orderId}`);
   return [...series]
     .flatMap(([key, ofSeries]) => matchVouchers(ofSeries, vouchersOf.get(key) ?? []))
-    .filter(({ createdAt }) => createdAt >= start && createdAt < end)
+    .filter(({ createdAt }) => createdAt >= since && createdAt < until)
     .sort((a, b) => a.id - b.id)
     .map((entry) => ({
       ...entry,

@@ -1,13 +1,12 @@
-import { ApiError } from '@butcher/core/contract/errors';
+import { ApiError, invalidField } from '@butcher/core/contract/errors';
 import { daysIn, LONGEST_SPAN_DAYS, type Period, type Span } from '@butcher/core/contract/receipts';
-import { addDays, weekdayOf } from '../../platform/time/paris.ts';
+import { addDays, weekdayOf } from '@butcher/core/rules/dates';
 
 const monthOf = (date: string): string => date.slice(0, 7);
 const dayBefore = (month: string): string => addDays(`${month}-01`, -1);
 
 function checked(span: Span): Span {
-  if (daysIn(span) < 1)
-    throw new ApiError('invalid_input', { fields: { 'period.lastDate': { rule: 'date' } } });
+  if (daysIn(span) < 1) throw invalidField('period.lastDate', 'date');
   if (daysIn(span) > LONGEST_SPAN_DAYS) throw new ApiError('limit_reached', { limit: LONGEST_SPAN_DAYS });
   return span;
 }

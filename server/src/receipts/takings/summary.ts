@@ -1,9 +1,10 @@
 import type { Flow, Takings } from '@butcher/core/contract/receipts';
+import { datesBetween } from '@butcher/core/rules/dates';
 import { sum } from '@butcher/core/rules/money';
 import { centsAt, VAT_RATES, type VatShare } from '@butcher/core/rules/vat';
 import { requireRole } from '../../platform/db/access.ts';
 import type { Handler } from '../../platform/http/handlers.ts';
-import { datesBetween, parisDate } from '../../platform/time/paris.ts';
+import { parisDate } from '../../platform/time/paris.ts';
 import { isDispute, isTaking, readFirstTakingDate, readMovements, type Movement } from './movements.ts';
 import { monthsBefore, spanOf } from './periods.ts';
 

@@ -3,6 +3,7 @@ import type { SpecialDay } from '@butcher/core/contract/special-days';
 import { scheduleText } from '@butcher/core/locales/butcher/schedule';
 import { specialDaysText } from '@butcher/core/locales/butcher/special-days';
 import { capitalize } from '@butcher/core/locales/formats';
+import { weekdayOf } from '@butcher/core/rules/dates';
 import { SPECIAL_LIMITS } from '@butcher/core/rules/special-days';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
@@ -16,7 +17,7 @@ import { Toggle } from '../../../ui/Toggle';
 import { Calendar } from '../Calendar';
 import { DaySheet } from '../DaySheet';
 import { usualPace, withPace, type Pace, type Period } from '../periods';
-import { periodsOfDay, weekdayOf, withDate } from './draft';
+import { periodsOfDay, withDate } from './draft';
 
 interface Days {
   days: SpecialDay[];

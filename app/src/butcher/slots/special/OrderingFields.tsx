@@ -1,6 +1,7 @@
 import { specialDaysText } from '@butcher/core/locales/butcher/special-days';
 import { capitalize } from '@butcher/core/locales/formats';
-import { daysAfter, SPECIAL_LIMITS } from '@butcher/core/rules/special-days';
+import { addDays } from '@butcher/core/rules/dates';
+import { SPECIAL_LIMITS } from '@butcher/core/rules/special-days';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 import { useFormats, useText } from '../../../device/language';
@@ -51,7 +52,7 @@ export function OrderingFields({ draft, today, isWrong, onChange }: OrderingFiel
       {picking && ordering && (
         <Sheet title={say[picking]} onClose={() => setPicking(null)}>
           <Calendar
-            bounds={{ from: daysAfter(lastDate, -SPECIAL_LIMITS.daysAhead), to: lastDate }}
+            bounds={{ from: addDays(lastDate, -SPECIAL_LIMITS.daysAhead), to: lastDate }}
             opensOn={isWrong ? lastDate : ordering[picking]}
             closed={[]}
             chosen={{ from: ordering[picking], to: ordering[picking] }}

@@ -1,6 +1,7 @@
 import type { ShopSchedule } from '@butcher/core/contract/schedule';
 import type { Ordering, SpecialDay, SpecialDays, SpecialDaysPlan } from '@butcher/core/contract/special-days';
-import { daysAfter, SPECIAL_LIMITS } from '@butcher/core/rules/special-days';
+import { addDays, weekdayOf } from '@butcher/core/rules/dates';
+import { SPECIAL_LIMITS } from '@butcher/core/rules/special-days';
 import { periodsOn, usualPace, withPace, type Period } from '../periods';
 
 const USUAL_DAYS_OF_NOTICE = 3;
@@ -36,11 +37,9 @@ const later = (one: string, other: string): string => (one > other ? one : other
 export function orderingOf({ days, ordering }: Draft, today: string): Ordering | null {
   const [first, last] = [days[0], days.at(-1)];
   if (!ordering || !first || !last) return null;
-  const { from = later(today, daysAfter(last.date, -SPECIAL_LIMITS.daysAhead)) } = ordering;
-  return { from, until: ordering.until ?? later(from, daysAfter(first.date, -USUAL_DAYS_OF_NOTICE)) };
+  const { from = later(today, addDays(last.date, -SPECIAL_LIMITS.daysAhead)) } = ordering;
+  return { from, until: ordering.until ?? later(from, addDays(first.date, -USUAL_DAYS_OF_NOTICE)) };
 }
-
-export const weekdayOf = (date: string): number => new Date(date).getUTCDay();
 
 export const periodsOfDay = ({ date, periods }: SpecialDay): Period[] =>
   periods.map((period) => ({ ...period, weekday: weekdayOf(date) }));
