@@ -59,3 +59,8 @@ test('on Android, what opens while the keyboard is up makes room for it', async 
   await tell('keyboardDidHide', 0);
   expect(rooms()).toEqual([]);
 });
+
+test('a time is typed on the pad of digits', async () => {
+  await startApp(stage.shop.owner, '/counter/new-order');
+  expect(await screen.findByPlaceholderText(/time/i)).toHaveProp('inputMode', 'decimal');
+});
