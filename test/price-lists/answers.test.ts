@@ -198,7 +198,7 @@ test('VAT is assumed only for a new product that has no rate, and is 20% for alc
 test('a new product that is ordered in grams gets a usual portion, by its price', async () => {
   const file = [
     'Nom;Prix;Unité;Portion habituelle;Poids moyen',
-    ...['Rôti;27,90;kg', 'Bayonne;39,90;kg', 'Foie gras;139;kg', 'Gigot;26;kg;2 kg'],
+    ...['Rôti;27,90;kg', 'Parme;46,90;kg', 'Foie gras;139;kg', 'Gigot;26;kg;2 kg'],
     ...['Pavé;30;kg;;150', 'Caille;4;U', 'Onglet;30;kg'],
   ].join('\n');
   const products = productsOf(await previewFile(file, NO_ANSWERS, { products: [sold('Onglet', 3000)] }));

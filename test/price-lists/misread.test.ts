@@ -103,7 +103,7 @@ lists('a heading ends the one before', {
     1;Coquelet;7,50 → 750/pc Broche
     ;Saucisserie;;en vitrine → !
     2;Diot;14,50 → ? Broche
-    30;FUMOIR (le kg)
+    30;FUMOIR (le kg);;nouveau
     3;Lard;18 → 1800/kg FUMOIR`,
   'when the first one is the header': `
     Broche;Prix à la pièce
@@ -226,6 +226,11 @@ lists('one name in two families is two products', {
     Côte;27 → 2700/kg Cochon noir`,
 });
 
+test('a heading that is too long for a family still ends the one before, and is asked about', async () => {
+  const { rows } = await report(`Nom;Prix/kg\nVeau\nQuasi;33\n${'Agneau de lait '.repeat(5)}\nGigot;29`);
+  expect(rows[1]).toMatchObject({ family: null, questions: ['unread_cell'] });
+});
+
 test('a workbook is read whole, and its sheets are families', async () => {
   const sheet = (price) => [['Nom', 'Prix/kg'], ['À rôtir'], ['Épaule', price]];
   const file = await workbook({ Veau: sheet(22.9), Notes: [['Appeler Paul']], Porc: sheet(9.9) });
@@ -298,6 +303,7 @@ test('a list that has only codes asks for the names', async () => {
 
 lists('lists side by side are all read', {
   'three, with no gap and two units': `
+    Boucherie Le Gall, Brest
     Gibier;€/kg;Triperie;€/kg;Broche;€/pièce
     Cuissot;32;Rognons;11,50;Coquelet;7,50 → 3200/kg Gibier, 1150/kg Triperie, 750/pc Broche
     Civet;21;;;Jambonneau;6 → 2100/kg Gibier, 600/pc Broche`,
@@ -397,6 +403,9 @@ lists('a rate of VAT is found', {
     Libellé;% T.V.A. applicable;Montant TVA;TVA achat;Prix TVA incluse;Unité
     Chinon;20;2,00;5,5;12;U → 1200/pc 20%
     Gratin;10;0,91;5,5;10;U → 1000/pc 10%`,
+  'for taking away': `
+    Nom;Prix;Unité;TVA sur place;TVA à emporter
+    Quiche;4;U;10;5,5 → 400/pc 5.5%`,
   'by its values, or in a heading': `
     Nom;Prix;Unité;Régime
     Hampe;24,90;kg;5,5 % → 2490/kg 5.5%

@@ -104,6 +104,8 @@ export const priceListText = defineText({
       noFamily: 'Sans famille',
       partOf: (family: string, count: number, all: number) => `${family} (${count} sur ${all})`,
       change: 'Changer la TVA d’une famille',
+      count: (count: number) =>
+        `Faute de taux dans le fichier, la TVA est de 5,5\u00a0% pour ${countFr(count, 'produit')}.`,
     },
     vatIncluded: 'Aucune, ils sont TTC',
     vatCode: (code: string, example: string) => `« ${code} », par exemple ${example}`,
@@ -259,6 +261,7 @@ export const priceListText = defineText({
       noFamily: 'No family',
       partOf: (family, count, all) => `${family} (${count} of ${all})`,
       change: 'Change a family’s VAT',
+      count: (count) => `With no rate in the file, VAT is 5.5% for ${countEn(count, 'product')}.`,
     },
     vatIncluded: 'None, they include VAT',
     vatCode: (code, example) => `“${code}”, such as ${example}`,

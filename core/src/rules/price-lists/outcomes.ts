@@ -17,7 +17,7 @@ function asCell(details: Details, detail: Detail): string {
 }
 
 const FIRST_GRAMS = [500, 250, 100];
-const FIRST_CENTS = 1500;
+const FIRST_CENTS = 2000;
 
 /** So that Add does not give 50 g of a roast, a new product that is ordered in grams starts at a portion of modest cost. */
 function firstPortionOf({ pricingMode, priceCents, details }: PreviewRow): number | undefined {

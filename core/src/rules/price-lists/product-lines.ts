@@ -79,7 +79,7 @@ function headingAmong(alone: FileLine[]): FileLine | undefined {
 function placeUnder(alone: FileLine[], header: string[] | undefined, before: Place, columns: Columns): Place {
   const headings = alone.map(textOf);
   const heading = headingAmong(alone);
-  const named = heading ? familyIn(textOf(heading)) : '';
+  const named = familyIn(heading?.cells.find((cell) => /\p{L}{3}/u.test(cell)) ?? '');
   const title = cellAt(header ?? [], columns.name);
   const inHeader = namesRole(title, 'name') || namesRole(title, 'description') ? '' : familyIn(title);
   const staysInFamily = before.hasSubheadings
@@ -100,14 +100,15 @@ function placeUnder(alone: FileLine[], header: string[] | undefined, before: Pla
 /** What is over the first rows is the list's title, unless the same shape comes again further down. */
 function firstPlace({ preamble, titles }: PriceTable, columns: Columns, kinds: Kind[]): Place {
   const nowhere = { headings: [], family: '', titles };
+  if (kinds[0] === 'alone') return nowhere;
   const ofHeader = placeUnder([], titles, nowhere, columns);
   const { headings, family } = placeUnder(preamble.slice(-1), titles, nowhere, columns);
-  if (kinds[0] === 'alone') return nowhere;
   const comesAgain =
     kinds.includes('header') ||
     ((ofHeader.family !== '' || titles.length === 0) &&
       kinds.lastIndexOf('alone', kinds.lastIndexOf('product')) > 0);
-  return { ...ofHeader, headings, family: comesAgain ? ofHeader.family || family : '' };
+  const stating = headings.filter((text) => clueInText(text)?.states ?? clueInText(text)?.otherQuantity);
+  return { ...ofHeader, headings: stating, family: comesAgain ? ofHeader.family || family : '' };
 }
 
 /** Tells the products from the headings, repeated headers, totals and footers between them. */

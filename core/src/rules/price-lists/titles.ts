@@ -21,7 +21,7 @@ export const TITLES = {
     /^(?:rayons?|sections?|sous (?:famille|categorie)|especes?|collections?)$/,
   ],
   section: [/^(?:rayons?|sections?)$/],
-  vatRate: [/(?<!etat de la )\b(?:tva|t v a|vat|taxes?|tax)\b(?! status)|^taux$/],
+  vatRate: [/\btva\b.*emporter/, /(?<!etat de la )\b(?:tva|t v a|vat|taxes?|tax)\b(?! status)|^taux$/],
   visible: [
     new RegExp(String.raw`\b(?:${ON_SALE}|${OFF_SALE})r?\b`),
     /^(?:product )?(?:statut|status|etat|dispo\w*|availab\w*|visibilit[ey])\b/,
@@ -64,7 +64,7 @@ export const namesCode = saying(
 );
 
 const namesBookkeeping = saying(
-  /\b(?:marges?|margin|coeff?|coefficient|stock|inventory|ancien|old|compare at|dlc|tare)\b/,
+  /\b(?:marges?|margin|coeff?|coefficient|stock|inventory|total|gros|pro|ancien|precedent|old|compare at|dlc|tare|images?|photos?)\b/,
 );
 
 /** A column that is known not to bear on what a customer pays today. Any other may. */

@@ -55,9 +55,10 @@ export function clueInUnit(cell: string): Clue | undefined {
 
 /** For a column's title. "Prix unitaire" and "Unit price" name no unit: tills use them for kilos too. */
 export function modeInTitle(title: string): Mode | undefined {
-  const words = wordsOf(title).replace(/\bunit price\b|\b(?:p|prix) u(?:n|nit)?\b/, '');
-  const [mode, other] = new Set(words.split(' ').flatMap((word) => modeOf(word) ?? []));
-  return other || /\b(?:ou|or)\b/.test(words) ? undefined : mode;
+  const words = wordsOf(title);
+  const [mode, other] = new Set(words.match(/\b(?:kgs?|kilo\w*|pieces?|pces?|each|l unite)\b/g)?.map(modeOf));
+  const isOpen = mode !== 'unit' && /\b(?:u|un|unit|unites?|ou|or)\b/.test(words);
+  return other || isOpen ? undefined : (mode ?? modeOf(title));
 }
 
 const PER = String.raw`(?:€ ?|(?<!\d))/ ?|(?<!\p{L})(?:[àa] )?(?:(?:aux?|les?|la|par|per|pour|prix) |l['’])`;
@@ -65,7 +66,7 @@ const PER = String.raw`(?:€ ?|(?<!\d))/ ?|(?<!\p{L})(?:[àa] )?(?:(?:aux?|les?
 /** A unit among other words: "vendu au kg", "la part", "/100 g", or a bare "pièce" at the end. */
 const UNIT_PHRASE = new RegExp(
   String.raw`(?:(?:prix|prices?|vendue?s?|vente|sold) )?(?:${PER})(?:${KILO}|poids|${PIECE}|${PACK}|\d+ ?(?:kg|grs?|grammes|g))(?![\p{L}-]| (?:d[eu'’]|à |noire))` +
-    String.raw`|(?<=\D |\()(?:${KILO}|${PIECE})(?=\)|$)`,
+    String.raw`|(?<=\D |\()(?<!demi )(?:${KILO}|${PIECE})(?=\)|$)`,
   'giu',
 );
 
@@ -84,7 +85,7 @@ export const isApproximate = (text: string): boolean =>
 
 export const namesPack = saying(
   new RegExp(
-    String.raw`\b(?:${PACK}|lot|paquet|pack|colis|caisse(?:tte)?|coffret|carton|panier|seau|plateau|verrine|personne|douzaine|demie?(?! se[lc])|jar|box)[sx]?\b`,
+    String.raw`\b(?:${PACK}|lot|paquet|pack|colis|caisse(?:tte)?|coffret|carton|panier|seau|bac|ramequin|flacon|conserve|plateau|verrine|litre|personne|paire|douzaine|quart|demie?(?! se[lc])|jar|box)[sx]?\b`,
   ),
 );
 

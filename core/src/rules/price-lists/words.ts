@@ -34,7 +34,9 @@ export const isTotal = saying(
   /^(?:(?:sous |sub ?|grand )?total|totaux|somme|moyenne|average|nombre de?|nb)\b/,
 );
 
-const namesOtherBusiness = saying(/\b(?:demande|request|factur|devis|livraison|deliver|pour (?:les|nos)\b)/);
+const namesOtherBusiness = saying(
+  /\b(?:demande|request|factur|devis|livraison|deliver|pour (?:les|nos)\b)|^(?:pros?\b|professionnel|restaura)/,
+);
 
 /** "Livraison 5 € HT" and "Tarif HT sur demande" say nothing of the prices in the list. */
 export const isPassingRemark = (text: string): boolean =>

@@ -2,6 +2,7 @@ import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import { CATALOG_LIMITS } from '@butcher/core/rules/catalog-limits';
 import { toRemember } from '@butcher/core/rules/price-lists/answers';
 import { byEffect, productsOf } from '@butcher/core/rules/price-lists/outcomes';
+import { rowsWithAssumedVat } from '@butcher/core/rules/price-lists/preview';
 import type { ReactNode } from 'react';
 import type { Write } from '../../../api/hooks';
 import { useText } from '../../../device/language';
@@ -26,7 +27,12 @@ export function ImportButton({
   const effect = (['created', 'changed', 'unchanged', 'leftOut'] as const)
     .flatMap((group) => (groups[group].length > 0 ? say.groups[group](groups[group].length) : []))
     .join(', ');
-  const text = [problems.length > 0 && say.leftOut(problems.length), `${effect}. ${say.untouched}`]
+  const unrated = rowsWithAssumedVat(preview).filter(({ details }) => !details.vatRate).length;
+  const text = [
+    problems.length > 0 && say.leftOut(problems.length),
+    unrated > 0 && say.assumedVat.count(unrated),
+    `${effect}. ${say.untouched}`,
+  ]
     .filter(Boolean)
     .join('\n\n');
   const changesNothing = rows.length > 0 && groups.unchanged.length === rows.length && !saving.isPending;

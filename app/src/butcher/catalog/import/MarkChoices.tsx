@@ -31,7 +31,10 @@ function ColumnMeanings({ marks, ...props }: SheetProps & { marks: [NamedMark, .
   const title = useColumnLabel()(sheet, column);
   const kinds = [...groupsOf(marks, ({ key }) => key).values()];
   const hasOneAnswer = kinds.length === 1;
-  const setsRowsApart = !isNumber && (!hasOneAnswer || marks.length < sheet.rows.length);
+  const question = hasOneAnswer ? say.example(title, shortened(cell), name) : say.words(title);
+  if (!isNumber && hasOneAnswer && marks.length === sheet.rows.length)
+    return <Text variant="detail">{question}</Text>;
+
   const mayBeFamilies =
     !hasOneAnswer &&
     marks.every((mark) => mark.cell.length > 3) &&
@@ -44,11 +47,9 @@ function ColumnMeanings({ marks, ...props }: SheetProps & { marks: [NamedMark, .
   );
   return (
     <Stack gap="xs" role="group" aria-label={title}>
-      <Text variant="label">
-        {hasOneAnswer ? say.example(title, shortened(cell), name) : say.words(title)}
-      </Text>
+      <Text variant="label">{question}</Text>
       <Row wrap gap="s">
-        {setsRowsApart &&
+        {!isNumber &&
           kinds.map(([mark, ...alike]) => {
             const label = hasOneAnswer ? say.filled : shortened(mark.cell) || say.empty;
             return (
@@ -79,12 +80,16 @@ function ColumnMeanings({ marks, ...props }: SheetProps & { marks: [NamedMark, .
 export function MarkChoices(props: SheetProps): ReactNode {
   const say = useText(priceListText).marks;
   const marks = props.sheet.rows.flatMap((row) => row.marks.map((mark) => ({ ...mark, name: row.name })));
+  const columns = [...groupsOf(marks, ({ column }) => String(column)).values()];
+  const holdsNumbers = (ofColumn: NamedMark[]): number => Number(ofColumn.some(({ isNumber }) => isNumber));
   const open = marks.filter(({ isOffSale }) => isOffSale === undefined);
   return (
     <>
-      {[...groupsOf(marks, ({ column }) => String(column))].map(([column, ofColumn]) => (
-        <ColumnMeanings key={column} {...props} marks={ofColumn} />
-      ))}
+      {columns
+        .sort((a, b) => holdsNumbers(b) - holdsNumbers(a))
+        .map((ofColumn) => (
+          <ColumnMeanings key={ofColumn[0].column} {...props} marks={ofColumn} />
+        ))}
       {open.length > 0 && (
         <Button
           label={open.length < marks.length ? say.noOther : say.none}
