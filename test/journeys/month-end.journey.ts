@@ -37,6 +37,8 @@ test('shop day: month end, from a receipt to the accountant’s file', async ({
   await expectText(owner, 'Nothing was taken in this period');
   await choose(owner, 'Another month');
   await choose(sheet(owner), 'January 2027');
+  await expect(heading(owner, 'January 2027')).toBeVisible();
+  await owner.reload();
   await expectText(owner, 'Best day: Tuesday 12 January, €23.00');
   const [download] = await Promise.all([owner.waitForEvent('download'), tap(owner, /^Export/)]);
   expect(download.suggestedFilename()).toBe('takings_2027-01-01_2027-01-31.csv');

@@ -38,7 +38,7 @@ export const STACK_PATHS = {
   Poster: 'counter/shop/poster',
   Staff: 'counter/shop/staff',
   BlockedCustomers: 'counter/shop/blocked',
-  Takings: 'counter/shop/takings',
+  Takings: 'counter/shop/takings/:view?',
   Allergens: 'counter/catalog/allergens',
   Families: 'counter/catalog/families',
   Payments: 'counter/shop/payments',

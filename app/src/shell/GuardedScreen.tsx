@@ -60,6 +60,8 @@ function Admitted({ name, children }: { name: ScreenName; children: ReactNode })
 export function GuardedScreen({ route }: { route: { name: string; params?: object } }): ReactNode {
   const name = route.name as ScreenName;
   const Content = screens[name] as ComponentType;
+  // Another order or product starts the screen afresh. Another view of the same thing does not.
+  const subject = JSON.stringify({ ...route.params, view: undefined });
   return (
     <ErrorBoundary
       onError={(error) => void reportCrash(name, error)}
@@ -67,7 +69,7 @@ export function GuardedScreen({ route }: { route: { name: string; params?: objec
     >
       <Suspense fallback={<Loading />}>
         <Admitted name={name}>
-          <Content key={JSON.stringify(route.params)} {...route.params} />
+          <Content key={subject} {...route.params} />
         </Admitted>
       </Suspense>
     </ErrorBoundary>

@@ -50,7 +50,7 @@ export type Span = v.InferOutput<typeof Span>;
 export const daysIn = ({ firstDate, lastDate }: Span): number => 1 + daysBetween(firstDate, lastDate);
 
 /** In Paris: today, this week from Monday, this month, a month such as `2027-01`, or any dates up to a year apart. */
-const Period = v.union([v.picklist(['today', 'week', 'month']), Month, Span]);
+export const Period = v.union([v.picklist(['today', 'week', 'month']), Month, Span]);
 export type Period = v.InferOutput<typeof Period>;
 const AboutPeriod = v.object({ shopId: Id, period: Period });
 

@@ -7,10 +7,13 @@ import { Screen } from '../../ui/Screen';
 import { Empty } from '../../ui/states';
 
 /** Staff who follow a link to this screen are told whose it is, rather than shown the server's refusal. */
-export function forOwner(name: keyof typeof shopHomeText.fr.links, Content: ComponentType): ComponentType {
-  return function OwnerOnly(): ReactNode {
+export function forOwner<Props extends object>(
+  name: keyof typeof shopHomeText.fr.links,
+  Content: ComponentType<Props>,
+): ComponentType<Props> {
+  return function OwnerOnly(props: Props): ReactNode {
     const say = useText(shopHomeText);
-    if (useWorkplace().role === 'owner') return <Content />;
+    if (useWorkplace().role === 'owner') return <Content {...props} />;
     return (
       <Screen title={say.links[name]}>
         <Empty glyph={Lock} title={say.ownerOnly} />

@@ -69,7 +69,7 @@ export function Figures({ takings }: { takings: Takings }): ReactNode {
         <Text variant="detail">{say.whenCounted}</Text>
         {takings.disputedCents !== 0 && <Text variant="detail">{say.disputesAndVat}</Text>}
       </FlowCard>
-      {takings.days.length > 1 && (
+      {takings.days.length > 1 && takings.days.some(({ netCents }) => netCents !== 0) && (
         <DayChart days={takings.days} namesWeekdays={takings.days.length === DAYS_IN_WEEK} />
       )}
     </TwoPanes>

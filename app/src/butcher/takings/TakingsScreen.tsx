@@ -1,8 +1,11 @@
-import type { Period, Takings } from '@butcher/core/contract/receipts';
+import { Period, type Takings } from '@butcher/core/contract/receipts';
 import { takingsText } from '@butcher/core/locales/butcher/takings';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import * as v from 'valibot';
 import { useRead } from '../../api/hooks';
 import { useText } from '../../device/language';
+import type { ScreenProps } from '../../navigation/routes';
 import { useWorkplace } from '../../navigation/workplace';
 import { Screen } from '../../ui/Screen';
 import { Loaded, shownData } from '../../ui/states';
@@ -11,10 +14,22 @@ import { ExportButton } from './ExportButton';
 import { Figures, hasMovements } from './Figures';
 import { PeriodChoice } from './PeriodChoice';
 
-function ShopTakings(): ReactNode {
+/** The period is in the address, so that a reload or a bookmark keeps it. */
+const viewOf = (period: Period): string =>
+  typeof period === 'string' ? period : `${period.firstDate}_${period.lastDate}`;
+
+function periodOf(view = ''): Period {
+  const [firstDate, lastDate] = view.split('_');
+  return v.parse(v.fallback(Period, 'month'), lastDate ? { firstDate, lastDate } : view);
+}
+
+function ShopTakings({ view }: ScreenProps<'Takings'>): ReactNode {
   const say = useText(takingsText);
   const { shopId } = useWorkplace();
-  const [period, setPeriod] = useState<Period>('month');
+  const navigation = useNavigation();
+  const period = periodOf(view);
+  const choose = (chosen: Period): void =>
+    navigation.dispatch(CommonActions.setParams({ view: viewOf(chosen) }));
   const reading = useRead('get_takings', { shopId, period }, { live: true });
   const shown = shownData(reading);
   // The choices hold still while another period loads, and while `today` is blank after midnight.
@@ -31,7 +46,7 @@ function ShopTakings(): ReactNode {
         )
       }
     >
-      <PeriodChoice value={period} past={lastDated} onChange={setPeriod} />
+      <PeriodChoice value={period} past={lastDated} onChange={choose} />
       <Loaded reading={reading}>{(takings) => <Figures takings={takings} />}</Loaded>
     </Screen>
   );

@@ -90,11 +90,7 @@ export const CatalogRow = memo(function CatalogRow({
                   {entry.name}
                 </Text>
                 {details !== '' && (
-                  <Text
-                    variant="detail"
-                    color={onlyFor.length > 0 ? 'warn' : 'muted'}
-                    numberOfLines={isNarrow ? undefined : 1}
-                  >
+                  <Text variant="detail" color={onlyFor.length > 0 ? 'warn' : 'muted'}>
                     {details}
                   </Text>
                 )}
