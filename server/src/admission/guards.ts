@@ -1,9 +1,9 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { LIMITS } from '@butcher/core/rules/limits';
-import { sql } from 'kysely';
+import { sql, type AliasedRawBuilder } from 'kysely';
 import type { Transaction } from '../platform/db/database.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
-import { precompile } from '../platform/db/statements.ts';
+import { precompile, query } from '../platform/db/statements.ts';
 import type { Context } from '../platform/http/handlers.ts';
 import { count, keyOf, networkOf, waitUntil, type RateLimit } from '../platform/http/rate-limits.ts';
 import { after, DAY } from '../platform/time/durations.ts';
@@ -11,7 +11,7 @@ import { after, DAY } from '../platform/time/durations.ts';
 const DECLINES_PER_CALLER: RateLimit = { name: 'declined cards', uses: 100, perMs: DAY };
 
 /** What a person has done lately, under all their aliases. The lists cover a day, latest first. */
-interface Conduct {
+export interface Conduct {
   now: Date;
   isBlocked: boolean;
   /** In this shop, with the checkouts that the bank has yet to answer. */
@@ -27,24 +27,34 @@ interface Attempt {
   shopId: string | null;
 }
 
-const selectConduct = precompile(
-  ({ shopId, orderId, networkKey, now }: Attempt & { networkKey: string; now: Date }) => sql<
-    Omit<Conduct, 'now'>
-  >`
-    select is_blocked, open_orders, cancelled_since, declined_since, network_barred_until
-    from app.conduct(${shopId}, ${orderId}, ${networkKey}, ${DECLINES_PER_CALLER.uses}, ${now})`,
-);
-
-/** One statement, which also takes the person's lock. Send it beside the transaction's other reads. */
-export async function readConduct(
-  tx: Transaction,
-  { callerAddress, clock }: Context,
-  attempt: Attempt,
-): Promise<Conduct> {
-  const now = clock.now();
-  const networkKey = keyOf(DECLINES_PER_CALLER, networkOf(callerAddress));
-  return { ...firstOrRefuse(await tx.run(selectConduct({ ...attempt, networkKey, now }))), now };
+export interface Inquiry extends Attempt {
+  networkKey: string;
+  now: Date;
 }
+
+export const inquiryAbout = ({ callerAddress, clock }: Context, attempt: Attempt): Inquiry => ({
+  ...attempt,
+  networkKey: keyOf(DECLINES_PER_CALLER, networkOf(callerAddress)),
+  now: clock.now(),
+});
+
+/** A table of one row. Reading it takes the person's lock. */
+export const conductTable = ({
+  shopId,
+  orderId,
+  networkKey,
+  now,
+}: Inquiry): AliasedRawBuilder<Conduct, 'conduct'> =>
+  sql<Conduct>`(
+    select ${now}::timestamptz as now, is_blocked, open_orders, cancelled_since, declined_since, network_barred_until
+    from app.conduct(${shopId}, ${orderId}, ${networkKey}, ${sql.lit(DECLINES_PER_CALLER.uses)}, ${now})
+  )`.as('conduct');
+
+const selectConduct = precompile((inquiry: Inquiry) => query.selectFrom(conductTable(inquiry)).selectAll());
+
+/** Send it beside the transaction's other reads. */
+export const readConduct = (tx: Transaction, context: Context, attempt: Attempt): Promise<Conduct> =>
+  tx.run(selectConduct(inquiryAbout(context, attempt))).then(firstOrRefuse);
 
 /** Keeps whoever is trying out stolen cards away from the shop's payment account. */
 export function admitCard({ declinedSince, networkBarredUntil, now }: Conduct): void {

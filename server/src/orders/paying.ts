@@ -67,15 +67,15 @@ export const openPaymentSession: Handler<'open_payment_session'> = (
   { draftId, isForNewTerms, ...session },
   context,
 ) => {
-  const { db, caller } = context;
   const { shopId } = session;
-  const orderId = draftId ? orderIdOf(caller.profileId, { shopId, draftId }) : null;
-  const admission = readConduct(db.asClerk(caller), context, { orderId, shopId }).then((conduct) => {
-    admitCard(conduct);
-    if (draftId) admitNewOrder(conduct);
-    if (isForNewTerms) admitNewTerms(conduct);
+  return openSession(context, session, {
+    orderId: draftId ? orderIdOf(context.caller.profileId, { shopId, draftId }) : null,
+    admit(conduct) {
+      admitCard(conduct);
+      if (draftId) admitNewOrder(conduct);
+      if (isForNewTerms) admitNewTerms(conduct);
+    },
   });
-  return openSession(context, session, admission);
 };
 
 export const createOrder: Handler<'create_order'> = (input, context) => {

@@ -3,6 +3,7 @@ import { ApiError } from '@butcher/core/contract/errors';
 import type { Language } from '@butcher/core/locales/text';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { sql, type Selectable } from 'kysely';
+import { conductTable, inquiryAbout, type Conduct, type Inquiry } from '../admission/guards.ts';
 import type { Transaction } from '../platform/db/database.ts';
 import type { PaymentSessions } from '../platform/db/schema.generated.ts';
 import { precompile, query } from '../platform/db/statements.ts';
@@ -18,7 +19,7 @@ const sessionLanguage = sql<Language>`coalesce(
   payment_sessions.language, (select language from profiles where id = app.user_id())
 )`.as('language');
 
-const insertSession = precompile((session: Selectable<PaymentSessions> & { now: Date }) =>
+const insertSession = precompile((session: Selectable<PaymentSessions> & Inquiry) =>
   query
     .with('opened', (cte) =>
       cte
@@ -33,7 +34,8 @@ const insertSession = precompile((session: Selectable<PaymentSessions> & { now: 
         )
         .returning(sessionLanguage),
     )
-    .selectFrom('shops')
+    .selectFrom(['shops', conductTable(session)])
+    .selectAll('conduct')
     .select([
       'paymentAccount',
       'cardsBlocked',
@@ -42,22 +44,20 @@ const insertSession = precompile((session: Selectable<PaymentSessions> & { now: 
     .where('id', '=', session.shopId),
 );
 
-/** The gateway is asked only once `admission` has resolved. */
+/** The gateway is asked only if `admit` lets the caller pay for that order. */
 export async function openSession(
   context: Context,
   input: Pick<Selectable<PaymentSessions>, 'shopId' | 'kind' | 'amountCents'> & { language?: Language },
-  admission: Promise<void>,
+  { orderId, admit }: { orderId: string | null; admit: (conduct: Conduct) => void },
 ): Promise<{ sessionId: string; url: string }> {
-  const { db, caller, clock, gateway } = context;
-  const now = clock.now();
+  const { db, caller, gateway } = context;
   const key = randomUUID();
   const session = { ...input, customerId: caller.profileId, language: input.language ?? null };
-  const expiresAt = after(now, SESSION_LIFETIME);
-  const [[payee]] = await Promise.all([
-    db.asClerk(caller).run(insertSession({ ...session, id: key, expiresAt, now })),
-    admission,
-  ]);
+  const inquiry = inquiryAbout(context, { orderId, shopId: input.shopId });
+  const expiresAt = after(inquiry.now, SESSION_LIFETIME);
+  const [payee] = await db.asClerk(caller).run(insertSession({ ...inquiry, ...session, id: key, expiresAt }));
   if (!payee) throw new ApiError('shop_unavailable');
+  admit(payee);
   const { paymentAccount, openedIn } = payee;
   if (!takesCards(payee, gateway)) throw new ApiError('shop_paused');
   if (!openedIn) throw new ApiError('rate_limited', { retryAfterSeconds: SESSION_LIFETIME / SECOND });
