@@ -1,7 +1,7 @@
 import type { PaymentHistory } from '@butcher/server/ports/payment-gateway';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { around, beforeReply } from '../support/interference.ts';
-import { finalize } from '../support/ordering.ts';
+import { about, finalize, grams, pieces } from '../support/ordering.ts';
 import { tradeOn } from '../support/provider-test.ts';
 import { PROVIDERS } from '../support/providers.ts';
 import { refund } from '../support/refunds.ts';
@@ -18,6 +18,18 @@ describe.each(PROVIDERS)('with %s', (_, start) => {
     return [status, paidCents, refundableCents, (await takings()).netCents];
   }
   const readAgain = async () => world.server.followPayment(await firstPayment());
+
+  /** Neither provider's stand-in can split a verdict. */
+  function loseAllBut(returnedCents: number) {
+    onTestFinished(
+      around(world.gateway, 'readHistory', async (proceed) => {
+        const history = (await proceed()) as PaymentHistory;
+        const disputes = history.disputes.map((each) => ({ ...each, status: 'lost', returnedCents }));
+        return { ...history, disputes };
+      }),
+    );
+    return readAgain();
+  }
 
   describe.each(['a webhook, sent twice', 'the hourly reading'])('when the server learns by %s', (way) => {
     const there = (act, amountCents?) => unheard(act, amountCents).then(WAYS[way]);
@@ -123,18 +135,33 @@ describe.each(PROVIDERS)('with %s', (_, start) => {
     const order = await refund(shop, await weighed(), 500);
     await unheard('dispute_despite_refunds');
     await announced('lose_dispute');
-    onTestFinished(
-      around(world.gateway, 'readHistory', async (proceed) => {
-        const history = (await proceed()) as PaymentHistory;
-        return { ...history, disputes: history.disputes.map((each) => ({ ...each, returnedCents: 500 })) };
-      }),
-    );
-    await readAgain();
+    await loseAllBut(500);
     expect(await books(order)).toEqual(['charged_back', 0, 0, 0]);
     expect((await reread(order)).events.at(-1)).toMatchObject({
       type: 'dispute_overturned',
       amountCents: 500,
     });
+  });
+
+  test('a refund that a lost dispute stood for lends neither its reason nor its VAT to a later one', async () => {
+    const lines = [grams(shop.beef, 500), pieces(shop.wine, 1)];
+    const order = await finalize(shop, await place({ lines, holdCents: 3048 }), 500);
+    const refundLine = async ({ id }, amountCents: number, reason: string) =>
+      shop.owner.call('refund_order', { ...about(await reread(order)), lineIds: [id], amountCents, reason });
+
+    await unheard('dispute');
+    await refundLine(order.lines[1], 500, 'Broken');
+    await unheard('win_dispute');
+    await loseAllBut(2150);
+    const { receipts } = await refundLine(order.lines[0], 200, 'Too much fat');
+
+    expect(await books(order)).toEqual(['charged_back', 1950, 1950, 1950]);
+    expect(await shop.owner.call('get_receipt', { receiptId: receipts.at(-1).id })).toMatchObject({
+      totalCents: 200,
+      refunds: [{ reason: 'Too much fat', cents: 200 }],
+      vat: [{ rate: 550, cents: 200 }],
+    });
+    expect((await takings()).rates).toMatchObject([{ refundedCents: 200 }, { refundedCents: 0 }]);
   });
 
   test('an answer that a later one has overtaken undoes nothing', async () => {

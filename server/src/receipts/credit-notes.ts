@@ -1,6 +1,6 @@
 import { allocate, sum } from '@butcher/core/rules/money';
 import { centsAt, taxOf, totalOf, vatIncluded, type VatShare } from '@butcher/core/rules/vat';
-import { sharesToReturn } from '../payments/refund-grants.ts';
+import { sharesToReturn, withStretches } from '../payments/refund-grants.ts';
 import type { StoredCredit, RefundGrant } from '../platform/db/columns.ts';
 
 /** The shares of an order's receipts, and of its credit notes so far. */
@@ -17,8 +17,8 @@ function withVat(share: VatShare, { taken, returned }: Billed): VatShare {
 
 /** What an order's refunds from the `from`th cent to the `to`th were for. */
 function refundsBetween(from: number, to: number, grants: readonly RefundGrant[]): StoredCredit[] {
-  return grants.flatMap(({ cause, id: grantId, lines, vat, dueAfter }) => {
-    const cents = Math.min(to, totalOf(dueAfter)) - Math.max(from, totalOf(dueAfter) - totalOf(vat));
+  return withStretches(grants).flatMap(({ cause, id: grantId, lines, ...stretch }) => {
+    const cents = Math.min(to, stretch.to) - Math.max(from, stretch.from);
     if (cents <= 0) return [];
     const parts = allocate(
       cents,
