@@ -1,6 +1,7 @@
 import type { Operations } from '@butcher/core/contract/operations';
 import type { FastifyInstance } from 'fastify';
-import { accountHandlers, accountJobs } from './accounts/handlers.ts';
+import { accountHandlers } from './accounts/handlers.ts';
+import { forgetSavedCards } from './accounts/saved-cards.ts';
 import { blockingHandlers } from './admission/blocking.ts';
 import { sendApprovalMails } from './approval/mails.ts';
 import { boardHandlers } from './board/handlers.ts';
@@ -80,7 +81,7 @@ const jobs = [
   sendMails,
   sendApprovalMails,
   sendCardMails,
-  ...accountJobs,
+  forgetSavedCards,
   ...photoJobs,
   eraseFormerContacts,
   deleteExpiredRows,

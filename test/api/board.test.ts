@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ordersOfConcern, groupsOf, nextToPrepare } from '@butcher/core/rules/board';
+import { ordersOfConcern, groupsOfDay, nextToPrepare } from '@butcher/core/rules/board';
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { chatOf } from '../support/chat.ts';
@@ -146,7 +146,7 @@ test('what is left from yesterday is today’s work, and a closed order stays wh
   expect(
     ['unread', 'uncollected', 'late'].map((concern) => numbersOf(ordersOfConcern(concern, board))),
   ).toEqual([[1], [2, 3], [4]]);
-  expect(groupsOf(board.orders, board.today, board.today)).toMatchObject({
+  expect(groupsOfDay(board.orders, board.today, board.today)).toMatchObject({
     toPrepare: [{ number: 4 }],
     ready: [{ number: 3 }],
   });

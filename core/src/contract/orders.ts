@@ -147,6 +147,7 @@ const OrderEvent = v.object({
   /** Why an order was cancelled without anybody asking for it. */
   cause: v.nullable(
     v.picklist([
+      // Only in timelines that release 1.0.0 stored.
       'unanswered',
       'request_unanswered',
       'proposal_unanswered',

@@ -54,7 +54,7 @@ export function daysOf(
 }
 
 /** Each by pickup time. The first three share no order; `pickups` is the whole day, with what is handed over last. */
-export function groupsOf(
+export function groupsOfDay(
   orders: readonly OrderSummary[],
   date: string,
   today: string,
@@ -90,11 +90,3 @@ export function shareLanes(lengths: readonly number[], laneCount: number): numbe
     lists.reduce((a, b) => (b.length / b.lanes > a.length / a.lanes ? b : a)).lanes++;
   return lists.map(({ lanes }) => lanes);
 }
-
-/** The six digits in what was typed or scanned, however they are spaced. */
-export const pickupCodeIn = (text: string): string | null =>
-  /^\d{6}$/.exec(text.replace(/\s/g, ''))?.[0] ?? null;
-
-/** A ticket's barcode holds its order's address. */
-export const orderIdInTicket = (scanned: string): string | null =>
-  /\/counter\/orders\/([\da-f-]{36})$/.exec(scanned.trim().toLowerCase())?.[1] ?? null;

@@ -68,12 +68,12 @@ export interface SampleLabel {
 }
 
 /** A scale may round its francs otherwise. */
-const isSameValue = (one: number, other: number, unit: ScaleLayout['unit']): boolean =>
+const isSameReading = (one: number, other: number, unit: ScaleLayout['unit']): boolean =>
   Math.abs(one - other) <= (unit === 'francs' ? 1 : 0);
 
 function explains(layout: ScaleLayout, { barcode, grams, cents }: SampleLabel): boolean {
   const { value, isPrice } = readLabel(barcode, layout);
-  return isSameValue(value, isPrice ? cents : grams, layout.unit);
+  return isSameReading(value, isPrice ? cents : grams, layout.unit);
 }
 
 /** Every layout under which all these labels say what is printed on them. */
@@ -107,7 +107,7 @@ export const betraysOtherPrice = (
   { grams, cents }: CountedLabel,
   line: OrderLine,
   unit: ScaleLayout['unit'],
-): boolean => cents !== null && !isSameValue(priceOfWeight(grams, line.priceCents), cents, unit);
+): boolean => cents !== null && !isSameReading(priceOfWeight(grams, line.priceCents), cents, unit);
 
 export const gramsOf = (labels: readonly CountedLabel[]): number => sum(labels.map(({ grams }) => grams));
 

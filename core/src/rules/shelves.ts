@@ -1,4 +1,5 @@
 import { SECTIONS, type Section } from './catalog.ts';
+import { groupsOf } from './groups.ts';
 import type { Item } from './items.ts';
 
 /** One family's items in one section. */
@@ -13,17 +14,13 @@ const keyOf = ({ section, family }: Pick<Item, 'section' | 'family'>): string =>
 
 /** In the shop's order. What has no family comes last, except that the boxes open their section. */
 export function shelvesOf(items: readonly Item[], families: readonly string[]): Shelf[] {
-  const shelves = new Map<string, Shelf>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const shelf = shelves.get(key) ?? { key, section: item.section, family: item.family, items: [] };
-    shelf.items.push(item);
-    shelves.set(key, shelf);
-  }
+  const byKey = groupsOf(items, keyOf);
   return SECTIONS.flatMap((section) =>
-    (section === 'gift' ? [null, ...families] : [...families, null]).flatMap(
-      (family) => shelves.get(keyOf({ section, family })) ?? [],
-    ),
+    (section === 'gift' ? [null, ...families] : [...families, null]).flatMap((family) => {
+      const key = keyOf({ section, family });
+      const shelved = byKey.get(key);
+      return shelved ? { key, section, family, items: shelved } : [];
+    }),
   );
 }
 

@@ -3,11 +3,9 @@ import { ApiError } from '@butcher/core/contract/errors';
 import { mergeEdit } from '@butcher/core/rules/edits';
 import { query } from '../platform/db/statements.ts';
 import type { Handlers } from '../platform/http/handlers.ts';
-import type { Job } from '../platform/jobs/runner.ts';
 import { parisMoment } from '../platform/time/paris.ts';
 import { readAccount } from '../sign-in/sessions.ts';
 import { deleteAccount } from './deletion.ts';
-import { forgetSavedCards } from './saved-cards.ts';
 
 export const accountHandlers: Handlers<typeof accountOperations> = {
   async update_account({ seen, ...edited }, context) {
@@ -68,5 +66,3 @@ export const accountHandlers: Handlers<typeof accountOperations> = {
 
   delete_account: deleteAccount,
 };
-
-export const accountJobs: Job[] = [forgetSavedCards];

@@ -5,7 +5,13 @@ import type { Transaction } from '../platform/db/database.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import { precompile, query } from '../platform/db/statements.ts';
 import type { Context } from '../platform/http/handlers.ts';
-import { count, keyOf, networkOf, waitUntil, type RateLimit } from '../platform/http/rate-limits.ts';
+import {
+  countUses,
+  rateLimitKey,
+  networkOf,
+  waitUntil,
+  type RateLimit,
+} from '../platform/http/rate-limits.ts';
 import { after, DAY } from '../platform/time/durations.ts';
 
 const DECLINES_PER_CALLER: RateLimit = { name: 'declined cards', uses: 100, perMs: DAY };
@@ -34,7 +40,7 @@ export interface Inquiry extends Attempt {
 
 export const inquiryAbout = ({ callerAddress, clock }: Context, attempt: Attempt): Inquiry => ({
   ...attempt,
-  networkKey: keyOf(DECLINES_PER_CALLER, networkOf(callerAddress)),
+  networkKey: rateLimitKey(DECLINES_PER_CALLER, networkOf(callerAddress)),
   now: clock.now(),
 });
 
@@ -64,7 +70,7 @@ export function admitCard({ declinedSince, networkBarredUntil, now }: Conduct): 
 }
 
 export async function countDecline(context: Context): Promise<void> {
-  await count(
+  await countUses(
     context.db.asOwner(),
     DECLINES_PER_CALLER,
     networkOf(context.callerAddress),

@@ -3,7 +3,7 @@ import { hasCardTrouble } from '@butcher/core/rules/board';
 import { isUnpaid } from '@butcher/core/rules/order-states';
 import { sql, type RawBuilder } from 'kysely';
 import { paymentOf, STANDING_COLUMNS } from '../orders/model/standing.ts';
-import { encodeSummaries, orderSummaries } from '../orders/views.ts';
+import { encodeSummaries, orderSummaries } from '../orders/summaries.ts';
 import type { Transaction } from '../platform/db/database.ts';
 import { precompile, query } from '../platform/db/statements.ts';
 import type { Answer, Handler } from '../platform/http/handlers.ts';

@@ -1,10 +1,10 @@
 import { hasLetters } from '@butcher/core/rules/contacts';
-import { orderNumberIn } from '@butcher/core/rules/order-numbers';
+import { orderNumberIn } from '@butcher/core/rules/order-references';
 import { digitsOf } from '@butcher/core/rules/phone-numbers';
 import { matcherFor } from '@butcher/core/rules/search';
 import { sql } from 'kysely';
 import { contactPatternsOf } from '../order-book/contacts.ts';
-import { encodeSummaries, orderSummaries } from '../orders/views.ts';
+import { encodeSummaries, orderSummaries } from '../orders/summaries.ts';
 import type { Transaction } from '../platform/db/database.ts';
 import { precompile } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';

@@ -96,7 +96,7 @@ export async function readOffersForStaff(tx: Transaction, items: Items): Promise
 }
 
 /** A line that an order already has still offers its own options, whatever the product now does. */
-const groupsOf = ({ choices = [] }: Partial<OrderLine>): ChoiceGroup[] =>
+const ownChoicesOf = ({ choices = [] }: Partial<OrderLine>): ChoiceGroup[] =>
   choices.map((option) => ({ options: [option] }));
 
 /**
@@ -111,7 +111,7 @@ export function offerFor(
     .filter((each) => itemIdOf(each) === itemId && measureOf(each) === measure)
     .map(({ choiceGroups, ...offer }) => ({
       offer,
-      choices: chosenAmong(choiceGroups ?? groupsOf(offer), wanted),
+      choices: chosenAmong(choiceGroups ?? ownChoicesOf(offer), wanted),
     }));
   const offer = matching[0]?.offer;
   const choices = matching.find((each) => each.choices)?.choices;

@@ -5,7 +5,7 @@ import { addDays } from '@butcher/core/rules/dates';
 import { familiesOf } from '@butcher/core/rules/families';
 import { nameKey } from '@butcher/core/rules/item-names';
 import { sql } from 'kysely';
-import { ordersWithWholeLines, summaryOf } from '../orders/views.ts';
+import { ordersWithWholeLines, summaryOf } from '../orders/summaries.ts';
 import type { Transaction } from '../platform/db/database.ts';
 import { CUSTOMER_PHONE } from '../platform/db/fragments.ts';
 import { precompile, query } from '../platform/db/statements.ts';

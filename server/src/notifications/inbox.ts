@@ -71,11 +71,11 @@ const newest = (
 const selectPage = newest(PAGE_SIZE + 1, sql`true`);
 const selectUnread = newest(MOST_UNREAD_LISTED, sql`read_at is null`)({ before: Number.MAX_SAFE_INTEGER });
 
-async function read({ db, caller }: Context, query: CompiledQuery<Row>): Promise<Notification[]> {
+async function read({ db, caller }: Context, statement: CompiledQuery<Row>): Promise<Notification[]> {
   const rows = await db.asUser(caller).transaction((tx) => {
     // Most inboxes are tiny, so the planner would read and sort the whole of a busy shop's too.
     void tx.run(NO_SORTING);
-    return tx.run(query);
+    return tx.run(statement);
   });
   return rows.map(({ createdAt, ...row }) => ({ ...row, at: parisMoment(createdAt) }));
 }

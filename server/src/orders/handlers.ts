@@ -2,6 +2,7 @@ import type { counterOperations } from '@butcher/core/contract/counter';
 import type { orderingOperations } from '@butcher/core/contract/ordering';
 import type { Handlers } from '../platform/http/handlers.ts';
 import { act } from './act.ts';
+import { createOrder, getCheckout, openPaymentSession } from './actions/checkout.ts';
 import { renewHold, replaceCard, editOrder } from './actions/editing.ts';
 import { cancelOrder, refundOrder } from './actions/giving-back.ts';
 import { collectOrder, markReady, markUncollected, remindCustomer } from './actions/pickup.ts';
@@ -17,7 +18,6 @@ import { leaveAtTill, approveSupplement, refuseSupplement, waiveSupplement } fro
 import { finalizeOrder, saveWeights, startPreparing } from './actions/weighing.ts';
 import { abandonPayment } from './challenges.ts';
 import { listOrders } from './history.ts';
-import { createOrder, getCheckout, openPaymentSession } from './paying.ts';
 import { viewOrder } from './views.ts';
 
 export const orderHandlers: Handlers<typeof orderingOperations & typeof counterOperations> = {

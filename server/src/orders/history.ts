@@ -4,7 +4,7 @@ import { pageOf } from '../platform/db/rows.ts';
 import { precompile } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { parisDate } from '../platform/time/paris.ts';
-import { encodeSummaries, orderSummaries } from './views.ts';
+import { encodeSummaries, orderSummaries } from './summaries.ts';
 
 const PAGE_SIZE = 20;
 

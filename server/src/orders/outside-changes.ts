@@ -85,7 +85,7 @@ async function settledUntil({ db, clock }: Services, shopId: string): Promise<Da
   return oldest?.createdAt ?? now;
 }
 
-async function readAccount(
+async function followAccount(
   services: Services,
   { id, readUntil, ...payee }: Payee & { id: number; readUntil: Date | null },
 ): Promise<void> {
@@ -119,7 +119,7 @@ export const readPaymentAccounts: Job = {
         .where(longestDue('private.paymentAccounts', now, BATCH))
         .returning(['id', 'shopId', 'paymentAccount', 'readUntil']),
     );
-    await Promise.all(claimed.map((account) => readAccount(services, account)));
+    await Promise.all(claimed.map((account) => followAccount(services, account)));
     return claimed.length === BATCH;
   },
 };

@@ -4,20 +4,14 @@ import type { PaymentOutcome } from '@butcher/core/contract/ordering';
 import type { CardPayment } from '@butcher/core/contract/payments';
 import { isFarAhead } from '@butcher/core/rules/late-hold';
 import { estimateOf, holdFor } from '@butcher/core/rules/pricing';
-import { admitCard, admitNewOrder, admitNewTerms, countDecline, readConduct } from '../admission/guards.ts';
-import { offerFor, readOffers } from '../catalog/offers.ts';
+import { admitCard, admitNewOrder, countDecline, readConduct } from '../admission/guards.ts';
 import { isCharge, type PaymentStep } from '../payments/order-payments.ts';
-import { openSession, spendSession } from '../payments/sessions.ts';
-import type { Context, Handler } from '../platform/http/handlers.ts';
-import { requireShopTakingOrders } from '../shops/storefront.ts';
+import { spendSession } from '../payments/sessions.ts';
+import type { Context } from '../platform/http/handlers.ts';
 import { holdPlace } from '../slots/bookings.ts';
-import { withOrder } from './act.ts';
 import { pastChallenge } from './challenges.ts';
 import { sendStep } from './gateway-answers.ts';
 import { selectAmendment, proposeAmendment, type Terms } from './model/amendments.ts';
-import { priceLines } from './model/lines.ts';
-import { takeQuantities } from './model/quantities.ts';
-import { orderIdOf } from './model/record.ts';
 import { lockOrder, type OrderLock } from './model/store.ts';
 import { viewOrder } from './views.ts';
 
@@ -61,41 +55,6 @@ export function refuseCharge(
 ): never {
   throw new ApiError(code, { amountCents, ...(terms && { estimateCents: estimateOf(terms.lines) }) });
 }
-
-/** Whoever the payment itself would turn away is told before typing a card. */
-export const openPaymentSession: Handler<'open_payment_session'> = (
-  { draftId, isForNewTerms, ...session },
-  context,
-) => {
-  const { shopId } = session;
-  return openSession(context, session, {
-    orderId: draftId ? orderIdOf(context.caller.profileId, { shopId, draftId }) : null,
-    admit(conduct) {
-      admitCard(conduct);
-      if (draftId) admitNewOrder(conduct);
-      if (isForNewTerms) admitNewTerms(conduct);
-    },
-  });
-};
-
-export const createOrder: Handler<'create_order'> = (input, context) => {
-  const { shopId } = input;
-  const orderId = orderIdOf(context.caller.profileId, input);
-  const slotStart = new Date(input.slotStart);
-
-  return payByCard(context, { ...input, orderId }, async (lock) => {
-    const { tx, now, stored } = lock;
-    if (stored) throw new ApiError('already_ordered', { orderId });
-    const [, { offers, isLimited }] = await Promise.all([
-      requireShopTakingOrders(tx, shopId, context.gateway),
-      readOffers(tx, { shopId, itemIds: input.lines.map((line) => line.itemId) }, slotStart, now),
-    ]);
-    const lines = priceLines(input.lines.map((line) => ({ ...line, offer: offerFor(line, offers) })));
-    const terms = { slotStart, lines, ifMissing: input.ifMissing, isOfAge: input.isOfAge };
-    if (isLimited) await takeQuantities(lock, { orderId, shopId }, terms);
-    return chargeFor(shopId, terms, now);
-  });
-};
 
 /** The way of every card payment. Repeating it gives the first one's outcome. */
 export async function payByCard(context: Context, call: PayingCall, price: Pricing): Promise<PaymentOutcome> {
@@ -173,19 +132,3 @@ export function requireNoChargeInFlight({ payments }: OrderLock, kind: Charge['k
     step.kind === 'sale' ? kind === 'sale' : kind !== 'sale' && isCharge(step) && !step.abandoned;
   if (payments.inFlight.some(isInTheWay)) throw new ApiError('payment_in_progress');
 }
-
-export const getCheckout: Handler<'get_checkout'> = async (draft, context) => {
-  const orderId = orderIdOf(context.caller.profileId, draft);
-  const { stored, payments } = await withOrder(
-    context,
-    orderId,
-    { ...context.caller, side: 'customer' },
-    (lock) => lock,
-  );
-  const asked = stored ? undefined : payments.inFlight.find((step) => isCharge(step) && !step.abandoned);
-  const step = asked && (await sendStep(context, asked));
-  if (stored ?? (step?.status === 'succeeded' && !step.failure))
-    return { status: 'placed', order: await viewOrder(context, orderId, 'customer') };
-  // Paying again gives up a challenge that was never answered.
-  return { status: step && !step.endedAt && !step.actionUrl ? 'pending' : 'none' };
-};

@@ -1,7 +1,7 @@
-import { sum } from '@butcher/core/rules/money';
 import { splitOverRates } from '@butcher/core/rules/vat';
 import { refundableCents } from '../payments/ledger.ts';
 import type { OnPayment, PaymentStep } from '../payments/order-payments.ts';
+import { centsBeingRefunded } from '../payments/reconciler.ts';
 import type { Refund } from '../ports/payment-gateway.ts';
 import type { OrderChange } from './model/order-change.ts';
 import { appliedCentsOf, isPaidInFull } from './model/record.ts';
@@ -13,9 +13,6 @@ import type { OrderLock } from './model/store.ts';
 export interface Books extends OrderLock {
   change: OrderChange | undefined;
 }
-
-const centsUnderWay = (steps: readonly PaymentStep[]): number =>
-  sum(steps.map((step) => (step.kind === 'refund' ? step.amountCents : 0)));
 
 export function recordRefund({ payments, change }: Books, step: PaymentStep): void {
   const { amountCents } = step;
@@ -45,7 +42,7 @@ export function recordRefusal(books: Books, asked: PaymentStep, refunds: readonl
   const step = payments.endStep(asked, { status: 'failed' });
   catchUpOnRefunds(books, step, refunds);
   const others = payments.inFlight.filter(({ paymentRef }) => paymentRef === step.paymentRef);
-  if (step.amountCents + centsUnderWay(others) <= refundableCents(payments.ledger, step))
+  if (step.amountCents + centsBeingRefunded(others) <= refundableCents(payments.ledger, step))
     recordFailure(books, step);
 }
 
@@ -69,7 +66,8 @@ export function catchUpOnRefunds(books: Books, payment: OnPayment, refunds: read
 export function acceptReturnedMoney(change: OrderChange, by: 'shop' | 'bank'): void {
   const { payments } = change.lock;
   const { takenCents, refundDueCents, refundedCents } = change.order;
-  const amountCents = Math.min(takenCents, refundedCents + centsUnderWay(payments.inFlight)) - refundDueCents;
+  const amountCents =
+    Math.min(takenCents, refundedCents + centsBeingRefunded(payments.inFlight)) - refundDueCents;
   if (amountCents >= 0) payments.dismissRefusals();
   if (amountCents <= 0) return;
 

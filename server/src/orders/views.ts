@@ -1,118 +1,22 @@
-import { ApiError } from '@butcher/core/contract/errors';
-import type { Moment, Side } from '@butcher/core/contract/fields';
-import type { Order, OrderSummary } from '@butcher/core/contract/orders';
-import { isUnpaid } from '@butcher/core/rules/order-states';
-import { expressionBuilder, sql, type InferResult } from 'kysely';
+import type { Side } from '@butcher/core/contract/fields';
+import type { Order } from '@butcher/core/contract/orders';
+import { expressionBuilder, sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { onSide } from '../platform/db/access.ts';
-import { CUSTOMER_NAME, CUSTOMER_PHONE } from '../platform/db/fragments.ts';
-import { jsonTextFrom, withMember } from '../platform/db/json-text.ts';
+import { CUSTOMER_PHONE } from '../platform/db/fragments.ts';
+import { firstOrRefuse } from '../platform/db/rows.ts';
 import type { DB } from '../platform/db/schema.generated.ts';
 import { precompile, query } from '../platform/db/statements.ts';
-import { EncodedJson } from '../platform/http/encoded-json.ts';
 import type { Context } from '../platform/http/handlers.ts';
 import { parisDate, parisMoment } from '../platform/time/paris.ts';
 import { SELLER_COLUMNS } from '../shops/storefront.ts';
-import { earliestSlot } from '../slots/calendar.ts';
-import { allowedActions } from './model/allowed-actions.ts';
 import { awaitsLateHold, lateHoldCentsOf, appliedCentsOf, liveHoldCents } from './model/record.ts';
-import { paymentOf, stageOf, STANDING_COLUMNS, type UnsettledStep } from './model/standing.ts';
-import { linesOfOrder, WHOLE_LINES } from './model/store.ts';
-import { lateFrom, answerDeadlineOf } from './model/timers.ts';
-
-const ofOrder = expressionBuilder<DB, 'orders'>();
-const shopOfOrder = ofOrder.selectFrom('shops').whereRef('shops.id', '=', 'orders.shopId');
-
-const headlines = query
-  .selectFrom('orders')
-  .select([
-    'orders.id',
-    'number',
-    'kind',
-    'guests',
-    'supplementCents',
-    'unseenSince',
-    'stateSince',
-    'version',
-    'halfDay',
-    'bagPlace',
-  ])
-  .select(STANDING_COLUMNS)
-  .select([
-    CUSTOMER_NAME,
-    sql<UnsettledStep[] | null>`(
-      select json_agg(json_build_object('kind', step.kind, 'status', status)) from payment_steps step
-      where order_id = orders.id and (ended_at is null or status = 'refused')
-    )`.as('unsettledSteps'),
-    sql<Side[]>`array(select side from messages where order_id = orders.id and read_at is null)`.as(
-      'unreadFrom',
-    ),
-  ]);
-
-const LINE_SUMMARY_COLUMNS = [
-  'label',
-  'pricingMode',
-  'pieceGrams',
-  'qty',
-  'grams',
-  'choices',
-  'estimateCents',
-  'unavailable',
-] as const;
-
-const SHOP_NAME = jsonObjectFrom(shopOfOrder.select(['shops.id', 'qrSlug', 'name']))
-  .$notNull()
-  .as('shop');
-
-/** The start of every list of orders: add a filter and an order, run it, and answer with `encodeSummaries`. */
-export const orderSummaries = headlines.select([
-  SHOP_NAME,
-  jsonTextFrom(linesOfOrder.select(LINE_SUMMARY_COLUMNS), LINE_SUMMARY_COLUMNS).as('lines'),
-]);
-
-type SummaryRow = InferResult<typeof orderSummaries>[number];
-
-export const ordersWithWholeLines = headlines.select([SHOP_NAME, WHOLE_LINES]);
-
-const momentOrNull = (instant: Date | null): Moment | null => instant && parisMoment(instant);
-
-export const summaryOf = (
-  row: Omit<SummaryRow, 'lines'>,
-  side: Side,
-  now: Date,
-): Omit<OrderSummary, 'lines'> => ({
-  id: row.id,
-  number: row.number,
-  kind: row.kind,
-  state: row.state,
-  stage: stageOf(row),
-  payment: paymentOf(row, row.unsettledSteps ?? [], now),
-  shop: row.shop,
-  version: row.version,
-  customerKind: row.customerId ? 'account' : 'contact',
-  customerName: row.customerName || null,
-  slotStart: parisMoment(row.slotStart),
-  halfDay: row.halfDay,
-  bagPlace: side === 'shop' ? row.bagPlace : null,
-  guests: row.guests,
-  estimateCents: row.estimateCents,
-  finalCents: row.finalCents,
-  supplementCents: row.supplementCents,
-  supplementStatus: row.supplementStatus,
-  answerBy: momentOrNull(answerDeadlineOf(row)),
-  unreadMessages: row.unreadFrom.filter((sender) => sender !== side).length,
-  seen: row.unseenSince === null,
-  late: (lateFrom(row)?.getTime() ?? Infinity) <= now.getTime(),
-  actions: allowedActions(row, side, now),
-});
-
-export function encodeSummaries(rows: SummaryRow[], side: Side, now: Date): EncodedJson<OrderSummary[]> {
-  const orders = rows.map((row) => withMember(JSON.stringify(summaryOf(row, side, now)), 'lines', row.lines));
-  return new EncodedJson(`[${orders.join()}]`);
-}
+import { needsNewSlot } from './model/standing.ts';
+import { WHOLE_LINES } from './model/store.ts';
+import { orderHeadlines, shopOfOrder, summaryOf } from './summaries.ts';
 
 const selectOrder = precompile(({ orderId, side }: { orderId: string; side: Side }) =>
-  headlines
+  orderHeadlines
     .select([
       'contactId',
       'teamNote',
@@ -154,7 +58,7 @@ const selectOrder = precompile(({ orderId, side }: { orderId: string; side: Side
         else 'required'
       end`.as('codeRule'),
       jsonObjectFrom(
-        ofOrder
+        expressionBuilder<DB, 'orders'>()
           .selectFrom('orderAmendments as amendment')
           .select(['amendment.id', 'lineChanges', 'lines'])
           .where('orderId', '=', orderId)
@@ -172,8 +76,7 @@ const selectOrder = precompile(({ orderId, side }: { orderId: string; side: Side
 );
 
 export async function viewOrder({ db, caller, clock }: Context, orderId: string, side: Side): Promise<Order> {
-  const [row] = await db.asUser(caller).run(selectOrder({ orderId, side }));
-  if (!row) throw new ApiError('not_allowed');
+  const row = await db.asUser(caller).run(selectOrder({ orderId, side })).then(firstOrRefuse);
   const now = clock.now();
   return {
     ...summaryOf(row, side, now),
@@ -203,7 +106,7 @@ export async function viewOrder({ db, caller, clock }: Context, orderId: string,
       (row.unsettledSteps ?? []).some(
         ({ kind, status }) => (kind === 'hold' || kind === 'save') && status !== 'waiting',
       ),
-    needsNewSlot: isUnpaid(row.state) && row.slotStart < earliestSlot(now),
+    needsNewSlot: needsNewSlot(row, now),
     lines: row.lines,
     events: row.events.map(({ createdAt, lineChanges, slotBefore, slotAfter, consent, ...event }) => ({
       ...event,

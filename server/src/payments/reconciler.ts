@@ -26,6 +26,9 @@ export type PlannedStep = Pick<
   'kind' | 'amountCents' | 'paymentRef' | 'paymentAccount'
 >;
 
+export const centsBeingRefunded = (unsettled: readonly PlannedStep[]): number =>
+  sum(unsettled.map((step) => (step.kind === 'refund' ? step.amountCents : 0)));
+
 const stepOn = (
   { paymentRef, paymentAccount }: LedgerEntry,
   kind: PlannedStep['kind'],
@@ -49,8 +52,7 @@ export function nextStep(
   const unwanted = openHolds.find((hold) => hold !== kept);
   if (unwanted) return stepOn(unwanted, 'void', unwanted.amountCents);
 
-  const begunCents = sum(unsettled.map((step) => (step.kind === 'refund' ? step.amountCents : 0)));
-  const owedCents = goal.refundDueCents - givenBackCents(entries) - begunCents;
+  const owedCents = goal.refundDueCents - givenBackCents(entries) - centsBeingRefunded(unsettled);
   return ofKind(idle, 'capture', 'sale')
     .map((payment) => stepOn(payment, 'refund', Math.min(owedCents, refundableCents(entries, payment))))
     .sort((a, b) => b.amountCents - a.amountCents)

@@ -17,6 +17,13 @@ const selectOwnAccount = precompile(({ shopId }: { shopId: string }) =>
     .where(CALLER_OWNS_IT),
 );
 
+async function readOwnPayee(context: Context, shopId: string): Promise<Payee> {
+  const { db, caller } = context;
+  const payee = await db.asUser(caller).run(selectOwnAccount({ shopId })).then(firstOrRefuse);
+  await spend(context, PROVIDER_READS, caller.profileId);
+  return payee;
+}
+
 /** Asks the provider where the account stands, and has its shop take cards only while it can. */
 export async function checkAccount(
   { db, gateway }: Services,
@@ -35,9 +42,7 @@ export async function checkAccount(
 }
 
 export const getPaymentAccount: Handler<'get_payment_account'> = async (input, context) => {
-  const { db, caller } = context;
-  const payee = await db.asUser(caller).run(selectOwnAccount(input)).then(firstOrRefuse);
-  await spend(context, PROVIDER_READS, caller.profileId);
+  const payee = await readOwnPayee(context, input.shopId);
   return orUnavailable(context, checkAccount(context, payee));
 };
 
@@ -56,9 +61,8 @@ async function openAccount({ db, caller, gateway }: Context, shopId: string): Pr
 }
 
 export const setUpPayments: Handler<'set_up_payments'> = async (input, context) => {
-  const { db, caller, gateway, settings } = context;
-  const payee = await db.asUser(caller).run(selectOwnAccount(input)).then(firstOrRefuse);
-  await spend(context, PROVIDER_READS, caller.profileId);
+  const { gateway, settings } = context;
+  const payee = await readOwnPayee(context, input.shopId);
   // A phone's browser has no session, so it is only told to go back to the app.
   const returnUrl = `${settings.publicUrl}/${input.from === 'phone' ? 'payments/done' : 'counter/shop/payments'}`;
 

@@ -1,7 +1,7 @@
-import { ApiError } from '@butcher/core/contract/errors';
 import { SET_UP_STEPS, type SetUpStep } from '@butcher/core/contract/shop-settings';
 import { sql, type InferResult } from 'kysely';
 import { CALLER_WORKS_THERE } from '../platform/db/fragments.ts';
+import { firstOrRefuse } from '../platform/db/rows.ts';
 import { precompile, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import type { PaymentGateway } from '../ports/payment-gateway.ts';
@@ -49,8 +49,7 @@ const selectStanding = precompile(({ shopId }: { shopId: string }) =>
 );
 
 export const getShopStanding: Handler<'get_shop_standing'> = async (input, { db, caller, gateway }) => {
-  const [shop] = await db.asUser(caller).run(selectStanding(input));
-  if (!shop) throw new ApiError('not_allowed');
+  const shop = await db.asUser(caller).run(selectStanding(input)).then(firstOrRefuse);
   const { status, paused, unstatedAllergens } = shop;
   const stepsLeft = stepsLeftOf(shop, gateway);
   return {

@@ -7,11 +7,11 @@ import type { Transaction } from '../platform/db/database.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import { takeLock, query } from '../platform/db/statements.ts';
 import type { Handler, PublicContext } from '../platform/http/handlers.ts';
-import { count, networkOf, spend, waitUntil, type RateLimit } from '../platform/http/rate-limits.ts';
+import { countUses, networkOf, spend, waitUntil, type RateLimit } from '../platform/http/rate-limits.ts';
 import { composeMail } from '../platform/mail/compose.ts';
 import { randomSixDigits } from '../platform/random-code.ts';
 import { after, DAY, MINUTE } from '../platform/time/durations.ts';
-import { openSession } from './sessions.ts';
+import { signIn } from './sessions.ts';
 
 const CODE_MINUTES = 10;
 const MAX_TRIES = 5;
@@ -46,7 +46,7 @@ async function chargeGuesses(
   ] as const;
   const left = await Promise.all(
     budgets.map(async ([limit, subject]) => {
-      const { uses, expiresAt } = await count(tx, limit, subject, now, guesses);
+      const { uses, expiresAt } = await countUses(tx, limit, subject, now, guesses);
       if (uses - guesses >= limit.uses) throw new ApiError('rate_limited', waitUntil(expiresAt, now));
       return limit.uses - uses;
     }),
@@ -154,5 +154,5 @@ export const verifyCode: Handler<'verify_code'> = async ({ email, code, profile,
   });
 
   if (outcome === 'wrong_code') throw new ApiError(outcome);
-  return outcome === 'profile_needed' ? { status: outcome } : openSession(context, outcome.profileId, keepIn);
+  return outcome === 'profile_needed' ? { status: outcome } : signIn(context, outcome.profileId, keepIn);
 };

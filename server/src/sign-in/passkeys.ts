@@ -14,7 +14,7 @@ import type { Handler, PublicContext } from '../platform/http/handlers.ts';
 import { networkOf, spend, type RateLimit } from '../platform/http/rate-limits.ts';
 import type { Settings } from '../platform/settings.ts';
 import { after, MINUTE } from '../platform/time/durations.ts';
-import { openSession, readAccount } from './sessions.ts';
+import { signIn, readAccount } from './sessions.ts';
 
 const CHALLENGE_LIFETIME = 5 * MINUTE;
 const MAX_PASSKEYS = 20;
@@ -139,5 +139,5 @@ export const finishSignIn: Handler<'finish_passkey_sign_in'> = async (input, con
 
   const used = { counter: authenticationInfo.newCounter, lastUsedAt: clock.now() };
   await db.asOwner().run(query.updateTable('passkeys').set(used).where('id', '=', passkey.id));
-  return openSession(context, passkey.profileId, input.keepIn);
+  return signIn(context, passkey.profileId, input.keepIn);
 };

@@ -38,7 +38,7 @@ export const readAccount = ({ db }: Services, caller: Caller): Promise<Account> 
     )
     .then(firstOrRefuse);
 
-export async function openSession(
+export async function signIn(
   context: PublicContext,
   profileId: string,
   keepIn: 'cookie' | 'token',

@@ -2,7 +2,7 @@ import type { Board } from '@butcher/core/contract/board';
 import type { OrderSummary } from '@butcher/core/contract/orders';
 import { boardText } from '@butcher/core/locales/butcher/board';
 import { capitalize } from '@butcher/core/locales/formats';
-import { daysOf, groupsOf, type Group } from '@butcher/core/rules/board';
+import { daysOf, groupsOfDay, type Group } from '@butcher/core/rules/board';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
@@ -35,7 +35,7 @@ export function useBoardDay({ today, orders, laterDays = [] }: Board, chosen?: s
     ...operationQuery('get_board', { shopId, day: date }, { live: true, kept: true }),
     enabled: isLater,
   });
-  const groups = groupsOf(orders, date, today);
+  const groups = groupsOfDay(orders, date, today);
   return {
     today,
     date,
@@ -44,7 +44,7 @@ export function useBoardDay({ today, orders, laterDays = [] }: Board, chosen?: s
       .sort()
       .map((each) => ({ date: each, orderCount: 0, unseenCount: 0, ...given.get(each), ...later.get(each) })),
     groups: isLater
-      ? { ...groupsOf(reading.data?.orders ?? [], date, today), requests: groups.requests }
+      ? { ...groupsOfDay(reading.data?.orders ?? [], date, today), requests: groups.requests }
       : groups,
     pending: isLater && !reading.data ? <Pending reading={reading} /> : undefined,
   };

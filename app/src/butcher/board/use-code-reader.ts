@@ -1,5 +1,5 @@
 import type { ApiError } from '@butcher/core/contract/errors';
-import { pickupCodeIn } from '@butcher/core/rules/board';
+import { pickupCodeIn } from '@butcher/core/rules/order-references';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';

@@ -1,4 +1,4 @@
-import { orderIdInTicket } from '@butcher/core/rules/board';
+import { orderIdInTicket } from '@butcher/core/rules/order-references';
 import { useNavigation } from '@react-navigation/native';
 
 /** A bag's ticket opens its order. Any other scan goes to `otherwise`. */

@@ -85,7 +85,11 @@ function priced(line: OrderLine, index: number): OrderLine & { finalCents: numbe
   return { ...line, finalCents };
 }
 
-function chargeFor(change: OrderChange, drafts: OrderLine[], input: ValidInputOf<'finalize_order'>): void {
+function confirmWeights(
+  change: OrderChange,
+  drafts: OrderLine[],
+  input: ValidInputOf<'finalize_order'>,
+): void {
   const lines = drafts.map(priced);
   const finalCents = sum(lines.map((line) => line.finalCents));
   if (finalCents > 2 * LIMITS.orderCents) throw new ApiError('amount_too_large');
@@ -117,7 +121,7 @@ function chargeFor(change: OrderChange, drafts: OrderLine[], input: ValidInputOf
 export const finalizeOrder: Handler<'finalize_order'> = (input, context) =>
   weigh(context, { ...input, side: 'shop', action: 'finalize_order' }, (change) => {
     const drafts = weighed(change.lines, input.lines);
-    if (change.order.paymentMethod !== 'till') return chargeFor(change, drafts, input);
+    if (change.order.paymentMethod !== 'till') return confirmWeights(change, drafts, input);
     change.setLines(drafts);
     if (input.markReady) announceReady(change);
   });

@@ -7,8 +7,8 @@ import type { Transaction } from '../../platform/db/database.ts';
 import { idAmong } from '../../platform/db/fragments.ts';
 import { precompile } from '../../platform/db/statements.ts';
 import { SELLER_COLUMNS } from '../../shops/storefront.ts';
-import { earliestSlot } from '../../slots/calendar.ts';
-import { ordersWithWholeLines, summaryOf } from '../views.ts';
+import { needsNewSlot } from '../model/standing.ts';
+import { ordersWithWholeLines, summaryOf } from '../summaries.ts';
 
 const MESSAGES_QUOTED = 10;
 
@@ -90,7 +90,7 @@ export async function readMailedOrders(
       {
         ...summaryOf(row, 'customer', now),
         lines: row.lines,
-        needsNewSlot: row.slotStart < earliestSlot(now),
+        needsNewSlot: needsNewSlot(row, now),
       },
     ]),
   );

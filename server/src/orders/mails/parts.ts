@@ -96,7 +96,7 @@ export function proposedChange(
   ];
 }
 
-/** Every change so far, since two that follow closely share one mail. */
+/** Every change so far, since the mail goes on to show the order as it now stands. */
 export const shopChanges = ({ shopChanges: changes, language }: MailFacts): MailBlock[] =>
   changes.map(({ lineChanges, consent }) =>
     [

@@ -1,7 +1,9 @@
 import type { OrderPayment, OrderStage } from '@butcher/core/contract/orders';
 import { holdDayOf } from '@butcher/core/rules/late-hold';
+import { isUnpaid } from '@butcher/core/rules/order-states';
 import type { PaymentStep } from '../../payments/order-payments.ts';
 import { parisDate, parisMoment } from '../../platform/time/paris.ts';
+import { earliestSlot } from '../../slots/calendar.ts';
 import {
   awaitsLateHold,
   lateHoldCentsOf,
@@ -49,6 +51,9 @@ export function stageOf(order: Standing): OrderStage {
   if (order.supplementStatus === 'refused') return 'supplement_refused';
   return isPaidInFull(order) ? 'packing' : 'charging';
 }
+
+export const needsNewSlot = ({ state, slotStart }: Standing, now: Date): boolean =>
+  isUnpaid(state) && slotStart < earliestSlot(now);
 
 /** A bank lets no disputed payment be refunded. */
 export const refundableCentsOf = (order: Standing): number =>

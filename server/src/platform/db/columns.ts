@@ -6,7 +6,7 @@ import type { NotificationEvent } from '@butcher/core/contract/notifications';
 import type { QuantityLimit } from '@butcher/core/contract/occasions';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import type { Consent, LineChange, Order, OrderEvent, RefundedLine } from '@butcher/core/contract/orders';
-import type { CreditedRefund } from '@butcher/core/contract/receipts';
+import type { CreditedRefund, Receipt } from '@butcher/core/contract/receipts';
 import type { CountedLabel, ScaleLayout } from '@butcher/core/contract/scale';
 import type { OpeningPeriod, Seller, ShopStatus } from '@butcher/core/contract/shops';
 import type { Account } from '@butcher/core/contract/sign-in';
@@ -16,10 +16,7 @@ import type { Allergen, Section } from '@butcher/core/rules/catalog';
 import type { VatRate, VatShare } from '@butcher/core/rules/vat';
 import type { Generated, GeneratedAlways } from 'kysely';
 
-export type ReceiptLine = Pick<
-  OrderLine,
-  'label' | 'pricingMode' | 'priceCents' | 'qty' | 'finalGrams' | 'finalCents' | 'vatRate'
->;
+export type ReceiptLine = Receipt['lines'][number];
 
 export interface RefundGrant {
   id: string;

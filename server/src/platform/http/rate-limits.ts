@@ -26,11 +26,11 @@ export const waitUntil = (end: Date, now: Date): ErrorDetails => ({
   retryAfterSeconds: Math.max(1, Math.ceil((end.getTime() - now.getTime()) / SECOND)),
 });
 
-export const keyOf = (limit: RateLimit, subject: string): string =>
+export const rateLimitKey = (limit: RateLimit, subject: string): string =>
   `${limit.name} ${hash('sha256', subject)}`;
 
 /** Adds to `subject`'s uses, in the database so that the limit holds across servers. */
-export function count(
+export function countUses(
   asOwner: Transaction,
   limit: RateLimit,
   subject: string,
@@ -42,7 +42,7 @@ export function count(
     .run(
       query
         .insertInto('private.rateLimits')
-        .values({ key: keyOf(limit, subject), uses, expiresAt: after(now, limit.perMs) })
+        .values({ key: rateLimitKey(limit, subject), uses, expiresAt: after(now, limit.perMs) })
         .onConflict((conflict) =>
           conflict.column('key').doUpdateSet({
             uses: sql`excluded.uses + case when ${isRunning} then rate_limits.uses else 0 end`,
@@ -57,6 +57,6 @@ export function count(
 /** Counts one use by `subject`, and refuses it if that is one too many. */
 export async function spend({ db, clock }: Services, limit: RateLimit, subject: string): Promise<void> {
   const now = clock.now();
-  const { uses, expiresAt } = await count(db.asOwner(), limit, subject, now);
+  const { uses, expiresAt } = await countUses(db.asOwner(), limit, subject, now);
   if (uses > limit.uses) throw new ApiError('rate_limited', waitUntil(expiresAt, now));
 }

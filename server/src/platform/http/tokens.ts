@@ -5,7 +5,7 @@ import type { Dependencies } from '../services.ts';
 
 const ALGORITHM = 'HS256';
 
-/** A session's row says when it ends, since use moves that on. Any date in a token is read as still to come. */
+/** Only a session's row says when it ends. Tokens kept since release 1.0.0 name a date, which this overrides. */
 const LONG_AGO = new Date(0);
 
 export const signToken = (secret: string, caller: Caller): Promise<string> =>
