@@ -24,7 +24,7 @@ test('accessibility: from a sample shop to pickup, in French', async ({ open, wo
   await inspect(page, 'shop-about');
   await tap(page, 'Fermer');
   await tap(page, /^Panier/);
-  await button(page, 'Préciser la découpe').first().click();
+  await button(page, 'Une précision ?').first().click();
   await page.keyboard.type('Tranches fines');
   await inspect(page, 'basket');
   await tap(page, 'Choisir l’heure de retrait');

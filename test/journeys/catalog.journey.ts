@@ -63,8 +63,8 @@ test('shop day: selling as a butcher sells', async ({ open, world, shop, custome
     await tap(phone, 'Add Paupiette');
     await tap(phone, 'More: Paupiette');
     await tap(phone, /^Basket.*€9\.00/);
-    await tap(phone, 'Add a cutting note');
-    await field(phone, 'Cutting note: Paupiette').fill('No barding fat');
+    await tap(phone, 'Add a note');
+    await field(phone, 'Note: Paupiette').fill('No barding fat');
     await tap(phone, 'Choose a pickup time');
     await choose(phone, '09:00');
     await tap(phone, 'Order with obligation to pay');

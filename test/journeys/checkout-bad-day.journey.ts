@@ -129,7 +129,7 @@ test('bad day: ordering again names a new minimum, piece weight, unit and allerg
   await tap(page, 'Got it');
   await tap(page, 'Choose a pickup time');
   await radio(page, '10:00').click();
-  await expectText(page, 'Cutting note: Thin slices');
+  await expectText(page, 'Note: Thin slices');
   await expectText(page, 'Allergens: celery');
   await expect(text(page, '→')).toHaveCount(0);
 });

@@ -156,4 +156,6 @@ test('a proposal can be declined, and a request moved, then rejected with a reas
   await tap(sheet(counter), 'Reject the request');
   await page.goto(`/orders/${request.id}`);
   await expect(page.getByRole('main')).toContainText(/Declined.*No game this week/);
+  await tap(page, 'Make another request');
+  await expect(field(page, 'Your meal')).toBeVisible();
 });

@@ -80,6 +80,8 @@ test('special days: from an order on 25 November to its receipt on 24 December',
   await tap(latecomer, /^Basket/);
   await tap(latecomer, 'Choose a pickup time');
   await expect(radio(latecomer, 'Fri 24')).toHaveCount(1);
+  const ditherer = await open(null, `/s/${shop.qrSlug}`);
+  await tap(ditherer, 'Add Chapon');
 
   world.clock.set('2027-12-21T09:00:00Z');
   await expect(page.getByRole('main')).toContainText('Authorization on your card€86.25');
@@ -90,6 +92,9 @@ test('special days: from an order on 25 November to its receipt on 24 December',
   await tap(latecomer.getByRole('group', { name: 'Chapon' }), /Chapon/);
   await expect(sheet(latecomer)).toContainText('Online orders closed for Noël');
   await expect(button(sheet(latecomer), /^Add/)).toHaveCount(0);
+  await ditherer.goto('/basket');
+  await expectText(ditherer, 'Can no longer be ordered online: Chapon.');
+  await expect(button(ditherer, 'Choose a pickup time')).toBeDisabled();
 
   world.clock.set('2027-12-24T07:00:00Z');
   const [{ id: orderId }] = (await customer.call('list_orders', {})).orders;

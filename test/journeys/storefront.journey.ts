@@ -53,6 +53,11 @@ test('any of 14 families is two taps away among 2,000 products, and search stays
   await expect(row(page, 'Saucisse de Toulouse')).toBeInViewport();
   await search(page).fill('traiteur cassoulet');
   await expect(page.getByRole('group')).toHaveText([/^Cassoulet/]);
+
+  await search(page).fill('kangourou');
+  await expect(button(page, 'Demander une proposition')).toHaveCount(2);
+  await button(page, 'Demander une proposition').last().click();
+  await expect(page).toHaveURL(/\/request$/);
 });
 
 test('a product opens with all about it, and two lines of it differ by their choices', async ({

@@ -30,7 +30,7 @@ const useStyles = themedStyles(({ colors, target }) => ({
   },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
   // Phones grow a multiline field by themselves; browsers have to be told.
-  growing: { maxHeight: 148, fieldSizing: 'content' },
+  growing: { maxHeight: 148, paddingVertical: 14, fieldSizing: 'content' },
   large: {
     paddingVertical: space.s,
     fontSize: textSize(28),

@@ -31,20 +31,21 @@ export function AmountRow({
   );
 }
 
-/** A fact with its icon: an address, a time. */
-export function Fact({
-  glyph,
-  text,
-  strong = false,
-}: {
+interface FactProps {
   glyph: Glyph;
   text: string;
   strong?: boolean;
-}): ReactNode {
+  struck?: boolean;
+}
+
+/** A fact with its icon: an address, a time. */
+export function Fact({ glyph, text, strong = false, struck }: FactProps): ReactNode {
   return (
     <Row gap="s" top>
       <LineIcon glyph={glyph} color={strong ? 'accent' : 'muted'} size={strong ? 22 : 20} />
-      <Text variant={strong ? 'strong' : 'detail'}>{text}</Text>
+      <Text variant={strong ? 'strong' : 'detail'} struck={struck}>
+        {text}
+      </Text>
     </Row>
   );
 }

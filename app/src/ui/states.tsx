@@ -24,6 +24,7 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingVertical: space.xxl,
     paddingHorizontal: space.l,
   },
+  nextSteps: { width: '100%', maxWidth: 360 },
   medallion: { padding: space.xl, borderRadius: radius.round, backgroundColor: colors.tint },
 }));
 
@@ -65,7 +66,7 @@ export function Empty({
           {text}
         </Text>
       )}
-      {children}
+      <Stack style={styles.nextSteps}>{children}</Stack>
     </Stack>
   );
 }

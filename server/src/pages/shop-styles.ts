@@ -119,6 +119,7 @@ body > noscript { position: fixed; inset: auto 0 0; z-index: 1; padding: ${space
 @keyframes late { to { visibility: visible } }
 
 @media (min-width: ${SHOP_PANES.gridFromWidth}px) {
+  .sign div, .panes { max-width: 1400px }
   .scroller > div { max-width: none }
   .shelf { display: grid; grid-template-columns: 1fr 1fr; gap: var(--m); padding-top: var(--m) }
   [data-item], .basket { padding: var(--m); border: 1px solid var(--line); border-radius: ${radius.card}px; background: var(--card) }
@@ -126,7 +127,6 @@ body > noscript { position: fixed; inset: auto 0 0; z-index: 1; padding: ${space
   .buying { margin: auto 0 0; padding-top: var(--s) }
 }
 @media (min-width: ${SHOP_PANES.fromWidth}px) {
-  .sign div, .panes { max-width: 1400px }
   .bar .outline, .footer { display: none }
   .panes > nav { display: grid; align-content: start; gap: var(--l); width: ${SHOP_PANES.families}px; padding: var(--l) 0 var(--l) var(--s); overflow: hidden auto }
   .panes > nav div > * { justify-content: start; width: 100%; padding: var(--xs) var(--m); border-radius: var(--control); color: var(--ink); text-align: start }

@@ -47,6 +47,8 @@ export function Amounts({ order, side }: { order: Order; side: Side }): ReactNod
     awaitsWeighing && ['unpaid', 'held'].includes(payment.status)
       ? checkout.holdExplained
       : describePayment(order, language);
+  // A cancelled order's heading tells its customer where the money stands.
+  const isSaidAbove = side === 'customer' && order.state === 'cancelled';
   return (
     <Stack gap="s">
       {!isAllAtTill && (
@@ -57,7 +59,7 @@ export function Amounts({ order, side }: { order: Order; side: Side }): ReactNod
         ([label, cents]) => cents > 0 && <AmountRow key={label} label={label} cents={cents} />,
       )}
       <TillRow order={order} />
-      {sentence !== undefined && <Text variant="detail">{sentence}</Text>}
+      {sentence !== undefined && !isSaidAbove && <Text variant="detail">{sentence}</Text>}
     </Stack>
   );
 }

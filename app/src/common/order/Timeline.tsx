@@ -92,7 +92,7 @@ export function Timeline({
             <View style={styles.dot} />
             <Text variant="label">
               {nameOf(type, events.slice(0, index))}
-              {amountCents !== null && ` · ${format.euros(amountCents)}`}
+              {amountCents !== null && `\u00a0·\u00a0${format.euros(amountCents)}`}
             </Text>
             <Text variant="detail">
               {capitalize(format.moment(at, today))}

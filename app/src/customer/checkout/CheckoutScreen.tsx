@@ -12,6 +12,7 @@ import { Card, Rule, Stack } from '../../ui/layout';
 import { AmountRow } from '../../ui/rows';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
 import { showToast } from '../../ui/toasts';
 import { emptyBasket, useBasket } from '../basket/basket';
 import { BasketNews } from '../basket/BasketNews';
@@ -83,7 +84,7 @@ function Checkout(basket: PricedBasket): ReactNode {
       }
     >
       <BasketNews />
-      <Card gap="none">
+      <Card gap="none" style={{ paddingBottom: space.xs }}>
         <Pickup slot={slot} shop={shop} today={today} />
         <Button label={say.changeSlot} look="link" onPress={chooseAnotherSlot} />
       </Card>

@@ -14,7 +14,7 @@ import { Badge } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { aspectsOf, type Change, type PricedLine, type Wish } from '../basket/selection';
 
-/** A line's choices and cutting note, where they can only be read. */
+/** A line's choices and note, where they can only be read. */
 export function LineWishes({ choices, note }: Pick<Wish, 'choices' | 'note'>): ReactNode {
   const say = useText(checkoutText);
   return (
@@ -53,7 +53,7 @@ export function ChosenLineEditor({ line, changes, today, onChange }: ChosenLineE
       {hasNote && (
         <Field
           label={say.note(item.label)}
-          placeholder={say.noteExample}
+          placeholder={item.pricingMode === 'weight' ? say.noteExample : undefined}
           maxLength={LIMITS.lineNoteLength}
           autoFocus={isNoting}
           value={note ?? ''}

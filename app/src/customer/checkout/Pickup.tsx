@@ -9,11 +9,18 @@ import { useFormats } from '../../device/language';
 import { Stack } from '../../ui/layout';
 import { Fact } from '../../ui/rows';
 
+interface PickupProps {
+  slot: Moment;
+  shop: Seller;
+  today: string;
+  isCalledOff?: boolean;
+}
+
 /** When and where. */
-export function Pickup({ slot, shop, today }: { slot: Moment; shop: Seller; today: string }): ReactNode {
+export function Pickup({ slot, shop, today, isCalledOff }: PickupProps): ReactNode {
   return (
     <Stack gap="xs">
-      <Fact glyph={Clock} strong text={capitalize(useFormats().moment(slot, today))} />
+      <Fact glyph={Clock} strong struck={isCalledOff} text={capitalize(useFormats().moment(slot, today))} />
       <Fact glyph={Store} text={shop.name} />
       <Fact glyph={MapPin} text={shop.addressText} />
     </Stack>

@@ -10,7 +10,7 @@ import { checkoutText } from '@butcher/core/locales/customer/checkout';
 import { describeError } from '@butcher/core/locales/errors';
 import { formats, MONDAY_FIRST } from '@butcher/core/locales/formats';
 import type { Language } from '@butcher/core/locales/text';
-import { whyUnavailable } from '@butcher/core/rules/availability';
+import { canStillBeOrdered, whyUnavailable } from '@butcher/core/rules/availability';
 import type { Item } from '@butcher/core/rules/items';
 import { itemIdOf, itemIdsOf } from '@butcher/core/rules/offers';
 import { refusalOfEstimate } from '@butcher/core/rules/pricing';
@@ -37,7 +37,7 @@ export interface Intent {
 export type Obstacle =
   | { kind: 'refusal'; code: ErrorCode }
   | { kind: 'slot_closed' }
-  | { kind: 'withdrawn' | 'cannot_grow'; label: string }
+  | { kind: 'withdrawn' | 'cannot_grow' | 'too_late'; label: string }
   | Unavailability;
 
 type Unavailability =
@@ -106,12 +106,16 @@ export function obstaclesTo(
   const withdrawn = (wanted ?? []).filter(
     (offer) => itemIdOf(offer) && !items.some(({ id }) => id === itemIdOf(offer)),
   );
+  // No slot would suit these, so a basket stops before one is asked for.
+  const tooLate =
+    order || slot ? [] : items.filter((item) => wanted?.includes(item) && !canStillBeOrdered(item));
   return [
     ...(code ? [{ kind: 'refusal', code } as const] : []),
     ...withdrawn.map((offer): Obstacle => ({
       kind: kept.includes(offer) ? 'cannot_grow' : 'withdrawn',
       label: offer.label,
     })),
+    ...tooLate.map(({ label }): Obstacle => ({ kind: 'too_late', label })),
     ...(week ? obstaclesToSlot(intent, items, week) : []),
   ];
 }
@@ -153,6 +157,8 @@ export function describeObstacle(obstacle: Obstacle, language: Language): string
       return say.withdrawn(obstacle.label);
     case 'cannot_grow':
       return say.cannotGrow(obstacle.label);
+    case 'too_late':
+      return say.tooLate(obstacle.label);
     case 'few_left':
       return `${describeUnavailability(obstacle, language)} ${obstacle.stock.left > 0 ? say.orderLess : say.otherTimeOrRemove}`;
     default:

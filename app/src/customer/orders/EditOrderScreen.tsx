@@ -151,7 +151,7 @@ function Editor({ order }: { order: Order }): ReactNode {
   const { slotTitle, slotMissing, ordered, earlierEditStands, changedByShop } = useText(checkoutText);
   const format = useFormats();
   const navigation = useNavigation();
-  const { heldOnCard, toHold } = useText(paymentText);
+  const { heldOnYourCard, toHold } = useText(paymentText);
   const { page } = useShop(order.shop.qrSlug);
   const items = page?.items ?? [];
   const [edit, setEdit] = useState(() => blankEdit(order));
@@ -245,7 +245,7 @@ function Editor({ order }: { order: Order }): ReactNode {
               <HoldSummary
                 estimateCents={outcome.estimateCents}
                 holdOn={cover.holdOn}
-                holdLabel={order.payment.status === 'held' && !outcome.changesLines ? heldOnCard : toHold}
+                holdLabel={order.payment.status === 'held' && !outcome.changesLines ? heldOnYourCard : toHold}
               />
             </Stack>
           </Ruled>

@@ -62,6 +62,7 @@ export function AnswerProposal({ order }: { order: Order }): ReactNode {
         busy={accept.isPending}
         onPress={() => accept.mutate({ orderId, version, estimateCents })}
       />
+      <Refusal order={order} action="decline_proposal" />
     </>
   );
 }
@@ -159,14 +160,18 @@ export function ChangeCard({ order }: { order: Order }): ReactNode {
 export function AnswerSupplement({ order }: { order: Order }): ReactNode {
   const say = useText(myOrdersText);
   const amountCents = order.supplementCents ?? 0;
+  const awaitsBank = order.payment.status === 'charging';
   return (
-    <PayButton
-      label={say.approveSupplement(useFormats().euros(amountCents))}
-      shopId={order.shop.id}
-      kind="sale"
-      amountCents={amountCents}
-      awaitsBank={order.payment.status === 'charging'}
-      pay={(payment) => call('approve_supplement', { orderId: order.id, payment })}
-    />
+    <>
+      <PayButton
+        label={say.approveSupplement(useFormats().euros(amountCents))}
+        shopId={order.shop.id}
+        kind="sale"
+        amountCents={amountCents}
+        awaitsBank={awaitsBank}
+        pay={(payment) => call('approve_supplement', { orderId: order.id, payment })}
+      />
+      {!awaitsBank && <Refusal order={order} action="refuse_supplement" />}
+    </>
   );
 }

@@ -34,7 +34,7 @@ import {
   RenewHold,
 } from './OrderActions';
 import { canOrderAgain, OrderAgain } from './OrderAgain';
-import { PickupTicket } from './PickupTicket';
+import { isCalledOff, PickupTicket } from './PickupTicket';
 import { Standing } from './Standing';
 
 function OrderDetail({ order }: { order: Order }): ReactNode {
@@ -47,13 +47,21 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
   const can = (action: OrderAction): boolean => order.actions.includes(action);
 
   const change = can('answer_change') ? order.proposedChange : null;
+  const mustCall = order.state === 'uncollected' && Boolean(order.shop.phone);
   const mainAction =
     (change !== null && <AnswerChange key={change.id} order={order} change={change} />) ||
     (can('accept_proposal') && <AnswerProposal order={order} />) ||
     (can('pay_order') && <PayProposal order={order} newSlot={newSlot} ifMissing={ifMissing} />) ||
     (can('renew_hold') && <RenewHold order={order} />) ||
     (can('approve_supplement') && <AnswerSupplement order={order} />) ||
-    (canOrderAgain(order) && <OrderAgain orderId={order.id} />);
+    (mustCall && <CallButton phone={order.shop.phone} look="main" />) ||
+    (canOrderAgain(order) && <OrderAgain orderId={order.id} />) ||
+    (isCalledOff(order) && (
+      <Button
+        label={say.requestAgain}
+        onPress={() => navigation.navigate('Request', { qrSlug: order.shop.qrSlug })}
+      />
+    ));
 
   const lines = <OrderLines order={order} side="customer" />;
   // The amounts come first when they are to be agreed to, or when there will be no pickup.
@@ -61,7 +69,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
     can('accept_proposal') ||
     can('approve_supplement') ||
     (can('pay_order') && !order.needsNewSlot) ||
-    ['cancelled', 'declined'].includes(order.state);
+    isCalledOff(order);
 
   return (
     <Screen
@@ -72,9 +80,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
       <Standing order={order} />
       {change && <ProposedChange order={order} lines={change.lines} side="customer" />}
       {can('pay_order') && <ProposalSlot order={order} value={newSlot} onChange={setNewSlot} />}
-      {order.payment.status !== 'charging' && <Refusal order={order} action="refuse_supplement" />}
       {leadsWithLines && lines}
-      <Refusal order={order} action="decline_proposal" />
       <PickupTicket order={order} slot={newSlot && can('pay_order') ? newSlot : order.slotStart} />
       <OrderLinks order={order} side="customer" />
       {!leadsWithLines && lines}
@@ -92,11 +98,11 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
         />
       )}
       <ChangeCard order={order} />
-      <Refusal order={order} action="cancel_order" />
+      {!can('decline_proposal') && <Refusal order={order} action="cancel_order" />}
       <Timeline order={order} side="customer" />
       <Rule />
       <Stack gap="none">
-        <CallButton phone={order.shop.phone} />
+        {!mustCall && <CallButton phone={order.shop.phone} />}
         <SoldBy seller={order.shop} />
       </Stack>
     </Screen>

@@ -25,6 +25,8 @@ const useStyles = themedStyles(({ colors }) => ({
   fold: { flex: 1, height: 2, backgroundColor: colors.paper },
 }));
 
+export const isCalledOff = ({ state }: Order): boolean => state === 'cancelled' || state === 'declined';
+
 function PickupCode({ order }: { order: Order }): ReactNode {
   const styles = useStyles();
   const say = useText(myOrdersText);
@@ -77,7 +79,7 @@ export function PickupTicket({ order, slot }: { order: Order; slot: Moment }): R
   return (
     <View style={useStyles().ticket}>
       <PickupCode order={order} />
-      <Pickup slot={slot} shop={order.shop} today={order.today} />
+      <Pickup slot={slot} shop={order.shop} today={order.today} isCalledOff={isCalledOff(order)} />
       <GettingThere order={order} />
     </View>
   );

@@ -79,12 +79,21 @@ interface ShelvesProps extends ItemActions {
   today: string;
   /** Opens the list of families, where it is not in sight already. */
   onBrowse?: () => void;
+  /** Asks for a proposal, if the shop takes any. */
+  onRequest?: () => void;
   /** Stands above the search field. */
   children: ReactNode;
 }
 
 /** A shop's products, under a search and tabs that stay in sight: one section by family, or whatever is found. */
-export function Shelves({ browsing, today, onBrowse, children, ...actions }: ShelvesProps): ReactNode {
+export function Shelves({
+  browsing,
+  today,
+  onBrowse,
+  onRequest,
+  children,
+  ...actions
+}: ShelvesProps): ReactNode {
   const styles = useStyles();
   const say = useText(storefrontText);
   const { height } = useWindowDimensions();
@@ -102,8 +111,13 @@ export function Shelves({ browsing, today, onBrowse, children, ...actions }: She
           <Empty
             glyph={Search}
             title={isSearching ? say.nothingFound : say.emptySection}
-            text={say.askInstead}
-          />
+            text={onRequest && say.askInstead}
+          >
+            {/* A search has scrolled the header's own button away. */}
+            {onRequest && isSearching && (
+              <Button label={say.requestProposal} look="outline" onPress={onRequest} />
+            )}
+          </Empty>
         );
       case 'heading':
         return <FamilyHeading text={row.heading} isSought={row.key === browsing.shelfSought} />;

@@ -1,4 +1,5 @@
 import type { FirstPageTap } from '@butcher/core/first-page/handover';
+import { describeStanding } from '@butcher/core/locales/customer/shop-standing';
 import { storefrontText } from '@butcher/core/locales/customer/storefront';
 import { SHOP_PANES } from '@butcher/core/look/shopfront';
 import type { Section } from '@butcher/core/rules/catalog';
@@ -6,7 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useText } from '../../device/language';
+import { useLanguage, useText } from '../../device/language';
 import type { ScreenProps } from '../../navigation/routes';
 import { IconButton } from '../../ui/Button';
 import { Row } from '../../ui/layout';
@@ -31,9 +32,10 @@ function Storefront({ page }: { page: ShopPage }): ReactNode {
   const say = useText(storefrontText);
   const { width } = useWindowDimensions();
   const hasPanes = width >= SHOP_PANES.fromWidth;
+  const isGrid = width >= SHOP_PANES.gridFromWidth;
   const hasFamilies = families.length > 0;
   const hasBasket = useBasket((basket) => basket.shop?.id === shop.id && basket.lines.length > 0);
-  const browsing = useBrowsing(page, width >= SHOP_PANES.gridFromWidth ? 2 : 1);
+  const browsing = useBrowsing(page, isGrid ? 2 : 1);
   const { add, question } = useAdding(shop);
   const [sheet, setSheet] = useState<'about' | 'families' | null>(null);
   const [opened, setOpened] = useState<{ itemId: string; lineId?: string } | null>(null);
@@ -41,9 +43,11 @@ function Storefront({ page }: { page: ShopPage }): ReactNode {
   const openedItem = opened && items.find(({ id }) => id === opened.itemId);
 
   const navigation = useNavigation();
+  const { canOrder } = describeStanding(shop, today, useLanguage());
+  const request = (): void => navigation.navigate('Request', { qrSlug: shop.qrSlug });
   const answers: Record<FirstPageTap, (value: string) => void> = {
     back: () => navigation.goBack(),
-    request: () => navigation.navigate('Request', { qrSlug: shop.qrSlug }),
+    request,
     about: () => setSheet('about'),
     families: () => setSheet('families'),
     section: (section) => browsing.showSection(section as Section),
@@ -71,7 +75,7 @@ function Storefront({ page }: { page: ShopPage }): ReactNode {
       actions={<IconButton label={say.about} glyph={Info} onPress={() => setSheet('about')} />}
       sign={(header) => <Shopfront shop={shop}>{header}</Shopfront>}
       scrolls={false}
-      wide={hasPanes}
+      wide={isGrid}
       footer={hasBasket && !hasPanes && <BasketButton items={items} />}
     >
       <Row fill gap="none" style={{ alignItems: 'stretch' }}>
@@ -81,6 +85,7 @@ function Storefront({ page }: { page: ShopPage }): ReactNode {
           today={today}
           onAdd={add}
           onOpen={open}
+          onRequest={canOrder ? request : undefined}
           onBrowse={hasFamilies && !hasPanes ? () => setSheet('families') : undefined}
         >
           <ShopHeader shop={shop} today={today} />

@@ -6,8 +6,8 @@ export const checkoutText = defineText({
     basket: 'Panier',
     emptyBasket: 'Votre panier est vide',
     addItems: 'Ajouter des articles',
-    addNote: 'Préciser la découpe',
-    note: (label: string) => `Découpe : ${label}`,
+    addNote: 'Une précision ?',
+    note: (label: string) => `Précision : ${label}`,
     noteExample: 'Tranches fines, sans os…',
     repriced: (former: string) => `La dernière fois : ${former}`,
     estimate: 'Total estimé',
@@ -27,6 +27,8 @@ export const checkoutText = defineText({
     orderLess: 'Réduisez la quantité.',
     withdrawn: (label: string) =>
       `N’est plus en vente : ${label}. Enlevez cet article en modifiant la commande, ou écrivez au boucher.`,
+    tooLate: (label: string) =>
+      `Ne peut plus être commandé en ligne : ${label}. Enlevez cet article pour continuer.`,
     cannotGrow: (label: string) =>
       `N’est plus en vente : ${label}. Vous gardez la quantité commandée, sans pouvoir l’augmenter.`,
     slotClosed:
@@ -34,7 +36,7 @@ export const checkoutText = defineText({
     checkout: 'Paiement',
     changeSlot: 'Changer l’heure',
     hold: 'Sera réservé sur votre carte',
-    holdExplained: `Rien n’est débité maintenant : votre banque réserve l’estimation plus ${HOLD_MARGIN_PERCENT} %, et vous ne payez que le prix réel, une fois la commande préparée.`,
+    holdExplained: `Rien n’est débité pour l’instant : votre banque réserve l’estimation plus ${HOLD_MARGIN_PERCENT} %, et vous ne payez que le prix réel, une fois la commande préparée.`,
     terms:
       'Vous pouvez annuler sans frais tant que la préparation n’a pas commencé. Les denrées périssables n’ouvrent pas de droit de rétractation, et une commande prête mais non retirée reste due.',
     placeOrder: 'Commander avec obligation de paiement',
@@ -54,8 +56,8 @@ export const checkoutText = defineText({
     basket: 'Basket',
     emptyBasket: 'Your basket is empty',
     addItems: 'Add items',
-    addNote: 'Add a cutting note',
-    note: (label) => `Cutting note: ${label}`,
+    addNote: 'Add a note',
+    note: (label) => `Note: ${label}`,
     noteExample: 'Thin slices, off the bone…',
     repriced: (former) => `Last time: ${former}`,
     estimate: 'Estimated total',
@@ -74,12 +76,13 @@ export const checkoutText = defineText({
     orderLess: 'Please order less.',
     withdrawn: (label) =>
       `No longer on sale: ${label}. Change the order to remove it, or write to the butcher.`,
+    tooLate: (label) => `Can no longer be ordered online: ${label}. Remove it to go on.`,
     cannotGrow: (label) => `No longer on sale: ${label}. You keep what you ordered, but cannot add to it.`,
     slotClosed: 'Your pickup time is too near, or no longer offered. Pick another to go on.',
     checkout: 'Checkout',
     changeSlot: 'Change the time',
     hold: 'Authorization on your card',
-    holdExplained: `Nothing is charged now: your bank holds the estimate plus ${HOLD_MARGIN_PERCENT}%, and you pay only the real price once the order is prepared.`,
+    holdExplained: `Nothing is charged yet: your bank holds the estimate plus ${HOLD_MARGIN_PERCENT}%, and you pay only the real price once the order is prepared.`,
     terms:
       'You can cancel for free until preparation starts. Perishable goods carry no right of withdrawal, and an order that is ready but not collected is still charged.',
     placeOrder: 'Order with obligation to pay',

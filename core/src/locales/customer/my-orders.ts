@@ -33,7 +33,7 @@ export const myOrdersText = defineText({
         supplement_pending: { name: 'Complément à valider', help: 'Votre commande attend votre réponse.' },
         supplement_refused: {
           name: 'Complément refusé',
-          help: 'La boucherie va réduire les quantités, ou vous offrir le complément.',
+          help: 'La boucherie va réduire les quantités, ou vous offrir le complément. Vous pouvez encore l’accepter.',
         },
         ready: { name: 'Prête', help: 'Elle vous attend à la boucherie.' },
         collected: { name: 'Retirée', help: 'Merci, et bon appétit !' },
@@ -70,7 +70,7 @@ export const myOrdersText = defineText({
     pickupCode: 'Code de retrait',
     pickupCodeHelp: 'À donner au comptoir.',
     pickupQrCode: 'QR code à montrer au comptoir',
-    shareCode: 'Envoyer le code à un proche',
+    shareCode: 'Envoyer à un proche',
     sharedCode: (order: string, place: string, moment: string, code: string) =>
       `${order} à retirer ${moment} : ${place}. Code de retrait : ${code}`,
     copied: 'Copié. Collez-le dans un message.',
@@ -127,6 +127,7 @@ export const myOrdersText = defineText({
     tooLateToEdit: 'Cette commande ne peut plus être modifiée',
     tooLateToEditHelp: 'Écrivez à la boucherie depuis la commande.',
     orderAgain: 'Commander à nouveau',
+    requestAgain: 'Faire une autre demande',
     replaceBasket: {
       title: 'Remplacer le panier ?',
       text: 'Votre panier contient déjà des articles.',
@@ -153,7 +154,10 @@ export const myOrdersText = defineText({
         charging: { name: 'Preparing', help: 'It is weighed. We are waiting for your bank’s answer.' },
         packing: { name: 'Preparing', help: 'It is weighed, and the butcher is wrapping it.' },
         supplement_pending: { name: 'Supplement to approve', help: 'Your order is waiting for your answer.' },
-        supplement_refused: { name: 'Supplement refused', help: 'The shop will cut less or waive it.' },
+        supplement_refused: {
+          name: 'Supplement refused',
+          help: 'The shop will cut less or waive it. You can still approve it.',
+        },
         ready: { name: 'Ready', help: 'It is waiting for you at the shop.' },
         collected: { name: 'Collected', help: 'Thank you, and enjoy your meal!' },
         uncollected: { name: 'Not collected', help: 'Contact the shop: your code still works.' },
@@ -242,6 +246,7 @@ export const myOrdersText = defineText({
     tooLateToEdit: 'This order can no longer be changed',
     tooLateToEditHelp: 'Write to the shop from the order.',
     orderAgain: 'Order again',
+    requestAgain: 'Make another request',
     replaceBasket: {
       title: 'Replace the basket?',
       text: 'Your basket already holds items.',

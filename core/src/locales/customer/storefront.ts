@@ -28,7 +28,8 @@ export const storefrontText = defineText({
     browse: 'Rayons',
     otherProducts: 'Autres produits',
     wholeSection: 'Tout voir',
-    choices: (options: string[]) => `Au choix : ${options.join(', ')}`,
+    choices: (options: string[]) =>
+      `${options.length > 1 ? 'Au choix' : 'En option'} : ${options.join(', ')}`,
     see: (label: string) => `Voir ${label}`,
     origin: (origin: string) => `Origine : ${origin}`,
     note: 'Un mot pour le boucher (facultatif)',
@@ -38,7 +39,7 @@ export const storefrontText = defineText({
     removeFromBasket: 'Enlever du panier',
     yourBasket: 'Votre panier',
     emptyBasket: 'Ce que vous ajoutez s’affiche ici.',
-    nothingFound: 'Aucun produit à ce nom',
+    nothingFound: 'Aucun produit de ce nom',
     emptySection: 'Rien dans ce rayon pour le moment',
     askInstead: 'Le boucher peut tout de même vous faire une proposition.',
     contentsFor: (guests: string) => `Pour ${guests} :`,
@@ -71,7 +72,7 @@ export const storefrontText = defineText({
     browse: 'Browse',
     otherProducts: 'Other products',
     wholeSection: 'See all',
-    choices: (options) => `Your choice: ${options.join(', ')}`,
+    choices: (options) => `${options.length > 1 ? 'Your choice' : 'Optional'}: ${options.join(', ')}`,
     see: (label) => `See ${label}`,
     origin: (origin) => `Origin: ${origin}`,
     note: 'A note for the butcher (optional)',
@@ -103,8 +104,10 @@ export function describePrice(
 ): { price: string; detail: string | null } {
   const format = formats[language];
   const unitPrice = format.unitPrice(offer);
-  if (quantity > 0)
-    return { price: format.euros(priceLine(offer, quantity).estimateCents), detail: unitPrice };
+  if (quantity > 0) {
+    const price = format.euros(priceLine(offer, quantity).estimateCents);
+    return { price, detail: offer.pricingMode === 'unit' && quantity === 1 ? null : unitPrice };
+  }
   const { pieceGrams } = offer;
   return {
     price: unitPrice,
