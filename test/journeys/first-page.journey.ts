@@ -17,7 +17,7 @@ async function holdBack(page: Page, script: 'index' | 'first-page') {
 async function arrive(page: Page, { qrSlug }: { qrSlug: string }) {
   const release = await holdBack(page, 'index');
   await page.goto(`/s/${qrSlug}`, { waitUntil: 'commit' });
-  await expect(page.locator('#root')).toBeAttached();
+  await expect(page.locator('#first-page[data-live] ~ #root')).toBeAttached();
   await page.evaluate(() => document.fonts.load('1em Fraunces'));
   return release;
 }

@@ -4,7 +4,7 @@ import { FIRST_PAGE_DATA_ID, FIRST_PAGE_ID } from '@butcher/core/first-page/hand
 import { boxContents } from '@butcher/core/first-page/stepper';
 import type { Language } from '@butcher/core/locales/text';
 import type { Html } from '@butcher/core/rules/html';
-import { itemsOf } from '@butcher/core/rules/items';
+import { itemsOf, type Item } from '@butcher/core/rules/items';
 import { findLine } from '../customer/basket/selection';
 import { earlyWishesAt, keepEarlyWishes } from '../customer/storefront/early-wishes';
 import { basketAfter, basketButton, basketPane, steppers } from './first-page-basket';
@@ -13,18 +13,19 @@ import { basketAfter, basketButton, basketPane, steppers } from './first-page-ba
 const LULL_MS = 150;
 
 const language = document.documentElement.lang as Language;
-const answer = JSON.parse(
-  document.getElementById(FIRST_PAGE_DATA_ID)?.textContent ?? '',
-) as OutputOf<'get_shop'>;
-const shopId = answer.shop.id;
-const items = itemsOf(answer);
+
+interface DrawnShop {
+  page: HTMLElement;
+  shopId: string;
+  items: Item[];
+}
 
 function fill(place: Element | null, content: Html | null): void {
   if (place) place.innerHTML = content?.markup ?? '';
 }
 
 /** Draws the basket, and the row just tapped or else those of all its lines. */
-function draw(page: HTMLElement, tappedId?: string): void {
+function draw({ page, shopId, items }: DrawnShop, tappedId?: string): void {
   const { lines, isAnotherShops } = basketAfter(earlyWishesAt(shopId), shopId, items);
   const changedIds = tappedId ? [tappedId] : lines.map(({ itemId }) => itemId);
   for (const item of items.filter(({ id }) => changedIds.includes(id))) {
@@ -40,28 +41,29 @@ function draw(page: HTMLElement, tappedId?: string): void {
   fill(page.querySelector('.basket > div'), basketPane(inBasket, language));
 }
 
-function step(page: HTMLElement, button: HTMLButtonElement): void {
+function step(shop: DrawnShop, button: HTMLButtonElement): void {
   const buying = button.closest<HTMLElement>('.buying');
   const row = buying?.parentElement;
   const itemId = row?.dataset.item;
   if (!buying || !itemId) return;
   const choices = JSON.parse(buying.dataset.choices ?? '[]') as string[];
-  const wishes = earlyWishesAt(shopId);
+  const wishes = earlyWishesAt(shop.shopId);
   const earlier = findLine(wishes, itemId, choices);
   const wish = { itemId, choices, quantity: Number(button.value) };
   keepEarlyWishes(
-    shopId,
+    shop.shopId,
     earlier ? wishes.map((each) => (each === earlier ? wish : each)) : [...wishes, wish],
   );
 
   const place = Array.from(row.children).indexOf(buying);
-  draw(page, itemId);
+  draw(shop, itemId);
   (row.children[place] ?? row.lastElementChild)
     ?.querySelector<HTMLElement>(`[name=${button.name}], button:only-child`)
     ?.focus({ preventScroll: true });
 }
 
-function answerTaps(page: HTMLElement): void {
+function answerTaps(shop: DrawnShop): void {
+  const { page } = shop;
   page.addEventListener('click', ({ target, detail: count }) => {
     const control = target instanceof Element ? target.closest('button, input') : null;
     // As in the app, only a stepper's + and − take a second quick tap.
@@ -69,7 +71,7 @@ function answerTaps(page: HTMLElement): void {
     // Whoever taps something else has stopped waiting.
     page.querySelector('[aria-busy]')?.removeAttribute('aria-busy');
     if (control.matches('[data-tap]')) control.setAttribute('aria-busy', 'true');
-    else if (control instanceof HTMLButtonElement) step(page, control);
+    else if (control instanceof HTMLButtonElement) step(shop, control);
   });
   // A tap that came before this script has left the focus on its button, without the keyboard's ring.
   page.querySelector<HTMLElement>('button:focus:not(:focus-visible)')?.click();
@@ -92,11 +94,19 @@ function markWhileInUse(page: HTMLElement): void {
   page.addEventListener('mouseleave', () => mark(false));
 }
 
-const page = document.getElementById(FIRST_PAGE_ID);
-if (page) {
+function bringToLife(page: HTMLElement, data: HTMLElement): void {
+  const answer = JSON.parse(data.textContent) as OutputOf<'get_shop'>;
+  const shop = { page, shopId: answer.shop.id, items: itemsOf(answer) };
   for (const skipped of page.querySelectorAll('noscript')) skipped.outerHTML = skipped.textContent;
-  draw(page);
+  draw(shop);
   page.dataset.live = '';
-  answerTaps(page);
+  answerTaps(shop);
+}
+
+const page = document.getElementById(FIRST_PAGE_ID);
+const data = document.getElementById(FIRST_PAGE_DATA_ID);
+if (page && data) {
   markWhileInUse(page);
+  // On a slow phone this script comes before the products are painted, and they go first.
+  requestAnimationFrame(() => setTimeout(() => bringToLife(page, data)));
 }
