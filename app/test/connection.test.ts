@@ -8,13 +8,14 @@ import { call, signOut } from '../src/api/call';
 import { setOnline } from '../src/api/connection';
 import { answersToKeep } from '../src/api/kept-answers';
 import { rememberOrder } from '../src/api/orders';
-import { beginSession, forgetSession, restoreSession } from '../src/api/session';
+import { beginSession, currentSession, forgetSession, restoreSession } from '../src/api/session';
 import { ReconnectingSocket } from '../src/device/reconnecting-socket';
 import { keepToken } from '../src/device/session-token';
 
 const { url, customer, orders } = JSON.parse(process.env.STAGE);
 
-const signIn = () => beginSession({ account: customer, token: customer.token, lifetimeMs: 3_600_000 });
+const signIn = (account = customer) =>
+  beginSession({ account, token: customer.token, lifetimeMs: 3_600_000 });
 
 afterEach(async () => {
   jest.useRealTimers();
@@ -50,6 +51,23 @@ test('an order that answers after signing out is not kept', async () => {
   rememberOrder(orders.paid, 'customer');
   expect(queryClient.getQueryCache().getAll()).toEqual([]);
   expect(await AsyncStorage.getItem('personal:session')).toBeNull();
+});
+
+test('an answer to one account is not given to another that has signed in since', async () => {
+  await signIn();
+  const late = call('get_order', { orderId: orders.paid.id });
+  await forgetSession();
+  await signIn({ ...customer, id: 'another' });
+  await expect(late).rejects.toMatchObject({ code: 'signed_out' });
+  expect(currentSession()).not.toBeNull();
+});
+
+test('signing in wipes what another browser tab keeps for somebody else', async () => {
+  const waiting = { account: null, expiresAt: 0, awaitedId: 'another' };
+  await AsyncStorage.setItem('personal:session', JSON.stringify({ state: waiting, version: 0 }));
+  await AsyncStorage.setItem('personal:outbox:1', 'For nobody else');
+  await signIn();
+  expect(await AsyncStorage.getItem('personal:outbox:1')).toBeNull();
 });
 
 test('a flickering connection is caught up with at once, then once more', async () => {

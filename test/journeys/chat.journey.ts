@@ -128,6 +128,7 @@ test('A signs out and B signs in: A’s outbox is gone and is never sent', async
 
 test('both sides talk live, with unread counts, read marks, photos, and markup as text', async ({
   open,
+  world,
   shop,
   customer,
   order,
@@ -163,6 +164,14 @@ test('both sides talk live, with unread counts, read marks, photos, and markup a
   await tap(sheet(counter), 'Close');
   await tap(counter, 'Back');
   await expect(button(counter, 'Chat')).toBeVisible();
+
+  await tap(bubble(page, 'Like this?'), 'Enlarge the photo');
+  await expect(sheet(page)).toBeVisible();
+  await world.sql('delete from private.sessions where profile_id = $1', [customer.id]);
+  await expectText(page, 'Your session has ended');
+  await expect(button(page, 'Close')).toBeHidden();
+  await signInByCode(page, world, customer.email);
+  await tap(sheet(page), 'Close');
 });
 
 test('1,000 messages open on the latest and scroll back to the first', async ({

@@ -34,6 +34,8 @@ export const CACHE_UPGRADES: Upgrade[] = [
         tillCents: 0,
         tillIsEstimate: false,
       },
+      version: 0,
+      pendingAmendment: false,
       answerBy: null,
       refunds: [],
       customerKind: 'account',

@@ -1,10 +1,10 @@
 import { createClient, type Call } from '@butcher/core/contract/client';
-import type { ApiError } from '@butcher/core/contract/errors';
+import { ApiError } from '@butcher/core/contract/errors';
 import { SERVER_URL } from '../device/server-url';
 import { getToken, keepToken } from '../device/session-token';
 import { setOnline } from './connection';
 import { demandUpdate } from './release';
-import { currentSession, forgetSession, loseSession, owedSignOut } from './session';
+import { currentAccountId, currentSession, forgetSession, loseSession, owedSignOut } from './session';
 
 const send = createClient(SERVER_URL, getToken);
 
@@ -22,12 +22,15 @@ async function endOwedSession(): Promise<void> {
 
 export const call: Call = async (name, input, options) => {
   const session = currentSession();
+  const askerId = currentAccountId();
   try {
     // It goes first, so that nothing more is said in that person's name and no new session is ended in its place.
     if (owedSignOut.getState().isOwed)
       await (signingOut ??= endOwedSession().finally(() => (signingOut = undefined)));
     const output = await send(name, input, options);
     setOnline(true);
+    // A slow answer is not for whoever has signed in since.
+    if (askerId && askerId !== (currentAccountId() ?? askerId)) throw new ApiError('signed_out');
     return output;
   } catch (error) {
     const { code } = error as ApiError;

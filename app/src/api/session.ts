@@ -10,15 +10,31 @@ import { copyAnswers, dropAnswers, refresh } from './cache';
 
 const KEY = personalKey('session');
 
+const Session = v.object({
+  account: v.nullable(Account),
+  expiresAt: v.number(),
+  /** The account whose session ended by itself, and for which the personal state waits. */
+  awaitedId: v.nullish(v.string(), null),
+});
+type Session = v.InferOutput<typeof Session>;
+
+const NOBODY: Session = { account: null, expiresAt: 0, awaitedId: null };
+
+const StoredSession = v.pipe(v.string(), v.parseJson(), v.object({ state: Session }));
+
+/** Whose the personal state is. */
+const ownerOf = ({ account, awaitedId }: Session): string | null => account?.id ?? awaitedId;
+
+/** Another browser tab may have stored a session that this one knows nothing of. */
+async function storedSession(): Promise<Session> {
+  const stored = v.safeParse(StoredSession, await AsyncStorage.getItem(KEY).catch(() => null));
+  return stored.success ? stored.output.state : NOBODY;
+}
+
 const useSession = createStoredState(
   KEY,
-  v.object({
-    account: v.nullable(Account),
-    expiresAt: v.number(),
-    /** The account whose session ended by itself, and for which the personal state waits. */
-    awaitedId: v.nullish(v.string(), null),
-  }),
-  { account: null, expiresAt: 0, awaitedId: null },
+  Session,
+  NOBODY,
   // A change of account must empty this tab's cache.
   { followsOtherTabs: false },
 );
@@ -41,15 +57,13 @@ useSession.subscribe(({ account }) =>
 async function followWipe(accountId: string): Promise<void> {
   isWipedElsewhere = true;
   // It may have heard of the session's end first, and stored that it waits for this account.
-  if ((await AsyncStorage.getItem(KEY))?.includes(`"awaitedId":"${accountId}"`))
-    await AsyncStorage.removeItem(KEY);
+  if ((await storedSession()).awaitedId === accountId) await AsyncStorage.removeItem(KEY);
   await dropAnswers();
   await reloadAppAsync();
 }
 
 onStoredElsewhere(KEY, (isRemoved) => {
-  const { account, awaitedId } = useSession.getState();
-  const accountId = account?.id ?? awaitedId;
+  const accountId = ownerOf(useSession.getState());
   if (isRemoved && accountId) void followWipe(accountId);
 });
 
@@ -61,13 +75,15 @@ export const useHasLostSession = (): boolean => useSession(({ awaitedId }) => aw
 /** Differs from one sign-in to the next, and is null for a visitor. */
 export const currentSession = (): number | null => useSession.getState().account && signInCount;
 
+export const currentAccountId = (): string | undefined => useSession.getState().account?.id;
+
 /** What waited for another account is wiped, apart from the state under `sparedKey`. */
 export async function beginSession(
   { account, token, lifetimeMs }: SignedIn,
   sparedKey?: string,
 ): Promise<void> {
-  const { awaitedId } = useSession.getState();
-  if (awaitedId !== null && awaitedId !== account.id) await forgetSession(sparedKey);
+  const owners = [useSession.getState(), await storedSession()].map(ownerOf);
+  if (owners.some((id) => id !== null && id !== account.id)) await forgetSession(sparedKey);
   await keepToken(token);
   signInCount++;
   restoreAnswers?.();

@@ -1,3 +1,4 @@
+import { ApiError } from '@butcher/core/contract/errors';
 import type { Order } from '@butcher/core/contract/orders';
 import { staffLineOf } from '@butcher/core/rules/entered-lines';
 import { pickupTimeIn } from '@butcher/core/rules/pickup-warnings';
@@ -25,9 +26,9 @@ function send(draft: Draft): Promise<Order> {
 
 async function deliverOrder({ id, draft }: SavedOrder): Promise<void> {
   await deliver(id, async () => {
-    const session = currentSession();
     const order = await send(draft);
-    if (session !== currentSession()) return;
+    // Nothing of it is stored without a session. It stays in the queue, with its correction, unless that was wiped.
+    if (currentSession() === null) throw new ApiError('signed_out');
     rememberOrder(order, 'shop');
     rememberContactOf(order);
     const correction = correctionOf(order, draft);

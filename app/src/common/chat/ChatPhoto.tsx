@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 import ImageGlyph from 'lucide-react-native/icons/image';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../api/connection';
@@ -16,6 +16,7 @@ import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Stack } from '../../ui/layout';
 import { useBackToClose } from '../../ui/navigation-habits';
+import { SetAside } from '../../ui/set-aside';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { radius, space, themedStyles } from '../../ui/theme';
@@ -80,14 +81,18 @@ function PrivateImage({ path, fit, onError }: PrivateImageProps): ReactNode {
 
 function FullSize({ imageUrl, onClose }: { imageUrl: string; onClose: () => void }): ReactNode {
   const styles = useStyles();
+  const { photo } = useText(chatText);
+  const { close } = useText(basicText);
   const { top, bottom } = useSafeAreaInsets();
   const [hasFailed, setFailed] = useState(false);
   useBackToClose(onClose);
+  if (use(SetAside)) return null;
+
   return (
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={useText(chatText).photo}
+      aria-label={photo}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
@@ -99,7 +104,7 @@ function FullSize({ imageUrl, onClose }: { imageUrl: string; onClose: () => void
             <PrivateImage path={imageUrl} fit="contain" onError={() => setFailed(true)} />
           </Zoomable>
         )}
-        <Button label={useText(basicText).close} glyph={X} style={styles.close} onPress={onClose} />
+        <Button label={close} glyph={X} style={styles.close} onPress={onClose} />
       </Stack>
     </Modal>
   );
