@@ -1,5 +1,4 @@
 import type { ApiError } from '@butcher/core/contract/errors';
-import type { OperationName } from '@butcher/core/contract/operations';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { dehydrate, hydrate, QueryClient, type Query } from '@tanstack/react-query';
@@ -108,11 +107,6 @@ export const cacheRestored: Promise<void> = restoring
 /** Which reads a change may have made out of date. */
 export type Touched = (query: Query) => boolean;
 
-export const isReadOf =
-  (names: readonly OperationName[]): Touched =>
-  ({ queryKey }) =>
-    names.includes(queryKey[0] as OperationName);
-
 /** What is live, apart from what is about some other order. */
 export const isLiveFor =
   (changedOrderId?: string): Touched =>
@@ -128,8 +122,6 @@ export function refresh(isTouched: Touched = () => true): void {
     .cancelQueries({ ...filter, type: 'active' })
     .then(() => queryClient.invalidateQueries(filter));
 }
-
-export const refreshReads = (names: readonly OperationName[]): void => refresh(isReadOf(names));
 
 export const refreshLive = (changedOrderId?: string): void => refresh(isLiveFor(changedOrderId));
 

@@ -1,6 +1,11 @@
 import type { OperationName } from '@butcher/core/contract/operations';
 import type { RealtimeEvent } from '@butcher/core/contract/realtime';
-import { isLiveFor, isReadOf, type Touched } from './cache';
+import { isLiveFor, type Touched } from './cache';
+
+const isReadOf =
+  (names: readonly OperationName[]): Touched =>
+  ({ queryKey }) =>
+    names.includes(queryKey[0] as OperationName);
 
 const CATALOG = isReadOf([
   'get_catalog',

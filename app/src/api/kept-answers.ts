@@ -1,5 +1,5 @@
 import type { Order } from '@butcher/core/contract/orders';
-import { isOpen } from '@butcher/core/rules/order-states';
+import { isToCollect } from '@butcher/core/rules/order-states';
 import type { DehydratedState } from '@tanstack/react-query';
 
 type Answer = DehydratedState['queries'][number];
@@ -18,14 +18,10 @@ function bytesOf({ state }: Answer): number {
   return bytes;
 }
 
-/** An uncollected order is closed, but its code still works. */
-export const isToCollect = ({ state }: Pick<Order, 'state'>): boolean =>
-  isOpen(state) || state === 'uncollected';
-
 /** A customer's open orders hold their codes. Then come the lists that lead to either side's open orders. */
 function rankOf({ queryKey: [name, input], state }: Answer): number {
   const isOwnOrder = name === 'get_order' && (input as { side?: string }).side === 'customer';
-  if (isOwnOrder && isToCollect(state.data as Order)) return 0;
+  if (isOwnOrder && isToCollect((state.data as Order).state)) return 0;
   return name === 'list_orders' || name === 'get_board' ? 1 : 2;
 }
 

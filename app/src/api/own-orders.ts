@@ -2,13 +2,12 @@ import { ApiError } from '@butcher/core/contract/errors';
 import type { OutputOf } from '@butcher/core/contract/operations';
 import type { Order, OrderSummary } from '@butcher/core/contract/orders';
 import { isSameValue } from '@butcher/core/rules/edits';
-import { isOpen } from '@butcher/core/rules/order-states';
+import { isOpen, isToCollect } from '@butcher/core/rules/order-states';
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { queryClient } from './cache';
 import { operationQuery, pagesQuery } from './hooks';
-import { isToCollect } from './kept-answers';
 
 type Page = OutputOf<'list_orders'>;
 
@@ -52,7 +51,7 @@ export function showInList(order: Order, learntAt: number): void {
 function keepOrder(summary: OrderSummary): void {
   const query = operationQuery('get_order', { orderId: summary.id, side: 'customer' }, FRESHNESS);
   const kept = queryClient.getQueryState<Order>(query.queryKey);
-  if (kept?.data ? kept.dataUpdatedAt > 0 && agree(kept.data, summary) : !isToCollect(summary)) return;
+  if (kept?.data ? kept.dataUpdatedAt > 0 && agree(kept.data, summary) : !isToCollect(summary.state)) return;
   queryClient.query({ ...query, staleTime: 0 }).catch((error: unknown) => {
     if (!(error instanceof ApiError && error.temporary)) return;
     // Without a date, it is fetched whole at the next chance.

@@ -36,8 +36,6 @@ const useStyles = themedStyles(({ colors }) => ({
   tab: { flexGrow: 1, alignItems: 'center', paddingVertical: 6 },
   pill: { paddingHorizontal: 18, paddingVertical: space.xs, borderRadius: radius.round },
   current: { backgroundColor: colors.tint },
-  // Like the platforms' own tab bars, it keeps its size: four labels must fit side by side.
-  label: { fontSize: 16, lineHeight: 22 },
 }));
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
@@ -63,12 +61,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
               <View style={[styles.pill, isCurrent && styles.current]}>
                 <Icon glyph={GLYPHS[name as TabName]} color={color} size={24} />
               </View>
-              <Text
-                variant={isCurrent ? 'label' : 'detail'}
-                color={color}
-                allowFontScaling={false}
-                style={styles.label}
-              >
+              <Text variant={isCurrent ? 'label' : 'detail'} color={color} fixedSize>
                 {tabs[name as TabName]}
               </Text>
             </Tappable>

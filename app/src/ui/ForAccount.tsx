@@ -6,20 +6,20 @@ import { Loading } from './states';
 
 const NEVER = new Promise<never>(() => undefined);
 
-/** Drawn again without its data, a screen would put a spinner in the place of its form. */
-const Still = ({ when, children }: { when: boolean; children: ReactNode }): ReactNode =>
+/** Suspends its children for as long as asked: drawn again without its data, a screen would drop its form. */
+const Frozen = ({ when, children }: { when: boolean; children: ReactNode }): ReactNode =>
   when ? use(NEVER) : children;
 
 function Kept({ isAside, children }: { isAside: boolean; children: ReactNode }): ReactNode {
-  // One render behind, in which the sheets leave.
+  // It is hidden one render late, so that its sheets can leave first.
   const [wasAside, setWasAside] = useState(false);
   useLayoutEffect(() => setWasAside(isAside), [isAside]);
   const isHidden = isAside && wasAside;
   return (
     <Activity mode={isHidden ? 'hidden' : 'visible'}>
-      <Still when={isHidden}>
+      <Frozen when={isHidden}>
         <SetAside value={isAside}>{children}</SetAside>
-      </Still>
+      </Frozen>
     </Activity>
   );
 }

@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
   base: { flexShrink: 1, fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
   struck: { textDecorationLine: 'line-through' },
+  fixedSize: { fontSize: 16, lineHeight: 22 },
 });
 
 interface TextProps extends ComponentProps<typeof NativeText> {
@@ -46,12 +47,23 @@ interface TextProps extends ComponentProps<typeof NativeText> {
   color?: Color;
   centered?: boolean;
   struck?: boolean;
+  /** For a small label that has no room to follow the person's text size. */
+  fixedSize?: boolean;
 }
 
-export function Text({ variant = 'body', color, centered, struck, style, ...props }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  color,
+  centered,
+  struck,
+  fixedSize,
+  style,
+  ...props
+}: TextProps): ReactNode {
   const ink = useTheme().colors[color ?? (variant === 'detail' ? 'muted' : 'ink')];
   return (
     <NativeText
+      allowFontScaling={!fixedSize}
       maxFontSizeMultiplier={MOST_GROWTH[variant]}
       style={[
         styles.base,
@@ -59,6 +71,7 @@ export function Text({ variant = 'body', color, centered, struck, style, ...prop
         { color: ink },
         centered && styles.centered,
         struck && styles.struck,
+        fixedSize && styles.fixedSize,
         style,
       ]}
       {...props}

@@ -20,13 +20,11 @@ interface ConfirmSheetProps {
   question: Question;
   onConfirm: () => void;
   onClose: () => void;
-  children?: ReactNode;
 }
 
-export function ConfirmSheet({ question, onConfirm, onClose, children }: ConfirmSheetProps): ReactNode {
+export function ConfirmSheet({ question, onConfirm, onClose }: ConfirmSheetProps): ReactNode {
   return (
     <Sheet title={question.title} onClose={onClose}>
-      {children}
       <Text>{question.text}</Text>
       <Stack gap="s">
         <Button

@@ -6,6 +6,9 @@ export type OrderState = (typeof OPEN_STATES)[number] | (typeof CLOSED_STATES)[n
 /** A state that only a later server knows counts as open, which keeps its order in sight. */
 export const isOpen = (state: OrderState): boolean => !CLOSED_STATES.some((closed) => closed === state);
 
+/** An uncollected order is closed, but its code still works. */
+export const isToCollect = (state: OrderState): boolean => isOpen(state) || state === 'uncollected';
+
 export const isUnpaid = (state: OrderState): boolean => UNPAID_STATES.some((unpaid) => unpaid === state);
 
 export const NEXT_STATES: Record<OrderState, readonly OrderState[]> = {

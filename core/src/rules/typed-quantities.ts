@@ -20,3 +20,6 @@ function parseWeight(typed: string): TypedNumber {
 /** A quantity as it is jotted down during a call: "375", "1,2", "1.2kg", "1 kg 200", "x4" or "6 pers". */
 export const parseQuantity = (typed: string, measure: Measure): TypedNumber =>
   measure === 'grams' ? parseWeight(typed.trim()) : parseDecimal(typed.trim().replace(COUNTED, ''), 0);
+
+/** The unit that `parseGrams` will read a weight in, known from its comma on. */
+export const unitOfTypedWeight = (typed: string): 'kg' | 'g' => (/^\s*\d{0,2}[.,]/.test(typed) ? 'kg' : 'g');

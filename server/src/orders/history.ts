@@ -1,4 +1,4 @@
-import { isOpen } from '@butcher/core/rules/order-states';
+import { isToCollect } from '@butcher/core/rules/order-states';
 import { sql, type RawBuilder } from 'kysely';
 import { pageOf } from '../platform/db/rows.ts';
 import { precompile } from '../platform/db/statements.ts';
@@ -35,7 +35,7 @@ export const listOrders: Handler<'list_orders'> = async ({ before }, { db, calle
   const now = clock.now();
   const { page, nextBefore } = pageOf(rows, PAGE_SIZE);
   const older = before ? [] : rows.slice(PAGE_SIZE);
-  const toCollect = older.filter(({ state }) => isOpen(state) || state === 'uncollected');
+  const toCollect = older.filter(({ state }) => isToCollect(state));
   return {
     today: parisDate(now),
     orders: encodeSummaries(page, 'customer', now),

@@ -3,11 +3,10 @@ import { boardText } from '@butcher/core/locales/butcher/board';
 import { customerNameOf, counterText } from '@butcher/core/locales/butcher/counter';
 import { orderText } from '@butcher/core/locales/common/order';
 import { capitalize } from '@butcher/core/locales/formats';
-import { isUnpaid } from '@butcher/core/rules/order-states';
+import { isToCollect, isUnpaid } from '@butcher/core/rules/order-states';
 import { useNavigation } from '@react-navigation/native';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import { memo, type ReactNode } from 'react';
-import { isToCollect } from '../../api/kept-answers';
 import { contentsOf } from '../../common/order/contents';
 import { useLanguage, useFormats, useText } from '../../device/language';
 import { Card, Row } from '../../ui/layout';
@@ -76,7 +75,7 @@ export const BoardCard = memo(function BoardCard({
         </Row>
         <StatusBadges order={order} hidesStage={isGrouped && TOLD_BY_GROUP.includes(order.stage)}>
           {!isUnpaid(order.state) && <PaymentStamp order={order} small brief={isCompact} />}
-          {bagPlace !== null && isToCollect(order) && <Badge glyph={Refrigerator} text={bagPlace} />}
+          {bagPlace !== null && isToCollect(order.state) && <Badge glyph={Refrigerator} text={bagPlace} />}
           {payment.weighBy && <Badge tone="warn" text={weighBy(format.moment(payment.weighBy, today))} />}
           {hasUnsavedWeights && <Badge tone="bad" text={unsavedWeights} />}
         </StatusBadges>

@@ -11,7 +11,8 @@ import { NotificationsButton } from '../../common/notifications/NotificationsBut
 import { useNeedsTapForSound } from '../../device/chime';
 import { useText } from '../../device/language';
 import { useWorkplace } from '../../navigation/workplace';
-import { Button, IconButton, type ButtonProps } from '../../ui/Button';
+import { Button, type ButtonProps } from '../../ui/Button';
+import { HeaderButton } from '../../ui/HeaderButton';
 import { useIsTablet } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -46,15 +47,14 @@ export function BoardScreen(): ReactNode {
     glyph: Plus,
     onPress: () => navigation.navigate('TakeOrder'),
   } satisfies ButtonProps;
-  const cuttingList = {
-    label: say.cuttingList,
-    glyph: Scissors,
-    onPress: () => navigation.navigate('CuttingList'),
-  } satisfies ButtonProps;
   const actions = (
     <>
       {isTablet && <Button {...newOrder} look="quiet" />}
-      {isTablet ? <Button {...cuttingList} look="quiet" /> : <IconButton {...cuttingList} />}
+      <HeaderButton
+        label={say.cuttingList}
+        glyph={Scissors}
+        onPress={() => navigation.navigate('CuttingList')}
+      />
       <NotificationsButton />
     </>
   );

@@ -1,5 +1,6 @@
 import { MOST_DAYS_SEARCHED } from '@butcher/core/contract/board';
 import { boardText } from '@butcher/core/locales/butcher/board';
+import { addDays } from '@butcher/core/rules/dates';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { operationQuery } from '../../api/hooks';
@@ -11,21 +12,13 @@ import { Sheet } from '../../ui/Sheet';
 import { Pending } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { Calendar } from '../slots/Calendar';
+import type { DateRange } from '../slots/date-range';
 import type { Listing } from './Cards';
 
-const DAY_MS = 86_400_000;
 const YEAR = 366;
 
-interface Period {
-  from: string;
-  to: string;
-}
-
-const addDays = (date: string, days: number): string =>
-  new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
-
 /** The other end follows if it must, so that the period is always one that can be searched. */
-function withEnd({ from, to }: Period, end: keyof Period, date: string): Period {
+function withEnd({ from, to }: DateRange, end: keyof DateRange, date: string): DateRange {
   const middleOf = (...dates: string[]): string => dates.sort()[1] ?? date;
   return end === 'from'
     ? { from: date, to: middleOf(date, to, addDays(date, MOST_DAYS_SEARCHED - 1)) }
@@ -34,14 +27,14 @@ function withEnd({ from, to }: Period, end: keyof Period, date: string): Period 
 
 interface PeriodChoiceProps {
   today: string;
-  period: Period;
-  onChange: (period: Period) => void;
+  period: DateRange;
+  onChange: (period: DateRange) => void;
 }
 
 function PeriodChoice({ today, period, onChange }: PeriodChoiceProps): ReactNode {
   const say = useText(boardText).byProduct;
   const format = useFormats();
-  const [edited, edit] = useState<keyof Period>();
+  const [edited, edit] = useState<keyof DateRange>();
   return (
     <>
       {(['from', 'to'] as const).map((end) => (
@@ -52,7 +45,7 @@ function PeriodChoice({ today, period, onChange }: PeriodChoiceProps): ReactNode
           <Calendar
             bounds={{ from: addDays(today, -10 * YEAR), to: addDays(today, YEAR) }}
             opensOn={period[edited]}
-            closed={[]}
+
             chosen={period}
             onPick={(date) => {
               onChange(withEnd(period, edited, date));
@@ -72,7 +65,7 @@ export function useProductSearch(query: string, knownToday: string): Listing {
   const { shopId } = useWorkplace();
   const [deviceDate] = useState(() => new Date().toISOString().slice(0, 10));
   const today = knownToday || deviceDate;
-  const [chosen, choose] = useState<Period>();
+  const [chosen, choose] = useState<DateRange>();
   const period = chosen ?? { from: addDays(today, -30), to: addDays(today, 7) };
   const reading = useQuery({
     ...operationQuery('find_orders_by_product', { shopId, query, ...period }, { live: true }),

@@ -1,10 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useLeaveWhen } from '../../navigation/use-leave-when';
 
-/** In an effect, so that the screen's guard on unsaved changes has already let go. */
 export function useReturnToCatalog(isDone: boolean): void {
   const navigation = useNavigation();
-  useEffect(() => {
-    if (isDone) navigation.dispatch(StackActions.popTo('Counter', { screen: 'Catalog' }));
-  }, [isDone, navigation]);
+  useLeaveWhen(isDone, () => navigation.dispatch(StackActions.popTo('Counter', { screen: 'Catalog' })));
 }

@@ -21,19 +21,15 @@ import { Empty, shownData } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { Calendar } from '../slots/Calendar';
+import type { DateRange } from '../slots/date-range';
 import { useSchedule } from '../slots/use-schedule';
 import { FamilyList } from './FamilyList';
 import { printTotals } from './printed-lists';
 
-interface Dates {
-  from: string;
-  to: string;
-}
-
 interface DatesSheetProps {
   earliest: string;
   opensOn: string;
-  onChoose: (dates: Dates) => void;
+  onChoose: (dates: DateRange) => void;
   onClose: () => void;
 }
 
@@ -52,7 +48,7 @@ function DatesSheet({ earliest, opensOn, onChoose, onClose }: DatesSheetProps): 
       <Calendar
         bounds={{ from: earliest, to: addDays(earliest, 366) }}
         opensOn={opensOn}
-        closed={[]}
+
         chosen={first ? { from: first, to: first } : null}
         onPick={pick}
       />
@@ -98,7 +94,7 @@ export function ProductTotalsScreen(): ReactNode {
   const { totals: say, printList } = useText(cuttingText);
   const format = useFormats();
   const language = useLanguage();
-  const [dates, setDates] = useState<Dates>();
+  const [dates, setDates] = useState<DateRange>();
   const [isChoosing, setChoosing] = useState(false);
   const reading = useRead('get_product_totals', { shopId: useWorkplace().shopId, ...dates }, { live: true });
   const totals = shownData(reading);

@@ -7,7 +7,7 @@ import { Failure } from '../../ui/states';
 
 interface ActionButtonProps extends Pick<ButtonProps, 'label' | 'look' | 'glyph'> {
   order: Order;
-  action: 'start_preparing' | 'waive_supplement' | 'mark_ready' | 'mark_uncollected' | 'notify';
+  action: 'start_preparing' | 'mark_ready' | 'mark_uncollected' | 'notify';
   question?: Question;
   onDone?: () => void;
 }
@@ -20,7 +20,7 @@ export function ActionButton({ order, action, question, onDone, ...looks }: Acti
     ...looks,
     writes: true,
     busy: write.isPending,
-    onPress: () => write.mutate({ orderId: order.id, version: order.version }),
+    onPress: () => write.mutate({ orderId: order.id }),
   };
   return (
     <>

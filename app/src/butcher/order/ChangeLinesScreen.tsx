@@ -13,11 +13,12 @@ import {
   type EnteredLine,
 } from '@butcher/core/rules/entered-lines';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useOrder, useOrderWrite } from '../../api/orders';
 import { CallButton } from '../../common/order/Seller';
 import { useLanguage, useText } from '../../device/language';
 import type { ScreenProps } from '../../navigation/routes';
+import { useLeaveWhen } from '../../navigation/use-leave-when';
 import { Button } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
 import { UnsavedGuard } from '../../ui/confirm';
@@ -88,10 +89,7 @@ function Change({ order, onRestart }: { order: Order; onRestart: () => void }): 
   const isDone = changing.isSuccess || (isOvertaken && sent !== undefined && holdsChange(order, sent));
 
   const seeOrder = (): void => navigation.dispatch(StackActions.popTo('CounterOrder', { orderId: order.id }));
-  const leave = useEffectEvent(seeOrder);
-  useEffect(() => {
-    if (isDone) leave();
-  }, [isDone]);
+  useLeaveWhen(isDone, seeOrder);
 
   if (isOvertaken) {
     return (

@@ -11,13 +11,13 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { shownData } from '../../ui/states';
 import { ActionButton } from './ActionButton';
-import { useAmountAsEntered } from './as-entered';
 import { AwaitedConsent } from './AwaitedConsent';
 import { Handover } from './Handover';
 import { BackToBoard } from './MovingOn';
 import { OrderFrame } from './OrderFrame';
 import { TillPreparation } from './TillPreparation';
 import { UnreadOrder } from './UnreadOrder';
+import { useAmountAsEntered } from './use-amount-as-entered';
 import { Weighing } from './Weighing';
 
 function NextStep({ order }: { order: Order }): ReactNode {

@@ -1,21 +1,10 @@
 import type { Order } from '@butcher/core/contract/orders';
 import { refundText } from '@butcher/core/locales/butcher/refunds';
 import type { ByStatus } from '@butcher/core/locales/common/payment';
+import { awaitsFunds } from '@butcher/core/rules/refunds';
 import type { ReactNode } from 'react';
 import { useText } from '../../device/language';
 import { Notice } from '../../ui/Notice';
-
-/** Whether some refund that the shop's balance held up has had no ending since. */
-const awaitsFunds = ({ events }: Order): boolean =>
-  events.some(
-    ({ type, amountCents }, index) =>
-      type === 'refund_delayed' &&
-      !events
-        .slice(index)
-        .some(
-          (later) => ['refunded', 'refund_failed'].includes(later.type) && later.amountCents === amountCents,
-        ),
-  );
 
 /** What has happened at the payment provider, and what the shop should do about it. */
 export function ProviderNotice({ order }: { order: Order }): ReactNode {

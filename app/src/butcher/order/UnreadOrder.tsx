@@ -7,9 +7,9 @@ import { capitalize } from '@butcher/core/locales/formats';
 import Clock from 'lucide-react-native/icons/clock';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import type { ReactNode } from 'react';
+import { boardQuery } from '../../api/board';
 import { queryClient } from '../../api/cache';
 import { useIsOnline } from '../../api/connection';
-import { operationQuery } from '../../api/hooks';
 import { useLanguage, useFormats, useText } from '../../device/language';
 import { useWorkplace } from '../../navigation/workplace';
 import { Card, Row, Ruled } from '../../ui/layout';
@@ -29,7 +29,7 @@ export function UnreadOrder({ orderId, reading }: { orderId: string; reading: Re
   const format = useFormats();
   const isOnline = useIsOnline();
   const { shopId } = useWorkplace();
-  const board = queryClient.getQueryData<Board>(operationQuery('get_board', { shopId }).queryKey);
+  const board = queryClient.getQueryData<Board>(boardQuery(shopId).queryKey);
   const order = board?.orders.find(({ id }) => id === orderId);
   if (isOnline || !order) return <PendingScreen title={untitled} reading={reading} />;
   return (

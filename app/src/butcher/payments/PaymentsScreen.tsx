@@ -4,12 +4,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { refresh } from '../../api/cache';
 import { useRead, useWrite } from '../../api/hooks';
-import { useText } from '../../device/language';
+import { useLanguage, useText } from '../../device/language';
 import { useWorkplace } from '../../navigation/workplace';
 import { Button } from '../../ui/Button';
+import { openLink } from '../../ui/hand-over';
 import { Card } from '../../ui/layout';
 import { Fact } from '../../ui/rows';
 import { Screen } from '../../ui/Screen';
@@ -48,6 +48,7 @@ function OnboardingButton({ isFirst }: { isFirst: boolean }): ReactNode {
 
 function Standing({ account, children }: { account: PaymentAccount; children: ReactNode }): ReactNode {
   const say = useText(paymentsText);
+  const language = useLanguage();
   const { status, missing, dashboardUrl } = account;
   return (
     <Empty glyph={status === 'active' ? CircleCheck : Landmark} {...say.statuses[status]}>
@@ -62,7 +63,7 @@ function Standing({ account, children }: { account: PaymentAccount; children: Re
       {children}
       {status === 'closed' && <ContactOperator />}
       {status === 'active' && dashboardUrl !== null && (
-        <Button label={say.dashboard} look="outline" onPress={() => void Linking.openURL(dashboardUrl)} />
+        <Button label={say.dashboard} look="outline" onPress={() => openLink(dashboardUrl, language)} />
       )}
     </Empty>
   );

@@ -3,6 +3,7 @@ import { Price, typedEuros } from '@butcher/core/contract/fields';
 import type { Offer } from '@butcher/core/contract/order-lines';
 import { proposalText } from '@butcher/core/locales/butcher/proposal';
 import { offerOfFreeLine } from '@butcher/core/rules/offers';
+import { VAT_RATES } from '@butcher/core/rules/vat';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import * as v from 'valibot';
@@ -30,7 +31,7 @@ export function FreeLineSheet({
   const { control, submit } = useSchemaForm(TypedFreeLine, {
     label: offer?.label ?? '',
     priceCents: offer ? format.typedEuros(offer.priceCents) : '',
-    vatRate: offer?.vatRate ?? 550,
+    vatRate: offer?.vatRate ?? VAT_RATES[0],
     allergens: offer?.allergens ?? null,
   });
   const finish = submit((line) => {

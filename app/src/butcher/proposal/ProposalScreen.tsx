@@ -7,13 +7,14 @@ import { estimateOf, priceLine } from '@butcher/core/rules/pricing';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import User from 'lucide-react-native/icons/user';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { useOrder, useOrderWrite } from '../../api/orders';
 import { contentsOf } from '../../common/order/contents';
 import { RequestCard } from '../../common/order/RequestCard';
 import { useFormats, useText } from '../../device/language';
 import type { ScreenProps } from '../../navigation/routes';
+import { useLeaveWhen } from '../../navigation/use-leave-when';
 import { Button } from '../../ui/Button';
 import { UnsavedGuard } from '../../ui/confirm';
 import { FormField, useSchemaForm } from '../../ui/form';
@@ -65,9 +66,8 @@ function Composer({ order }: { order: Order }): ReactNode {
   const isReplaced = wordingIn(order) !== wordingIn(known);
   // The order shows that it went through, even if the answer was lost.
   const isSent = proposal.isSuccess || (isReplaced && wordingIn(order) === lastSent);
-  useEffect(() => {
-    if (isSent) navigation.dispatch(StackActions.popTo('CounterOrder', { orderId }));
-  }, [isSent, navigation, orderId]);
+  const seeOrder = (): void => navigation.dispatch(StackActions.popTo('CounterOrder', { orderId }));
+  useLeaveWhen(isSent, seeOrder);
 
   const written = lines.map(proposalLineOf);
   const hasChanges = isDirty || wordingOf(written, known.proposalNote) !== wordingIn(known);
@@ -88,10 +88,7 @@ function Composer({ order }: { order: Order }): ReactNode {
     if (isClosed) {
       return (
         <Notice tone="bad" text={say.closed(stages[order.stage])}>
-          <Button
-            label={say.seeOrder}
-            onPress={() => navigation.dispatch(StackActions.popTo('CounterOrder', { orderId }))}
-          />
+          <Button label={say.seeOrder} onPress={seeOrder} />
         </Notice>
       );
     }

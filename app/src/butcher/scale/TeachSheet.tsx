@@ -11,6 +11,7 @@ import {
   readLabel,
   type SampleLabel,
 } from '@butcher/core/rules/scale-labels';
+import { unitOfTypedWeight } from '@butcher/core/rules/typed-quantities';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -51,7 +52,7 @@ export function TeachSheet({ shopId, barcode = '', onTaught, onClose }: TeachShe
     ...BLANK,
     scanned: barcode,
   });
-  const isInKilos = /^\d{0,2}[.,]/.test(useWatch({ control, name: 'grams' }));
+  const weightUnit = unitOfTypedWeight(useWatch({ control, name: 'grams' }));
   const [isFilming, setFilming] = useState(false);
   /** The labels so far, which leave several layouts possible. */
   const [samples, setSamples] = useState<SampleLabel[]>([]);
@@ -130,13 +131,7 @@ export function TeachSheet({ shopId, barcode = '', onTaught, onClose }: TeachShe
       {last ? <Notice tone="warn" isResult text={say.undecided} /> : <Text>{say.help}</Text>}
       <Button label={scan} look="outline" glyph={ScanBarcode} onPress={() => setFilming(true)} />
       <FormField control={control} name="scanned" label={say.barcode} inputMode="numeric" />
-      <FormField
-        control={control}
-        name="grams"
-        label={say.weight}
-        unit={isInKilos ? 'kg' : 'g'}
-        inputMode="decimal"
-      />
+      <FormField control={control} name="grams" label={say.weight} unit={weightUnit} inputMode="decimal" />
       <FormField
         control={control}
         name="cents"

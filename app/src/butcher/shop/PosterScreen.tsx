@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import Printer from 'lucide-react-native/icons/printer';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
-import { useRead } from '../../api/hooks';
+import { useServiceInfo } from '../../api/service-info';
 import { useLanguage, useText } from '../../device/language';
 import { shareText } from '../../device/share-text';
 import { useWorkplace } from '../../navigation/workplace';
@@ -48,7 +48,7 @@ function Poster({ link }: { link: string }): ReactNode {
 export function PosterScreen(): ReactNode {
   const say = useText(posterText);
   const { qrSlug } = useWorkplace();
-  const reading = useRead('get_service_info', {}, { kept: true });
+  const reading = useServiceInfo();
   if (!reading.data) return <PendingScreen title={say.title} reading={reading} />;
   return <Poster link={`${reading.data.publicUrl}/s/${qrSlug}`} />;
 }

@@ -3,12 +3,13 @@ import { Position } from '@butcher/core/contract/shops';
 import { shopProfileText } from '@butcher/core/locales/butcher/shop-profile';
 import { basicText } from '@butcher/core/locales/common/basics';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import * as v from 'valibot';
 import { useRead, useWrite } from '../../api/hooks';
 import { PhotoField } from '../../common/photos/PhotoField';
 import { useText } from '../../device/language';
+import { useLeaveWhen } from '../../navigation/use-leave-when';
 import { useWorkplace } from '../../navigation/workplace';
 import { Button } from '../../ui/Button';
 import { UnsavedGuard } from '../../ui/confirm';
@@ -57,10 +58,7 @@ function ProfileForm({ profile }: { profile: ShopProfile }): ReactNode {
   const save = useWrite('save_shop_profile', { onSuccess: finish, onError: showRefusal });
   const hasLanded = isAsSent(saved, save.variables);
   useLostReply(form, { error: save.error, hasLanded }, finish);
-  // In an effect, so that the guard below has already let go.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+  useLeaveWhen(isSaved, () => navigation.goBack());
   const hasProblems = Object.keys(formState.errors).length > 0;
 
   function describeSaved(field: keyof typeof saved): string {

@@ -1,4 +1,3 @@
-import type { Closure } from '@butcher/core/contract/schedule';
 import { scheduleText } from '@butcher/core/locales/butcher/schedule';
 import { capitalize, MONDAY_FIRST } from '@butcher/core/locales/formats';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -11,6 +10,7 @@ import { Row, Stack } from '../../ui/layout';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { radius, space, themedStyles } from '../../ui/theme';
+import { covers, type DateRange } from './date-range';
 
 /** Every month gets six weeks, so that the arrows stay under the finger. */
 const CELLS = 42;
@@ -39,24 +39,22 @@ const cellsOf = (month: Date): (string | null)[] =>
     return day.getUTCMonth() === month.getUTCMonth() ? day.toISOString().slice(0, 10) : null;
   });
 
-const covers = ({ from, to }: Closure, date: string): boolean => from <= date && date <= to;
-
 interface CalendarProps {
   /** The dates that can be picked. */
-  bounds: Closure;
+  bounds: DateRange;
   /** A date of the month shown first, if that is not the earliest. */
   opensOn?: string;
-  closed: Closure[];
+  closed?: DateRange[];
   /** Dates within the bounds that cannot be picked. */
   taken?: string[];
-  chosen: Closure | Closure[] | null;
+  chosen: DateRange | DateRange[] | null;
   onPick: (date: string) => void;
 }
 
 export function Calendar({
   bounds,
   opensOn = bounds.from,
-  closed,
+  closed = [],
   taken = [],
   chosen,
   onPick,

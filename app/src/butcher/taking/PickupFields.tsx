@@ -1,6 +1,7 @@
 import { HalfDay } from '@butcher/core/contract/orders';
 import { takingText } from '@butcher/core/locales/butcher/taking';
 import { capitalize } from '@butcher/core/locales/formats';
+import { addDays, weekdayOf } from '@butcher/core/rules/dates';
 import { LIMITS } from '@butcher/core/rules/limits';
 import {
   isHalfDay,
@@ -32,9 +33,6 @@ const styles = StyleSheet.create({
   day: { flexGrow: 1, flexBasis: '22%', paddingHorizontal: space.xs },
   halfDay: { flexGrow: 1 },
 });
-
-const addDays = (date: string, days: number): string =>
-  new Date(Date.parse(date) + days * 86_400_000).toISOString().slice(0, 10);
 
 interface DayProps {
   today: string;
@@ -84,7 +82,7 @@ function DayChips(props: DayProps): ReactNode {
         <Chip label={say.otherDay} chosen={isOtherDay} style={chip} onPress={() => setBrowsing(true)} />
       </Row>
       {isOtherDay && (
-        <Text variant="strong">{`${capitalize(format.weekday(new Date(date).getUTCDay()))} ${format.date(date)}`}</Text>
+        <Text variant="strong">{`${capitalize(format.weekday(weekdayOf(date)))} ${format.date(date)}`}</Text>
       )}
       {isBrowsing && <CalendarSheet {...props} onClose={() => setBrowsing(false)} />}
     </>

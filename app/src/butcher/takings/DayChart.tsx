@@ -21,8 +21,8 @@ const useStyles = themedStyles(({ colors }) => ({
   gain: { borderTopLeftRadius: 3, borderTopRightRadius: 3, backgroundColor: colors.accent },
   loss: { borderBottomLeftRadius: 3, borderBottomRightRadius: 3, backgroundColor: colors.outline },
   axis: { position: 'absolute', width: '100%', height: 1, backgroundColor: colors.outline },
-  // Wider than a month's bars, and of a fixed size: the list below is what grows with the text.
-  tick: { width: 48, maxWidth: 48, flexShrink: 0, marginTop: 4, fontSize: 16, lineHeight: 22 },
+  // Wider than a month's bars.
+  tick: { width: 48, maxWidth: 48, flexShrink: 0, marginTop: 4 },
 }));
 
 interface DayChartProps {
@@ -54,7 +54,7 @@ function Bars({ days, namesWeekdays }: DayChartProps): ReactNode {
             )}
           </View>
           {(namesWeekdays || (index % 7 === 0 && days.length <= MOST_DAYS_NUMBERED)) && (
-            <Text variant="detail" centered allowFontScaling={false} style={styles.tick}>
+            <Text variant="detail" centered fixedSize style={styles.tick}>
               {format.dayTile(date)[namesWeekdays ? 'label' : 'detail']}
             </Text>
           )}

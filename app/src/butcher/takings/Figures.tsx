@@ -1,6 +1,7 @@
 import type { Flow, Takings } from '@butcher/core/contract/receipts';
 import { takingsText } from '@butcher/core/locales/butcher/takings';
 import { capitalize } from '@butcher/core/locales/formats';
+import { addDays } from '@butcher/core/rules/dates';
 import Euro from 'lucide-react-native/icons/euro';
 import type { ReactNode } from 'react';
 import { useFormats, useText } from '../../device/language';
@@ -11,7 +12,6 @@ import { Heading, Text } from '../../ui/Text';
 import { DayChart } from './DayChart';
 
 const DAYS_IN_WEEK = 7;
-const DAY_MS = 86_400_000;
 
 export const hasMovements = ({ rates, takenCents, refundedCents, disputedCents }: Takings): boolean =>
   rates.length > 0 || [takenCents, refundedCents, disputedCents].some((cents) => cents !== 0);
@@ -43,7 +43,7 @@ function usePeriodName({ firstDate, lastDate, days, today }: Takings): string {
   const say = useText(takingsText);
   const format = useFormats();
   const month = firstDate.slice(0, 7);
-  const endsMonth = new Date(Date.parse(lastDate) + DAY_MS).getUTCDate() === 1;
+  const endsMonth = addDays(lastDate, 1).endsWith('-01');
   if (firstDate.endsWith('-01') && lastDate.startsWith(month) && endsMonth) return say.month(month);
   const name = firstDate.slice(0, 4) === today.slice(0, 4) ? format.day : format.date;
   return days.length > 1 ? say.span(name(firstDate), name(lastDate)) : name(firstDate);

@@ -33,7 +33,7 @@ function DatesChoice({ past, onChoose }: { past: Past; onChoose: (span: Span) =>
       <Calendar
         bounds={{ from: `${earlierMonths.at(-1) ?? today.slice(0, 7)}-01`, to: today }}
         opensOn={today}
-        closed={[]}
+
         chosen={span && { from: span.firstDate, to: span.lastDate }}
         onPick={(date) => setPicked(picked.length === 1 ? [...picked, date].sort() : [date])}
       />

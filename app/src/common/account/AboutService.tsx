@@ -4,7 +4,7 @@ import Copyright from 'lucide-react-native/icons/copyright';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Shield from 'lucide-react-native/icons/shield';
 import { useState, type ReactNode } from 'react';
-import { useRead } from '../../api/hooks';
+import { useServiceInfo } from '../../api/service-info';
 import { useLanguage, useText } from '../../device/language';
 import { openLink } from '../../ui/hand-over';
 import type { Glyph } from '../../ui/Icon';
@@ -43,7 +43,7 @@ function OutsideLink({
 /** The operator's pages and address, and whose work the app is built on. */
 export function AboutService(): ReactNode {
   const say = useText(accountText);
-  const operator = useRead('get_service_info', {}, { kept: true }).data?.operator;
+  const operator = useServiceInfo().data?.operator;
   const [showsCredits, setShowsCredits] = useState(false);
   const links = operator && [
     { glyph: ScrollText, label: say.terms, url: operator.termsUrl },

@@ -1,5 +1,6 @@
 import { catalogText } from '@butcher/core/locales/common/catalog';
 import { capitalize } from '@butcher/core/locales/formats';
+import { toggleAllergen } from '@butcher/core/rules/allergens';
 import { ALLERGENS, type Allergen } from '@butcher/core/rules/catalog';
 import type { ReactNode } from 'react';
 import { useText } from '../../device/language';
@@ -16,13 +17,7 @@ interface AllergenPickerProps {
 /** "None" is a promise to the customer, so it is only ever ticked by hand. */
 export function AllergenPicker({ value, onChange }: AllergenPickerProps): ReactNode {
   const say = useText(catalogText);
-  const has = (allergen: Allergen): boolean => value?.includes(allergen) ?? false;
   const isNone = value?.length === 0;
-
-  function toggle(toggled: Allergen): void {
-    const next = ALLERGENS.filter((allergen) => has(allergen) !== (allergen === toggled));
-    onChange(next.length > 0 ? next : null);
-  }
 
   return (
     <Stack gap="xs" role="group" aria-label={say.allergensLabel}>
@@ -39,8 +34,8 @@ export function AllergenPicker({ value, onChange }: AllergenPickerProps): ReactN
             key={allergen}
             role="checkbox"
             label={capitalize(say.allergens[allergen])}
-            chosen={has(allergen)}
-            onPress={() => toggle(allergen)}
+            chosen={value?.includes(allergen) ?? false}
+            onPress={() => onChange(toggleAllergen(value, allergen))}
           />
         ))}
       </Row>

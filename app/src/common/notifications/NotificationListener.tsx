@@ -1,8 +1,10 @@
 import type { Notification } from '@butcher/core/contract/notifications';
+import { REPEATED_EVENTS } from '@butcher/core/contract/ring';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { refreshReads } from '../../api/cache';
+import { refresh } from '../../api/cache';
 import { call } from '../../api/call';
+import { touchedByWrite } from '../../api/changes';
 import { operationQuery } from '../../api/hooks';
 import { useIsInFront } from '../../device/in-front';
 import { NotificationToast } from './NotificationToast';
@@ -11,7 +13,7 @@ import { usePush } from './use-push';
 
 function isWorthToast(notification: Notification, place: Place): boolean {
   const { event, ownDoing } = notification;
-  const isRinging = place.name === 'Board' && (event === 'new_order' || event === 'new_request');
+  const isRinging = place.name === 'Board' && REPEATED_EVENTS.includes(event);
   return !ownDoing && !isRinging && place.name !== 'Notifications' && !isShownAt(place, notification);
 }
 
@@ -19,7 +21,7 @@ function isWorthToast(notification: Notification, place: Place): boolean {
 function markRead(notifications: Notification[]): void {
   if (notifications.length === 0) return;
   call('mark_notifications_read', { ids: notifications.map(({ id }) => id) }).then(
-    () => refreshReads(['list_notifications', 'list_unread_notifications']),
+    () => refresh(touchedByWrite('mark_notifications_read', {})),
     () => undefined,
   );
 }

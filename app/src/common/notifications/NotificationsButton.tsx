@@ -20,8 +20,6 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.accent,
     pointerEvents: 'none',
   },
-  // It keeps its size, or it would hide the bell.
-  count: { fontSize: 16, lineHeight: 22 },
 }));
 
 export function NotificationsButton(): ReactNode {
@@ -34,7 +32,7 @@ export function NotificationsButton(): ReactNode {
       <IconButton label={label(unread)} glyph={Bell} onPress={() => navigation.navigate('Notifications')} />
       {unread > 0 && (
         <View aria-hidden style={styles.badge}>
-          <Text variant="label" color="onAccent" centered allowFontScaling={false} style={styles.count}>
+          <Text variant="label" color="onAccent" centered fixedSize>
             {unread > 99 ? '99+' : unread}
           </Text>
         </View>

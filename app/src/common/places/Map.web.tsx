@@ -1,6 +1,6 @@
 import { Suspense, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useRead } from '../../api/hooks';
+import { useServiceInfo } from '../../api/service-info';
 import { onDemand } from '../../navigation/screens';
 import { Loaded, Loading } from '../../ui/states';
 import { radius } from '../../ui/theme';
@@ -9,7 +9,7 @@ import type { MapProps } from './map-model';
 const LeafletMap = onDemand(async () => (await import('./leaflet/LeafletMap')).LeafletMap);
 
 export function Map({ height, ...props }: MapProps): ReactNode {
-  const reading = useRead('get_service_info', {}, { kept: true });
+  const reading = useServiceInfo();
   return (
     <View style={height ? { minHeight: height, overflow: 'hidden', borderRadius: radius.card } : { flex: 1 }}>
       <Suspense fallback={<Loading />}>

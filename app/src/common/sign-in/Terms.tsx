@@ -1,6 +1,6 @@
 import { signInText } from '@butcher/core/locales/common/sign-in';
 import type { ReactNode } from 'react';
-import { useRead } from '../../api/hooks';
+import { useServiceInfo } from '../../api/service-info';
 import { useLanguage, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { openLink } from '../../ui/hand-over';
@@ -11,7 +11,7 @@ import { Text } from '../../ui/Text';
 export function Terms(): ReactNode {
   const say = useText(signInText).terms;
   const language = useLanguage();
-  const operator = useRead('get_service_info', {}, { kept: true }).data?.operator;
+  const operator = useServiceInfo().data?.operator;
   if (!operator) return null;
   return (
     <Stack gap="none">

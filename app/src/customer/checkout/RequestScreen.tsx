@@ -15,6 +15,7 @@ import { rememberOrder, useOrder } from '../../api/orders';
 import { RequestCard } from '../../common/order/RequestCard';
 import { useText, useFormats } from '../../device/language';
 import type { ScreenProps } from '../../navigation/routes';
+import { useLeaveWhen } from '../../navigation/use-leave-when';
 import { Button } from '../../ui/Button';
 import { UnsavedGuard, ConfirmSheet } from '../../ui/confirm';
 import { FormField, useSchemaForm } from '../../ui/form';
@@ -104,8 +105,7 @@ function RequestForm({ shop }: { shop: Shop }): ReactNode {
     const draftId = sent?.shopId === shop.id ? sent.draftId : randomUUID();
     if (slot) request.mutate({ ...fields, draftId, shopId: shop.id, slotStart: slot.at });
   });
-  // In an effect, so that the guard below has already let go.
-  useEffect(() => placed && showNewOrder(placed.id), [placed]);
+  useLeaveWhen(placed !== undefined, () => placed && showNewOrder(placed.id));
 
   return (
     <Screen

@@ -9,7 +9,8 @@ import { Choices } from '../../ui/Choices';
 import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Pending, shownData } from '../../ui/states';
-import { describeUnavailability, runningOutOn, unavailableAt, type Contents, type Intent } from './obstacles';
+import { describeUnavailability } from './describe-obstacles';
+import { runningOutOn, unavailableAt, type Contents, type Intent } from './obstacles';
 
 const NOTHING_YET: Contents = { intent: { wanted: [] }, items: [] };
 

@@ -1,15 +1,9 @@
-import { ApiError, type ErrorCode } from '@butcher/core/contract/errors';
+import type { ErrorCode } from '@butcher/core/contract/errors';
 import type { Moment } from '@butcher/core/contract/fields';
 import type { Stock } from '@butcher/core/contract/occasions';
 import type { OutputOf } from '@butcher/core/contract/operations';
 import type { Offer } from '@butcher/core/contract/order-lines';
 import type { Order } from '@butcher/core/contract/orders';
-import { catalogText } from '@butcher/core/locales/common/catalog';
-import { describeSeason, describeStock } from '@butcher/core/locales/common/special-days';
-import { checkoutText } from '@butcher/core/locales/customer/checkout';
-import { describeError } from '@butcher/core/locales/errors';
-import { formats, MONDAY_FIRST } from '@butcher/core/locales/formats';
-import type { Language } from '@butcher/core/locales/text';
 import { canStillBeOrdered, whyUnavailable } from '@butcher/core/rules/availability';
 import type { Item } from '@butcher/core/rules/items';
 import { itemIdOf, itemIdsOf } from '@butcher/core/rules/offers';
@@ -40,7 +34,7 @@ export type Obstacle =
   | { kind: 'withdrawn' | 'cannot_grow' | 'too_late'; label: string }
   | Unavailability;
 
-type Unavailability =
+export type Unavailability =
   | { kind: NonNullable<ReturnType<typeof whyUnavailable>>; item: Item }
   | { kind: 'few_left'; item: Item; stock: Stock };
 
@@ -124,44 +118,3 @@ export const needsOtherSlot = (obstacle: Obstacle): boolean =>
   obstacle.kind === 'refusal'
     ? ['slot_full', 'slot_unavailable'].includes(obstacle.code)
     : !('label' in obstacle);
-
-function describeCondition(unavailability: Unavailability, language: Language): string {
-  const { kind, item } = unavailability;
-  if (kind === 'few_left') return describeStock(unavailability.stock, language);
-  const say = catalogText[language];
-  const weekdays = MONDAY_FIRST.filter((weekday) => item.weekdays?.includes(weekday));
-  return {
-    sold_out: say.soldOut,
-    season: describeSeason(item, language) ?? '',
-    notice: say.notice(item.noticeHours ?? 0),
-    weekday: say.onlyOn(weekdays.map(formats[language].weekday)),
-  }[kind];
-}
-
-export function describeUnavailability(unavailability: Unavailability, language: Language): string {
-  const condition = describeCondition(unavailability, language);
-  return checkoutText[language].limitedBy(
-    unavailability.item.label,
-    condition.charAt(0).toLowerCase() + condition.slice(1),
-  );
-}
-
-export function describeObstacle(obstacle: Obstacle, language: Language): string {
-  const say = checkoutText[language];
-  switch (obstacle.kind) {
-    case 'refusal':
-      return describeError(new ApiError(obstacle.code), language);
-    case 'slot_closed':
-      return say.slotClosed;
-    case 'withdrawn':
-      return say.withdrawn(obstacle.label);
-    case 'cannot_grow':
-      return say.cannotGrow(obstacle.label);
-    case 'too_late':
-      return say.tooLate(obstacle.label);
-    case 'few_left':
-      return `${describeUnavailability(obstacle, language)} ${obstacle.stock.left > 0 ? say.orderLess : say.otherTimeOrRemove}`;
-    default:
-      return `${describeUnavailability(obstacle, language)} ${say.otherTimeOrRemove}`;
-  }
-}

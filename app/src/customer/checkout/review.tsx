@@ -10,7 +10,8 @@ import { shownData } from '../../ui/states';
 import { describeNews } from '../basket/describe-news';
 import { isOutdated, priceSelection, NO_NEWS, type Selection } from '../basket/selection';
 import { useShop } from '../basket/use-shop';
-import { describeObstacle, obstaclesTo, type Contents, type Intent, type Obstacle } from './obstacles';
+import { describeObstacle } from './describe-obstacles';
+import { obstaclesTo, type Contents, type Intent, type Obstacle } from './obstacles';
 import { useAgeQuestion, type AgeQuestion } from './use-age-question';
 
 export interface Review {

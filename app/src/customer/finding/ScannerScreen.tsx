@@ -4,7 +4,7 @@ import { slugInLink } from '@butcher/core/rules/scanned-link';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useRead } from '../../api/hooks';
+import { useServiceInfo } from '../../api/service-info';
 import { tick } from '../../device/haptics';
 import { useText } from '../../device/language';
 import { SERVER_URL } from '../../device/server-url';
@@ -32,7 +32,7 @@ function NoCamera({ openSettings, onRetry }: CameraRefusal & { onRetry: () => vo
 export function ScannerScreen(): ReactNode {
   const say = useText(scannerText);
   const navigation = useNavigation();
-  const service = useRead('get_service_info', {}, { kept: true });
+  const service = useServiceInfo();
   const [scanned, setScanned] = useState<string>();
   const [refusal, setRefusal] = useState<CameraRefusal>();
 

@@ -1,34 +1,30 @@
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import type { Order } from '@butcher/core/contract/orders';
-import { basicText } from '@butcher/core/locales/common/basics';
-import { lateHoldText } from '@butcher/core/locales/common/late-hold';
 import { paymentText } from '@butcher/core/locales/common/payment';
 import { checkoutText } from '@butcher/core/locales/customer/checkout';
 import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
 import { canStillBeOrdered } from '@butcher/core/rules/availability';
 import type { Item } from '@butcher/core/rules/items';
 import { itemIdOf, measureOf, quantityOf } from '@butcher/core/rules/offers';
-import { holdFor } from '@butcher/core/rules/pricing';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, useEffect, type ReactNode } from 'react';
-import { call } from '../../api/call';
-import { useWrite } from '../../api/hooks';
-import { useOrder, rememberOrder } from '../../api/orders';
+import { useState, type ReactNode } from 'react';
+import { useOrder } from '../../api/orders';
 import { CatalogSheet } from '../../common/catalog/CatalogSheet';
 import { EditableLine } from '../../common/catalog/EditableLine';
 import { AllergenLine } from '../../common/catalog/OfferDetails';
 import { useText, useFormats } from '../../device/language';
 import type { ScreenProps } from '../../navigation/routes';
+import { useLeaveWhen } from '../../navigation/use-leave-when';
 import { Button } from '../../ui/Button';
 import { UnsavedGuard } from '../../ui/confirm';
 import { Card, Ruled, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { AmountRow, Fact } from '../../ui/rows';
 import { PendingScreen, Screen } from '../../ui/Screen';
-import { Empty, Failure, shownData } from '../../ui/states';
+import { Empty, shownData } from '../../ui/states';
 import { Heading, Text } from '../../ui/Text';
 import { CatalogNews } from '../basket/BasketNews';
 import {
@@ -49,80 +45,11 @@ import {
   carryOver,
   isFulfilledBy,
   outcomeOf,
-  type EditCover,
   type EditOutcome,
 } from '../checkout/order-edit';
-import { PayButton } from '../checkout/PayButton';
-import { Obstacles, useReview, type Review } from '../checkout/review';
+import { useReview } from '../checkout/review';
 import { SlotPicker } from '../checkout/SlotPicker';
-
-interface SaveEditProps {
-  order: Order;
-  outcome: EditOutcome;
-  review: Review;
-  cover: EditCover;
-  onSaved: () => void;
-}
-
-function SaveEdit({ order, outcome, review, cover, onSaved }: SaveEditProps): ReactNode {
-  const say = useText(myOrdersText);
-  const { save: saveLabel } = useText(basicText);
-  const { askedAgain, formerHoldReleased, planned } = useText(lateHoldText);
-  const format = useFormats();
-  const amountCents = holdFor(outcome.estimateCents);
-  const input = { ...outcome.input, isOfAge: review.age.isOfAge };
-  const save = useWrite('edit_order', {
-    onSuccess(saved) {
-      if (saved.status === 'done') rememberOrder(saved.order, 'customer');
-      onSaved();
-    },
-  });
-  // Only the server knows whether the hold would lapse before a new slot.
-  const wouldLapse =
-    save.error?.code === 'payment_needed' && save.variables?.slotStart === outcome.input.slotStart;
-
-  const fateOfHold = review.holdOn === null ? say.newHold : formerHoldReleased;
-
-  if (wouldLapse || order.pendingAmendment || cover.asksCard)
-    return (
-      <>
-        {review.isReady && !order.pendingAmendment && (
-          <Text variant="detail">{order.payment.lateHold ? askedAgain : fateOfHold}</Text>
-        )}
-        <PayButton
-          label={say.payEdit}
-          shopId={order.shop.id}
-          kind="hold"
-          holdOn={review.holdOn}
-          amountCents={amountCents}
-          review={review}
-          awaitsBank={order.pendingAmendment}
-          pay={(payment) => call('edit_order', { ...input, payment })}
-          onPaid={onSaved}
-        />
-      </>
-    );
-  return (
-    <>
-      {review.isReady ? <Failure error={save.error} /> : <Obstacles obstacles={review.obstacles} />}
-      {review.isReady && review.age.question}
-      {order.payment.lateHold && cover.holdOn !== null && outcome.changesAnything && review.isReady && (
-        <Text variant="detail" color="ink">
-          {planned(format.euros(amountCents), format.day(cover.holdOn))}
-        </Text>
-      )}
-      <Button
-        label={saveLabel}
-        writes
-        disabled={!outcome.changesAnything || !review.isReady}
-        busy={save.isPending}
-        onPress={() => {
-          if (review.age.check()) save.mutate(input);
-        }}
-      />
-    </>
-  );
-}
+import { SaveEdit } from './SaveEdit';
 
 interface OrderedLineProps {
   line: OrderLine;
@@ -164,10 +91,7 @@ function Editor({ order }: { order: Order }): ReactNode {
   } else if (page && isOutdated(edit.added.lines, items)) {
     setEdit({ ...edit, added: followCatalog(edit.added, items) });
   }
-  // In an effect, so that the guard below has already let go.
-  useEffect(() => {
-    if (isSaved) navigation.dispatch(StackActions.popTo('Order', { orderId: order.id }));
-  }, [isSaved, navigation, order.id]);
+  useLeaveWhen(isSaved, () => navigation.dispatch(StackActions.popTo('Order', { orderId: order.id })));
 
   const outcome = outcomeOf(edit, items);
   const { rows, added, intent } = outcome;

@@ -46,8 +46,6 @@ const useStyles = themedStyles(({ colors }) => ({
   bead: { padding: 7, borderRadius: radius.round, borderWidth: 2, borderColor: colors.line },
   begun: { borderColor: colors.accent, backgroundColor: colors.tint },
   done: { backgroundColor: colors.accent },
-  // Three must fit side by side, and the heading above says as much in text that grows.
-  label: { fontSize: 16, lineHeight: 22 },
 }));
 
 export function Progress({ state }: Pick<Order, 'state'>): ReactNode {
@@ -78,12 +76,7 @@ export function Progress({ state }: Pick<Order, 'state'>): ReactNode {
               ]}
             />
           </Row>
-          <Text
-            variant={index === reached - 1 ? 'label' : 'detail'}
-            centered
-            allowFontScaling={false}
-            style={styles.label}
-          >
+          <Text variant={index === reached - 1 ? 'label' : 'detail'} centered fixedSize>
             {say.steps[step]}
           </Text>
         </Stack>

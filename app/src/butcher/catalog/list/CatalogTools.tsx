@@ -7,8 +7,7 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Wheat from 'lucide-react-native/icons/wheat';
 import { useState, type ReactNode } from 'react';
 import { useText } from '../../../device/language';
-import { Button, IconButton } from '../../../ui/Button';
-import { useIsTablet } from '../../../ui/layout';
+import { HeaderButton } from '../../../ui/HeaderButton';
 import { LinkRow } from '../../../ui/rows';
 import { Sheet } from '../../../ui/Sheet';
 import { countUnstated, type Catalog } from '../entries';
@@ -21,7 +20,6 @@ export function CatalogTools({ catalog }: { catalog: Catalog }): ReactNode {
   const families = useText(familyText);
   const navigation = useNavigation();
   const [isOpen, setOpen] = useState(false);
-  const opening = { label: say.tools, glyph: Ellipsis, onPress: () => setOpen(true) };
 
   function goTo(screen: 'Allergens' | 'Families'): void {
     setOpen(false);
@@ -30,7 +28,7 @@ export function CatalogTools({ catalog }: { catalog: Catalog }): ReactNode {
 
   return (
     <>
-      {useIsTablet() ? <Button {...opening} look="quiet" /> : <IconButton {...opening} />}
+      <HeaderButton label={say.tools} glyph={Ellipsis} onPress={() => setOpen(true)} />
       {isOpen && (
         <Sheet title={say.tools} onClose={() => setOpen(false)}>
           <LinkRow

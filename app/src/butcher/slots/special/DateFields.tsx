@@ -15,6 +15,7 @@ import { Tappable } from '../../../ui/Tappable';
 import { Heading, Text } from '../../../ui/Text';
 import { Toggle } from '../../../ui/Toggle';
 import { Calendar } from '../Calendar';
+import { covers } from '../date-range';
 import { DaySheet } from '../DaySheet';
 import { usualPace, withPace, type Pace, type Period } from '../periods';
 import { periodsOfDay, withDate } from './draft';
@@ -100,7 +101,7 @@ export function DateFields({ days, schedule, taken, isMissing, onChange }: DateF
                     ...new Set(day.periods.map((each) => pace(each.lengthMin, each.capacity))),
                   ].join('\n')}
                 </Text>
-                {closures.some(({ from, to }) => from <= day.date && day.date <= to) && (
+                {closures.some((closure) => covers(closure, day.date)) && (
                   <Badge tone="warn" text={say.closed} />
                 )}
               </Stack>

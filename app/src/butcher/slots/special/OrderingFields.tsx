@@ -54,7 +54,7 @@ export function OrderingFields({ draft, today, isWrong, onChange }: OrderingFiel
           <Calendar
             bounds={{ from: addDays(lastDate, -SPECIAL_LIMITS.daysAhead), to: lastDate }}
             opensOn={isWrong ? lastDate : ordering[picking]}
-            closed={[]}
+
             chosen={{ from: ordering[picking], to: ordering[picking] }}
             onPick={(date) => {
               onChange({ ...draft.ordering, [picking]: date });

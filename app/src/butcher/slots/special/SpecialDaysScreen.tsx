@@ -11,11 +11,12 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { useRead } from '../../../api/hooks';
 import { useFormats, useLanguage, useText } from '../../../device/language';
 import type { ScreenProps } from '../../../navigation/routes';
+import { useLeaveWhen } from '../../../navigation/use-leave-when';
 import { useWorkplace } from '../../../navigation/workplace';
 import { Button } from '../../../ui/Button';
 import { ConfirmButton, UnsavedGuard } from '../../../ui/confirm';
@@ -72,10 +73,7 @@ function Editor({ specialDaysId, schedule, items }: EditorProps): ReactNode {
   const deletion = useScheduleWrite('delete_special_days');
 
   const isDone = saving.isSuccess || deletion.isSuccess;
-  // In an effect, so that the guard below has already let go.
-  useEffect(() => {
-    if (isDone) navigation.dispatch(StackActions.popTo('Counter', { screen: 'Slots' }));
-  }, [isDone, navigation]);
+  useLeaveWhen(isDone, () => navigation.dispatch(StackActions.popTo('Counter', { screen: 'Slots' })));
 
   if (specialDaysId !== undefined && !opened.stored)
     return (

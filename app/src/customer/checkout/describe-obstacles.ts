@@ -1,0 +1,49 @@
+import { ApiError } from '@butcher/core/contract/errors';
+import { catalogText } from '@butcher/core/locales/common/catalog';
+import { describeSeason, describeStock } from '@butcher/core/locales/common/special-days';
+import { checkoutText } from '@butcher/core/locales/customer/checkout';
+import { describeError } from '@butcher/core/locales/errors';
+import { formats, MONDAY_FIRST } from '@butcher/core/locales/formats';
+import type { Language } from '@butcher/core/locales/text';
+import type { Obstacle, Unavailability } from './obstacles';
+
+function describeCondition(unavailability: Unavailability, language: Language): string {
+  const { kind, item } = unavailability;
+  if (kind === 'few_left') return describeStock(unavailability.stock, language);
+  const say = catalogText[language];
+  const weekdays = MONDAY_FIRST.filter((weekday) => item.weekdays?.includes(weekday));
+  return {
+    sold_out: say.soldOut,
+    season: describeSeason(item, language) ?? '',
+    notice: say.notice(item.noticeHours ?? 0),
+    weekday: say.onlyOn(weekdays.map(formats[language].weekday)),
+  }[kind];
+}
+
+export function describeUnavailability(unavailability: Unavailability, language: Language): string {
+  const condition = describeCondition(unavailability, language);
+  return checkoutText[language].limitedBy(
+    unavailability.item.label,
+    condition.charAt(0).toLowerCase() + condition.slice(1),
+  );
+}
+
+export function describeObstacle(obstacle: Obstacle, language: Language): string {
+  const say = checkoutText[language];
+  switch (obstacle.kind) {
+    case 'refusal':
+      return describeError(new ApiError(obstacle.code), language);
+    case 'slot_closed':
+      return say.slotClosed;
+    case 'withdrawn':
+      return say.withdrawn(obstacle.label);
+    case 'cannot_grow':
+      return say.cannotGrow(obstacle.label);
+    case 'too_late':
+      return say.tooLate(obstacle.label);
+    case 'few_left':
+      return `${describeUnavailability(obstacle, language)} ${obstacle.stock.left > 0 ? say.orderLess : say.otherTimeOrRemove}`;
+    default:
+      return `${describeUnavailability(obstacle, language)} ${say.otherTimeOrRemove}`;
+  }
+}
