@@ -31,6 +31,7 @@ export function createStoredState<State extends object>(
   initial: NoInfer<State>,
   { followsOtherTabs = true, upgrades = [] }: { followsOtherTabs?: boolean; upgrades?: Upgrade[] } = {},
 ): StoredState<State> {
+  let isRestored = false;
   const store = create<State>()(
     persist(() => initial, {
       name: key,
@@ -39,6 +40,8 @@ export function createStoredState<State extends object>(
       version: upgrades.length,
       migrate: (stored, version) => upgrade(stored, version, upgrades),
       merge: (stored, current) => {
+        // Another browser tab has wiped it.
+        if (isRestored && stored === undefined) return initial;
         const parsed = v.safeParse(schema, stored);
         return parsed.success ? parsed.output : current;
       },
@@ -47,8 +50,11 @@ export function createStoredState<State extends object>(
   resets.set(key, () => store.setState(initial, true));
   if (followsOtherTabs) onStoredElsewhere(key, () => void store.persist.rehydrate());
   const restored = Promise.resolve(store.persist.rehydrate());
-  // Without this mark, React's `use` shows a spinner even for a promise that settled long ago.
-  void restored.then(() => Object.assign(restored, { status: 'fulfilled' }));
+  void restored.then(() => {
+    isRestored = true;
+    // Without this mark, React's `use` shows a spinner even for a promise that settled long ago.
+    void Object.assign(restored, { status: 'fulfilled' });
+  });
   return Object.assign(store, { restored });
 }
 

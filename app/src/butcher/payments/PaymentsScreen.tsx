@@ -96,7 +96,7 @@ function ShopPayments(): ReactNode {
   );
 }
 
-export const PaymentsScreen = forOwner('Payments', ShopPayments);
+export const PaymentsScreen = forOwner(paymentsText, ShopPayments);
 
 /** Where the provider leaves somebody who came from the installed app, in a browser that has no session. */
 export function PaymentsDoneScreen(): ReactNode {

@@ -150,4 +150,4 @@ function CurrentProfile(): ReactNode {
   return profile ? <ProfileForm profile={profile} /> : <PendingScreen title={say.title} reading={reading} />;
 }
 
-export const ShopProfileScreen = forOwner('ShopProfile', CurrentProfile);
+export const ShopProfileScreen = forOwner(shopProfileText, CurrentProfile);

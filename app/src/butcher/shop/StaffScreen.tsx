@@ -139,4 +139,4 @@ function ShopTeam(): ReactNode {
   );
 }
 
-export const StaffScreen = forOwner('Staff', ShopTeam);
+export const StaffScreen = forOwner(staffText, ShopTeam);

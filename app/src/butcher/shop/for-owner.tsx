@@ -1,4 +1,5 @@
 import { shopHomeText } from '@butcher/core/locales/butcher/shop-home';
+import type { Translated } from '@butcher/core/locales/text';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ComponentType, ReactNode } from 'react';
 import { useText } from '../../device/language';
@@ -8,15 +9,16 @@ import { Empty } from '../../ui/states';
 
 /** Staff who follow a link to this screen are told whose it is, rather than shown the server's refusal. */
 export function forOwner<Props extends object>(
-  name: keyof typeof shopHomeText.fr.links,
+  text: Translated<{ title: string }>,
   Content: ComponentType<Props>,
 ): ComponentType<Props> {
   return function OwnerOnly(props: Props): ReactNode {
-    const say = useText(shopHomeText);
+    const { title } = useText(text);
+    const { ownerOnly } = useText(shopHomeText);
     if (useWorkplace().role === 'owner') return <Content {...props} />;
     return (
-      <Screen title={say.links[name]}>
-        <Empty glyph={Lock} title={say.ownerOnly} />
+      <Screen title={title}>
+        <Empty glyph={Lock} title={ownerOnly} />
       </Screen>
     );
   };

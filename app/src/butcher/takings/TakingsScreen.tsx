@@ -52,4 +52,4 @@ function ShopTakings({ view }: ScreenProps<'Takings'>): ReactNode {
   );
 }
 
-export const TakingsScreen = forOwner('Takings', ShopTakings);
+export const TakingsScreen = forOwner(takingsText, ShopTakings);

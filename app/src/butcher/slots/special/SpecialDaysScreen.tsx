@@ -1,7 +1,6 @@
 import { problemsOf } from '@butcher/core/contract/problems';
 import type { ShopSchedule } from '@butcher/core/contract/schedule';
 import { SpecialDaysPlan, type SpecialDays } from '@butcher/core/contract/special-days';
-import { shopHomeText } from '@butcher/core/locales/butcher/shop-home';
 import { specialDaysText } from '@butcher/core/locales/butcher/special-days';
 import { basicText } from '@butcher/core/locales/common/basics';
 import { describeProblem } from '@butcher/core/locales/problems';
@@ -9,7 +8,6 @@ import { itemsOf, type Item } from '@butcher/core/rules/items';
 import { orderedOf } from '@butcher/core/rules/stocks';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
@@ -26,6 +24,7 @@ import { Notice } from '../../../ui/Notice';
 import { PendingScreen, Screen } from '../../../ui/Screen';
 import { Empty, Failure, shownData } from '../../../ui/states';
 import { useCatalog } from '../../catalog/use-catalog';
+import { forOwner } from '../../shop/for-owner';
 import { useSchedule, useScheduleWrite } from '../use-schedule';
 import { DateFields } from './DateFields';
 import { draftOf, isPast, orderingOf, type Draft } from './draft';
@@ -175,19 +174,12 @@ function Editor({ specialDaysId, schedule, items }: EditorProps): ReactNode {
   );
 }
 
-export function SpecialDaysScreen({ specialDaysId }: ScreenProps<'SpecialDays'>): ReactNode {
+function LoadedEditor({ specialDaysId }: ScreenProps<'SpecialDays'>): ReactNode {
   const { title } = useText(specialDaysText);
-  const { ownerOnly } = useText(shopHomeText);
-  const { shopId, role } = useWorkplace();
+  const { shopId } = useWorkplace();
   const scheduleReading = useSchedule();
   const catalogReading = useCatalog(shopId);
   const [schedule, catalog] = [shownData(scheduleReading), shownData(catalogReading)];
-  if (role !== 'owner')
-    return (
-      <Screen title={title}>
-        <Empty glyph={Lock} title={ownerOnly} />
-      </Screen>
-    );
   if (!schedule || !catalog)
     return <PendingScreen title={title} reading={schedule ? catalogReading : scheduleReading} />;
   // A schedule that was kept from another day has no `today`.
@@ -199,3 +191,5 @@ export function SpecialDaysScreen({ specialDaysId }: ScreenProps<'SpecialDays'>)
     />
   );
 }
+
+export const SpecialDaysScreen = forOwner(specialDaysText, LoadedEditor);
