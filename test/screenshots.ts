@@ -1,8 +1,7 @@
 // Makes the README's strip from the real app: a Saturday morning at the first sample shop.
 import { join } from 'node:path';
 import { addSampleOrders } from '@butcher/dev/samples/orders';
-import { addSampleShops, SAMPLE_SHOPS } from '@butcher/dev/samples/shops';
-import { openDatabase } from '@butcher/server/platform/db/database';
+import { SAMPLE_SHOPS } from '@butcher/dev/samples/shops';
 import { chromium, expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import buildWebApp, { WEB_DIR } from './support/build-web-app.ts';
@@ -10,6 +9,7 @@ import { chromiumOptions } from './support/chromium.ts';
 import { button, expectText, heading, tap } from './support/gestures.ts';
 import { signedInState } from './support/journey.ts';
 import type { Person } from './support/people.ts';
+import { openSampleShops } from './support/shops.ts';
 import { startWorld, type World } from './support/world.ts';
 
 const STRIP = join(import.meta.dirname, '../docs/screenshots.png');
@@ -36,8 +36,7 @@ async function takePictures(
   world: World,
   open: (person: Person, path: string, width: number) => Promise<Page>,
 ) {
-  const db = openDatabase(world.settings, world.clock);
-  await db.asOwner().transaction(addSampleShops).finally(db.close);
+  await openSampleShops(world);
   const {
     owner,
     customers: [customer],

@@ -1,7 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { stage, startApp } from './start-app';
+import { stage, startApp, tap } from './start-app';
 
 jest.mock('expo-image', () => ({ Image: 'Image' }));
 jest.mock('expo-image-picker', () => ({
@@ -14,8 +14,6 @@ jest.mock('expo-image-manipulator', () => {
   const context = { renderAsync: async () => image, release() {} };
   return { SaveFormat: {}, ImageManipulator: { manipulate: () => context } };
 });
-
-const tap = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('with the camera refused, a library photo is sent, then fetched with the token and kept off the disk', async () => {
   // The two presets share the server, and each must see only its own photo.

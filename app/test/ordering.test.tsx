@@ -1,9 +1,9 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { Linking } from 'react-native';
 import { navigator } from '../src/navigation/navigator';
-import { stage, startApp } from './start-app';
+import { stage, startApp, tap } from './start-app';
 
 jest.mock('expo-haptics', () => ({ ImpactFeedbackStyle: {}, impactAsync: jest.fn(async () => undefined) }));
 // Each row of a shop asks for its drawing once whenever it is drawn.
@@ -12,8 +12,6 @@ jest.mock('@butcher/core/look/drawings', () => {
   return { ...drawings, drawingOf: jest.fn(drawings.drawingOf) };
 });
 const { drawingOf } = jest.requireMock('@butcher/core/look/drawings');
-
-const tap = async (name, role = 'button') => userEvent.press(await screen.findByRole(role, { name }));
 
 test('check 11: the counter’s link starts the app on that shop', async () => {
   await startApp(null, `/s/${stage.shop.qrSlug}`);

@@ -6,13 +6,14 @@ import { codeOf, test } from '../support/api-test.ts';
 import { cutOff } from '../support/interference.ts';
 import {
   about,
+  collect,
   freeSlots,
   grams,
-  makeReady,
   placeOrder,
   prepareCheckout,
   propose,
   sendRequest,
+  submit,
 } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
 import { filesOf, uploadPhoto } from '../support/photos.ts';
@@ -20,11 +21,6 @@ import { bounceRefund, refund } from '../support/refunds.ts';
 import { hireStaff, openShop } from '../support/shops.ts';
 
 const leave = (person) => codeOf(person.call('delete_account', {}));
-
-async function collect(shop, order) {
-  await makeReady(shop, order);
-  return shop.owner.call('collect_order', { orderId: order.id, pickupCode: order.pickupCode });
-}
 
 /** The tables, the gateway's included, in which any row matches. */
 async function tablesHolding(world, pattern: string) {
@@ -172,7 +168,7 @@ async function queuedAt(world, lock: string, calls: (() => Promise<unknown>)[]) 
   const outcomes = [];
   for (const call of calls) {
     outcomes.push(codeOf(call()));
-    await expect.poll(waiting, { timeout: 5000 }).toHaveLength(outcomes.length);
+    await expect.poll(waiting).toHaveLength(outcomes.length);
   }
   await world.sql('select pg_advisory_unlock_all()');
   return Promise.all(outcomes);
@@ -222,8 +218,7 @@ test('cards saved at any shop are forgotten, even without an order, once the gat
       amountCents: 1725,
       kind: 'hold',
     });
-    const body = JSON.stringify({ number: TEST_CARDS.approve, save: 'on' });
-    await fetch(url, { method: 'POST', headers: { 'content-type': 'application/json' }, body });
+    await submit(url, { number: TEST_CARDS.approve, save: 'on' });
   }
   const cardsOf = ({ id }) => world.sql('select from local_gateway.saved_cards where customer_id = $1', [id]);
   await world.pass(DAY);

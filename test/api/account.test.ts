@@ -1,12 +1,12 @@
 import { expect } from 'vitest';
 import { test } from '../support/api-test.ts';
-import { enterCard, placeOrder, prepareCheckout } from '../support/ordering.ts';
+import { atCounter, enterCard, placeOrder, prepareCheckout } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
 
 test('the shop sees a new name and phone, and a blank phone removes it', async ({ shop, customer }) => {
   const order = await placeOrder(customer, shop);
   await customer.call('update_account', { displayName: '  Odette   Durand ', phone: '06.12.34.56.78' });
-  expect(await shop.owner.call('get_order', { orderId: order.id, side: 'shop' })).toMatchObject({
+  expect(await atCounter(shop, order)).toMatchObject({
     customerName: 'Odette Durand',
     customerPhone: '06.12.34.56.78',
   });

@@ -6,10 +6,10 @@ import { callFrom, refusalOf, tally } from '../support/callers.ts';
 import { chatOf } from '../support/chat.ts';
 import {
   about,
+  collect,
   enterCard,
   finalize,
   freeSlots,
-  makeReady,
   paySupplement,
   placeOrder,
   prepareCheckout,
@@ -65,9 +65,7 @@ describe('declined cards', () => {
     customer,
   }) => {
     const behindIt = ({ token }) => ({ call: callFrom(world, '127.2.0.1', token) });
-    const order = await placeOrder(customer, shop);
-    await makeReady(shop, order);
-    await shop.owner.call('collect_order', { orderId: order.id, pickupCode: order.pickupCode });
+    await collect(shop, await placeOrder(customer, shop));
 
     const testers = await repeat(10, async () => behindIt(await signUp(world)));
     await Promise.all(testers.map((tester) => repeat(10, () => codeOf(decline(tester, shop)))));

@@ -3,7 +3,7 @@ import { DAY, HOUR, MINUTE } from '@butcher/server/platform/time/durations';
 import { describe, expect } from 'vitest';
 import { test as base, codeOf } from '../support/api-test.ts';
 import { chatOf, fillChat } from '../support/chat.ts';
-import { about, makeReady, placeOrder, sendRequest } from '../support/ordering.ts';
+import { about, collect, makeReady, placeOrder, sendRequest } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
 import { uploadPhoto } from '../support/photos.ts';
 import { hireStaff, openShop } from '../support/shops.ts';
@@ -130,7 +130,7 @@ describe('reading', () => {
     await butcher.readUpTo(await buyer.send('Deux'));
     for (const { events } of parties) {
       await expect
-        .poll(() => events.filter(({ type }) => type === 'messages_changed'), { timeout: 10_000 })
+        .poll(() => events.filter(({ type }) => type === 'messages_changed'))
         .toEqual(Array(3).fill({ type: 'messages_changed', orderId: order.id }));
     }
     expect(stranger.events).toEqual([]);
@@ -189,11 +189,7 @@ describe('limits', () => {
 
 describe('closing', () => {
   const ENDINGS = {
-    async collected({ shop, customer }) {
-      const order = await placeOrder(customer, shop);
-      await makeReady(shop, order);
-      return shop.owner.call('collect_order', { orderId: order.id, pickupCode: order.pickupCode });
-    },
+    collected: async ({ shop, customer }) => collect(shop, await placeOrder(customer, shop)),
     async uncollected({ world, shop, customer }) {
       const order = await makeReady(shop, await placeOrder(customer, shop));
       world.clock.advance(DAY);

@@ -2,9 +2,9 @@ import { describeCover } from '@butcher/core/locales/common/line-changes';
 import { DAY, HOUR, MINUTE } from '@butcher/server/platform/time/durations';
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
-import { agreementsOf, atCounter, reach, read } from '../support/late-holds.ts';
+import { agreementsOf, reach, read } from '../support/late-holds.ts';
 import { fromCatalog, kept } from '../support/order-book.ts';
-import { about, enterCard, finalize, orderOf, pieces, placeOrder } from '../support/ordering.ts';
+import { about, atCounter, enterCard, finalize, orderOf, pieces, placeOrder } from '../support/ordering.ts';
 import { book, FEAST_HOLD, FEAST_SLOT, planFeast, saveCard } from '../support/special-days.ts';
 
 test.beforeEach(async ({ shop }) => {

@@ -2,10 +2,11 @@ import { DAY, HOUR, MINUTE } from '@butcher/server/platform/time/durations';
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { beforeReply, cutOff, loseReplies } from '../support/interference.ts';
-import { agreementsOf, atCounter, reach, read } from '../support/late-holds.ts';
+import { agreementsOf, reach, read } from '../support/late-holds.ts';
 import {
   about,
   answerChallenge,
+  atCounter,
   enterCard,
   finalize,
   orderOf,

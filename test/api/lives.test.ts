@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { chatOf } from '../support/chat.ts';
 import { operate } from '../support/operator.ts';
-import { about, makeReady, placeOrder } from '../support/ordering.ts';
+import { about, collect, makeReady, placeOrder } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
 import { filesOf, uploadPhoto } from '../support/photos.ts';
 
@@ -26,19 +26,13 @@ async function rowsOf(world, customer) {
   return (await world.sql(`select ${counts.join()}`, [customer.id]))[0];
 }
 
-async function collected(customer, shop) {
-  const order = await placeOrder(customer, shop);
-  await makeReady(shop, order);
-  return shop.owner.call('collect_order', { orderId: order.id, pickupCode: order.pickupCode });
-}
-
 test('what has served goes after 90 days, a chat after a year, and the accounts stay', async ({
   world,
   shop,
   customer,
 }) => {
   await codeOf(placeOrder(customer, shop, { card: 'decline' }));
-  const order = await collected(customer, shop);
+  const order = await collect(shop, await placeOrder(customer, shop));
   const imageUrl = await uploadPhoto(customer, { orderId: order.id });
   await chatOf(customer, order).send('Merci', { imageUrl });
   const fresh = await rowsOf(world, customer);

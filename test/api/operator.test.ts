@@ -4,6 +4,7 @@ import { codeOf, test } from '../support/api-test.ts';
 import { around, cutOff } from '../support/interference.ts';
 import { operate, OPERATOR_STATEMENTS } from '../support/operator.ts';
 import { about, finalize, makeReady, placeOrder, sendRequest } from '../support/ordering.ts';
+import { signUp } from '../support/people.ts';
 import { openShop } from '../support/shops.ts';
 import { listenAs } from '../support/sockets.ts';
 
@@ -76,13 +77,11 @@ test('a slug never changes, even for the operator', async ({ world, shop }) => {
   );
 });
 
-test('a payment is listed once it has had no answer for 15 minutes, until it gets one', async ({
-  world,
-  shop,
-  customer,
-}) => {
+test('a payment is listed once it has had no answer for 15 minutes, until it gets one', async ({ world }) => {
+  // The view goes by the database's own clock, by which the usual sessions may have ended.
+  world.clock.set(new Date().toISOString());
+  const [shop, customer] = [await openShop(world), await signUp(world)];
   const reconnects = [cutOff(world.gateway, 'capture'), cutOff(world.gateway, 'lookup')];
-  // The view goes by the database's own clock.
   for (const minutesAgo of [16, 5]) {
     world.clock.set(new Date(Date.now() - minutesAgo * MINUTE).toISOString());
     await codeOf(finalize(shop, await placeOrder(customer, shop), 500));

@@ -3,10 +3,8 @@ import { expect } from 'vitest';
 import { rowsNaming } from '../access/tables.ts';
 import { codeOf, test } from '../support/api-test.ts';
 import { fromCatalog, kept, takeOrder, telephoneOrder } from '../support/order-book.ts';
-import { about, freeSlots, grams, pieces, placeOrder, weightsOf } from '../support/ordering.ts';
+import { about, atCounter, freeSlots, grams, pieces, placeOrder, weightsOf } from '../support/ordering.ts';
 import { openShop } from '../support/shops.ts';
-
-const read = (shop, order) => shop.owner.call('get_order', { orderId: order.id, side: 'shop' });
 
 test('a telephone order is due at the till, and leaves nothing in the books', async ({ world, shop }) => {
   const order = await takeOrder(shop, {
@@ -129,7 +127,7 @@ test('a contact is found by letters or digits, in their own shop, until erased o
   expect(await erase()).toBe('account_has_open_orders');
   await shop.owner.call('collect_order', about(order));
   expect(await erase()).toBe('ok');
-  expect(await read(shop, order)).toMatchObject({
+  expect(await atCounter(shop, order)).toMatchObject({
     customerName: null,
     customerPhone: null,
     teamNote: null,
@@ -151,7 +149,7 @@ test('“all seen” clears the bell too, and leaves an order that has changed s
   const orders = [await placeOrder(customer, shop), await placeOrder(customer, shop)];
   await customer.call('edit_order', { ...about(orders[1]), slotStart: (await freeSlots(customer, shop))[3] });
   await shop.owner.call('mark_all_seen', { shopId: shop.id, orders: orders.map(about) });
-  expect(await Promise.all(orders.map((order) => read(shop, order)))).toMatchObject([
+  expect(await Promise.all(orders.map((order) => atCounter(shop, order)))).toMatchObject([
     { seen: true },
     { seen: false },
   ]);

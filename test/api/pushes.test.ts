@@ -3,7 +3,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '@butcher/server/platform/time/duratio
 import { expect, onTestFinished, vi } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { beforeReply, cutOff } from '../support/interference.ts';
-import { addPhone, headlinesTo } from '../support/notifications.ts';
+import { addPhone, headlinesTo, repeatNotice } from '../support/notifications.ts';
 import { about, makeReady, placeOrder, propose, sendRequest } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
 import { hireStaff } from '../support/shops.ts';
@@ -207,12 +207,7 @@ test('two servers share a backlog of several batches, and send nothing twice', a
 }) => {
   const phone = await addPhone(world, shop.owner);
   const order = await placeOrder(customer, shop);
-  await world.sql(
-    `insert into notifications (order_id, customer_id, shop_id, side, event, created_at, due_at)
-     select order_id, customer_id, shop_id, side, event, created_at, due_at
-     from notifications, generate_series(2, 450) where order_id = $1`,
-    [order.id],
-  );
+  for (const event of ['new_order', 'order_confirmed']) await repeatNotice(world, order, event, 449);
   const second = await startSecondServer(world);
   await Promise.all([world.server.runDueJobs(), second.runDueJobs()]);
   expect(phone.events()).toHaveLength(450);

@@ -1,7 +1,6 @@
 import { addSampleOrders } from '@butcher/dev/samples/orders';
-import { addSampleShops } from '@butcher/dev/samples/shops';
-import { openDatabase } from '@butcher/server/platform/db/database';
 import { expect, onTestFinished, test } from 'vitest';
+import { openSampleShops } from '../support/shops.ts';
 import { startWorld } from '../support/world.ts';
 
 test.each(['2027-01-16T06:50:00Z', '2027-01-17T22:55:00Z'])(
@@ -10,8 +9,7 @@ test.each(['2027-01-16T06:50:00Z', '2027-01-17T22:55:00Z'])(
     const world = await startWorld();
     onTestFinished(world.stop);
     world.clock.set(now);
-    const db = openDatabase(world.settings, world.clock);
-    await db.asOwner().transaction(addSampleShops).finally(db.close);
+    await openSampleShops(world);
 
     await addSampleOrders(world);
 

@@ -1,15 +1,11 @@
-import { addSampleShops } from '@butcher/dev/samples/shops';
-import { openDatabase } from '@butcher/server/platform/db/database';
 import { expect } from '@playwright/test';
-import { button, field, heading, payWith, sheet, tap } from '../support/gestures.ts';
-import { inspect, TABLET, test } from '../support/journey.ts';
+import { button, choose, field, heading, openTab, payWith, sheet, tap } from '../support/gestures.ts';
+import { FRENCH, inspect, TABLET, test } from '../support/journey.ts';
 import { codeMailedTo, signUp } from '../support/people.ts';
-
-const FRENCH = { locale: 'fr-FR' };
+import { openSampleShops } from '../support/shops.ts';
 
 test('accessibility: from a sample shop to pickup, in French', async ({ open, world }) => {
-  const db = openDatabase(world.settings, world.clock);
-  await db.asOwner().transaction(addSampleShops).finally(db.close);
+  await openSampleShops(world);
   const page = await open(null, '/', FRENCH);
   await expect(button(page, /Maison Vernay/)).toBeVisible();
   await inspect(page, 'shops');
@@ -17,7 +13,7 @@ test('accessibility: from a sample shop to pickup, in French', async ({ open, wo
   await tap(page, 'Ajouter Bavette d’aloyau');
   await inspect(page, 'shop');
   await tap(page, 'Ajouter Blanc de poulet fermier');
-  await page.getByRole('tab', { name: 'Colis' }).click();
+  await openTab(page, 'Colis');
   await tap(page, 'Ajouter Colis barbecue');
   await inspect(page, 'shop-boxes');
   await tap(page, 'Horaires et contact');
@@ -28,9 +24,9 @@ test('accessibility: from a sample shop to pickup, in French', async ({ open, wo
   await page.keyboard.type('Tranches fines');
   await inspect(page, 'basket');
   await tap(page, 'Choisir l’heure de retrait');
-  await page.getByRole('radio', { name: 'Mar. 12' }).click();
+  await choose(page, 'Mar. 12');
   await inspect(page, 'slot');
-  await page.getByRole('radio', { name: '10 h 30' }).click();
+  await choose(page, '10 h 30');
 
   await field(page, 'Adresse e-mail').fill('odette@example.com');
   await inspect(page, 'sign-in');

@@ -1,13 +1,10 @@
 import { expect } from '@playwright/test';
-import { button, expectText, field, sheet, tap, tapAndConfirm, text } from '../support/gestures.ts';
-import { inspect, TABLET, test } from '../support/journey.ts';
+import { button, expectText, field, openTab, sheet, tap, tapAndConfirm, text } from '../support/gestures.ts';
+import { FRENCH, inspect, TABLET, test } from '../support/journey.ts';
 import { placeOrder } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
 import { tapToPrint } from '../support/printing.ts';
 import { hireStaff, LYON } from '../support/shops.ts';
-
-const FRENCH = { locale: 'fr-FR' };
-const tab = (page, name) => page.getByRole('tab', { name }).click();
 
 test('accessibility: setting up a new shop, in French', async ({ open, world, shop }) => {
   const butcher = await signUp(world, { role: 'butcher', language: 'fr' });
@@ -30,7 +27,7 @@ test('accessibility: setting up a new shop, in French', async ({ open, world, sh
   await tap(page, 'Non, revenir');
   await tap(page, 'Enregistrer');
 
-  await tab(page, 'Créneaux');
+  await openTab(page, 'Créneaux');
   await expectText(page, 'indiquez-les d’abord');
   await inspect(page, 'slots-empty');
   await tap(page, 'Indiquer les horaires');
@@ -78,7 +75,7 @@ test('accessibility: slots, closures, staff and poster, in French', async ({
   await inspect(page, 'poster');
   await tap(page, 'Retour');
 
-  await tab(page, 'Créneaux');
+  await openTab(page, 'Créneaux');
   await tap(page, /^Mardi/);
   await page.getByRole('radio', { name: '15 min' }).first().click();
   await field(page, 'Commandes par créneau').first().fill('3');
@@ -90,7 +87,7 @@ test('accessibility: slots, closures, staff and poster, in French', async ({
   await expect(button(page, /^Mardi/)).toContainText(/3\scommandes par 15\smin.*hors des horaires/s);
   await inspect(page, 'slots');
 
-  await tab(page, 'Fermetures');
+  await openTab(page, 'Fermetures');
   await tap(page, 'Ajouter une fermeture');
   await expect(page.getByRole('checkbox', { name: 'lundi 11 janvier' })).toBeDisabled();
   await page.getByRole('checkbox', { name: 'vendredi 15 janvier' }).click();

@@ -1,19 +1,19 @@
 import { expect } from '@playwright/test';
+import { enlargeText, plugInPasskeys, storedOn } from '../support/device.ts';
 import {
   button,
+  choose,
   expectText,
   field,
   heading,
+  openTab,
   sheet,
   signInByCode,
   tap,
   tapAndConfirm,
 } from '../support/gestures.ts';
-import { inspect, TABLET, test } from '../support/journey.ts';
+import { FRENCH, inspect, TABLET, test } from '../support/journey.ts';
 import { about, placeOrder } from '../support/ordering.ts';
-
-const FRENCH = { locale: 'fr-FR' };
-const choose = (page, name) => page.getByRole('radio', { name }).click();
 
 test('two devices share a person’s details, and their language once it is chosen', async ({
   open,
@@ -70,7 +70,7 @@ test('an account is deleted at its web address, once its order is closed', async
   await expectText(page, 'Your account is deleted.');
   await expect(heading(page, 'Shops')).toBeVisible();
   expect(await page.context().cookies()).toEqual([]);
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Odette');
+  await expect.poll(() => storedOn(page)).not.toContain('Odette');
   await expect(customer.call('get_account', {})).rejects.toThrow('signed_out');
 });
 
@@ -112,19 +112,14 @@ test('accessibility: the account of a visitor and of an owner, in French', async
   await inspect(page, 'account-counter');
   await page.setViewportSize({ width: 390, height: 844 });
   await tap(page, 'Passer côté client');
-  await page.getByRole('tab', { name: 'Compte' }).click();
+  await openTab(page, 'Compte');
   await expect(button(page, /^Passer au comptoir/)).toBeVisible();
   await inspect(page, 'account');
   await tap(page, 'Modifier mes coordonnées');
   await inspect(page, 'account-details');
   await tap(page, 'Fermer');
 
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('WebAuthn.enable');
-  const abilities = { hasResidentKey: true, hasUserVerification: true, isUserVerified: true };
-  await devtools.send('WebAuthn.addVirtualAuthenticator', {
-    options: { protocol: 'ctap2', transport: 'internal', ...abilities },
-  });
+  await plugInPasskeys(page);
   await tap(page, 'Ajouter une clé d’accès');
   await expectText(page, 'Jamais utilisée');
   await button(page, 'Supprimer mon compte').scrollIntoViewIfNeeded();
@@ -140,7 +135,7 @@ test('accessibility: the account of a visitor and of an owner, in French', async
   await inspect(page, 'deletion-question');
   await tap(sheet(page), 'Supprimer définitivement');
   await expectText(page, 'Une commande est encore en cours.');
-  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await enlargeText(page);
   await inspect(page, 'deletion-refused-large');
   await tap(page, 'Fermer');
   await expect(sheet(page)).toBeHidden();

@@ -5,15 +5,18 @@ import {
   expectText,
   field,
   heading,
+  main,
   sheet,
   tap,
   tapAndConfirm,
   text,
 } from '../support/gestures.ts';
 import { inspect, TABLET, test } from '../support/journey.ts';
+import { loseReply } from '../support/network.ts';
 import { fromCatalog, kept, takeOrder } from '../support/order-book.ts';
 import {
   about,
+  atCounter,
   finalize,
   grams,
   orderOf,
@@ -25,9 +28,6 @@ import {
 import { readQrCode } from '../support/qr-codes.ts';
 import { addProduct, hireStaff } from '../support/shops.ts';
 import { book, planFeast } from '../support/special-days.ts';
-import { reread } from '../support/taking.ts';
-
-const main = (page) => page.getByRole('main');
 
 async function addLine(page, typed, measure, quantity) {
   const search = page.getByLabel('Product, code or free text').first();
@@ -57,7 +57,7 @@ test('order book: a telephone order is prepared without a weight, and handed ove
     await field(page, 'Place in the cold room').fill('B3');
     await tap(sheet(page), 'Save');
     await expect(button(page, 'Bag: B3')).toBeVisible();
-    expect(await reread(shop, order)).toMatchObject({ state: 'ready', bagPlace: 'B3' });
+    expect(await atCounter(shop, order)).toMatchObject({ state: 'ready', bagPlace: 'B3' });
   });
 
   await test.step('a colleague weighs it under the open question', async () => {
@@ -65,7 +65,7 @@ test('order book: a telephone order is prepared without a weight, and handed ove
     await tap(page, 'Hand over the order');
     await expectText(sheet(page), 'Hand over to Mme D’Arcy?');
     await inspect(page, 'telephone-handover');
-    await shop.owner.call('save_weights', weightsOf(await reread(shop, order), 600));
+    await shop.owner.call('save_weights', weightsOf(await atCounter(shop, order), 600));
     await tap(sheet(page), 'Review the order');
   });
 
@@ -82,11 +82,11 @@ test('order book: a telephone order is prepared without a weight, and handed ove
 
   await tap(page, 'Hand over the order');
   await expectText(sheet(page), 'TO PAY about €16.50');
-  await page.route('/api/collect_order', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseReply(page, 'collect_order');
   await tap(sheet(page), 'Hand over the order');
   await expectText(page, 'AT THE TILL about €16.50');
   await expect(page.getByRole('alert')).toHaveCount(0);
-  expect(await reread(shop, order)).toMatchObject({
+  expect(await atCounter(shop, order)).toMatchObject({
     state: 'collected',
     receipts: [],
     payment: { tillCents: 1650 },
@@ -140,7 +140,7 @@ test('order book: a missing cut is replaced once the customer has agreed', async
     await expectText(counter, /^Recorded by \w/);
     await expectText(phone, /The butcher has changed your order\.\sPaupiette: 1\spiece added/);
   });
-  expect((await reread(shop, order)).lines.map(({ label }) => label)).toEqual([
+  expect((await atCounter(shop, order)).lines.map(({ label }) => label)).toEqual([
     'Poulet rôti',
     'Rôti de porc',
     'Paupiette',
@@ -181,11 +181,11 @@ test('order book: changes that need no answer, past a colleague’s change and a
   await tap(sheet(page), 'Save the line');
   await expectText(page, 'accepted beforehand');
 
-  await page.route('/api/change_lines', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseReply(page, 'change_lines');
   await tap(page, 'Save the change');
   await expectText(page, 'given at checkout for a similar product');
   await expect(page.getByRole('alert')).toHaveCount(0);
-  expect((await reread(shop, order)).lines).toMatchObject([{ qty: 2 }, { label: 'Onglet', grams: 500 }]);
+  expect((await atCounter(shop, order)).lines).toMatchObject([{ qty: 2 }, { label: 'Onglet', grams: 500 }]);
 });
 
 test('order book: an excess is left due at the till, and the order leaves without its code', async ({

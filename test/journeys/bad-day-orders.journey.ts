@@ -5,6 +5,7 @@ import {
   expectText,
   field,
   heading,
+  main,
   payWith,
   sheet,
   tap,
@@ -13,6 +14,7 @@ import {
 } from '../support/gestures.ts';
 import { cutOff } from '../support/interference.ts';
 import { inspect, TABLET, test } from '../support/journey.ts';
+import { loseEveryReply } from '../support/network.ts';
 import {
   about,
   finalize,
@@ -27,8 +29,6 @@ import {
 import { tapToPrint } from '../support/printing.ts';
 import { bounceRefund, refund } from '../support/refunds.ts';
 import { addProduct } from '../support/shops.ts';
-
-const main = (page) => page.getByRole('main');
 
 test('bad day: what is said of the money follows the payment', async ({ open, world, shop, customer }) => {
   const waived = await shop.owner.call(
@@ -147,7 +147,7 @@ test('bad day: a half-written proposal outlasts a new time, a colleague and a lo
   await expectText(page, /has just changed the proposal: Rôti de veau Orloff/);
   await tap(page, 'Keep mine');
 
-  await page.route('/api/send_proposal', (route) => route.fetch().then(() => route.abort()));
+  await loseEveryReply(page, 'send_proposal');
   await tap(page, 'Send the proposal');
   await expect(button(page, 'Revise the proposal')).toBeVisible();
   expect(await customer.call('get_order', about(request))).toMatchObject({

@@ -1,8 +1,10 @@
 import { expect } from '@playwright/test';
-import { button, expectText, field, sheet, tap, tapAndConfirm, text } from '../support/gestures.ts';
+import { button, expectText, field, main, sheet, tap, tapAndConfirm, text } from '../support/gestures.ts';
 import { inspect, TABLET, test } from '../support/journey.ts';
+import { loseReply } from '../support/network.ts';
 import {
   about,
+  atCounter,
   enterCard,
   finalize,
   grams,
@@ -21,13 +23,14 @@ const COLLEAGUE = /A colleague has just changed/;
 /** An estimate of €30.00 and a hold of €34.50. */
 const orderBoth = (customer, shop) =>
   placeOrder(customer, shop, { lines: [grams(shop.beef, 500), grams(shop.pork, 750)] });
-const reread = (shop, { id }) => shop.owner.call('get_order', { orderId: id, side: 'shop' });
 const saveAsColleague = async (shop, order, ...weights) =>
-  shop.owner.call('save_weights', weightsOf(await reread(shop, order), ...weights));
+  shop.owner.call('save_weights', weightsOf(await atCounter(shop, order), ...weights));
 const expectStored = (shop, order, weights) =>
   expect
     .poll(async () =>
-      (await reread(shop, order)).lines.map((line) => (line.unavailable ? 'unavailable' : line.finalGrams)),
+      (await atCounter(shop, order)).lines.map((line) =>
+        line.unavailable ? 'unavailable' : line.finalGrams,
+      ),
     )
     .toEqual(weights);
 
@@ -138,9 +141,7 @@ test('bad day: a weight trimmed under an open supplement is kept, and is what ge
   await tap(page, 'Confirm the weights');
   await inspect(page, 'weighing-over-the-hold');
   await tap(sheet(page), 'Waive €1.50 and charge €34.50');
-  await expect(buyer.getByRole('main')).toContainText(
-    'Final total€36.00Waived by the shop€1.50Charged€34.50',
-  );
+  await expect(main(buyer)).toContainText('Final total€36.00Waived by the shop€1.50Charged€34.50');
   expect(await world.paymentsAt(shop)).toMatchObject([{ captured: 3450 }]);
 });
 
@@ -179,7 +180,7 @@ test('bad day: weights typed offline, or left by Back or a reload, reach the ser
   });
 
   await test.step('a lost reply', async () => {
-    await page.route('/api/save_weights', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await loseReply(page, 'save_weights');
     await enter(pork(page), '740');
     await expectStored(shop, order, [505, 740]);
     await enter(pork(page), '760');
@@ -231,14 +232,14 @@ test('bad day: a hold lost after its excess went to the till waives only what is
   await tap(sheet(page), 'No, go back');
   await tapAndConfirm(page, 'Waive €17.25', 'Waive €17.25 and charge nothing');
   await expect
-    .poll(() => reread(shop, order))
+    .poll(() => atCounter(shop, order))
     .toMatchObject({ waivedCents: 1725, payment: { tillCents: 375 } });
 });
 
 test('bad day: a weight waits until the customer’s edit has been read', async ({ open, shop, customer }) => {
   const order = await placeOrder(customer, shop);
   const page = await open(shop.owner, `/counter/orders/${order.id}`);
-  await expect.poll(async () => (await reread(shop, order)).seen).toBe(true);
+  await expect.poll(async () => (await atCounter(shop, order)).seen).toBe(true);
   await beef(page).pressSequentially('5');
   const lines = [{ lineId: order.lines[0].id, quantity: 1000 }];
   await customer.call('edit_order', {

@@ -1,5 +1,15 @@
 import { expect } from '@playwright/test';
-import { button, expectText, field, goToCheckout, heading, payWith, tap } from '../support/gestures.ts';
+import {
+  button,
+  choose,
+  expectText,
+  field,
+  goToCheckout,
+  heading,
+  PAY,
+  payWith,
+  tap,
+} from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';
 import { placeOrder } from '../support/ordering.ts';
 import { codeMailedTo } from '../support/people.ts';
@@ -46,8 +56,8 @@ test('bad day: Back after paying passes over the basket, after a reload too', as
   await expect(page).toHaveURL('/basket/checkout');
   await page.reload();
   await tap(page, 'Change the time');
-  await page.getByRole('radio', { name: '10:00' }).click();
-  await tap(page, 'Order with obligation to pay');
+  await choose(page, '10:00');
+  await tap(page, PAY);
   await payWith(page, 'approve');
   await expect(page).toHaveURL(/orders\/./);
   await page.goBack();

@@ -1,10 +1,7 @@
 import { KNOWN_PARTS_HEADER } from '@butcher/core/contract/answer-parts';
 import { expect } from '@playwright/test';
-import { button, expectText, field, sheet, tap, text } from '../support/gestures.ts';
+import { button, checkbox, expectText, field, openTab, row, sheet, tap, text } from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';
-
-const row = (page, name) => page.getByRole('group', { name, exact: true });
-const tick = (scope, name) => scope.getByRole('checkbox', { name, exact: true });
 
 /** What a colleague does to the beef, on another device. */
 function colleague({ id: shopId, beef: id, owner: { call } }) {
@@ -91,7 +88,7 @@ test('bad day: the catalog follows another device and midnight, and a slip in a 
   await tap(sheet(page), 'Sell at €2.49/kg');
   await expect(price).toHaveValue('2.49');
 
-  await page.getByRole('tab', { name: /Boxes/ }).click();
+  await openTab(page, /Boxes/);
   await tap(page, /^Colis barbecue.*Edit$/);
   await field(page, 'Origin (optional)').fill('France');
   const box = { shopId: shop.id, id: shop.box };
@@ -122,7 +119,7 @@ test('bad day: an old list or editor undoes no newer change, and keeps what was 
   await test.step('an editor takes in the new price and allergen before it saves', async () => {
     await tap(page, /^Bavette.*Edit$/);
     await description.fill('À saisir');
-    await tick(page, 'Milk').click();
+    await checkbox(page, 'Milk').click();
     await other.setPrice(3300);
     await other.state(['mustard']);
     await tap(page, 'Save');
@@ -162,7 +159,7 @@ test('bad day: "none" from an old grid wipes no allergen that a colleague has st
   const other = colleague(shop);
   const page = await openDeaf(open, shop.owner, '/counter/catalog/allergens');
   await tap(page, /^Côtes-du-rhône/);
-  await tick(page, 'Sulphites').click();
+  await checkbox(page, 'Sulphites').click();
   await inspect(page, 'allergens-phone');
   await tap(row(page, 'Products'), 'None for the 4 left');
   await other.state(['mustard']);

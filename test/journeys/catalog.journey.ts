@@ -1,14 +1,23 @@
 import { expect } from '@playwright/test';
-import { button, expectText, field, payWith, sheet, tap, text } from '../support/gestures.ts';
-import { inspect, TABLET, test } from '../support/journey.ts';
+import {
+  button,
+  checkbox,
+  choose,
+  expectText,
+  field,
+  openTab,
+  PAY,
+  payWith,
+  row,
+  sheet,
+  tap,
+  tapToGiveFile,
+  text,
+} from '../support/gestures.ts';
+import { FRENCH, inspect, TABLET, test } from '../support/journey.ts';
 import { placeOrder } from '../support/ordering.ts';
 import { picture } from '../support/photos.ts';
 import { addProduct, hireStaff } from '../support/shops.ts';
-
-const row = (page, name) => page.getByRole('group', { name, exact: true });
-const choose = (scope, name) => scope.getByRole('radio', { name }).click();
-
-const tick = (scope, name) => scope.getByRole('checkbox', { name, exact: true });
 
 test('shop day: selling as a butcher sells', async ({ open, world, shop, customer }) => {
   await addProduct(world, shop.id, { name: 'Épaule de bœuf bio', pricePerKgCents: 1890, family: 'Bœuf' });
@@ -43,10 +52,8 @@ test('shop day: selling as a butcher sells', async ({ open, world, shop, custome
     await field(page, 'Origin (optional)').fill('Veau du Limousin');
     await page.getByRole('checkbox', { name: 'Milk' }).click();
     await tap(page, 'Add a photo');
-    const chooser = page.waitForEvent('filechooser');
-    await tap(page, 'Choose a photo');
     const buffer = await picture().jpeg().toBuffer();
-    await (await chooser).setFiles({ name: 'paupiette.jpg', mimeType: 'image/jpeg', buffer });
+    await tapToGiveFile(page, 'Choose a photo', { name: 'paupiette.jpg', mimeType: 'image/jpeg', buffer });
     await expect(page.getByRole('dialog')).toHaveCount(0);
     await tap(page, 'Save');
     await expect(field(page, 'Name')).toHaveAccessibleDescription('This already exists.');
@@ -67,7 +74,7 @@ test('shop day: selling as a butcher sells', async ({ open, world, shop, custome
     await field(phone, 'Note: Paupiette').fill('No barding fat');
     await tap(phone, 'Choose a pickup time');
     await choose(phone, '09:00');
-    await tap(phone, 'Order with obligation to pay');
+    await tap(phone, PAY);
     await payWith(phone, 'approve');
     await phone.waitForURL('/orders/*');
   });
@@ -86,7 +93,7 @@ test('shop day: selling as a butcher sells', async ({ open, world, shop, custome
 
 test('accessibility: the catalog and its editors', async ({ open, shop, customer }) => {
   await placeOrder(customer, shop);
-  const page = await open(shop.owner, '/counter/catalog', { locale: 'fr-FR' });
+  const page = await open(shop.owner, '/counter/catalog', FRENCH);
   await row(page, 'Bavette').getByRole('switch').click();
   await expectText(page, '1 commande concernée');
   await inspect(page, 'catalog');
@@ -105,7 +112,7 @@ test('accessibility: the catalog and its editors', async ({ open, shop, customer
   await tap(page, 'Remettre en vente');
   await expect(row(page, 'Bavette')).not.toContainText('Masqué');
 
-  await page.getByRole('tab', { name: /Colis/ }).click();
+  await openTab(page, /Colis/);
   await tap(page, 'Nouveau colis');
   await field(page, 'Nom').fill('Colis raclette');
   await field(page, 'Prix par personne, TTC').fill('7,5');
@@ -159,8 +166,8 @@ test('shop day: 200 products in 14 families get their allergens, their order and
 
   await test.step('the exceptions are ticked, and the rest of the family has none', async () => {
     await tap(page, /200 à préciser/);
-    await tick(row(page, 'Morceau 112'), 'Lait').click();
-    await tick(row(page, 'Morceau 112'), 'Gluten').click();
+    await checkbox(row(page, 'Morceau 112'), 'Lait').click();
+    await checkbox(row(page, 'Morceau 112'), 'Gluten').click();
     await inspect(page, 'allergen-grid');
     await tap(row(page, 'Abats'), 'Aucun pour les 14 restants');
     await tap(row(page, 'Agneau'), 'Aucun pour tous');
@@ -205,7 +212,7 @@ test('shop day: 200 products in 14 families get their allergens, their order and
     await tap(page, 'Ajouter un choix');
     await field(page, 'Code').fill('0042');
     await field(page, 'Délai de commande').fill('48');
-    await tick(page, 'Jeudi').click();
+    await checkbox(page, 'Jeudi').click();
     await tap(page, 'Enregistrer');
     await expectText(page, 'Une option figure deux fois.');
     await field(page, 'Option 2').fill('Sans barde');

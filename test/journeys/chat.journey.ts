@@ -2,17 +2,20 @@ import { fileURLToPath } from 'node:url';
 import { DAY, HOUR } from '@butcher/server/platform/time/durations';
 import { expect, type Page } from '@playwright/test';
 import { chatOf, fillChat } from '../support/chat.ts';
+import { enlargeText, storedOn } from '../support/device.ts';
 import {
-  tapAndConfirm,
   button,
   expectText,
   field,
+  openTab,
   sheet,
   signInByCode,
   tap,
+  tapAndConfirm,
+  tapToGiveFile,
   text,
 } from '../support/gestures.ts';
-import { test as base, inspect, TABLET } from '../support/journey.ts';
+import { FRENCH, inspect, TABLET, test as base } from '../support/journey.ts';
 import { placeOrder } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
 import { picture, sidewaysJpeg, uploadPhoto } from '../support/photos.ts';
@@ -28,7 +31,6 @@ const test = base.extend({
 const bubble = (page: Page, words: string | RegExp) => page.getByRole('article').filter({ hasText: words });
 const jpegFile = (buffer: Buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 const sizeOf = (scope) => scope.locator('img').evaluate((image) => [image.naturalWidth, image.naturalHeight]);
-const storedOn = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 
 async function write(page: Page, words: string) {
   await field(page, /^(Your|Votre) message$/).fill(words);
@@ -36,11 +38,7 @@ async function write(page: Page, words: string) {
   await expect(bubble(page, words)).toBeVisible();
 }
 
-async function choosePhoto(page: Page, file) {
-  const choosing = page.waitForEvent('filechooser');
-  await tap(page, /^(Choose a|Choisir une) photo$/);
-  await (await choosing).setFiles(file);
-}
+const choosePhoto = (page: Page, file) => tapToGiveFile(page, /^(Choose a|Choisir une) photo$/, file);
 
 test('check 10: a message sent offline shows as queued and is delivered after reconnecting', async ({
   open,
@@ -117,7 +115,7 @@ test('A signs out and B signs in: A’s outbox is gone and is never sent', async
   await tapAndConfirm(page, 'Sign out');
   await expect.poll(() => storedOn(page)).not.toContain('Written by A');
   await page.route('**/api/send_message', (route) => route.continue());
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await openTab(page, 'Account');
   await signInByCode(page, world, colleague.email);
   await tap(page, /Odette Martin/);
   await tap(page, 'Chat');
@@ -207,7 +205,7 @@ test('accessibility: the chat, its photos, a report, and a refusal that keeps th
   });
   const order = await placeOrder(customer, shop);
   const butcher = chatOf(shop.owner, order, 'shop');
-  const page = await open(customer, `/orders/${order.id}/chat`, { locale: 'fr-FR' });
+  const page = await open(customer, `/orders/${order.id}/chat`, FRENCH);
   await expectText(page, 'Aucun message');
   await inspect(page, 'chat-empty');
 
@@ -264,7 +262,7 @@ test('accessibility: the chat, its photos, a report, and a refusal that keeps th
 
   world.clock.advance(-DAY);
   await page.reload();
-  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await enlargeText(page);
   await expect(field(page, 'Votre message')).toBeVisible();
   await inspect(page, 'chat-large-text');
 });

@@ -6,7 +6,10 @@ import {
   field,
   goToCheckout,
   heading,
+  main,
+  PAY,
   payWith,
+  radio,
   sheet,
   signInByCode,
   tap,
@@ -18,10 +21,8 @@ import { inspect, test } from '../support/journey.ts';
 import { about, grams, pieces, placeOrder, propose, sendRequest } from '../support/ordering.ts';
 import { addProduct } from '../support/shops.ts';
 
-const PAY = 'Order with obligation to pay';
 const PAY_EDIT = 'Change with obligation to pay';
 
-const radio = (scope, name) => scope.getByRole('radio', { name });
 const setProduct = (world, id, change) => world.sql(`update products set ${change} where id = $1`, [id]);
 const ordersOf = async (customer) => (await customer.call('list_orders', {})).orders;
 
@@ -301,7 +302,7 @@ test('lines differ by their choices, an item names the days that it rules out, a
   await expect(radio(page, 'Wed 13')).toBeDisabled();
   await inspect(page, 'slots-ruled-out');
   await radio(page, '10:00').click();
-  await expect(page.getByRole('main')).toContainText(/Thursday 14 January.*Bavette, 50\sg€1\.50Fine/);
+  await expect(main(page)).toContainText(/Thursday 14 January.*Bavette, 50\sg€1\.50Fine/);
   await tap(page, PAY);
   await expectText(page, 'Confirm your age');
   await inspect(page, 'checkout-alcohol');

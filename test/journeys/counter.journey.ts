@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { button, expectText, field, payWith, sheet, tap, tapAndConfirm } from '../support/gestures.ts';
+import { button, expectText, field, main, payWith, sheet, tap, tapAndConfirm } from '../support/gestures.ts';
 import { TABLET, test } from '../support/journey.ts';
 import { about, finalize, grams, makeReady, placeOrder } from '../support/ordering.ts';
 
@@ -96,11 +96,11 @@ test('the butcher refunds a part, then cancels with a reason', async ({ open, wo
   await expectText(page, 'Too many digits after the decimal point.');
   await field(page, 'Amount to refund').fill('2,5');
   await tap(page, 'Refund');
-  await expect(phone.getByRole('main')).toContainText('Refunded€2.50');
+  await expect(main(phone)).toContainText('Refunded€2.50');
 
   await tap(page, 'Cancel the order');
   await field(page, /^Reason/).fill('The cold room failed');
   await tap(sheet(page), 'Cancel the order');
-  await expect(phone.getByRole('main')).toContainText(/Cancelled.*The cold room failed.*Refunded€15\.00/);
+  await expect(main(phone)).toContainText(/Cancelled.*The cold room failed.*Refunded€15\.00/);
   expect(await world.paymentsAt(shop)).toMatchObject([{ captured: 1500, refunded: 1500 }]);
 });

@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 import { doubleTap, expectText, field, sheet, tap, text } from '../support/gestures.ts';
-import { inspect, test } from '../support/journey.ts';
+import { FRENCH, inspect, test } from '../support/journey.ts';
+import { loseReply } from '../support/network.ts';
 import { fromCatalog, takeOrder } from '../support/order-book.ts';
-import { grams } from '../support/ordering.ts';
+import { atCounter, grams } from '../support/ordering.ts';
 import { ean13, goToWeighing, scanWithKeys } from '../support/scanner.ts';
-import { reread } from '../support/taking.ts';
 
 test('order book: ticking, teaching and scanning survive a double tap, a lost reply, a cut network and a reload', async ({
   open,
@@ -14,14 +14,12 @@ test('order book: ticking, teaching and scanning survive a double tap, a lost re
   const order = await takeOrder(shop, {
     lines: [grams(shop.beef, 800), grams(shop.pork, 1000)].map((line) => fromCatalog(line)),
   });
-  const page = await open(shop.owner, '/counter/cutting-list', { locale: 'fr-FR' });
-  const loseReplyOf = (name: string) =>
-    page.route(`/api/${name}`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  const page = await open(shop.owner, '/counter/cutting-list', FRENCH);
   const [beef, pork] = [field(page, /^Poids\s: Bavette/), field(page, /^Poids\s: Rôti de porc/)];
   const [first, second, roast] = ['21 00145 00520', '21 00145 00310', '21 00022 01040'].map(ean13);
 
   await test.step('a tick that was kept shows no failure', async () => {
-    await loseReplyOf('tick_portion');
+    await loseReply(page, 'tick_portion');
     await page.getByRole('checkbox', { name: /^800\sg/ }).dblclick({ delay: 40 });
     await expectText(page, /1\sportion faite sur 2/);
     await expect(page.getByRole('group', { name: 'Bavette' }).getByRole('alert')).toBeHidden();
@@ -41,12 +39,12 @@ test('order book: ticking, teaching and scanning survive a double tap, a lost re
     await expect(sheet(page).getByRole('alert')).toBeVisible();
     await inspect(page, 'scale-teaching-failed');
 
-    await loseReplyOf('set_scale_layout');
+    await loseReply(page, 'set_scale_layout');
     await doubleTap(sheet(page), 'Enregistrer');
     await expectText(sheet(page), 'Ce code est nouveau');
-    for (const name of ['set_scale_code', 'save_scanned_weight', 'save_weights']) await loseReplyOf(name);
+    for (const name of ['set_scale_code', 'save_scanned_weight', 'save_weights']) await loseReply(page, name);
     await doubleTap(sheet(page), /^Bavette/);
-    await expect.poll(() => reread(shop, order)).toMatchObject({ lines: [{ finalGrams: 520 }, {}] });
+    await expect.poll(() => atCounter(shop, order)).toMatchObject({ lines: [{ finalGrams: 520 }, {}] });
     await expect(text(page, 'n’ont pas pu être mis à jour')).toBeHidden();
   });
 
@@ -66,7 +64,7 @@ test('order book: ticking, teaching and scanning survive a double tap, a lost re
     await tap(sheet(page), 'Ne pas la compter');
     await page.unroute('/api/*');
     await expect
-      .poll(() => reread(shop, order))
+      .poll(() => atCounter(shop, order))
       .toMatchObject({ lines: [{ finalGrams: 830 }, { finalGrams: 1040 }] });
   });
 });

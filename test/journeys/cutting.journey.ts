@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { plugInCamera } from '../support/camera.ts';
-import { expectText, sheet, tap } from '../support/gestures.ts';
+import { expectText, row, sheet, tap } from '../support/gestures.ts';
 import { inspect, TABLET, test } from '../support/journey.ts';
 import { fromCatalog, kept, takeOrder, telephoneOrder } from '../support/order-book.ts';
 import { about, grams, guests, makeReady, pieces, placeOrder } from '../support/ordering.ts';
@@ -8,7 +8,6 @@ import { tapToPrint } from '../support/printing.ts';
 import { addProduct, hireStaff } from '../support/shops.ts';
 
 const TODAY = '2027-01-12';
-const product = (page, name) => page.getByRole('group', { name, exact: true });
 const portion = (page, name) => page.getByRole('checkbox', { name });
 
 test('order book: two people cut from one list, through a change and a cut network', async ({
@@ -35,9 +34,9 @@ test('order book: two people cut from one list, through a change and a cut netwo
 
   const tablet = await open(shop.owner, '/counter/cutting-list', TABLET);
   const phone = await open(await hireStaff(world, shop), '/counter/cutting-list');
-  await expect(product(tablet, 'Rôti de veau')).toContainText(/2.8\skgLeft: 2\s×\s800\sg · 1\s×\s1.2\skg/);
-  await expect(product(tablet, 'Merguez')).toContainText(/8\spieces.*In “Colis barbecue”/);
-  await expect(product(tablet, 'Pot-au-feu pour 6')).toContainText(/Mme D’Arcy · morning/);
+  await expect(row(tablet, 'Rôti de veau')).toContainText(/2.8\skgLeft: 2\s×\s800\sg · 1\s×\s1.2\skg/);
+  await expect(row(tablet, 'Merguez')).toContainText(/8\spieces.*In “Colis barbecue”/);
+  await expect(row(tablet, 'Pot-au-feu pour 6')).toContainText(/Mme D’Arcy · morning/);
 
   await portion(phone, /^1.2\skg/).dblclick({ delay: 40 });
   await portion(tablet, /^800\sg.*Bardé.*Bien ficelé/).click();
@@ -61,7 +60,7 @@ test('order book: two people cut from one list, through a change and a cut netwo
 
   await phone.context().setOffline(true);
   await portion(phone, /^1.5\skg/).click();
-  await expect(product(phone, 'Rôti de veau').getByRole('alert')).toBeVisible();
+  await expect(row(phone, 'Rôti de veau').getByRole('alert')).toBeVisible();
   await expect(portion(phone, /^1.5\skg/)).not.toBeChecked();
   await tablet.reload();
   await expect(portion(tablet, /Bien ficelé/)).toBeChecked();
@@ -85,10 +84,10 @@ test('order book: tickets, the A to Z list and the suppliers’ totals go on pap
   const page = await open(shop.owner, '/counter/cutting-list');
 
   await tap(page, 'Totals by product');
-  await expect(product(page, 'Bavette')).toContainText(/1\sorder500\sg/);
+  await expect(row(page, 'Bavette')).toContainText(/1\sorder500\sg/);
   await tap(page, /Choose the dates/);
   for (const name of ['Tuesday 12 January', 'Saturday 30 January']) await portion(sheet(page), name).click();
-  await expect(product(page, 'Bavette')).toContainText(/2\sorders1.4\skg/);
+  await expect(row(page, 'Bavette')).toContainText(/2\sorders1.4\skg/);
   await inspect(page, 'product-totals');
   const totals = await tapToPrint(page, 'Print the list');
   await expect(totals.getByRole('row', { name: /Merguez/ })).toContainText(/12\spieces/);

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { expectText, payWith, sheet, tap } from '../support/gestures.ts';
+import { choose, expectText, payWith, sheet, tap } from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';
 import { placeOrder } from '../support/ordering.ts';
 
@@ -12,13 +12,13 @@ test('a customer adds a product to an order, and the timeline says what changed'
   const order = await placeOrder(customer, shop);
   const page = await open(customer, `/orders/${order.id}/edit`);
   await tap(page, /^Bavette, 500/);
-  await page.getByRole('radio', { name: /^1\skg/ }).click();
+  await choose(page, /^1\skg/);
   await tap(page, 'Add a product');
   await tap(sheet(page), 'Add Poulet rôti');
   await inspect(page, 'edit-adding');
   await tap(sheet(page), 'Done');
   await inspect(page, 'edit-added');
-  await page.getByRole('radio', { name: '10:00' }).click();
+  await choose(page, '10:00');
   await tap(page, 'Change with obligation to pay');
   await payWith(page, 'approve');
 

@@ -1,10 +1,9 @@
-import { addSampleShops } from '@butcher/dev/samples/shops';
-import { openDatabase } from '@butcher/server/platform/db/database';
 import { expect, type Page } from '@playwright/test';
+import { enlargeText } from '../support/device.ts';
 import { button, expectText, heading, sheet, tap } from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';
 import { placeOrder } from '../support/ordering.ts';
-import { LYON, openShop } from '../support/shops.ts';
+import { LYON, openSampleShops, openShop } from '../support/shops.ts';
 
 const IN_LYON = { geolocation: { latitude: LYON.lat, longitude: LYON.lng }, permissions: ['geolocation'] };
 
@@ -114,8 +113,7 @@ test('one’s own shops come first, the others in pages, and a basket can be tak
 });
 
 test('accessibility: the list, the map and the town search, in French', async ({ open, world }) => {
-  const db = openDatabase(world.settings, world.clock);
-  await db.asOwner().transaction(addSampleShops).finally(db.close);
+  await openSampleShops(world);
   const page = await open(null, '/', { locale: 'fr-FR', ...IN_LYON });
   await expect(heading(page, 'Les plus proches')).toBeVisible();
   await inspect(page, 'shops-list');
@@ -152,6 +150,6 @@ test('accessibility: the list, the map and the town search, in French', async ({
   await page.emulateMedia({ colorScheme: 'dark' });
   await inspect(page, 'shops-dark');
   await page.emulateMedia({ colorScheme: 'light' });
-  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await enlargeText(page);
   await inspect(page, 'shops-large-text');
 });

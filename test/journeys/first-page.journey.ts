@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
-import { button, expectText, sheet, tap } from '../support/gestures.ts';
-import { inspect, TABLET, test } from '../support/journey.ts';
+import { button, expectText, main, openTab, sheet, tap } from '../support/gestures.ts';
+import { FRENCH, inspect, TABLET, test } from '../support/journey.ts';
 import { fillShelves } from '../support/shelves.ts';
 import { addProduct, openShop } from '../support/shops.ts';
 import { planFeast } from '../support/special-days.ts';
@@ -125,7 +125,7 @@ test('bad day: on a slow line, taps, scrolling and typing all outlive the app’
 
   letAppLoad = await arrive(page, await openShop(world, { name: 'Chez Paul' }));
   await tap(page, 'Add Bavette');
-  await page.getByRole('tab', { name: 'Boxes' }).click();
+  await openTab(page, 'Boxes');
   letAppLoad();
   await expectText(sheet(page), 'Your basket holds items from Maison Vernay');
   await tap(page, 'Clear the basket and add');
@@ -144,7 +144,7 @@ test('bad day: the page shows a returning customer’s basket, and keeps its tap
     usualQuantity: 400,
     choices: [{ options: ['Fine', 'Épaisse'] }],
   });
-  const page = await open(null, `/s/${shop.qrSlug}`, { locale: 'fr-FR' });
+  const page = await open(null, `/s/${shop.qrSlug}`, FRENCH);
   await appInCharge(page);
   await tap(page, 'Voir Araignée');
   await sheet(page).getByText('Épaisse').click();
@@ -168,7 +168,7 @@ test('bad day: the page shows a returning customer’s basket, and keeps its tap
   await page.getByRole('button', { name: /^Panier.*2\sarticles.*10,50\s€/ }).click();
   letAppLoad();
   await expect(page).toHaveURL(/basket$/);
-  await expect(page.getByRole('main')).toContainText(/Araignée.*450\sg.*Bavette.*10,50\s€/s);
+  await expect(main(page)).toContainText(/Araignée.*450\sg.*Bavette.*10,50\s€/s);
 
   // This reload gets the app alone, with no shop drawn into it.
   const letAppLoadAlone = await arrive(page, shop);

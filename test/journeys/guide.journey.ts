@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 import { heading, tap, text } from '../support/gestures.ts';
-import { inspect, TABLET, test } from '../support/journey.ts';
+import { FRENCH, inspect, TABLET, test } from '../support/journey.ts';
 
 test('the butcher’s guide opens from the shop, a chapter at a time, in French', async ({ open, shop }) => {
-  const page = await open(shop.owner, '/counter/shop', { locale: 'fr-FR' });
+  const page = await open(shop.owner, '/counter/shop', FRENCH);
   await tap(page, 'Guide du boucher');
   await expect(heading(page, 'Les produits')).toBeHidden();
   await tap(page, 'Commandes par téléphone');

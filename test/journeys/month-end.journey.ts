@@ -1,13 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
-import { button, expectText, heading, sheet, tap } from '../support/gestures.ts';
-import { inspect, TABLET, test } from '../support/journey.ts';
+import { enlargeText } from '../support/device.ts';
+import { button, choose, expectText, heading, sheet, tap } from '../support/gestures.ts';
+import { FRENCH, inspect, TABLET, test } from '../support/journey.ts';
 import { finalize, grams, makeReady, pieces, placeOrder } from '../support/ordering.ts';
 import { tapToPrint } from '../support/printing.ts';
 import { refund } from '../support/refunds.ts';
 import { addProduct, hireStaff, openShop } from '../support/shops.ts';
-
-const choose = (scope, name) => scope.getByRole('radio', { name }).click();
 
 test('shop day: month end, from a receipt to the accountant’s file', async ({
   open,
@@ -70,7 +69,7 @@ test('accessibility: receipts and takings, in French', async ({ open, world, cus
   world.clock.set('2027-01-21T08:00:00Z');
   const [receipt, creditNote] = (await refund(shop, order, 3000)).receipts;
 
-  const page = await open(shop.owner, `/receipts/${creditNote.id}`, { locale: 'fr-FR' });
+  const page = await open(shop.owner, `/receipts/${creditNote.id}`, FRENCH);
   await expect(button(page, 'Imprimer')).toBeVisible();
   await inspect(page, 'credit-note');
   await page.goto(`/receipts/${receipt.id}`);
@@ -78,7 +77,7 @@ test('accessibility: receipts and takings, in French', async ({ open, world, cus
   await inspect(page, 'receipt');
   await inspect(await tapToPrint(page, 'Imprimer'), 'receipt-paper');
   await page.setViewportSize({ width: 360, height: 640 });
-  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await enlargeText(page);
   await page.getByText('Côte de bœuf').scrollIntoViewIfNeeded();
   await inspect(page, 'receipt-large');
 
@@ -98,7 +97,7 @@ test('accessibility: receipts and takings, in French', async ({ open, world, cus
   await choose(sheet(page), 'Janvier 2027');
   await expect(heading(page, 'Janvier 2027')).toBeVisible();
   await inspect(page, 'takings');
-  const largeText = await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  const largeText = await enlargeText(page);
   await heading(page, 'Jour par jour').scrollIntoViewIfNeeded();
   await inspect(page, 'takings-large');
   await largeText.evaluate((style) => style.remove());

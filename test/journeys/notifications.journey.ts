@@ -1,8 +1,9 @@
 import { HOUR } from '@butcher/server/platform/time/durations';
 import { expect } from '@playwright/test';
 import { chatOf } from '../support/chat.ts';
-import { button, expectText, field, heading, payWith, sheet, tap } from '../support/gestures.ts';
-import { inspect, TABLET, test } from '../support/journey.ts';
+import { enlargeText } from '../support/device.ts';
+import { button, choose, expectText, field, heading, payWith, sheet, tap } from '../support/gestures.ts';
+import { FRENCH, inspect, TABLET, test } from '../support/journey.ts';
 import { headlinesTo, mailsTo, mailText } from '../support/notifications.ts';
 import {
   finalize,
@@ -30,7 +31,7 @@ test('check 5: a proposal of €42 notifies the customer, who can accept it', as
   await tap(phone, 'Request a proposal');
   await field(phone, 'Your meal').fill('A Sunday lunch for the family');
   await field(phone, 'Number of guests').fill('6');
-  await phone.getByRole('radio', { name: '18:00' }).click();
+  await choose(phone, '18:00');
   await tap(phone, 'Send the request');
   await expect(heading(phone, 'Requested')).toBeVisible();
   await tap(phone, 'Back');
@@ -120,7 +121,7 @@ test('a message about another order leads to its chat, and back to the weights b
 test('accessibility: notifications and order mails', async ({ open, world }) => {
   const shop = await openShop(world, { name: 'Boucherie-charcuterie des Halles de la Croix-Rousse' });
   const customer = await signUp(world, { language: 'fr' });
-  const page = await open(customer, '/orders', { locale: 'fr-FR' });
+  const page = await open(customer, '/orders', FRENCH);
   await tap(page, 'Notifications');
   await expectText(page, 'Aucune notification');
   await inspect(page, 'notifications-empty');
@@ -141,7 +142,7 @@ test('accessibility: notifications and order mails', async ({ open, world }) => 
   await tap(page, /^Notifications, 4/);
   await expectText(page, 'Commande prête');
   await inspect(page, 'notifications');
-  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await enlargeText(page);
   await inspect(page, 'notifications-large-text');
   await tap(page, 'Tout marquer comme lu');
   await expect(page.getByText('Non lue')).toHaveCount(0);

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, type Page } from '@playwright/test';
 import { WEB_DIR } from '../support/build-web-app.ts';
-import { addBeef, button, expectText, tap, text } from '../support/gestures.ts';
+import { addBeef, button, expectText, openTab, tap, text } from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';
 import { makeReady, placeOrder } from '../support/ordering.ts';
 import { LYON } from '../support/shops.ts';
@@ -35,7 +35,7 @@ test('after a reload with no network, shops and orders show under the Offline ba
   await expect(button(page, 'Add Bavette')).toBeVisible();
   await tap(page, 'Back');
   await workerInCharge(page);
-  await page.getByRole('tab', { name: 'Orders' }).click();
+  await openTab(page, 'Orders');
   await tap(page, /Ready.*Maison Vernay/);
   await keptOnDevice(page, pickupCode);
 

@@ -2,10 +2,14 @@ import { expect } from '@playwright/test';
 import {
   addBeef,
   button,
+  choose,
   expectText,
   field,
   goToCheckout,
   heading,
+  main,
+  openTab,
+  PAY,
   payWith,
   sheet,
   signInByCode,
@@ -18,7 +22,6 @@ import { placeOrder } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
 import { addProduct, LYON, openShop } from '../support/shops.ts';
 
-const PAY = 'Order with obligation to pay';
 const ONE_HOLD = [{ kind: 'hold', status: 'authorized', amount: 1725, captured: 0, refunded: 0 }];
 
 test('check 1: a shop 2 km away is listed with "2.0 km"', async ({ open, shop, customer }) => {
@@ -40,12 +43,13 @@ test('check 2: 500 g at €30/kg is estimated at €15.00 and authorized for €
   await addBeef(page);
   await expect(page.getByRole('group', { name: 'Bavette' })).toContainText('€15.00');
   await goToCheckout(page);
-  await expect(page.getByRole('main')).toContainText('Authorization on your card€17.25');
+  await expect(main(page)).toContainText('Authorization on your card€17.25');
   await tap(page, PAY);
   await payWith(page, 'approve');
   await expect(heading(page, 'Confirmed')).toBeVisible();
   expect(await world.paymentsAt(shop)).toEqual(ONE_HOLD);
 
+  await expect(page).toHaveURL(/orders\/./);
   await page.goBack();
   await expect(heading(page, 'Confirmed')).toBeHidden();
   await expect(button(page, PAY)).toBeHidden();
@@ -59,14 +63,15 @@ test('check 3: a product from another shop asks to clear the basket', async ({ o
   await tap(page, 'Add Bavette');
   await expect(sheet(page)).toContainText('Your basket holds items from Maison Vernay');
   await tap(page, 'No, go back');
+  await expect(sheet(page)).toBeHidden();
   await page.goto('/basket');
-  await expect(page.getByRole('main')).toContainText(/Maison Vernay.*500\sg/);
+  await expect(main(page)).toContainText(/Maison Vernay.*500\sg/);
 
   await page.goto(`/s/${other.qrSlug}`);
   await tapAndConfirm(page, 'Add Bavette', 'Clear the basket and add');
   await tap(page, /^Basket · 1\sitem/);
   await expect(heading(page, 'Basket')).toBeVisible();
-  await expect(page.getByRole('main')).toContainText(/Chez Augustin.*€1\.50/);
+  await expect(main(page)).toContainText(/Chez Augustin.*€1\.50/);
   await expect(page.getByRole('group', { name: 'Bavette' })).toHaveCount(1);
 });
 
@@ -106,7 +111,7 @@ test('a visitor orders, signs in on the way, and collects', async ({ open, world
   const page = await open(null, '/');
   await tap(page, new RegExp(shop.name));
   await addBeef(page);
-  await page.getByRole('tab', { name: 'Boxes' }).click();
+  await openTab(page, 'Boxes');
   await tap(page, 'Add Colis barbecue');
   await tap(page, 'More: Colis barbecue');
   await expect(page.getByRole('group', { name: 'Colis barbecue' })).toContainText(
@@ -133,12 +138,12 @@ test('350 g at €12.90/kg is €4.52 on every screen', async ({ open, world, sh
   const page = await open(customer, `/s/${shop.qrSlug}`);
   await tap(page, 'Add Poitrine');
   await tap(page, /^Basket .* €4\.52/);
-  await expect(page.getByRole('main')).toContainText(/includes weighed items.*Estimated total€4\.52/);
+  await expect(main(page)).toContainText(/includes weighed items.*Estimated total€4\.52/);
   await tap(page, 'Choose a pickup time');
-  await page.getByRole('radio', { name: '09:00' }).click();
+  await choose(page, '09:00');
   await tap(page, PAY);
   await payWith(page, 'approve');
-  await expect(page.getByRole('main')).toContainText(/Confirmed.*Estimated total€4\.52.*€5\.20/);
+  await expect(main(page)).toContainText(/Confirmed.*Estimated total€4\.52.*€5\.20/);
   expect(await world.paymentsAt(shop)).toMatchObject([{ amount: 520 }]);
 });
 
@@ -149,7 +154,7 @@ test('a phone in London shows 09:00 on both sides of the change of clocks', asyn
   await goToCheckout(page);
   await expectText(page, 'Tomorrow at 09:00');
   await tap(page, 'Change the time');
-  await page.getByRole('radio', { name: 'Sun 28' }).click();
+  await choose(page, 'Sun 28');
   await page.getByRole('radiogroup', { name: 'Sunday 28 March' }).getByRole('radio').first().click();
   await expectText(page, 'Sunday 28 March at 09:00');
 });
@@ -202,7 +207,7 @@ test.describe('at checkout', () => {
   test('a price that rose is shown before anything is held', async ({ world, shop }) => {
     await world.sql('update products set price_per_kg_cents = 3200 where id = $1', [shop.beef]);
     await payWith(page, 'approve');
-    await expect(page.getByRole('main')).toContainText(/€16\.00.*€18\.40.*nothing was charged/);
+    await expect(main(page)).toContainText(/€16\.00.*€18\.40.*nothing was charged/);
     expect(await world.paymentsAt(shop)).toEqual([]);
   });
 

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { chatOf } from '../support/chat.ts';
-import { button, expectText, field, heading, sheet, tap, text } from '../support/gestures.ts';
+import { button, choose, expectText, field, heading, sheet, tap, text } from '../support/gestures.ts';
 import { inspect, TABLET, test } from '../support/journey.ts';
+import { loseEveryReply } from '../support/network.ts';
 import { finalize, placeOrder } from '../support/ordering.ts';
 
 test('bad day: a save from an old screen is merged or refused, and keeps what was typed', async ({
@@ -69,7 +70,7 @@ test('bad day: a setting whose reply is lost shows as saved, and not as another 
     await expect(siret).toHaveValue('123 456 782');
   });
 
-  await page.route('/api/save_*', (route) => route.fetch().then(() => route.abort()));
+  await loseEveryReply(page, 'save_*');
   await tap(page, 'Save');
   await expect(page).toHaveURL('/counter/shop');
   expect(await owner.call('get_shop_profile', { shopId })).toMatchObject({ registrationNumber: '123456782' });
@@ -81,7 +82,7 @@ test('bad day: a setting whose reply is lost shows as saved, and not as another 
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(button(page, /^Sunday/)).toContainText('07:15');
 
-  await page.route('/api/update_account', (route) => route.fetch().then(() => route.abort()));
+  await loseEveryReply(page, 'update_account');
   await page.goto('/counter/account');
   await tap(page, /^(Edit|Change) my details/);
   await field(page, /^Phone/).fill('0639981234');
@@ -116,7 +117,7 @@ test('bad day: the takings follow the counter and midnight, and export the dates
     const download = page.waitForEvent('download');
     await tap(page, /^Export/);
     expect((await download).suggestedFilename()).toContain('2027-01-01_2027-01-31');
-    await page.getByRole('radio', { name: 'Other dates' }).click();
+    await choose(page, 'Other dates');
     await expect(sheet(page).getByRole('checkbox', { name: 'Sunday 31 January' })).toBeEnabled();
     await tap(sheet(page), 'Close');
     await page.unroute('/api/get_takings');

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
-import { heading, payWith, tap } from '../support/gestures.ts';
+import { choose, heading, PAY, payWith, tap } from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';
 
 test('Back asks during the bank’s challenge, and the ticket then goes into a calendar', async ({
@@ -15,8 +15,8 @@ test('Back asks during the bank’s challenge, and the ticket then goes into a c
   await tap(page, 'Add Bavette');
   await tap(page, /^Basket/);
   await tap(page, 'Choose a pickup time');
-  await page.getByRole('radio', { name: '09:00' }).click();
-  await tap(page, 'Order with obligation to pay');
+  await choose(page, '09:00');
+  await tap(page, PAY);
   await payWith(page, 'challenge');
   const confirmation = page.frameLocator('iframe').getByRole('button', { name: 'Confirm the payment' });
   await expect(confirmation).toBeVisible();

@@ -1,20 +1,24 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
-import { button, expectText, field, heading, sheet, tap, tapAndConfirm } from '../support/gestures.ts';
-import { inspect, TABLET, test } from '../support/journey.ts';
+import {
+  button,
+  choose,
+  expectText,
+  field,
+  heading,
+  row,
+  sheet,
+  tap,
+  tapAndConfirm,
+  tapToGiveFile,
+} from '../support/gestures.ts';
+import { FRENCH, inspect, TABLET, test } from '../support/journey.ts';
+import { loseReply } from '../support/network.ts';
 import { signUp } from '../support/people.ts';
 import { workbook } from '../support/price-lists.ts';
 
-const row = (page, name) => page.getByRole('group', { name, exact: true });
-const choose = (scope, name) => scope.getByRole('radio', { name }).click();
-
-async function giveFile(page, label, name, contents) {
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, label);
-  await (
-    await chooser
-  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(contents) });
-}
+const giveFile = (page, label, name, contents) =>
+  tapToGiveFile(page, label, { name, mimeType: 'application/octet-stream', buffer: Buffer.from(contents) });
 
 async function newButcher(world) {
   const butcher = await signUp(world, { role: 'butcher' });
@@ -93,7 +97,7 @@ test('a new shop imports 200 products in 14 families, and next month is asked on
 
 test('accessibility: importing a price list that leaves questions open', async ({ open, world }) => {
   const { butcher, named } = await newButcher(world);
-  const page = await open(butcher, '/counter/catalog', { locale: 'fr-FR' });
+  const page = await open(butcher, '/counter/catalog', FRENCH);
   await button(page, 'Importer un tarif').last().click();
   await giveFile(page, 'Choisir un fichier', 'tarif.pdf', '%PDF-1.7');
   await expectText(page, 'Un PDF ne peut pas être importé.');
@@ -135,9 +139,7 @@ test('accessibility: importing a price list that leaves questions open', async (
   await tap(sheet(page), 'Valider');
 
   await test.step('a lost reply keeps the answers, and trying again makes no twins', async () => {
-    await page.route('**/api/import_products', (route) => route.fetch().then(() => route.abort()), {
-      times: 1,
-    });
+    await loseReply(page, 'import_products');
     await tapAndConfirm(page, 'Importer 3 produits');
     await expect(page.getByRole('alert').filter({ visible: true })).toBeVisible();
     await tapAndConfirm(page, 'Importer 3 produits');

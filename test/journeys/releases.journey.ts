@@ -1,7 +1,16 @@
 import { expect } from '@playwright/test';
 import { WEB_DIR } from '../support/build-web-app.ts';
 import { chatOf } from '../support/chat.ts';
-import { button, expectText, heading, tap, tapAndConfirm, text, field } from '../support/gestures.ts';
+import {
+  button,
+  expectText,
+  field,
+  heading,
+  openTab,
+  tap,
+  tapAndConfirm,
+  text,
+} from '../support/gestures.ts';
 import { inspect, signedInState, test } from '../support/journey.ts';
 import { placeOrder } from '../support/ordering.ts';
 import { upgradeFrom } from '../upgrade/release.ts';
@@ -23,7 +32,7 @@ test('an app that is older than its server shows unknown states, events and refu
     route.fulfill({ status: 409, json: { error: { code: 'from_the_future' } } }),
   );
 
-  await page.getByRole('tab', { name: 'Orders' }).click();
+  await openTab(page, 'Orders');
   await expect(heading(page, 'Current')).toBeVisible();
   await tap(page, /In progress/);
   await expectText(page, order.pickupCode);

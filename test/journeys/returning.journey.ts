@@ -2,10 +2,14 @@ import { HOUR } from '@butcher/server/platform/time/durations';
 import { expect } from '@playwright/test';
 import {
   addBeef,
+  choose,
   expectText,
   field,
   goToCheckout,
   heading,
+  main,
+  openTab,
+  PAY,
   payWith,
   sheet,
   tap,
@@ -13,8 +17,6 @@ import {
 } from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';
 import { freeSlots, placeOrder, propose, sendRequest } from '../support/ordering.ts';
-
-const PAY = 'Order with obligation to pay';
 
 test('shop day: ordering again says what changed, and takes five taps with a saved card', async ({
   open,
@@ -26,7 +28,7 @@ test('shop day: ordering again says what changed, and takes five taps with a sav
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   await addBeef(page);
-  await page.getByRole('tab', { name: 'Family meals' }).click();
+  await openTab(page, 'Family meals');
   await tap(page, 'Add Poulet rôti');
   await goToCheckout(page);
   await tap(page, PAY);
@@ -45,7 +47,7 @@ test('shop day: ordering again says what changed, and takes five taps with a sav
   await expectText(page, 'removed from the basket: Poulet rôti');
   await expectText(page, 'Last time: €30.00/kg');
   await tap(page, 'Choose a pickup time');
-  await page.getByRole('radio', { name: '10:00' }).click();
+  await choose(page, '10:00');
   await tap(page, PAY);
   await page.frameLocator('iframe').getByRole('button', { name: 'Use my card' }).click();
   await expect(heading(page, 'Confirmed')).toBeVisible();
@@ -64,7 +66,7 @@ test('a new slot keeps the hold, and new quantities take another', async ({
   const order = await placeOrder(customer, shop);
   const page = await open(customer, `/orders/${order.id}`);
   await tap(page, 'Change the order');
-  await page.getByRole('radio', { name: '11:00' }).click();
+  await choose(page, '11:00');
   await tap(page, 'Save');
   await expectText(page, 'Today at 11:00');
   expect(await world.paymentsAt(shop)).toMatchObject([{ status: 'authorized' }]);
@@ -101,7 +103,7 @@ test('a request is answered from the catalog and a free line, accepted late and 
   await inspect(page, 'request');
   await field(page, 'Your meal').fill('A roast for Sunday');
   await field(page, 'Number of guests').fill('6');
-  await page.getByRole('radio', { name: '09:00' }).click();
+  await choose(page, '09:00');
   await tap(page, 'Send the request');
   await expect(heading(page, 'Requested')).toBeVisible();
 
@@ -127,10 +129,10 @@ test('a request is answered from the catalog and a free line, accepted late and 
   await inspect(page, 'order-proposed');
   world.clock.advance(2 * HOUR);
   await tap(page, 'Accept · €42.00');
-  await page.getByRole('radio', { name: '16:00' }).click();
+  await choose(page, '16:00');
   await tap(page, PAY);
   await payWith(page, 'approve');
-  await expect(page.getByRole('main')).toContainText(/Confirmed.*Today at 16:00/);
+  await expect(main(page)).toContainText(/Confirmed.*Today at 16:00/);
   expect(await world.paymentsAt(shop)).toMatchObject([{ status: 'authorized', amount: 4830 }]);
 });
 
@@ -146,7 +148,7 @@ test('a proposal can be declined, and a request moved, then rejected with a reas
 
   const request = await sendRequest(customer, shop, (await freeSlots(customer, shop))[3]);
   await page.goto(`/orders/${request.id}/edit`);
-  await page.getByRole('radio', { name: '16:00' }).click();
+  await choose(page, '16:00');
   await tap(page, 'Save');
   await expectText(page, 'Today at 16:00');
 
@@ -155,7 +157,7 @@ test('a proposal can be declined, and a request moved, then rejected with a reas
   await field(counter, /^Reason/).fill('No game this week');
   await tap(sheet(counter), 'Reject the request');
   await page.goto(`/orders/${request.id}`);
-  await expect(page.getByRole('main')).toContainText(/Declined.*No game this week/);
+  await expect(main(page)).toContainText(/Declined.*No game this week/);
   await tap(page, 'Make another request');
   await expect(field(page, 'Your meal')).toBeVisible();
 });

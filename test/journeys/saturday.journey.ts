@@ -1,6 +1,6 @@
 import { holdFor } from '@butcher/core/rules/pricing';
 import { expect } from '@playwright/test';
-import { button, expectText, field, heading, sheet, tap } from '../support/gestures.ts';
+import { button, expectText, field, heading, main, sheet, tap } from '../support/gestures.ts';
 import { inspect, TABLET, test } from '../support/journey.ts';
 import {
   about,
@@ -158,6 +158,6 @@ test('shop day: sixty pickups stay readable, are found, totalled and ticketed', 
     await page.context().setOffline(true);
     await page.getByRole('searchbox').fill('n° 54');
     await tap(page, /N°\s54 Luc Roy/);
-    await expect(page.getByRole('main')).toContainText(/Bavette500\sg.*retour de la connexion/);
+    await expect(main(page)).toContainText(/Bavette500\sg.*retour de la connexion/);
   }
 });

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { plugInCamera } from '../support/camera.ts';
 import { button, expectText, field, heading, sheet, tap } from '../support/gestures.ts';
 import { inspect, TABLET, test } from '../support/journey.ts';
-import { grams, placeOrder } from '../support/ordering.ts';
+import { atCounter, grams, placeOrder } from '../support/ordering.ts';
 import { ean13, goToWeighing, scanWithKeys } from '../support/scanner.ts';
 import { hireStaff } from '../support/shops.ts';
 
@@ -71,9 +71,8 @@ test('order book: the scale is taught once, and its labels then fill in the righ
   await scanWithKeys(page, `${world.url}/counter/orders/${next.id}`);
   await expect(heading(page, /^No.\s2/)).toBeVisible();
   await expect(beef).toHaveValue('');
-  const saved = () => shop.owner.call('get_order', { orderId: order.id, side: 'shop' });
   await expect
-    .poll(async () => (await saved()).lines.map((line) => line.finalGrams))
+    .poll(async () => (await atCounter(shop, order)).lines.map((line) => line.finalGrams))
     .toEqual([830, 760, 1040]);
 });
 

@@ -1,21 +1,25 @@
 import { expect, type Page } from '@playwright/test';
 import { chatOf } from '../support/chat.ts';
+import { storedOn } from '../support/device.ts';
 import {
   button,
+  choose,
   expectText,
   field,
+  goToCheckout,
   heading,
+  openTab,
   signInByCode,
   tap,
   tapAndConfirm,
-  goToCheckout,
 } from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';
+import { cutLineAt, loseEveryReply } from '../support/network.ts';
 import { about, placeOrder, sendRequest } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
 import type { World } from '../support/world.ts';
 
-const storedOn = (page: Page) => expect.poll(() => page.evaluate(() => JSON.stringify(localStorage)));
+const expectStored = (page: Page) => expect.poll(() => storedOn(page));
 const endSessionsOf = (world: World, { id }: { id: string }) =>
   world.sql('delete from private.sessions where profile_id = $1', [id]);
 
@@ -27,10 +31,10 @@ test('bad day: orders that were never opened show offline, as their list tells t
   const cancelled = await placeOrder(customer, shop);
   const page = await open(customer, '/account');
   const order = await placeOrder(customer, shop);
-  for (const { pickupCode } of [cancelled, order]) await storedOn(page).toContain(pickupCode);
+  for (const { pickupCode } of [cancelled, order]) await expectStored(page).toContain(pickupCode);
   await page.route('**/api/get_order', (route) => route.abort());
   await customer.call('cancel_order', about(cancelled));
-  await storedOn(page).toContain('cancelled');
+  await expectStored(page).toContain('cancelled');
 
   await page.route('**/api/*', (route) => route.abort());
   await page.goto('/orders');
@@ -54,7 +58,7 @@ test('bad day: a session that ends keeps the basket and the outbox for its accou
     await page.goto(`/orders/${order.id}/chat`);
     await field(page, 'Your message').fill(words);
     await tap(page, 'Send');
-    await storedOn(page).toContain('outbox');
+    await expectStored(page).toContain('outbox');
     await endSessionsOf(world, customer);
     await expectText(page, 'Your session has ended');
     await page.unrouteAll();
@@ -67,14 +71,14 @@ test('bad day: a session that ends keeps the basket and the outbox for its accou
   await inspect(page, 'session-ended');
   await signInByCode(page, world, customer.email);
   await expect.poll(chatOf(shop.owner, order, 'shop').texts).toEqual(['On my way']);
-  await storedOn(page).not.toContain('outbox');
+  await expectStored(page).not.toContain('outbox');
   await page.goto('/basket');
   await expect(button(page, 'More: Bavette')).toBeVisible();
 
   await writeUnsent('For nobody else');
   await signInByCode(page, world, 'next@example.com', { name: 'Bernard' });
   await expectText(page, 'Not allowed');
-  await storedOn(page).not.toMatch(/For nobody else|Bavette|Odette/);
+  await expectStored(page).not.toMatch(/For nobody else|Bavette|Odette/);
 });
 
 test('bad day: what is being typed when a session ends waits for its account alone', async ({
@@ -86,7 +90,7 @@ test('bad day: what is being typed when a session ends waits for its account alo
   const page = await open(customer, `/s/${shop.qrSlug}/request`);
   await field(page, 'Your meal').fill('A roast for Sunday');
   await field(page, 'Number of guests').fill('6');
-  await page.getByRole('radio', { name: '10:00' }).click();
+  await choose(page, '10:00');
   await page.route(
     '**/api/create_request',
     (route) => endSessionsOf(world, customer).then(() => route.continue()),
@@ -117,10 +121,10 @@ test('bad day: what is being typed when a session ends waits for its account alo
   await page.goto(`/s/${shop.qrSlug}/request`);
   await field(page, 'Your meal').fill('For nobody else');
   await endSessionsOf(world, customer);
-  await storedOn(page).toContain('For nobody else');
+  await expectStored(page).toContain('For nobody else');
   await signInByCode(page, world, 'next@example.com', { name: 'Bernard' });
   await expect(field(page, 'Your meal')).toBeEmpty();
-  await storedOn(page).not.toContain('For nobody else');
+  await expectStored(page).not.toContain('For nobody else');
 });
 
 test('bad day: a butcher whose session ends finds the proposal and its open sheet again', async ({
@@ -162,8 +166,8 @@ test('bad day: a basket filled after somebody else’s session ended outlives si
   await expectText(page, 'Your basket is kept');
   await signInByCode(page, world, 'next@example.com', { name: 'Bernard' });
   await expect(heading(page, 'Checkout')).toBeVisible();
-  await storedOn(page).toContain('Bavette');
-  await storedOn(page).not.toContain(customer.id);
+  await expectStored(page).toContain('Bavette');
+  await expectStored(page).not.toContain(customer.id);
 });
 
 test('bad day: an account whose deletion lost its reply is said to be deleted', async ({
@@ -171,14 +175,15 @@ test('bad day: an account whose deletion lost its reply is said to be deleted', 
   customer,
 }) => {
   const page = await open(customer, '/account/delete');
-  await page.route('**/api/delete_account', (route) => route.abort(), { times: 1 });
+  const reconnect = await cutLineAt(page, 'delete_account');
   await tapAndConfirm(page, 'Delete my account', 'Delete for good');
   await expectText(page, 'No connection');
+  await reconnect();
 
-  await page.route('**/api/delete_account', (route) => route.fetch().then(() => route.abort()));
+  await loseEveryReply(page, 'delete_account');
   await tapAndConfirm(page, 'Delete my account', 'Delete for good');
   await expectText(page, /Your account .* deleted/);
-  await storedOn(page).not.toContain(customer.id);
+  await expectStored(page).not.toContain(customer.id);
 });
 
 test('bad day: a link offers to switch account, and signing out offline ends the session later', async ({
@@ -199,7 +204,7 @@ test('bad day: a link offers to switch account, and signing out offline ends the
   await expectText(secondTab, other.email);
   await Promise.all([secondTab.waitForEvent('load'), tap(page, 'Switch account')]);
   await expect(field(secondTab, 'E-mail address')).toBeVisible();
-  await storedOn(secondTab).not.toContain(other.id);
+  await expectStored(secondTab).not.toContain(other.id);
   await secondTab.close();
   await signInByCode(page, world, customer.email);
   await expectText(page, order.pickupCode);
@@ -207,13 +212,13 @@ test('bad day: a link offers to switch account, and signing out offline ends the
 
   await page.goto('/shops');
   await expect(heading(page, 'Shops')).toBeVisible();
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await openTab(page, 'Account');
   await expect(button(page, 'Sign out')).toBeVisible();
   await page.context().setOffline(true);
   await expectText(page, /^Offline$/);
   await tapAndConfirm(page, 'Sign out');
   await expect(page).toHaveURL('/shops');
-  await storedOn(page).not.toContain(order.id);
+  await expectStored(page).not.toContain(order.id);
   await sessionsOf(customer).toHaveLength(2);
   await page.context().setOffline(false);
   await sessionsOf(customer).toHaveLength(1);

@@ -1,5 +1,15 @@
 import { expect } from '@playwright/test';
-import { button, expectText, field, heading, signInByCode, tap, tapAndConfirm } from '../support/gestures.ts';
+import {
+  button,
+  choose,
+  expectText,
+  field,
+  heading,
+  openTab,
+  signInByCode,
+  tap,
+  tapAndConfirm,
+} from '../support/gestures.ts';
 import { test } from '../support/journey.ts';
 import { placeOrder } from '../support/ordering.ts';
 import { tapToPrint } from '../support/printing.ts';
@@ -46,13 +56,13 @@ test('shop day: a colleague is invited, pauses new orders, and is removed', asyn
   await signInByCode(karim, world, 'karim@example.com', { name: 'Karim Saïdi' });
   await tap(karim, 'Join the team');
   await expect(button(karim, /Odette Martin/)).toBeVisible();
-  await karim.getByRole('tab', { name: 'Shop' }).click();
+  await openTab(karim, 'Shop');
   await karim.getByRole('switch', { name: 'Pause new orders' }).click();
   await expect(karim.getByRole('switch', { name: 'Pause new orders' })).toBeChecked();
   await expect(button(karim, /Takings|Staff|Shop profile|Opening hours/)).toHaveCount(0);
   await expectText(await open(customer, `/s/${shop.qrSlug}`), 'not taking new orders');
 
-  await karim.getByRole('tab', { name: 'Orders' }).click();
+  await openTab(karim, 'Orders');
   await tap(karim, 'Resume orders');
   await expect(button(karim, 'Resume orders')).toBeHidden();
   expect((await placeOrder(customer, shop)).state).toBe('paid');
@@ -70,12 +80,12 @@ test('shop day: a butcher who helps at a second shop switches between them, then
   await other.owner.call('invite_staff', { shopId: other.id, email: shop.owner.email });
   await shop.owner.call('answer_invitation', { shopId: other.id, accepts: true });
   const page = await open(shop.owner, '/counter/shop');
-  await page.getByRole('radio', { name: 'Maison Vernay' }).click();
+  await choose(page, 'Maison Vernay');
   await expect(button(page, 'Takings')).toBeVisible();
-  await page.getByRole('radio', { name: 'Chez Augustin' }).click();
+  await choose(page, 'Chez Augustin');
   await tapAndConfirm(page, 'Leave the team');
   await expect(heading(page, 'Orders')).toBeVisible();
-  await page.getByRole('tab', { name: 'Shop' }).click();
+  await openTab(page, 'Shop');
   await expect(heading(page, 'Maison Vernay')).toBeVisible();
   await expect(page.getByRole('radio')).toHaveCount(0);
 });

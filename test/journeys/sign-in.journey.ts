@@ -1,24 +1,13 @@
 import { expect } from '@playwright/test';
-import { expectText, field, heading, signInByCode, tap } from '../support/gestures.ts';
+import { plugInPasskeys, storedOn } from '../support/device.ts';
+import { expectText, field, heading, openTab, signInByCode, tap } from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';
 import { placeOrder } from '../support/ordering.ts';
 import { codeMailedTo } from '../support/people.ts';
 
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
-
 test('a passkey, added once the address is proved, signs in', async ({ open, world }) => {
   const page = await open(null, '/sign-in');
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('WebAuthn.enable');
-  await devtools.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
+  await plugInPasskeys(page);
   await signInByCode(page, world, 'odette@example.com', { name: 'Odette Martin' });
   await expect(heading(page, 'Shops')).toBeVisible();
   await openTab(page, 'Account');
@@ -36,10 +25,9 @@ test('a passkey, added once the address is proved, signs in', async ({ open, wor
 test('whoever signs in next finds nothing of the last person’s', async ({ open, world, shop, customer }) => {
   const order = await placeOrder(customer, shop);
   const page = await open(customer, `/s/${shop.qrSlug}`);
-  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
   await tap(page, 'Add Bavette');
   await page.goto('/orders');
-  await expect.poll(stored).toContain(order.id);
+  await expect.poll(() => storedOn(page)).toContain(order.id);
 
   await openTab(page, 'Account');
   await tap(page, 'Sign out');
@@ -47,7 +35,7 @@ test('whoever signs in next finds nothing of the last person’s', async ({ open
   await openTab(page, 'Orders');
   await signInByCode(page, world, 'next@example.com', { name: 'Bernard' });
   await expectText(page, 'No orders yet');
-  expect(await stored()).not.toMatch(new RegExp(`${order.id}|${customer.email}|Bavette`));
+  expect(await storedOn(page)).not.toMatch(new RegExp(`${order.id}|${customer.email}|Bavette`));
   await page.goto('/basket');
   await expectText(page, 'Your basket is empty');
 });

@@ -8,6 +8,7 @@ import {
   field,
   goToCheckout,
   heading,
+  openTab,
   payWith,
   sheet,
   tap,
@@ -15,6 +16,7 @@ import {
   text,
 } from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';
+import { cutLineAt } from '../support/network.ts';
 import { about, makeReady, placeOrder } from '../support/ordering.ts';
 import { codeMailedTo } from '../support/people.ts';
 import { uploadPhoto } from '../support/photos.ts';
@@ -29,7 +31,7 @@ test('bad day: a double tap is one tap, except on a stepper', async ({ open, wor
 
   await doubleTap(page, 'Add Bavette');
   await expect(button(page, /^Bavette, 100/)).toBeVisible();
-  await page.getByRole('tab', { name: 'Family meals' }).click();
+  await openTab(page, 'Family meals');
   await tap(page, 'Add Poulet rôti');
   await tap(page, 'Add Rôti de porc');
   await tap(page, /^Basket/);
@@ -52,10 +54,11 @@ test('bad day: a double tap is one tap, except on a stepper', async ({ open, wor
 test('bad day: an error comes into view, and goes with its cause', async ({ open, shop, customer }) => {
   const order = await placeOrder(customer, shop);
   const page = await open(customer, `/orders/${order.id}`, { viewport: { width: 390, height: 500 } });
-  await page.route('**/api/cancel_order', (route) => route.abort());
+  const reconnect = await cutLineAt(page, 'cancel_order');
   await doubleTap(page, 'Cancel the order');
   await tap(sheet(page), 'Cancel the order');
   await expect(text(page, 'No connection')).toBeInViewport({ ratio: 1 });
+  await reconnect();
   await expectText(page, 'It is back, so you can try again');
   await expect(text(page, 'No connection')).toBeHidden();
   await shop.owner.call('start_preparing', about(order));
@@ -86,7 +89,7 @@ test('bad day: Back closes a sheet or a photo, on a cold link and after a reload
     await page.goBack();
     await expect(sheet(page)).toBeHidden();
     await expect(button(page, name)).toBeVisible();
-    expect(page.url()).toBe(url);
+    await expect(page).toHaveURL(url);
   }
 
   await openAndGoBack('Edit my details');

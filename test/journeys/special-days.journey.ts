@@ -5,13 +5,17 @@ import {
   expectText,
   field,
   heading,
+  main,
+  openTab,
+  PAY,
   payWith,
+  radio,
   sheet,
   tap,
   tapAndConfirm,
   text,
 } from '../support/gestures.ts';
-import { inspect, TABLET, test } from '../support/journey.ts';
+import { FRENCH, inspect, TABLET, test } from '../support/journey.ts';
 import { mailText } from '../support/notifications.ts';
 import { fromCatalog, takeOrder } from '../support/order-book.ts';
 import { propose, sendRequest, about, pieces, placeOrder, weightsOf } from '../support/ordering.ts';
@@ -19,8 +23,6 @@ import { signUp } from '../support/people.ts';
 import { addProduct, LYON, openShop } from '../support/shops.ts';
 import { FEAST_SLOT, book, FEAST_HOLD, planFeast, specialDay } from '../support/special-days.ts';
 
-const PAY = 'Order with obligation to pay';
-const radio = (scope, name) => scope.getByRole('radio', { name });
 const date = (scope, name) => scope.getByRole('checkbox', { name });
 
 async function saveCard(page, card) {
@@ -84,7 +86,7 @@ test('special days: from an order on 25 November to its receipt on 24 December',
   await tap(ditherer, 'Add Chapon');
 
   world.clock.set('2027-12-21T09:00:00Z');
-  await expect(page.getByRole('main')).toContainText('Authorization on your card€86.25');
+  await expect(main(page)).toContainText('Authorization on your card€86.25');
   const drawn = await (await latecomer.request.get(`/s/${shop.qrSlug}`)).text();
   expect(drawn).toMatch(/"(Add|Ajouter) Bavette"/);
   expect(drawn).not.toMatch(/"(Add|Ajouter) Chapon"/);
@@ -110,7 +112,7 @@ test('special days: from an order on 25 November to its receipt on 24 December',
 
 test('special days: the owner plans them, and copies them the next year', async ({ open, world, shop }) => {
   const page = await open(shop.owner, '/counter/slots');
-  await page.getByRole('tab', { name: 'Special days' }).click();
+  await openTab(page, 'Special days');
   await tap(page, 'Add special days');
   await tap(page, 'Save');
   await expectText(page, 'Choose at least one day.');
@@ -214,7 +216,7 @@ test('special days: an order is moved to them, enlarged and given another card',
   await saveCard(page, 'approve');
   await expectText(page, 'New card saved');
   world.clock.set(FEAST_HOLD);
-  await expect(page.getByRole('main')).toContainText('Authorization on your card€34.50');
+  await expect(main(page)).toContainText('Authorization on your card€34.50');
 });
 
 test('special days: wine added within what was agreed asks for an age, and for no card', async ({
@@ -244,7 +246,7 @@ test('special days: a proposal for them is paid by saving the card', async ({ op
   await planFeast(shop);
   const proposal = await propose(shop, await sendRequest(customer, shop, FEAST_SLOT));
   await customer.call('accept_proposal', { ...about(proposal), estimateCents: 4200 });
-  const page = await open(customer, `/orders/${proposal.id}`, { locale: 'fr-FR' });
+  const page = await open(customer, `/orders/${proposal.id}`, FRENCH);
   await expectText(page, /48,30\s€ au plus y seront réservés le samedi 13 février/);
   await tap(page, /^S’il manque un article/);
   await radio(page, 'M’en passer').click();

@@ -1,10 +1,10 @@
 import { expect, type Page } from '@playwright/test';
-import { button, expectText, field, heading, sheet, tap } from '../support/gestures.ts';
-import { inspect, TABLET, test } from '../support/journey.ts';
+import { enlargeText } from '../support/device.ts';
+import { button, choose, expectText, field, heading, openTab, row, sheet, tap } from '../support/gestures.ts';
+import { FRENCH, inspect, TABLET, test } from '../support/journey.ts';
 import { FAMILIES, fillShelves } from '../support/shelves.ts';
 import { addProduct } from '../support/shops.ts';
 
-const row = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 const search = (page: Page) => page.getByRole('searchbox');
 
 /** How far under the pinned tabs a family's heading stands. */
@@ -31,7 +31,7 @@ test('any of 14 families is two taps away among 2,000 products, and search stays
     family: 'Porc',
     section: 'grill',
   });
-  const page = await open(null, `/s/${shop.qrSlug}`, { locale: 'fr-FR' });
+  const page = await open(null, `/s/${shop.qrSlug}`, FRENCH);
   await expect(heading(page, FAMILIES[0])).toBeInViewport();
   await tap(page, 'Rayons');
   await expect(button(sheet(page), FAMILIES.at(-1))).toBeInViewport();
@@ -39,7 +39,7 @@ test('any of 14 families is two taps away among 2,000 products, and search stays
   await tap(sheet(page), 'Fermer');
 
   for (const family of ['Cave', 'Veau', 'Traiteur']) {
-    if (family === 'Traiteur') await page.getByRole('tab', { name: 'Colis' }).click();
+    if (family === 'Traiteur') await openTab(page, 'Colis');
     await tap(page, 'Rayons');
     await tap(sheet(page), family);
     await expect.poll(() => gapAbove(page, family)).toBe(16);
@@ -87,9 +87,9 @@ test('a product opens with all about it, and two lines of it differ by their cho
 
   await button(page, 'See Rosbif').click({ position: { x: 30, y: 30 } });
   await expect(sheet(page)).toContainText(/barded and tied.Origin: AubracAllergens: mustard/);
-  await page.getByRole('radio', { name: 'Barded' }).click();
+  await choose(page, 'Barded');
   await page.getByRole('checkbox', { name: 'Vacuum-packed' }).click();
-  await page.getByRole('radio', { name: 'Plain' }).click();
+  await choose(page, 'Plain');
   await tap(sheet(page), 'More: Rosbif');
   await field(page, /^A note/).fill('In two halves');
   await inspect(page, 'shop-product');
@@ -115,10 +115,10 @@ test('a product opens with all about it, and two lines of it differ by their cho
   await inspect(page, 'shop-wide');
 
   await page.setViewportSize({ width: 360, height: 640 });
-  await page.getByRole('tab', { name: 'Boxes' }).click();
+  await openTab(page, 'Boxes');
   await tap(page, 'Add Colis barbecue');
   await page.emulateMedia({ colorScheme: 'dark' });
-  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await enlargeText(page);
   await button(page, 'More: Colis barbecue').scrollIntoViewIfNeeded();
   await inspect(page, 'shop-large-text');
   await button(page, 'See Colis barbecue').press('Enter');

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { WEB_DIR } from '../support/build-web-app.ts';
-import { addBeef, button, expectText, goToCheckout, heading, tap } from '../support/gestures.ts';
+import { addBeef, button, expectText, goToCheckout, heading, PAY, tap } from '../support/gestures.ts';
 import { test as base, inspect } from '../support/journey.ts';
-import { finalize } from '../support/ordering.ts';
+import { atCounter, finalize } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
 import { openShop } from '../support/shops.ts';
 import { interceptStripeJs } from '../support/stripe/stripe-js.ts';
@@ -32,7 +32,7 @@ test('on Stripe’s pages: a decline, then 3-D Secure, then the saved card for a
 
   await addBeef(page);
   await goToCheckout(page);
-  await tap(page, 'Order with obligation to pay');
+  await tap(page, PAY);
   await stripes.getByLabel('decline').check();
   expect(await optionsGiven()).toMatchObject({
     publishableKey: world.stripe.keys.STRIPE_PUBLISHABLE_KEY,
@@ -44,15 +44,15 @@ test('on Stripe’s pages: a decline, then 3-D Secure, then the saved card for a
   await tap(ours, 'Authorize €17.25');
   await expectText(page, 'Your card was declined: insufficient funds.');
 
-  await tap(page, 'Order with obligation to pay');
+  await tap(page, PAY);
   await stripes.getByLabel('challenge').check();
   await stripes.getByLabel('keep').check();
   await tap(ours, 'Authorize €17.25');
   await tap(stripes, 'confirm');
   await expect(heading(page, 'Confirmed')).toBeVisible();
 
-  const order = await shop.owner.call('get_order', { orderId: page.url().split('/').at(-1), side: 'shop' });
-  await finalize(shop, order, 650);
+  const [order] = (await customer.call('list_orders', {})).orders;
+  await finalize(shop, await atCounter(shop, order), 650);
   await tap(page, /^Approve/);
   await stripes.getByLabel('saved').check();
   expect(await optionsGiven()).toMatchObject({ amount: 225, captureMethod: 'automatic' });

@@ -2,27 +2,22 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import {
   button,
+  choose,
   doubleTap,
   expectText,
   field,
   sheet,
+  tabTo,
   tap,
   tapAndConfirm,
   text,
 } from '../support/gestures.ts';
 import { inspect, TABLET, test } from '../support/journey.ts';
+import { loseReply } from '../support/network.ts';
 import { fromCatalog, takeOrder, telephoneOrder } from '../support/order-book.ts';
-import { about, grams } from '../support/ordering.ts';
+import { about, atCounter, grams } from '../support/ordering.ts';
 import { addProduct } from '../support/shops.ts';
-import {
-  addLine,
-  choose,
-  contactSearch,
-  fillIn,
-  ordersOf,
-  productSearch,
-  reread,
-} from '../support/taking.ts';
+import { addLine, contactSearch, fillIn, ordersOf, productSearch } from '../support/taking.ts';
 
 const addHam = (world, shop) =>
   addProduct(world, shop.id, {
@@ -66,7 +61,7 @@ test('order book: a known contact’s three lines take at most 12 taps', async (
   await tap(page, 'New order');
   await expect(contactSearch(page)).toBeFocused();
   await page.keyboard.type('998');
-  expect(await contactSearch(page).inputValue()).toBe('3998');
+  await expect(contactSearch(page)).toHaveValue('3998');
   await tap(page, /^Mme D’Arcy/);
   await expectText(page, 'Has already ordered for Saturday 16 January');
   await page.keyboard.type('bav');
@@ -106,10 +101,6 @@ test('order book: a known contact’s three lines take at most 12 taps', async (
   });
 
   await test.step('the next call, from the keyboard alone', async () => {
-    const tabTo = async (target) => {
-      while (!(await target.evaluate((element) => element.matches(':focus'))))
-        await page.keyboard.press('Tab');
-    };
     await page.keyboard.type('M. Roux 06 39 98 00 07');
     await page.keyboard.press('ArrowDown');
     await page.keyboard.press('Enter');
@@ -181,8 +172,8 @@ test('order book: the last order comes at today’s prices, and warnings never s
     await tap(page, 'Correct or erase the contact');
     await tapAndConfirm(page, 'Erase the contact');
     await expect(contactSearch(page)).toHaveValue('');
-    expect((await reread(shop, former)).customerName).toBeNull();
-    expect(await page.evaluate('localStorage["personal:contacts"]')).not.toContain('Parti');
+    expect((await atCounter(shop, former)).customerName).toBeNull();
+    await expect.poll(() => page.evaluate('localStorage["personal:contacts"]')).not.toContain('Parti');
   });
 
   await test.step('a regular who rings about their order is led to it, and leaves no draft', async () => {
@@ -257,7 +248,7 @@ test('order book: an order survives a reload, a second call, a lost reply and a 
   });
 
   await test.step('a double tap, and a lost reply', async () => {
-    await page.route('/api/take_order', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await loseReply(page, 'take_order');
     await doubleTap(page, 'Save the order');
     await expectText(page, /Order no.\s1 saved/);
     expect(await names()).toEqual(['M. Noir']);

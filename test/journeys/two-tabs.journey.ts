@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
-import { button, expectText, tap } from '../support/gestures.ts';
+import { button, expectText, openTab, tap } from '../support/gestures.ts';
 import { test } from '../support/journey.ts';
 
 test('two browser tabs fill one basket', async ({ open, shop }) => {
   const first = await open(null, `/s/${shop.qrSlug}`);
   const second = await first.context().newPage();
   await second.goto(first.url());
-  await second.getByRole('tab', { name: 'Family meals' }).click();
+  await openTab(second, 'Family meals');
 
   await tap(first, 'Add Bavette');
   await expect(button(second, /^Basket/)).toBeVisible();

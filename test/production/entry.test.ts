@@ -12,7 +12,6 @@ import { listenAs } from '../support/sockets.ts';
 import { deliverWebhook } from '../support/stripe/world.ts';
 import { startWorld } from '../support/world.ts';
 
-const SOON = { timeout: 15_000 };
 const ODETTE = { email: 'odette@example.com', language: 'fr' } as const;
 
 const test = base.extend<{ unbuilt: Deployment; deployment: Deployment }>({
@@ -88,7 +87,7 @@ test('two servers migrate one empty database together, then act as one', async (
 /** Lets the held mail go on only once the server has closed its door. */
 async function terminateWhile(release: () => void, server) {
   const exitCode = server.stop();
-  await expect.poll(() => fetch(`${server.url}/health`).catch(() => 'closed'), SOON).toBe('closed');
+  await expect.poll(() => fetch(`${server.url}/health`).catch(() => 'closed')).toBe('closed');
   release();
   expect(await exitCode).toBe(0);
 }
@@ -113,8 +112,8 @@ test('a job sends a deferred mail again, and SIGTERM lets it finish', async ({
   deployment.smtp.refuseNext(451, '4.7.1 Try again later');
   const server = await deployment.start({ DATABASE_URL: world.settings.databaseUrl });
   const unsent = () => world.sql('select from private.pending_mails');
-  await expect.poll(() => server.logs.join(), SOON).toContain('Try again later');
-  await expect.poll(unsent, SOON).toHaveLength(1);
+  await expect.poll(() => server.logs.join()).toContain('Try again later');
+  await expect.poll(unsent).toHaveLength(1);
 
   const held = deployment.smtp.holdNext();
   await world.sql('update private.pending_mails set due_at = created_at');
@@ -132,7 +131,7 @@ test('/health follows the database down and up again', async ({ deployment }) =>
   await deployment.database.setReachable(false);
   expect(await health()).toBe(503);
   await deployment.database.setReachable(true);
-  await expect.poll(health, SOON).toBe(200);
+  await expect.poll(health).toBe(200);
 });
 
 test('the limit on codes counts the real caller, whatever X-Forwarded-For claims', async ({ deployment }) => {

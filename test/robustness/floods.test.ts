@@ -10,8 +10,6 @@ import { placeOrder } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
 import { picture, uploadPhoto } from '../support/photos.ts';
 
-const PATIENCE = { timeout: 10_000 };
-
 const post = (world, name: string, payload, headers = {}) =>
   world.server.http.inject({ method: 'POST', url: `/api/${name}`, payload, headers });
 
@@ -65,13 +63,13 @@ test('large bodies are taken a few at a time, the rest is refused unread, and ch
   const refusals = [];
   const announce = (person) => announceUpload(world, person, refusals);
   const uploads = Array.from({ length: 10 }, () => announce(customer));
-  await expect.poll(() => refusals, PATIENCE).toEqual([{ code: 'rate_limited', retryAfterSeconds: 5 }]);
+  await expect.poll(() => refusals).toEqual([{ code: 'rate_limited', retryAfterSeconds: 5 }]);
   uploads.push(...(await Array.fromAsync({ length: 38 }, () => signUp(world))).map(announce));
-  await expect.poll(() => refusals.slice(1), PATIENCE).toEqual([{ code: 'busy', retryAfterSeconds: 5 }]);
+  await expect.poll(() => refusals.slice(1)).toEqual([{ code: 'busy', retryAfterSeconds: 5 }]);
   const order = await placeOrder(customer, shop);
 
   for (const upload of uploads) upload.destroy();
-  await expect.poll(() => codeOf(uploadPhoto(customer, { orderId: order.id })), PATIENCE).toBe('ok');
+  await expect.poll(() => codeOf(uploadPhoto(customer, { orderId: order.id }))).toBe('ok');
 });
 
 test('somebody who hangs up while others’ photos go first can send again at once', async ({
@@ -116,10 +114,10 @@ test('the health check gives up on a database that is frozen', async ({ world })
   onTestFinished(() => server.close().then(() => void relay.close()));
   const health = async () => (await server.http.inject('/health')).statusCode;
 
-  await expect.poll(health, PATIENCE).toBe(200);
+  await expect.poll(health).toBe(200);
   const frost = Promise.withResolvers();
   thawed = frost.promise;
   expect(await health()).toBe(503);
   frost.resolve();
-  await expect.poll(health, PATIENCE).toBe(200);
+  await expect.poll(health).toBe(200);
 });

@@ -6,7 +6,7 @@ import { expect, onTestFinished } from 'vitest';
 import { test } from '../support/api-test.ts';
 import { chatOf } from '../support/chat.ts';
 import { around, cutOff } from '../support/interference.ts';
-import { addPhone, headlinesTo, mailText } from '../support/notifications.ts';
+import { addPhone, headlinesTo, mailText, repeatNotice } from '../support/notifications.ts';
 import { operate } from '../support/operator.ts';
 import { makeReady, placeOrder, propose, sendRequest } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
@@ -18,14 +18,6 @@ const PATIENCE = { timeout: 11_000 };
 
 const failingWork = async (world, { qrSlug }) =>
   (await operate(world, 'See failing work')).filter(({ slug }) => slug === qrSlug);
-
-const repeatNotice = (world, order, event: string, count: number) =>
-  world.sql(
-    `insert into notifications (order_id, customer_id, shop_id, side, event, created_at, due_at)
-     select order_id, customer_id, shop_id, side, event, created_at, due_at
-     from notifications, generate_series(1, $3) where order_id = $1 and event = $2`,
-    [order.id, event, count],
-  );
 
 /** Starts the jobs as production does, with one of a stand-in's methods hanging until the test is over. */
 async function runWhileHanging(world, standIn, method: string) {

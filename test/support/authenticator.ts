@@ -19,8 +19,10 @@ export function createAuthenticator(origin: string, relyingParty = 'localhost') 
 
   const dataWith = (flags: number, ...rest: Buffer[]) =>
     Buffer.concat([hash('sha256', relyingParty, 'buffer'), Buffer.of(flags, 0, 0, 0, 0), ...rest]);
-  const clientDataOf = (type: string, { options }: Challenge) =>
-    Buffer.from(JSON.stringify({ type, origin, challenge: (options as { challenge: string }).challenge }));
+  const clientDataOf = (type: string, { options }: Challenge, from = origin) =>
+    Buffer.from(
+      JSON.stringify({ type, origin: from, challenge: (options as { challenge: string }).challenge }),
+    );
   function answer({ challengeId }: Challenge, parts: Record<string, Buffer>) {
     const response = Object.fromEntries(
       Object.entries(parts).map(([name, bytes]) => [name, bytes.toString('base64url')]),
@@ -45,8 +47,8 @@ export function createAuthenticator(origin: string, relyingParty = 'localhost') 
         attestationObject: Buffer.concat([UNATTESTED_PREFIX, Buffer.of(data.length), data]),
       });
     },
-    signIn(challenge: Challenge) {
-      const clientDataJSON = clientDataOf('webauthn.get', challenge);
+    signIn(challenge: Challenge, from = origin) {
+      const clientDataJSON = clientDataOf('webauthn.get', challenge, from);
       const authenticatorData = dataWith(PRESENT_AND_VERIFIED);
       const signed = Buffer.concat([authenticatorData, hash('sha256', clientDataJSON, 'buffer')]);
       return answer(challenge, {

@@ -1,16 +1,25 @@
 import { TEST_CARDS, type CardBehaviour } from '@butcher/dev/stand-ins/test-cards';
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
 import { codeMailedTo } from './people.ts';
 import type { World } from './world.ts';
 
 type Scope = Page | Locator;
 type Name = string | RegExp;
 
+export const PAY = 'Order with obligation to pay';
+
 export const button = (scope: Scope, name: Name) => scope.getByRole('button', { name, exact: true });
 export const field = (scope: Scope, name: Name) => scope.getByRole('textbox', { name, exact: true });
 export const heading = (scope: Scope, name: Name) => scope.getByRole('heading', { name, exact: true });
+export const checkbox = (scope: Scope, name: Name) => scope.getByRole('checkbox', { name, exact: true });
+export const radio = (scope: Scope, name: Name) => scope.getByRole('radio', { name });
+export const row = (scope: Scope, name: Name) => scope.getByRole('group', { name, exact: true });
+export const main = (page: Page) => page.getByRole('main');
 export const sheet = (page: Page) => page.getByRole('dialog').last();
+
 export const tap = (scope: Scope, name: Name) => button(scope, name).click();
+export const choose = (scope: Scope, name: Name) => radio(scope, name).click();
+export const openTab = (page: Page, name: Name) => page.getByRole('tab', { name }).click();
 
 /** Screens further down the stack stay in the page, hidden, so this looks only at what shows. */
 export const text = (scope: Scope, words: Name) => scope.getByText(words).filter({ visible: true });
@@ -20,6 +29,21 @@ export const expectText = (scope: Scope, words: Name) => expect(text(scope, word
 export async function tapAndConfirm(page: Page, name: Name, confirm = name) {
   await tap(page, name);
   await tap(sheet(page), confirm);
+}
+
+/** Taps a button that asks for a file, and gives it one. */
+export async function tapToGiveFile(page: Page, name: Name, file: Parameters<FileChooser['setFiles']>[0]) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, name)]);
+  await chooser.setFiles(file);
+}
+
+/** Presses Tab until the focus is there. */
+export async function tabTo(target: Locator) {
+  await expect(target).toBeVisible();
+  for (let tabs = 0; !(await target.evaluate((element) => element.matches(':focus'))); tabs++) {
+    expect(tabs).toBeLessThan(40);
+    await target.page().keyboard.press('Tab');
+  }
 }
 
 export async function payWith(page: Page, card: CardBehaviour, { save = false } = {}) {
@@ -57,7 +81,7 @@ export async function addBeef(page: Page) {
 export async function goToCheckout(page: Page, time = '09:00') {
   await tap(page, /^Basket/);
   await tap(page, 'Choose a pickup time');
-  await page.getByRole('radio', { name: time }).click();
+  await choose(page, time);
 }
 
 /** Two taps on one spot, whatever has come under it by the second. */

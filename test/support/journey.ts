@@ -1,10 +1,14 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { AxeBuilder } from '@axe-core/playwright';
+import { MINUTE, SECOND } from '@butcher/server/platform/time/durations';
+import { parisDate } from '@butcher/server/platform/time/paris';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { WEB_DIR } from './build-web-app.ts';
 import { signUp, type Person } from './people.ts';
 import { openShop, type TestShop } from './shops.ts';
 import { startWorld, type World } from './world.ts';
 
+export const FRENCH = { locale: 'fr-FR' };
 export const TABLET = { viewport: { width: 1180, height: 820 } };
 
 /** Chromium's own lines about a request that was refused or cut off, which journeys cause on purpose. */
@@ -42,8 +46,23 @@ export async function signedInState(world: World, { token, call }: Pick<Person, 
   };
 }
 
+/** The server's clock is the test's, but a browser keeps the real one, and reads everything again at its midnight. */
+async function letMidnightPass(): Promise<void> {
+  const dayIn = (ms: number) => parisDate(new Date(Date.now() + ms));
+  while (dayIn(-10 * SECOND) !== dayIn(45 * SECOND)) await sleep(SECOND);
+}
+
+interface Fixtures {
+  clearOfMidnight: void;
+  world: World;
+  shop: TestShop;
+  customer: Person;
+  open: Open;
+}
+
 /** Each journey has its own database and server, and fails on any error in a page's console. */
-export const test = base.extend<{ world: World; shop: TestShop; customer: Person; open: Open }>({
+export const test = base.extend<Fixtures>({
+  clearOfMidnight: [({}, provide) => letMidnightPass().then(provide), { auto: true, timeout: 2 * MINUTE }],
   world: async ({}, provide) => {
     const world = await startWorld({ webDir: WEB_DIR });
     world.server.startJobs();

@@ -1,5 +1,4 @@
 import type { Person } from './people.ts';
-import type { TestShop } from './shops.ts';
 import type { World } from './world.ts';
 
 interface Known {
@@ -7,9 +6,6 @@ interface Known {
 }
 
 export const read = (customer: Person, order: Known) => customer.call('get_order', { orderId: order.id });
-
-export const atCounter = (shop: TestShop, order: Known) =>
-  shop.owner.call('get_order', { orderId: order.id, side: 'shop' });
 
 /** Sets the clock to `later` milliseconds after `instant`, and runs what is then due. */
 export async function reach(world: World, instant: string, later = 0) {

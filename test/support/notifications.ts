@@ -10,6 +10,15 @@ export async function addPhone(world: World, person: Person, token = `ExponentPu
   return { token, pushes, events: () => pushes().map(({ data }) => data.event) };
 }
 
+/** Records `count` more of an order's notifications of that event. */
+export const repeatNotice = (world: World, order: { id: string }, event: string, count: number) =>
+  world.sql(
+    `insert into notifications (order_id, customer_id, shop_id, side, event, created_at, due_at)
+     select order_id, customer_id, shop_id, side, event, created_at, due_at
+     from notifications, generate_series(1, $3) where order_id = $1 and event = $2`,
+    [order.id, event, count],
+  );
+
 /** Oldest first, without the sign-in codes. */
 export const mailsTo = (world: World, person: { email: string }) =>
   world.mailer.mails.filter(({ to, subject }) => to === person.email && !/\bcode\b/.test(subject));

@@ -33,14 +33,9 @@ export const guests = (itemId: string, quantity: number): BasketLine => ({
   note: null,
 });
 
-async function submit(url: string, form: object) {
-  const response = await fetch(url, {
-    method: 'POST',
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify(form),
-  });
-  return (await response.json()) as { methodToken: string };
-}
+/** Sends the form of one of the local gateway's pages. */
+export const submit = (url: string, form: object) =>
+  fetch(url, { method: 'POST', headers: { 'content-type': 'application/json' }, body: JSON.stringify(form) });
 
 /** Opens a payment session and fills in the gateway's card page. */
 export async function enterCard(
@@ -54,7 +49,8 @@ export async function enterCard(
     amountCents,
     ...session,
   });
-  const { methodToken } = await submit(url, { number: TEST_CARDS[card] });
+  const answer = await submit(url, { number: TEST_CARDS[card] });
+  const { methodToken } = (await answer.json()) as { methodToken: string };
   return { sessionId, methodToken, amountCents };
 }
 
@@ -105,6 +101,10 @@ export const placeOrder = async (customer: Caller, shop: TestShop, basket?: Bask
 
 export const about = (order: Order) => ({ orderId: order.id, version: order.version });
 
+/** The order as its shop sees it now. */
+export const atCounter = (shop: TestShop, order: { id: string }) =>
+  shop.owner.call('get_order', { orderId: order.id, side: 'shop' });
+
 /** One weight for each line, in order: null for a line that is not weighed. */
 export const weightsOf = (order: Order, ...weights: (number | null | 'unavailable')[]) => ({
   ...about(order),
@@ -122,6 +122,12 @@ export const finalize = (shop: TestShop, ...weighing: Parameters<typeof weightsO
 export async function makeReady(shop: TestShop, order: Order) {
   await finalize(shop, order, ...order.lines.map((line) => line.grams));
   return shop.owner.call('mark_ready', about(order));
+}
+
+/** Takes an order, as its customer was given it, through to collected. */
+export async function collect(shop: TestShop, order: Order) {
+  await makeReady(shop, order);
+  return shop.owner.call('collect_order', { orderId: order.id, pickupCode: order.pickupCode! });
 }
 
 export async function paySupplement(customer: Caller, order: Order, card?: CardBehaviour) {

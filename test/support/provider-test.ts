@@ -1,7 +1,7 @@
 import { HOUR } from '@butcher/server/platform/time/durations';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { operate } from './operator.ts';
-import { finalize, freeSlots, grams, orderOf } from './ordering.ts';
+import { atCounter, finalize, freeSlots, grams, orderOf } from './ordering.ts';
 import { signUp } from './people.ts';
 import { openShop } from './shops.ts';
 
@@ -44,7 +44,7 @@ export function tradeOn(start, onStart) {
     );
   }
   const weighed = async () => finalize(shop, await place(), 520);
-  const reread = ({ id }) => shop.owner.call('get_order', { orderId: id, side: 'shop' });
+  const reread = (order) => atCounter(shop, order);
   const cancel = ({ id }) =>
     shop.owner.call('cancel_order', { orderId: id, side: 'shop', reason: 'The cold room failed' });
   const entries = () => world.sql('select * from ledger where shop_id = $1 order by id', [shop.id]);

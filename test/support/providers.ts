@@ -2,11 +2,9 @@
 import { actOutside } from '@butcher/dev/stand-ins/gateway-dashboard';
 import { openGatewayRecords } from '@butcher/dev/stand-ins/local-gateway';
 import { TEST_CARDS } from '@butcher/dev/stand-ins/test-cards';
+import { submit } from './ordering.ts';
 import { deliverWebhook, secretsIn, startStripeWorld } from './stripe/world.ts';
 import { startWorld } from './world.ts';
-
-const submit = (url, form) =>
-  fetch(url, { method: 'POST', headers: { 'content-type': 'application/json' }, body: JSON.stringify(form) });
 
 async function local() {
   const world = await startWorld();

@@ -1,11 +1,11 @@
 import type { Order } from '@butcher/core/contract/orders';
 import { operate } from './operator.ts';
-import { about } from './ordering.ts';
+import { about, atCounter } from './ordering.ts';
 import type { TestShop } from './shops.ts';
 import type { World } from './world.ts';
 
 export async function refund(shop: TestShop, order: Order, amountCents: number, reason = 'Too much fat') {
-  const current = await shop.owner.call('get_order', { orderId: order.id, side: 'shop' });
+  const current = await atCounter(shop, order);
   return shop.owner.call('refund_order', { ...about(current), amountCents, reason });
 }
 

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { SampleBox, SampleProduct } from '@butcher/dev/samples/products';
+import { addSampleShops } from '@butcher/dev/samples/shops';
+import { openDatabase } from '@butcher/server/platform/db/database';
 import type { Shops } from '@butcher/server/platform/db/schema.generated';
 import { query } from '@butcher/server/platform/db/statements';
 import type { Compilable, Updateable } from 'kysely';
@@ -113,6 +115,12 @@ export async function openShop(
       ],
     }),
   };
+}
+
+/** The shops that `npm run dev` opens with. */
+export async function openSampleShops(world: World): Promise<void> {
+  const db = openDatabase(world.settings, world.clock);
+  await db.asOwner().transaction(addSampleShops).finally(db.close);
 }
 
 export async function hireStaff(world: World, shop: { id: string }) {

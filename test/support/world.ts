@@ -13,9 +13,9 @@ import { createServer } from '@butcher/server/create-server';
 import type { Settings } from '@butcher/server/platform/settings';
 import type { Push } from '@butcher/server/ports/push-sender';
 import Fastify from 'fastify';
-import getPort from 'get-port';
 import pg from 'pg';
 import { createTestClock } from './clock.ts';
+import { reservePort } from './ports.ts';
 
 const MAP_TILE = `<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256">
   <rect width="256" height="256" fill="#e8e6df" stroke="#fff" stroke-width="6"/></svg>`;
@@ -26,9 +26,8 @@ export type World = Awaited<ReturnType<typeof startWorld>>;
 export async function startWorld(overrides: Partial<Settings> = {}, dump?: string) {
   const database = await createThrowawayDatabase();
   if (dump) await runOn(database.url, dump);
-  const [port, standInPort] = [await getPort(), await getPort()];
-  const url = `http://localhost:${port}`;
-  const standInUrl = `http://localhost:${standInPort}`;
+  const [port, standInPort] = [await reservePort(), await reservePort()];
+  const [url, standInUrl] = [port.url, standInPort.url];
   const settings = localSettings({
     databaseUrl: database.url,
     publicUrl: url,
@@ -51,7 +50,7 @@ export async function startWorld(overrides: Partial<Settings> = {}, dump?: strin
   serveCardPages(standIns, records, settings.webOrigins);
   serveDashboard(standIns, { records, clock, sendWebhook: server.followPayment });
   standIns.get('/tiles/*', (_, reply) => reply.type('image/svg+xml').send(MAP_TILE));
-  await Promise.all([server.http.listen({ port }), standIns.listen({ port: standInPort })]);
+  await Promise.all([port.giveTo(server.http), standInPort.giveTo(standIns)]);
   const operator = new pg.Pool({ connectionString: database.url, max: 1 }).on('error', () => undefined);
 
   /** Straight SQL as the database's owner, as the operator would run it. */

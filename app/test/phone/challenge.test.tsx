@@ -1,11 +1,10 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { stage, startApp } from '../start-app';
+import { stage, startApp, tap } from '../start-app';
 
 const requests = jest.spyOn(globalThis, 'fetch');
 const abandons = () => requests.mock.calls.filter(([url]) => String(url).endsWith('/abandon_payment'));
-const tap = async (name, role = 'button') => userEvent.press(await screen.findByRole(role, { name }));
 const partOfSheet = (type) => screen.queryAllByLabelText('Secure payment').find((each) => each.type === type);
 
 test('a bank’s challenge outlasts a link, and Back asks before it abandons it', async () => {

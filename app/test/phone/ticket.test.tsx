@@ -1,10 +1,8 @@
 import { expect, jest, test } from '@jest/globals';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import { Linking, Platform } from 'react-native';
-import { stage, startApp } from '../start-app';
-
-const tap = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+import { stage, startApp, tap } from '../start-app';
 
 test('the pickup ticket leads to the phone’s maps and to its calendar', async () => {
   const { id, shop, slotStart } = stage.orders.paid;

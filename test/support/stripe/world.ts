@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { connectStripe } from '@butcher/production/stripe/connect';
 import { createServer } from '@butcher/server/create-server';
-import getPort from 'get-port';
 import Stripe from 'stripe';
+import { reservePort } from '../ports.ts';
 import { startWorld } from '../world.ts';
 import { startStripeApi } from './api.ts';
 import { createStripeRecords } from './records.ts';
@@ -44,14 +44,14 @@ export async function startStripeWorld(...overrides: Parameters<typeof startWorl
   const records = createStripeRecords(clock);
   const api = await startStripeApi(records, keys.STRIPE_SECRET_KEY);
 
-  const port = await getPort();
-  const url = `http://localhost:${port}`;
+  const port = await reservePort();
+  const { url } = port;
   const settings = { ...world.settings, publicUrl: url, webOrigins: [url] };
   const env = { ...keys, DATABASE_URL: settings.databaseUrl, PUBLIC_URL: url };
   const { gateway, serve, close } = await connectStripe(env, api.clientConfig);
   const server = await createServer({ settings, gateway, clock, mailer, push });
   await serve(server);
-  await server.http.listen({ port });
+  await port.giveTo(server.http);
 
   return {
     ...world,
