@@ -65,7 +65,8 @@ export function ChosenLineEditor({ line, changes, today, onChange }: ChosenLineE
           <Button label={say.addNote} look="link" glyph={Pencil} onPress={() => setNoting(true)} />
         )}
         <Button
-          label={removeLine}
+          // Under a note, a bare "Remove" would seem to be about the note.
+          label={hasNote ? say.removeItem : removeLine}
           look="link"
           style={{ marginLeft: 'auto' }}
           onPress={() => onChange({ quantity: 0 })}

@@ -6,6 +6,7 @@ import { useText } from '../../device/language';
 import { Choices } from '../../ui/Choices';
 import { Stack } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
+import { useRevealed } from '../../ui/Scroller';
 import { Text } from '../../ui/Text';
 
 interface IfMissingChoiceProps {
@@ -16,7 +17,9 @@ interface IfMissingChoiceProps {
 /** One line until it is tapped, since most people keep the default. */
 export function IfMissingChoice({ value, onChange }: IfMissingChoiceProps): ReactNode {
   const say = useText(ifMissingText);
-  const [isOpen, setOpen] = useState(value !== 'ask');
+  const [startedOpen] = useState(value !== 'ask');
+  const [isOpen, setOpen] = useState(startedOpen);
+  const revealed = useRevealed();
   if (!isOpen)
     return (
       <LinkRow
@@ -28,7 +31,7 @@ export function IfMissingChoice({ value, onChange }: IfMissingChoiceProps): Reac
     );
   const options = IfMissing.options.map((answer) => ({ value: answer, label: say.answers[answer] }));
   return (
-    <Stack gap="s">
+    <Stack gap="s" {...(!startedOpen && revealed)}>
       <Choices label={say.question} options={options} value={value} onChange={onChange} />
       {value !== 'ask' && <Text variant="detail">{say.meanings[value]}</Text>}
     </Stack>

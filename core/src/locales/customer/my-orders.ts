@@ -33,7 +33,7 @@ export const myOrdersText = defineText({
         supplement_pending: { name: 'Complément à valider', help: 'Votre commande attend votre réponse.' },
         supplement_refused: {
           name: 'Complément refusé',
-          help: 'La boucherie va réduire les quantités, ou vous offrir le complément. Vous pouvez encore l’accepter.',
+          help: 'La boucherie va réduire les quantités, ou vous offrir le complément. Vous pouvez encore le payer.',
         },
         ready: { name: 'Prête', help: 'Elle vous attend à la boucherie.' },
         collected: { name: 'Retirée', help: 'Merci, et bon appétit !' },
@@ -156,7 +156,7 @@ export const myOrdersText = defineText({
         supplement_pending: { name: 'Supplement to approve', help: 'Your order is waiting for your answer.' },
         supplement_refused: {
           name: 'Supplement refused',
-          help: 'The shop will cut less or waive it. You can still approve it.',
+          help: 'The shop will cut less or waive it. You can still pay it.',
         },
         ready: { name: 'Ready', help: 'It is waiting for you at the shop.' },
         collected: { name: 'Collected', help: 'Thank you, and enjoy your meal!' },
