@@ -21,9 +21,10 @@ test('accessibility: an owner sets up payments, and sees what is missing', async
   const shop = await openShop(world, { status: 'pending' });
   const page = await open(shop.owner, '/counter/shop', { locale: 'fr-FR' });
   await expect(button(page, /^Configurer les paiements/)).toBeVisible();
-  await expect(text(page, 'Tout est prêt')).toHaveCount(0);
+  await expect(text(page, 'en attente de validation')).toHaveCount(0);
   await inspect(page, 'payments-step');
-  await tap(page, /^Configurer les paiements/);
+  await page.getByRole('tab', { name: 'Catalogue' }).click();
+  await tap(page, 'Étape suivante');
   await expectText(page, 'Recevez l’argent de vos ventes');
   await inspect(page, 'payments-none');
 
@@ -37,7 +38,7 @@ test('accessibility: an owner sets up payments, and sees what is missing', async
   await page.setViewportSize(TABLET.viewport);
   await inspect(page, 'payments-active');
   await page.goto('/counter/shop');
-  await expectText(page, 'Tout est prêt de votre côté');
+  await expectText(page, 'en attente de validation');
 
   await expectText(await open(null, '/payments/done'), 'Go back to the app');
 });

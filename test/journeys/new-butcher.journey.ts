@@ -42,7 +42,7 @@ async function describeShop(page) {
 }
 
 async function giveHours(page) {
-  await tap(page, /^Give the hours/);
+  await tap(page, /^Set the hours/);
   await tap(page, /^Tuesday/);
   for (const [start, end] of [
     ['15.30', '19h'],
@@ -52,6 +52,7 @@ async function giveHours(page) {
     await field(page, 'To').last().fill(end);
     await tap(page, 'Add a period');
   }
+  await expect(field(page, 'From').first()).toHaveValue('15:30');
   for (const name of ['Friday', 'Saturday']) await page.getByRole('checkbox', { name }).click();
   await tap(page, 'Save');
   await expect(button(page, /^Saturday/)).toContainText(/09:00\W+12:30, 15:30\W+19:00/);
@@ -65,7 +66,7 @@ test('a new butcher goes from sign-up, through approval, to a first collected or
 }) => {
   const page = await open(null, '/account');
   await signInByCode(page, world, 'lea@example.com', { name: 'Léa Morel', isButcher: true });
-  await expectText(page, 'Your shop is pending approval');
+  await expectText(page, 'Set it up, and we will then review it');
   await describeShop(page);
   await giveHours(page);
   await tap(page, 'Set the pickup slots');
@@ -78,7 +79,7 @@ test('a new butcher goes from sign-up, through approval, to a first collected or
   await field(page, /^Price per kilo/).fill('30');
   await tap(page, 'Save');
   await page.getByRole('tab', { name: 'Shop' }).click();
-  await expectText(page, 'All is ready on your side');
+  await expectText(page, 'Your shop is pending approval');
 
   const pending = await operate(world, 'List pending shops');
   expect(pending).toMatchObject([

@@ -1,5 +1,6 @@
 import { shopHomeText } from '@butcher/core/locales/butcher/shop-home';
 import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Clock from 'lucide-react-native/icons/clock';
@@ -10,7 +11,7 @@ import Store from 'lucide-react-native/icons/store';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
-import { useWrite } from '../../api/hooks';
+import { useRead, useWrite } from '../../api/hooks';
 import { rememberAccount, useAccount } from '../../api/session';
 import { useText } from '../../device/language';
 import { goHome, homeOf } from '../../navigation/navigator';
@@ -21,7 +22,6 @@ import { Card, Ruled } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
 import { Screen } from '../../ui/Screen';
 import { Failure, Loaded } from '../../ui/states';
-import { BlockedCustomersLink } from '../blocking/BlockedCustomersLink';
 import { HandoverSwitch } from './HandoverSwitch';
 import { PauseSwitch } from './PauseSwitch';
 import { RingTest } from './RingTest';
@@ -29,17 +29,32 @@ import { SetUpList } from './SetUpList';
 import { ShopStatusNotice } from './ShopStatusNotice';
 import { useStanding } from './use-standing';
 
-const LINKS = [
-  { screen: 'Takings', glyph: ChartColumn, forStaff: false },
-  { screen: 'Payments', glyph: Landmark, forStaff: false },
-  { screen: 'ShopProfile', glyph: Store, forStaff: false },
-  { screen: 'OpeningHours', glyph: Clock, forStaff: false },
-  { screen: 'Poster', glyph: QrCode, forStaff: true },
-  { screen: 'Scale', glyph: ScanBarcode, forStaff: true },
-  { screen: 'Staff', glyph: UsersRound, forStaff: false },
-  { screen: 'Guide', glyph: BookOpen, forStaff: true },
-  { screen: 'CounterAccount', glyph: UserRound, forStaff: true },
-] as const;
+const GLYPHS = {
+  Takings: ChartColumn,
+  Payments: Landmark,
+  ShopProfile: Store,
+  OpeningHours: Clock,
+  Staff: UsersRound,
+  Poster: QrCode,
+  Scale: ScanBarcode,
+  BlockedCustomers: Ban,
+  Guide: BookOpen,
+  CounterAccount: UserRound,
+};
+
+function Link({ to }: { to: keyof typeof GLYPHS }): ReactNode {
+  const { links } = useText(shopHomeText);
+  const navigation = useNavigation();
+  return <LinkRow glyph={GLYPHS[to]} label={links[to]} onPress={() => navigation.navigate(to)} />;
+}
+
+function Links({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Card gap="xs">
+      <Ruled>{children}</Ruled>
+    </Card>
+  );
+}
 
 function LeaveTeam(): ReactNode {
   const question = useText(shopHomeText).leave;
@@ -66,10 +81,10 @@ function LeaveTeam(): ReactNode {
 
 export function ShopHomeScreen(): ReactNode {
   const say = useText(shopHomeText);
-  const navigation = useNavigation();
   const { shopId, name, role } = useWorkplace();
   const memberships = useAccount()?.memberships ?? [];
   const reading = useStanding();
+  const blocks = useRead('list_blocked_customers', { shopId }, { live: true }).data?.blocks ?? [];
   const isOwner = role === 'owner';
   return (
     <Screen title={name || say.unnamed}>
@@ -90,21 +105,26 @@ export function ShopHomeScreen(): ReactNode {
           </>
         )}
       </Loaded>
-      <Card gap="xs">
-        <Ruled>
-          {LINKS.filter(({ forStaff }) => isOwner || forStaff).map(({ screen, glyph }) => (
-            <LinkRow
-              key={screen}
-              glyph={glyph}
-              label={say.links[screen]}
-              onPress={() => navigation.navigate(screen)}
-            />
-          ))}
-          <RingTest />
-        </Ruled>
-      </Card>
+      {isOwner && (
+        <Links>
+          <Link to="Takings" />
+          <Link to="Payments" />
+          <Link to="ShopProfile" />
+          <Link to="OpeningHours" />
+          <Link to="Staff" />
+        </Links>
+      )}
+      <Links>
+        <Link to="Poster" />
+        <Link to="Scale" />
+        <RingTest />
+        {blocks.length > 0 && <Link to="BlockedCustomers" />}
+      </Links>
       {isOwner && <HandoverSwitch />}
-      <BlockedCustomersLink />
+      <Links>
+        <Link to="Guide" />
+        <Link to="CounterAccount" />
+      </Links>
       {!isOwner && <LeaveTeam />}
     </Screen>
   );

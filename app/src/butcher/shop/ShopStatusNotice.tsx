@@ -14,6 +14,7 @@ import { useStanding } from './use-standing';
 type Reason = keyof typeof shopStatusText.fr.reasons;
 
 function reasonForNoOrders({ status, paused, awaitsPaymentAccount, stepsLeft }: ShopStanding): Reason | null {
+  if (status === 'pending' && stepsLeft.length > 0) return 'unfinished';
   if (status !== 'approved') return status;
   if (awaitsPaymentAccount) return 'paymentAccount';
   if (paused) return 'paused';

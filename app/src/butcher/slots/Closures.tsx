@@ -104,6 +104,7 @@ export function Closures({ schedule }: { schedule: ShopSchedule }): ReactNode {
       {role === 'owner' && (
         <Button
           label={say.add}
+          look="outline"
           glyph={Plus}
           writes
           disabled={schedule.today === ''}

@@ -83,9 +83,15 @@ export function DaySheet({
   const form = useSchemaForm(TypedDay, {
     periods: periods.length > 0 ? periods.map(asTyped) : [blank],
   });
-  const { control, submit, getValues, formState } = form;
+  const { control, submit, getValues, setValue, formState } = form;
   useLostReply(form, saving, onClose);
   const { fields, append, remove } = useFieldArray({ control, name: 'periods' });
+
+  /** Shows how a time was understood: 930 becomes 09:30. */
+  function spellOut(name: `periods.${number}.${'start' | 'end'}`): void {
+    const time = v.safeParse(TypedTime, getValues(name));
+    if (time.success) setValue(name, format.time(time.output), { shouldDirty: true });
+  }
 
   function save(): void {
     const blankRows = getValues('periods').flatMap(({ start, end }, index) =>
@@ -127,6 +133,7 @@ export function DaySheet({
                     inputMode="decimal"
                     autoCorrect={false}
                     selectTextOnFocus
+                    onBlur={() => spellOut(`periods.${index}.${edge}`)}
                   />
                 </Stack>
               ))}

@@ -5,6 +5,7 @@ import { useFormats, useText } from '../../device/language';
 import { Chip } from '../../ui/Choices';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useTextWidth } from '../../ui/text-width';
 
 interface OtherDaysProps {
   weekday: number;
@@ -15,6 +16,7 @@ interface OtherDaysProps {
 export function OtherDays({ weekday, chosen, onChange }: OtherDaysProps): ReactNode {
   const { copyTo } = useText(scheduleText).day;
   const format = useFormats();
+  const dayWidth = useTextWidth()(104);
   return (
     <Stack gap="xs">
       <Text variant="label">{copyTo}</Text>
@@ -25,7 +27,7 @@ export function OtherDays({ weekday, chosen, onChange }: OtherDaysProps): ReactN
             role="checkbox"
             label={capitalize(format.weekday(day))}
             chosen={chosen.includes(day)}
-            style={{ flexGrow: 1, minWidth: '30%' }}
+            style={{ flexGrow: 1, flexBasis: dayWidth, minWidth: '30%' }}
             onPress={() =>
               onChange(chosen.includes(day) ? chosen.filter((each) => each !== day) : [...chosen, day])
             }

@@ -10,8 +10,7 @@ import { Screen } from '../../ui/Screen';
 import { Segments } from '../../ui/Segments';
 import { Loaded } from '../../ui/states';
 import { Heading } from '../../ui/Text';
-import { NextSetUpStep } from '../shop/SetUpList';
-import { useStanding } from '../shop/use-standing';
+import { NextSetUpStep, useStepAfter } from '../shop/SetUpList';
 import { Closures } from './Closures';
 import { SlotWeek } from './SlotWeek';
 import { DailyLimits } from './special/DailyLimits';
@@ -54,8 +53,7 @@ function Parts({ schedule }: { schedule: ShopSchedule }): ReactNode {
 export function SlotsScreen(): ReactNode {
   const say = useText(scheduleText).slots;
   const { role } = useWorkplace();
-  const stepsLeft = useStanding().data?.stepsLeft ?? [];
-  const nextStep = role === 'owner' && !stepsLeft.includes('slots') && stepsLeft[0];
+  const nextStep = useStepAfter('slots');
   return (
     <Screen title={say.title} wide={useIsTablet()} footer={nextStep && <NextSetUpStep step={nextStep} />}>
       <Loaded reading={useSchedule()}>

@@ -5,7 +5,7 @@ export const blockingText = defineText({
     title: 'Clients bloqués',
     lead: 'Ces personnes ne peuvent ni commander chez vous ni vous écrire.',
     nobody: 'Aucun client n’est bloqué',
-    how: 'Un client se bloque au bas de l’une de ses commandes.',
+    how: 'Pour bloquer un client, ouvrez l’une de ses commandes.',
     since: (date: string) => `Depuis le ${date}`,
     question: (name: string) => ({
       title: `Bloquer ${name}\u00a0?`,
@@ -20,7 +20,7 @@ export const blockingText = defineText({
     title: 'Blocked customers',
     lead: 'These people can neither order from you nor write to you.',
     nobody: 'No customer is blocked',
-    how: 'Block a customer at the foot of one of their orders.',
+    how: 'To block a customer, open one of their orders.',
     since: (date) => `Since ${date}`,
     question: (name) => ({
       title: `Block ${name}?`,

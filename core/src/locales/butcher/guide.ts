@@ -10,11 +10,11 @@ export const guideText = defineText({
         topics: [
           {
             name: 'Ouvrir sa boutique',
-            text: 'L’onglet **Boutique** liste ce qui reste à faire : **Présenter la boutique**, **Indiquer les horaires**, **Ouvrir des créneaux**, **Ajouter des produits** et **Configurer les paiements**. Les clients voient la boutique une fois validée par le service. Imprimez alors l’affiche, dans **QR code et affiche**.',
+            text: 'L’onglet **Boutique** liste ce qui reste à faire : **Présenter la boutique**, **Indiquer les horaires**, **Ouvrir des créneaux**, **Ajouter des produits** et **Configurer les paiements**. Nous validons ensuite la boutique, et un e-mail vous annonce son ouverture. Imprimez alors l’affiche, dans **QR code et affiche**.',
           },
           {
             name: 'Horaires et créneaux',
-            text: 'Touchez un jour, tapez ses heures (9, 9h30 ou 9:30) et copiez-les sur d’autres jours. Une pause de midi fait deux plages. **Remplir d’après les horaires** ouvre 4 commandes par demi-heure.',
+            text: 'Touchez un jour, tapez ses heures (9, 930 ou 9h30) et copiez-les sur d’autres jours. Pour une pause à midi, faites deux plages. **Remplir d’après les horaires** ouvre 4 commandes par demi-heure.',
           },
           {
             name: 'Fermer',
@@ -114,7 +114,7 @@ export const guideText = defineText({
           },
           {
             name: 'Remettre',
-            text: 'Tapez le code de retrait dans la recherche, ou scannez-le sur l’écran du client, puis **Remettre la commande**. Si vous avez noté la place du sac, elle s’affiche. Le responsable peut permettre la remise sans le code, dans **Boutique** : le client en est alors prévenu.',
+            text: 'Tapez le code de retrait dans la recherche, ou scannez-le sur l’écran du client, puis **Remettre la commande**. Si vous avez noté la place du sac, elle s’affiche. Le responsable peut permettre le retrait sans le code, dans **Boutique** : le client en est alors prévenu.',
           },
           {
             name: 'Personne n’est venu',
@@ -122,7 +122,7 @@ export const guideText = defineText({
           },
           {
             name: 'Rembourser',
-            text: '**Rembourser le client** rend des articles ou un montant, et **Annuler la commande** rend tout. Le client lit votre motif. Un client qui abuse se bloque depuis sa commande.',
+            text: '**Rembourser le client** rend des articles ou un montant, et **Annuler la commande** rend tout. Le client lit votre motif. En cas d’abus, bloquez le client depuis sa commande.',
           },
           {
             name: 'La fin du mois',
@@ -139,7 +139,7 @@ export const guideText = defineText({
           },
           {
             name: 'Familles et allergènes',
-            text: 'Une famille (Bœuf, Traiteur) fait un titre sur votre page ; **Outils › Familles** les ordonne, les renomme et les réunit. Dans **Outils › Allergènes**, cochez les produits qui en contiennent, puis déclarez d’un geste que le reste de la famille n’en a pas.',
+            text: 'Une famille (Bœuf, Traiteur) fait un titre sur votre page ; **Outils › Familles** (les trois points, sur un téléphone) les ordonne, les renomme et les réunit. Dans **Outils › Allergènes**, cochez les produits qui en contiennent, puis déclarez d’un geste que le reste de la famille n’en a pas.',
           },
           {
             name: 'Les réglages d’un produit',
@@ -147,7 +147,7 @@ export const guideText = defineText({
           },
           {
             name: 'Il n’y en a plus',
-            text: 'Décochez **Disponible** : le produit est épuisé jusqu’à minuit, et ses commandes en cours sont listées. Pour plus longtemps, ouvrez-le et décochez **En vente**.',
+            text: 'Désactivez **Disponible** : le produit est épuisé jusqu’à minuit, et ses commandes en cours sont listées. Pour plus longtemps, ouvrez-le et désactivez **En vente**.',
           },
           {
             name: 'Votre tarif',
@@ -186,11 +186,11 @@ export const guideText = defineText({
         topics: [
           {
             name: 'Opening a shop',
-            text: 'Sign in with your e-mail address and choose **Register my shop**. The **Shop** tab lists what is left to do: **Describe the shop**, **Give the hours**, **Open pickup slots**, **Add products** and **Set up payments**. Customers see the shop once the service has approved it. Then print the poster, under **QR code and poster**.',
+            text: 'Sign in with your e-mail address and choose **Register my shop**. The **Shop** tab lists what is left to do: **Describe the shop**, **Set the hours**, **Open pickup slots**, **Add products** and **Set up payments**. The service then reviews the shop, and mails you when it opens. Print the poster, under **QR code and poster**.',
           },
           {
             name: 'Hours and slots',
-            text: 'Tap a day, type its hours (9, 9h30 or 9:30) and copy them to other days. A lunch break makes two periods. **Fill from the opening hours** gives 4 orders every 30 minutes.',
+            text: 'Tap a day, type its hours (9, 930 or 9:30) and copy them to other days. A lunch break makes two periods. **Fill from the opening hours** gives 4 orders every 30 minutes.',
           },
           {
             name: 'Closing',
@@ -315,7 +315,7 @@ export const guideText = defineText({
           },
           {
             name: 'Families and allergens',
-            text: 'A family (Beef, Deli) is a heading on your page; **Tools › Families** orders, renames and merges them. Under **Tools › Allergens**, tick the products that contain some, then declare none for the rest of the family in one tap.',
+            text: 'A family (Beef, Deli) is a heading on your page; **Tools › Families** (the three dots, on a phone) orders, renames and merges them. Under **Tools › Allergens**, tick the products that contain some, then declare none for the rest of the family in one tap.',
           },
           {
             name: 'A product’s settings',
@@ -332,7 +332,7 @@ export const guideText = defineText({
         ],
       },
       specialDays: {
-        title: 'Christmas and other feasts',
+        title: 'Christmas and other holidays',
         topics: [
           {
             name: 'Planning them',

@@ -25,7 +25,7 @@ export const scheduleText = defineText({
       noPickups: 'Pas de retrait',
       clipped: 'En partie hors des horaires',
       unusable: 'Aucun créneau ne tient dans les horaires d’ouverture',
-      ownerOnly: 'Seule la personne responsable de la boutique modifie les créneaux.',
+      ownerOnly: 'Seul le responsable de la boutique peut modifier les créneaux.',
     },
     day: {
       period: (number: number) => `Plage ${number}`,
@@ -78,8 +78,8 @@ export const scheduleText = defineText({
       week: 'Usual week',
       emptyDay: 'No pickups on that day.',
       none: 'No pickup slots',
-      hoursFirst: 'Pickups happen during your opening hours: give those first.',
-      toHours: 'Give the hours',
+      hoursFirst: 'Pickups happen during your opening hours: set those first.',
+      toHours: 'Set the hours',
       fill: 'Fill from the opening hours',
       fillGives: (minutes, capacity) =>
         `Start with slots of ${minutes}\u00a0minutes, for ${capacity}\u00a0orders each. You can then adjust each day.`,
@@ -89,7 +89,7 @@ export const scheduleText = defineText({
       noPickups: 'No pickups',
       clipped: 'Partly outside opening hours',
       unusable: 'No slot fits inside opening hours',
-      ownerOnly: 'Only the shop’s owner changes the slots.',
+      ownerOnly: 'Only the shop’s owner can change the slots.',
     },
     day: {
       period: (number) => `Period ${number}`,
@@ -105,7 +105,7 @@ export const scheduleText = defineText({
     },
     closures: {
       title: 'Closed dates',
-      none: 'No closure is planned. Think of holidays and bank holidays.',
+      none: 'No closure is planned. Remember your time off and public holidays.',
       add: 'Add a closure',
       pickFirst: 'Tap the first closed day.',
       pickLast: 'To close several days, tap the last one.',

@@ -16,7 +16,6 @@ export const shopHomeText = defineText({
       detail: `${countFr(count, 'produit')} sans indication`,
     }),
     nextStep: 'Étape suivante',
-    allSet: 'Tout est prêt de votre côté. La boutique ouvrira dès que nous l’aurons validée.',
     pause: 'Mettre les commandes en pause',
     pauseDetail: 'Celles déjà passées sont maintenues.',
     links: {
@@ -27,6 +26,7 @@ export const shopHomeText = defineText({
       Staff: 'Équipe',
       Takings: 'Recettes',
       Payments: 'Paiements',
+      BlockedCustomers: 'Clients bloqués',
       Guide: 'Guide du boucher',
       CounterAccount: 'Mon compte',
     },
@@ -43,7 +43,7 @@ export const shopHomeText = defineText({
     setUp: 'Left to set up',
     steps: {
       profile: { label: 'Describe the shop', detail: 'Name, address, contact and SIRET' },
-      hours: { label: 'Give the hours', detail: 'Opening days and times' },
+      hours: { label: 'Set the hours', detail: 'Opening days and times' },
       slots: { label: 'Open pickup slots', detail: 'When customers come to collect' },
       catalog: { label: 'Add products', detail: 'One by one, or from your price list' },
       payments: { label: 'Set up payments', detail: 'To get paid for your sales' },
@@ -53,7 +53,6 @@ export const shopHomeText = defineText({
       detail: `Not stated for ${countEn(count, 'product')}`,
     }),
     nextStep: 'Next step',
-    allSet: 'All is ready on your side. The shop opens as soon as we have approved it.',
     pause: 'Pause new orders',
     pauseDetail: 'Those already placed stand.',
     links: {
@@ -64,6 +63,7 @@ export const shopHomeText = defineText({
       Staff: 'Staff',
       Takings: 'Takings',
       Payments: 'Payments',
+      BlockedCustomers: 'Blocked customers',
       Guide: 'The butcher’s guide',
       CounterAccount: 'My account',
     },

@@ -5,7 +5,8 @@ export const shopStatusText = defineText({
     reasons: {
       suspended:
         'Votre boutique est suspendue : les clients ne la voient plus. Vous pouvez terminer les commandes déjà payées.',
-      pending: 'Votre boutique est en attente de validation : les clients ne la voient pas encore.',
+      unfinished: 'Les clients ne voient pas encore votre boutique. Préparez-la, puis nous la validerons.',
+      pending: 'Votre boutique est en attente de validation. Elle ouvrira dès que nous l’aurons vérifiée.',
       paymentAccount:
         'Les clients ne peuvent pas commander tant que la boutique ne peut pas encaisser par carte.',
       paused: 'Les nouvelles commandes sont en pause.',
@@ -19,7 +20,8 @@ export const shopStatusText = defineText({
     reasons: {
       suspended:
         'Your shop is suspended: customers no longer see it. You can finish the orders already paid.',
-      pending: 'Your shop is pending approval: customers do not see it yet.',
+      unfinished: 'Customers do not see your shop yet. Set it up, and we will then review it.',
+      pending: 'Your shop is pending approval. It opens as soon as we have checked it.',
       paymentAccount: 'Customers cannot order until the shop can take cards.',
       paused: 'New orders are paused.',
       noSlots: 'Customers cannot order: no pickup slot is offered.',

@@ -36,9 +36,12 @@ export const specialDaysText = defineText({
     items: {
       onlyItemIds: {
         title: 'Réservés à ces jours',
-        lead: 'Ils ne sont en vente aucun autre jour.',
+        lead: 'Ces produits ne se vendent que ces jours-là.',
       },
-      leftOutItemIds: { title: 'Non proposés ces jours-là', lead: 'Ils restent en vente les autres jours.' },
+      leftOutItemIds: {
+        title: 'Non proposés ces jours-là',
+        lead: 'Ces produits restent en vente les autres jours.',
+      },
       choose: 'Choisir les produits',
     },
     limits: {
@@ -98,8 +101,8 @@ export const specialDaysText = defineText({
       wrong: `Choose a first day and then a last one, within the ${SPECIAL_LIMITS.daysAhead} days that lead to the last pickup date.`,
     },
     items: {
-      onlyItemIds: { title: 'Kept for these days', lead: 'They are on sale on no other day.' },
-      leftOutItemIds: { title: 'Left out of these days', lead: 'They stay on sale on other days.' },
+      onlyItemIds: { title: 'Kept for these days', lead: 'These products are sold on no other day.' },
+      leftOutItemIds: { title: 'Left out of these days', lead: 'These products stay on sale on other days.' },
       choose: 'Choose products',
     },
     limits: {

@@ -3,7 +3,7 @@ import { defineText } from '../text.ts';
 export const staffText = defineText({
   fr: {
     title: 'Équipe',
-    lead: 'Vos collègues préparent les commandes et tiennent le catalogue, chacun avec son compte. Les recettes et les réglages vous sont réservés.',
+    lead: 'Vos collègues s’occupent des commandes, des remboursements et du catalogue, chacun avec son compte. Les recettes et les réglages vous sont réservés.',
     email: 'E-mail de la personne à inviter',
     invite: 'Envoyer l’invitation',
     alreadyMember: 'Cette personne fait déjà partie de l’équipe.',
@@ -27,7 +27,7 @@ export const staffText = defineText({
   },
   en: {
     title: 'Staff',
-    lead: 'Your colleagues prepare orders and keep the catalog, each with their own account. Takings and settings are yours alone.',
+    lead: 'Your colleagues handle orders, refunds and the catalog, each with their own account. Takings and settings are yours alone.',
     email: 'E-mail of the person to invite',
     invite: 'Send the invitation',
     alreadyMember: 'This person is already in the team.',

@@ -13,7 +13,7 @@ export const handoverText = defineText({
       text: 'Cette commande vient d’être modifiée, et n’est pas remise. Vérifiez le sac et le montant.',
       confirm: 'Revoir la commande',
     },
-    rule: 'Remise sans le code',
+    rule: 'Retrait sans le code',
     ruleDetail:
       'L’équipe peut servir un client qui n’a pas son code de retrait. Il est prévenu, et le suivi dit qui l’a servi.',
     bagIsAt: (place: string) => `Sac : ${place}`,

@@ -7,6 +7,7 @@ import Search from 'lucide-react-native/icons/search';
 import Wheat from 'lucide-react-native/icons/wheat';
 import { useDeferredValue, useEffect, useMemo, type ReactNode } from 'react';
 import { FlatList, ScrollView } from 'react-native';
+import { useIsOnline } from '../../../api/connection';
 import { useRead } from '../../../api/hooks';
 import { useLanguage, useText } from '../../../device/language';
 import { useWorkplace } from '../../../navigation/workplace';
@@ -74,6 +75,7 @@ export function CatalogList({ catalog }: { catalog: Catalog }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const isTablet = useIsTablet();
+  const isOnline = useIsOnline();
   const { shopId } = useWorkplace();
   const { section, query, ...view } = useCatalogView();
   const soldOut = useRead('list_sold_out_lines', { shopId }, { live: true });
@@ -97,7 +99,7 @@ export function CatalogList({ catalog }: { catalog: Catalog }): ReactNode {
 
   const filters = (
     <Stack gap="s">
-      {entries.some(({ soldOutOn }) => soldOutOn === today) && <Failure error={soldOut.error} />}
+      {isOnline && entries.some(({ soldOutOn }) => soldOutOn === today) && <Failure error={soldOut.error} />}
       <SearchField label={say.search} value={query} onChangeText={searchCatalog} />
       {!sought && (
         <>

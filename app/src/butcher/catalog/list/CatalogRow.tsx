@@ -26,7 +26,9 @@ const useStyles = themedStyles(({ colors }) => ({
   // Any more padding, and a tablet 768 points high would not show ten.
   row: { paddingVertical: 1.5, borderBottomWidth: 1, borderColor: colors.line },
   name: { flexGrow: 10, paddingRight: space.m },
-  availability: { paddingLeft: space.m },
+  // Apart, or the price's unit and the switch's label would read as one phrase.
+  price: { flexGrow: 0 },
+  availability: { flexGrow: 0, marginLeft: 'auto', paddingLeft: space.m },
   words: { gap: 2, paddingVertical: space.xs },
   spaced: { paddingBottom: space.s },
 }));
@@ -47,7 +49,7 @@ export const CatalogRow = memo(function CatalogRow({
 }: CatalogRowProps): ReactNode {
   const say = useText(catalogListText);
   const language = useLanguage();
-  const { pieceOf, soldOut } = useText(catalogText);
+  const { soldOut } = useText(catalogText);
   const format = useFormats();
   const styles = useStyles();
   const textWidth = useTextWidth();
@@ -60,7 +62,7 @@ export const CatalogRow = memo(function CatalogRow({
   const details = [
     ...describeConditions({ ...entry, onlyFor }, language),
     offer.code && say.code(offer.code),
-    offer.pieceGrams && pieceOf(format.weight(offer.pieceGrams)),
+    offer.pieceGrams && say.piece(format.weight(offer.pieceGrams)),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -105,7 +107,7 @@ export const CatalogRow = memo(function CatalogRow({
           </Tappable>
         </Stack>
         <Row wrap top gap="s" basis={textWidth(328)}>
-          <Stack basis={textWidth(152)}>
+          <Stack basis={textWidth(152)} style={styles.price}>
             <PriceField id={entry.id} offer={offer} />
           </Stack>
           <Stack basis={textWidth(168)} style={styles.availability}>

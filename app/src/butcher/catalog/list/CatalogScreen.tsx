@@ -10,6 +10,7 @@ import { Button, IconButton } from '../../../ui/Button';
 import { useIsTablet } from '../../../ui/layout';
 import { Screen, SCREEN_LIST } from '../../../ui/Screen';
 import { Empty, Loaded } from '../../../ui/states';
+import { NextSetUpStep, useStepAfter } from '../../shop/SetUpList';
 import type { Catalog } from '../entries';
 import { useCatalog } from '../use-catalog';
 import { CatalogList, NewBox } from './CatalogList';
@@ -28,6 +29,8 @@ export function CatalogScreen(): ReactNode {
     onPress: () => navigation.navigate('PriceListImport'),
   };
   const newProduct = <Button label={say.newProduct} onPress={() => navigation.navigate('ProductEditor')} />;
+  const nextStep = useStepAfter('catalog');
+  const goOn = nextStep && <NextSetUpStep step={nextStep} look="outline" />;
   return (
     <Screen
       title={say.title}
@@ -35,12 +38,25 @@ export function CatalogScreen(): ReactNode {
       scrolls={false}
       actions={
         <>
-          {isTablet ? <Button {...importing} look="quiet" /> : <IconButton {...importing} />}
-          {reading.data && hasItems(reading.data) && <CatalogTools catalog={reading.data} />}
+          {reading.data && hasItems(reading.data) && (
+            <>
+              {isTablet ? <Button {...importing} look="quiet" /> : <IconButton {...importing} />}
+              <CatalogTools catalog={reading.data} />
+            </>
+          )}
           {isTablet && newProduct}
         </>
       }
-      footer={!isTablet && newProduct}
+      footer={
+        isTablet ? (
+          goOn
+        ) : (
+          <>
+            {newProduct}
+            {goOn}
+          </>
+        )
+      }
     >
       <Loaded reading={reading}>
         {(catalog) =>

@@ -104,7 +104,7 @@ export function LimitFields({
     </Stack>
   );
   return (
-    <Card gap="xs">
+    <Card gap="s">
       <Heading>{say[kind].title}</Heading>
       <Text variant="detail">{say[kind].lead}</Text>
       {rows.map(({ item, limit }) => {
