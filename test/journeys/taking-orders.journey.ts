@@ -49,14 +49,14 @@ test('order book: a known contact’s three lines take at most 12 taps', async (
   await page.evaluate(() => {
     const typeFirstKey = ({ target }) => {
       if (target.ariaLabel !== 'Name or phone') return;
-      removeEventListener('focusin', typeFirstKey);
+      removeEventListener('focusin', typeFirstKey, true);
       queueMicrotask(() => {
         target.dispatchEvent(new KeyboardEvent('keydown', { key: '3', bubbles: true }));
         target.setRangeText('3', 0, 0, 'end');
         target.dispatchEvent(new Event('input', { bubbles: true }));
       });
     };
-    addEventListener('focusin', typeFirstKey);
+    addEventListener('focusin', typeFirstKey, true);
   });
   await tap(page, 'New order');
   await expect(contactSearch(page)).toBeFocused();
