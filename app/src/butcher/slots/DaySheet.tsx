@@ -109,7 +109,7 @@ export function DaySheet({
       footer={
         <>
           {!saving?.isPending && <ChangedElsewhere lines={news} />}
-          <Failure error={saving?.error ?? null} />
+          <Failure error={saving?.error} />
           <Button
             label={saving ? common.save : common.done}
             writes={saving !== undefined}

@@ -9,8 +9,8 @@ import { Icon } from '../../ui/Icon';
 import { Card, Row, Ruled, Stack } from '../../ui/layout';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
+import { WeekdayChips } from '../../ui/WeekdayChips';
 import { DaySheet, type DayEditing, type Saving } from './DaySheet';
-import { OtherDays } from './OtherDays';
 import { isSameDay, periodsOn, replaceDays, type Period } from './periods';
 
 interface WeekProps extends DayEditing {
@@ -25,7 +25,7 @@ interface WeekProps extends DayEditing {
 export function Week({ week, describeDay, onSave, ...editing }: WeekProps): ReactNode {
   const format = useFormats();
   const isOwner = useWorkplace().role === 'owner';
-  const say = useText(scheduleText).slots;
+  const say = useText(scheduleText);
   const [opened, setOpened] = useState<{ weekday: number; week: Period[] } | null>(null);
   const [otherDays, setOtherDays] = useState<number[]>([]);
   const [sent, setSent] = useState<{ weekdays: number[]; week: Period[] } | null>(null);
@@ -50,7 +50,7 @@ export function Week({ week, describeDay, onSave, ...editing }: WeekProps): Reac
     if (isSameDay(weekday, week, started)) return [];
     const now = periodsOn(weekday, week);
     const paces = now.flatMap(({ lengthMin, capacity }) =>
-      lengthMin && capacity ? say.pace(lengthMin, capacity) : [],
+      lengthMin && capacity ? say.slots.pace(lengthMin, capacity) : [],
     );
     return [[capitalize(format.weekday(weekday)), format.hours(now), ...new Set(paces)].join(' · ')];
   }
@@ -87,7 +87,12 @@ export function Week({ week, describeDay, onSave, ...editing }: WeekProps): Reac
           onSave={(periods) => save([opened.weekday, ...otherDays], periods)}
           onClose={close}
         >
-          <OtherDays weekday={opened.weekday} chosen={otherDays} onChange={setOtherDays} />
+          <WeekdayChips
+            label={say.day.copyTo}
+            except={opened.weekday}
+            chosen={otherDays}
+            onChange={setOtherDays}
+          />
         </DaySheet>
       )}
     </Card>

@@ -1,17 +1,15 @@
 import { basicText } from '@butcher/core/locales/common/basics';
-import { storefrontText } from '@butcher/core/locales/customer/storefront';
-import { itemsOf, searchAmongItems, type Item } from '@butcher/core/rules/items';
-import { useMemo, useState, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { itemsOf, type Item } from '@butcher/core/rules/items';
+import { useMemo, type ReactNode } from 'react';
 import { useRead } from '../../api/hooks';
 import { useFormats, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { Row, Stack } from '../../ui/layout';
-import { SearchField } from '../../ui/SearchField';
-import { Sheet, SHEET_LIST } from '../../ui/Sheet';
+import { Sheet } from '../../ui/Sheet';
 import { Loaded } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { useTextWidth } from '../../ui/text-width';
+import { ItemSearch } from './ItemSearch';
 import { ItemMarks } from './OfferDetails';
 import { Stepper } from './Stepper';
 
@@ -34,13 +32,11 @@ export function CatalogSheet({
   onClose,
 }: CatalogSheetProps): ReactNode {
   const say = useText(basicText);
-  const { search, nothingFound } = useText(storefrontText);
   const format = useFormats();
   const textWidth = useTextWidth();
-  const [query, setQuery] = useState('');
   const reading = useRead('get_shop', { qrSlug });
   const { data } = reading;
-  const find = useMemo(() => searchAmongItems(data ? itemsOf(data) : []), [data]);
+  const items = useMemo(() => (data ? itemsOf(data) : []), [data]);
   return (
     <Sheet
       title={title}
@@ -50,12 +46,9 @@ export function CatalogSheet({
     >
       <Loaded reading={reading}>
         {({ today }) => (
-          <FlatList
-            {...SHEET_LIST}
-            data={find(query)}
-            ListHeaderComponent={<SearchField label={search} value={query} onChangeText={setQuery} />}
-            ListEmptyComponent={<Text color="muted">{nothingFound}</Text>}
-            renderItem={({ item }) => (
+          <ItemSearch
+            items={items}
+            rowOf={(item) => (
               <Row wrap gap="s">
                 <Stack gap="none" basis={textWidth(110)}>
                   <Text variant="strong">{item.label}</Text>

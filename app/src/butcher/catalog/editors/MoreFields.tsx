@@ -1,35 +1,20 @@
 import { catalogEditorText } from '@butcher/core/locales/butcher/catalog-editors';
-import { capitalize, MONDAY_FIRST } from '@butcher/core/locales/formats';
 import { useState, type ReactNode } from 'react';
 import { useController, useFormState, useWatch, useFormContext } from 'react-hook-form';
-import { useFormats, useText } from '../../../device/language';
-import { Chip } from '../../../ui/Choices';
+import { useText } from '../../../device/language';
 import { Fold } from '../../../ui/Fold';
 import { FormField } from '../../../ui/form';
-import { Card, Row, Stack } from '../../../ui/layout';
+import { Card, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
+import { WeekdayChips } from '../../../ui/WeekdayChips';
 import type { TypedDetails } from './typed-details';
 
 function WeekdaysField(): ReactNode {
   const say = useText(catalogEditorText);
-  const format = useFormats();
-  const { value: days, onChange } = useController<TypedDetails, 'weekdays'>({ name: 'weekdays' }).field;
-  const toggle = (day: number): void =>
-    onChange(days.includes(day) ? days.filter((each) => each !== day) : [...days, day].sort());
+  const { value, onChange } = useController<TypedDetails, 'weekdays'>({ name: 'weekdays' }).field;
   return (
-    <Stack gap="xs" role="group" aria-label={say.weekdays}>
-      <Text variant="label">{say.weekdays}</Text>
-      <Row wrap gap="s">
-        {MONDAY_FIRST.map((day) => (
-          <Chip
-            key={day}
-            role="checkbox"
-            label={capitalize(format.weekday(day))}
-            chosen={days.includes(day)}
-            onPress={() => toggle(day)}
-          />
-        ))}
-      </Row>
+    <Stack gap="xs">
+      <WeekdayChips label={say.weekdays} chosen={value} onChange={onChange} />
       <Text variant="detail">{say.weekdaysHint}</Text>
     </Stack>
   );

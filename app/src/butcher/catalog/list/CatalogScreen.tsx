@@ -6,7 +6,8 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useText } from '../../../device/language';
 import { useWorkplace } from '../../../navigation/workplace';
-import { Button, IconButton } from '../../../ui/Button';
+import { Button } from '../../../ui/Button';
+import { HeaderButton } from '../../../ui/HeaderButton';
 import { useIsTablet } from '../../../ui/layout';
 import { Screen, SCREEN_LIST } from '../../../ui/Screen';
 import { Empty, Loaded } from '../../../ui/states';
@@ -40,7 +41,7 @@ export function CatalogScreen(): ReactNode {
         <>
           {reading.data && hasItems(reading.data) && (
             <>
-              {isTablet ? <Button {...importing} look="quiet" /> : <IconButton {...importing} />}
+              <HeaderButton {...importing} />
               <CatalogTools catalog={reading.data} />
             </>
           )}

@@ -3,6 +3,7 @@ import { basicText } from '@butcher/core/locales/common/basics';
 import type { Item } from '@butcher/core/rules/items';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
+import { ItemSearch } from '../../../common/catalog/ItemSearch';
 import { useText } from '../../../device/language';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/layout';
@@ -10,7 +11,6 @@ import { Sheet } from '../../../ui/Sheet';
 import { Heading, Text } from '../../../ui/Text';
 import { Toggle } from '../../../ui/Toggle';
 import type { Draft } from './draft';
-import { ItemSearch } from './ItemSearch';
 
 type Lists = Pick<Draft, 'onlyItemIds' | 'leftOutItemIds'>;
 

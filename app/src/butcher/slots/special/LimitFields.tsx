@@ -8,6 +8,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
+import { ItemSearch } from '../../../common/catalog/ItemSearch';
 import { useLanguage, useFormats, useText } from '../../../device/language';
 import { Button, IconButton } from '../../../ui/Button';
 import { FormField, useSchemaForm } from '../../../ui/form';
@@ -17,7 +18,6 @@ import { Failure } from '../../../ui/states';
 import { Tappable } from '../../../ui/Tappable';
 import { Heading, Text } from '../../../ui/Text';
 import type { Saving } from '../DaySheet';
-import { ItemSearch } from './ItemSearch';
 
 interface Setting {
   kind: 'special' | 'daily';
@@ -56,7 +56,7 @@ function QuantityForm({
         autoFocus
         onSubmitEditing={set}
       />
-      <Failure error={saving?.error ?? null} />
+      <Failure error={saving?.error} />
       <Button
         label={saving ? save : done}
         writes={saving !== undefined}
@@ -119,7 +119,7 @@ export function LimitFields({
           </Row>
         );
       })}
-      {!sheet && <Failure error={setting.saving?.error ?? null} />}
+      {!sheet && <Failure error={setting.saving?.error} />}
       {!readOnly && <Button label={say.add} look="link" glyph={Plus} onPress={() => setSheet({})} />}
       {sheet && (
         <Sheet title={sheet.item?.label ?? say.add} scrolls={sheet.item !== undefined} onClose={close}>

@@ -2,10 +2,10 @@ import { storefrontText } from '@butcher/core/locales/customer/storefront';
 import { searchAmongItems, type Item } from '@butcher/core/rules/items';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
-import { useText } from '../../../device/language';
-import { SearchField } from '../../../ui/SearchField';
-import { SHEET_LIST } from '../../../ui/Sheet';
-import { Text } from '../../../ui/Text';
+import { useText } from '../../device/language';
+import { SearchField } from '../../ui/SearchField';
+import { SHEET_LIST } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
 
 interface ItemSearchProps {
   items: readonly Item[];
