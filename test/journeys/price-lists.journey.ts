@@ -46,9 +46,9 @@ test('a new shop imports 200 products in 14 families, and next month is asked on
   await expect(heading(page, '27 produits à vérifier')).toBeVisible();
   await tap(page, 'Le reste au kilo 20 produits');
   await inspect(page, 'import-tablet');
-  await tap(page, 'Le reste à la pièce 1 produit');
+  await choose(row(page, 'Knacks x6'), 'À la pièce');
   await choose(row(page, 'Jus de pomme'), 'Sans alcool');
-  await tap(page, 'Oui pour le reste 5 produits');
+  await tap(page, 'Oui pour les boissons 5 produits');
   await tap(page, /^Corriger\s: Foie gras/);
   await field(sheet(page), 'Nom').fill('Foie gras mi-cuit');
   await choose(sheet(page), 'Au kilo');
@@ -124,7 +124,7 @@ test('accessibility: importing a price list that leaves questions open', async (
 
   await choose(page, /^5,5/);
   await choose(row(page, 'Poulet rôti'), 'À la pièce');
-  await tap(page, /^Le reste au kilo/);
+  await choose(row(page, 'Merguez'), 'Au kilo');
   await tap(page, 'Importer 2 produits');
   await expectText(sheet(page), '1 ligne à corriger ne sera pas importée.');
   await tap(sheet(page), 'Non, revenir');
@@ -138,10 +138,8 @@ test('accessibility: importing a price list that leaves questions open', async (
   await inspect(page, 'import-row');
   await tap(sheet(page), 'Valider');
 
-  await test.step('a lost reply keeps the answers, and trying again makes no twins', async () => {
+  await test.step('an import whose reply is lost still ends as imported', async () => {
     await loseReply(page, 'import_products');
-    await tapAndConfirm(page, 'Importer 3 produits');
-    await expect(page.getByRole('alert').filter({ visible: true })).toBeVisible();
     await tapAndConfirm(page, 'Importer 3 produits');
     await expectText(page, '3 produits importés');
   });

@@ -358,7 +358,10 @@ lists('a name that says what is sold is heard', {
     Mousse de canard, le ramequin;4,50 → ?
     Boudin (cercle);9,00 → ?
     Choucroute, cuvette;29 → ?
-    Rillettes godet;4,50 → ?
+    Rillettes godet;9,50 → ?
+    Ballotin de foie gras;24 → ?
+    Ris de veau en cassolette;12 → ?
+    Morgon;12,50 → ?
     Pâté en croûte 1/2;14 → ?
     Demi-poulet rôti;9 → ?
     Saint-Joseph 2022;24 → ?
@@ -429,6 +432,7 @@ test.each([
   ['vat_code', 'Nom;Prix;Unité;TVA\nChinon;12;U;19,6'],
   ['alcohol', 'Nom;Prix;Unité\nChinon 75 cl;12;U'],
   ['alcohol', 'Nom;Prix;Unité\nChinon rouge;12;U'],
+  ['alcohol', 'Nom;Prix;Unité\nPic Saint-Loup;13;U'],
   ['alcohol', 'Nom;Prix;Unité\nLe Petit Canon;8;bouteille'],
   ['alcohol', 'Famille;Nom;Prix;Unité\nVins;Chinon;12;U'],
 ])('wine is not put at 5.5%% without the question %s', async (question, file) => {

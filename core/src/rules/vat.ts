@@ -3,6 +3,7 @@ import { allocate, divideHalfUp, sum } from './money.ts';
 /** In hundredths of a percent: food, food to eat at once, alcohol. */
 export const VAT_RATES = [550, 1000, 2000] as const;
 export type VatRate = (typeof VAT_RATES)[number];
+export const ALCOHOL_VAT = VAT_RATES[2];
 
 /** The part of an amount, VAT included, that falls under one rate. */
 export interface VatShare {

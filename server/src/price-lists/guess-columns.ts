@@ -8,7 +8,7 @@ import {
 import { nameKey } from '@butcher/core/rules/item-names';
 import { amountIn, isMoney, vatRateIn } from '@butcher/core/rules/price-lists/amounts';
 import { cellAt } from '@butcher/core/rules/price-lists/cells';
-import { isNumbering, isZeroOrOne } from '@butcher/core/rules/price-lists/marks';
+import { isZeroOrOne } from '@butcher/core/rules/price-lists/marks';
 import {
   isBesideThePrice,
   namesPrice,
@@ -133,14 +133,14 @@ function guessUnit(columns: Column[]): Column | undefined {
 }
 
 /** Without a title that says so, a column is the price only where no other could be. A supplier's list has none. */
-function priceColumns(columns: Column[], name: number | undefined, { sheet, preamble }: Table): Column[] {
+function priceColumns(columns: Column[], { name = -1 }: Columns, { sheet, preamble }: Table): Column[] {
   const notes = [sheet, ...preamble.flatMap(({ cells }) => cells)];
   const isSuppliers = notes.some((text) => saysBuying(text) && !isPassingRemark(text));
   const possible = bearing(columns).filter(({ title }) => !isSuppliers || saysSelling(title));
   const named = possible.filter(({ title }) => namesPrice(title));
   const filled = named.filter(({ cells }) => cells.some(amountIn));
   const withVat = filled.filter(({ title }) => !saysBeforeVat(title));
-  const amounts = holding(possible, amountIn).filter(({ cells, index }) => !isNumbering(cells, index, name));
+  const amounts = holding(possible, amountIn).filter(({ index }) => index > name);
   const lone = amounts.filter(
     ({ title, cells }) => amounts.length === 1 && (!title || cells[0]?.includes('€')),
   );
@@ -177,11 +177,12 @@ export function guessColumns(table: Table): Columns {
   give('name', guessName(free));
   give('vatRate', guessVat(free));
   give('unit', guessUnit(free));
-  const prices = Map.groupBy(priceColumns(free, guessed.name, table), ({ title }) => priceRoleOf(title));
+  const prices = Map.groupBy(priceColumns(free, guessed, table), ({ title }) => priceRoleOf(title));
   for (const role of PRICE_ROLES) give(role, best(prices.get(role) ?? [], likelihood));
   free = free.filter(({ title }) => !namesPrice(title));
   give('visible', holding(titled(free, 'visible'), (cell) => isZeroOrOne(cell) || !amountIn(cell))[0]);
-  give('code', titled(free, 'code')[0]);
+  const leading = free.filter(({ title, index }) => !title && index === 0);
+  give('code', titled(free, 'code')[0] ?? holding(leading, (cell) => /^\d{2,}[1-9]$/.test(cell))[0]);
   give('quantity', holding(titled(bearing(free), 'quantity'), (cell) => /\d/.test(cell))[0]);
   give('description', titled(free, 'description')[0]);
   give('family', guessFamily(free, guessed, table));

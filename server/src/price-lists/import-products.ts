@@ -78,12 +78,8 @@ export const importProducts: Handler<'import_products'> = ({ shopId, products, a
     if (answers) void tx.run(rememberAnswers(shopId, answers));
     if (written.length > 0) {
       void tx.run(upsertProducts(shopId, written));
-      void tx.run(
-        storeFamilyOrder(
-          shopId,
-          [...spellings.values()].map(([spelling]) => spelling),
-        ),
-      );
+      const order = [...spellings.values()].map(([spelling]) => spelling);
+      void tx.run(storeFamilyOrder(shopId, order));
     }
     const boxNames = rows.filter(isBox).map(({ name }) => name);
     return {

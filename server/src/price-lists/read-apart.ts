@@ -48,7 +48,7 @@ async function replyOf(reader: ChildProcess, bytes: Buffer): Promise<Reply | und
   const { promise, resolve, reject } = Promise.withResolvers<Reply | undefined>();
   const onExit = (code: number | null): void =>
     code === null ? resolve(undefined) : reject(new Error(`The price list reader exited with ${code}`));
-  const deadline = setTimeout(() => reader.kill('SIGKILL'), READING_MS);
+  const deadline = setTimeout(() => resolve(undefined), READING_MS);
   reader.on('message', resolve).on('exit', onExit).on('error', reject).send(bytes);
   return promise.finally(() => {
     clearTimeout(deadline);
@@ -65,6 +65,6 @@ export async function readApart(bytes: Buffer): Promise<FileReading> {
   const reader = takeReader();
   const reply = await replyOf(reader, bytes);
   if (reply && reply.heldBytes <= WAITING_BYTES) keepWaiting(reader);
-  else reader.kill();
+  else reader.kill('SIGKILL');
   return reply?.json ? (JSON.parse(reply.json) as FileReading) : { refusal: { cause: 'too_complex' } };
 }

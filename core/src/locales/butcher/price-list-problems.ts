@@ -55,6 +55,7 @@ const cellText = defineText({
     split_price: 'La virgule coupe ce prix en deux colonnes. Écrivez-le avec un point.',
     other_price: 'Ce produit figure plusieurs fois, à des prix différents. Renommez ou écartez une ligne.',
     box_name: 'Un de vos colis porte ce nom. Son prix se change dans le catalogue.',
+    taken_name: 'Un autre de vos produits porte ce nom. Changez le nom ou la famille de cette ligne.',
     not_understood: 'Cette case n’a pas été comprise.',
   },
   en: {
@@ -63,6 +64,7 @@ const cellText = defineText({
     split_price: 'The comma splits this price into two columns. Write it with a point.',
     other_price: 'This product is listed more than once, at different prices. Rename a row or leave it out.',
     box_name: 'One of your boxes has this name. Change its price in the catalog.',
+    taken_name: 'Another of your products has this name. Change this row’s name or family.',
     not_understood: 'This cell was not understood.',
   },
 });

@@ -62,11 +62,11 @@ export const priceListText = defineText({
     },
     hints: {
       same_product: (count: number) =>
-        `Votre catalogue a le même nom, rangé autrement, pour ${countFr(count, 'produit')}.`,
+        `Votre catalogue a déjà le même nom pour ${countFr(count, 'produit')}.`,
       pricing_mode: (count: number) =>
-        `Le fichier ne le dit pas clairement pour ${countFr(count, 'produit')}. Réglez d’abord les exceptions dans la liste, puis le reste ici.`,
+        `Le fichier laisse un doute pour ${countFr(count, 'produit')}. Réglez d’abord les exceptions dans la liste, puis le reste ici.`,
       alcohol: (count: number) =>
-        `Le fichier ne donne pas la TVA de ${countFr(count, 'boisson')}. L’alcool est à 20 %, et réservé aux majeurs.`,
+        `Le fichier ne donne pas la TVA de ${countFr(count, 'produit qui pourrait en être', 'produits qui pourraient en être')}. L’alcool est à 20 %, et réservé aux majeurs.`,
       price_move: (count: number) =>
         `Pour ${countFr(count, 'produit')}, l’unité change, le prix varie de plus d’un tiers, ou il vient d’une ancienne correction.`,
       unread_cell: (count: number) => `Une case n’a pas pu être lue pour ${countFr(count, 'produit')}.`,
@@ -77,7 +77,7 @@ export const priceListText = defineText({
       asInCatalog: 'Comme dans mon catalogue',
       same: 'Ce sont les mêmes',
       other: 'Ce sont de nouveaux produits',
-      alcohol: 'Oui pour le reste',
+      alcohol: 'Oui pour les boissons',
       notAlcohol: 'Non pour le reste',
       accept: 'Tout accepter',
       skip: 'Importer sans ces cases',
@@ -120,6 +120,8 @@ export const priceListText = defineText({
     round: 'Arrondir les prix au centime',
     groups: {
       doubtful: (count: number) => countFr(count, 'produit à vérifier', 'produits à vérifier'),
+      settled: (count: number) => countFr(count, 'produit vérifié', 'produits vérifiés'),
+      oddHeadings: (count: number) => countFr(count, 'titre à vérifier', 'titres à vérifier'),
       problems: (count: number) => countFr(count, 'ligne à corriger', 'lignes à corriger'),
       changed: (count: number) => countFr(count, 'produit modifié', 'produits modifiés'),
       created: (count: number) => countFr(count, 'nouveau produit', 'nouveaux produits'),
@@ -218,12 +220,11 @@ export const priceListText = defineText({
       unread_cell: 'Import without the cells that cannot be read?',
     },
     hints: {
-      same_product: (count) =>
-        `Your catalog has the same name, filed another way, for ${countEn(count, 'product')}.`,
+      same_product: (count) => `Your catalog already has the same name for ${countEn(count, 'product')}.`,
       pricing_mode: (count) =>
-        `The file does not clearly say for ${countEn(count, 'product')}. Set the exceptions in the list first, then the rest here.`,
+        `The file leaves a doubt for ${countEn(count, 'product')}. Set the exceptions in the list first, then the rest here.`,
       alcohol: (count) =>
-        `The file gives no VAT rate for ${countEn(count, 'drink')}. Alcohol is at 20%, and for adults only.`,
+        `The file gives no VAT rate for ${countEn(count, 'product')} that might be. Alcohol is at 20%, and for adults only.`,
       price_move: (count) =>
         `For ${countEn(count, 'product')}, the unit changes, the price moves by more than a third, or it comes from an earlier correction.`,
       unread_cell: (count) => `A cell could not be read for ${countEn(count, 'product')}.`,
@@ -234,7 +235,7 @@ export const priceListText = defineText({
       asInCatalog: 'As in my catalog',
       same: 'They are the same',
       other: 'They are new products',
-      alcohol: 'Yes for the rest',
+      alcohol: 'Yes for the drinks',
       notAlcohol: 'No for the rest',
       accept: 'Accept them all',
       skip: 'Import without those cells',
@@ -276,6 +277,8 @@ export const priceListText = defineText({
     round: 'Round prices to the cent',
     groups: {
       doubtful: (count) => `${countEn(count, 'product')} to check`,
+      settled: (count) => countEn(count, 'checked product'),
+      oddHeadings: (count) => `${countEn(count, 'heading')} to check`,
       problems: (count) => `${countEn(count, 'row')} to correct`,
       changed: (count) => countEn(count, 'changed product'),
       created: (count) => countEn(count, 'new product'),

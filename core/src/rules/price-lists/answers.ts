@@ -65,11 +65,13 @@ export const withoutAnswers = ({ sheets, layouts, rows }: Answers, keys: Readonl
   rows: rows.filter(({ key }) => !keys.has(key)),
 });
 
-/** The latest answers. Whether a product is on sale changes with the seasons, so that one is not kept. */
+/** The latest answers. Whether a product is new, or on sale, will have changed by the next file. */
 export const toRemember = ({ sheets, layouts, rows }: Answers): Answers => ({
   sheets: sheets.slice(-ANSWER_LIMITS.layouts),
   layouts: layouts.slice(-ANSWER_LIMITS.layouts),
-  rows: rows
-    .slice(-ANSWER_LIMITS.rows)
-    .map((row) => ({ ...row, details: row.details && { ...row.details, visible: undefined } })),
+  rows: rows.slice(-ANSWER_LIMITS.rows).map((row) => ({
+    ...row,
+    productId: row.productId ?? undefined,
+    details: row.details && { ...row.details, visible: undefined },
+  })),
 });

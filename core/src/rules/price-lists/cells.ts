@@ -20,7 +20,8 @@ export const cellAt = (cells: readonly string[], column: number | undefined): st
 
 export const isBlank = (cell: string): boolean => /^[-–—/ €]*$/.test(cell);
 
-type ListRule = 'other_quantity' | 'split_price' | 'other_price' | 'box_name' | 'not_understood';
+type ListRule =
+  'other_quantity' | 'split_price' | 'other_price' | 'box_name' | 'taken_name' | 'not_understood';
 
 export interface CellProblem {
   column: ColumnRole;

@@ -11,7 +11,7 @@ type Named = Pick<ImportedProduct, 'id' | 'name' | 'family'>;
 
 /**
  * By id, then by family and name. A name alone is enough where one row and one product are left with it,
- * and one of them has no family. No product is matched twice: a copy of an exported row is a new product.
+ * and the row has no family. No product is matched twice: a copy of an exported row is a new product.
  */
 export function matchProducts<Row extends Named>(
   rows: readonly Row[],
@@ -25,10 +25,8 @@ export function matchProducts<Row extends Named>(
     isSure: (rows: Row[], products: Product[]) => boolean = () => true,
   ): void {
     const candidates = groupsOf([...free], keyOf);
-    for (const [key, group] of groupsOf(
-      rows.filter((row) => !matches.has(row)),
-      keyOf,
-    )) {
+    const unmatched = rows.filter((row) => !matches.has(row));
+    for (const [key, group] of groupsOf(unmatched, keyOf)) {
       const found = candidates.get(key);
       if (!found || !isSure(group, found)) continue;
       matches.set(group[0], found[0]);
@@ -41,7 +39,7 @@ export function matchProducts<Row extends Named>(
   matchBy(productKey);
   matchBy(
     ({ name }) => nameKey(name),
-    (group, found) => group.length + found.length === 2 && [...group, ...found].some(({ family }) => !family),
+    (group, found) => group.length + found.length === 2 && !group[0]?.family,
   );
   return matches;
 }

@@ -22,7 +22,14 @@ import { familyIn, sortLines, type OtherLine, type ProductLine } from './product
 import { pricesOf, type Layout } from './row-prices.ts';
 import { clueInSentence, termsOf, type Terms } from './row-terms.ts';
 import { namesPrice } from './titles.ts';
-import { isPassingRemark, saysBeforeVat, saysOffSale, saysOnSale, saysWithVat } from './words.ts';
+import {
+  isPassingRemark,
+  namesWholeList,
+  saysBeforeVat,
+  saysOffSale,
+  saysOnSale,
+  saysWithVat,
+} from './words.ts';
 
 export interface ListedRow extends FileLine {
   sheet: string;
@@ -94,11 +101,8 @@ function filledIn(
   const isTicked = /^[x✓✔]+$/i.test(valuesAt(visible).join(''));
   const listsSeveral = /^cat[ée]gories/i.test(cellAt(titles, family));
   // A web shop writes "Accueil, Viandes > Bœuf, Promotions". What every row is in sets none apart.
-  const firstOwn = (listed: string[]): string =>
-    (listed.find((each) => !families.every((cell) => cell.includes(each))) ?? listed[0] ?? '').replace(
-      /.*> ?/,
-      '',
-    );
+  const isOwn = (category: string): boolean => !families.every((cell) => cell.includes(category));
+  const firstOwn = (listed: string[]): string => (listed.find(isOwn) ?? listed[0] ?? '').replace(/.*> ?/, '');
   let above = '';
   return lines.map((line) => {
     const given = cellAt(line.cells, family);
@@ -179,9 +183,8 @@ function distinguishKeys(rows: ListedRow[]): void {
 }
 
 export function readSheets(tables: readonly PriceTable[], answers: Omit<Answers, 'rows'>): ListedSheet[] {
-  const priced = tables.filter(({ lines }) =>
-    lines.some(({ cells }) => cells.length > 1 && cells.some(amountIn)),
-  );
+  const isPriced = ({ cells }: FileLine): boolean => cells.length > 1 && cells.some(amountIn);
+  const priced = tables.filter(({ lines }) => lines.some(isPriced));
   const sorted = tables.map((table) => {
     const answer = answers.layouts.find(({ key }) => key === layoutKey(table)) ?? { key: layoutKey(table) };
     const columns = answer.columns ?? table.guessedColumns;
@@ -197,8 +200,8 @@ export function readSheets(tables: readonly PriceTable[], answers: Omit<Answers,
   const sheetsByHeading = groupsOf(headings, nameKey);
 
   const sheets = sorted.map(({ sheet, products, others }) => {
-    const ofSheet =
-      priced.length > 1 && sheet.columns.family === undefined ? familyIn(sheet.table.sheet) : '';
+    const isPart = priced.length > 1 || !namesWholeList(sheet.table.sheet);
+    const ofSheet = isPart && sheet.columns.family === undefined ? familyIn(sheet.table.sheet) : '';
     // "À rôtir" on the veal's sheet and on the pork's is not one family.
     const inFamily = (line: ProductLine): ProductLine =>
       ofSheet && (!line.family || sheetsByHeading.get(nameKey(line.family))?.[1])

@@ -26,10 +26,6 @@ export function unusedColumns({ lines }: Pick<PriceTable, 'lines'>, columns: Col
 
 export const isZeroOrOne = (cell: string): boolean => /^[01](?:[.,]0+)?$/.test(cell);
 
-/** Whole numbers before the name, each on one row. */
-export const isNumbering = (cells: string[], column: number, nameColumn = 0): boolean =>
-  column < nameColumn && cells.every((cell) => /^\d+$/.test(cell)) && new Set(cells).size === cells.length;
-
 /** A column that has no role, and is not known to be beside the price. */
 export interface LooseColumn {
   column: number;
@@ -41,8 +37,7 @@ export function looseColumnsOf(lines: FileLine[], titles: string[], columns: Col
     const cells = lines.map((line) => cellAt(line.cells, column)).filter(Boolean);
     const [title, variety] = [cellAt(titles, column), new Set(cells).size];
     // A code that rows share is no identifier, and may mean anything.
-    const isKnown = isBesideThePrice(title) && (!namesCode(title) || variety === cells.length);
-    if (isKnown || isNumbering(cells, column, columns.name)) return [];
+    if (isBesideThePrice(title) && (!namesCode(title) || variety === cells.length)) return [];
     const isNumber = (cell: string): boolean =>
       !isZeroOrOne(cell) && !!amountIn(cell.replace(/^[+-] ?|%$/g, ''));
     const hasOneAnswer = variety > MOST_MARKS || cells.some(isNumber);

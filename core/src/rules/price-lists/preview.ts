@@ -6,18 +6,17 @@ import { groupsOf } from '../groups.ts';
 import { nameKey, productKey } from '../item-names.ts';
 import { offerOfProduct } from '../offers.ts';
 import { isSteepMove } from '../price-moves.ts';
-import { VAT_RATES } from '../vat.ts';
+import { ALCOHOL_VAT } from '../vat.ts';
 import { checked, type CellProblem } from './cells.ts';
 import type { Details } from './details.ts';
+import { namesFood } from './foods.ts';
 import { matchProducts } from './imported-products.ts';
 import { missingColumn, type ListedRow, type ListedSheet } from './listed-rows.ts';
 import type { OtherLine } from './product-lines.ts';
 import { centsOf } from './row-prices.ts';
 import type { Terms } from './row-terms.ts';
 import { MODES, withoutTerms, type Mode } from './units.ts';
-import { isNamedLikeWine, namesDrink } from './words.ts';
-
-export const ALCOHOL_VAT = VAT_RATES[2];
+import { namesDrink } from './words.ts';
 
 /** Each row has its own answer to these. */
 export const ROW_QUESTIONS = [
@@ -148,17 +147,9 @@ function settleRepeats(rows: AnsweredRow[]): { repeats: Set<AnsweredRow>; clashe
 }
 
 /** What accepting a change of price is kept by, so that it stands for no other. */
-export function moveKey({
-  existing,
-  pricingMode,
-  priceCents,
-}: Pick<PreviewRow, 'existing' | 'pricingMode' | 'priceCents'>): string {
-  return [
-    existing?.pricingMode,
-    existing && offerOfProduct(existing).priceCents,
-    pricingMode,
-    priceCents,
-  ].join('|');
+export function moveKey(row: Pick<PreviewRow, 'existing' | 'pricingMode' | 'priceCents'>): string {
+  const former = row.existing && offerOfProduct(row.existing);
+  return [former?.pricingMode, former?.priceCents, row.pricingMode, row.priceCents].join('|');
 }
 
 /** Another unit, a steep move, or a price typed for an earlier file that the catalog no longer has. */
@@ -172,6 +163,9 @@ function queriesMove(row: Omit<PreviewRow, 'questions'>): boolean {
   );
 }
 
+export const isDrink = ({ name, family, listed }: AnsweredRow): boolean =>
+  [name, family ?? '', listed.unit].some(namesDrink);
+
 function againstCatalog(row: AnsweredRow, existing: Product | undefined, namesakes: Product[]): PreviewRow {
   const { listed, answer, terms, pricingMode } = row;
   const rateOfAlcohol = !existing && row.details.alcohol ? ALCOHOL_VAT : undefined;
@@ -183,11 +177,9 @@ function againstCatalog(row: AnsweredRow, existing: Product | undefined, namesak
     typeof listed.vat === 'number' ? (details.vatRate ?? existing?.vatRate ?? listed.vat) : undefined;
   const centsFor = ({ micros, beforeVat: isBefore }: Terms['prices'][Mode]): number =>
     centsOf(micros, isBefore ? addedRate : 0);
-  const isNewDrink =
-    !existing &&
-    details.alcohol === undefined &&
-    ([row.name, row.family ?? ''].some(namesDrink) ||
-      (pricingMode === 'unit' && [row.name, row.family ?? '', listed.unit].some(isNamedLikeWine)));
+  const mayBeAlcohol = !existing && details.alcohol === undefined;
+  const isNewDrink = mayBeAlcohol && isDrink(row);
+  const isUnknownPiece = mayBeAlcohol && pricingMode === 'unit' && !namesFood(productKey(row));
   const openMarks = listed.marks.filter(({ isOffSale }) => isOffSale === undefined);
   const asks: Partial<Record<OpenQuestion, unknown>> = {
     other_column: openMarks.length > 0,
@@ -195,7 +187,7 @@ function againstCatalog(row: AnsweredRow, existing: Product | undefined, namesak
     vat: beforeVat && !listed.vat,
     same_product: namesakes.length > 0 && answer.productId !== null,
     pricing_mode: !pricingMode,
-    alcohol: isNewDrink && !details.vatRate && !listed.vatCode,
+    alcohol: (isNewDrink || isUnknownPiece) && !details.vatRate && !listed.vatCode,
     unread_cell: listed.unread.length > 0 && !answer.skipsUnreadCells,
   };
   const isInDoubt = [
@@ -249,15 +241,14 @@ export function previewOf(
   );
   const readable = all.filter(({ answer, problem }) => !answer.isLeftOut && !problem);
   const { repeats, clashes } = settleRepeats(readable);
-  const matches = matchProducts(
-    readable.filter((row) => !repeats.has(row) && !clashes.has(row)),
-    products,
-  );
+  const believed = readable.filter((row) => !repeats.has(row) && !clashes.has(row));
+  const found = matchProducts(believed, products);
+  // A file that is largely new may be the pork's list after the veal's, where the same name is another product.
+  const isOtherList = found.size < products.length && 3 * found.size < 2 * believed.length;
+  const matches = new Map([...found].filter(([row]) => row.id ?? !isOtherList));
   const matched = new Set(matches.values());
-  const untouched = groupsOf(
-    products.filter((product) => !matched.has(product)),
-    ({ name }) => nameKey(name),
-  );
+  const unmatched = products.filter((product) => !matched.has(product));
+  const untouched = groupsOf(unmatched, ({ name }) => nameKey(name));
   const listedKeys = new Set(all.map(productKey));
   const boxNames = new Set(boxes.map(({ name }) => nameKey(name)));
 
@@ -266,25 +257,26 @@ export function previewOf(
     .map((row) => {
       const existing = matches.get(row);
       const sameName = untouched.get(nameKey(row.name)) ?? [];
-      const [, conflict] =
-        (
-          [
-            [clashes.has(row), 'other_price'],
-            [!existing && sameName.length === 0 && boxNames.has(nameKey(row.name)), 'box_name'],
-            [
-              existing && sameName.some((other) => productKey(other) === productKey(row)),
-              { rule: 'duplicate' },
-            ],
-          ] as const
-        ).find(([applies]) => applies) ?? [];
+      const isTaken = existing
+        ? sameName.some((other) => productKey(other) === productKey(row))
+        : found.has(row) && row.answer.productId === null;
+      const conflicts = [
+        clashes.has(row) && 'other_price',
+        !existing && sameName.length === 0 && boxNames.has(nameKey(row.name)) && 'box_name',
+        isTaken && 'taken_name',
+      ] as const;
+      const conflict = conflicts.find((each) => each !== false);
       const problem =
         row.problem ?? (conflict && { column: 'name' as const, cell: row.name, problem: conflict });
-      const namesakes = existing ? [] : sameName.filter((product) => !listedKeys.has(productKey(product)));
+      const namesakes = existing
+        ? []
+        : sameName.filter((other) => other === found.get(row) || !listedKeys.has(productKey(other)));
       return againstCatalog({ ...row, problem }, existing, namesakes);
     });
 
   const wanted = previewed.filter(({ answer }) => !answer.isLeftOut);
   const rows = wanted.filter(({ problem }) => !problem);
+  const repeated = new Set([...repeats].map(({ listed }) => listed));
   const open = new Set([
     ...sheets.map(({ isLeftOut, columns }) => (isLeftOut ? undefined : missingColumn(columns))),
     ...rows.flatMap(({ questions }) => questions),
@@ -294,13 +286,8 @@ export function previewOf(
     rows,
     problems: wanted.filter(({ problem }) => problem),
     leftOut: previewed.filter(({ answer }) => answer.isLeftOut),
-    skipped: sheets.flatMap(({ table: { sheet }, skipped }) =>
-      [
-        ...skipped,
-        ...[...repeats].flatMap(({ listed }) =>
-          listed.sheet === sheet ? { row: listed.row, cells: listed.cells } : [],
-        ),
-      ]
+    skipped: sheets.flatMap(({ table: { sheet }, skipped, rows: listed }) =>
+      [...skipped, ...listed.filter((row) => repeated.has(row)).map(({ row, cells }) => ({ row, cells }))]
         .map((line) => ({ ...line, sheet }))
         .sort((a, b) => a.row - b.row),
     ),

@@ -46,7 +46,8 @@ export function familyIn(text: string): string {
     : rest;
 }
 
-const isInCapitals = (text: string): boolean => /^\P{Ll}*\p{Lu}{3}\P{Ll}*(?:\(|$)/u.test(withoutTerms(text));
+export const isInCapitals = (text: string): boolean =>
+  /^\P{Ll}*\p{Lu}{3}\P{Ll}*(?:\(|$)/u.test(withoutTerms(text));
 
 const isPriceTitle = (cell: string): boolean =>
   !amountIn(cell) &&

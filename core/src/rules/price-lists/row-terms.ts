@@ -3,16 +3,16 @@ import { CATALOG_LIMITS } from '../catalog-limits.ts';
 import { LIMITS } from '../limits.ts';
 import { amountIn, numbersIn, pricesIn, weightsIn } from './amounts.ts';
 import { cellAt } from './cells.ts';
+import { isWeighedFood } from './foods.ts';
 import { familyIn, type ProductLine } from './product-lines.ts';
 import { centsOf, type Layout, type ListedPrice, type RowPrices } from './row-prices.ts';
-import { namesWeight } from './titles.ts';
 import {
   clueInText,
   clueInUnit,
-  hasLeftovers,
   isApproximate,
   modeOf,
   namesPack,
+  withoutTerms,
   type Clue,
   type Mode,
 } from './units.ts';
@@ -58,18 +58,11 @@ function clueInAside(cell: string): Clue | undefined {
 }
 
 /** In "Colis; 5; kg; 60 €", the kilo is the unit of the quantity and not of the price. */
-function clueInUnitColumn(
-  { cells }: ProductLine,
-  { columns, titles }: Layout,
-  price: ListedPrice,
-): Clue | undefined {
+function clueInUnitColumn({ cells }: ProductLine, { columns, titles }: Layout): Clue | undefined {
   const [unit, quantity] = [cellAt(cells, columns.unit), cellAt(cells, columns.quantity)];
   const [count = 1] = numbersIn(quantity);
   if (count === 1) return clueInUnit(unit) ?? clueInUnit(quantity.replace(/.*\d.*/, ''));
-  const cell = `${cellAt(titles, columns.quantity)} ${quantity} ${unit}`.trim();
-  const isSize = namesWeight(cell) || weightsIn(cell).length > 0;
-  const onlyDescribes = isSize && (modeOf(unit) === 'unit' || modeOfPrice(price) === 'weight');
-  return onlyDescribes ? modeOf(unit) && clueInUnit(unit) : { cell, suggests: 'unit' };
+  return { cell: `${cellAt(titles, columns.quantity)} ${quantity} ${unit}`.trim(), suggests: 'unit' };
 }
 
 /** A row that states its own unit is an exception to its heading, and either is one to a note on the whole list. */
@@ -80,37 +73,28 @@ function cluesAround(line: ProductLine, { columns, notes }: Layout, price: Liste
   clues.push(...headings.flatMap((text) => clueInHeading(text) ?? []));
   const isStated = clues.some(({ states }) => states);
   clues.push(...notes.units.filter(({ suggests }) => suggests ?? !isStated));
-  // A kilo that the row only inherits is believed if nothing is left over, and if the price could be a kilo's.
-  const unexplained = [name, ...headings.filter(familyIn)].find(
-    (text) => hasLeftovers(text) || centsOf(price.micros) < CHEAP_KILO_CENTS,
-  );
-  return unexplained && clues.some(({ states }) => states === 'weight')
-    ? [...clues, { cell: unexplained }]
-    : clues;
+  if (!clues.some(({ states }) => states === 'weight')) return clues;
+  // A kilo that the row only inherits is believed if every word is understood, and if the price could be a kilo's.
+  const isPlain = isWeighedFood(withoutTerms(name)) && centsOf(price.micros) >= CHEAP_KILO_CENTS;
+  const cell = isPlain ? headings.find((text) => /[([,:/\d]| [-–—] /.test(familyIn(text))) : name;
+  return cell ? [...clues, { cell }] : clues;
 }
 
 function termsFromClues(own: Clue[], around: Clue[], prices: Terms['prices']): Terms {
   const clues = [...own, ...around];
   const other = clues.find((clue) => clue.otherQuantity);
   if (other) {
-    const micros = Math.round(
-      (prices.weight.micros * 1000) / Math.max(other.otherQuantity?.grams ?? 1000, 1),
-    );
-    const weight = { ...prices.weight, micros };
+    const grams = Math.max(other.otherQuantity?.grams ?? 1000, 1);
+    const weight = { ...prices.weight, micros: Math.round((prices.weight.micros * 1000) / grams) };
     return { mode: undefined, prices: { ...prices, weight }, doubt: other.cell, isOtherQuantity: true };
   }
   const stated = clues.find((clue) => clue.states)?.states;
   const objection = clues.find((clue) => !stated || (clue.states ?? clue.suggests) !== stated);
   if (!objection) return { mode: stated, prices };
   const [leaning, otherLeaning] = new Set(own.flatMap((clue) => clue.states ?? clue.suggests ?? []));
-  const suggested = around.find((clue) => clue.suggests)?.suggests;
   const doubt = (around.includes(objection) && objection.states ? own[0] : undefined) ?? objection;
-  return {
-    mode: undefined,
-    prices,
-    doubt: doubt.cell,
-    leaning: otherLeaning ? 'unit' : (leaning ?? suggested),
-  };
+  const pointedTo = otherLeaning ? 'unit' : (leaning ?? around.find((clue) => clue.suggests)?.suggests);
+  return { mode: undefined, prices, doubt: doubt.cell, leaning: pointedTo ?? stated };
 }
 
 /** The weight that the cells give, if it is about the implied one: in figures, as a range, or as "2 x 150 g". */
@@ -170,7 +154,7 @@ export function termsOf(line: ProductLine, layout: Layout, { listed }: RowPrices
   const price = listed.find(modeOfPrice) ?? first;
   const own = [
     ofKilo && { cell: ofKilo.cell, states: 'weight' as const },
-    clueInUnitColumn(line, layout, price),
+    clueInUnitColumn(line, layout),
     price.ownUnit,
     clueInText(at(columns.name)),
     ...asides.map(clueInAside),

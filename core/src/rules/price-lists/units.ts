@@ -2,7 +2,7 @@
 import type { Product } from '../../contract/catalog.ts';
 import { fold } from '../search.ts';
 import { weightsIn } from './amounts.ts';
-import { isNamedLikeWine, MONTHS, namesDrink, saying, wordsOf } from './words.ts';
+import { MONTHS, namesDrink, saying, wordsOf } from './words.ts';
 
 export type Mode = Product['pricingMode'];
 export const MODES: readonly Mode[] = ['weight', 'unit'];
@@ -104,7 +104,3 @@ export function clueInText(cell: string): Clue | undefined {
   const saysWhatIsSold = BARE_ARTICLE.test(cell.replace(/^(?=\p{Ll})/u, ' ')) || namesPack(cell);
   return isCounted || saysWhatIsSold || namesDrink(cell) ? { cell, suggests: 'unit' } : undefined;
 }
-
-/** Words that are set apart, or a number: "Boudin (cercle)", "Choucroute, cuvette". They may name what is sold. */
-export const hasLeftovers = (text: string): boolean =>
-  /[([,:/\d]| [-–—] /.test(withoutTerms(text)) || isNamedLikeWine(text);

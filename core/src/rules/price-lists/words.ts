@@ -34,6 +34,10 @@ export const isTotal = saying(
   /^(?:(?:sous |sub ?|grand )?total|totaux|somme|moyenne|average|nombre de?|nb)\b/,
 );
 
+export const namesWholeList = saying(
+  /feuil|sheet|export|list|catalog|article|produ|donnees|data|bouti|boucherie/,
+);
+
 const namesOtherBusiness = saying(
   /\b(?:demande|request|factur|devis|livraison|deliver|pour (?:les|nos)\b)|^(?:pros?\b|professionnel|restaura)/,
 );
@@ -50,14 +54,9 @@ export const OFF_SALE =
 export const saysOnSale = saying(new RegExp(`^(?:${ON_SALE}|dispo(?:nible)?|available)e?$`));
 export const saysOffSale = saying(new RegExp(`^(?:${OFF_SALE})e?$`));
 
-/** For a name or a family. Like the next, it is only ever a reason to ask. */
+/** For a name, a family or a unit. It is only ever a reason to ask. */
 export const namesDrink = saying(
-  /\d ?cl\b|\b(?:vins|cave|bieres|cidres|alcools?|spiritueux)\b|^(?:vin|biere|cidre|champagne|cremant|whisky|rhum|pastis|liqueur|beaujolais|bordeaux|bourgogne|cotes? du rhone|wine|beer|cider)s?\b/,
-);
-
-/** Too little to doubt a row that says "kilo" itself: red cabbage is named so too. */
-export const isNamedLikeWine = saying(
-  /\b(?:bouteille|btl|bottle|magnum|cuvee|domaine|chateau|boissons?|20\d\d)\b|(?<!label|boudin|jambon) (?:rouge|blanc|rose|brut)$/,
+  /\d ?cl\b|\b(?:vins|cave|bieres|cidres|alcools?|spiritueux|boissons?|bouteille|btl|bottle|magnum|cuvee)\b|^(?:vin|biere|cidre|champagne|cremant|whisky|rhum|pastis|liqueur|beaujolais|bordeaux|bourgogne|cotes? du rhone|wine|beer|cider)s?\b/,
 );
 
 const SECTION_WORDS: [Section, RegExp][] = [

@@ -1,6 +1,7 @@
 import type { ItemRef } from '@butcher/core/contract/catalog-editing';
 import { catalogEditorText } from '@butcher/core/locales/butcher/catalog-editors';
 import { drawingOf } from '@butcher/core/look/drawings';
+import { ALCOHOL_VAT } from '@butcher/core/rules/vat';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { AllergenPicker } from '../../../common/catalog/AllergenPicker';
@@ -10,8 +11,6 @@ import { useText } from '../../../device/language';
 import { Notice } from '../../../ui/Notice';
 import { Toggle } from '../../../ui/Toggle';
 import type { TypedDetails } from './typed-details';
-
-const ALCOHOL_VAT_RATE = 2000;
 
 export function SharedFields({ item }: { item: ItemRef }): ReactNode {
   const say = useText(catalogEditorText);
@@ -43,7 +42,7 @@ export function SharedFields({ item }: { item: ItemRef }): ReactNode {
         value={alcohol.value}
         onChange={(isOn) => {
           alcohol.onChange(isOn);
-          if (isOn) vatRate.onChange(ALCOHOL_VAT_RATE);
+          if (isOn) vatRate.onChange(ALCOHOL_VAT);
         }}
       />
       <VatPicker value={vatRate.value} onChange={vatRate.onChange} />

@@ -1,7 +1,7 @@
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import { groupsOf } from '@butcher/core/rules/groups';
-import { ALCOHOL_VAT, rowsWithAssumedVat, type PreviewRow } from '@butcher/core/rules/price-lists/preview';
-import { VAT_RATES, type VatRate } from '@butcher/core/rules/vat';
+import { rowsWithAssumedVat, type PreviewRow } from '@butcher/core/rules/price-lists/preview';
+import { ALCOHOL_VAT, VAT_RATES, type VatRate } from '@butcher/core/rules/vat';
 import { useState, type ReactNode } from 'react';
 import { useFormats, useText } from '../../../device/language';
 import { Button } from '../../../ui/Button';

@@ -5,6 +5,7 @@ import { keyOf, withEntries } from '@butcher/core/rules/price-lists/answers';
 import { missingColumn } from '@butcher/core/rules/price-lists/listed-rows';
 import {
   alcoholAnswer,
+  isDrink,
   modeAnswers,
   moveKey,
   ROW_QUESTIONS,
@@ -159,7 +160,7 @@ function QuestionForTheRest({
       ['unit', modeAnswers(preview, () => 'unit')],
     ],
     alcohol: () => [
-      ['alcohol', forAll((row) => alcoholAnswer(row, true))],
+      ['alcohol', forAll((row) => alcoholAnswer(row, true), waiting.filter(isDrink))],
       ['notAlcohol', forAll((row) => alcoholAnswer(row, false))],
     ],
     price_move: () => [['accept', forAll((row) => ({ acceptedMove: moveKey(row) }))]],
@@ -186,11 +187,13 @@ function QuestionForTheRest({
   );
 }
 
-/** Whatever the file leaves in doubt. Of the questions on rows, only the first that is open is put here. */
+/** Whatever the file leaves in doubt. Of the questions on rows, only the first that several wait on is put here. */
 export function Questions(draft: Draft): ReactNode {
   const say = useText(priceListText);
-  const { questions, problems } = draft.preview;
-  const onRows = ROW_QUESTIONS.find((about) => questions.includes(about));
+  const { questions, rows, problems } = draft.preview;
+  const onRows = ROW_QUESTIONS.find(
+    (about) => rows.filter((row) => row.questions.includes(about)).length > 1,
+  );
   const roundsToCents = draft.sheets.some(({ answer }) => answer.roundsToCents);
   const hasLongDecimals = problems.some(
     ({ problem }) => typeof problem?.problem === 'object' && problem.problem.rule === 'too_many_decimals',

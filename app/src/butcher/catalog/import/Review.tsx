@@ -1,7 +1,8 @@
 import type { Answers, PriceTable } from '@butcher/core/contract/price-lists';
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
+import { byEffect } from '@butcher/core/rules/price-lists/outcomes';
 import type { Catalog } from '@butcher/core/rules/price-lists/preview';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useWrite } from '../../../api/hooks';
 import { useText } from '../../../device/language';
 import { Button } from '../../../ui/Button';
@@ -36,10 +37,15 @@ interface ReviewProps {
 export function Review({ file, catalog, remembered, otherFile, trouble }: ReviewProps): ReactNode {
   const say = useText(priceListText);
   const draft = useDraft(file.tables, catalog, remembered);
-  const saving = useWrite('import_products', {
-    onSuccess: ({ created, updated }) => showToast(say.imported(created + updated)),
-  });
-  useReturnToCatalog(saving.isSuccess);
+  const saving = useWrite('import_products');
+  const sent = saving.variables?.products.length ?? 0;
+  // When the reply is lost, the catalog tells whether the import went through.
+  const isSaved =
+    saving.isSuccess || (saving.isError && byEffect(draft.preview.rows).unchanged.length === sent);
+  useEffect(() => {
+    if (isSaved) showToast(say.imported(sent));
+  }, [isSaved, sent, say]);
+  useReturnToCatalog(isSaved);
 
   const header = (
     <Stack>
@@ -64,7 +70,7 @@ export function Review({ file, catalog, remembered, otherFile, trouble }: Review
   return (
     <Screen title={say.title} scrolls={false} footer={<ImportButton draft={draft} saving={saving} />}>
       <PreviewList draft={draft} header={header} />
-      <UnsavedGuard when={draft.isAnswered && !saving.isSuccess} />
+      <UnsavedGuard when={draft.isAnswered && !isSaved} />
     </Screen>
   );
 }
