@@ -40,8 +40,9 @@ export function Review({ file, catalog, remembered, otherFile, trouble }: Review
   const saving = useWrite('import_products');
   const sent = saving.variables?.products.length ?? 0;
   // When the reply is lost, the catalog tells whether the import went through.
-  const isSaved =
-    saving.isSuccess || (saving.isError && byEffect(draft.preview.rows).unchanged.length === sent);
+  const { rows } = draft.preview;
+  const hasLanded = rows.length === sent && byEffect(rows).unchanged.length === sent;
+  const isSaved = saving.isSuccess || (saving.isError && hasLanded);
   useEffect(() => {
     if (isSaved) showToast(say.imported(sent));
   }, [isSaved, sent, say]);
