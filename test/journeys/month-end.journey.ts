@@ -90,8 +90,11 @@ test('accessibility: receipts and takings, in French', async ({ open, world, cus
   await inspect(page, 'takings-days');
 
   world.clock.set('2027-03-01T08:00:00Z');
+  await refund(shop, await finalize(shop, await placeOrder(customer, shop), 500), 1500);
   await page.setViewportSize({ width: 390, height: 844 });
   await page.reload();
+  await expectText(page, 'Recette nette');
+  await expect(heading(page, 'Jour par jour')).toHaveCount(0);
   await choose(page, 'Un autre mois');
   await inspect(page, 'takings-months');
   await choose(sheet(page), 'Janvier 2027');

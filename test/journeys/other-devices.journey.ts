@@ -109,7 +109,10 @@ test('bad day: the takings follow the counter and midnight, and export the dates
   await expectText(page, 'Best day: Sunday 31 January, €15.60');
 
   await test.step('January stays whole while February cannot be read', async () => {
-    await page.route('/api/get_takings', (route) => route.fulfill({ status: 503 }));
+    // The server's own error: a proxy's bare one would count as offline, and disable the export.
+    await page.route('/api/get_takings', (route) =>
+      route.fulfill({ status: 503, json: { error: { code: 'internal' } } }),
+    );
     const reading = page.waitForResponse('/api/get_takings');
     world.clock.set('2027-01-31T23:01:00Z');
     await page.clock.setSystemTime(world.clock.now());

@@ -2,11 +2,12 @@ import type { ApiError } from '@butcher/core/contract/errors';
 import { basicText } from '@butcher/core/locales/common/basics';
 import { describeError } from '@butcher/core/locales/errors';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useAccount } from '../api/session';
 import { useLanguage, useText } from '../device/language';
 import { goHome } from '../navigation/navigator';
+import { Workplace } from '../navigation/workplace';
 import { Button } from './Button';
 import { useHasCauseGone, useIsReconnected } from './failure-causes';
 import { Icon, type Glyph } from './Icon';
@@ -110,6 +111,7 @@ export const shownData = <Data,>({ data, error }: Reading<Data>): Data | undefin
 export function Pending({ reading }: { reading: Reading<unknown> }): ReactNode {
   const say = useText(basicText);
   const language = useLanguage();
+  const home = use(Workplace) ? 'Counter' : 'Customer';
   const { error } = reading;
   if (!error || reading.isFetching) return <Loading />;
   return (
@@ -118,7 +120,7 @@ export function Pending({ reading }: { reading: Reading<unknown> }): ReactNode {
       {isPassing(error) ? (
         <Button label={say.retry} onPress={() => void reading.refetch()} />
       ) : (
-        <Button label={say.seeShops} onPress={() => goHome('Customer')} />
+        <Button label={home === 'Counter' ? say.seeOrders : say.seeShops} onPress={() => goHome(home)} />
       )}
     </Empty>
   );

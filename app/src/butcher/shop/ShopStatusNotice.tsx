@@ -59,11 +59,12 @@ export function ShopStatusNotice({ besideRemedies }: ShopStatusNoticeProps): Rea
   const { role } = useWorkplace();
   const { data: standing } = useStanding();
   const reason = standing && reasonForNoOrders(standing);
-  if (!reason) return null;
+  // The switch says so itself, and would be pushed from under the finger.
+  if (!reason || (reason === 'paused' && besideRemedies)) return null;
 
   const canSetUp = role === 'owner' && reason !== 'suspended' && standing.stepsLeft.length > 0;
   function wayOn(): ReactNode {
-    if (reason === 'paused') return !besideRemedies && <Resume />;
+    if (reason === 'paused') return <Resume />;
     if (!canSetUp) return reason !== 'noSlots' && <ContactOperator />;
     const showShopTab = (): void => navigation.navigate('Counter', { screen: 'ShopHome' });
     return !besideRemedies && <Button label={say.setUp} look="link" onPress={showShopTab} />;

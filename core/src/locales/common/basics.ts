@@ -27,6 +27,7 @@ export const basicText = defineText({
     partStopped: 'Les alertes et les envois sont interrompus. Fermez l’application, puis rouvrez-la.',
     alerts: 'Alertes',
     seeShops: 'Voir les boucheries',
+    seeOrders: 'Voir les commandes',
     changedElsewhere: (now: string) => `Modifié sur un autre appareil. Actuellement enregistré :\n${now}`,
     pageNotLoaded: 'La page ne s’affiche pas ?',
     otherAccount: {
@@ -75,6 +76,7 @@ export const basicText = defineText({
     partStopped: 'Alerts and sending have stopped. Close the app, then open it again.',
     alerts: 'Alerts',
     seeShops: 'See the shops',
+    seeOrders: 'See the orders',
     changedElsewhere: (now) => `Changed on another device. Now saved:\n${now}`,
     pageNotLoaded: 'Is the page not showing?',
     otherAccount: {
