@@ -1,8 +1,11 @@
+import { KNOWN_PARTS_HEADER } from '@butcher/core/contract/answer-parts';
 import { MINUTE } from '@butcher/server/platform/time/durations';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { codeOf } from '../support/api-test.ts';
 import { chatOf } from '../support/chat.ts';
+import { copyOrder } from '../support/copied-orders.ts';
 import { around } from '../support/interference.ts';
+import { takeOrder } from '../support/order-book.ts';
 import { makeReady, orderOf, prepareCheckout } from '../support/ordering.ts';
 import { codeMailedTo, signUp } from '../support/people.ts';
 import { openShop } from '../support/shops.ts';
@@ -102,4 +105,33 @@ test('an app’s crash is logged without its sender, never as free text, and 30 
     .filter((line) => line.includes('the app crashed'));
   expect(lines.map((line) => JSON.parse(line).crash)).toEqual(Array(30).fill(crash));
   for (const personal of [customer.id, customer.email, '127.0.0.1']) expect(lines[0]).not.toContain(personal);
+});
+
+test('a caller who hangs up on a compressed board leaves no error in the log', async () => {
+  using stdout = vi.spyOn(process.stdout, 'write').mockReturnValue(true);
+  const world = await startWorld();
+  onTestFinished(world.stop);
+  const shop = await openShop(world);
+  await copyOrder(world, await takeOrder(shop, { date: '2027-01-12' }), 40);
+  const dropped = new Promise((resolve) =>
+    world.server.http.server.once('request', ({ socket }, response) =>
+      response.once('pipe', (answer) => {
+        queueMicrotask(() => answer.unpipe(response).once('close', resolve));
+        socket.destroy();
+      }),
+    ),
+  );
+
+  const asking = fetch(`${world.url}/api/get_board`, {
+    method: 'POST',
+    headers: {
+      'content-type': 'application/json',
+      authorization: `Bearer ${shop.owner.token}`,
+      [KNOWN_PARTS_HEADER]: 'none',
+    },
+    body: JSON.stringify({ shopId: shop.id }),
+  });
+  await expect(asking).rejects.toThrow();
+  await dropped;
+  expect(stdout.mock.calls).toEqual([]);
 });

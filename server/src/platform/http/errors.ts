@@ -16,7 +16,8 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
   const { code, details } = apiErrorOf(error, request);
   if (code === 'signed_out') clearSessionCookie(reply);
   if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
-  reply.status(ERROR_STATUS[code]);
+  // An answer that broke off has left its own type behind.
+  reply.status(ERROR_STATUS[code]).type('application/json');
   return { error: { code, ...details } };
 }
 
