@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 import { button, expectText, field, sheet, tap, text } from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';
-import { fromCatalog, kept, telephoneOrder } from '../support/order-book.ts';
+import { fromCatalog, kept, takeOrder, telephoneOrder } from '../support/order-book.ts';
 import { about, grams } from '../support/ordering.ts';
-import { choose, contactSearch, fillIn, ordersOf, reread } from '../support/taking.ts';
+import { addLine, choose, contactSearch, fillIn, ordersOf, reread } from '../support/taking.ts';
 
 test('order book: a correction to an order that has arrived meanwhile undoes nothing that colleagues did', async ({
   open,
@@ -35,6 +35,7 @@ test('order book: a correction to an order that has arrived meanwhile undoes not
   });
 
   await fillIn(page, 'M. Noir', 'Bavette');
+  await expect(text(page, /^Order no.* saved/)).toHaveCount(0);
   await loseReplies();
   await tap(page, 'Save the order');
   await expect.poll(booked).toMatchObject({ number: 2 });
@@ -136,4 +137,29 @@ test('order book: a taken order is changed, and a colleague’s change is shown 
     await expectText(page, 'Cette commande ne peut plus être modifiée ici.');
     await expectText(page, 'Rappeler avant midi');
   });
+});
+
+test('order book: when two people correct one number, the order is booked and the later one chooses', async ({
+  open,
+  shop,
+}) => {
+  const order = await takeOrder(shop);
+  const page = await open(shop.owner, '/counter/new-order');
+  await contactSearch(page).fill('arcy');
+  await tap(page, /^Mme D’Arcy/);
+  await tap(page, /^Correct or erase/);
+  await field(page, /^Phone/).fill('06 39 98 00 01');
+  await addLine(page, 'Rôti de porc');
+  await choose(page, 'Sun 17');
+  await choose(page, 'Morning');
+  await takeOrder(shop, { contact: { id: order.contactId, name: 'Mme D’Arcy', phone: '06 39 98 00 02' } });
+  await tap(page, 'Save the order');
+
+  await expectText(page, /Order no.\s3 saved/);
+  await tap(page.getByRole('group', { name: /finish/i }), /^Mme D’Arcy/);
+  await expectText(page, 'Mme D’Arcy 06 39 98 00 02');
+  await inspect(page, 'contact-overruled');
+  await tap(page, /^Combine/);
+  await tap(page, 'Save the change');
+  await expect.poll(() => reread(shop, order)).toMatchObject({ customerPhone: '06 39 98 00 01' });
 });

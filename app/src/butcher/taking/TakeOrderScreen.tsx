@@ -53,9 +53,12 @@ export function TakeOrderScreen(): ReactNode {
   const drafts = useDrafts(shopId).filter(({ seen }) => !seen);
   const [blank, setBlank] = useState(() => blankDraft(shopId, drafts.at(-1)?.id));
   const draft = drafts.find(({ id }) => id === blank.id) ?? blank;
-  const takeUp = (next?: Draft): void => setBlank(blankDraft(shopId, next?.id));
-
   const [booked, setBooked] = useState<Order>();
+  function takeUp(next?: Draft): void {
+    setBooked(undefined);
+    setBlank(blankDraft(shopId, next?.id));
+  }
+
   useOnDelivery((order, { seen, firstSaved }) => {
     if (!seen || firstSaved) setBooked(order);
   });
@@ -70,12 +73,10 @@ export function TakeOrderScreen(): ReactNode {
         !isUntouched(draft) && <Button label={say.anotherCall} look="quiet" onPress={() => takeUp()} />
       }
       draft={draft}
-      onDone={() => {
-        setBooked(undefined);
-        takeUp();
-      }}
+      onDone={() => takeUp()}
     >
-      {booked && <Booked order={booked} />}
+      {/* Above the next caller's order, it would say that this one is saved. */}
+      {booked && isUntouched(draft) && <Booked order={booked} />}
       <UnsentOrders inHand={{ draftId: draft.id, takeUp }} />
     </OrderForm>
   );

@@ -11,7 +11,7 @@ import { useDelivery } from '../../api/outbox';
 import { currentSession } from '../../api/session';
 import { catalogQuery } from '../catalog/use-catalog';
 import { rememberContactOf } from './contacts';
-import { correctionOf, seenContactOf, type Draft } from './drafts';
+import { correctionOf, keepOverruledCorrection, seenContactOf, type Draft } from './drafts';
 import { deliver, enqueue, announceDelivery, useSavedOrders, type SavedOrder } from './saved-orders';
 
 /** The same draft always makes the same call, which is how the server knows a repeat. */
@@ -32,8 +32,9 @@ async function deliverOrder({ id, draft }: SavedOrder): Promise<void> {
     rememberOrder(order, 'shop');
     rememberContactOf(order);
     const correction = correctionOf(order, draft);
-    if (correction) await enqueue({ id: `${id}:correction`, draft: correction });
-    else announceDelivery(order, draft);
+    if (correction) return enqueue({ id: `${id}:correction`, draft: correction });
+    keepOverruledCorrection(order, draft);
+    announceDelivery(order, draft);
   });
   refreshLive();
 }

@@ -1,7 +1,9 @@
+import { Contact } from '@butcher/core/contract/order-book';
 import { Offer } from '@butcher/core/contract/order-lines';
 import type { Order } from '@butcher/core/contract/orders';
 import { nameAndPhoneIn } from '@butcher/core/rules/contacts';
 import {
+  combineChanges,
   isSameOrder,
   typedOrderOf,
   withBookedLines,
@@ -144,3 +146,15 @@ export function keepDraft(draft: Draft): void {
 
 export const typeInto = (draft: Draft, change: Partial<TypedOrder>): void =>
   keepDraft({ ...draft, typed: { ...draft.typed, ...change } });
+
+/** Where a colleague's correction of the contact stood against this draft's, that part comes back to be decided. */
+export function keepOverruledCorrection(order: Order, sent: Draft): void {
+  const booked = draftOf(order);
+  const { id, name, phone } = v.parse(Contact, sent.typed.contact);
+  const seen = { ...booked.typed, contact: { id, ...seenContactOf(sent) } };
+  const typed = { ...booked.typed, contact: { id, name, phone: phone ?? '' } };
+  const isOverruled = !isSameOrder(combineChanges(seen, typed, booked.typed), booked.typed);
+  const isInHand = useStored.getState().drafts.some((draft) => draft.id === order.id);
+  if (id === order.contactId && isOverruled && !isInHand)
+    keepDraft({ ...booked, typed, seen: { number: order.number, version: order.version, typed: seen } });
+}
