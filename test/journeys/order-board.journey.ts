@@ -154,6 +154,10 @@ test('order book: an order is found by its code, its ticket, a phone number or a
   await expectHandover();
   await scanWithKeys(page, `${world.url}/counter/orders/${taken.id}`);
   await expect(heading(page, /^No\.\s2 · Mme D’Arcy/)).toBeVisible();
+  await scanWithKeys(page, '481516');
+  await expect(field(page, 'Customer’s pickup code')).toHaveValue('481516');
+  await scanWithKeys(page, `${world.url}/counter/orders/${taken.id}`);
+  await expect(heading(page, /^No\.\s2 · Mme D’Arcy/)).toBeVisible();
   await tap(page, 'Back');
 
   await search.fill('06 39 98');

@@ -65,7 +65,12 @@ export function BoardOrders({ board }: { board: Board }): ReactNode {
     isGrouped: group !== 'pickups',
   };
   const cards = (listing: Listing): ReactNode => (
-    <Cards {...listing} today={today} across={laneCount} isCompact={laneCount > 1} />
+    <Cards
+      {...listing}
+      today={today}
+      across={laneCount}
+      isCompact={laneCount > 1 && listing.orders.length > laneCount}
+    />
   );
   const dayChoice = (
     <DayChoice

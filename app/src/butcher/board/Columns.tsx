@@ -33,7 +33,7 @@ export function Columns({ day, laneCount }: { day: BoardDay; laneCount: number }
   const lanes = shareLanes(columns.map(countOf), isCompact ? laneCount : columns.length);
 
   return (
-    <Row fill style={styles.columns}>
+    <Row fill gap="xl" style={styles.columns}>
       {columns.map((column, index) => (
         <Stack key={column.join()} gap="s" style={{ flex: lanes[index] }}>
           {column.map((group) => {

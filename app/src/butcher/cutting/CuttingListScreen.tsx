@@ -47,6 +47,9 @@ function Days({
       label: capitalize(format.day(date, list.today)),
       detail: say.orders(orderCount),
     }));
+  const [first] = options;
+  if (options.length === 1 && first?.value === list.date)
+    return <Text variant="strong">{`${first.label} · ${first.detail}`}</Text>;
   return (
     <>
       {options.length > 0 && (

@@ -4,15 +4,17 @@ import { counterText } from '@butcher/core/locales/butcher/counter';
 import { describeError } from '@butcher/core/locales/errors';
 import Scale from 'lucide-react-native/icons/scale';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import * as v from 'valibot';
 import { useOrderWrite } from '../../api/orders';
 import { OrderLines } from '../../common/order/OrderLines';
 import { TillRow } from '../../common/order/TillRow';
 import { useLanguage, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
-import { FormField, useSchemaForm } from '../../ui/form';
+import { useSchemaForm } from '../../ui/form';
 import { Stack } from '../../ui/layout';
 import { WeightsFromPrices } from '../scale/WeightsFromPrices';
+import { ScannableField } from '../scanning/TypingScanner';
 import { ChangeButton } from './ChangeButton';
 import { useHasUnsavedWeights, useDraftLines } from './draft-weights';
 import { AgeCheck, HandOverWithoutCode } from './HandOverWithoutCode';
@@ -48,10 +50,18 @@ export function Handover({ order, isJustPrepared }: { order: Order; isJustPrepar
   const [presented] = useState(usePresentedCode(order.id));
   useEffect(forgetPresentedCode, []);
   const form = useSchemaForm(CodeForm, { pickupCode: presented ?? '' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name: 'pickupCode' });
   const collect = useOrderWrite('collect_order', 'shop');
   const isSaving = useHasUnsavedWeights(order.id) && order.actions.includes('save_weights');
   const { id: orderId, codeRule, payment, slotStart, today, unreadMessages } = order;
   const submit = form.submit((code) => collect.mutate({ orderId, tillCents: payment.tillCents, ...code }));
+  function tryCode(scanned: string): void {
+    onChange(scanned);
+    submit();
+  }
 
   const look = isJustPrepared ? 'outline' : 'main';
   const handOver =
@@ -64,25 +74,28 @@ export function Handover({ order, isJustPrepared }: { order: Order; isJustPrepar
     <MovingOn order={order} />
   ) : (
     <>
-      <TillRow order={order} />
+      {codeRule !== 'none' && <TillRow order={order} />}
       {handOver}
     </>
   );
 
   return (
-    <OrderFrame order={order} footer={footer}>
+    <OrderFrame order={order} footer={footer} onPickupCode={codeRule === 'none' ? undefined : tryCode}>
       <AgeCheck order={order} />
       {codeRule !== 'none' && (
-        <FormField
-          control={form.control}
-          name="pickupCode"
+        <ScannableField
+          ref={ref}
+          value={value}
+          onChangeText={onChange}
           label={say.pickupCode}
           large
           autoFocus={!isJustPrepared && !presented && slotStart.date === today && unreadMessages === 0}
           inputMode="numeric"
           autoComplete="off"
           selectTextOnFocus={collect.isError}
-          error={collect.error ? describeError(collect.error, language) : undefined}
+          error={
+            fieldState.error?.message ?? (collect.error ? describeError(collect.error, language) : undefined)
+          }
           onSubmitEditing={submit}
         />
       )}

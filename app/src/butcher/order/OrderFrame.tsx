@@ -11,7 +11,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Tags from 'lucide-react-native/icons/tags';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useOrderWrite } from '../../api/orders';
 import { OrderLinks } from '../../common/order/OrderLinks';
 import { RequestCard } from '../../common/order/RequestCard';
@@ -19,7 +19,7 @@ import { CallButton } from '../../common/order/Seller';
 import { Timeline } from '../../common/order/Timeline';
 import { useFormats, useLanguage, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
-import { Row, Stack, TwoPanes } from '../../ui/layout';
+import { Row, Stack, TwoPanes, useIsTablet } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Fact } from '../../ui/rows';
 import { Screen } from '../../ui/Screen';
@@ -32,6 +32,7 @@ import { ActionButton } from './ActionButton';
 import { BagPlace } from './BagPlace';
 import { GivingBack } from './GivingBack';
 import { LateHold } from './LateHold';
+import { OrderScanner, type OrderScannerProps } from './OrderScanner';
 import { UnusedEntries } from './OvertakenEntries';
 import { PaymentStamp } from './PaymentStamp';
 import { ProviderNotice } from './ProviderNotice';
@@ -71,22 +72,24 @@ function Deadline({ order }: { order: Order }): ReactNode {
   );
 }
 
-/** What the order screen shows at every step. Its children are the step's own work. */
-export function OrderFrame({
-  order,
-  footer,
-  children,
-}: {
+interface OrderFrameProps extends OrderScannerProps {
   order: Order;
   footer: ReactNode;
   children: ReactNode;
-}): ReactNode {
+}
+
+/** What the order screen shows at every step. Its children are the step's own work. */
+export function OrderFrame({ order, footer, onPickupCode, children }: OrderFrameProps): ReactNode {
   const say = useText(counterText);
   const language = useLanguage();
   const answer = latestAnswerOf(order);
+  // On a phone, a message that waits would be found under the lines, once they are cut.
+  const [cameUnread] = useState(order.unreadMessages > 0);
+  const hasLinksFirst = !useIsTablet() && cameUnread;
+  const links = <OrderLinks order={order} side="shop" />;
   const aside = (
     <>
-      <OrderLinks order={order} side="shop" />
+      {!hasLinksFirst && links}
       <Stack gap="none">
         {!isUnpaid(order.state) && isOpen(order.state) && (
           <Button
@@ -96,7 +99,9 @@ export function OrderFrame({
             onPress={() => void printTickets([order], language)}
           />
         )}
-        <CallButton phone={order.customerPhone} />
+        <Row style={{ justifyContent: 'center' }}>
+          <CallButton phone={order.customerPhone} />
+        </Row>
         <ActionButton
           order={order}
           action="notify"
@@ -131,6 +136,7 @@ export function OrderFrame({
       scrollsToTopOn={`${order.actions.includes('finalize_order') ? 'weighing' : order.stage} ${order.version}`}
     >
       <TwoPanes aside={aside}>
+        <OrderScanner onPickupCode={onPickupCode} />
         {!order.seen && <News order={order} />}
         <UnsentOrders orderId={order.id} />
         <Row wrap spread gap="s">
@@ -147,6 +153,7 @@ export function OrderFrame({
             <BagPlace order={order} />
           </Row>
         )}
+        {hasLinksFirst && links}
         {order.teamNote !== null && <Notice glyph={StickyNote} text={order.teamNote} />}
         {answer && (
           <Notice

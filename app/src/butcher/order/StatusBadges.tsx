@@ -14,6 +14,7 @@ const TONES: Partial<Record<OrderStage, Tone>> = {
   supplement_pending: 'warn',
   supplement_refused: 'bad',
   ready: 'good',
+  cancelled: 'bad',
 };
 
 interface StatusBadgesProps {

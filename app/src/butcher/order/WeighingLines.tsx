@@ -92,6 +92,46 @@ function Line({
       )}
     </Text>
   );
+  const remarks = (
+    <>
+      {instructions.length > 0 && <Notice tone="warn" glyph={Scissors} text={instructions.join('\n')} />}
+      <OvertakenEntries lines={[entry]} />
+    </>
+  );
+  const weightField = (
+    <ScannableField
+      {...field}
+      label={say.weightOf(line.label)}
+      hideLabel
+      placeholder={say.weight}
+      unit={/^\d{0,2}[.,]/.test(typed) ? 'kg' : 'g'}
+      large
+      inputMode="decimal"
+      // A browser selects a moment late, which in an empty field would swallow the first digit.
+      selectTextOnFocus={typed !== '' && !isTyping}
+      value={typed}
+      error={problem && describeProblem(problem, language)}
+      onChangeText={(text) => {
+        holdBack(line.id);
+        enterWeight(order.id, entry, { typed: text });
+      }}
+      onFocus={() => {
+        setTyping(true);
+        // From here on the line is this person's, and a colleague's change to it is news.
+        if (!entry.overtaken) enterWeight(order.id, entry, {});
+      }}
+      onBlur={() => setTyping(false)}
+    />
+  );
+  const unavailableChip = (
+    <Chip
+      role="checkbox"
+      label={say.markUnavailable}
+      aria-label={say.markUnavailableNamed(line.label)}
+      chosen={unavailable}
+      onPress={() => enterWeight(order.id, entry, { unavailable: !unavailable })}
+    />
+  );
 
   return (
     <Stack gap="s">
@@ -105,47 +145,27 @@ function Line({
           </Text>
         )}
       </Row>
-      {isWeighed && ordered}
-      <BoxContents contents={line.contents} guests={line.qty} />
-      {instructions.length > 0 && <Notice tone="warn" glyph={Scissors} text={instructions.join('\n')} />}
-      <OvertakenEntries lines={[entry]} />
-      <Row wrap top={isWeighed}>
-        <Stack basis={textWidth(140)}>
-          {!isWeighed && ordered}
-          {isWeighed && !unavailable && (
-            <ScannableField
-              {...field}
-              label={say.weightOf(line.label)}
-              hideLabel
-              placeholder={say.weight}
-              unit={/^\d{0,2}[.,]/.test(typed) ? 'kg' : 'g'}
-              large
-              inputMode="decimal"
-              // A browser selects a moment late, which in an empty field would swallow the first digit.
-              selectTextOnFocus={typed !== '' && !isTyping}
-              value={typed}
-              error={problem && describeProblem(problem, language)}
-              onChangeText={(text) => {
-                holdBack(line.id);
-                enterWeight(order.id, entry, { typed: text });
-              }}
-              onFocus={() => {
-                setTyping(true);
-                // From here on the line is this person's, and a colleague's change to it is news.
-                if (!entry.overtaken) enterWeight(order.id, entry, {});
-              }}
-              onBlur={() => setTyping(false)}
-            />
-          )}
-        </Stack>
-        <Chip
-          role="checkbox"
-          label={say.markUnavailable}
-          aria-label={say.markUnavailableNamed(line.label)}
-          chosen={unavailable}
-          onPress={() => enterWeight(order.id, entry, { unavailable: !unavailable })}
-        />
-      </Row>
+      {isWeighed ? (
+        <Row wrap top gap="s">
+          <Stack gap="s" basis={textWidth(230)}>
+            {ordered}
+            {remarks}
+          </Stack>
+          <Row wrap top basis={textWidth(280)}>
+            <Stack basis={textWidth(140)}>{!unavailable && weightField}</Stack>
+            {unavailableChip}
+          </Row>
+        </Row>
+      ) : (
+        <>
+          <BoxContents contents={line.contents} guests={line.qty} />
+          {remarks}
+          <Row wrap>
+            <Stack basis={textWidth(140)}>{ordered}</Stack>
+            {unavailableChip}
+          </Row>
+        </>
+      )}
       {unavailable && <IfMissing order={order} label={line.label} />}
     </Stack>
   );

@@ -21,7 +21,7 @@ import { space } from '../../ui/theme';
 import { LineSheet } from './LineSheet';
 import { ProductSearch } from './ProductSearch';
 
-const styles = StyleSheet.create({ line: { flex: 1, paddingVertical: space.xs } });
+const styles = StyleSheet.create({ line: { flex: 1, paddingVertical: space.s } });
 
 interface LineRowProps {
   line: EnteredLine;

@@ -17,7 +17,7 @@ const SHOWN_MS = 8000;
 const BUTTON_ROOM = 64;
 
 const useStyles = themedStyles(({ colors }) => ({
-  strip: { position: 'absolute', alignItems: 'center', pointerEvents: 'box-none' },
+  strip: { position: 'absolute', pointerEvents: 'box-none' },
   toast: {
     width: '100%',
     maxWidth: 420,

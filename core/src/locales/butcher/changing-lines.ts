@@ -33,7 +33,7 @@ export const changingLinesText = defineText({
     overtaken: 'Cette commande vient d’être modifiée. Votre changement n’est pas enregistré.',
     startAgain: 'Repartir de la commande actuelle',
     seeOrder: 'Voir la commande',
-    awaited: 'Le client est prévenu. Vous pouvez peser le reste en attendant sa réponse, ou l’appeler.',
+    awaited: 'Le client est prévenu. Vous pouvez peser le reste en attendant sa réponse.',
     heard: 'Le client est d’accord',
     heardHow: 'Comment l’a-t-il dit ?',
     heardHelp: 'Dites-lui le prix et les allergènes. Le changement lui sera confirmé par écrit.',
@@ -75,8 +75,7 @@ export const changingLinesText = defineText({
     overtaken: 'This order has just been changed. Your change is not saved.',
     startAgain: 'Start from the order as it is now',
     seeOrder: 'See the order',
-    awaited:
-      'The customer has been told. You can weigh the rest while you wait for their answer, or call them.',
+    awaited: 'The customer has been told. You can weigh the rest while you wait for their answer.',
     heard: 'The customer agrees',
     heardHow: 'How did they say so?',
     heardHelp: 'Tell them the price and the allergens. The change will be confirmed to them in writing.',

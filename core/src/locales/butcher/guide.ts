@@ -81,7 +81,7 @@ export const guideText = defineText({
         topics: [
           {
             name: 'La liste',
-            text: '**Liste de découpe** totalise un jour par famille, colis compris, avec chaque portion sous son total. Touchez une portion pour la cocher sur tous les appareils. Si elle change ensuite, elle est à refaire. La liste et les étiquettes des sacs s’impriment ; la note pour l’équipe figure sur l’étiquette. Scannée sur le tableau, sur cette liste ou pendant la pesée, elle ouvre sa commande.',
+            text: '**Liste de découpe** totalise un jour par famille, colis compris, avec chaque portion sous son total. Touchez une portion pour la cocher sur tous les appareils. Si elle change ensuite, elle est à refaire. La liste et les étiquettes des sacs s’impriment ; la note pour l’équipe figure sur l’étiquette. Scannée sur le tableau, sur cette liste ou sur une autre commande, elle ouvre sa commande.',
           },
           {
             name: 'Les poids',
@@ -257,7 +257,7 @@ export const guideText = defineText({
         topics: [
           {
             name: 'The list',
-            text: '**Cutting list** totals a day by family, boxes included, with each portion under its total. Tap a portion to tick it off on every device. If it then changes, it is marked to cut again. The list and the bag tickets print, and a ticket shows the note for the team. Scanned on the board, on this list or while weighing, a ticket opens its order.',
+            text: '**Cutting list** totals a day by family, boxes included, with each portion under its total. Tap a portion to tick it off on every device. If it then changes, it is marked to cut again. The list and the bag tickets print, and a ticket shows the note for the team. Scanned on the board, on this list or on another order, a ticket opens its order.',
           },
           {
             name: 'Weights',
