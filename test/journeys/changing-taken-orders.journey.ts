@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
-import { button, expectText, field, sheet, tap, text } from '../support/gestures.ts';
-import { inspect, test } from '../support/journey.ts';
+import { button, choose, expectText, field, sheet, tap, text } from '../support/gestures.ts';
+import { FRENCH, inspect, test } from '../support/journey.ts';
+import { loseEveryReply, loseReply } from '../support/network.ts';
 import { fromCatalog, kept, takeOrder, telephoneOrder } from '../support/order-book.ts';
-import { about, grams } from '../support/ordering.ts';
-import { addLine, choose, contactSearch, fillIn, ordersOf, reread } from '../support/taking.ts';
+import { about, atCounter, grams } from '../support/ordering.ts';
+import { addLine, contactSearch, fillIn, ordersOf } from '../support/taking.ts';
 
 test('order book: a correction to an order that has arrived meanwhile undoes nothing that colleagues did', async ({
   open,
@@ -12,7 +13,6 @@ test('order book: a correction to an order that has arrived meanwhile undoes not
 }) => {
   const page = await open(shop.owner, '/counter/new-order');
   const booked = async () => (await ordersOf(world, shop)).at(-1);
-  const loseReplies = () => page.route('/api/take_order', (route) => route.fetch().then(() => route.abort()));
   async function correct(name) {
     await tap(page, name);
     await tap(sheet(page), 'Correct');
@@ -20,7 +20,7 @@ test('order book: a correction to an order that has arrived meanwhile undoes not
 
   await test.step('it is corrected twice while every reply is lost', async () => {
     await fillIn(page, 'Mme Blanc 06 39 98 00 07', 'Bavette');
-    await loseReplies();
+    await loseEveryReply(page, 'take_order');
     await tap(page, 'Save the order');
     await expect.poll(booked).toMatchObject({ customerName: 'Mme Blanc', customerPhone: '06 39 98 00 07' });
     for (const day of ['Fri 15', 'Sun 17']) {
@@ -36,7 +36,7 @@ test('order book: a correction to an order that has arrived meanwhile undoes not
 
   await fillIn(page, 'M. Noir', 'Bavette');
   await expect(text(page, /^Order no.* saved/)).toHaveCount(0);
-  await loseReplies();
+  await loseEveryReply(page, 'take_order');
   await tap(page, 'Save the order');
   await expect.poll(booked).toMatchObject({ number: 2 });
   await correct('M. Noir');
@@ -93,7 +93,7 @@ test('order book: a taken order is changed, and a colleague’s change is shown 
     pricingMode: 'weight',
     priceCents: 4000,
   });
-  const page = await open(shop.owner, `/counter/orders/${order.id}/change`, { locale: 'fr-FR' });
+  const page = await open(shop.owner, `/counter/orders/${order.id}/change`, FRENCH);
   await tap(page, /^Bavette/);
   await field(page, 'Poids').fill('375');
   await inspect(page, 'changing-line');
@@ -115,12 +115,10 @@ test('order book: a taken order is changed, and a colleague’s change is shown 
   await field(page, 'Note pour l’équipe').fill('Bien parer');
   await inspect(page, 'changing');
 
-  await page.route('/api/change_taken_order', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await loseReply(page, 'change_taken_order');
   await tap(page, 'Enregistrer la modification');
   await expect(page).toHaveURL(`/counter/orders/${order.id}`);
-  expect(await reread(shop, order)).toMatchObject({
+  expect(await atCounter(shop, order)).toMatchObject({
     version: order.version + 2,
     halfDay: 'afternoon',
     teamNote: 'Bien parer',
@@ -161,5 +159,5 @@ test('order book: when two people correct one number, the order is booked and th
   await inspect(page, 'contact-overruled');
   await tap(page, /^Combine/);
   await tap(page, 'Save the change');
-  await expect.poll(() => reread(shop, order)).toMatchObject({ customerPhone: '06 39 98 00 01' });
+  await expect.poll(() => atCounter(shop, order)).toMatchObject({ customerPhone: '06 39 98 00 01' });
 });

@@ -2,28 +2,32 @@ import { expect } from '@playwright/test';
 import {
   addBeef,
   button,
+  choose,
   expectText,
   field,
   goToCheckout,
   heading,
+  openTab,
+  PAY,
   payWith,
   sheet,
   tap,
   tapAndConfirm,
   text,
 } from '../support/gestures.ts';
-import { inspect, TABLET, test } from '../support/journey.ts';
+import { FRENCH, inspect, TABLET, test } from '../support/journey.ts';
+import { loseEveryReply } from '../support/network.ts';
 import { finalize, grams, pieces, placeOrder } from '../support/ordering.ts';
 import { openShop } from '../support/shops.ts';
 
 test('accessibility: an owner sets up payments, and sees what is missing', async ({ open, world }) => {
   Object.assign(world.gateway, { needsPaymentAccount: true });
   const shop = await openShop(world, { status: 'pending' });
-  const page = await open(shop.owner, '/counter/shop', { locale: 'fr-FR' });
+  const page = await open(shop.owner, '/counter/shop', FRENCH);
   await expect(button(page, /^Configurer les paiements/)).toBeVisible();
   await expect(text(page, 'en attente de validation')).toHaveCount(0);
   await inspect(page, 'payments-step');
-  await page.getByRole('tab', { name: 'Catalogue' }).click();
+  await openTab(page, 'Catalogue');
   await tap(page, 'Étape suivante');
   await expectText(page, 'Recevez l’argent de vos ventes');
   await inspect(page, 'payments-none');
@@ -52,7 +56,7 @@ test('bad day: a refund whose reply is lost shows as done, and the takings follo
   const placed = await placeOrder(customer, shop, { lines: [grams(shop.beef, 500), pieces(shop.wine, 1)] });
   const order = await finalize(shop, placed, 520, null);
   const office = await open(shop.owner, '/counter/shop/takings');
-  await office.getByRole('radio', { name: 'Other dates' }).click();
+  await choose(office, 'Other dates');
   for (const name of ['Tuesday 12 January', 'Saturday 2 January'])
     await sheet(office).getByRole('checkbox', { name }).click();
   await inspect(office, 'takings-dates');
@@ -60,7 +64,7 @@ test('bad day: a refund whose reply is lost shows as done, and the takings follo
   await expect(heading(office, 'From Saturday 2 January to Tuesday 12 January')).toBeVisible();
 
   const page = await open(shop.owner, `/counter/orders/${order.id}`);
-  await page.route('**/api/refund_order', (route) => route.fetch().then(() => route.abort()));
+  await loseEveryReply(page, 'refund_order');
   await tap(page, 'Make a refund');
   await page.getByRole('switch', { name: 'Côtes-du-rhône' }).click();
   await expect(field(page, 'Amount to refund')).toHaveValue('11.50');
@@ -86,7 +90,7 @@ test('accessibility: a card saved on the dark card page is removed in Account', 
   const page = await open(customer, `/s/${shop.qrSlug}`, { colorScheme: 'dark' });
   await addBeef(page);
   await goToCheckout(page);
-  await tap(page, 'Order with obligation to pay');
+  await tap(page, PAY);
   const cardPage = page.frameLocator('iframe');
   await expect(cardPage.locator('body')).toHaveCSS('background-color', 'rgb(39, 31, 28)');
   await page.route('**/card/*', (route) => route.abort(), { times: 1 });

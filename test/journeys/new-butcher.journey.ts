@@ -6,11 +6,15 @@ import {
   field,
   goToCheckout,
   heading,
+  main,
+  openTab,
   payWith,
   sheet,
   signInByCode,
   tap,
   tapAndConfirm,
+  tapToGiveFile,
+  text,
 } from '../support/gestures.ts';
 import { test } from '../support/journey.ts';
 import { operate } from '../support/operator.ts';
@@ -20,8 +24,7 @@ async function describeShop(page) {
   await tap(page, /^Describe the shop/);
   await field(page, 'Shop name').fill('Chez Léa');
   await tap(page, 'Add a photo');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Choose a photo')]);
-  await chooser.setFiles({
+  await tapToGiveFile(page, 'Choose a photo', {
     name: 'front.jpg',
     mimeType: 'image/jpeg',
     buffer: await picture().jpeg().toBuffer(),
@@ -78,7 +81,7 @@ test('a new butcher goes from sign-up, through approval, to a first collected or
   await field(page, 'Name').fill('Bavette');
   await field(page, /^Price per kilo/).fill('30');
   await tap(page, 'Save');
-  await page.getByRole('tab', { name: 'Shop' }).click();
+  await openTab(page, 'Shop');
   await expectText(page, 'Your shop is pending approval');
 
   const pending = await operate(world, 'List pending shops');
@@ -86,7 +89,7 @@ test('a new butcher goes from sign-up, through approval, to a first collected or
     { name: 'Chez Léa', registration_number: '12345678200010', lat: expect.closeTo(45.76, 1), products: 1 },
   ]);
   await operate(world, 'Approve a shop', { slug: pending[0].slug });
-  await expect(page.getByRole('main')).not.toContainText('pending approval');
+  await expect(main(page)).not.toContainText('pending approval');
 
   const phone = await open(customer, '/');
   await tap(phone, /Chez Léa/);
@@ -95,9 +98,9 @@ test('a new butcher goes from sign-up, through approval, to a first collected or
   await tap(phone, /^Order with/);
   await payWith(phone, 'approve');
   await expect(heading(phone, 'Confirmed')).toBeVisible();
-  const { pickupCode } = await customer.call('get_order', { orderId: phone.url().split('/').at(-1) });
+  const pickupCode = await text(phone, /^\d{6}$/).innerText();
 
-  await page.getByRole('tab', { name: 'Orders' }).click();
+  await openTab(page, 'Orders');
   await tap(page, /Odette Martin/);
   await field(page, 'Weight: Bavette').fill('520');
   await tapAndConfirm(page, 'Confirm the weights', 'Charge €15.60');

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { plugInCamera } from '../support/camera.ts';
 import { chatOf } from '../support/chat.ts';
 import { copyOrder } from '../support/copied-orders.ts';
-import { button, expectText, field, heading, sheet, tap } from '../support/gestures.ts';
+import { button, choose, expectText, field, heading, openTab, sheet, tap } from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';
 import { fromCatalog, takeOrder } from '../support/order-book.ts';
 import { about, grams, guests, makeReady, pieces, placeOrder, sendRequest } from '../support/ordering.ts';
@@ -70,7 +70,7 @@ test('order book: a Saturday of forty orders shows a dozen at once, and hides no
   expect(new Set(inSight).size).toBe(inSight.length);
 
   await test.step('whatever the day, each concern is one tap away', async () => {
-    await page.getByRole('radio', { name: /^Demain 1, dont 1\snouvelle/ }).click();
+    await choose(page, /^Demain 1, dont 1\snouvelle/);
     await expect(button(page, /^N°/)).toHaveText([/^N°\s44 /, /^N°\s43 /]);
     await inspect(page, 'board-quiet-day');
     for (const [flag, numbers] of [
@@ -89,7 +89,7 @@ test('order book: a Saturday of forty orders shows a dozen at once, and hides no
   await expect(button(phone, 'Nouvelle commande')).toHaveText('Nouvelle commande');
   await tap(phone, 'Tout vu');
   await expect(button(page, 'Tout vu')).toBeHidden();
-  await page.getByRole('radio', { name: /^Aujourd’hui/ }).click();
+  await choose(page, /^Aujourd’hui/);
   await shop.owner.call('collect_order', { orderId: orders[4].id });
   await tap(page, /^Retraits du jour 1\sfait sur 41/);
   await expect(button(page, /^N°\s2 /)).toContainText('Prête');
@@ -115,7 +115,7 @@ test('order book: from the ring to the handover takes six taps', async ({ open, 
   await page.getByRole('searchbox').click();
   await page.keyboard.type(`${order.pickupCode}\n`);
   await expect(field(page, 'Customer’s pickup code')).toHaveValue(order.pickupCode);
-  expect(page.url()).toBe(`${world.url}/counter/orders/${order.id}`);
+  await expect(page).toHaveURL(`${world.url}/counter/orders/${order.id}`);
   await tap(page, 'Hand over the order');
   await expectText(page, /^Collected$/);
 
@@ -165,7 +165,7 @@ test('order book: an order is found by its code, its ticket, a phone number or a
   expect(await world.sql('select tries from private.wrong_code_searches')).toEqual([{ tries: 1 }]);
 
   await search.fill('merguez');
-  await page.getByRole('tab', { name: 'Products' }).click();
+  await openTab(page, 'Products');
   await expect(button(page, /^No\./)).toHaveText([/Mme D’Arcy.*12 merguez/, /Odette Martin.*Colis barbecue/]);
   await expect(button(page, '06 39 98 12 34')).toBeVisible();
   await inspect(page, 'board-recall');

@@ -1,19 +1,16 @@
 import type { Page } from '@playwright/test';
-import { sheet, tap } from './gestures.ts';
+import { choose, sheet, tap } from './gestures.ts';
+import { atCounter } from './ordering.ts';
 import type { TestShop } from './shops.ts';
 import type { World } from './world.ts';
 
 export const contactSearch = (page: Page) => page.getByRole('searchbox', { name: 'Name or phone' });
 export const productSearch = (page: Page) =>
   page.getByRole('searchbox', { name: 'Product, code or free text' });
-export const choose = (page: Page, name: string) => page.getByRole('radio', { name }).click();
-
-export const reread = (shop: TestShop, { id }: { id: string }) =>
-  shop.owner.call('get_order', { orderId: id, side: 'shop' });
 
 export async function ordersOf(world: World, shop: TestShop) {
   const rows = await world.sql('select id from orders where shop_id = $1 order by number', [shop.id]);
-  return Promise.all((rows as { id: string }[]).map((row) => reread(shop, row)));
+  return Promise.all((rows as { id: string }[]).map((row) => atCounter(shop, row)));
 }
 
 export async function addLine(page: Page, sought: string) {
