@@ -61,6 +61,15 @@ test('a shared name or postcode offers every place that has it', async ({ world 
   expect((await find(world, '51300')).length).toBeGreaterThan(40);
 });
 
+test('a city is followed by all its districts, by number', async ({ world }) => {
+  const namesFor = async (query: string) => (await find(world, query)).map(({ name }) => name);
+  const districts = (city: string, length: number) =>
+    Array.from({ length }, (_, index) => `${city} ${index + 1}${index === 0 ? 'er' : 'e'}`);
+  expect(await namesFor('lyon')).toEqual(['Lyon', ...districts('Lyon', 9)]);
+  expect(await namesFor('paris')).toEqual(['Paris', ...districts('Paris', 20)]);
+  expect(await namesFor('lyo')).toEqual(['Lyon', ...districts('Lyon', 9).slice(2)]);
+});
+
 test('the start of a name or postcode suggests the eight largest places', async ({ world }) => {
   const places = await find(world, 'toulo');
   expect(places).toHaveLength(8);

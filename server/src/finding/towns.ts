@@ -40,15 +40,28 @@ function search(towns: Towns, { letters, digits }: TypedPlace, isExact: boolean)
   });
 }
 
-/** Every exact match, since more typing would not tell them apart, then the largest towns that start alike. */
+/** 3 for Lyon 3e, and 0 for a town. */
+const districtNumber = ({ name }: Place): number => Number(/ (\d+)er?$/.exec(name)?.[1] ?? 0);
+
+const inDistrictOrder = (places: Iterable<Place>): Place[] =>
+  [...places].sort((one, other) => districtNumber(one) - districtNumber(other));
+
+/**
+ * Every exact match, since more typing would not tell them apart, then the largest towns that start alike.
+ * A city, which leaves its postcodes to its districts, is followed by all of those instead.
+ */
 function suggest(towns: Towns, typed: TypedPlace): Place[] {
   if (!typed.letters && !typed.digits) return [];
   if (!typed.letters && typed.digits.length === POSTCODE_LENGTH) return search(towns, typed, true).toArray();
   const exact = typed.letters ? search(towns, typed, true).toArray() : [];
+  if (exact.some(({ postcode }) => postcode === null)) {
+    const districts = search(towns, typed, false).filter((place) => districtNumber(place) > 0);
+    return [...exact, ...inDistrictOrder(districts)];
+  }
   const others = search(towns, typed, false)
     .filter((place) => !exact.some(({ name }) => name === place.name))
     .take(Math.max(0, SUGGESTIONS - exact.length));
-  return [...exact, ...others];
+  return [...exact, ...inDistrictOrder(others)];
 }
 
 export function findPlaces(towns: Towns, query: string): Place[] {
