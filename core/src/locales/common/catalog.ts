@@ -105,7 +105,7 @@ export function describeConditions(
   const isPastCutOff = onlyFor.length > 0 && onlyFor.every(({ isClosed }) => isClosed);
   return [
     describeSeason(item, language),
-    ...stocks.filter(isRunningOut).map((stock) => describeStock(stock, language)),
+    ...stocks.filter(isRunningOut).map((stock) => describeStock(stock, language, onlyFor)),
     days.length > 0 && onlyFor.length === 0 && say.onlyOn(days),
     !isPastCutOff && noticeHours && say.notice(noticeHours),
     alcohol && say.alcohol,

@@ -17,8 +17,9 @@ const words = defineText({
     closedFor: (names: string) => `Commandes en ligne closes pour « ${names} »`,
     notFor: (names: string) => `Non proposé pour « ${names} »`,
     named: (name: string) => `« ${name} »`,
-    left: (quantity: string, when: string) => `Plus que ${quantity} pour ${when}`,
-    noneLeft: (when: string) => `Épuisé pour ${when}`,
+    left: (quantity: string) => `Plus que ${quantity}`,
+    noneLeft: 'Épuisé',
+    leftFor: (left: string, when: string) => `${left} pour ${when}`,
   },
   en: {
     oneDate: (day) => `on ${day}`,
@@ -31,8 +32,9 @@ const words = defineText({
     closedFor: (names) => `Online orders closed for ${names}`,
     notFor: (names) => `Not offered for ${names}`,
     named: (name) => name,
-    left: (quantity, when) => `Only ${quantity} left for ${when}`,
-    noneLeft: (when) => `None left for ${when}`,
+    left: (quantity) => `Only ${quantity} left`,
+    noneLeft: 'None left',
+    leftFor: (left, when) => `${left} for ${when}`,
   },
 });
 
@@ -71,9 +73,16 @@ export function describeSeason(
   return notFor.length > 0 ? say.notFor(namesOf(notFor)) : null;
 }
 
-export function describeStock({ measure, left, occasion, dates }: Stock, language: Language): string {
+/** Leaves the occasion out when it is all that the item is `onlyFor`, which `describeSeason` says. */
+export function describeStock(
+  { measure, left, occasion, dates }: Stock,
+  language: Language,
+  onlyFor: Season['onlyFor'] = [],
+): string {
   const say = words[language];
   const format = formats[language];
+  const remains = left > 0 ? say.left(format.quantity(measure, left)) : say.noneLeft;
+  if (onlyFor.length === 1 && onlyFor[0]?.name === occasion) return remains;
   const when = occasion === null ? format.day(dates[0] ?? '') : say.named(occasion);
-  return left > 0 ? say.left(format.quantity(measure, left), when) : say.noneLeft(when);
+  return say.leftFor(remains, when);
 }
