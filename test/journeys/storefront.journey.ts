@@ -1,6 +1,17 @@
 import { expect, type Page } from '@playwright/test';
 import { enlargeText } from '../support/device.ts';
-import { button, choose, expectText, field, heading, openTab, row, sheet, tap } from '../support/gestures.ts';
+import {
+  button,
+  choose,
+  expectText,
+  field,
+  heading,
+  openTab,
+  radio,
+  row,
+  sheet,
+  tap,
+} from '../support/gestures.ts';
 import { FRENCH, inspect, TABLET, test } from '../support/journey.ts';
 import { FAMILIES, fillShelves } from '../support/shelves.ts';
 import { addProduct } from '../support/shops.ts';
@@ -83,7 +94,18 @@ test('a product opens with all about it, and two lines of it differ by their cho
     /mustardYour choice: Barded.*Only on Thursdays and SaturdaysOrder 48\sh ahead/,
   );
   await tap(page, 'Add Rosbif');
-  await expect(button(page, 'Rosbif, 800 g')).toBeVisible();
+  const upright = page.viewportSize();
+  async function turnAndBack() {
+    const card = page.locator('[role=group][aria-label=Rosbif]');
+    await page.setViewportSize({ width: upright.height, height: upright.width });
+    await expect(card).toHaveCSS('border-top-width', '1px');
+    await page.setViewportSize(upright);
+    await expect(card).toHaveCSS('border-top-width', '0px');
+  }
+  await tap(page, 'Rosbif, 800 g');
+  await turnAndBack();
+  await expect(radio(sheet(page), '750 g')).toBeVisible();
+  await tap(sheet(page), 'Close');
 
   await button(page, 'See Rosbif').click({ position: { x: 30, y: 30 } });
   await expect(sheet(page)).toContainText(/barded and tied.Origin: AubracAllergens: mustard/);
@@ -92,6 +114,7 @@ test('a product opens with all about it, and two lines of it differ by their cho
   await choose(page, 'Plain');
   await tap(sheet(page), 'More: Rosbif');
   await field(page, /^A note/).fill('In two halves');
+  await turnAndBack();
   await inspect(page, 'shop-product');
   await tap(sheet(page), 'Close');
   await tap(sheet(page), 'No, go back');

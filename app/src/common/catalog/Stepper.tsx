@@ -36,10 +36,12 @@ interface StepperProps {
   /** False where there is no line yet to remove. */
   removable?: boolean;
   onChange: (quantity: number) => void;
+  /** For a screen that shows the `QuantitySheet` itself, so that it outlives this stepper. */
+  onChoose?: () => void;
 }
 
 /** Counts pieces, grams or guests within the offer's range. Below the least, the line goes. */
-export function Stepper({ offer, quantity, removable = true, onChange }: StepperProps): ReactNode {
+export function Stepper({ offer, quantity, removable = true, onChange, onChoose }: StepperProps): ReactNode {
   const styles = useStyles();
   const say = useText(catalogText);
   const format = useFormats();
@@ -62,7 +64,7 @@ export function Stepper({ offer, quantity, removable = true, onChange }: Stepper
           <Tappable
             aria-label={`${label}, ${shown}`}
             style={styles.quantity}
-            onPress={() => setChoosing(true)}
+            onPress={onChoose ?? (() => setChoosing(true))}
           >
             <Text variant="strong" centered aria-live="polite" style={styles.underlined}>
               {shown}

@@ -46,6 +46,7 @@ const useStyles = themedStyles(({ colors }) => ({
 export interface ItemActions {
   onAdd: (addition: Addition) => void;
   onOpen: (itemId: string) => void;
+  onChooseQuantity: (lineId: string) => void;
 }
 
 export function Contents({ item, guests }: { item: Item; guests: number }): ReactNode {
@@ -64,7 +65,8 @@ function PriceAndStepper({
   item,
   line,
   onAdd,
-}: { item: Item; line?: ChosenLine } & Pick<ItemActions, 'onAdd'>): ReactNode {
+  onChooseQuantity,
+}: { item: Item; line?: ChosenLine } & Omit<ItemActions, 'onOpen'>): ReactNode {
   const styles = useStyles();
   const textWidth = useTextWidth();
   const { price, detail } = describePrice(item, line?.quantity ?? 0, useLanguage());
@@ -82,6 +84,7 @@ function PriceAndStepper({
             offer={item}
             quantity={line?.quantity ?? 0}
             onChange={(quantity) => (line ? amendLine(line.id, { quantity }) : onAdd({ item, quantity }))}
+            onChoose={line && (() => onChooseQuantity(line.id))}
           />
         )}
       </Row>
@@ -108,8 +111,8 @@ export const ItemRow = memo(function ItemRow({
   today,
   isCard,
   namesFamily,
-  onAdd,
   onOpen,
+  ...actions
 }: ItemRowProps): ReactNode {
   const styles = useStyles();
   const say = useText(storefrontText);
@@ -147,9 +150,9 @@ export const ItemRow = memo(function ItemRow({
         </Stack>
       </Row>
       <Stack gap="s" style={[styles.passive, isCard ? styles.underPicture : styles.besidePicture]}>
-        <PriceAndStepper item={item} line={line} onAdd={onAdd} />
+        <PriceAndStepper item={item} line={line} {...actions} />
         {otherLines.map((other) => (
-          <PriceAndStepper key={other.id} item={item} line={other} onAdd={onAdd} />
+          <PriceAndStepper key={other.id} item={item} line={other} {...actions} />
         ))}
       </Stack>
     </View>

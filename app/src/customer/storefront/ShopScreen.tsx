@@ -20,6 +20,7 @@ import { AboutShop } from './AboutShop';
 import { FamiliesPane, FamiliesSheet } from './Families';
 import { useFirstPageVisit } from './first-page';
 import { ItemSheet } from './ItemSheet';
+import { LineQuantitySheet } from './LineQuantitySheet';
 import { Shelves } from './Shelves';
 import { BasketButton, BasketPane } from './ShopBasket';
 import { Shopfront } from './Shopfront';
@@ -41,6 +42,8 @@ function Storefront({ page }: { page: ShopPage }): ReactNode {
   const [opened, setOpened] = useState<{ itemId: string; lineId?: string } | null>(null);
   const open = useCallback((itemId: string, lineId?: string) => setOpened({ itemId, lineId }), []);
   const openedItem = opened && items.find(({ id }) => id === opened.itemId);
+  // Turning the device rebuilds the rows, so none of them holds a sheet.
+  const [quantityLineId, setQuantityLineId] = useState<string | null>(null);
 
   const navigation = useNavigation();
   const { canOrder } = describeStanding(shop, today, useLanguage());
@@ -85,6 +88,7 @@ function Storefront({ page }: { page: ShopPage }): ReactNode {
           today={today}
           onAdd={add}
           onOpen={open}
+          onChooseQuantity={setQuantityLineId}
           onRequest={canOrder ? request : undefined}
           onBrowse={hasFamilies && !hasPanes ? () => setSheet('families') : undefined}
         >
@@ -103,6 +107,9 @@ function Storefront({ page }: { page: ShopPage }): ReactNode {
           onAdd={add}
           onClose={() => setOpened(null)}
         />
+      )}
+      {quantityLineId !== null && (
+        <LineQuantitySheet lineId={quantityLineId} items={items} onClose={() => setQuantityLineId(null)} />
       )}
       {question}
     </Screen>
