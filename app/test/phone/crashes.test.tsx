@@ -4,7 +4,7 @@ import { Linking, Platform, Text } from 'react-native';
 import { useDelivery } from '../../src/api/outbox';
 import { KeptRunning } from '../../src/shell/KeptRunning';
 import { reportUncaughtErrors } from '../../src/shell/uncaught-errors';
-import { dial, printPage } from '../../src/ui/hand-over';
+import { dial, printPage } from '../../src/ui/other-apps';
 import { showToast } from '../../src/ui/toasts';
 
 jest.mock('../../src/ui/toasts', () => ({ showToast: jest.fn() }));

@@ -1,6 +1,6 @@
 import type { Language } from '@butcher/core/locales/text';
 import { html, type Html } from '@butcher/core/rules/html';
-import { printPage } from '../../ui/hand-over';
+import { printPage } from '../../ui/other-apps';
 
 export const smallLines = (lines: readonly (string | null | undefined)[]): Html[] =>
   lines.flatMap((line) => (line ? html`<small>${line}</small>` : []));

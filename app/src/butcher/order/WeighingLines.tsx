@@ -5,6 +5,7 @@ import { describeLinePrice, instructionsOf } from '@butcher/core/locales/common/
 import { describeProblem } from '@butcher/core/locales/problems';
 import { isSurprisingWeight } from '@butcher/core/rules/pricing';
 import { isUnpriced } from '@butcher/core/rules/till';
+import { unitOfTypedWeight } from '@butcher/core/rules/typed-quantities';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { useState, useEffect, type ReactNode } from 'react';
 import { BoxContents } from '../../common/catalog/OfferDetails';
@@ -104,7 +105,7 @@ function Line({
       label={say.weightOf(line.label)}
       hideLabel
       placeholder={say.weight}
-      unit={/^\d{0,2}[.,]/.test(typed) ? 'kg' : 'g'}
+      unit={unitOfTypedWeight(typed)}
       large
       inputMode="decimal"
       // A browser selects a moment late, which in an empty field would swallow the first digit.

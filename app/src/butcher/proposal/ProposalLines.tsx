@@ -75,6 +75,13 @@ export function ProposalLines({ qrSlug, lines, onChange }: ProposalLinesProps): 
       {writing && (
         <FreeLineSheet
           offer={writing.line?.offer}
+          needsPrice
+          words={{
+            title: writing.line ? say.editLine : say.freeLine,
+            label: say.label,
+            price: say.price,
+            done: writing.line ? say.saveLine : say.addLine,
+          }}
           onDone={(offer) => onChange({ ...(writing.line ?? newLine(offer)), offer })}
           onClose={() => setWriting(null)}
         />

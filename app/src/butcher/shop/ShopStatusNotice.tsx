@@ -2,12 +2,13 @@ import type { ShopStanding } from '@butcher/core/contract/shop-settings';
 import { shopStatusText } from '@butcher/core/locales/butcher/shop-status';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useRead, useWrite } from '../../api/hooks';
+import { useWrite } from '../../api/hooks';
+import { useServiceInfo } from '../../api/service-info';
 import { useLanguage, useText } from '../../device/language';
 import { useWorkplace } from '../../navigation/workplace';
 import { Button } from '../../ui/Button';
-import { openLink } from '../../ui/hand-over';
 import { Notice } from '../../ui/Notice';
+import { openLink } from '../../ui/other-apps';
 import { Failure } from '../../ui/states';
 import { useStanding } from './use-standing';
 
@@ -24,7 +25,7 @@ function reasonForNoOrders({ status, paused, awaitsPaymentAccount, stepsLeft }: 
 export function ContactOperator(): ReactNode {
   const say = useText(shopStatusText);
   const language = useLanguage();
-  const email = useRead('get_service_info', {}).data?.operator?.contactEmail;
+  const email = useServiceInfo().data?.operator?.contactEmail;
   return (
     email && <Button label={say.contact} look="link" onPress={() => openLink(`mailto:${email}`, language)} />
   );

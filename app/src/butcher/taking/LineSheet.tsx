@@ -1,5 +1,3 @@
-import { FreeLine } from '@butcher/core/contract/counter';
-import { orBlank, Price, typedEuros } from '@butcher/core/contract/fields';
 import { BasketLine } from '@butcher/core/contract/order-lines';
 import { enteredLinesText } from '@butcher/core/locales/butcher/entered-lines';
 import { catalogText } from '@butcher/core/locales/common/catalog';
@@ -10,16 +8,15 @@ import { itemIdOf, measureOf, offerOfFreeLine } from '@butcher/core/rules/offers
 import { priceLine } from '@butcher/core/rules/pricing';
 import { parseQuantity } from '@butcher/core/rules/typed-quantities';
 import { useState, type ReactNode } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
-import { AllergenPicker } from '../../common/catalog/AllergenPicker';
 import { ChoiceChips } from '../../common/catalog/ChoiceChips';
-import { VatPicker } from '../../common/catalog/VatPicker';
 import { useFormats, useText } from '../../device/language';
 import { useWorkplace } from '../../navigation/workplace';
 import { Button } from '../../ui/Button';
 import { FormField, useSchemaForm } from '../../ui/form';
 import { Sheet } from '../../ui/Sheet';
+import { FreeLineSheet } from '../proposal/FreeLineSheet';
 import { useItems } from './use-items';
 
 interface LineSheetProps {
@@ -95,62 +92,27 @@ function ItemLineSheet({ line, isNew, needsPrice, onDone, onClose }: LineSheetPr
   );
 }
 
-const TypedFreeLine = v.object({ ...FreeLine.entries, priceCents: orBlank(typedEuros(Price)) });
-const TypedPricedLine = v.object({ ...FreeLine.entries, priceCents: v.nullish(typedEuros(Price), '') });
-
-function FreeLineSheet({ line, isNew, needsPrice, onDone, onClose }: LineSheetProps): ReactNode {
+/** Edits one line: the quantity, choices and note of an item, or the words and price of a free line. */
+export function LineSheet(props: LineSheetProps): ReactNode {
   const say = useText(enteredLinesText);
-  const format = useFormats();
-  const { label, priceCents, vatRate, allergens } = line.offer;
-  const { control, submit } = useSchemaForm<
-    v.InferInput<typeof TypedFreeLine>,
-    v.InferOutput<typeof TypedFreeLine>
-  >(needsPrice ? TypedPricedLine : TypedFreeLine, {
-    label,
-    priceCents: priceCents > 0 ? format.typedEuros(priceCents) : '',
-    vatRate,
-    allergens,
-  });
-  const finish = submit((typed) => {
-    const offer = offerOfFreeLine({ ...typed, priceCents: typed.priceCents ?? 0 });
-    onDone(isSameValue(offer, offerOfFreeLine(line.offer)) ? line : onOtherTerms(line, offer));
-    onClose();
-  });
-
+  const { line, isNew, needsPrice, onDone, onClose } = props;
+  if (itemIdOf(line.offer)) return <ItemLineSheet {...props} />;
   return (
-    <Sheet
-      title={say.freeLine}
-      onClose={onClose}
+    <FreeLineSheet
+      offer={line.offer}
+      needsPrice={needsPrice}
       // A new one's words were typed in the search, which is empty again.
       unsaved={isNew}
-      footer={<Button label={isNew ? say.add : say.save} onPress={finish} />}
-    >
-      <FormField control={control} name="label" label={say.label} onSubmitEditing={finish} />
-      <FormField
-        control={control}
-        name="priceCents"
-        label={needsPrice ? say.price : say.optionalPrice}
-        unit="€"
-        inputMode="decimal"
-        autoFocus
-        onSubmitEditing={finish}
-      />
-      <Controller
-        control={control}
-        name="vatRate"
-        render={({ field }) => <VatPicker value={field.value} onChange={field.onChange} />}
-      />
-      {needsPrice && (
-        <Controller
-          control={control}
-          name="allergens"
-          render={({ field }) => <AllergenPicker value={field.value} onChange={field.onChange} />}
-        />
-      )}
-    </Sheet>
+      words={{
+        title: say.freeLine,
+        label: say.label,
+        price: needsPrice ? say.price : say.optionalPrice,
+        done: isNew ? say.add : say.save,
+      }}
+      onDone={(offer) =>
+        onDone(isSameValue(offer, offerOfFreeLine(line.offer)) ? line : onOtherTerms(line, offer))
+      }
+      onClose={onClose}
+    />
   );
 }
-
-/** Edits one line: the quantity, choices and note of an item, or the words and price of a free line. */
-export const LineSheet = (props: LineSheetProps): ReactNode =>
-  itemIdOf(props.line.offer) ? <ItemLineSheet {...props} /> : <FreeLineSheet {...props} />;

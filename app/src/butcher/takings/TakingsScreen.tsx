@@ -10,7 +10,7 @@ import { useWorkplace } from '../../navigation/workplace';
 import { Screen } from '../../ui/Screen';
 import { Loaded, shownData } from '../../ui/states';
 import { forOwner } from '../shop/for-owner';
-import { ExportButton } from './ExportButton';
+import { ExportTakings } from './ExportTakings';
 import { Figures, hasMovements } from './Figures';
 import { PeriodChoice } from './PeriodChoice';
 
@@ -42,7 +42,7 @@ function ShopTakings({ view }: ScreenProps<'Takings'>): ReactNode {
       footer={
         shown &&
         hasMovements(shown) && (
-          <ExportButton shopId={shopId} period={{ firstDate: shown.firstDate, lastDate: shown.lastDate }} />
+          <ExportTakings shopId={shopId} period={{ firstDate: shown.firstDate, lastDate: shown.lastDate }} />
         )
       }
     >

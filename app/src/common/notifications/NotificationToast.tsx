@@ -2,8 +2,9 @@ import type { Notification } from '@butcher/core/contract/notifications';
 import { describeNotification } from '@butcher/core/locales/common/notifications';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../device/announce';
 import { useLanguage } from '../../device/language';
 import { STACK_PATHS } from '../../navigation/routes';
 import { Icon } from '../../ui/Icon';
@@ -46,11 +47,11 @@ export function NotificationToast({ notification, place, onDone }: NotificationT
     right: insets.right + BUTTON_ROOM * (place.name === 'Board' ? 2 : 1),
   };
 
+  useAnnouncement(`${title}, ${body}`);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}, ${body}`);
     const timer = setTimeout(onDone, SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [title, body, onDone]);
+  }, [onDone]);
 
   return (
     <View role="alert" style={[styles.strip, edges]}>

@@ -5,7 +5,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useLanguage, useText } from '../../device/language';
 import { Button, type ButtonProps } from '../../ui/Button';
-import { dial } from '../../ui/hand-over';
+import { dial } from '../../ui/other-apps';
 import { Text } from '../../ui/Text';
 
 export function SoldBy({ seller }: { seller: Seller }): ReactNode {

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useServiceInfo } from '../../api/service-info';
 import { useLanguage, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
-import { openLink } from '../../ui/hand-over';
 import { Stack } from '../../ui/layout';
+import { openLink } from '../../ui/other-apps';
 import { Text } from '../../ui/Text';
 
 /** What a new account agrees to. It stands under the button, which so stays put when this arrives. */

@@ -11,7 +11,7 @@ import { HeaderButton } from '../../../ui/HeaderButton';
 import { LinkRow } from '../../../ui/rows';
 import { Sheet } from '../../../ui/Sheet';
 import { countUnstated, type Catalog } from '../entries';
-import { ExportButton } from '../import/ExportButton';
+import { ExportPriceList } from '../import/ExportPriceList';
 
 /** What is done to the catalog as a whole, and seldom. */
 export function CatalogTools({ catalog }: { catalog: Catalog }): ReactNode {
@@ -43,7 +43,7 @@ export function CatalogTools({ catalog }: { catalog: Catalog }): ReactNode {
             detail={families.purpose}
             onPress={() => goTo('Families')}
           />
-          <ExportButton />
+          <ExportPriceList />
         </Sheet>
       )}
     </>

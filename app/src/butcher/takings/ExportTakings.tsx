@@ -9,7 +9,7 @@ import { Button } from '../../ui/Button';
 import { Failure } from '../../ui/states';
 import { showToast } from '../../ui/toasts';
 
-export function ExportButton({ shopId, period }: { shopId: string; period: Period }): ReactNode {
+export function ExportTakings({ shopId, period }: { shopId: string; period: Period }): ReactNode {
   const say = useText(takingsText);
   const language = useLanguage();
   const file = useWrite('export_takings', {

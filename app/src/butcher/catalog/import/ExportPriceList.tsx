@@ -11,7 +11,7 @@ import { Failure } from '../../../ui/states';
 import { Text } from '../../../ui/Text';
 import { showToast } from '../../../ui/toasts';
 
-export function ExportButton(): ReactNode {
+export function ExportPriceList(): ReactNode {
   const say = useText(priceListText);
   const language = useLanguage();
   const { shopId } = useWorkplace();
