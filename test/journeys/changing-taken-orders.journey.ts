@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { button, choose, expectText, field, sheet, tap, text } from '../support/gestures.ts';
+import { button, choose, expectText, field, sheet, signInByCode, tap, text } from '../support/gestures.ts';
 import { FRENCH, inspect, test } from '../support/journey.ts';
 import { loseEveryReply, loseReply } from '../support/network.ts';
 import { fromCatalog, kept, takeOrder, telephoneOrder } from '../support/order-book.ts';
@@ -160,4 +160,37 @@ test('order book: when two people correct one number, the order is booked and th
   await tap(page, /^Combine/);
   await tap(page, 'Save the change');
   await expect.poll(() => atCounter(shop, order)).toMatchObject({ customerPhone: '06 39 98 00 01' });
+});
+
+test('order book: a correction outlasts a session that ends while its order is on its way', async ({
+  open,
+  world,
+  shop,
+}) => {
+  const page = await open(shop.owner, '/counter/new-order');
+  const booked = () => ordersOf(world, shop);
+  await fillIn(page, 'Mme Blanc', 'Bavette');
+  await loseEveryReply(page, 'take_order');
+  await tap(page, 'Save the order');
+  await expect.poll(booked).toMatchObject([{ slotStart: { date: '2027-01-16' } }]);
+  await tap(page, 'Mme Blanc');
+  await tap(sheet(page), 'Correct');
+  await choose(page, 'Sun 17');
+
+  const reply = Promise.withResolvers<() => Promise<void>>();
+  await page.route('**/api/take_order', async (route) => {
+    if (route.request().postDataJSON().date !== '2027-01-17') return route.fallback();
+    const response = await route.fetch();
+    reply.resolve(() => route.fulfill({ response }));
+  });
+  await tap(page, 'Save the order');
+  const giveReply = await reply.promise;
+  await world.sql('delete from private.sessions where profile_id = $1', [shop.owner.id]);
+  await expectText(page, 'Your session has ended');
+  await giveReply();
+  await page.unrouteAll({ behavior: 'wait' });
+
+  await signInByCode(page, world, shop.owner.email);
+  await expectText(page, 'Mme Blanc · Sunday 17 January');
+  expect(await world.sql('select number from orders where shop_id = $1', [shop.id])).toEqual([{ number: 1 }]);
 });

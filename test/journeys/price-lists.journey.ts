@@ -147,3 +147,23 @@ test('accessibility: importing a price list that leaves questions open', async (
   expect(await named('Poulet rôti')).toMatchObject([{ unitPriceCents: 1055, visible: false }]);
   expect(await named('Chapon')).toMatchObject([{ pricePerKgCents: 2790 }]);
 });
+
+test('bad day: a failed import is not called saved because as many other rows are unchanged', async ({
+  open,
+  shop,
+}) => {
+  const page = await open(shop.owner, '/counter/catalog/import');
+  await giveFile(page, 'Choose a file', 'tarif.csv', 'Nom;Prix TTC;Unité\nBavette;30,00;kg\nOnglet;28,00;kg');
+  await choose(row(page, 'Bavette'), 'Yes, with no family');
+  await tap(page, 'Correct: Bavette');
+  await tap(sheet(page), 'Leave this row out');
+  await page.route('**/api/import_products', (route) => route.abort(), { times: 1 });
+  await Promise.all([
+    page.waitForEvent('requestfailed', (request) => request.url().endsWith('/import_products')),
+    tapAndConfirm(page, 'Import 1 product'),
+  ]);
+
+  await tap(page, 'Import this row');
+  await tapAndConfirm(page, 'Import 2 products');
+  await expectText(page, '2 products imported');
+});
