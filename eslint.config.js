@@ -159,7 +159,12 @@ export default defineConfig(
   },
   {
     files: ['app/src/**'],
-    ignores: ['**/*.web.*', 'app/src/common/places/leaflet/**', 'app/src/shell/first-page-script.ts'],
+    ignores: [
+      '**/*.web.*',
+      'app/src/common/places/leaflet/**',
+      'app/src/shell/first-page-*.ts',
+      'app/src/customer/storefront/early-wishes.ts',
+    ],
     rules: {
       'no-restricted-globals': [
         'error',

@@ -14,7 +14,7 @@ export async function addPhone(world: World, person: Person, token = `ExponentPu
 export const repeatNotice = (world: World, order: { id: string }, event: string, count: number) =>
   world.sql(
     `insert into notifications (order_id, customer_id, shop_id, side, event, created_at, due_at)
-     select order_id, customer_id, shop_id, side, event, created_at, due_at
+     select order_id, customer_id, shop_id, side, event, created_at, created_at
      from notifications, generate_series(1, $3) where order_id = $1 and event = $2`,
     [order.id, event, count],
   );

@@ -6,8 +6,8 @@ import { formats } from '@butcher/core/locales/formats';
 import type { Language } from '@butcher/core/locales/text';
 import { html, type Html } from '@butcher/core/rules/html';
 import type { Item } from '@butcher/core/rules/items';
-import { estimateOf, priceLine } from '@butcher/core/rules/pricing';
 import { measureOf } from '@butcher/core/rules/offers';
+import { estimateOf, priceLine } from '@butcher/core/rules/pricing';
 import { findLine, priceSelection, type ChosenLine, type PricedLine } from '../customer/basket/selection';
 
 export type ShownLine = EarlyWish & Pick<PricedLine, 'item' | 'estimateCents'>;

@@ -11,8 +11,8 @@ const Frozen = ({ when, children }: { when: boolean; children: ReactNode }): Rea
   when ? use(NEVER) : children;
 
 function Kept({ isAside, children }: { isAside: boolean; children: ReactNode }): ReactNode {
-  // It is hidden one render late, so that its sheets can leave first.
   const [wasAside, setWasAside] = useState(false);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- It is hidden one render late, so that its sheets can leave first.
   useLayoutEffect(() => setWasAside(isAside), [isAside]);
   const isHidden = isAside && wasAside;
   return (

@@ -44,6 +44,15 @@ export const inquiryAbout = ({ callerAddress, clock }: Context, attempt: Attempt
   now: clock.now(),
 });
 
+export const CONDUCT_COLUMNS = [
+  'now',
+  'isBlocked',
+  'openOrders',
+  'cancelledSince',
+  'declinedSince',
+  'networkBarredUntil',
+] as const;
+
 /** A table of one row. Reading it takes the person's lock. */
 export const conductTable = ({
   shopId,
@@ -52,11 +61,13 @@ export const conductTable = ({
   now,
 }: Inquiry): AliasedRawBuilder<Conduct, 'conduct'> =>
   sql<Conduct>`(
-    select ${now}::timestamptz as now, is_blocked, open_orders, cancelled_since, declined_since, network_barred_until
+    select ${now}::timestamptz as now, *
     from app.conduct(${shopId}, ${orderId}, ${networkKey}, ${sql.lit(DECLINES_PER_CALLER.uses)}, ${now})
   )`.as('conduct');
 
-const selectConduct = precompile((inquiry: Inquiry) => query.selectFrom(conductTable(inquiry)).selectAll());
+const selectConduct = precompile((inquiry: Inquiry) =>
+  query.selectFrom(conductTable(inquiry)).select(CONDUCT_COLUMNS),
+);
 
 /** Send it beside the transaction's other reads. */
 export const readConduct = (tx: Transaction, context: Context, attempt: Attempt): Promise<Conduct> =>

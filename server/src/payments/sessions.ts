@@ -3,7 +3,13 @@ import { ApiError } from '@butcher/core/contract/errors';
 import type { Language } from '@butcher/core/locales/text';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { sql, type Selectable } from 'kysely';
-import { conductTable, inquiryAbout, type Conduct, type Inquiry } from '../admission/guards.ts';
+import {
+  CONDUCT_COLUMNS,
+  conductTable,
+  inquiryAbout,
+  type Conduct,
+  type Inquiry,
+} from '../admission/guards.ts';
 import type { Transaction } from '../platform/db/database.ts';
 import type { PaymentSessions } from '../platform/db/schema.generated.ts';
 import { precompile, query } from '../platform/db/statements.ts';
@@ -35,7 +41,7 @@ const insertSession = precompile((session: Selectable<PaymentSessions> & Inquiry
         .returning(sessionLanguage),
     )
     .selectFrom(['shops', conductTable(session)])
-    .selectAll('conduct')
+    .select(CONDUCT_COLUMNS)
     .select([
       'paymentAccount',
       'cardsBlocked',

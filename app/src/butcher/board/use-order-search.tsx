@@ -19,10 +19,10 @@ import { SearchField } from '../../ui/SearchField';
 import { Segments } from '../../ui/Segments';
 import { Failure } from '../../ui/states';
 import { Text } from '../../ui/Text';
+import { useCodeReader, type CodeReader } from '../order/use-code-reader';
 import { CameraSheet } from '../scanning/CameraSheet';
 import { TypingScanner } from '../scanning/TypingScanner';
 import type { Listing } from './Cards';
-import { useCodeReader, type CodeReader } from './use-code-reader';
 import { useProductSearch } from './use-product-search';
 
 const PAUSE_MS = 250;

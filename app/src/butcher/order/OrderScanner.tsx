@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useText } from '../../device/language';
 import { Notice } from '../../ui/Notice';
 import { Failure } from '../../ui/states';
-import { useCodeReader } from '../board/use-code-reader';
 import { TypingScanner } from '../scanning/TypingScanner';
+import { useCodeReader } from './use-code-reader';
 
 export interface OrderScannerProps {
   /** For an order that waits for its pickup code. */

@@ -1,6 +1,7 @@
 import { enteredLinesText } from '@butcher/core/locales/butcher/entered-lines';
 import { catalogText } from '@butcher/core/locales/common/catalog';
 import { instructionsOf } from '@butcher/core/locales/common/order-line';
+import { tillText } from '@butcher/core/locales/common/till';
 import type { EnteredLine } from '@butcher/core/rules/entered-lines';
 import { LIMITS } from '@butcher/core/rules/limits';
 import { itemIdOf } from '@butcher/core/rules/offers';
@@ -45,7 +46,7 @@ function LineRow({ line, warning, onEdit, onRemove }: LineRowProps): ReactNode {
             {warning !== undefined && <Badge tone="warn" text={warning} />}
           </Stack>
           <Text variant="detail">
-            {priced.priceCents > 0 ? format.euros(priced.estimateCents) : enteredLinesText[language].noPrice}
+            {priced.priceCents > 0 ? format.euros(priced.estimateCents) : tillText[language].unpriced}
           </Text>
           <Icon glyph={Pencil} size={18} />
         </Row>

@@ -59,7 +59,7 @@ export const orderText = defineText({
       change_declined: 'Changement refusé',
       change_withdrawn: 'Changement retiré',
       left_at_till: 'Reste à régler en caisse',
-      code_skipped: 'Remise sans le code',
+      code_skipped: 'Retrait sans le code',
       card_saved: 'Carte enregistrée pour une réservation bancaire à venir',
       hold_failed: 'La somme n’a pas pu être réservée',
       refund_granted: 'Remboursement accordé',

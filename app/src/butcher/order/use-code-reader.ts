@@ -5,8 +5,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { call } from '../../api/call';
 import { useWorkplace } from '../../navigation/workplace';
-import { presentCode } from '../order/presented-code';
 import { useTicketScan } from '../scanning/use-ticket-scan';
+import { presentCode } from './presented-code';
 
 export interface CodeReader {
   /** Opens the order that a pickup code or a ticket leads to. */

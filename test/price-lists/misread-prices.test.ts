@@ -1,0 +1,192 @@
+// Lists whose units or VAT are easy to misread.
+import { expect, test } from 'vitest';
+import { lists, report } from './readings.ts';
+
+lists('a price for a pack is not for a kilo', {
+  'with its content far from its unit': [
+    `Contenance;Produit;Tarif;Mesure
+    2,5;Assortiment fondue;62;kg → ?
+    180;Mousse de foie;4,10;g → ?
+    1;Gîte;16,50;kg → 1650/kg
+    1;Caille;3,90;pce → 390/pc`,
+    '--unit',
+    'kg',
+  ],
+  'under an unknown title': `
+    Nom;Prix;Unité;Condt
+    Assortiment fondue;62;kg;3 → ?
+    Gîte;16,50;kg;1 → 1650/kg`,
+  'between its unit and its price': `
+    Nom;Unité;Volume;Prix TTC
+    Assortiment;kg;5;89 → ?`,
+  'in words': `
+    Nom;Conditionnement;Prix;Unité
+    Haché;sac de 2 kg;27;kg → ?
+    Knacks;x6;4,80;kg → ?
+    Gîte;sous vide;16,50;kg → 1650/kg
+    Confit;boîte 4/4;12;pièce → 1200/pc`,
+});
+
+lists('the unit of a parcel’s weight is not the price’s', {
+  'by its title': `
+    Nom;Prix TTC;Poids d’expédition;Unité de poids
+    Terrine de lièvre;7,20;0,3;kg → ?
+    Choucroute;12,00;1;kg → ?`,
+  'by its place': `
+    Produit;Prix;Poids;Unité
+    Terrine de lièvre;7,20;0,3;kg → ?
+    Bon cadeau;50;;kg → ?`,
+  'by its weights': `
+    name,price,unit,weight
+    Rillettes,6.50,kg,0.18 → ?
+    Choucroute,12,kg,1 → ?`,
+  'and all can be answered at once': [
+    `slug,label,price,weight_unit
+    terrine-de-lievre,Terrine de lièvre,7.20,kg → 720/pc
+    gesiers-confits,Gésiers confits,8.40,g → 840/pc`,
+    '--unit',
+    'piece',
+  ],
+});
+
+lists('a price with VAT that is missing comes from the one without', {
+  'where a formula gives 0': `
+    Article;PV TTC;Taxe;PV HT;UV
+    Hampe;0;5,5 %;20;kg → 2110/kg 5.5%
+    Gratin;8,80;10 %;8;U → 880/pc 10%
+    Poiré;-;20 %;5;U → 600/pc 20%`,
+  'once the rate is answered': [
+    `Name,Price ex VAT,Price inc VAT,Unit
+    Skirt,20.00,,kg → 2110/kg 5.5%
+    Perry,5.00,6.00,each → 600/pc 20%`,
+    '--vat',
+    '5.5',
+  ],
+  'but never from one that does not say': `
+    Nom;Unité;Prix;Prix TTC
+    Hampe;kg;20; → !
+    Queue;kg;10; → !
+    Gîte;kg;16;16,88 → ?`,
+  'and not before, nor if the two disagree': `
+    Nom;HT;TTC;Unité
+    Hampe;20;;kg → ?
+    Gîte;16;15,80;kg → ?`,
+});
+
+lists('a name that says what is sold is heard', {
+  'whatever the noun': `
+    Produit;€/kg
+    Mousse de canard, le ramequin;4,50 → ?
+    Boudin (cercle);9,00 → ?
+    Choucroute, cuvette;29 → ?
+    Rillettes godet;9,50 → ?
+    Ballotin de foie gras;24 → ?
+    Ris de veau en cassolette;12 → ?
+    Morgon;12,50 → ?
+    Pâté en croûte 1/2;14 → ?
+    Demi-poulet rôti;9 → ?
+    Saint-Joseph 2022;24 → ?
+    Tripes la bourriche;22 → ?
+    Saucisses cocktail;12 la cagette → ?
+    Palette demi-sel;9,90 → 990/kg
+    Boudin blanc;19,90 → 1990/kg
+    Escargots x12;8,90 → ?
+    Chinon 75cl;11 → ?
+    Tripes bocal 600g;8,50 → ?
+    Truffe /10 g;12 → !
+    Tripes à la mode de Caen;12,90 → 1290/kg
+    Rôti dans la tranche;24 → 2400/kg
+    Pot-au-feu;14 → 1400/kg
+    Pièce du boucher;26 → 2600/kg
+    Poularde (env. 2 kg);15,90 €/kg → 1590/kg`,
+  'in another cell or in a heading, even with an answer for all': [
+    `Article;Prix au kg;Conditionnement
+    Paleron;18,90; → 1890/kg
+    Assortiment;32;la cagette → ?
+    COQUILLAGES (la bourriche)
+    Huîtres;19 → ? COQUILLAGES (la bourriche)
+    Les vins
+    Brouilly;13 → ? Les vins`,
+    '--unit',
+    'kg',
+  ],
+  'against a heading, and against an answer for all': [
+    `Nom;Prix
+    TRAITEUR AU KILO
+    Céleri;13,90 → 1390/kg TRAITEUR
+    Paella (par personne);9,50 → ? TRAITEUR
+    Croque l’unité;3,50 → 350/pc TRAITEUR
+    Saumon fumé aux 100 gr;7,90 → !`,
+    '--unit',
+    'kg',
+  ],
+});
+
+lists('a rate of VAT is found', {
+  'under any title that names it': `
+    Libellé;% T.V.A. applicable;Montant TVA;TVA achat;Prix TVA incluse;Unité
+    Chinon;20;2,00;5,5;12;U → 1200/pc 20%
+    Gratin;10;0,91;5,5;10;U → 1000/pc 10%`,
+  'for taking away': `
+    Nom;Prix;Unité;TVA sur place;TVA à emporter
+    Quiche;4;U;10;5,5 → 400/pc 5.5%`,
+  'by its values, or in a heading': `
+    Nom;Prix;Unité;Régime
+    Hampe;24,90;kg;5,5 % → 2490/kg 5.5%
+    Cave (TVA 20 %)
+    Chinon;12;U → 1200/pc 20% Cave`,
+  'and never in a passing remark': [
+    `Livraison : 8 € HT
+    Nom;Prix;Unité;Note
+    Hampe;24,90;kg;TVA 20 % si livré → 2490/kg
+    Restaurateurs : tarif HT sur demande
+    Gîte;16,50;kg → 1650/kg
+    Consigne des plats : 10 HT
+    TVA 20 % sur les alcools`,
+    '--vat',
+    '20',
+  ],
+});
+
+test.each([
+  ['vat_code', 'Nom;Prix;Unité;Code TVA\nHampe;24,90;kg;1\nChinon;12;U;3'],
+  ['vat_code', 'Nom;Prix;Unité;TVA\nChinon;12;U;19,6'],
+  ['alcohol', 'Nom;Prix;Unité\nChinon 75 cl;12;U'],
+  ['alcohol', 'Nom;Prix;Unité\nChinon rouge;12;U'],
+  ['alcohol', 'Nom;Prix;Unité\nPic Saint-Loup;13;U'],
+  ['alcohol', 'Nom;Prix;Unité\nLe Petit Canon;8;bouteille'],
+  ['alcohol', 'Famille;Nom;Prix;Unité\nVins;Chinon;12;U'],
+])('wine is not put at 5.5%% without the question %s', async (question, file) => {
+  expect((await report(file)).questions).toEqual([question]);
+});
+
+lists('a piece that has a price per kilo is weighed', {
+  'wherever that price stands': [
+    `Titre;Prix;Détail
+    Magret env. 400 g (27,50 €/kg);11,00; → 2750/kg 400g
+    Tournedos;15,60;2 x 150 g, 52€00 le kilo → 5200/kg 300g
+    Pintade;20,25;1,2 à 1,5 kg. Prix au kg : 15 € → 1500/kg 1350g
+    Côtelettes x4;9,60;80gr pièce - 30€/kg → 3000/kg 320g
+    Rôti 1kg;14,90;14,90 €/kg → 1490/kg 1000g
+    Escalope;4,50;30 €/kg → ?
+    Gigot ±2 kg;45;28 €/kg → ?
+    Croque;3,50;au comté → 350/pc`,
+    '--unit',
+    'piece',
+  ],
+  'or in columns': `
+    Nom;Poids (kg);Prix au kilo;Prix
+    Coquelet;0,55;14,00;7,70 → 1400/kg 550g
+    Hampe;;24,90;24,90 → 2490/kg`,
+  'but a jar may have a fixed price': `
+    Nom;Description;Prix
+    Rillettes;Pot de 200 g, soit 30 €/kg;6,00 → ?`,
+});
+
+test.each([
+  ['Nom;Prix/kg\nC\x9cur de b\x9cuf;9,90', 'Cœur de bœuf'],
+  ['Cr\xe8me fra\xeeche;4,50 \x80/kg', 'Crème fraîche'],
+  ['Nom;Prix\n\x8cufs \xe0 la neige;3', 'Œufs à la neige'],
+])('a short list in Windows-1252 keeps its letters: %j', async (bytes, name) => {
+  expect((await report(Buffer.from(bytes, 'latin1'))).rows).toMatchObject([{ name }]);
+});
