@@ -35,13 +35,18 @@ export async function createDatabaseIfMissing(): Promise<void> {
 }
 
 export interface ThrowawayDatabase {
+  name: string;
   url: string;
   drop: () => Promise<void>;
 }
 
-/** An empty database on the server of `DATABASE_URL`, whose own database is left alone. */
-export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
+/** On the server of `DATABASE_URL`, whose own database is left alone. It is empty, unless it copies another. */
+export async function createThrowawayDatabase(copiedName = 'template0'): Promise<ThrowawayDatabase> {
   const name = `butcher_throwaway_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name} template template0 encoding 'UTF8'`);
-  return { url: withName(DATABASE_URL, name), drop: () => administer(`drop database ${name} with (force)`) };
+  await administer(`create database ${name} template ${copiedName} encoding 'UTF8'`);
+  return {
+    name,
+    url: withName(DATABASE_URL, name),
+    drop: () => administer(`drop database ${name} with (force)`),
+  };
 }

@@ -69,7 +69,7 @@ test('shop day: a customer without the app follows an order by e-mail', async ({
   expect(await arrival('Order confirmed')).toContain('Rôti de porc — €15.00');
 
   const page = await open(customer, linkIn(await arrival('Supplement to approve')));
-  await expectText(page, 'news reaches you by e-mail');
+  await expectText(page, 'we keep you posted by e-mail');
   await inspect(page, 'notification-tip');
   await tap(page, 'Approve and pay €1.75');
   await payWith(page, 'approve');

@@ -49,6 +49,7 @@ afterAll(() => void service.close());
 // The SDK reads its address as it is loaded.
 vi.stubEnv('EXPO_BASE_URL', `http://127.0.0.1:${service.address().port}`);
 const { createExpoPush } = await import('@butcher/production/expo-push');
+vi.unstubAllEnvs();
 const sender = createExpoPush('project-token', (error) => failures.push(error.message));
 
 const pushTo = (device: string | number) => ({

@@ -101,7 +101,7 @@ export async function inspect(page: Page, name: string) {
   if (process.env.SCREENSHOTS) await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}.png` });
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
-    .options({ iframes: false })
+    .options({ iframes: false, resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .analyze();
   expect

@@ -24,7 +24,7 @@ export type World = Awaited<ReturnType<typeof startWorld>>;
 
 /** A real server on a database of its own, with the development stand-ins. Jobs run only when asked. */
 export async function startWorld(overrides: Partial<Settings> = {}, dump?: string) {
-  const database = await createThrowawayDatabase();
+  const database = await createThrowawayDatabase(dump ? undefined : process.env.MIGRATED_DATABASE);
   if (dump) await runOn(database.url, dump);
   const [port, standInPort] = [await reservePort(), await reservePort()];
   const [url, standInUrl] = [port.url, standInPort.url];
