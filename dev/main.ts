@@ -62,9 +62,9 @@ const push = createPushLog(({ title, body }) => console.log(`Push: ${title}: ${b
 const server = await createServer({ settings, gateway, push, mailer, clock });
 
 const db = openDatabase(settings, clock);
-const isFirstRun = await db.asOwner().transaction(addSampleShops);
-await db.asOwner().transaction((tx) => addSampleSpecialDays(tx, parisDate(clock.now())));
-await db.asOwner().run(sql`
+const isFirstRun = await db.asDatabaseOwner().transaction(addSampleShops);
+await db.asDatabaseOwner().transaction((tx) => addSampleSpecialDays(tx, parisDate(clock.now())));
+await db.asDatabaseOwner().run(sql`
   update shops set payment_account = 'acct_' || id
   where payment_account is null and email = any (${SAMPLE_SHOPS.map(ownerEmailOf)})`);
 await db.close();

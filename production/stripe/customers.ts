@@ -27,7 +27,7 @@ export function createCustomers(stripe: Stripe, db: Database): Customers {
       .selectFrom('stripe.customers')
       .select('stripeId')
       .where((eb) => eb.and(keyOf(parties)));
-    const [row] = await db.asOwner().run(known);
+    const [row] = await db.asDatabaseOwner().run(known);
     return row?.stripeId;
   }
 
@@ -43,7 +43,7 @@ export function createCustomers(stripe: Stripe, db: Database): Customers {
           .doUpdateSet({ stripeId })
           .where('stripe.customers.stripeId', '=', goneId),
       );
-    await db.asOwner().run(insert);
+    await db.asDatabaseOwner().run(insert);
     return (await find(parties)) ?? stripeId;
   }
 

@@ -181,10 +181,10 @@ test('a sample shop has special days a month from whenever it is started', async
   const world = await startWorld();
   const db = openDatabase(world.settings, world.clock);
   onTestFinished(() => db.close().then(world.stop));
-  await db.asOwner().transaction(addSampleShops);
+  await db.asDatabaseOwner().transaction(addSampleShops);
   async function startOn(today) {
     world.clock.set(`${today}T09:00:00Z`);
-    await db.asOwner().transaction((tx) => addSampleSpecialDays(tx, today));
+    await db.asDatabaseOwner().transaction((tx) => addSampleSpecialDays(tx, today));
     const { shop, stocks } = await pageOf(world.visitor, { qrSlug: 'maison-vernay' });
     return [shop.announcements.map(({ dates }) => dates[0]), stocks.map(({ left }) => left)];
   }

@@ -60,7 +60,7 @@ test('a checkout’s limits are checked without reading other people’s orders'
   const { id } = await customer.call('get_account', {});
   const db = openDatabase(world.settings, world.clock);
   const rowsRead = await db
-    .asOwner()
+    .asDatabaseOwner()
     .transaction((tx) => {
       void tx.run(sql`select set_config('app.user_id', ${id}, true)`);
       void tx.run(sql`select from app.conduct(${shop.id}, gen_random_uuid(), '', 1, now())`);
@@ -89,7 +89,7 @@ describe('a transaction that fails keeps nothing', () => {
     const db = openDatabase(world.settings, world.clock);
     // The second time, its statements are prepared.
     for (let tries = 0; tries < 2; tries++)
-      await expect(db.asOwner().transaction(failures[name])).rejects.toThrow();
+      await expect(db.asDatabaseOwner().transaction(failures[name])).rejects.toThrow();
     await db.close();
     expect(await world.sql(`select key from private.rate_limits where key in ('late', 'first')`)).toEqual([]);
   });

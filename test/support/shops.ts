@@ -120,7 +120,7 @@ export async function openShop(
 /** The shops that `npm run dev` opens with. */
 export async function openSampleShops(world: World): Promise<void> {
   const db = openDatabase(world.settings, world.clock);
-  await db.asOwner().transaction(addSampleShops).finally(db.close);
+  await db.asDatabaseOwner().transaction(addSampleShops).finally(db.close);
 }
 
 export async function hireStaff(world: World, shop: { id: string }) {

@@ -64,7 +64,7 @@ function eraseIdentity(tx: Transaction, { id, email }: Person, now: Date): void 
 }
 
 export const deleteAccount: Handler<'delete_account'> = async (_, { db, caller, clock, reply }) => {
-  await db.asOwner(caller).transaction(async (tx) => {
+  await db.asDatabaseOwner(caller).transaction(async (tx) => {
     // Checkouts and requests take these two locks, so none can begin between the check and the commit.
     void tx.run(takeLock(`customer ${caller.profileId}`));
     const person = await tx

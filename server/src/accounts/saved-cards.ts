@@ -20,7 +20,7 @@ export const forgetSavedCards: Job = {
   everyMs: 5 * SECOND,
   async run({ db, clock, gateway, log }) {
     const now = clock.now();
-    const claimed = await db.asOwner().run(
+    const claimed = await db.asDatabaseOwner().run(
       query
         .updateTable('private.gatewayCustomers')
         .set({ dueAt: after(now, RETRY_AFTER) })
@@ -31,7 +31,7 @@ export const forgetSavedCards: Job = {
       claimed.map(async ({ id, ...parties }) => {
         try {
           await withDeadline(gateway.forgetCustomer(parties));
-          await db.asOwner().run(query.deleteFrom('private.gatewayCustomers').where('id', '=', id));
+          await db.asDatabaseOwner().run(query.deleteFrom('private.gatewayCustomers').where('id', '=', id));
         } catch (err) {
           log.warn({ err, shopId: parties.shopId }, 'saved cards were not forgotten');
         }

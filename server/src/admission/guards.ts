@@ -82,7 +82,7 @@ export function admitCard({ declinedSince, networkBarredUntil, now }: Conduct): 
 
 export async function countDecline(context: Context): Promise<void> {
   await countUses(
-    context.db.asOwner(),
+    context.db.asDatabaseOwner(),
     DECLINES_PER_CALLER,
     networkOf(context.callerAddress),
     context.clock.now(),

@@ -54,10 +54,10 @@ function mailOf(due: InferResult<typeof dueMails>[number], { settings }: Service
 
 /** A shop becomes ready through any of several screens, or at its provider, so it is looked for. */
 async function noteReadyShops({ db, gateway }: Services): Promise<void> {
-  const shops = await db.asOwner().run(unannounced);
+  const shops = await db.asDatabaseOwner().run(unannounced);
   const ready = shops.filter((shop) => stepsLeftOf(shop, gateway).length === 0);
   if (ready.length === 0) return;
-  await db.asOwner().run(
+  await db.asDatabaseOwner().run(
     query
       .insertInto('private.approvalMails')
       .values(ready.map(({ id }) => ({ shopId: id, toOwner: false })))
@@ -71,7 +71,7 @@ export const sendApprovalMails: Job = {
   async run(services) {
     const { db, clock, mailer, log } = services;
     await noteReadyShops(services);
-    const claimed = await db.asOwner().run(
+    const claimed = await db.asDatabaseOwner().run(
       query
         .updateTable('private.approvalMails')
         .set({ dueAt: after(clock.now(), RETRY_AFTER) })
@@ -80,11 +80,11 @@ export const sendApprovalMails: Job = {
     );
     if (claimed.length === 0) return false;
     const ids = claimed.map(({ id }) => id);
-    for (const due of await db.asOwner().run(dueMails.where(idAmong(ids, 'mail.id')))) {
+    for (const due of await db.asDatabaseOwner().run(dueMails.where(idAmong(ids, 'mail.id')))) {
       try {
         const mail = mailOf(due, services);
         if (mail) await mailer.send(mail);
-        await db.asOwner().run(updateRow('private.approvalMails', { id: due.id }, { dueAt: null }));
+        await db.asDatabaseOwner().run(updateRow('private.approvalMails', { id: due.id }, { dueAt: null }));
       } catch (err) {
         log.warn({ err, slug: due.qrSlug }, 'a mail about a shop’s approval was not sent');
       }

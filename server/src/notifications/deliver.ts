@@ -31,7 +31,7 @@ export const deliverNotifications = queueJob({
     const { db, clock } = services;
     const now = clock.now();
     const followUp = new FollowUp(now);
-    for (const outgoing of await db.asOwner().run(selectOutgoing({ ids: batch.ids, now }))) {
+    for (const outgoing of await db.asDatabaseOwner().run(selectOutgoing({ ids: batch.ids, now }))) {
       await batch.attempt(outgoing.id, () => {
         for (const { id, hasDevice } of worthSending([outgoing], services).flatMap(
           ({ readers }) => readers,
@@ -45,7 +45,7 @@ export const deliverNotifications = queueJob({
     }
 
     const done = idAmong(batch.doneIds);
-    await db.asOwner().transaction((tx) => {
+    await db.asDatabaseOwner().transaction((tx) => {
       // Locked in the same order as by somebody marking them read, so that the two cannot deadlock.
       void tx.run(query.selectFrom('notifications').select('id').where(done).orderBy('id').forNoKeyUpdate());
       void tx.run(

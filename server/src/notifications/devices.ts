@@ -14,7 +14,7 @@ export const setPushEnabled: Handler<'set_push_enabled'> = async ({ pushEnabled 
 export const registerDevice: Handler<'register_device'> = async ({ token, platform }, { db, caller }) => {
   const { sessionId, profileId } = caller;
   // Past the row rules, because the phone's last user may never have signed out, and must lose the token.
-  await db.asOwner(caller).transaction(async (tx) => {
+  await db.asDatabaseOwner(caller).transaction(async (tx) => {
     void tx.run(takeLock(`device ${token}`));
     await tx
       .run(query.selectFrom('private.sessions').select('id').where('id', '=', sessionId).forNoKeyUpdate())
@@ -27,7 +27,7 @@ export const registerDevice: Handler<'register_device'> = async ({ token, platfo
 
 export const unregisterDevice: Handler<'unregister_device'> = async (_, { db, caller }) => {
   await db
-    .asOwner(caller)
+    .asDatabaseOwner(caller)
     .run(query.deleteFrom('private.deviceTokens').where('sessionId', '=', caller.sessionId));
   return {};
 };

@@ -20,7 +20,7 @@ export const checkPushDeliveries = queueJob({
   table: 'private.pendingPushes',
   batchSize: 200,
   async work(batch, { db, push, clock }) {
-    const pending = await db.asOwner().run(selectPushes(batch));
+    const pending = await db.asDatabaseOwner().run(selectPushes(batch));
     const deliveries = await push
       .readDeliveries(pending.flatMap(({ deliveryIds }) => deliveryIds))
       .catch((error: unknown) => {
@@ -39,7 +39,7 @@ export const checkPushDeliveries = queueJob({
         followUp.mail(outgoing, outgoing.profileId);
       if (isAnswered || isTooOld(outgoing, now)) settledIds.push(outgoing.pendingId);
     }
-    await db.asOwner().transaction((tx) => {
+    await db.asDatabaseOwner().transaction((tx) => {
       void tx.run(query.deleteFrom('private.pendingPushes').where(idAmong(settledIds)));
       followUp.save(tx);
     });

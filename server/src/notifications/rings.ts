@@ -45,7 +45,7 @@ export const repeatRings: Job = {
   name: 'repeat rings',
   everyMs: 10 * SECOND,
   run: ({ db, clock }) =>
-    db.asOwner().transaction(async (tx) => {
+    db.asDatabaseOwner().transaction(async (tx) => {
       const now = clock.now();
       const due = await tx.run(selectDue({ now }));
       if (due.length === 0) return false;

@@ -65,7 +65,7 @@ export const sendPushes = queueJob({
     const { db, clock, push } = services;
     const now = clock.now();
     const due: Unsent[] = [];
-    for (const unsent of await db.asOwner().run(selectUnsent({ ids: batch.ids, now })))
+    for (const unsent of await db.asDatabaseOwner().run(selectUnsent({ ids: batch.ids, now })))
       await batch.attempt(unsent.unsentId, () => due.push(...worthSending([unsent], services)));
     const written = new Map<Unsent, Push[]>();
     for (const unsent of withoutRepeats(due, ({ profileId }) => profileId))
@@ -78,7 +78,7 @@ export const sendPushes = queueJob({
       const failure = conclude(unsent, results.splice(0, pushes.length), followUp);
       if (failure) batch.fail(unsent.unsentId, failure.error ?? new Error('The push service gave no reason'));
     }
-    await db.asOwner().transaction((tx) => {
+    await db.asDatabaseOwner().transaction((tx) => {
       void tx.run(query.deleteFrom('private.unsentPushes').where(idAmong(batch.doneIds)));
       followUp.save(tx);
     });

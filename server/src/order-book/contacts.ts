@@ -102,7 +102,7 @@ export const eraseFormerContacts: Job = {
   name: 'erase contacts three years after their last order',
   everyMs: HOUR,
   async run({ db, clock }) {
-    await db.asOwner().run(
+    await db.asDatabaseOwner().run(
       query
         .deleteFrom('contacts')
         .where('lastOrderAt', '<', sql<Date>`${clock.now()}::timestamptz - interval '3 years'`)

@@ -27,10 +27,12 @@ export async function withOrder<Result>(
   work: (lock: OrderLock) => Promise<Result> | Result,
 ): Promise<Result> {
   const { db, clock } = services;
-  const { result, toSend } = await (actor ? db.asClerk(actor) : db.asOwner()).transaction(async (tx) => {
-    const lock = await lockOrder(tx, orderId, actor, clock.now());
-    return { result: await work(lock), toSend: lock.payments.toSend };
-  });
+  const { result, toSend } = await (actor ? db.asClerk(actor) : db.asDatabaseOwner()).transaction(
+    async (tx) => {
+      const lock = await lockOrder(tx, orderId, actor, clock.now());
+      return { result: await work(lock), toSend: lock.payments.toSend };
+    },
+  );
   await sendSteps(services, toSend);
   return result;
 }

@@ -37,7 +37,7 @@ export async function sendStep(services: Services, step: PaymentStep): Promise<P
   );
   if (!answer) return step;
 
-  const { recorded, toSend } = await db.asOwner().transaction(async (tx) => {
+  const { recorded, toSend } = await db.asDatabaseOwner().transaction(async (tx) => {
     const [lock, [amendment]] = await Promise.all([
       lockOrder(tx, orderId, null, clock.now()),
       amendmentId ? tx.run(selectAmendment({ orderId, id: amendmentId })) : [],

@@ -40,7 +40,7 @@ const selectPayment = precompile(({ paymentId }: { paymentId: string }) =>
 /** Brings the ledger up to what the provider says of one payment. Throws if it could not. */
 export async function followPayment(services: Services, paymentId: string): Promise<void> {
   const { db, gateway, log } = services;
-  const [payment] = await db.asOwner().run(selectPayment({ paymentId }));
+  const [payment] = await db.asDatabaseOwner().run(selectPayment({ paymentId }));
   if (!payment) return;
   const { orderId, amountCents, number, labels } = payment;
   const history = await withDeadline(gateway.readHistory({ ...payment, paymentId }));
@@ -75,7 +75,7 @@ export async function followPayment(services: Services, paymentId: string): Prom
 /** Whatever happens to a payment whose own reply is still missing can only be followed once that has come. */
 async function settledUntil({ db, clock }: Services, shopId: string): Promise<Date> {
   const now = clock.now();
-  const [oldest] = await db.asOwner().run(
+  const [oldest] = await db.asDatabaseOwner().run(
     query
       .selectFrom('paymentSteps')
       .select(({ fn }) => fn.min<Date | null>('createdAt').as('createdAt'))
@@ -99,7 +99,7 @@ async function followAccount(
     for (const paymentId of await withDeadline(gateway.listChanged({ ...payee, since }), LONGEST_LISTING))
       await followPayment(services, paymentId).catch((err: unknown) => failures.push(err));
     if (failures.length > 0) throw failures[0];
-    await db.asOwner().run(updateRow('private.paymentAccounts', { id }, { readUntil: until }));
+    await db.asDatabaseOwner().run(updateRow('private.paymentAccounts', { id }, { readUntil: until }));
   } catch (err) {
     warn(err);
   }
@@ -112,7 +112,7 @@ export const readPaymentAccounts: Job = {
   overlap: 3,
   async run(services) {
     const now = services.clock.now();
-    const claimed = await services.db.asOwner().run(
+    const claimed = await services.db.asDatabaseOwner().run(
       query
         .updateTable('private.paymentAccounts')
         .set({ dueAt: nextTry(now) })

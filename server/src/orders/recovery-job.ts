@@ -31,7 +31,7 @@ export const recoverPayments: Job = {
   overlap: LONGEST_CALL / SECOND,
   async run(services) {
     const now = services.clock.now();
-    const claimed = await services.db.asOwner().run(
+    const claimed = await services.db.asDatabaseOwner().run(
       query
         .updateTable('paymentSteps')
         .set((eb) => ({
@@ -61,7 +61,7 @@ export const recoverPayments: Job = {
 export async function recheckStep(services: Services, key: string): Promise<void> {
   if (!isUuid(key)) return;
   const [step] = await services.db
-    .asOwner()
+    .asDatabaseOwner()
     .run(query.selectFrom('paymentSteps').select(STEP_COLUMNS).where('id', '=', key));
   const canStillChange = step && (step.dueAt !== null || step.kind === 'refund');
   if (canStillChange && (await sendStep(services, step)) === step) {

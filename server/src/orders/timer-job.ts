@@ -85,7 +85,7 @@ export const fireOrderTimers: Job = {
   everyMs: SECOND,
   async run(services) {
     const now = services.clock.now();
-    const claimed = await services.db.asOwner().run(
+    const claimed = await services.db.asDatabaseOwner().run(
       query
         .updateTable('orders')
         .set({ dueAt: after(now, LEASE) })
@@ -102,7 +102,7 @@ export const cancelOrdersOfSuspendedShops: Job = {
   name: 'cancel the unpaid orders of suspended shops',
   everyMs: 5 * SECOND,
   async run(services) {
-    const stranded = await services.db.asOwner().run(
+    const stranded = await services.db.asDatabaseOwner().run(
       query
         .selectFrom('shops')
         .innerJoin('orders', 'orders.shopId', 'shops.id')

@@ -27,7 +27,7 @@ async function tellOwner(
   const link = { link: `${settings.publicUrl}/counter/shop/payments`, label: say.open };
   if (email) await mailer.send(composeMail(email, language, [subject, name], [text, link]));
   await db
-    .asOwner()
+    .asDatabaseOwner()
     .run(updateRow('private.cardMails', { id }, { knownBlocked: cardsBlocked, dueAt: clock.now() }));
 }
 
@@ -41,7 +41,7 @@ export const sendCardMails: Job = {
     const owed = sql`due_at <= ${now} and known_blocked <> (
       select cards_blocked from shops where shops.id = shop_id and payment_account is not null
     ) limit ${sql.lit(BATCH)}`;
-    const claimed = await db.asOwner().run(
+    const claimed = await db.asDatabaseOwner().run(
       query
         .updateTable('private.cardMails')
         .set({ dueAt: after(now, RETRY_AFTER) })
@@ -50,7 +50,7 @@ export const sendCardMails: Job = {
     );
     if (claimed.length === 0) return false;
     const ids = claimed.map(({ id }) => id);
-    for (const mail of await db.asOwner().run(owedMails.where(idAmong(ids, 'mail.id')))) {
+    for (const mail of await db.asDatabaseOwner().run(owedMails.where(idAmong(ids, 'mail.id')))) {
       await tellOwner(services, mail).catch((err: unknown) =>
         log.warn({ err }, 'a mail about a shop’s card payments was not sent'),
       );

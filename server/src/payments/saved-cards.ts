@@ -22,7 +22,7 @@ const selectPayees = precompile(({ profileId }: { profileId: string }) =>
 async function readPayees(context: Context): Promise<InferResult<ReturnType<typeof selectPayees>>> {
   const { db, caller } = context;
   await spend(context, PROVIDER_READS, caller.profileId);
-  return db.asOwner(caller).run(selectPayees(caller));
+  return db.asDatabaseOwner(caller).run(selectPayees(caller));
 }
 
 export const listSavedCards: Handler<'list_saved_cards'> = async (_, context) => {

@@ -32,7 +32,7 @@ export async function checkAccount(
   if (!paymentAccount) return { status: 'none', missing: [], dashboardUrl: null };
   const account = await gateway.checkAccount(paymentAccount);
   const cardsBlocked = account.status !== 'active';
-  await db.asOwner().run(
+  await db.asDatabaseOwner().run(
     query
       .updateTable('shops')
       .set({ cardsBlocked })
@@ -53,7 +53,7 @@ async function openAccount({ db, caller, gateway }: Context, shopId: string): Pr
     .run(query.selectFrom('identities').select('email').where('profileId', '=', caller.profileId))
     .then(firstOrRefuse);
   const opened = await gateway.openAccount(shopId, email);
-  const [shop] = await db.asOwner().run(sql<{ paymentAccount: string }>`
+  const [shop] = await db.asDatabaseOwner().run(sql<{ paymentAccount: string }>`
     update shops set
       payment_account = coalesce(payment_account, ${opened}), cards_blocked = cards_blocked or payment_account is null
     where id = ${shopId} returning payment_account`);

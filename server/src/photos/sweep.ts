@@ -23,7 +23,7 @@ const deleteUnusedPhotos: Job = {
   name: 'delete unused photos',
   everyMs: MINUTE,
   async run({ db, clock }) {
-    const doubtful = await db.asOwner().run(
+    const doubtful = await db.asDatabaseOwner().run(
       query
         .selectFrom('photos')
         .select('url')
@@ -32,7 +32,7 @@ const deleteUnusedPhotos: Job = {
         .limit(BATCH),
     );
     for (const { url } of doubtful) {
-      await db.asOwner().transaction((tx) => {
+      await db.asDatabaseOwner().transaction((tx) => {
         lockPhoto(tx, url);
         // This waits for anybody who is letting go of the photo, so that the next statement sees it.
         void tx.run(query.updateTable('photos').set({ mayBeUnused: false }).where('url', '=', url));
@@ -50,7 +50,7 @@ const removeDeletedPhotoFiles = queueJob({
   batchSize: BATCH,
   async work(batch, { db, settings }) {
     for (const id of batch.ids) await batch.attempt(id, () => removePhoto(settings.photoDir, id));
-    await db.asOwner().run(query.deleteFrom('private.deletedPhotos').where(idAmong(batch.doneIds)));
+    await db.asDatabaseOwner().run(query.deleteFrom('private.deletedPhotos').where(idAmong(batch.doneIds)));
   },
 });
 

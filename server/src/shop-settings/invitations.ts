@@ -21,7 +21,7 @@ const FROM_ONE_OWNER: RateLimit = { name: 'invitations from one owner', uses: 40
 /** In the reader's language if they have an account, and else in the owner's. */
 async function invitationMail({ db, settings }: Services, shopId: string, email: string): Promise<Mail> {
   const { name, displayName, language } = await db
-    .asOwner()
+    .asDatabaseOwner()
     .run(
       query
         .selectFrom('shops')

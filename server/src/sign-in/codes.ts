@@ -58,7 +58,7 @@ export const requestCode: Handler<'request_code'> = async ({ email, language }, 
   const { db, clock, mailer, settings, log } = context;
   const askedFrom = shareOf(context, email);
   await spend(context, CODES_PER_CALLER, networkOf(context.callerAddress));
-  await chargeGuesses(db.asOwner(), context, email, 0);
+  await chargeGuesses(db.asDatabaseOwner(), context, email, 0);
   await spend(context, CODES_PER_SHARE, askedFrom);
   await spend(context, DAILY_CODES_PER_SHARE, askedFrom);
   await spend(context, DAILY_CODES_PER_ADDRESS, email);
@@ -69,7 +69,7 @@ export const requestCode: Handler<'request_code'> = async ({ email, language }, 
     triedFrom: [],
     expiresAt: after(clock.now(), CODE_MINUTES * MINUTE),
   };
-  await db.asOwner().run(
+  await db.asDatabaseOwner().run(
     query
       .insertInto('private.signInCodes')
       .values({ email, askedFrom, ...fresh })
@@ -140,7 +140,7 @@ async function isRightCode(
 }
 
 export const verifyCode: Handler<'verify_code'> = async ({ email, code, profile, keepIn }, context) => {
-  const outcome = await context.db.asOwner().transaction(async (tx) => {
+  const outcome = await context.db.asDatabaseOwner().transaction(async (tx) => {
     void tx.run(takeLock(`sign-in ${email}`));
     // Returned and not thrown, so that the spent try is committed.
     if (!(await isRightCode(tx, context, email, code))) return 'wrong_code';

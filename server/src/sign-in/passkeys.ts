@@ -34,7 +34,7 @@ async function saveChallenge(
   await spend(context, CHALLENGES_PER_CALLER, networkOf(context.callerAddress));
   const expiresAt = after(context.clock.now(), CHALLENGE_LIFETIME);
   const { id } = await context.db
-    .asOwner()
+    .asDatabaseOwner()
     .run(
       query
         .insertInto('private.passkeyChallenges')
@@ -52,7 +52,7 @@ async function takeChallenge(
   profileId: string | null,
 ): Promise<{ expectedChallenge: string; expectedOrigin: string[]; expectedRPID: string }> {
   const [taken] = await db
-    .asOwner(caller)
+    .asDatabaseOwner(caller)
     .run(
       query
         .deleteFrom('private.passkeyChallenges')
@@ -94,7 +94,7 @@ export const finishRegistration: Handler<'finish_passkey_registration'> = async 
     response: input.credential as unknown as RegistrationResponseJSON,
   }).catch(refuse);
   const { id, publicKey, counter } = registrationInfo?.credential ?? refuse();
-  const [added] = await db.asOwner(caller).run(
+  const [added] = await db.asDatabaseOwner(caller).run(
     query
       .insertInto('passkeys')
       .values({
@@ -123,7 +123,7 @@ export const finishSignIn: Handler<'finish_passkey_sign_in'> = async (input, con
   const { db, clock } = context;
   const expected = await takeChallenge(context, input.challengeId, null);
   const [passkey = refuse()] = await db
-    .asOwner()
+    .asDatabaseOwner()
     .run(
       query
         .selectFrom('passkeys')
@@ -138,6 +138,6 @@ export const finishSignIn: Handler<'finish_passkey_sign_in'> = async (input, con
   if (!verified) refuse();
 
   const used = { counter: authenticationInfo.newCounter, lastUsedAt: clock.now() };
-  await db.asOwner().run(query.updateTable('passkeys').set(used).where('id', '=', passkey.id));
+  await db.asDatabaseOwner().run(query.updateTable('passkeys').set(used).where('id', '=', passkey.id));
   return signIn(context, passkey.profileId, input.keepIn);
 };

@@ -46,7 +46,7 @@ export async function signIn(
   const { db, clock, settings, reply } = context;
   const expiresAt = after(clock.now(), SESSION_LIFETIME_MS);
   const session = await db
-    .asOwner()
+    .asDatabaseOwner()
     .run(query.insertInto('private.sessions').values({ profileId, expiresAt }).returning('id'))
     .then(firstOrRefuse);
   const caller = { profileId, sessionId: session.id };
@@ -67,7 +67,7 @@ export const getAccount: Handler<'get_account'> = async (_, context) => {
   const [account, prolonged] = await Promise.all([
     readAccount(context, caller),
     db
-      .asOwner(caller)
+      .asDatabaseOwner(caller)
       .run(
         query
           .updateTable('private.sessions')
@@ -82,7 +82,9 @@ export const getAccount: Handler<'get_account'> = async (_, context) => {
 };
 
 export const signOut: Handler<'sign_out'> = async (_, { db, caller, reply }) => {
-  await db.asOwner(caller).run(query.deleteFrom('private.sessions').where('id', '=', caller.sessionId));
+  await db
+    .asDatabaseOwner(caller)
+    .run(query.deleteFrom('private.sessions').where('id', '=', caller.sessionId));
   clearSessionCookie(reply);
   return {};
 };

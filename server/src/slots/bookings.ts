@@ -118,7 +118,7 @@ export const freeExpiredPlaces: Job = {
   name: 'free expired places',
   everyMs: SECOND,
   async run({ db, clock }) {
-    await db.asOwner().run(query.deleteFrom('slotBookings').where('heldUntil', '<=', clock.now()));
+    await db.asDatabaseOwner().run(query.deleteFrom('slotBookings').where('heldUntil', '<=', clock.now()));
     return false;
   },
 };

@@ -18,7 +18,7 @@ const dropRestOfRun = ({ pendingId, orderId }: MailFacts): Statement => sql`
     and order_id = ${orderId} and event = 'new_message'`;
 
 async function post(mail: Mail, facts: MailFacts, { db, mailer, log }: Services): Promise<void> {
-  if (facts.event === 'new_message') await db.asOwner().run(dropRestOfRun(facts));
+  if (facts.event === 'new_message') await db.asDatabaseOwner().run(dropRestOfRun(facts));
   if ((await mailer.send(mail)) === 'refused') log.warn({ orderId: facts.orderId }, 'a mail was refused');
 }
 
@@ -29,12 +29,12 @@ export const sendMails = queueJob({
   // What is urgent waits for the batch in hand, however slow the mail server.
   batchSize: 25,
   async work(batch, services) {
-    const owner = services.db.asOwner();
+    const asDatabaseOwner = services.db.asDatabaseOwner();
     const due: MailFacts[] = [];
-    for (const facts of await owner.run(selectMailFacts(batch)))
+    for (const facts of await asDatabaseOwner.run(selectMailFacts(batch)))
       await batch.attempt(facts.pendingId, () => due.push(...worthSending([facts], services)));
     const orders = await readMailedOrders(
-      owner,
+      asDatabaseOwner,
       due.map(({ orderId }) => orderId),
       services.clock.now(),
     );
@@ -43,13 +43,13 @@ export const sendMails = queueJob({
       const order = orders.get(facts.orderId);
       if (!order) continue;
       await batch.attempt(facts.pendingId, async () =>
-        written.set(facts, await writeMail(owner, facts, order, services.settings.publicUrl)),
+        written.set(facts, await writeMail(asDatabaseOwner, facts, order, services.settings.publicUrl)),
       );
     }
 
     await Promise.all(
       [...written].map(([facts, mail]) => batch.attempt(facts.pendingId, () => post(mail, facts, services))),
     );
-    await owner.run(query.deleteFrom('private.pendingMails').where(idAmong(batch.doneIds)));
+    await asDatabaseOwner.run(query.deleteFrom('private.pendingMails').where(idAmong(batch.doneIds)));
   },
 });

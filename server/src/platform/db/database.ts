@@ -30,7 +30,7 @@ export interface Database {
   /** Under the same row rules, with the right to write that person's orders and their money. */
   asClerk: (caller: Caller) => Role;
   /** Past the row rules: for jobs, and for sign-in. Given a caller, it still checks the session. */
-  asOwner: (caller?: Caller | null) => Role;
+  asDatabaseOwner: (caller?: Caller | null) => Role;
   close: () => Promise<void>;
 }
 
@@ -147,7 +147,7 @@ export function openDatabase(
   return {
     asUser: (caller) => roleOn(pools.user, caller),
     asClerk: (caller) => roleOn(pools.clerk, caller),
-    asOwner: (caller = null) => roleOn(pools.owner, caller),
+    asDatabaseOwner: (caller = null) => roleOn(pools.owner, caller),
     close: async () => {
       await Promise.all(Object.values(pools).map((pool) => pool.end()));
     },

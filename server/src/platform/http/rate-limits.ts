@@ -31,14 +31,14 @@ export const rateLimitKey = (limit: RateLimit, subject: string): string =>
 
 /** Adds to `subject`'s uses, in the database so that the limit holds across servers. */
 export function countUses(
-  asOwner: Transaction,
+  asDatabaseOwner: Transaction,
   limit: RateLimit,
   subject: string,
   now: Date,
   uses = 1,
 ): Promise<{ uses: number; expiresAt: Date }> {
   const isRunning = sql`rate_limits.expires_at > ${now} and rate_limits.uses > 0`;
-  return asOwner
+  return asDatabaseOwner
     .run(
       query
         .insertInto('private.rateLimits')
@@ -57,6 +57,6 @@ export function countUses(
 /** Counts one use by `subject`, and refuses it if that is one too many. */
 export async function spend({ db, clock }: Services, limit: RateLimit, subject: string): Promise<void> {
   const now = clock.now();
-  const { uses, expiresAt } = await countUses(db.asOwner(), limit, subject, now);
+  const { uses, expiresAt } = await countUses(db.asDatabaseOwner(), limit, subject, now);
   if (uses > limit.uses) throw new ApiError('rate_limited', waitUntil(expiresAt, now));
 }

@@ -41,7 +41,7 @@ export const deleteExpiredRows: Job = {
     let hasMore = false;
     for (const [name, isExpired] of Object.entries(expiredAt(clock.now()))) {
       const table = sql.table(name);
-      const deleted = await db.asOwner().run(sql`
+      const deleted = await db.asDatabaseOwner().run(sql`
         delete from ${table} where ctid = any (array(
           select ctid from ${table} where ${isExpired} limit ${sql.lit(BATCH)} for update skip locked
         )) returning true`);

@@ -56,7 +56,7 @@ interface Queue<Table extends QueueTable> extends Omit<Job, 'run'> {
 /** A job that claims a table's due rows, and keeps them from other servers for as long as it works on them. */
 export function queueJob<Table extends QueueTable>({ table, batchSize, work, ...job }: Queue<Table>): Job {
   async function lease({ db, clock }: Services, which: RawBuilder<unknown>): Promise<IdOf<Table>[]> {
-    const rows = await db.asOwner().run(sql<{ id: IdOf<Table> }>`
+    const rows = await db.asDatabaseOwner().run(sql<{ id: IdOf<Table> }>`
         update ${sql.table(table)} set due_at = ${nextTry(clock.now())}
         where ${unclaimed(table, which)}
         returning id`);
@@ -67,7 +67,7 @@ export function queueJob<Table extends QueueTable>({ table, batchSize, work, ...
     for (const [message, alike] of Map.groupBy(failures, ([, error]) => String(error))) {
       const ids = alike.map(([id]) => id);
       log.warn({ err: alike[0]?.[1], job: job.name, ids }, 'work failed, and will be tried again');
-      await db.asOwner().run(sql`
+      await db.asDatabaseOwner().run(sql`
         update ${sql.table(table)} set tries = tries + 1, last_error = ${message}
         where ${unclaimed(table, idAmong(ids))}`);
     }
