@@ -84,8 +84,13 @@ export async function openShop(
     ...profile,
     id,
     owner,
-    beef: await addProduct(world, id, { name: 'Bavette', pricePerKgCents: 3000 }),
-    pork: await addProduct(world, id, { name: 'Rôti de porc', pricePerKgCents: 2000, section: 'family' }),
+    beef: await addProduct(world, id, { name: 'Bavette', pricePerKgCents: 3000, usualQuantity: 50 }),
+    pork: await addProduct(world, id, {
+      name: 'Rôti de porc',
+      pricePerKgCents: 2000,
+      usualQuantity: 50,
+      section: 'family',
+    }),
     chops: await addProduct(world, id, {
       name: 'Côtelette d’agneau',
       pricePerKgCents: 2990,

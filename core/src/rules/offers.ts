@@ -57,11 +57,20 @@ export const offerOfProduct = (product: Product & { hasNamesake?: boolean }): Of
   ...rangeOf(product),
 });
 
-/** What Add gives: the usual portion if it can be ordered, or else the least that can. */
+const MODEST_GRAMS = [500, 250, 100];
+const MODEST_CENTS = 2000;
+
+/** Nobody wants 50 g of a roast. A minimum or a piece's weight already says where the shop starts. */
+function modestPortionOf({ pricePerKgCents, pieceGrams, minGrams }: Product): number | undefined {
+  if (!pricePerKgCents || pieceGrams || minGrams) return undefined;
+  return MODEST_GRAMS.find((grams) => grams * pricePerKgCents <= 1000 * MODEST_CENTS);
+}
+
+/** What Add gives: the usual portion, or else a modest one, or else the least that can be ordered. */
 export function firstQuantityOf(product: Product): number {
   const offer = offerOfProduct(product);
-  const { usualQuantity } = product;
-  return usualQuantity && allowsQuantity(offer, usualQuantity) ? usualQuantity : offer.minQuantity;
+  const portion = product.usualQuantity ?? modestPortionOf(product);
+  return portion && allowsQuantity(offer, portion) ? portion : offer.minQuantity;
 }
 
 export const offerOfBox = (box: Box): Offer => ({

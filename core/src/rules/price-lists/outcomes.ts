@@ -16,20 +16,10 @@ function asCell(details: Details, detail: Detail): string {
   return tidyCell(detail === 'choices' ? choicesCell(details.choices ?? []) : String(details[detail] ?? ''));
 }
 
-const FIRST_GRAMS = [500, 250, 100];
-const FIRST_CENTS = 2000;
-
-/** So that Add does not give 50 g of a roast, a new product that is ordered in grams starts at a portion of modest cost. */
-function firstPortionOf({ pricingMode, priceCents, details }: PreviewRow): number | undefined {
-  if (pricingMode !== 'weight' || !priceCents || details.pieceGrams || details.minGrams) return undefined;
-  return FIRST_GRAMS.find((grams) => grams * priceCents <= 1000 * FIRST_CENTS);
-}
-
 /** Holds only what differs from the catalog. Only an exported row or a correction renames a product or moves it. */
 function changesIn(row: PreviewRow): Omit<ImportedProduct, 'pricingMode' | 'priceCents'> {
   const { listed, answer, name, details, existing } = row;
-  if (!existing)
-    return { usualQuantity: firstPortionOf(row), ...details, name, family: details.family ?? null };
+  if (!existing) return { ...details, name, family: details.family ?? null };
   const isExported = listed.id.toLowerCase() === existing.id;
   const moves = isExported || answer.details?.family !== undefined || !existing.family;
   const changed = DETAILS.filter(
