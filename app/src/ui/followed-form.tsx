@@ -55,16 +55,10 @@ export function useFollowedForm<Typed extends FieldValues, Valid, Saved extends 
 export const isAsSent = (saved: FieldValues, sent: FieldValues | undefined): boolean =>
   sent !== undefined && Object.keys(saved).every((field) => isSameValue(saved[field], sent[field]));
 
-export interface SentSave {
-  error: ApiError | null;
-  /** What has been read since is what was sent. */
-  hasLanded: boolean;
-}
-
 /** Ends a save whose reply was lost once it is seen to have gone through, unless more has been typed since. */
 export function useLostReply<Typed extends FieldValues, Valid>(
   { formState: { submitCount }, getValues }: Form<Typed, Valid>,
-  save: SentSave | undefined,
+  wentThrough: boolean,
   onSaved: () => void,
 ): void {
   const submitted = useRef('');
@@ -75,7 +69,6 @@ export function useLostReply<Typed extends FieldValues, Valid>(
   const finish = useEffectEvent(() => {
     if (submitted.current === JSON.stringify(getValues())) onSaved();
   });
-  const wentThrough = save?.error?.temporary === true && save.hasLanded;
   useEffect(() => {
     if (wentThrough) finish();
   }, [wentThrough]);

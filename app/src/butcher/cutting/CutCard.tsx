@@ -6,6 +6,7 @@ import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import { memo, useState, type ReactNode } from 'react';
 import { queryClient } from '../../api/cache';
 import { useWrite } from '../../api/hooks';
+import { isOnlyReplyLost } from '../../api/lost-reply';
 import { useLanguage, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
@@ -28,8 +29,7 @@ function PortionRow({ portion }: { portion: Portion }): ReactNode {
     onSettled: () => queryClient.invalidateQueries({ queryKey: ['get_cutting_list'] }),
   });
   const isCut = tick.isPending ? tick.variables.isCut : status === 'cut';
-  // A reply may be lost on its way back from a tick that was kept.
-  const hasFailed = tick.isError && tick.variables.isCut !== isCut;
+  const hasFailed = tick.isError && !isOnlyReplyLost(tick, (sent) => sent.isCut === isCut);
 
   return (
     <>

@@ -17,6 +17,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { useWrite } from '../../api/hooks';
+import { isOnlyReplyLost } from '../../api/lost-reply';
 import { useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { FormField, useSchemaForm } from '../../ui/form';
@@ -59,10 +60,9 @@ export function TeachSheet({ shopId, barcode = '', onTaught, onClose }: TeachShe
   const [isUnexplained, setUnexplained] = useState(false);
   const keep = useWrite('set_scale_layout');
 
-  // A reply may be lost on its way back from a layout that was kept.
   const stored = useScale(shopId).data?.layout;
-  const isKept = keep.isSuccess || (keep.isError && isSameValue(stored, keep.variables.layout));
-  const taught = isKept && keep.variables.layout;
+  const isKept = keep.isSuccess || isOnlyReplyLost(keep, ({ layout }) => isSameValue(stored, layout));
+  const taught = isKept && keep.variables?.layout;
   const finish = useEffectEvent(onTaught);
   useEffect(() => {
     if (taught) finish(taught);

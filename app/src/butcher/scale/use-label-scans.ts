@@ -17,6 +17,7 @@ import {
 } from '@butcher/core/rules/scale-labels';
 import { useState } from 'react';
 import { useWrite } from '../../api/hooks';
+import { isOnlyReplyLost } from '../../api/lost-reply';
 import { keepScannedWeight, useScale, useScannedWeights, type WeighedLine } from './scanned-weights';
 
 export interface LabelScansProps<Line extends WeighedLine> {
@@ -148,16 +149,17 @@ export function useLabelScans<Line extends WeighedLine>({
   if (question && 'lineId' in question && !entryOf(question.lineId))
     show({ question: { about: 'line', label: question.label } });
 
-  // A reply may be lost on its way back from a code that was kept.
-  const sent = setCode.variables;
-  const isCodeAsSent =
-    sent?.isRemembered ===
-    codes.some(({ code, productId }) => code === sent?.code && productId === sent.productId);
+  const isCodeKept = isOnlyReplyLost(
+    setCode,
+    (sent) =>
+      sent.isRemembered ===
+      codes.some(({ code, productId }) => code === sent.code && productId === sent.productId),
+  );
 
   return {
     codes,
     question,
-    problem: problem === 'not_remembered' && isCodeAsSent ? undefined : problem,
+    problem: problem === 'not_remembered' && isCodeKept ? undefined : problem,
     counted: counted && countedEntry?.weighing.finalGrams === gramsOf(counted.labels) ? counted : undefined,
     scan,
     readWith,

@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import * as v from 'valibot';
 import { useRead, useWrite } from '../../api/hooks';
+import { isOnlyReplyLost } from '../../api/lost-reply';
 import { PhotoField } from '../../common/photos/PhotoField';
 import { useText } from '../../device/language';
 import { useLeaveWhen } from '../../navigation/use-leave-when';
@@ -57,7 +58,11 @@ function ProfileForm({ profile }: { profile: ShopProfile }): ReactNode {
   }
   const save = useWrite('save_shop_profile', { onSuccess: finish, onError: showRefusal });
   const hasLanded = isAsSent(saved, save.variables);
-  useLostReply(form, { error: save.error, hasLanded }, finish);
+  useLostReply(
+    form,
+    isOnlyReplyLost(save, () => hasLanded),
+    finish,
+  );
   useLeaveWhen(isSaved, () => navigation.goBack());
   const hasProblems = Object.keys(formState.errors).length > 0;
 

@@ -11,7 +11,7 @@ import { useFieldArray } from 'react-hook-form';
 import * as v from 'valibot';
 import { useFormats, useText } from '../../device/language';
 import { Button, IconButton } from '../../ui/Button';
-import { ChangedElsewhere, useLostReply, type SentSave } from '../../ui/followed-form';
+import { ChangedElsewhere, useLostReply } from '../../ui/followed-form';
 import { FormField, useSchemaForm } from '../../ui/form';
 import { Row, Ruled, Stack } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
@@ -50,7 +50,7 @@ interface DaySheetProps extends DayEditing {
   /** What another device has made of the day since the sheet was opened, if anything. */
   news?: string[];
   /** Left out where the periods only go into a draft. */
-  saving?: Saving & SentSave;
+  saving?: Saving & { wentThrough: boolean };
   onSave: (periods: Period[]) => void;
   onClose: () => void;
   /** Offers to copy them to other days. */
@@ -84,7 +84,7 @@ export function DaySheet({
     periods: periods.length > 0 ? periods.map(asTyped) : [blank],
   });
   const { control, submit, getValues, setValue, formState } = form;
-  useLostReply(form, saving, onClose);
+  useLostReply(form, saving?.wentThrough ?? false, onClose);
   const { fields, append, remove } = useFieldArray({ control, name: 'periods' });
 
   /** Shows how a time was understood: 930 becomes 09:30. */

@@ -2,6 +2,7 @@ import { scheduleText } from '@butcher/core/locales/butcher/schedule';
 import { capitalize, MONDAY_FIRST } from '@butcher/core/locales/formats';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { Fragment, useState, type ReactNode } from 'react';
+import { isOnlyReplyLost } from '../../api/lost-reply';
 import { useText, useFormats } from '../../device/language';
 import { useWorkplace } from '../../navigation/workplace';
 import { seenBefore } from '../../ui/followed-form';
@@ -28,7 +29,7 @@ export function Week({ week, describeDay, onSave, ...editing }: WeekProps): Reac
   const say = useText(scheduleText);
   const [opened, setOpened] = useState<{ weekday: number; week: Period[] } | null>(null);
   const [otherDays, setOtherDays] = useState<number[]>([]);
-  const [sent, setSent] = useState<{ weekdays: number[]; week: Period[] } | null>(null);
+  const [sent, setSent] = useState<{ weekdays: number[]; week: Period[] }>();
   const started = opened?.week ?? week;
 
   function close(): void {
@@ -44,7 +45,9 @@ export function Week({ week, describeDay, onSave, ...editing }: WeekProps): Reac
     onSave({ week: edited, seen }, close);
   }
 
-  const hasLanded = sent?.weekdays.every((weekday) => isSameDay(weekday, week, sent.week)) === true;
+  const wentThrough = isOnlyReplyLost({ error: editing.saving.error, variables: sent }, (edit) =>
+    edit.weekdays.every((weekday) => isSameDay(weekday, week, edit.week)),
+  );
 
   function newsOf(weekday: number): string[] {
     if (isSameDay(weekday, week, started)) return [];
@@ -79,7 +82,7 @@ export function Week({ week, describeDay, onSave, ...editing }: WeekProps): Reac
       {opened && (
         <DaySheet
           {...editing}
-          saving={{ ...editing.saving, hasLanded }}
+          saving={{ ...editing.saving, wentThrough }}
           title={capitalize(format.weekday(opened.weekday))}
           weekday={opened.weekday}
           periods={periodsOn(opened.weekday, started)}

@@ -5,6 +5,7 @@ import { basicText } from '@butcher/core/locales/common/basics';
 import { signInText } from '@butcher/core/locales/common/sign-in';
 import { useState, type ReactNode } from 'react';
 import { useWrite } from '../../api/hooks';
+import { isOnlyReplyLost } from '../../api/lost-reply';
 import { rememberAccount } from '../../api/session';
 import { useText } from '../../device/language';
 import { Button } from '../../ui/Button';
@@ -51,7 +52,8 @@ export function Details({ account }: { account: Account }): ReactNode {
       finish(updated);
     },
   });
-  useLostReply(form, { error: update.error, hasLanded: isAsSent(saved, update.variables) }, () => {
+  const wentThrough = isOnlyReplyLost(update, (sent) => isAsSent(saved, sent));
+  useLostReply(form, wentThrough, () => {
     update.reset();
     finish(account);
   });

@@ -4,6 +4,7 @@ import { byEffect } from '@butcher/core/rules/price-lists/outcomes';
 import type { Catalog } from '@butcher/core/rules/price-lists/preview';
 import { useEffect, type ReactNode } from 'react';
 import { useWrite } from '../../../api/hooks';
+import { isOnlyReplyLost } from '../../../api/lost-reply';
 import { useText } from '../../../device/language';
 import { Button } from '../../../ui/Button';
 import { UnsavedGuard } from '../../../ui/confirm';
@@ -39,10 +40,9 @@ export function Review({ file, catalog, remembered, otherFile, trouble }: Review
   const draft = useDraft(file.tables, catalog, remembered);
   const saving = useWrite('import_products');
   const sent = saving.variables?.products.length ?? 0;
-  // When the reply is lost, the catalog tells whether the import went through.
   const { rows } = draft.preview;
-  const hasLanded = rows.length === sent && byEffect(rows).unchanged.length === sent;
-  const isSaved = saving.isSuccess || (saving.isError && hasLanded);
+  const isInCatalog = (): boolean => rows.length === sent && byEffect(rows).unchanged.length === sent;
+  const isSaved = saving.isSuccess || isOnlyReplyLost(saving, isInCatalog);
   useEffect(() => {
     if (isSaved) showToast(say.imported(sent));
   }, [isSaved, sent, say]);
