@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { keepBusy } from '../support/device.ts';
 import {
   button,
   choose,
@@ -90,8 +91,10 @@ test('a click outside closes a sheet, but asks before it drops what was typed', 
 
   await tap(page, 'My account');
   await tap(page, 'Edit my details');
+  const catchUp = await keepBusy(page);
   await field(page, /^Phone/).fill('06 39');
   await page.mouse.click(5, 5);
+  await catchUp();
   await inspect(page, 'sheet-unsaved');
   await tap(page, 'No, go back');
   await expect(field(page, /^Phone/)).toHaveValue('06 39');

@@ -4,6 +4,7 @@ import { describeProblem } from '@butcher/core/locales/problems';
 import type { Language } from '@butcher/core/locales/text';
 import type { ReactNode } from 'react';
 import {
+  get,
   set,
   useController,
   useForm,
@@ -77,8 +78,10 @@ export function FormField<Typed extends FieldValues, Valid>({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
+    formState,
   } = useController({ control, name });
-  useUnsavedField(fieldState.isDirty);
+  // The form's own `isDirty` comes a render after the keystroke.
+  useUnsavedField(value !== get(formState.defaultValues, name));
   return (
     <Field
       ref={ref}
