@@ -45,7 +45,6 @@ export const owedSignOut = createStoredState('sign-out', v.object({ isOwed: v.bo
 });
 
 let signInCount = 0;
-let isWipedElsewhere = false;
 /** For the screens that wait for the same account: their forms stand on those answers. */
 let restoreAnswers: (() => void) | undefined;
 
@@ -55,9 +54,9 @@ useSession.subscribe(({ account }) =>
 
 /** This tab still holds in memory what the other has wiped. */
 async function followWipe(accountId: string): Promise<void> {
-  isWipedElsewhere = true;
-  // It may have heard of the session's end first, and stored that it waits for this account.
-  if ((await storedSession()).awaitedId === accountId) await AsyncStorage.removeItem(KEY);
+  // It may have stored the account again before it heard, and must not while the page reloads.
+  if (ownerOf(await storedSession()) === accountId) await wipePersonalState();
+  await useSession.reread();
   await dropAnswers();
   await reloadAppAsync();
 }
@@ -95,7 +94,7 @@ export async function beginSession(
 /** For a session that ended by itself: what the server said goes, and what the person typed waits for them. */
 export async function loseSession(): Promise<void> {
   const { account } = useSession.getState();
-  if (!account || isWipedElsewhere) return;
+  if (!account) return;
   restoreAnswers = copyAnswers();
   useSession.setState({ account: null, expiresAt: 0, awaitedId: account.id });
   await keepToken(null);

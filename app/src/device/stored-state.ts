@@ -22,6 +22,8 @@ export function upgrade(stored: unknown, version: number, upgrades: readonly Upg
 export type StoredState<State> = UseBoundStore<StoreApi<State>> & {
   /** Settles once what was stored has been read. */
   restored: Promise<void>;
+  /** Takes up what is stored now, and writes nothing. */
+  reread: () => Promise<void>;
 };
 
 /** State that survives a restart. What does not fit `schema` is dropped, and so is a `personalKey` at sign-out. */
@@ -48,14 +50,15 @@ export function createStoredState<State extends object>(
     }),
   );
   resets.set(key, () => store.setState(initial, true));
-  if (followsOtherTabs) onStoredElsewhere(key, () => void store.persist.rehydrate());
-  const restored = Promise.resolve(store.persist.rehydrate());
+  const reread = (): Promise<void> => Promise.resolve(store.persist.rehydrate());
+  if (followsOtherTabs) onStoredElsewhere(key, () => void reread());
+  const restored = reread();
   void restored.then(() => {
     isRestored = true;
     // Without this mark, React's `use` shows a spinner even for a promise that settled long ago.
     void Object.assign(restored, { status: 'fulfilled' });
   });
-  return Object.assign(store, { restored });
+  return Object.assign(store, { restored, reread });
 }
 
 export async function wipePersonalState(sparedKey?: string): Promise<void> {
