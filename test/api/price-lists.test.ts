@@ -12,13 +12,14 @@ const send = (shop, file, person = shop.owner) =>
   person.call('read_price_list', { shopId: shop.id, base64: Buffer.from(file).toString('base64') });
 const save = (shop, products, person = shop.owner) =>
   person.call('import_products', { shopId: shop.id, products });
-const productsAt = async (shop) => (await shop.owner.call('get_catalog', { shopId: shop.id })).products;
+const catalogOf = (shop) => shop.owner.call('get_catalog', { shopId: shop.id });
+const productsAt = async (shop) => (await catalogOf(shop)).products;
 const byKilo = (name, priceCents = 1000) => ({ name, pricingMode: 'weight', priceCents });
 const many = (length) => Array.from({ length }, (_, index) => byKilo(`Morceau ${index}`));
 
 async function preview(shop, file, answers = NO_ANSWERS) {
   const sheets = readSheets((await send(shop, file)).tables, answers);
-  return previewOf(sheets, answers.rows, await shop.owner.call('get_catalog', { shopId: shop.id }));
+  return previewOf(sheets, answers.rows, await catalogOf(shop), { listings: answers.listings });
 }
 
 const exported = async (shop, language = 'fr') =>
@@ -175,12 +176,20 @@ test.for(['fr', 'en'])(
   'importing the export in %s asks nothing and changes nothing',
   async (language, { shop }) => {
     await save(shop, AWKWARD);
-    const before = await productsAt(shop);
+    const box = { shopId: shop.id, id: shop.box };
+    const contents = [{ label: '=Chipo | merguez : 2', measure: 'grams', perGuest: 150 }];
+    await shop.owner.call('save_box', {
+      ...box,
+      ...(await shop.owner.call('get_box', box)),
+      name: 'Foie gras (les 100 g)',
+      contents,
+    });
+    const before = await catalogOf(shop);
     const reread = await preview(shop, await exported(shop, language));
     expect(reread).toMatchObject({ questions: [], problems: [], skipped: [] });
-    expect(byEffect(reread.rows).unchanged).toHaveLength(before.length);
+    expect(byEffect(reread.rows).unchanged).toHaveLength(before.products.length + 1);
     await save(shop, productsOf(reread));
-    expect(await productsAt(shop)).toEqual(before);
+    expect(await catalogOf(shop)).toEqual(before);
   },
 );
 
@@ -233,4 +242,52 @@ test('an edited export renames, moves, clears and copies', async ({ shop }) => {
   expect(await codeOf(save(shop, [{ ...byKilo('Rôti Orloff'), id: before.id, family: 'Bœuf' }]))).toBe(
     'invalid_input',
   );
+});
+
+const BOX_CELLS = '2 à 12;Merguez : 2 | Travers de porc : 200 g';
+
+test('a box’s row in the export edits the box, and its copy makes another', async ({ shop }) => {
+  const [before, lines] = [await catalogOf(shop), (await exported(shop)).split('\r\n')];
+  const edited = lines
+    .at(-1)
+    .replace('Colis barbecue;9,50;personne;;Colis;5,5%;oui', 'Colis d’été;10,90;personne;;Colis;5,5%;non')
+    .replace(BOX_CELLS, '4 à 8;Chipolatas : 3 | Poitrine : 150 g');
+  const file = [lines[0], edited, lines.at(-1).replace('barbecue', 'plancha')].join('\n');
+  expect(await save(shop, productsOf(await preview(shop, file)))).toEqual({ created: 1, updated: 1 });
+  const contents = [
+    { label: 'Chipolatas', measure: 'pieces', perGuest: 3 },
+    { label: 'Poitrine', measure: 'grams', perGuest: 150 },
+  ];
+  const changes = {
+    name: 'Colis d’été',
+    pricePerGuestCents: 1090,
+    visible: false,
+    minGuests: 4,
+    maxGuests: 8,
+  };
+  expect(await catalogOf(shop)).toEqual({
+    ...before,
+    boxes: [
+      { ...before.boxes[0], ...changes, contents },
+      { ...before.boxes[0], name: 'Colis plancha', id: expect.any(String) },
+    ],
+  });
+});
+
+test('a box’s cell that cannot be read is named, and makes no product', async ({ shop }) => {
+  const csv = await exported(shop);
+  for (const [cells, column] of [
+    ['12 à 2;Merguez : 2', 'guests'],
+    ['2 à 12;des merguez', 'contents'],
+    ['2 à 12;Merguez : 0', 'contents'],
+    [';', 'contents'],
+  ])
+    expect((await preview(shop, csv.replace(BOX_CELLS, cells))).problems).toMatchObject([
+      { problem: { column } },
+    ]);
+  expect((await preview(shop, csv.replace(';personne;;', ';personne;Porc;'))).questions).toEqual([
+    'unread_cell',
+  ]);
+  const { changed } = byEffect((await preview(shop, csv.replace('2 à 12', '6'))).rows);
+  expect(changed).toMatchObject([{ box: { minGuests: 6, maxGuests: 6 } }]);
 });

@@ -31,15 +31,19 @@ test.each([
   ['Onglet;3;kg', ['price_move']],
   ['Onglet;30;pièce', ['price_move']],
 ])('"%s" for a product at €30 a kilo asks %j', async (line, questions) => {
-  const products = [sold('Onglet', 3000)];
-  expect(await previewFile(list(line), NO_ANSWERS, { products })).toMatchObject({ questions });
+  const products = [sold('Onglet', 3000, 'Bœuf')];
+  expect(await previewFile(list(`${line};Bœuf`), NO_ANSWERS, { products })).toMatchObject({ questions });
 });
 
 test('accepting one steep move accepts no other', async () => {
-  const catalog = { products: [sold('Onglet', 3000)] };
-  const answers = await answering(list('Onglet;45;kg'), (row) => ({ acceptedMove: moveKey(row) }), catalog);
-  expect((await previewFile(list('Onglet;45;kg'), answers, catalog)).questions).toEqual([]);
-  expect((await previewFile(list('Onglet;450;kg'), answers, catalog)).questions).toEqual(['price_move']);
+  const catalog = { products: [sold('Onglet', 3000, 'Bœuf')] };
+  const answers = await answering(
+    list('Onglet;45;kg;Bœuf'),
+    (row) => ({ acceptedMove: moveKey(row) }),
+    catalog,
+  );
+  expect((await previewFile(list('Onglet;45;kg;Bœuf'), answers, catalog)).questions).toEqual([]);
+  expect((await previewFile(list('Onglet;450;kg;Bœuf'), answers, catalog)).questions).toEqual(['price_move']);
 });
 
 test('a name that the catalog has in another family is asked about, and stays where it is', async () => {
@@ -51,7 +55,13 @@ test('a name that the catalog has in another family is asked about, and stays wh
     { id: 'Veau Épaule', family: 'Veau', priceCents: 2300 },
   ]);
   expect(await savedAs(null)).toEqual([
-    { name: 'Épaule', family: 'Boucherie', pricingMode: 'weight', priceCents: 2300 },
+    {
+      name: 'Épaule',
+      family: 'Boucherie',
+      pricingMode: 'weight',
+      priceCents: 2300,
+      listedAs: expect.any(String),
+    },
   ]);
 });
 
@@ -78,7 +88,7 @@ test('the veal’s workbook and then the lamb’s give two shoulders', async () 
   expect((await previewFile(await file('Export articles', 22.5))).rows).toMatchObject([{ family: null }]);
 });
 
-test('in a file that is largely new, a known name is asked about, and overwrites nothing if it is another product', async () => {
+test('a known name without a family is asked about, and overwrites nothing if it is another product', async () => {
   const file = list('Épaule;22,50;kg', 'Souris;27;kg');
   const catalog = { products: [sold('Épaule', 2290), sold('Quasi', 3350)] };
   expect((await previewFile(file, NO_ANSWERS, catalog)).questions).toEqual(['same_product']);
@@ -105,11 +115,11 @@ test('a price for 100 g, once taken by the kilo, follows next month’s file', a
 });
 
 test('a typed price stands only while the file gives the one that it replaced', async () => {
-  const answers = await correcting(list('Onglet;299;kg'), { name: 'Onglet paré', priceCents: 2990 });
-  const rowsOf = async (line, catalog) => (await previewFile(list(line), answers, catalog)).rows;
+  const answers = await correcting(list('Onglet;299;kg;Bœuf'), { name: 'Onglet paré', priceCents: 2990 });
+  const rowsOf = async (line, catalog) => (await previewFile(list(`${line};Bœuf`), answers, catalog)).rows;
   expect(await rowsOf('Onglet;299;kg')).toMatchObject([{ name: 'Onglet paré', priceCents: 2990 }]);
   expect(await rowsOf('Onglet;31;kg')).toMatchObject([{ name: 'Onglet paré', priceCents: 3100 }]);
-  const repriced = { products: [sold('Onglet paré', 3200)] };
+  const repriced = { products: [sold('Onglet paré', 3200, 'Bœuf')] };
   expect(await rowsOf('Onglet;299;kg', repriced)).toMatchObject([{ questions: ['price_move'] }]);
 });
 
@@ -218,8 +228,9 @@ test('once the price is chosen, the other prices are not asked about', async () 
 });
 
 test('VAT is assumed only for a new product that has no rate, and is 20% for alcohol', async () => {
-  const file = 'Nom;Prix;Unité;TVA;Alcool\nOnglet;30;kg\nGratin;9;U;10\nPoulet rôti;18;U\nPineau;14;U;;oui';
-  const preview = await previewFile(file, NO_ANSWERS, { products: [sold('Onglet', 3000)] });
+  const file =
+    'Nom;Prix;Unité;TVA;Alcool;Famille\nOnglet;30;kg;;;Bœuf\nGratin;9;U;10\nPoulet rôti;18;U\nPineau;14;U;;oui';
+  const preview = await previewFile(file, NO_ANSWERS, { products: [sold('Onglet', 3000, 'Bœuf')] });
   expect(rowsWithAssumedVat(preview).map((row) => [row.name, outcomeOf(row).details.vatRate])).toEqual([
     ['Poulet rôti', 550],
     ['Pineau', 2000],
@@ -227,11 +238,11 @@ test('VAT is assumed only for a new product that has no rate, and is 20% for alc
 });
 
 test('a price for 100 g that becomes a kilo’s takes "les 100 g" out of the name, and makes no twin', async () => {
-  const file = 'Nom;Prix au kg\nFoie gras (les 100 g);13,90';
+  const file = 'Nom;Prix au kg;Famille\nFoie gras (les 100 g);13,90;Fêtes';
   const answers = await answering(file, () => ({ pricingMode: 'weight' }));
   expect(productsOf(await previewFile(file, answers))).toMatchObject([
     { name: 'Foie gras', priceCents: 13_900 },
   ]);
-  for (const existing of [sold('Foie gras', 13_900), sold('Foie gras (les 100 g)', 1390)])
+  for (const existing of [sold('Foie gras', 13_900, 'Fêtes'), sold('Foie gras (les 100 g)', 1390, 'Fêtes')])
     expect((await previewFile(file, answers, { products: [existing] })).rows).toMatchObject([{ existing }]);
 });

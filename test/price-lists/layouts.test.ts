@@ -93,8 +93,10 @@ describe('money is never guessed', () => {
   });
 
   test('VAT is added at the row’s rate, else the catalog’s, else the one chosen', async () => {
-    const file = 'Nom;Prix HT/kg;TVA\nCôte;37,81990521327014;5,5\nCaviar;10;\nPoulet;10;';
-    const { rows } = await read(file, { vat: 1000 }, [{ id: 'caviar', name: 'CAVIAR', vatRate: 2000 }]);
+    const file = 'Nom;Prix HT/kg;TVA\nFÊTES\nCôte;37,81990521327014;5,5\nCaviar;10;\nPoulet;10;';
+    const { rows } = await read(file, { vat: 1000 }, [
+      { id: 'caviar', name: 'CAVIAR', vatRate: 2000, family: 'Fêtes' },
+    ]);
     expect(rows).toEqual(['Côte 3990 weight', 'Caviar 1200 weight', 'Poulet 1100 weight']);
   });
 

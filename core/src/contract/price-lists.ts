@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { PRICE_LIST_LIMITS } from '../rules/catalog-limits.ts';
 import { SECTIONS } from '../rules/catalog.ts';
 import { productKey } from '../rules/item-names.ts';
+import { boxContents, withGuestsInOrder } from './catalog-editing.ts';
 import {
   Choices,
   Description,
@@ -15,8 +16,8 @@ import {
   UsualQuantity,
   Weekdays,
 } from './catalog-fields.ts';
-import { Allergens, Product } from './catalog.ts';
-import { Count, Id, Language, listOf, Name, Price, text, VatRate } from './fields.ts';
+import { Allergens, BoxContent, Product } from './catalog.ts';
+import { Count, Guests, Id, Language, listOf, Name, Price, text, VatRate } from './fields.ts';
 import type { OperationGroup } from './operation.ts';
 import { rule } from './problems.ts';
 
@@ -43,7 +44,14 @@ export const DETAILS = [
 ] as const;
 export type Detail = (typeof DETAILS)[number];
 
-export const COLUMN_ROLES = ['name', ...PRICE_ROLES, 'unit', 'quantity', ...DETAILS, 'id'] as const;
+/** What the export says of a box alone. */
+export const BOX_ROLES = ['guests', 'contents'] as const;
+export type BoxRole = (typeof BOX_ROLES)[number];
+
+/** The others come only from the export. */
+export const CHOSEN_ROLES = ['name', ...PRICE_ROLES, 'unit', 'quantity', ...DETAILS] as const;
+
+const COLUMN_ROLES = [...CHOSEN_ROLES, ...BOX_ROLES, 'id'] as const;
 export type ColumnRole = (typeof COLUMN_ROLES)[number];
 
 /** Which column, counted from 0, holds what. */
@@ -92,6 +100,15 @@ const FileReading = v.union([
 ]);
 export type FileReading = v.InferOutput<typeof FileReading>;
 
+export const ANSWER_LIMITS = { keyLength: 600, layouts: 200, lists: 30, rows: 2 * PRICE_LIST_LIMITS.rows };
+
+const Key = text(0, ANSWER_LIMITS.keyLength);
+
+export const BoxParts = withGuestsInOrder(
+  v.object({ minGuests: Guests, maxGuests: Guests, contents: boxContents(BoxContent) }),
+);
+export type BoxParts = v.InferOutput<typeof BoxParts>;
+
 /** Null is for what the file does not give: an existing product keeps its own. */
 const ImportedProduct = v.object({
   /** The product to update, which then takes this name. */
@@ -116,12 +133,12 @@ const ImportedProduct = v.object({
   code: v.optional(ProductCode),
   /** The details that go back to what a new product has. */
   cleared: v.optional(listOf(v.picklist(DETAILS), 0, DETAILS.length)),
+  /** With it, the row is a box, and its price is for one guest. */
+  box: v.optional(BoxParts),
+  /** What the list calls it, to be added to the answers' `listings`. */
+  listedAs: v.optional(Key),
 });
 export type ImportedProduct = v.InferOutput<typeof ImportedProduct>;
-
-export const ANSWER_LIMITS = { keyLength: 600, layouts: 200, rows: 2 * PRICE_LIST_LIMITS.rows };
-
-const Key = text(0, ANSWER_LIMITS.keyLength);
 
 /** Holds for every sheet that has the same header. */
 const LayoutAnswer = v.object({
@@ -162,11 +179,18 @@ const RowAnswer = v.object({
 });
 export type RowAnswer = v.InferOutput<typeof RowAnswer>;
 
+/** A price list that names no family, such as the veal's, with the latest file that it came in. */
+const KnownList = v.object({ key: Key, fileName: Key, family: Family });
+export type KnownList = v.InferOutput<typeof KnownList>;
+
 /** What a shop has answered or corrected in its previews, the latest last. */
 export const Answers = v.object({
   sheets: listOf(v.object({ key: Key, isLeftOut: v.boolean() }), 0, ANSWER_LIMITS.layouts),
   layouts: listOf(LayoutAnswer, 0, ANSWER_LIMITS.layouts),
   rows: listOf(RowAnswer, 0, ANSWER_LIMITS.rows),
+  lists: v.optional(listOf(KnownList, 0, ANSWER_LIMITS.lists), []),
+  /** Which product each name of a list stands for, whatever the catalog has called it since. */
+  listings: v.optional(listOf(v.object({ key: Key, productId: Id }), 0, ANSWER_LIMITS.rows), []),
 });
 export type Answers = v.InferOutput<typeof Answers>;
 
@@ -189,14 +213,17 @@ export const priceListOperations = {
   },
   import_products: {
     summary:
-      'Updates the products that have these ids, or these names and families, and creates the others, all or nothing.',
+      'Updates the products and boxes that have these ids, or these names and families, and creates the others, all or nothing.',
     access: 'account',
     bodyBytes: BODY_BYTES,
     input: v.object({
       shopId: Id,
       products: v.pipe(
         listOf(ImportedProduct, 1, PRICE_LIST_LIMITS.rows),
-        v.check((products) => new Set(products.map(productKey)).size === products.length, rule('duplicate')),
+        v.check(
+          (rows) => new Set(rows.map((row) => `${!row.box}${productKey(row)}`)).size === rows.length,
+          rule('duplicate'),
+        ),
       ),
       /** To be remembered instead of the earlier ones. */
       answers: v.optional(Answers),
@@ -209,7 +236,8 @@ export const priceListOperations = {
     }),
   },
   export_products: {
-    summary: 'A shop’s products as a CSV file for French spreadsheets, which can be edited and imported.',
+    summary:
+      'A shop’s products and boxes as a CSV file for French spreadsheets, which can be edited and imported.',
     access: 'account',
     input: v.object({ shopId: Id, language: Language }),
     output: v.object({ fileName: v.string(), csv: v.string() }),

@@ -21,7 +21,7 @@ const selectBriefProducts = precompile(({ shopId }: { shopId: string }) =>
     .orderBy('name'),
 );
 
-const selectBoxes = precompile(({ shopId }: { shopId: string }) =>
+export const selectBoxes = precompile(({ shopId }: { shopId: string }) =>
   query.selectFrom('boxes').select(BOX_COLUMNS).where('shopId', '=', shopId).orderBy('name'),
 );
 

@@ -41,6 +41,8 @@ export interface Column {
 /** The roles that a title is enough to give. */
 const PLAIN_ROLES = [
   'id',
+  'guests',
+  'contents',
   'origin',
   'allergens',
   'pieceGrams',

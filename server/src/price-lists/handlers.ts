@@ -23,7 +23,7 @@ export const priceListHandlers: Handlers<typeof priceListOperations> = {
       ),
     );
     prepareReader();
-    return remembered ?? { answers: NO_ANSWERS };
+    return { answers: { ...NO_ANSWERS, ...remembered?.answers } };
   },
   async read_price_list({ shopId, base64 }, { db, caller }) {
     await db.asUser(caller).transaction((tx) => requireRole(tx, shopId, 'staff'));

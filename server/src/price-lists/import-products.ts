@@ -1,32 +1,66 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import type { Product } from '@butcher/core/contract/catalog';
+import type { Box } from '@butcher/core/contract/catalog';
 import { ApiError } from '@butcher/core/contract/errors';
-import { DETAILS, type Answers, type ImportedProduct } from '@butcher/core/contract/price-lists';
+import {
+  ANSWER_LIMITS,
+  DETAILS,
+  type Answers,
+  type ImportedProduct,
+} from '@butcher/core/contract/price-lists';
 import { CATALOG_LIMITS } from '@butcher/core/rules/catalog-limits';
 import { groupsOf } from '@butcher/core/rules/groups';
 import { nameKey, productKey } from '@butcher/core/rules/item-names';
+import { withEntries } from '@butcher/core/rules/price-lists/answers';
+import { itemOfBox, type ListedItem } from '@butcher/core/rules/price-lists/box-rows';
 import { detailsAfter, matchProducts } from '@butcher/core/rules/price-lists/imported-products';
 import { sql } from 'kysely';
+import { BOX_COLUMNS } from '../catalog/columns.ts';
 import { readFamilies, storeFamilyOrder } from '../catalog/families.ts';
 import { lockCatalog } from '../catalog/lock.ts';
 import { priceColumns } from '../catalog/prices.ts';
-import { selectProducts } from '../catalog/reading.ts';
+import { selectBoxes, selectProducts } from '../catalog/reading.ts';
 import { query, type Statement } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 
 /** An import never writes a photo or a sold-out day. */
 const UPDATED_COLUMNS = ['name', 'pricingMode', 'unitPriceCents', 'pricePerKgCents', ...DETAILS] as const;
 
-type Written = Pick<Product, 'id' | (typeof UPDATED_COLUMNS)[number]>;
+type Written = Pick<ListedItem, 'id' | 'box' | (typeof UPDATED_COLUMNS)[number]>;
 
-const merge = (imported: ImportedProduct, existing: Product | undefined): Written => ({
-  id: existing?.id ?? randomUUID(),
-  // A product that is found by its name keeps its spelling.
-  name: existing && existing.id !== imported.id ? existing.name : imported.name,
-  ...priceColumns(imported.pricingMode, imported.priceCents),
-  ...detailsAfter(imported, existing),
-});
+interface Outcome {
+  row: ImportedProduct;
+  before: ListedItem | undefined;
+  after: Written;
+}
+
+function outcomesOf(rows: ImportedProduct[], stored: ListedItem[]): Outcome[] {
+  const matches = matchProducts(rows, stored);
+  return rows.map((row) => {
+    const before = matches.get(row);
+    const after = {
+      id: before?.id ?? randomUUID(),
+      // What is found by its name keeps its spelling.
+      name: before && before.id !== row.id ? before.name : row.name,
+      ...priceColumns(row.pricingMode, row.priceCents),
+      ...detailsAfter(row, before),
+      ...(row.box && { box: row.box }),
+    };
+    return { row, before, after };
+  });
+}
+
+/** Gives what has changed, unless it would overfill the catalog or put one name in it twice. */
+function admitted(outcomes: Outcome[], stored: ListedItem[], limit: number): Written[] {
+  const written = outcomes.flatMap(({ before, after }) =>
+    isDeepStrictEqual({ ...before }, { ...before, ...after }) ? [] : after,
+  );
+  const names = new Map([...stored, ...written].map((item) => [item.id, productKey(item)]));
+  if (names.size > limit) throw new ApiError('limit_reached', { limit });
+  if (new Set(names.values()).size < names.size)
+    throw new ApiError('invalid_input', { fields: { products: { rule: 'duplicate' } } });
+  return written;
+}
 
 const upsertProducts = (shopId: string, products: Written[]): Statement =>
   query
@@ -40,51 +74,65 @@ const upsertProducts = (shopId: string, products: Written[]): Statement =>
         ),
     );
 
-const rememberAnswers = (shopId: string, answers: Answers): Statement =>
-  sql`insert into price_list_answers (shop_id, answers) values (${shopId}, ${answers})
-    on conflict (shop_id) do update set answers = excluded.answers`;
-
-function requireRoom(catalog: Product[], written: Written[]): void {
-  const after = new Map([...catalog, ...written].map((product) => [product.id, productKey(product)]));
-  if (after.size > CATALOG_LIMITS.products)
-    throw new ApiError('limit_reached', { limit: CATALOG_LIMITS.products });
-  if (new Set(after.values()).size < after.size)
-    throw new ApiError('invalid_input', { fields: { products: { rule: 'duplicate' } } });
+function upsertBox(shopId: string, { id, box, unitPriceCents, ...details }: Written): Statement {
+  const shared = Object.entries(details).filter(([name]) => BOX_COLUMNS.some((column) => column === name));
+  const columns = { ...Object.fromEntries(shared), ...box, pricePerGuestCents: unitPriceCents } as Omit<
+    Box,
+    'id'
+  >;
+  return query
+    .insertInto('boxes')
+    .values({ shopId, id, ...columns })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(columns));
 }
 
-export const importProducts: Handler<'import_products'> = ({ shopId, products, answers }, { db, caller }) =>
+function rememberAnswers(shopId: string, answers: Answers, outcomes: Outcome[]): Statement {
+  const listed = outcomes.flatMap(({ row, after }) =>
+    row.listedAs ? { key: row.listedAs, productId: after.id } : [],
+  );
+  const listings = withEntries(answers.listings, listed).slice(-ANSWER_LIMITS.rows);
+  return sql`insert into price_list_answers (shop_id, answers) values (${shopId}, ${{ ...answers, listings }})
+    on conflict (shop_id) do update set answers = excluded.answers`;
+}
+
+export const importProducts: Handler<'import_products'> = (
+  { shopId, products: rows, answers },
+  { db, caller },
+) =>
   db.asUser(caller).transaction(async (tx) => {
     await lockCatalog(tx, shopId);
-    const [catalog, families, boxes] = await Promise.all([
+    const [products, families, boxes] = await Promise.all([
       tx.run(selectProducts({ shopId })),
       readFamilies(tx, shopId),
-      tx.run(query.selectFrom('boxes').select('name').where('shopId', '=', shopId)),
+      tx.run(selectBoxes({ shopId })).then((stored) => stored.map(itemOfBox)),
     ]);
-    const spellings = groupsOf([...families, ...products.flatMap(({ family }) => family ?? [])], nameKey);
-    const rows = products.map((row) => ({
-      ...row,
-      family: spellings.get(nameKey(row.family ?? ''))?.[0] ?? null,
-    }));
-    const matches = matchProducts(rows, catalog);
-    const ofBoxes = new Set(boxes.map(({ name }) => nameKey(name)));
-    const isBox = (row: ImportedProduct): boolean => !matches.has(row) && ofBoxes.has(nameKey(row.name));
-    const written = rows.flatMap((row) => {
-      const existing = matches.get(row);
-      const product = merge(row, existing);
-      return isBox(row) || isDeepStrictEqual({ ...existing }, { ...existing, ...product }) ? [] : product;
-    });
-    requireRoom(catalog, written);
+    const spellings = groupsOf([...families, ...rows.flatMap(({ family }) => family ?? [])], nameKey);
+    const productRows = rows
+      .filter(({ box }) => !box)
+      .map((row) => ({ ...row, family: spellings.get(nameKey(row.family ?? ''))?.[0] ?? null }));
+    const boxRows = rows
+      .filter(({ box }) => box)
+      .map((row) => ({ ...row, family: null, pricingMode: 'unit' as const }));
 
-    if (answers) void tx.run(rememberAnswers(shopId, answers));
+    const namesOfBoxes = new Set(boxes.map(({ name }) => nameKey(name)));
+    const { twins = [], ofProducts = [] } = Object.groupBy(
+      outcomesOf(productRows, products),
+      ({ row, before }) => (!before && namesOfBoxes.has(nameKey(row.name)) ? 'twins' : 'ofProducts'),
+    );
+    const ofBoxes = outcomesOf(boxRows, boxes);
+    const written = admitted(ofProducts, products, CATALOG_LIMITS.products);
+
+    for (const box of admitted(ofBoxes, boxes, CATALOG_LIMITS.boxes)) void tx.run(upsertBox(shopId, box));
+    if (answers) void tx.run(rememberAnswers(shopId, answers, ofProducts));
     if (written.length > 0) {
       void tx.run(upsertProducts(shopId, written));
       const order = [...spellings.values()].map(([spelling]) => spelling);
       void tx.run(storeFamilyOrder(shopId, order));
     }
-    const boxNames = rows.filter(isBox).map(({ name }) => name);
+    const updated = [...ofProducts, ...ofBoxes].filter(({ before }) => before).length;
     return {
-      created: rows.length - matches.size - boxNames.length,
-      updated: matches.size,
-      ...(boxNames.length > 0 && { boxNames }),
+      created: rows.length - updated - twins.length,
+      updated,
+      ...(twins.length > 0 && { boxNames: twins.map(({ row }) => row.name) }),
     };
   });

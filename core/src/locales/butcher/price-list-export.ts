@@ -1,5 +1,6 @@
 import type { Product } from '../../contract/catalog.ts';
-import type { Detail } from '../../contract/price-lists.ts';
+import type { BoxParts, BoxRole, Detail } from '../../contract/price-lists.ts';
+import { contentsCell } from '../../rules/price-lists/box-rows.ts';
 import { choicesCell } from '../../rules/price-lists/details.ts';
 import { catalogText } from '../common/catalog.ts';
 import { formats, MONDAY_FIRST } from '../formats.ts';
@@ -28,9 +29,12 @@ export const exportText = defineText({
       weekdays: 'Jours de retrait',
       alcohol: 'Alcool',
       code: 'Code',
+      guests: 'Convives du colis',
+      contents: 'Composition du colis, par personne',
       id: 'Identifiant (ne pas modifier)',
     },
-    units: { weight: 'kg', unit: 'pièce' },
+    units: { weight: 'kg', unit: 'pièce', guest: 'personne' },
+    to: 'à',
     yes: 'oui',
     no: 'non',
   },
@@ -55,13 +59,22 @@ export const exportText = defineText({
       weekdays: 'Pickup days',
       alcohol: 'Alcohol',
       code: 'Code',
+      guests: 'Guests of a box',
+      contents: 'Composition of a box, per guest',
       id: 'Identifier (do not change)',
     },
-    units: { weight: 'kg', unit: 'piece' },
+    units: { weight: 'kg', unit: 'piece', guest: 'guest' },
+    to: 'to',
     yes: 'yes',
     no: 'no',
   },
 });
+
+/** A spreadsheet would take "2-12" for a date. */
+export const boxCell = (box: BoxParts, role: BoxRole, language: Language): string =>
+  role === 'guests'
+    ? `${box.minGuests} ${exportText[language].to} ${box.maxGuests}`
+    : contentsCell(box.contents);
 
 /** A detail as the export writes it, and as the preview shows it. Empty where the product has none. */
 export function detailCell(product: Pick<Product, Detail>, detail: Detail, language: Language): string {

@@ -38,6 +38,8 @@ export const priceListText = defineText({
       weekdays: 'Jours de retrait',
       alcohol: 'Alcool',
       code: 'Code',
+      guests: 'Convives du colis',
+      contents: 'Composition du colis',
       id: 'Identifiant de l’export',
     },
     columns: 'Colonnes',
@@ -51,6 +53,7 @@ export const priceListText = defineText({
     questions: {
       name_column: 'Quelle colonne contient le nom des produits ?',
       price_column: 'Quelle colonne contient votre prix de vente ?',
+      same_list: 'Ce fichier a des produits sans famille',
       other_column: 'Ces colonnes changent-elles le prix ou la vente ?',
       vat_code: 'À quel taux de TVA correspond chaque code ?',
       vat: 'Des prix sont indiqués hors taxes. Quelle TVA ajouter ?',
@@ -59,6 +62,13 @@ export const priceListText = defineText({
       alcohol: 'Est-ce de l’alcool ?',
       price_move: 'Ces changements de prix sont-ils voulus ?',
       unread_cell: 'Importer sans les cases illisibles ?',
+    },
+    lists: {
+      which: 'Met-il à jour un tarif déjà importé ?',
+      same: (fileName: string) => `Oui, « ${fileName} »`,
+      other: 'Non, c’est un autre tarif',
+      family: 'Famille à leur donner (facultatif)',
+      familyHint: 'Par exemple Veau, pour distinguer l’épaule de veau de celle de porc.',
     },
     hints: {
       same_product: (count: number) =>
@@ -160,7 +170,7 @@ export const priceListText = defineText({
     imported: (count: number) => countFr(count, 'produit importé', 'produits importés'),
     catalogFull: `Rien n’a été importé : un catalogue compte ${CATALOG_LIMITS.products} produits au plus.`,
     export: 'Exporter les produits',
-    exportHint: 'Un fichier pour Excel (CSV), à modifier puis à réimporter. Sans les colis ni les photos.',
+    exportHint: 'Un fichier pour Excel (CSV), à modifier puis à réimporter. Avec les colis, sans les photos.',
     notSaved: 'Le fichier n’a pas pu être enregistré.',
   },
   en: {
@@ -197,6 +207,8 @@ export const priceListText = defineText({
       weekdays: 'Pickup days',
       alcohol: 'Alcohol',
       code: 'Code',
+      guests: 'Guests of the box',
+      contents: 'Composition of the box',
       id: 'The export’s identifier',
     },
     columns: 'Columns',
@@ -210,6 +222,7 @@ export const priceListText = defineText({
     questions: {
       name_column: 'Which column holds the products’ names?',
       price_column: 'Which column holds your selling price?',
+      same_list: 'This file has products without a family',
       other_column: 'Do these columns change a price, or what is on sale?',
       vat_code: 'Which VAT rate does each code stand for?',
       vat: 'Some prices are marked as before VAT. Which rate is to be added?',
@@ -218,6 +231,13 @@ export const priceListText = defineText({
       alcohol: 'Is it alcohol?',
       price_move: 'Are these changes of price meant?',
       unread_cell: 'Import without the cells that cannot be read?',
+    },
+    lists: {
+      which: 'Does it update a list that you have imported?',
+      same: (fileName) => `Yes, “${fileName}”`,
+      other: 'No, it is another list',
+      family: 'Family to give them (optional)',
+      familyHint: 'Veal, for example, to tell its shoulder from the pork’s.',
     },
     hints: {
       same_product: (count) => `Your catalog already has the same name for ${countEn(count, 'product')}.`,
@@ -315,7 +335,7 @@ export const priceListText = defineText({
     imported: (count) => `${countEn(count, 'product')} imported`,
     catalogFull: `Nothing was imported: a catalog holds at most ${CATALOG_LIMITS.products} products.`,
     export: 'Export the products',
-    exportHint: 'A file for Excel (CSV), to edit and import again. Without boxes or photos.',
+    exportHint: 'A file for Excel (CSV), to edit and import again. With the boxes, and without photos.',
     notSaved: 'The file could not be saved.',
   },
 });

@@ -2,13 +2,14 @@
 import {
   ANSWER_LIMITS,
   type Answers,
+  type KnownList,
   type LayoutAnswer,
   type PriceTable,
   type RowAnswer,
 } from '../../contract/price-lists.ts';
 import { fold } from '../search.ts';
 
-export const NO_ANSWERS: Answers = { sheets: [], layouts: [], rows: [] };
+export const NO_ANSWERS: Answers = { sheets: [], layouts: [], rows: [], lists: [], listings: [] };
 
 export const keyOf = (...texts: string[]): string =>
   texts
@@ -59,14 +60,23 @@ export const withRowAnswers = (answers: Answers, rows: readonly RowAnswer[]): An
   rows: withEntries(answers.rows, rows),
 });
 
-export const withoutAnswers = ({ sheets, layouts, rows }: Answers, keys: ReadonlySet<string>): Answers => ({
+export const withoutAnswers = (
+  { sheets, layouts, rows, ...kept }: Answers,
+  keys: ReadonlySet<string>,
+): Answers => ({
+  ...kept,
   sheets: sheets.filter(({ key }) => !keys.has(key)),
   layouts: layouts.filter(({ key }) => !keys.has(key)),
   rows: rows.filter(({ key }) => !keys.has(key)),
 });
 
 /** The latest answers. Whether a product is new, or on sale, will have changed by the next file. */
-export const toRemember = ({ sheets, layouts, rows }: Answers): Answers => ({
+export const toRemember = (
+  { sheets, layouts, rows, lists, listings }: Answers,
+  list?: KnownList,
+): Answers => ({
+  lists: withEntries(lists, list ? [list] : []).slice(-ANSWER_LIMITS.lists),
+  listings,
   sheets: sheets.slice(-ANSWER_LIMITS.layouts),
   layouts: layouts.slice(-ANSWER_LIMITS.layouts),
   rows: rows.slice(-ANSWER_LIMITS.rows).map((row) => ({

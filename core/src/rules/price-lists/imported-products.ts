@@ -5,6 +5,7 @@ import { groupsOf } from '../groups.ts';
 import { nameKey, productKey } from '../item-names.ts';
 import { measureOf } from '../offers.ts';
 import { VAT_RATES } from '../vat.ts';
+import type { ListedItem } from './box-rows.ts';
 import { sectionIn } from './words.ts';
 
 type Named = Pick<ImportedProduct, 'id' | 'name' | 'family'>;
@@ -15,9 +16,9 @@ type Named = Pick<ImportedProduct, 'id' | 'name' | 'family'>;
  */
 export function matchProducts<Row extends Named>(
   rows: readonly Row[],
-  products: readonly Product[],
-): Map<Row, Product> {
-  const matches = new Map<Row, Product>();
+  products: readonly ListedItem[],
+): Map<Row, ListedItem> {
+  const matches = new Map<Row, ListedItem>();
   const free = new Set(products);
 
   function matchBy(

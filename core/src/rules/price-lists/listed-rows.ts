@@ -182,7 +182,10 @@ function distinguishKeys(rows: ListedRow[]): void {
       for (const row of group) row.key = keyOf(row.priceKey, row.key);
 }
 
-export function readSheets(tables: readonly PriceTable[], answers: Omit<Answers, 'rows'>): ListedSheet[] {
+export function readSheets(
+  tables: readonly PriceTable[],
+  answers: Pick<Answers, 'sheets' | 'layouts'>,
+): ListedSheet[] {
   const isPriced = ({ cells }: FileLine): boolean => cells.length > 1 && cells.some(amountIn);
   const priced = tables.filter(({ lines }) => lines.some(isPriced));
   const sorted = tables.map((table) => {

@@ -1,9 +1,16 @@
 // What each row of a preview makes of its product.
 import type { Product } from '../../contract/catalog.ts';
-import { DETAILS, type Detail, type ImportedProduct, type RowAnswer } from '../../contract/price-lists.ts';
+import {
+  DETAILS,
+  type BoxParts,
+  type Detail,
+  type ImportedProduct,
+  type RowAnswer,
+} from '../../contract/price-lists.ts';
 import { nameKey } from '../item-names.ts';
 import { offerOfProduct } from '../offers.ts';
 import { isSteepMove } from '../price-moves.ts';
+import { contentsCell } from './box-rows.ts';
 import { tidyCell } from './cells.ts';
 import { choicesCell, type Details } from './details.ts';
 import { detailsAfter } from './imported-products.ts';
@@ -61,19 +68,23 @@ export function outcomeOf(row: PreviewRow): Outcome {
   return { name: imported.name, details, changed };
 }
 
+const boxKey = (box: BoxParts | null | undefined): string =>
+  box ? [box.minGuests, box.maxGuests, contentsCell(box.contents)].join() : '';
+
 function isUnchanged(row: PreviewRow): boolean {
   const { existing, pricingMode, priceCents } = row;
   if (existing?.pricingMode !== pricingMode || offerOfProduct(existing).priceCents !== priceCents)
     return false;
   const { name, changed } = outcomeOf(row);
-  return name === existing.name && changed.length === 0;
+  return name === existing.name && changed.length === 0 && boxKey(row.box) === boxKey(existing.box);
 }
 
 /** The input of `import_products`, once no question is open. */
 export const productsOf = ({ rows }: Preview): ImportedProduct[] =>
   rows.flatMap((row) => {
-    const { pricingMode, priceCents } = row;
-    return pricingMode && priceCents ? { ...changesIn(row), pricingMode, priceCents } : [];
+    const { pricingMode, priceCents, listedAs } = row;
+    const box = row.box ?? undefined;
+    return pricingMode && priceCents ? { ...changesIn(row), pricingMode, priceCents, box, listedAs } : [];
   });
 
 export function byEffect(

@@ -1,21 +1,22 @@
 // What importing would do: the listed rows, with the butcher's answers, held against the catalog.
 import type { Box, Product } from '../../contract/catalog.ts';
-import { Name, Price } from '../../contract/fields.ts';
-import type { RowAnswer } from '../../contract/price-lists.ts';
+import { Price } from '../../contract/fields.ts';
+import type { Answers, KnownList, RowAnswer } from '../../contract/price-lists.ts';
 import { groupsOf } from '../groups.ts';
 import { nameKey, productKey } from '../item-names.ts';
 import { offerOfProduct } from '../offers.ts';
 import { isSteepMove } from '../price-moves.ts';
 import { ALCOHOL_VAT } from '../vat.ts';
-import { checked, type CellProblem } from './cells.ts';
-import type { Details } from './details.ts';
+import { answered, asBox, problemIn, recognised, settleRepeats, type AnsweredRow } from './answered-rows.ts';
+import { itemOfBox, type ListedItem } from './box-rows.ts';
+import { checked } from './cells.ts';
 import { namesFood } from './foods.ts';
 import { matchProducts } from './imported-products.ts';
-import { missingColumn, type ListedRow, type ListedSheet } from './listed-rows.ts';
+import { missingColumn, type ListedSheet } from './listed-rows.ts';
 import type { OtherLine } from './product-lines.ts';
 import { centsOf } from './row-prices.ts';
 import type { Terms } from './row-terms.ts';
-import { MODES, withoutTerms, type Mode } from './units.ts';
+import { MODES, type Mode } from './units.ts';
 import { namesDrink } from './words.ts';
 
 /** Each row has its own answer to these. */
@@ -32,6 +33,7 @@ export type RowQuestion = (typeof ROW_QUESTIONS)[number];
 const QUESTIONS = [
   'name_column',
   'price_column',
+  'same_list',
   'other_column',
   'vat_code',
   'vat',
@@ -41,20 +43,6 @@ export type OpenQuestion = (typeof QUESTIONS)[number];
 
 export const VAT_QUESTIONS: readonly OpenQuestion[] = ['vat_code', 'vat', 'alcohol'];
 
-/** A row with its corrections. */
-interface AnsweredRow {
-  listed: ListedRow;
-  answer: RowAnswer;
-  id: string | undefined;
-  name: string;
-  family: string | null;
-  /** Undefined where the file gives no price that can be read. */
-  terms: Terms | undefined;
-  pricingMode: Mode | null;
-  details: Details;
-  problem: CellProblem | undefined;
-}
-
 export interface PreviewRow extends AnsweredRow {
   /** Null while a question that it depends on is open. */
   priceCents: number | null;
@@ -63,7 +51,7 @@ export interface PreviewRow extends AnsweredRow {
   /** The words that put its price before VAT. */
   beforeVat: string | undefined;
   /** The product that it updates, or else those of its name that it might be. */
-  existing: Product | undefined;
+  existing: ListedItem | undefined;
   namesakes: Product[];
   questions: OpenQuestion[];
 }
@@ -81,69 +69,6 @@ export interface Preview {
   leftOut: PreviewRow[];
   /** Titles, headings, totals and repeats. */
   skipped: SkippedLine[];
-}
-
-const problemIn = (reading: object): CellProblem | undefined =>
-  'problem' in reading ? (reading as CellProblem) : undefined;
-
-function priceProblem({ terms }: ListedRow, answer: RowAnswer): CellProblem | undefined {
-  if (answer.price) return undefined;
-  if ('problem' in terms) return terms;
-  if (terms.isOtherQuantity && !answer.pricingMode)
-    return { column: 'unit', cell: terms.doubt ?? '', problem: 'other_quantity' };
-  const { role, cell, micros } = terms.prices[answer.pricingMode ?? terms.mode ?? 'unit'];
-  return problemIn(checked(Price, role, cell, centsOf(micros)));
-}
-
-/** "Foie gras (les 100 g)" would mislead beside the price of a kilo. A name that the catalog has must still find it. */
-function nameOf({ name, terms }: ListedRow, { pricingMode }: RowAnswer, known: ReadonlySet<string>): string {
-  const isConverted = !('problem' in terms) && terms.isOtherQuantity && pricingMode === 'weight';
-  return isConverted && !known.has(nameKey(name)) ? withoutTerms(name) : name;
-}
-
-function answered(
-  listed: ListedRow,
-  knownNames: ReadonlySet<string>,
-  given: RowAnswer = { key: listed.key },
-): AnsweredRow {
-  const isOutdated = given.price && given.price.replaces !== listed.priceKey;
-  const answer = isOutdated ? { ...given, price: undefined, pricingMode: undefined } : given;
-  const corrected = Object.entries<unknown>(answer.details ?? {}).filter(([, value]) => value !== undefined);
-  const details: Details = { ...listed.details, ...Object.fromEntries(corrected) };
-  const name = answer.name ?? nameOf(listed, answer, knownNames);
-  const terms = 'problem' in listed.terms ? undefined : listed.terms;
-  return {
-    listed,
-    answer,
-    id: answer.productId ?? (listed.id.toLowerCase() || undefined),
-    name,
-    family: details.family ?? null,
-    terms,
-    pricingMode: answer.pricingMode ?? terms?.mode ?? null,
-    details,
-    problem: problemIn(checked(Name, 'name', name, name)) ?? priceProblem(listed, answer),
-  };
-}
-
-/** A product given twice counts once if its rows agree, or if only one is on sale. Otherwise none is believed. */
-function settleRepeats(rows: AnsweredRow[]): { repeats: Set<AnsweredRow>; clashes: Set<AnsweredRow> } {
-  const [repeats, clashes] = [new Set<AnsweredRow>(), new Set<AnsweredRow>()];
-  const centsIn = ({ answer, terms, pricingMode }: AnsweredRow): number | undefined =>
-    answer.price?.cents ?? (terms && centsOf(terms.prices[pricingMode ?? 'unit'].micros));
-  for (const group of groupsOf(rows, productKey).values()) {
-    const onSale = group.filter(({ details }) => details.visible !== false);
-    const believed = onSale.length > 0 ? onSale : group;
-    const agreeOn = (valueOf: (row: AnsweredRow) => unknown): boolean =>
-      new Set(believed.map(valueOf).filter(Boolean)).size <= 1;
-    const agrees =
-      agreeOn(centsIn) && agreeOn((row) => row.pricingMode) && agreeOn((row) => row.details.vatRate);
-    const kept = believed.find((row) => row.pricingMode) ?? believed[0];
-    for (const row of group) {
-      if (!agrees) clashes.add(row);
-      else if (row !== kept) repeats.add(row);
-    }
-  }
-  return { repeats, clashes };
 }
 
 /** What accepting a change of price is kept by, so that it stands for no other. */
@@ -166,7 +91,11 @@ function queriesMove(row: Omit<PreviewRow, 'questions'>): boolean {
 export const isDrink = ({ name, family, listed }: AnsweredRow): boolean =>
   [name, family ?? '', listed.unit].some(namesDrink);
 
-function againstCatalog(row: AnsweredRow, existing: Product | undefined, namesakes: Product[]): PreviewRow {
+function againstCatalog(
+  row: AnsweredRow,
+  existing: ListedItem | undefined,
+  namesakes: Product[],
+): PreviewRow {
   const { listed, answer, terms, pricingMode } = row;
   const rateOfAlcohol = !existing && row.details.alcohol ? ALCOHOL_VAT : undefined;
   const details = { ...row.details, vatRate: row.details.vatRate ?? rateOfAlcohol };
@@ -188,7 +117,7 @@ function againstCatalog(row: AnsweredRow, existing: Product | undefined, namesak
     same_product: namesakes.length > 0 && answer.productId !== null,
     pricing_mode: !pricingMode,
     alcohol: (isNewDrink || isUnknownPiece) && !details.vatRate && !listed.vatCode,
-    unread_cell: listed.unread.length > 0 && !answer.skipsUnreadCells,
+    unread_cell: row.unread.length > 0 && !answer.skipsUnreadCells,
   };
   const isInDoubt = [
     openMarks.some(({ isNumber }) => isNumber),
@@ -223,36 +152,25 @@ function againstCatalog(row: AnsweredRow, existing: Product | undefined, namesak
   };
 }
 
-export interface Catalog {
-  products: readonly Product[];
-  boxes: readonly Pick<Box, 'name'>[];
-}
-
-/** Every line of the sheets is a row, a problem, left out or skipped. */
-export function previewOf(
-  sheets: readonly ListedSheet[],
-  answers: readonly RowAnswer[],
-  { products, boxes }: Catalog,
-): Preview {
-  const answersByKey = new Map(answers.map((answer) => [answer.key, answer]));
-  const knownNames = new Set(products.map(({ name }) => nameKey(name)));
-  const all = sheets.flatMap(({ rows }) =>
-    rows.map((listed) => answered(listed, knownNames, answersByKey.get(listed.key))),
-  );
+/** Holds rows against the products, or against the boxes. It leaves out those that only repeat another. */
+function againstItems(
+  all: AnsweredRow[],
+  items: readonly ListedItem[],
+  boxes: readonly Box[] = [],
+): PreviewRow[] {
   const readable = all.filter(({ answer, problem }) => !answer.isLeftOut && !problem);
   const { repeats, clashes } = settleRepeats(readable);
   const believed = readable.filter((row) => !repeats.has(row) && !clashes.has(row));
-  const found = matchProducts(believed, products);
-  // A file that is largely new may be the pork's list after the veal's, where the same name is another product.
-  const isOtherList = found.size < products.length && 3 * found.size < 2 * believed.length;
-  const matches = new Map([...found].filter(([row]) => row.id ?? !isOtherList));
+  const found = matchProducts(believed, items);
+  // A name alone may be the pork's shoulder where the catalog has the veal's.
+  const matches = new Map([...found].filter(([row]) => row.id ?? row.family ?? row.box));
   const matched = new Set(matches.values());
-  const unmatched = products.filter((product) => !matched.has(product));
+  const unmatched = items.filter((item) => !matched.has(item));
   const untouched = groupsOf(unmatched, ({ name }) => nameKey(name));
   const listedKeys = new Set(all.map(productKey));
   const boxNames = new Set(boxes.map(({ name }) => nameKey(name)));
 
-  const previewed = all
+  return all
     .filter((row) => !repeats.has(row))
     .map((row) => {
       const existing = matches.get(row);
@@ -273,11 +191,39 @@ export function previewOf(
         : sameName.filter((other) => other === found.get(row) || !listedKeys.has(productKey(other)));
       return againstCatalog({ ...row, problem }, existing, namesakes);
     });
+}
+
+export interface Catalog {
+  products: readonly Product[];
+  boxes: readonly Box[];
+}
+
+/** Every line of the sheets is a row, a problem, left out or skipped. `list` is null until the butcher has said which it is. */
+export function previewOf(
+  sheets: readonly ListedSheet[],
+  answers: readonly RowAnswer[],
+  { products, boxes }: Catalog,
+  { list, listings = [] }: { list?: KnownList | null; listings?: Answers['listings'] } = {},
+): Preview {
+  const answersByKey = new Map(answers.map((answer) => [answer.key, answer]));
+  const knownNames = new Set(products.map(({ name }) => nameKey(name)));
+  const all = sheets.flatMap(({ rows, columns }) =>
+    rows
+      .map((listed) => answered(listed, knownNames, answersByKey.get(listed.key)))
+      .map((row) => asBox(row, columns, boxes) ?? row),
+  );
+  const ofProducts = all.filter(({ box }) => box === undefined);
+  const ofBoxes = all.filter(({ box }) => box !== undefined);
+  const previewed = [
+    ...againstItems(recognised(ofProducts, products, { list: list?.key ?? '', listings }), products, boxes),
+    ...againstItems(ofBoxes, boxes.map(itemOfBox)),
+  ];
 
   const wanted = previewed.filter(({ answer }) => !answer.isLeftOut);
   const rows = wanted.filter(({ problem }) => !problem);
-  const repeated = new Set([...repeats].map(({ listed }) => listed));
+  const shown = new Set(previewed.map(({ listed }) => listed));
   const open = new Set([
+    list === null && 'same_list',
     ...sheets.map(({ isLeftOut, columns }) => (isLeftOut ? undefined : missingColumn(columns))),
     ...rows.flatMap(({ questions }) => questions),
   ]);
@@ -287,7 +233,7 @@ export function previewOf(
     problems: wanted.filter(({ problem }) => problem),
     leftOut: previewed.filter(({ answer }) => answer.isLeftOut),
     skipped: sheets.flatMap(({ table: { sheet }, skipped, rows: listed }) =>
-      [...skipped, ...listed.filter((row) => repeated.has(row)).map(({ row, cells }) => ({ row, cells }))]
+      [...skipped, ...listed.filter((row) => !shown.has(row)).map(({ row, cells }) => ({ row, cells }))]
         .map((line) => ({ ...line, sheet }))
         .sort((a, b) => a.row - b.row),
     ),

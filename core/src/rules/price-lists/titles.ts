@@ -37,6 +37,8 @@ export const TITLES = {
   weekdays: [/^(?:jours de (?:retrait|vente)|pickup days)$/],
   alcohol: [/^(?:alcool|alcohol)$/],
   code: [/^(?:(?:code |n )?plu|code balance)$/, /^(?:code|ref|reference|sku|ugs)(?: article| produit)?$/],
+  guests: [/^(?:convives du colis|guests of a box)$/],
+  contents: [/^composition (?:du colis|of a box)\b/],
   id: [/^(?:identifiant ne pas modifier|identifier do not change)$/],
 } satisfies Record<Exclude<ColumnRole, PriceRole>, RegExp[]>;
 

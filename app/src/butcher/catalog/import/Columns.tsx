@@ -1,5 +1,5 @@
 import {
-  COLUMN_ROLES,
+  CHOSEN_ROLES,
   PRICE_ROLES,
   type ColumnRole,
   type Columns,
@@ -155,7 +155,7 @@ function SheetColumns({ draft, sheet, onClose }: SheetProps & { onClose: () => v
       ) : (
         <Stack gap="xs">
           <Ruled>
-            {COLUMN_ROLES.filter((each) => each !== 'id').map((each) => (
+            {CHOSEN_ROLES.map((each) => (
               <LinkRow
                 key={each}
                 glyph={Table}

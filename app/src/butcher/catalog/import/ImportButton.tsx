@@ -14,7 +14,7 @@ import { Text } from '../../../ui/Text';
 import type { Draft } from './draft';
 
 export function ImportButton({
-  draft: { preview, answers },
+  draft: { preview, answers, list },
   saving,
 }: {
   draft: Draft;
@@ -57,7 +57,11 @@ export function ImportButton({
           disabled={questions.length > 0 || isTooLong}
           busy={saving.isPending}
           onPress={() =>
-            saving.mutate({ shopId, products: productsOf(preview), answers: toRemember(answers) })
+            saving.mutate({
+              shopId,
+              products: productsOf(preview),
+              answers: toRemember(answers, list ?? undefined),
+            })
           }
         />
       )}

@@ -11,7 +11,8 @@ import { Notice } from '../../../ui/Notice';
 import { PendingScreen, Screen } from '../../../ui/Screen';
 import { Empty, Failure, shownData } from '../../../ui/states';
 import { choosePriceList } from './choose-price-list';
-import { Review, type OpenedFile } from './Review';
+import type { OpenedFile } from './draft';
+import { Review } from './Review';
 
 export function PriceListImportScreen(): ReactNode {
   const say = useText(priceListText);
@@ -21,11 +22,11 @@ export function PriceListImportScreen(): ReactNode {
   const catalog = shownData(reading);
   const beginning = useRead('begin_import', { shopId });
   const remembered = shownData(beginning)?.answers;
-  const [file, setFile] = useState<OpenedFile & { serial: number }>();
+  const [file, setFile] = useState<OpenedFile>();
   const choosing = useMutation({
     mutationFn: () => choosePriceList(shopId),
     onSuccess(chosen) {
-      if (chosen && 'tables' in chosen) setFile({ ...chosen, serial: (file?.serial ?? 0) + 1 });
+      if (chosen && 'tables' in chosen) setFile(chosen);
     },
   });
   if (!catalog) return <PendingScreen title={say.title} reading={reading} />;
@@ -41,7 +42,6 @@ export function PriceListImportScreen(): ReactNode {
 
   return file ? (
     <Review
-      key={file.serial}
       file={file}
       catalog={catalog}
       remembered={remembered}

@@ -25,6 +25,7 @@ import { Toggle } from '../../../ui/Toggle';
 import { AssumedVat } from './AssumedVat';
 import { ColumnChoice, PriceColumnChoice } from './Columns';
 import type { Draft } from './draft';
+import { ListChoice } from './ListChoice';
 import { MarkChoices } from './MarkChoices';
 
 function Question({
@@ -198,8 +199,16 @@ export function Questions(draft: Draft): ReactNode {
   const hasLongDecimals = problems.some(
     ({ problem }) => typeof problem?.problem === 'object' && problem.problem.rule === 'too_many_decimals',
   );
+  const whichList = draft.list !== undefined && (
+    <Question about="same_list" isOpen={!draft.list}>
+      <ListChoice {...draft} />
+    </Question>
+  );
+  // The earlier answers that apply depend on it.
+  if (draft.list === null) return <>{whichList}</>;
   return (
     <>
+      {whichList}
       <ColumnQuestion {...draft} />
       <MarksQuestion {...draft} />
       <VatQuestions {...draft} />

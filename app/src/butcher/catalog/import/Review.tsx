@@ -1,4 +1,4 @@
-import type { Answers, PriceTable } from '@butcher/core/contract/price-lists';
+import type { Answers } from '@butcher/core/contract/price-lists';
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import { byEffect } from '@butcher/core/rules/price-lists/outcomes';
 import type { Catalog } from '@butcher/core/rules/price-lists/preview';
@@ -16,15 +16,10 @@ import { space } from '../../../ui/theme';
 import { showToast } from '../../../ui/toasts';
 import { useReturnToCatalog } from '../use-return-to-catalog';
 import { ColumnSummary, CorrectColumns } from './Columns';
-import { useDraft } from './draft';
+import { useDraft, type OpenedFile } from './draft';
 import { ImportButton } from './ImportButton';
 import { PreviewList } from './PreviewList';
 import { Questions } from './Questions';
-
-export interface OpenedFile {
-  name: string;
-  tables: PriceTable[];
-}
 
 interface ReviewProps {
   file: OpenedFile;
@@ -37,7 +32,7 @@ interface ReviewProps {
 
 export function Review({ file, catalog, remembered, otherFile, trouble }: ReviewProps): ReactNode {
   const say = useText(priceListText);
-  const draft = useDraft(file.tables, catalog, remembered);
+  const draft = useDraft(file, catalog, remembered);
   const saving = useWrite('import_products');
   const sent = saving.variables?.products.length ?? 0;
   const { rows } = draft.preview;

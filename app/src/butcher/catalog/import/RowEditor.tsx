@@ -1,5 +1,6 @@
 import { Family, PieceGrams } from '@butcher/core/contract/catalog-fields';
 import { Name, orBlank, Price, typedEuros, typedGrams, VatRate } from '@butcher/core/contract/fields';
+import { catalogEditorText } from '@butcher/core/locales/butcher/catalog-editors';
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import { correctionOf, outcomeOf } from '@butcher/core/rules/price-lists/outcomes';
 import type { PreviewRow } from '@butcher/core/rules/price-lists/preview';
@@ -39,8 +40,10 @@ export function RowEditor({
   onClose: () => void;
 }): ReactNode {
   const say = useText(priceListText);
+  const { pricePerGuest } = useText(catalogEditorText);
   const format = useFormats();
   const { listed, centsByMode } = row;
+  const isProduct = row.box === undefined;
   const { name, details } = outcomeOf(row);
   const typed = (cents: number | null | undefined): string => (cents ? format.typedEuros(cents) : '');
   const { control, submit, getValues, setValue } = useSchemaForm(TypedRow, {
@@ -89,22 +92,24 @@ export function RowEditor({
         {say.editor.source(listed.cells.filter((cell) => cell && cell !== listed.id).join(' · '))}
       </Text>
       <FormField control={control} name="name" label={say.roles.name} />
-      <Choices
-        label={say.questions.pricing_mode}
-        hideLabel
-        options={MODES.map((value) => ({ value, label: say.modes[value] }))}
-        value={mode.field.value ?? undefined}
-        onChange={chooseMode}
-      />
+      {isProduct && (
+        <Choices
+          label={say.questions.pricing_mode}
+          hideLabel
+          options={MODES.map((value) => ({ value, label: say.modes[value] }))}
+          value={mode.field.value ?? undefined}
+          onChange={chooseMode}
+        />
+      )}
       {mode.fieldState.invalid && <Notice tone="bad" text={say.questions.pricing_mode} />}
       <FormField
         control={control}
         name="priceCents"
-        label={say.editor.price}
+        label={isProduct ? say.editor.price : pricePerGuest}
         unit={mode.field.value === 'weight' ? '€/kg' : '€'}
         inputMode="decimal"
       />
-      <FormField control={control} name="family" label={say.editor.family} />
+      {isProduct && <FormField control={control} name="family" label={say.editor.family} />}
       {mode.field.value === 'weight' && (
         <FormField
           control={control}

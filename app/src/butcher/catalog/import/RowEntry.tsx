@@ -1,6 +1,8 @@
-import { detailCell } from '@butcher/core/locales/butcher/price-list-export';
+import { BOX_ROLES } from '@butcher/core/contract/price-lists';
+import { boxCell, detailCell } from '@butcher/core/locales/butcher/price-list-export';
 import { describeRowProblem } from '@butcher/core/locales/butcher/price-list-problems';
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
+import { nameKey } from '@butcher/core/rules/item-names';
 import { offerOfProduct } from '@butcher/core/rules/offers';
 import { outcomeOf } from '@butcher/core/rules/price-lists/outcomes';
 import { VAT_QUESTIONS, type PreviewRow } from '@butcher/core/rules/price-lists/preview';
@@ -18,7 +20,7 @@ function Particulars({ row, draft }: { row: PreviewRow; draft: Draft }): ReactNo
   const say = useText(priceListText);
   const language = useLanguage();
   const format = useFormats();
-  const { listed, answer, existing } = row;
+  const { listed, answer, existing, box } = row;
   const { name, details, changed } = outcomeOf(row);
   const awaitsRate = row.questions.some((about) => VAT_QUESTIONS.includes(about));
   const changes = changed
@@ -36,13 +38,20 @@ function Particulars({ row, draft }: { row: PreviewRow; draft: Draft }): ReactNo
         existing ? say.instead(cellOf(details), cellOf(existing)) : cellOf(details),
       );
     });
+  const boxChanges = BOX_ROLES.flatMap((role) => {
+    const [cell, former] = [box, existing?.box].map((parts) => parts && boxCell(parts, role, language));
+    return cell && cell !== former
+      ? say.detail(say.roles[role], former ? say.instead(cell, former) : cell)
+      : [];
+  });
   const parts = [
     existing && changed.includes('family') ? undefined : details.family,
     draft.spansSheets && listed.sheet !== details.family && say.sheet(listed.sheet),
     say.row(listed.row),
     (answer.name ?? answer.price) && say.corrected,
     existing && existing.name !== name && say.was(existing.name),
-    ...(row.problem || answer.isLeftOut ? [] : changes),
+    existing && nameKey(listed.name) !== nameKey(name) && say.editor.source(listed.name),
+    ...(row.problem || answer.isLeftOut ? [] : [...changes, ...boxChanges]),
     ...listed.marks.map(
       ({ title, cell, isOffSale }) =>
         isOffSale === undefined && cell && (title ? say.detail(title, cell) : cell),
@@ -51,11 +60,13 @@ function Particulars({ row, draft }: { row: PreviewRow; draft: Draft }): ReactNo
   return <Text variant="detail">{parts.filter(Boolean).join(' · ')}</Text>;
 }
 
-function Prices({ row: { pricingMode, priceCents, existing } }: { row: PreviewRow }): ReactNode {
+function Prices({ row: { pricingMode, priceCents, existing, box } }: { row: PreviewRow }): ReactNode {
   const say = useText(priceListText);
   const format = useFormats();
-  const price = pricingMode && priceCents ? format.unitPrice({ pricingMode, priceCents }) : undefined;
-  const former = existing && format.unitPrice(offerOfProduct(existing));
+  const perGuest = box !== undefined && ({ pricingMode: 'guest' } as const);
+  const price =
+    pricingMode && priceCents ? format.unitPrice({ pricingMode, priceCents, ...perGuest }) : undefined;
+  const former = existing && format.unitPrice({ ...offerOfProduct(existing), ...perGuest });
   return (
     <Row wrap gap="s">
       {price !== undefined && (
@@ -110,7 +121,7 @@ export function RowEntry({
               {describeRowProblem(problem, language)}
             </Text>
           )}
-          <RowQuestions row={row} draft={draft} />
+          {draft.list !== null && <RowQuestions row={row} draft={draft} />}
         </>
       )}
     </Stack>

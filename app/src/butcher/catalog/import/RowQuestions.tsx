@@ -103,7 +103,7 @@ export function RowQuestions({ row, draft }: RowProps): ReactNode {
           }
         />
       )}
-      {listed.unread.map((cell) => (
+      {row.unread.map((cell) => (
         <Text key={cell.column} variant="detail">
           {describeRowProblem(cell, language)}
         </Text>

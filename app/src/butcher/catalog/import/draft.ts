@@ -1,4 +1,10 @@
-import type { Answers, LayoutAnswer, PriceTable, RowAnswer } from '@butcher/core/contract/price-lists';
+import type {
+  Answers,
+  KnownList,
+  LayoutAnswer,
+  PriceTable,
+  RowAnswer,
+} from '@butcher/core/contract/price-lists';
 import {
   layoutKey,
   sheetKey,
@@ -8,6 +14,7 @@ import {
   withSheetLeftOut,
 } from '@butcher/core/rules/price-lists/answers';
 import { readSheets, type ListedSheet } from '@butcher/core/rules/price-lists/listed-rows';
+import { inList, listOfFile, lacksFamilies } from '@butcher/core/rules/price-lists/lists';
 import {
   previewOf,
   type Catalog,
@@ -16,8 +23,17 @@ import {
 } from '@butcher/core/rules/price-lists/preview';
 import { useMemo, useState } from 'react';
 
+export interface OpenedFile {
+  name: string;
+  tables: PriceTable[];
+}
+
 /** An import that is being checked. */
 export interface Draft {
+  fileName: string;
+  /** Which list a file without families is: null until that is said, and undefined for any other file. */
+  list: KnownList | null | undefined;
+  chooseList: (list: KnownList) => void;
   sheets: ListedSheet[];
   /** A row's number is then not enough to find it. */
   spansSheets: boolean;
@@ -36,16 +52,28 @@ export interface Draft {
   forgetAll: (() => void) | undefined;
 }
 
-export function useDraft(tables: readonly PriceTable[], catalog: Catalog, remembered: Answers): Draft {
+/** The answers outlast a change of file, since it is often the same one, corrected. */
+export function useDraft({ name, tables }: OpenedFile, catalog: Catalog, remembered: Answers): Draft {
   const [given, setGiven] = useState<Answers>();
   const [pinned, setPinned] = useState<string[]>([]);
+  const [chosen, setChosen] = useState<{ tables: PriceTable[]; list: KnownList }>();
+  const chosenList = chosen?.tables === tables ? chosen.list : undefined;
   const answers = given ?? remembered;
   const { layouts, sheets: sheetAnswers, rows } = answers;
-  const sheets = useMemo(
+  const { listings } = remembered;
+  const read = useMemo(
     () => readSheets(tables, { layouts, sheets: sheetAnswers }),
     [tables, layouts, sheetAnswers],
   );
-  const preview = useMemo(() => previewOf(sheets, rows, catalog), [sheets, rows, catalog]);
+  const list = useMemo(
+    () => (lacksFamilies(read) ? (chosenList ?? listOfFile(name, read, remembered) ?? null) : undefined),
+    [name, read, remembered, chosenList],
+  );
+  const sheets = useMemo(() => (list ? inList(read, list) : read), [read, list]);
+  const preview = useMemo(
+    () => previewOf(sheets, rows, catalog, { list, listings }),
+    [sheets, rows, catalog, list, listings],
+  );
   const keys = new Set(
     sheets.flatMap((sheet) => [
       sheetKey(sheet.table),
@@ -58,11 +86,14 @@ export function useDraft(tables: readonly PriceTable[], catalog: Catalog, rememb
     (entry) => keys.has(entry.key) && standing.has(entry),
   );
   return {
+    fileName: name,
+    list,
+    chooseList: (list) => setChosen({ tables, list }),
     sheets,
     preview,
-    answers,
+    answers: { ...answers, lists: remembered.lists, listings },
     spansSheets: sheets.filter(({ isLeftOut }) => !isLeftOut).length > 1,
-    isAnswered: given !== undefined,
+    isAnswered: (given ?? chosenList) !== undefined,
     pinned,
     answerInList({ listed: { key }, answer: before, questions, problem }, answer) {
       if (questions.length > 0 || problem) setPinned([...pinned, key]);

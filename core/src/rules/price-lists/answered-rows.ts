@@ -1,0 +1,151 @@
+// The listed rows as the butcher has corrected them, before they are held against the catalog's prices.
+import type { Box, Product } from '../../contract/catalog.ts';
+import { Name, Price } from '../../contract/fields.ts';
+import {
+  DETAILS,
+  type Answers,
+  type BoxParts,
+  type Columns,
+  type RowAnswer,
+} from '../../contract/price-lists.ts';
+import { groupsOf } from '../groups.ts';
+import { nameKey, productKey } from '../item-names.ts';
+import { boxPartsIn, DETAILS_OF_ANY_BOX } from './box-rows.ts';
+import { cellAt, checked, type CellProblem } from './cells.ts';
+import type { Details } from './details.ts';
+import type { ListedRow } from './listed-rows.ts';
+import { listingKey } from './lists.ts';
+import { centsOf } from './row-prices.ts';
+import type { Terms } from './row-terms.ts';
+import { withoutTerms, type Mode } from './units.ts';
+
+export interface AnsweredRow {
+  listed: ListedRow;
+  answer: RowAnswer;
+  id: string | undefined;
+  name: string;
+  family: string | null;
+  /** Undefined where the file gives no price that can be read. */
+  terms: Terms | undefined;
+  pricingMode: Mode | null;
+  details: Details;
+  unread: CellProblem[];
+  problem: CellProblem | undefined;
+  /** Only for a box. Null where its own cells cannot be read. */
+  box?: BoxParts | null;
+  /** What next month's row will find its product by. */
+  listedAs?: string;
+}
+
+export const problemIn = (reading: object): CellProblem | undefined =>
+  'problem' in reading ? (reading as CellProblem) : undefined;
+
+function priceProblem({ terms }: ListedRow, answer: RowAnswer): CellProblem | undefined {
+  if (answer.price) return undefined;
+  if ('problem' in terms) return terms;
+  if (terms.isOtherQuantity && !answer.pricingMode)
+    return { column: 'unit', cell: terms.doubt ?? '', problem: 'other_quantity' };
+  const { role, cell, micros } = terms.prices[answer.pricingMode ?? terms.mode ?? 'unit'];
+  return problemIn(checked(Price, role, cell, centsOf(micros)));
+}
+
+const problemOf = (name: string, listed: ListedRow, answer: RowAnswer): CellProblem | undefined =>
+  problemIn(checked(Name, 'name', name, name)) ?? priceProblem(listed, answer);
+
+/** "Foie gras (les 100 g)" would mislead beside the price of a kilo. A name that the catalog has must still find it. */
+function nameOf({ name, terms }: ListedRow, { pricingMode }: RowAnswer, known: ReadonlySet<string>): string {
+  const isConverted = !('problem' in terms) && terms.isOtherQuantity && pricingMode === 'weight';
+  return isConverted && !known.has(nameKey(name)) ? withoutTerms(name) : name;
+}
+
+export function answered(
+  listed: ListedRow,
+  knownNames: ReadonlySet<string>,
+  given: RowAnswer = { key: listed.key },
+): AnsweredRow {
+  const isOutdated = given.price && given.price.replaces !== listed.priceKey;
+  const answer = isOutdated ? { ...given, price: undefined, pricingMode: undefined } : given;
+  const corrected = Object.entries<unknown>(answer.details ?? {}).filter(([, value]) => value !== undefined);
+  const details: Details = { ...listed.details, ...Object.fromEntries(corrected) };
+  const name = answer.name ?? nameOf(listed, answer, knownNames);
+  const terms = 'problem' in listed.terms ? undefined : listed.terms;
+  return {
+    listed,
+    answer,
+    id: answer.productId ?? (listed.id.toLowerCase() || undefined),
+    name,
+    family: details.family ?? null,
+    terms,
+    pricingMode: answer.pricingMode ?? terms?.mode ?? null,
+    details,
+    unread: listed.unread,
+    problem: problemOf(name, listed, answer),
+  };
+}
+
+/** Undefined for a product's row, which has neither a box's id nor its cells. */
+export function asBox(row: AnsweredRow, columns: Columns, boxes: readonly Box[]): AnsweredRow | undefined {
+  const { listed, answer } = row;
+  const at = (role: keyof Columns): string => cellAt(listed.cells, columns[role]);
+  const stored = boxes.find(({ id }) => id === row.id);
+  if (!stored && !at('guests') && !at('contents')) return undefined;
+  const parts = boxPartsIn({ guests: at('guests'), contents: at('contents') }, stored);
+  const misplaced = DETAILS.filter(
+    (detail) => detail in DETAILS_OF_ANY_BOX && detail !== 'section' && at(detail),
+  );
+  return {
+    ...row,
+    family: null,
+    pricingMode: 'unit',
+    details: { ...row.details, ...DETAILS_OF_ANY_BOX },
+    box: 'value' in parts ? parts.value : null,
+    unread: [
+      ...row.unread.filter(({ column }) => !(column in DETAILS_OF_ANY_BOX)),
+      ...misplaced.map((column) => ({ column, cell: at(column), problem: 'not_understood' as const })),
+    ],
+    problem: problemIn(parts) ?? problemOf(row.name, listed, { ...answer, pricingMode: 'unit' }),
+  };
+}
+
+/** A row finds the product that it made last time, under the name and family that the butcher has given it since. */
+export function recognised(
+  rows: AnsweredRow[],
+  products: readonly Product[],
+  { list, listings }: Pick<Answers, 'listings'> & { list: string },
+): AnsweredRow[] {
+  const byId = new Map(products.map((product) => [product.id, product]));
+  const byListing = new Map(listings.map(({ key, productId }) => [key, byId.get(productId)]));
+  const [inFile, inCatalog] = [new Set(rows.map(productKey)), new Set(products.map(productKey))];
+  return rows.map((unlisted) => {
+    if (unlisted.listed.id) return unlisted;
+    const row = { ...unlisted, listedAs: listingKey(list, unlisted) };
+    const product = byListing.get(row.listedAs);
+    if (!product || ![undefined, product.id].some((id) => id === row.answer.productId)) return row;
+    const { id, name, family } = product;
+    if (productKey(product) === productKey(row)) return { ...row, id };
+    // Its new name is another row's, or its old one another product's: today's names then decide.
+    if (inFile.has(productKey(product)) || (row.family && inCatalog.has(productKey(row)))) return row;
+    return { ...row, id, name, family, details: { ...row.details, family } };
+  });
+}
+
+/** A product given twice counts once if its rows agree, or if only one is on sale. Otherwise none is believed. */
+export function settleRepeats(rows: AnsweredRow[]): { repeats: Set<AnsweredRow>; clashes: Set<AnsweredRow> } {
+  const [repeats, clashes] = [new Set<AnsweredRow>(), new Set<AnsweredRow>()];
+  const centsIn = ({ answer, terms, pricingMode }: AnsweredRow): number | undefined =>
+    answer.price?.cents ?? (terms && centsOf(terms.prices[pricingMode ?? 'unit'].micros));
+  for (const group of groupsOf(rows, productKey).values()) {
+    const onSale = group.filter(({ details }) => details.visible !== false);
+    const believed = onSale.length > 0 ? onSale : group;
+    const agreeOn = (valueOf: (row: AnsweredRow) => unknown): boolean =>
+      new Set(believed.map(valueOf).filter(Boolean)).size <= 1;
+    const agrees =
+      agreeOn(centsIn) && agreeOn((row) => row.pricingMode) && agreeOn((row) => row.details.vatRate);
+    const kept = believed.find((row) => row.pricingMode) ?? believed[0];
+    for (const row of group) {
+      if (!agrees) clashes.add(row);
+      else if (row !== kept) repeats.add(row);
+    }
+  }
+  return { repeats, clashes };
+}
