@@ -3,11 +3,10 @@ import { OrderSummary } from '@butcher/core/contract/orders';
 import { expressionBuilder, sql, type InferResult } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { keyof } from 'valibot';
+import { bytesOf, selectEncoded, type EncodedJson } from '../platform/db/encoded-json.ts';
 import { CUSTOMER_NAME } from '../platform/db/fragments.ts';
-import { jsonTextFrom, withMember } from '../platform/db/json-text.ts';
 import type { DB } from '../platform/db/schema.generated.ts';
 import { query } from '../platform/db/statements.ts';
-import { EncodedJson } from '../platform/http/encoded-json.ts';
 import { parisMoment } from '../platform/time/paris.ts';
 import { allowedActions } from './model/allowed-actions.ts';
 import { paymentOf, stageOf, STANDING_COLUMNS, type UnsettledStep } from './model/standing.ts';
@@ -54,7 +53,10 @@ const SHOP_NAME = jsonObjectFrom(shopOfOrder.select(['shops.id', 'qrSlug', 'name
 /** The start of every list of orders: add a filter and an order, run it, and answer with `encodeSummaries`. */
 export const orderSummaries = orderHeadlines.select([
   SHOP_NAME,
-  jsonTextFrom(linesOfOrder.select(LINE_SUMMARY_COLUMNS), LINE_SUMMARY_COLUMNS).as('lines'),
+  selectEncoded(linesOfOrder.select(LINE_SUMMARY_COLUMNS), LINE_SUMMARY_COLUMNS)
+    .$asScalar()
+    .$notNull()
+    .as('lines'),
 ]);
 
 type SummaryRow = InferResult<typeof orderSummaries>[number];
@@ -94,6 +96,8 @@ export const summaryOf = (
 });
 
 export function encodeSummaries(rows: SummaryRow[], side: Side, now: Date): EncodedJson<OrderSummary[]> {
-  const orders = rows.map((row) => withMember(JSON.stringify(summaryOf(row, side, now)), 'lines', row.lines));
-  return new EncodedJson(`[${orders.join()}]`);
+  const orders = rows.map(
+    (row) => `${JSON.stringify(summaryOf(row, side, now)).slice(0, -1)},"lines":${row.lines}}`,
+  );
+  return bytesOf(`[${orders.join()}]`);
 }

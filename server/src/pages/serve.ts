@@ -9,7 +9,7 @@ import escapeHtml from 'escape-html';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { getShop } from '../catalog/shop-page.ts';
 import { query } from '../platform/db/statements.ts';
-import { encodeAnswer } from '../platform/http/encoded-json.ts';
+import { encodeAnswer } from '../platform/http/encode-answer.ts';
 import { parseInput } from '../platform/http/operations.ts';
 import type { Services } from '../platform/services.ts';
 import { IS_APPROVED } from '../shops/storefront.ts';

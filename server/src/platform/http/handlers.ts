@@ -1,8 +1,8 @@
 import type { OperationName, Operations, OutputOf, ValidInputOf } from '@butcher/core/contract/operations';
 import type { FastifyReply } from 'fastify';
 import type { Caller } from '../db/database.ts';
+import type { EncodedJson } from '../db/encoded-json.ts';
 import type { Services } from '../services.ts';
-import type { EncodedJson } from './encoded-json.ts';
 
 export interface PublicContext extends Services {
   caller: Caller | null;

@@ -10,7 +10,7 @@ import * as v from 'valibot';
 import type { Caller } from '../db/database.ts';
 import type { Services } from '../services.ts';
 import { encodeParts, SMALLEST_IN_PARTS } from './answer-parts.ts';
-import { encodeAnswer } from './encoded-json.ts';
+import { encodeAnswer } from './encode-answer.ts';
 import type { Handlers, PublicContext } from './handlers.ts';
 
 type AnyHandler = (input: unknown, context: PublicContext) => Promise<object>;
