@@ -1,5 +1,4 @@
 import type { accountOperations } from '@butcher/core/contract/account';
-import { ApiError } from '@butcher/core/contract/errors';
 import { mergeEdit } from '@butcher/core/rules/edits';
 import { query } from '../platform/db/statements.ts';
 import type { Handlers } from '../platform/http/handlers.ts';
@@ -22,7 +21,6 @@ export const accountHandlers: Handlers<typeof accountOperations> = {
       );
       if (!current) return;
       const details = mergeEdit(edited, seen, current);
-      if (!details) throw new ApiError('changed_elsewhere');
       void tx.run(query.updateTable('profiles').set(details).where('id', '=', caller.profileId));
     });
     return readAccount(context, caller);

@@ -1,7 +1,7 @@
 import type { blockingOperations } from '@butcher/core/contract/blocking';
 import { ApiError } from '@butcher/core/contract/errors';
 import { sql } from 'kysely';
-import { onSide } from '../platform/db/access.ts';
+import { ordersOfOwnShops } from '../platform/db/access.ts';
 import { CUSTOMER_NAME } from '../platform/db/fragments.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import { query } from '../platform/db/statements.ts';
@@ -15,12 +15,10 @@ const HAS_ACCOUNT =
     'hasAccount',
   );
 
-const shopOrders = query.selectFrom('orders').where(onSide('orders', 'shop'));
-
 export const blockingHandlers: Handlers<typeof blockingOperations> = {
   block_customer: ({ orderId }, { db, caller, clock }) =>
     db.asUser(caller).transaction(async (tx) => {
-      const order = shopOrders.where('id', '=', orderId);
+      const order = ordersOfOwnShops.where('id', '=', orderId);
       void tx.run(
         query
           .insertInto('customerBlocks')
@@ -44,7 +42,7 @@ export const blockingHandlers: Handlers<typeof blockingOperations> = {
   get_customer_block: ({ orderId }, { db, caller }) =>
     db
       .asUser(caller)
-      .run(shopOrders.select([BLOCK_ID, HAS_ACCOUNT]).where('id', '=', orderId))
+      .run(ordersOfOwnShops.select([BLOCK_ID, HAS_ACCOUNT]).where('id', '=', orderId))
       .then(firstOrRefuse),
 
   async list_blocked_customers({ shopId }, context) {

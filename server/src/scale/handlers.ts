@@ -2,13 +2,11 @@ import type { ScaleCode, scaleOperations } from '@butcher/core/contract/scale';
 import { gramsOf } from '@butcher/core/rules/scale-labels';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { onSide } from '../platform/db/access.ts';
+import { ordersOfOwnShops } from '../platform/db/access.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import { query, type Statement } from '../platform/db/statements.ts';
 import type { Handlers } from '../platform/http/handlers.ts';
 import { asStaff } from '../shops/as-staff.ts';
-
-const ordersOfShop = query.selectFrom('orders').where(onSide('orders', 'shop'));
 
 const selectCodes = (shopId: string): Statement<ScaleCode> =>
   query
@@ -91,7 +89,7 @@ export const scaleHandlers: Handlers<typeof scaleOperations> = {
     db
       .asUser(caller)
       .run(
-        ordersOfShop
+        ordersOfOwnShops
           .select(
             jsonArrayFrom(
               query.selectFrom('scannedWeights').select(['lineId', 'labels']).where('orderId', '=', orderId),
@@ -105,7 +103,7 @@ export const scaleHandlers: Handlers<typeof scaleOperations> = {
     db.asUser(caller).transaction(async (tx) => {
       const { shopId, hasLine } = firstOrRefuse(
         await tx.run(
-          ordersOfShop
+          ordersOfOwnShops
             .select([
               'shopId',
               sql<boolean>`exists (select from order_lines where order_id = ${orderId} and id = ${lineId})`.as(

@@ -30,9 +30,7 @@ export const saveShopProfile: Handler<'save_shop_profile'> = ({ shopId, seen, ..
   db.asUser(caller).transaction(async (tx) => {
     await requireRole(tx, shopId, 'owner');
     void tx.run(takeLock(`profile ${shopId}`));
-    const merged = mergeEdit(edited, seen, await readProfile(tx, shopId));
-    if (!merged) throw new ApiError('changed_elsewhere');
-    const { pin, ...profile } = merged;
+    const { pin, ...profile } = mergeEdit(edited, seen, await readProfile(tx, shopId));
     await requireShopPhoto(tx, shopId, profile.photoUrl);
     const { status } = await tx
       .run(

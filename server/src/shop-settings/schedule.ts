@@ -1,4 +1,4 @@
-import { ApiError, invalidField } from '@butcher/core/contract/errors';
+import { invalidField } from '@butcher/core/contract/errors';
 import type { scheduleOperations, ShopSchedule } from '@butcher/core/contract/schedule';
 import type { OpeningPeriod } from '@butcher/core/contract/shops';
 import { datesBetween } from '@butcher/core/rules/dates';
@@ -21,7 +21,6 @@ function mergeWeek<Period extends OpeningPeriod>(
       Array.from({ length: 7 }, (_, day) => [day, week.filter(({ weekday }) => weekday === day)]),
     );
   const merged = mergeEdit(daysOf(edited), seen && daysOf(seen), daysOf(current));
-  if (!merged) throw new ApiError('changed_elsewhere');
   return Object.values(merged).flat();
 }
 

@@ -9,7 +9,7 @@ import { clearSessionCookie, prolongSessionCookie, setSessionCookie } from '../p
 import type { Handler, PublicContext } from '../platform/http/handlers.ts';
 import { signToken } from '../platform/http/tokens.ts';
 import type { Services } from '../platform/services.ts';
-import { after, DAY } from '../platform/time/durations.ts';
+import { after, before, DAY } from '../platform/time/durations.ts';
 
 export const readAccount = ({ db }: Services, caller: Caller): Promise<Account> =>
   db
@@ -73,7 +73,7 @@ export const getAccount: Handler<'get_account'> = async (_, context) => {
           .updateTable('private.sessions')
           .set({ expiresAt })
           .where('id', '=', caller.sessionId)
-          .where('expiresAt', '<', after(expiresAt, -DAY))
+          .where('expiresAt', '<', before(expiresAt, DAY))
           .returning('id'),
       ),
   ]);

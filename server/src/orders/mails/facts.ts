@@ -3,6 +3,7 @@ import type { OrderEvent, Order, OrderSummary } from '@butcher/core/contract/ord
 import { sql, type InferResult } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { outgoingNotifications, UNREAD_MESSAGES } from '../../notifications/outgoing.ts';
+import { IS_ADDRESSEE } from '../../notifications/readers.ts';
 import type { Transaction } from '../../platform/db/database.ts';
 import { idAmong } from '../../platform/db/fragments.ts';
 import { precompile } from '../../platform/db/statements.ts';
@@ -67,10 +68,7 @@ export type MailFacts = InferResult<typeof mailFacts>[number];
 
 /** Leaves out a person who has since deleted their account or left the shop. */
 export const selectMailFacts = precompile(({ ids }: { ids: number[] }) =>
-  mailFacts
-    .where(idAmong(ids, 'pending.id'))
-    .where(sql<boolean>`(side = 'customer' or reader.id = any (private.members_of(orders.shop_id)))`)
-    .orderBy('pending.id'),
+  mailFacts.where(idAmong(ids, 'pending.id')).where(IS_ADDRESSEE).orderBy('pending.id'),
 );
 
 export type MailedOrder = Omit<OrderSummary, 'lines'> & Pick<Order, 'lines' | 'needsNewSlot'>;

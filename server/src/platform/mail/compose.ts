@@ -1,4 +1,5 @@
 import type { Language } from '@butcher/core/locales/text';
+import { light } from '@butcher/core/look/values';
 import escapeHtml from 'escape-html';
 import type { Mail } from '../../ports/mailer.ts';
 
@@ -12,10 +13,9 @@ export type MailBlock =
   | { link: string; label: string }
   | { smallPrint: string };
 
-const SMALL = 'font-size:15px;color:#5f534b';
-const CELL = 'padding:8px 0;border-top:1px solid #e2d6c3;vertical-align:top';
-const BUTTON =
-  'display:inline-block;padding:12px 20px;border-radius:10px;background:#7a1f23;color:#fffdf8;font-weight:600;text-decoration:none';
+const SMALL = `font-size:15px;color:${light.muted}`;
+const CELL = `padding:8px 0;border-top:1px solid ${light.line};vertical-align:top`;
+const BUTTON = `display:inline-block;padding:12px 20px;border-radius:10px;background:${light.accent};color:${light.onAccent};font-weight:600;text-decoration:none`;
 
 const textOfRow = ([label, value, details]: MailRow): string =>
   [[label, value].filter(Boolean).join(' — '), ...(details ? details.split('\n') : [])].join('\n  ');
@@ -42,7 +42,7 @@ function htmlOf(block: MailBlock): string {
   if ('rows' in block) {
     return `<table width="100%" style="border-collapse:collapse">${block.rows.map(htmlOfRow).join('\n')}</table>`;
   }
-  return `<div style="margin:16px 0;padding:12px;border-radius:14px;background:#f3e3d7;text-align:center">
+  return `<div style="margin:16px 0;padding:12px;border-radius:14px;background:${light.tint};text-align:center">
 ${element('div', block.label)}${element('div', block.code, 'font-size:36px;font-weight:700;letter-spacing:6px')}</div>`;
 }
 
@@ -61,10 +61,10 @@ export function composeMail(
     text: blocks.map(textOf).join('\n\n'),
     html: `<!doctype html><html lang="${language}"><head><meta charset="utf-8">
 <meta name="viewport" content="width=device-width,initial-scale=1"><title>${escapeHtml(subject)}</title></head>
-<body style="margin:0;padding:16px 20px;background:#faf4e8">
-<div style="max-width:560px;margin:auto;font:17px/1.5 system-ui,sans-serif;color:#211a17;overflow-wrap:anywhere">
-${element('h1', title, 'margin:12px 0 4px;font:700 24px/1.3 Georgia,serif;color:#7a1f23')}
-${element('div', subtitle, 'color:#5f534b')}
+<body style="margin:0;padding:16px 20px;background:${light.paper}">
+<div style="max-width:560px;margin:auto;font:17px/1.5 system-ui,sans-serif;color:${light.ink};overflow-wrap:anywhere">
+${element('h1', title, `margin:12px 0 4px;font:700 24px/1.3 Georgia,serif;color:${light.accent}`)}
+${element('div', subtitle, `color:${light.muted}`)}
 ${blocks.map(htmlOf).join('\n')}
 </div></body></html>`,
   };
