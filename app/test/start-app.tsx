@@ -1,5 +1,5 @@
 import { afterEach, jest } from '@jest/globals';
-import { cleanup, configure, render, screen, userEvent } from '@testing-library/react-native';
+import { act, cleanup, configure, render, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { queryClient } from '../src/api/cache';
 import { beginSession, forgetSession } from '../src/api/session';
@@ -17,6 +17,9 @@ export async function startApp(person, path) {
   // A real server answers in its own time, not inside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 }
+
+/** A link that is opened while the app runs. */
+export const follow = (url) => act(() => jest.mocked(Linking.addEventListener).mock.lastCall[1]({ url }));
 
 export const tap = async (name, role = 'button') => userEvent.press(await screen.findByRole(role, { name }));
 

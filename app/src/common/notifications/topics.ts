@@ -1,6 +1,7 @@
 import type { NotificationTopic } from '@butcher/core/contract/notifications';
 import { StackActions } from '@react-navigation/native';
 import { useMemo, useSyncExternalStore } from 'react';
+import { askToInterrupt } from '../../navigation/interruptions';
 import { navigator } from '../../navigation/navigator';
 import type { ScreenName } from '../../navigation/routes';
 
@@ -33,6 +34,6 @@ export const isShownAt = (place: Place, topic: NotificationTopic): boolean =>
 
 /** On top of what is showing, which may be another order with weights half typed. */
 export function openTopic(topic: NotificationTopic): void {
-  if (isShownAt(currentPlace(), topic)) return;
+  if (isShownAt(currentPlace(), topic) || !askToInterrupt()) return;
   navigator.dispatch(StackActions.push(screenOf(topic), { orderId: topic.orderId }));
 }

@@ -3,7 +3,7 @@ import type { PaymentOutcome } from '@butcher/core/contract/ordering';
 import type { Order } from '@butcher/core/contract/orders';
 import { CardPageMessage, type CardPayment } from '@butcher/core/contract/payments';
 import { basicText } from '@butcher/core/locales/common/basics';
-import { abandonChallengeText } from '@butcher/core/locales/customer/challenge';
+import { abandonChallengeText, interruptedPaymentText } from '@butcher/core/locales/customer/challenge';
 import { checkoutText } from '@butcher/core/locales/customer/checkout';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -14,6 +14,7 @@ import { useWrite } from '../../api/hooks';
 import { rememberOrder } from '../../api/orders';
 import { tick } from '../../device/haptics';
 import { useLanguage, useText } from '../../device/language';
+import { useKeptInFront } from '../../navigation/interruptions';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
@@ -37,6 +38,18 @@ function AbandonQuestion({ onAbandon, onStay }: Record<'onAbandon' | 'onStay', (
       <Button label={say.stay} onPress={onStay} />
       <Button label={say.abandon} look="danger" onPress={onAbandon} />
     </>
+  );
+}
+
+/** A sheet that is covered loses its page, with the card typed in it or the bank's challenge. */
+function Warnings({ news = [] }: { news: string[] | undefined }): ReactNode {
+  const { finishFirst } = useText(interruptedPaymentText);
+  const warnings = useKeptInFront() ? [...news, finishFirst] : news;
+  if (warnings.length === 0) return null;
+  return (
+    <Stack style={{ paddingHorizontal: 20 }}>
+      <Notice tone="warn" text={warnings.join('\n')} />
+    </Stack>
   );
 }
 
@@ -189,11 +202,7 @@ export function PayButton({
           onClose={onClose}
         >
           {isSecondary && <Stack style={{ paddingHorizontal: 20 }}>{agreement}</Stack>}
-          {review && review.lateNews.length > 0 && (
-            <Stack style={{ paddingHorizontal: 20 }}>
-              <Notice tone="warn" text={review.lateNews.join('\n')} />
-            </Stack>
-          )}
+          <Warnings news={review?.lateNews} />
           <WebFrame url={page.url} title={say.cardSheet} onMessage={onMessage} />
         </Sheet>
       )}

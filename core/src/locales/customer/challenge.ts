@@ -12,3 +12,8 @@ export const abandonChallengeText = defineText({
     abandon: 'Abandon the payment',
   },
 });
+
+export const interruptedPaymentText = defineText({
+  fr: { finishFirst: 'Terminez ou fermez ce paiement avant d’ouvrir une autre page.' },
+  en: { finishFirst: 'Finish or close this payment before you open another page.' },
+});
