@@ -155,9 +155,10 @@ test('order book: when two people correct one number, the order is booked and th
 
   await expectText(page, /Order no.\s3 saved/);
   await tap(page.getByRole('group', { name: /finish/i }), /^Mme D’Arcy/);
-  await expectText(page, 'Mme D’Arcy 06 39 98 00 02');
+  await expect(button(page, 'Mme D’Arcy 06 39 98 00 02 Their correction')).toBeVisible();
+  await expect(text(page, 'changed this order')).toHaveCount(0);
   await inspect(page, 'contact-overruled');
-  await tap(page, /^Combine/);
+  await tap(page, 'Mme D’Arcy 06 39 98 00 01 Yours');
   await tap(page, 'Save the change');
   await expect.poll(() => atCounter(shop, order)).toMatchObject({ customerPhone: '06 39 98 00 01' });
 });

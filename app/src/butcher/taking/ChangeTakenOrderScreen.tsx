@@ -1,4 +1,5 @@
 import type { Order } from '@butcher/core/contract/orders';
+import { correctedContactText } from '@butcher/core/locales/butcher/corrected-contact';
 import { describeLine, describePickup, takingText } from '@butcher/core/locales/butcher/taking';
 import { capitalize } from '@butcher/core/locales/formats';
 import type { Language } from '@butcher/core/locales/text';
@@ -16,6 +17,7 @@ import { PendingScreen, Screen } from '../../ui/Screen';
 import { shownData } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toasts';
+import { CorrectedContact, describeContact } from './CorrectedContact';
 import { draftOf, dropDraft, keepDraft, useDrafts } from './drafts';
 import { OrderForm } from './OrderForm';
 import { useOnDelivery, useSavedOrders } from './saved-orders';
@@ -26,13 +28,16 @@ function describeChanges(before: TypedOrder, after: TypedOrder, language: Langua
   const removed = before.lines.filter((line) => !after.lines.some(({ id }) => id === line.id));
   const pickup = describePickup(after, language);
   return [
-    !isSameValue(before.contact, after.contact) && `${after.contact.name} ${after.contact.phone}`,
+    !isSameValue(before.contact, after.contact) && describeContact(after.contact),
     ...linesNewIn(after, before).map((line) => describeLine(line, language)),
     ...removed.map(({ offer }) => say.removed(offer.label)),
     pickup !== describePickup(before, language) && capitalize(pickup),
     after.teamNote !== before.teamNote && (after.teamNote || say.noNote),
   ].filter((change) => change !== false);
 }
+
+const differsOnlyInContactDetails = (one: TypedOrder, other: TypedOrder): boolean =>
+  one.contact.id === other.contact.id && isSameOrder({ ...one, contact: other.contact }, other);
 
 function Change({ order }: { order: Order }): ReactNode {
   const language = useLanguage();
@@ -68,14 +73,25 @@ function Change({ order }: { order: Order }): ReactNode {
   const isOvertaken = !isSameOrder(seen, current.typed);
   // Weighing moves the version on and leaves the terms alone, so it is no reason to stop anybody.
   const draft = own && isOvertaken ? own : { ...(own ?? current), seen: current.seen };
+  const combined = combineChanges(seen, draft.typed, current.typed);
+  const goOnWith = (typed: TypedOrder): void => keepDraft({ ...draft, typed, seen: current.seen });
+  const isAboutContact = differsOnlyInContactDetails(seen, current.typed);
+  const decideFirst = isAboutContact ? correctedContactText[language].chooseFirst : say.colleague.decideFirst;
   return (
     <OrderForm
       title={title}
       draft={draft}
       unavailable={order.lines.filter((line) => line.unavailable)}
-      obstacle={isOvertaken ? say.colleague.decideFirst : undefined}
+      obstacle={isOvertaken ? decideFirst : undefined}
     >
-      {isOvertaken && (
+      {isOvertaken && isAboutContact && (
+        <CorrectedContact
+          theirs={current.typed.contact}
+          own={combined.contact}
+          onChoose={(contact) => goOnWith({ ...combined, contact })}
+        />
+      )}
+      {isOvertaken && !isAboutContact && (
         <Notice tone="warn" isResult text={say.colleague.changed}>
           <Stack gap="none">
             {describeChanges(seen, current.typed, language).map((change, index) => (
@@ -85,17 +101,7 @@ function Change({ order }: { order: Order }): ReactNode {
             ))}
           </Stack>
           <Row wrap gap="s">
-            <Button
-              label={say.colleague.combine}
-              look="outline"
-              onPress={() =>
-                keepDraft({
-                  ...draft,
-                  typed: combineChanges(seen, draft.typed, current.typed),
-                  seen: current.seen,
-                })
-              }
-            />
+            <Button label={say.colleague.combine} look="outline" onPress={() => goOnWith(combined)} />
             <Button label={say.colleague.takeTheirs} look="quiet" onPress={() => dropDraft(draft.id)} />
           </Row>
           <Text variant="detail">{say.colleague.ownStands}</Text>
