@@ -14,11 +14,11 @@ export const guideText = defineText({
           },
           {
             name: 'Horaires et créneaux',
-            text: 'Touchez un jour, tapez ses heures (9, 930 ou 9h30) et copiez-les sur d’autres jours. Pour une pause à midi, faites deux plages. **Remplir d’après les horaires** ouvre 4 commandes par demi-heure.',
+            text: 'Dans **Boutique › Horaires d’ouverture**, touchez un jour, tapez ses heures (9 ou 930) et copiez-les sur d’autres jours. Pour une pause à midi, faites deux plages. **Créneaux › Remplir d’après les horaires** ouvre ensuite 4 commandes par demi-heure.',
           },
           {
             name: 'Fermer',
-            text: 'Les congés vont dans **Créneaux › Fermetures**. Les commandes déjà prises pour ces jours y sont listées, et tiennent tant que vous ne les annulez pas. Pour un coup de feu, **Mettre les commandes en pause** arrête les nouvelles.',
+            text: 'Les congés vont dans **Créneaux › Fermetures**. Les commandes déjà prises pour ces jours y sont listées, et tiennent tant que vous ne les annulez pas. Pour un coup de feu, **Boutique › Mettre les commandes en pause** arrête les nouvelles.',
           },
           {
             name: 'L’équipe',
@@ -35,23 +35,23 @@ export const guideText = defineText({
         topics: [
           {
             name: 'La sonnerie',
-            text: 'Laissez **Commandes** ouvert au comptoir. Dans un navigateur, touchez l’écran une fois pour qu’il puisse sonner. Il sonne toutes les 15 secondes, jusqu’à ce qu’on ouvre la commande ou qu’on touche **Tout vu**. Après 10 minutes, la boutique reçoit un e-mail. Un téléphone verrouillé sonne toutes les 2 minutes aux heures d’ouverture, sauf en mode silencieux. Vérifiez-le avec **Boutique › Tester la sonnerie**.',
+            text: 'Laissez **Commandes** ouvert au comptoir. Dans un navigateur, touchez l’écran une fois pour qu’il puisse sonner. Il sonne toutes les 15 secondes, jusqu’à ce qu’on ouvre la commande ou qu’on touche **Tout vu**. Après 10 minutes, la boutique reçoit un e-mail. Avec l’application installée, un téléphone verrouillé sonne toutes les 2 minutes aux heures d’ouverture, sauf en mode silencieux. Vérifiez-le avec **Boutique › Tester la sonnerie**.',
           },
           {
             name: 'Un jour à la fois',
-            text: 'Choisissez le jour en haut. Les commandes en retard ou non retirées et les messages à lire restent signalés, quel que soit le jour.',
+            text: 'Quand plusieurs jours ont des commandes, choisissez le jour en haut. Les commandes en retard ou non retirées et les messages à lire restent signalés, quel que soit le jour.',
           },
           {
             name: 'Chercher',
-            text: 'Tapez un nom, un numéro de commande, un téléphone ou un code de retrait. Pour un rappel de produit, choisissez **Produits** et deux dates : vous voyez qui en a commandé, et à qui il a été remis.',
+            text: 'Tapez un nom, un numéro de commande, un téléphone ou un code de retrait. Pour un rappel de produit, tapez son nom, puis choisissez **Produits** et deux dates : vous voyez qui en a commandé, et à qui il a été remis.',
           },
           {
             name: 'Une demande',
-            text: '« Un déjeuner pour six » attend dans **Demandes**. Répondez par **Faire une proposition**, avec le catalogue ou des lignes libres, ou déclinez avec un motif. Sans réponse du client, elle expire après 48 heures.',
+            text: '« Un déjeuner pour six » attend dans **Demandes**. Répondez par **Faire une proposition**, avec le catalogue ou des lignes libres, ou déclinez avec un motif. Sans réponse du client, la proposition expire après 48 heures.',
           },
           {
             name: 'Sans connexion',
-            text: 'Le tableau reste lisible tel qu’il était. Les commandes prises au téléphone et les poids tapés attendent sur l’appareil, puis partent seuls. Débiter, cocher et remettre demandent une connexion.',
+            text: 'Le tableau reste lisible tel qu’il était. Les commandes prises au téléphone, les poids tapés et les portions cochées attendent sur l’appareil, puis partent seuls. Débiter et remettre demandent une connexion.',
           },
         ],
       },
@@ -81,7 +81,7 @@ export const guideText = defineText({
         topics: [
           {
             name: 'La liste',
-            text: '**Liste de découpe** totalise un jour par famille, colis compris, avec chaque portion sous son total. Touchez une portion pour la cocher sur tous les appareils. Si elle change ensuite, elle est à refaire. La liste et les étiquettes des sacs s’impriment ; la note pour l’équipe figure sur l’étiquette. Scannée sur le tableau, sur cette liste ou sur une autre commande, elle ouvre sa commande.',
+            text: '**Commandes › Liste de découpe** (les ciseaux, sur un téléphone) totalise un jour par famille, colis compris, avec chaque portion sous son total. Touchez une portion pour la cocher sur tous les appareils. Si elle change ensuite, elle est à refaire. La liste et les étiquettes des sacs s’impriment ; la note pour l’équipe figure sur l’étiquette. Scannée sur le tableau, sur cette liste ou sur une autre commande, elle ouvre sa commande.',
           },
           {
             name: 'Les poids',
@@ -110,7 +110,7 @@ export const guideText = defineText({
           },
           {
             name: 'Qui doit quoi',
-            text: '**PAYÉ** : ne demandez rien. **À RÉGLER** : encaissez ce montant à votre caisse. **CARTE À DÉBITER** : rien n’est payé avant la pesée. L’application ne sait jamais ce que votre caisse a encaissé.',
+            text: '**PAYÉ** : ne demandez rien. **À RÉGLER** : encaissez ce montant à votre caisse. **CARTE** ou **CARTE À DÉBITER** : rien n’est payé avant la pesée. L’application ne sait jamais ce que votre caisse a encaissé.',
           },
           {
             name: 'Remettre',
@@ -164,7 +164,7 @@ export const guideText = defineText({
           },
           {
             name: 'Limiter les quantités',
-            text: '**Quantités limitées** vaut pour toutes ces dates (60 chapons), **Quantités par jour** pour chaque jour (12 poulets rôtis). Les commandes en ligne et par téléphone y puisent ensemble. Vous seuls pouvez dépasser la limite.',
+            text: '**Quantités limitées** vaut pour toutes ces dates (60 chapons). **Créneaux › Quantités par jour**, sous la semaine type, vaut pour chaque jour (12 poulets rôtis). Les commandes en ligne et par téléphone y puisent ensemble. Vous seuls pouvez dépasser la limite.',
           },
           {
             name: 'La carte',
@@ -190,11 +190,11 @@ export const guideText = defineText({
           },
           {
             name: 'Hours and slots',
-            text: 'Tap a day, type its hours (9, 930 or 9:30) and copy them to other days. A lunch break makes two periods. **Fill from the opening hours** gives 4 orders every 30 minutes.',
+            text: 'Under **Shop › Opening hours**, tap a day, type its hours (9 or 930) and copy them to other days. A lunch break makes two periods. **Slots › Fill from the opening hours** then gives 4 orders every 30 minutes.',
           },
           {
             name: 'Closing',
-            text: 'Holidays go under **Slots › Closed dates**. Orders already placed for those days are listed there, and stand unless you cancel them. In a rush, **Pause new orders**.',
+            text: 'Holidays go under **Slots › Closed dates**. Orders already placed for those days are listed there, and stand unless you cancel them. In a rush, switch on **Shop › Pause new orders**.',
           },
           {
             name: 'The team',
@@ -211,15 +211,15 @@ export const guideText = defineText({
         topics: [
           {
             name: 'The ring',
-            text: 'Leave **Orders** open at the counter. In a browser, touch the screen once so that it may ring. It rings every 15 seconds until somebody opens the order or taps **All seen**. After 10 minutes the shop gets an e-mail. A locked phone rings every 2 minutes during opening hours, unless it is on silent. Check it with **Shop › Test the ring**.',
+            text: 'Leave **Orders** open at the counter. In a browser, touch the screen once so that it may ring. It rings every 15 seconds until somebody opens the order or taps **All seen**. After 10 minutes the shop gets an e-mail. With the app installed, a locked phone rings every 2 minutes during opening hours, unless it is on silent. Check it with **Shop › Test the ring**.',
           },
           {
             name: 'One day at a time',
-            text: 'Choose the day at the top. Late and uncollected orders, and unread messages, stay flagged whichever day shows.',
+            text: 'When several days have orders, choose the day at the top. Late and uncollected orders, and unread messages, stay flagged whichever day shows.',
           },
           {
             name: 'Searching',
-            text: 'Type a name, an order’s number, a phone number or a pickup code. For a recall, choose **Products** and two dates: you see who ordered it, and who was handed it.',
+            text: 'Type a name, an order’s number, a phone number or a pickup code. For a recall, type the product’s name, then choose **Products** and two dates: you see who ordered it, and who was handed it.',
           },
           {
             name: 'A request',
@@ -227,7 +227,7 @@ export const guideText = defineText({
           },
           {
             name: 'No connection',
-            text: 'The board stays readable as it last was. Telephone orders and typed weights wait on the device, then go by themselves. Charging, ticking and handing over need a connection.',
+            text: 'The board stays readable as it last was. Telephone orders, typed weights and ticked portions wait on the device, then go by themselves. Charging and handing over need a connection.',
           },
         ],
       },
@@ -257,7 +257,7 @@ export const guideText = defineText({
         topics: [
           {
             name: 'The list',
-            text: '**Cutting list** totals a day by family, boxes included, with each portion under its total. Tap a portion to tick it off on every device. If it then changes, it is marked to cut again. The list and the bag tickets print, and a ticket shows the note for the team. Scanned on the board, on this list or on another order, a ticket opens its order.',
+            text: '**Orders › Cutting list** (the scissors, on a phone) totals a day by family, boxes included, with each portion under its total. Tap a portion to tick it off on every device. If it then changes, it is marked to cut again. The list and the bag tickets print, and a ticket shows the note for the team. Scanned on the board, on this list or on another order, a ticket opens its order.',
           },
           {
             name: 'Weights',
@@ -286,7 +286,7 @@ export const guideText = defineText({
           },
           {
             name: 'Who owes what',
-            text: '**PAID**: ask for nothing. **TO PAY**: take this amount at your till. **CARD TO CHARGE**: nothing is paid until you weigh. The app never learns what your till took.',
+            text: '**PAID**: ask for nothing. **TO PAY**: take this amount at your till. **CARD** or **CARD TO CHARGE**: nothing is paid until you weigh. The app never learns what your till took.',
           },
           {
             name: 'Handing over',
@@ -340,7 +340,7 @@ export const guideText = defineText({
           },
           {
             name: 'Limiting quantities',
-            text: '**Limited quantities** count over all those dates (60 capons), **Daily quantities** over each day (12 roast chickens). Online and telephone orders share them. Only the shop can go past a limit.',
+            text: '**Limited quantities** count over all those dates (60 capons). **Slots › Daily quantities**, under the usual week, count over each day (12 roast chickens). Online and telephone orders share them. Only the shop can go past a limit.',
           },
           {
             name: 'The card',
