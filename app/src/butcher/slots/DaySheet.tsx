@@ -72,7 +72,7 @@ export function DaySheet({
   const say = useText(scheduleText).day;
   const format = useFormats();
   const common = useText(basicText);
-  const timeWidth = useTextWidth()(100);
+  const textWidth = useTextWidth();
   const asTyped = ({ start, end, capacity, ...rest }: Period): v.InferInput<typeof TypedPeriod> => ({
     ...rest,
     start: format.time(start),
@@ -125,7 +125,7 @@ export function DaySheet({
           <Stack key={id} role="group" aria-label={say.period(index + 1)}>
             <Row gap="s" top wrap>
               {(['start', 'end'] as const).map((edge) => (
-                <Stack key={edge} basis={timeWidth}>
+                <Stack key={edge} basis={textWidth(100)}>
                   <FormField
                     control={control}
                     name={`periods.${index}.${edge}`}
@@ -145,16 +145,20 @@ export function DaySheet({
               />
             </Row>
             {pace && (
-              <>
-                <SlotLength control={control} name={`periods.${index}.lengthMin`} />
-                <FormField
-                  control={control}
-                  name={`periods.${index}.capacity`}
-                  label={say.capacity}
-                  inputMode="numeric"
-                  selectTextOnFocus
-                />
-              </>
+              <Row gap="s" wrap style={{ alignItems: 'flex-end' }}>
+                <Stack basis={textWidth(170)}>
+                  <SlotLength control={control} name={`periods.${index}.lengthMin`} />
+                </Stack>
+                <Stack basis={textWidth(130)}>
+                  <FormField
+                    control={control}
+                    name={`periods.${index}.capacity`}
+                    label={say.capacity}
+                    inputMode="numeric"
+                    selectTextOnFocus
+                  />
+                </Stack>
+              </Row>
             )}
           </Stack>
         ))}

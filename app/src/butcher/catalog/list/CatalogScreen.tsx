@@ -38,15 +38,14 @@ export function CatalogScreen(): ReactNode {
       wide
       scrolls={false}
       actions={
-        <>
-          {reading.data && hasItems(reading.data) && (
-            <>
-              <HeaderButton {...importing} />
-              <CatalogTools catalog={reading.data} />
-            </>
-          )}
-          {isTablet && newProduct}
-        </>
+        reading.data &&
+        hasItems(reading.data) && (
+          <>
+            <HeaderButton {...importing} />
+            <CatalogTools catalog={reading.data} />
+            {isTablet && newProduct}
+          </>
+        )
       }
       footer={
         isTablet ? (
@@ -66,6 +65,7 @@ export function CatalogScreen(): ReactNode {
           ) : (
             <ScrollView {...SCREEN_LIST}>
               <Empty glyph={Beef} {...say.empty}>
+                {isTablet && newProduct}
                 <Button {...importing} look="outline" />
                 <NewBox />
               </Empty>
