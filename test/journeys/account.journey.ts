@@ -108,10 +108,10 @@ test('accessibility: the account of a visitor and of an owner, in French', async
     phone: '06 12 34 56 78',
   });
   const page = await open(shop.owner, '/counter/account', { ...FRENCH, ...TABLET });
-  await expect(button(page, 'Passer côté client')).toBeVisible();
+  await expect(button(page, /^Passer côté client/)).toBeVisible();
   await inspect(page, 'account-counter');
   await page.setViewportSize({ width: 390, height: 844 });
-  await tap(page, 'Passer côté client');
+  await tap(page, /^Passer côté client/);
   await openTab(page, 'Compte');
   await expect(button(page, /^Passer au comptoir/)).toBeVisible();
   await inspect(page, 'account');

@@ -38,6 +38,8 @@ interface OrderSearch {
   clear: () => void;
 }
 
+const hasLetters = (query: string): boolean => /\p{L}/u.test(query);
+
 function matchesOn({ orders }: Board, query: string): OrderSummary[] {
   const number = orderNumberIn(query);
   const matches = matcherFor(query);
@@ -62,7 +64,7 @@ function useCustomerSearch(board: Board, query: string, hasPaused: boolean): Lis
     };
   return {
     orders: data.orders,
-    empty: say.nothingFound,
+    empty: hasLetters(query) ? say.noSuchCustomer : say.nothingFound,
     header: data.hasOlder ? <Text variant="detail">{say.hasOlder}</Text> : undefined,
   };
 }
@@ -158,7 +160,7 @@ export function useOrderSearch(board: Board): OrderSearch {
           header: (
             <Stack gap="s">
               {isUntriedCode && <Button label={say.codes.use} writes onPress={() => reader.read(query)} />}
-              {(subject === 'product' || /\p{L}/u.test(query)) && (
+              {(subject === 'product' || hasLetters(query)) && (
                 <Segments label={say.search} options={subjects} value={subject} onChange={setSubject} />
               )}
               {header}

@@ -61,7 +61,7 @@ function Standing({ account, children }: { account: PaymentAccount; children: Re
         </Card>
       )}
       {children}
-      {status === 'closed' && <ContactOperator />}
+      {status === 'closed' && <ContactOperator look="main" />}
       {status === 'active' && dashboardUrl !== null && (
         <Button label={say.dashboard} look="outline" onPress={() => openLink(dashboardUrl, language)} />
       )}

@@ -6,7 +6,7 @@ import { useWrite } from '../../api/hooks';
 import { useServiceInfo } from '../../api/service-info';
 import { useLanguage, useText } from '../../device/language';
 import { useWorkplace } from '../../navigation/workplace';
-import { Button } from '../../ui/Button';
+import { Button, type ButtonProps } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { openLink } from '../../ui/other-apps';
 import { Failure } from '../../ui/states';
@@ -22,12 +22,12 @@ function reasonForNoOrders({ status, paused, awaitsPaymentAccount, stepsLeft }: 
   return stepsLeft.includes('slots') ? 'noSlots' : null;
 }
 
-export function ContactOperator(): ReactNode {
+export function ContactOperator({ look = 'link' }: Pick<ButtonProps, 'look'>): ReactNode {
   const say = useText(shopStatusText);
   const language = useLanguage();
   const email = useServiceInfo().data?.operator?.contactEmail;
   return (
-    email && <Button label={say.contact} look="link" onPress={() => openLink(`mailto:${email}`, language)} />
+    email && <Button label={say.contact} look={look} onPress={() => openLink(`mailto:${email}`, language)} />
   );
 }
 

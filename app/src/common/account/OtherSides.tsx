@@ -19,7 +19,12 @@ export function OtherSides({ memberships }: { memberships: Membership[] }): Reac
     <Card gap="s" style={{ paddingVertical: space.s }}>
       <Ruled>
         {workplace && (
-          <LinkRow glyph={UserRound} label={say.toCustomerSide} onPress={() => goHome('Customer')} />
+          <LinkRow
+            glyph={UserRound}
+            label={say.toCustomerSide}
+            detail={say.counterFallsSilent}
+            onPress={() => goHome('Customer')}
+          />
         )}
         {memberships
           .filter(({ shopId }) => shopId !== workplace?.shopId)

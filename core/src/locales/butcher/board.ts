@@ -44,6 +44,8 @@ export const boardText = defineText({
     searching: 'Recherche…',
     nothingFound:
       'Aucune commande trouvée. Une ancienne commande en ligne se retrouve par son numéro ou par un produit.',
+    noSuchCustomer:
+      'Aucun client de ce nom. Pour un produit, touchez « Produits ». Une ancienne commande en ligne se retrouve aussi par son numéro.',
     nothingOnBoard:
       'Aucune commande du tableau ne correspond. Les autres, et la recherche par téléphone, demandent une connexion.',
     hasOlder: 'Les plus anciennes ne sont pas affichées : cherchez-les par numéro ou par produit.',
@@ -61,8 +63,8 @@ export const boardText = defineText({
       longest: (days: number) => `Une recherche couvre ${days}\u00a0jours au plus.`,
       count: (count: number) => countFr(count, 'commande'),
       nothingFound: 'Aucune commande de cette période ne contient ce produit.',
-      handedOver: 'Remise au client',
-      notHandedOver: 'Remise non enregistrée',
+      handedOver: 'Retirée par le client',
+      notHandedOver: 'Retrait non enregistré',
       noPhone: 'Pas de numéro de téléphone',
     },
   },
@@ -108,6 +110,8 @@ export const boardText = defineText({
     subjects: { customer: 'Customers', product: 'Products' },
     searching: 'Searching…',
     nothingFound: 'No order found. An old online order can be found by its number or by a product.',
+    noSuchCustomer:
+      'No customer by that name. For a product, tap “Products”. An old online order can also be found by its number.',
     nothingOnBoard: 'No order on the board matches. Others, and a search by phone, need a connection.',
     hasOlder: 'The oldest are not shown: look for them by number or by product.',
     codes: {

@@ -31,7 +31,7 @@ export const paymentsText = defineText({
           text: 'Vos virements, les frais du prestataire et les litiges se trouvent dans votre tableau de bord.',
         },
         closed: {
-          title: 'Compte fermé',
+          title: 'Compte d’encaissement fermé',
           text: 'Ce compte ne peut plus encaisser, et vos clients ne peuvent pas commander. Écrivez-nous.',
         },
       },
@@ -77,7 +77,7 @@ export const paymentsText = defineText({
           text: 'Your payouts, the provider’s fees and any disputes are in your dashboard.',
         },
         closed: {
-          title: 'Account closed',
+          title: 'Payment account closed',
           text: 'This account can no longer take cards, and customers cannot order. Write to us.',
         },
       },

@@ -13,6 +13,7 @@ export const accountText = defineText({
     language: 'Langue',
     toCounter: 'Passer au comptoir',
     toCustomerSide: 'Passer côté client',
+    counterFallsSilent: 'Le tableau des commandes n’y sonne pas.',
     passkeys: 'Clés d’accès',
     passkeysLead:
       'Connectez-vous sans attendre d’e-mail, avec votre empreinte, votre visage ou le code de l’appareil.',
@@ -54,6 +55,7 @@ export const accountText = defineText({
     language: 'Language',
     toCounter: 'Go to the counter',
     toCustomerSide: 'Go to the customer’s side',
+    counterFallsSilent: 'The board does not ring there.',
     passkeys: 'Passkeys',
     passkeysLead:
       'Sign in without waiting for an e-mail, with your fingerprint, your face or the device’s code.',
