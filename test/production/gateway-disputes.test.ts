@@ -1,6 +1,7 @@
 import type { PaymentHistory } from '@butcher/server/ports/payment-gateway';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { around, beforeReply } from '../support/interference.ts';
+import { operate } from '../support/operator.ts';
 import { about, finalize, grams, pieces } from '../support/ordering.ts';
 import { tradeOn } from '../support/provider-test.ts';
 import { PROVIDERS } from '../support/providers.ts';
@@ -143,25 +144,113 @@ describe.each(PROVIDERS)('with %s', (_, start) => {
     });
   });
 
-  test('a refund that a lost dispute stood for lends neither its reason nor its VAT to a later one', async () => {
-    const lines = [grams(shop.beef, 500), pieces(shop.wine, 1)];
-    const order = await finalize(shop, await place({ lines, holdCents: 3048 }), 500);
+  describe('on an order of beef and wine', () => {
+    const BEEF = { refunds: [{ reason: 'Too much fat', cents: 200 }], vat: [{ rate: 550, cents: 200 }] };
+    const WINE = { refunds: [{ reason: 'Broken', cents: 500 }], vat: [{ rate: 2000, cents: 500 }] };
+    let order;
+    beforeEach(async () => {
+      const lines = [grams(shop.beef, 500), pieces(shop.wine, 1)];
+      order = await finalize(shop, await place({ lines, holdCents: 3048 }), 500);
+    });
+
     const refundLine = async ({ id }, amountCents: number, reason: string) =>
       shop.owner.call('refund_order', { ...about(await reread(order)), lineIds: [id], amountCents, reason });
+    const refundBeef = () => refundLine(order.lines[0], 200, 'Too much fat');
+    const refundWine = () => refundLine(order.lines[1], 500, 'Broken');
+    const creditNotes = async () =>
+      Promise.all(
+        (await reread(order)).receipts
+          .slice(1)
+          .map(({ id }) => shop.owner.call('get_receipt', { receiptId: id })),
+      );
+    const refundedByRate = async () => (await takings()).rates.map(({ refundedCents }) => refundedCents);
 
-    await unheard('dispute');
-    await refundLine(order.lines[1], 500, 'Broken');
-    await unheard('win_dispute');
-    await loseAllBut(2150);
-    const { receipts } = await refundLine(order.lines[0], 200, 'Too much fat');
+    /** The voucher and the amount of each row of the accountant's file that names a credit note. */
+    async function creditedRows() {
+      const { csv } = await shop.owner.call('export_takings', {
+        shopId: shop.id,
+        period: 'month',
+        language: 'fr',
+      });
+      const rows = csv.split('\r\n').map((row) => row.replace(/\s/g, ' ').split(';'));
+      return rows.filter((row) => row[4].startsWith('Avoir')).map((row) => `${row[4]}: ${row[6]}`);
+    }
 
-    expect(await books(order)).toEqual(['charged_back', 1950, 1950, 1950]);
-    expect(await shop.owner.call('get_receipt', { receiptId: receipts.at(-1).id })).toMatchObject({
-      totalCents: 200,
-      refunds: [{ reason: 'Too much fat', cents: 200 }],
-      vat: [{ rate: 550, cents: 200 }],
+    /** The bank keeps that much of a dispute. The function returned overturns that. */
+    async function loseOnly(lostCents: number) {
+      await unheard('win_dispute');
+      const restore = around(world.gateway, 'readHistory', async (proceed) => {
+        const history = (await proceed()) as PaymentHistory;
+        const disputes = history.disputes.map((each) => ({
+          ...each,
+          status: 'lost',
+          returnedCents: each.amountCents - lostCents,
+        }));
+        return { ...history, disputes };
+      });
+      onTestFinished(restore);
+      await readAgain();
+      return () => {
+        restore();
+        return readAgain();
+      };
+    }
+
+    test('a refund that a lost dispute stood for keeps its reason and its VAT to itself', async () => {
+      await unheard('dispute');
+      await refundWine();
+      const overturn = await loseOnly(500);
+      await refundBeef();
+      expect(await books(order)).toEqual(['charged_back', 1950, 1950, 1950]);
+      expect([await creditNotes(), await refundedByRate()]).toMatchObject([[BEEF], [200, 0]]);
+
+      await overturn();
+      expect(await books(order)).toEqual(['partly_refunded', 1950, 1950, 1950]);
+      expect(await creditNotes()).toMatchObject([BEEF, WINE]);
+      expect(await refundedByRate()).toEqual([200, 500]);
     });
-    expect((await takings()).rates).toMatchObject([{ refundedCents: 200 }, { refundedCents: 0 }]);
+
+    test('the credit note of a refund that bounced serves that refund alone, whatever a dispute does', async () => {
+      await refundWine();
+      await announced('bounce_refunds');
+      await unheard('dispute');
+      const overturn = await loseOnly(500);
+      await refundBeef();
+      expect(await creditNotes()).toMatchObject([WINE, BEEF]);
+
+      await overturn();
+      expect(await creditNotes()).toMatchObject([WINE, BEEF]);
+      expect(await refundedByRate()).toEqual([200, 500]);
+      expect(await creditedRows()).toEqual([
+        'Avoir n° 1: -5,00',
+        'Avoir n° 1: 5,00',
+        'Avoir n° 2: -2,00',
+        'Avoir n° 1: -5,00',
+      ]);
+    });
+
+    test.each([
+      ['refunding', () => refund(shop, order, 2150)],
+      ['cancelling', () => cancel(order)],
+    ])('%s the rest returns no VAT that a bounced refund’s credit note has', async (_, giveBack) => {
+      await refundWine();
+      await announced('bounce_refunds');
+      await unheard('dispute');
+      await loseOnly(500);
+      await giveBack();
+      expect(await creditNotes()).toMatchObject([WINE, { vat: [{ cents: 1500 }, { cents: 650 }] }]);
+    });
+
+    test('a refund that bounces after a dispute stood for a later one is made again as itself', async () => {
+      await refundWine();
+      await unheard('dispute');
+      await refundBeef();
+      await loseOnly(200);
+      await announced('bounce_refunds');
+      await operate(world, 'Retry a refused refund', { operation: (await stuck())[0].operation });
+      await world.pass(0);
+      expect([await creditNotes(), await refundedByRate()]).toMatchObject([[WINE], [0, 500]]);
+    });
   });
 
   test('an answer that a later one has overtaken undoes nothing', async () => {

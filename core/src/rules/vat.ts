@@ -42,3 +42,9 @@ export function splitOverRates(cents: number, outstanding: readonly VatShare[]):
   );
   return netShares(owing.map(({ rate }, index) => ({ rate, cents: parts[index] ?? 0 })));
 }
+
+/** Brings `shares` up to `cents`, taking what they lack from `spare` in proportion. */
+export function topUp(shares: readonly VatShare[], cents: number, spare: readonly VatShare[]): VatShare[] {
+  const lacking = cents - totalOf(shares);
+  return netShares([...shares, ...(lacking > 0 ? splitOverRates(lacking, spare) : [])]);
+}

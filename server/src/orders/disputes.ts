@@ -1,10 +1,14 @@
 // What a lost dispute gave the customer counts as refunded, so that nobody pays it to them twice.
 import { sum } from '@butcher/core/rules/money';
 import { totalOf } from '@butcher/core/rules/vat';
-import { centsOf, chargedBackCents, ofPayment } from '../payments/ledger.ts';
+import { firstCents, lastCents, sharesIn } from '../payments/grant-parts.ts';
+import { centsOf, chargedBackCents, chargedBackParts, ofPayment } from '../payments/ledger.ts';
 import type { OnPayment } from '../payments/order-payments.ts';
+import type { GrantPart } from '../platform/db/columns.ts';
 import { insertRow, query, updateRow } from '../platform/db/statements.ts';
 import type { Dispute, PaymentHistory } from '../ports/payment-gateway.ts';
+import type { OrderChange } from './model/order-change.ts';
+import { owedCentsOf, unmetParts } from './model/refunds.ts';
 import { acceptReturnedMoney, catchUpOnRefunds, type Books } from './refund-answers.ts';
 
 /** A dispute that is won in part counts as lost, with that part returned. */
@@ -52,31 +56,41 @@ async function announce(
   }
 }
 
-function chargeBack({ payments, change }: Books, payment: OnPayment, amountCents: number): void {
-  if (amountCents <= 0) return;
-  payments.enter({ ...payment, id: null, amountCents }, 'dispute_lost');
-  if (!change) return;
+/** Gives the grants that no refund has to meet any more: the latest, since one may be on its way for the oldest. */
+function chargeBack(change: OrderChange, amountCents: number): GrantPart[] {
   const { order } = change;
   change.update({
     refundedCents: order.refundedCents + amountCents,
     chargedBackCents: order.chargedBackCents + amountCents,
   });
   acceptReturnedMoney(change, 'bank');
+  const unmet = unmetParts(change);
+  return lastCents(Math.min(amountCents, totalOf(sharesIn(unmet)) - owedCentsOf(change.order)), unmet);
 }
 
-/** The money is the shop's again, except where it stood for a refund, which is then owed afresh. */
-function overturn({ payments, change }: Books, payment: OnPayment, amountCents: number): void {
-  if (amountCents <= 0) return;
-  payments.enter({ ...payment, id: null, amountCents }, 'dispute_overturned');
-  if (!change) return;
-  const { order } = change;
-  const grantedCents =
-    order.state === 'cancelled' ? order.takenCents : totalOf(order.refundGrants.flatMap(({ vat }) => vat));
+/** The money is the shop's again, except where it stood for a grant. Gives those, which are owed afresh. */
+function overturn(change: OrderChange, amountCents: number): GrantPart[] {
+  const { order, lock } = change;
+  const grantedCents = order.state === 'cancelled' ? order.takenCents : totalOf(sharesIn(order.refundGrants));
   change.update({
     refundedCents: order.refundedCents - amountCents,
     chargedBackCents: order.chargedBackCents - amountCents,
     refundDueCents: Math.max(grantedCents, order.refundDueCents - amountCents),
   });
+  return firstCents(owedCentsOf(change.order) - owedCentsOf(order), chargedBackParts(lock.payments.ledger));
+}
+
+const VERDICTS = { dispute_lost: chargeBack, dispute_overturned: overturn };
+
+function enterVerdict(
+  { payments, change }: Books,
+  payment: OnPayment,
+  kind: keyof typeof VERDICTS,
+  amountCents: number,
+): void {
+  if (amountCents <= 0) return;
+  const standsFor = change && VERDICTS[kind](change, amountCents);
+  payments.enter({ ...payment, id: null, amountCents }, kind, { standsFor });
 }
 
 /** Learns from the provider's account of a disputed payment, its refunds included. */
@@ -106,7 +120,7 @@ export async function catchUpOnDisputes(
     centsOf(entries, 'capture', 'sale') -
     sum(refunds.map((refund) => (refund.status === 'failed' ? 0 : refund.amountCents)));
   // In this order: a refund may be of money that has come back, and a loss may stand for one that bounced.
-  overturn(books, payment, chargedBackCents(entries) - lostCents - undecidedCents);
+  enterVerdict(books, payment, 'dispute_overturned', chargedBackCents(entries) - lostCents - undecidedCents);
   catchUpOnRefunds(books, payment, refunds);
-  chargeBack(books, payment, Math.min(lostCents, keptCents) - chargedBackCents(entries));
+  enterVerdict(books, payment, 'dispute_lost', Math.min(lostCents, keptCents) - chargedBackCents(entries));
 }

@@ -1,11 +1,10 @@
-import { splitOverRates } from '@butcher/core/rules/vat';
 import { refundableCents } from '../payments/ledger.ts';
 import type { OnPayment, PaymentStep } from '../payments/order-payments.ts';
 import { centsBeingRefunded } from '../payments/reconciler.ts';
 import type { Refund } from '../ports/payment-gateway.ts';
 import type { OrderChange } from './model/order-change.ts';
 import { appliedCentsOf, isPaidInFull } from './model/record.ts';
-import { grantRefund, nextRefundShares, refundableShares, returnSurplus } from './model/refunds.ts';
+import { grantInProportion, nextRefund, returnSurplus } from './model/refunds.ts';
 import { loseHold, settle } from './model/settlement.ts';
 import type { OrderLock } from './model/store.ts';
 
@@ -16,7 +15,7 @@ export interface Books extends OrderLock {
 
 export function recordRefund({ payments, change }: Books, step: PaymentStep): void {
   const { amountCents } = step;
-  payments.enter(step, 'refund', { vat: change && nextRefundShares(change, amountCents) });
+  payments.enter(step, 'refund', change && nextRefund(change, amountCents));
   change?.update({ refundedCents: change.order.refundedCents + amountCents });
   change?.record('refunded', { amountCents });
   change?.notify('refund_issued');
@@ -74,7 +73,7 @@ export function acceptReturnedMoney(change: OrderChange, by: 'shop' | 'bank'): v
   if (isPaidInFull(change.order)) {
     // What a bank takes back is no credit from the shop, and gets no credit note.
     if (by === 'bank') return change.update({ refundDueCents: refundDueCents + amountCents });
-    grantRefund(change, { cause: 'dashboard', vat: splitOverRates(amountCents, refundableShares(change)) });
+    grantInProportion(change, 'dashboard', amountCents);
     change.record('refund_granted', { amountCents });
     return;
   }

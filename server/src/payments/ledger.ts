@@ -1,12 +1,15 @@
 import { sum } from '@butcher/core/rules/money';
 import { netShares, type VatShare } from '@butcher/core/rules/vat';
 import type { Selectable } from 'kysely';
+import type { GrantPart } from '../platform/db/columns.ts';
 import type { Ledger } from '../platform/db/schema.generated.ts';
+import { netParts } from './grant-parts.ts';
 
 export const ENTRY_COLUMNS = [
   'kind',
   'amountCents',
   'vat',
+  'standsFor',
   'paymentRef',
   'paymentAccount',
   'stepId',
@@ -51,3 +54,12 @@ export const takenShares = (entries: Entries): VatShare[] => netShares(sharesOf(
 
 export const refundedShares = (entries: Entries): VatShare[] =>
   netShares(sharesOf(entries, 'refund'), sharesOf(entries, 'refund_failed'));
+
+const partsOf = (entries: Entries, kind: LedgerEntry['kind']): GrantPart[] =>
+  ofKind(entries, kind).flatMap((entry) => entry.standsFor);
+
+export const refundedParts = (entries: Entries): GrantPart[] =>
+  netParts(partsOf(entries, 'refund'), partsOf(entries, 'refund_failed'));
+
+export const chargedBackParts = (entries: Entries): GrantPart[] =>
+  netParts(partsOf(entries, 'dispute_lost'), partsOf(entries, 'dispute_overturned'));

@@ -98,10 +98,10 @@ export class OrderPayments {
   enter(
     cause: OnPayment & { id: string | null; amountCents: number },
     kind: LedgerEntry['kind'],
-    { amountCents = cause.amountCents, vat = [] }: Partial<LedgerEntry> = {},
+    { amountCents = cause.amountCents, vat = [], standsFor = [] }: Partial<LedgerEntry> = {},
   ): void {
     const { id: stepId, paymentRef, paymentAccount } = cause;
-    this.addEntry(cause, { kind, amountCents, vat, paymentRef, paymentAccount, stepId });
+    this.addEntry(cause, { kind, amountCents, vat, standsFor, paymentRef, paymentAccount, stepId });
   }
 
   beginStep({ orderId, customerId, shopId }: Parties, planned: PlannedStep & Partial<Details>): PaymentStep {

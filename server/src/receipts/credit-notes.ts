@@ -1,6 +1,16 @@
-import { allocate, sum } from '@butcher/core/rules/money';
-import { centsAt, taxOf, totalOf, vatIncluded, type VatShare } from '@butcher/core/rules/vat';
-import { sharesToReturn, withStretches } from '../payments/refund-grants.ts';
+import { allocate } from '@butcher/core/rules/money';
+import {
+  centsAt,
+  netShares,
+  splitOverRates,
+  taxOf,
+  topUp,
+  totalOf,
+  vatIncluded,
+  type VatShare,
+} from '@butcher/core/rules/vat';
+import { sharesIn } from '../payments/grant-parts.ts';
+import { refundedParts, refundedShares, type Entries } from '../payments/ledger.ts';
 import type { StoredCredit, RefundGrant } from '../platform/db/columns.ts';
 
 /** The shares of an order's receipts, and of its credit notes so far. */
@@ -15,31 +25,49 @@ function withVat(share: VatShare, { taken, returned }: Billed): VatShare {
   return vatCents === vatIncluded(share) ? share : { ...share, vatCents };
 }
 
-/** What an order's refunds from the `from`th cent to the `to`th were for. */
-function refundsBetween(from: number, to: number, grants: readonly RefundGrant[]): StoredCredit[] {
-  return withStretches(grants).flatMap(({ cause, id: grantId, lines, ...stretch }) => {
-    const cents = Math.min(to, stretch.to) - Math.max(from, stretch.from);
+interface Refunds {
+  entries: Entries;
+  grants: readonly RefundGrant[];
+  /** What the credit notes so far stand for. */
+  credited: readonly StoredCredit[];
+  isCancelled: boolean;
+}
+
+/** What was refunded of each grant and is on no credit note. A refund that bounced keeps its own, for its next try. */
+function uncredited({ entries, grants, credited }: Refunds): Required<StoredCredit>[] {
+  const refunded = refundedParts(entries);
+  return grants.flatMap(({ id: grantId, cause, lines, vat: granted }) => {
+    const isOwn = (each: Pick<StoredCredit, 'grantId'>): boolean => each.grantId === grantId;
+    const vat = netShares(
+      sharesIn(refunded.filter(isOwn)),
+      credited.filter(isOwn).flatMap((credit) => credit.vat ?? splitOverRates(credit.cents, granted)),
+    );
+    const cents = totalOf(vat);
     if (cents <= 0) return [];
     const parts = allocate(
       cents,
       lines.map((line) => line.cents),
     );
     return [
-      { cause, grantId, cents, lines: lines.map((line, index) => ({ ...line, cents: parts[index] ?? 0 })) },
+      {
+        cause,
+        grantId,
+        cents,
+        vat,
+        lines: lines.map((line, index) => ({ ...line, cents: parts[index] ?? 0 })),
+      },
     ];
   });
 }
 
-/** The contents of an order's next credit note. */
-export function creditNoteFor(
-  cents: number,
-  billed: Billed,
-  { grants, isCancelled }: { grants: readonly RefundGrant[]; isCancelled: boolean },
-): { vat: VatShare[]; refunds: StoredCredit[] } {
-  const from = totalOf(billed.returned);
-  const refunds = refundsBetween(from, from + cents, grants);
-  const restCents = cents - sum(refunds.map((refund) => refund.cents));
-  if (isCancelled && restCents > 0)
-    refunds.push({ cause: 'cancellation', grantId: null, cents: restCents, lines: [] });
-  return { refunds, vat: sharesToReturn(cents, grants, billed).map((share) => withVat(share, billed)) };
+/** The contents of an order's next credit note, which are empty if it needs none. */
+export function nextCreditNote(order: Refunds, billed: Billed): { vat: VatShare[]; refunds: StoredCredit[] } {
+  const refunds = uncredited(order);
+  const named = sharesIn(refunds);
+  const unbilled = netShares(refundedShares(order.entries), billed.returned);
+  const vat = topUp(named, totalOf(unbilled), netShares(unbilled, named));
+  const rest = netShares(vat, named);
+  if (order.isCancelled && totalOf(rest) > 0)
+    refunds.push({ cause: 'cancellation', grantId: null, cents: totalOf(rest), vat: rest, lines: [] });
+  return { refunds, vat: vat.map((share) => withVat(share, billed)) };
 }

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import { netShares, totalOf, type VatShare } from '@butcher/core/rules/vat';
-import type { Insertable } from 'kysely';
-import { refundedShares, takenShares, type LedgerEntry } from '../payments/ledger.ts';
+import type { Selectable } from 'kysely';
+import { takenShares, type LedgerEntry } from '../payments/ledger.ts';
 import type { Parties } from '../platform/db/access.ts';
 import type { ReceiptLine } from '../platform/db/columns.ts';
 import type { Transaction } from '../platform/db/database.ts';
@@ -10,7 +10,7 @@ import { firstOrRefuse } from '../platform/db/rows.ts';
 import type { Receipts } from '../platform/db/schema.generated.ts';
 import { query } from '../platform/db/statements.ts';
 import { SELLER_COLUMNS } from '../shops/storefront.ts';
-import { creditNoteFor } from './credit-notes.ts';
+import { nextCreditNote } from './credit-notes.ts';
 
 /** What the money paid for. An order that was cancelled part-paid has nothing to list. */
 interface Goods {
@@ -33,7 +33,9 @@ export async function issueReceipts(
   { entries, goods, now }: { entries: readonly LedgerEntry[]; goods: Goods; now: Date },
 ): Promise<string[]> {
   const [issued, { state, refundGrants: grants, ...seller }] = await Promise.all([
-    tx.run(query.selectFrom('receipts').select(['kind', 'vat']).where('orderId', '=', parties.orderId)),
+    tx.run(
+      query.selectFrom('receipts').select(['kind', 'vat', 'refunds']).where('orderId', '=', parties.orderId),
+    ),
     tx
       .run(
         query
@@ -49,7 +51,7 @@ export async function issueReceipts(
 
   const ids: string[] = [];
   function issue(
-    voucher: Pick<Insertable<Receipts>, 'kind' | 'vat' | 'refunds'>,
+    voucher: Pick<Selectable<Receipts>, 'kind' | 'vat' | 'refunds'>,
     { lines, ...amounts }: Goods,
   ): void {
     const id = randomUUID();
@@ -71,17 +73,17 @@ export async function issueReceipts(
 
   const vat = netShares(takenShares(entries), billed('receipt'));
   // Whatever is taken after the first receipt pays for nothing.
-  if (totalOf(vat) > 0) issue({ kind: 'receipt', vat }, issued.length === 0 ? goods : NO_GOODS);
+  if (totalOf(vat) > 0) issue({ kind: 'receipt', vat, refunds: [] }, issued.length === 0 ? goods : NO_GOODS);
 
-  const [taken, returned] = [billed('receipt'), billed('credit_note')];
-  const cents = totalOf(refundedShares(entries)) - totalOf(returned);
-  if (cents > 0) {
-    const contents = creditNoteFor(
-      cents,
-      { taken, returned },
-      { grants, isCancelled: state === 'cancelled' },
-    );
-    issue({ kind: 'credit_note', ...contents }, NO_GOODS);
-  }
+  const contents = nextCreditNote(
+    {
+      entries,
+      grants,
+      credited: issued.flatMap(({ refunds }) => refunds),
+      isCancelled: state === 'cancelled',
+    },
+    { taken: billed('receipt'), returned: billed('credit_note') },
+  );
+  if (totalOf(contents.vat) > 0) issue({ kind: 'credit_note', ...contents }, NO_GOODS);
   return ids;
 }

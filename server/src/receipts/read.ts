@@ -37,8 +37,10 @@ export async function readReceipt(tx: Transaction, receiptId: string): Promise<R
         .where('receipts.id', '=', receiptId),
     )
     .then(firstOrRefuse);
-  const refunds = receipt.refunds.map(({ grantId, ...refund }) => ({
-    ...refund,
+  const refunds = receipt.refunds.map(({ grantId, cause, cents, lines }) => ({
+    cause,
+    cents,
+    lines,
     reason: reasons.find(({ id }) => id === grantId)?.note ?? null,
   }));
   return { ...receipt, refunds, issuedAt: parisMoment(receipt.issuedAt) };

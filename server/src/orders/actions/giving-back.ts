@@ -3,7 +3,7 @@ import { ApiError, invalidField } from '@butcher/core/contract/errors';
 import type { RefundedLine } from '@butcher/core/contract/orders';
 import { allocate, sum } from '@butcher/core/rules/money';
 import { refundableOnLine } from '@butcher/core/rules/refunds';
-import { netShares, splitOverRates, totalOf, centsAt, type VatShare } from '@butcher/core/rules/vat';
+import { netShares, topUp, centsAt, type VatShare } from '@butcher/core/rules/vat';
 import type { Handler } from '../../platform/http/handlers.ts';
 import { beginChange, act } from '../act.ts';
 import type { OrderChange } from '../model/order-change.ts';
@@ -47,8 +47,7 @@ function sharesOf(change: OrderChange, lines: RefundedLine[], amountCents: numbe
       cents: Math.max(0, Math.min(cents, centsAt(rate, left))),
     }),
   );
-  const restCents = amountCents - totalOf(named);
-  return netShares([...named, ...(restCents > 0 ? splitOverRates(restCents, netShares(left, named)) : [])]);
+  return topUp(named, amountCents, netShares(left, named));
 }
 
 export const refundOrder: Handler<'refund_order'> = (input, context) =>

@@ -1,8 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { netShares, splitOverRates, totalOf, type VatShare } from '@butcher/core/rules/vat';
-import { refundedShares, takenShares } from '../../payments/ledger.ts';
-import { sharesToReturn } from '../../payments/refund-grants.ts';
-import type { RefundGrant } from '../../platform/db/columns.ts';
+import { netShares, splitOverRates, topUp, totalOf, type VatShare } from '@butcher/core/rules/vat';
+import { firstCents, lastCents, netParts, sharesIn } from '../../payments/grant-parts.ts';
+import {
+  chargedBackParts,
+  refundedParts,
+  refundedShares,
+  takenShares,
+  type LedgerEntry,
+} from '../../payments/ledger.ts';
+import type { GrantPart, RefundGrant } from '../../platform/db/columns.ts';
 import type { OrderChange } from './order-change.ts';
 
 /** What was taken and counts toward the price, by VAT rate. */
@@ -12,21 +18,32 @@ export const paidShares = ({ order, lock }: OrderChange): VatShare[] =>
     order.refundGrants.flatMap(({ cause, vat }) => (cause === 'surplus' ? vat : [])),
   );
 
-export const nextRefundShares = ({ order, lock }: OrderChange, cents: number): VatShare[] =>
-  sharesToReturn(cents, order.refundGrants, {
-    taken: takenShares(lock.payments.ledger),
-    returned: refundedShares(lock.payments.ledger),
-  });
-
-/** What has gone back or is to, by VAT rate. */
-function dueShares(change: OrderChange): VatShare[] {
-  const { order, lock } = change;
-  const owed = nextRefundShares(change, order.refundDueCents - order.refundedCents);
-  return netShares([...refundedShares(lock.payments.ledger), ...owed]);
+/** What the ledger names no refund and no lost dispute for, oldest first. */
+export function unmetParts({ order, lock }: OrderChange): GrantPart[] {
+  const { ledger } = lock.payments;
+  const granted = order.refundGrants.map(({ id, vat }) => ({ grantId: id, vat }));
+  return netParts(granted, [...refundedParts(ledger), ...chargedBackParts(ledger)]);
 }
 
-export const refundableShares = (change: OrderChange): VatShare[] =>
-  netShares(takenShares(change.lock.payments.ledger), dueShares(change));
+export const owedCentsOf = (order: OrderChange['order']): number =>
+  order.refundDueCents - order.refundedCents;
+
+/** Older entries name no grant, so what they met looks unmet. It comes first, and is left out. */
+const owedParts = (change: OrderChange): GrantPart[] =>
+  lastCents(owedCentsOf(change.order), unmetParts(change));
+
+/** What has not been refunded and no grant claims, by VAT rate. */
+export function refundableShares(change: OrderChange): VatShare[] {
+  const { ledger } = change.lock.payments;
+  const claimed = sharesIn([...owedParts(change), ...chargedBackParts(ledger)]);
+  return netShares(takenShares(ledger), [...refundedShares(ledger), ...claimed]);
+}
+
+/** The next `cents` to go back meet the oldest grants. What none accounts for is split in proportion. */
+export function nextRefund(change: OrderChange, cents: number): Pick<LedgerEntry, 'standsFor' | 'vat'> {
+  const standsFor = firstCents(cents, owedParts(change));
+  return { standsFor, vat: topUp(sharesIn(standsFor), cents, refundableShares(change)) };
+}
 
 /** Says that money is to go back, and what for. The reconciler sends it. */
 export function grantRefund(
@@ -35,12 +52,16 @@ export function grantRefund(
 ): void {
   const { refundDueCents, surplusCents, refundGrants } = change.order;
   const cents = totalOf(grant.vat);
-  const dueAfter = netShares([...dueShares(change), ...grant.vat]);
   change.revise({
     refundDueCents: refundDueCents + cents,
     surplusCents: surplusCents + (grant.cause === 'surplus' ? cents : 0),
-    refundGrants: [...refundGrants, { id: randomUUID(), lines: [], ...grant, dueAfter }],
+    refundGrants: [...refundGrants, { id: randomUUID(), lines: [], ...grant }],
   });
+}
+
+/** Grants an amount that names no line. */
+export function grantInProportion(change: OrderChange, cause: RefundGrant['cause'], cents: number): void {
+  if (cents > 0) grantRefund(change, { cause, vat: splitOverRates(cents, refundableShares(change)) });
 }
 
 /** Gives back that much of `from`, which was taken but pays for nothing. */

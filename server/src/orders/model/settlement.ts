@@ -3,7 +3,7 @@ import { shortfallOf } from '@butcher/core/rules/pricing';
 import { splitOverRates, netShares, type VatShare } from '@butcher/core/rules/vat';
 import type { OrderChange } from './order-change.ts';
 import { appliedCentsOf, dueCentsOf, hasOpenSupplement, isPaidInFull, liveHoldCents } from './record.ts';
-import { paidShares, returnSurplus } from './refunds.ts';
+import { grantInProportion, paidShares, returnSurplus } from './refunds.ts';
 
 /** The final amount that is not yet taken, by VAT rate. */
 const unpaidShares = (change: OrderChange): VatShare[] =>
@@ -68,6 +68,7 @@ function closeAccounts(change: OrderChange): void {
       kind: 'waiver',
       amountCents: waivedCents,
       vat,
+      standsFor: [],
       ...noPayment,
     });
   }
@@ -104,7 +105,8 @@ export function settle(change: OrderChange): void {
 /** Never waits for the gateway: it only says where the money should be, and the money follows. */
 export function cancel(change: OrderChange, why: Partial<Pick<OrderEvent, 'note' | 'cause'>>): void {
   change.moveTo('cancelled', why);
-  change.update({ holdExpiresAt: null, refundDueCents: change.order.takenCents, unseenSince: null });
+  change.update({ holdExpiresAt: null, unseenSince: null });
+  grantInProportion(change, 'cancellation', change.order.takenCents - change.order.refundDueCents);
   if (!isPaidInFull(change.order)) change.update({ waivedCents: 0, tillCents: 0 });
   if (hasOpenSupplement(change.order)) change.update({ supplementCents: null, supplementStatus: null });
   change.notify('order_cancelled');

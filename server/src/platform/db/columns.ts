@@ -18,16 +18,22 @@ import type { Generated, GeneratedAlways } from 'kysely';
 
 export type ReceiptLine = Receipt['lines'][number];
 
+/** Money that is to go back, and what for. */
 export interface RefundGrant {
   id: string;
-  cause: Exclude<CreditedRefund['cause'], 'cancellation'>;
+  cause: CreditedRefund['cause'];
   lines: RefundedLine[];
   vat: VatShare[];
-  /** All that the order was to give back once this was granted. */
-  dueAfter: VatShare[];
 }
 
-export type StoredCredit = Omit<CreditedRefund, 'reason'> & { grantId: string | null };
+/** Some or all of one grant. */
+export interface GrantPart {
+  grantId: string;
+  vat: VatShare[];
+}
+
+/** Older credit notes have no `vat` here. */
+export type StoredCredit = Omit<CreditedRefund, 'reason'> & { grantId: string | null; vat?: VatShare[] };
 
 /** Keyed by table and column, as SQL spells them. */
 export interface Columns {
@@ -98,6 +104,7 @@ export interface Columns {
     | 'dispute_lost'
     | 'dispute_overturned';
   'ledger.vat': VatShare[];
+  'ledger.stands_for': Generated<GrantPart[]>;
   'receipts.kind': 'receipt' | 'credit_note';
   'receipts.vat': VatShare[];
   'receipts.refunds': Generated<StoredCredit[]>;

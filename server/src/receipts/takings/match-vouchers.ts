@@ -1,12 +1,12 @@
 import type { Receipt } from '@butcher/core/contract/receipts';
+import { sum } from '@butcher/core/rules/money';
 import { netShares, taxOf, totalOf, type VatShare } from '@butcher/core/rules/vat';
+import type { LedgerEntry } from '../../payments/ledger.ts';
+import type { StoredCredit } from '../../platform/db/columns.ts';
 
-export type Voucher = Pick<Receipt, 'kind' | 'number' | 'vat'>;
+export type Voucher = Pick<Receipt, 'kind' | 'number' | 'vat'> & { refunds: StoredCredit[] };
 
-interface Entry {
-  stepId: string | null;
-  vat: VatShare[];
-}
+type Entry = Pick<LedgerEntry, 'stepId' | 'vat' | 'standsFor'>;
 
 export interface Matched {
   /** The amount by rate, VAT included. Negative for an entry that undoes another. */
@@ -17,16 +17,37 @@ export interface Matched {
   vouchers: Voucher[];
 }
 
-/** Spreads an amount over what each voucher still awaits, oldest first. */
-function spread(cents: number, awaited: ReadonlyMap<Voucher, number>): Map<Voucher, number> {
-  const parts = new Map<Voucher, number>();
-  let left = cents;
-  for (const [voucher, room] of awaited) {
-    const part = Math.min(left, room);
-    if (part > 0) parts.set(voucher, part);
-    left -= part;
+/** The cents that a voucher still awaits for one grant, or for none. */
+interface Claim {
+  voucher: Voucher;
+  grantId: string | null;
+  cents: number;
+}
+
+const claimsOf = (voucher: Voucher): Claim[] => [
+  ...voucher.refunds.map(({ grantId, cents }) => ({ voucher, grantId, cents })),
+  { voucher, grantId: null, cents: totalOf(voucher.vat) - sum(voucher.refunds.map(({ cents }) => cents)) },
+];
+
+/** Takes an entry off the claims of the grants that it names, and the rest of it off the oldest. Gives what each got. */
+function meetClaims({ vat, standsFor }: Entry, claims: readonly Claim[]): [Claim, number][] {
+  const met: [Claim, number][] = [];
+  function spread(cents: number, over: readonly Claim[]): void {
+    let left = cents;
+    for (const claim of over) {
+      const part = Math.min(left, claim.cents);
+      if (part > 0) met.push([claim, part]);
+      claim.cents -= part;
+      left -= part;
+    }
   }
-  return parts;
+  for (const part of standsFor)
+    spread(
+      totalOf(part.vat),
+      claims.filter(({ grantId }) => grantId === part.grantId),
+    );
+  spread(totalOf(vat) - sum(met.map(([, cents]) => cents)), claims);
+  return met;
 }
 
 /**
@@ -40,25 +61,26 @@ export function matchVouchers<Each extends Entry>(
   entries: readonly Each[],
   vouchers: readonly Voucher[],
 ): (Each & Matched)[] {
-  const awaited = new Map(vouchers.map((voucher) => [voucher, totalOf(voucher.vat)]));
-  const partsByStep = new Map<string | null, Map<Voucher, number>>();
+  const claims = vouchers.flatMap(claimsOf);
+  const metByStep = new Map<string | null, [Claim, number][]>();
+  const isSettled = (voucher: Voucher): boolean =>
+    claims.every((claim) => claim.voucher !== voucher || claim.cents === 0);
   let moved: VatShare[] = [];
   let taxed: VatShare[] = [];
 
   return entries.map((entry) => {
-    const undone = partsByStep.get(entry.stepId);
-    const parts = undone ?? spread(totalOf(entry.vat), awaited);
-    partsByStep.set(entry.stepId, parts);
-    for (const [voucher, part] of parts) {
-      awaited.set(voucher, (awaited.get(voucher) ?? 0) + (undone ? part : -part));
-    }
+    const undone = metByStep.get(entry.stepId);
+    for (const [claim, cents] of undone ?? []) claim.cents += cents;
+    const met = undone ?? meetClaims(entry, claims);
+    metByStep.set(entry.stepId, met);
 
     const shares = undone ? netShares([], entry.vat) : entry.vat;
     moved = netShares([...moved, ...shares]);
-    const settled = vouchers.filter((voucher) => awaited.get(voucher) === 0).flatMap(({ vat }) => vat);
+    const settled = vouchers.filter(isSettled).flatMap(({ vat }) => vat);
     const taxSoFar = taxOf([...settled, ...netShares(moved, settled)]);
     const tax = netShares(taxSoFar, taxed);
     taxed = taxSoFar;
-    return { ...entry, shares, tax, vouchers: [...parts.keys()] };
+    const own = vouchers.filter((voucher) => met.some(([claim]) => claim.voucher === voucher));
+    return { ...entry, shares, tax, vouchers: own };
   });
 }

@@ -52,7 +52,7 @@ export async function readMovements(tx: Transaction, shopId: string, span: Span)
     tx.run(
       query
         .selectFrom('ledger')
-        .select(['id', 'orderId', 'kind', 'amountCents', 'vat', 'stepId', 'createdAt'])
+        .select(['id', 'orderId', 'kind', 'amountCents', 'vat', 'standsFor', 'stepId', 'createdAt'])
         .where(isOfSpan)
         .where(MOVES_MONEY)
         .$narrowType<Pick<Movement, 'kind'>>()
@@ -61,7 +61,7 @@ export async function readMovements(tx: Transaction, shopId: string, span: Span)
     tx.run(
       query
         .selectFrom('receipts')
-        .select(['orderId', 'kind', 'number', 'vat'])
+        .select(['orderId', 'kind', 'number', 'vat', 'refunds'])
         .where(isOfSpan)
         .orderBy('number'),
     ),
