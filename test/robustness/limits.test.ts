@@ -10,7 +10,7 @@ import { MINUTE } from '@butcher/server/platform/time/durations';
 import { describe, expect, onTestFinished } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
 import { tally } from '../support/callers.ts';
-import { freeSlots, grams, prepareCheckout, sendRequest } from '../support/ordering.ts';
+import { freeSlots, grams, orderOf, prepareCheckout, sendRequest } from '../support/ordering.ts';
 import { codeMailedTo } from '../support/people.ts';
 import { openShop } from '../support/shops.ts';
 import { listenAs } from '../support/sockets.ts';
@@ -103,6 +103,25 @@ test('sending them all at once gets no more checkouts', async ({ shop, customer 
 test('a customer can leave 30 card pages unused', async ({ shop, customer }) => {
   const open = () => customer.call('open_payment_session', { shopId: shop.id, amountCents: 1000 });
   expect(await untilRefused(open)).toEqual([30, 'rate_limited']);
+});
+
+test('card pages that end in a refusal count only toward 120 in all', async ({ world, customer }) => {
+  const shop = await openShop(world, { capacity: 1 });
+  const checkout = await prepareCheckout(customer, shop);
+  const { id: orderId } = orderOf(await customer.call('create_order', checkout));
+  const open = (purpose?) =>
+    customer.call('open_payment_session', { shopId: shop.id, amountCents: 1725, ...purpose });
+  async function payForFullSlot() {
+    const payment = { ...checkout.payment, sessionId: (await open()).sessionId };
+    return customer.call('create_order', { ...checkout, draftId: randomUUID(), payment });
+  }
+  const codesOf = async (length, call) => new Set(await Array.fromAsync({ length }, () => codeOf(call())));
+
+  expect(await codesOf(31, payForFullSlot)).toEqual(new Set(['slot_full']));
+  await shop.owner.call('block_customer', { orderId });
+  expect(await codesOf(79, () => open({ isForNewTerms: true }))).toEqual(new Set(['customer_blocked']));
+  expect(await untilRefused(() => open())).toEqual([10, 'rate_limited']);
+  expect(await world.paymentsAt(shop)).toHaveLength(1);
 });
 
 test('a person has 20 sockets, and a frame over 1 kB closes one', async ({ world, customer }) => {

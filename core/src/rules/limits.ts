@@ -17,6 +17,8 @@ export const LIMITS = {
   openRequests: 3,
   unfinishedCheckouts: 3,
   unusedPaymentSessions: 30,
+  /** With those whose payment was turned away before any bank was asked. */
+  unusedPaymentSessionsInAll: 120,
   piecesByStaff: 999,
   /** For a customer, special days apart. A hold lasts no longer. */
   daysAhead: 7,

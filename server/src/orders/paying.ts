@@ -6,7 +6,7 @@ import { isFarAhead } from '@butcher/core/rules/late-hold';
 import { estimateOf, holdFor } from '@butcher/core/rules/pricing';
 import { admitCard, admitNewOrder, countDecline, readConduct } from '../admission/guards.ts';
 import { isCharge, type PaymentStep } from '../payments/order-payments.ts';
-import { spendSession } from '../payments/sessions.ts';
+import { excuseSession, spendSession } from '../payments/sessions.ts';
 import type { Context } from '../platform/http/handlers.ts';
 import { holdPlace } from '../slots/bookings.ts';
 import { pastChallenge } from './challenges.ts';
@@ -61,7 +61,7 @@ export async function payByCard(context: Context, call: PayingCall, price: Prici
   const { orderId } = call;
   const { step, isForOtherTerms } = await pastChallenge(context, { ...call, side: 'customer' }, () =>
     beginCharge(context, call, price),
-  );
+  ).catch((error: unknown) => excuseSession(context, call.payment.sessionId, error));
   const { status, failure, actionUrl } = step.endedAt ? step : await sendStep(context, step);
   if (failure?.code === 'payment_declined' && !step.endedAt) await countDecline(context);
   if (failure) throw new ApiError(failure.code, failure);

@@ -12,7 +12,7 @@ import {
 } from '../admission/guards.ts';
 import type { Transaction } from '../platform/db/database.ts';
 import type { PaymentSessions } from '../platform/db/schema.generated.ts';
-import { precompile, query } from '../platform/db/statements.ts';
+import { precompile, query, updateRow } from '../platform/db/statements.ts';
 import type { Context } from '../platform/http/handlers.ts';
 import { after, HOUR, SECOND } from '../platform/time/durations.ts';
 import { takesCards } from '../shops/storefront.ts';
@@ -25,7 +25,7 @@ const sessionLanguage = sql<Language>`coalesce(
   payment_sessions.language, (select language from profiles where id = app.user_id())
 )`.as('language');
 
-const insertSession = precompile((session: Selectable<PaymentSessions> & Inquiry) =>
+const insertSession = precompile((session: Omit<Selectable<PaymentSessions>, 'isExcused'> & Inquiry) =>
   query
     .with('opened', (cte) =>
       cte
@@ -34,8 +34,10 @@ const insertSession = precompile((session: Selectable<PaymentSessions> & Inquiry
         .expression(
           sql`select ${session.id}, ${session.customerId}, id, ${session.kind}, ${session.amountCents},
                 ${session.language}, ${session.expiresAt}
-              from shops where id = ${session.shopId} and ${sql.lit(LIMITS.unusedPaymentSessions)} > (
-                select count(*) from payment_sessions where customer_id = app.user_id() and expires_at > ${session.now}
+              from shops where id = ${session.shopId} and (
+                select count(*) filter (where not is_excused) < ${sql.lit(LIMITS.unusedPaymentSessions)}
+                  and count(*) < ${sql.lit(LIMITS.unusedPaymentSessionsInAll)}
+                from payment_sessions where customer_id = app.user_id() and expires_at > ${session.now}
               )`,
         )
         .returning(sessionLanguage),
@@ -63,15 +65,26 @@ export async function openSession(
   const expiresAt = after(inquiry.now, SESSION_LIFETIME);
   const [payee] = await db.asClerk(caller).run(insertSession({ ...inquiry, ...session, id: key, expiresAt }));
   if (!payee) throw new ApiError('shop_unavailable');
-  admit(payee);
-  const { paymentAccount, openedIn } = payee;
-  if (!takesCards(payee, gateway)) throw new ApiError('shop_paused');
-  if (!openedIn) throw new ApiError('rate_limited', { retryAfterSeconds: SESSION_LIFETIME / SECOND });
-  const { url } = await orUnavailable(
-    context,
-    gateway.openSession({ ...session, key, paymentAccount, language: openedIn }),
-  );
-  return { sessionId: key, url };
+  try {
+    admit(payee);
+    const { paymentAccount, openedIn } = payee;
+    if (!takesCards(payee, gateway)) throw new ApiError('shop_paused');
+    if (!openedIn) throw new ApiError('rate_limited', { retryAfterSeconds: SESSION_LIFETIME / SECOND });
+    const { url } = await orUnavailable(
+      context,
+      gateway.openSession({ ...session, key, paymentAccount, language: openedIn }),
+    );
+    return { sessionId: key, url };
+  } catch (error) {
+    return excuseSession(context, key, error);
+  }
+}
+
+/** Passes on an error. If it is a refusal, which no bank has heard of, the session is not held against its customer. */
+export async function excuseSession({ db, caller }: Context, id: string, error: unknown): Promise<never> {
+  if (error instanceof ApiError)
+    await db.asClerk(caller).run(updateRow('paymentSessions', { id }, { isExcused: true }));
+  throw error;
 }
 
 type SpentSession = Pick<PaymentStep, 'shopId' | 'kind' | 'amountCents' | 'language' | 'paymentAccount'>;

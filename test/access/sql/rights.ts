@@ -86,7 +86,7 @@ export const SUBJECTS: Subject[] = [
   {
     table: 'payment_sessions',
     where: 'customer_id = :customer',
-    clerk: { select: CUSTOMER, insert: CUSTOMER, delete: CUSTOMER },
+    clerk: { select: CUSTOMER, insert: CUSTOMER, update: CUSTOMER, delete: CUSTOMER },
   },
 
   {
