@@ -9,6 +9,7 @@ export const isOpen = (state: OrderState): boolean => !CLOSED_STATES.some((close
 /** An uncollected order is closed, but its code still works. */
 export const isToCollect = (state: OrderState): boolean => isOpen(state) || state === 'uncollected';
 
+export const isCalledOff = (state: OrderState): boolean => state === 'cancelled' || state === 'declined';
 export const isUnpaid = (state: OrderState): boolean => UNPAID_STATES.some((unpaid) => unpaid === state);
 
 export const NEXT_STATES: Record<OrderState, readonly OrderState[]> = {

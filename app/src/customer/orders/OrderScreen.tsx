@@ -3,7 +3,7 @@ import type { Order, OrderAction } from '@butcher/core/contract/orders';
 import { orderText } from '@butcher/core/locales/common/order';
 import { checkoutText } from '@butcher/core/locales/customer/checkout';
 import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
-import { isOpen } from '@butcher/core/rules/order-states';
+import { isCalledOff, isOpen } from '@butcher/core/rules/order-states';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
@@ -24,17 +24,11 @@ import { shownData } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { IfMissingChoice } from '../checkout/IfMissingChoice';
 import { AnswerChange } from './AnswerChange';
-import {
-  ChangeCard,
-  AnswerProposal,
-  AnswerSupplement,
-  PayProposal,
-  ProposalSlot,
-  Refusal,
-  RenewHold,
-} from './OrderActions';
+import { RenewHold, ChangeCard, AnswerSupplement } from './CardActions';
 import { canOrderAgain, OrderAgain } from './OrderAgain';
-import { isCalledOff, PickupTicket } from './PickupTicket';
+import { PickupTicket } from './PickupTicket';
+import { AnswerProposal, ProposalSlot, PayProposal } from './ProposalActions';
+import { RefuseButton } from './RefuseButton';
 import { Standing } from './Standing';
 
 function OrderDetail({ order }: { order: Order }): ReactNode {
@@ -56,7 +50,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
     (can('approve_supplement') && <AnswerSupplement order={order} />) ||
     (mustCall && <CallButton phone={order.shop.phone} look="main" />) ||
     (canOrderAgain(order) && <OrderAgain orderId={order.id} />) ||
-    (isCalledOff(order) && (
+    (isCalledOff(order.state) && (
       <Button
         label={say.requestAgain}
         onPress={() => navigation.navigate('Request', { qrSlug: order.shop.qrSlug })}
@@ -69,7 +63,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
     can('accept_proposal') ||
     can('approve_supplement') ||
     (can('pay_order') && !order.needsNewSlot) ||
-    isCalledOff(order);
+    isCalledOff(order.state);
 
   return (
     <Screen
@@ -98,7 +92,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
         />
       )}
       <ChangeCard order={order} />
-      {!can('decline_proposal') && <Refusal order={order} action="cancel_order" />}
+      {!can('decline_proposal') && <RefuseButton order={order} action="cancel_order" />}
       <Timeline order={order} side="customer" />
       <Rule />
       <Stack gap="none">

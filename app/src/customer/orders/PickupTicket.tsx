@@ -2,6 +2,7 @@ import type { Moment } from '@butcher/core/contract/fields';
 import type { Order } from '@butcher/core/contract/orders';
 import { orderText } from '@butcher/core/locales/common/order';
 import { myOrdersText } from '@butcher/core/locales/customer/my-orders';
+import { isCalledOff } from '@butcher/core/rules/order-states';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -24,8 +25,6 @@ const useStyles = themedStyles(({ colors }) => ({
   notch: { width: 20, height: 20, borderRadius: radius.round, backgroundColor: colors.paper },
   fold: { flex: 1, height: 2, backgroundColor: colors.paper },
 }));
-
-export const isCalledOff = ({ state }: Order): boolean => state === 'cancelled' || state === 'declined';
 
 function PickupCode({ order }: { order: Order }): ReactNode {
   const styles = useStyles();
@@ -79,7 +78,7 @@ export function PickupTicket({ order, slot }: { order: Order; slot: Moment }): R
   return (
     <View style={useStyles().ticket}>
       <PickupCode order={order} />
-      <Pickup slot={slot} shop={order.shop} today={order.today} isCalledOff={isCalledOff(order)} />
+      <Pickup slot={slot} shop={order.shop} today={order.today} isCalledOff={isCalledOff(order.state)} />
       <GettingThere order={order} />
     </View>
   );

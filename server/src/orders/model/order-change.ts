@@ -1,7 +1,7 @@
 import type { NotificationEvent } from '@butcher/core/contract/notifications';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import type { OrderEvent } from '@butcher/core/contract/orders';
-import { NEXT_STATES, type OrderState } from '@butcher/core/rules/order-states';
+import { isCalledOff, NEXT_STATES, type OrderState } from '@butcher/core/rules/order-states';
 import { estimateOf } from '@butcher/core/rules/pricing';
 import { tillAmountsOf } from '@butcher/core/rules/till';
 import { recordNotifications } from '../../notifications/routes.ts';
@@ -78,7 +78,7 @@ export class OrderChange {
     // They were begun for the state that the order has just left.
     for (const step of payments.inFlight.filter(isCharge)) abandonCharge(this.lock, step);
     const { id: orderId, proposedAmendmentId: id } = this.#order;
-    if (state === 'cancelled' || state === 'declined') freeAllPlaces(tx, orderId);
+    if (isCalledOff(state)) freeAllPlaces(tx, orderId);
     // A change that the shop proposed weeks ahead still waits for its answer.
     if (!id || state === 'paid' || state === 'preparing') return;
     decideAmendment(this.lock, { orderId, id }, 'declined', this.lock.actor?.side ?? 'rules');
