@@ -43,7 +43,7 @@ export function useRead<Name extends OperationName>(
   return useQuery({ ...operationQuery(name, input, freshness), subscribed: useIsFocused() });
 }
 
-type NextPage<Name extends OperationName> = (page: OutputOf<Name>) => Partial<InputOf<Name>> | null;
+type PagedRead = 'list_orders' | 'list_messages' | 'list_notifications';
 
 interface PagesQuery<Output> {
   queryKey: [OperationName, unknown, 'pages'];
@@ -53,28 +53,26 @@ interface PagesQuery<Output> {
   meta: Freshness | undefined;
 }
 
-/** `next` gives what to add to the input for the page that follows, or null. */
-export const pagesQuery = <Name extends OperationName>(
+/** Each page's `nextBefore` is the `before` of the one that follows. */
+export const pagesQuery = <Name extends PagedRead>(
   name: Name,
   input: InputOf<Name>,
-  next: NextPage<Name>,
   freshness?: Freshness,
 ): PagesQuery<OutputOf<Name>> => ({
   queryKey: [name, input, 'pages'],
   queryFn: ({ pageParam, signal }) => call(name, { ...input, ...(pageParam as object) }, { signal }),
   initialPageParam: {},
-  getNextPageParam: next,
+  getNextPageParam: ({ nextBefore }) => (nextBefore ? { before: nextBefore } : null),
   meta: freshness,
 });
 
 /** Reads page after page, for a screen. */
-export function useReadPages<Name extends OperationName>(
+export function useReadPages<Name extends PagedRead>(
   name: Name,
   input: InputOf<Name>,
-  next: NextPage<Name>,
   freshness?: Freshness,
 ): UseInfiniteQueryResult<{ pages: OutputOf<Name>[] }> {
-  return useInfiniteQuery({ ...pagesQuery(name, input, next, freshness), subscribed: useIsFocused() });
+  return useInfiniteQuery({ ...pagesQuery(name, input, freshness), subscribed: useIsFocused() });
 }
 
 export type Write<Name extends OperationName> = UseMutationResult<OutputOf<Name>, ApiError, InputOf<Name>>;

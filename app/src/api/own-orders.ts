@@ -12,12 +12,7 @@ import { operationQuery, pagesQuery } from './hooks';
 type Page = OutputOf<'list_orders'>;
 
 const FRESHNESS = { live: true, kept: true };
-const listQuery = pagesQuery(
-  'list_orders',
-  {},
-  ({ nextBefore }) => (nextBefore ? { before: nextBefore } : null),
-  FRESHNESS,
-);
+const listQuery = pagesQuery('list_orders', {}, FRESHNESS);
 
 const listedIn = (pages: Page[]): OrderSummary[] =>
   pages.flatMap(({ orders, olderOpenOrders }) => [...orders, ...olderOpenOrders]);

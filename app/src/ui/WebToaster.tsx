@@ -2,7 +2,7 @@ import { basicText } from '@butcher/core/locales/common/basics';
 import { useEffect, type ReactNode } from 'react';
 import { toast, Toaster } from 'sonner';
 import { useText } from '../device/language';
-import { useTheme } from './theme';
+import { THEMES, useTheme } from './theme';
 import type { ToastOptions } from './toasts';
 
 export interface Toast {
@@ -24,7 +24,7 @@ export function WebToaster({ latest }: { latest: Toast }): ReactNode {
         style: {
           fontSize: '1rem',
           pointerEvents: 'none',
-          background: '#211a17',
+          background: THEMES.light.customer.colors.ink,
           borderColor: colors.outline,
         },
       }}

@@ -4,6 +4,7 @@ import { isSameValue } from '@butcher/core/rules/edits';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
 import { useText } from '../device/language';
+import { useLeaveWhen } from '../navigation/use-leave-when';
 import type { Form } from './form';
 import { Notice } from './Notice';
 
@@ -66,12 +67,9 @@ export function useLostReply<Typed extends FieldValues, Valid>(
     submitted.current = JSON.stringify(getValues());
   }, [submitCount, getValues]);
 
-  const finish = useEffectEvent(() => {
+  useLeaveWhen(wentThrough, () => {
     if (submitted.current === JSON.stringify(getValues())) onSaved();
   });
-  useEffect(() => {
-    if (wentThrough) finish();
-  }, [wentThrough]);
 }
 
 /** Says what another device saved where the person has typed something else. */

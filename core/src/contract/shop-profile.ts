@@ -5,7 +5,7 @@ import { Email, Id, line, Name, Nothing, orBlank, Phone, SeenText } from './fiel
 import type { OperationGroup } from './operation.ts';
 import { PhotoUrl } from './photos.ts';
 import { rule } from './problems.ts';
-import { Position, Seller } from './shops.ts';
+import { FRANCE, Position, Seller } from './shops.ts';
 
 const RegistrationNumber = v.pipe(
   line(1, 40),
@@ -15,10 +15,12 @@ const RegistrationNumber = v.pipe(
   v.check(hasRightCheckDigits, rule('check_digit')),
 );
 
-/** Inside the rectangle around the mainland and Corsica. */
 const Pin = v.pipe(
   Position,
-  v.check(({ lat, lng }) => lat > 41.3 && lat < 51.1 && lng > -5.2 && lng < 9.6, rule('outside_france')),
+  v.check(
+    ({ lat, lng }) => lat > FRANCE.south && lat < FRANCE.north && lng > FRANCE.west && lng < FRANCE.east,
+    rule('outside_france'),
+  ),
 );
 
 /** What a seller must show. A pending shop may leave these for later. */

@@ -15,6 +15,9 @@ const degrees = (limit: number): v.GenericSchema<number> =>
 export const Position = v.object({ lat: degrees(90), lng: degrees(180) });
 export type Position = v.InferOutput<typeof Position>;
 
+/** The rectangle around the mainland and Corsica. */
+export const FRANCE = { south: 41.3, north: 51.1, west: -5.2, east: 9.6 };
+
 /** Who the customer buys from, as shown before paying and on receipts. */
 export const Seller = v.object({
   name: v.string(),

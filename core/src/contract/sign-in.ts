@@ -1,10 +1,11 @@
 import * as v from 'valibot';
+import { DAY_MS } from '../rules/dates.ts';
 import { Email, Id, Language, Name, Nothing, SixDigits, text } from './fields.ts';
 import type { OperationGroup } from './operation.ts';
 import { ShopStatus } from './shops.ts';
 
 /** How long a session lasts without being used. */
-export const SESSION_LIFETIME_MS = 90 * 24 * 3_600_000;
+export const SESSION_LIFETIME_MS = 90 * DAY_MS;
 
 const Role = v.picklist(['customer', 'butcher']);
 

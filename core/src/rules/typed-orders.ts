@@ -1,5 +1,6 @@
 import type { OrderLine } from '../contract/order-lines.ts';
 import type { Order } from '../contract/orders.ts';
+import { offeredAmong } from './choices.ts';
 import { isSameValue } from './edits.ts';
 import { enteredLinesOf, itemFor, staffLineOf, type EnteredLine } from './entered-lines.ts';
 import type { Item } from './items.ts';
@@ -93,9 +94,7 @@ export function repeatLines(
       gone.push(offer.label);
       return [];
     }
-    const choices = item.choices.flatMap(
-      ({ options }) => options.find((each) => line.choices.includes(each)) ?? [],
-    );
+    const choices = offeredAmong(item.choices, line.choices);
     const lost = line.choices.filter((choice) => !choices.includes(choice));
     if (lost.length > 0) gone.push(`${lost.join(', ')} (${item.label})`);
     return { ...line, isKept: false, offer: item, choices };

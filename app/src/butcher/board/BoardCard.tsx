@@ -1,14 +1,13 @@
 import type { OrderStage, OrderSummary } from '@butcher/core/contract/orders';
 import { boardText } from '@butcher/core/locales/butcher/board';
-import { customerNameOf, counterText } from '@butcher/core/locales/butcher/counter';
-import { orderText } from '@butcher/core/locales/common/order';
+import { counterText } from '@butcher/core/locales/butcher/counter';
 import { capitalize } from '@butcher/core/locales/formats';
 import { isToCollect, isUnpaid } from '@butcher/core/rules/order-states';
 import { useNavigation } from '@react-navigation/native';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import { memo, type ReactNode } from 'react';
 import { contentsOf } from '../../common/order/contents';
-import { useLanguage, useFormats, useText } from '../../device/language';
+import { useFormats, useText } from '../../device/language';
 import { Card, Row } from '../../ui/layout';
 import { Badge } from '../../ui/Notice';
 import { Tappable } from '../../ui/Tappable';
@@ -17,6 +16,7 @@ import { radius, space, themedStyles } from '../../ui/theme';
 import { useHasUnsavedWeights } from '../order/draft-weights';
 import { PaymentStamp } from '../order/PaymentStamp';
 import { StatusBadges } from '../order/StatusBadges';
+import { CardTitle } from './CardTitle';
 
 const useStyles = themedStyles(({ colors }) => ({
   whole: { flexGrow: 1 },
@@ -47,10 +47,8 @@ export const BoardCard = memo(function BoardCard({
 }: CardContext & { order: OrderSummary }): ReactNode {
   const styles = useStyles();
   const say = useText(boardText);
-  const { number } = useText(orderText);
   const { weighBy, unsavedWeights } = useText(counterText);
   const hasUnsavedWeights = useHasUnsavedWeights(order.id);
-  const language = useLanguage();
   const format = useFormats();
   const navigation = useNavigation();
   const { slotStart, halfDay, bagPlace, payment } = order;
@@ -58,12 +56,7 @@ export const BoardCard = memo(function BoardCard({
   return (
     <Tappable style={styles.whole} onPress={() => navigation.navigate('CounterOrder', { orderId: order.id })}>
       <Card gap="xs" style={[styles.card, isCompact && styles.compact, !order.seen && styles.unseen]}>
-        <Text variant="strong" numberOfLines={isCompact ? 1 : 2}>
-          <Text variant="strong" color="accent">
-            {number(order.number)}
-          </Text>{' '}
-          {customerNameOf(order, language)}
-        </Text>
+        <CardTitle order={order} numberOfLines={isCompact ? 1 : 2} />
         {(slotStart.date !== listDate || isUnpaid(order.state)) && (
           <Text variant="label">{capitalize(format.day(slotStart.date, today))}</Text>
         )}

@@ -1,7 +1,5 @@
 import type { OrderWithProduct } from '@butcher/core/contract/board';
 import { boardText } from '@butcher/core/locales/butcher/board';
-import { customerNameOf } from '@butcher/core/locales/butcher/counter';
-import { orderText } from '@butcher/core/locales/common/order';
 import { useNavigation } from '@react-navigation/native';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
@@ -13,11 +11,11 @@ import { dial } from '../../ui/other-apps';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { CardTitle } from './CardTitle';
 
 /** Somebody who ordered a product, and the way to reach them. */
 export function BuyerCard({ order }: { order: OrderWithProduct }): ReactNode {
   const say = useText(boardText).byProduct;
-  const { number } = useText(orderText);
   const language = useLanguage();
   const format = useFormats();
   const navigation = useNavigation();
@@ -26,12 +24,7 @@ export function BuyerCard({ order }: { order: OrderWithProduct }): ReactNode {
     <Card gap="xs" style={{ flexGrow: 1, padding: space.m }}>
       <Tappable onPress={() => navigation.navigate('CounterOrder', { orderId: order.id })}>
         <Stack gap="xs">
-          <Text variant="strong">
-            <Text variant="strong" color="accent">
-              {number(order.number)}
-            </Text>{' '}
-            {customerNameOf(order, language)}
-          </Text>
+          <CardTitle order={order} />
           <Text variant="label">{format.date(order.date)}</Text>
           {order.lines.map((line, index) => (
             <Text key={index} variant="detail">

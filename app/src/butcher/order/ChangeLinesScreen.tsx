@@ -6,9 +6,9 @@ import { lineChangeText } from '@butcher/core/locales/common/line-changes';
 import { SIMILAR_MARGIN_PERCENT } from '@butcher/core/rules/consent';
 import { draftedChange, holdsChange } from '@butcher/core/rules/drafted-change';
 import {
+  atTodaysPrices,
   enteredLinesOf,
   estimateOfEntered,
-  itemFor,
   staffLineOf,
   type EnteredLine,
 } from '@butcher/core/rules/entered-lines';
@@ -79,9 +79,9 @@ function Change({ order, onRestart }: { order: Order; onRestart: () => void }): 
   const [consent, setConsent] = useState<Consent>('ask');
   const changing = useOrderWrite('change_lines', 'shop');
 
-  // A new line is sold on the catalog's terms as they are now.
-  const entered = (edited ?? enteredLinesOf(order.lines.filter(({ unavailable }) => !unavailable))).map(
-    (line) => (line.isKept ? line : { ...line, offer: itemFor(line.offer, items) ?? line.offer }),
+  const entered = atTodaysPrices(
+    edited ?? enteredLinesOf(order.lines.filter(({ unavailable }) => !unavailable)),
+    items,
   );
   const { gone, wanted, isChanged, needs } = draftedChange(order, entered);
   const canChange = order.actions.includes('change_lines');

@@ -1,5 +1,6 @@
 import { proposalText } from '@butcher/core/locales/butcher/proposal';
 import { orderText } from '@butcher/core/locales/common/order';
+import type { EnteredLine } from '@butcher/core/rules/entered-lines';
 import { itemIdOf } from '@butcher/core/rules/offers';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -13,12 +14,12 @@ import { Button } from '../../ui/Button';
 import { Card, Ruled } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { FreeLineSheet } from './FreeLineSheet';
-import { newLine, type Proposed } from './proposed-lines';
+import { newLine } from './proposed-lines';
 
 interface ProposalLinesProps {
   qrSlug: string;
-  lines: Proposed[];
-  onChange: (line: Proposed) => void;
+  lines: EnteredLine[];
+  onChange: (line: EnteredLine) => void;
 }
 
 export function ProposalLines({ qrSlug, lines, onChange }: ProposalLinesProps): ReactNode {
@@ -26,8 +27,8 @@ export function ProposalLines({ qrSlug, lines, onChange }: ProposalLinesProps): 
   const { quoted } = useText(orderText);
   const products = useRead('get_shop', { qrSlug }).data?.products;
   const [isPicking, setPicking] = useState(false);
-  const [writing, setWriting] = useState<{ line?: Proposed } | null>(null);
-  const lineOf = (itemId: string): Proposed | undefined =>
+  const [writing, setWriting] = useState<{ line?: EnteredLine } | null>(null);
+  const lineOf = (itemId: string): EnteredLine | undefined =>
     lines.find(({ offer }) => itemIdOf(offer) === itemId);
   return (
     <Card>

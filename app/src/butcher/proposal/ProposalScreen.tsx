@@ -3,7 +3,7 @@ import type { Order } from '@butcher/core/contract/orders';
 import { counterText } from '@butcher/core/locales/butcher/counter';
 import { proposalText } from '@butcher/core/locales/butcher/proposal';
 import { capitalize } from '@butcher/core/locales/formats';
-import { estimateOf, priceLine } from '@butcher/core/rules/pricing';
+import { enteredLinesOf, estimateOfEntered } from '@butcher/core/rules/entered-lines';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import User from 'lucide-react-native/icons/user';
@@ -25,7 +25,7 @@ import { PendingScreen, Screen } from '../../ui/Screen';
 import { Failure, shownData } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { ProposalLines } from './ProposalLines';
-import { proposalLineOf, proposedIn, withLine, wordingIn, wordingOf } from './proposed-lines';
+import { proposalLineOf, withLine, wordingIn, wordingOf } from './proposed-lines';
 
 const NoteForm = v.object({ note: orBlank(Note) });
 
@@ -53,7 +53,7 @@ function Composer({ order }: { order: Order }): ReactNode {
   const navigation = useNavigation();
   // What is written here replaces only a proposal that its writer knows of.
   const [known, setKnown] = useState(order);
-  const [lines, setLines] = useState(() => proposedIn(order));
+  const [lines, setLines] = useState(() => enteredLinesOf(order.lines));
   const {
     control,
     submit,
@@ -80,7 +80,7 @@ function Composer({ order }: { order: Order }): ReactNode {
 
   function takeLatest(): void {
     setKnown(order);
-    setLines(proposedIn(order));
+    setLines(enteredLinesOf(order.lines));
     reset({ note: order.proposalNote ?? '' });
   }
 
@@ -103,10 +103,7 @@ function Composer({ order }: { order: Order }): ReactNode {
     return (
       <>
         {order.slotStart.at !== known.slotStart.at && <Notice tone="warn" text={say.moved(pickup)} />}
-        <Total
-          cents={estimateOf(lines.map(({ offer, quantity }) => priceLine(offer, quantity)))}
-          budgetCents={order.budgetCents}
-        />
+        <Total cents={estimateOfEntered(lines)} budgetCents={order.budgetCents} />
         <Failure error={proposal.error} />
         <Button
           label={say.send}

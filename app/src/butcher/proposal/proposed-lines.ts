@@ -1,23 +1,13 @@
 import type { ProposalLine } from '@butcher/core/contract/counter';
-import type { Offer, OrderLine } from '@butcher/core/contract/order-lines';
+import type { Offer } from '@butcher/core/contract/order-lines';
 import type { Order } from '@butcher/core/contract/orders';
-import { itemIdOf, measureOf, quantityOf } from '@butcher/core/rules/offers';
+import { enteredLinesOf, type EnteredLine } from '@butcher/core/rules/entered-lines';
+import { itemIdOf, measureOf } from '@butcher/core/rules/offers';
 import { randomUUID } from 'expo-crypto';
 
-/** A line of a proposal that is being written. */
-export interface Proposed extends Pick<OrderLine, 'id' | 'choices' | 'note'> {
-  offer: Offer;
-  quantity: number;
-}
-
-export const proposedIn = ({ lines }: Order): Proposed[] =>
-  lines.map((line) => {
-    const { id, choices, note } = line;
-    return { id, choices, note, offer: line, quantity: quantityOf(line) };
-  });
-
-export const newLine = (offer: Offer): Proposed => ({
+export const newLine = (offer: Offer): EnteredLine => ({
   id: randomUUID(),
+  isKept: false,
   offer,
   quantity: 1,
   choices: [],
@@ -25,12 +15,12 @@ export const newLine = (offer: Offer): Proposed => ({
 });
 
 /** Puts a line in its place, or last. One with no quantity goes. */
-export const withLine = (lines: Proposed[], line: Proposed): Proposed[] =>
+export const withLine = (lines: EnteredLine[], line: EnteredLine): EnteredLine[] =>
   [...new Map([...lines, line].map((each) => [each.id, each])).values()].filter(
     ({ quantity }) => quantity > 0,
   );
 
-export function proposalLineOf({ offer, quantity, choices, note }: Proposed): ProposalLine {
+export function proposalLineOf({ offer, quantity, choices, note }: EnteredLine): ProposalLine {
   const itemId = itemIdOf(offer);
   const { label, priceCents, vatRate, allergens } = offer;
   return itemId
@@ -43,4 +33,4 @@ export const wordingOf = (lines: ProposalLine[], note: string | null | undefined
   JSON.stringify([lines, note]);
 
 export const wordingIn = (order: Order): string =>
-  wordingOf(proposedIn(order).map(proposalLineOf), order.proposalNote);
+  wordingOf(enteredLinesOf(order.lines).map(proposalLineOf), order.proposalNote);

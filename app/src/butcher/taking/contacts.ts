@@ -1,6 +1,7 @@
 import { orderBookOperations } from '@butcher/core/contract/order-book';
 import type { Order } from '@butcher/core/contract/orders';
 import { MOST_CONTACTS_FOUND, searchKeyOf, soughtWordsOf } from '@butcher/core/rules/contacts';
+import { DAY_MS } from '@butcher/core/rules/dates';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import * as v from 'valibot';
@@ -10,7 +11,7 @@ import { useSavedOrders } from './saved-orders';
 
 const MOST_REMEMBERED = 150;
 /** A contact that another device erases leaves this one too, even if nobody seeks it again. */
-const REMEMBERED_FOR_MS = 30 * 24 * 3_600_000;
+const REMEMBERED_FOR_MS = 30 * DAY_MS;
 
 const FoundContact = orderBookOperations.find_contacts.output.entries.contacts.item;
 type FoundContact = v.InferOutput<typeof FoundContact>;

@@ -24,12 +24,7 @@ function ChatScreen(conversation: Conversation): ReactNode {
 
   const order = shownData(useOrder(orderId, side));
   const name = order && (side === 'customer' ? order.shop.name : (order.customerName ?? say.deletedCustomer));
-  const reading = useReadPages(
-    'list_messages',
-    { orderId, side },
-    ({ nextBefore }) => (nextBefore ? { before: nextBefore } : null),
-    { live: true, kept: true },
-  );
+  const reading = useReadPages('list_messages', { orderId, side }, { live: true, kept: true });
   const pages = shownData(reading)?.pages;
   // Until the server says otherwise it is open, so that a message can be queued offline.
   const { today, isOpen = true } = pages?.[0] ?? {};

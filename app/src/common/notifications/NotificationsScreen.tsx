@@ -61,12 +61,7 @@ function MarkAllRead({ upTo }: { upTo: number | undefined }): ReactNode {
 
 export function NotificationsScreen(): ReactNode {
   const say = useText(inboxText);
-  const reading = useReadPages(
-    'list_notifications',
-    {},
-    ({ nextBefore }) => (nextBefore ? { before: nextBefore } : null),
-    { live: true, kept: true },
-  );
+  const reading = useReadPages('list_notifications', {}, { live: true, kept: true });
   const newestId = reading.data?.pages[0]?.notifications[0]?.id;
   const hasUnread = reading.data?.pages.some(({ notifications }) => notifications.some(({ read }) => !read));
   return (

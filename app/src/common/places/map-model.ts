@@ -1,4 +1,4 @@
-import type { Position } from '@butcher/core/contract/shops';
+import { FRANCE, type Position } from '@butcher/core/contract/shops';
 
 export interface Pin extends Position {
   id: string;
@@ -19,8 +19,6 @@ export interface MapProps {
   /** Without it, the map fills its parent. */
   height?: number;
 }
-
-const FRANCE = { south: 41.3, north: 51.1, west: -5.2, east: 9.6 };
 
 /** A few streets, so that a single point is not shown from too close. */
 const LEAST_MARGIN_DEGREES = 0.003;

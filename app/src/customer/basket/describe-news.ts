@@ -1,4 +1,4 @@
-import { catalogText } from '@butcher/core/locales/common/catalog';
+import { listAllergens } from '@butcher/core/locales/common/catalog';
 import { basketNewsText } from '@butcher/core/locales/customer/basket-news';
 import { formats } from '@butcher/core/locales/formats';
 import type { Language } from '@butcher/core/locales/text';
@@ -8,11 +8,9 @@ import { aspectsOf, type Aspect, type Change, type Selection } from './selection
 function describeChange({ before, after }: Change, language: Language): string[] {
   const say = basketNewsText[language];
   const format = formats[language];
-  const { allergens, allergensNotStated, noAllergens } = catalogText[language];
   const { label, terms: now } = after;
   const { terms: then } = before;
-  const listed = ({ allergens: keys }: typeof now): string =>
-    keys ? keys.map((key) => allergens[key]).join(', ') || noAllergens : allergensNotStated;
+  const listed = ({ allergens }: typeof now): string => listAllergens(allergens, language);
 
   const sentences: Record<Aspect, () => string | null> = {
     label: () => say.renamed(before.label, label),

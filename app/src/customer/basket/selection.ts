@@ -1,6 +1,7 @@
 import { Allergens, BoxContent } from '@butcher/core/contract/catalog';
 import type { BasketLine, Offer, OrderLine } from '@butcher/core/contract/order-lines';
 import type { Order } from '@butcher/core/contract/orders';
+import { offeredAmong } from '@butcher/core/rules/choices';
 import type { Item } from '@butcher/core/rules/items';
 import { itemIdOf, measureOf, quantityOf, stepOf } from '@butcher/core/rules/offers';
 import { priceLine } from '@butcher/core/rules/pricing';
@@ -117,7 +118,7 @@ const onTermsOf = (item: Item, line: ChosenLine): SeenLine => ({
   ...line,
   ...copyOf(item),
   quantity: nearestQuantity(line, item),
-  choices: item.choices.flatMap(({ options }) => options.find((each) => line.choices.includes(each)) ?? []),
+  choices: offeredAmong(item.choices, line.choices),
 });
 
 export interface PricedLine extends ChosenLine {

@@ -88,11 +88,14 @@ export const catalogText = defineText({
   },
 });
 
-export function describeAllergens(allergens: readonly Allergen[] | null, language: Language): string {
+export function listAllergens(allergens: readonly Allergen[] | null, language: Language): string {
   const say = catalogText[language];
   const listed = allergens?.map((allergen) => say.allergens[allergen]).join(', ') ?? say.allergensNotStated;
-  return say.containing(listed || say.noAllergens);
+  return listed || say.noAllergens;
 }
+
+export const describeAllergens = (allergens: readonly Allergen[] | null, language: Language): string =>
+  catalogText[language].containing(listAllergens(allergens, language));
 
 /** When an item can be had, and by whom: a phrase for each condition that it has. */
 export function describeConditions(
