@@ -37,6 +37,12 @@ test('a shop’s page comes with its first products and all its data, in the bro
   const { body: brief } = await get(`/s/${qrSlug}`);
   expect(brief).toContain(' data-brief>');
   expect(brief).not.toContain('Persillée');
+
+  expect(brief).toContain('Ajouter');
+  await world.sql('update shops set paused = true where id = $1', [id]);
+  const { body: paused } = await get(`/s/${qrSlug}`);
+  expect(paused).toContain('ne prend pas de nouvelles commandes');
+  expect(paused).not.toContain('Ajouter');
 });
 
 test('search engines and shared links get a title, a description, a photo and structured data', async () => {

@@ -177,6 +177,12 @@ test('bad day: the page shows a returning customer’s basket, and keeps its tap
   await page.reload({ waitUntil: 'commit' });
   letAppLoadAlone();
   await expect(page.getByRole('button', { name: /^Panier.*1\sarticle.*9,00\s€/ })).toBeVisible();
+
+  await shop.owner.call('pause_shop', { shopId: shop.id, paused: true });
+  await page.unroute(`**/s/${shop.qrSlug}`);
+  await arrive(page, shop);
+  await expect(page.getByRole('button', { name: /^Moins.*Araignée/ })).toBeVisible();
+  await expect(button(page, /^Ajouter/)).toHaveCount(0);
 });
 
 test('a shop with long descriptions opens without them, and fetches them once', async ({

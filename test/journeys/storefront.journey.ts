@@ -148,7 +148,7 @@ test('a product opens with all about it, and two lines of it differ by their cho
   await expect(sheet(page)).toContainText(/Origin: Bresse.*Alcohol: 18 or over/);
 });
 
-test('bad day: a shop on holiday says when it reopens, before any basket is filled', async ({
+test('bad day: a shop on holiday or paused says so, and lets no basket be filled in vain', async ({
   open,
   world,
   shop,
@@ -161,13 +161,28 @@ test('bad day: a shop on holiday says when it reopens, before any basket is fill
   await closeUntil('2027-01-14');
   const page = await open(null, `/s/${shop.qrSlug}`);
   await expectText(page, 'Closed, reopens Friday 15 January. You can already order for the reopening.');
+  await tap(page, 'Add Bavette');
 
   await closeUntil('2027-01-31');
   await page.goto('/shops');
   await expect(button(page, /^Maison Vernay/)).toContainText('Closed, reopens Monday 1 February');
   await inspect(page, 'shops-holiday');
   await tap(page, /^Maison Vernay/);
-  await expectText(page, 'Closed, reopens Monday 1 February. You will be able to order a week before.');
+  const away = 'Closed, reopens Monday 1 February. You will be able to order from Tuesday 26 January.';
+  await expectText(page, away);
   await expect(button(page, 'Request a proposal')).toBeHidden();
+  await expect(button(page, /^Add /)).toHaveCount(0);
   await inspect(page, 'shop-holiday');
+  await tap(page, /^Basket/);
+  await expect(button(page, 'Choose a pickup time')).toBeDisabled();
+  await expectText(page, away);
+
+  await world.sql('delete from slot_closures');
+  await shop.owner.call('pause_shop', { shopId: shop.id, paused: true });
+  await page.goto(`/s/${shop.qrSlug}`);
+  await tap(page, 'Remove Bavette');
+  await expect(button(page, /^(Add|Remove|Basket) /)).toHaveCount(0);
+  await tap(page, 'See Bavette');
+  await expectText(sheet(page), 'not taking new orders');
+  await expect(button(page, /^Add /)).toHaveCount(0);
 });

@@ -50,11 +50,11 @@ export function basketAfter(wishes: EarlyWish[], shopId: string, items: Item[]):
 }
 
 /** A stepper for each of the item's lines, or else Add. */
-export function steppers(item: Item, lines: ShownLine[], language: Language): Html {
+export function steppers(item: Item, lines: ShownLine[], canOrder: boolean, language: Language): Html {
   return html`${(lines.length > 0 ? lines : [{ quantity: 0, choices: [] }]).map(
     ({ quantity, choices }) =>
       html`<div class="buying ${quantity > 0 && 'chosen'}" data-choices="${JSON.stringify(choices)}">
-        ${priceAndStepper(item, quantity, language)}
+        ${priceAndStepper(item, quantity, canOrder, language)}
         ${choices.length > 0 && html`<p class="label">${choices.join(', ')}</p>`}
       </div>`,
   )}`;

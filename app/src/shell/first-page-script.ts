@@ -3,6 +3,7 @@ import type { OutputOf } from '@butcher/core/contract/operations';
 import { FIRST_PAGE_DATA_ID, FIRST_PAGE_ID } from '@butcher/core/first-page/handover';
 import { boxContents } from '@butcher/core/first-page/stepper';
 import type { Language } from '@butcher/core/locales/text';
+import { canOrderFrom } from '@butcher/core/rules/availability';
 import type { Html } from '@butcher/core/rules/html';
 import { itemsOf, type Item } from '@butcher/core/rules/items';
 import { findLine } from '../customer/basket/selection';
@@ -18,6 +19,7 @@ interface DrawnShop {
   page: HTMLElement;
   shopId: string;
   items: Item[];
+  canOrder: boolean;
 }
 
 function fill(place: Element | null, content: Html | null): void {
@@ -25,7 +27,7 @@ function fill(place: Element | null, content: Html | null): void {
 }
 
 /** Draws the basket, and the row just tapped or else those of all its lines. */
-function draw({ page, shopId, items }: DrawnShop, tappedId?: string): void {
+function draw({ page, shopId, items, canOrder }: DrawnShop, tappedId?: string): void {
   const { lines, isAnotherShops } = basketAfter(earlyWishesAt(shopId), shopId, items);
   const changedIds = tappedId ? [tappedId] : lines.map(({ itemId }) => itemId);
   for (const item of items.filter(({ id }) => changedIds.includes(id))) {
@@ -34,7 +36,7 @@ function draw({ page, shopId, items }: DrawnShop, tappedId?: string): void {
     const ownLines = lines.filter((line) => line.item === item);
     fill(row.querySelector('.contents'), boxContents(item, ownLines[0]?.quantity ?? 0, language));
     row.querySelectorAll('.buying').forEach((buying) => buying.remove());
-    row.insertAdjacentHTML('beforeend', steppers(item, ownLines, language).markup);
+    row.insertAdjacentHTML('beforeend', steppers(item, ownLines, canOrder, language).markup);
   }
   const inBasket = isAnotherShops ? [] : lines;
   fill(page.querySelector('.footer'), inBasket.length > 0 ? basketButton(inBasket, language) : null);
@@ -96,7 +98,8 @@ function markWhileInUse(page: HTMLElement): void {
 
 function bringToLife(page: HTMLElement, data: HTMLElement): void {
   const answer = JSON.parse(data.textContent) as OutputOf<'get_shop'>;
-  const shop = { page, shopId: answer.shop.id, items: itemsOf(answer) };
+  const canOrder = canOrderFrom(answer.shop, answer.today);
+  const shop = { page, shopId: answer.shop.id, items: itemsOf(answer), canOrder };
   for (const skipped of page.querySelectorAll('noscript')) skipped.outerHTML = skipped.textContent;
   draw(shop);
   page.dataset.live = '';

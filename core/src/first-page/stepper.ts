@@ -32,7 +32,7 @@ export function boxContents(
 }
 
 /** A row's price and stepper, for the server to draw and the page's script to draw again. */
-export function priceAndStepper(item: Item, quantity: number, language: Language): Html {
+export function priceAndStepper(item: Item, quantity: number, canOrder: boolean, language: Language): Html {
   const say = catalogText[language];
   const { label } = item;
   const { price, detail } = describePrice(item, quantity, language);
@@ -65,5 +65,5 @@ export function priceAndStepper(item: Item, quantity: number, language: Language
       <p class="strong">${price}</p>
       ${detail !== null && html`<p>${detail}</p>`}
     </div>
-    ${(quantity > 0 || canStillBeOrdered(item)) && html`<div class="stepper strong">${buttons}</div>`}`;
+    ${(quantity > 0 || (canOrder && canStillBeOrdered(item))) && html`<div class="stepper strong">${buttons}</div>`}`;
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { canStillBeOrdered } from './availability.ts';
+import { canOrderFrom, canStillBeOrdered } from './availability.ts';
 
 const occasion = (dates: string[], isClosed = false) => ({
   name: 'Fête',
@@ -26,4 +26,18 @@ test.for([
   ['of both feasts, between their cut-offs', [occasion(CHRISTMAS, true), occasion(NEW_YEAR)], [], true],
 ])('an item %s', ([, onlyFor, stocks, canBe]) => {
   expect(canStillBeOrdered({ onlyFor, notFor: [], stocks })).toBe(canBe);
+});
+
+const feastUntil = (orderUntil: string) => [{ name: 'Noël', dates: CHRISTMAS, orderUntil }];
+
+test.for([
+  ['that is open', {}, true],
+  ['that is paused', { takesOrders: false, announcements: feastUntil('2027-12-20') }, false],
+  ['that reopens in six days', { reopensOn: '2027-12-07' }, true],
+  ['that reopens in seven', { reopensOn: '2027-12-08' }, false],
+  ['away, before a cut-off', { reopensOn: '2027-12-20', announcements: feastUntil('2027-12-01') }, true],
+  ['away, after a cut-off', { reopensOn: '2027-12-20', announcements: feastUntil('2027-11-30') }, false],
+] as const)('ordering from a shop %s', ([, standing, expected]) => {
+  const shop = { takesOrders: true, reopensOn: null, announcements: [], ...standing };
+  expect(canOrderFrom(shop, '2027-12-01')).toBe(expected);
 });

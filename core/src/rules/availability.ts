@@ -1,10 +1,24 @@
 import type { Product } from '../contract/catalog.ts';
 import type { Moment } from '../contract/fields.ts';
 import type { Occasion, Stock } from '../contract/occasions.ts';
-import { weekdayOf } from './dates.ts';
+import type { Shop } from '../contract/shops.ts';
+import { addDays, weekdayOf } from './dates.ts';
+import { LIMITS } from './limits.ts';
 import type { Season } from './special-days.ts';
 
 const HOUR_MS = 3_600_000;
+
+/** The first day from which a reopening can be booked at any hour. */
+export const orderingResumesOn = (reopensOn: string): string => addDays(reopensOn, 1 - LIMITS.daysAhead);
+
+/** False while a shop is paused, or away for longer than can be booked ahead. `today` is blank in an old answer. */
+export function canOrderFrom(
+  { takesOrders, reopensOn, announcements }: Pick<Shop, 'takesOrders' | 'reopensOn' | 'announcements'>,
+  today: string,
+): boolean {
+  const isLongAway = today !== '' && reopensOn !== null && today < orderingResumesOn(reopensOn);
+  return takesOrders && (!isLongAway || announcements.some(({ orderUntil }) => orderUntil >= today));
+}
 
 /** When a product or a box can be had. */
 export type Availability = Pick<Product, 'soldOutOn' | 'noticeHours' | 'weekdays'>;

@@ -10,6 +10,7 @@ import type { Language } from '@butcher/core/locales/text';
 import { drawingOf, type Drawing } from '@butcher/core/look/drawings';
 import { DRAWINGS } from '@butcher/core/look/drawings.generated';
 import { paintOf, specialityOf } from '@butcher/core/look/shopfront';
+import { canOrderFrom } from '@butcher/core/rules/availability';
 import { SECTIONS, type Section } from '@butcher/core/rules/catalog';
 import { html, type Html } from '@butcher/core/rules/html';
 import { itemsOf, type Item } from '@butcher/core/rules/items';
@@ -107,7 +108,7 @@ function bar(current: Section, hasFamilies: boolean, language: Language): Html {
   </div>`;
 }
 
-function row(item: Item, today: string, language: Language): Html {
+function row(item: Item, shop: Shop, today: string, language: Language): Html {
   const say = storefrontText[language];
   const options = item.choices.flatMap((choice) => choice.options);
   return html`<div role="group" aria-label="${item.label}" data-item="${item.id}">
@@ -126,11 +127,11 @@ function row(item: Item, today: string, language: Language): Html {
         <div class="contents">${boxContents(item, 0, language)}</div>
       </div>
     </div>
-    <div class="buying">${priceAndStepper(item, 0, language)}</div>
+    <div class="buying">${priceAndStepper(item, 0, canOrderFrom(shop, today), language)}</div>
   </div>`;
 }
 
-function firstShelves(shelves: Shelf[], today: string, language: Language): Html {
+function firstShelves(shelves: Shelf[], shop: Shop, today: string, language: Language): Html {
   const shown = headedShelves(shelves, firstSectionOf(shelves), storefrontText[language].otherProducts);
   const all = shown.flatMap(({ items }) => items);
   const first = new Set(all.slice(0, ITEMS_DRAWN));
@@ -141,7 +142,7 @@ function firstShelves(shelves: Shelf[], today: string, language: Language): Html
   const drawn = shown.map(({ heading, items }) => {
     const rows = items
       .filter((item) => first.has(item))
-      .map((item) => inTurn([item], row(item, today, language)));
+      .map((item) => inTurn([item], row(item, shop, today, language)));
     return (
       rows.length > 0 &&
       html`${heading !== null && inTurn(items, html`<h2 class="heading">${heading}</h2>`)}
@@ -174,7 +175,7 @@ export function shopBody(answer: OutputOf<'get_shop'>, language: Language): Html
       <div class="scroller">
         <div>
           ${header(shop, today, language)} ${bar(firstSectionOf(shelves), families.length > 0, language)}
-          ${firstShelves(shelves, today, language)}
+          ${firstShelves(shelves, shop, today, language)}
         </div>
       </div>
       <div class="basket">

@@ -2,6 +2,7 @@ import { ApiError } from '@butcher/core/contract/errors';
 import { catalogText } from '@butcher/core/locales/common/catalog';
 import { describeSeason, describeStock } from '@butcher/core/locales/common/special-days';
 import { checkoutText } from '@butcher/core/locales/customer/checkout';
+import { describeStanding } from '@butcher/core/locales/customer/shop-standing';
 import { describeError } from '@butcher/core/locales/errors';
 import { formats, MONDAY_FIRST } from '@butcher/core/locales/formats';
 import type { Language } from '@butcher/core/locales/text';
@@ -33,6 +34,8 @@ export function describeObstacle(obstacle: Obstacle, language: Language): string
   switch (obstacle.kind) {
     case 'refusal':
       return describeError(new ApiError(obstacle.code), language);
+    case 'away':
+      return describeStanding(obstacle.shop, obstacle.today, language).warning ?? '';
     case 'slot_closed':
       return say.slotClosed;
     case 'withdrawn':

@@ -4,7 +4,7 @@ import type { Stock } from '@butcher/core/contract/occasions';
 import type { OutputOf } from '@butcher/core/contract/operations';
 import type { Offer } from '@butcher/core/contract/order-lines';
 import type { Order } from '@butcher/core/contract/orders';
-import { canStillBeOrdered, whyUnavailable } from '@butcher/core/rules/availability';
+import { canOrderFrom, canStillBeOrdered, whyUnavailable } from '@butcher/core/rules/availability';
 import type { Item } from '@butcher/core/rules/items';
 import { itemIdOf, itemIdsOf } from '@butcher/core/rules/offers';
 import { refusalOfEstimate } from '@butcher/core/rules/pricing';
@@ -30,6 +30,7 @@ export interface Intent {
 
 export type Obstacle =
   | { kind: 'refusal'; code: ErrorCode }
+  | ({ kind: 'away' } & Pick<ShopPage, 'shop' | 'today'>)
   | { kind: 'slot_closed' }
   | { kind: 'withdrawn' | 'cannot_grow' | 'too_late'; label: string }
   | Unavailability;
@@ -89,12 +90,13 @@ function* obstaclesToSlot(intent: Intent, items: readonly Item[], week: Week): G
 /** What the server would refuse it for, so that it is said before any card is asked. */
 export function obstaclesTo(
   intent: Intent,
-  { shop, items }: Pick<ShopPage, 'shop' | 'items'>,
+  { shop, items, today }: Omit<ShopPage, 'families'>,
   week?: Week,
 ): Obstacle[] {
   const { order, slot, wanted, kept = [], estimateCents } = intent;
   const isBroughtForward = order && slot && slot.at < order.slotStart.at;
   if (!shop.takesOrders && (wanted ?? isBroughtForward)) return [{ kind: 'refusal', code: 'shop_paused' }];
+  if (!order && !slot && !canOrderFrom(shop, today)) return [{ kind: 'away', shop, today }];
 
   const code = estimateCents === undefined ? undefined : refusalOfEstimate(estimateCents);
   const withdrawn = (wanted ?? []).filter(

@@ -44,6 +44,8 @@ const useStyles = themedStyles(({ colors }) => ({
 }));
 
 export interface ItemActions {
+  /** If not, only what the basket already holds has a stepper. */
+  canOrder: boolean;
   onAdd: (addition: Addition) => void;
   onOpen: (itemId: string) => void;
   onChooseQuantity: (lineId: string) => void;
@@ -64,6 +66,7 @@ export function Contents({ item, guests }: { item: Item; guests: number }): Reac
 function PriceAndStepper({
   item,
   line,
+  canOrder,
   onAdd,
   onChooseQuantity,
 }: { item: Item; line?: ChosenLine } & Omit<ItemActions, 'onOpen'>): ReactNode {
@@ -79,7 +82,7 @@ function PriceAndStepper({
           </Text>
           {detail !== null && <Text variant="detail">{detail}</Text>}
         </Stack>
-        {(line !== undefined || canStillBeOrdered(item)) && (
+        {(line !== undefined || (canOrder && canStillBeOrdered(item))) && (
           <Stepper
             offer={item}
             quantity={line?.quantity ?? 0}

@@ -12,6 +12,7 @@ import { useFormats, useLanguage, useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
 import { Row, Stack } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
 import { Picture } from '../../ui/Picture';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
@@ -49,12 +50,14 @@ interface ItemSheetProps {
   /** The basket's line to change. By default, the item's first. */
   lineId?: string;
   today: string;
+  /** Why the shop can take no order, if it cannot. */
+  refusal: string | null;
   onAdd: (addition: Addition) => void;
   onClose: () => void;
 }
 
 /** All about one product. Nothing reaches the basket until the button at the bottom is pressed. */
-export function ItemSheet({ item, lineId, today, onAdd, onClose }: ItemSheetProps): ReactNode {
+export function ItemSheet({ item, lineId, today, refusal, onAdd, onClose }: ItemSheetProps): ReactNode {
   const say = useText(storefrontText);
   const format = useFormats();
   const lines = useBasket((basket) => basket.lines);
@@ -83,9 +86,13 @@ export function ItemSheet({ item, lineId, today, onAdd, onClose }: ItemSheetProp
     else onAdd({ item, ...saved });
   }
 
-  if (!line && !canStillBeOrdered(item))
+  if (!line && (refusal !== null || !canStillBeOrdered(item)))
     return (
-      <Sheet title={item.label} onClose={onClose}>
+      <Sheet
+        title={item.label}
+        onClose={onClose}
+        footer={refusal !== null && <Notice tone="warn" text={refusal} />}
+      >
         <Presentation item={item} today={today} />
         <Contents item={item} guests={item.usualQuantity} />
       </Sheet>

@@ -46,7 +46,7 @@ function Storefront({ page }: { page: ShopPage }): ReactNode {
   const [quantityLineId, setQuantityLineId] = useState<string | null>(null);
 
   const navigation = useNavigation();
-  const { canOrder } = describeStanding(shop, today, useLanguage());
+  const { canOrder, warning } = describeStanding(shop, today, useLanguage());
   const request = (): void => navigation.navigate('Request', { qrSlug: shop.qrSlug });
   const answers: Record<FirstPageTap, (value: string) => void> = {
     back: () => navigation.goBack(),
@@ -86,6 +86,7 @@ function Storefront({ page }: { page: ShopPage }): ReactNode {
         <Shelves
           browsing={browsing}
           today={today}
+          canOrder={canOrder}
           onAdd={add}
           onOpen={open}
           onChooseQuantity={setQuantityLineId}
@@ -104,6 +105,7 @@ function Storefront({ page }: { page: ShopPage }): ReactNode {
           item={openedItem}
           lineId={opened.lineId}
           today={today}
+          refusal={canOrder ? null : warning}
           onAdd={add}
           onClose={() => setOpened(null)}
         />

@@ -1,7 +1,6 @@
 import { ApiError } from '../../contract/errors.ts';
 import type { Shop } from '../../contract/shops.ts';
-import { daysBetween } from '../../rules/dates.ts';
-import { LIMITS } from '../../rules/limits.ts';
+import { canOrderFrom, orderingResumesOn } from '../../rules/availability.ts';
 import { describeAnnouncement } from '../common/special-days.ts';
 import { describeError } from '../errors.ts';
 import { formats } from '../formats.ts';
@@ -32,28 +31,19 @@ export function describeStanding(
     text: describeAnnouncement(each, today, language),
     isOpen: each.orderUntil >= today,
   }));
+  const canOrder = canOrderFrom(shop, today);
+  const paused = takesOrders ? null : describeError(new ApiError('shop_paused'), language);
   if (today === '' || reopensOn === null) {
     const hours = todayHours.length > 0 ? say.today(format.hours(todayHours)) : say.closedToday;
-    const warning = takesOrders ? null : describeError(new ApiError('shop_paused'), language);
-    return {
-      hours: today === '' ? null : hours,
-      closure: null,
-      warning,
-      canOrder: takesOrders,
-      announcements,
-    };
+    return { hours: today === '' ? null : hours, closure: null, warning: paused, canOrder, announcements };
   }
   const closure = say.closedUntil(format.day(reopensOn, today));
-  if (announcements.some(({ isOpen }) => isOpen))
-    return { hours: null, closure, warning: `${closure}.`, canOrder: true, announcements };
-  const canOrder = takesOrders && daysBetween(today, reopensOn) < LIMITS.daysAhead;
-  const advice = canOrder ? say.orderForReopening : say.orderLater;
+  const away = { hours: null, closure, canOrder, announcements };
+  // The announcement says what can be ordered.
+  if (announcements.some(({ isOpen }) => isOpen)) return { ...away, warning: `${closure}.` };
+  const advice = canOrder
+    ? say.orderForReopening
+    : say.orderFrom(format.day(orderingResumesOn(reopensOn), today));
   // A pause has no known end, so nothing is promised then.
-  return {
-    hours: null,
-    closure,
-    warning: takesOrders ? `${closure}. ${advice}` : `${closure}.`,
-    canOrder,
-    announcements,
-  };
+  return { ...away, warning: `${closure}. ${paused ?? advice}` };
 }
