@@ -1,6 +1,6 @@
 import type { StaffLine } from '../contract/order-book.ts';
 import type { Offer, OrderLine } from '../contract/order-lines.ts';
-import { searchAmongItems, type Item } from './items.ts';
+import { searchAmongItems, type Item, type SearchedItem } from './items.ts';
 import { itemIdOf, measureOf, quantityOf } from './offers.ts';
 import { estimateOf, priceLine } from './pricing.ts';
 import { fold } from './search.ts';
@@ -61,7 +61,9 @@ export const atTodaysPrices = (lines: readonly EnteredLine[], items: readonly It
 const bareCode = (code: string): string => fold(code).replace(/^0+(?=.)/, '');
 
 /** The item with that very code comes first, then those that the words find. */
-export function searchByCodeOrWords(items: readonly Item[]): (query: string) => Item[] {
+export function searchByCodeOrWords<Found extends SearchedItem>(
+  items: readonly Found[],
+): (query: string) => Found[] {
   const byWords = searchAmongItems(items);
   const coded = items.flatMap((item) => (item.code ? { item, code: bareCode(item.code) } : []));
   return (query) => {

@@ -52,8 +52,12 @@ export function itemsOf(catalog: Catalog): Item[] {
   ];
 }
 
+export type SearchedItem = Pick<Item, 'label' | 'family' | 'description' | 'code'>;
+
 /** Names outrank families, and families descriptions. */
-export const searchAmongItems = (items: readonly Item[]): ((query: string) => Item[]) =>
+export const searchAmongItems = <Found extends SearchedItem>(
+  items: readonly Found[],
+): ((query: string) => Found[]) =>
   searchAmong(items, ({ label, family, description }) => [label, family, description]);
 
 /** Where a stepper's two buttons lead. Below the least comes none, and from none an item's usual portion. */

@@ -1,16 +1,17 @@
 import type { Offer } from '@butcher/core/contract/order-lines';
 import { enteredLinesText } from '@butcher/core/locales/butcher/entered-lines';
 import { catalogText } from '@butcher/core/locales/common/catalog';
-import { searchByCodeOrWords, type EnteredLine } from '@butcher/core/rules/entered-lines';
+import type { EnteredLine } from '@butcher/core/rules/entered-lines';
 import type { Item } from '@butcher/core/rules/items';
 import { offerOfFreeLine } from '@butcher/core/rules/offers';
 import { VAT_RATES } from '@butcher/core/rules/vat';
 import { randomUUID } from 'expo-crypto';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormats, useText } from '../../device/language';
 import { useWorkplace } from '../../navigation/workplace';
 import type { FieldProps } from '../../ui/Field';
+import { useItemSearch } from '../catalog/use-item-search';
 import { Finder, type Suggestion } from './Finder';
 import { useItems } from './use-items';
 
@@ -26,10 +27,10 @@ export function ProductSearch({ onPick, ...field }: ProductSearchProps): ReactNo
   const { soldOut } = useText(catalogText);
   const format = useFormats();
   const { items, today, isLoading } = useItems(useWorkplace().shopId);
-  const find = useMemo(() => searchByCodeOrWords(items ?? []), [items]);
   const [typed, setTyped] = useState('');
   const { value = typed, onChangeText = setTyped } = field;
   const label = value.trim();
+  const found = useItemSearch(items, label);
 
   function pick(offer: Offer, quantity: number): void {
     onChangeText('');
@@ -59,7 +60,7 @@ export function ProductSearch({ onPick, ...field }: ProductSearchProps): ReactNo
       value={value}
       onChangeText={onChangeText}
       isSearching={isLoading}
-      found={find(label).slice(0, MOST_SUGGESTED).map(suggestionOf)}
+      found={found.slice(0, MOST_SUGGESTED).map(suggestionOf)}
       otherwise={{
         label: say.asFreeLine(label),
         glyph: PenLine,

@@ -1,5 +1,4 @@
 import { catalogListText } from '@butcher/core/locales/butcher/catalog-list';
-import { searchAmong } from '@butcher/core/rules/search';
 import { useNavigation } from '@react-navigation/native';
 import Beef from 'lucide-react-native/icons/beef';
 import Plus from 'lucide-react-native/icons/plus';
@@ -21,6 +20,7 @@ import { useTextWidth } from '../../../ui/text-width';
 import { space, themedStyles } from '../../../ui/theme';
 import { searchCatalog, showSection, useCatalogView } from '../catalog-view';
 import { countUnstated, familyOf, groupsOf, offerOf, sectionOf, type Catalog } from '../entries';
+import { useItemSearch } from '../use-item-search';
 import { FamilyChips, SectionTabs } from './CatalogFilters';
 import { CatalogRow } from './CatalogRow';
 
@@ -81,20 +81,28 @@ export function CatalogList({ catalog }: { catalog: Catalog }): ReactNode {
   const soldOut = useRead('list_sold_out_lines', { shopId }, { live: true });
   const sought = useDeferredValue(query.trim());
   const entries = useMemo(() => [...boxes, ...products], [boxes, products]);
-  const search = useMemo(
-    () => searchAmong(entries, (entry) => [entry.name, offerOf(entry).code, familyOf(entry)]),
-    [entries],
+  const listed = useMemo(
+    () =>
+      groupsOf(entries, families, language).flatMap(({ title, entries: members }) =>
+        members.map((entry) => ({ ...entry, ...offerOf(entry), entry, title })),
+      ),
+    [entries, families, language],
   );
+  const found = useItemSearch(listed, sought);
   // The next person or shop starts from a clean view.
   useEffect(() => () => showSection('everyday'), []);
 
   const inSection = entries.filter((entry) => sectionOf(entry) === section);
   const familiesHere = families.filter((each) => inSection.some((entry) => familyOf(entry) === each));
   const family = familiesHere.find((each) => each === view.family) ?? null;
-  const shown = sought ? search(sought) : inSection.filter((entry) => !family || familyOf(entry) === family);
-  const rows = groupsOf(shown, families, language).flatMap(({ title, entries: members }) =>
-    members.map((entry, index) => ({ id: entry.id, entry, title: index === 0 ? title : undefined })),
-  );
+  const shown = sought
+    ? found
+    : listed.filter(({ entry }) => sectionOf(entry) === section && (!family || familyOf(entry) === family));
+  const rows = shown.map(({ id, entry, title }, index) => ({
+    id,
+    entry,
+    title: title === shown[index - 1]?.title ? undefined : title,
+  }));
   const unstated = countUnstated(catalog);
 
   const filters = (
