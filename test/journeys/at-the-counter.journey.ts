@@ -45,7 +45,7 @@ test('order book: a telephone order is prepared without a weight, and handed ove
   const order = await takeOrder(shop, { date: '2027-01-12', lines });
   const page = await open(shop.owner, `/counter/orders/${order.id}`);
   await expect(main(page)).toContainText(
-    /Today, in the morning.*TO PAY about\s€15\.00 \+\s1\sunpriced.*Sonner à l’arrière/,
+    /Today, in the morning.*TO PAY about\s€15\.00 \+\s1\spriced\sat\sthe\still.*Sonner à l’arrière/,
   );
   await expect(button(page, /06 39 98 12 34/)).toBeVisible();
   await expect(main(page)).not.toContainText(/Chat|Remind|Block|€0\.00|card/);

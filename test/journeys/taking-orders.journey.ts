@@ -24,6 +24,7 @@ const addHam = (world, shop) =>
     name: 'Jambon blanc',
     pricePerKgCents: 2400,
     code: '0042',
+    description: 'Aussi tendre qu’une bavette',
     usualQuantity: 200,
     choices: [{ options: ['Fines', 'Épaisses'] }],
   });
@@ -65,6 +66,7 @@ test('order book: a known contact’s three lines take at most 12 taps', async (
   await tap(page, /^Mme D’Arcy/);
   await expectText(page, 'Has already ordered for Saturday 16 January');
   await page.keyboard.type('bav');
+  await expect(button(page, /^(Bavette|Jambon blanc)/)).toHaveText([/^Bavette/, /^Jambon blanc/]);
   await inspect(page, 'taking-search-tablet');
   await tap(page, /^Bavette/);
   await expect(field(page, 'Weight')).toBeFocused();
@@ -82,6 +84,7 @@ test('order book: a known contact’s three lines take at most 12 taps', async (
   await tap(page, 'Add the line');
   await choose(page, 'Sat 16');
   await choose(page, 'Morning');
+  await expectText(page, /about\s€40.80 \+\s1\spriced\sat\sthe\still/);
   await inspect(page, 'taking-tablet');
   await tap(page, 'Save the order');
 

@@ -1,14 +1,16 @@
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import { describePickup, takingText } from '@butcher/core/locales/butcher/taking';
 import { orderText } from '@butcher/core/locales/common/order';
+import { describeTillAmount } from '@butcher/core/locales/common/till';
 import { capitalize } from '@butcher/core/locales/formats';
 import { estimateOfEntered, atTodaysPrices, type EnteredLine } from '@butcher/core/rules/entered-lines';
 import { quantityOf } from '@butcher/core/rules/offers';
+import { priceLine } from '@butcher/core/rules/pricing';
 import type { TypedOrder } from '@butcher/core/rules/typed-orders';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState, type ReactNode } from 'react';
-import { useFormats, useLanguage } from '../../device/language';
+import { useLanguage } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { ConfirmButton } from '../../ui/confirm';
 import { Field } from '../../ui/Field';
@@ -29,11 +31,17 @@ import { useItems } from './use-items';
 /** What is read back to the caller: when, and about how much. */
 function Summary({ typed }: { typed: TypedOrder }): ReactNode {
   const language = useLanguage();
-  const say = takingText[language];
-  const cents = estimateOfEntered(typed.lines);
-  const about = say.about(useFormats().euros(cents));
-  const amount = typed.lines.every(({ offer }) => offer.priceCents > 0) ? about : say.plusUnpriced(about);
-  const summary = [describePickup(typed, language), cents > 0 && amount].filter(Boolean).join(' · ');
+  const amount = describeTillAmount(
+    {
+      payment: { tillCents: estimateOfEntered(typed.lines), tillIsEstimate: true },
+      lines: typed.lines.map(({ offer, quantity }) => ({
+        ...priceLine(offer, quantity),
+        unavailable: false,
+      })),
+    },
+    language,
+  );
+  const summary = [describePickup(typed, language), amount].filter(Boolean).join(' · ');
   return (
     summary !== '' && (
       <Text variant="label" centered>

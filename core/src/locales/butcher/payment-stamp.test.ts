@@ -10,7 +10,7 @@ test.for<[string, StampedOrder['state'], Partial<OrderPayment>, number[]]>([
   ['NON PAYÉ', 'preparing', { status: 'hold_lapsed', tillCents: 444 }, [1500]],
   ['À RÉGLER 4,44 €', 'ready', { status: 'due_at_till', tillCents: 444 }, [1500]],
   ['À RÉGLER 4,44 €', 'ready', { status: 'partly_refunded', tillCents: 444 }, [1500]],
-  ['À RÉGLER env. 15,00 € + 1 sans prix', 'booked', { ...estimated, tillCents: 1500 }, [1500, 0]],
+  ['À RÉGLER env. 15,00 € + 1 prix en caisse', 'booked', { ...estimated, tillCents: 1500 }, [1500, 0]],
   ['À RÉGLER', 'booked', estimated, [0]],
   ['EN CAISSE 4,44 €', 'collected', { status: 'due_at_till', tillCents: 444 }, [1500]],
   ['DÉBITÉ, À PESER', 'paid', { status: 'part_paid' }, [1500]],

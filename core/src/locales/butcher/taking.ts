@@ -16,8 +16,6 @@ export const takingText = defineText({
     booked: (number: number) => `Commande n° ${number} enregistrée`,
     changed: (number: number) => `Commande n° ${number} modifiée`,
     open: 'Voir',
-    about: (amount: string) => `env. ${amount}`,
-    plusUnpriced: (amount: string) => `${amount} + prix à fixer`,
     toCheck: (parts: string[]) => `À compléter ou à corriger : ${parts.join(', ')}.`,
     parts: {
       name: 'le nom',
@@ -133,8 +131,6 @@ export const takingText = defineText({
     booked: (number) => `Order no. ${number} saved`,
     changed: (number) => `Order no. ${number} changed`,
     open: 'View',
-    about: (amount) => `about ${amount}`,
-    plusUnpriced: (amount) => `${amount} + unpriced`,
     toCheck: (parts) => `To fill in or correct: ${parts.join(', ')}.`,
     parts: {
       name: 'the name',

@@ -11,14 +11,15 @@ export const tillText = defineText({
     leftToTill: 'Montant en caisse',
     unpriced: 'Prix en caisse',
     about: (amount: string) => `env.\u00a0${amount}`,
-    plusUnpriced: (amount: string, count: number) => `${amount} +\u00a0${count}\u00a0sans\u00a0prix`,
+    plusUnpriced: (amount: string, count: number) =>
+      `${amount} +\u00a0${count}\u00a0prix\u00a0en\u00a0caisse`,
   },
   en: {
     due: 'Due at the till',
     leftToTill: 'Amount for the till',
     unpriced: 'Priced at the till',
     about: (amount) => `about\u00a0${amount}`,
-    plusUnpriced: (amount, count) => `${amount} +\u00a0${count}\u00a0unpriced`,
+    plusUnpriced: (amount, count) => `${amount} +\u00a0${count}\u00a0priced\u00a0at\u00a0the\u00a0till`,
   },
 });
 
@@ -27,7 +28,7 @@ export interface TillOrder {
   lines: readonly Pick<OrderLine, 'estimateCents' | 'unavailable'>[];
 }
 
-/** "€4.44", "about €31.00" or "about €31.00 + 1 unpriced". Nothing while no line has a price. */
+/** "€4.44", "about €31.00" or "about €31.00 + 1 priced at the till". Nothing while no line has a price. */
 export function describeTillAmount({ payment, lines }: TillOrder, language: Language): string | undefined {
   if (payment.tillCents === 0) return undefined;
   const say = tillText[language];
