@@ -150,6 +150,21 @@ test('bad day: an old list or editor undoes no newer change, and keeps what was 
     await tap(sheet(page), 'Create it again');
     await expect(field(page, 'Price: Bavette')).toHaveValue('34.00');
   });
+
+  await test.step('the search reads descriptions', async () => {
+    await page.getByRole('searchbox').fill('saisir');
+    await expect(button(page, /Edit$/)).toHaveText([/^Bavette/]);
+  });
+
+  await test.step('an address that leads nowhere says why', async () => {
+    await page.goto(`/counter/catalog/product/${shop.beef.slice(0, -3)}`);
+    await expectText(page, 'This link is incomplete or mistyped.');
+    await other.remove();
+    await page.goto(`/counter/catalog/product/${shop.beef}`);
+    await expectText(page, 'This item is not in your catalog');
+    await tap(page, 'See the catalog');
+    await expect(page).toHaveURL('/counter/catalog');
+  });
 });
 
 test('bad day: "none" from an old grid wipes no allergen that a colleague has stated', async ({

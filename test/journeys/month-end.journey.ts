@@ -107,4 +107,16 @@ test('accessibility: receipts and takings, in French', async ({ open, world, cus
   await page.setViewportSize(TABLET.viewport);
   await page.getByRole('radiogroup').scrollIntoViewIfNeeded();
   await inspect(page, 'takings-tablet');
+
+  await test.step('dates in the address are put in order, or said to be wrong', async () => {
+    for (const [view, words] of [
+      ['2027-01-24_2027-01-18', /18 janvier.* au .*24 janvier/],
+      ['2025-01-01_2027-01-18', 'Ce lien couvre plus d’un an'],
+      ['2027-02-30_2027-03-01', 'Les dates de ce lien sont illisibles'],
+    ]) {
+      await page.goto(`/counter/shop/takings/${view}`);
+      await expectText(page, words);
+      await expectText(page, 'Recette nette');
+    }
+  });
 });

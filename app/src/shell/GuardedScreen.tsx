@@ -4,6 +4,7 @@ import { reloadAppAsync } from 'expo';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Suspense, type ComponentType, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { UUID_REGEX } from 'valibot';
 import { reportCrash } from '../api/crashes';
 import { UnseenField } from '../butcher/scanning/UnseenField';
 import { useText } from '../device/language';
@@ -21,7 +22,13 @@ import { Themed } from './Themed';
 
 const SignIn = onDemand(async () => (await import('../common/sign-in/SignIn')).SignIn);
 
-function Obstacle({ kind, onPress }: { kind: 'notStaff' | 'broken'; onPress: () => void }): ReactNode {
+function Obstacle({
+  kind,
+  onPress,
+}: {
+  kind: 'notStaff' | 'badLink' | 'broken';
+  onPress: () => void;
+}): ReactNode {
   const say = useText(basicText)[kind];
   return (
     <Screen title={say.title}>
@@ -57,9 +64,21 @@ function Admitted({ name, children }: { name: ScreenName; children: ReactNode })
   );
 }
 
+const namesMalformedId = (params: object = {}): boolean =>
+  Object.entries(params).some(
+    ([name, id]) => name.endsWith('Id') && id !== undefined && !UUID_REGEX.test(String(id)),
+  );
+
 export function GuardedScreen({ route }: { route: { name: string; params?: object } }): ReactNode {
   const name = route.name as ScreenName;
   const Content = screens[name] as ComponentType;
+  if (namesMalformedId(route.params))
+    return (
+      <Obstacle
+        kind="badLink"
+        onPress={() => goHome(audienceOf(name) === 'staff' ? 'Counter' : 'Customer')}
+      />
+    );
   // Another order or product starts the screen afresh. Another view of the same thing does not.
   const subject = JSON.stringify({ ...route.params, view: undefined });
   return (

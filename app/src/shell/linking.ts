@@ -45,8 +45,10 @@ export const linkingFor = (home: 'Customer' | 'Counter'): LinkingOptions<RootPar
       ...STACK_PATHS,
     },
   },
-  getStateFromPath(path, config) {
-    const target = getStateFromPath(withoutPunctuation(path), config)?.routes[0];
+  getStateFromPath(link, config) {
+    // The server would know an id in capitals, but its events would never match it.
+    const path = withoutPunctuation(link).toLowerCase();
+    const target = getStateFromPath(path, config)?.routes[0];
     if (!target) return { routes: [{ name: home }] };
     // After a reload or a pasted link, Back leads where it would have led.
     return { routes: target.name in STACK_PATHS ? [tabsBehind(path), ...withOpeners(target)] : [target] };

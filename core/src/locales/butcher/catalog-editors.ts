@@ -91,6 +91,11 @@ export const catalogEditorText = defineText({
     saveAgain: 'Non enregistré : la fiche avait changé. Vérifiez, puis réessayez.',
     deletedMeanwhile: 'Cet article a été supprimé entre-temps. Votre saisie est gardée.',
     recreate: 'Recréer l’article',
+    missing: {
+      title: 'Cet article n’est pas dans votre catalogue',
+      text: 'Il a été supprimé, ou ce lien vient d’une autre boutique.',
+      action: 'Voir le catalogue',
+    },
     recreateQuestion: (name: string, onPrice?: string) => ({
       title: `Recréer « ${name} » ?`,
       text: onPrice ?? 'Il reviendra au catalogue, tel qu’il est sur cette fiche.',
@@ -196,6 +201,11 @@ export const catalogEditorText = defineText({
     saveAgain: 'Not saved: this item had changed. Check it, then try again.',
     deletedMeanwhile: 'This item has been deleted meanwhile. What you typed is kept.',
     recreate: 'Create it again',
+    missing: {
+      title: 'This item is not in your catalog',
+      text: 'It was deleted, or this link is another shop’s.',
+      action: 'See the catalog',
+    },
     recreateQuestion: (name, onPrice) => ({
       title: `Create “${name}” again?`,
       text: onPrice ?? 'It will be back in the catalog, as it is on this page.',

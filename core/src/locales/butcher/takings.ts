@@ -20,6 +20,10 @@ export const takingsText = defineText({
     showDay: (date: string) => `Voir le ${date}`,
     showDates: 'Voir ces dates',
     tooLong: 'Choisissez un an au plus.',
+    badLink: {
+      unreadable: 'Les dates de ce lien sont illisibles. Voici le mois en cours.',
+      tooLong: 'Ce lien couvre plus d’un an, le maximum. Voici le mois en cours.',
+    },
     month: monthIn('fr-FR'),
     span: (first: string, last: string) => `Du ${first} au ${last}`,
     taken: 'Encaissé',
@@ -56,6 +60,10 @@ export const takingsText = defineText({
     showDay: (date) => `Show ${date}`,
     showDates: 'Show these dates',
     tooLong: 'Choose a year at most.',
+    badLink: {
+      unreadable: 'The dates in this link cannot be read. Here is this month.',
+      tooLong: 'This link covers more than a year, which is the most. Here is this month.',
+    },
     month: monthIn('en-GB'),
     span: (first, last) => `From ${first} to ${last}`,
     taken: 'Taken',

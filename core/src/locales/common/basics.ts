@@ -44,6 +44,11 @@ export const basicText = defineText({
       text: 'Cette page est réservée à l’équipe d’une boucherie.',
       action: 'Voir les boucheries',
     },
+    badLink: {
+      title: 'Page introuvable',
+      text: 'Ce lien est incomplet ou mal recopié.',
+      action: 'Revenir à l’accueil',
+    },
     broken: {
       title: 'Page indisponible',
       text: 'Cette page n’a pas pu s’afficher. Vérifiez votre connexion.',
@@ -89,6 +94,11 @@ export const basicText = defineText({
       confirm: 'Leave anyway',
     },
     notStaff: { title: 'Not allowed', text: 'This page is for a shop’s staff.', action: 'See the shops' },
+    badLink: {
+      title: 'Page not found',
+      text: 'This link is incomplete or mistyped.',
+      action: 'Go to the home page',
+    },
     broken: {
       title: 'Page unavailable',
       text: 'This page could not be shown. Check your connection.',

@@ -7,11 +7,11 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { useFollowedForm } from '../../../ui/followed-form';
 import { FormField, useSchemaForm } from '../../../ui/form';
 import { Row, Stack } from '../../../ui/layout';
-import { PendingScreen } from '../../../ui/Screen';
 import { showSection } from '../catalog-view';
 import { ContentFields } from './ContentFields';
 import { EditorFrame } from './EditorFrame';
 import { MoreFields } from './MoreFields';
+import { PendingItem } from './PendingItem';
 import { TypedBox, typedBoxOf } from './typed-box';
 import { reconcileDetails } from './typed-details';
 import { useEditedItem, type EditedItem } from './use-edited-item';
@@ -60,6 +60,6 @@ function BoxForm({ item }: { item: EditedItem<Box> }): ReactNode {
 export function BoxEditorScreen({ boxId }: ScreenProps<'BoxEditor'>): ReactNode {
   const say = useText(catalogEditorText);
   const item = useEditedItem('get_box', boxId);
-  if (boxId && !item.stored) return <PendingScreen title={say.titles.box.existing} reading={item.reading} />;
+  if (boxId && !item.stored) return <PendingItem title={say.titles.box.existing} item={item} />;
   return <BoxForm item={item} />;
 }

@@ -11,12 +11,12 @@ import { Choices } from '../../../ui/Choices';
 import { useFollowedForm } from '../../../ui/followed-form';
 import { FormField, useSchemaForm } from '../../../ui/form';
 import { useIsTablet } from '../../../ui/layout';
-import { PendingScreen } from '../../../ui/Screen';
 import { reveal, useCatalogView } from '../catalog-view';
 import { ChoiceFields } from './ChoiceFields';
 import { EditorFrame } from './EditorFrame';
 import { FamilyField } from './FamilyField';
 import { MoreFields } from './MoreFields';
+import { PendingItem } from './PendingItem';
 import { reconcileProduct, TypedProduct, typedProductOf } from './typed-product';
 import { useEditedItem, type EditedItem } from './use-edited-item';
 
@@ -101,7 +101,6 @@ function ProductForm({ item }: { item: EditedItem<Product> }): ReactNode {
 export function ProductEditorScreen({ productId }: ScreenProps<'ProductEditor'>): ReactNode {
   const say = useText(catalogEditorText);
   const item = useEditedItem('get_product', productId);
-  if (productId && !item.stored)
-    return <PendingScreen title={say.titles.product.existing} reading={item.reading} />;
+  if (productId && !item.stored) return <PendingItem title={say.titles.product.existing} item={item} />;
   return <ProductForm item={item} />;
 }
