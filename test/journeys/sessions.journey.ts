@@ -20,6 +20,8 @@ import { signUp } from '../support/people.ts';
 import type { World } from '../support/world.ts';
 
 const expectStored = (page: Page) => expect.poll(() => storedOn(page));
+const asksBeforeReload = (page: Page) =>
+  page.evaluate(() => !dispatchEvent(new Event('beforeunload', { cancelable: true })));
 const endSessionsOf = (world: World, { id }: { id: string }) =>
   world.sql('delete from private.sessions where profile_id = $1', [id]);
 
@@ -59,6 +61,7 @@ test('bad day: a session that ends keeps the basket and the outbox for its accou
     await field(page, 'Your message').fill(words);
     await tap(page, 'Send');
     await expectStored(page).toContain('outbox');
+    await expect.poll(() => asksBeforeReload(page)).toBe(false);
     await endSessionsOf(world, customer);
     await expectText(page, 'Your session has ended');
     await page.unrouteAll();
@@ -66,6 +69,7 @@ test('bad day: a session that ends keeps the basket and the outbox for its accou
 
   await tap(page, 'Add Bavette');
   await writeUnsent('On my way');
+  expect(await asksBeforeReload(page)).toBe(false);
   await page.reload();
   await expect(field(page, 'E-mail address')).toBeVisible();
   await inspect(page, 'session-ended');
@@ -139,11 +143,14 @@ test('bad day: a butcher whose session ends finds the proposal and its open shee
   await tap(page, 'Add a free line');
   await field(page, 'Description').fill('Gigot');
   await endSessionsOf(world, shop.owner);
+  await expect(field(page, 'E-mail address')).toBeVisible();
+  expect(await asksBeforeReload(page)).toBe(true);
   await signInByCode(page, world, shop.owner.email);
   await field(page, /^Fixed price/).fill('45');
   await tap(page, 'Add the line');
   await tap(page, 'Send the proposal');
   await expect(button(page, 'Revise the proposal')).toBeVisible();
+  await expect.poll(() => asksBeforeReload(page)).toBe(false);
   expect(await customer.call('get_order', about(request))).toMatchObject({
     lines: [{ label: 'Gigot', estimateCents: 4500 }],
     proposalNote: 'An hour in the oven',

@@ -1,6 +1,7 @@
 import type { Account } from '@butcher/core/contract/sign-in';
 import { Activity, Suspense, use, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useAccount, useHasLostSession } from '../api/session';
+import { useAskForFormsSetAside } from './navigation-habits';
 import { SetAside } from './set-aside';
 import { Loading } from './states';
 
@@ -14,6 +15,7 @@ function Kept({ isAside, children }: { isAside: boolean; children: ReactNode }):
   const [wasAside, setWasAside] = useState(false);
   // eslint-disable-next-line react-hooks/set-state-in-effect -- It is hidden one render late, so that its sheets can leave first.
   useLayoutEffect(() => setWasAside(isAside), [isAside]);
+  useAskForFormsSetAside(isAside);
   const isHidden = isAside && wasAside;
   return (
     <Activity mode={isHidden ? 'hidden' : 'visible'}>

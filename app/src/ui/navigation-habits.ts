@@ -12,3 +12,7 @@ export function useBackToClose(_onClose: () => void, _onBack?: () => void): void
 export function useAskBeforeReload(_when: boolean): void {
   // Only a browser reloads.
 }
+
+export function useAskForFormsSetAside(_isAside: boolean): void {
+  // Only a browser reloads.
+}

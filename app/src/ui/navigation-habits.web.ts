@@ -1,5 +1,5 @@
 import { NavigationContext, useFocusEffect } from '@react-navigation/native';
-import { use, useCallback, useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import { use, useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react';
 import { navigator } from '../navigation/navigator';
 
 /** Gives the focus to a new screen's title and, on the way back, to the button that led away. */
@@ -71,11 +71,23 @@ export function useBackToClose(onClose: () => void, onBack = onClose): void {
   }, [navigation]);
 }
 
+let unsavedForms = 0;
+
+function askBeforeReload(): () => void {
+  const ask = (event: Event): void => event.preventDefault();
+  window.addEventListener('beforeunload', ask);
+  unsavedForms++;
+  return () => {
+    window.removeEventListener('beforeunload', ask);
+    unsavedForms--;
+  };
+}
+
 export function useAskBeforeReload(when: boolean): void {
-  useEffect(() => {
-    if (!when) return;
-    const ask = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [when]);
+  useEffect(() => (when ? askBeforeReload() : undefined), [when]);
+}
+
+/** A hidden form's effects stop. This goes on asking for those that were asking as they were set aside. */
+export function useAskForFormsSetAside(isAside: boolean): void {
+  useLayoutEffect(() => (isAside && unsavedForms > 0 ? askBeforeReload() : undefined), [isAside]);
 }
