@@ -1,7 +1,7 @@
 import { describeSizesLeft, describeTotal } from '@butcher/core/locales/butcher/portions';
-import { byFamily, cutsOf } from '@butcher/core/rules/cutting';
+import { byFamily, cutsOf, termsOf } from '@butcher/core/rules/cutting';
 import { expect } from 'vitest';
-import { codeOf, test } from '../support/api-test.ts';
+import { test } from '../support/api-test.ts';
 import { fromCatalog, kept, takeOrder, telephoneOrder } from '../support/order-book.ts';
 import {
   about,
@@ -21,13 +21,13 @@ async function readCuts(shop) {
   return cutsOf(orders, boxedProducts);
 }
 
-const tick = (shop, order, index, fields = {}) =>
+const tick = (shop, { id, lines }, index, { part = 0, isCut = true } = {}) =>
   shop.owner.call('tick_portion', {
-    ...about(order),
-    lineId: order.lines[index].id,
-    part: 0,
-    isCut: true,
-    ...fields,
+    orderId: id,
+    lineId: lines[index].id,
+    part,
+    terms: termsOf(lines[index], part),
+    isCut,
   });
 
 const inWords = (product) => `${product.label}: ${describeTotal(product, 'en')}`.replace(/\s/g, ' ');
@@ -151,12 +151,19 @@ test('a tick outlasts a weighing and another line’s change, but not a change t
     lines: [kept(beef!, 900), kept(box!), { ...kept(pork!), note: 'Sans barde' }],
   });
   expect(await statuses()).toEqual(['to_cut_again', 'to_cut', 'cut', 'to_cut_again', 'to_cut']);
-  expect(await codeOf(tick(shop, order, 0))).toBe('order_changed');
-  expect(await codeOf(tick(shop, changed, 0, { part: 1 }))).toBe('order_changed');
 
   await tick(shop, changed, 0);
   await tick(shop, changed, 1, { part: 1, isCut: false });
   expect(await statuses()).toEqual(['cut', 'to_cut', 'to_cut', 'to_cut_again', 'to_cut']);
+
+  // These come from a device that had no network through the change.
+  await tick(shop, order, 0);
+  await tick(shop, order, 0, { isCut: false });
+  await tick(shop, order, 1);
+  await tick(shop, order, 2, { isCut: false });
+  expect(await statuses()).toEqual(['cut', 'cut', 'to_cut', 'to_cut', 'to_cut']);
+  await tick(shop, order, 2);
+  expect(await statuses()).toEqual(['cut', 'cut', 'to_cut', 'to_cut_again', 'to_cut']);
 });
 
 test('totals by product cover both ends of a range of dates, given in either order', async ({ shop }) => {

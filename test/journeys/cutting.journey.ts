@@ -58,11 +58,20 @@ test('order book: two people cut from one list, through a change and a cut netwo
   ]);
   await inspect(paper, 'cutting-portions-printed');
 
-  await phone.context().setOffline(true);
+  await phone.route('/api/*', (route) => route.abort());
   await portion(phone, /^1.5\skg/).click();
-  await expect(row(phone, 'Rôti de veau').getByRole('alert')).toBeVisible();
-  await expect(portion(phone, /^1.5\skg/)).not.toBeChecked();
+  await portion(phone, /^800\sg.*No.\s2/).click();
+  await expectText(phone, /3 of 7\sportions done/);
+  await phone.reload();
+  await expect(portion(phone, /^1.5\skg.*Not saved/)).toBeChecked();
+  await portion(phone, /^800\sg.*No.\s2/).click();
+  await expect(portion(phone, /^800\sg.*No.\s2.*Not saved/)).not.toBeChecked();
+  await expect(portion(tablet, /^1.5\skg/)).not.toBeChecked();
+  await phone.unrouteAll();
+  await expect(portion(phone, /Not saved/)).toHaveCount(0);
+  await expect(portion(tablet, /^1.5\skg/)).toBeChecked();
   await tablet.reload();
+  await expectText(tablet, /2 of 7\sportions done/);
   await expect(portion(tablet, /Bien ficelé/)).toBeChecked();
 });
 

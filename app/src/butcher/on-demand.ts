@@ -9,6 +9,7 @@ export { PriceListImportScreen } from './catalog/import/PriceListImportScreen';
 export { CatalogScreen } from './catalog/list/CatalogScreen';
 export { CuttingListScreen } from './cutting/CuttingListScreen';
 export { ProductTotalsScreen } from './cutting/ProductTotalsScreen';
+export { TickSender } from './cutting/TickSender';
 export { ChangeLinesScreen } from './order/ChangeLinesScreen';
 export { CounterOrderScreen } from './order/CounterOrderScreen';
 export { WeightSender } from './order/WeightSender';

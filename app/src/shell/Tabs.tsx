@@ -12,6 +12,7 @@ import { COUNTER_TAB_PATHS, CUSTOMER_TAB_PATHS } from '../navigation/routes';
 import { onDemand } from '../navigation/screens';
 import { useChosenMembership } from '../navigation/workplace';
 import { Icon, type Glyph } from '../ui/Icon';
+import { useIsNarrow } from '../ui/layout';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { radius, space, themedStyles, width } from '../ui/theme';
@@ -36,11 +37,13 @@ const useStyles = themedStyles(({ colors }) => ({
   tab: { flexGrow: 1, alignItems: 'center', paddingVertical: 6 },
   pill: { paddingHorizontal: 18, paddingVertical: space.xs, borderRadius: radius.round },
   current: { backgroundColor: colors.tint },
+  crowdedLabel: { fontSize: 14 },
 }));
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const { tabs } = useText(basicText);
+  const isCrowded = useIsNarrow() && state.routes.length > 3;
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
@@ -61,7 +64,12 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
               <View style={[styles.pill, isCurrent && styles.current]}>
                 <Icon glyph={GLYPHS[name as TabName]} color={color} size={24} />
               </View>
-              <Text variant={isCurrent ? 'label' : 'detail'} color={color} fixedSize>
+              <Text
+                variant={isCurrent ? 'label' : 'detail'}
+                color={color}
+                fixedSize
+                style={isCrowded && styles.crowdedLabel}
+              >
                 {tabs[name as TabName]}
               </Text>
             </Tappable>
@@ -76,6 +84,7 @@ const { Navigator, Screen } = createBottomTabNavigator();
 
 const Ringer = onDemand(async () => (await import('../butcher/board/Ringer')).Ringer);
 const WeightSender = onDemand(async () => (await import('../butcher/on-demand')).WeightSender);
+const TickSender = onDemand(async () => (await import('../butcher/on-demand')).TickSender);
 const TakenOrderSender = onDemand(async () => (await import('../butcher/on-demand')).TakenOrderSender);
 
 function Tabs({ paths }: { paths: object }): ReactNode {
@@ -104,6 +113,7 @@ export function CounterTabs(): ReactNode {
         {membership && <Ringer key={membership.shopId} shopId={membership.shopId} />}
       </KeptRunning>
       <KeptRunning name="WeightSender">{membership && <WeightSender />}</KeptRunning>
+      <KeptRunning name="TickSender">{membership && <TickSender />}</KeptRunning>
       <KeptRunning name="TakenOrderSender">
         {membership && <TakenOrderSender shopId={membership.shopId} />}
       </KeptRunning>

@@ -71,6 +71,9 @@ export function Ruled({ children }: { children: ReactNode }): ReactNode {
 
 export const useIsTablet = (): boolean => useWindowDimensions().width >= width.tablet;
 
+/** An old phone, or a new one whose display is zoomed. */
+export const useIsNarrow = (): boolean => useWindowDimensions().width < width.phone;
+
 /** Side by side on a tablet, and one under the other on a phone. */
 export function TwoPanes({ aside, children }: { aside: ReactNode; children: ReactNode }): ReactNode {
   const isTablet = useIsTablet();

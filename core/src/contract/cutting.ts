@@ -2,10 +2,15 @@ import * as v from 'valibot';
 import { Count, Id, integer, Nothing, ParisDate } from './fields.ts';
 import type { OperationGroup } from './operation.ts';
 import { OrderLine } from './order-lines.ts';
-import { AboutOrderVersion, Order, OrderSummary } from './orders.ts';
+import { Order, OrderSummary } from './orders.ts';
 
 /** Part 0 is the line itself, and from 1 come the things in its box. */
 const AboutPortion = v.object({ lineId: Id, part: integer(0, 1000) });
+
+const Terms = v.pipe(v.string(), v.maxLength(4000));
+
+export const Tick = v.object({ orderId: Id, ...AboutPortion.entries, terms: Terms, isCut: v.boolean() });
+export type Tick = v.InferOutput<typeof Tick>;
 
 const OrderToCut = v.object({
   ...OrderSummary.entries,
@@ -51,9 +56,10 @@ export const cuttingOperations = {
     }),
   },
   tick_portion: {
-    summary: 'Say that a portion is cut, as this version of its order asks for it, or that it is not.',
+    summary:
+      'Say that a portion is cut to these terms, or that it is not. They are the JSON of its label, quantity, choices and note, in an array. If the portion has changed since, the tick is kept as outdated.',
     access: 'account',
-    input: v.object({ ...AboutOrderVersion.entries, ...AboutPortion.entries, isCut: v.boolean() }),
+    input: Tick,
     output: Nothing,
   },
   get_product_totals: {

@@ -39,4 +39,4 @@ export const dark: typeof light = {
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 40 };
 export const radius = { control: 10, card: 14, round: 999 };
 /** The widest that a column of text gets, the width from which a window holds several, and their widest. */
-export const width = { column: 680, tablet: 900, wide: 1400 };
+export const width = { phone: 360, column: 680, tablet: 900, wide: 1400 };

@@ -1,4 +1,4 @@
-import type { Amount, BoxedProduct, OrderToCut, ProductTotal } from '../contract/cutting.ts';
+import type { Amount, BoxedProduct, OrderToCut, ProductTotal, Tick } from '../contract/cutting.ts';
 import type { OrderLine } from '../contract/order-lines.ts';
 import { groupsOf } from './groups.ts';
 import { nameKey, productKey } from './item-names.ts';
@@ -51,6 +51,34 @@ function partsOf(line: OrderLine, boxed: readonly BoxedProduct[]): Part[] {
 export function termsOf(line: OrderLine, part: number): string | undefined {
   const portion = partsOf(line, [])[part];
   return portion && JSON.stringify([portion.label, quantityOf(portion.amount), line.choices, line.note]);
+}
+
+/** What a tap on a portion's box says. */
+export const tickOf = ({ order, line, part, status }: Portion): Tick => ({
+  orderId: order.id,
+  lineId: line.id,
+  part,
+  terms: termsOf(line, part) ?? '',
+  isCut: status !== 'cut',
+});
+
+/** What a tick's portion asks for now, if the order still has it. */
+export function currentTermsOf(
+  lines: readonly OrderLine[],
+  { lineId, part }: Pick<Tick, 'lineId' | 'part'>,
+): string | undefined {
+  const line = lines.find(({ id }) => id === lineId);
+  return line && termsOf(line, part);
+}
+
+/** An order as it will be once the server has that tick. */
+export function withTick(order: OrderToCut, tick: Tick): OrderToCut {
+  const { orderId, lineId, part, terms, isCut } = tick;
+  if (orderId !== order.id) return order;
+  const others = order.ticks.filter((each) => each.lineId !== lineId || each.part !== part);
+  const isOutdated = terms !== currentTermsOf(order.lines, tick);
+  if (isOutdated && statusOf(order, lineId, part) === 'cut') return order;
+  return { ...order, ticks: isCut ? [...others, { lineId, part, isOutdated }] : others };
 }
 
 function statusOf({ ticks }: OrderToCut, lineId: string, part: number): Portion['status'] {

@@ -1,8 +1,7 @@
 import { hash } from 'node:crypto';
 import type { OrderToCut } from '@butcher/core/contract/cutting';
-import { ApiError } from '@butcher/core/contract/errors';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
-import { termsOf } from '@butcher/core/rules/cutting';
+import { currentTermsOf } from '@butcher/core/rules/cutting';
 import { expressionBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { WHOLE_LINES } from '../orders/model/store.ts';
@@ -12,11 +11,7 @@ import type { CutPortions, DB } from '../platform/db/schema.generated.ts';
 import { query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 
-function digestOf(lines: readonly OrderLine[], lineId: string, part: number): string | undefined {
-  const line = lines.find(({ id }) => id === lineId);
-  const terms = line && termsOf(line, part);
-  return terms && hash('sha256', terms, 'base64url');
-}
+const digestOf = (terms = ''): string => hash('sha256', terms, 'base64url');
 
 export const STORED_TICKS = jsonArrayFrom(
   expressionBuilder<DB, 'orders'>()
@@ -34,32 +29,37 @@ export const ticksOf = (order: {
   order.storedTicks.map(({ lineId, part, terms }) => ({
     lineId,
     part,
-    isOutdated: terms !== digestOf(order.lines, lineId, part),
+    isOutdated: terms !== digestOf(currentTermsOf(order.lines, { lineId, part })),
   }));
 
 /** It takes no lock: a tick that crosses a change is outdated from the start. */
-export const tickPortion: Handler<'tick_portion'> = ({ version, isCut, ...portion }, { db, caller }) =>
+export const tickPortion: Handler<'tick_portion'> = ({ terms: seen, isCut, ...portion }, { db, caller }) =>
   db.asUser(caller).transaction(async (tx) => {
     const order = firstOrRefuse(
       await tx.run(
         query
           .selectFrom('orders')
-          .select(['shopId', 'version', WHOLE_LINES])
+          .select(['shopId', WHOLE_LINES])
           .where('id', '=', portion.orderId)
           .where(onSide('orders', 'shop')),
       ),
     );
+    const tick = { ...portion, terms: digestOf(seen) };
     if (!isCut) {
-      void tx.run(query.deleteFrom('cutPortions').where((eb) => eb.and(portion)));
+      void tx.run(query.deleteFrom('cutPortions').where((eb) => eb.and(tick)));
       return {};
     }
-    const terms = digestOf(order.lines, portion.lineId, portion.part);
-    if (order.version !== version || !terms) throw new ApiError('order_changed');
+    // One that waited for the network through a change must not undo that of whoever cut the portion again.
+    const isCurrent = seen === currentTermsOf(order.lines, portion);
     void tx.run(
       query
         .insertInto('cutPortions')
-        .values({ ...portion, shopId: order.shopId, terms })
-        .onConflict((conflict) => conflict.columns(['orderId', 'lineId', 'part']).doUpdateSet({ terms })),
+        .values({ ...tick, shopId: order.shopId })
+        .onConflict((conflict) =>
+          isCurrent
+            ? conflict.columns(['orderId', 'lineId', 'part']).doUpdateSet({ terms: tick.terms })
+            : conflict.doNothing(),
+        ),
     );
     return {};
   });

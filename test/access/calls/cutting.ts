@@ -1,17 +1,22 @@
-import { about, placeOrder } from '../../support/ordering.ts';
+import { placeOrder } from '../../support/ordering.ts';
 import { TEAM, type Scene } from '../cast.ts';
 import { inShop, type Rows } from './row.ts';
 
 async function aLine({ customer, shop }: Scene) {
   const order = await placeOrder(customer, shop);
-  return { ...about(order), lineId: order.lines[0]!.id };
+  return { orderId: order.id, lineId: order.lines[0]!.id };
 }
 
 export const cuttingCalls: Rows = {
   get_product_totals: { allowed: TEAM, input: inShop() },
   tick_portion: {
     allowed: TEAM,
-    input: async (scene) => ({ ...(await aLine(scene)), part: 0, isCut: true }),
+    input: async (scene) => ({
+      ...(await aLine(scene)),
+      part: 0,
+      terms: '["Bavette",500,[],null]',
+      isCut: true,
+    }),
   },
   get_scale: { allowed: TEAM, input: inShop() },
   set_scale_layout: {

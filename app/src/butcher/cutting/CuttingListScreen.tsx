@@ -2,7 +2,7 @@ import type { OutputOf } from '@butcher/core/contract/operations';
 import { cuttingText } from '@butcher/core/locales/butcher/cutting';
 import { describeProgress, sectionsOf } from '@butcher/core/locales/butcher/portions';
 import { capitalize } from '@butcher/core/locales/formats';
-import { byFamily, isToWeigh, cutsOf } from '@butcher/core/rules/cutting';
+import { byFamily, isToWeigh, cutsOf, withTick } from '@butcher/core/rules/cutting';
 import { useNavigation } from '@react-navigation/native';
 import Printer from 'lucide-react-native/icons/printer';
 import Scissors from 'lucide-react-native/icons/scissors';
@@ -26,6 +26,7 @@ import { FamilyList } from './FamilyList';
 import { printCuttingList } from './printed-lists';
 import { PrintFromAToZ } from './PrintFromAToZ';
 import { printTickets } from './tickets';
+import { useUnsentTicks } from './unsent-ticks';
 
 /** Orders are taken up to a year ahead, and their days would push the list out of sight. */
 const FIRST_DAYS = 6;
@@ -74,10 +75,12 @@ export function CuttingListScreen(): ReactNode {
     { shopId: useWorkplace().shopId, date: chosenDate },
     { live: true, kept: true },
   );
+  const unsentTicks = useUnsentTicks();
   const list = shownData(reading);
   if (!list) return <PendingScreen title={say.title} reading={reading} />;
 
-  const { orders } = list;
+  const waiting = unsentTicks.flatMap(({ tick, refusal }) => (refusal ? [] : tick));
+  const orders = list.orders.map((order) => waiting.reduce(withTick, order));
   const cuts = cutsOf(orders, list.boxedProducts);
   const sections = sectionsOf(byFamily(cuts, list.families), language);
   const summary = describeProgress(cuts, orders.filter((order) => !isToWeigh(order)).length, language).join(
@@ -108,7 +111,7 @@ export function CuttingListScreen(): ReactNode {
       <FamilyList
         wide
         sections={sections}
-        renderItem={(cut) => <CutCard cut={cut} />}
+        renderItem={(cut) => <CutCard cut={cut} unsentTicks={unsentTicks} />}
         header={
           <Stack gap="xs">
             <Days list={list} onChange={chooseDate} />

@@ -1,0 +1,85 @@
+import { ApiError } from '@butcher/core/contract/errors';
+import { cuttingText } from '@butcher/core/locales/butcher/cutting';
+import { describePortion } from '@butcher/core/locales/butcher/portions';
+import { describeError } from '@butcher/core/locales/errors';
+import { tickOf, type Portion } from '@butcher/core/rules/cutting';
+import { randomUUID } from 'expo-crypto';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useIsOnline } from '../../api/connection';
+import { useLanguage, useText } from '../../device/language';
+import { Icon } from '../../ui/Icon';
+import { Row, Stack } from '../../ui/layout';
+import { Badge, Notice } from '../../ui/Notice';
+import { Tappable } from '../../ui/Tappable';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { showToast } from '../../ui/toasts';
+import { dequeue, enqueue, type UnsentTick } from './unsent-ticks';
+
+/** On a good line a tick has left by then, and the rows do not jump under the next tap. */
+const PROMPT_DELIVERY_MS = 1000;
+
+function UnsentMark(): ReactNode {
+  const { unsent } = useText(cuttingText);
+  const [isLate, setLate] = useState(!useIsOnline());
+  useEffect(() => {
+    const waiting = setTimeout(() => setLate(true), PROMPT_DELIVERY_MS);
+    return () => clearTimeout(waiting);
+  }, []);
+  return isLate && <Badge tone="warn" text={unsent} />;
+}
+
+interface PortionRowProps {
+  portion: Portion;
+  /** Its latest tap, while the server lacks it. */
+  unsent: UnsentTick | undefined;
+}
+
+export function PortionRow({ portion, unsent }: PortionRowProps): ReactNode {
+  const language = useLanguage();
+  const { size, forWhom, instructions, remarks, warnings } = describePortion(portion, language);
+  const isCut = portion.status === 'cut';
+
+  async function toggle(): Promise<void> {
+    if (unsent?.refusal) await dequeue(unsent.id);
+    await enqueue({ id: randomUUID(), tick: tickOf(portion) });
+  }
+
+  return (
+    <>
+      <Tappable
+        role="checkbox"
+        aria-checked={isCut}
+        style={{ paddingVertical: space.s }}
+        onPress={() => void toggle().catch(() => showToast(cuttingText[language].notKept))}
+      >
+        <Row>
+          <Icon glyph={isCut ? SquareCheckBig : Square} color={isCut ? 'good' : 'muted'} size={28} />
+          <Stack gap="none" fill>
+            <Row spread wrap gap="none" style={{ columnGap: space.m }}>
+              <Text variant="strong" color={isCut ? 'muted' : 'ink'} struck={isCut}>
+                {size}
+              </Text>
+              <Text variant="detail">{forWhom}</Text>
+            </Row>
+            {instructions.length > 0 && (
+              <Text variant="label" color={isCut ? 'muted' : 'accent'}>
+                {instructions.join('\n')}
+              </Text>
+            )}
+            {remarks.length > 0 && <Text variant="detail">{remarks.join('\n')}</Text>}
+            {warnings.length > 0 && <Badge tone="warn" text={warnings.join('\n')} />}
+            {unsent?.refusal === null && <UnsentMark />}
+          </Stack>
+        </Row>
+      </Tappable>
+      {unsent?.refusal && (
+        <Stack style={{ paddingBottom: space.s }}>
+          <Notice tone="bad" text={describeError(new ApiError(unsent.refusal.code), language)} />
+        </Stack>
+      )}
+    </>
+  );
+}
