@@ -3,7 +3,17 @@ import { expect } from '@playwright/test';
 import { plugInCamera } from '../support/camera.ts';
 import { chatOf } from '../support/chat.ts';
 import { copyOrder } from '../support/copied-orders.ts';
-import { button, choose, expectText, field, heading, openTab, sheet, tap } from '../support/gestures.ts';
+import {
+  button,
+  choose,
+  expectText,
+  field,
+  heading,
+  openTab,
+  sheet,
+  tap,
+  text,
+} from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';
 import { fromCatalog, takeOrder } from '../support/order-book.ts';
 import { about, grams, guests, makeReady, pieces, placeOrder, sendRequest } from '../support/ordering.ts';
@@ -87,6 +97,12 @@ test('order book: a Saturday of forty orders shows a dozen at once, and hides no
   });
 
   await expect(button(phone, 'Nouvelle commande')).toHaveText('Nouvelle commande');
+  await test.step('the smallest phone has its four groups on one line, and an order in sight', async () => {
+    await phone.setViewportSize({ width: 320, height: 568 });
+    await expect(phone.getByRole('tab', { name: 'Retraits' })).toBeInViewport({ ratio: 1 });
+    await expect(button(phone, /^N°/).first()).toBeInViewport();
+    await expect(button(phone, 'Nouvelle commande')).toBeInViewport({ ratio: 1 });
+  });
   await tap(phone, 'Tout vu');
   await expect(button(page, 'Tout vu')).toBeHidden();
   await choose(page, /^Aujourd’hui/);
@@ -174,6 +190,22 @@ test('order book: an order is found by its code, its ticket, a phone number or a
   await tap(page, /Odette Martin/);
   await tap(page, 'Back');
   await expect(button(page, /^No\./)).toHaveText([/Odette Martin/]);
+
+  await test.step('the ticket of a closed order says how it ended, and its code opens nothing', async () => {
+    await shop.owner.call('collect_order', { orderId: order.id, pickupCode: '481516' });
+    await shop.owner.call('cancel_order', { side: 'shop', orderId: taken.id, reason: 'A rappelé' });
+    for (const [{ id }, ending] of [
+      [order, /^Collected$/],
+      [taken, /^Cancelled$/],
+    ]) {
+      await scanWithKeys(page, `${world.url}/counter/orders/${id}`);
+      await expectText(page, ending);
+      await expect(button(page, /^Hand over/)).toHaveCount(0);
+      await expect(text(page, /TO PAY/)).toHaveCount(0);
+    }
+    await scanWithKeys(page, '481516');
+    await expectText(page, 'No order to collect has this code.');
+  });
 });
 
 test('bad day: on a slow line, a board of 400 shows each answer, merges the news and drops what nobody wants', async ({

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { Row } from './layout';
+import { Row, useIsNarrow } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { space, themedStyles } from './theme';
 
 const useStyles = themedStyles(({ colors }) => ({
   segments: { alignItems: 'stretch' },
+  intoMargins: { marginHorizontal: -space.m },
   segment: {
     flexGrow: 1,
     alignItems: 'center',
@@ -32,8 +33,15 @@ export function Segments<Value extends string>({
   onChange,
 }: SegmentsProps<Value>): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
-    <Row role="tablist" aria-label={label} gap="none" wrap style={styles.segments}>
+    <Row
+      role="tablist"
+      aria-label={label}
+      gap="none"
+      wrap
+      style={[styles.segments, isNarrow && styles.intoMargins]}
+    >
       {options.map((option) => {
         const isCurrent = option.value === value;
         const color = isCurrent ? 'accent' : 'muted';

@@ -76,6 +76,7 @@ export const SHOP_STYLES = `
 @media (min-width: 20em) { .bar { position: sticky; top: 0; z-index: 1 } }
 .bar > div { display: flex; flex-wrap: wrap }
 .bar > :first-child { gap: var(--s) }
+@media (max-width: ${width.phone - 1}px) { .bar > :last-child { margin-inline: calc(-1 * var(--m)) } }
 .bar .outline { padding-inline: var(--m) }
 .bar [role=tab] { flex-grow: 1; padding: var(--xs) 2px; border-bottom: 3px solid var(--line); font-weight: 600 }
 .bar [aria-selected=true] { border-color: var(--accent); color: var(--accent) }

@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
   search: { width: '36%' },
 });
 
-export function BoardOrders({ board }: { board: Board }): ReactNode {
+export function BoardOrders({ board, besideSearch }: { board: Board; besideSearch: ReactNode }): ReactNode {
   const say = useText(boardText);
   const isTablet = useIsTablet();
   const { width, fontScale } = useWindowDimensions();
@@ -129,7 +129,10 @@ export function BoardOrders({ board }: { board: Board }): ReactNode {
     const header = (
       <Stack gap="s">
         {notices}
-        {search.bar}
+        <Row gap="none">
+          <Stack fill>{search.bar}</Stack>
+          {!search.found && besideSearch}
+        </Row>
         {search.outcome}
         {insteadOfDay?.header ?? (
           <>

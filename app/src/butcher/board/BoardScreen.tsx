@@ -11,12 +11,13 @@ import { NotificationsButton } from '../../common/notifications/NotificationsBut
 import { useNeedsTapForSound } from '../../device/chime';
 import { useText } from '../../device/language';
 import { useWorkplace } from '../../navigation/workplace';
-import { Button, type ButtonProps } from '../../ui/Button';
+import { Button, IconButton, type ButtonProps } from '../../ui/Button';
 import { HeaderButton } from '../../ui/HeaderButton';
-import { useIsTablet } from '../../ui/layout';
+import { useIsNarrow, useIsTablet } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Loaded } from '../../ui/states';
+import { useTheme } from '../../ui/theme';
 import { NextSetUpStep, SetUpList } from '../shop/SetUpList';
 import { ShopStatusNotice } from '../shop/ShopStatusNotice';
 import { useStanding } from '../shop/use-standing';
@@ -26,6 +27,8 @@ export function BoardScreen(): ReactNode {
   const say = useText(boardText);
   const navigation = useNavigation();
   const isTablet = useIsTablet();
+  const isNarrow = useIsNarrow();
+  const { colors } = useTheme();
   const needsTapForSound = useNeedsTapForSound();
   const { shopId, role } = useWorkplace();
   const reading = useQuery(boardQuery(shopId));
@@ -59,10 +62,16 @@ export function BoardScreen(): ReactNode {
     </>
   );
   const isRinging = reading.data !== undefined && ordersOfConcern('unseen', reading.data).length > 0;
-  const footer = !isTablet && <Button {...newOrder} look={isRinging ? 'outline' : 'main'} />;
+  // On the smallest phones, a footer would leave a ringing board no room for one order.
+  const besideSearch = isNarrow && (
+    <IconButton {...newOrder} color="onAccent" style={{ backgroundColor: colors.accent }} />
+  );
+  const footer = !isTablet && !isNarrow && <Button {...newOrder} look={isRinging ? 'outline' : 'main'} />;
   return (
     <Screen title={say.title} actions={actions} footer={footer} wide scrolls={false}>
-      <Loaded reading={reading}>{(board) => <BoardOrders board={board} />}</Loaded>
+      <Loaded reading={reading}>
+        {(board) => <BoardOrders board={board} besideSearch={besideSearch} />}
+      </Loaded>
       {/* Last, so that nothing moves under the finger that makes it go. */}
       {needsTapForSound && <Notice tone="warn" glyph={BellRing} text={say.tapForSound} />}
     </Screen>
