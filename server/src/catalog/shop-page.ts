@@ -26,6 +26,7 @@ const selectShop = precompile(({ qrSlug, today }: { qrSlug: string; today: strin
       'hours',
       ...OPENNESS_COLUMNS,
       'catalogStamp',
+      sql<boolean>`exists (select from slot_templates where shop_id = shops.id offset 0)`.as('hasTemplate'),
     ])
     .select(
       sql<string[]>`array(
@@ -43,11 +44,13 @@ export const getShop: Handler<'get_shop'> = async ({ qrSlug }, context) => {
   const today = parisDate(clock.now());
   const [row] = await db.asUser(null).run(selectShop({ qrSlug, today }));
   if (!row) throw new ApiError('shop_unavailable');
-  const { closedDates, specialDays, limits, paused, paymentAccount, catalogStamp, ...shop } = row;
+  const { closedDates, specialDays, limits, paused, paymentAccount, catalogStamp, hasTemplate, ...shop } =
+    row;
   const schedule = { hours: shop.hours, closedDates, specialDays };
   const occasions = specialDays
     .filter((special) => isInSight(special, today))
     .map((special) => ({ ...occasionOf(special), isClosed: (special.ordering?.until ?? today) < today }));
+  const offersSlots = (hasTemplate && shop.hours.length > 0) || occasions.some(({ isClosed }) => !isClosed);
   const closed = occasions.filter(({ isClosed }) => isClosed).flatMap(({ dates }) => dates);
   const outOfSeason = specialDays
     .flatMap(({ onlyItemIds }) => onlyItemIds)
@@ -64,7 +67,7 @@ export const getShop: Handler<'get_shop'> = async ({ qrSlug }, context) => {
       todayHours: hoursOn(today, schedule),
       reopensOn: reopeningDate(schedule, today),
       announcements: announcementsOf(schedule, today),
-      takesOrders: takesOrders({ paused, paymentAccount }, gateway),
+      takesOrders: offersSlots && takesOrders({ paused, paymentAccount }, gateway),
     },
     families,
     products,

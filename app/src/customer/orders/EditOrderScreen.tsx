@@ -164,7 +164,9 @@ function Editor({ order }: { order: Order }): ReactNode {
                 onChange={(wish) => setAdded({ lines: withAmended(edit.added.lines, line.id, wish) })}
               />
             ))}
-            <Button label={say.addProduct} look="link" glyph={Plus} onPress={() => setAdding(true)} />
+            {page?.shop.takesOrders !== false && (
+              <Button label={say.addProduct} look="link" glyph={Plus} onPress={() => setAdding(true)} />
+            )}
             <Stack gap="s">
               <HoldSummary
                 estimateCents={outcome.estimateCents}
