@@ -139,6 +139,10 @@ test('bad day: a butcher whose session ends finds the proposal and its open shee
 }) => {
   const request = await sendRequest(customer, shop);
   const page = await open(shop.owner, `/counter/orders/${request.id}/proposal`);
+  await tap(page, 'Add a free line');
+  await field(page, 'Description').fill('Épaule');
+  await expect.poll(() => asksBeforeReload(page)).toBe(true);
+  await tapAndConfirm(page, 'Close', 'Leave anyway');
   await field(page, /^A note/).fill('An hour in the oven');
   await tap(page, 'Add a free line');
   await field(page, 'Description').fill('Gigot');

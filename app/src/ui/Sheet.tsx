@@ -8,7 +8,7 @@ import { AboveKeyboard } from './AboveKeyboard';
 import { Button, IconButton } from './Button';
 import { Footer } from './Footer';
 import { Row, Stack } from './layout';
-import { useBackToClose } from './navigation-habits';
+import { useAskBeforeReload, useBackToClose } from './navigation-habits';
 import { Scroller } from './Scroller';
 import { SetAside } from './set-aside';
 import { MovingView, useSheetMotion } from './sheet-motion';
@@ -95,13 +95,15 @@ export function Sheet({
   const motion = useSheetMotion(onClose);
   const [unsavedFields, countUnsaved] = useReducer((count: number, change: number) => count + change, 0);
   const [isAsking, setAsking] = useState(false);
+  const isUnsaved = unsaved || unsavedFields > 0;
   const heading = isAsking ? say.leaveUnsaved.title : title;
 
   function dismiss(): void {
-    if (isAsking || unsaved || unsavedFields > 0) setAsking(!isAsking);
+    if (isAsking || isUnsaved) setAsking(!isAsking);
     else motion.leave();
   }
   useBackToClose(onClose, dismiss);
+  useAskBeforeReload(isUnsaved);
 
   if (use(SetAside)) return null;
   return (
