@@ -20,7 +20,7 @@ test('order book: ticking, teaching and scanning survive a double tap, a lost re
 
   await test.step('a tick that was kept shows no failure', async () => {
     await loseReply(page, 'tick_portion');
-    await page.getByRole('checkbox', { name: /^800\sg/ }).dblclick({ delay: 40 });
+    await page.getByRole('checkbox', { name: /^800\sg/ }).dblclick();
     await expectText(page, /1\sportion faite sur 2/);
     await expect(page.getByRole('group', { name: 'Bavette' }).getByRole('alert')).toBeHidden();
     await page.reload();

@@ -38,7 +38,7 @@ test('order book: two people cut from one list, through a change and a cut netwo
   await expect(row(tablet, 'Merguez')).toContainText(/8\spieces.*In “Colis barbecue”/);
   await expect(row(tablet, 'Pot-au-feu pour 6')).toContainText(/Mme D’Arcy · morning/);
 
-  await portion(phone, /^1.2\skg/).dblclick({ delay: 40 });
+  await portion(phone, /^1.2\skg/).dblclick();
   await portion(tablet, /^800\sg.*Bardé.*Bien ficelé/).click();
   await expect(portion(tablet, /^1.2\skg/)).toBeChecked();
   await expectText(phone, /2 of 7\sportions done/);
