@@ -9,7 +9,9 @@ import { BoardCard, type CardContext } from './BoardCard';
 import { BuyerCard } from './BuyerCard';
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -space.xs },
+  // Wider than its cards, since it clips a header that reaches into the margins.
+  list: { marginHorizontal: -space.m },
+  content: { paddingHorizontal: space.s },
   cell: { padding: space.xs },
 });
 
@@ -36,6 +38,7 @@ export function Cards({
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       style={styles.list}
+      contentContainerStyle={styles.content}
       renderItem={({ item }) => (
         <View style={[styles.cell, { width: `${100 / across}%` }]}>
           {'handedOver' in item ? <BuyerCard order={item} /> : <BoardCard order={item} {...context} />}

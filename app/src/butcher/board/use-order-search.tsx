@@ -13,7 +13,7 @@ import { operationQuery } from '../../api/hooks';
 import { useText } from '../../device/language';
 import { useWorkplace } from '../../navigation/workplace';
 import { Button, IconButton } from '../../ui/Button';
-import { Row, Stack } from '../../ui/layout';
+import { Row, Stack, useIsNarrow } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { SearchField } from '../../ui/SearchField';
 import { Segments } from '../../ui/Segments';
@@ -89,6 +89,7 @@ export function useOrderSearch(board: Board): OrderSearch {
   const say = useText(boardText);
   const navigation = useNavigation();
   const reader = useCodeReader();
+  const isNarrow = useIsNarrow();
   const [typed, setTyped] = useState('');
   const [pausedOn, setPausedOn] = useState('');
   const [subject, setSubject] = useState<(typeof SUBJECTS)[number]>('customer');
@@ -131,6 +132,7 @@ export function useOrderSearch(board: Board): OrderSearch {
         <Stack fill>
           <SearchField
             label={say.search}
+            placeholder={isNarrow ? say.searchInShort : say.search}
             value={typed}
             onChangeText={type}
             onSubmitEditing={() => (isUntriedCode || orderIdInTicket(query)) && reader.read(query)}
