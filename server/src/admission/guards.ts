@@ -1,6 +1,6 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { LIMITS } from '@butcher/core/rules/limits';
-import { sql, type AliasedRawBuilder } from 'kysely';
+import { sql, type AliasedRawBuilder, type InferResult } from 'kysely';
 import type { Transaction } from '../platform/db/database.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import { precompile, query } from '../platform/db/statements.ts';
@@ -15,17 +15,6 @@ import {
 import { after, DAY } from '../platform/time/durations.ts';
 
 const DECLINES_PER_CALLER: RateLimit = { name: 'declined cards', uses: 100, perMs: DAY };
-
-/** What a person has done lately, under all their aliases. The lists cover a day, latest first. */
-export interface Conduct {
-  now: Date;
-  isBlocked: boolean;
-  /** In this shop, with the checkouts that the bank has yet to answer. */
-  openOrders: number;
-  cancelledSince: Date[];
-  declinedSince: Date[];
-  networkBarredUntil: Date | null;
-}
 
 interface Attempt {
   /** Without one, open orders are not counted. */
@@ -44,30 +33,34 @@ export const inquiryAbout = ({ callerAddress, clock }: Context, attempt: Attempt
   now: clock.now(),
 });
 
-export const CONDUCT_COLUMNS = [
-  'now',
-  'isBlocked',
-  'openOrders',
-  'cancelledSince',
-  'declinedSince',
-  'networkBarredUntil',
-] as const;
-
-/** A table of one row. Reading it takes the person's lock. */
+/** What a person has done lately, under all their aliases. It is one row, and reading it takes the person's lock. */
 export const conductTable = ({
   shopId,
   orderId,
   networkKey,
   now,
-}: Inquiry): AliasedRawBuilder<Conduct, 'conduct'> =>
-  sql<Conduct>`(
+}: Inquiry): AliasedRawBuilder<object, 'conduct'> =>
+  sql<object>`(
     select ${now}::timestamptz as now, *
     from app.conduct(${shopId}, ${orderId}, ${networkKey}, ${sql.lit(DECLINES_PER_CALLER.uses)}, ${now})
   )`.as('conduct');
 
+/** Selected from `conductTable`. The lists cover a day, latest first. */
+export const CONDUCT_COLUMNS = [
+  sql<Date>`now`.as('now'),
+  sql<boolean>`is_blocked`.as('isBlocked'),
+  // In this shop, with the checkouts that the bank has yet to answer.
+  sql<number>`open_orders`.as('openOrders'),
+  sql<Date[]>`cancelled_since`.as('cancelledSince'),
+  sql<Date[]>`declined_since`.as('declinedSince'),
+  sql<Date | null>`network_barred_until`.as('networkBarredUntil'),
+] as const;
+
 const selectConduct = precompile((inquiry: Inquiry) =>
   query.selectFrom(conductTable(inquiry)).select(CONDUCT_COLUMNS),
 );
+
+export type Conduct = InferResult<ReturnType<typeof selectConduct>>[number];
 
 /** Send it beside the transaction's other reads. */
 export const readConduct = (tx: Transaction, context: Context, attempt: Attempt): Promise<Conduct> =>
