@@ -2,29 +2,26 @@ import { ApiError, invalidField } from '@butcher/core/contract/errors';
 import { familiesOf, moveBefore, spellingOf } from '@butcher/core/rules/families';
 import { nameKey } from '@butcher/core/rules/item-names';
 import { sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Transaction } from '../platform/db/database.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import { precompile, query, type Statement } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { lockCatalog } from './lock.ts';
 
-const selectFamilies = precompile(({ shopId }: { shopId: string }) =>
-  query
-    .selectFrom('shops')
-    .select([
-      'familyOrder',
-      jsonArrayFrom(query.selectFrom('products').select('family').distinct().where('shopId', '=', shopId)).as(
-        'products',
-      ),
-    ])
-    .where('id', '=', shopId),
+const selectFamilyOrder = precompile(({ shopId }: { shopId: string }) =>
+  query.selectFrom('shops').select('familyOrder').where('id', '=', shopId),
 );
+
+export const readFamilyOrder = async (tx: Transaction, shopId: string): Promise<string[]> =>
+  firstOrRefuse(await tx.run(selectFamilyOrder({ shopId }))).familyOrder;
 
 /** In the shop's order, hidden products' included. */
 export async function readFamilies(tx: Transaction, shopId: string): Promise<string[]> {
-  const { products, familyOrder } = await tx.run(selectFamilies({ shopId })).then(firstOrRefuse);
-  return familiesOf(products, familyOrder);
+  const [products, order] = await Promise.all([
+    tx.run(query.selectFrom('products').select('family').distinct().where('shopId', '=', shopId)),
+    readFamilyOrder(tx, shopId),
+  ]);
+  return familiesOf(products, order);
 }
 
 /** It locks the shop's row, so it comes after every write to an item. */

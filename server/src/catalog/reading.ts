@@ -1,3 +1,4 @@
+import { familiesOf } from '@butcher/core/rules/families';
 import { sql } from 'kysely';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import { precompile, query } from '../platform/db/statements.ts';
@@ -6,7 +7,7 @@ import { parisDate } from '../platform/time/paris.ts';
 import { asStaff } from '../shops/as-staff.ts';
 import { occasionOf, OCCASION_COLUMNS } from '../slots/occasions.ts';
 import { BOX_COLUMNS, PRODUCT_COLUMNS, VERSION } from './columns.ts';
-import { readFamilies } from './families.ts';
+import { readFamilyOrder } from './families.ts';
 
 export const selectProducts = precompile(({ shopId }: { shopId: string }) =>
   query.selectFrom('products').select(PRODUCT_COLUMNS).where('shopId', '=', shopId).orderBy('name'),
@@ -30,9 +31,9 @@ const selectOccasions = precompile(({ shopId }: { shopId: string }) =>
 );
 
 export const getCatalog: Handler<'get_catalog'> = async ({ shopId, brief }, context) => {
-  const [families, products, boxes, special] = await asStaff(context, shopId, (tx) =>
+  const [familyOrder, products, boxes, special] = await asStaff(context, shopId, (tx) =>
     Promise.all([
-      readFamilies(tx, shopId),
+      readFamilyOrder(tx, shopId),
       brief ? tx.run(selectBriefProducts({ shopId })) : tx.run(selectProducts({ shopId })),
       tx.run(selectBoxes({ shopId })),
       tx.run(selectOccasions({ shopId })),
@@ -40,7 +41,7 @@ export const getCatalog: Handler<'get_catalog'> = async ({ shopId, brief }, cont
   );
   return {
     today: parisDate(context.clock.now()),
-    families,
+    families: familiesOf(products, familyOrder),
     products,
     boxes,
     occasions: special.map(occasionOf),

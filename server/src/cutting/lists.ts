@@ -5,6 +5,7 @@ import { addDays } from '@butcher/core/rules/dates';
 import { familiesOf } from '@butcher/core/rules/families';
 import { nameKey } from '@butcher/core/rules/item-names';
 import { sql } from 'kysely';
+import { readFamilyOrder } from '../catalog/families.ts';
 import { ordersWithWholeLines, summaryOf } from '../orders/summaries.ts';
 import type { Transaction } from '../platform/db/database.ts';
 import { CUSTOMER_PHONE } from '../platform/db/fragments.ts';
@@ -52,9 +53,9 @@ async function readPeriod(
   period: ShopDays,
   now: Date,
 ): Promise<{ orders: OrderToCut[]; boxedProducts: BoxedProduct[]; families: string[] }> {
-  const [rows, [shop]] = await Promise.all([
+  const [rows, familyOrder] = await Promise.all([
     tx.run(selectOrders(period)),
-    tx.run(query.selectFrom('shops').select('familyOrder').where('id', '=', period.shopId)),
+    readFamilyOrder(tx, period.shopId),
   ]);
   const lines = rows.flatMap((row) => row.lines);
   const boxedProducts = await readBoxedProducts(tx, period.shopId, lines);
@@ -67,7 +68,7 @@ async function readPeriod(
       ticks: ticksOf(row),
     })),
     boxedProducts,
-    families: familiesOf([...lines, ...boxedProducts], shop?.familyOrder ?? []),
+    families: familiesOf([...lines, ...boxedProducts], familyOrder),
   };
 }
 
