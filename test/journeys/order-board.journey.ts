@@ -205,6 +205,10 @@ test('order book: an order is found by its code, its ticket, a phone number or a
     }
     await scanWithKeys(page, '481516');
     await expectText(page, 'No order to collect has this code.');
+    await scanWithKeys(page, `${world.url}/counter/orders/${taken.id}`);
+    await expect(text(page, 'No order to collect has this code.')).toHaveCount(0);
+    await page.goto(`/counter/orders/${order.id}/lines`);
+    await expectText(page, 'This order’s items can no longer be changed.');
   });
 });
 

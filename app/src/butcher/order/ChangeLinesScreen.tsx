@@ -95,7 +95,7 @@ function Change({ order, onRestart }: { order: Order; onRestart: () => void }): 
     return (
       <Screen title={say.title}>
         {!isDone && (
-          <Notice tone="bad" text={say.overtaken}>
+          <Notice tone="bad" text={canChange || edited ? say.overtaken : say.tooLate}>
             {canChange && <Button label={say.startAgain} onPress={onRestart} />}
             <Button label={say.seeOrder} look="outline" onPress={seeOrder} />
           </Notice>

@@ -35,7 +35,7 @@ export function useCodeReader(): CodeReader {
     mutationFn: (pickupCode: string) => call('find_by_pickup_code', { shopId, pickupCode }),
   });
 
-  const read = useTicketScan((scanned) => {
+  const open = useTicketScan((scanned) => {
     setText(scanned);
     const pickupCode = pickupCodeIn(scanned);
     if (pickupCode === null) return reset();
@@ -53,7 +53,10 @@ export function useCodeReader(): CodeReader {
   const isForeign = text !== undefined && pickupCodeIn(text) === null;
   const unknownCode = data?.orderIds.length === 0 ? 'unknownCode' : undefined;
   return {
-    read,
+    read(scanned) {
+      forget();
+      open(scanned);
+    },
     forget,
     text,
     isPending,
