@@ -66,3 +66,12 @@ test.each(['/_expo/gone-0123456789abcdef0123456789abcdef.js', '/api/nothing', '/
     expect(response.headers['cache-control'] ?? '').not.toMatch(/immutable/);
   },
 );
+
+test.each([
+  ['/s/maison-vernay%C2', '/s/maison-vernay'],
+  ['/orders/%E0%A4%A', '/orders'],
+  ['//shops/%', '/'],
+])('%s, cut within an escape, leads a browser to %s', async (url, location) => {
+  expect(await get(url, { accept: 'text/html' })).toMatchObject({ statusCode: 302, headers: { location } });
+  expect((await get(url)).json()).toEqual({ error: { code: 'invalid_input' } });
+});

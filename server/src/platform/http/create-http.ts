@@ -7,7 +7,7 @@ import helmet from 'helmet';
 import type { Dependencies } from '../services.ts';
 import { MINUTE } from '../time/durations.ts';
 import { readCredentials } from './credentials.ts';
-import { answerError, loggableError } from './errors.ts';
+import { answerBadAddress, answerError, loggableError } from './errors.ts';
 import { shareTurns } from './turns.ts';
 
 /** Parsing costs by the value and not by the byte: 7 MB of brackets would take a second, and 300 MB. */
@@ -50,6 +50,7 @@ export async function createHttp(dependencies: Dependencies): Promise<FastifyIns
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: MINUTE,
     trustProxy: settings.trustedProxies,
+    frameworkErrors: answerBadAddress,
   });
   http.setErrorHandler(answerError);
   refuseIntricateBodies(http);

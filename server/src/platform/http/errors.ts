@@ -21,6 +21,13 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
   return { error: { code, ...details } };
 }
 
+/** For an address that cannot be decoded. A link cut within an escape leads a browser to what comes before it. */
+export function answerBadAddress(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const isPage = request.method === 'GET' && request.headers.accept?.includes('text/html');
+  if (isPage) void reply.redirect(/^(\/[\w-]+)+/.exec(request.url)?.[0] ?? '/');
+  else void reply.send(answerError(error, request, reply));
+}
+
 /** What a provider's support asks for. */
 type ProviderDetails = Partial<Record<'param' | 'requestId', string>>;
 
