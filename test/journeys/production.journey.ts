@@ -2,13 +2,14 @@ import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect } from '@playwright/test';
 import { WEB_DIR } from '../support/build-web-app.ts';
-import { deploy } from '../support/deployment.ts';
+import { copyRelease, deploy } from '../support/deployment.ts';
 import { expectText, heading, signInByCode } from '../support/gestures.ts';
 import { test as base } from '../support/journey.ts';
 
 const test = base.extend({
   world: async ({}, provide) => {
-    const deployment = await deploy();
+    const release = await copyRelease();
+    const deployment = await deploy(release.folder);
     await cp(WEB_DIR, join(deployment.folder, 'app/dist'), { recursive: true });
     await provide({
       ...(await deployment.start()),
@@ -19,6 +20,7 @@ const test = base.extend({
       },
     });
     await deployment.remove();
+    await release.remove();
   },
 });
 

@@ -1,10 +1,10 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { createClient } from '@butcher/core/contract/client';
 import { CLOSED_SIGNED_OUT } from '@butcher/core/contract/realtime';
 import { codeIn } from '@butcher/dev/stand-ins/mailbox';
 import { test as base, expect } from 'vitest';
-import { deploy, type Deployment } from '../support/deployment.ts';
+import { copyRelease, deploy, type Deployment } from '../support/deployment.ts';
 import { placeOrder } from '../support/ordering.ts';
 import { signUp } from '../support/people.ts';
 import { openShop } from '../support/shops.ts';
@@ -14,9 +14,18 @@ import { startWorld } from '../support/world.ts';
 
 const ODETTE = { email: 'odette@example.com', language: 'fr' } as const;
 
-const test = base.extend<{ unbuilt: Deployment; deployment: Deployment }>({
-  unbuilt: async ({}, provide) => {
-    const deployment = await deploy();
+const test = base.extend<{ folder: string; unbuilt: Deployment; deployment: Deployment }>({
+  // One copy for all, which Node then compiles only once.
+  folder: [
+    async ({}, provide) => {
+      const { folder, remove } = await copyRelease();
+      await provide(folder);
+      await remove();
+    },
+    { scope: 'file' },
+  ],
+  unbuilt: async ({ folder }, provide) => {
+    const deployment = await deploy(folder);
     await provide(deployment);
     await deployment.remove();
   },
@@ -27,6 +36,7 @@ const test = base.extend<{ unbuilt: Deployment; deployment: Deployment }>({
       await writeFile(join(unbuilt.folder, built), built);
     }
     await provide(unbuilt);
+    await rm(join(unbuilt.folder, 'app'), { recursive: true });
   },
 });
 

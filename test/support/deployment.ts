@@ -8,7 +8,6 @@ import { createInterface } from 'node:readline';
 import { createClient } from '@butcher/core/contract/client';
 import { createThrowawayDatabase } from '@butcher/dev/databases';
 import { randomSecret } from '@butcher/dev/settings';
-import { migrate } from '@butcher/server/platform/db/migrate';
 import getPort from 'get-port';
 import pg from 'pg';
 import { startSmtpServer } from './smtp-server.ts';
@@ -18,8 +17,8 @@ const ROOT = join(import.meta.dirname, '../..');
 
 export type Deployment = Awaited<ReturnType<typeof deploy>>;
 
-/** A copy of what runs on a server. Nothing in it can reach dev/ or test/, even by a package's name. */
-async function copyRelease() {
+/** An unbuilt copy of what runs on a server. Nothing in it can reach dev/ or test/, even by a package's name. */
+export async function copyRelease() {
   const folder = await mkdtemp(join(tmpdir(), 'butcher-release-'));
   await mkdir(join(folder, 'node_modules/@butcher'), { recursive: true });
   for (const workspace of ['core', 'server', 'production']) {
@@ -30,7 +29,7 @@ async function copyRelease() {
   await Promise.all(
     libraries.map((name) => symlink(join(ROOT, 'node_modules', name), join(folder, 'node_modules', name))),
   );
-  return folder;
+  return { folder, remove: () => rm(folder, { recursive: true }) };
 }
 
 /** An empty database whose owner may create roles and is no superuser. */
@@ -45,11 +44,8 @@ async function createOwnedDatabase() {
 
   // From PostgreSQL 16 on, nobody can take up the roles that another test's database made in this cluster.
   const { rows } = await administrator.query('show server_version_num');
-  if (rows[0].server_version_num >= 160_000) {
-    const other = await createThrowawayDatabase();
-    await migrate(other.url).finally(other.drop);
+  if (rows[0].server_version_num >= 160_000)
     await administrator.query(`grant butcher_user, butcher_clerk to ${name}`);
-  }
 
   return {
     url: Object.assign(new URL(database.url), { username: name, password }).href,
@@ -69,13 +65,9 @@ async function createOwnedDatabase() {
   };
 }
 
-/** All that the production entry needs, on loopback. The copy is not built. */
-export async function deploy() {
-  const [folder, database, smtp] = await Promise.all([
-    copyRelease(),
-    createOwnedDatabase(),
-    startSmtpServer(),
-  ]);
+/** All that the production entry needs, on loopback, for the release in `folder`. */
+export async function deploy(folder: string) {
+  const [database, smtp] = await Promise.all([createOwnedDatabase(), startSmtpServer()]);
   const settings = {
     ...inventStripeKeys(),
     SECRET: randomSecret(),
@@ -87,6 +79,7 @@ export async function deploy() {
     TERMS_URL: 'https://example.com/terms',
     PRIVACY_URL: 'https://example.com/privacy',
     CONTACT_EMAIL: 'contact@example.com',
+    NODE_COMPILE_CACHE: join(folder, 'compiled'),
   };
   const kills: (() => Promise<unknown>)[] = [];
 
@@ -126,7 +119,7 @@ export async function deploy() {
     start,
     async remove() {
       await Promise.all(kills.map((kill) => kill()));
-      await Promise.all([database.drop(), smtp.stop(), rm(folder, { recursive: true })]);
+      await Promise.all([database.drop(), smtp.stop()]);
     },
   };
 }

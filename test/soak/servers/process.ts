@@ -1,5 +1,6 @@
 // One server process. It loads its code and then waits, so that it can replace a killed one at once.
 import { once } from 'node:events';
+import { flushCompileCache } from 'node:module';
 import type { Socket } from 'node:net';
 import { createLocalGateway, openGatewayRecords } from '@butcher/dev/stand-ins/local-gateway';
 import { createServer } from '@butcher/server/create-server';
@@ -23,6 +24,8 @@ export type Report = { url: string } | { fault: string };
 
 const report = (message: Report) => process.send!(message);
 
+// Node would write it on exit, which a killed server never reaches.
+flushCompileCache();
 process.on('disconnect', () => process.exit(1));
 const [start] = (await once(process, 'message')) as [StartMessage];
 
