@@ -111,18 +111,17 @@ export function PayButton({
   });
   const open = useMutation({
     async mutationFn(seen: Pick<PayButtonProps, 'amountCents' | 'review'>) {
-      const [stands, session] = await Promise.all([
-        seen.review?.stillStands() ?? Promise.resolve(true),
-        call('open_payment_session', {
-          shopId,
-          kind: holdOn === null ? kind : 'save',
-          amountCents: seen.amountCents,
-          draftId,
-          isForNewTerms: seen.review !== undefined,
-          language,
-        }),
-      ]);
-      return stands ? { ...session, amountCents: seen.amountCents } : null;
+      // First, since a person may leave only so many card pages unused.
+      if (seen.review && !(await seen.review.stillStands())) return null;
+      const session = await call('open_payment_session', {
+        shopId,
+        kind: holdOn === null ? kind : 'save',
+        amountCents: seen.amountCents,
+        draftId,
+        isForNewTerms: seen.review !== undefined,
+        language,
+      });
+      return { ...session, amountCents: seen.amountCents };
     },
     onMutate: charge.reset,
     onSuccess: setPage,
