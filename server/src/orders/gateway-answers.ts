@@ -7,7 +7,7 @@ import type { Parties } from '../platform/db/access.ts';
 import type { Services } from '../platform/services.ts';
 import { after, MINUTE } from '../platform/time/durations.ts';
 import { acceptWithCard } from './model/agreement.ts';
-import { decideAmendment, selectAmendment, type Amendment } from './model/amendments.ts';
+import { decideAmendment, selectAwaitedAmendment, type AwaitedAmendment } from './model/amendments.ts';
 import { recordLateHold } from './model/late-hold.ts';
 import { OrderChange } from './model/order-change.ts';
 import { coverBy } from './model/record.ts';
@@ -39,7 +39,7 @@ export async function sendStep(services: Services, step: PaymentStep): Promise<P
   const { recorded, toSend } = await db.asDatabaseOwner().transaction(async (tx) => {
     const [lock, [amendment]] = await Promise.all([
       lockOrder(tx, orderId, null, clock.now()),
-      amendmentId ? tx.run(selectAmendment({ orderId, id: amendmentId })) : [],
+      amendmentId ? tx.run(selectAwaitedAmendment({ orderId, id: amendmentId })) : [],
     ]);
     const current = lock.payments.findStep(id);
     if (!current) throw new Error('A step was sent before it was committed');
@@ -76,7 +76,7 @@ async function recordAnswer(
   lock: OrderLock,
   asked: PaymentStep,
   answer: GatewayAnswer,
-  amendment: Amendment | undefined,
+  amendment: AwaitedAmendment | undefined,
 ): Promise<void> {
   const { payments } = lock;
   if (asked.endedAt && !overturns(asked, answer)) {

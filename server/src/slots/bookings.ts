@@ -1,6 +1,6 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import { LIMITS } from '@butcher/core/rules/limits';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { OrderScope } from '../platform/db/access.ts';
 import type { Transaction } from '../platform/db/database.ts';
 import { insertRow, takeLock, precompile, query } from '../platform/db/statements.ts';
@@ -63,31 +63,43 @@ export async function holdPlace(tx: Transaction, place: Place, askedAt: Date): P
   void tx.run(insertRow('slotBookings', { ...place, heldUntil: after(askedAt, HELD_FOR) }));
 }
 
-const keepOnly = precompile(({ orderId, shopId, slotStart }: Place) =>
-  query
-    .with('kept', (cte) =>
-      cte
-        .updateTable('slotBookings')
-        .set({ heldUntil: null })
-        .where('orderId', '=', orderId)
-        .where('slotStart', '=', slotStart)
-        .where(sql<boolean>`(select ${IS_APPROVED} from shops where id = ${shopId})`)
-        .returning('orderId'),
-    )
-    .with('left', (cte) =>
-      cte
-        .deleteFrom('slotBookings')
-        .where('orderId', '=', cte.selectFrom('kept').select('orderId'))
-        .where('slotStart', '<>', slotStart),
-    )
-    .selectFrom('kept')
-    .select('orderId'),
+/** Whether the order has that place, in an approved shop. Reading it locks the place, which then cannot expire. */
+export const hasPlace = (
+  orderId: string,
+  slotStart: Date | RawBuilder<unknown>,
+): RawBuilder<boolean> => sql`exists (
+  select from slot_bookings place where place.order_id = ${orderId} and place.slot_start = ${slotStart}
+    and (select ${IS_APPROVED} from shops where id = place.shop_id)
+  for no key update
+)`;
+
+const selectPlace = precompile(
+  ({ orderId, slotStart }: Place) => sql`select where ${hasPlace(orderId, slotStart)}`,
 );
 
-/** Makes this the order's one place, for good. Unless it is still held, the slot must have room. */
-export async function keepPlace(tx: Transaction, place: Place, askedAt: Date): Promise<void> {
-  if ((await tx.run(keepOnly(place))).length > 0) return;
-  await holdPlace(tx, place, askedAt);
+const keepOnly = precompile(({ orderId, slotStart }: Place) =>
+  query
+    .with('left', (cte) =>
+      cte.deleteFrom('slotBookings').where('orderId', '=', orderId).where('slotStart', '<>', slotStart),
+    )
+    .updateTable('slotBookings')
+    .set({ heldUntil: null })
+    .where('orderId', '=', orderId)
+    .where('slotStart', '=', slotStart),
+);
+
+/**
+ * Makes this the order's one place, for good. Unless it is still held, the slot must have room.
+ * A caller that has read `hasPlace` already passes it on.
+ */
+export async function keepPlace(
+  tx: Transaction,
+  place: Place,
+  askedAt: Date,
+  known?: { hasPlace: boolean },
+): Promise<void> {
+  const isHeld = known?.hasPlace ?? (await tx.run(selectPlace(place))).length > 0;
+  if (!isHeld) await holdPlace(tx, place, askedAt);
   void tx.run(keepOnly(place));
 }
 

@@ -6,7 +6,7 @@ import type { PaymentStep } from '../../payments/order-payments.ts';
 import { insertRow } from '../../platform/db/statements.ts';
 import { randomSixDigits } from '../../platform/random-code.ts';
 import { keepPlace } from '../../slots/bookings.ts';
-import { decideAmendment, type Amendment, type Decider } from './amendments.ts';
+import { decideAmendment, type Amendment, type AwaitedAmendment, type Decider } from './amendments.ts';
 import { OrderChange } from './order-change.ts';
 import { appliedCentsOf, liveHoldCents, newRecord, type Cover } from './record.ts';
 import { returnSurplus } from './refunds.ts';
@@ -66,7 +66,7 @@ export function acceptEdit(change: OrderChange, amendment: Amendment, by: Decide
 export async function acceptWithCard(
   lock: OrderLock,
   step: PaymentStep,
-  amendment: Amendment,
+  amendment: AwaitedAmendment,
   cover: Cover,
 ): Promise<void> {
   const { tx, now, stored } = lock;
@@ -79,7 +79,7 @@ export async function acceptWithCard(
   if (step.abandoned) throw new ApiError('payment_session_expired');
   const isEdit = orderState !== null && !isUnpaid(orderState);
   if (slotStart <= now && !isEdit) throw new ApiError('slot_unavailable');
-  await keepPlace(tx, { orderId, customerId, shopId, slotStart }, step.createdAt);
+  await keepPlace(tx, { orderId, customerId, shopId, slotStart }, step.createdAt, amendment);
 
   const asCustomer: OrderLock = { ...lock, actor: { side: 'customer', profileId: customerId } };
   const change = stored

@@ -3,13 +3,13 @@ import type { OrderLine } from '@butcher/core/contract/order-lines';
 import type { Consent, IfMissing, LineChange } from '@butcher/core/contract/orders';
 import { holdDayOf } from '@butcher/core/rules/late-hold';
 import { measureOf, quantityOf } from '@butcher/core/rules/offers';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { PaymentStep } from '../../payments/order-payments.ts';
 import type { OrderScope } from '../../platform/db/access.ts';
 import type { OrderAmendments } from '../../platform/db/schema.generated.ts';
 import { insertRow, precompile, query, updateRow } from '../../platform/db/statements.ts';
 import { parisDate } from '../../platform/time/paris.ts';
-import { freeHeldPlace } from '../../slots/bookings.ts';
+import { freeHeldPlace, hasPlace } from '../../slots/bookings.ts';
 import type { OrderLock } from './store.ts';
 
 const AMENDMENT_COLUMNS = [
@@ -82,12 +82,19 @@ export function proposeAmendment(
   return amendment;
 }
 
+const amendments = query.selectFrom('orderAmendments').select(AMENDMENT_COLUMNS);
+
 export const selectAmendment = precompile(({ orderId, id }: AmendmentKey) =>
-  query
-    .selectFrom('orderAmendments')
-    .select(AMENDMENT_COLUMNS)
-    .where('orderId', '=', orderId)
-    .where('id', '=', id),
+  amendments.where((eb) => eb.and({ orderId, id })),
+);
+
+/** One that waited for a card, with whether its place has lasted that long. */
+export type AwaitedAmendment = Amendment & { hasPlace: boolean };
+
+export const selectAwaitedAmendment = precompile(({ orderId, id }: AmendmentKey) =>
+  amendments
+    .select(hasPlace(orderId, sql.ref('slotAfter')).as('hasPlace'))
+    .where((eb) => eb.and({ orderId, id })),
 );
 
 export function decideAmendment(
