@@ -150,13 +150,16 @@ test('answers on columns and VAT hold for the same header only', async () => {
   ]);
 });
 
-test('a line that was taken for a heading can be made a product', async () => {
+test('lines with no price are told apart once, and next month only a new one is asked about', async () => {
   const file = 'Nom;Prix/kg\nVolaille\nPintade;14\nChapon\nCanette;13';
-  const answers = withLayoutAnswer(NO_ANSWERS, await tablesOf(file), { notHeadings: [keyOf('Chapon')] });
+  const told = { headings: [keyOf('Volaille')], notHeadings: [keyOf('Chapon')] };
+  const answers = withLayoutAnswer(NO_ANSWERS, await tablesOf(file), told);
   expect(await previewFile(file, answers)).toMatchObject({
+    questions: [],
     rows: [{ family: 'Volaille' }, { family: 'Volaille' }],
     problems: [{ name: 'Chapon' }],
   });
+  expect((await previewFile(`${file}\nOie\nPoule;9`, answers)).questions).toEqual(['heading']);
 });
 
 test('allergens are understood whole, or asked about', async () => {

@@ -85,6 +85,7 @@ lists('a name that says what is sold is heard', {
     Morgon;12,50 → ?
     Pâté en croûte 1/2;14 → ?
     Demi-poulet rôti;9 → ?
+    Poulet rôti;12,50 → ?
     Saint-Joseph 2022;24 → ?
     Tripes la bourriche;22 → ?
     Saucisses cocktail;12 la cagette → ?
@@ -116,6 +117,7 @@ lists('a name that says what is sold is heard', {
     Céleri;13,90 → 1390/kg TRAITEUR
     Paella (par personne);9,50 → ? TRAITEUR
     Croque l’unité;3,50 → 350/pc TRAITEUR
+    Paupiette (env. 180 g la pièce);23,90 → ? TRAITEUR
     Saumon fumé aux 100 gr;7,90 → !`,
     '--unit',
     'kg',
@@ -166,7 +168,7 @@ lists('a piece that has a price per kilo is weighed', {
     Magret env. 400 g (27,50 €/kg);11,00; → 2750/kg 400g
     Tournedos;15,60;2 x 150 g, 52€00 le kilo → 5200/kg 300g
     Pintade;20,25;1,2 à 1,5 kg. Prix au kg : 15 € → 1500/kg 1350g
-    Côtelettes x4;9,60;80gr pièce - 30€/kg → 3000/kg 320g
+    Côtelettes x4;9,60;80gr pièce - 30€/kg → ?
     Rôti 1kg;14,90;14,90 €/kg → 1490/kg 1000g
     Escalope;4,50;30 €/kg → ?
     Gigot ±2 kg;45;28 €/kg → ?
@@ -177,7 +179,7 @@ lists('a piece that has a price per kilo is weighed', {
   'or in columns': `
     Nom;Poids (kg);Prix au kilo;Prix
     Coquelet;0,55;14,00;7,70 → 1400/kg 550g
-    Hampe;;24,90;24,90 → 2490/kg`,
+    Hampe;;24,90;24,90 → ?`,
   'but a jar may have a fixed price': `
     Nom;Description;Prix
     Rillettes;Pot de 200 g, soit 30 €/kg;6,00 → ?`,

@@ -65,8 +65,8 @@ lists('a heading ends the one before', {
     N°;Nom;Prix;Note
     ;Broche (la pièce)
     1;Coquelet;7,50 → 750/pc Broche
-    ;Saucisserie;;en vitrine → !
-    2;Diot;14,50 → ? Broche
+    ;Saucisserie;;en vitrine
+    2;Diot;14,50 → ? Saucisserie
     30;FUMOIR (le kg);;nouveau
     3;Lard;18 → 1800/kg FUMOIR`,
   'when the first one is the header': `
@@ -199,7 +199,7 @@ test('a workbook is read whole, and its sheets are families', async () => {
   const sheet = (price) => [['Nom', 'Prix/kg'], ['À rôtir'], ['Épaule', price]];
   const file = await workbook({ Veau: sheet(22.9), Notes: [['Appeler Paul']], Porc: sheet(9.9) });
   const { rows, questions } = await report(file);
-  expect([rows.map(inShort), questions]).toEqual([['2290/kg Veau', '990/kg Porc'], []]);
+  expect([rows.map(inShort), questions]).toEqual([['2290/kg Veau', '990/kg Porc'], ['heading']]);
   expect((await report(file, ['--sheet', 'Porc'])).rows.map(inShort)).toEqual(['990/kg À rôtir']);
 });
 
@@ -244,3 +244,23 @@ lists('lists side by side are all read', {
     Nom;Prix HT/kg;Conseil;Prix TTC/kg
     Hampe;20,00;Saisir vite;21,10 → 2110/kg 5.5%`,
 });
+
+test.each([
+  'Nom;Prix/kg\nPintade;14\nChapon;\nCanette;13',
+  'Nom;Prix/kg\nChapon\nCanette;13',
+  'Nom;Prix/kg\nPintade;14\nChapon (la pièce)\nCanette;13',
+  'Nom;Prix/kg\nPintade;14\nChapon;prix sur commande\nCanette;13',
+  'Nom;Prix/kg\nPintade;14\nChapon;au poids\nCanette;13',
+  'Code;Nom;Prix/kg\n1;Pintade;14\n2;Chapon;0\n3;Canette;13',
+  'Nom;Prix/kg\nVOLAILLES\nPintade;14\n\nChapon\nCanette;13\n\nVEAU\nQuasi;33',
+  'Nom;Prix/kg\nVOLAILLES\nChapon\nCanette;13\nVEAU\nQuasi;33',
+  'Nom;Prix/kg\nVOLAILLES\nPINTADE;14\nCHAPON\nCANETTE;13\n\nVEAU\nQUASI;33',
+])(
+  'a line with no price that is written as the products are is asked about, and no other: %j',
+  async (file) => {
+    const { questions, skipped } = await report(file);
+    expect(questions).toContain('heading');
+    const asked = skipped.filter(({ mayBeProduct }) => mayBeProduct).map(({ cells }) => cells.join());
+    expect(asked).toEqual([expect.stringMatching(/chapon/i)]);
+  },
+);

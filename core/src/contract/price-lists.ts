@@ -153,6 +153,8 @@ const LayoutAnswer = v.object({
   roundsToCents: v.optional(v.boolean()),
   /** Lines that stand alone as headings do, and are products. */
   notHeadings: v.optional(listOf(Key, 0, ANSWER_LIMITS.rows)),
+  /** Lines that are written as products are, and are none. */
+  headings: v.optional(listOf(Key, 0, ANSWER_LIMITS.rows)),
 });
 export type LayoutAnswer = v.InferOutput<typeof LayoutAnswer>;
 

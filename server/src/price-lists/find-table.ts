@@ -2,68 +2,44 @@ import type { FileLine, PriceTable } from '@butcher/core/contract/price-lists';
 import { PRICE_LIST_LIMITS } from '@butcher/core/rules/catalog-limits';
 import { amountIn, isMoney } from '@butcher/core/rules/price-lists/amounts';
 import { isBesideThePrice, namesPrice, namesRole } from '@butcher/core/rules/price-lists/titles';
-import { bareUnit, modeOf } from '@butcher/core/rules/price-lists/units';
-import { saysBeforeVat, saysBuying } from '@butcher/core/rules/price-lists/words';
-import { columnsOf, guessColumns, holdsMostly, isWording, type Column } from './guess-columns.ts';
+import { modeOf } from '@butcher/core/rules/price-lists/units';
+import { saysBeforeVat } from '@butcher/core/rules/price-lists/words';
+import { columnsOf, guessColumns, holdsMostly, mayHoldNames, variety, type Column } from './guess-columns.ts';
 import { FileRefused } from './refusal.ts';
 import { HEADER_LINES, type Sheet } from './sheet.ts';
 
 type Grid = Pick<PriceTable, 'preamble' | 'titles' | 'lines'>;
 
-const filled = ({ cells }: FileLine): string[] => cells.filter(Boolean);
-
-const namesMoney = ({ cells }: FileLine): boolean =>
-  cells.some((cell) => namesPrice(cell) || saysBuying(cell));
-
-const hasAmount = ({ cells }: FileLine): boolean => cells.some(amountIn);
-
-const namesProducts = ({ cells }: FileLine): boolean => cells.some((cell) => namesRole(cell, 'name'));
-
-/** By its titles or, whatever its words, as the line that has a title over every cell of the first priced row. */
-function headerOf(top: FileLine[]): FileLine | undefined {
-  const wide = top.filter((line) => new Set(filled(line)).size > 1);
-  const isOverPrices = (line: FileLine, next?: FileLine): boolean =>
-    !hasAmount(line) && !!next && hasAmount(next);
-  const first = wide.findIndex(hasAmount);
-  const above = wide[first - 1];
-  const isTitle = (cell = ''): boolean => cell !== '' && !/^(?:kg|pi[èe]ce)$/i.test(cell);
-  return (
-    wide.find(
-      (line, index) => namesMoney(line) && (namesProducts(line) || isOverPrices(line, wide[index + 1])),
-    ) ??
-    wide.find(namesProducts) ??
-    (wide[first]?.cells.every((cell, column) => !cell || isTitle(above?.cells[column])) ? above : undefined)
-  );
+/** The header is known by its titles or, whatever its words, as the line over the first priced row. */
+function splitAtHeader(lines: FileLine[]): Grid {
+  const wide = lines.slice(0, HEADER_LINES).filter(({ cells }) => new Set(cells.filter(Boolean)).size > 1);
+  const naming = wide.filter(({ cells }) => cells.some((cell) => namesRole(cell, 'name')));
+  const isPriced = (line?: FileLine): boolean => line?.cells.some(amountIn) ?? false;
+  const overPrices = wide.filter((line, index) => !isPriced(line) && isPriced(wide[index + 1]));
+  const header =
+    wide.find((line) => [...naming, ...overPrices].includes(line) && line.cells.some(namesPrice)) ??
+    naming[0] ??
+    wide[wide.findIndex(isPriced) - 1];
+  const first = header ?? wide.find(isPriced);
+  const top = first ? lines.indexOf(first) : 0;
+  return {
+    preamble: lines.slice(0, top),
+    titles: header?.cells ?? [],
+    lines: lines.slice(header ? top + 1 : top),
+  };
 }
 
-/** "HT" and "TTC" under a merged "Prix". */
-const isSubheader = (line: FileLine): boolean =>
-  filled(line).length > 1 &&
-  filled(line).every((cell) => namesPrice(cell) || saysBuying(cell) || modeOf(cell));
-
-const joinTitles = (upper: string[], lower: string[]): string[] =>
-  Array.from({ length: Math.max(upper.length, lower.length) }, (_, index) =>
-    lower[index]
-      ? `${upper.slice(0, index + 1).findLast(Boolean) ?? ''} ${lower[index]}`
-      : (upper[index] ?? ''),
+/** "HT" and "TTC" under a merged "Prix" are part of the header. */
+function withSubtitles(grid: Grid): Grid {
+  const lower = grid.lines[0]?.cells ?? [];
+  const subtitles = lower.filter(Boolean);
+  if (subtitles.length < 2 || !subtitles.every((cell) => namesPrice(cell) || modeOf(cell))) return grid;
+  const titles = Array.from({ length: Math.max(grid.titles.length, lower.length) }, (_, at) =>
+    lower[at]
+      ? `${grid.titles.slice(0, at + 1).findLast(Boolean) ?? ''} ${lower[at]}`
+      : (grid.titles[at] ?? ''),
   );
-
-function splitAtHeader(lines: FileLine[]): Grid {
-  const top = lines.slice(0, HEADER_LINES);
-  const header = headerOf(top);
-  if (!header) {
-    const start = Math.max(
-      top.findIndex((line) => filled(line).length > 1 && hasAmount(line)),
-      0,
-    );
-    return { preamble: lines.slice(0, start), titles: [], lines: lines.slice(start) };
-  }
-  const index = lines.indexOf(header);
-  const next = lines[index + 1];
-  const preamble = lines.slice(0, index);
-  return next && isSubheader(next)
-    ? { preamble, titles: joinTitles(header.cells, next.cells), lines: lines.slice(index + 2) }
-    : { preamble, titles: header.cells, lines: lines.slice(index + 1) };
+  return { ...grid, titles, lines: grid.lines.slice(1) };
 }
 
 const holdsPrices = (column: Column): boolean =>
@@ -71,36 +47,28 @@ const holdsPrices = (column: Column): boolean =>
   holdsMostly(column, namesPrice(column.title) || !column.title ? amountIn : isMoney);
 
 const holdsNames = (column: Column): boolean =>
-  holdsMostly(column, isWording) &&
-  (namesRole(column.title, 'name') || new Set(column.cells).size > 0.7 * column.cells.length) &&
-  !(['family', 'origin', 'description', 'allergens'] as const).some((role) => namesRole(column.title, role));
+  mayHoldNames(column) &&
+  !namesRole(column.title, 'description') &&
+  (namesRole(column.title, 'name') || variety(column) > 0.7 * column.cells.length);
 
-/** Where each list begins. A list is names and then their prices, set apart from the first or titled like it. */
+/** Where each list begins: wherever names and prices come again, after a gap or titled as the first ones are. */
 function listStarts(grid: Grid): number[] {
   const columns = columnsOf(grid);
-  const lists: { name: Column; price: Column }[] = [];
-  let name: Column | undefined;
-  for (const column of columns) {
-    if (holdsNames(column)) name ??= column;
-    else if (name && holdsPrices(column)) {
-      lists.push({ name, price: column });
-      name = undefined;
-    }
-  }
-  const [first, ...others] = lists;
-  if (!first) return [0];
-  const isGap = ({ title, cells }: Column): boolean => title === '' && cells.length === 0;
-  const kindOf = ({ title }: Column): string =>
-    `${modeOf(title) ? '' : bareUnit(title)} ${saysBeforeVat(title)}`;
-  const starts = others.flatMap((list, index) => {
-    const endOfLast = (lists[index]?.price.index ?? 0) + 1;
-    const isAlike =
-      namesRole(list.name.title, 'name') ||
-      (!namesRole(first.name.title, 'name') && kindOf(list.price) === kindOf(first.price));
-    const isApart = isAlike || columns.slice(endOfLast, list.name.index).some(isGap);
-    return isApart ? list.name.index - first.name.index : [];
+  const first = columns.find(holdsNames);
+  const firstPrice = first && columns.slice(first.index).find(holdsPrices);
+  if (!firstPrice) return [0];
+  const kindOf = (name: Column, price: Column): string =>
+    [namesRole(name.title, 'name'), saysBeforeVat(price.title)].join();
+  return [...columns.keys()].filter((start) => {
+    const [before, name, price] = [-1, first.index, firstPrice.index].map((at) => columns[start + at]);
+    if (!before || !name || !price || name.index < firstPrice.index) return start === 0;
+    const isAfterGap = before.title === '' && before.cells.length === 0;
+    return (
+      holdsNames(name) &&
+      holdsPrices(price) &&
+      (isAfterGap || kindOf(name, price) === kindOf(first, firstPrice))
+    );
   });
-  return [0, ...starts];
 }
 
 /** A list laid out for printing has several side by side. Each goes under the one before, with what is above it. */
@@ -128,7 +96,7 @@ function withPricesApart(lines: FileLine[]): FileLine[] {
 }
 
 export function findTable({ name, lines }: Sheet): PriceTable {
-  const table = { sheet: name, ...splitAtHeader(stacked(withPricesApart(lines))) };
+  const table = { sheet: name, ...withSubtitles(splitAtHeader(stacked(withPricesApart(lines)))) };
   if (table.lines.length > PRICE_LIST_LIMITS.rows) throw new FileRefused('too_many_rows');
   return { ...table, guessedColumns: guessColumns(table) };
 }

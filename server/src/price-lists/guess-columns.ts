@@ -1,14 +1,9 @@
 // A guess need not be clever: a column that gets no role here is asked about in the preview.
-import {
-  PRICE_ROLES,
-  type ColumnRole,
-  type Columns,
-  type PriceTable,
-} from '@butcher/core/contract/price-lists';
+import type { ColumnRole, Columns, PriceTable } from '@butcher/core/contract/price-lists';
 import { nameKey } from '@butcher/core/rules/item-names';
 import { amountIn, isMoney, vatRateIn } from '@butcher/core/rules/price-lists/amounts';
 import { cellAt } from '@butcher/core/rules/price-lists/cells';
-import { isZeroOrOne } from '@butcher/core/rules/price-lists/marks';
+import { isNumber } from '@butcher/core/rules/price-lists/marks';
 import {
   isBesideThePrice,
   namesPrice,
@@ -16,17 +11,20 @@ import {
   namesWeight,
   priceRoleOf,
   TITLES,
+  type TitledRole,
 } from '@butcher/core/rules/price-lists/titles';
-import { clueInText, modeOf } from '@butcher/core/rules/price-lists/units';
+import { clueIn, modeOf } from '@butcher/core/rules/price-lists/units';
 import {
+  isPassingRemark,
   isTotal,
   saysBeforeVat,
   saysBuying,
+  saysOffSale,
+  saysOnSale,
   saysSelling,
   saysWithVat,
   sectionIn,
   wordsOf,
-  isPassingRemark,
 } from '@butcher/core/rules/price-lists/words';
 
 type Table = Omit<PriceTable, 'guessedColumns'>;
@@ -38,38 +36,21 @@ export interface Column {
   cells: string[];
 }
 
-/** The roles that a title is enough to give. */
-const PLAIN_ROLES = [
-  'id',
-  'guests',
-  'contents',
-  'origin',
-  'allergens',
-  'pieceGrams',
-  'minGrams',
-  'usualQuantity',
-  'choices',
-  'noticeHours',
-  'weekdays',
-  'alcohol',
-] as const;
+type Test = (column: Column, all: Column[]) => boolean;
 
 /** Enough cells to tell what a column holds. */
 const SAMPLE = 100;
 
 /** Headings, remarks, totals and later headers say nothing of what a column holds. */
-const pricedRows = ({ lines }: Pick<Table, 'lines'>): string[][] =>
-  lines
+export function columnsOf({ titles, lines }: Pick<Table, 'titles' | 'lines'>): Column[] {
+  const rows = lines
     .map(({ cells }) => cells)
     .filter((cells) => cells.filter(Boolean).length > 1 && /\p{L}/u.test(cells.join()))
     .filter((cells) => cells.some(amountIn) && !isTotal(cells.find(Boolean) ?? ''));
-
-export function columnsOf(table: Pick<Table, 'titles' | 'lines'>): Column[] {
-  const rows = pricedRows(table);
-  const length = Math.max(table.titles.length, ...rows.map((cells) => cells.length));
+  const length = Math.max(titles.length, ...rows.map((cells) => cells.length));
   return Array.from({ length }, (_, index) => ({
     index,
-    title: cellAt(table.titles, index),
+    title: cellAt(titles, index),
     cells: rows.map((cells) => cellAt(cells, index)).filter(Boolean),
   }));
 }
@@ -79,115 +60,110 @@ export function holdsMostly({ cells }: Column, read: (cell: string) => unknown):
   return sample.length > 0 && sample.filter((cell) => read(cell)).length >= sample.length / 2;
 }
 
-const holding = (columns: Column[], read: (cell: string) => unknown): Column[] =>
-  columns.filter((column) => holdsMostly(column, read));
-
-/** The surest title first. */
-const titled = (columns: Column[], role: keyof typeof TITLES): Column[] =>
-  TITLES[role].flatMap((pattern) => columns.filter(({ title }) => pattern.test(wordsOf(title))));
-
-const bearing = (columns: Column[]): Column[] => columns.filter(({ title }) => !isBesideThePrice(title));
-
-/** The first of those that score highest. */
-const best = (columns: Column[], score: (column: Column) => number): Column | undefined =>
-  columns.toSorted((a, b) => score(b) - score(a))[0];
-
 /** "CR-4", "ART 012" and "saucisson-sec". */
 const isCode = (cell: string): boolean => /^\S*[\d_]\S*$|^[A-Z]{1,4}\.? \d+$|^[a-z]+(?:-[a-z]+)+$/.test(cell);
 
-export const isWording = (cell: string): boolean =>
+const isUnit = (cell: string): boolean => !amountIn(cell) && modeOf(cell) !== undefined;
+
+const isWording = (cell: string): boolean =>
   /\p{L}{2}/u.test(cell) && !isCode(cell) && !amountIn(cell) && !modeOf(cell);
 
-/** Names differ from row to row, where families and origins repeat. A column of codes is never the name. */
-function guessName(columns: Column[]): Column | undefined {
-  const worded = holding(bearing(columns), isWording).filter(({ title }) => !namesRole(title, 'family'));
-  const named = titled(columns, 'name').find((column) => !holdsMostly(column, isCode));
-  return titled(worded, 'name')[0] ?? named ?? best(worded, ({ cells }) => new Set(cells).size);
-}
+export const variety = ({ cells }: Column): number => new Set(cells).size;
 
-/** Rates, or else a till's codes for them, which the butcher is asked about. */
-function guessVat(columns: Column[]): Column | undefined {
-  const named = titled(columns, 'vatRate').filter(
-    ({ title }) =>
-      !saysBuying(title) &&
-      (/^(?:taux|tva|vat)\b/i.test(title) || !(namesPrice(title) || saysBeforeVat(title))),
-  );
-  const holdsRates = ({ cells }: Column): boolean =>
-    cells.every(vatRateIn) && /5[.,]50? ?%|0[.,]055/.test(cells.join());
-  return (
-    holding(named, vatRateIn)[0] ??
-    bearing(columns).find(holdsRates) ??
-    holding(named, (cell) => !isMoney(cell))[0]
-  );
-}
+export const mayHoldNames = (column: Column): boolean =>
+  holdsMostly(column, isWording) &&
+  !isBesideThePrice(column.title) &&
+  !(['family', 'origin', 'allergens'] as const).some((role) => namesRole(column.title, role));
 
 /** Beside a column of weights, one that never says "piece" may be their unit, and not that of the price. */
-function guessUnit(columns: Column[]): Column | undefined {
-  const isOfPrice = ({ title, cells }: Column): boolean =>
-    saysSelling(title) || cells.some((cell) => modeOf(cell) === 'unit');
-  const ofUnits = holding(bearing(columns), (cell) => !amountIn(cell) && modeOf(cell));
-  const unit =
-    titled(columns, 'unit')[0] ??
-    ofUnits.find((column) => isOfPrice(column) || /^$|prix/i.test(column.title));
-  return unit && (isOfPrice(unit) || !columns.some(({ title, cells }) => namesWeight(title) && cells[0]))
-    ? unit
-    : undefined;
+const isUnitOfPrice: Test = ({ title, cells }, all) =>
+  saysSelling(title) ||
+  cells.some((cell) => modeOf(cell) === 'unit') ||
+  !all.some((other) => namesWeight(other.title) && other.cells.length > 0);
+
+/** What must be true of a column besides its title, for the roles whose titles can mislead. */
+const FITS: Partial<Record<TitledRole, Test>> = {
+  name: (column) => !holdsMostly(column, isCode),
+  unit: isUnitOfPrice,
+  family: (column) => holdsMostly(column, (cell) => /\D/.test(cell)),
+  section: (column) => holdsMostly(column, sectionIn),
+  vatRate: (column) =>
+    !saysBuying(column.title) && holdsMostly(column, (cell) => vatRateIn(cell) ?? !isMoney(cell)),
+  visible: (column) => holdsMostly(column, (cell) => !isNumber(cell)),
+  quantity: (column) => !isBesideThePrice(column.title) && holdsMostly(column, (cell) => /\d/.test(cell)),
+};
+
+/** The roles that need no title. */
+const KNOWN_BY_CELLS: [ColumnRole, Test][] = [
+  ['vatRate', ({ cells }) => cells.every(vatRateIn) && /5[.,]50? ?%|0[.,]055/.test(cells.join())],
+  ['unit', (column, all) => holdsMostly(column, isUnit) && isUnitOfPrice(column, all)],
+  ['visible', (column) => holdsMostly(column, (cell) => saysOnSale(cell) || saysOffSale(cell))],
+];
+
+/** Words on every row are families if they tell rows of one name apart, or stand untitled before the names. */
+function holdsFamilies(column: Column, names: Column, titled: Column | undefined): boolean {
+  const productsUnder = (families?: Column): number =>
+    new Set(names.cells.map((name, row) => [families?.cells[row], nameKey(name)].join())).size;
+  return (
+    column.cells.length === names.cells.length &&
+    holdsMostly(column, (cell) => isWording(cell) && !clueIn(cell)) &&
+    (productsUnder(column) > productsUnder(titled) ||
+      (!titled && !column.title && column.index < names.index))
+  );
 }
+
+/** A title's first word tells "Prix TVA incluse" from "TVA sur le prix" and "Unité de prix". */
+const isTitledAsPrice = ({ title }: Column): boolean =>
+  (namesPrice(title) || saysBeforeVat(title)) && !/^(?:taux|tva|vat|unit[eé]|mode|type) /i.test(title);
 
 /** Without a title that says so, a column is the price only where no other could be. A supplier's list has none. */
-function priceColumns(columns: Column[], { name = -1 }: Columns, { sheet, preamble }: Table): Column[] {
+function priceColumns(columns: Column[], name: number, { sheet, preamble }: Table): Column[] {
   const notes = [sheet, ...preamble.flatMap(({ cells }) => cells)];
   const isSuppliers = notes.some((text) => saysBuying(text) && !isPassingRemark(text));
-  const possible = bearing(columns).filter(({ title }) => !isSuppliers || saysSelling(title));
-  const named = possible.filter(({ title }) => namesPrice(title));
+  const possible = columns.filter(({ title }) => !isSuppliers || saysSelling(title));
+  const named = possible
+    .filter(({ title }) => namesPrice(title))
+    .sort(
+      (a, b) =>
+        Number(saysWithVat(b.title)) - Number(saysWithVat(a.title)) || b.cells.length - a.cells.length,
+    );
   const filled = named.filter(({ cells }) => cells.some(amountIn));
   const withVat = filled.filter(({ title }) => !saysBeforeVat(title));
-  const amounts = holding(possible, amountIn).filter(({ index }) => index > name);
-  const lone = amounts.filter(
-    ({ title, cells }) => amounts.length === 1 && (!title || cells[0]?.includes('€')),
-  );
-  return [withVat, filled, named].find(({ length }) => length > 0) ?? lone;
+  const [lone, other] = possible.filter((column) => column.index > name && holdsMostly(column, amountIn));
+  const isPlain = lone && !other && (!lone.title || lone.cells[0]?.includes('€'));
+  return [withVat, filled, named].find(({ length }) => length > 0) ?? (isPlain ? [lone] : []);
 }
 
-/** Whatever its title, the column that best tells rows of one name apart holds their families. */
-function guessFamily(columns: Column[], { name = 0, id }: Columns, table: Table): Column | undefined {
-  const rows = pricedRows(table);
-  const productsUnder = (column?: Column): number =>
-    new Set(rows.map((cells) => `${cellAt(cells, column?.index)}\n${nameKey(cellAt(cells, name))}`)).size;
-  const named = titled(columns, 'family');
-  if (id !== undefined) return named[0];
-  const grouping = holding(bearing(columns), (cell) => isWording(cell) && !clueInText(cell)).filter(
-    (column) =>
-      column.cells.length === rows.length &&
-      (productsUnder(column) > productsUnder() || (!column.title && column.index < name)),
-  );
-  return best([...holding(named, (cell) => /\D/.test(cell)), ...grouping], productsUnder);
-}
-
-/** By title first, then by what the cells hold. */
+/** Each role goes to the first free column that has its title and fits it, or else that plainly holds it. */
 export function guessColumns(table: Table): Columns {
+  const all = columnsOf(table);
+  const isExport = all.some(({ title }) => namesRole(title, 'id'));
   const guessed: Columns = {};
-  let free = columnsOf(table);
+  const isFree = ({ index }: Column): boolean => !Object.values(guessed).includes(index);
   function give(role: ColumnRole, column: Column | undefined): void {
-    if (column) guessed[role] = column.index;
-    free = free.filter((other) => other !== column);
+    if (column) guessed[role] ??= column.index;
   }
-  const likelihood = ({ title, cells }: Column): number =>
-    Number(saysWithVat(title)) + cells.length / table.lines.length;
 
-  for (const role of PLAIN_ROLES) give(role, titled(free, role)[0]);
-  give('name', guessName(free));
-  give('vatRate', guessVat(free));
-  give('unit', guessUnit(free));
-  const prices = Map.groupBy(priceColumns(free, guessed, table), ({ title }) => priceRoleOf(title));
-  for (const role of PRICE_ROLES) give(role, best(prices.get(role) ?? [], likelihood));
-  free = free.filter(({ title }) => !namesPrice(title));
-  give('visible', holding(titled(free, 'visible'), (cell) => isZeroOrOne(cell) || !amountIn(cell))[0]);
-  const leading = free.filter(({ title, index }) => !title && index === 0);
-  give('code', titled(free, 'code')[0] ?? holding(leading, (cell) => /^\d{2,}[1-9]$/.test(cell))[0]);
-  give('quantity', holding(titled(bearing(free), 'quantity'), (cell) => /\d/.test(cell))[0]);
-  give('description', titled(free, 'description')[0]);
-  give('family', guessFamily(free, guessed, table));
-  give('section', holding(titled(free, 'section'), sectionIn)[0]);
-  return guessed;
+  const unpriced = all.filter((column) => !isTitledAsPrice(column));
+  for (const role of Object.keys(TITLES) as TitledRole[]) {
+    const titled = TITLES[role].flatMap((pattern) =>
+      unpriced.filter(({ title }) => pattern.test(wordsOf(title))),
+    );
+    const fitting = titled.filter((column) => isExport || (FITS[role]?.(column, all) ?? true));
+    const mostVaried =
+      role === 'name' ? all.filter(mayHoldNames).sort((a, b) => variety(b) - variety(a)) : [];
+    give(role, [...fitting, ...mostVaried].find(isFree));
+  }
+
+  const rest = (): Column[] => all.filter((column) => isFree(column) && !isBesideThePrice(column.title));
+  for (const [role, holds] of KNOWN_BY_CELLS)
+    give(
+      role,
+      rest().find((column) => holds(column, all)),
+    );
+  for (const column of priceColumns(rest(), guessed.name ?? -1, table))
+    give(priceRoleOf(column.title), column);
+  const [name, family] = [all[guessed.name ?? -1], all[guessed.family ?? -1]];
+  const grouping = name && rest().find((column) => holdsFamilies(column, name, family));
+  return grouping ? { ...guessed, family: grouping.index } : guessed;
 }

@@ -54,6 +54,7 @@ export const priceListText = defineText({
       name_column: 'Quelle colonne contient le nom des produits ?',
       price_column: 'Quelle colonne contient votre prix de vente ?',
       same_list: 'Ce fichier a des produits sans famille',
+      heading: 'Ces lignes sans prix sont-elles des produits ?',
       other_column: 'Ces colonnes changent-elles le prix ou la vente ?',
       vat_code: 'À quel taux de TVA correspond chaque code ?',
       vat: 'Des prix sont indiqués hors taxes. Quelle TVA ajouter ?',
@@ -131,7 +132,6 @@ export const priceListText = defineText({
     groups: {
       doubtful: (count: number) => countFr(count, 'produit à vérifier', 'produits à vérifier'),
       settled: (count: number) => countFr(count, 'produit vérifié', 'produits vérifiés'),
-      oddHeadings: (count: number) => countFr(count, 'titre à vérifier', 'titres à vérifier'),
       problems: (count: number) => countFr(count, 'ligne à corriger', 'lignes à corriger'),
       changed: (count: number) => countFr(count, 'produit modifié', 'produits modifiés'),
       created: (count: number) => countFr(count, 'nouveau produit', 'nouveaux produits'),
@@ -149,6 +149,11 @@ export const priceListText = defineText({
     nothing: 'rien',
     corrected: 'Corrigé',
     correct: (name: string) => `Corriger : ${name}`,
+    unpriced: {
+      hint: 'Touchez les produits. Le reste sera lu comme titres de famille ou remarques.',
+      none: 'Aucune n’est un produit',
+      noOther: 'Aucun autre produit',
+    },
     notHeading: 'Ce n’est pas un titre',
     editor: {
       source: (cells: string) => `Dans le fichier : ${cells}`,
@@ -223,6 +228,7 @@ export const priceListText = defineText({
       name_column: 'Which column holds the products’ names?',
       price_column: 'Which column holds your selling price?',
       same_list: 'This file has products without a family',
+      heading: 'Are these lines with no price products?',
       other_column: 'Do these columns change a price, or what is on sale?',
       vat_code: 'Which VAT rate does each code stand for?',
       vat: 'Some prices are marked as before VAT. Which rate is to be added?',
@@ -298,7 +304,6 @@ export const priceListText = defineText({
     groups: {
       doubtful: (count) => `${countEn(count, 'product')} to check`,
       settled: (count) => countEn(count, 'checked product'),
-      oddHeadings: (count) => `${countEn(count, 'heading')} to check`,
       problems: (count) => `${countEn(count, 'row')} to correct`,
       changed: (count) => countEn(count, 'changed product'),
       created: (count) => countEn(count, 'new product'),
@@ -315,6 +320,11 @@ export const priceListText = defineText({
     nothing: 'nothing',
     corrected: 'Corrected',
     correct: (name) => `Correct: ${name}`,
+    unpriced: {
+      hint: 'Tap the products. The rest will be read as family headings or remarks.',
+      none: 'None is a product',
+      noOther: 'No other is a product',
+    },
     notHeading: 'This is not a heading',
     editor: {
       source: (cells) => `In the file: ${cells}`,

@@ -39,33 +39,26 @@ export function vatRateIn(cell: string): VatRate | undefined {
 
 const NUMBER = String.raw`\d{1,6}(?:[.,]\d{1,6})?`;
 const WEIGHT = new RegExp(
-  String.raw`(?:(${NUMBER}) ?(?:[-–/àa]|to) ?)?(${NUMBER}) ?(?:(kgs?|kilos?)(\d{3})?|g|grs?|gram(?:me)?s?)(?!\p{L})`,
+  String.raw`(?:(\d\d?) ?x ?)?(?:(${NUMBER}) ?(?:[-–/àa]|to) ?)?(${NUMBER}) ?(?:(kgs?|kilos?)(\d{3})?|g|grs?|gram(?:me)?s?)(?!\p{L})`,
   'giu',
 );
-const PER_KILO = String.raw`(?: ?(?:ttc|ht))? ?(?:\/|le|au|du|par|per) ?k(?:g|ilo)`;
-const BARE_PRICE = String.raw`(?<![\d.,])\d{1,3}[.,]\d\d(?![.,]?\d| ?(?:k|gr?\b|[cm]?[lm]\b|[%°]|[-–/à] ?\d))`;
-const MONEY = new RegExp(
-  String.raw`(\d{1,4}€\d\d|€ ?${NUMBER}|${NUMBER}(?: ?(?:€|eur(?:os?)?\b)|(?=${PER_KILO}))|${BARE_PRICE})(${PER_KILO}| kg)?`,
-  'gi',
-);
-const KILO_PRICE_LABEL = new RegExp(String.raw`(?:prix|price|€)${PER_KILO} ?:? ?(${NUMBER})(?: ?€)?`, 'gi');
+const PER_KILO = String.raw`(?: ?(?:ttc|ht))? ?(?:\/|le|au|du|par|per)? ?k(?:g|ilo)`;
+const MONEY = String.raw`\d{1,4}€\d\d|€ ?${NUMBER}|${NUMBER} ?(?:€|eur(?:os?)?\b|(?=${PER_KILO}))`;
+const BARE_PRICE = String.raw`(?<![\d.,])\d{1,3}[.,]\d\d(?![.,]?\d| ?(?:[cm]?[lm]\b|[%°]))`;
+const PRICE = new RegExp(`((?:prix|price|€)${PER_KILO} ?:? ?)?(${MONEY}|${BARE_PRICE})(${PER_KILO})?`, 'gi');
 
-const numberOf = (digits: string): number => Number(digits.replace(',', '.'));
+export const numberOf = (text: string): number => parseFloat(text.replace(',', '.'));
 
-export const numbersIn = (text: string): number[] =>
-  (text.match(new RegExp(NUMBER, 'g')) ?? []).map(numberOf);
-
-/** In grams. A range, "1,2 à 1,5 kg", gives both its ends. */
+/** In grams: 300 for "2 x 150 g", and the middle of a range. */
 export const weightsIn = (text: string): number[] =>
-  [...text.matchAll(WEIGHT)].flatMap(([, from, to = '', kilos, grams = 0]) =>
-    (from ? [from, to] : [to]).map(
-      (digits) => Math.round(numberOf(digits) * (kilos ? 1000 : 1)) + Number(grams),
-    ),
-  );
+  [...text.matchAll(WEIGHT)].map(([, count = 1, from, to = '', kilos, grams = 0]) => {
+    const middle = (numberOf(from ?? to) + numberOf(to)) / 2;
+    return Number(count) * Math.round(middle * (kilos ? 1000 : 1) + Number(grams));
+  });
 
 /** The prices that a name or a description mentions: "1pc 150gr - 42,00€/kg". */
-export const pricesIn = (text: string): { micros: number; isPerKilo: boolean }[] =>
-  [...text.replace(KILO_PRICE_LABEL, '$1€/kg').matchAll(MONEY)].flatMap(([, money = '', perKilo]) => {
+export const pricesIn = (text: string): { micros: number; mode: 'weight' | undefined }[] =>
+  [...text.replace(WEIGHT, '').matchAll(PRICE)].flatMap(([, kiloBefore, money = '', kiloAfter]) => {
     const amount = amountIn(money);
-    return amount ? { micros: amount.micros, isPerKilo: perKilo !== undefined } : [];
+    return amount ? { micros: amount.micros, mode: (kiloBefore ?? kiloAfter) ? 'weight' : undefined } : [];
   });

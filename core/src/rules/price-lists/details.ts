@@ -16,7 +16,7 @@ import { Allergens, Product, type ChoiceGroup } from '../../contract/catalog.ts'
 import { DETAILS, type Detail } from '../../contract/price-lists.ts';
 import { ALLERGENS, type Allergen } from '../catalog.ts';
 import { fold } from '../search.ts';
-import { numbersIn, weightsIn } from './amounts.ts';
+import { numberOf, weightsIn } from './amounts.ts';
 import { checked, isBlank, type CellProblem } from './cells.ts';
 import { namesHiding } from './titles.ts';
 import { saying, saysOffSale, saysOnSale, sectionIn } from './words.ts';
@@ -89,15 +89,14 @@ function weekdaysIn(cell: string): number[] | undefined {
   return saysEveryDay(cell) ? days : listIn(cell, days, (day) => WEEKDAY_WORDS[day]);
 }
 
-function gramsIn(cell: string, title: string): number | undefined {
+export function gramsIn(cell: string, title: string): number | undefined {
   const unit = /\bkg\b/i.test(title) || /^\d[.,]/.test(cell) ? 'kg' : 'g';
-  const [grams, otherEnd] = weightsIn(/\d$/.test(cell) ? `${cell.replace(/ /g, '')} ${unit}` : cell);
-  return grams && otherEnd ? Math.round((grams + otherEnd) / 2) : grams;
+  return weightsIn(/\d$/.test(cell) ? `${cell.replace(/ /g, '')} ${unit}` : cell)[0];
 }
 
 function hoursIn(cell: string, title: string): number | undefined {
-  const [count] = /^\d+ ?(?:h|heures?|hours?|j|jours?|days?)?$/i.test(cell) ? numbersIn(cell) : [];
-  return count && count * (/(?:\d|\b)(?:j|jours?|days?)\b/i.test(/\D/.test(cell) ? cell : title) ? 24 : 1);
+  if (!/^\d+ ?(?:h|heures?|hours?|j|jours?|days?)?$/i.test(cell)) return undefined;
+  return numberOf(cell) * (/(?:\d|\b)(?:j|jours?|days?)\b/i.test(/\D/.test(cell) ? cell : title) ? 24 : 1);
 }
 
 /** "Fin / Moyen / Épais | Sous vide": one among three, and a tick. */

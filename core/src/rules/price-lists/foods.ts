@@ -3,6 +3,7 @@ import { fold } from '../search.ts';
 
 const anyOf = (words: string): string => `(?:${words.trim().split(/\s+/).join('|')})e?[sx]?`;
 
+/** A "rôti" is weighed, where what is "rôti" is mostly sold whole. */
 const WEIGHED = anyOf(`
   abat agneau aiguillette aile aloyau andouille andouillette araignee bacon baron bavette beef belly bifteck
   blanquette boeuf boudin bourguignon bresaola brisket brochette buco bulot canard canette carotte carpaccio carre
@@ -13,7 +14,7 @@ const WEIGHED = anyOf(`
   jesus joue jumeau lamb langue lapin lard lardon lasagne lievre lomo longe macreuse magret manchon medaillon merguez
   merlan mince mortadelle mousse mouton museau navarin noisette noix oie onglet osso paella paleron palette pancetta
   pate paupiette pave piece piemontais pilon pintade plat poire poitrine porc pork pot.au.feu poularde poule poulet
-  quasi queue rable ribeye rillette ris rognon rond rosbif rosette roti rouelle rump rumsteck saindoux salade salami
+  quasi queue rable ribeye rillette ris rognon rond rosbif rosette ^roti rouelle rump rumsteck saindoux salade salami
   sanglier saucisse saucisson saumon sausage saute selle shin sirloin skirt souris speck steak supreme taboule tartare
   tende tendron terrine tete tomate tournedos travers tripe veau viande volaille`);
 const QUALITY = anyOf(`

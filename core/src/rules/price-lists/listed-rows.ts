@@ -5,6 +5,7 @@
 import {
   PRICE_ROLES,
   type Answers,
+  type ColumnRole,
   type Columns,
   type FileLine,
   type LayoutAnswer,
@@ -17,19 +18,12 @@ import { amountIn, vatRateIn } from './amounts.ts';
 import { keyOf, layoutKey, sheetKey } from './answers.ts';
 import { cellAt, type CellProblem } from './cells.ts';
 import { readDetails, type Details } from './details.ts';
-import { looseColumnsOf, type Mark } from './marks.ts';
-import { familyIn, sortLines, type OtherLine, type ProductLine } from './product-lines.ts';
-import { pricesOf, type Layout } from './row-prices.ts';
-import { clueInSentence, termsOf, type Terms } from './row-terms.ts';
+import { marksOf, type Mark } from './marks.ts';
+import { familyIn, sortLines, textOf, type OtherLine, type ProductLine } from './product-lines.ts';
+import { pricesOf, reconciled, type RowText } from './row-prices.ts';
+import { clueInRemark, termsOf, type Terms } from './row-terms.ts';
 import { namesPrice } from './titles.ts';
-import {
-  isPassingRemark,
-  namesWholeList,
-  saysBeforeVat,
-  saysOffSale,
-  saysOnSale,
-  saysWithVat,
-} from './words.ts';
+import { isPassingRemark, namesWholeList, saysBeforeVat, saysOffSale } from './words.ts';
 
 export interface ListedRow extends FileLine {
   sheet: string;
@@ -63,116 +57,102 @@ export interface ListedSheet {
   skipped: OtherLine[];
 }
 
-type Sheet = Omit<ListedSheet, 'rows' | 'skipped'>;
+type SortedSheet = Omit<ListedSheet, 'rows' | 'skipped'> & ReturnType<typeof sortLines>;
 
 export function missingColumn(columns: Columns): 'name_column' | 'price_column' | undefined {
   if (columns.name === undefined) return 'name_column';
   return PRICE_ROLES.every((role) => columns[role] === undefined) ? 'price_column' : undefined;
 }
 
-function layoutOf({ table, columns, answer }: Sheet, products: ProductLine[], others: OtherLine[]): Layout {
-  const lastRow = Math.max(...products.map(({ row }) => row));
-  const notes = [...table.preamble, ...others.filter(({ row }) => row > lastRow)]
-    .map(({ cells }) => cells.filter(Boolean).join(' '))
-    .concat(table.sheet)
-    .filter((text) => !isPassingRemark(text));
-  const remarks = products.flatMap(({ headings }) => headings);
-  const beforeVat = [...notes, ...[...new Set(remarks)].filter((text) => !familyIn(text))].find(
-    (text) => saysBeforeVat(text) && !saysWithVat(text) && !isPassingRemark(text),
-  );
-  return {
-    titles: table.titles,
-    columns,
-    loose: looseColumnsOf(products, table.titles, columns),
-    notes: { beforeVat, units: notes.flatMap((text) => clueInSentence(text) ?? []) },
-    roundsToCents: answer.roundsToCents ?? false,
-  };
-}
+/** A web shop writes "Accueil, Viandes > Bœuf, Promotions". */
+const firstCategory = (cell: string): string =>
+  cell.replace(/^(?:accueil|home), ?|,.*/gi, '').replace(/.*> ?/, '');
 
 /** Writes out what a column leaves to be understood: a family given once for its rows, or a tick left off. */
-function filledIn(
-  lines: ProductLine[],
-  { columns: { family, name = 0, visible }, titles }: Layout,
-): ProductLine[] {
-  const valuesAt = (column: number | undefined): string[] =>
-    lines.map(({ cells }) => cellAt(cells, column)).filter(Boolean);
-  const families = [...new Set(valuesAt(family))];
-  const isGivenOnce = (family ?? name) < name && families.length === valuesAt(family).length;
-  const isTicked = /^[x✓✔]+$/i.test(valuesAt(visible).join(''));
-  const listsSeveral = /^cat[ée]gories/i.test(cellAt(titles, family));
-  // A web shop writes "Accueil, Viandes > Bœuf, Promotions". What every row is in sets none apart.
-  const isOwn = (category: string): boolean => !families.every((cell) => cell.includes(category));
-  const firstOwn = (listed: string[]): string => (listed.find(isOwn) ?? listed[0] ?? '').replace(/.*> ?/, '');
+function filledIn({ products, columns: { family, visible }, table }: SortedSheet): ProductLine[] {
+  const filled = (column: number | undefined): string[] =>
+    products.flatMap(({ cells }) => cellAt(cells, column) || []);
+  const isGivenOnce = family === 0 && new Set(filled(family)).size === filled(family).length;
+  const isTicked = visible !== undefined && /^[x✓✔]+$/i.test(filled(visible).join(''));
+  const listsSeveral = /^cat[ée]gories/i.test(cellAt(table.titles, family));
   let above = '';
-  return lines.map((line) => {
-    const given = cellAt(line.cells, family);
-    above = (listsSeveral ? firstOwn(given.split(/, ?/)) : given) || (isGivenOnce ? above : '');
-    const ticked = titles.map((_, column) => cellAt(line.cells, column) || (column === visible ? '0' : ''));
-    const cells = isTicked ? [...ticked, ...line.cells.slice(titles.length)] : line.cells;
-    return { ...line, cells, family: above || line.family };
+  return products.map((line) => {
+    above = cellAt(line.cells, family) || (isGivenOnce ? above : '');
+    const cells = [...line.cells];
+    if (isTicked) cells[visible] = cellAt(cells, visible) || '0';
+    return { ...line, cells, family: (listsSeveral ? firstCategory(above) : above) || line.family };
   });
+}
+
+function rowTextsOf(sheet: SortedSheet): RowText[] {
+  const { table, columns, answer, products, others, footer } = sheet;
+  const around = [...table.preamble, ...footer].map(textOf).concat(table.sheet);
+  const remarks = [...around, ...others.filter(({ family }) => !family).map(textOf)];
+  const notes = {
+    beforeVat: remarks.find((text) => saysBeforeVat(text) && !isPassingRemark(text)),
+    units: around.flatMap((text) => clueInRemark(text) ?? []),
+  };
+  const shared = { columns, notes, firstTitles: table.titles, roundsToCents: answer.roundsToCents ?? false };
+  const marks = marksOf({ titles: table.titles, lines: products }, columns);
+  return filledIn(sheet).map((line, index) => ({ ...line, ...shared, marks: marks[index] ?? [] }));
 }
 
 /** "Vins (TVA 20 %)". A remark on VAT never gives a rate. */
 const vatRateInHeading = (text: string): VatRate | undefined =>
   vatRateIn((familyIn(text) && /\b(?:tva|vat) ?([\d.,]+ ?%)\W*$/i.exec(text)?.[1]) ?? '');
 
-function readRow(line: ProductLine, layout: Layout, { table, answer }: Sheet): ListedRow {
-  const { columns, titles } = layout;
-  const at = (column: number | undefined): string => cellAt(line.cells, column);
-  const [name, id, vatCell] = [at(columns.name), at(columns.id), at(columns.vatRate)];
+function readRow(text: RowText, { table, answer }: SortedSheet): ListedRow {
+  const { row, cells, columns } = text;
+  const at = (role: ColumnRole): string => cellAt(cells, columns[role]);
+  const [name, id, vatCell] = [at('name'), at('id'), at('vatRate')];
   const { details, unread } = readDetails((detail) => {
-    const cell = detail === 'family' ? line.family : at(columns[detail]);
-    return cell || columns[detail] !== undefined
-      ? { cell, title: cellAt(titles, columns[detail]) }
-      : undefined;
+    const [cell, column] = [detail === 'family' ? text.family : at(detail), columns[detail]];
+    return cell || column !== undefined ? { cell, title: cellAt(table.titles, column) } : undefined;
   }, id !== '');
+
+  const prices = pricesOf(text);
+  const terms = 'problem' in prices ? prices : termsOf(text, prices);
+  const said = 'problem' in terms ? undefined : terms;
   const listedRate = vatCell
     ? (vatRateIn(vatCell) ?? answer.vatCodes?.find(({ key }) => key === keyOf(vatCell))?.rate)
-    : line.headings.map(vatRateInHeading).find(Boolean);
-  const reading = pricesOf(line, layout, listedRate);
-  const prices = 'problem' in reading ? undefined : reading;
-  const terms = 'problem' in reading ? reading : termsOf(line, layout, reading);
-  const said = 'problem' in terms ? undefined : terms;
-
-  const marks = layout.loose
-    .flatMap(({ column, markOf }) => (prices?.explained.includes(column) ? [] : (markOf(at(column)) ?? [])))
-    .filter(({ column }) => !(answer.isPriceChosen && namesPrice(cellAt(titles, column))))
+    : text.headings.map(vatRateInHeading).find(Boolean);
+  const listed = 'problem' in prices ? [] : prices;
+  const { vatRate, unexplained } = reconciled(text, listed, listedRate);
+  const marks = unexplained
+    .filter(({ title }) => !(answer.isPriceChosen && namesPrice(title)))
     .map((mark) => ({ ...mark, isOffSale: answer.marks?.find(({ key }) => key === mark.key)?.isOffSale }));
-  const inBrackets = id ? [] : (name.match(/[([].+?[)\]]/g) ?? []);
-  if (marks.some(({ cell, isOffSale }) => saysOffSale(cell) || isOffSale) || inBrackets.some(saysOffSale))
-    details.visible = false;
+  const inBrackets = id ? [] : name.split(/[([]/).slice(1);
+  if (marks.some(({ isOffSale }) => isOffSale) || inBrackets.some(saysOffSale)) details.visible = false;
 
   const unitKey = said ? [said.mode ?? '', said.doubt?.replace(/\d+[.,]\d\d\b/g, '') ?? ''] : [];
-  const isSurelyBeforeVat = prices?.listed.every(({ beforeVat }) => titles.includes(beforeVat ?? '-'));
+  const isSurelyBeforeVat = listed.every(({ beforeVat = '-' }) => table.titles.includes(beforeVat));
   return {
     sheet: table.sheet,
-    row: line.row,
-    cells: line.cells,
+    row,
+    cells,
     key: keyOf(details.family ?? '', name, id, vatCell, ...unitKey),
     id,
     name,
-    unit: at(columns.unit),
-    priceKey:
-      'problem' in reading ? keyOf(reading.cell) : keyOf(...reading.listed.map(({ micros }) => `${micros}`)),
+    unit: at('unit'),
+    priceKey: 'problem' in prices ? keyOf(prices.cell) : keyOf(...prices.map(({ micros }) => `${micros}`)),
     terms,
-    details: { pieceGrams: said?.pieceGrams, ...details, vatRate: listedRate ?? prices?.impliedRate },
+    details: { pieceGrams: said?.pieceGrams, ...details, vatRate },
     vatCode: vatCell && !vatRateIn(vatCell) ? vatCell : undefined,
     vat: answer.vat ?? (isSurelyBeforeVat ? listedRate : undefined),
     unread,
-    marks: marks.filter(({ cell }) => !saysOnSale(cell) && !saysOffSale(cell)),
+    marks,
   };
 }
 
-/** One article that a web shop shows in two categories is one product, of the first. */
-function withoutCrossListings(rows: ListedRow[]): ListedRow[] {
-  const articleOf = ({ details, name, priceKey, id }: ListedRow): string =>
-    [details.code, name, priceKey, id].join();
-  const articles = groupsOf(rows, articleOf);
-  return rows.map((row) => {
-    const family = articles.get(articleOf(row))?.[0].details.family;
-    return row.details.code ? { ...row, details: { ...row.details, family } } : row;
-  });
+function readRows(sheet: SortedSheet): ListedRow[] {
+  const rows = rowTextsOf(sheet).map((text) => readRow(text, sheet));
+  // One article that a web shop shows in two categories is one product, of the first.
+  const articles = groupsOf(rows, ({ details, name, priceKey, id }) =>
+    [details.code, name, priceKey, id].join(),
+  );
+  for (const [first, ...again] of articles.values())
+    if (first.details.code) for (const { details } of again) details.family = first.details.family;
+  return rows;
 }
 
 /** Rows that differ only by their price must each have their own answer. */
@@ -188,32 +168,26 @@ export function readSheets(
 ): ListedSheet[] {
   const isPriced = ({ cells }: FileLine): boolean => cells.length > 1 && cells.some(amountIn);
   const priced = tables.filter(({ lines }) => lines.some(isPriced));
-  const sorted = tables.map((table) => {
+  const sorted = tables.map((table): SortedSheet => {
     const answer = answers.layouts.find(({ key }) => key === layoutKey(table)) ?? { key: layoutKey(table) };
     const columns = answer.columns ?? table.guessedColumns;
     const chosen = answers.sheets.find(({ key }) => key === sheetKey(table));
     const isLeftOut = tables.length > 1 && (chosen?.isLeftOut ?? !priced.includes(table));
     const lines = isLeftOut || missingColumn(columns) ? [] : table.lines;
-    return {
-      sheet: { table, answer, columns, isLeftOut },
-      ...sortLines({ ...table, lines }, columns, answer.notHeadings),
-    };
+    return { table, answer, columns, isLeftOut, ...sortLines({ ...table, lines }, columns, answer) };
   });
   const headings = sorted.flatMap(({ products }) => [...new Set(products.map(({ family }) => family))]);
   const sheetsByHeading = groupsOf(headings, nameKey);
 
-  const sheets = sorted.map(({ sheet, products, others }) => {
-    const isPart = priced.length > 1 || !namesWholeList(sheet.table.sheet);
-    const ofSheet = isPart && sheet.columns.family === undefined ? familyIn(sheet.table.sheet) : '';
+  const sheets = sorted.map((sheet) => {
+    const { table, answer, columns, isLeftOut, products, others } = sheet;
+    const isPart = priced.length > 1 || !namesWholeList(table.sheet);
+    const ofSheet = isPart && columns.family === undefined ? familyIn(table.sheet) : '';
     // "À rôtir" on the veal's sheet and on the pork's is not one family.
-    const inFamily = (line: ProductLine): ProductLine =>
-      ofSheet && (!line.family || sheetsByHeading.get(nameKey(line.family))?.[1])
-        ? { ...line, family: ofSheet }
-        : line;
-    const layout = layoutOf(sheet, products, others);
-    const rows = filledIn(products.map(inFamily), layout).map((line) => readRow(line, layout, sheet));
-    const skipped = rows.length > 0 ? [...sheet.table.preamble, ...others] : others;
-    return { ...sheet, rows: withoutCrossListings(rows), skipped };
+    for (const line of products)
+      if (ofSheet && (!line.family || sheetsByHeading.get(nameKey(line.family))?.[1])) line.family = ofSheet;
+    const skipped = products.length > 0 ? [...table.preamble, ...others] : others;
+    return { table, answer, columns, isLeftOut, rows: readRows(sheet), skipped };
   });
   distinguishKeys(sheets.flatMap(({ rows }) => rows));
   return sheets;

@@ -1,5 +1,5 @@
 // No cell is ignored. A column that has no role may hold a newer price, a pack's size or an end of sale: the butcher knows.
-import type { Columns, FileLine, PriceTable } from '../../contract/price-lists.ts';
+import type { Columns, PriceTable } from '../../contract/price-lists.ts';
 import { amountIn } from './amounts.ts';
 import { cellAt } from './cells.ts';
 import { isBesideThePrice, namesCode } from './titles.ts';
@@ -24,28 +24,25 @@ export function unusedColumns({ lines }: Pick<PriceTable, 'lines'>, columns: Col
   return [...filled].filter((column) => !Object.values(columns).includes(column)).sort((a, b) => a - b);
 }
 
-export const isZeroOrOne = (cell: string): boolean => /^[01](?:[.,]0+)?$/.test(cell);
+/** Not 0 or 1, which may be no and yes. */
+export const isNumber = (cell: string): boolean =>
+  !/^[01](?:[.,]0+)?$/.test(cell) && amountIn(cell.replace(/^[+-] ?|%$/g, '')) !== undefined;
 
-/** A column that has no role, and is not known to be beside the price. */
-export interface LooseColumn {
-  column: number;
-  markOf: (cell: string) => Mark | undefined;
-}
-
-export function looseColumnsOf(lines: FileLine[], titles: string[], columns: Columns): LooseColumn[] {
-  return unusedColumns({ lines }, columns).flatMap((column) => {
-    const cells = lines.map((line) => cellAt(line.cells, column)).filter(Boolean);
-    const [title, variety] = [cellAt(titles, column), new Set(cells).size];
+/** For each line, its cells in the columns that have no role and are not known to be beside the price. */
+export function marksOf({ lines, titles }: Pick<PriceTable, 'lines' | 'titles'>, columns: Columns): Mark[][] {
+  const marks = lines.map((): Mark[] => []);
+  for (const column of unusedColumns({ lines }, columns)) {
+    const cells = lines.map((line) => cellAt(line.cells, column));
+    const [title, filled] = [cellAt(titles, column), cells.filter(Boolean)];
+    const variety = new Set(filled).size;
     // A code that rows share is no identifier, and may mean anything.
-    if (isBesideThePrice(title) && (!namesCode(title) || variety === cells.length)) return [];
-    const isNumber = (cell: string): boolean =>
-      !isZeroOrOne(cell) && !!amountIn(cell.replace(/^[+-] ?|%$/g, ''));
-    const hasOneAnswer = variety > MOST_MARKS || cells.some(isNumber);
-    function markOf(cell: string): Mark | undefined {
+    if (isBesideThePrice(title) && (!namesCode(title) || variety === filled.length)) continue;
+    const hasOneAnswer = variety > MOST_MARKS || filled.some(isNumber);
+    for (const [index, cell] of cells.entries()) {
       // Not folded, since a tick and a cross would both fold to nothing.
       const key = hasOneAnswer ? String(column) : `${column}|${cell.toLowerCase().slice(0, 100).trim()}`;
-      return hasOneAnswer && !cell ? undefined : { key, column, title, cell, isNumber: isNumber(cell) };
+      if (cell || !hasOneAnswer) marks[index]?.push({ key, column, title, cell, isNumber: isNumber(cell) });
     }
-    return { column, markOf };
-  });
+  }
+  return marks;
 }

@@ -34,6 +34,7 @@ const QUESTIONS = [
   'name_column',
   'price_column',
   'same_list',
+  'heading',
   'other_column',
   'vat_code',
   'vat',
@@ -224,6 +225,7 @@ export function previewOf(
   const shown = new Set(previewed.map(({ listed }) => listed));
   const open = new Set([
     list === null && 'same_list',
+    sheets.some(({ skipped }) => skipped.some(({ mayBeProduct }) => mayBeProduct)) && 'heading',
     ...sheets.map(({ isLeftOut, columns }) => (isLeftOut ? undefined : missingColumn(columns))),
     ...rows.flatMap(({ questions }) => questions),
   ]);

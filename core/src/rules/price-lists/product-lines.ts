@@ -1,10 +1,16 @@
 // Structure decides what a line is: one that stands alone above priced rows is a heading, and ends the one before.
-import { PRICE_ROLES, type Columns, type FileLine, type PriceTable } from '../../contract/price-lists.ts';
-import { amountIn, isMoney } from './amounts.ts';
+import {
+  PRICE_ROLES,
+  type Columns,
+  type FileLine,
+  type LayoutAnswer,
+  type PriceTable,
+} from '../../contract/price-lists.ts';
+import { amountIn, isMoney, pricesIn } from './amounts.ts';
 import { keyOf } from './answers.ts';
 import { cellAt } from './cells.ts';
 import { namesRole } from './titles.ts';
-import { clueInText, modeOf, withoutTerms } from './units.ts';
+import { modeOf, unitIn, withoutTerms, withoutUnits } from './units.ts';
 import { isTotal, mentionsPrice, MONTHS, saying } from './words.ts';
 
 /** What stands above a line. */
@@ -14,26 +20,34 @@ interface Place {
   family: string;
   /** Those of the nearest header. */
   titles: string[];
-  /** Its header named a family, as in "Broche; Prix à la pièce", so the next heading ends the header's unit too. */
-  headerAsHeading?: 'current' | 'ended' | undefined;
-  /** Its heading had a lesser one just under it, so only capitals begin the next family. */
-  hasSubheadings?: boolean;
+  /** Its heading in capitals had a lesser one just under it, so only capitals begin the next family. */
+  hasLevels?: boolean | undefined;
 }
 
 export type ProductLine = FileLine & Place;
 
 export interface OtherLine extends FileLine {
   /** For a heading: the family that it begins, which is empty if it names none. */
-  family?: string | undefined;
+  family?: string;
+  /** It is written as the products are, and the butcher has yet to say whether it is one that lacks its price. */
+  mayBeProduct?: boolean;
 }
 
-/** `unpriced` is listed as a product that lacks its price, and might be a heading. */
-type Kind = 'product' | 'unpriced' | 'header' | 'alone' | 'noise';
+type Kind = 'product' | 'alone' | 'header' | 'noise';
 
-const textOf = ({ cells }: FileLine): string =>
+const isHeading = (kind: Kind): boolean => kind === 'alone' || kind === 'header';
+
+interface SortedLine {
+  line: FileLine;
+  kind: Kind;
+  /** What it would say as a heading. */
+  label: string;
+}
+
+export const textOf = ({ cells }: FileLine): string =>
   [...new Set(cells.filter((cell) => /\p{L}/u.test(cell)))].join(' ');
 
-/** What the answer "this is no heading" is remembered by. */
+/** What the answer on a heading is remembered by. */
 export const headingKey = (line: FileLine): string => keyOf(textOf(line));
 
 const isDatedOrNumbered = saying(new RegExp(String.raw`\d$|\b(?:${MONTHS})$`));
@@ -41,125 +55,122 @@ const isDatedOrNumbered = saying(new RegExp(String.raw`\d$|\b(?:${MONTHS})$`));
 /** Nothing for a sentence, a footnote, a word on prices, "Janvier" or "Page 2". */
 export function familyIn(text: string): string {
   const rest = withoutTerms(text);
-  return /^\*[^*]+$|^\(.*\)$|[^.][.!]$/.test(text) || mentionsPrice(rest) || isDatedOrNumbered(rest)
-    ? ''
-    : rest;
+  const isRemark = /^\*[^*]+$|^\(.*\)$|[^.][.!]$/.test(text) || mentionsPrice(rest);
+  return isRemark || isDatedOrNumbered(rest) ? '' : rest;
 }
 
-export const isInCapitals = (text: string): boolean =>
-  /^\P{Ll}*\p{Lu}{3}\P{Ll}*(?:\(|$)/u.test(withoutTerms(text));
+const isInCapitals = (text: string): boolean => /^\P{Ll}*\p{Lu}{3}\P{Ll}*(?:\(|$)/u.test(withoutTerms(text));
+
+const isPlainName = (text: string): boolean =>
+  familyIn(text) === text && !isInCapitals(text) && !text.includes(':');
+
+const saysSomething = (cell: string): boolean => /[\p{L}1-9]/u.test(cell);
 
 const isPriceTitle = (cell: string): boolean =>
-  !amountIn(cell) &&
-  !/^\P{L}*$|\d[.,]\d|\d ?€|selon|demande|cours|jour/iu.test(cell) &&
-  (mentionsPrice(cell) || (modeOf(cell) ?? clueInText(cell)) !== undefined);
+  !amountIn(cell) && pricesIn(cell).length === 0 && (mentionsPrice(cell) || !!(modeOf(cell) ?? unitIn(cell)));
 
-function kindOf({ cells }: FileLine, next: FileLine | undefined, titles: string[], columns: Columns): Kind {
+function kindOf({ cells }: FileLine, titles: string[], columns: Columns): Kind {
   const [first = '', ...rest] = new Set(cells.filter(Boolean));
-  const prices = PRICE_ROLES.map((role) => cellAt(cells, columns[role])).filter(Boolean);
+  const prices = PRICE_ROLES.map((role) => cellAt(cells, columns[role])).filter(saysSomething);
   const unit = cellAt(cells, columns.unit);
   if (cells.join() === titles.join()) return 'header';
   if (cellAt(cells, columns.id)) return 'product';
-  if (!/[\p{L}1-9]/u.test(cells.join()) || isTotal(first)) return 'noise';
+  if (!cells.some(saysSomething) || isTotal(first)) return 'noise';
   if (rest.length === 0 && !prices.some(amountIn)) return 'alone';
   if (modeOf(unit) && !namesRole(unit, 'unit')) return 'product';
-  if (prices.length > 0 && prices.every(isPriceTitle)) return 'header';
-  if ([...prices, ...cells.filter(isMoney)].some((cell) => /[\p{L}1-9]/u.test(cell))) return 'product';
-  const standsOut =
-    isInCapitals(cellAt(cells, columns.name) || first) &&
-    !isInCapitals(cellAt(next?.cells ?? cells, columns.name));
-  return standsOut || rest.every(modeOf) ? 'alone' : 'unpriced';
+  if (prices.length > 0) return prices.every(isPriceTitle) ? 'header' : 'product';
+  const mayHead = cellAt(cells, columns.name) ? !cellAt(cells, columns.family) : isInCapitals(first);
+  return mayHead && !cells.filter(isMoney).some(saysSomething) ? 'alone' : 'product';
 }
 
-/** Of several lines that stand alone together, the nearest names the family, unless capitals single one out. */
-function headingAmong(alone: FileLine[]): FileLine | undefined {
-  const naming = alone.filter((line) => familyIn(textOf(line))).reverse();
-  return naming.find((line) => isInCapitals(textOf(line))) ?? naming[0] ?? alone.at(-1);
+/** A header is also a heading where it has a family for a title: "Broche; Prix à la pièce". */
+function labelOfHeader(titles: string[], columns: Columns): string {
+  const title = cellAt(titles, columns.name);
+  return namesRole(title, 'name') || namesRole(title, 'description') ? '' : title;
 }
 
-function placeUnder(alone: FileLine[], header: string[] | undefined, before: Place, columns: Columns): Place {
-  const headings = alone.map(textOf);
-  const heading = headingAmong(alone);
-  const named = familyIn(heading?.cells.find((cell) => /\p{L}{3}/u.test(cell)) ?? '');
-  const title = cellAt(header ?? [], columns.name);
-  const inHeader = namesRole(title, 'name') || namesRole(title, 'description') ? '' : familyIn(title);
-  const staysInFamily = before.hasSubheadings
-    ? !isInCapitals(named || inHeader)
-    : !inHeader && !headings.some(withoutTerms);
-  const ofHeader = inHeader && alone.length === 0 ? 'current' : undefined;
+function sorted(line: FileLine, kind: Kind, columns: Columns): SortedLine {
+  const label = cellAt(line.cells, columns.name) || (line.cells.find(Boolean) ?? '');
+  return { line, kind, label: kind === 'header' ? labelOfHeader(line.cells, columns) : label };
+}
+
+/** The would-be headings that lack what sets most of them apart from every product: capitals, an ornament or a gap. */
+function likeProducts(lines: SortedLine[], columns: Columns): SortedLine[] {
+  const rows = new Set(lines.map(({ line }) => line.row));
+  const products = lines.filter(({ kind }) => kind === 'product');
+  const headings = lines.filter(({ kind, label }) => isHeading(kind) && withoutTerms(label));
+  const styles: ((sorted: SortedLine) => boolean)[] = [
+    ({ label }) => isInCapitals(label),
+    ({ label }) => /^[^\p{L}\d]/u.test(label),
+    ({ line }) => headings.length > 1 && !rows.has(line.row - 1),
+  ];
+  const style = styles.find(
+    (has) => headings.filter(has).length > headings.length / 2 && !products.some(has),
+  );
+  return headings.filter((heading) => cellAt(heading.line.cells, columns.name) && !style?.(heading));
+}
+
+/** What is over the first rows is the list's title, unless the same shape comes again as a heading. */
+function firstPlace({ preamble, titles }: PriceTable, kinds: Kind[], columns: Columns): Place {
+  const next = kinds.findIndex(isHeading);
+  if (next <= 0 || !kinds.includes('product', next)) return { headings: [], family: '', titles };
+  const isAbove = titles.length === 0 || kinds[kinds.indexOf('header') - 1] === 'alone';
+  const headings = isAbove ? preamble.slice(-1).map(textOf) : [labelOfHeader(titles, columns)];
+  return { headings, family: familyIn(headings.join()), titles };
+}
+
+/** Of several lines that stand together, the nearest names the family, unless capitals single one out. */
+function placeUnder(above: SortedLine[], before: Place, columns: Columns): Place {
+  const headings = above.flatMap(({ line, kind, label }) => (kind === 'header' ? label : textOf(line)));
+  const named = above.flatMap(({ label }) => familyIn(label) || []).reverse();
+  const inCapitals = named.find(isInCapitals);
+  const staysInFamily = before.hasLevels ? !inCapitals : !headings.some(withoutTerms);
+  const endsHeader = before.family && before.family === familyIn(labelOfHeader(before.titles, columns));
+  const header = above.find(({ kind }) => kind === 'header');
   return {
-    headings: [...headings, title],
-    titles: header ?? before.titles,
-    headerAsHeading: header ? ofHeader : before.headerAsHeading && 'ended',
-    family: staysInFamily ? before.family : named || inHeader,
-    hasSubheadings: staysInFamily
-      ? before.hasSubheadings === true
-      : heading !== alone.at(-1) && familyIn(headings.at(-1) ?? '') !== '',
+    headings,
+    family: staysInFamily ? before.family : (inCapitals ?? named[0] ?? ''),
+    titles: header?.line.cells ?? (endsHeader ? before.titles.map(withoutUnits) : before.titles),
+    hasLevels: inCapitals ? inCapitals !== named[0] : before.hasLevels,
   };
-}
-
-/** What is over the first rows is the list's title, unless the same shape comes again further down. */
-function firstPlace({ preamble, titles }: PriceTable, columns: Columns, kinds: Kind[]): Place {
-  const nowhere = { headings: [], family: '', titles };
-  if (kinds[0] === 'alone') return nowhere;
-  const ofHeader = placeUnder([], titles, nowhere, columns);
-  const { headings, family } = placeUnder(preamble.slice(-1), titles, nowhere, columns);
-  const comesAgain =
-    kinds.includes('header') ||
-    ((ofHeader.family !== '' || titles.length === 0) &&
-      kinds.lastIndexOf('alone', kinds.lastIndexOf('product')) > 0);
-  const stating = headings.filter((text) => clueInText(text)?.states ?? clueInText(text)?.otherQuantity);
-  return { ...ofHeader, headings: stating, family: comesAgain ? ofHeader.family || family : '' };
 }
 
 /** Tells the products from the headings, repeated headers, totals and footers between them. */
 export function sortLines(
   table: PriceTable,
   columns: Columns,
-  notHeadings: readonly string[] = [],
-): { products: ProductLine[]; others: OtherLine[] } {
-  const { titles, lines } = table;
-  const kinds = lines.map((line, index) =>
-    notHeadings.some((key) => key === headingKey(line))
-      ? 'product'
-      : kindOf(line, lines[index + 1], titles, columns),
+  { headings = [], notHeadings = [] }: LayoutAnswer,
+): { products: ProductLine[]; others: OtherLine[]; footer: FileLine[] } {
+  const isAmong = (keys: string[], line: FileLine): boolean =>
+    keys.length > 0 && keys.includes(headingKey(line));
+  const lines = table.lines.map((line) =>
+    sorted(line, isAmong(notHeadings, line) ? 'product' : kindOf(line, table.titles, columns), columns),
   );
+  const kinds = lines.map(({ kind }) => kind);
+  // Rows count from the top again where a list stood beside the one before.
+  const footer = lines.filter(
+    ({ line }, at) => line.row > (table.lines[kinds.indexOf('product', at)]?.row ?? 0),
+  );
+  // A plain name that heads nothing is a product that lacks its price.
+  for (const last of footer)
+    last.kind = last.kind === 'alone' && isPlainName(last.label) ? 'product' : 'noise';
+
+  const doubtful = new Set(likeProducts(lines, columns).filter(({ line }) => !isAmong(headings, line)));
   const products: ProductLine[] = [];
-  const others: OtherLine[] = [];
-  let place = firstPlace(table, columns, kinds);
-  let alone: FileLine[] = [];
-  let header: string[] | undefined;
-
-  /** A plain name that heads nothing is a product that lacks its price. */
-  function settleAlone(heading?: FileLine): void {
-    for (const line of alone) {
-      const name = cellAt(line.cells, columns.name);
-      const isName =
-        name !== '' && name === familyIn(textOf(line)) && !isInCapitals(name) && !name.includes(':');
-      if (isName && line.row < (heading?.row ?? Infinity))
-        products.push({ ...(products.at(-1) ?? place), ...line });
-      else others.push(line === heading ? { ...line, family: place.family } : line);
+  const others: OtherLine[] = lines.flatMap(({ line, kind }) => (kind === 'noise' ? line : []));
+  const above: SortedLine[] = [];
+  let place = firstPlace(table, kinds, columns);
+  for (const each of lines) {
+    if (isHeading(each.kind)) above.push(each);
+    if (each.kind !== 'product') continue;
+    if (each.line.row <= (products.at(-1)?.row ?? 0))
+      place = { titles: place.titles, headings: [], family: '' };
+    if (above.length > 0) place = placeUnder(above, place, columns);
+    products.push({ ...place, ...each.line });
+    for (const heading of above.splice(0)) {
+      const family = familyIn(heading.label) === place.family ? place.family : '';
+      others.push({ ...heading.line, family, mayBeProduct: doubtful.has(heading) });
     }
-    [alone, header] = [[], undefined];
   }
-
-  for (const [index, line] of lines.entries()) {
-    const kind = kinds[index];
-    // Rows count from the top again where a list stood beside the one before.
-    if (line.row <= (lines[index - 1]?.row ?? 0)) {
-      settleAlone();
-      place = { ...place, headings: [], family: '', hasSubheadings: false };
-    }
-    if (kind === 'header') header = line.cells;
-    if (kind !== 'product' && kind !== 'unpriced') {
-      (kind === 'alone' ? alone : others).push(line);
-      continue;
-    }
-    if (header ?? alone[0]) place = placeUnder(alone, header, place, columns);
-    settleAlone(headingAmong(alone));
-    products.push({ ...place, ...line });
-    if (kind === 'unpriced') place = { ...place, headings: [] };
-  }
-  settleAlone();
-  return { products, others };
+  return { products, others, footer: footer.map(({ line }) => line) };
 }

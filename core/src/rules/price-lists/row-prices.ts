@@ -4,10 +4,9 @@ import { divideHalfUp } from '../money.ts';
 import { VAT_RATES, type VatRate } from '../vat.ts';
 import { amountIn, MICROS_PER_CENT, weightsIn } from './amounts.ts';
 import { cellAt, isBlank, type CellProblem } from './cells.ts';
-import type { LooseColumn } from './marks.ts';
+import type { Mark } from './marks.ts';
 import type { ProductLine } from './product-lines.ts';
-import { priceRoleOf } from './titles.ts';
-import { clueInUnit, modeInTitle, type Clue } from './units.ts';
+import { clueIn, clueInUnit, type Clue } from './units.ts';
 import { isPassingRemark, saying, saysBeforeVat, saysWithVat } from './words.ts';
 
 /** A formula, or a till that stores floats, gives 14.899999 for 14.90. */
@@ -15,12 +14,12 @@ const NOISE_MICROS = 50;
 const WHOLE_RATE = 10_000;
 const MODE_OF_ROLE = { price: undefined, kiloPrice: 'weight', piecePrice: 'unit' } as const;
 
-/** What holds for every row of a sheet. */
-export interface Layout {
-  titles: string[];
+/** A product's line, with all that bears on it. */
+export interface RowText extends ProductLine {
+  marks: Mark[];
   columns: Columns;
-  loose: LooseColumn[];
-  /** What is said of the whole list: the sheet's name, its titles, remarks and footers. */
+  firstTitles: string[];
+  /** What is said of the whole list: its titles, its footer and its sheet's name. */
   notes: { beforeVat: string | undefined; units: Clue[] };
   roundsToCents: boolean;
 }
@@ -31,9 +30,8 @@ export interface ListedPrice {
   micros: number;
   /** The words that say that it is before VAT. */
   beforeVat: string | undefined;
-  /** What follows the amount, and what its column's title says. */
-  ownUnit: Clue | undefined;
-  columnUnit: Clue | undefined;
+  /** What follows the amount, or else what its column says. */
+  unit: Clue | undefined;
 }
 
 export const centsOf = (micros: number, addedVat = 0): number =>
@@ -41,90 +39,91 @@ export const centsOf = (micros: number, addedVat = 0): number =>
 
 const saysCents = saying(/(?:\b|price|prix)cent(?:ime)?s\b/);
 
-function unitOfColumn(title: string, role: PriceRole, isFirstHeader: boolean): Clue | undefined {
-  const [grams = 1000] = weightsIn(title);
-  if (grams !== 1000) return { cell: title, otherQuantity: { grams } };
-  const states = (isFirstHeader ? MODE_OF_ROLE[role] : undefined) ?? modeInTitle(title);
-  return states && { cell: title, states };
+function unitOfColumn({ titles, firstTitles }: RowText, column: number, role: PriceRole): Clue | undefined {
+  const [title, mode] = [cellAt(titles, column), MODE_OF_ROLE[role]];
+  if (mode && title === cellAt(firstTitles, column)) return { cell: title, mode };
+  return weightsIn(title).length > 0 ? clueInUnit(title) : clueIn(title);
 }
 
-function priceAt(
-  line: ProductLine,
-  column: number,
-  role: PriceRole,
-  layout: Layout,
-): ListedPrice | CellProblem {
-  const [cell, next] = [cellAt(line.cells, column), cellAt(line.cells, column + 1)];
-  const title = cellAt(line.titles, column);
+/** The nearest words on VAT decide. */
+function beforeVatAt(row: RowText, column: number, suffix: string): string | undefined {
+  const remarks = [
+    cellAt(row.cells, row.columns.name),
+    ...row.marks.map(({ cell }) => cell),
+    ...row.headings,
+  ];
+  const nearest = [
+    suffix,
+    cellAt(row.titles, column),
+    ...remarks.filter((text) => !isPassingRemark(text)),
+    cellAt(row.firstTitles, column),
+  ].find((text) => saysWithVat(text) || saysBeforeVat(text));
+  if (nearest === undefined) return row.notes.beforeVat;
+  return saysBeforeVat(nearest) ? nearest : undefined;
+}
+
+function priceAt(row: RowText, column: number, role: PriceRole): ListedPrice | CellProblem {
+  const [cell, next] = [cellAt(row.cells, column), cellAt(row.cells, column + 1)];
   // In a file separated by commas, an unquoted 14,90 arrives as 14 and 90.
-  const spills =
-    line.cells.length > line.titles.length && (title !== '' || column + 1 !== layout.columns.vatRate);
-  if (spills && /^\d+$/.test(cell) && /^\d\d?(?:$| ?[€/])/.test(next))
+  if (row.cells.length > row.titles.length && /^\d+$/.test(cell) && /^\d\d?(?:$| ?[€/])/.test(next))
     return { column: role, cell: `${cell},${next}`, problem: 'split_price' };
   const amount = amountIn(cell);
   if (!amount) return { column: role, cell, problem: { rule: 'not_a_number' } };
 
-  const micros = saysCents(title) ? divideHalfUp(amount.micros, 100) : amount.micros;
-  const ofRow = [layout.columns.name, ...layout.loose.map((each) => each.column)].map((at) =>
-    cellAt(line.cells, at),
-  );
-  const nearestOnVat = [amount.suffix, title, ...ofRow, ...line.headings, layout.notes.beforeVat ?? ''].find(
-    (text) => (saysWithVat(text) || saysBeforeVat(text)) && (text === title || !isPassingRemark(text)),
-  );
-  const beforeVat = saysBeforeVat(nearestOnVat ?? '') ? nearestOnVat : undefined;
+  const micros = saysCents(cellAt(row.titles, column)) ? divideHalfUp(amount.micros, 100) : amount.micros;
+  const beforeVat = beforeVatAt(row, column, amount.suffix);
   const isWholeCents = (micros + NOISE_MICROS) % MICROS_PER_CENT <= 2 * NOISE_MICROS;
-  if (!layout.roundsToCents && (amount.isAmbiguous || !(isWholeCents || beforeVat)))
+  if (!row.roundsToCents && (amount.isAmbiguous || !(isWholeCents || beforeVat)))
     return { column: role, cell, problem: { rule: 'too_many_decimals' } };
   const ownUnit = clueInUnit(amount.suffix);
-  const columnUnit =
-    line.headerAsHeading === 'ended'
-      ? undefined
-      : unitOfColumn(title, role, title === cellAt(layout.titles, column));
-  return { role, cell, micros, beforeVat, ownUnit: ownUnit && { ...ownUnit, cell }, columnUnit };
+  const unit = ownUnit ? { ...ownUnit, cell } : unitOfColumn(row, column, role);
+  return { role, cell, micros, beforeVat, unit };
 }
 
-export interface RowPrices {
-  listed: [ListedPrice, ...ListedPrice[]];
-  /** The loose columns whose amount is the same price again, with or without its VAT. */
-  explained: number[];
-  /** The rate that leads from the row's price before VAT to its price with it. */
-  impliedRate: VatRate | undefined;
-}
+export type ListedPrices = [ListedPrice, ...ListedPrice[]];
 
-export function pricesOf(
-  line: ProductLine,
-  layout: Layout,
-  listedRate: VatRate | undefined,
-): RowPrices | CellProblem {
-  const microsAt = (column: number | undefined): number => amountIn(cellAt(line.cells, column))?.micros ?? 0;
-  const isNet = (column: number | undefined): boolean => saysBeforeVat(cellAt(line.titles, column));
-  const amounts = layout.loose.map(({ column }) => column).filter(microsAt);
-  const net = amounts.find(isNet);
-  let sources = PRICE_ROLES.flatMap((role) => {
-    const column = layout.columns[role];
-    return column === undefined || isBlank(cellAt(line.cells, column)) ? [] : { role, column };
-  });
+const microsIn = (cell: string): number => amountIn(cell)?.micros ?? 0;
+
+const netPriceOf = ({ marks }: RowText): Mark | undefined =>
+  marks.find(({ title, cell }) => saysBeforeVat(title) && microsIn(cell));
+
+export function pricesOf(row: RowText): ListedPrices | CellProblem {
+  const { cells, titles, columns } = row;
+  const net = netPriceOf(row);
   // Where the price with VAT was left empty, or its formula gives 0, the one before VAT stands in.
-  const lacksPrice = !sources.some(({ column }) => microsAt(column));
-  if (lacksPrice && net !== undefined && !PRICE_ROLES.some((role) => isNet(layout.columns[role])))
-    sources = [{ role: priceRoleOf(cellAt(line.titles, net)), column: net }];
-
+  const lacksPrice = PRICE_ROLES.every(
+    (role) => !microsIn(cellAt(cells, columns[role])) && !saysBeforeVat(cellAt(titles, columns[role])),
+  );
+  const sources: Columns = net && lacksPrice ? { price: net.column } : columns;
   const listed: ListedPrice[] = [];
-  for (const { role, column } of sources) {
-    const price = priceAt(line, column, role, layout);
+  for (const role of PRICE_ROLES) {
+    const column = sources[role];
+    if (column === undefined || isBlank(cellAt(cells, column))) continue;
+    const price = priceAt(row, column, role);
     if ('problem' in price) return price;
     listed.push(price);
   }
   const [first, ...more] = listed;
-  if (!first) return { column: 'price', cell: '', problem: { rule: 'required' } };
+  return first ? [first, ...more] : { column: 'price', cell: '', problem: { rule: 'required' } };
+}
 
-  const leadsToPrice = (column: number | undefined, rate: number): boolean =>
-    listed.some(
-      ({ micros }) => Math.abs(centsOf(microsAt(column), rate) - centsOf(micros)) <= Math.sign(rate),
-    );
-  const impliedRate = (listedRate ? [listedRate] : VAT_RATES).find(
-    (rate) => net !== undefined && leadsToPrice(net, rate),
+/** Whether a mark is one of the row's prices, once this rate is added to it. Adding one may lose a cent. */
+const leadsToPrice = (mark: Mark, listed: ListedPrice[], rate: number): boolean =>
+  listed.some(
+    ({ micros }) => Math.abs(centsOf(microsIn(mark.cell), rate) - centsOf(micros)) <= Math.sign(rate),
   );
-  const explained = amounts.filter((column) => leadsToPrice(column, 0) || (column === net && impliedRate));
-  return { listed: [first, ...more], explained, impliedRate };
+
+/** The rate that the row's two prices imply, and the marks that are not its price again, with or without VAT. */
+export function reconciled(
+  row: RowText,
+  listed: ListedPrice[],
+  listedRate: VatRate | undefined,
+): { vatRate: VatRate | undefined; unexplained: Mark[] } {
+  const net = netPriceOf(row);
+  const implied =
+    net && (listedRate ? [listedRate] : VAT_RATES).find((rate) => leadsToPrice(net, listed, rate));
+  const unexplained = row.marks.filter(
+    (mark) => !leadsToPrice(mark, listed, mark === net ? (implied ?? 0) : 0),
+  );
+  return { vatRate: listedRate ?? implied, unexplained };
 }

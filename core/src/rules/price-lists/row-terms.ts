@@ -1,17 +1,20 @@
 // What a row's price is for. Every cell is heard, and the unit is settled only if one states it and none disagrees.
 import { CATALOG_LIMITS } from '../catalog-limits.ts';
 import { LIMITS } from '../limits.ts';
-import { amountIn, numbersIn, pricesIn, weightsIn } from './amounts.ts';
+import { amountIn, numberOf, pricesIn, weightsIn } from './amounts.ts';
 import { cellAt } from './cells.ts';
+import { gramsIn } from './details.ts';
 import { isWeighedFood } from './foods.ts';
-import { familyIn, type ProductLine } from './product-lines.ts';
-import { centsOf, type Layout, type ListedPrice, type RowPrices } from './row-prices.ts';
+import { familyIn } from './product-lines.ts';
+import { centsOf, type ListedPrice, type ListedPrices, type RowText } from './row-prices.ts';
 import {
-  clueInText,
+  clueIn,
   clueInUnit,
   isApproximate,
   modeOf,
   namesPack,
+  statedBy,
+  unitIn,
   withoutTerms,
   type Clue,
   type Mode,
@@ -31,133 +34,108 @@ export interface Terms {
   prices: Record<Mode, ListedPrice>;
   /** The cell that raised the doubt, if it was not silence. */
   doubt?: string | undefined;
-  /** What the row's words, or its heading's, point to. An answer for many rows at once never overrules it. */
+  /** What the nearest clue points to. An answer for many rows at once never overrules it. */
   leaning?: Mode | undefined;
   /** The price is for something else, such as 100 g, so only an answer for this very row will do. */
   isOtherQuantity?: boolean;
   pieceGrams?: number | undefined;
 }
 
-const modeOfPrice = ({ ownUnit, columnUnit }: ListedPrice): Mode | undefined =>
-  (ownUnit ?? columnUnit)?.states;
-
-/** A sentence settles a unit only if it says nothing else: "Tous nos prix sont au kilo". */
-export function clueInSentence(cell: string): Clue | undefined {
-  const clue = clueInText(cell);
-  if (!clue || clue.suggests) return undefined;
-  return modeOf(cell) || (clue.otherQuantity && mentionsPrice(cell)) ? clue : { cell, suggests: clue.states };
+/** A remark settles a unit only if it says nothing else: "Tous nos prix sont au kilo". */
+export function clueInRemark(cell: string): Clue | undefined {
+  const clue = unitIn(cell);
+  if (modeOf(cell)) return clueInUnit(cell);
+  return clue?.otherQuantity && mentionsPrice(cell) ? clue : clue && { cell, mode: clue.mode, isHint: true };
 }
 
-const clueInHeading = (text: string): Clue | undefined =>
-  (modeOf(text) && clueInUnit(text)) ?? (familyIn(text) ? clueInText(text) : clueInSentence(text));
-
-/** A description or a remark settles nothing. A few words are heard as a name is, and more as a sentence. */
-function clueInAside(cell: string): Clue | undefined {
-  const clue = cell.split(' ').length > 4 ? clueInSentence(cell) : clueInText(cell);
-  return clue?.states ? { cell, suggests: clue.states } : clue;
-}
-
-/** In "Colis; 5; kg; 60 €", the kilo is the unit of the quantity and not of the price. */
-function clueInUnitColumn({ cells }: ProductLine, { columns, titles }: Layout): Clue | undefined {
+/** What the row's own cells say. A description or a mark never settles a unit. */
+function ownClues({ cells, columns, titles }: RowText, asides: string[]): (Clue | undefined)[] {
   const [unit, quantity] = [cellAt(cells, columns.unit), cellAt(cells, columns.quantity)];
-  const [count = 1] = numbersIn(quantity);
-  if (count === 1) return clueInUnit(unit) ?? clueInUnit(quantity.replace(/.*\d.*/, ''));
-  return { cell: `${cellAt(titles, columns.quantity)} ${quantity} ${unit}`.trim(), suggests: 'unit' };
+  const hints = asides.flatMap(
+    (cell) => (cell.split(' ').length > 4 ? clueInRemark(cell) : clueIn(cell)) ?? [],
+  );
+  // In "Colis; 5; kg; 60 €", the kilo is the unit of the quantity and not of the price.
+  const ofUnit: Clue | undefined =
+    /\d/.test(quantity) && numberOf(quantity) !== 1
+      ? { cell: `${cellAt(titles, columns.quantity)} ${quantity} ${unit}`.trim(), mode: 'unit', isHint: true }
+      : clueInUnit(unit || quantity.replace(/.*\d.*/, ''));
+  return [clueIn(cellAt(cells, columns.name)), ...hints.map((clue) => ({ ...clue, isHint: true })), ofUnit];
+}
+
+/** A kilo that the row only inherits is believed if every word is understood, and if the price could be a kilo's. */
+function doubtOnKilo(
+  { cells, columns, headings, family }: RowText,
+  { micros }: ListedPrice,
+): string | undefined {
+  const name = cellAt(cells, columns.name);
+  if (!isWeighedFood(withoutTerms(name)) || centsOf(micros) < CHEAP_KILO_CENTS) return name;
+  return [...headings, family].find((text) => /[([,:/\d]| [-–—] /.test(familyIn(text)));
 }
 
 /** A row that states its own unit is an exception to its heading, and either is one to a note on the whole list. */
-function cluesAround(line: ProductLine, { columns, notes }: Layout, price: ListedPrice, own: Clue[]): Clue[] {
-  const clues = price.columnUnit && !price.ownUnit?.states ? [price.columnUnit] : [];
-  if (own.some(({ states }) => states)) return clues;
-  const [name, headings] = [cellAt(line.cells, columns.name), [...line.headings, line.family]];
-  clues.push(...headings.flatMap((text) => clueInHeading(text) ?? []));
-  const isStated = clues.some(({ states }) => states);
-  clues.push(...notes.units.filter(({ suggests }) => suggests ?? !isStated));
-  if (!clues.some(({ states }) => states === 'weight')) return clues;
-  // A kilo that the row only inherits is believed if every word is understood, and if the price could be a kilo's.
-  const isPlain = isWeighedFood(withoutTerms(name)) && centsOf(price.micros) >= CHEAP_KILO_CENTS;
-  const cell = isPlain ? headings.find((text) => /[([,:/\d]| [-–—] /.test(familyIn(text))) : name;
-  return cell ? [...clues, { cell }] : clues;
-}
-
-function termsFromClues(own: Clue[], around: Clue[], prices: Terms['prices']): Terms {
-  const clues = [...own, ...around];
-  const other = clues.find((clue) => clue.otherQuantity);
-  if (other) {
-    const grams = Math.max(other.otherQuantity?.grams ?? 1000, 1);
-    const weight = { ...prices.weight, micros: Math.round((prices.weight.micros * 1000) / grams) };
-    return { mode: undefined, prices: { ...prices, weight }, doubt: other.cell, isOtherQuantity: true };
-  }
-  const stated = clues.find((clue) => clue.states)?.states;
-  const objection = clues.find((clue) => !stated || (clue.states ?? clue.suggests) !== stated);
-  if (!objection) return { mode: stated, prices };
-  const [leaning, otherLeaning] = new Set(own.flatMap((clue) => clue.states ?? clue.suggests ?? []));
-  const doubt = (around.includes(objection) && objection.states ? own[0] : undefined) ?? objection;
-  const pointedTo = otherLeaning ? 'unit' : (leaning ?? around.find((clue) => clue.suggests)?.suggests);
-  return { mode: undefined, prices, doubt: doubt.cell, leaning: pointedTo ?? stated };
-}
-
-/** The weight that the cells give, if it is about the implied one: in figures, as a range, or as "2 x 150 g". */
-function weightThatFits(cells: string[], implied: number): number | undefined {
-  const counts = [
-    1,
-    ...cells.flatMap(numbersIn).filter((count) => Number.isInteger(count) && count <= LIMITS.pieces),
+function termsOfOnePrice(row: RowText, asides: string[], price: ListedPrice): Terms {
+  const isInCell = price.unit?.cell === price.cell;
+  const own = [...ownClues(row, asides), isInCell ? price.unit : undefined];
+  const inherits = !own.some(statedBy);
+  const headings = inherits ? [...row.headings, row.family] : [];
+  const near = [
+    ...own,
+    ...headings.map((text) => (familyIn(text) ? clueIn(text) : clueInRemark(text))),
+    price.unit,
   ];
-  return cells
-    .map((cell) => weightsIn(cell.replace(/^\d{2,}$/, '$& g').replace(/^[\d.,]+$/, '$& kg')))
-    .flatMap(([from = 0, to = from]) =>
-      counts.map((count) => Math.min(Math.max(implied, count * from), count * to)),
-    )
-    .find((grams) => Math.abs(grams - implied) <= ROUNDING * grams);
+  const notes = row.notes.units.filter((note) => (statedBy(note) ? !near.some(statedBy) : inherits));
+  const clues = [...near, ...notes].filter((clue) => clue !== undefined);
+
+  const other = clues.find((clue) => clue.otherQuantity);
+  const micros = Math.round((price.micros * 1000) / Math.max(other?.otherQuantity?.grams ?? 1000, 1));
+  const prices = { weight: { ...price, micros }, unit: price };
+  if (other) return { mode: undefined, prices, doubt: other.cell, isOtherQuantity: true };
+
+  const stated = clues.find(statedBy)?.mode;
+  const objection = clues.find(({ mode }) => !stated || mode !== stated);
+  const doubt = objection?.cell ?? (inherits && stated === 'weight' ? doubtOnKilo(row, price) : undefined);
+  const leaning = near.find((clue) => clue?.mode)?.mode ?? stated;
+  return doubt === undefined ? { mode: stated, prices } : { mode: undefined, prices, doubt, leaning };
 }
 
 /** "Pavé ±150 g; 42 €/kg; 6,30 €" is sold by the piece and priced by weight. A jar gives its price per kilo by law. */
-function termsOfPiece(cells: string[], unit: string, prices: Terms['prices']): Terms {
-  const fitting = weightThatFits(cells, Math.round((1000 * prices.unit.micros) / prices.weight.micros));
-  const grams = fitting ?? cells.flatMap(weightsIn)[0] ?? 0;
-  const pieceGrams = grams >= CATALOG_LIMITS.minPieceGrams && grams <= LIMITS.grams ? grams : undefined;
-  const mayBeFixed = (modeOf(unit) === 'unit' || cells.some(namesPack)) && !cells.some(isApproximate);
-  if (fitting && pieceGrams && !mayBeFixed) return { mode: 'weight', prices, pieceGrams };
-  if (prices.weight.role !== prices.unit.role)
-    return { mode: undefined, prices, pieceGrams, leaning: modeOf(unit) };
-  const leaning = mayBeFixed && fitting ? undefined : 'weight';
-  return { mode: undefined, prices, pieceGrams, doubt: prices.weight.cell, leaning };
+function termsOfTwoPrices({ cells, columns }: RowText, texts: string[], prices: Terms['prices']): Terms {
+  const inColumns = [columns.quantity, columns.pieceGrams].flatMap(
+    (at) => gramsIn(cellAt(cells, at), '') ?? [],
+  );
+  const weights = [...texts.flatMap(weightsIn), ...inColumns].filter(
+    (grams) => grams >= CATALOG_LIMITS.minPieceGrams && grams <= LIMITS.grams,
+  );
+  const implied = (1000 * prices.unit.micros) / prices.weight.micros;
+  const pieceGrams = weights.find((grams) => Math.abs(grams - implied) <= ROUNDING * grams);
+  const isPacked = modeOf(cellAt(cells, columns.unit)) === 'unit' || texts.some(namesPack);
+  const leaning = isPacked && !texts.some(isApproximate) ? 'unit' : 'weight';
+  return { mode: pieceGrams && leaning === 'weight' ? leaning : undefined, prices, pieceGrams, leaning };
 }
 
-export function termsOf(line: ProductLine, layout: Layout, { listed }: RowPrices): Terms {
-  const { columns, loose } = layout;
-  const at = (column: number | undefined): string => cellAt(line.cells, column);
+export function termsOf(row: RowText, listed: ListedPrices): Terms {
+  const { cells, columns, marks } = row;
   const [first] = listed;
   // In the catalog's own export, a name or a description is only text.
-  if (at(columns.id) && modeOf(at(columns.unit)) && !first.ownUnit)
-    return { mode: modeOf(at(columns.unit)), prices: { weight: first, unit: first } };
+  if (cellAt(cells, columns.id) && !first.unit)
+    return { mode: modeOf(cellAt(cells, columns.unit)), prices: { weight: first, unit: first } };
 
-  // A cell that is only an amount is a matter for its whole column.
-  const asides = [columns.description, ...loose.map(({ column }) => column)]
-    .map(at)
-    .filter((cell) => clueInUnit(amountIn(cell)?.suffix ?? cell));
-  const texts = [at(columns.name), ...asides];
-  const mentioned = texts.flatMap((cell) => pricesIn(cell).map((price) => ({ ...price, cell })));
-  const ofKilo = mentioned.find(({ isPerKilo }) => isPerKilo);
-  const kilo = listed.find((price) => modeOfPrice(price) === 'weight') ?? (ofKilo && { ...first, ...ofKilo });
-  const piece =
-    listed.find((price) => modeOfPrice(price) === 'unit') ?? listed.find((price) => !modeOfPrice(price));
-  const prices = { weight: kilo ?? first, unit: piece ?? first };
-  const isTaken = (micros: number): boolean =>
-    [kilo, piece].some((price) => price && centsOf(price.micros) === centsOf(micros));
-  const third = [...listed, ...mentioned].find(({ micros }) => !isTaken(micros));
-  if (third) return { mode: undefined, prices, doubt: third.cell };
-  const weighsAKilo = texts.flatMap(weightsIn).includes(1000);
-  if (kilo && piece && (weighsAKilo || centsOf(kilo.micros) !== centsOf(piece.micros)))
-    return termsOfPiece([...texts, at(columns.quantity), at(columns.pieceGrams)], at(columns.unit), prices);
-
-  const price = listed.find(modeOfPrice) ?? first;
-  const own = [
-    ofKilo && { cell: ofKilo.cell, states: 'weight' as const },
-    clueInUnitColumn(line, layout),
-    price.ownUnit,
-    clueInText(at(columns.name)),
-    ...asides.map(clueInAside),
-  ].filter((clue) => clue !== undefined);
-  return termsFromClues(own, cluesAround(line, layout, price, own), prices);
+  // A bare amount, or the "kg" of a parcel's weight, is a matter for its whole column.
+  const asides = [cellAt(cells, columns.description), ...marks.map(({ cell }) => cell)].filter(
+    (cell) => clueInUnit(amountIn(cell)?.suffix ?? cell) && cell.toLowerCase() !== 'kg',
+  );
+  const texts = [cellAt(cells, columns.name), ...asides];
+  const mentioned = texts.flatMap((cell) =>
+    pricesIn(cell).map(({ micros, mode }) => ({ ...first, cell, micros, unit: { cell, mode } })),
+  );
+  const all = [...listed, ...mentioned];
+  const weight = all.find(({ unit }) => statedBy(unit) === 'weight') ?? first;
+  const unit = listed.find((price) => statedBy(price.unit) !== 'weight') ?? first;
+  const third = all.find((price) =>
+    [weight, unit].every(({ micros }) => centsOf(micros) !== centsOf(price.micros)),
+  );
+  if (third) return { mode: undefined, prices: { weight, unit }, doubt: third.cell };
+  return weight === unit
+    ? termsOfOnePrice(row, asides, first)
+    : termsOfTwoPrices(row, texts, { weight, unit });
 }

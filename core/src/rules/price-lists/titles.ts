@@ -1,11 +1,11 @@
 import type { ColumnRole, PriceRole } from '../../contract/price-lists.ts';
 import { amountIn } from './amounts.ts';
-import { modeInTitle } from './units.ts';
+import { statedBy, unitIn } from './units.ts';
 import { OFF_SALE, ON_SALE, wordsOf, mentionsPrice, saying, saysBuying } from './words.ts';
 
 const WEIGHT = /\b(?:poids|pds|masse|grammage|weight|grams|contenance)\b/;
 
-/** For each role, the folded titles that name it, the surest first. */
+/** For each role, the folded titles that name it, the surest first. The roles choose their columns in this order. */
 export const TITLES = {
   name: [
     /^(?:designations?|libelles?|noms?|denomination|intitule|titre|(?:product |item )?(?:name|title))(?: (?:du|de|des|l|produits?|articles?|long|court|commerciale?))*$/,
@@ -15,13 +15,17 @@ export const TITLES = {
     /^(?:uv|u v|vendu (?:au|a|par|en)|sold by|(?:unite|mode|type) (?:de )?(?:vente|prix|facturation))$/,
     /^(?:unites?|units?|u|uom|par|per|unite (?:de )?mesure)$/,
   ],
-  quantity: [/\b(?:quantite|qte|quantity|qty|nombre|nb|contenance|contenu|colisage)\b/, WEIGHT],
   family: [
     /^(?:libelle |nom |product )?(?:de la )?(?:familles?|categories?|groupe|gamme|category|family)\b/,
-    /^(?:rayons?|sections?|sous (?:famille|categorie)|especes?|collections?)$/,
+    /^(?:sous (?:famille|categorie)|especes?|animal|collections?)$/,
+    /^(?:rayons?|sections?)$/,
   ],
   section: [/^(?:rayons?|sections?)$/],
-  vatRate: [/\btva\b.*emporter/, /(?<!etat de la )\b(?:tva|t v a|vat|taxes?|tax)\b(?! status)|^taux$/],
+  vatRate: [
+    /\btva\b.*emporter/,
+    /^taux(?: (?:de )?tva)?$/,
+    /(?<!etat de la )\b(?:tva|t v a|vat|taxes?|tax)\b(?! status)/,
+  ],
   visible: [
     new RegExp(String.raw`\b(?:${ON_SALE}|${OFF_SALE})r?\b`),
     /^(?:product )?(?:statut|status|etat|dispo\w*|availab\w*|visibilit[ey])\b/,
@@ -36,13 +40,16 @@ export const TITLES = {
   noticeHours: [/^(?:delai de commande|preavis|notice h)\b/],
   weekdays: [/^(?:jours de (?:retrait|vente)|pickup days)$/],
   alcohol: [/^(?:alcool|alcohol)$/],
+  quantity: [/\b(?:quantite|qte|quantity|qty|nombre|nb|contenance|contenu|colisage)\b/, WEIGHT],
   code: [/^(?:(?:code |n )?plu|code balance)$/, /^(?:code|ref|reference|sku|ugs)(?: article| produit)?$/],
   guests: [/^(?:convives du colis|guests of a box)$/],
   contents: [/^composition (?:du colis|of a box)\b/],
   id: [/^(?:identifiant ne pas modifier|identifier do not change)$/],
 } satisfies Record<Exclude<ColumnRole, PriceRole>, RegExp[]>;
 
-export const namesRole = (title: string, role: keyof typeof TITLES): boolean =>
+export type TitledRole = keyof typeof TITLES;
+
+export const namesRole = (title: string, role: TitledRole): boolean =>
   TITLES[role].some((pattern) => pattern.test(wordsOf(title)));
 
 const impliesPrice = saying(/^(?:vente|(?:au|le|par|per) (?:kg|kilo)|(?:a la|la|par|per) piece)$/);
@@ -51,7 +58,7 @@ export const namesPrice = (title: string): boolean =>
   !amountIn(title) && (mentionsPrice(title) || impliesPrice(title));
 
 export function priceRoleOf(title: string): PriceRole {
-  const mode = modeInTitle(title);
+  const mode = statedBy(unitIn(title));
   if (!mode) return 'price';
   return mode === 'weight' ? 'kiloPrice' : 'piecePrice';
 }

@@ -1,7 +1,7 @@
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import { byEffect } from '@butcher/core/rules/price-lists/outcomes';
 import type { PreviewRow, SkippedLine } from '@butcher/core/rules/price-lists/preview';
-import { headingKey, isInCapitals } from '@butcher/core/rules/price-lists/product-lines';
+import { headingKey } from '@butcher/core/rules/price-lists/product-lines';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useText } from '../../../device/language';
@@ -54,9 +54,6 @@ export function PreviewList({ draft, header }: { draft: Draft; header: ReactElem
   const isDoubtful = ({ questions, listed }: PreviewRow): boolean =>
     draft.pinned.includes(listed.key) || questions.length > 0;
   const { changed, created, unchanged } = byEffect(rows.filter((row) => !isDoubtful(row)));
-  // Among headings in capitals, one that is not may be a product that lacks its price.
-  const hasCapitals = skipped.some(({ family }) => isInCapitals(family ?? ''));
-  const oddHeadings = skipped.filter(({ family }) => hasCapitals && family && !isInCapitals(family));
   const headed = (group: keyof typeof groups, entries: Entry[]): (string | Entry)[] =>
     entries.length > 0 ? [groups[group](entries.length), ...entries] : [];
 
@@ -67,17 +64,13 @@ export function PreviewList({ draft, header }: { draft: Draft; header: ReactElem
         windowSize={7}
         ListHeaderComponent={header}
         data={[
-          ...headed('oddHeadings', oddHeadings),
           ...headed(questions.length > 0 ? 'doubtful' : 'settled', rows.filter(isDoubtful)),
           ...headed('problems', problems),
           ...headed('changed', changed),
           ...headed('leftOut', leftOut),
           ...headed('created', created),
           ...headed('unchanged', unchanged),
-          ...headed(
-            'skipped',
-            skipped.filter((line) => !oddHeadings.includes(line)),
-          ),
+          ...headed('skipped', skipped),
         ]}
         renderItem={({ item }) =>
           typeof item === 'string' ? (

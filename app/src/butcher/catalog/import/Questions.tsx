@@ -25,6 +25,7 @@ import { Toggle } from '../../../ui/Toggle';
 import { AssumedVat } from './AssumedVat';
 import { ColumnChoice, PriceColumnChoice } from './Columns';
 import type { Draft } from './draft';
+import { HeadingChoices, unpricedLines } from './HeadingChoices';
 import { ListChoice } from './ListChoice';
 import { MarkChoices } from './MarkChoices';
 
@@ -65,6 +66,16 @@ function ColumnQuestion(draft: Draft): ReactNode {
       {isOneOfMany && (
         <Button label={say.leaveSheetOut} look="link" onPress={() => draft.setLeftOut(sheet, true)} />
       )}
+    </Question>
+  );
+}
+
+function HeadingsQuestion(draft: Draft): ReactNode {
+  const lines = unpricedLines(draft.sheets);
+  if (lines.length === 0) return null;
+  return (
+    <Question about="heading" isOpen={draft.preview.questions.includes('heading')}>
+      <HeadingChoices draft={draft} lines={lines} />
     </Question>
   );
 }
@@ -210,6 +221,7 @@ export function Questions(draft: Draft): ReactNode {
     <>
       {whichList}
       <ColumnQuestion {...draft} />
+      <HeadingsQuestion {...draft} />
       <MarksQuestion {...draft} />
       <VatQuestions {...draft} />
       {onRows && <QuestionForTheRest about={onRows} draft={draft} />}
