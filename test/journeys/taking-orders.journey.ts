@@ -38,6 +38,24 @@ async function enter(target, typed) {
   await page.keyboard.press('Enter');
 }
 
+/** On a slow tablet the first key comes as its field appears, before any effect or timer has run. */
+const typeOnArrival = (page, label, key) =>
+  page.evaluate(
+    ([label, key]) => {
+      const type = ({ target }) => {
+        if (target.ariaLabel !== label) return;
+        removeEventListener('focusin', type, true);
+        queueMicrotask(() => {
+          target.dispatchEvent(new KeyboardEvent('keydown', { key, bubbles: true }));
+          target.setRangeText(key, target.selectionStart, target.selectionEnd, 'end');
+          target.dispatchEvent(new Event('input', { bubbles: true }));
+        });
+      };
+      addEventListener('focusin', type, true);
+    },
+    [label, key],
+  );
+
 test('order book: a known contact’s three lines take at most 12 taps', async ({ open, world, shop }) => {
   await addHam(world, shop);
   const { contactId } = await takeOrder(shop);
@@ -46,19 +64,7 @@ test('order book: a known contact’s three lines take at most 12 taps', async (
   await page.exposeFunction('countTap', () => taps++);
   await page.evaluate('addEventListener("pointerdown", () => countTap(), true)');
 
-  // On a slow tablet the first key comes as the field appears, before the screen's effects have run.
-  await page.evaluate(() => {
-    const typeFirstKey = ({ target }) => {
-      if (target.ariaLabel !== 'Name or phone') return;
-      removeEventListener('focusin', typeFirstKey, true);
-      queueMicrotask(() => {
-        target.dispatchEvent(new KeyboardEvent('keydown', { key: '3', bubbles: true }));
-        target.setRangeText('3', 0, 0, 'end');
-        target.dispatchEvent(new Event('input', { bubbles: true }));
-      });
-    };
-    addEventListener('focusin', typeFirstKey, true);
-  });
+  await typeOnArrival(page, 'Name or phone', '3');
   await tap(page, 'New order');
   await expect(contactSearch(page)).toBeFocused();
   await page.keyboard.type('998');
@@ -68,9 +74,10 @@ test('order book: a known contact’s three lines take at most 12 taps', async (
   await page.keyboard.type('bav');
   await expect(button(page, /^(Bavette|Jambon blanc)/)).toHaveText([/^Bavette/, /^Jambon blanc/]);
   await inspect(page, 'taking-search-tablet');
+  await typeOnArrival(page, 'Weight', '1');
   await tap(page, /^Bavette/);
   await expect(field(page, 'Weight')).toBeFocused();
-  await page.keyboard.type('1,2');
+  await page.keyboard.type(',2');
   await tap(page, 'Add the line');
 
   await page.keyboard.type('42');

@@ -9,6 +9,7 @@ import {
 import { TextInput } from 'react-native';
 import { useAnnouncement } from '../device/announce';
 import { noteCorrection } from './failure-causes';
+import { habitsOf } from './field-habits';
 import { Icon, type Glyph } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
@@ -109,6 +110,7 @@ export function Field({
           inputAccessoryViewButtonLabel="OK"
           onChange={noteCorrection}
           {...props}
+          {...habitsOf(props)}
         />
         {glyph && (
           <Stack style={styles.glyph}>

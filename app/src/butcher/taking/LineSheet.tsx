@@ -40,7 +40,7 @@ function ItemLineSheet({ line, isNew, needsPrice, onDone, onClose }: LineSheetPr
   const measure = measureOf(line.offer);
   const isWeight = measure === 'grams';
   const [choices, setChoices] = useState(line.choices);
-  const { control, submit, setError, setFocus } = useSchemaForm(TypedItemLine, {
+  const { control, submit, setError } = useSchemaForm(TypedItemLine, {
     quantity: isWeight ? format.weight(line.quantity) : String(line.quantity),
     note: line.note ?? '',
   });
@@ -52,11 +52,7 @@ function ItemLineSheet({ line, isNew, needsPrice, onDone, onClose }: LineSheetPr
   const priced = { ...chosen.offer, ...priceLine(chosen.offer, quantity) };
   const reading = quantity > 0 ? [format.ordered(priced), format.euros(priced.estimateCents)] : [];
 
-  function refuse(message: string): void {
-    setError('quantity', { message });
-    // After the return key has dropped the focus.
-    setTimeout(() => setFocus('quantity'));
-  }
+  const refuse = (message: string): void => setError('quantity', { message }, { shouldFocus: true });
 
   const finish = submit(({ note }) => {
     const most = isWeight ? LIMITS.grams : LIMITS.piecesByStaff;
@@ -82,6 +78,7 @@ function ItemLineSheet({ line, isNew, needsPrice, onDone, onClose }: LineSheetPr
         large
         autoFocus
         selectTextOnFocus
+        submitBehavior="submit"
         onSubmitEditing={finish}
       />
       {item && <ChoiceChips choices={item.choices} value={choices} onChange={setChoices} />}
