@@ -105,13 +105,13 @@ export function countAsUnsent<State>(
   const key = personalKey(name);
   store.subscribe((state, before) => {
     if (holdsUnsent(state) === holdsUnsent(before)) return;
-    void (holdsUnsent(state) ? AsyncStorage.setItem(key, 'true') : AsyncStorage.removeItem(key)).then(reread);
+    void (holdsUnsent(state) ? AsyncStorage.setItem(key, 'true') : AsyncStorage.removeItem(key));
   });
 }
 
 /** Whether any outbox holds something, those of screens that were never loaded included. */
-export const useHasUnsent = (): boolean =>
-  Boolean(useQuery({ queryKey: [ANY_OUTBOX], queryFn: () => keysFrom(ANY_OUTBOX) }).data?.length);
+export const hasUnsent = async (): Promise<boolean> =>
+  (await keysFrom(ANY_OUTBOX).catch(() => [])).length > 0;
 
 /** Tries `deliver` whenever the server can be reached, until it succeeds. */
 export function useDelivery<Entry>(entry: Entry, deliver: (entry: Entry) => Promise<void>): void {

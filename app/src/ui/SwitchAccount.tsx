@@ -1,24 +1,12 @@
-import { accountText } from '@butcher/core/locales/common/account';
 import { basicText } from '@butcher/core/locales/common/basics';
 import type { ReactNode } from 'react';
-import { signOut } from '../api/call';
-import { useHasUnsent } from '../api/outbox';
 import { useAccount } from '../api/session';
 import { useText } from '../device/language';
-import { Button, type ButtonProps } from './Button';
-import { ConfirmButton } from './confirm';
+import { SignOutButton } from './SignOutButton';
 import { Text } from './Text';
 
-/** Asks first where something typed has not left the device. */
 export function SwitchAccountButton(): ReactNode {
-  const { signOutUnsent } = useText(accountText);
-  const button: ButtonProps = {
-    label: useText(basicText).otherAccount.action,
-    look: 'outline',
-    writes: true,
-    onPress: () => void signOut(),
-  };
-  return useHasUnsent() ? <ConfirmButton {...button} question={signOutUnsent} /> : <Button {...button} />;
+  return <SignOutButton label={useText(basicText).otherAccount.action} writes />;
 }
 
 /** For a link that may be meant for another account. Sign-in then stands at the same address. */

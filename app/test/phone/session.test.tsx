@@ -1,4 +1,5 @@
 import { expect, test } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent } from '@testing-library/react-native';
 import { beginSession, loseSession } from '../../src/api/session';
 import { stage, startApp } from '../start-app';
@@ -16,4 +17,12 @@ test('a sheet makes way for sign-in when the session ends, and comes back as it 
 
   await beginSession({ account: customer, token: customer.token, lifetimeMs: 3_600_000 });
   expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Odette Durand');
+});
+
+test('signing out asks about whatever is unsent at the moment of the tap', async () => {
+  await startApp(stage.customer, '/account');
+  const signOut = await screen.findByRole('button', { name: 'Sign out' });
+  await AsyncStorage.setItem('personal:outbox-weights', 'true');
+  await userEvent.press(signOut);
+  expect(await screen.findByText(/has not been sent yet will be lost/)).toBeOnTheScreen();
 });

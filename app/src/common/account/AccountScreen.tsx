@@ -3,10 +3,12 @@ import { accountText } from '@butcher/core/locales/common/account';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useText } from '../../device/language';
+import { goHome } from '../../navigation/navigator';
 import { Button } from '../../ui/Button';
 import { ForAccount } from '../../ui/ForAccount';
 import { Card } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
+import { SignOutButton } from '../../ui/SignOutButton';
 import { SavedCards } from '../cards/SavedCards';
 import { NotificationSetting } from '../notifications/NotificationSetting';
 import { SignIn } from '../sign-in/SignIn';
@@ -16,7 +18,6 @@ import { Invitations } from './Invitations';
 import { LanguageChoice } from './LanguageChoice';
 import { OtherSides } from './OtherSides';
 import { Passkeys } from './Passkeys';
-import { SignOutButton } from './SignOutButton';
 
 function OwnAccount({ account }: { account: Account }): ReactNode {
   const say = useText(accountText);
@@ -33,7 +34,7 @@ function OwnAccount({ account }: { account: Account }): ReactNode {
       <Passkeys />
       <SavedCards />
       <AboutService />
-      <SignOutButton />
+      <SignOutButton label={say.signOut} onSignedOut={() => goHome('Customer')} />
       <Button label={say.deleteAccount} look="danger" onPress={() => navigation.navigate('DeleteAccount')} />
     </Screen>
   );
