@@ -22,6 +22,8 @@ declare module '@tanstack/react-query' {
 }
 
 const KEY = personalKey('cache');
+/** A screen that opens on a younger answer does not ask again. */
+export const FRESH_FOR_MS = 2000;
 const KEPT_FOR_MS = 14 * 24 * 3_600_000;
 /** One change often sends several events. */
 const GATHER_MS = 25;
@@ -29,7 +31,7 @@ const GATHER_MS = 25;
 // Calls are always tried and never repeated unasked: a failure shows at once, with its own way to retry.
 export const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { networkMode: 'always', retry: false, staleTime: 2000, gcTime: KEPT_FOR_MS },
+    queries: { networkMode: 'always', retry: false, staleTime: FRESH_FOR_MS, gcTime: KEPT_FOR_MS },
     mutations: { networkMode: 'always' },
   },
 });

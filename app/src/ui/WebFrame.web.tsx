@@ -1,5 +1,5 @@
 import { basicText } from '@butcher/core/locales/common/basics';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useText } from '../device/language';
 import { Button } from './Button';
 import { Stack } from './layout';
@@ -15,7 +15,7 @@ function Attempt({ url, title, onMessage, onRetry }: WebFrameProps & { onRetry: 
   const frame = useRef<HTMLIFrameElement>(null);
   const [status, setStatus] = useState<'loading' | 'loaded' | 'silent' | 'heard'>('loading');
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     function listen({ source, origin, data }: MessageEvent<unknown>): void {
       const isFromFrame = source === frame.current?.contentWindow && origin === new URL(url).origin;
       if (!isFromFrame || typeof data !== 'string') return;

@@ -19,7 +19,8 @@ export function guardSpot({ nativeEvent: { detail, clientX, clientY } }: { nativ
   // The focus stays where the first tap put it.
   cover.onmousedown = (event) => event.preventDefault();
   document.body.append(cover);
-  setTimeout(() => cover.remove(), GAP_MS);
+  // Counted from the end of the first tap's work, which may outlast the gap on a slow device.
+  setTimeout(() => setTimeout(() => cover.remove(), GAP_MS));
 }
 
 /** A second tap lands on the cover, and so never comes here. */

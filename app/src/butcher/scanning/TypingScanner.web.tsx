@@ -1,5 +1,5 @@
 import { scanIn, SCANNER_GAP_MS } from '@butcher/core/rules/typed-scans';
-import { useEffect, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { deliverScan, useScans, type TypingScannerProps } from './use-scans';
 
 // A page hears the keys of every field.
@@ -19,7 +19,8 @@ function snapshotOf(field: EventTarget | null): (() => void) | undefined {
 /** Hears a scanner that acts as a keyboard. Its keys are only known for a scan at the end, and then taken back. */
 export function TypingScanner({ onScan }: TypingScannerProps): ReactNode {
   const isListening = useScans(onScan);
-  useEffect(() => {
+  // From the moment that the screen shows, or it would hear only the end of a quick scan.
+  useLayoutEffect(() => {
     if (!isListening) return;
     let typed = '';
     let lastKeyAt = 0;

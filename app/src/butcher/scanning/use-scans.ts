@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 import { create } from 'zustand';
 
 export interface TypingScannerProps {
@@ -18,7 +18,7 @@ export const deliverScan = (text: string): void => useListeners.getState().at(-1
 export function useScans(onScan: TypingScannerProps['onScan']): boolean {
   const isFocused = useIsFocused();
   const hear = useEffectEvent(onScan);
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!isFocused) return;
     const listener = (text: string): void => hear(text);
     useListeners.setState((others) => [...others, listener], true);

@@ -6,13 +6,14 @@ import {
   type FirstPageVisit,
 } from '@butcher/core/first-page/handover';
 import { useEffect, useEffectEvent, type RefObject } from 'react';
-import { queryClient } from '../../api/cache';
+import { FRESH_FOR_MS, queryClient } from '../../api/cache';
 import { operationQuery } from '../../api/hooks';
 import { earlyWishesAt, keepEarlyWishes } from './early-wishes';
 
 /** If no shop screen has come by then, the app has an error to show instead. */
 const LONGEST_WAIT_MS = 5000;
-const LONGEST_WAIT_FOR_ROWS_MS = 2000;
+/** In frames, so that a slow device has as many chances to draw them. */
+const LONGEST_WAIT_FOR_ROWS = 120;
 /** An app that takes longer to load asks again, since prices and what is left may have changed. */
 const DATA_TRUSTED_FOR_MS = 30_000;
 
@@ -31,8 +32,10 @@ export function adoptFirstPageData(): void {
   if (arrival?.type === 'back_forward') return;
   const answer = JSON.parse(block.textContent) as OutputOf<'get_shop'>;
   const { queryKey, meta } = operationQuery('get_shop', { qrSlug: answer.shop.qrSlug }, { kept: true });
-  queryClient.setQueryDefaults(queryKey, { meta });
-  const updatedAt = Math.min(Date.now(), performance.timeOrigin + DATA_TRUSTED_FOR_MS);
+  const trustedUntil = performance.timeOrigin + DATA_TRUSTED_FOR_MS;
+  const updatedAt = Math.min(Date.now(), trustedUntil);
+  const staleTime = (): number => (firstPage() ? trustedUntil - updatedAt : FRESH_FOR_MS);
+  queryClient.setQueryDefaults(queryKey, { meta, staleTime });
   queryClient.setQueryData(queryKey, answer, { updatedAt });
   if ('brief' in block.dataset) void queryClient.invalidateQueries({ queryKey });
 }
@@ -95,7 +98,7 @@ export function useFirstPageVisit(
     // Before any frame, since a phone that is put away draws none.
     clearTimeout(givingUp);
     let frame = requestAnimationFrame(takeOver);
-    let lastInUse = performance.now();
+    let framesWaited = 0;
     function takeOver(): void {
       const page = firstPage();
       if (!page) return passOn(takeVisit(shopId, null));
@@ -103,8 +106,8 @@ export function useFirstPageVisit(
       const screen = list?.closest('main');
       if (!list || !screen) return;
       const isInUse = 'inUse' in page.dataset;
-      if (isInUse) lastInUse = performance.now();
-      const isReady = catchUp(list, page) || performance.now() - lastInUse > LONGEST_WAIT_FOR_ROWS_MS;
+      framesWaited = isInUse ? 0 : framesWaited + 1;
+      const isReady = catchUp(list, page) || framesWaited > LONGEST_WAIT_FOR_ROWS;
       if (isInUse || !isReady) frame = requestAnimationFrame(takeOver);
       else {
         replace(page, screen);

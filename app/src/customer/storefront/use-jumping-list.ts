@@ -1,10 +1,13 @@
-import { useCallback, useLayoutEffect, useRef, type RefObject } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef, type RefObject } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
 
 /** Stands for a row's height until it has been drawn. */
 const LIKELY_HEIGHT = 110;
-/** After a jump, the rows above it are drawn and prove taller or shorter. The list holds still for this long. */
-const SETTLING_MS = 1500;
+/**
+ * After a jump, the rows above it are drawn and prove taller or shorter. The list holds still for this long:
+ * in frames, which a slow device spends as slowly as it draws.
+ */
+const SETTLING_FRAMES = 120;
 
 export interface JumpingList<Row> {
   props: Pick<FlatListProps<Row>, 'getItemLayout' | 'onContentSizeChange' | 'onTouchMove'> & {
@@ -23,7 +26,15 @@ export function useJumpingList<Row extends { key: string }>(rows: readonly Row[]
   const ref = useRef<FlatList<Row>>(null);
   const heights = useRef(new Map<string, number>());
   const summed = useRef<{ rows: ArrayLike<Row>; offsets: number[] }>(null);
-  const jump = useRef<{ key: string; margin: number; until: number; offset?: number }>(null);
+  const jump = useRef<{ key: string; margin: number; offset?: number }>(null);
+  const nextFrame = useRef(0);
+  useEffect(() => () => cancelAnimationFrame(nextFrame.current), []);
+
+  function holdStill(frames: number): void {
+    cancelAnimationFrame(nextFrame.current);
+    if (frames > 0) nextFrame.current = requestAnimationFrame(() => holdStill(frames - 1));
+    else jump.current = null;
+  }
 
   const offsetsOf = useCallback((listed: ArrayLike<Row>): number[] => {
     if (summed.current?.rows !== listed) {
@@ -36,7 +47,7 @@ export function useJumpingList<Row extends { key: string }>(rows: readonly Row[]
 
   function settle({ onlyIfMoved = false } = {}): void {
     const target = jump.current;
-    if (!target || Date.now() > target.until) return;
+    if (!target) return;
     const offset = offsetsOf(rows)[rows.findIndex(({ key }) => key === target.key)];
     if (offset === undefined || (onlyIfMoved && offset === target.offset)) return;
     jump.current = { ...target, offset };
@@ -64,7 +75,8 @@ export function useJumpingList<Row extends { key: string }>(rows: readonly Row[]
       settle({ onlyIfMoved: true });
     },
     jumpTo(key, margin) {
-      jump.current = { key, margin, until: Date.now() + SETTLING_MS };
+      jump.current = { key, margin };
+      holdStill(SETTLING_FRAMES);
       settle();
     },
   };
