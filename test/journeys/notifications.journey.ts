@@ -101,6 +101,7 @@ test('a message about another order leads to its chat, and back to the weights b
   await chatOf(customer, other).send('Thin slices, please');
   await expect(toast(page)).toHaveText(/New message.*No\. 2 · Odette Martin/);
   await button(page, 'Back').click({ trial: true });
+  await toast(page).hover();
   await inspect(page, 'toast-while-weighing');
   await toast(page).click();
   await expect(page).toHaveURL(`/counter/orders/${other.id}/chat`);

@@ -1,7 +1,7 @@
 import type { Notification } from '@butcher/core/contract/notifications';
 import { describeNotification } from '@butcher/core/locales/common/notifications';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../device/announce';
@@ -48,14 +48,25 @@ export function NotificationToast({ notification, place, onDone }: NotificationT
   };
 
   useAnnouncement(`${title}, ${body}`);
+  // It does not leave from under a pointer or the focus.
+  const [isHeld, setHeld] = useState(false);
   useEffect(() => {
+    if (isHeld) return;
     const timer = setTimeout(onDone, SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [onDone]);
+  }, [isHeld, onDone]);
 
   return (
     <View role="alert" style={[styles.strip, edges]}>
-      <Tappable role="link" style={styles.toast} onPress={() => openTopic(notification)}>
+      <Tappable
+        role="link"
+        style={styles.toast}
+        onPress={() => openTopic(notification)}
+        onHoverIn={() => setHeld(true)}
+        onHoverOut={() => setHeld(false)}
+        onFocus={() => setHeld(true)}
+        onBlur={() => setHeld(false)}
+      >
         <Row gap="none">
           <Stack gap="none" fill>
             <Text variant="label" color="paper" numberOfLines={2}>
