@@ -1,5 +1,5 @@
 import { spawn } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { cp, mkdir, mkdtemp, readdir, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -8,7 +8,7 @@ import { createInterface } from 'node:readline';
 import { createClient } from '@butcher/core/contract/client';
 import { createThrowawayDatabase } from '@butcher/dev/databases';
 import { randomSecret } from '@butcher/dev/settings';
-import getPort from 'get-port';
+import getPort, { portNumbers } from 'get-port';
 import pg from 'pg';
 import { startSmtpServer } from './smtp-server.ts';
 import { inventStripeKeys } from './stripe/world.ts';
@@ -85,7 +85,8 @@ export async function deploy(folder: string) {
 
   /** Resolves once the server listens or has ended. */
   async function start(changes: Record<string, string | undefined> = {}) {
-    const port = await getPort();
+    // Below those that the system hands out, or another test could be given it while this server loads.
+    const port = await getPort({ port: portNumbers(randomInt(20_000, 30_000), 32_000) });
     const url = `http://localhost:${port}`;
     // No shop here has a Stripe account, so Stripe is never called. Nor may the push and map services be.
     const inward = {

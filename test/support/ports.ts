@@ -17,7 +17,8 @@ export async function reservePort(): Promise<ReservedPort> {
     async giveTo(http) {
       await http.ready();
       await once(keeper.close(), 'close');
-      await http.listen({ port });
+      // By its number, since the port would be anybody's while a name is looked up.
+      await http.listen({ port, host: '127.0.0.1' });
     },
   };
 }
