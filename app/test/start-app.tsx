@@ -21,7 +21,8 @@ export async function startApp(person, path) {
 /** A link that is opened while the app runs. */
 export const follow = (url) => act(() => jest.mocked(Linking.addEventListener).mock.lastCall[1]({ url }));
 
-export const tap = async (name, role = 'button') => userEvent.press(await screen.findByRole(role, { name }));
+export const tap = async (name, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, { name, disabled: false }));
 
 afterEach(async () => {
   await cleanup();

@@ -23,7 +23,7 @@ test('Back, reload and the focus follow a visitor to the checkout', async ({ ope
 
   await tap(page, /^Bavette, /);
   await expect(page.getByRole('dialog')).toBeVisible();
-  await page.evaluate(() => history.back());
+  await page.goBack();
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(heading(page, 'Basket')).toBeVisible();
   await expect(page).toHaveURL('/basket');

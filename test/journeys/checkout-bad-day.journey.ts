@@ -14,6 +14,7 @@ import {
   signInByCode,
   tap,
   tapAndConfirm,
+  tapUnawareOf,
   text,
 } from '../support/gestures.ts';
 import { cutOff } from '../support/interference.ts';
@@ -51,14 +52,7 @@ test('bad day: each change and refusal is named before the card is asked for', a
   await signInByCode(page, world, 'odette@example.com', { name: 'Odette Martin' });
   await expectText(page, 'Bavette: €30.00 → €40.00/kg');
 
-  /** No read may bring the change before the tap does. */
-  async function payAfter(change: string) {
-    const tapped = Promise.withResolvers<void>();
-    await page.route('**/api/get_shop', (route) => tapped.promise.then(() => route.continue()));
-    await setProduct(world, shop.beef, change);
-    await tap(page, PAY);
-    tapped.resolve();
-  }
+  const payAfter = (change: string) => tapUnawareOf(page, PAY, () => setProduct(world, shop.beef, change));
   await payAfter(`allergens = '{mustard}'`);
   await expectText(page, 'Bavette, allergens: not stated → mustard');
   await inspect(page, 'checkout-changed');
@@ -69,8 +63,7 @@ test('bad day: each change and refusal is named before the card is asked for', a
   await inspect(page, 'card-sheet-news');
   await tap(sheet(page), 'Close');
 
-  world.clock.advance(2 * HOUR);
-  await tap(page, PAY);
+  await tapUnawareOf(page, PAY, () => world.clock.advance(2 * HOUR));
   await expectText(page, 'This slot is no longer offered');
   await expect(button(page, PAY)).toBeDisabled();
   await tap(page, 'Change the time');
@@ -258,8 +251,7 @@ test('bad day: proposals and edits say what the shop would refuse, before any ca
   await expect(button(page, PAY)).toBeDisabled();
   await inspect(page, 'proposal-day-closed');
   await radio(page, '16:00').click();
-  await world.sql('update shops set paused = true');
-  await tap(page, PAY);
+  await tapUnawareOf(page, PAY, () => world.sql('update shops set paused = true'));
   await expectText(page, 'not taking new orders');
   await expect(button(page, PAY)).toBeDisabled();
   expect(await world.paymentsAt(shop)).toEqual([]);
@@ -268,9 +260,10 @@ test('bad day: proposals and edits say what the shop would refuse, before any ca
   const order = await placeOrder(customer, shop);
   await page.goto(`/orders/${order.id}/edit`);
   await setBeef(page, '10 kg');
-  world.clock.advance(8 * HOUR);
-  await setProduct(world, shop.beef, 'visible = false');
-  await tap(page, PAY_EDIT);
+  await tapUnawareOf(page, PAY_EDIT, async () => {
+    world.clock.advance(8 * HOUR);
+    await setProduct(world, shop.beef, 'visible = false');
+  });
   await expectText(page, /No longer on sale: Bavette[^]*too near/);
   await expect(sheet(page)).toBeHidden();
   await setBeef(page, '250 g');

@@ -37,9 +37,20 @@ export async function tapToGiveFile(page: Page, name: Name, file: Parameters<Fil
   await chooser.setFiles(file);
 }
 
+/** Taps a button on a screen that has not heard of `change`, which the server knows by the time it is asked. */
+export async function tapUnawareOf(page: Page, name: Name, change: () => unknown) {
+  await expect(button(page, name)).toBeEnabled();
+  const changed = Promise.withResolvers<void>();
+  await page.route('**/api/*', (route) => changed.promise.then(() => route.fallback()));
+  await tap(page, name);
+  await change();
+  changed.resolve();
+}
+
 /** Presses Tab until the focus is there. */
 export async function tabTo(target: Locator) {
   await expect(target).toBeVisible();
+  await expect(target).toBeEnabled();
   for (let tabs = 0; !(await target.evaluate((element) => element.matches(':focus'))); tabs++) {
     expect(tabs).toBeLessThan(40);
     await target.page().keyboard.press('Tab');
@@ -84,5 +95,5 @@ export async function goToCheckout(page: Page, time = '09:00') {
   await choose(page, time);
 }
 
-/** Two taps on one spot, whatever has come under it by the second. */
-export const doubleTap = (scope: Scope, name: Name) => button(scope, name).dblclick({ delay: 40 });
+/** Two taps on one spot, whatever has come under it. Like a finger, the second does not wait for a busy page. */
+export const doubleTap = (scope: Scope, name: Name) => button(scope, name).dblclick();

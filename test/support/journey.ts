@@ -5,6 +5,7 @@ import { test as base, expect, type BrowserContextOptions, type Page } from '@pl
 import { violationsOn } from './accessibility.ts';
 import { WEB_DIR } from './build-web-app.ts';
 import { signUp, type Person } from './people.ts';
+import { comeToRest, keepHumanPace } from './rest.ts';
 import { openShop, type TestShop } from './shops.ts';
 import { startWorld, type World } from './world.ts';
 
@@ -76,6 +77,7 @@ export const test = base.extend<Fixtures>({
     await provide(async (person, path, options) => {
       const storageState = person ? await signedInState(world, person) : undefined;
       const context = await browser.newContext({ baseURL: world.url, storageState, ...options });
+      await keepHumanPace(context);
       context.on('weberror', (error) => errors.push(String(error.error().stack)));
       context.on('console', (message) => {
         const isMissingFile = message.text().includes('404') && !/\/(api|s)\//.test(message.location().url);
@@ -96,6 +98,7 @@ export const test = base.extend<Fixtures>({
 /** Checks the page against WCAG 2.2 AA. With SCREENSHOTS set to a folder, also saves it there as `name`. */
 export async function inspect(page: Page, name: string) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await comeToRest(page);
   // Half-way through fading, a toast has too little contrast.
   await page.addStyleTag({ content: '* { transition: none !important; animation: none !important }' });
   if (process.env.SCREENSHOTS) await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}.png` });

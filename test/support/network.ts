@@ -1,6 +1,9 @@
 import type { Page, Route } from '@playwright/test';
 
-const dropAnswer = (route: Route): Promise<void> => route.fetch().then(() => route.abort());
+async function dropAnswer(route: Route): Promise<void> {
+  // The journey may end while a repeated call is on its way.
+  if (await route.fetch().catch(() => null)) await route.abort();
+}
 
 /** The page's next call of `operation` has its effect, but its answer never comes back. */
 export const loseReply = (page: Page, operation: string) =>
