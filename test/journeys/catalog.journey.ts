@@ -168,7 +168,11 @@ test('shop day: 200 products in 14 families get their allergens, their order and
     await tap(page, /200 à préciser/);
     await checkbox(row(page, 'Morceau 112'), 'Lait').click();
     await checkbox(row(page, 'Morceau 112'), 'Gluten').click();
+    const milkForAll = checkbox(row(page, /^Abats\s: tous/), 'Lait');
+    await milkForAll.click();
+    await expect(button(page, 'Enregistrer (15)')).toBeVisible();
     await inspect(page, 'allergen-grid');
+    await milkForAll.click();
     await tap(row(page, 'Abats'), 'Aucun pour les 14 restants');
     await tap(row(page, 'Agneau'), 'Aucun pour tous');
     await tap(row(page, 'Agneau'), /^Retirer/);

@@ -5,6 +5,8 @@ export const allergenGridText = defineText({
     title: 'Allergènes',
     howTo: 'Touchez les produits qui en contiennent, puis indiquez « aucun » pour le reste de la famille.',
     hideStated: 'Seulement ceux à préciser',
+    wholeFamily: (family: string) => `${family} : tous`,
+    atOnce: (count: number) => `Cochez ici pour les ${count} à la fois`,
     noneForAll: 'Aucun pour tous',
     noneForRest: (count: number) =>
       count === 1 ? 'Aucun pour celui qui reste' : `Aucun pour les ${count} restants`,
@@ -17,6 +19,8 @@ export const allergenGridText = defineText({
     title: 'Allergens',
     howTo: 'Tap the products that contain some, then state “none” for the rest of the family.',
     hideStated: 'Only those left to state',
+    wholeFamily: (family) => `${family}: all`,
+    atOnce: (count) => `Tick here for all ${count} at once`,
     noneForAll: 'None for all',
     noneForRest: (count) => (count === 1 ? 'None for the one left' : `None for the ${count} left`),
     undoNone: 'Take back “none”',

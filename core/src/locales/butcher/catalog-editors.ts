@@ -39,7 +39,8 @@ export const catalogEditorText = defineText({
     family: 'Famille (facultatif)',
     familyHint: 'Par exemple Bœuf, Volaille, Traiteur…',
     usualQuantity: 'Portion habituelle (facultatif)',
-    usualGramsHint: 'Le poids proposé d’abord au client, par pas de 50 g.',
+    usualGramsHint:
+      'Le poids proposé d’abord au client, par pas de 50 g. À défaut : votre minimum, sinon 500\u00a0g, ou moins si le produit est cher.',
     usualPiecesHint: 'Le nombre de pièces proposé d’abord au client.',
     alcohol: 'Boisson alcoolisée',
     alcoholDetail: 'Vente réservée aux 18 ans et plus.',
@@ -149,7 +150,8 @@ export const catalogEditorText = defineText({
     family: 'Family (optional)',
     familyHint: 'For example Beef, Poultry, Deli…',
     usualQuantity: 'Usual portion (optional)',
-    usualGramsHint: 'The weight that a customer is offered first, in steps of 50 g.',
+    usualGramsHint:
+      'The weight that a customer is offered first, in steps of 50 g. Left empty: your minimum, or else 500\u00a0g, or less of a costly product.',
     usualPiecesHint: 'The number of pieces that a customer is offered first.',
     alcohol: 'Alcoholic drink',
     alcoholDetail: 'Sold only to people of 18 or over.',

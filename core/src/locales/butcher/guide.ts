@@ -139,7 +139,7 @@ export const guideText = defineText({
           },
           {
             name: 'Familles et allergènes',
-            text: 'Une famille (Bœuf, Traiteur) fait un titre sur votre page ; **Outils › Familles** (les trois points, sur un téléphone) les ordonne, les renomme et les réunit. Dans **Outils › Allergènes**, cochez les produits qui en contiennent, puis déclarez d’un geste que le reste de la famille n’en a pas.',
+            text: 'Une famille (Bœuf, Traiteur) fait un titre sur votre page ; **Outils › Familles** (les trois points, sur un téléphone) les ordonne, les renomme et les réunit. Dans **Outils › Allergènes**, cochez les produits qui en contiennent, ou toute une famille sur sa première ligne, puis déclarez d’un geste que le reste de la famille n’en a pas.',
           },
           {
             name: 'Les réglages d’un produit',
@@ -151,7 +151,7 @@ export const guideText = defineText({
           },
           {
             name: 'Votre tarif',
-            text: '**Importer un tarif** lit un fichier Excel ou CSV, dont les titres deviennent vos familles. Les doutes viennent en premier, le crayon corrige une ligne, et rien n’est en vente avant votre accord. Pour changer beaucoup de produits, touchez **Outils › Exporter les produits**, modifiez le fichier sans toucher à sa dernière colonne, et importez-le. Les colis n’y sont pas.',
+            text: '**Importer un tarif** lit un fichier Excel ou CSV, dont les titres deviennent vos familles. Les doutes viennent en premier, le crayon corrige une ligne, et rien n’est en vente avant votre accord. Pour changer beaucoup de produits, touchez **Outils › Exporter les produits**, modifiez le fichier sans toucher à sa dernière colonne, et importez-le. Les colis y sont aussi.',
           },
         ],
       },
@@ -315,7 +315,7 @@ export const guideText = defineText({
           },
           {
             name: 'Families and allergens',
-            text: 'A family (Beef, Deli) is a heading on your page; **Tools › Families** (the three dots, on a phone) orders, renames and merges them. Under **Tools › Allergens**, tick the products that contain some, then declare none for the rest of the family in one tap.',
+            text: 'A family (Beef, Deli) is a heading on your page; **Tools › Families** (the three dots, on a phone) orders, renames and merges them. Under **Tools › Allergens**, tick the products that contain some, or a whole family on its first row, then declare none for the rest of the family in one tap.',
           },
           {
             name: 'A product’s settings',
@@ -327,7 +327,7 @@ export const guideText = defineText({
           },
           {
             name: 'Your price list',
-            text: '**Import a price list** reads an Excel or CSV file, whose headings become your families. Doubts come first, the pencil corrects a row, and nothing is on sale until you confirm. To change many products, tap **Tools › Export the products**, edit the file without touching its last column, and import it. Boxes are not in it.',
+            text: '**Import a price list** reads an Excel or CSV file, whose headings become your families. Doubts come first, the pencil corrects a row, and nothing is on sale until you confirm. To change many products, tap **Tools › Export the products**, edit the file without touching its last column, and import it. Boxes are in it too.',
           },
         ],
       },

@@ -1,21 +1,19 @@
-import type { CatalogEntry } from '@butcher/core/contract/catalog-editing';
 import { catalogText } from '@butcher/core/locales/common/catalog';
 import { capitalize } from '@butcher/core/locales/formats';
 import { toggleAllergen, type Statement } from '@butcher/core/rules/allergens';
 import { ALLERGENS } from '@butcher/core/rules/catalog';
 import Check from 'lucide-react-native/icons/check';
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AllergenPicker } from '../../../common/catalog/AllergenPicker';
 import { useText } from '../../../device/language';
 import { Fold } from '../../../ui/Fold';
 import { Icon } from '../../../ui/Icon';
-import { Row, Stack } from '../../../ui/layout';
+import { Row, Stack, useIsTablet } from '../../../ui/layout';
 import { Tappable } from '../../../ui/Tappable';
 import { Text } from '../../../ui/Text';
 import { useTextWidth } from '../../../ui/text-width';
 import { space, themedStyles } from '../../../ui/theme';
-import type { StateAllergens } from './use-statements';
 
 const useStyles = themedStyles(({ colors }) => ({
   row: { alignItems: 'stretch', borderBottomWidth: 1, borderColor: colors.line },
@@ -70,25 +68,27 @@ export function GridTitles({ children }: { children: ReactNode }): ReactNode {
 }
 
 interface RowProps {
-  entry: CatalogEntry;
+  name: string;
+  /** Stands where a product would be called "not stated". */
+  hint?: string;
   statement: Statement;
-  onState: StateAllergens;
+  onState: (statement: Statement) => void;
 }
 
 /** On a tablet: a tick for "none", and one for each of the fourteen. */
-export const GridRow = memo(function GridRow({ entry, statement, onState }: RowProps): ReactNode {
+function GridRow({ name, hint, statement, onState }: RowProps): ReactNode {
   const styles = useStyles();
   const titleOf = useColumnTitle();
   const { allergensNotStated } = useText(catalogText);
   const isNone = statement?.length === 0;
   const toggleNone = isNone ? null : [];
   return (
-    <Row gap="none" role="group" aria-label={entry.name} style={styles.row}>
+    <Row gap="none" role="group" aria-label={name} style={styles.row}>
       <View style={styles.name}>
-        <Text variant="label">{entry.name}</Text>
+        <Text variant="label">{name}</Text>
         {!statement && (
-          <Text variant="detail" color="warn">
-            {capitalize(allergensNotStated)}
+          <Text variant="detail" color={hint ? 'muted' : 'warn'}>
+            {hint ?? capitalize(allergensNotStated)}
           </Text>
         )}
       </View>
@@ -101,9 +101,7 @@ export const GridRow = memo(function GridRow({ entry, statement, onState }: RowP
             aria-label={titleOf(column)}
             aria-checked={isTicked}
             style={[styles.cell, index % 2 === 0 && styles.shaded]}
-            onPress={() =>
-              onState([entry], column === 'none' ? toggleNone : toggleAllergen(statement, column))
-            }
+            onPress={() => onState(column === 'none' ? toggleNone : toggleAllergen(statement, column))}
           >
             <View style={[styles.box, isTicked && styles.ticked]}>
               {isTicked && <Icon glyph={Check} color="onAccent" />}
@@ -113,21 +111,22 @@ export const GridRow = memo(function GridRow({ entry, statement, onState }: RowP
       })}
     </Row>
   );
-});
+}
 
 /** On a phone, where fifteen columns do not fit: what is stated, which unfolds into the ticks. */
-export const FoldedRow = memo(function FoldedRow({ entry, statement, onState }: RowProps): ReactNode {
+function FoldedRow({ name, hint, statement, onState }: RowProps): ReactNode {
   const styles = useStyles();
   const say = useText(catalogText);
   const [isOpen, setOpen] = useState(false);
-  const listed = statement?.map((allergen) => say.allergens[allergen]).join(', ') ?? say.allergensNotStated;
+  const listed =
+    statement?.map((allergen) => say.allergens[allergen]).join(', ') ?? hint ?? say.allergensNotStated;
   return (
-    <Stack gap="none" role="group" aria-label={entry.name} style={styles.row}>
+    <Stack gap="none" role="group" aria-label={name} style={styles.row}>
       <Fold
         summary={
           <>
-            <Text variant="strong">{entry.name}</Text>
-            <Text variant="detail" color={statement ? 'muted' : 'warn'}>
+            <Text variant="strong">{name}</Text>
+            <Text variant="detail" color={(statement ?? hint) ? 'muted' : 'warn'}>
               {capitalize(listed || say.noAllergens)}
             </Text>
           </>
@@ -136,9 +135,13 @@ export const FoldedRow = memo(function FoldedRow({ entry, statement, onState }: 
         onChange={setOpen}
       >
         <View style={styles.picker}>
-          <AllergenPicker value={statement} onChange={(next) => onState([entry], next)} />
+          <AllergenPicker value={statement} onChange={onState} />
         </View>
       </Fold>
     </Stack>
   );
-});
+}
+
+export function AllergenRow(row: RowProps): ReactNode {
+  return useIsTablet() ? <GridRow {...row} /> : <FoldedRow {...row} />;
+}

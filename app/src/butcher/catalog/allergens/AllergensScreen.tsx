@@ -1,10 +1,11 @@
 import type { CatalogEntry } from '@butcher/core/contract/catalog-editing';
 import { allergenGridText } from '@butcher/core/locales/butcher/catalog-allergens';
 import { catalogListText } from '@butcher/core/locales/butcher/catalog-list';
+import type { Statement } from '@butcher/core/rules/allergens';
+import { CATALOG_LIMITS } from '@butcher/core/rules/catalog-limits';
 import Beef from 'lucide-react-native/icons/beef';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import Undo from 'lucide-react-native/icons/undo-2';
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useWrite } from '../../../api/hooks';
 import { useLanguage, useText } from '../../../device/language';
@@ -14,48 +15,38 @@ import { UnsavedGuard } from '../../../ui/confirm';
 import { Row, Stack, useIsTablet } from '../../../ui/layout';
 import { PendingScreen, Screen, SCREEN_LIST } from '../../../ui/Screen';
 import { Empty, Failure, shownData } from '../../../ui/states';
-import { Heading, Text } from '../../../ui/Text';
-import { space } from '../../../ui/theme';
+import { Text } from '../../../ui/Text';
 import { showToast } from '../../../ui/toasts';
 import { Toggle } from '../../../ui/Toggle';
 import { groupsOf, showChanged, type Catalog, type Group } from '../entries';
 import { useCatalog } from '../use-catalog';
-import { FoldedRow, GridRow, GridTitles } from './AllergenRows';
-import { useStatements, type Statements } from './use-statements';
+import { AllergenRow, GridTitles } from './AllergenRows';
+import { FamilyTicks, FamilyTitle, NoneForTheRest } from './FamilyRows';
+import { useStatements, type StateAllergens } from './use-statements';
 
-const styles = StyleSheet.create({
-  list: { maxWidth: '100%', paddingTop: 0 },
-  heading: { minHeight: 56 + space.s, paddingTop: space.s },
+const styles = StyleSheet.create({ list: { maxWidth: '100%', paddingTop: 0 } });
+
+const ProductRow = memo(function ProductRow({
+  entry,
+  statement,
+  onState,
+}: {
+  entry: CatalogEntry;
+  statement: Statement;
+  onState: StateAllergens;
+}): ReactNode {
+  return <AllergenRow name={entry.name} statement={statement} onState={(next) => onState([entry], next)} />;
 });
 
-/** Its button touches only what states nothing, so it never wipes a tick. */
-function GroupHeading({ group, statements }: { group: Group; statements: Statements }): ReactNode {
-  const say = useText(allergenGridText);
-  const left = group.entries.filter((entry) => !statements.shownFor(entry));
-  const newlyNone = group.entries.filter(
-    (entry) => !entry.allergens && statements.shownFor(entry)?.length === 0,
-  );
-  return (
-    <Row wrap spread gap="xs" role="group" aria-label={group.title} style={styles.heading}>
-      <Heading>{group.title}</Heading>
-      {left.length > 0 && (
-        <Button
-          label={left.length === group.entries.length ? say.noneForAll : say.noneForRest(left.length)}
-          look="quiet"
-          glyph={CheckCheck}
-          onPress={() => statements.state(left, [])}
-        />
-      )}
-      {left.length === 0 && newlyNone.length > 0 && (
-        <Button
-          label={say.undoNone}
-          look="quiet"
-          glyph={Undo}
-          onPress={() => statements.state(newlyNone, null)}
-        />
-      )}
-    </Row>
-  );
+const FAMILY_PARTS = { title: FamilyTitle, ticks: FamilyTicks, rest: NoneForTheRest };
+
+type Line = CatalogEntry | { id: string; part: keyof typeof FAMILY_PARTS; family: Group };
+
+function linesOf(family: Group, shown: CatalogEntry[]): Line[] {
+  const line = (part: keyof typeof FAMILY_PARTS): Line => ({ id: `${part} ${family.id}`, part, family });
+  // No tick is given to a product that is out of the list.
+  const ticks = shown.length > 1 && shown.length === family.entries.length ? [line('ticks')] : [];
+  return shown.length > 0 ? [line('title'), ...ticks, ...shown, line('rest')] : [];
 }
 
 function AllergenGrid({ families, products, boxes }: Catalog): ReactNode {
@@ -71,10 +62,12 @@ function AllergenGrid({ families, products, boxes }: Catalog): ReactNode {
   // By what is stored, so that a row does not vanish at its first tick.
   const rows = useMemo(
     () =>
-      groupsOf(entries, families, language).flatMap((group): (Group | CatalogEntry)[] => {
-        const shown = group.entries.filter(({ allergens }) => !hidesStated || !allergens);
-        return shown.length > 0 ? [group, ...shown] : [];
-      }),
+      groupsOf(entries, families, language).flatMap((family) =>
+        linesOf(
+          family,
+          family.entries.filter(({ allergens }) => !hidesStated || !allergens),
+        ),
+      ),
     [entries, families, language, hidesStated],
   );
   const saving = useWrite('set_allergens', {
@@ -87,8 +80,9 @@ function AllergenGrid({ families, products, boxes }: Catalog): ReactNode {
     },
   });
   const left = entries.filter((entry) => !shownFor(entry)).length;
-  const EntryRow = isTablet ? GridRow : FoldedRow;
   const filter = <Toggle label={say.hideStated} value={hidesStated} onChange={setHidesStated} />;
+  // The list's header is the first of its children.
+  const titles = rows.flatMap((line, index) => ('part' in line && line.part === 'title' ? index + 1 : []));
 
   return (
     <Screen
@@ -118,9 +112,10 @@ function AllergenGrid({ families, products, boxes }: Catalog): ReactNode {
       <FlatList
         {...SCREEN_LIST}
         contentContainerStyle={[SCREEN_LIST.contentContainerStyle, styles.list]}
-        windowSize={5}
+        // Browsers mismeasure a row that sticks, so only a list that drops no row may have any.
+        windowSize={isTablet ? 5 : CATALOG_LIMITS.products}
         data={rows}
-        stickyHeaderIndices={isTablet ? [0] : undefined}
+        stickyHeaderIndices={isTablet ? [0] : titles}
         ListHeaderComponent={
           isTablet ? (
             <GridTitles>{filter}</GridTitles>
@@ -131,13 +126,12 @@ function AllergenGrid({ families, products, boxes }: Catalog): ReactNode {
             </Stack>
           )
         }
-        renderItem={({ item }) =>
-          'entries' in item ? (
-            <GroupHeading group={item} statements={statements} />
-          ) : (
-            <EntryRow entry={item} statement={shownFor(item)} onState={statements.state} />
-          )
-        }
+        renderItem={({ item }) => {
+          if (!('part' in item))
+            return <ProductRow entry={item} statement={shownFor(item)} onState={statements.state} />;
+          const Part = FAMILY_PARTS[item.part];
+          return <Part family={item.family} statements={statements} />;
+        }}
         ListEmptyComponent={
           entries.length > 0 ? (
             <Empty glyph={CheckCheck} title={say.left(0)} />
