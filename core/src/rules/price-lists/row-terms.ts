@@ -4,7 +4,7 @@ import { LIMITS } from '../limits.ts';
 import { amountIn, numberOf, pricesIn, weightsIn } from './amounts.ts';
 import { cellAt } from './cells.ts';
 import { gramsIn } from './details.ts';
-import { isWeighedFood } from './foods.ts';
+import { namesWeighedFood } from './foods.ts';
 import { familyIn } from './product-lines.ts';
 import { centsOf, type ListedPrice, type ListedPrices, type RowText } from './row-prices.ts';
 import {
@@ -62,14 +62,18 @@ function ownClues({ cells, columns, titles }: RowText, asides: string[]): (Clue 
   return [clueIn(cellAt(cells, columns.name)), ...hints.map((clue) => ({ ...clue, isHint: true })), ofUnit];
 }
 
-/** A kilo that the row only inherits is believed if every word is understood, and if the price could be a kilo's. */
+/** What is in brackets, after a comma or in figures may say what is sold, whatever its words. */
+const setsWordsApart = (text: string): boolean => /[([,:/]|\d(?![\d ]*%)| [-–—] /.test(text);
+
+/** A kilo that the row only inherits is doubted by words set apart, a low price, or a name that may be no food. */
 function doubtOnKilo(
   { cells, columns, headings, family }: RowText,
   { micros }: ListedPrice,
 ): string | undefined {
   const name = cellAt(cells, columns.name);
-  if (!isWeighedFood(withoutTerms(name)) || centsOf(micros) < CHEAP_KILO_CENTS) return name;
-  return [...headings, family].find((text) => /[([,:/\d]| [-–—] /.test(familyIn(text)));
+  const isVouchedFor = [...headings, family].some(unitIn) || namesWeighedFood(`${name} ${family}`);
+  if (!isVouchedFor || centsOf(micros) < CHEAP_KILO_CENTS || setsWordsApart(name)) return name;
+  return [...headings, family].find((text) => setsWordsApart(familyIn(text)));
 }
 
 /** A row that states its own unit is an exception to its heading, and either is one to a note on the whole list. */

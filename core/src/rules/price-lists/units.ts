@@ -91,7 +91,7 @@ export const isApproximate = (text: string): boolean =>
 
 export const namesPack = saying(
   new RegExp(
-    String.raw`\b(?:${PACK}|lot|paquet|pack|colis|caisse(?:tte)?|coffret|carton|panier|seau|bac|ramequin|flacon|conserve|plateau|verrine|litre|personne|paire|douzaine|quart|demie?(?! se[lc])|jar|box)[sx]?\b`,
+    String.raw`\b(?:${PACK}|lot|ballotin|paquet|pack|colis|caisse(?:tte)?|coffret|carton|panier|seau|bac|ramequin|godet|cassolette|flacon|conserve|plateau|verrine|litre|personne|paire|douzaine|quart|demie?(?! se[lc])|jar|box)[sx]?\b`,
   ),
 );
 
