@@ -5,7 +5,7 @@ import { currentTermsOf } from '@butcher/core/rules/cutting';
 import { expressionBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { WHOLE_LINES } from '../orders/model/store.ts';
-import { onSide } from '../platform/db/access.ts';
+import { ordersOfOwnShops } from '../platform/db/access.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import type { CutPortions, DB } from '../platform/db/schema.generated.ts';
 import { query } from '../platform/db/statements.ts';
@@ -36,13 +36,7 @@ export const ticksOf = (order: {
 export const tickPortion: Handler<'tick_portion'> = ({ terms: seen, isCut, ...portion }, { db, caller }) =>
   db.asUser(caller).transaction(async (tx) => {
     const order = firstOrRefuse(
-      await tx.run(
-        query
-          .selectFrom('orders')
-          .select(['shopId', WHOLE_LINES])
-          .where('id', '=', portion.orderId)
-          .where(onSide('orders', 'shop')),
-      ),
+      await tx.run(ordersOfOwnShops.select(['shopId', WHOLE_LINES]).where('id', '=', portion.orderId)),
     );
     const tick = { ...portion, terms: digestOf(seen) };
     if (!isCut) {

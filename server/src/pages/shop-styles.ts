@@ -120,7 +120,7 @@ body > noscript { position: fixed; inset: auto 0 0; z-index: 1; padding: ${space
 @keyframes late { to { visibility: visible } }
 
 @media (min-width: ${SHOP_PANES.gridFromWidth}px) {
-  .sign div, .panes { max-width: 1400px }
+  .sign div, .panes { max-width: ${width.wide}px }
   .scroller > div { max-width: none }
   .shelf { display: grid; grid-template-columns: 1fr 1fr; gap: var(--m); padding-top: var(--m) }
   [data-item], .basket { padding: var(--m); border: 1px solid var(--line); border-radius: ${radius.card}px; background: var(--card) }
