@@ -144,6 +144,8 @@ test('bad day: the bell follows a colleague, and a chat does not bury the order'
   await shop.owner.call('mark_notifications_read', {});
   await expect(button(page, /^Mark all/)).toBeHidden();
   await expect(button(page, /Odette Martin/)).toHaveCount(2);
+  await tap(page, 'Back');
+  await expect(page).toHaveURL('/counter');
 });
 
 test('bad day: "tomorrow" ends at midnight in Paris, whatever the device’s zone and clock', async ({

@@ -83,9 +83,6 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 const { Navigator, Screen } = createBottomTabNavigator();
 
 const Ringer = onDemand(async () => (await import('../butcher/board/Ringer')).Ringer);
-const WeightSender = onDemand(async () => (await import('../butcher/on-demand')).WeightSender);
-const TickSender = onDemand(async () => (await import('../butcher/on-demand')).TickSender);
-const TakenOrderSender = onDemand(async () => (await import('../butcher/on-demand')).TakenOrderSender);
 
 function Tabs({ paths }: { paths: object }): ReactNode {
   return (
@@ -111,11 +108,6 @@ export function CounterTabs(): ReactNode {
       <Tabs paths={COUNTER_TAB_PATHS} />
       <KeptRunning name="Ringer">
         {membership && <Ringer key={membership.shopId} shopId={membership.shopId} />}
-      </KeptRunning>
-      <KeptRunning name="WeightSender">{membership && <WeightSender />}</KeptRunning>
-      <KeptRunning name="TickSender">{membership && <TickSender />}</KeptRunning>
-      <KeptRunning name="TakenOrderSender">
-        {membership && <TakenOrderSender shopId={membership.shopId} />}
       </KeptRunning>
     </>
   );

@@ -1,7 +1,14 @@
 import { withoutPunctuation } from '@butcher/core/rules/scanned-link';
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { Platform } from 'react-native';
 import { SERVER_URL } from '../device/server-url';
-import { COUNTER_TAB_PATHS, CUSTOMER_TAB_PATHS, STACK_PATHS, type RootParams } from '../navigation/routes';
+import {
+  COUNTER_TAB_PATHS,
+  CUSTOMER_TAB_PATHS,
+  STACK_PATHS,
+  type RootParams,
+  type ScreenName,
+} from '../navigation/routes';
 import { incomingLinks } from './incoming-links';
 
 interface Place {
@@ -26,9 +33,15 @@ function withOpeners(place: Place): Place[] {
   return name ? [...withOpeners({ name, params: place.params }), place] : [place];
 }
 
-function tabsBehind(path: string): Place & { state?: { routes: Place[] } } {
+const FOR_BOTH_SIDES: readonly string[] = ['Notifications', 'Receipt'] satisfies ScreenName[];
+
+/** A phone runs the app once, so its counter must be there to ring. A browser keeps the counter in another tab. */
+const opensOverCounter = ({ name }: Place): boolean => Platform.OS !== 'web' || FOR_BOTH_SIDES.includes(name);
+
+function tabsBehind(path: string, isOverCounter: boolean): Place & { state?: { routes: Place[] } } {
   const address = path.replace(/^\//, '');
   const isCounter = address.startsWith('counter');
+  if (isOverCounter && !isCounter) return { name: 'Counter' };
   const tabs = Object.entries(isCounter ? COUNTER_TAB_PATHS : CUSTOMER_TAB_PATHS);
   const [name = 'Shops'] = tabs.reverse().find(([, tabPath]) => address.startsWith(tabPath)) ?? [];
   return { name: isCounter ? 'Counter' : 'Customer', state: { routes: [{ name }] } };
@@ -50,7 +63,9 @@ export const linkingFor = (home: 'Customer' | 'Counter'): LinkingOptions<RootPar
     const path = withoutPunctuation(link).toLowerCase();
     const target = getStateFromPath(path, config)?.routes[0];
     if (!target) return { routes: [{ name: home }] };
+    if (!(target.name in STACK_PATHS)) return { routes: [target] };
     // After a reload or a pasted link, Back leads where it would have led.
-    return { routes: target.name in STACK_PATHS ? [tabsBehind(path), ...withOpeners(target)] : [target] };
+    const tabs = tabsBehind(path, home === 'Counter' && opensOverCounter(target));
+    return { routes: [tabs, ...withOpeners(target)] };
   },
 });

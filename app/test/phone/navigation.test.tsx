@@ -1,11 +1,12 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 import { Linking } from 'react-native';
+import { call } from '../../src/api/call';
 import { showNewOrder } from '../../src/customer/checkout/show-new-order';
 import { navigator } from '../../src/navigation/navigator';
 import { Loading } from '../../src/ui/states';
-import { stage, startApp } from '../start-app';
+import { follow, stage, startApp, tap } from '../start-app';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 // Only other modules get this one, so it counts the spinners that stand for a whole screen.
@@ -17,7 +18,6 @@ jest.mock('../../src/ui/states', () => ({
 const { shop } = stage;
 const poster = `${stage.url}/s/${shop.qrSlug}`;
 
-const follow = (url) => act(() => jest.mocked(Linking.addEventListener).mock.lastCall[1]({ url }));
 const stack = () => navigator.getRootState().routes;
 
 test('the splash stays until a screen is there, and no screen opens on a bare spinner', async () => {
@@ -56,6 +56,33 @@ test('the link that started the app is waited for', async () => {
     .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 400, poster)));
   await startApp(null, '/');
   expect(await screen.findByText('Bavette')).toBeOnTheScreen();
+});
+
+test('a butcher who starts the app from the poster has the counter underneath', async () => {
+  await startApp(shop.owner, `/s/${shop.qrSlug}`);
+  await screen.findByRole('button', { name: 'Add Bavette' });
+  expect(stack()).toMatchObject([{ name: 'Counter' }, { name: 'Shop' }]);
+  await tap('Back');
+  expect(navigator.getCurrentRoute().name).toBe('Board');
+});
+
+test('a change is sent from a shop’s order that was opened on the customer’s side', async () => {
+  await startApp(shop.owner, '/shops');
+  await screen.findByRole('tab', { name: 'Shops' });
+  const { id } = await call('take_order', {
+    draftId: crypto.randomUUID(),
+    shopId: shop.id,
+    contact: { id: crypto.randomUUID(), name: 'M. Noir', phone: null },
+    date: '2027-01-16',
+    time: 'morning',
+    lines: [{ source: 'catalog', itemId: shop.beef, measure: 'grams', quantity: 500, note: null }],
+    teamNote: null,
+  });
+  await follow(`${stage.url}/counter/orders/${id}/change`);
+  await tap('Afternoon', 'radio');
+  await tap('Save the change');
+  await waitFor(() => expect(navigator.getCurrentRoute().name).toBe('CounterOrder'));
+  expect(await call('get_order', { orderId: id, side: 'shop' })).toMatchObject({ halfDay: 'afternoon' });
 });
 
 test('Back goes to the first tab, and not through every tab that was opened', async () => {
