@@ -201,7 +201,7 @@ test('order book: an excess is left due at the till, and the order leaves withou
   const phone = await open(customer, `/orders/${order.id}`);
   const counter = await open(await hireStaff(world, shop), `/counter/orders/${order.id}`);
 
-  await tapAndConfirm(counter, '€3.75 due at the till', 'Charge €17.25, with €3.75 due at the till');
+  await tapAndConfirm(counter, 'Leave €3.75 due at the till', 'Charge €17.25, with €3.75 due at the till');
   await expectText(counter, 'TO PAY €3.75');
   await expectText(phone, '€3.75 to pay at the till when you collect. You can still refuse');
   await expect(heading(phone, 'Ready')).toBeVisible();

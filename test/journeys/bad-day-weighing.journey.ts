@@ -227,7 +227,7 @@ test('bad day: a hold lost after its excess went to the till waives only what is
   await shop.owner.call('leave_at_till', about(order));
   const page = await open(shop.owner, `/counter/orders/${order.id}`);
   await expectText(page, 'the customer has €17.25 to pay. Another €3.75 is due at the till.');
-  await tap(page, /^€21\.00/);
+  await tap(page, /^Leave €21\.00/);
   await expect(sheet(page)).toContainText('€21.00');
   await tap(sheet(page), 'No, go back');
   await tapAndConfirm(page, 'Waive €17.25', 'Waive €17.25 and charge nothing');

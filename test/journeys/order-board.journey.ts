@@ -181,6 +181,7 @@ test('order book: an order is found by its code, its ticket, a phone number or a
   expect(await world.sql('select tries from private.wrong_code_searches')).toEqual([{ tries: 1 }]);
 
   await search.fill('merguez');
+  await expectText(page, 'No customer by that name. For a product');
   await openTab(page, 'Products');
   await expect(button(page, /^No\./)).toHaveText([/Mme D’Arcy.*12 merguez/, /Odette Martin.*Colis barbecue/]);
   await expect(button(page, '06 39 98 12 34')).toBeVisible();

@@ -62,7 +62,7 @@ export const counterText = defineText({
     chargeAndMarkReady: (amount: string) => `Débiter ${amount} et marquer prête`,
     withoutAsking: 'Ou sans attendre le client',
     alsoMarkReady: 'Marquer prête en même temps',
-    atTill: (due: string) => `${due} à régler en caisse`,
+    atTill: (due: string) => `Laisser ${due} à régler en caisse`,
     leaveAtTill: (due: string, charged: string) => ({
       title: 'À régler en caisse ?',
       text: `La carte du client sera débitée de ${charged}. Il est prévenu qu’il reste ${due} à régler au retrait, et pourra encore le refuser.`,
@@ -234,7 +234,7 @@ export const counterText = defineText({
     chargeAndMarkReady: (amount) => `Charge ${amount} and mark ready`,
     withoutAsking: 'Or without waiting for the customer',
     alsoMarkReady: 'Mark ready at the same time',
-    atTill: (due) => `${due} due at the till`,
+    atTill: (due) => `Leave ${due} due at the till`,
     leaveAtTill: (due, charged) => ({
       title: 'Leave it due at the till?',
       text: `The customer’s card will be charged ${charged}. They are told that ${due} is left to pay when they collect, and can still refuse it.`,
