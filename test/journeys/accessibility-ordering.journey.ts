@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { button, choose, field, heading, openTab, payWith, sheet, tap } from '../support/gestures.ts';
+import { button, choose, field, heading, openTab, payWith, radio, sheet, tap } from '../support/gestures.ts';
 import { FRENCH, inspect, TABLET, test } from '../support/journey.ts';
 import { codeMailedTo, signUp } from '../support/people.ts';
 import { openSampleShops } from '../support/shops.ts';
@@ -25,6 +25,8 @@ test('accessibility: from a sample shop to pickup, in French', async ({ open, wo
   await inspect(page, 'basket');
   await tap(page, 'Choisir l’heure de retrait');
   await choose(page, 'Mar. 12');
+  await expect(radio(page, 'Lun. 18')).toBeDisabled();
+  await expect(radio(page, 'Mar. 19')).toBeHidden();
   await inspect(page, 'slot');
   await choose(page, '10 h 30');
 

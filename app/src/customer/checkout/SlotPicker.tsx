@@ -41,10 +41,14 @@ export function SlotPicker({
   if (!week) return <Pending reading={reading} />;
 
   const specialDates = week.specialDays.flatMap(({ days }) => days.map(({ date }) => date));
+  const lastDay = week.days.at(-1);
+  // Until its first slot is only 7 days away, it would pass for a closure.
+  const isLastDayOffered = lastDay?.slots.length !== 0 || lastDay.date === order?.slotStart.date;
+  const comingDays = isLastDayOffered ? week.days : week.days.slice(0, -1);
   const rows = [
     {
       label: specialDates.length > 0 ? say.comingDays : say.day,
-      days: week.days.filter(({ date }) => !specialDates.includes(date)),
+      days: comingDays.filter(({ date }) => !specialDates.includes(date)),
     },
     ...week.specialDays.map(({ name, days }) => ({
       label: describeOccasion({ name, dates: days.map(({ date }) => date) }, language),

@@ -45,8 +45,10 @@ export function describeObstacle(obstacle: Obstacle, language: Language): string
     case 'too_late':
       return say.tooLate(obstacle.label);
     case 'few_left':
-      return `${describeUnavailability(obstacle, language)} ${obstacle.stock.left > 0 ? say.orderLess : say.otherTimeOrRemove}`;
-    default:
+      return `${describeUnavailability(obstacle, language)} ${obstacle.stock.left > 0 ? say.orderLess : say.otherDayOrRemove}`;
+    case 'notice':
       return `${describeUnavailability(obstacle, language)} ${say.otherTimeOrRemove}`;
+    default:
+      return `${describeUnavailability(obstacle, language)} ${say.otherDayOrRemove}`;
   }
 }

@@ -70,7 +70,9 @@ export const ShopCard = memo(function ShopCard({ shop, today, isCompact }: ShopC
               {shop.distanceMeters !== null && (
                 <Text variant="strong">{format.distance(shop.distanceMeters)}</Text>
               )}
-              {!isCompact && <Text variant="detail">{onTwoLines(shop.addressText)}</Text>}
+              {(!isCompact || shop.distanceMeters === null) && (
+                <Text variant="detail">{onTwoLines(shop.addressText)}</Text>
+              )}
             </Stack>
             <Icon glyph={ChevronRight} color="muted" />
           </Row>

@@ -24,6 +24,7 @@ export const checkoutText = defineText({
     reopens: (day: string) => `Fermeture exceptionnelle : la boucherie rouvre ${day}.`,
     slotMissing: 'Choisissez une heure de retrait.',
     limitedBy: (label: string, condition: string) => `${label} : ${condition}.`,
+    otherDayOrRemove: 'Choisissez un autre jour, ou enlevez cet article.',
     otherTimeOrRemove: 'Choisissez un autre moment, ou enlevez cet article.',
     orderLess: 'Réduisez la quantité.',
     withdrawn: (label: string) =>
@@ -74,6 +75,7 @@ export const checkoutText = defineText({
     reopens: (day) => `Temporary closure: the shop reopens ${day}.`,
     slotMissing: 'Choose a pickup time.',
     limitedBy: (label, condition) => `${label}: ${condition}.`,
+    otherDayOrRemove: 'Pick another day, or remove it.',
     otherTimeOrRemove: 'Pick another time, or remove it.',
     orderLess: 'Please order less.',
     withdrawn: (label) =>
