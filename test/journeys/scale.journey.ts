@@ -39,6 +39,8 @@ test('order book: the scale is taught once, and its labels then fill in the righ
   await scanWithKeys(page, second);
   await expectText(page, 'was not counted');
   await inspect(page, 'scale-which-line');
+  const slowLine = Promise.withResolvers<void>();
+  await page.route('/api/set_scale_code', (route) => slowLine.promise.then(() => route.continue()));
   await tap(sheet(page), /^Bavette/);
   await expect(beef).toHaveValue('520');
   await expect(pork.first()).toHaveValue('760');
@@ -46,6 +48,7 @@ test('order book: the scale is taught once, and its labels then fill in the righ
   await beef.focus();
   await scanWithKeys(page, onAzerty(second), 'Tab');
   await expectText(page, /Bavette: 520\sg \+ 310\sg = 830\sg/);
+  await Promise.all([page.waitForResponse('/api/set_scale_code'), slowLine.resolve()]);
   await inspect(page, 'scale-added-up');
   await scanWithKeys(page, first.replace('520', '620'));
   await expectText(page, 'its check digit is wrong');

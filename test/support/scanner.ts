@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { comeToRest } from './rest.ts';
 
 /** Types as a handheld scanner does. Each key carries its own time, as from hardware, however busy the page is. */
 export async function scanWithKeys(page: Page, text: string, last: 'Enter' | 'Tab' = 'Enter') {
@@ -34,4 +35,4 @@ export const goToWeighing = (page: Page, go: () => Promise<unknown>) =>
   Promise.all([
     page.waitForEvent('requestfinished', (request) => request.url().endsWith('/get_scale')),
     go(),
-  ]);
+  ]).then(() => comeToRest(page));

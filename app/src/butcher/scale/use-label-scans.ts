@@ -68,7 +68,10 @@ export function useLabelScans<Line extends WeighedLine>({
 }: LabelScansProps<Line>): LabelScans {
   const shopId = order.shop.id;
   const scale = useScale(shopId);
-  const codes = scale.data?.codes ?? [];
+  const keptCodes = scale.data?.codes ?? [];
+  // The next label may come before the server has the code that the last one taught.
+  const [taughtCodes, setTaughtCodes] = useState<ScaleCode[]>([]);
+  const codes = [...taughtCodes, ...keptCodes];
   const { labelsOn } = useScannedWeights(order.id);
   const [{ question, problem, counted }, show] = useState<{
     question?: Question;
@@ -77,7 +80,10 @@ export function useLabelScans<Line extends WeighedLine>({
   }>({});
   const setCode = useWrite('set_scale_code', {
     scope: { id: 'scale codes' },
-    onError: () => show((shown) => ({ ...shown, problem: 'not_remembered' })),
+    onError() {
+      setTaughtCodes([]);
+      show((shown) => ({ ...shown, problem: 'not_remembered' }));
+    },
   });
   const entryOf = (lineId: string): Line | undefined => lines.find(({ line }) => line.id === lineId);
 
@@ -129,8 +135,11 @@ export function useLabelScans<Line extends WeighedLine>({
 
     const isKnown = matchCode(label.code, [entry], codes).matching.length > 0;
     const taughtProductId = isKnown ? null : entry.line.productId;
-    if (taughtProductId)
-      setCode.mutate({ shopId, code: label.code, productId: taughtProductId, isRemembered: true });
+    if (taughtProductId) {
+      const taught = { code: label.code, productId: taughtProductId, isRemembered: true };
+      setTaughtCodes([...taughtCodes, { ...taught, name: entry.line.label }]);
+      setCode.mutate({ shopId, ...taught });
+    }
     show({ counted: { label, lineId, labels, before: entry.weighing, taughtProductId } });
   }
 
@@ -140,8 +149,10 @@ export function useLabelScans<Line extends WeighedLine>({
     if (!countedEntry) return;
     const { label, before, taughtProductId } = counted;
     onWeight(countedEntry, { typed: String(before.finalGrams ?? ''), unavailable: before.unavailable });
-    if (taughtProductId)
+    if (taughtProductId) {
+      setTaughtCodes(taughtCodes.slice(0, -1));
       setCode.mutate({ shopId, code: label.code, productId: taughtProductId, isRemembered: false });
+    }
     show({});
   }
 
@@ -153,7 +164,7 @@ export function useLabelScans<Line extends WeighedLine>({
     setCode,
     (sent) =>
       sent.isRemembered ===
-      codes.some(({ code, productId }) => code === sent.code && productId === sent.productId),
+      keptCodes.some(({ code, productId }) => code === sent.code && productId === sent.productId),
   );
 
   return {
