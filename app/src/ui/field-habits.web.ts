@@ -17,6 +17,7 @@ export const habitsOf = ({
   submitBehavior,
   onFocus,
 }: TextInputProps): TextInputProps & { blurOnSubmit?: boolean } => ({
+  // eslint-disable-next-line @typescript-eslint/no-deprecated -- A browser's `TextInput` knows only this one.
   ...(submitBehavior === 'submit' && { blurOnSubmit: false }),
   selectTextOnFocus: false,
   onFocus(event) {
