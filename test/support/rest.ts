@@ -1,6 +1,16 @@
 import type { BrowserContext, Page } from '@playwright/test';
 
-function followHistorySteps() {
+/** What is used of the page's window, which Node's types know nothing of. */
+declare const window: {
+  history: { go: (steps: number) => void };
+  navigation: EventTarget;
+  scheduler: { postTask: (task: () => void, options: { priority: 'background' }) => Promise<void> };
+  requestAnimationFrame: (draw: (time: number) => void) => void;
+  lastStep?: Promise<Event>;
+};
+
+function followHistorySteps(): void {
+  const { history, navigation } = window;
   const go = history.go.bind(history);
   history.go = (steps) => {
     window.lastStep = new Promise((arrive) => navigation.addEventListener('currententrychange', arrive));
@@ -12,9 +22,9 @@ function followHistorySteps() {
 export const comeToRest = (page: Page): Promise<void> =>
   page
     .evaluate(async () => {
-      for (let step = null; step !== window.lastStep;) {
+      for (let step: unknown = null; step !== window.lastStep;) {
         await (step = window.lastStep);
-        await scheduler.postTask(() => undefined, { priority: 'background' });
+        await window.scheduler.postTask(() => undefined, { priority: 'background' });
       }
     })
     // It has reloaded itself meanwhile.
@@ -25,13 +35,13 @@ export async function keepHumanPace(context: BrowserContext): Promise<void> {
   await context.addInitScript(followHistorySteps);
   context.on('page', (page) => {
     for (const way of ['goto', 'reload', 'goBack'] as const) {
-      const leave = page[way].bind(page);
-      page[way] = (...args) => comeToRest(page).then(() => leave(...args));
+      const leave = page[way].bind(page) as (...args: unknown[]) => ReturnType<Page[typeof way]>;
+      page[way] = (...args: unknown[]) => comeToRest(page).then(() => leave(...args));
     }
     const resize = page.setViewportSize.bind(page);
     page.setViewportSize = async (size) => {
       await resize(size);
-      await page.evaluate(() => new Promise(requestAnimationFrame));
+      await page.evaluate(() => new Promise(window.requestAnimationFrame));
       await comeToRest(page);
     };
   });
