@@ -145,7 +145,7 @@ function Change({ order, onRestart }: { order: Order; onRestart: () => void }): 
       ) : (
         isChanged && <Notice text={say.needs[needs]} />
       )}
-      <UnsavedGuard when={isChanged} />
+      <UnsavedGuard when={isChanged && !isDone} />
     </Screen>
   );
 }
