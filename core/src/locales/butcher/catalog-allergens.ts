@@ -5,7 +5,7 @@ export const allergenGridText = defineText({
     title: 'Allergènes',
     howTo: 'Touchez les produits qui en contiennent, puis indiquez « aucun » pour le reste de la famille.',
     hideStated: 'Seulement ceux à préciser',
-    wholeFamily: (family: string) => `${family} : tous`,
+    wholeFamily: (family: string) => `${family} : tous`,
     atOnce: (count: number) => `Cochez ici pour les ${count} à la fois`,
     noneForAll: 'Aucun pour tous',
     noneForRest: (count: number) =>

@@ -40,7 +40,7 @@ export const catalogEditorText = defineText({
     familyHint: 'Par exemple Bœuf, Volaille, Traiteur…',
     usualQuantity: 'Portion habituelle (facultatif)',
     usualGramsHint:
-      'Le poids proposé d’abord au client, par pas de 50 g. À défaut : votre minimum, sinon 500\u00a0g, ou moins si le produit est cher.',
+      'Le poids proposé d’abord au client, par pas de 50 g. À défaut : votre minimum, sinon 500\u00a0g, ou moins si le produit est cher.',
     usualPiecesHint: 'Le nombre de pièces proposé d’abord au client.',
     alcohol: 'Boisson alcoolisée',
     alcoholDetail: 'Vente réservée aux 18 ans et plus.',

@@ -65,8 +65,8 @@ export const priceListText = defineText({
       unread_cell: 'Importer sans les cases illisibles ?',
     },
     lists: {
-      which: 'Met-il à jour un tarif déjà importé ?',
-      same: (fileName: string) => `Oui, « ${fileName} »`,
+      which: 'Met-il à jour un tarif déjà importé ?',
+      same: (fileName: string) => `Oui, « ${fileName} »`,
       other: 'Non, c’est un autre tarif',
       family: 'Famille à leur donner (facultatif)',
       familyHint: 'Par exemple Veau, pour distinguer l’épaule de veau de celle de porc.',
