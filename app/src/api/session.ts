@@ -1,4 +1,5 @@
 import { Account, SESSION_LIFETIME_MS, type SignedIn } from '@butcher/core/contract/sign-in';
+import { isSameValue } from '@butcher/core/rules/edits';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
 import * as v from 'valibot';
@@ -53,17 +54,17 @@ useSession.subscribe(({ account }) =>
 );
 
 /** This tab still holds in memory what the other has wiped. */
-async function followWipe(accountId: string): Promise<void> {
-  // It may have stored the account again before it heard, and must not while the page reloads.
-  if (ownerOf(await storedSession()) === accountId) await wipePersonalState();
+async function followWipe(): Promise<void> {
+  // It may have stored its session again before it heard. Any other is that of a sign-in since.
+  if (isSameValue(await storedSession(), useSession.getState())) await wipePersonalState();
+  // Or it would store it once more while the page reloads.
   await useSession.reread();
   await dropAnswers();
   await reloadAppAsync();
 }
 
 onStoredElsewhere(KEY, (isRemoved) => {
-  const accountId = ownerOf(useSession.getState());
-  if (isRemoved && accountId) void followWipe(accountId);
+  if (isRemoved && ownerOf(useSession.getState())) void followWipe();
 });
 
 /** Null for a visitor. It is known offline too, until the session expires. */
