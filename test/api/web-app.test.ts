@@ -50,7 +50,7 @@ test.each(['/', '/basket', '/service-worker.js'])('%s is checked again at each u
   expect(again.statusCode).toBe(304);
 });
 
-test.each(['/', '/shops/', '/basket?from=flyer.pdf', '/counter/orders/1'])(
+test.each(['/', '/shops/', '/basket?from=flyer.pdf', '/counter/orders/1', '/orders/1%00'])(
   '%s gives the page',
   async (url) => {
     expect(await get(url)).toMatchObject({ statusCode: 200, body: FILES['/index.html'] });

@@ -21,6 +21,8 @@ test('a QR address opens its shop, signed in or not, unless it is unknown or sus
   const suspended = await openShop(world, { name: 'Chez Augustin', status: 'suspended' });
   const page = await open(null, '/s/no-such-shop');
   await expectText(page, 'This shop is not available');
+  await page.goto(`/s/${'a'.repeat(201)}`);
+  await expect(heading(page, 'Page not found')).toBeVisible();
   await page.goto(`/s/${suspended.qrSlug}`);
   await expectText(page, 'This shop is not available');
   await tap(page, 'See the shops');

@@ -64,10 +64,13 @@ function Admitted({ name, children }: { name: ScreenName; children: ReactNode })
   );
 }
 
+const SLUG = /^[\w-]{1,200}$/;
+
+const isMalformed = (name: string, value: string): boolean =>
+  name === 'qrSlug' ? !SLUG.test(value) : name.endsWith('Id') && !UUID_REGEX.test(value);
+
 const namesMalformedId = (params: object = {}): boolean =>
-  Object.entries(params).some(
-    ([name, id]) => name.endsWith('Id') && id !== undefined && !UUID_REGEX.test(String(id)),
-  );
+  Object.entries(params).some(([name, value]) => value !== undefined && isMalformed(name, String(value)));
 
 export function GuardedScreen({ route }: { route: { name: string; params?: object } }): ReactNode {
   const name = route.name as ScreenName;

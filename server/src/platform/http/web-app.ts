@@ -12,6 +12,11 @@ const NOT_A_SCREEN = /^\/(api|photos)\/|^[^?]*\.\w/;
 /** Serves the exported browser app, and its page at every address that the app itself routes. */
 export async function serveWebApp(http: FastifyInstance, webDir: string | null): Promise<void> {
   if (webDir) {
+    // No file has a NUL in its name, and looking for one would be an error.
+    http.addHook('onRequest', (request, reply, done) => {
+      if (request.url.includes('%00') && request.routeOptions.url === '/*') reply.callNotFound();
+      else done();
+    });
     await http.register(staticFiles, {
       root: webDir,
       preCompressed: true,
