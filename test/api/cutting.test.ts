@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describeSizesLeft, describeTotal } from '@butcher/core/locales/butcher/portions';
 import { byFamily, cutsOf, termsOf } from '@butcher/core/rules/cutting';
 import { expect } from 'vitest';
@@ -21,13 +22,14 @@ async function readCuts(shop) {
   return cutsOf(orders, boxedProducts);
 }
 
-const tick = (shop, { id, lines }, index, { part = 0, isCut = true } = {}) =>
+const tick = (shop, { id, lines }, index, { part = 0, isCut = true, ...fields } = {}) =>
   shop.owner.call('tick_portion', {
     orderId: id,
     lineId: lines[index].id,
     part,
     terms: termsOf(lines[index], part),
     isCut,
+    ...fields,
   });
 
 const inWords = (product) => `${product.label}: ${describeTotal(product, 'en')}`.replace(/\s/g, ' ');
@@ -165,6 +167,25 @@ test('a tick outlasts a weighing and another line’s change, but not a change t
   await tick(shop, order, 2);
   expect(await statuses()).toEqual(['cut', 'cut', 'to_cut', 'to_cut_again', 'to_cut']);
 });
+
+test.for([
+  [['slip'], 'to_cut'],
+  [['slip', 'slip'], 'to_cut'],
+  [['colleague', 'slip'], 'cut'],
+  [['slip', 'colleague', 'slip'], 'cut'],
+] as const)(
+  'after the ticks %j, taking back the slip leaves a portion %s',
+  async ([ticks, left], { shop }) => {
+    const order = await takeOrder(shop, { lines: [fromCatalog(grams(shop.beef, 500))] });
+    const status = async () => (await readCuts(shop))[0]!.portions[0]!.status;
+    const ids = { slip: randomUUID(), colleague: randomUUID() };
+    for (const each of ticks) await tick(shop, order, 0, { tickId: ids[each] });
+    await tick(shop, order, 0, { isCut: false, tickId: ids.slip });
+    expect(await status()).toBe(left);
+    await tick(shop, order, 0, { isCut: false });
+    expect(await status()).toBe('to_cut');
+  },
+);
 
 test('totals by product cover both ends of a range of dates, given in either order', async ({ shop }) => {
   for (const date of ['2027-01-18', '2027-12-22', '2027-12-23', '2027-12-25'])

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { plugInCamera } from '../support/camera.ts';
+import { storedOn } from '../support/device.ts';
 import { expectText, row, sheet, tap } from '../support/gestures.ts';
 import { inspect, TABLET, test } from '../support/journey.ts';
 import { fromCatalog, kept, takeOrder, telephoneOrder } from '../support/order-book.ts';
@@ -67,11 +68,14 @@ test('order book: two people cut from one list, through a change and a cut netwo
   await portion(phone, /^800\sg.*No.\s2/).click();
   await expect(portion(phone, /^800\sg.*No.\s2.*Not saved/)).not.toBeChecked();
   await expect(portion(tablet, /^1.5\skg/)).not.toBeChecked();
+  await portion(tablet, /^800\sg.*No.\s2/).click();
+  await expect(portion(tablet, /^800\sg.*No.\s2/)).toBeChecked();
+  await expect.poll(() => storedOn(tablet)).not.toContain('outbox-ticks');
   await phone.unrouteAll();
   await expect(portion(phone, /Not saved/)).toHaveCount(0);
   await expect(portion(tablet, /^1.5\skg/)).toBeChecked();
   await tablet.reload();
-  await expectText(tablet, /2 of 7\sportions done/);
+  await expectText(tablet, /3 of 7\sportions done/);
   await expect(portion(tablet, /Bien ficelé/)).toBeChecked();
 });
 

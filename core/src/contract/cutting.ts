@@ -9,7 +9,13 @@ const AboutPortion = v.object({ lineId: Id, part: integer(0, 1000) });
 
 const Terms = v.pipe(v.string(), v.maxLength(4000));
 
-export const Tick = v.object({ orderId: Id, ...AboutPortion.entries, terms: Terms, isCut: v.boolean() });
+export const Tick = v.object({
+  orderId: Id,
+  ...AboutPortion.entries,
+  terms: Terms,
+  isCut: v.boolean(),
+  tickId: v.optional(Id),
+});
 export type Tick = v.InferOutput<typeof Tick>;
 
 const OrderToCut = v.object({
@@ -57,7 +63,7 @@ export const cuttingOperations = {
   },
   tick_portion: {
     summary:
-      'Say that a portion is cut to these terms, or that it is not. They are the JSON of its label, quantity, choices and note, in an array. If the portion has changed since, the tick is kept as outdated.',
+      'Say that a portion is cut to these terms, or that it is not. They are the JSON of its label, quantity, choices and note, in an array. If the portion has changed since, the tick is kept as outdated. An untick that names a tick’s id takes back that one, and leaves a colleague’s.',
     access: 'account',
     input: Tick,
     output: Nothing,

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import type { OrderToCut } from '@butcher/core/contract/cutting';
 import type { OrderLine } from '@butcher/core/contract/order-lines';
 import { currentTermsOf } from '@butcher/core/rules/cutting';
-import { expressionBuilder } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { WHOLE_LINES } from '../orders/model/store.ts';
 import { ordersOfOwnShops } from '../platform/db/access.ts';
@@ -32,13 +32,21 @@ export const ticksOf = (order: {
     isOutdated: terms !== digestOf(currentTermsOf(order.lines, { lineId, part })),
   }));
 
+/** Once two people have ticked the same terms, neither takes the tick back by its id. */
+const ID_IF_ALONE = sql<string | null>`case
+  when cut_portions.terms <> excluded.terms or cut_portions.tick_id = excluded.tick_id then excluded.tick_id
+end`;
+
 /** It takes no lock: a tick that crosses a change is outdated from the start. */
-export const tickPortion: Handler<'tick_portion'> = ({ terms: seen, isCut, ...portion }, { db, caller }) =>
+export const tickPortion: Handler<'tick_portion'> = (
+  { terms: seen, isCut, tickId, ...portion },
+  { db, caller },
+) =>
   db.asUser(caller).transaction(async (tx) => {
     const order = firstOrRefuse(
       await tx.run(ordersOfOwnShops.select(['shopId', WHOLE_LINES]).where('id', '=', portion.orderId)),
     );
-    const tick = { ...portion, terms: digestOf(seen) };
+    const tick = { ...portion, terms: digestOf(seen), ...(tickId && { tickId }) };
     if (!isCut) {
       void tx.run(query.deleteFrom('cutPortions').where((eb) => eb.and(tick)));
       return {};
@@ -51,7 +59,9 @@ export const tickPortion: Handler<'tick_portion'> = ({ terms: seen, isCut, ...po
         .values({ ...tick, shopId: order.shopId })
         .onConflict((conflict) =>
           isCurrent
-            ? conflict.columns(['orderId', 'lineId', 'part']).doUpdateSet({ terms: tick.terms })
+            ? conflict
+                .columns(['orderId', 'lineId', 'part'])
+                .doUpdateSet({ terms: tick.terms, tickId: ID_IF_ALONE })
             : conflict.doNothing(),
         ),
     );

@@ -44,7 +44,10 @@ export function PortionRow({ portion, unsent }: PortionRowProps): ReactNode {
 
   async function toggle(): Promise<void> {
     if (unsent?.refusal) await dequeue(unsent.id);
-    await enqueue({ id: randomUUID(), tick: tickOf(portion) });
+    const id = randomUUID();
+    // Taking back an unsent tick must leave that of a colleague, whom this device cannot see.
+    const tickId = isCut ? unsent?.tick.tickId : id;
+    await enqueue({ id, tick: { ...tickOf(portion), tickId } });
   }
 
   return (
