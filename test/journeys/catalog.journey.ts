@@ -170,10 +170,17 @@ test('shop day: 200 products in 14 families get their allergens, their order and
     await checkbox(row(page, 'Morceau 112'), 'Gluten').click();
     const milkForAll = checkbox(row(page, /^Abats\s: tous/), 'Lait');
     await milkForAll.click();
-    await expect(button(page, 'Enregistrer (15)')).toBeVisible();
+    await expect(button(page, 'Enregistrer (1)')).toBeVisible();
+    await expectText(page, '199 à préciser');
     await inspect(page, 'allergen-grid');
+    await tap(row(page, 'Abats'), 'Rien d’autre pour les 14 restants');
+    await expect(button(page, 'Enregistrer (15)')).toBeVisible();
     await milkForAll.click();
     await tap(row(page, 'Abats'), 'Aucun pour les 14 restants');
+    // A slip that is taken back leaves them their "none".
+    await milkForAll.check();
+    await milkForAll.uncheck();
+    await button(row(page, 'Abats'), /^Retirer/).scrollIntoViewIfNeeded();
     await tap(row(page, 'Agneau'), 'Aucun pour tous');
     await tap(row(page, 'Agneau'), /^Retirer/);
     await expect(button(page, 'Enregistrer (15)')).toBeVisible();

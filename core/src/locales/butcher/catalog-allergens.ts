@@ -10,6 +10,9 @@ export const allergenGridText = defineText({
     noneForAll: 'Aucun pour tous',
     noneForRest: (count: number) =>
       count === 1 ? 'Aucun pour celui qui reste' : `Aucun pour les ${count} restants`,
+    toConfirm: 'À confirmer plus bas',
+    nothingElse: (count: number) =>
+      count === 1 ? 'Rien d’autre pour celui qui reste' : `Rien d’autre pour les ${count} restants`,
     undoNone: 'Retirer « aucun »',
     left: (count: number) => (count === 0 ? 'Rien à préciser' : `${count} à préciser`),
     save: (count: number) => (count === 0 ? 'Enregistrer' : `Enregistrer (${count})`),
@@ -23,6 +26,8 @@ export const allergenGridText = defineText({
     atOnce: (count) => `Tick here for all ${count} at once`,
     noneForAll: 'None for all',
     noneForRest: (count) => (count === 1 ? 'None for the one left' : `None for the ${count} left`),
+    toConfirm: 'To confirm below',
+    nothingElse: (count) => `Nothing else for the ${count === 1 ? 'one' : count} left`,
     undoNone: 'Take back “none”',
     left: (count) => (count === 0 ? 'Nothing left to state' : `${count} left to state`),
     save: (count) => (count === 0 ? 'Save' : `Save (${count})`),

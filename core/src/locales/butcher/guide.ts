@@ -139,7 +139,7 @@ export const guideText = defineText({
           },
           {
             name: 'Familles et allergènes',
-            text: 'Une famille (Bœuf, Traiteur) fait un titre sur votre page ; **Outils › Familles** (les trois points, sur un téléphone) les ordonne, les renomme et les réunit. Dans **Outils › Allergènes**, cochez les produits qui en contiennent, ou toute une famille sur sa première ligne, puis déclarez d’un geste que le reste de la famille n’en a pas.',
+            text: 'Une famille (Bœuf, Traiteur) fait un titre sur votre page ; **Outils › Familles** (les trois points, sur un téléphone) les ordonne, les renomme et les réunit. Dans **Outils › Allergènes**, cochez les produits qui en contiennent, ou toute une famille sur sa première ligne, puis déclarez d’un geste que le reste de la famille n’en a pas d’autre.',
           },
           {
             name: 'Les réglages d’un produit',
@@ -315,7 +315,7 @@ export const guideText = defineText({
           },
           {
             name: 'Families and allergens',
-            text: 'A family (Beef, Deli) is a heading on your page; **Tools › Families** (the three dots, on a phone) orders, renames and merges them. Under **Tools › Allergens**, tick the products that contain some, or a whole family on its first row, then declare none for the rest of the family in one tap.',
+            text: 'A family (Beef, Deli) is a heading on your page; **Tools › Families** (the three dots, on a phone) orders, renames and merges them. Under **Tools › Allergens**, tick the products that contain some, or a whole family on its first row, then declare in one tap that the rest of the family has no other.',
           },
           {
             name: 'A product’s settings',

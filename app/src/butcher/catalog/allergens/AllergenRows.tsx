@@ -1,3 +1,4 @@
+import { allergenGridText } from '@butcher/core/locales/butcher/catalog-allergens';
 import { catalogText } from '@butcher/core/locales/common/catalog';
 import { capitalize } from '@butcher/core/locales/formats';
 import { toggleAllergen, type Statement } from '@butcher/core/rules/allergens';
@@ -72,23 +73,25 @@ interface RowProps {
   /** Stands where a product would be called "not stated". */
   hint?: string;
   statement: Statement;
+  isPartial?: boolean;
   onState: (statement: Statement) => void;
 }
 
 /** On a tablet: a tick for "none", and one for each of the fourteen. */
-function GridRow({ name, hint, statement, onState }: RowProps): ReactNode {
+function GridRow({ name, hint, statement, isPartial, onState }: RowProps): ReactNode {
   const styles = useStyles();
   const titleOf = useColumnTitle();
   const { allergensNotStated } = useText(catalogText);
+  const { toConfirm } = useText(allergenGridText);
   const isNone = statement?.length === 0;
   const toggleNone = isNone ? null : [];
   return (
     <Row gap="none" role="group" aria-label={name} style={styles.row}>
       <View style={styles.name}>
         <Text variant="label">{name}</Text>
-        {!statement && (
+        {(!statement || isPartial) && (
           <Text variant="detail" color={hint ? 'muted' : 'warn'}>
-            {hint ?? capitalize(allergensNotStated)}
+            {hint ?? (isPartial ? toConfirm : capitalize(allergensNotStated))}
           </Text>
         )}
       </View>
@@ -114,9 +117,10 @@ function GridRow({ name, hint, statement, onState }: RowProps): ReactNode {
 }
 
 /** On a phone, where fifteen columns do not fit: what is stated, which unfolds into the ticks. */
-function FoldedRow({ name, hint, statement, onState }: RowProps): ReactNode {
+function FoldedRow({ name, hint, statement, isPartial, onState }: RowProps): ReactNode {
   const styles = useStyles();
   const say = useText(catalogText);
+  const { toConfirm } = useText(allergenGridText);
   const [isOpen, setOpen] = useState(false);
   const listed =
     statement?.map((allergen) => say.allergens[allergen]).join(', ') ?? hint ?? say.allergensNotStated;
@@ -126,8 +130,9 @@ function FoldedRow({ name, hint, statement, onState }: RowProps): ReactNode {
         summary={
           <>
             <Text variant="strong">{name}</Text>
-            <Text variant="detail" color={(statement ?? hint) ? 'muted' : 'warn'}>
+            <Text variant="detail" color={(statement ?? hint) && !isPartial ? 'muted' : 'warn'}>
               {capitalize(listed || say.noAllergens)}
+              {isPartial && ` · ${toConfirm}`}
             </Text>
           </>
         }

@@ -29,13 +29,22 @@ const styles = StyleSheet.create({ list: { maxWidth: '100%', paddingTop: 0 } });
 const ProductRow = memo(function ProductRow({
   entry,
   statement,
+  isPartial,
   onState,
 }: {
   entry: CatalogEntry;
   statement: Statement;
+  isPartial: boolean;
   onState: StateAllergens;
 }): ReactNode {
-  return <AllergenRow name={entry.name} statement={statement} onState={(next) => onState([entry], next)} />;
+  return (
+    <AllergenRow
+      name={entry.name}
+      statement={statement}
+      isPartial={isPartial}
+      onState={(next) => onState([entry], next)}
+    />
+  );
 });
 
 const FAMILY_PARTS = { title: FamilyTitle, ticks: FamilyTicks, rest: NoneForTheRest };
@@ -57,7 +66,7 @@ function AllergenGrid({ families, products, boxes }: Catalog): ReactNode {
   const { shopId } = useWorkplace();
   const entries = useMemo(() => [...boxes, ...products], [boxes, products]);
   const statements = useStatements(entries);
-  const { shownFor, unsaved } = statements;
+  const { shownFor, isPartial, isLeft, unsaved } = statements;
   const [hidesStated, setHidesStated] = useState(false);
   // By what is stored, so that a row does not vanish at its first tick.
   const rows = useMemo(
@@ -79,7 +88,7 @@ function AllergenGrid({ families, products, boxes }: Catalog): ReactNode {
       showToast(say.saved);
     },
   });
-  const left = entries.filter((entry) => !shownFor(entry)).length;
+  const left = entries.filter(isLeft).length;
   const filter = <Toggle label={say.hideStated} value={hidesStated} onChange={setHidesStated} />;
   // The list's header is the first of its children.
   const titles = rows.flatMap((line, index) => ('part' in line && line.part === 'title' ? index + 1 : []));
@@ -128,7 +137,14 @@ function AllergenGrid({ families, products, boxes }: Catalog): ReactNode {
         }
         renderItem={({ item }) => {
           if (!('part' in item))
-            return <ProductRow entry={item} statement={shownFor(item)} onState={statements.state} />;
+            return (
+              <ProductRow
+                entry={item}
+                statement={shownFor(item)}
+                isPartial={isPartial(item)}
+                onState={statements.state}
+              />
+            );
           const Part = FAMILY_PARTS[item.part];
           return <Part family={item.family} statements={statements} />;
         }}
@@ -140,7 +156,7 @@ function AllergenGrid({ families, products, boxes }: Catalog): ReactNode {
           )
         }
       />
-      <UnsavedGuard when={unsaved.length > 0} />
+      <UnsavedGuard when={unsaved.length > 0 || entries.some(isPartial)} />
     </Screen>
   );
 }

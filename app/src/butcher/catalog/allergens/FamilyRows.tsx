@@ -49,20 +49,24 @@ export function FamilyTicks({ family, statements }: FamilyProps): ReactNode {
   );
 }
 
-/** It comes once the family has been read, and touches only what states nothing, so it never wipes a tick. */
-export function NoneForTheRest({ family, statements: { shownFor, state } }: FamilyProps): ReactNode {
+/** It comes once the family has been read, and settles what is left as it is shown, so it never wipes a tick. */
+export function NoneForTheRest({ family, statements }: FamilyProps): ReactNode {
+  const { shownFor, isPartial, isLeft, state } = statements;
   const say = useText(allergenGridText);
   const styles = useStyles();
-  const left = family.entries.filter((entry) => !shownFor(entry));
+  const left = family.entries.filter(isLeft);
+  const none = left.length === family.entries.length ? say.noneForAll : say.noneForRest(left.length);
   const newlyNone = family.entries.filter((entry) => !entry.allergens && shownFor(entry)?.length === 0);
   return (
     <Row wrap role="group" aria-label={family.title} style={styles.rest}>
       {left.length > 0 && (
         <Button
-          label={left.length === family.entries.length ? say.noneForAll : say.noneForRest(left.length)}
+          label={left.some(isPartial) ? say.nothingElse(left.length) : none}
           look="outline"
           glyph={CheckCheck}
-          onPress={() => state(left, [])}
+          onPress={() => {
+            for (const entry of left) state([entry], shownFor(entry) ?? []);
+          }}
         />
       )}
       {left.length === 0 && newlyNone.length > 0 && (
