@@ -82,6 +82,36 @@ lists('a heading ends the one before', {
     Œuf d’oie;2,10 → 210/pc Œufs frais`,
 });
 
+lists('a title that comes again on each page is no heading', {
+  'among families': `
+    BOUCHERIE MARTIN
+    Tarif de janvier
+    Produit;Prix/kg
+    VEAU
+    Épaule;22,90 → 2290/kg VEAU
+    BOUCHERIE MARTIN
+    Tarif de janvier
+    Produit;Prix/kg
+    Jarret;19,50 → 1950/kg VEAU`,
+  'in a list without any': `
+    Boucherie Martin
+    Produit;Prix/kg
+    Épaule;22,90 → 2290/kg
+    Boucherie Martin
+    Produit;Prix/kg
+    Jarret;19,50 → 1950/kg`,
+  'unlike the first family': `
+    Boucherie Martin
+    VEAU
+    Épaule;22,90;kg → 2290/kg VEAU
+    PORC
+    Échine;12,90;kg → 1290/kg PORC
+    Boucherie Martin
+    Travers;11,90;kg → 1190/kg PORC
+    VEAU
+    Jarret;19,50;kg → 1950/kg VEAU`,
+});
+
 lists('a row that is off sale stays so', {
   'by a status': `
     Produit;État;Prix/kg

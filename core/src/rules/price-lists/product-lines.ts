@@ -110,10 +110,15 @@ function likeProducts(lines: SortedLine[], columns: Columns): SortedLine[] {
   return headings.filter((heading) => cellAt(heading.line.cells, columns.name) && !style?.(heading));
 }
 
-/** What is over the first rows is the list's title, unless the same shape comes again as a heading. */
-function firstPlace({ preamble, titles }: PriceTable, kinds: Kind[], columns: Columns): Place {
-  const next = kinds.findIndex(isHeading);
-  if (next <= 0 || !kinds.includes('product', next)) return { headings: [], family: '', titles };
+const repeats = (preamble: FileLine[], { kind, line, label }: SortedLine): boolean =>
+  kind === 'alone' && withoutUnits(label) === label && preamble.map(textOf).includes(textOf(line));
+
+/** What is over the first rows is the list's title, unless other words come in the same shape, as a heading. */
+function firstPlace({ preamble, titles }: PriceTable, lines: SortedLine[], columns: Columns): Place {
+  const kinds = lines.map(({ kind }) => kind);
+  const next = lines.findIndex((each) => isHeading(each.kind) && each.label && !repeats(preamble, each));
+  if (next <= kinds.indexOf('product') || !kinds.includes('product', next))
+    return { headings: [], family: '', titles };
   const isAbove = titles.length === 0 || kinds[kinds.indexOf('header') - 1] === 'alone';
   const headings = isAbove ? preamble.slice(-1).map(textOf) : [labelOfHeader(titles, columns)];
   return { headings, family: familyIn(headings.join()), titles };
@@ -155,11 +160,14 @@ export function sortLines(
   for (const last of footer)
     last.kind = last.kind === 'alone' && isPlainName(last.label) ? 'product' : 'noise';
 
+  let place = firstPlace(table, lines, columns);
+  const title = table.preamble.filter((line) => !place.headings.includes(textOf(line)));
+  for (const each of lines) if (repeats(title, each)) each.kind = 'noise';
+
   const doubtful = new Set(likeProducts(lines, columns).filter(({ line }) => !isAmong(headings, line)));
   const products: ProductLine[] = [];
   const others: OtherLine[] = lines.flatMap(({ line, kind }) => (kind === 'noise' ? line : []));
   const above: SortedLine[] = [];
-  let place = firstPlace(table, kinds, columns);
   for (const each of lines) {
     if (isHeading(each.kind)) above.push(each);
     if (each.kind !== 'product') continue;
