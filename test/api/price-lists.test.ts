@@ -73,7 +73,7 @@ test('an import is all or nothing', async ({ shop }) => {
   const before = await productsAt(shop);
   expect(await codeOf(save(shop, [byKilo('Bavette'), byKilo('Onglet', 0)]))).toBe('invalid_input');
   expect(await codeOf(save(shop, [byKilo('Bavette'), byKilo('BAVETTE')]))).toBe('invalid_input');
-  expect(await codeOf(save(shop, Array(2001).fill(null)))).toBe('invalid_input');
+  expect(await codeOf(save(shop, Array(2101).fill(null)))).toBe('invalid_input');
   expect(await codeOf(save(shop, [byKilo('Bavette'), ...many(1996)]))).toBe('limit_reached');
   expect(await productsAt(shop)).toEqual(before);
   expect(await save(shop, many(1995))).toEqual({ created: 1995, updated: 0 });

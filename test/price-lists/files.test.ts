@@ -43,14 +43,14 @@ test.each([
   ['other_format', zipSync({ 'content.xml': strToU8('<office:document-content/>') })],
   ['damaged', tillExport.subarray(0, 2000)],
   ['stray_quote', 'Nom;Prix\n"Merguez;14,90\nOnglet;30'],
-  ['too_many_rows', listOfLength(2001)],
+  ['too_many_rows', listOfLength(2101)],
   ['too_many_columns', 'x;'.repeat(101)],
 ])('a file is refused as %s', async (cause, file) => {
   expect(await readPriceFile(Buffer.from(file))).toMatchObject({ refusal: { cause } });
 });
 
-test('2,000 rows under a header are read', async () => {
-  expect((await readPriceFile(Buffer.from(listOfLength(2000)))).tables[0].lines).toHaveLength(2000);
+test('the rows of 2,000 products and 100 boxes are read', async () => {
+  expect((await readPriceFile(Buffer.from(listOfLength(2100)))).tables[0].lines).toHaveLength(2100);
 });
 
 test('a formula that ends in an error spoils its own cell only', async () => {

@@ -18,7 +18,8 @@ export const CATALOG_LIMITS = {
 } as const;
 
 export const PRICE_LIST_LIMITS = {
-  rows: 2000,
+  /** The export of a full catalog. */
+  rows: CATALOG_LIMITS.products + CATALOG_LIMITS.boxes,
   columns: 100,
   sheets: 50,
   bytes: 5 * MEGABYTE,
