@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { toRemember, withRowAnswers } from '@butcher/core/rules/price-lists/answers';
 import { readSheets } from '@butcher/core/rules/price-lists/listed-rows';
-import { inList, listOfFile, lacksFamilies, newList } from '@butcher/core/rules/price-lists/lists';
+import { inList, listOfFile, lacksFamilies } from '@butcher/core/rules/price-lists/lists';
 import { productsOf } from '@butcher/core/rules/price-lists/outcomes';
 import { previewOf } from '@butcher/core/rules/price-lists/preview';
 import { expect } from 'vitest';
@@ -10,12 +11,14 @@ import { tablesOf } from '../support/price-lists.ts';
 const catalogOf = (shop) => shop.owner.call('get_catalog', { shopId: shop.id });
 const named = async (shop, wanted) => (await catalogOf(shop)).products.filter(({ name }) => name === wanted);
 
+const newList = (fileName) => ({ key: randomUUID(), fileName, family: null });
+
 /** Opens a file as the screen does. `choose` says which list it is, and `answers` go by a row's name. */
 async function open(shop, fileName, lines, { choose, answers: byName = {} } = {}) {
   const { answers: remembered } = await shop.owner.call('begin_import', { shopId: shop.id });
   const read = readSheets(await tablesOf(['Nom;Prix;Unité;Famille', ...lines].join('\n')), remembered);
   const list = lacksFamilies(read)
-    ? (choose?.(remembered.lists) ?? listOfFile(fileName, read, remembered) ?? null)
+    ? (choose?.(remembered.lists) ?? listOfFile(newList(fileName), read, remembered) ?? null)
     : undefined;
   const sheets = list ? inList(read, list) : read;
   const given = sheets[0].rows.flatMap(({ key, name }) => (byName[name] ? { key, ...byName[name] } : []));
@@ -73,6 +76,38 @@ test('a product that was given another row’s name follows that row', async ({ 
   expect(await named(shop, 'Hampe')).toMatchObject([{ pricePerKgCents: 2500 }]);
 });
 
+test.for([true, false])(
+  'a product renamed as another dish is asked about once (the same: %s)',
+  async (isSame, { shop }) => {
+    await importing(shop, 'a.csv', ['Blanquette;22;kg;Traiteur']);
+    await rename(shop, 'Blanquette', 'Bourguignon');
+    const [{ id }] = await named(shop, 'Bourguignon');
+    const lines = ['Blanquette;24;kg;Traiteur'];
+    expect((await open(shop, 'a.csv', lines)).rows).toMatchObject([
+      { questions: ['same_product'], namesakes: [{ id }] },
+    ]);
+
+    await importing(shop, 'a.csv', lines, { answers: { Blanquette: { productId: isSame ? id : null } } });
+    expect(await importing(shop, 'a.csv', lines)).toEqual({ created: 0, updated: 1 });
+    expect(await named(shop, 'Bourguignon')).toMatchObject([{ pricePerKgCents: isSame ? 2400 : 2200 }]);
+    expect(await named(shop, 'Blanquette')).toHaveLength(isSame ? 0 : 1);
+  },
+);
+
+test('a name that has passed to another product is asked about, where the row has no family', async ({
+  shop,
+}) => {
+  await importing(shop, 'a.csv', ['Onglet;30;kg']);
+  await rename(shop, 'Onglet', 'Onglet mariné');
+  await shop.owner.call('import_products', {
+    shopId: shop.id,
+    products: [{ name: 'Onglet', pricingMode: 'weight', priceCents: 2800 }],
+  });
+  expect((await open(shop, 'a.csv', ['Onglet;29;kg'])).rows).toMatchObject([
+    { questions: ['same_product'], namesakes: [{ name: 'Onglet' }, { name: 'Onglet mariné' }] },
+  ]);
+});
+
 const VEAL = ['Épaule;22,90;kg', 'Jarret;19,50;kg', 'Pied;3;pièce'];
 const PORK = ['Épaule;19,90;kg', 'Jarret;17,90;kg', 'Pied;2,50;pièce'];
 
@@ -80,13 +115,13 @@ test('the pork’s list takes neither the products nor the answers of the veal�
   await importing(shop, 'veau.csv', VEAL, { answers: { Pied: { isLeftOut: true } } });
   expect((await open(shop, 'porc.csv', PORK)).questions).toContain('same_list');
 
-  const another = (lists) => newList('porc.csv', lists);
+  const another = () => newList('porc.csv');
   expect(await open(shop, 'porc.csv', PORK, { choose: another })).toMatchObject({
     questions: ['same_product'],
     leftOut: [],
   });
   await importing(shop, 'porc.csv', PORK, {
-    choose: (lists) => ({ ...another(lists), family: 'Porc' }),
+    choose: () => ({ ...another(), family: 'Porc' }),
     answers: { Épaule: { productId: null }, Jarret: { productId: null } },
   });
 

@@ -1,7 +1,25 @@
 import { CATALOG_LIMITS, MEGABYTE, PRICE_LIST_LIMITS } from '../../rules/catalog-limits.ts';
+import type { ItemCounts } from '../../rules/price-lists/box-rows.ts';
 import { countEn, countFr, defineText } from '../text.ts';
 
 const { rows, bytes } = PRICE_LIST_LIMITS;
+
+const both = ({ products, boxes }: ItemCounts, ofProducts: string, and: string, ofBoxes: string): string =>
+  boxes === 0 ? ofProducts : products === 0 ? ofBoxes : `${ofProducts} ${and} ${ofBoxes}`;
+
+const itemsFr = (items: ItemCounts): string =>
+  both(items, countFr(items.products, 'produit'), 'et', countFr(items.boxes, 'colis', 'colis'));
+
+const agreed = (items: ItemCounts, participle: string): string =>
+  `${itemsFr(items)} ${participle}${items.products + items.boxes > 1 ? 's' : ''}`;
+
+const itemsEn = (items: ItemCounts, kind = ''): string =>
+  both(
+    items,
+    countEn(items.products, `${kind}product`),
+    'and',
+    countEn(items.boxes, `${kind}box`, `${kind}boxes`),
+  );
 
 export const priceListText = defineText({
   fr: {
@@ -73,7 +91,7 @@ export const priceListText = defineText({
     },
     hints: {
       same_product: (count: number) =>
-        `Votre catalogue a déjà le même nom pour ${countFr(count, 'produit')}.`,
+        `Votre catalogue a, ou a eu, le même nom pour ${countFr(count, 'produit')}.`,
       pricing_mode: (count: number) =>
         `Le fichier laisse un doute pour ${countFr(count, 'produit')}. Réglez d’abord les exceptions dans la liste, puis le reste ici.`,
       alcohol: (count: number) =>
@@ -123,6 +141,7 @@ export const priceListText = defineText({
     modes: { weight: 'Au kilo', unit: 'À la pièce' },
     doubt: (cell: string) => `Le fichier dit « ${cell} ».`,
     sameAs: (family: string | null) => (family ? `Oui, dans ${family}` : 'Oui, sans famille'),
+    renamedTo: (name: string) => `Oui, devenu « ${name} »`,
     otherProduct: 'Non, un nouveau',
     isAlcohol: 'Alcool',
     isNotAlcohol: 'Sans alcool',
@@ -130,13 +149,19 @@ export const priceListText = defineText({
     skipUnread: 'Importer sans cette information',
     round: 'Arrondir les prix au centime',
     groups: {
-      doubtful: (count: number) => countFr(count, 'produit à vérifier', 'produits à vérifier'),
-      settled: (count: number) => countFr(count, 'produit vérifié', 'produits vérifiés'),
+      doubtful: (items: ItemCounts) => `${itemsFr(items)} à vérifier`,
+      settled: (items: ItemCounts) => agreed(items, 'vérifié'),
       problems: (count: number) => countFr(count, 'ligne à corriger', 'lignes à corriger'),
-      changed: (count: number) => countFr(count, 'produit modifié', 'produits modifiés'),
-      created: (count: number) => countFr(count, 'nouveau produit', 'nouveaux produits'),
+      changed: (items: ItemCounts) => agreed(items, 'modifié'),
+      created: (items: ItemCounts) =>
+        both(
+          items,
+          countFr(items.products, 'nouveau produit', 'nouveaux produits'),
+          'et',
+          countFr(items.boxes, 'nouveau colis', 'nouveaux colis'),
+        ),
       leftOut: (count: number) => countFr(count, 'ligne écartée', 'lignes écartées'),
-      unchanged: (count: number) => countFr(count, 'produit inchangé', 'produits inchangés'),
+      unchanged: (items: ItemCounts) => agreed(items, 'inchangé'),
       skipped: (count: number) =>
         `${countFr(count, 'autre ligne', 'autres lignes')} (titres, totaux, répétitions)`,
     },
@@ -167,13 +192,13 @@ export const priceListText = defineText({
     takeBack: 'Importer cette ligne',
     answerFirst: 'Une question attend votre réponse.',
     nothingChanges: 'Ce fichier ne change rien à votre catalogue.',
-    save: (count: number) => `Importer ${countFr(count, 'produit')}`,
+    save: (items: ItemCounts) => `Importer ${itemsFr(items)}`,
     confirmTitle: 'Mettre ces prix en vente ?',
     untouched: 'Les photos, vos autres produits et ce que le fichier ne dit pas ne changent pas.',
     leftOut: (count: number) =>
       `${countFr(count, 'ligne à corriger ne sera pas importée', 'lignes à corriger ne seront pas importées')}.`,
-    imported: (count: number) => countFr(count, 'produit importé', 'produits importés'),
-    catalogFull: `Rien n’a été importé : un catalogue compte ${CATALOG_LIMITS.products} produits au plus.`,
+    imported: (items: ItemCounts) => agreed(items, 'importé'),
+    catalogFull: `Rien n’a été importé : un catalogue compte ${CATALOG_LIMITS.products} produits et ${CATALOG_LIMITS.boxes} colis au plus.`,
     export: 'Exporter les produits',
     exportHint: 'Un fichier pour Excel (CSV), à modifier puis à réimporter. Avec les colis, sans les photos.',
     notSaved: 'Le fichier n’a pas pu être enregistré.',
@@ -246,7 +271,8 @@ export const priceListText = defineText({
       familyHint: 'Veal, for example, to tell its shoulder from the pork’s.',
     },
     hints: {
-      same_product: (count) => `Your catalog already has the same name for ${countEn(count, 'product')}.`,
+      same_product: (count) =>
+        `Your catalog has, or once had, the same name for ${countEn(count, 'product')}.`,
       pricing_mode: (count) =>
         `The file leaves a doubt for ${countEn(count, 'product')}. Set the exceptions in the list first, then the rest here.`,
       alcohol: (count) =>
@@ -295,6 +321,7 @@ export const priceListText = defineText({
     modes: { weight: 'By the kilo', unit: 'By the piece' },
     doubt: (cell) => `The file says “${cell}”.`,
     sameAs: (family) => (family ? `Yes, in ${family}` : 'Yes, with no family'),
+    renamedTo: (name) => `Yes, now “${name}”`,
     otherProduct: 'No, a new one',
     isAlcohol: 'Alcohol',
     isNotAlcohol: 'Not alcohol',
@@ -302,13 +329,13 @@ export const priceListText = defineText({
     skipUnread: 'Import without it',
     round: 'Round prices to the cent',
     groups: {
-      doubtful: (count) => `${countEn(count, 'product')} to check`,
-      settled: (count) => countEn(count, 'checked product'),
+      doubtful: (items) => `${itemsEn(items)} to check`,
+      settled: (items) => itemsEn(items, 'checked '),
       problems: (count) => `${countEn(count, 'row')} to correct`,
-      changed: (count) => countEn(count, 'changed product'),
-      created: (count) => countEn(count, 'new product'),
+      changed: (items) => itemsEn(items, 'changed '),
+      created: (items) => itemsEn(items, 'new '),
       leftOut: (count) => `${countEn(count, 'row')} left out`,
-      unchanged: (count) => countEn(count, 'unchanged product'),
+      unchanged: (items) => itemsEn(items, 'unchanged '),
       skipped: (count) => `${countEn(count, 'other row')} (titles, totals, repeats)`,
     },
     products: (count) => countEn(count, 'product'),
@@ -338,12 +365,12 @@ export const priceListText = defineText({
     takeBack: 'Import this row',
     answerFirst: 'A question above needs your answer.',
     nothingChanges: 'This file changes nothing in your catalog.',
-    save: (count) => `Import ${countEn(count, 'product')}`,
+    save: (items) => `Import ${itemsEn(items)}`,
     confirmTitle: 'Put these prices on sale?',
     untouched: 'Photos, your other products and whatever the file does not give stay as they are.',
     leftOut: (count) => `${countEn(count, 'row')} with a problem will be left out.`,
-    imported: (count) => `${countEn(count, 'product')} imported`,
-    catalogFull: `Nothing was imported: a catalog holds at most ${CATALOG_LIMITS.products} products.`,
+    imported: (items) => `${itemsEn(items)} imported`,
+    catalogFull: `Nothing was imported: a catalog holds at most ${CATALOG_LIMITS.products} products and ${CATALOG_LIMITS.boxes} boxes.`,
     export: 'Export the products',
     exportHint: 'A file for Excel (CSV), to edit and import again. With the boxes, and without photos.',
     notSaved: 'The file could not be saved.',

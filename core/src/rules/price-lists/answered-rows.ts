@@ -35,6 +35,8 @@ export interface AnsweredRow {
   box?: BoxParts | null;
   /** What next month's row will find its product by. */
   listedAs?: string;
+  /** The product that it stood for last time, which may have become another. */
+  renamed?: Product;
 }
 
 export const problemIn = (reading: object): CellProblem | undefined =>
@@ -107,6 +109,11 @@ export function asBox(row: AnsweredRow, columns: Columns, boxes: readonly Box[])
   };
 }
 
+const keepsWords = (name: string, former: string): boolean =>
+  nameKey(former)
+    .split(' ')
+    .every((word) => nameKey(name).split(' ').includes(word));
+
 /** A row finds the product that it made last time, under the name and family that the butcher has given it since. */
 export function recognised(
   rows: AnsweredRow[],
@@ -116,16 +123,23 @@ export function recognised(
   const byId = new Map(products.map((product) => [product.id, product]));
   const byListing = new Map(listings.map(({ key, productId }) => [key, byId.get(productId)]));
   const [inFile, inCatalog] = [new Set(rows.map(productKey)), new Set(products.map(productKey))];
+  const listed = new Set(byListing.values());
+  const unlistedKeys = new Set(products.filter((product) => !listed.has(product)).map(productKey));
   return rows.map((unlisted) => {
     if (unlisted.listed.id) return unlisted;
     const row = { ...unlisted, listedAs: listingKey(list, unlisted) };
     const product = byListing.get(row.listedAs);
-    if (!product || ![undefined, product.id].some((id) => id === row.answer.productId)) return row;
+    const { productId } = row.answer;
+    if (!product || (productId && productId !== product.id)) return row;
     const { id, name, family } = product;
-    if (productKey(product) === productKey(row)) return { ...row, id };
+    if (productKey(product) === productKey(row)) return productId === null ? row : { ...row, id };
     // Its new name is another row's, or its old one another product's: today's names then decide.
     if (inFile.has(productKey(product)) || (row.family && inCatalog.has(productKey(row)))) return row;
-    return { ...row, id, name, family, details: { ...row.details, family } };
+    const isPlain =
+      productId === undefined && keepsWords(name, row.name) && !unlistedKeys.has(productKey(row));
+    return isPlain || productId
+      ? { ...row, id, name, family, details: { ...row.details, family } }
+      : { ...row, renamed: product };
   });
 }
 

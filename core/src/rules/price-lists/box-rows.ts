@@ -6,6 +6,16 @@ import { checked, tidyCell, type CellProblem } from './cells.ts';
 /** What a row can stand for. */
 export type ListedItem = Product & { box?: BoxParts };
 
+export interface ItemCounts {
+  products: number;
+  boxes: number;
+}
+
+export function countItems(rows: readonly { box?: unknown }[]): ItemCounts {
+  const products = rows.filter(({ box }) => box === undefined).length;
+  return { products, boxes: rows.length - products };
+}
+
 /** The details that are the same for every box. */
 export const DETAILS_OF_ANY_BOX = {
   section: 'gift',

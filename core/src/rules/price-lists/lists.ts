@@ -29,22 +29,17 @@ export const inList = (sheets: readonly ListedSheet[], list: KnownList): ListedS
     rows: sheet.rows.map((row) => (row.details.family ? row : rowInList(row, list))),
   }));
 
-export const newList = (fileName: string, lists: readonly KnownList[]): KnownList => ({
-  key: String(1 + Math.max(0, ...lists.map(({ key }) => Number(key)))),
-  fileName,
-  family: null,
-});
-
 const DATES = new RegExp(String.raw`\b(?:${MONTHS})\b|(?:\d\d? ?){0,2}20\d\d(?: ?\d\d?){0,2}`, 'g');
 const undated = (fileName: string): string => fold(fold(fileName).replace(DATES, ''));
 
 /** Undefined where the butcher must say: only a list's own file name, with no row that it lacked, leaves no doubt. */
 export function listOfFile(
-  fileName: string,
+  asNew: KnownList,
   sheets: readonly ListedSheet[],
   { lists, listings, rows }: Answers,
 ): KnownList | undefined {
-  if (lists.length === 0) return newList(fileName, lists);
+  if (lists.length === 0) return asNew;
+  const { fileName } = asNew;
   const [list, other] = lists.filter((known) => undated(known.fileName) === undated(fileName));
   if (!list || other) return undefined;
   const met = new Set([...listings, ...rows].map(({ key }) => key));

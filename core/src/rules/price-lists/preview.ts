@@ -51,7 +51,7 @@ export interface PreviewRow extends AnsweredRow {
   centsByMode: Record<Mode, number> | undefined;
   /** The words that put its price before VAT. */
   beforeVat: string | undefined;
-  /** The product that it updates, or else those of its name that it might be. */
+  /** The product that it updates, or else those that have or had its name. */
   existing: ListedItem | undefined;
   namesakes: Product[];
   questions: OpenQuestion[];
@@ -187,10 +187,11 @@ function againstItems(
       const conflict = conflicts.find((each) => each !== false);
       const problem =
         row.problem ?? (conflict && { column: 'name' as const, cell: row.name, problem: conflict });
-      const namesakes = existing
-        ? []
-        : sameName.filter((other) => other === found.get(row) || !listedKeys.has(productKey(other)));
-      return againstCatalog({ ...row, problem }, existing, namesakes);
+      const namesakes = new Set(
+        sameName.filter((other) => other === found.get(row) || !listedKeys.has(productKey(other))),
+      );
+      if (row.renamed && !matched.has(row.renamed)) namesakes.add(row.renamed);
+      return againstCatalog({ ...row, problem }, existing, existing ? [] : [...namesakes]);
     });
 }
 

@@ -1,6 +1,7 @@
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import { CATALOG_LIMITS } from '@butcher/core/rules/catalog-limits';
 import { toRemember } from '@butcher/core/rules/price-lists/answers';
+import { countItems } from '@butcher/core/rules/price-lists/box-rows';
 import { byEffect, productsOf } from '@butcher/core/rules/price-lists/outcomes';
 import { rowsWithAssumedVat } from '@butcher/core/rules/price-lists/preview';
 import type { ReactNode } from 'react';
@@ -23,9 +24,11 @@ export function ImportButton({
   const say = useText(priceListText);
   const { shopId } = useWorkplace();
   const { rows, problems, leftOut, questions } = preview;
-  const groups = { ...byEffect(rows), leftOut };
-  const effect = (['created', 'changed', 'unchanged', 'leftOut'] as const)
-    .flatMap((group) => (groups[group].length > 0 ? say.groups[group](groups[group].length) : []))
+  const groups = byEffect(rows);
+  const items = countItems(rows);
+  const effect = (['created', 'changed', 'unchanged'] as const)
+    .flatMap((group) => (groups[group].length > 0 ? say.groups[group](countItems(groups[group])) : []))
+    .concat(leftOut.length > 0 ? say.groups.leftOut(leftOut.length) : [])
     .join(', ');
   const unrated = rowsWithAssumedVat(preview).filter(({ details }) => !details.vatRate).length;
   const text = [
@@ -37,7 +40,7 @@ export function ImportButton({
     .join('\n\n');
   const changesNothing = rows.length > 0 && groups.unchanged.length === rows.length && !saving.isPending;
   const note = questions.length > 0 ? say.answerFirst : changesNothing && say.nothingChanges;
-  const isTooLong = rows.length > CATALOG_LIMITS.products;
+  const isTooLong = items.products > CATALOG_LIMITS.products || items.boxes > CATALOG_LIMITS.boxes;
   return (
     <>
       {note !== false && (
@@ -52,8 +55,8 @@ export function ImportButton({
       )}
       {rows.length > 0 && (
         <ConfirmButton
-          label={say.save(rows.length)}
-          question={{ title: say.confirmTitle, text, confirm: say.save(rows.length) }}
+          label={say.save(items)}
+          question={{ title: say.confirmTitle, text, confirm: say.save(items) }}
           disabled={questions.length > 0 || isTooLong}
           busy={saving.isPending}
           onPress={() =>

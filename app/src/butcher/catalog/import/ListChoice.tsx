@@ -2,7 +2,6 @@ import { Family } from '@butcher/core/contract/catalog-fields';
 import type { KnownList } from '@butcher/core/contract/price-lists';
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import { CATALOG_LIMITS } from '@butcher/core/rules/catalog-limits';
-import { newList } from '@butcher/core/rules/price-lists/lists';
 import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { useText } from '../../../device/language';
@@ -30,9 +29,9 @@ function ListFamily({ list, onChange }: { list: KnownList; onChange: Draft['choo
 }
 
 /** For a file whose rows lack a family: which of the earlier lists it is, and the family to give them. */
-export function ListChoice({ fileName, list, chooseList, answers: { lists } }: Draft): ReactNode {
+export function ListChoice({ newList, list, chooseList, answers: { lists } }: Draft): ReactNode {
   const { lists: say } = useText(priceListText);
-  const other = newList(fileName, lists);
+  const { fileName } = newList;
   return (
     <>
       {lists.length > 0 && (
@@ -44,11 +43,11 @@ export function ListChoice({ fileName, list, chooseList, answers: { lists } }: D
               label: say.same(known.fileName),
               detail: known.family ?? undefined,
             })),
-            { value: other.key, label: say.other },
+            { value: newList.key, label: say.other },
           ]}
           value={list?.key}
           onChange={(key) =>
-            chooseList({ ...([list, ...lists].find((each) => each?.key === key) ?? other), fileName })
+            chooseList({ ...([list, ...lists].find((each) => each?.key === key) ?? newList), fileName })
           }
         />
       )}

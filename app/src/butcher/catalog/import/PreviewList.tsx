@@ -1,4 +1,5 @@
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
+import { countItems } from '@butcher/core/rules/price-lists/box-rows';
 import { byEffect } from '@butcher/core/rules/price-lists/outcomes';
 import type { PreviewRow, SkippedLine } from '@butcher/core/rules/price-lists/preview';
 import { headingKey } from '@butcher/core/rules/price-lists/product-lines';
@@ -54,8 +55,9 @@ export function PreviewList({ draft, header }: { draft: Draft; header: ReactElem
   const isDoubtful = ({ questions, listed }: PreviewRow): boolean =>
     draft.pinned.includes(listed.key) || questions.length > 0;
   const { changed, created, unchanged } = byEffect(rows.filter((row) => !isDoubtful(row)));
-  const headed = (group: keyof typeof groups, entries: Entry[]): (string | Entry)[] =>
-    entries.length > 0 ? [groups[group](entries.length), ...entries] : [];
+  const doubtful = rows.filter(isDoubtful);
+  const headed = (title: string, entries: Entry[]): (string | Entry)[] =>
+    entries.length > 0 ? [title, ...entries] : [];
 
   return (
     <>
@@ -64,13 +66,13 @@ export function PreviewList({ draft, header }: { draft: Draft; header: ReactElem
         windowSize={7}
         ListHeaderComponent={header}
         data={[
-          ...headed(questions.length > 0 ? 'doubtful' : 'settled', rows.filter(isDoubtful)),
-          ...headed('problems', problems),
-          ...headed('changed', changed),
-          ...headed('leftOut', leftOut),
-          ...headed('created', created),
-          ...headed('unchanged', unchanged),
-          ...headed('skipped', skipped),
+          ...headed(groups[questions.length > 0 ? 'doubtful' : 'settled'](countItems(doubtful)), doubtful),
+          ...headed(groups.problems(problems.length), problems),
+          ...headed(groups.changed(countItems(changed)), changed),
+          ...headed(groups.leftOut(leftOut.length), leftOut),
+          ...headed(groups.created(countItems(created)), created),
+          ...headed(groups.unchanged(countItems(unchanged)), unchanged),
+          ...headed(groups.skipped(skipped.length), skipped),
         ]}
         renderItem={({ item }) =>
           typeof item === 'string' ? (

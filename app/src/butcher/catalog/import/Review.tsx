@@ -1,5 +1,6 @@
 import type { Answers } from '@butcher/core/contract/price-lists';
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
+import { countItems } from '@butcher/core/rules/price-lists/box-rows';
 import { byEffect } from '@butcher/core/rules/price-lists/outcomes';
 import type { Catalog } from '@butcher/core/rules/price-lists/preview';
 import { useEffect, type ReactNode } from 'react';
@@ -34,12 +35,13 @@ export function Review({ file, catalog, remembered, otherFile, trouble }: Review
   const say = useText(priceListText);
   const draft = useDraft(file, catalog, remembered);
   const saving = useWrite('import_products');
-  const sent = saving.variables?.products.length ?? 0;
+  const sent = saving.variables?.products;
   const { rows } = draft.preview;
-  const isInCatalog = (): boolean => rows.length === sent && byEffect(rows).unchanged.length === sent;
+  const isInCatalog = (): boolean =>
+    rows.length === sent?.length && byEffect(rows).unchanged.length === sent.length;
   const isSaved = saving.isSuccess || isOnlyReplyLost(saving, isInCatalog);
   useEffect(() => {
-    if (isSaved) showToast(say.imported(sent));
+    if (isSaved && sent) showToast(say.imported(countItems(sent)));
   }, [isSaved, sent, say]);
   useReturnToCatalog(isSaved);
 

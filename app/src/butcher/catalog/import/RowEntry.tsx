@@ -68,7 +68,7 @@ function Prices({ row: { pricingMode, priceCents, existing, box } }: { row: Prev
     pricingMode && priceCents ? format.unitPrice({ pricingMode, priceCents, ...perGuest }) : undefined;
   const former = existing && format.unitPrice({ ...offerOfProduct(existing), ...perGuest });
   return (
-    <Row wrap gap="s">
+    <Row wrap gap="s" style={{ flexShrink: 1, rowGap: 0 }}>
       {price !== undefined && (
         <Text variant="strong" color={former && former !== price ? 'accent' : 'ink'}>
           {price}

@@ -1,5 +1,6 @@
 import { describeRowProblem } from '@butcher/core/locales/butcher/price-list-problems';
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
+import { nameKey } from '@butcher/core/rules/item-names';
 import { offerOfProduct } from '@butcher/core/rules/offers';
 import {
   alcoholAnswer,
@@ -28,7 +29,10 @@ function WhichProduct({ row, draft }: RowProps): ReactNode {
   const { productId } = row.answer;
   const options = (row.existing ? [row.existing] : row.namesakes).map((product) => ({
     value: product.id,
-    label: say.sameAs(product.family),
+    label:
+      nameKey(product.name) === nameKey(row.answer.name ?? row.listed.name)
+        ? say.sameAs(product.family)
+        : say.renamedTo(product.name),
     detail: format.unitPrice(offerOfProduct(product)),
   }));
   return (

@@ -21,6 +21,7 @@ import {
   type Preview,
   type PreviewRow,
 } from '@butcher/core/rules/price-lists/preview';
+import { randomUUID } from 'expo-crypto';
 import { useMemo, useState } from 'react';
 
 export interface OpenedFile {
@@ -30,7 +31,8 @@ export interface OpenedFile {
 
 /** An import that is being checked. */
 export interface Draft {
-  fileName: string;
+  /** The file, if it is none of the earlier lists. */
+  newList: KnownList;
   /** Which list a file without families is: null until that is said, and undefined for any other file. */
   list: KnownList | null | undefined;
   chooseList: (list: KnownList) => void;
@@ -58,6 +60,9 @@ export function useDraft({ name, tables }: OpenedFile, catalog: Catalog, remembe
   const [pinned, setPinned] = useState<string[]>([]);
   const [chosen, setChosen] = useState<{ tables: PriceTable[]; list: KnownList }>();
   const chosenList = chosen?.tables === tables ? chosen.list : undefined;
+  // Not a count, which a colleague's import could reach first.
+  const [newKey] = useState(randomUUID);
+  const newList = useMemo(() => ({ key: newKey, fileName: name, family: null }), [newKey, name]);
   const answers = given ?? remembered;
   const { layouts, sheets: sheetAnswers, rows } = answers;
   const { listings } = remembered;
@@ -66,8 +71,8 @@ export function useDraft({ name, tables }: OpenedFile, catalog: Catalog, remembe
     [tables, layouts, sheetAnswers],
   );
   const list = useMemo(
-    () => (lacksFamilies(read) ? (chosenList ?? listOfFile(name, read, remembered) ?? null) : undefined),
-    [name, read, remembered, chosenList],
+    () => (lacksFamilies(read) ? (chosenList ?? listOfFile(newList, read, remembered) ?? null) : undefined),
+    [newList, read, remembered, chosenList],
   );
   const sheets = useMemo(() => (list ? inList(read, list) : read), [read, list]);
   const preview = useMemo(
@@ -86,7 +91,7 @@ export function useDraft({ name, tables }: OpenedFile, catalog: Catalog, remembe
     (entry) => keys.has(entry.key) && standing.has(entry),
   );
   return {
-    fileName: name,
+    newList,
     list,
     chooseList: (list) => setChosen({ tables, list }),
     sheets,
