@@ -1,122 +1,20 @@
 import { readFile } from 'node:fs/promises';
-import { allergenGridText } from '@butcher/core/locales/butcher/catalog-allergens';
-import { ALLERGENS } from '@butcher/core/rules/catalog';
 import { expect } from '@playwright/test';
-import { WHOLE_SHOP_ALLERGENS } from '../price-lists/fixtures/whole-shop-allergens.ts';
-import { countedHand } from '../support/counted-hand.ts';
 import {
   button,
   choose,
   expectText,
   field,
   heading,
-  radio,
   row,
   sheet,
   tap,
   tapAndConfirm,
-  tapToGiveFile,
 } from '../support/gestures.ts';
 import { FRENCH, inspect, TABLET, test } from '../support/journey.ts';
 import { loseReply } from '../support/network.ts';
-import { signUp } from '../support/people.ts';
 import { workbook } from '../support/price-lists.ts';
-
-const giveFile = (page, label, name, contents) =>
-  tapToGiveFile(page, label, { name, mimeType: 'application/octet-stream', buffer: Buffer.from(contents) });
-
-async function newButcher(world) {
-  const butcher = await signUp(world, { role: 'butcher' });
-  const [{ shopId }] = await world.sql('select shop_id as "shopId" from shop_members where profile_id = $1', [
-    butcher.id,
-  ]);
-  const catalog = () => butcher.call('get_catalog', { shopId });
-  const named = async (wanted) => (await catalog()).products.filter(({ name }) => name === wanted);
-  return { butcher, catalog, named };
-}
-
-const january = await readFile(new URL('../price-lists/fixtures/whole-shop.csv', import.meta.url));
-
-async function importWholeShop(page, hand) {
-  await hand.tapWhenReady(button(page, 'Importer un tarif').last());
-  await giveFile(page, 'Choisir un fichier', 'janvier.csv', january);
-  // The button, a folder and the file.
-  hand.counts.taps += 3;
-  await hand.tap(button(page, /^Le reste au kilo/));
-  await hand.tap(radio(row(page, 'Knacks x6'), 'À la pièce'));
-  await hand.tap(radio(row(page, 'Jus de pomme'), 'Sans alcool'));
-  await hand.tap(button(page, 'Oui pour les boissons 5 produits'));
-  await hand.tap(button(page, /^Corriger\s: Foie gras/));
-  await hand.type(field(sheet(page), 'Nom'), 'Foie gras mi-cuit');
-  await hand.tapWhenReady(radio(sheet(page), 'Au kilo'));
-  await expect(field(sheet(page), 'Prix TTC')).toHaveValue('139,00');
-  await hand.tapWhenReady(button(sheet(page), 'Valider'));
-  await hand.tap(button(page, 'Changer la TVA d’une famille'));
-  const roastsRate = sheet(page).getByRole('radiogroup', { name: 'RÔTISSERIE' });
-  await hand.read(roastsRate);
-  await hand.tapWhenReady(radio(roastsRate, /^10/));
-  await hand.tapWhenReady(button(sheet(page), 'Fermer'));
-  await expect(page.getByText(/^10\s%\s: RÔTISSERIE$/)).toBeVisible();
-  await hand.tapWhenReady(button(page, 'Importer 200 produits'));
-  await hand.tapWhenReady(button(sheet(page), 'Importer 200 produits'));
-  await expectText(page, '200 produits importés');
-}
-
-const allergensOf = ({ family, name }) =>
-  (WHOLE_SHOP_ALLERGENS[family][name] ?? WHOLE_SHOP_ALLERGENS[family]['*'])?.split(' ') ?? [];
-
-/** Reads down every family. By selectors, since finding a role among thousands of ticks is slow. */
-async function stateAllergens(page, hand, { families, products }, { unfolds }) {
-  const lineOf = (name) => page.locator(`[role=group][aria-label="${name}"]:visible`);
-  async function tick(line, allergens) {
-    if (unfolds && allergens.length > 0) await hand.tap(line);
-    for (const allergen of allergens)
-      await hand.tap(line.locator('[role=checkbox]').nth(1 + ALLERGENS.indexOf(allergen)));
-  }
-  await hand.tapWhenReady(button(page, /200 à préciser/));
-  for (const family of families) {
-    const [all, shared] = [
-      lineOf(allergenGridText.fr.wholeFamily(family)),
-      allergensOf({ family, name: '*' }),
-    ];
-    await hand.read(all);
-    await tick(all, shared);
-    for (const { name } of products.filter((product) => product.family === family)) {
-      // A namesake in the family above is stated by now.
-      await hand.read(
-        lineOf(name)
-          .filter({ hasText: shared.length > 0 ? '' : 'Non précisés' })
-          .first(),
-      );
-      if (shared.length === 0) await tick(lineOf(name), allergensOf({ family, name }));
-    }
-    await hand.read(lineOf(family));
-    if (/^Aucun/.test(await lineOf(family).textContent())) await hand.tap(lineOf(family).locator('button'));
-  }
-  await hand.tapWhenReady(button(page, 'Enregistrer (200)'));
-  await expectText(page, 'Allergènes enregistrés');
-}
-
-/** From an empty catalog to 200 products with their allergens stated, in a quarter of an hour. */
-async function setUpWholeShop(page, catalog, device) {
-  const hand = countedHand();
-  await importWholeShop(page, hand);
-  await stateAllergens(page, hand, await catalog(), { unfolds: device === 'phone' });
-  const { products } = await catalog();
-  expect(products.map(({ name, allergens }) => [name, allergens])).toEqual(
-    products.map((each) => [each.name, allergensOf(each)]),
-  );
-  console.log(`On a ${device}: ${hand.minutes().toFixed(1)} minutes`, hand.counts);
-  expect(hand.minutes()).toBeLessThan(15);
-}
-
-// It only gives the phone's figure, so it is left out of the usual run.
-if (process.env.ALSO_ON_PHONE)
-  test('on a phone, a new shop imports 200 products and states their allergens', async ({ open, world }) => {
-    test.slow();
-    const { butcher, catalog } = await newButcher(world);
-    await setUpWholeShop(await open(butcher, '/counter/catalog', FRENCH), catalog, 'phone');
-  });
+import { giveFile, importWholeShop, january, newButcher } from '../support/whole-shop.ts';
 
 test('a new shop imports 200 products in 14 families, and next month is asked only what is new', async ({
   open,
@@ -130,8 +28,7 @@ test('a new shop imports 200 products in 14 families, and next month is asked on
     await giveFile(page, 'Choisir un fichier', name, file);
   };
 
-  await setUpWholeShop(page, catalog, 'tablet');
-  await tap(page, 'Retour');
+  await importWholeShop(page);
   const { families } = await catalog();
   expect([families.length, families[0], families[13]]).toEqual([14, 'BŒUF', 'CAVE']);
   expect(await named('Épaule')).toHaveLength(3);
@@ -163,9 +60,17 @@ test('a new shop imports 200 products in 14 families, and next month is asked on
   await tap(sheet(page), 'Exporter les produits');
   const download = await downloading;
   await tap(sheet(page), 'Fermer');
-  await importing(download.suggestedFilename(), await readFile(await download.path()));
+  const exported = await readFile(await download.path(), 'utf8');
+  await importing(download.suggestedFilename(), exported);
   await expectText(page, 'Ce fichier ne change rien à votre catalogue.');
   await expect(heading(page, '200 produits inchangés')).toBeVisible();
+
+  const box = `Colis barbecue;9,50;personne;;;5,5%${';'.repeat(13)}2 à 12;Merguez : 2`;
+  await giveFile(page, 'Changer de fichier', 'colis.csv', `${exported}\r\n${box}`);
+  await expect(heading(page, '1 nouveau colis')).toBeVisible();
+  await expect(row(page, 'Colis barbecue')).toContainText(/9,50\s€.*pers.*2 à 12/);
+  await tapAndConfirm(page, 'Importer 200 produits et 1 colis');
+  await expectText(page, '200 produits et 1 colis importés');
 });
 
 test('accessibility: importing a price list that leaves questions open', async ({ open, world }) => {
