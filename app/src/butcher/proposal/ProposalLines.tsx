@@ -2,7 +2,6 @@ import { proposalText } from '@butcher/core/locales/butcher/proposal';
 import { orderText } from '@butcher/core/locales/common/order';
 import type { EnteredLine } from '@butcher/core/rules/entered-lines';
 import { itemIdOf } from '@butcher/core/rules/offers';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useRead } from '../../api/hooks';
@@ -13,6 +12,7 @@ import { useText } from '../../device/language';
 import { Button } from '../../ui/Button';
 import { Card, Ruled } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { FreeLine } from './FreeLine';
 import { FreeLineSheet } from './FreeLineSheet';
 import { newLine } from './proposed-lines';
 
@@ -35,6 +35,15 @@ export function ProposalLines({ qrSlug, lines, onChange }: ProposalLinesProps): 
       <Ruled>
         {lines.length === 0 && <Text color="muted">{say.empty}</Text>}
         {lines.map((line) => {
+          if (!itemIdOf(line.offer))
+            return (
+              <FreeLine
+                key={line.id}
+                offer={line.offer}
+                onEdit={() => setWriting({ line })}
+                onRemove={() => onChange({ ...line, quantity: 0 })}
+              />
+            );
           const offered = products?.find(({ id }) => id === line.offer.productId)?.choices ?? [];
           const options = offered.flatMap((group) => group.options);
           return (
@@ -50,14 +59,6 @@ export function ProposalLines({ qrSlug, lines, onChange }: ProposalLinesProps): 
                 onChange={(choices) => onChange({ ...line, choices })}
               />
               {line.note !== null && <Text>{quoted(line.note)}</Text>}
-              {!itemIdOf(line.offer) && (
-                <Button
-                  label={say.editLine}
-                  look="link"
-                  glyph={Pencil}
-                  onPress={() => setWriting({ line })}
-                />
-              )}
             </EditableLine>
           );
         })}
