@@ -72,7 +72,7 @@ test('order book: a correction to an order that has arrived meanwhile undoes not
   await tap(page, 'Correct');
   await tap(page, /^Combine/);
   await expect(button(page, /^Rôti de porc/)).toContainText('Unavailable');
-  await expectText(page, /, afternoon · about\s€1\.50/);
+  await expectText(page, /, in the afternoon · about\s€1\.50/);
   await tap(page, 'Save the change');
   await expect.poll(booked).toMatchObject({
     halfDay: 'afternoon',

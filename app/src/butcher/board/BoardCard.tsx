@@ -1,6 +1,6 @@
 import type { OrderStage, OrderSummary } from '@butcher/core/contract/orders';
-import { boardText } from '@butcher/core/locales/butcher/board';
 import { counterText } from '@butcher/core/locales/butcher/counter';
+import { halfDayText } from '@butcher/core/locales/common/pickup-time';
 import { capitalize } from '@butcher/core/locales/formats';
 import { isToCollect, isUnpaid } from '@butcher/core/rules/order-states';
 import { useNavigation } from '@react-navigation/native';
@@ -28,6 +28,15 @@ const useStyles = themedStyles(({ colors }) => ({
 
 const TOLD_BY_GROUP: OrderStage[] = ['booked', 'paid', 'ready'];
 
+/** A card's usual height with the fewest lines of products, in points. */
+const LEAST = { compact: { lines: 1, height: 96 }, full: { lines: 2, height: 144 } };
+const LINE_HEIGHT = 22;
+
+function productLinesIn(room: number, isCompact: boolean): number {
+  const { lines, height } = isCompact ? LEAST.compact : LEAST.full;
+  return lines + Math.max(0, Math.floor((room - height) / LINE_HEIGHT));
+}
+
 export interface CardContext {
   today: string;
   /** The day that the list is of, which its cards need not repeat. */
@@ -36,6 +45,8 @@ export interface CardContext {
   isGrouped?: boolean;
   /** Three lines, so that a tablet shows a dozen. */
   isCompact?: boolean;
+  /** The height that the card may take without pushing another out of sight. */
+  room?: number;
 }
 
 export const BoardCard = memo(function BoardCard({
@@ -44,9 +55,10 @@ export const BoardCard = memo(function BoardCard({
   date: listDate = today,
   isGrouped = false,
   isCompact = false,
+  room = 0,
 }: CardContext & { order: OrderSummary }): ReactNode {
   const styles = useStyles();
-  const say = useText(boardText);
+  const halfDays = useText(halfDayText).names;
   const { weighBy, unsavedWeights } = useText(counterText);
   const hasUnsavedWeights = useHasUnsavedWeights(order.id);
   const format = useFormats();
@@ -61,8 +73,8 @@ export const BoardCard = memo(function BoardCard({
           <Text variant="label">{capitalize(format.day(slotStart.date, today))}</Text>
         )}
         <Row gap="s" top>
-          <Text variant="label">{halfDay ? say.halfDays[halfDay] : format.time(slotStart.time)}</Text>
-          <Text variant="detail" numberOfLines={isCompact ? 1 : 2} style={styles.rest}>
+          <Text variant="label">{halfDay ? capitalize(halfDays[halfDay]) : format.time(slotStart.time)}</Text>
+          <Text variant="detail" numberOfLines={productLinesIn(room, isCompact)} style={styles.rest}>
             {contents}
           </Text>
         </Row>

@@ -16,6 +16,7 @@ import { Cards, type Listing } from './Cards';
 import { Columns } from './Columns';
 import { Concerns } from './Concerns';
 import { DayChoice, useBoardDay } from './days';
+import { useCardRoom } from './use-card-room';
 import { useOrderSearch } from './use-order-search';
 
 const NARROWEST_LANE = 250;
@@ -31,6 +32,7 @@ export function BoardOrders({ board, besideSearch }: { board: Board; besideSearc
   const isTablet = useIsTablet();
   const { width, fontScale } = useWindowDimensions();
   const laneCount = Math.min(Math.floor(width / fontScale / NARROWEST_LANE), MOST_LANES) || 1;
+  const roomAmong = useCardRoom();
   const search = useOrderSearch(board);
   const [chosenDate, setChosenDate] = useState<string>();
   const [group, setGroup] = useState<Group>('toPrepare');
@@ -70,6 +72,7 @@ export function BoardOrders({ board, besideSearch }: { board: Board; besideSearc
       today={today}
       across={laneCount}
       isCompact={laneCount > 1 && listing.orders.length > laneCount}
+      room={laneCount > 1 ? roomAmong(Math.ceil(listing.orders.length / laneCount)) : undefined}
     />
   );
   const dayChoice = (

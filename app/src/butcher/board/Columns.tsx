@@ -8,6 +8,7 @@ import { Row, Stack } from '../../ui/layout';
 import { Heading } from '../../ui/Text';
 import { Cards } from './Cards';
 import type { BoardDay } from './days';
+import { useCardRoom } from './use-card-room';
 
 /** Up to this many orders, a column has room for full cards. */
 const FEW = 3;
@@ -20,6 +21,7 @@ const styles = StyleSheet.create({
 /** A day's groups side by side, each as wide as its orders call for. */
 export function Columns({ day, laneCount }: { day: BoardDay; laneCount: number }): ReactNode {
   const say = useText(boardText);
+  const roomAmong = useCardRoom();
   const { groups, date, today } = day;
   const countOf = (column: Group[]): number => sum(column.map((group) => groups[group].length));
   const shorter = groups.toPrepare.length < groups.ready.length ? 'toPrepare' : 'ready';
@@ -31,6 +33,8 @@ export function Columns({ day, laneCount }: { day: BoardDay; laneCount: number }
     : [['requests'], ['toPrepare'], ['ready']];
   const isCompact = columns.some((column) => countOf(column) > FEW);
   const lanes = shareLanes(columns.map(countOf), isCompact ? laneCount : columns.length);
+  const rowsOf = (column: Group[], across = 1): number =>
+    sum(column.map((group) => Math.ceil(groups[group].length / across)));
 
   return (
     <Row fill gap="xl" style={styles.columns}>
@@ -55,6 +59,7 @@ export function Columns({ day, laneCount }: { day: BoardDay; laneCount: number }
                     {...{ orders, empty, today, date, isCompact }}
                     isGrouped
                     across={lanes[index] ?? 1}
+                    room={roomAmong(rowsOf(column, lanes[index]))}
                   />
                 )}
               </Stack>

@@ -1,6 +1,5 @@
 import { Note } from '@butcher/core/contract/fields';
 import type { Order } from '@butcher/core/contract/orders';
-import { counterText } from '@butcher/core/locales/butcher/counter';
 import { refundText } from '@butcher/core/locales/butcher/refunds';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
@@ -15,7 +14,7 @@ import { Text } from '../../ui/Text';
 const ReasonForm = v.object({ reason: Note });
 
 function useCancelHelp({ customerKind, takenCents, payment: { status, refundableCents } }: Order): string {
-  const say = { ...useText(counterText), ...useText(refundText) };
+  const say = useText(refundText);
   const { euros } = useFormats();
   if (customerKind === 'contact') return say.cancelForContact;
   if (status === 'charging') return say.cancelWhileCharging;
@@ -32,7 +31,7 @@ interface CancelSheetProps {
 
 /** Cancels an order, or turns a request down. */
 export function CancelSheet({ order, title, onClose }: CancelSheetProps): ReactNode {
-  const say = useText(counterText);
+  const say = useText(refundText);
   const isRequest = order.actions.includes('reject_request');
   const { control, submit } = useSchemaForm(ReasonForm, { reason: '' });
   const end = useOrderWrite(isRequest ? 'reject_request' : 'cancel_order', 'shop', onClose);

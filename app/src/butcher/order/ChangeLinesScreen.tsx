@@ -1,6 +1,7 @@
 import type { Order } from '@butcher/core/contract/orders';
 import { changingLinesText } from '@butcher/core/locales/butcher/changing-lines';
 import { headlineOf } from '@butcher/core/locales/butcher/counter';
+import { basicText } from '@butcher/core/locales/common/basics';
 import { describeAllergens } from '@butcher/core/locales/common/catalog';
 import { lineChangeText } from '@butcher/core/locales/common/line-changes';
 import { SIMILAR_MARGIN_PERCENT } from '@butcher/core/rules/consent';
@@ -70,6 +71,7 @@ function ConsentChoice({ order, entered, ...choice }: ConsentChoiceProps): React
 
 function Change({ order, onRestart }: { order: Order; onRestart: () => void }): ReactNode {
   const say = useText(changingLinesText);
+  const basics = useText(basicText);
   const language = useLanguage();
   const navigation = useNavigation();
   const { items = [] } = useItems(order.shop.id);
@@ -97,7 +99,7 @@ function Change({ order, onRestart }: { order: Order; onRestart: () => void }): 
         {!isDone && (
           <Notice tone="bad" text={canChange || edited ? say.overtaken : say.tooLate}>
             {canChange && <Button label={say.startAgain} onPress={onRestart} />}
-            <Button label={say.seeOrder} look="outline" onPress={seeOrder} />
+            <Button label={basics.seeOrder} look="outline" onPress={seeOrder} />
           </Notice>
         )}
       </Screen>

@@ -1,5 +1,5 @@
 import type { Order } from '@butcher/core/contract/orders';
-import { counterText } from '@butcher/core/locales/butcher/counter';
+import { weighingText } from '@butcher/core/locales/butcher/weighing';
 import { basicText } from '@butcher/core/locales/common/basics';
 import { hasLostHold } from '@butcher/core/locales/common/payment';
 import { LIMITS } from '@butcher/core/rules/limits';
@@ -43,7 +43,7 @@ export function ConfirmWeights({
   onClose,
   children,
 }: ConfirmWeightsProps): ReactNode {
-  const say = useText(counterText);
+  const say = useText(weighingText);
   const { goBack } = useText(basicText);
   const { euros } = useFormats();
   const { payment, coveredCents } = order;

@@ -1,5 +1,5 @@
 import type { Order } from '@butcher/core/contract/orders';
-import { counterText } from '@butcher/core/locales/butcher/counter';
+import { refundText } from '@butcher/core/locales/butcher/refunds';
 import { useState, type ReactNode } from 'react';
 import { useText } from '../../device/language';
 import { Button } from '../../ui/Button';
@@ -8,7 +8,7 @@ import { RefundSheet } from './RefundSheet';
 
 /** Refunding, cancelling and turning down: each asks for a reason first. */
 export function GivingBack({ order }: { order: Order }): ReactNode {
-  const say = useText(counterText);
+  const say = useText(refundText);
   const [sheet, setSheet] = useState<'refund' | 'cancel' | null>(null);
   const onClose = (): void => setSheet(null);
   const cancelLabel = order.actions.includes('reject_request') ? say.reject : say.cancel;

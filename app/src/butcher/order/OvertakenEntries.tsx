@@ -1,5 +1,5 @@
 import type { Order } from '@butcher/core/contract/orders';
-import { counterText } from '@butcher/core/locales/butcher/counter';
+import { weighingText } from '@butcher/core/locales/butcher/weighing';
 import { orderText } from '@butcher/core/locales/common/order';
 import type { ReactNode } from 'react';
 import { useFormats, useText } from '../../device/language';
@@ -9,7 +9,7 @@ import { entryOn, forgetWeights, useDraftLines, type DraftLine, type Entry } fro
 
 /** "Bavette: 480 g instead of 560 g." */
 function useDifferences(lines: DraftLine[]): string[] {
-  const say = useText(counterText);
+  const say = useText(weighingText);
   const { lineChange } = useText(orderText);
   const { weight } = useFormats();
   const inWords = (entry: Entry): string =>
@@ -23,7 +23,7 @@ function useDifferences(lines: DraftLine[]): string[] {
 }
 
 export function OvertakenEntries({ lines }: { lines: DraftLine[] }): ReactNode {
-  const say = useText(counterText);
+  const say = useText(weighingText);
   const differences = useDifferences(lines);
   const count = differences.length;
   return count > 0 && <Notice tone="bad" text={[say.overtaken(count), ...differences].join('\n')} />;
@@ -31,7 +31,7 @@ export function OvertakenEntries({ lines }: { lines: DraftLine[] }): ReactNode {
 
 /** What this person entered for an order that was then charged without it. */
 export function UnusedEntries({ order }: { order: Order }): ReactNode {
-  const say = useText(counterText);
+  const say = useText(weighingText);
   const differences = useDifferences(useDraftLines(order).filter(({ overtaken }) => overtaken?.entry));
   // An order whose hold has failed only waits for its card, and so do its weights.
   const isStillToWeigh = order.actions.includes('save_weights') || order.state === 'booked';

@@ -1,6 +1,5 @@
 import { cents, Note, typedEuros } from '@butcher/core/contract/fields';
 import type { Order } from '@butcher/core/contract/orders';
-import { counterText } from '@butcher/core/locales/butcher/counter';
 import { refundText } from '@butcher/core/locales/butcher/refunds';
 import { mostRefundable } from '@butcher/core/rules/refunds';
 import { randomUUID } from 'expo-crypto';
@@ -46,7 +45,7 @@ function LineChoice({
 }
 
 export function RefundSheet({ order, onClose }: { order: Order; onClose: () => void }): ReactNode {
-  const say = { ...useText(counterText), ...useText(refundText) };
+  const say = useText(refundText);
   const format = useFormats();
   // Fixed while the sheet is open: it makes one refund however often it is sent, and none after a colleague's.
   const [{ refundId, opened }] = useState(() => ({ refundId: randomUUID(), opened: order }));

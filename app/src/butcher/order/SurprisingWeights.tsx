@@ -1,4 +1,4 @@
-import { counterText } from '@butcher/core/locales/butcher/counter';
+import { weighingText } from '@butcher/core/locales/butcher/weighing';
 import { isSurprisingWeight } from '@butcher/core/rules/pricing';
 import type { ReactNode } from 'react';
 import { useFormats, useText } from '../../device/language';
@@ -9,7 +9,7 @@ export const isSurprising = ({ line: { grams }, weighing: { finalGrams } }: Draf
   grams !== null && finalGrams !== null && isSurprisingWeight(grams, finalGrams);
 
 export function SurprisingWeights({ lines }: { lines: DraftLine[] }): ReactNode {
-  const say = useText(counterText);
+  const say = useText(weighingText);
   const { weight } = useFormats();
   return lines
     .filter(isSurprising)

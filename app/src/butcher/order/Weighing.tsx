@@ -1,6 +1,7 @@
 import type { Order } from '@butcher/core/contract/orders';
 import { describeAmountAsked } from '@butcher/core/locales/butcher/amount-asked';
 import { counterText } from '@butcher/core/locales/butcher/counter';
+import { weighingText } from '@butcher/core/locales/butcher/weighing';
 import { describePayment } from '@butcher/core/locales/common/payment';
 import { sum } from '@butcher/core/rules/money';
 import { useState, type ReactNode } from 'react';
@@ -22,7 +23,7 @@ import { WeighingLines } from './WeighingLines';
 import { useSendingFailure } from './WeightSender';
 
 function Cover({ order, totalCents }: { order: Order; totalCents: number }): ReactNode {
-  const say = useText(counterText);
+  const say = useText(weighingText);
   const { euros } = useFormats();
   const standing = describePayment(order, useLanguage());
   const { coveredCents, payment } = order;
@@ -38,7 +39,8 @@ function Cover({ order, totalCents }: { order: Order; totalCents: number }): Rea
 }
 
 export function Weighing({ order }: { order: Order }): ReactNode {
-  const say = useText(counterText);
+  const say = useText(weighingText);
+  const { markReady, startPreparing, waitingForBank } = useText(counterText);
   const { euros } = useFormats();
   const language = useLanguage();
   const lines = useDraftLines(order);
@@ -86,7 +88,7 @@ export function Weighing({ order }: { order: Order }): ReactNode {
       <Failure error={finalize.error ?? waive.error ?? leaveAtTill.error} />
       <Failure lasting error={savingError} />
       <Button
-        label={awaitsCustomer ? say.markReady : say.confirmWeights}
+        label={awaitsCustomer ? markReady : say.confirmWeights}
         writes
         disabled={isBlocked}
         busy={isBusy}
@@ -98,7 +100,7 @@ export function Weighing({ order }: { order: Order }): ReactNode {
   return (
     <OrderFrame order={order} footer={footer}>
       {order.actions.includes('waive_supplement') && (
-        <Notice tone="warn" text={describeAmountAsked(order, language) ?? say.waitingForBank}>
+        <Notice tone="warn" text={describeAmountAsked(order, language) ?? waitingForBank}>
           {order.actions.includes('leave_at_till') && (
             <Button
               label={say.atTill(euros(askedCents + order.payment.tillCents))}
@@ -127,7 +129,7 @@ export function Weighing({ order }: { order: Order }): ReactNode {
         order={order}
         action="start_preparing"
         look="outline"
-        label={say.startPreparing}
+        label={startPreparing}
         onDone={fields.focusMissing}
       />
       <ChangeButton order={order} />

@@ -1,6 +1,6 @@
 import type { Order } from '@butcher/core/contract/orders';
 import { changingLinesText } from '@butcher/core/locales/butcher/changing-lines';
-import { counterText } from '@butcher/core/locales/butcher/counter';
+import { weighingText } from '@butcher/core/locales/butcher/weighing';
 import { describeLinePrice, instructionsOf } from '@butcher/core/locales/common/order-line';
 import { describeProblem } from '@butcher/core/locales/problems';
 import { isSurprisingWeight } from '@butcher/core/rules/pricing';
@@ -50,7 +50,7 @@ function Line({
   showsMissing,
   field,
 }: WeighingProps & { entry: DraftLine; field: Partial<FieldProps> }): ReactNode {
-  const say = useText(counterText);
+  const say = useText(weighingText);
   const format = useFormats();
   const language = useLanguage();
   const textWidth = useTextWidth();

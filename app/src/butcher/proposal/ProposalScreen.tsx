@@ -2,6 +2,7 @@ import { Note, orBlank } from '@butcher/core/contract/fields';
 import type { Order } from '@butcher/core/contract/orders';
 import { counterText } from '@butcher/core/locales/butcher/counter';
 import { proposalText } from '@butcher/core/locales/butcher/proposal';
+import { basicText } from '@butcher/core/locales/common/basics';
 import { capitalize } from '@butcher/core/locales/formats';
 import { enteredLinesOf, estimateOfEntered } from '@butcher/core/rules/entered-lines';
 import { StackActions, useNavigation } from '@react-navigation/native';
@@ -48,6 +49,7 @@ function Total({ cents, budgetCents }: { cents: number; budgetCents: number | nu
 
 function Composer({ order }: { order: Order }): ReactNode {
   const say = useText(proposalText);
+  const basics = useText(basicText);
   const { stages, deletedCustomer } = useText(counterText);
   const format = useFormats();
   const navigation = useNavigation();
@@ -88,7 +90,7 @@ function Composer({ order }: { order: Order }): ReactNode {
     if (isClosed) {
       return (
         <Notice tone="bad" text={say.closed(stages[order.stage])}>
-          <Button label={say.seeOrder} onPress={seeOrder} />
+          <Button label={basics.seeOrder} onPress={seeOrder} />
         </Notice>
       );
     }

@@ -20,7 +20,7 @@ interface CameraSheetProps {
 /** Reads one barcode or QR code and closes, so that a label left in sight is never counted twice. */
 export function CameraSheet({ title, hint, onScan, onClose }: CameraSheetProps): ReactNode {
   const say = useText(scanningText);
-  const { retry } = useText(basicText);
+  const { retry, openSettings } = useText(basicText);
   const [refusal, setRefusal] = useState<CameraRefusal>();
   const [scanned, setScanned] = useState<string>();
   const isDelivered = useRef(false);
@@ -36,7 +36,7 @@ export function CameraSheet({ title, hint, onScan, onClose }: CameraSheetProps):
     <Sheet title={title} onClose={onClose}>
       {refusal ? (
         <Notice tone="bad" text={say.noCamera}>
-          {refusal.openSettings && <Button label={say.openSettings} onPress={refusal.openSettings} />}
+          {refusal.openSettings && <Button label={openSettings} onPress={refusal.openSettings} />}
           <Button label={retry} look="outline" onPress={() => setRefusal(undefined)} />
         </Notice>
       ) : (

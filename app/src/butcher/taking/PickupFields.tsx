@@ -1,5 +1,6 @@
 import { HalfDay } from '@butcher/core/contract/orders';
 import { takingText } from '@butcher/core/locales/butcher/taking';
+import { halfDayText } from '@butcher/core/locales/common/pickup-time';
 import { capitalize } from '@butcher/core/locales/formats';
 import { addDays, weekdayOf } from '@butcher/core/rules/dates';
 import { LIMITS } from '@butcher/core/rules/limits';
@@ -104,6 +105,7 @@ interface PickupFieldsProps {
 
 export function PickupFields({ draft, day, problems }: PickupFieldsProps): ReactNode {
   const say = useText(takingText).pickup;
+  const halfDays = useText(halfDayText).names;
   const { date, time } = draft.typed;
   const warning = warningOfPickup({ date, time: pickupTimeIn(time) }, day.now, day.load);
   const [hasChosen, setChosen] = useState(false);
@@ -122,7 +124,7 @@ export function PickupFields({ draft, day, problems }: PickupFieldsProps): React
           {HalfDay.options.map((half) => (
             <Chip
               key={half}
-              label={say.halfDays[half]}
+              label={capitalize(halfDays[half])}
               chosen={time === half}
               style={styles.halfDay}
               onPress={() => choose({ time: half })}

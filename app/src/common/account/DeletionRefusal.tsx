@@ -1,5 +1,6 @@
 import type { ApiError } from '@butcher/core/contract/errors';
 import { deletionText } from '@butcher/core/locales/common/account-deletion';
+import { basicText } from '@butcher/core/locales/common/basics';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useText } from '../../device/language';
@@ -18,6 +19,7 @@ interface DeletionRefusalProps {
 /** Gives the reason, and leads to any order in the way: the person's own, or else those of their shop. */
 export function DeletionRefusal({ refusal, ownedShopId, onClose }: DeletionRefusalProps): ReactNode {
   const say = useText(deletionText);
+  const basics = useText(basicText);
   const navigation = useNavigation();
   const { orderId } = refusal.details;
 
@@ -32,7 +34,7 @@ export function DeletionRefusal({ refusal, ownedShopId, onClose }: DeletionRefus
     <Sheet title={say.refused} onClose={onClose}>
       <Failure error={refusal} />
       {refusal.code === 'account_has_open_orders' && (
-        <Button label={orderId ? say.seeOrder : say.seeShopOrders} onPress={showOpenOrders} />
+        <Button label={orderId ? basics.seeOrder : say.seeShopOrders} onPress={showOpenOrders} />
       )}
     </Sheet>
   );

@@ -1,5 +1,4 @@
 import type { OutputOf } from '@butcher/core/contract/operations';
-import { deletionText } from '@butcher/core/locales/common/account-deletion';
 import { basicText } from '@butcher/core/locales/common/basics';
 import { savedCardsText } from '@butcher/core/locales/common/saved-cards';
 import { useNavigation } from '@react-navigation/native';
@@ -19,7 +18,7 @@ function CardRow({ card }: { card: OutputOf<'list_saved_cards'>['cards'][number]
   const { cardId, shopId, shopName } = card;
   const removal = useWrite('remove_saved_card', { onSuccess: () => showToast(say.removed) });
   const navigation = useNavigation();
-  const { seeOrder } = useText(deletionText);
+  const { seeOrder } = useText(basicText);
   const orderId = removal.error?.details.orderId;
   const name = `${card.brand} ••••\u00a0${card.lastFour}`;
   return (

@@ -1,5 +1,6 @@
 import { ApiError } from '@butcher/core/contract/errors';
 import type { PhotoTarget } from '@butcher/core/contract/photos';
+import { basicText } from '@butcher/core/locales/common/basics';
 import { photoText } from '@butcher/core/locales/common/photos';
 import { useMutation } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
@@ -32,6 +33,7 @@ interface PhotoSheetProps {
 /** Takes or chooses a photo, and stays open until it is on the server. Closing it gives the photo up. */
 export function PhotoSheet({ target, onUploaded, onClose }: PhotoSheetProps): ReactNode {
   const say = useText(photoText);
+  const basics = useText(basicText);
   // Ahead of the tap: a browser opens its file dialog only straight after one.
   useEffect(() => void loadPicker(), []);
 
@@ -56,7 +58,7 @@ export function PhotoSheet({ target, onUploaded, onClose }: PhotoSheetProps): Re
     <Sheet title={say.add} onClose={onClose}>
       {upload.data === 'refused' && (
         <Notice tone="warn" text={say.cameraRefused}>
-          <Button label={say.openSettings} look="link" onPress={() => void Linking.openSettings()} />
+          <Button label={basics.openSettings} look="link" onPress={() => void Linking.openSettings()} />
         </Notice>
       )}
       <Failure error={upload.error} />

@@ -18,12 +18,12 @@ import { Text } from '../../ui/Text';
 
 function NoCamera({ openSettings, onRetry }: CameraRefusal & { onRetry: () => void }): ReactNode {
   const say = useText(scannerText);
-  const { retry, seeShops } = useText(basicText);
+  const basics = useText(basicText);
   return (
-    <Screen title={say.title} footer={<Button label={seeShops} onPress={() => goHome('Customer')} />}>
+    <Screen title={say.title} footer={<Button label={basics.seeShops} onPress={() => goHome('Customer')} />}>
       <Empty glyph={CameraOff} title={say.noCamera} text={say.noCameraHelp}>
-        {openSettings && <Button label={say.openSettings} look="outline" onPress={openSettings} />}
-        <Button label={retry} look="outline" onPress={onRetry} />
+        {openSettings && <Button label={basics.openSettings} look="outline" onPress={openSettings} />}
+        <Button label={basics.retry} look="outline" onPress={onRetry} />
       </Empty>
     </Screen>
   );

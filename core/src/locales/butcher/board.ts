@@ -11,7 +11,6 @@ export const boardText = defineText({
     toHandOver: (count: number) => `${count}\u00a0à remettre`,
     withUnseen: (count: number, unseen: number) => `${count}, dont ${countFr(unseen, 'nouvelle')}`,
     handedOver: (count: number, total: number) => `${countFr(count, 'fait')} sur ${total}`,
-    halfDays: { morning: 'Matin', afternoon: 'Après-midi' },
     groups: {
       requests: { name: 'Demandes', short: 'Demandes', empty: 'Aucune demande en attente.' },
       toPrepare: {
@@ -79,7 +78,6 @@ export const boardText = defineText({
     toHandOver: (count) => `${count}\u00a0to hand over`,
     withUnseen: (count, unseen) => `${count}, with ${unseen}\u00a0new`,
     handedOver: (count, total) => `${count} of ${total} done`,
-    halfDays: { morning: 'Morning', afternoon: 'Afternoon' },
     groups: {
       requests: { name: 'Requests', short: 'Requests', empty: 'No request is waiting.' },
       toPrepare: {

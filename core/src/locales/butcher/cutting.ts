@@ -17,7 +17,6 @@ export const cuttingText = defineText({
     printTicket: 'Imprimer l’étiquette du sac',
     otherProducts: 'Autres produits',
     otherDays: 'Autres jours',
-    halfDays: { morning: 'matin', afternoon: 'après-midi' },
     progress: (cut: number, count: number) =>
       `${countFr(cut, 'portion faite', 'portions faites')} sur ${count}`,
     left: (sizes: string) => `Reste : ${sizes}`,
@@ -83,7 +82,6 @@ export const cuttingText = defineText({
     printTicket: 'Print the bag ticket',
     otherProducts: 'Other products',
     otherDays: 'Other days',
-    halfDays: { morning: 'morning', afternoon: 'afternoon' },
     progress: (cut, count) => `${cut} of ${countEn(count, 'portion')} done`,
     left: (sizes) => `Left: ${sizes}`,
     allCut: 'All done',

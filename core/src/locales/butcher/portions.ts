@@ -3,6 +3,7 @@ import { sizesLeftOf, type Cut, type Family, type Portion } from '../../rules/cu
 import { measureOf, quantityOf } from '../../rules/offers.ts';
 import { instructionsOf } from '../common/order-line.ts';
 import { orderText } from '../common/order.ts';
+import { halfDayText } from '../common/pickup-time.ts';
 import { formats } from '../formats.ts';
 import type { Language } from '../text.ts';
 import { cuttingText } from './cutting.ts';
@@ -36,7 +37,7 @@ export function describeSizesLeft(cut: Cut, language: Language): string | undefi
 }
 
 export const describeTime = ({ slotStart, halfDay }: OrderToCut, language: Language): string =>
-  halfDay ? cuttingText[language].halfDays[halfDay] : formats[language].time(slotStart.time);
+  halfDay ? halfDayText[language].names[halfDay] : formats[language].time(slotStart.time);
 
 export function describePortion(
   { order, line, part, amount, status }: Portion,

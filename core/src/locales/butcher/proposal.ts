@@ -23,7 +23,6 @@ export const proposalText = defineText({
     takeLatest: 'Reprendre cette version',
     keepMine: 'Garder la mienne',
     closed: (stage: string) => `Cette demande n’attend plus de proposition (${stage}).`,
-    seeOrder: 'Voir la commande',
   },
   en: {
     title: 'Proposal',
@@ -46,6 +45,5 @@ export const proposalText = defineText({
     takeLatest: 'Use that version',
     keepMine: 'Keep mine',
     closed: (stage) => `This request no longer takes a proposal (${stage}).`,
-    seeOrder: 'See the order',
   },
 });

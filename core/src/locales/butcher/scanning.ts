@@ -3,10 +3,8 @@ import { defineText } from '../text.ts';
 export const scanningText = defineText({
   fr: {
     noCamera: 'Pas d’accès à l’appareil photo. Autorisez-le dans les réglages, ou utilisez une douchette.',
-    openSettings: 'Ouvrir les réglages',
   },
   en: {
     noCamera: 'No access to the camera. Allow it in the settings, or use a handheld scanner.',
-    openSettings: 'Open the settings',
   },
 });

@@ -2,6 +2,7 @@ import type { EnteredLine } from '../../rules/entered-lines.ts';
 import { itemIdOf, measureOf } from '../../rules/offers.ts';
 import { isHalfDay, pickupTimeIn, type DayAndTime } from '../../rules/pickup-warnings.ts';
 import { instructionsOf } from '../common/order-line.ts';
+import { halfDayText } from '../common/pickup-time.ts';
 import { formats } from '../formats.ts';
 import { countEn, defineText, type Language } from '../text.ts';
 
@@ -74,8 +75,6 @@ export const takingText = defineText({
       day: 'Jour',
       nearDays: ['Auj.', 'Demain'],
       otherDay: 'Autre jour',
-      halfDays: { morning: 'Matin', afternoon: 'Après-midi' },
-      inHalfDay: { morning: 'le matin', afternoon: 'l’après-midi' },
       halfDay: 'Demi-journée',
       time: 'Heure',
       needsDay: 'Choisissez un jour.',
@@ -184,8 +183,6 @@ export const takingText = defineText({
       day: 'Day',
       nearDays: ['Today'],
       otherDay: 'Other day',
-      halfDays: { morning: 'Morning', afternoon: 'Afternoon' },
-      inHalfDay: { morning: 'morning', afternoon: 'afternoon' },
       halfDay: 'Half of the day',
       time: 'Time',
       needsDay: 'Choose a day.',
@@ -236,7 +233,7 @@ export function describePickup({ date, time: typed }: DayAndTime, language: Lang
   if (date === '') return '';
   const time = pickupTimeIn(typed);
   const format = formats[language];
-  if (isHalfDay(time)) return `${format.day(date)}, ${takingText[language].pickup.inHalfDay[time]}`;
+  if (isHalfDay(time)) return `${format.day(date)}, ${halfDayText[language].during[time]}`;
   return time === '' ? format.day(date) : format.moment({ date, time });
 }
 

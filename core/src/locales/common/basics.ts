@@ -28,6 +28,8 @@ export const basicText = defineText({
     alerts: 'Alertes',
     seeShops: 'Voir les boucheries',
     seeOrders: 'Voir les commandes',
+    seeOrder: 'Voir la commande',
+    openSettings: 'Ouvrir les réglages',
     changedElsewhere: (now: string) => `Modifié sur un autre appareil. Actuellement enregistré :\n${now}`,
     pageNotLoaded: 'La page ne s’affiche pas ?',
     otherAccount: {
@@ -82,6 +84,8 @@ export const basicText = defineText({
     alerts: 'Alerts',
     seeShops: 'See the shops',
     seeOrders: 'See the orders',
+    seeOrder: 'See the order',
+    openSettings: 'Open the settings',
     changedElsewhere: (now) => `Changed on another device. Now saved:\n${now}`,
     pageNotLoaded: 'Is the page not showing?',
     otherAccount: {

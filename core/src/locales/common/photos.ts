@@ -9,7 +9,6 @@ export const photoText = defineText({
     library: 'Choisir une photo',
     cameraRefused:
       'L’appareil photo n’est pas autorisé. Autorisez-le dans les réglages, ou choisissez une photo.',
-    openSettings: 'Ouvrir les réglages',
   },
   en: {
     add: 'Add a photo',
@@ -18,6 +17,5 @@ export const photoText = defineText({
     camera: 'Take a photo',
     library: 'Choose a photo',
     cameraRefused: 'The camera is not allowed. Allow it in the settings, or choose a photo.',
-    openSettings: 'Open the settings',
   },
 });

@@ -2,9 +2,15 @@ import type { OrderSummary } from '../../contract/orders.ts';
 import { formats } from '../formats.ts';
 import { defineText, type Language } from '../text.ts';
 
-const halfDays = defineText({
-  fr: { morning: 'le matin', afternoon: 'l’après-midi' },
-  en: { morning: 'in the morning', afternoon: 'in the afternoon' },
+export const halfDayText = defineText({
+  fr: {
+    names: { morning: 'matin', afternoon: 'après-midi' },
+    during: { morning: 'le matin', afternoon: 'l’après-midi' },
+  },
+  en: {
+    names: { morning: 'morning', afternoon: 'afternoon' },
+    during: { morning: 'in the morning', afternoon: 'in the afternoon' },
+  },
 });
 
 /** "tomorrow at 10:00", or "tomorrow, in the morning" where no time was agreed. */
@@ -15,6 +21,6 @@ export function describePickup(
 ): string {
   const format = formats[language];
   return halfDay
-    ? `${format.day(slotStart.date, today)}, ${halfDays[language][halfDay]}`
+    ? `${format.day(slotStart.date, today)}, ${halfDayText[language].during[halfDay]}`
     : format.moment(slotStart, today);
 }

@@ -8,7 +8,6 @@ export const scannerText = defineText({
     noCamera: 'Pas d’accès à l’appareil photo',
     noCameraHelp:
       'Autorisez l’appareil photo dans les réglages, ou choisissez votre boucherie dans la liste.',
-    openSettings: 'Ouvrir les réglages',
   },
   en: {
     title: 'Scan a QR code',
@@ -16,6 +15,5 @@ export const scannerText = defineText({
     notOurs: 'This QR code is not a partner shop’s.',
     noCamera: 'No access to the camera',
     noCameraHelp: 'Allow the camera in the settings, or choose your shop from the list.',
-    openSettings: 'Open the settings',
   },
 });
