@@ -1,6 +1,6 @@
 import type { OperationName } from '@butcher/core/contract/operations';
 import type { RealtimeEvent } from '@butcher/core/contract/realtime';
-import { isLiveFor, type Touched } from './cache';
+import { isLiveFor, type Touched } from './refresh';
 
 const isReadOf =
   (names: readonly OperationName[]): Touched =>

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { refresh } from './cache';
+import { refresh } from './refresh';
 
 const CATCH_UP_GAP_MS = 2000;
 

@@ -12,10 +12,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { queryClient, refresh, type Freshness } from './cache';
+import { queryClient, type Freshness } from './cache';
 import { call } from './call';
 import { touchedByWrite } from './changes';
 import { read, type ReadContext } from './read';
+import { refresh } from './refresh';
 
 export interface OperationQuery<Output> {
   queryKey: [OperationName, unknown];

@@ -4,9 +4,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import * as v from 'valibot';
 import { personalKey, type StoredState } from '../device/stored-state';
-import { refresh } from './cache';
 import { useIsOnline } from './connection';
 import { reportCrash } from './crashes';
+import { refresh } from './refresh';
 
 const ANY_OUTBOX = personalKey('outbox');
 const VERSION = 0;

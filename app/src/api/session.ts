@@ -7,7 +7,8 @@ import { followAccountLanguage } from '../device/language';
 import { onStoredElsewhere } from '../device/other-tabs';
 import { keepToken } from '../device/session-token';
 import { createStoredState, personalKey, wipePersonalState } from '../device/stored-state';
-import { copyAnswers, dropAnswers, refresh } from './cache';
+import { copyAnswers, dropAnswers } from './cache-storage';
+import { refresh } from './refresh';
 
 const KEY = personalKey('session');
 

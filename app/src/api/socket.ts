@@ -9,9 +9,9 @@ import { focusManager } from '@tanstack/react-query';
 import { ReconnectingSocket } from '../device/reconnecting-socket';
 import { SERVER_URL } from '../device/server-url';
 import { getToken } from '../device/session-token';
-import { refreshInTurn, refresh } from './cache';
 import { touchedByEvent } from './changes';
 import { useIsOnline } from './connection';
+import { refreshInTurn, refresh } from './refresh';
 import { checkDeployment } from './release';
 import { loseSession } from './session';
 

@@ -1,8 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { followMidnight } from '../api/cache';
 import { probe } from '../api/call';
 import { setOnline, useIsOnline } from '../api/connection';
+import { followMidnight } from '../api/midnight';
 import { owedSignOut } from '../api/session';
 import { onNetworkChange } from '../device/network';
 

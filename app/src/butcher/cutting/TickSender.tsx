@@ -2,9 +2,10 @@ import type { Tick } from '@butcher/core/contract/cutting';
 import type { OutputOf } from '@butcher/core/contract/operations';
 import { withTick } from '@butcher/core/rules/cutting';
 import type { ReactNode } from 'react';
-import { queryClient, refresh, type Touched } from '../../api/cache';
+import { queryClient } from '../../api/cache';
 import { call } from '../../api/call';
 import { useDelivery } from '../../api/outbox';
+import { refresh, type Touched } from '../../api/refresh';
 import { deliver, useUnsentTicks, type UnsentTick } from './unsent-ticks';
 
 const isCuttingList: Touched = ({ queryKey }) => queryKey[0] === 'get_cutting_list';

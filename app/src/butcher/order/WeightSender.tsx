@@ -5,11 +5,11 @@ import { isOpen } from '@butcher/core/rules/order-states';
 import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { create } from 'zustand';
-import { refreshLive } from '../../api/cache';
 import { call } from '../../api/call';
 import { useIsOnline } from '../../api/connection';
 import { operationQuery } from '../../api/hooks';
 import { rememberOrder } from '../../api/orders';
+import { refreshLive } from '../../api/refresh';
 import { sendScannedWeights } from '../scale/scanned-weights';
 import {
   useHasUnsavedWeights,

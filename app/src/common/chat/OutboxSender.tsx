@@ -2,9 +2,10 @@ import type { Message } from '@butcher/core/contract/chat';
 import type { OutputOf } from '@butcher/core/contract/operations';
 import type { InfiniteData } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { queryClient, refreshLive } from '../../api/cache';
+import { queryClient } from '../../api/cache';
 import { call } from '../../api/call';
 import { useDelivery } from '../../api/outbox';
+import { refreshLive } from '../../api/refresh';
 import { deliver, useOutbox, type Outgoing } from './outbox';
 
 /** So that a message never blinks out between leaving the outbox and coming back from the server. */

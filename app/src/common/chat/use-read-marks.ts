@@ -1,9 +1,9 @@
 import type { Message } from '@butcher/core/contract/chat';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { refreshLive } from '../../api/cache';
 import { call } from '../../api/call';
 import { useIsOnline } from '../../api/connection';
+import { refreshLive } from '../../api/refresh';
 import { useIsInFront } from '../../device/in-front';
 import type { Conversation } from './conversation';
 

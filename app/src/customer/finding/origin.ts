@@ -1,7 +1,8 @@
 import type { Position } from '@butcher/core/contract/shops';
 import { AppState } from 'react-native';
 import * as v from 'valibot';
-import { queryClient, refresh } from '../../api/cache';
+import { queryClient } from '../../api/cache';
+import { refresh } from '../../api/refresh';
 import { locateDevice, type Asking } from '../../device/location';
 import { createStoredState, personalKey } from '../../device/stored-state';
 
