@@ -61,7 +61,7 @@ test('order book: ticking, teaching and scanning survive a double tap, a lost re
     await expect(pork).toHaveValue('1040');
     await scanWithKeys(page, second);
     await expectText(sheet(page), 'Étiquette déjà scannée');
-    await tap(sheet(page), 'Ne pas la compter');
+    await tap(sheet(page), 'Ignorer cette étiquette');
     await page.unroute('/api/*');
     await expect
       .poll(() => atCounter(shop, order))

@@ -96,6 +96,17 @@ test('order book: a Saturday of forty orders shows a dozen at once, and hides no
     }
   });
 
+  await test.step('where there is room, a card shows all its products', async () => {
+    await tap(page, /^4\sen retard/);
+    const products = text(button(page, /^N°\s10 /), 'Poulet rôti');
+    expect(
+      await products.evaluate((line) => [
+        line.scrollWidth - line.clientWidth,
+        line.scrollHeight - line.clientHeight,
+      ]),
+    ).toEqual([0, 0]);
+  });
+
   await expect(button(phone, 'Nouvelle commande')).toHaveText('Nouvelle commande');
   await test.step('the smallest phone has its four groups on one line, and an order in sight', async () => {
     await phone.setViewportSize({ width: 320, height: 568 });

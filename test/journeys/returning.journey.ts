@@ -12,6 +12,7 @@ import {
   PAY,
   payWith,
   sheet,
+  row,
   tap,
   tapAndConfirm,
 } from '../support/gestures.ts';
@@ -121,6 +122,7 @@ test('a request is answered from the catalog and a free line, accepted late and 
   await inspect(counter, 'proposal-free-line');
   await tap(counter, 'Add the line');
   await expectText(counter, '€2.00 over the budget of €40.00');
+  await expect(row(counter, 'Veau Orloff').getByRole('button')).toHaveText(['Edit the line', 'Remove']);
   await inspect(counter, 'proposal');
   await tap(counter, 'Send the proposal');
   await expectText(counter, 'Proposal pending');

@@ -58,12 +58,13 @@ test('order book: the scale is taught once, and its labels then fill in the righ
   await expect(beef).toHaveValue('830');
   await scanWithKeys(page, first);
   await expectText(page, 'Label already scanned');
-  await tap(page, 'Do not count it');
+  await tap(page, 'Ignore this label');
   await expect(beef).toHaveValue('830');
 
   await scanWithKeys(page, roast);
-  await expectText(page, 'Several lines or products have this code');
-  await tap(sheet(page), /already 760/);
+  await expectText(page, 'Rôti de porc is in this order more than once');
+  await tap(sheet(page), /already weighed: 760/);
+  await expect(button(sheet(page), /^Add 1.04\skg, making 1.8\skg/)).toBeVisible();
   await tap(sheet(page), /^Replace it with 1.04/);
   await tap(page, 'Undo this scan');
   await expect(pork.first()).toHaveValue('760');

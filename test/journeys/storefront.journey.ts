@@ -115,6 +115,7 @@ test('a product opens with all about it, and two lines of it differ by their cho
   await tap(sheet(page), 'More: Rosbif');
   await field(page, /^A note/).fill('In two halves');
   await turnAndBack();
+  await expectText(sheet(page), /Already in your basket: 800\sg/);
   await inspect(page, 'shop-product');
   await tap(sheet(page), 'Close');
   await tap(sheet(page), 'No, go back');

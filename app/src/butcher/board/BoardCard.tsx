@@ -43,7 +43,7 @@ export interface CardContext {
   date?: string;
   /** The list's name says whether its orders are ready. */
   isGrouped?: boolean;
-  /** Three lines, so that a tablet shows a dozen. */
+  /** As few as three lines, so that a tablet shows a dozen. */
   isCompact?: boolean;
   /** The height that the card may take without pushing another out of sight. */
   room?: number;

@@ -58,6 +58,7 @@ export function WhichLine({
   const format = useFormats();
   const language = useLanguage();
   const { matching, names } = matchCode(question.label.code, lines, codes);
+  const products = names.join(', ');
   const detailOf = ({ line, weighing }: WeighedLine): string =>
     [
       format.ordered(line),
@@ -70,12 +71,9 @@ export function WhichLine({
   return (
     <QuestionSheet title={say.title} {...question}>
       {names.length === 0 && <Text>{say.unknown}</Text>}
-      {names.length > 0 && matching.length === 0 && (
-        <Notice tone="warn" text={say.elsewhere(names.join(', '))} />
-      )}
-      {matching.length > 0 && matching.length + names.length > 2 && (
-        <Text>{say.shared(names.join(', '))}</Text>
-      )}
+      {names.length > 0 && matching.length === 0 && <Notice tone="warn" text={say.elsewhere(products)} />}
+      {matching.length > 1 && names.length === 1 && <Text>{say.repeated(products)}</Text>}
+      {matching.length > 0 && names.length > 1 && <Text>{say.shared(products)}</Text>}
       {[...new Set([...matching, ...lines])].map((entry) => (
         <Chip
           key={entry.line.id}
@@ -104,12 +102,17 @@ export function SameLabel({ entry: { line }, onCount, ...question }: CountProps)
 export function TypedWeight({ entry: { line, weighing }, onCount, ...question }: CountProps): ReactNode {
   const say = useText(scaleText).typed;
   const { weight } = useFormats();
-  const scanned = weight(countLabel(question.label, line).grams);
+  const typed = weighing.finalGrams ?? 0;
+  const scanned = countLabel(question.label, line).grams;
   return (
     <QuestionSheet title={say.title} {...question}>
-      <Text>{say.text(line.label, weight(weighing.finalGrams ?? 0))}</Text>
-      <Button label={say.replace(scanned)} onPress={() => onCount('replace')} />
-      <Button label={say.add(scanned)} look="outline" onPress={() => onCount('add')} />
+      <Text>{say.text(line.label, weight(typed))}</Text>
+      <Button label={say.replace(weight(scanned))} onPress={() => onCount('replace')} />
+      <Button
+        label={say.add(weight(scanned), weight(typed + scanned))}
+        look="outline"
+        onPress={() => onCount('add')}
+      />
     </QuestionSheet>
   );
 }

@@ -3,6 +3,7 @@ import { drawingOf } from '@butcher/core/look/drawings';
 import { canStillBeOrdered } from '@butcher/core/rules/availability';
 import type { Item } from '@butcher/core/rules/items';
 import { LIMITS } from '@butcher/core/rules/limits';
+import { measureOf } from '@butcher/core/rules/offers';
 import { priceLine } from '@butcher/core/rules/pricing';
 import { useState, type ReactNode } from 'react';
 import { ChoiceChips } from '../../common/catalog/ChoiceChips';
@@ -106,6 +107,13 @@ export function ItemSheet({ item, lineId, today, refusal, onAdd, onClose }: Item
       unsaved={hasNewNote}
       footer={
         <>
+          {line && (
+            <Text variant="detail">
+              {say.alreadyInBasket(
+                [format.quantity(measureOf(item), line.quantity), ...line.choices].join(', '),
+              )}
+            </Text>
+          )}
           <Row wrap gap="s">
             <Text variant="figure">{format.euros(priceLine(item, wish.quantity).estimateCents)}</Text>
             <Stepper

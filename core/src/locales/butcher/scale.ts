@@ -30,8 +30,9 @@ export const scaleText = defineText({
       unknown: 'Ce code est nouveau. Votre réponse sera retenue.',
       elsewhere: (names: string) =>
         `Ce code est celui de : ${names}. Rien de tel n’est à peser dans cette commande. Vérifiez l’étiquette.`,
-      shared: (names: string) => `Plusieurs lignes ou produits ont ce code : ${names}.`,
-      weighed: (weight: string) => `déjà ${weight}`,
+      shared: (names: string) => `Plusieurs produits ont ce code : ${names}.`,
+      repeated: (name: string) => `${name} : ce produit figure plusieurs fois dans la commande.`,
+      weighed: (weight: string) => `déjà pesé : ${weight}`,
     },
     twice: {
       title: 'Étiquette déjà scannée',
@@ -43,9 +44,9 @@ export const scaleText = defineText({
       title: 'Cette ligne a déjà un poids',
       text: (label: string, weight: string) => `${label} : un poids de ${weight} a été saisi.`,
       replace: (weight: string) => `Remplacer par ${weight}`,
-      add: (weight: string) => `Ajouter ${weight}`,
+      add: (weight: string, total: string) => `Ajouter ${weight}, soit ${total} en tout`,
     },
-    ignore: 'Ne pas la compter',
+    ignore: 'Ignorer cette étiquette',
     teach: {
       title: 'Régler la balance',
       help: 'À faire une seule fois : scannez une étiquette, puis recopiez le poids et le prix qui y sont imprimés.',
@@ -58,13 +59,13 @@ export const scaleText = defineText({
         'Cette étiquette ne se lit pas comme la précédente. Vérifiez son poids et son prix, ou recommencez.',
       restart: 'Recommencer',
       undecided:
-        'Cette étiquette peut se lire de plusieurs façons. Scannez-en une autre, d’un autre produit.',
+        'Étiquette notée, mais elle peut se lire de plusieurs façons. Scannez celle d’un autre produit, puis recopiez son poids et son prix.',
       whichCode:
         'Cette étiquette peut se lire de deux façons. Quel est le code (PLU) de ce produit sur la balance ?',
       code: (code: number) => `Code ${code}`,
     },
     untaught: 'Scannez les étiquettes au lieu de saisir les poids',
-    untaughtHelp: 'Avec l’appareil photo ou une douchette. Une étiquette suffit pour le réglage.',
+    untaughtHelp: 'Avec l’appareil photo ou une douchette. Une ou deux étiquettes suffisent pour le réglage.',
     units: {
       grams: 'Le code-barres contient le poids.',
       euros: 'Le code-barres contient le prix en euros. Le poids en est déduit.',
@@ -102,8 +103,9 @@ export const scaleText = defineText({
       label: (code, value) => `Code ${code} · ${value}`,
       unknown: 'This code is new. Your answer will be remembered.',
       elsewhere: (names) => `This is the code of: ${names}. This order has none to weigh. Check the label.`,
-      shared: (names) => `Several lines or products have this code: ${names}.`,
-      weighed: (weight) => `already ${weight}`,
+      shared: (names) => `Several products have this code: ${names}.`,
+      repeated: (name) => `${name} is in this order more than once.`,
+      weighed: (weight) => `already weighed: ${weight}`,
     },
     twice: {
       title: 'Label already scanned',
@@ -112,12 +114,12 @@ export const scaleText = defineText({
       add: 'Yes, add it',
     },
     typed: {
-      title: 'This line already has a weight',
+      title: 'Line already weighed',
       text: (label, weight) => `${label}: ${weight} was typed in.`,
       replace: (weight) => `Replace it with ${weight}`,
-      add: (weight) => `Add ${weight}`,
+      add: (weight, total) => `Add ${weight}, making ${total}`,
     },
-    ignore: 'Do not count it',
+    ignore: 'Ignore this label',
     teach: {
       title: 'Set up the scale',
       help: 'Only once: scan a label, then copy the weight and the price printed on it.',
@@ -128,12 +130,13 @@ export const scaleText = defineText({
         'This barcode holds neither this weight nor this price. Check them. If they are right, have the scale set to put one of them in it.',
       disagree: 'This label does not read like the one before. Check its weight and price, or start again.',
       restart: 'Start again',
-      undecided: 'This label can be read in several ways. Scan another, of another product.',
+      undecided:
+        'Label noted, but it can be read in several ways. Scan another product’s, then copy its weight and price.',
       whichCode: 'This label can be read in two ways. What is this product’s code (PLU) on the scale?',
       code: (code) => `Code ${code}`,
     },
     untaught: 'Scan labels instead of typing weights',
-    untaughtHelp: 'With the camera or a handheld scanner. One label is enough to set it up.',
+    untaughtHelp: 'With the camera or a handheld scanner. A label or two is enough to set it up.',
     units: {
       grams: 'The barcode holds the weight.',
       euros: 'The barcode holds the price in euros. The weight is worked out from it.',
