@@ -153,8 +153,18 @@ test('bad day: a failed import is not called saved because as many other rows ar
   shop,
 }) => {
   const page = await open(shop.owner, '/counter/catalog/import');
-  await giveFile(page, 'Choose a file', 'tarif.csv', 'Nom;Prix TTC;Unité\nBavette;30,00;kg\nOnglet;28,00;kg');
+  await giveFile(page, 'Choose a file', 'veau.csv', 'Nom;Prix TTC;Unité\nBavette;33,00;kg');
   await choose(row(page, 'Bavette'), 'Yes, with no family');
+  await test.step('which product a row is, is asked again of another file', async () => {
+    await giveFile(
+      page,
+      'Choose another file',
+      'tarif.csv',
+      'Nom;Prix TTC;Unité\nBavette;30,00;kg\nOnglet;28,00;kg',
+    );
+    await expect(button(page, 'Import 2 products')).toBeDisabled();
+    await choose(row(page, 'Bavette'), 'Yes, with no family');
+  });
   await tap(page, 'Correct: Bavette');
   await tap(sheet(page), 'Leave this row out');
   await page.route('**/api/import_products', (route) => route.abort(), { times: 1 });

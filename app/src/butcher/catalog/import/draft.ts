@@ -54,9 +54,20 @@ export interface Draft {
   forgetAll: (() => void) | undefined;
 }
 
-/** The answers outlast a change of file, since it is often the same one, corrected. */
+/** Another file's "Épaule" may be another animal's. */
+const withoutMatches = (given: Answers, remembered: Answers): Answers => ({
+  ...given,
+  rows: given.rows.map((row) => (remembered.rows.includes(row) ? row : { ...row, productId: undefined })),
+});
+
+/** Most answers outlast a change of file, since it is often the same one, corrected. */
 export function useDraft({ name, tables }: OpenedFile, catalog: Catalog, remembered: Answers): Draft {
   const [given, setGiven] = useState<Answers>();
+  const [answeredFile, setAnsweredFile] = useState(tables);
+  if (answeredFile !== tables) {
+    setAnsweredFile(tables);
+    setGiven(given && withoutMatches(given, remembered));
+  }
   const [pinned, setPinned] = useState<string[]>([]);
   const [chosen, setChosen] = useState<{ tables: PriceTable[]; list: KnownList }>();
   const chosenList = chosen?.tables === tables ? chosen.list : undefined;
