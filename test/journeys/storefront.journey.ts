@@ -18,10 +18,11 @@ import { addProduct } from '../support/shops.ts';
 
 const search = (page: Page) => page.getByRole('searchbox');
 
-/** How far under the pinned tabs a family's heading stands. */
+/** How far under the pinned tabs a family's heading stands. Null while the list draws it anew. */
 async function gapAbove(page: Page, family: string) {
   const tabs = await page.getByRole('tablist').last().boundingBox();
-  return Math.round((await heading(page, family).boundingBox()).y - tabs.y - tabs.height);
+  const place = await heading(page, family).boundingBox();
+  return place && tabs && Math.round(place.y - tabs.y - tabs.height);
 }
 
 test('any of 14 families is two taps away among 2,000 products, and search stays within reach', async ({
