@@ -15,7 +15,6 @@ import {
   namesPack,
   statedBy,
   unitIn,
-  withoutTerms,
   type Clue,
   type Mode,
 } from './units.ts';
