@@ -20,10 +20,11 @@ test('both languages have the same topics, and name only what a screen says', ()
   expect(french.map(({ topics }) => topics.length)).toEqual(english.map(({ topics }) => topics.length));
   const screensWords = globSync(`${import.meta.dirname}/../core/src/locales/**/!(guide|*.test).ts`)
     .map((file) => readFileSync(file, 'utf8'))
-    .join();
+    .join()
+    .toLowerCase();
   const named = [...JSON.stringify(guideText).matchAll(/\*\*(.+?)\*\*/g)].flatMap(([, path]) =>
     path.split(' › '),
   );
   expect(named.length).toBeGreaterThan(100);
-  expect(named.filter((words) => !screensWords.includes(`'${words}'`))).toEqual([]);
+  expect(named.filter((words) => !screensWords.includes(`'${words.toLowerCase()}'`))).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { enlargeText } from '../support/device.ts';
-import { button, choose, expectText, heading, sheet, tap } from '../support/gestures.ts';
+import { button, choose, expectText, heading, sheet, tap, text } from '../support/gestures.ts';
 import { FRENCH, inspect, TABLET, test } from '../support/journey.ts';
 import { finalize, grams, makeReady, pieces, placeOrder } from '../support/ordering.ts';
 import { tapToPrint } from '../support/printing.ts';
@@ -78,7 +78,7 @@ test('accessibility: receipts and takings, in French', async ({ open, world, cus
   await inspect(await tapToPrint(page, 'Imprimer'), 'receipt-paper');
   await page.setViewportSize({ width: 360, height: 640 });
   await enlargeText(page);
-  await page.getByText('Côte de bœuf').scrollIntoViewIfNeeded();
+  await text(page, 'Côte de bœuf').scrollIntoViewIfNeeded();
   await inspect(page, 'receipt-large');
 
   await page.goto('/counter/shop/takings');
