@@ -48,7 +48,7 @@ export function NotificationToast({ notification, place, onDone }: NotificationT
   };
 
   useAnnouncement(`${title}, ${body}`);
-  // It does not leave from under a pointer or the focus.
+  // It stays for the focus, or a pointer that comes to it. One that was resting there wants what is underneath.
   const [isHeld, setHeld] = useState(false);
   useEffect(() => {
     if (isHeld) return;
@@ -62,7 +62,7 @@ export function NotificationToast({ notification, place, onDone }: NotificationT
         role="link"
         style={styles.toast}
         onPress={() => openTopic(notification)}
-        onHoverIn={() => setHeld(true)}
+        onPointerMove={() => setHeld(true)}
         onHoverOut={() => setHeld(false)}
         onFocus={() => setHeld(true)}
         onBlur={() => setHeld(false)}
