@@ -233,13 +233,12 @@ test('bad day: on a slow line, a board of 400 shows each answer, merges the news
   const first = await takeOrder(shop, { date: '2027-01-12' });
   await copyOrder(world, await takeOrder(shop), 399);
   const page = await open(shop.owner, 'about:blank');
-  let events = 0;
-  page.on('websocket', (socket) =>
-    socket.on('framereceived', ({ payload }) => (events += Number(payload.includes(first.id)))),
-  );
+  const events = [];
+  const isAbout = (order) => (event) => event.includes(order.id);
+  page.on('websocket', (socket) => socket.on('framereceived', ({ payload }) => events.push(payload)));
   await page.goto('/counter');
   const moveBag = (bagPlace) => shop.owner.call('set_bag_place', { orderId: first.id, bagPlace });
-  await expect.poll(() => moveBag('A1').then(() => events)).toBeGreaterThan(0);
+  await expect.poll(() => moveBag('A1').then(() => events.some(isAbout(first)))).toBe(true);
   await expectText(page, 'A1');
 
   const held = [];
@@ -250,10 +249,11 @@ test('bad day: on a slow line, a board of 400 shows each answer, merges the news
   });
   await moveBag('B1');
   await expect.poll(() => held.length).toBe(1);
-  events = 0;
-  await placeOrder(customer, shop);
+  const placed = await placeOrder(customer, shop);
   for (const place of ['B2', 'B3', 'B4']) await moveBag(place);
-  await expect.poll(() => events).toBe(3);
+  await expect
+    .poll(() => events.slice(events.findIndex(isAbout(placed))).filter(isAbout(first)))
+    .toHaveLength(3);
   await held[0]();
   await expectText(page, 'B1');
   await expect.poll(() => held.length).toBe(2);
