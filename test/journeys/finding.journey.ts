@@ -3,6 +3,7 @@ import { enlargeText } from '../support/device.ts';
 import { button, expectText, heading, sheet, tap } from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';
 import { placeOrder } from '../support/ordering.ts';
+import { comeToRest } from '../support/rest.ts';
 import { LYON, openSampleShops, openShop } from '../support/shops.ts';
 
 const IN_LYON = { geolocation: { latitude: LYON.lat, longitude: LYON.lng }, permissions: ['geolocation'] };
@@ -93,10 +94,25 @@ test('one’s own shops come first, the others in pages, and a basket can be tak
   await expect(page.getByRole('heading')).toHaveText(['Shops', 'Your shops', 'Nearest']);
   await expect(cards(page).nth(0)).toContainText('Maison Vernay');
   await expect(cards(page).nth(1)).toContainText('Étal 1 bis');
-  await expect(async () => {
-    await cards(page).last().scrollIntoViewIfNeeded();
-    await expect(button(page, /^Étal 22 bis/)).toBeVisible({ timeout: 300 });
-  }).toPass({ intervals: [0] });
+  const scrollDownTo = (name) =>
+    expect(async () => {
+      await cards(page)
+        .last()
+        .evaluate((card) => card.scrollIntoView());
+      await expect(button(page, name)).toBeInViewport({ timeout: 300 });
+    }).toPass({ intervals: [0] });
+
+  await test.step('the end is reached while the list is being read again', async () => {
+    const answer = Promise.withResolvers<void>();
+    await page.route('**/api/list_shops', (route) => answer.promise.then(() => route.fallback()));
+    await page.context().setOffline(true);
+    await expectText(page, /^Offline$/);
+    await Promise.all([page.waitForRequest('**/api/list_shops'), page.context().setOffline(false)]);
+    await scrollDownTo('Show more');
+    await comeToRest(page);
+    answer.resolve();
+    await scrollDownTo(/^Étal 22 bis/);
+  });
 
   await page.reload();
   await tap(page, /^Maison Vernay/);

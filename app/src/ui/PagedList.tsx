@@ -1,6 +1,6 @@
 import { basicText } from '@butcher/core/locales/common/basics';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useText } from '../device/language';
 import { Button } from './Button';
@@ -18,8 +18,16 @@ interface PagedListProps<Page> {
 /** A screen's list of cards, which asks for the next page on reaching its end. */
 export function PagedList<Page>({ reading, rowsOf, empty }: PagedListProps<Page>): ReactNode {
   const say = useText(basicText);
+  const { fetchNextPage } = reading;
+  const canAsk = reading.hasNextPage && !reading.isFetching;
+  // The list reports its end once, perhaps while it is being read again.
+  const [pagesAtEnd, setPagesAtEnd] = useState(0);
+  const isNextDue = canAsk && !reading.isError && pagesAtEnd === reading.data?.pages.length;
+  useEffect(() => {
+    if (isNextDue) void fetchNextPage();
+  }, [isNextDue, fetchNextPage]);
   const showMore = (): void => {
-    if (reading.hasNextPage && !reading.isFetching) void reading.fetchNextPage();
+    if (canAsk) void fetchNextPage();
   };
   return (
     <Loaded reading={reading}>
@@ -30,7 +38,7 @@ export function PagedList<Page>({ reading, rowsOf, empty }: PagedListProps<Page>
           data={rowsOf(pages)}
           keyExtractor={(row) => String(row.key)}
           renderItem={({ item }) => item}
-          onEndReached={reading.isError ? undefined : showMore}
+          onEndReached={() => setPagesAtEnd(pages.length)}
           ListEmptyComponent={empty}
           ListFooterComponent={
             <>
