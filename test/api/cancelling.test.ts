@@ -59,10 +59,33 @@ test('money that lands after a cancellation goes back, with its receipt and cred
     { status: 'voided' },
     { captured: 375, refunded: 375 },
   ]);
-  expect((await customer.call('get_order', about(order))).receipts).toMatchObject([
+  const { receipts, refunds } = await customer.call('get_order', about(order));
+  expect(receipts).toMatchObject([
     { kind: 'receipt', totalCents: 375 },
     { kind: 'credit_note', totalCents: 375 },
   ]);
+  expect(refunds).toHaveLength(1);
+  expect(await world.sql('select refunds from receipts where id = $1', [receipts[1].id])).toMatchObject([
+    { refunds: [{ cause: 'cancellation', grantId: refunds[0].id, cents: 375 }] },
+  ]);
+});
+
+test('a cancellation that was stored without a grant is still the reason on its credit note', async ({
+  world,
+  shop,
+  customer,
+}) => {
+  const order = await makeReady(shop, await placeOrder(customer, shop));
+  const restore = cutOff(world.gateway, 'refund');
+  await shopCancels(shop, order);
+  await world.sql(`update orders set refund_grants = '[]' where id = $1`, [order.id]);
+  restore();
+  await world.pass(HOUR);
+  const { receipts } = await customer.call('get_order', about(order));
+  expect(await customer.call('get_receipt', { receiptId: receipts[1].id })).toMatchObject({
+    totalCents: 1500,
+    refunds: [{ cause: 'cancellation', cents: 1500 }],
+  });
 });
 
 test('cancelling does not wait for a gateway that is down', async ({ world, shop, customer }) => {

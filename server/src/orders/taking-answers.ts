@@ -2,7 +2,7 @@ import { totalOf, netShares, splitOverRates, type VatShare } from '@butcher/core
 import type { PaymentStep } from '../payments/order-payments.ts';
 import { OrderChange } from './model/order-change.ts';
 import { dueCentsOf, hasOpenSupplement } from './model/record.ts';
-import { paidShares, returnSurplus } from './model/refunds.ts';
+import { grantForCancellation, paidShares, returnSurplus } from './model/refunds.ts';
 import { settle } from './model/settlement.ts';
 import type { Books } from './refund-answers.ts';
 
@@ -35,7 +35,7 @@ export function recordTaking(
   if (kind === 'sale') change.update({ supplementCents: amountCents, supplementStatus: 'paid' });
   change.record(kind === 'sale' ? 'supplement_paid' : 'captured', { amountCents });
 
-  if (order.state === 'cancelled') return change.update({ refundDueCents: takenCents });
+  if (order.state === 'cancelled') return grantForCancellation(change);
   if (!isAwaited) return returnSurplus(change, amountCents, vat);
   if (kind === 'sale') change.notify('supplement_approved');
   const isAlreadyAsked =

@@ -67,6 +67,7 @@ export function nextCreditNote(order: Refunds, billed: Billed): { vat: VatShare[
   const unbilled = netShares(refundedShares(order.entries), billed.returned);
   const vat = topUp(named, totalOf(unbilled), netShares(unbilled, named));
   const rest = netShares(vat, named);
+  // An order that an earlier release cancelled may owe money without a grant.
   if (order.isCancelled && totalOf(rest) > 0)
     refunds.push({ cause: 'cancellation', grantId: null, cents: totalOf(rest), vat: rest, lines: [] });
   return { refunds, vat: vat.map((share) => withVat(share, billed)) };

@@ -64,6 +64,11 @@ export function grantInProportion(change: OrderChange, cause: RefundGrant['cause
   if (cents > 0) grantRefund(change, { cause, vat: splitOverRates(cents, refundableShares(change)) });
 }
 
+/** A cancelled order keeps nothing, whether its money was taken before or lands afterwards. */
+export function grantForCancellation(change: OrderChange): void {
+  grantInProportion(change, 'cancellation', change.order.takenCents - change.order.refundDueCents);
+}
+
 /** Gives back that much of `from`, which was taken but pays for nothing. */
 export function returnSurplus(change: OrderChange, cents: number, from = paidShares(change)): void {
   if (cents <= 0) return;

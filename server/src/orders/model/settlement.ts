@@ -3,7 +3,7 @@ import { shortfallOf } from '@butcher/core/rules/pricing';
 import { splitOverRates, netShares, type VatShare } from '@butcher/core/rules/vat';
 import type { OrderChange } from './order-change.ts';
 import { appliedCentsOf, dueCentsOf, hasOpenSupplement, isPaidInFull, liveHoldCents } from './record.ts';
-import { grantInProportion, paidShares, returnSurplus } from './refunds.ts';
+import { grantForCancellation, paidShares, returnSurplus } from './refunds.ts';
 
 /** The final amount that is not yet taken, by VAT rate. */
 const unpaidShares = (change: OrderChange): VatShare[] =>
@@ -106,7 +106,7 @@ export function settle(change: OrderChange): void {
 export function cancel(change: OrderChange, why: Partial<Pick<OrderEvent, 'note' | 'cause'>>): void {
   change.moveTo('cancelled', why);
   change.update({ holdExpiresAt: null, unseenSince: null });
-  grantInProportion(change, 'cancellation', change.order.takenCents - change.order.refundDueCents);
+  grantForCancellation(change);
   if (!isPaidInFull(change.order)) change.update({ waivedCents: 0, tillCents: 0 });
   if (hasOpenSupplement(change.order)) change.update({ supplementCents: null, supplementStatus: null });
   change.notify('order_cancelled');
