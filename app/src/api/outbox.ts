@@ -1,7 +1,7 @@
 import { ApiError, ERROR_STATUS, type ErrorCode } from '@butcher/core/contract/errors';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { personalKey, type StoredState } from '../device/stored-state';
 import { useIsOnline } from './connection';
@@ -114,7 +114,7 @@ export const hasUnsent = async (): Promise<boolean> =>
   (await keysFrom(ANY_OUTBOX).catch(() => [])).length > 0;
 
 /** Tries `deliver` whenever the server can be reached, until it succeeds. */
-export function useDelivery<Entry>(entry: Entry, deliver: (entry: Entry) => Promise<void>): void {
+function useDelivery<Entry>(entry: Entry, deliver: (entry: Entry) => Promise<void>): void {
   // A failure is followed by a rest even if the connection is back, or a flickering one would make this spin.
   const [isResting, setResting] = useState(false);
   const canTry = useIsOnline() && !isResting;
@@ -126,4 +126,15 @@ export function useDelivery<Entry>(entry: Entry, deliver: (entry: Entry) => Prom
       setTimeout(() => setResting(false), REST_MS);
     });
   }, [entry, deliver, canTry]);
+}
+
+interface DeliveryProps<Entry> {
+  entry: Entry;
+  deliver: (entry: Entry) => Promise<void>;
+}
+
+/** Takes its entry's id as its key, so that the next entry does not inherit a rest. */
+export function Delivery<Entry>({ entry, deliver }: DeliveryProps<Entry>): ReactNode {
+  useDelivery(entry, deliver);
+  return null;
 }

@@ -1,7 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, render, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform, Text } from 'react-native';
-import { useDelivery } from '../../src/api/outbox';
+import { Delivery } from '../../src/api/outbox';
 import { KeptRunning } from '../../src/shell/KeptRunning';
 import { reportUncaughtErrors } from '../../src/shell/uncaught-errors';
 import { dial, printPage } from '../../src/ui/other-apps';
@@ -55,7 +55,7 @@ test('a crashed ringer is reported once without its message, started again, and 
 
 test('a crash in an outbox is reported', async () => {
   const deliver = () => Promise.reject(new RangeError(MESSAGE));
-  await renderHook(() => useDelivery('entry', deliver));
+  await render(<Delivery entry="entry" deliver={deliver} />);
   await waitFor(() => expect(reports().at(-1)).toMatchObject({ part: 'outbox', kind: 'RangeError' }));
 });
 

@@ -4,7 +4,7 @@ import { withTick } from '@butcher/core/rules/cutting';
 import type { ReactNode } from 'react';
 import { queryClient } from '../../api/cache';
 import { call } from '../../api/call';
-import { useDelivery } from '../../api/outbox';
+import { Delivery } from '../../api/outbox';
 import { refresh, type Touched } from '../../api/refresh';
 import { deliver, useUnsentTicks, type UnsentTick } from './unsent-ticks';
 
@@ -24,13 +24,8 @@ async function deliverTick({ id, tick }: UnsentTick): Promise<void> {
   refresh(isCuttingList);
 }
 
-function Delivery({ unsent }: { unsent: UnsentTick }): ReactNode {
-  useDelivery(unsent, deliverTick);
-  return null;
-}
-
 /** Sends ticks in the order of their taps, whichever screen is showing. */
 export function TickSender(): ReactNode {
   const next = useUnsentTicks().find(({ refusal }) => !refusal);
-  return next && <Delivery key={next.id} unsent={next} />;
+  return next && <Delivery key={next.id} entry={next} deliver={deliverTick} />;
 }

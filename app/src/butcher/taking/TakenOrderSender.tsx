@@ -6,7 +6,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { call } from '../../api/call';
 import { rememberOrder } from '../../api/orders';
-import { useDelivery } from '../../api/outbox';
+import { Delivery } from '../../api/outbox';
 import { refreshLive } from '../../api/refresh';
 import { currentSession } from '../../api/session';
 import { catalogQuery } from '../catalog/use-catalog';
@@ -39,15 +39,10 @@ async function deliverOrder({ id, draft }: SavedOrder): Promise<void> {
   refreshLive();
 }
 
-function Delivery({ saved }: { saved: SavedOrder }): ReactNode {
-  useDelivery(saved, deliverOrder);
-  return null;
-}
-
 /** Sends saved orders one at a time whichever screen is showing, and has the catalog at hand for a cut network. */
 export function TakenOrderSender({ shopId }: { shopId: string }): ReactNode {
   useQuery({ ...catalogQuery(shopId), notifyOnChangeProps: [] });
 
   const next = useSavedOrders().find(({ refusal }) => !refusal);
-  return next && <Delivery key={next.id} saved={next} />;
+  return next && <Delivery key={next.id} entry={next} deliver={deliverOrder} />;
 }

@@ -4,7 +4,7 @@ import type { InfiniteData } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { queryClient } from '../../api/cache';
 import { call } from '../../api/call';
-import { useDelivery } from '../../api/outbox';
+import { Delivery } from '../../api/outbox';
 import { refreshLive } from '../../api/refresh';
 import { deliver, useOutbox, type Outgoing } from './outbox';
 
@@ -27,15 +27,10 @@ async function deliverMessage(outgoing: Outgoing): Promise<void> {
   refreshLive(orderId);
 }
 
-function Delivery({ outgoing }: { outgoing: Outgoing }): ReactNode {
-  useDelivery(outgoing, deliverMessage);
-  return null;
-}
-
 /** Sends each order's queued messages one at a time, whichever screen is showing. */
 export function OutboxSender(): ReactNode {
   const queued = useOutbox().filter(({ refusal }) => !refusal);
   return queued
     .filter((each) => each === queued.find(({ orderId }) => orderId === each.orderId))
-    .map((first) => <Delivery key={first.id} outgoing={first} />);
+    .map((first) => <Delivery key={first.id} entry={first} deliver={deliverMessage} />);
 }
