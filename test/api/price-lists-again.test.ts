@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { toRemember, withRowAnswers } from '@butcher/core/rules/price-lists/answers';
+import { withRowAnswers } from '@butcher/core/rules/price-lists/answers';
 import { readSheets } from '@butcher/core/rules/price-lists/listed-rows';
 import { inList, listOfFile, lacksFamilies } from '@butcher/core/rules/price-lists/lists';
-import { productsOf } from '@butcher/core/rules/price-lists/outcomes';
+import { productsOf, toRemember } from '@butcher/core/rules/price-lists/outcomes';
 import { previewOf } from '@butcher/core/rules/price-lists/preview';
 import { expect } from 'vitest';
 import { test } from '../support/api-test.ts';
@@ -27,7 +27,11 @@ async function open(shop, fileName, lines, { choose, answers: byName = {} } = {}
     list,
     listings: answers.listings,
   });
-  const input = { shopId: shop.id, products: productsOf(preview), answers: toRemember(answers, list) };
+  const input = {
+    shopId: shop.id,
+    products: productsOf(preview),
+    answers: toRemember(answers, preview, list),
+  };
   return { ...preview, save: () => shop.owner.call('import_products', input) };
 }
 
@@ -37,15 +41,30 @@ async function importing(...file) {
   return opened.save();
 }
 
-async function rename(shop, former, name) {
-  const [product] = await named(shop, former);
+async function edit(shop, name, changes) {
+  const [product] = await named(shop, name);
   await shop.owner.call('save_product', {
     shopId: shop.id,
     ...product,
-    priceCents: product.pricePerKgCents,
-    name,
+    priceCents: product.pricePerKgCents ?? product.unitPriceCents,
+    ...changes,
   });
 }
+
+const rename = (shop, former, name) => edit(shop, former, { name });
+
+test('an earlier answer does not undo what was since edited in the catalog', async ({ shop }) => {
+  const lines = ['Gratin;9;pièce;Traiteur', 'Jus de pomme;4;pièce;Cave'];
+  const answers = { Gratin: { details: { vatRate: 1000 } }, 'Jus de pomme': { details: { alcohol: true } } };
+  await importing(shop, 'a.csv', lines, { answers });
+  expect(await named(shop, 'Jus de pomme')).toMatchObject([{ alcohol: true, vatRate: 2000 }]);
+  await edit(shop, 'Gratin', { vatRate: 550 });
+  await edit(shop, 'Jus de pomme', { vatRate: 550, alcohol: false });
+
+  const edited = await catalogOf(shop);
+  await importing(shop, 'a.csv', lines);
+  expect(await catalogOf(shop)).toEqual(edited);
+});
 
 test('next month’s file finds what was renamed in the catalog, which keeps its new name', async ({
   shop,

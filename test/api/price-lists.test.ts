@@ -1,6 +1,6 @@
-import { NO_ANSWERS, toRemember, withRowAnswers } from '@butcher/core/rules/price-lists/answers';
+import { NO_ANSWERS, withRowAnswers } from '@butcher/core/rules/price-lists/answers';
 import { readSheets } from '@butcher/core/rules/price-lists/listed-rows';
-import { byEffect, productsOf } from '@butcher/core/rules/price-lists/outcomes';
+import { byEffect, productsOf, toRemember } from '@butcher/core/rules/price-lists/outcomes';
 import { modeAnswers, previewOf } from '@butcher/core/rules/price-lists/preview';
 import { expect } from 'vitest';
 import { codeOf, test } from '../support/api-test.ts';
@@ -127,8 +127,12 @@ test('a colleague is not asked next month what was answered this month', async (
     name === 'Quiche' ? 'unit' : 'weight',
   );
   const given = withRowAnswers(NO_ANSWERS, modes);
-  const products = productsOf(await preview(shop, january, given));
-  await shop.owner.call('import_products', { shopId: shop.id, products, answers: toRemember(given) });
+  const answered = await preview(shop, january, given);
+  await shop.owner.call('import_products', {
+    shopId: shop.id,
+    products: productsOf(answered),
+    answers: toRemember(given, answered),
+  });
 
   const { answers } = await (await hireStaff(world, shop)).call('begin_import', { shopId: shop.id });
   expect((await preview(shop, 'Nom;Prix\nQUICHE;3,90\nHampe;24\nOnglet;31', answers)).rows).toMatchObject([

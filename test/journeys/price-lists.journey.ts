@@ -101,6 +101,7 @@ test('accessibility: importing a price list that leaves questions open', async (
   await tap(page, 'Le reste ne change rien');
 
   await choose(page, /^5,5/);
+  await choose(page, /^Non$/);
   await choose(row(page, 'Poulet rôti'), 'À la pièce');
   await choose(row(page, 'Merguez'), 'Au kilo');
   await test.step('Back and a reload ask first, and the answers outlast a change of file', async () => {
@@ -141,11 +142,46 @@ test('accessibility: importing a price list that leaves questions open', async (
     await field(page, /^Famille à leur donner/).pressSequentially('Rayon bio');
     await inspect(page, 'import-list');
     await tap(page, /^Ce sont de nouveaux produits/);
+    await choose(page, /^Non$/);
     await tapAndConfirm(page, 'Importer 2 produits');
     await expectText(page, '2 produits importés');
     const prices = (await named('Merguez')).map(({ family, pricePerKgCents }) => [family, pricePerKgCents]);
     expect(Object.fromEntries(prices)).toEqual({ null: 1477, 'Rayon bio': 1790 });
   });
+});
+
+test('the butcher says which headings are families, and which products are alcohol', async ({
+  open,
+  world,
+}) => {
+  const { butcher, named } = await newButcher(world);
+  const page = await open(butcher, '/counter/catalog/import', FRENCH);
+  const file = 'Nom;Prix au kg\nVolailles\nPintade;14\nChapon\nCanette;13\nÉpicerie\nMorgon;12,50\nOlives;18';
+  await giveFile(page, 'Choisir un fichier', 'tarif.csv', file);
+  await page.getByRole('checkbox', { name: 'Chapon' }).click();
+  await inspect(page, 'import-families');
+  await tap(page, 'Valider les familles');
+  await expect(button(page, 'Importer 4 produits')).toBeDisabled();
+
+  await choose(page, 'Oui, l’indiquer');
+  await tap(sheet(page), /^Épicerie/);
+  await sheet(page).getByRole('switch', { name: 'Morgon' }).click();
+  await inspect(page, 'import-alcohol');
+  await tap(sheet(page), 'Valider');
+  await choose(row(page, 'Morgon'), 'À la pièce');
+  await expect(button(page, 'Importer 4 produits')).toBeEnabled();
+
+  await test.step('a product that another file adds is asked about too', async () => {
+    await giveFile(page, 'Changer de fichier', 'tarif.csv', `${file}\nLentilles;6`);
+    await expect(button(page, 'Importer 5 produits')).toBeDisabled();
+    await choose(page, 'Oui, l’indiquer');
+    await tap(sheet(page), 'Valider');
+  });
+  await inspect(page, 'import-confirmed');
+  await tapAndConfirm(page, 'Importer 5 produits');
+  await expectText(page, '5 produits importés');
+  expect(await named('Canette')).toMatchObject([{ family: 'Volailles', alcohol: false, vatRate: 550 }]);
+  expect(await named('Morgon')).toMatchObject([{ unitPriceCents: 1250, alcohol: true, vatRate: 2000 }]);
 });
 
 test('bad day: a failed import is not called saved because as many other rows are unchanged', async ({
@@ -165,6 +201,7 @@ test('bad day: a failed import is not called saved because as many other rows ar
     await expect(button(page, 'Import 2 products')).toBeDisabled();
     await choose(row(page, 'Bavette'), 'Yes, with no family');
   });
+  await choose(page, /^No$/);
   await tap(page, 'Correct: Bavette');
   await tap(sheet(page), 'Leave this row out');
   await page.route('**/api/import_products', (route) => route.abort(), { times: 1 });

@@ -24,10 +24,15 @@ export async function importWholeShop(page, hand = countedHand()) {
   await giveFile(page, 'Choisir un fichier', 'janvier.csv', january);
   // The button, a folder and the file.
   hand.counts.taps += 3;
+  await hand.tap(button(page, 'Oui, ce sont mes familles'));
+  await hand.tap(radio(page, 'Oui, l’indiquer'));
+  await hand.read(button(sheet(page), /^CAVE/));
+  await hand.tapWhenReady(button(sheet(page), /^CAVE/));
+  await hand.tap(sheet(page).getByRole('switch', { name: 'Toute la famille' }));
+  await hand.tap(sheet(page).getByRole('switch', { name: 'Jus de pomme' }));
+  await hand.tapWhenReady(button(sheet(page), 'Valider'));
   await hand.tap(button(page, /^Le reste au kilo/));
   await hand.tap(radio(row(page, 'Knacks x6'), 'À la pièce'));
-  await hand.tap(radio(row(page, 'Jus de pomme'), 'Sans alcool'));
-  await hand.tap(button(page, 'Oui pour les boissons 5 produits'));
   await hand.tap(button(page, /^Corriger\s: Foie gras/));
   await hand.type(field(sheet(page), 'Nom'), 'Foie gras mi-cuit');
   await hand.tapWhenReady(radio(sheet(page), 'Au kilo'));

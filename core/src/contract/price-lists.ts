@@ -151,9 +151,9 @@ const LayoutAnswer = v.object({
   /** What the cells of the columns that have no role stand for. */
   marks: v.optional(listOf(v.object({ key: Key, isOffSale: v.boolean() }), 0, ANSWER_LIMITS.rows)),
   roundsToCents: v.optional(v.boolean()),
-  /** Lines that stand alone as headings do, and are products. */
+  /** Lines that stand alone as headings do, and are none. */
   notHeadings: v.optional(listOf(Key, 0, ANSWER_LIMITS.rows)),
-  /** Lines that are written as products are, and are none. */
+  /** The headings that the butcher has been shown. */
   headings: v.optional(listOf(Key, 0, ANSWER_LIMITS.rows)),
 });
 export type LayoutAnswer = v.InferOutput<typeof LayoutAnswer>;

@@ -2,11 +2,12 @@ import { BOX_ROLES, DETAILS } from '@butcher/core/contract/price-lists';
 import { boxCell, detailCell, exportText } from '@butcher/core/locales/butcher/price-list-export';
 import { formats } from '@butcher/core/locales/formats';
 import type { Language } from '@butcher/core/locales/text';
+import { familiesOf } from '@butcher/core/rules/families';
 import { offerOfProduct } from '@butcher/core/rules/offers';
 import { itemOfBox, type ListedItem } from '@butcher/core/rules/price-lists/box-rows';
 import { escapeCell } from '@butcher/core/rules/price-lists/cells';
 import Papa from 'papaparse';
-import { readFamilies } from '../catalog/families.ts';
+import { readFamilyOrder } from '../catalog/families.ts';
 import { selectBoxes, selectProducts } from '../catalog/reading.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import { parisDate } from '../platform/time/paris.ts';
@@ -31,16 +32,18 @@ const rowOf = ({ box, ...product }: ListedItem, language: Language): string[] =>
 
 /** The words follow the reader's language. The numbers are French, as is the shop's spreadsheet. */
 export const exportProducts: Handler<'export_products'> = async ({ shopId, language }, context) => {
-  const [families, products, boxes] = await asStaff(context, shopId, (tx) =>
+  const [familyOrder, products, boxes] = await asStaff(context, shopId, (tx) =>
     Promise.all([
-      readFamilies(tx, shopId),
+      readFamilyOrder(tx, shopId),
       tx.run(selectProducts({ shopId })),
       tx.run(selectBoxes({ shopId })),
     ]),
   );
   const say = exportText[language];
   const byFamily = Map.groupBy(products, ({ family }) => family);
-  const inOrder = [...families, null].flatMap((family) => byFamily.get(family) ?? []);
+  const inOrder = [...familiesOf(products, familyOrder), null].flatMap(
+    (family) => byFamily.get(family) ?? [],
+  );
   const rows = [...inOrder, ...boxes.map(itemOfBox)].map((item) => rowOf(item, language));
   return {
     fileName: `${say.fileName}_${parisDate(context.clock.now())}.csv`,

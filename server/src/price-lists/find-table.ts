@@ -84,7 +84,7 @@ function stacked(lines: FileLine[]): FileLine[] {
 }
 
 const NAME_THEN_PRICE =
-  /^([^€]*[^€\d .:…–-])[ .:…–-]* (\d+(?:[.,]\d+)? ?(?:€|eur).*|\d+[.,]\d\d(?: ?\/.*| l[ea] .*)?)$/i;
+  /^(?:[-–•*] )?([^€]*[^€\d .:…–-])[ .:…–-]* (\d+(?:[.,]\d+)? ?(?:€|eur).*|\d+[.,]\d\d(?: ?\/.*| l[ea] .*)?)$/i;
 
 /** A list typed as plain text has one column: "Merguez : 14,90 €/kg". */
 function withPricesApart(lines: FileLine[]): FileLine[] {

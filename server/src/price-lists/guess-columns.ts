@@ -100,21 +100,20 @@ const KNOWN_BY_CELLS: [ColumnRole, Test][] = [
   ['visible', (column) => holdsMostly(column, (cell) => saysOnSale(cell) || saysOffSale(cell))],
 ];
 
-/** Words on every row are families if they tell rows of one name apart, or stand untitled before the names. */
+/** Words on every row are families if they tell rows of one name apart. */
 function holdsFamilies(column: Column, names: Column, titled: Column | undefined): boolean {
   const productsUnder = (families?: Column): number =>
     new Set(names.cells.map((name, row) => [families?.cells[row], nameKey(name)].join())).size;
   return (
     column.cells.length === names.cells.length &&
     holdsMostly(column, (cell) => isWording(cell) && !clueIn(cell)) &&
-    (productsUnder(column) > productsUnder(titled) ||
-      (!titled && !column.title && column.index < names.index))
+    productsUnder(column) > productsUnder(titled)
   );
 }
 
 /** A title's first word tells "Prix TVA incluse" from "TVA sur le prix" and "Unité de prix". */
 const isTitledAsPrice = ({ title }: Column): boolean =>
-  (namesPrice(title) || saysBeforeVat(title)) && !/^(?:taux|tva|vat|unit[eé]|mode|type) /i.test(title);
+  namesPrice(title) && !/^(?:taux|tva|vat|unit[eé]|mode|type) /i.test(title);
 
 /** Without a title that says so, a column is the price only where no other could be. A supplier's list has none. */
 function priceColumns(columns: Column[], name: number, { sheet, preamble }: Table): Column[] {

@@ -9,6 +9,7 @@ import {
   type ImportedProduct,
 } from '@butcher/core/contract/price-lists';
 import { CATALOG_LIMITS } from '@butcher/core/rules/catalog-limits';
+import { familiesOf } from '@butcher/core/rules/families';
 import { groupsOf } from '@butcher/core/rules/groups';
 import { nameKey, productKey } from '@butcher/core/rules/item-names';
 import { withEntries } from '@butcher/core/rules/price-lists/answers';
@@ -16,7 +17,7 @@ import { itemOfBox, type ListedItem } from '@butcher/core/rules/price-lists/box-
 import { detailsAfter, matchProducts } from '@butcher/core/rules/price-lists/imported-products';
 import { sql } from 'kysely';
 import { BOX_COLUMNS } from '../catalog/columns.ts';
-import { readFamilies, storeFamilyOrder } from '../catalog/families.ts';
+import { readFamilyOrder, storeFamilyOrder } from '../catalog/families.ts';
 import { lockCatalog } from '../catalog/lock.ts';
 import { priceColumns } from '../catalog/prices.ts';
 import { selectBoxes, selectProducts } from '../catalog/reading.ts';
@@ -101,12 +102,13 @@ export const importProducts: Handler<'import_products'> = (
 ) =>
   db.asUser(caller).transaction(async (tx) => {
     await lockCatalog(tx, shopId);
-    const [products, families, boxes] = await Promise.all([
+    const [products, familyOrder, boxes] = await Promise.all([
       tx.run(selectProducts({ shopId })),
-      readFamilies(tx, shopId),
+      readFamilyOrder(tx, shopId),
       tx.run(selectBoxes({ shopId })).then((stored) => stored.map(itemOfBox)),
     ]);
-    const spellings = groupsOf([...families, ...rows.flatMap(({ family }) => family ?? [])], nameKey);
+    const families = [...familiesOf(products, familyOrder), ...rows.flatMap(({ family }) => family ?? [])];
+    const spellings = groupsOf(families, nameKey);
     const productRows = rows
       .filter(({ box }) => !box)
       .map((row) => ({ ...row, family: spellings.get(nameKey(row.family ?? ''))?.[0] ?? null }));

@@ -45,7 +45,7 @@ export const problemIn = (reading: object): CellProblem | undefined =>
 function priceProblem({ terms }: ListedRow, answer: RowAnswer): CellProblem | undefined {
   if (answer.price) return undefined;
   if ('problem' in terms) return terms;
-  if (terms.isOtherQuantity && !answer.pricingMode)
+  if (terms.otherQuantity && !answer.pricingMode)
     return { column: 'unit', cell: terms.doubt ?? '', problem: 'other_quantity' };
   const { role, cell, micros } = terms.prices[answer.pricingMode ?? terms.mode ?? 'unit'];
   return problemIn(checked(Price, role, cell, centsOf(micros)));
@@ -54,10 +54,12 @@ function priceProblem({ terms }: ListedRow, answer: RowAnswer): CellProblem | un
 const problemOf = (name: string, listed: ListedRow, answer: RowAnswer): CellProblem | undefined =>
   problemIn(checked(Name, 'name', name, name)) ?? priceProblem(listed, answer);
 
-/** "Foie gras (les 100 g)" would mislead beside the price of a kilo. A name that the catalog has must still find it. */
+/** "(les 100 g)" would mislead beside a kilo's price, and a dozen's must say so. A name that the catalog has stays. */
 function nameOf({ name, terms }: ListedRow, { pricingMode }: RowAnswer, known: ReadonlySet<string>): string {
-  const isConverted = !('problem' in terms) && terms.isOtherQuantity && pricingMode === 'weight';
-  return isConverted && !known.has(nameKey(name)) ? withoutTerms(name) : name;
+  const quantity = 'problem' in terms ? undefined : terms.otherQuantity;
+  if (!quantity || !pricingMode || known.has(nameKey(name))) return name;
+  if (pricingMode === 'weight') return withoutTerms(name);
+  return name.includes(quantity) ? name : `${name} (${quantity})`;
 }
 
 export function answered(
@@ -71,6 +73,7 @@ export function answered(
   const details: Details = { ...listed.details, ...Object.fromEntries(corrected) };
   const name = answer.name ?? nameOf(listed, answer, knownNames);
   const terms = 'problem' in listed.terms ? undefined : listed.terms;
+  const isAlcoholByWeight = answer.details?.alcohol && terms?.mode === 'weight';
   return {
     listed,
     answer,
@@ -78,7 +81,7 @@ export function answered(
     name,
     family: details.family ?? null,
     terms,
-    pricingMode: answer.pricingMode ?? terms?.mode ?? null,
+    pricingMode: answer.pricingMode ?? (isAlcoholByWeight ? null : terms?.mode) ?? null,
     details,
     unread: listed.unread,
     problem: problemOf(name, listed, answer),

@@ -2,7 +2,6 @@
 import {
   ANSWER_LIMITS,
   type Answers,
-  type KnownList,
   type LayoutAnswer,
   type PriceTable,
   type RowAnswer,
@@ -68,20 +67,4 @@ export const withoutAnswers = (
   sheets: sheets.filter(({ key }) => !keys.has(key)),
   layouts: layouts.filter(({ key }) => !keys.has(key)),
   rows: rows.filter(({ key }) => !keys.has(key)),
-});
-
-/** The latest answers. Whether a product is new, or on sale, will have changed by the next file. */
-export const toRemember = (
-  { sheets, layouts, rows, lists, listings }: Answers,
-  list?: KnownList,
-): Answers => ({
-  lists: withEntries(lists, list ? [list] : []).slice(-ANSWER_LIMITS.lists),
-  listings,
-  sheets: sheets.slice(-ANSWER_LIMITS.layouts),
-  layouts: layouts.slice(-ANSWER_LIMITS.layouts),
-  rows: rows.slice(-ANSWER_LIMITS.rows).map((row) => ({
-    ...row,
-    productId: row.productId ?? undefined,
-    details: row.details && { ...row.details, visible: undefined },
-  })),
 });

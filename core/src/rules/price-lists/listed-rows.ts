@@ -1,11 +1,7 @@
-// Reads each sheet into what its rows say, before any is corrected or held against the catalog. Three principles do it:
-// - Structure decides what a line is (product-lines.ts).
-// - A unit is settled only if some cell states it and none disagrees (row-terms.ts).
-// - A cell that nothing explains is asked about (marks.ts).
+// Reads each sheet into what its rows say, before any is corrected or held against the catalog.
 import {
   PRICE_ROLES,
   type Answers,
-  type ColumnRole,
   type Columns,
   type FileLine,
   type LayoutAnswer,
@@ -19,11 +15,12 @@ import { keyOf, layoutKey, sheetKey } from './answers.ts';
 import { cellAt, type CellProblem } from './cells.ts';
 import { readDetails, type Details } from './details.ts';
 import { marksOf, type Mark } from './marks.ts';
-import { familyIn, sortLines, textOf, type OtherLine, type ProductLine } from './product-lines.ts';
+import { familyIn, outlineOf, textOf, type Outline, type ProductLine } from './product-lines.ts';
 import { pricesOf, reconciled, type RowText } from './row-prices.ts';
-import { clueInRemark, termsOf, type Terms } from './row-terms.ts';
+import { termsOf, type Terms } from './row-terms.ts';
 import { namesPrice } from './titles.ts';
-import { isPassingRemark, namesWholeList, saysBeforeVat, saysOffSale } from './words.ts';
+import { clueInRemark } from './units.ts';
+import { isPassingRemark, namesWholeList, saysBeforeVat } from './words.ts';
 
 export interface ListedRow extends FileLine {
   sheet: string;
@@ -47,17 +44,16 @@ export interface ListedRow extends FileLine {
   marks: (Mark & { isOffSale: boolean | undefined })[];
 }
 
-export interface ListedSheet {
+interface OutlinedSheet extends Outline {
   table: PriceTable;
   answer: LayoutAnswer;
   columns: Columns;
   isLeftOut: boolean;
-  rows: ListedRow[];
-  /** Titles, headings and totals. */
-  skipped: OtherLine[];
 }
 
-type SortedSheet = Omit<ListedSheet, 'rows' | 'skipped'> & ReturnType<typeof sortLines>;
+export interface ListedSheet extends OutlinedSheet {
+  rows: ListedRow[];
+}
 
 export function missingColumn(columns: Columns): 'name_column' | 'price_column' | undefined {
   if (columns.name === undefined) return 'name_column';
@@ -69,7 +65,7 @@ const firstCategory = (cell: string): string =>
   cell.replace(/^(?:accueil|home), ?|,.*/gi, '').replace(/.*> ?/, '');
 
 /** Writes out what a column leaves to be understood: a family given once for its rows, or a tick left off. */
-function filledIn({ products, columns: { family, visible }, table }: SortedSheet): ProductLine[] {
+function filledIn({ products, columns: { family, visible }, table }: OutlinedSheet): ProductLine[] {
   const filled = (column: number | undefined): string[] =>
     products.flatMap(({ cells }) => cellAt(cells, column) || []);
   const isGivenOnce = family === 0 && new Set(filled(family)).size === filled(family).length;
@@ -84,26 +80,29 @@ function filledIn({ products, columns: { family, visible }, table }: SortedSheet
   });
 }
 
-function rowTextsOf(sheet: SortedSheet): RowText[] {
-  const { table, columns, answer, products, others, footer } = sheet;
-  const around = [...table.preamble, ...footer].map(textOf).concat(table.sheet);
-  const remarks = [...around, ...others.filter(({ family }) => !family).map(textOf)];
+function rowTextsOf(sheet: OutlinedSheet): RowText[] {
+  const { table, columns, answer, products, skipped } = sheet;
+  const remarks = [table.sheet, ...sheet.notes, ...skipped.map(textOf).filter((text) => !familyIn(text))];
   const notes = {
     beforeVat: remarks.find((text) => saysBeforeVat(text) && !isPassingRemark(text)),
-    units: around.flatMap((text) => clueInRemark(text) ?? []),
+    units: [...sheet.notes, table.sheet].flatMap((text) => clueInRemark(text) ?? []),
   };
   const shared = { columns, notes, firstTitles: table.titles, roundsToCents: answer.roundsToCents ?? false };
   const marks = marksOf({ titles: table.titles, lines: products }, columns);
-  return filledIn(sheet).map((line, index) => ({ ...line, ...shared, marks: marks[index] ?? [] }));
+  return filledIn(sheet).map((line, index) => ({
+    ...line,
+    ...shared,
+    marks: marks[index] ?? [],
+    at: (role) => cellAt(line.cells, columns[role]),
+  }));
 }
 
 /** "Vins (TVA 20 %)". A remark on VAT never gives a rate. */
 const vatRateInHeading = (text: string): VatRate | undefined =>
   vatRateIn((familyIn(text) && /\b(?:tva|vat) ?([\d.,]+ ?%)\W*$/i.exec(text)?.[1]) ?? '');
 
-function readRow(text: RowText, { table, answer }: SortedSheet): ListedRow {
-  const { row, cells, columns } = text;
-  const at = (role: ColumnRole): string => cellAt(cells, columns[role]);
+function readRow(text: RowText, { table, answer }: OutlinedSheet): ListedRow {
+  const { row, cells, columns, at } = text;
   const [name, id, vatCell] = [at('name'), at('id'), at('vatRate')];
   const { details, unread } = readDetails((detail) => {
     const [cell, column] = [detail === 'family' ? text.family : at(detail), columns[detail]];
@@ -117,12 +116,15 @@ function readRow(text: RowText, { table, answer }: SortedSheet): ListedRow {
     ? (vatRateIn(vatCell) ?? answer.vatCodes?.find(({ key }) => key === keyOf(vatCell))?.rate)
     : text.headings.map(vatRateInHeading).find(Boolean);
   const listed = 'problem' in prices ? [] : prices;
-  const { vatRate, unexplained } = reconciled(text, listed, listedRate);
+  const { vatRate, unexplained } = reconciled(
+    text,
+    [...listed, ...Object.values(said?.prices ?? {})],
+    listedRate,
+  );
   const marks = unexplained
     .filter(({ title }) => !(answer.isPriceChosen && namesPrice(title)))
     .map((mark) => ({ ...mark, isOffSale: answer.marks?.find(({ key }) => key === mark.key)?.isOffSale }));
-  const inBrackets = id ? [] : name.split(/[([]/).slice(1);
-  if (marks.some(({ isOffSale }) => isOffSale) || inBrackets.some(saysOffSale)) details.visible = false;
+  if (marks.some(({ isOffSale }) => isOffSale)) details.visible = false;
 
   const unitKey = said ? [said.mode ?? '', said.doubt?.replace(/\d+[.,]\d\d\b/g, '') ?? ''] : [];
   const isSurelyBeforeVat = listed.every(({ beforeVat = '-' }) => table.titles.includes(beforeVat));
@@ -144,22 +146,18 @@ function readRow(text: RowText, { table, answer }: SortedSheet): ListedRow {
   };
 }
 
-function readRows(sheet: SortedSheet): ListedRow[] {
-  const rows = rowTextsOf(sheet).map((text) => readRow(text, sheet));
-  // One article that a web shop shows in two categories is one product, of the first.
-  const articles = groupsOf(rows, ({ details, name, priceKey, id }) =>
-    [details.code, name, priceKey, id].join(),
-  );
-  for (const [first, ...again] of articles.values())
-    if (first.details.code) for (const { details } of again) details.family = first.details.family;
-  return rows;
-}
-
 /** Rows that differ only by their price must each have their own answer. */
 function distinguishKeys(rows: ListedRow[]): void {
   for (const group of groupsOf(rows, ({ key }) => key).values())
     if (group.some(({ priceKey }) => priceKey !== group[0].priceKey))
       for (const row of group) row.key = keyOf(row.priceKey, row.key);
+}
+
+/** "À rôtir" under the veal and under the pork is not one family, so each gives way to the heading or sheet above it. */
+function settleFamilies(lines: ProductLine[]): void {
+  for (const [family, group] of groupsOf(lines, (line) => nameKey(line.family)))
+    if (!family || group.some(({ parent }) => parent !== group[0].parent))
+      for (const line of group) line.family = line.parent || line.family;
 }
 
 export function readSheets(
@@ -168,27 +166,23 @@ export function readSheets(
 ): ListedSheet[] {
   const isPriced = ({ cells }: FileLine): boolean => cells.length > 1 && cells.some(amountIn);
   const priced = tables.filter(({ lines }) => lines.some(isPriced));
-  const sorted = tables.map((table): SortedSheet => {
+  const outlined = tables.map((table): OutlinedSheet => {
     const answer = answers.layouts.find(({ key }) => key === layoutKey(table)) ?? { key: layoutKey(table) };
     const columns = answer.columns ?? table.guessedColumns;
     const chosen = answers.sheets.find(({ key }) => key === sheetKey(table));
     const isLeftOut = tables.length > 1 && (chosen?.isLeftOut ?? !priced.includes(table));
-    const lines = isLeftOut || missingColumn(columns) ? [] : table.lines;
-    return { table, answer, columns, isLeftOut, ...sortLines({ ...table, lines }, columns, answer) };
+    const read = isLeftOut || missingColumn(columns) ? { ...table, preamble: [], lines: [] } : table;
+    const outline = outlineOf(read, columns, answer);
+    const namesFamily = columns.family === undefined && (priced.length > 1 || !namesWholeList(table.sheet));
+    const parent = namesFamily ? familyIn(table.sheet) : '';
+    for (const line of outline.products) line.parent ||= parent;
+    return { table, answer, columns, isLeftOut, ...outline };
   });
-  const headings = sorted.flatMap(({ products }) => [...new Set(products.map(({ family }) => family))]);
-  const sheetsByHeading = groupsOf(headings, nameKey);
-
-  const sheets = sorted.map((sheet) => {
-    const { table, answer, columns, isLeftOut, products, others } = sheet;
-    const isPart = priced.length > 1 || !namesWholeList(table.sheet);
-    const ofSheet = isPart && columns.family === undefined ? familyIn(table.sheet) : '';
-    // "À rôtir" on the veal's sheet and on the pork's is not one family.
-    for (const line of products)
-      if (ofSheet && (!line.family || sheetsByHeading.get(nameKey(line.family))?.[1])) line.family = ofSheet;
-    const skipped = products.length > 0 ? [...table.preamble, ...others] : others;
-    return { table, answer, columns, isLeftOut, rows: readRows(sheet), skipped };
-  });
+  settleFamilies(outlined.flatMap(({ products }) => products));
+  const sheets = outlined.map((sheet) => ({
+    ...sheet,
+    rows: rowTextsOf(sheet).map((text) => readRow(text, sheet)),
+  }));
   distinguishKeys(sheets.flatMap(({ rows }) => rows));
   return sheets;
 }

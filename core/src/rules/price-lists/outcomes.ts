@@ -1,15 +1,19 @@
-// What each row of a preview makes of its product.
+// What a preview leaves behind: each row's product, and the answers for next time.
 import type { Product } from '../../contract/catalog.ts';
 import {
+  ANSWER_LIMITS,
   DETAILS,
+  type Answers,
   type BoxParts,
   type Detail,
   type ImportedProduct,
+  type KnownList,
   type RowAnswer,
 } from '../../contract/price-lists.ts';
 import { nameKey } from '../item-names.ts';
 import { offerOfProduct } from '../offers.ts';
 import { isSteepMove } from '../price-moves.ts';
+import { withEntries } from './answers.ts';
 import { contentsCell } from './box-rows.ts';
 import { tidyCell } from './cells.ts';
 import { choicesCell, type Details } from './details.ts';
@@ -127,5 +131,29 @@ export function correctionOf(
       ...answer.details,
       ...Object.fromEntries(changed.map((detail) => [detail, typed[detail]])),
     },
+  };
+}
+
+/** The latest answers, but none that would undo a later edit in the catalog: on sale, alcohol, or a rate that the file lacks. */
+export function toRemember(
+  { sheets, layouts, rows, lists, listings }: Answers,
+  imported: Preview,
+  list?: KnownList,
+): Answers {
+  const unrated = new Set(imported.rows.flatMap(({ listed }) => (listed.details.vatRate ? [] : listed.key)));
+  return {
+    lists: withEntries(lists, list ? [list] : []).slice(-ANSWER_LIMITS.lists),
+    listings,
+    sheets: sheets.slice(-ANSWER_LIMITS.layouts),
+    layouts: layouts.slice(-ANSWER_LIMITS.layouts),
+    rows: rows.slice(-ANSWER_LIMITS.rows).map(({ details, productId, ...row }) => ({
+      ...row,
+      productId: productId ?? undefined,
+      details: details && {
+        family: details.family,
+        pieceGrams: details.pieceGrams,
+        vatRate: unrated.has(row.key) ? undefined : details.vatRate,
+      },
+    })),
   };
 }

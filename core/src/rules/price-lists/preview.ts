@@ -1,7 +1,7 @@
 // What importing would do: the listed rows, with the butcher's answers, held against the catalog.
 import type { Box, Product } from '../../contract/catalog.ts';
 import { Price } from '../../contract/fields.ts';
-import type { Answers, KnownList, RowAnswer } from '../../contract/price-lists.ts';
+import type { Answers, FileLine, KnownList, RowAnswer } from '../../contract/price-lists.ts';
 import { groupsOf } from '../groups.ts';
 import { nameKey, productKey } from '../item-names.ts';
 import { offerOfProduct } from '../offers.ts';
@@ -10,23 +10,14 @@ import { ALCOHOL_VAT } from '../vat.ts';
 import { answered, asBox, problemIn, recognised, settleRepeats, type AnsweredRow } from './answered-rows.ts';
 import { itemOfBox, type ListedItem } from './box-rows.ts';
 import { checked } from './cells.ts';
-import { namesFood } from './foods.ts';
 import { matchProducts } from './imported-products.ts';
 import { missingColumn, type ListedSheet } from './listed-rows.ts';
-import type { OtherLine } from './product-lines.ts';
 import { centsOf } from './row-prices.ts';
 import type { Terms } from './row-terms.ts';
 import { MODES, type Mode } from './units.ts';
-import { namesDrink } from './words.ts';
 
 /** Each row has its own answer to these. */
-export const ROW_QUESTIONS = [
-  'same_product',
-  'pricing_mode',
-  'alcohol',
-  'price_move',
-  'unread_cell',
-] as const;
+export const ROW_QUESTIONS = ['same_product', 'pricing_mode', 'price_move', 'unread_cell'] as const;
 export type RowQuestion = (typeof ROW_QUESTIONS)[number];
 
 /** In the order in which they are best answered. */
@@ -34,7 +25,6 @@ const QUESTIONS = [
   'name_column',
   'price_column',
   'same_list',
-  'heading',
   'other_column',
   'vat_code',
   'vat',
@@ -42,7 +32,7 @@ const QUESTIONS = [
 ] as const;
 export type OpenQuestion = (typeof QUESTIONS)[number];
 
-export const VAT_QUESTIONS: readonly OpenQuestion[] = ['vat_code', 'vat', 'alcohol'];
+export const VAT_QUESTIONS: readonly OpenQuestion[] = ['vat_code', 'vat'];
 
 export interface PreviewRow extends AnsweredRow {
   /** Null while a question that it depends on is open. */
@@ -57,7 +47,7 @@ export interface PreviewRow extends AnsweredRow {
   questions: OpenQuestion[];
 }
 
-export interface SkippedLine extends OtherLine {
+export interface SkippedLine extends FileLine {
   sheet: string;
 }
 
@@ -89,9 +79,6 @@ function queriesMove(row: Omit<PreviewRow, 'questions'>): boolean {
   );
 }
 
-export const isDrink = ({ name, family, listed }: AnsweredRow): boolean =>
-  [name, family ?? '', listed.unit].some(namesDrink);
-
 function againstCatalog(
   row: AnsweredRow,
   existing: ListedItem | undefined,
@@ -107,9 +94,6 @@ function againstCatalog(
     typeof listed.vat === 'number' ? (details.vatRate ?? existing?.vatRate ?? listed.vat) : undefined;
   const centsFor = ({ micros, beforeVat: isBefore }: Terms['prices'][Mode]): number =>
     centsOf(micros, isBefore ? addedRate : 0);
-  const mayBeAlcohol = !existing && details.alcohol === undefined;
-  const isNewDrink = mayBeAlcohol && isDrink(row);
-  const isUnknownPiece = mayBeAlcohol && pricingMode === 'unit' && !namesFood(productKey(row));
   const openMarks = listed.marks.filter(({ isOffSale }) => isOffSale === undefined);
   const asks: Partial<Record<OpenQuestion, unknown>> = {
     other_column: openMarks.length > 0,
@@ -117,15 +101,11 @@ function againstCatalog(
     vat: beforeVat && !listed.vat,
     same_product: namesakes.length > 0 && answer.productId !== null,
     pricing_mode: !pricingMode,
-    alcohol: (isNewDrink || isUnknownPiece) && !details.vatRate && !listed.vatCode,
     unread_cell: row.unread.length > 0 && !answer.skipsUnreadCells,
   };
-  const isInDoubt = [
-    openMarks.some(({ isNumber }) => isNumber),
-    asks.vat,
-    beforeVat && asks.vat_code,
-    beforeVat && asks.alcohol,
-  ].some(Boolean);
+  const isInDoubt = [openMarks.some(({ isNumber }) => isNumber), asks.vat, beforeVat && asks.vat_code].some(
+    Boolean,
+  );
   const centsByMode =
     terms && !isInDoubt
       ? { weight: centsFor(terms.prices.weight), unit: centsFor(terms.prices.unit) }
@@ -138,11 +118,7 @@ function againstCatalog(
     beforeVat,
     existing,
     namesakes,
-    details: {
-      ...details,
-      vatRate: details.vatRate ?? (beforeVat && !isInDoubt ? addedRate : undefined),
-      alcohol: isNewDrink && details.vatRate === ALCOHOL_VAT ? true : details.alcohol,
-    },
+    details: { ...details, vatRate: details.vatRate ?? (beforeVat && !isInDoubt ? addedRate : undefined) },
   };
   asks.price_move = queriesMove(priced);
   const tooDear = problemIn(checked(Price, 'price', prices[0]?.cell ?? '', priced.priceCents ?? 1));
@@ -226,7 +202,6 @@ export function previewOf(
   const shown = new Set(previewed.map(({ listed }) => listed));
   const open = new Set([
     list === null && 'same_list',
-    sheets.some(({ skipped }) => skipped.some(({ mayBeProduct }) => mayBeProduct)) && 'heading',
     ...sheets.map(({ isLeftOut, columns }) => (isLeftOut ? undefined : missingColumn(columns))),
     ...rows.flatMap(({ questions }) => questions),
   ]);
@@ -252,13 +227,10 @@ export const modeAnswers = ({ rows }: Preview, modeFor: (row: PreviewRow) => Mod
       : [];
   });
 
-export const alcoholAnswer = ({ answer }: PreviewRow, alcohol: boolean): Omit<RowAnswer, 'key'> => ({
-  details: { ...answer.details, alcohol, vatRate: alcohol ? ALCOHOL_VAT : undefined },
-});
+/** No name tells a wine from a sausage, so the butcher is shown every new product that its file leaves room for. */
+export const mayBeAlcohol = ({ existing, listed: { details } }: PreviewRow): boolean =>
+  !existing && details.alcohol === undefined && (details.vatRate ?? ALCOHOL_VAT) === ALCOHOL_VAT;
 
-/** The new products whose rate the file does not give, and that no open question will settle. */
+/** The new products that get their rate neither from the file nor by being alcohol. */
 export const rowsWithAssumedVat = ({ rows }: Preview): PreviewRow[] =>
-  rows.filter(
-    ({ existing, listed, questions }) =>
-      !existing && !listed.details.vatRate && !questions.some((about) => VAT_QUESTIONS.includes(about)),
-  );
+  rows.filter(({ existing, listed, details }) => !existing && !listed.details.vatRate && !details.alcohol);

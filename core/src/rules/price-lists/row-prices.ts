@@ -1,5 +1,5 @@
 // The amounts in a row's price columns, and whether they are before VAT.
-import { PRICE_ROLES, type Columns, type PriceRole } from '../../contract/price-lists.ts';
+import { PRICE_ROLES, type ColumnRole, type Columns, type PriceRole } from '../../contract/price-lists.ts';
 import { divideHalfUp } from '../money.ts';
 import { VAT_RATES, type VatRate } from '../vat.ts';
 import { amountIn, MICROS_PER_CENT, weightsIn } from './amounts.ts';
@@ -16,6 +16,7 @@ const MODE_OF_ROLE = { price: undefined, kiloPrice: 'weight', piecePrice: 'unit'
 
 /** A product's line, with all that bears on it. */
 export interface RowText extends ProductLine {
+  at: (role: ColumnRole) => string;
   marks: Mark[];
   columns: Columns;
   firstTitles: string[];
@@ -26,6 +27,7 @@ export interface RowText extends ProductLine {
 
 export interface ListedPrice {
   role: PriceRole;
+  title: string;
   cell: string;
   micros: number;
   /** The words that say that it is before VAT. */
@@ -47,11 +49,7 @@ function unitOfColumn({ titles, firstTitles }: RowText, column: number, role: Pr
 
 /** The nearest words on VAT decide. */
 function beforeVatAt(row: RowText, column: number, suffix: string): string | undefined {
-  const remarks = [
-    cellAt(row.cells, row.columns.name),
-    ...row.marks.map(({ cell }) => cell),
-    ...row.headings,
-  ];
+  const remarks = [row.at('name'), ...row.marks.map(({ cell }) => cell), ...row.headings];
   const nearest = [
     suffix,
     cellAt(row.titles, column),
@@ -70,14 +68,15 @@ function priceAt(row: RowText, column: number, role: PriceRole): ListedPrice | C
   const amount = amountIn(cell);
   if (!amount) return { column: role, cell, problem: { rule: 'not_a_number' } };
 
-  const micros = saysCents(cellAt(row.titles, column)) ? divideHalfUp(amount.micros, 100) : amount.micros;
+  const title = cellAt(row.titles, column);
+  const micros = saysCents(title) ? divideHalfUp(amount.micros, 100) : amount.micros;
   const beforeVat = beforeVatAt(row, column, amount.suffix);
   const isWholeCents = (micros + NOISE_MICROS) % MICROS_PER_CENT <= 2 * NOISE_MICROS;
   if (!row.roundsToCents && (amount.isAmbiguous || !(isWholeCents || beforeVat)))
     return { column: role, cell, problem: { rule: 'too_many_decimals' } };
   const ownUnit = clueInUnit(amount.suffix);
   const unit = ownUnit ? { ...ownUnit, cell } : unitOfColumn(row, column, role);
-  return { role, cell, micros, beforeVat, unit };
+  return { role, title, cell, micros, beforeVat, unit };
 }
 
 export type ListedPrices = [ListedPrice, ...ListedPrice[]];
@@ -92,7 +91,7 @@ export function pricesOf(row: RowText): ListedPrices | CellProblem {
   const net = netPriceOf(row);
   // Where the price with VAT was left empty, or its formula gives 0, the one before VAT stands in.
   const lacksPrice = PRICE_ROLES.every(
-    (role) => !microsIn(cellAt(cells, columns[role])) && !saysBeforeVat(cellAt(titles, columns[role])),
+    (role) => !microsIn(row.at(role)) && !saysBeforeVat(cellAt(titles, columns[role])),
   );
   const sources: Columns = net && lacksPrice ? { price: net.column } : columns;
   const listed: ListedPrice[] = [];

@@ -33,7 +33,7 @@ export const TITLES = {
   origin: [/^(?:origines?|provenance|origin)\b/],
   description: [/^(?:short description|description courte)/, /^(?:description|descriptif)\b/],
   allergens: [/^allergene?s?\b/],
-  pieceGrams: [/^(?:poids (?:moyen|(?:d une |de la |par )?piece)|piece weight|weight of a piece)\b/],
+  pieceGrams: [/^(?:poids (?:moyen|unitaire|(?:d une |de la |par )?piece)|piece weight|weight of a piece)\b/],
   minGrams: [/^(?:commande minimale|poids minimum|minimum order)\b/],
   usualQuantity: [/^(?:portion habituelle|usual portion)\b/],
   choices: [/^(?:choix proposes|choices)$/],

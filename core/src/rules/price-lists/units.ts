@@ -2,7 +2,7 @@
 import type { Product } from '../../contract/catalog.ts';
 import { fold } from '../search.ts';
 import { weightsIn } from './amounts.ts';
-import { MONTHS, namesDrink, saying } from './words.ts';
+import { mentionsPrice, MONTHS, saying } from './words.ts';
 
 export type Mode = Product['pricingMode'];
 export const MODES: readonly Mode[] = ['weight', 'unit'];
@@ -14,14 +14,17 @@ export interface Clue {
   /** Enough to doubt the other unit, and never enough to settle this one. */
   isHint?: boolean;
   /** "Les 100 g", "la douzaine": neither a kilo nor a piece. */
-  otherQuantity?: { grams: number | undefined };
+  otherQuantity?: string;
 }
 
 export const statedBy = (clue: Clue | undefined): Mode | undefined => (clue?.isHint ? undefined : clue?.mode);
 
+export const hintAtPiece = (cell: string): Clue => ({ cell, mode: 'unit', isHint: true });
+
 const KILO = 'kgs?|kilo|kilogram(?:me)?';
 const PIECE = 'pi[eè]ce|pce|pc|unit[eé]|each';
-const PACK = 'barquette|bocal|bo[iî]te|bouteille|portion|part|pot(?!.au.feu)|sachet';
+const PACK =
+  'barquette|bocal|bo[iî]te|bouteille|btle?|magnum|portion|part|pot(?!.au.feu)|sachet|verrine|ramequin|ballotin|lot|paquet|colis|carton|caisse(?:tte)?|coffret|panier|plateau|seau|pack|jar|box|bottle';
 
 const UNITS: Record<Mode, RegExp> = {
   weight: new RegExp(`^(?:${KILO}|k|poids|pesee?|vrac|weight)s?$`),
@@ -49,15 +52,17 @@ export function clueInUnit(cell: string): Clue | undefined {
   const unit = bareUnit(cell);
   if (unit === '') return undefined;
   return /\d|\b(?:g|gr|grammes?|grams?|livre|lbs?|douzaine|dz|dozen|paire|demi)\b/.test(unit)
-    ? { cell, otherQuantity: { grams: weightsIn(cell)[0] } }
+    ? { cell, otherQuantity: cell.replace(/^[ €/]+/, '') }
     : { cell, mode: modeOf(unit) };
 }
 
 const PER = String.raw`(?:€ ?|(?<!\d))/ ?|(?<!\p{L})(?:[àa] )?(?:(?:aux?|les?|la|par|per|pour|prix) |l['’])`;
-const LED_UNIT = String.raw`(?:${PER})(?:${KILO}|poids|(?:${PIECE}|${PACK})(?! d[eu'’]| à | noire)|\d+ ?(?:kg|grs?|grammes|g))`;
-const BARE_UNIT = String.raw`(?<![\p{L}\d]|\d |demi.)(?:${KILO}|(?:${PIECE})(?! (?!ttc|ht|o[ur] )\p{L}))`;
+/** "Pièce du boucher" is no unit, since a word follows. */
+const LAST = String.raw`(?! (?!ttc|ht|o[ur] |sauf )\p{L})`;
+const LED_UNIT = String.raw`(?:${PER})(?:${KILO}|poids|\d+ ?(?:kg|grs?|grammes|g)|(?:${PIECE}|${PACK})${LAST})`;
+const BARE_UNIT = String.raw`(?<![\p{L}\d]|\d |demi.)(?:${KILO}|(?:${PIECE})${LAST})`;
 
-/** A unit among other words: "vendu au kg", "la part", "/100 g", or a bare "pièce" that no word follows. */
+/** A unit among other words: "vendu au kg", "la part", "/100 g". */
 const UNIT_PHRASE = new RegExp(
   String.raw`(?:(?:prix|prices?|vendue?s?|vente|sold) )?(?:${LED_UNIT}|${BARE_UNIT})(?![\p{L}-])`,
   'giu',
@@ -89,23 +94,29 @@ export const isApproximate = (text: string): boolean =>
     text,
   );
 
-export const namesPack = saying(
-  new RegExp(
-    String.raw`\b(?:${PACK}|lot|ballotin|paquet|pack|colis|caisse(?:tte)?|coffret|carton|panier|seau|bac|ramequin|godet|cassolette|flacon|conserve|plateau|verrine|litre|personne|paire|douzaine|quart|demie?(?! se[lc])|jar|box)[sx]?\b`,
-  ),
-);
+export const namesPack = saying(new RegExp(String.raw`\b(?:${PACK})[sx]?\b`));
 
 const COUNT =
-  /\d ?(?:[cm]?l|x|pi[eè]ces?|pce?s?|tranches?|pers)\b|(?:\bx ?|\dx|\bpar )\d|^\d+ \S+s\b|\b\d\/\d\b(?! se[lc])|[¼½]/i;
+  /\d ?(?:[cm]?l|x|pi[eè]ces?|pce?s?|tranches?|pers\w*)\b|(?:\bx ?|\dx|\bpar )\d|^\d+ \S+s\b|\b(?:\d\/\d|demie?|quart|paire|douzaine|litre)\b(?!.se[lc])|[¼½]/i;
 
-/** Whatever its noun, "Huîtres, la bourriche" says what is sold. After a preposition, as in "Jambon à l’os", it does not. */
+/** Whatever its noun, "Huîtres la bourriche" says what is sold. After a preposition, as in "Jambon à l’os", it does not. */
 const BARE_ARTICLE =
   /(?<!(?:^| )(?:[àa]|de|dans|sur|sous|avec|sans|pour|selon|et|ou))[ (](?:l[ae] |les |l['’]|par |per )/i;
 
-/** The unit that a few words name, or else hint at by a count, an exact weight, a pack or a drink. */
+/** For a name or a heading: the unit that it names, or else a hint from a count, an exact weight or a pack. */
 export function clueIn(cell: string): Clue | undefined {
   const isCounted = COUNT.test(cell) || (weightsIn(cell).length > 0 && !isApproximate(cell));
   const saysWhatIsSold = BARE_ARTICLE.test(cell.replace(/^(?=\p{Ll})/u, ' ')) || namesPack(cell);
-  const hintsAtPiece = isCounted || saysWhatIsSold || namesDrink(cell);
-  return unitIn(cell) ?? (hintsAtPiece ? { cell, mode: 'unit', isHint: true } : undefined);
+  return unitIn(cell) ?? (isCounted || saysWhatIsSold ? hintAtPiece(cell) : undefined);
 }
+
+/** A remark settles a unit only if it says nothing else: "Tous nos prix sont au kilo". */
+export function clueInRemark(cell: string): Clue | undefined {
+  const clue = unitIn(cell);
+  if (modeOf(cell)) return clueInUnit(cell);
+  return clue?.otherQuantity && mentionsPrice(cell) ? clue : clue && { cell, mode: clue.mode, isHint: true };
+}
+
+/** Brackets, a comma or figures that give no clue may still say what is sold, in words that are not understood. */
+export const isUnclear = (text: string): boolean =>
+  /[([,:/].|\d(?![\d ]*%)|\p{L} [-–—] /u.test(text) && bareUnit(text) !== '' && !clueIn(text);

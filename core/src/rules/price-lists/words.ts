@@ -1,4 +1,4 @@
-// The words of a price list, in French and English. Patterns apply to folded text.
+// The terms of a price list, in French and English. Patterns apply to folded text.
 import type { Section } from '../catalog.ts';
 import { fold } from '../search.ts';
 
@@ -11,6 +11,8 @@ export const saying =
     text !== '' && pattern.test(wordsOf(text));
 
 export const MONTHS = 'janvier|fevrier|mars|avril|mai|juin|juillet|aout|septembre|octobre|novembre|decembre';
+
+export const isDatedOrNumbered = saying(new RegExp(String.raw`\d$|\b(?:${MONTHS})$`));
 
 export const saysWithVat = saying(
   /(?:\b|\bp[uv]|\bprix)(?:ttc|t t c|tvac|(?:tva|taxes?) (?:incluses?|comprises?)|(?:inc|incl|including|with) (?:vat|tax)|tax incl\w*)\b/,
@@ -26,9 +28,10 @@ export const saysBuying = saying(
   /achat|\b(?:pa|p a|paht|pamp|pmp|revient|couts?|fournisseurs?|grossistes?|costs?|purchases?|buying|supplier|wholesale)\b/,
 );
 
-const saysPrice = saying(/\b(?:prix\w*|tarifs?|prices?|p ?[uv](?:c|ht|ttc)?|ttc|ht|eur|euros?)\b/);
+const saysPrice = saying(/\b(?:prix\w*|tarifs?|prices?|p ?[uv](?:c|ht|ttc)?|eur|euros?)\b/);
 
-export const mentionsPrice = (text: string): boolean => text.includes('€') || saysPrice(text);
+export const mentionsPrice = (text: string): boolean =>
+  text.includes('€') || saysPrice(text) || saysWithVat(text) || saysBeforeVat(text);
 
 export const isTotal = saying(
   /^(?:(?:sous |sub ?|grand )?total|totaux|somme|moyenne|average|nombre de?|nb)\b/,
@@ -53,11 +56,6 @@ export const OFF_SALE =
 
 export const saysOnSale = saying(new RegExp(`^(?:${ON_SALE}|dispo(?:nible)?|available)e?$`));
 export const saysOffSale = saying(new RegExp(`^(?:${OFF_SALE})e?$`));
-
-/** For a name, a family or a unit. It is only ever a reason to ask. */
-export const namesDrink = saying(
-  /\d ?cl\b|\b(?:vins|cave|bieres|cidres|alcools?|spiritueux|boissons?|bouteille|btl|bottle|magnum|cuvee)\b|^(?:vin|biere|cidre|champagne|cremant|whisky|rhum|pastis|liqueur|beaujolais|bordeaux|bourgogne|cotes? du rhone|wine|beer|cider)s?\b/,
-);
 
 const SECTION_WORDS: [Section, RegExp][] = [
   ['grill', /\b(?:barbecue|bbq|grill|brochette|plancha)/],

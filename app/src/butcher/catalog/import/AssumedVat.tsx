@@ -1,7 +1,7 @@
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import { groupsOf } from '@butcher/core/rules/groups';
 import { rowsWithAssumedVat, type PreviewRow } from '@butcher/core/rules/price-lists/preview';
-import { ALCOHOL_VAT, VAT_RATES, type VatRate } from '@butcher/core/rules/vat';
+import { VAT_RATES, type VatRate } from '@butcher/core/rules/vat';
 import { useState, type ReactNode } from 'react';
 import { useFormats, useText } from '../../../device/language';
 import { Button } from '../../../ui/Button';
@@ -11,39 +11,26 @@ import { Sheet } from '../../../ui/Sheet';
 import { Heading, Text } from '../../../ui/Text';
 import type { Draft } from './draft';
 
-type Treatment = VatRate | 'alcohol';
-
-const treatmentOf = ({ details: { alcohol, vatRate = VAT_RATES[0] } }: PreviewRow): Treatment =>
-  alcohol && vatRate === ALCOHOL_VAT ? 'alcohol' : vatRate;
+const rateOf = ({ details }: PreviewRow): VatRate => details.vatRate ?? VAT_RATES[0];
 
 /** Says which rate the new products get where the file gives none, and changes it for a family at once. */
 export function AssumedVat({ preview, answerRows }: Draft): ReactNode {
-  const { assumedVat: say, detail, isAlcohol } = useText(priceListText);
+  const { assumedVat: say, detail, noFamily } = useText(priceListText);
   const format = useFormats();
   const [isOpen, setOpen] = useState(false);
-  const families = [...groupsOf(rowsWithAssumedVat(preview), ({ family }) => family ?? say.noFamily)];
+  const families = [...groupsOf(rowsWithAssumedVat(preview), ({ family }) => family ?? noFamily)];
   if (families.length === 0) return null;
 
-  const options: { value: Treatment; label: string }[] = [
-    ...VAT_RATES.map((value) => ({ value, label: format.vatRate(value) })),
-    { value: 'alcohol', label: `${isAlcohol}, ${format.vatRate(ALCOHOL_VAT)}` },
-  ];
-  const familiesAt = (treatment: Treatment): string[] =>
+  const options = VAT_RATES.map((value) => ({ value, label: format.vatRate(value) }));
+  const familiesAt = (rate: VatRate): string[] =>
     families.flatMap(([family, rows]) => {
-      const { length } = rows.filter((row) => treatmentOf(row) === treatment);
+      const { length } = rows.filter((row) => rateOf(row) === rate);
       if (length === 0) return [];
       return length === rows.length ? family : say.partOf(family, length, rows.length);
     });
-  const choose = (rows: PreviewRow[], chosen: Treatment): void =>
+  const choose = (rows: PreviewRow[], vatRate: VatRate): void =>
     answerRows(
-      rows.map(({ listed, answer }) => ({
-        key: listed.key,
-        details: {
-          ...answer.details,
-          vatRate: chosen === 'alcohol' ? ALCOHOL_VAT : chosen,
-          alcohol: chosen === 'alcohol' || listed.details.alcohol === true,
-        },
-      })),
+      rows.map(({ listed, answer }) => ({ key: listed.key, details: { ...answer.details, vatRate } })),
     );
   return (
     <Card>
@@ -61,7 +48,7 @@ export function AssumedVat({ preview, answerRows }: Draft): ReactNode {
               key={family}
               label={family}
               options={options}
-              value={options.find(({ value }) => rows.every((row) => treatmentOf(row) === value))?.value}
+              value={options.find(({ value }) => rows.every((row) => rateOf(row) === value))?.value}
               onChange={(chosen) => choose(rows, chosen)}
             />
           ))}

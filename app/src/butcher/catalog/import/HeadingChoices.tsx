@@ -1,66 +1,61 @@
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
-import { groupsOf } from '@butcher/core/rules/groups';
-import type { ListedRow, ListedSheet } from '@butcher/core/rules/price-lists/listed-rows';
-import { headingKey, textOf } from '@butcher/core/rules/price-lists/product-lines';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useText } from '../../../device/language';
 import { Button } from '../../../ui/Button';
 import { Chip } from '../../../ui/Choices';
+import { Fold } from '../../../ui/Fold';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import type { Draft } from './draft';
 
-interface UnpricedLine {
-  key: string;
-  text: string;
-  isProduct: boolean;
-}
-
-const lacksPrice = ({ terms }: ListedRow): boolean => 'problem' in terms || terms.prices.unit.micros === 0;
-
-/** The lines that may be headings or products, and those that the butcher has said are products. */
-export function unpricedLines(sheets: readonly ListedSheet[]): UnpricedLine[] {
-  const lines = sheets.flatMap(({ answer: { notHeadings = [] }, rows, skipped }) => {
-    const products = rows.filter((row) => lacksPrice(row) && notHeadings.includes(headingKey(row)));
-    return [...products, ...skipped.filter(({ mayBeProduct }) => mayBeProduct)]
-      .sort((a, b) => a.row - b.row)
-      .map((line) => ({ key: headingKey(line), text: textOf(line), isProduct: 'terms' in line }));
-  });
-  return [...groupsOf(lines, ({ key }) => key).values()].map(([first]) => first);
-}
-
-export function HeadingChoices({ draft, lines }: { draft: Draft; lines: UnpricedLine[] }): ReactNode {
-  const say = useText(priceListText).unpriced;
-  const open = lines.filter(({ isProduct }) => !isProduct).map(({ key }) => key);
+/** The headings that have yet to be confirmed, or else all of them, folded away. */
+export function HeadingChoices({ sheets, headings, answerLayout }: Draft): ReactNode {
+  const say = useText(priceListText).headings;
+  const [isUnfolded, setUnfolded] = useState(false);
+  const open = headings.filter(({ isConfirmed }) => !isConfirmed);
   const answered = (as: 'headings' | 'notHeadings'): string[] => [
-    ...new Set(draft.sheets.flatMap(({ answer }) => answer[as] ?? [])),
+    ...new Set(sheets.flatMap(({ answer }) => answer[as] ?? [])),
   ];
-  function toggle({ key, isProduct }: UnpricedLine): void {
+  function toggle(key: string, isDenied: boolean): void {
     const others = answered('notHeadings').filter((other) => other !== key);
-    draft.answerLayout({ notHeadings: isProduct ? others : [...others, key] });
+    answerLayout({ notHeadings: isDenied ? others : [...others, key] });
   }
-  return (
+  const chips = (
     <>
       <Text variant="detail">{say.hint}</Text>
       <Row wrap gap="s">
-        {lines.map((line) => (
+        {(open.length > 0 ? open : headings).map(({ key, family, isDenied }) => (
           <Chip
-            key={line.key}
+            key={key}
             role="checkbox"
-            label={line.text}
-            chosen={line.isProduct}
+            aria-label={say.denied(family)}
+            label={isDenied ? say.denied(family) : family}
+            chosen={isDenied}
             style={{ flexShrink: 1 }}
-            onPress={() => toggle(line)}
+            onPress={() => toggle(key, isDenied)}
           />
         ))}
       </Row>
-      {open.length > 0 && (
-        <Button
-          label={open.length < lines.length ? say.noOther : say.none}
-          look="outline"
-          onPress={() => draft.answerLayout({ headings: [...answered('headings'), ...open] })}
-        />
-      )}
+    </>
+  );
+  if (open.length === 0)
+    return (
+      <Fold
+        summary={<Text>{say.count(headings.filter(({ isDenied }) => !isDenied).length)}</Text>}
+        isOpen={isUnfolded}
+        onChange={setUnfolded}
+      >
+        {chips}
+      </Fold>
+    );
+  return (
+    <>
+      {chips}
+      <Button
+        label={open.some(({ isDenied }) => isDenied) ? say.done : say.all}
+        look="outline"
+        onPress={() => answerLayout({ headings: [...answered('headings'), ...open.map(({ key }) => key)] })}
+      />
     </>
   );
 }

@@ -1,8 +1,7 @@
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import { CATALOG_LIMITS } from '@butcher/core/rules/catalog-limits';
-import { toRemember } from '@butcher/core/rules/price-lists/answers';
 import { countItems } from '@butcher/core/rules/price-lists/box-rows';
-import { byEffect, productsOf } from '@butcher/core/rules/price-lists/outcomes';
+import { byEffect, productsOf, toRemember } from '@butcher/core/rules/price-lists/outcomes';
 import { rowsWithAssumedVat } from '@butcher/core/rules/price-lists/preview';
 import type { ReactNode } from 'react';
 import type { Write } from '../../../api/hooks';
@@ -15,7 +14,7 @@ import { Text } from '../../../ui/Text';
 import type { Draft } from './draft';
 
 export function ImportButton({
-  draft: { preview, answers, list },
+  draft: { preview, answers, list, isReady },
   saving,
 }: {
   draft: Draft;
@@ -23,7 +22,7 @@ export function ImportButton({
 }): ReactNode {
   const say = useText(priceListText);
   const { shopId } = useWorkplace();
-  const { rows, problems, leftOut, questions } = preview;
+  const { rows, problems, leftOut } = preview;
   const groups = byEffect(rows);
   const items = countItems(rows);
   const effect = (['created', 'changed', 'unchanged'] as const)
@@ -39,7 +38,7 @@ export function ImportButton({
     .filter(Boolean)
     .join('\n\n');
   const changesNothing = rows.length > 0 && groups.unchanged.length === rows.length && !saving.isPending;
-  const note = questions.length > 0 ? say.answerFirst : changesNothing && say.nothingChanges;
+  const note = isReady ? changesNothing && say.nothingChanges : say.answerFirst;
   const isTooLong = items.products > CATALOG_LIMITS.products || items.boxes > CATALOG_LIMITS.boxes;
   return (
     <>
@@ -57,13 +56,13 @@ export function ImportButton({
         <ConfirmButton
           label={say.save(items)}
           question={{ title: say.confirmTitle, text, confirm: say.save(items) }}
-          disabled={questions.length > 0 || isTooLong}
+          disabled={!isReady || isTooLong}
           busy={saving.isPending}
           onPress={() =>
             saving.mutate({
               shopId,
               products: productsOf(preview),
-              answers: toRemember(answers, list ?? undefined),
+              answers: toRemember(answers, preview, list ?? undefined),
             })
           }
         />

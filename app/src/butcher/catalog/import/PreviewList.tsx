@@ -2,11 +2,9 @@ import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import { countItems } from '@butcher/core/rules/price-lists/box-rows';
 import { byEffect } from '@butcher/core/rules/price-lists/outcomes';
 import type { PreviewRow, SkippedLine } from '@butcher/core/rules/price-lists/preview';
-import { headingKey } from '@butcher/core/rules/price-lists/product-lines';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useText } from '../../../device/language';
-import { Button } from '../../../ui/Button';
 import { Stack } from '../../../ui/layout';
 import { SCREEN_LIST } from '../../../ui/Screen';
 import { Heading, Text } from '../../../ui/Text';
@@ -22,25 +20,12 @@ const useStyles = themedStyles(({ colors }) => ({
 
 function SkippedEntry({ line, draft }: { line: SkippedLine; draft: Draft }): ReactNode {
   const say = useText(priceListText);
-  const sheet = draft.sheets.find(({ table }) => table.sheet === line.sheet);
-  const texts = line.family ? [say.detail(say.roles.family, line.family)] : line.cells;
-  const notHeadings = [...(sheet?.answer.notHeadings ?? []), headingKey(line)];
   return (
-    <>
-      <Text variant="detail" numberOfLines={3}>
-        {[draft.spansSheets && say.sheet(line.sheet), say.row(line.row), ...texts]
-          .filter(Boolean)
-          .join(' · ')}
-      </Text>
-      {line.family !== undefined && (
-        <Button
-          label={say.notHeading}
-          aria-label={say.detail(say.notHeading, line.family || say.row(line.row))}
-          look="link"
-          onPress={() => draft.answerLayout({ notHeadings }, sheet)}
-        />
-      )}
-    </>
+    <Text variant="detail" numberOfLines={3}>
+      {[draft.spansSheets && say.sheet(line.sheet), say.row(line.row), ...line.cells]
+        .filter(Boolean)
+        .join(' · ')}
+    </Text>
   );
 }
 

@@ -4,8 +4,6 @@ import { groupsOf } from '@butcher/core/rules/groups';
 import { keyOf, withEntries } from '@butcher/core/rules/price-lists/answers';
 import { missingColumn } from '@butcher/core/rules/price-lists/listed-rows';
 import {
-  alcoholAnswer,
-  isDrink,
   modeAnswers,
   moveKey,
   ROW_QUESTIONS,
@@ -22,10 +20,11 @@ import { Card, Row } from '../../../ui/layout';
 import { Heading, Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
 import { Toggle } from '../../../ui/Toggle';
+import { AlcoholChoices } from './AlcoholChoices';
 import { AssumedVat } from './AssumedVat';
 import { ColumnChoice, PriceColumnChoice } from './Columns';
 import type { Draft } from './draft';
-import { HeadingChoices, unpricedLines } from './HeadingChoices';
+import { HeadingChoices } from './HeadingChoices';
 import { ListChoice } from './ListChoice';
 import { MarkChoices } from './MarkChoices';
 
@@ -34,7 +33,7 @@ function Question({
   isOpen = true,
   children,
 }: {
-  about: OpenQuestion;
+  about: OpenQuestion | 'heading' | 'alcohol';
   isOpen?: boolean;
   children: ReactNode;
 }): ReactNode {
@@ -66,16 +65,6 @@ function ColumnQuestion(draft: Draft): ReactNode {
       {isOneOfMany && (
         <Button label={say.leaveSheetOut} look="link" onPress={() => draft.setLeftOut(sheet, true)} />
       )}
-    </Question>
-  );
-}
-
-function HeadingsQuestion(draft: Draft): ReactNode {
-  const lines = unpricedLines(draft.sheets);
-  if (lines.length === 0) return null;
-  return (
-    <Question about="heading" isOpen={draft.preview.questions.includes('heading')}>
-      <HeadingChoices draft={draft} lines={lines} />
     </Question>
   );
 }
@@ -171,10 +160,6 @@ function QuestionForTheRest({
       ['weight', modeAnswers(preview, () => 'weight')],
       ['unit', modeAnswers(preview, () => 'unit')],
     ],
-    alcohol: () => [
-      ['alcohol', forAll((row) => alcoholAnswer(row, true), waiting.filter(isDrink))],
-      ['notAlcohol', forAll((row) => alcoholAnswer(row, false))],
-    ],
     price_move: () => [['accept', forAll((row) => ({ acceptedMove: moveKey(row) }))]],
     unread_cell: () => [['skip', forAll(() => ({ skipsUnreadCells: true }))]],
   };
@@ -202,6 +187,7 @@ function QuestionForTheRest({
 /** Whatever the file leaves in doubt. Of the questions on rows, only the first that several wait on is put here. */
 export function Questions(draft: Draft): ReactNode {
   const say = useText(priceListText);
+  const { headings, alcohol } = draft;
   const { questions, rows, problems } = draft.preview;
   const onRows = ROW_QUESTIONS.find(
     (about) => rows.filter((row) => row.questions.includes(about)).length > 1,
@@ -221,9 +207,18 @@ export function Questions(draft: Draft): ReactNode {
     <>
       {whichList}
       <ColumnQuestion {...draft} />
-      <HeadingsQuestion {...draft} />
+      {headings.length > 0 && (
+        <Question about="heading" isOpen={headings.some(({ isConfirmed }) => !isConfirmed)}>
+          <HeadingChoices {...draft} />
+        </Question>
+      )}
       <MarksQuestion {...draft} />
       <VatQuestions {...draft} />
+      {alcohol.rows.length > 0 && (
+        <Question about="alcohol" isOpen={!alcohol.isConfirmed}>
+          <AlcoholChoices {...alcohol} />
+        </Question>
+      )}
       {onRows && <QuestionForTheRest about={onRows} draft={draft} />}
       {(hasLongDecimals || roundsToCents) && (
         <Toggle

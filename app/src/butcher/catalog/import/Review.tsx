@@ -16,6 +16,7 @@ import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
 import { showToast } from '../../../ui/toasts';
 import { useReturnToCatalog } from '../use-return-to-catalog';
+import { AlcoholSheet } from './AlcoholChoices';
 import { ColumnSummary, CorrectColumns } from './Columns';
 import { useDraft, type OpenedFile } from './draft';
 import { ImportButton } from './ImportButton';
@@ -68,6 +69,7 @@ export function Review({ file, catalog, remembered, otherFile, trouble }: Review
   return (
     <Screen title={say.title} scrolls={false} footer={<ImportButton draft={draft} saving={saving} />}>
       <PreviewList draft={draft} header={header} />
+      {draft.alcohol.isPicking && <AlcoholSheet {...draft.alcohol} />}
       <UnsavedGuard when={draft.isAnswered && !isSaved} />
     </Screen>
   );

@@ -2,12 +2,7 @@ import { describeRowProblem } from '@butcher/core/locales/butcher/price-list-pro
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import { nameKey } from '@butcher/core/rules/item-names';
 import { offerOfProduct } from '@butcher/core/rules/offers';
-import {
-  alcoholAnswer,
-  moveKey,
-  type PreviewRow,
-  type RowQuestion,
-} from '@butcher/core/rules/price-lists/preview';
+import { moveKey, type PreviewRow, type RowQuestion } from '@butcher/core/rules/price-lists/preview';
 import { MODES } from '@butcher/core/rules/price-lists/units';
 import type { ReactNode } from 'react';
 import { useFormats, useLanguage, useText } from '../../../device/language';
@@ -79,25 +74,12 @@ export function RowQuestions({ row, draft }: RowProps): ReactNode {
   const isPinned = draft.pinned.includes(listed.key);
   const shows = (question: RowQuestion, isAnswered: boolean): boolean =>
     !problem && (row.questions.includes(question) || (isPinned && isAnswered));
-  const isAlcohol = answer.details?.alcohol;
   const acceptsMove = answer.acceptedMove === moveKey(row);
   return (
     <>
       {shows('same_product', answer.productId !== undefined) && <WhichProduct row={row} draft={draft} />}
       {(shows('pricing_mode', answer.pricingMode !== undefined && !answer.price) ||
         problem?.problem === 'other_quantity') && <KiloOrPiece row={row} draft={draft} />}
-      {shows('alcohol', isAlcohol !== undefined) && (
-        <Choices
-          label={say.questions.alcohol}
-          hideLabel
-          options={[
-            { value: 'true', label: say.isAlcohol },
-            { value: 'false', label: say.isNotAlcohol },
-          ]}
-          value={isAlcohol?.toString()}
-          onChange={(value) => draft.answerInList(row, alcoholAnswer(row, value === 'true'))}
-        />
-      )}
       {shows('price_move', acceptsMove) && (
         <Toggle
           label={say.acceptMove}

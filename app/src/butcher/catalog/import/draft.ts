@@ -21,8 +21,10 @@ import {
   type Preview,
   type PreviewRow,
 } from '@butcher/core/rules/price-lists/preview';
+import type { Heading } from '@butcher/core/rules/price-lists/product-lines';
 import { randomUUID } from 'expo-crypto';
 import { useMemo, useState } from 'react';
+import { useAlcoholCheck, type AlcoholCheck } from './alcohol-check';
 
 export interface OpenedFile {
   name: string;
@@ -40,6 +42,11 @@ export interface Draft {
   /** A row's number is then not enough to find it. */
   spansSheets: boolean;
   preview: Preview;
+  /** No file settles these two, so the butcher confirms them once. */
+  headings: Heading[];
+  alcohol: AlcoholCheck;
+  /** Nothing is left to answer or to confirm. */
+  isReady: boolean;
   answers: Answers;
   isAnswered: boolean;
   /** The rows that were answered in the list, which stay where they are so that nothing moves under a finger. */
@@ -90,6 +97,11 @@ export function useDraft({ name, tables }: OpenedFile, catalog: Catalog, remembe
     () => previewOf(sheets, rows, catalog, { list, listings }),
     [sheets, rows, catalog, list, listings],
   );
+  const headings = [
+    ...new Map(sheets.flatMap((sheet) => sheet.headings).map((each) => [each.key, each])).values(),
+  ];
+  const answerRows: Draft['answerRows'] = (more) => setGiven(withRowAnswers(answers, more));
+  const alcohol = useAlcoholCheck(preview, answerRows);
   const keys = new Set(
     sheets.flatMap((sheet) => [
       sheetKey(sheet.table),
@@ -107,6 +119,9 @@ export function useDraft({ name, tables }: OpenedFile, catalog: Catalog, remembe
     chooseList: (list) => setChosen({ tables, list }),
     sheets,
     preview,
+    headings,
+    alcohol,
+    isReady: preview.questions.length === 0 && [alcohol, ...headings].every(({ isConfirmed }) => isConfirmed),
     answers: { ...answers, lists: remembered.lists, listings },
     spansSheets: sheets.filter(({ isLeftOut }) => !isLeftOut).length > 1,
     isAnswered: (given ?? chosenList) !== undefined,
@@ -115,7 +130,7 @@ export function useDraft({ name, tables }: OpenedFile, catalog: Catalog, remembe
       if (questions.length > 0 || problem) setPinned([...pinned, key]);
       setGiven(withRowAnswers(answers, [{ ...before, ...answer }]));
     },
-    answerRows: (more) => setGiven(withRowAnswers(answers, more)),
+    answerRows,
     forgetRow: ({ listed }) => setGiven(withoutAnswers(answers, new Set([listed.key]))),
     answerLayout: (answer, sheet) =>
       setGiven(withLayoutAnswer(answers, sheet ? [sheet.table] : tables, answer)),

@@ -1,0 +1,93 @@
+import { priceListText } from '@butcher/core/locales/butcher/price-lists';
+import { groupsOf } from '@butcher/core/rules/groups';
+import type { PreviewRow } from '@butcher/core/rules/price-lists/preview';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { useText } from '../../../device/language';
+import { Button } from '../../../ui/Button';
+import { Choices } from '../../../ui/Choices';
+import { Fold } from '../../../ui/Fold';
+import { Rule, Stack } from '../../../ui/layout';
+import { Sheet, SHEET_LIST } from '../../../ui/Sheet';
+import { Text } from '../../../ui/Text';
+import { space } from '../../../ui/theme';
+import { Toggle } from '../../../ui/Toggle';
+import { isAlcohol, type AlcoholCheck } from './alcohol-check';
+
+export function AlcoholChoices({ rows, mark, isConfirmed, confirm, setPicking }: AlcoholCheck): ReactNode {
+  const { alcohol: say } = useText(priceListText);
+  const marked = rows.filter(isAlcohol);
+  const answer = marked.length > 0 ? 'some' : 'none';
+  return (
+    <>
+      <Text variant="detail" numberOfLines={4}>
+        {marked.length > 0 ? say.marked(marked.map(({ name }) => name).join(', ')) : say.hint}
+      </Text>
+      <Choices
+        label={say.title}
+        hideLabel
+        options={(['none', 'some'] as const).map((value) => ({ value, label: say[value] }))}
+        value={isConfirmed ? answer : undefined}
+        onChange={(value) => {
+          if (value === 'some') return setPicking(true);
+          mark(marked, false);
+          confirm();
+        }}
+      />
+    </>
+  );
+}
+
+/** A list cannot scroll inside another, so this stands outside the preview's. */
+export function AlcoholSheet({ rows, mark, confirm, setPicking }: AlcoholCheck): ReactNode {
+  const { alcohol: say, noFamily, products } = useText(priceListText);
+  const families = [...groupsOf(rows, ({ family }) => family ?? noFamily)];
+  const [unfolded, setUnfolded] = useState(families.length === 1 ? families[0]?.[0] : undefined);
+
+  const familyLine = ([family, all]: [string, PreviewRow[]]): ReactElement => (
+    <Stack gap="xs">
+      <Rule />
+      <Fold
+        summary={
+          <>
+            <Text variant="strong" color="accent">
+              {family}
+            </Text>
+            <Text variant="detail" numberOfLines={1}>
+              {all.some(isAlcohol)
+                ? say.marked(products(all.filter(isAlcohol).length))
+                : all.map(({ name }) => name).join(', ')}
+            </Text>
+          </>
+        }
+        isOpen={family === unfolded}
+        onChange={(isOpen) => setUnfolded(isOpen ? family : undefined)}
+      >
+        <Toggle label={say.wholeFamily} value={all.every(isAlcohol)} onChange={(is) => mark(all, is)} />
+      </Fold>
+    </Stack>
+  );
+  return (
+    <Sheet
+      title={say.title}
+      scrolls={false}
+      onClose={() => setPicking(false)}
+      footer={<Button label={say.done} onPress={confirm} />}
+    >
+      <FlatList
+        {...SHEET_LIST}
+        contentContainerStyle={[SHEET_LIST.contentContainerStyle, { gap: space.xs }]}
+        initialNumToRender={30}
+        data={families.flatMap((group) => [group, ...(group[0] === unfolded ? group[1] : [])])}
+        keyExtractor={(item) => ('listed' in item ? item.listed.key : item[0])}
+        renderItem={({ item }) =>
+          'listed' in item ? (
+            <Toggle label={item.name} value={isAlcohol(item)} onChange={(is) => mark([item], is)} />
+          ) : (
+            familyLine(item)
+          )
+        }
+      />
+    </Sheet>
+  );
+}
