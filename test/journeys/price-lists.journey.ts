@@ -114,6 +114,7 @@ test('accessibility: importing a price list that leaves questions open', async (
   });
   await tap(page, 'Importer 2 produits');
   await expectText(sheet(page), '1 ligne à corriger ne sera pas importée.');
+  await expectText(sheet(page), '1 produit ne sera pas en vente.');
   await tap(sheet(page), 'Non, revenir');
   await row(page, 'Chapon').scrollIntoViewIfNeeded();
   await inspect(page, 'import-preview');

@@ -109,6 +109,10 @@ lists('a row that is off sale stays so', {
     Nom;Prix au kg;En ligne
     Hampe;24,90;x → 2490/kg
     Oie;19,90; → 1990/kg hidden`,
+  'by a yes left off': `
+    Nom;Prix au kg;Actif
+    Hampe;24,90;oui → 2490/kg
+    Oie;19,90; → 1990/kg hidden`,
   'by the date of its removal': `
     Nom;Prix au kg;Supprimé le
     Hampe;24,90; → 2490/kg

@@ -201,6 +201,8 @@ export const priceListText = defineText({
     untouched: 'Les photos, vos autres produits et ce que le fichier ne dit pas ne changent pas.',
     leftOut: (count: number) =>
       `${countFr(count, 'ligne à corriger ne sera pas importée', 'lignes à corriger ne seront pas importées')}.`,
+    hidden: (count: number) =>
+      `${countFr(count, 'produit ne sera pas en vente', 'produits ne seront pas en vente')}.`,
     imported: (items: ItemCounts) => agreed(items, 'importé'),
     catalogFull: `Rien n’a été importé : un catalogue compte ${CATALOG_LIMITS.products} produits et ${CATALOG_LIMITS.boxes} colis au plus.`,
     export: 'Exporter les produits',
@@ -377,6 +379,7 @@ export const priceListText = defineText({
     confirmTitle: 'Put these prices on sale?',
     untouched: 'Photos, your other products and whatever the file does not give stay as they are.',
     leftOut: (count) => `${countEn(count, 'row')} with a problem will be left out.`,
+    hidden: (count) => `${countEn(count, 'product')} will not be on sale.`,
     imported: (items) => `${itemsEn(items)} imported`,
     catalogFull: `Nothing was imported: a catalog holds at most ${CATALOG_LIMITS.products} products and ${CATALOG_LIMITS.boxes} boxes.`,
     export: 'Export the products',

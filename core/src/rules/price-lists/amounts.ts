@@ -1,9 +1,14 @@
+import { divideHalfUp } from '../money.ts';
 import { parseDecimal } from '../typed-numbers.ts';
 import { VAT_RATES, type VatRate } from '../vat.ts';
 
 /** Prices before VAT come with more decimals than cents, so amounts are read in millionths of a euro. */
 const DECIMALS = 6;
 export const MICROS_PER_CENT = 10 ** (DECIMALS - 2);
+const WHOLE_RATE = 10_000;
+
+export const centsOf = (micros: number, addedVat = 0): number =>
+  divideHalfUp(micros * (WHOLE_RATE + addedVat), MICROS_PER_CENT * WHOLE_RATE);
 
 export interface Amount {
   micros: number;
@@ -26,6 +31,8 @@ export function amountIn(cell: string): Amount | undefined {
   if ('problem' in parsed || /^\/\d+\//.test(suffix)) return undefined;
   return { micros: parsed.value, isAmbiguous: /^[12]$/.test(whole) && fraction.length === 3, suffix };
 }
+
+export const microsIn = (cell: string): number => amountIn(cell)?.micros ?? 0;
 
 /** An amount with its cents or its currency, which a count or a code never has. */
 export const isMoney = (cell: string): boolean =>

@@ -10,12 +10,12 @@ import {
 } from '../../contract/price-lists.ts';
 import { groupsOf } from '../groups.ts';
 import { nameKey, productKey } from '../item-names.ts';
+import { centsOf } from './amounts.ts';
 import { boxPartsIn, DETAILS_OF_ANY_BOX } from './box-rows.ts';
 import { cellAt, checked, type CellProblem } from './cells.ts';
 import type { Details } from './details.ts';
 import type { ListedRow } from './listed-rows.ts';
 import { listingKey } from './lists.ts';
-import { centsOf } from './row-prices.ts';
 import type { Terms } from './row-terms.ts';
 import { withoutTerms, type Mode } from './units.ts';
 
@@ -42,9 +42,9 @@ export interface AnsweredRow {
 export const problemIn = (reading: object): CellProblem | undefined =>
   'problem' in reading ? (reading as CellProblem) : undefined;
 
-function priceProblem({ terms }: ListedRow, answer: RowAnswer): CellProblem | undefined {
+function priceProblem({ terms, problem }: ListedRow, answer: RowAnswer): CellProblem | undefined {
   if (answer.price) return undefined;
-  if ('problem' in terms) return terms;
+  if (!terms) return problem;
   if (terms.otherQuantity && !answer.pricingMode)
     return { column: 'unit', cell: terms.doubt ?? '', problem: 'other_quantity' };
   const { role, cell, micros } = terms.prices[answer.pricingMode ?? terms.mode ?? 'unit'];
@@ -56,7 +56,7 @@ const problemOf = (name: string, listed: ListedRow, answer: RowAnswer): CellProb
 
 /** "(les 100 g)" would mislead beside a kilo's price, and a dozen's must say so. A name that the catalog has stays. */
 function nameOf({ name, terms }: ListedRow, { pricingMode }: RowAnswer, known: ReadonlySet<string>): string {
-  const quantity = 'problem' in terms ? undefined : terms.otherQuantity;
+  const quantity = terms?.otherQuantity;
   if (!quantity || !pricingMode || known.has(nameKey(name))) return name;
   if (pricingMode === 'weight') return withoutTerms(name);
   return name.includes(quantity) ? name : `${name} (${quantity})`;
@@ -72,7 +72,7 @@ export function answered(
   const corrected = Object.entries<unknown>(answer.details ?? {}).filter(([, value]) => value !== undefined);
   const details: Details = { ...listed.details, ...Object.fromEntries(corrected) };
   const name = answer.name ?? nameOf(listed, answer, knownNames);
-  const terms = 'problem' in listed.terms ? undefined : listed.terms;
+  const { terms } = listed;
   const isAlcoholByWeight = answer.details?.alcohol && terms?.mode === 'weight';
   return {
     listed,

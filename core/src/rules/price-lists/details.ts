@@ -27,7 +27,7 @@ export type Details = { [Name in Detail]?: Product[Name] | undefined };
 const isYes = saying(/^(?:1(?: 0+)?|o|oui|x|y|yes|vrai|true|on)$/);
 const isNo = saying(/^(?:0(?: 0+)?|n|non|no|faux|false|off)$/);
 
-function yesOrNo(cell: string): boolean | undefined {
+export function yesOrNo(cell: string): boolean | undefined {
   if (isNo(cell) || /^(?:-1|[✗✘❌])$/.test(cell)) return false;
   return isYes(cell) || /^[✓✔✅]/.test(cell) ? true : undefined;
 }

@@ -7,12 +7,12 @@ import { nameKey, productKey } from '../item-names.ts';
 import { offerOfProduct } from '../offers.ts';
 import { isSteepMove } from '../price-moves.ts';
 import { ALCOHOL_VAT } from '../vat.ts';
+import { centsOf } from './amounts.ts';
 import { answered, asBox, problemIn, recognised, settleRepeats, type AnsweredRow } from './answered-rows.ts';
 import { itemOfBox, type ListedItem } from './box-rows.ts';
 import { checked } from './cells.ts';
 import { matchProducts } from './imported-products.ts';
 import { missingColumn, type ListedSheet } from './listed-rows.ts';
-import { centsOf } from './row-prices.ts';
 import type { Terms } from './row-terms.ts';
 import { MODES, type Mode } from './units.ts';
 

@@ -1,29 +1,16 @@
 // The amounts in a row's price columns, and whether they are before VAT.
-import { PRICE_ROLES, type ColumnRole, type Columns, type PriceRole } from '../../contract/price-lists.ts';
+import { PRICE_ROLES, type Columns, type PriceRole } from '../../contract/price-lists.ts';
 import { divideHalfUp } from '../money.ts';
-import { VAT_RATES, type VatRate } from '../vat.ts';
-import { amountIn, MICROS_PER_CENT, weightsIn } from './amounts.ts';
+import { amountIn, MICROS_PER_CENT, microsIn, weightsIn } from './amounts.ts';
 import { cellAt, isBlank, type CellProblem } from './cells.ts';
 import type { Mark } from './marks.ts';
-import type { ProductLine } from './product-lines.ts';
+import type { RowText } from './row-text.ts';
 import { clueIn, clueInUnit, type Clue } from './units.ts';
 import { isPassingRemark, saying, saysBeforeVat, saysWithVat } from './words.ts';
 
 /** A formula, or a till that stores floats, gives 14.899999 for 14.90. */
 const NOISE_MICROS = 50;
-const WHOLE_RATE = 10_000;
 const MODE_OF_ROLE = { price: undefined, kiloPrice: 'weight', piecePrice: 'unit' } as const;
-
-/** A product's line, with all that bears on it. */
-export interface RowText extends ProductLine {
-  at: (role: ColumnRole) => string;
-  marks: Mark[];
-  columns: Columns;
-  firstTitles: string[];
-  /** What is said of the whole list: its titles, its footer and its sheet's name. */
-  notes: { beforeVat: string | undefined; units: Clue[] };
-  roundsToCents: boolean;
-}
 
 export interface ListedPrice {
   role: PriceRole;
@@ -36,14 +23,11 @@ export interface ListedPrice {
   unit: Clue | undefined;
 }
 
-export const centsOf = (micros: number, addedVat = 0): number =>
-  divideHalfUp(micros * (WHOLE_RATE + addedVat), MICROS_PER_CENT * WHOLE_RATE);
-
 const saysCents = saying(/(?:\b|price|prix)cent(?:ime)?s\b/);
 
-function unitOfColumn({ titles, firstTitles }: RowText, column: number, role: PriceRole): Clue | undefined {
+function unitOfColumn({ titles, sheet }: RowText, column: number, role: PriceRole): Clue | undefined {
   const [title, mode] = [cellAt(titles, column), MODE_OF_ROLE[role]];
-  if (mode && title === cellAt(firstTitles, column)) return { cell: title, mode };
+  if (mode && title === cellAt(sheet.table.titles, column)) return { cell: title, mode };
   return weightsIn(title).length > 0 ? clueInUnit(title) : clueIn(title);
 }
 
@@ -54,7 +38,7 @@ function beforeVatAt(row: RowText, column: number, suffix: string): string | und
     suffix,
     cellAt(row.titles, column),
     ...remarks.filter((text) => !isPassingRemark(text)),
-    cellAt(row.firstTitles, column),
+    cellAt(row.sheet.table.titles, column),
   ].find((text) => saysWithVat(text) || saysBeforeVat(text));
   if (nearest === undefined) return row.notes.beforeVat;
   return saysBeforeVat(nearest) ? nearest : undefined;
@@ -72,7 +56,7 @@ function priceAt(row: RowText, column: number, role: PriceRole): ListedPrice | C
   const micros = saysCents(title) ? divideHalfUp(amount.micros, 100) : amount.micros;
   const beforeVat = beforeVatAt(row, column, amount.suffix);
   const isWholeCents = (micros + NOISE_MICROS) % MICROS_PER_CENT <= 2 * NOISE_MICROS;
-  if (!row.roundsToCents && (amount.isAmbiguous || !(isWholeCents || beforeVat)))
+  if (!row.sheet.answer.roundsToCents && (amount.isAmbiguous || !(isWholeCents || beforeVat)))
     return { column: role, cell, problem: { rule: 'too_many_decimals' } };
   const ownUnit = clueInUnit(amount.suffix);
   const unit = ownUnit ? { ...ownUnit, cell } : unitOfColumn(row, column, role);
@@ -81,13 +65,12 @@ function priceAt(row: RowText, column: number, role: PriceRole): ListedPrice | C
 
 export type ListedPrices = [ListedPrice, ...ListedPrice[]];
 
-const microsIn = (cell: string): number => amountIn(cell)?.micros ?? 0;
-
-const netPriceOf = ({ marks }: RowText): Mark | undefined =>
+export const netPriceOf = ({ marks }: RowText): Mark | undefined =>
   marks.find(({ title, cell }) => saysBeforeVat(title) && microsIn(cell));
 
 export function pricesOf(row: RowText): ListedPrices | CellProblem {
-  const { cells, titles, columns } = row;
+  const { cells, titles } = row;
+  const { columns } = row.sheet;
   const net = netPriceOf(row);
   // Where the price with VAT was left empty, or its formula gives 0, the one before VAT stands in.
   const lacksPrice = PRICE_ROLES.every(
@@ -104,25 +87,4 @@ export function pricesOf(row: RowText): ListedPrices | CellProblem {
   }
   const [first, ...more] = listed;
   return first ? [first, ...more] : { column: 'price', cell: '', problem: { rule: 'required' } };
-}
-
-/** Whether a mark is one of the row's prices, once this rate is added to it. Adding one may lose a cent. */
-const leadsToPrice = (mark: Mark, listed: ListedPrice[], rate: number): boolean =>
-  listed.some(
-    ({ micros }) => Math.abs(centsOf(microsIn(mark.cell), rate) - centsOf(micros)) <= Math.sign(rate),
-  );
-
-/** The rate that the row's two prices imply, and the marks that are not its price again, with or without VAT. */
-export function reconciled(
-  row: RowText,
-  listed: ListedPrice[],
-  listedRate: VatRate | undefined,
-): { vatRate: VatRate | undefined; unexplained: Mark[] } {
-  const net = netPriceOf(row);
-  const implied =
-    net && (listedRate ? [listedRate] : VAT_RATES).find((rate) => leadsToPrice(net, listed, rate));
-  const unexplained = row.marks.filter(
-    (mark) => !leadsToPrice(mark, listed, mark === net ? (implied ?? 0) : 0),
-  );
-  return { vatRate: listedRate ?? implied, unexplained };
 }

@@ -1,11 +1,12 @@
 // What a row's price is for. Every cell is heard, and the unit is settled only if one states it and none disagrees.
 import * as v from 'valibot';
 import { PieceGrams } from '../../contract/catalog-fields.ts';
-import { amountIn, numberOf, pricesIn, weightsIn } from './amounts.ts';
+import { amountIn, centsOf, numberOf, pricesIn, weightsIn } from './amounts.ts';
 import { cellAt } from './cells.ts';
 import { gramsIn } from './details.ts';
-import { familyIn } from './product-lines.ts';
-import { centsOf, type ListedPrice, type ListedPrices, type RowText } from './row-prices.ts';
+import { familyIn } from './outline.ts';
+import type { ListedPrice, ListedPrices } from './row-prices.ts';
+import type { RowText } from './row-text.ts';
 import {
   clueIn,
   clueInRemark,
@@ -41,12 +42,12 @@ export interface Terms {
 }
 
 /** In "Colis; 5; kg; 60 €", the kilo is the unit of the quantity and not of the price. */
-function clueInColumns({ at, titles, columns }: RowText): Clue | undefined {
+function clueInColumns({ at, titles, sheet }: RowText): Clue | undefined {
   const [unit, quantity] = [at('unit'), at('quantity')];
   if (!/\d/.test(quantity)) return clueInUnit(unit || quantity);
   return numberOf(quantity) === 1
     ? clueInUnit(unit)
-    : hintAtPiece(`${cellAt(titles, columns.quantity)} ${quantity} ${unit}`.trim());
+    : hintAtPiece(`${cellAt(titles, sheet.columns.quantity)} ${quantity} ${unit}`.trim());
 }
 
 /** A sentence is heard only for the units that it names, where a few words may also hint at one. */

@@ -30,8 +30,10 @@ export function ImportButton({
     .concat(leftOut.length > 0 ? say.groups.leftOut(leftOut.length) : [])
     .join(', ');
   const unrated = rowsWithAssumedVat(preview).filter(({ details }) => !details.vatRate).length;
+  const hidden = [...groups.created, ...groups.changed].filter(({ details }) => details.visible === false);
   const text = [
     problems.length > 0 && say.leftOut(problems.length),
+    hidden.length > 0 && say.hidden(hidden.length),
     unrated > 0 && say.assumedVat.count(unrated),
     `${effect}. ${say.untouched}`,
   ]

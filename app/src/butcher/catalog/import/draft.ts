@@ -15,13 +15,13 @@ import {
 } from '@butcher/core/rules/price-lists/answers';
 import { readSheets, type ListedSheet } from '@butcher/core/rules/price-lists/listed-rows';
 import { inList, listOfFile, lacksFamilies } from '@butcher/core/rules/price-lists/lists';
+import type { Heading } from '@butcher/core/rules/price-lists/outline';
 import {
   previewOf,
   type Catalog,
   type Preview,
   type PreviewRow,
 } from '@butcher/core/rules/price-lists/preview';
-import type { Heading } from '@butcher/core/rules/price-lists/product-lines';
 import { randomUUID } from 'expo-crypto';
 import { useMemo, useState } from 'react';
 import { useAlcoholCheck, type AlcoholCheck } from './alcohol-check';

@@ -7,6 +7,8 @@ import {
   type LayoutAnswer,
   type PriceTable,
 } from '../../contract/price-lists.ts';
+import { groupsOf } from '../groups.ts';
+import { nameKey } from '../item-names.ts';
 import { amountIn, isMoney, pricesIn } from './amounts.ts';
 import { keyOf } from './answers.ts';
 import { cellAt } from './cells.ts';
@@ -77,7 +79,8 @@ function kindOf({ cells }: FileLine, titles: string[], columns: Columns): Sorted
   if (rest.length === 0) return 'alone';
   if (modeOf(at('unit')) && !namesRole(at('unit'), 'unit')) return 'product';
   if (prices.length > 0) return prices.every(isPriceTitle) ? 'header' : 'product';
-  return (at('name') ? at('family') : first === first.toLowerCase()) ? 'product' : 'alone';
+  const mayHead = at('name') ? !at('family') : /\p{Lu}/u.test(first);
+  return mayHead ? 'alone' : 'product';
 }
 
 function sorted(line: FileLine, titles: string[], columns: Columns): SortedLine {
@@ -158,4 +161,11 @@ export function outlineOf(table: PriceTable, columns: Columns, answer: LayoutAns
     skipped: [...title, ...lines.flatMap(({ line, kind }) => (kind === 'product' ? [] : line))],
     notes: [...title, ...[...footer, ...denied].map(({ line }) => line)].map(textOf),
   };
+}
+
+/** "À rôtir" under the veal and under the pork is not one family, so each gives way to the heading or sheet above it. */
+export function settleFamilies(lines: ProductLine[]): void {
+  for (const [family, group] of groupsOf(lines, (line) => nameKey(line.family)))
+    if (!family || group.some(({ parent }) => parent !== group[0].parent))
+      for (const line of group) line.family = line.parent || line.family;
 }

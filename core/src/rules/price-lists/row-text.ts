@@ -1,0 +1,56 @@
+// Gathers all that bears on each row: its cells, what stands above it, and what is said of the whole list.
+import type { ColumnRole, Columns, LayoutAnswer, PriceTable } from '../../contract/price-lists.ts';
+import { cellAt } from './cells.ts';
+import { yesOrNo } from './details.ts';
+import { marksOf, type Mark } from './marks.ts';
+import { familyIn, textOf, type Outline, type ProductLine } from './outline.ts';
+import { clueInRemark, type Clue } from './units.ts';
+import { isPassingRemark, saysBeforeVat } from './words.ts';
+
+export interface OutlinedSheet extends Outline {
+  table: PriceTable;
+  answer: LayoutAnswer;
+  columns: Columns;
+}
+
+export interface RowText extends ProductLine {
+  sheet: OutlinedSheet;
+  at: (role: ColumnRole) => string;
+  marks: Mark[];
+  notes: { beforeVat: string | undefined; units: Clue[] };
+}
+
+/** A web shop writes "Accueil, Viandes > Bœuf, Promotions". */
+const firstCategory = (cell: string): string =>
+  cell.replace(/^(?:accueil|home), ?|,.*/gi, '').replace(/.*> ?/, '');
+
+/** An empty cell takes a family that is given once for its rows, and means no where the others all say yes. */
+function filledIn({ products, columns: { family, visible, id }, table }: OutlinedSheet): ProductLine[] {
+  const filled = (column: number | undefined): string[] =>
+    products.flatMap(({ cells }) => cellAt(cells, column) || []);
+  const isGivenOnce = family === 0 && new Set(filled(family)).size === filled(family).length;
+  const isTicked = visible !== undefined && id === undefined && filled(visible).every(yesOrNo);
+  const listsSeveral = /^cat[ée]gories/i.test(cellAt(table.titles, family));
+  let above = '';
+  return products.map((line) => {
+    above = cellAt(line.cells, family) || (isGivenOnce ? above : '');
+    const cells = [...line.cells];
+    if (isTicked) cells[visible] = cellAt(cells, visible) || '0';
+    return { ...line, cells, family: (listsSeveral ? firstCategory(above) : above) || line.family };
+  });
+}
+
+export function rowTextsOf(sheet: OutlinedSheet): RowText[] {
+  const { table, columns, products, skipped } = sheet;
+  const around = [...sheet.notes, table.sheet];
+  const remarks = [...around, ...skipped.map(textOf).filter((text) => !familyIn(text))];
+  const notes = {
+    beforeVat: remarks.find((text) => saysBeforeVat(text) && !isPassingRemark(text)),
+    units: around.flatMap((text) => clueInRemark(text) ?? []),
+  };
+  const marks = marksOf({ titles: table.titles, lines: products }, columns);
+  return filledIn(sheet).map((line, index) => {
+    const at: RowText['at'] = (role) => (role === 'family' ? line.family : cellAt(line.cells, columns[role]));
+    return { ...line, sheet, at, notes, marks: marks[index] ?? [] };
+  });
+}
