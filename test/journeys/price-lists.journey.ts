@@ -158,7 +158,19 @@ test('the butcher says which headings are families, and which products are alcoh
   const { butcher, named } = await newButcher(world);
   const page = await open(butcher, '/counter/catalog/import', FRENCH);
   const file = 'Nom;Prix au kg\nVolailles\nPintade;14\nChapon\nCanette;13\nÉpicerie\nMorgon;12,50\nOlives;18';
-  await giveFile(page, 'Choisir un fichier', 'tarif.csv', file);
+  await test.step('a till’s codes for kilo and piece are answered once each', async () => {
+    const till = 'Nom;Prix;Unité\nHampe;24;A\nCaille;3,90;B\nGîte;16;A\nPigeon;9,80;B';
+    await giveFile(page, 'Choisir un fichier', 'caisse.csv', till);
+    await tap(page, 'Choisir kilo ou pièce par groupe');
+    await choose(sheet(page).getByRole('radiogroup', { name: /«\sA\s»/ }), 'Au kilo');
+    await choose(sheet(page).getByRole('radiogroup', { name: /«\sB\s»/ }), 'À la pièce');
+    await inspect(page, 'import-groups');
+    await tap(sheet(page), 'Valider');
+    await expect(row(page, 'Gîte')).toContainText(/16,00\s€\/kg/);
+    await expect(row(page, 'Pigeon')).toContainText(/9,80\s€.*pièce/);
+  });
+
+  await giveFile(page, 'Changer de fichier', 'tarif.csv', file);
   await page.getByRole('checkbox', { name: 'Chapon' }).click();
   await inspect(page, 'import-families');
   await tap(page, 'Valider les familles');

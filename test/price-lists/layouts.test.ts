@@ -81,6 +81,7 @@ describe('money is never guessed', () => {
     ['half a kilo', 'Nom;Prix\nChoucroute le demi kilo;9', 'pricing_mode'],
     ['a weight in the name', 'Nom;Prix\nPoulet 1,6 kg;14,90', 'pricing_mode'],
     ['"P", for poids or pièce', 'Nom;Prix;Unité\nMerguez;14,90;P', 'pricing_mode'],
+    ['a code for a unit', 'Nom;Prix/kg;Unité\nMerguez;14,90;A', 'pricing_mode'],
     ['a pack in the title', 'Nom;Prix du lot;Unité\nMerguez;24;kg', 'pricing_mode'],
     ['half a kilo in the title', 'Nom;Prix demi kg\nGigot;14', 'pricing_mode'],
     ['two units', 'Nom;Prix au kg;Unité\nPoulet;12;pièce', 'pricing_mode'],

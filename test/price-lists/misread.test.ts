@@ -188,6 +188,10 @@ lists('one name in two families is two products', {
     Rayon;Sous-famille;Article;Prix/kg
     Boucherie;Veau;Jarret;19,90 → 1990/kg Veau
     Boucherie;Porc;Jarret;8,90 → 890/kg Porc`,
+  'but one code in two categories is one product': `
+    Réf;Nom;Prix;Code unité;Catégorie
+    B1;Merguez;14,90;KG;Bœuf → 1490/kg Bœuf
+    B1;Merguez;14,90;KG;Barbecue`,
   'each above its own header': `
     Broutard
     Nom;Prix/kg

@@ -43,7 +43,7 @@ function withSubtitles(grid: Grid): Grid {
 }
 
 const holdsPrices = (column: Column): boolean =>
-  !isBesideThePrice(column.title) &&
+  !isBesideThePrice(column) &&
   holdsMostly(column, namesPrice(column.title) || !column.title ? amountIn : isMoney);
 
 const holdsNames = (column: Column): boolean =>

@@ -72,7 +72,7 @@ export const variety = ({ cells }: Column): number => new Set(cells).size;
 
 export const mayHoldNames = (column: Column): boolean =>
   holdsMostly(column, isWording) &&
-  !isBesideThePrice(column.title) &&
+  !isBesideThePrice(column) &&
   !(['family', 'origin', 'allergens'] as const).some((role) => namesRole(column.title, role));
 
 /** Beside a column of weights, one that never says "piece" may be their unit, and not that of the price. */
@@ -90,7 +90,7 @@ const FITS: Partial<Record<TitledRole, Test>> = {
   vatRate: (column) =>
     !saysBuying(column.title) && holdsMostly(column, (cell) => vatRateIn(cell) ?? !isMoney(cell)),
   visible: (column) => holdsMostly(column, (cell) => !isNumber(cell)),
-  quantity: (column) => !isBesideThePrice(column.title) && holdsMostly(column, (cell) => /\d/.test(cell)),
+  quantity: (column) => !isBesideThePrice(column) && holdsMostly(column, (cell) => /\d/.test(cell)),
 };
 
 /** The roles that need no title. */
@@ -154,7 +154,7 @@ export function guessColumns(table: Table): Columns {
     give(role, [...fitting, ...mostVaried].find(isFree));
   }
 
-  const rest = (): Column[] => all.filter((column) => isFree(column) && !isBesideThePrice(column.title));
+  const rest = (): Column[] => all.filter((column) => isFree(column) && !isBesideThePrice(column));
   for (const [role, holds] of KNOWN_BY_CELLS)
     give(
       role,

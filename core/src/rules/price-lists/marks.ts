@@ -2,7 +2,7 @@
 import type { Columns, PriceTable } from '../../contract/price-lists.ts';
 import { amountIn } from './amounts.ts';
 import { cellAt } from './cells.ts';
-import { isBesideThePrice, namesCode } from './titles.ts';
+import { isBesideThePrice } from './titles.ts';
 
 /** A column with more different cells than this gets one answer for them all. */
 const MOST_MARKS = 20;
@@ -34,10 +34,8 @@ export function marksOf({ lines, titles }: Pick<PriceTable, 'lines' | 'titles'>,
   for (const column of unusedColumns({ lines }, columns)) {
     const cells = lines.map((line) => cellAt(line.cells, column));
     const [title, filled] = [cellAt(titles, column), cells.filter(Boolean)];
-    const variety = new Set(filled).size;
-    // A code that rows share is no identifier, and may mean anything.
-    if (isBesideThePrice(title) && (!namesCode(title) || variety === filled.length)) continue;
-    const hasOneAnswer = variety > MOST_MARKS || filled.some(isNumber);
+    if (isBesideThePrice({ title, cells: filled })) continue;
+    const hasOneAnswer = new Set(filled).size > MOST_MARKS || filled.some(isNumber);
     for (const [index, cell] of cells.entries()) {
       // Not folded, since a tick and a cross would both fold to nothing.
       const key = hasOneAnswer ? String(column) : `${column}|${cell.toLowerCase().slice(0, 100).trim()}`;

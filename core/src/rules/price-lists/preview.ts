@@ -17,7 +17,7 @@ import type { Terms } from './row-terms.ts';
 import { MODES, type Mode } from './units.ts';
 
 /** Each row has its own answer to these. */
-export const ROW_QUESTIONS = ['same_product', 'pricing_mode', 'price_move', 'unread_cell'] as const;
+export const ROW_QUESTIONS = ['unread_cell', 'same_product', 'pricing_mode', 'price_move'] as const;
 export type RowQuestion = (typeof ROW_QUESTIONS)[number];
 
 /** In the order in which they are best answered. */

@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 import { PieceGrams } from '../../contract/catalog-fields.ts';
 import { amountIn, centsOf, numberOf, pricesIn, weightsIn } from './amounts.ts';
-import { cellAt } from './cells.ts';
+import { cellAt, isBlank } from './cells.ts';
 import { gramsIn } from './details.ts';
 import { familyIn } from './outline.ts';
 import type { ListedPrice, ListedPrices } from './row-prices.ts';
@@ -44,10 +44,10 @@ export interface Terms {
 /** In "Colis; 5; kg; 60 €", the kilo is the unit of the quantity and not of the price. */
 function clueInColumns({ at, titles, sheet }: RowText): Clue | undefined {
   const [unit, quantity] = [at('unit'), at('quantity')];
-  if (!/\d/.test(quantity)) return clueInUnit(unit || quantity);
-  return numberOf(quantity) === 1
-    ? clueInUnit(unit)
-    : hintAtPiece(`${cellAt(titles, sheet.columns.quantity)} ${quantity} ${unit}`.trim());
+  if (/\d/.test(quantity) && numberOf(quantity) !== 1)
+    return hintAtPiece(`${cellAt(titles, sheet.columns.quantity)} ${quantity} ${unit}`.trim());
+  const cell = unit || quantity.replace(/.*\d.*/, '');
+  return isBlank(cell) ? undefined : (clueInUnit(cell) ?? { cell });
 }
 
 /** A sentence is heard only for the units that it names, where a few words may also hint at one. */

@@ -1,5 +1,6 @@
 // Gathers all that bears on each row: its cells, what stands above it, and what is said of the whole list.
 import type { ColumnRole, Columns, LayoutAnswer, PriceTable } from '../../contract/price-lists.ts';
+import { groupsOf } from '../groups.ts';
 import { cellAt } from './cells.ts';
 import { yesOrNo } from './details.ts';
 import { marksOf, type Mark } from './marks.ts';
@@ -40,6 +41,14 @@ function filledIn({ products, columns: { family, visible, id }, table }: Outline
   });
 }
 
+/** One article that a web shop shows in two categories is one product, of the first. */
+function inOneFamily(lines: ProductLine[], { code, family }: Columns): ProductLine[] {
+  const coded = lines.filter(({ cells }) => cellAt(cells, code));
+  const articles = groupsOf(coded, ({ cells }) => cells.filter((_, column) => column !== family).join());
+  for (const [first, ...again] of articles.values()) for (const line of again) line.family = first.family;
+  return lines;
+}
+
 export function rowTextsOf(sheet: OutlinedSheet): RowText[] {
   const { table, columns, products, skipped } = sheet;
   const around = [...sheet.notes, table.sheet];
@@ -49,7 +58,7 @@ export function rowTextsOf(sheet: OutlinedSheet): RowText[] {
     units: around.flatMap((text) => clueInRemark(text) ?? []),
   };
   const marks = marksOf({ titles: table.titles, lines: products }, columns);
-  return filledIn(sheet).map((line, index) => {
+  return inOneFamily(filledIn(sheet), columns).map((line, index) => {
     const at: RowText['at'] = (role) => (role === 'family' ? line.family : cellAt(line.cells, columns[role]));
     return { ...line, sheet, at, notes, marks: marks[index] ?? [] };
   });

@@ -68,7 +68,7 @@ export const namesWeight = saying(WEIGHT);
 /** Under such a title, "oui" takes a product off sale. */
 export const namesHiding = saying(new RegExp(String.raw`\b(?:${OFF_SALE})|^(?:non|pas|plus|not) `));
 
-export const namesCode = saying(
+const namesCode = saying(
   /\b(?:codes?|id|identifiant|ref|reference|sku|ugs|plu|ean\d*|gtin|barcode|handle|slug|url|numero)\b|^n\b/,
 );
 
@@ -76,8 +76,12 @@ const namesBookkeeping = saying(
   /\b(?:marges?|margin|coeff?|coefficient|stock|inventory|total|gros|pro|ancien|precedent|old|compare at|dlc|tare|images?|photos?)\b/,
 );
 
+/** A code that many rows share is no identifier, and may mean anything. */
+const identifies = (title: string, cells: string[]): boolean =>
+  namesCode(title) && new Set(cells).size > 0.75 * cells.length;
+
 /** A column that is known not to bear on what a customer pays today. Any other may. */
-export const isBesideThePrice = (title: string): boolean =>
+export const isBesideThePrice = ({ title, cells }: { title: string; cells: string[] }): boolean =>
   saysBuying(title) ||
   namesBookkeeping(title) ||
-  (!mentionsPrice(title) && (namesCode(title) || namesRole(title, 'vatRate')));
+  (!mentionsPrice(title) && (identifies(title, cells) || namesRole(title, 'vatRate')));

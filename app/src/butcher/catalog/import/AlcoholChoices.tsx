@@ -40,7 +40,7 @@ export function AlcoholChoices({ rows, mark, isConfirmed, confirm, setPicking }:
 
 /** A list cannot scroll inside another, so this stands outside the preview's. */
 export function AlcoholSheet({ rows, mark, confirm, setPicking }: AlcoholCheck): ReactNode {
-  const { alcohol: say, noFamily, products } = useText(priceListText);
+  const { alcohol: say, done, noFamily, products } = useText(priceListText);
   const families = [...groupsOf(rows, ({ family }) => family ?? noFamily)];
   const [unfolded, setUnfolded] = useState(families.length === 1 ? families[0]?.[0] : undefined);
 
@@ -72,7 +72,7 @@ export function AlcoholSheet({ rows, mark, confirm, setPicking }: AlcoholCheck):
       title={say.title}
       scrolls={false}
       onClose={() => setPicking(false)}
-      footer={<Button label={say.done} onPress={confirm} />}
+      footer={<Button label={done} onPress={confirm} />}
     >
       <FlatList
         {...SHEET_LIST}

@@ -27,6 +27,7 @@ import type { Draft } from './draft';
 import { HeadingChoices } from './HeadingChoices';
 import { ListChoice } from './ListChoice';
 import { MarkChoices } from './MarkChoices';
+import { ModesByGroup } from './ModesByGroup';
 
 function Question({
   about,
@@ -220,6 +221,7 @@ export function Questions(draft: Draft): ReactNode {
         </Question>
       )}
       {onRows && <QuestionForTheRest about={onRows} draft={draft} />}
+      <ModesByGroup {...draft} />
       {(hasLongDecimals || roundsToCents) && (
         <Toggle
           label={say.round}

@@ -79,7 +79,7 @@ export function RowEditor({
       onClose={onClose}
       footer={
         <Stack gap="none">
-          <Button label={say.editor.keep} onPress={keep} />
+          <Button label={say.done} onPress={keep} />
           <Button
             label={say.editor.leaveOut}
             look="quiet"
