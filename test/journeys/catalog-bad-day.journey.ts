@@ -1,7 +1,19 @@
 import { KNOWN_PARTS_HEADER } from '@butcher/core/contract/answer-parts';
 import { expect } from '@playwright/test';
-import { button, checkbox, expectText, field, openTab, row, sheet, tap, text } from '../support/gestures.ts';
-import { inspect, test } from '../support/journey.ts';
+import {
+  button,
+  checkbox,
+  expectText,
+  field,
+  heading,
+  openTab,
+  row,
+  sheet,
+  tap,
+  text,
+} from '../support/gestures.ts';
+import { inspect, TABLET, test } from '../support/journey.ts';
+import { fillShelves } from '../support/shelves.ts';
 
 /** What a colleague does to the beef, on another device. */
 function colleague({ id: shopId, beef: id, owner: { call } }) {
@@ -169,6 +181,7 @@ test('bad day: an old list or editor undoes no newer change, and keeps what was 
 
 test('bad day: "none" from an old grid wipes no allergen that a colleague has stated', async ({
   open,
+  world,
   shop,
 }) => {
   const other = colleague(shop);
@@ -184,4 +197,18 @@ test('bad day: "none" from an old grid wipes no allergen that a colleague has st
   await expect(button(page, 'Save')).toBeDisabled();
   const { products } = await shop.owner.call('get_catalog', { shopId: shop.id });
   expect(products.map(({ allergens }) => allergens)).toEqual([['mustard'], [], ['sulphites'], [], []]);
+
+  await test.step('of 2,000 products only those near are drawn, under their family’s name', async () => {
+    await fillShelves(world, shop.id, 1995);
+    await page.reload();
+    await row(page, 'Colis barbecue').hover();
+    // Well into the 142 rows of the third family.
+    await page.mouse.wheel(0, 21_000);
+    await expect(heading(page, 'Agneau')).toBeInViewport();
+    expect(await page.getByRole('group').count()).toBeLessThan(150);
+    await inspect(page, 'allergens-phone-scrolled');
+    await page.setViewportSize(TABLET.viewport);
+    await expect(heading(page, 'Agneau')).toBeHidden();
+    await expect(text(page, 'Agneau')).toBeInViewport();
+  });
 });

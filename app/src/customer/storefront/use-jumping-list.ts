@@ -1,7 +1,7 @@
-import { useCallback, useEffect, useLayoutEffect, useRef, type RefObject } from 'react';
+import { useEffect, useLayoutEffect, useRef, type RefObject } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
+import { useMeasuredRows, type MeasuredRows } from '../../ui/measured-rows';
 
-/** Stands for a row's height until it has been drawn. */
 const LIKELY_HEIGHT = 110;
 /**
  * After a jump, the rows above it are drawn and prove taller or shorter. The list holds still for this long:
@@ -9,14 +9,12 @@ const LIKELY_HEIGHT = 110;
  */
 const SETTLING_FRAMES = 120;
 
-export interface JumpingList<Row> {
+export interface JumpingList<Row> extends Pick<MeasuredRows<Row>, 'offsetsOf'> {
   props: Pick<FlatListProps<Row>, 'getItemLayout' | 'onContentSizeChange' | 'onTouchMove'> & {
     ref: RefObject<FlatList<Row> | null>;
   };
   /** Every row reports its height here. */
   measure: (key: string, height: number) => void;
-  /** Where each row starts, and then where the last one ends. */
-  offsetsOf: (rows: ArrayLike<Row>) => number[];
   /** Brings a row to `margin` under the top, even one that only the next render adds. */
   jumpTo: (key: string, margin: number) => void;
 }
@@ -24,8 +22,7 @@ export interface JumpingList<Row> {
 /** Lets a list of rows of any height jump to one that it has never drawn, which FlatList alone cannot. */
 export function useJumpingList<Row extends { key: string }>(rows: readonly Row[]): JumpingList<Row> {
   const ref = useRef<FlatList<Row>>(null);
-  const heights = useRef(new Map<string, number>());
-  const summed = useRef<{ rows: ArrayLike<Row>; offsets: number[] }>(null);
+  const { getItemLayout, measure, offsetsOf } = useMeasuredRows<Row>(LIKELY_HEIGHT);
   const jump = useRef<{ key: string; margin: number; offset?: number }>(null);
   const nextFrame = useRef(0);
   useEffect(() => () => cancelAnimationFrame(nextFrame.current), []);
@@ -35,15 +32,6 @@ export function useJumpingList<Row extends { key: string }>(rows: readonly Row[]
     if (frames > 0) nextFrame.current = requestAnimationFrame(() => holdStill(frames - 1));
     else jump.current = null;
   }
-
-  const offsetsOf = useCallback((listed: ArrayLike<Row>): number[] => {
-    if (summed.current?.rows !== listed) {
-      let end = 0;
-      const ends = Array.from(listed, ({ key }) => (end += heights.current.get(key) ?? LIKELY_HEIGHT));
-      summed.current = { rows: listed, offsets: [0, ...ends] };
-    }
-    return summed.current.offsets;
-  }, []);
 
   function settle({ onlyIfMoved = false } = {}): void {
     const target = jump.current;
@@ -58,21 +46,14 @@ export function useJumpingList<Row extends { key: string }>(rows: readonly Row[]
   return {
     props: {
       ref,
-      getItemLayout(listed, index) {
-        const [offset = 0, end = 0] = offsetsOf(listed ?? []).slice(index, index + 2);
-        return { index, offset, length: end - offset };
-      },
+      getItemLayout,
       // Until then, the list may have been too short to go so far.
       onContentSizeChange: () => settle(),
       onTouchMove: () => void (jump.current = null),
     },
     offsetsOf,
     measure(key, height) {
-      // A screen that another one covers measures nothing.
-      if (height === 0 || heights.current.get(key) === height) return;
-      heights.current.set(key, height);
-      summed.current = null;
-      settle({ onlyIfMoved: true });
+      if (measure(key, height)) settle({ onlyIfMoved: true });
     },
     jumpTo(key, margin) {
       jump.current = { key, margin };

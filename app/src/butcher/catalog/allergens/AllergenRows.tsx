@@ -4,7 +4,7 @@ import { capitalize } from '@butcher/core/locales/formats';
 import { toggleAllergen, type Statement } from '@butcher/core/rules/allergens';
 import { ALLERGENS } from '@butcher/core/rules/catalog';
 import Check from 'lucide-react-native/icons/check';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AllergenPicker } from '../../../common/catalog/AllergenPicker';
 import { useText } from '../../../device/language';
@@ -20,6 +20,7 @@ const useStyles = themedStyles(({ colors }) => ({
   row: { alignItems: 'stretch', borderBottomWidth: 1, borderColor: colors.line },
   titles: { backgroundColor: colors.paper },
   name: { width: '24%', justifyContent: 'center', paddingRight: space.s },
+  corner: { justifyContent: 'space-between', paddingVertical: space.s },
   cell: { flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'center' },
   shaded: { backgroundColor: colors.tint },
   box: {
@@ -45,14 +46,19 @@ function useColumnTitle(): (column: Column) => string {
   return (column) => capitalize(column === 'none' ? say.noAllergens : say.allergens[column]);
 }
 
-/** Its children stand over the names. */
-export function GridTitles({ children }: { children: ReactNode }): ReactNode {
+/** Its children stand over the names, and so does the family whose title has gone under it. */
+export function GridTitles({ family, children }: { family: string; children: ReactNode }): ReactNode {
   const styles = useStyles();
   const titleOf = useColumnTitle();
   const length = useTextWidth()(140);
   return (
     <Row gap="none" style={[styles.row, styles.titles]}>
-      <View style={styles.name}>{children}</View>
+      <View style={[styles.name, styles.corner]}>
+        {children}
+        <Text aria-hidden variant="heading" numberOfLines={1}>
+          {family}
+        </Text>
+      </View>
       {COLUMNS.map((column, index) => (
         <View
           key={column}
@@ -68,13 +74,16 @@ export function GridTitles({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-interface RowProps {
+export interface RowProps {
   name: string;
   /** Stands where a product would be called "not stated". */
   hint?: string;
   statement: Statement;
   isPartial?: boolean;
   onState: (statement: Statement) => void;
+  /** Only a phone's rows fold. */
+  isOpen: boolean;
+  onFold: (isOpen: boolean) => void;
 }
 
 /** On a tablet: a tick for "none", and one for each of the fourteen. */
@@ -117,11 +126,10 @@ function GridRow({ name, hint, statement, isPartial, onState }: RowProps): React
 }
 
 /** On a phone, where fifteen columns do not fit: what is stated, which unfolds into the ticks. */
-function FoldedRow({ name, hint, statement, isPartial, onState }: RowProps): ReactNode {
+function FoldedRow({ name, hint, statement, isPartial, onState, isOpen, onFold }: RowProps): ReactNode {
   const styles = useStyles();
   const say = useText(catalogText);
   const { toConfirm } = useText(allergenGridText);
-  const [isOpen, setOpen] = useState(false);
   const listed =
     statement?.map((allergen) => say.allergens[allergen]).join(', ') ?? hint ?? say.allergensNotStated;
   return (
@@ -137,7 +145,7 @@ function FoldedRow({ name, hint, statement, isPartial, onState }: RowProps): Rea
           </>
         }
         isOpen={isOpen}
-        onChange={setOpen}
+        onChange={onFold}
       >
         <View style={styles.picker}>
           <AllergenPicker value={statement} onChange={onState} />

@@ -10,7 +10,7 @@ import { Row } from '../../../ui/layout';
 import { Heading } from '../../../ui/Text';
 import { space, themedStyles } from '../../../ui/theme';
 import type { Group } from '../entries';
-import { AllergenRow } from './AllergenRows';
+import { AllergenRow, type RowProps } from './AllergenRows';
 import type { Statements } from './use-statements';
 
 const useStyles = themedStyles(({ colors, target }) => ({
@@ -29,7 +29,7 @@ interface FamilyProps {
 }
 
 /** On a phone it stays at the top, where it covers the one before: all have the same height. */
-export function FamilyTitle({ family }: FamilyProps): ReactNode {
+export function FamilyTitle({ family }: Pick<FamilyProps, 'family'>): ReactNode {
   return (
     <View style={useStyles().title}>
       <Heading numberOfLines={1}>{family.title}</Heading>
@@ -37,10 +37,15 @@ export function FamilyTitle({ family }: FamilyProps): ReactNode {
   );
 }
 
-export function FamilyTicks({ family, statements }: FamilyProps): ReactNode {
+export function FamilyTicks({
+  family,
+  statements,
+  ...fold
+}: FamilyProps & Pick<RowProps, 'isOpen' | 'onFold'>): ReactNode {
   const say = useText(allergenGridText);
   return (
     <AllergenRow
+      {...fold}
       name={say.wholeFamily(family.title)}
       hint={say.atOnce(family.entries.length)}
       statement={sharedStatement(family.entries.map(statements.shownFor))}
