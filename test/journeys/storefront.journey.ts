@@ -138,6 +138,13 @@ test('a product opens with all about it, and two lines of it differ by their cho
   await expect.poll(() => gapAbove(page, 'Agneau')).toBe(16);
   await expect(button(families, 'Agneau')).toHaveAttribute('aria-current', 'true');
   await inspect(page, 'shop-wide');
+  // A wheel that is turned at once is not pulled back to the family.
+  await tap(families, 'Porc');
+  await page.mouse.move(600, 500);
+  await page.mouse.wheel(0, 3000);
+  await expect(button(families, 'Lapin et gibier')).toHaveAttribute('aria-current', 'true');
+  await expect(heading(page, 'Préparations bouchères')).toBeAttached();
+  await expect(heading(page, 'Porc')).not.toBeInViewport();
 
   await page.setViewportSize({ width: 360, height: 640 });
   await openTab(page, 'Boxes');

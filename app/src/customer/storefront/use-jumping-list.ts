@@ -9,10 +9,17 @@ const LIKELY_HEIGHT = 110;
  */
 const SETTLING_FRAMES = 120;
 
+/** A browser's other ways to scroll than a finger. */
+interface BrowserScrolling {
+  onWheel: () => void;
+  onKeyDown: () => void;
+  onMouseDown: (event: Pick<MouseEvent, 'target' | 'currentTarget'>) => void;
+}
+
 export interface JumpingList<Row> extends Pick<MeasuredRows<Row>, 'offsetsOf'> {
   props: Pick<FlatListProps<Row>, 'getItemLayout' | 'onContentSizeChange' | 'onTouchMove'> & {
     ref: RefObject<FlatList<Row> | null>;
-  };
+  } & BrowserScrolling;
   /** Every row reports its height here. */
   measure: (key: string, height: number) => void;
   /** Brings a row to `margin` under the top, even one that only the next render adds. */
@@ -27,10 +34,14 @@ export function useJumpingList<Row extends { key: string }>(rows: readonly Row[]
   const nextFrame = useRef(0);
   useEffect(() => () => cancelAnimationFrame(nextFrame.current), []);
 
+  function letGo(): void {
+    jump.current = null;
+  }
+
   function holdStill(frames: number): void {
     cancelAnimationFrame(nextFrame.current);
     if (frames > 0) nextFrame.current = requestAnimationFrame(() => holdStill(frames - 1));
-    else jump.current = null;
+    else letGo();
   }
 
   function settle({ onlyIfMoved = false } = {}): void {
@@ -49,7 +60,13 @@ export function useJumpingList<Row extends { key: string }>(rows: readonly Row[]
       getItemLayout,
       // Until then, the list may have been too short to go so far.
       onContentSizeChange: () => settle(),
-      onTouchMove: () => void (jump.current = null),
+      onTouchMove: letGo,
+      onWheel: letGo,
+      onKeyDown: letGo,
+      onMouseDown({ target, currentTarget }) {
+        const isOnScrollbar = target === currentTarget;
+        if (isOnScrollbar) letGo();
+      },
     },
     offsetsOf,
     measure(key, height) {
