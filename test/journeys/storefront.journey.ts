@@ -155,6 +155,12 @@ test('a product opens with all about it, and two lines of it differ by their cho
   await inspect(page, 'shop-large-text');
   await button(page, 'See Colis barbecue').press('Enter');
   await expect(sheet(page)).toContainText(/Origin: Bresse.*Alcohol: 18 or over/);
+  await tap(sheet(page), 'Close');
+  await tap(page, 'Browse');
+  await tap(sheet(page), 'Veau');
+  await expect(heading(page, 'Veau')).toBeInViewport();
+  await expect(search(page)).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Browse')).toBeInViewport({ ratio: 1 });
 });
 
 test('bad day: a shop on holiday or paused says so, and lets no basket be filled in vain', async ({

@@ -80,7 +80,7 @@ export const SHOP_STYLES = `
 .bar .outline { padding-inline: var(--m) }
 .bar [role=tab] { flex-grow: 1; padding: var(--xs) 2px; border-bottom: 3px solid var(--line); font-weight: 600 }
 .bar [aria-selected=true] { border-color: var(--accent); color: var(--accent) }
-.search { position: relative; display: flex; flex: 1 8.75rem; align-items: center }
+.search { position: relative; display: flex; flex: 1 140px; align-items: center }
 .search .glyph { position: absolute; left: var(--m); pointer-events: none }
 .search input {
   width: 100%; min-height: 52px; padding: var(--m); padding-left: 44px; appearance: none;
@@ -88,6 +88,7 @@ export const SHOP_STYLES = `
   background: var(--card); color: var(--ink); font-family: inherit; font-size: 1.125rem;
 }
 .search ::placeholder { color: var(--muted) }
+@media (max-width: 19em) { .bar .glyph { display: none } .search input { padding-left: var(--m) } }
 
 [data-item] { position: relative; display: flex; flex-direction: column; padding: var(--m) 0; border-bottom: 1px solid var(--line) }
 [data-item] > button { position: absolute; inset: 0; width: 100%; border-radius: ${radius.card}px }

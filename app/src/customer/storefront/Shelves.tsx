@@ -13,7 +13,6 @@ import { SearchField } from '../../ui/SearchField';
 import { Segments } from '../../ui/Segments';
 import { Empty } from '../../ui/states';
 import { Heading } from '../../ui/Text';
-import { useTextWidth } from '../../ui/text-width';
 import { space, themedStyles } from '../../ui/theme';
 import { ItemRow, type ItemActions } from './ItemRow';
 import type { Browsing, ShelvesRow } from './use-browsing';
@@ -28,28 +27,11 @@ const useStyles = themedStyles(({ colors }) => ({
   cards: { alignItems: 'stretch', paddingTop: space.m },
 }));
 
-function Bar({ browsing, onBrowse }: Pick<ShelvesProps, 'browsing' | 'onBrowse'>): ReactNode {
-  const styles = useStyles();
+function Tabs({ browsing }: Pick<ShelvesProps, 'browsing'>): ReactNode {
   const say = useText(storefrontText);
   const { sections } = useText(catalogText);
-  const textWidth = useTextWidth();
   return (
-    <View style={styles.bar} onLayout={({ nativeEvent }) => browsing.onBarHeight(nativeEvent.layout.height)}>
-      <Row gap="s" wrap>
-        <Stack basis={textWidth(140)}>
-          <SearchField
-            label={say.search}
-            placeholder={
-              browsing.shelves.some(({ family }) => family !== null) ? say.searchInShort : say.search
-            }
-            value={browsing.query}
-            onChangeText={browsing.search}
-          />
-        </Stack>
-        {onBrowse && (
-          <Button label={say.browse} look="outline" glyph={List} style={styles.browse} onPress={onBrowse} />
-        )}
-      </Row>
+    <View onLayout={({ nativeEvent }) => browsing.onTabsHeight(nativeEvent.layout.height)}>
       <Segments
         label={say.sections}
         options={SECTIONS.map((value) => ({ value, label: sections[value] }))}
@@ -57,6 +39,41 @@ function Bar({ browsing, onBrowse }: Pick<ShelvesProps, 'browsing' | 'onBrowse'>
         value={browsing.isSearching ? undefined : browsing.section}
         onChange={browsing.showSection}
       />
+    </View>
+  );
+}
+
+function Bar({ browsing, onBrowse }: Pick<ShelvesProps, 'browsing' | 'onBrowse'>): ReactNode {
+  const styles = useStyles();
+  const say = useText(storefrontText);
+  // Where large text has wrapped the tabs, the words need the icons' room to stay on one line.
+  const bare = !browsing.pinsTabs && { glyph: undefined };
+  return (
+    <View style={styles.bar} onLayout={({ nativeEvent }) => browsing.onBarHeight(nativeEvent.layout.height)}>
+      <Row gap="s" wrap>
+        <Stack basis={140}>
+          <SearchField
+            label={say.search}
+            placeholder={
+              browsing.shelves.some(({ family }) => family !== null) ? say.searchInShort : say.search
+            }
+            value={browsing.query}
+            onChangeText={browsing.search}
+            {...bare}
+          />
+        </Stack>
+        {onBrowse && (
+          <Button
+            label={say.browse}
+            look="outline"
+            glyph={List}
+            style={styles.browse}
+            onPress={onBrowse}
+            {...bare}
+          />
+        )}
+      </Row>
+      {browsing.pinsTabs && <Tabs browsing={browsing} />}
     </View>
   );
 }
@@ -106,6 +123,8 @@ export function Shelves({
         return <Stack style={styles.header}>{children}</Stack>;
       case 'bar':
         return <Bar browsing={browsing} onBrowse={onBrowse} />;
+      case 'tabs':
+        return <Tabs browsing={browsing} />;
       case 'nothing':
         return (
           <Empty

@@ -7,11 +7,11 @@ import { useText } from '../../device/language';
 import type { ShopPage } from '../basket/use-shop';
 import { useJumpingList, type JumpingList } from './use-jumping-list';
 
-/** Large text wraps the search and the tabs. Taller than this they scroll away, or they would hide the products. */
-const TALLEST_PINNED_BAR = 140;
+/** Large text wraps the tabs, and at its largest the search. Taller than this they scroll away, or they would hide the products. */
+const TALLEST_PINNED = { tabs: 64, bar: 140 };
 
 export type ShelvesRow = { key: string } & (
-  | { kind: 'header' | 'bar' | 'nothing' }
+  | { kind: 'header' | 'bar' | 'tabs' | 'nothing' }
   | { kind: 'heading'; heading: string }
   | { kind: 'items'; items: Item[] }
 );
@@ -23,6 +23,8 @@ export interface Browsing {
   columns: number;
   list: JumpingList<ShelvesRow>;
   pinsBar: boolean;
+  /** If not, they leave the bar for a row of their own. */
+  pinsTabs: boolean;
   query: string;
   isSearching: boolean;
   section: Section;
@@ -33,6 +35,7 @@ export interface Browsing {
   showSection: (section: Section) => void;
   showShelf: (shelf: Shelf) => void;
   onBarHeight: (height: number) => void;
+  onTabsHeight: (height: number) => void;
   onScroll: (offset: number) => void;
 }
 
@@ -49,6 +52,7 @@ export function useBrowsing({ items, families }: ShopPage, columns: number): Bro
   const [query, setQuery] = useState('');
   const [section, setSection] = useState(() => firstSectionOf(shelves));
   const [barHeight, setBarHeight] = useState(0);
+  const [pinsTabs, setPinsTabs] = useState(true);
   const [shelfPassed, setShelfPassed] = useState<string>();
   const [shelfSought, setShelfSought] = useState<string>();
   const scrolled = useRef(0);
@@ -63,13 +67,12 @@ export function useBrowsing({ items, families }: ShopPage, columns: number): Bro
           ...(heading === null ? [] : [{ key, kind: 'heading', heading } as const]),
           ...inRowsOf(columns, shelf.items),
         ]);
-    const frame =
-      products.length > 0 ? (['header', 'bar'] as const) : (['header', 'bar', 'nothing'] as const);
-    return [...frame.map((kind) => ({ key: kind, kind })), ...products];
-  }, [sought, find, shelves, section, otherProducts, columns]);
+    const frame = ['header', 'bar', !pinsTabs && 'tabs', products.length === 0 && 'nothing'] as const;
+    return [...frame.flatMap((kind) => (kind ? { key: kind, kind } : [])), ...products];
+  }, [sought, find, shelves, section, otherProducts, columns, pinsTabs]);
 
   const list = useJumpingList(rows);
-  const pinsBar = barHeight <= TALLEST_PINNED_BAR;
+  const pinsBar = barHeight <= TALLEST_PINNED.bar;
   const covered = pinsBar ? barHeight : 0;
   const shown = sought ? [] : shelves.filter((shelf) => shelf.section === section);
 
@@ -85,6 +88,7 @@ export function useBrowsing({ items, families }: ShopPage, columns: number): Bro
     columns,
     list,
     pinsBar,
+    pinsTabs,
     query,
     isSearching: sought !== '',
     section,
@@ -106,6 +110,10 @@ export function useBrowsing({ items, families }: ShopPage, columns: number): Bro
       else list.jumpTo(shelf.key, covered);
     },
     onBarHeight: setBarHeight,
+    onTabsHeight(height) {
+      // A screen that another one covers measures nothing.
+      if (height > 0) setPinsTabs(height <= TALLEST_PINNED.tabs);
+    },
     onScroll(offset) {
       scrolled.current = offset;
       const offsets = list.offsetsOf(rows);
