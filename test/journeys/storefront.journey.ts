@@ -124,6 +124,16 @@ test('a product opens with all about it, and two lines of it differ by their cho
   await expect(row(page, 'Rosbif')).toContainText(/€24.00.*€25.50.*Plain, Vacuum-packed/);
   await inspect(page, 'shop-two-lines');
 
+  await test.step('grams do not become as many pieces, when the shop changes an open product', async () => {
+    await button(page, 'See Bavette').press('Enter');
+    await expect(button(sheet(page), 'Bavette, 50 g')).toBeVisible();
+    await page.context().setOffline(true);
+    await world.sql('update products set piece_grams = 200 where id = $1', [shop.beef]);
+    await page.context().setOffline(false);
+    await expect(button(sheet(page), 'Bavette, 1 piece')).toBeVisible();
+    await tap(sheet(page), 'Close');
+  });
+
   await page.setViewportSize(TABLET.viewport);
   const basket = page.getByRole('region', { name: 'Your basket' });
   await tap(basket, /Plain/);

@@ -106,7 +106,10 @@ export function withLine(
 }
 
 /** The nearest that can be ordered today. Between grams and pieces, the weight is what carries over. */
-function nearestQuantity({ measure, quantity, terms }: ChosenLine, item: Item): number {
+function nearestQuantity(
+  { measure, quantity, terms }: Pick<ChosenLine, 'measure' | 'quantity' | 'terms'>,
+  item: Item,
+): number {
   const grams = measure === 'grams' ? quantity : quantity * (terms?.pieceGrams ?? 0);
   const gramsEach = measureOf(item) === 'grams' ? 1 : (item.pieceGrams ?? Infinity);
   const wanted = measure === measureOf(item) ? quantity : grams / gramsEach;
@@ -119,6 +122,13 @@ const onTermsOf = (item: Item, line: ChosenLine): SeenLine => ({
   ...copyOf(item),
   quantity: nearestQuantity(line, item),
   choices: offeredAmong(item.choices, line.choices),
+});
+
+/** What was wished of an item as it was `seen`, on today's terms. None stays none. */
+export const followItem = (wish: Wish, seen: Item, item: Item): Wish => ({
+  ...wish,
+  quantity: wish.quantity && nearestQuantity({ ...wish, ...copyOf(seen) }, item),
+  choices: offeredAmong(item.choices, wish.choices),
 });
 
 export interface PricedLine extends ChosenLine {

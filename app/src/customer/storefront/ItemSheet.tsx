@@ -18,7 +18,7 @@ import { Picture } from '../../ui/Picture';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { amendLine, useBasket } from '../basket/basket';
-import { findLine, type ChosenLine, type Wish } from '../basket/selection';
+import { findLine, followItem, type ChosenLine, type Wish } from '../basket/selection';
 import { Contents } from './ItemRow';
 import type { Addition } from './use-adding';
 
@@ -66,6 +66,11 @@ export function ItemSheet({ item, lineId, today, refusal, onAdd, onClose }: Item
   const [wish, setWish] = useState<Wish>(() =>
     opened ? wishOf(opened) : { quantity: item.usualQuantity, choices: [], note: null },
   );
+  const [seen, setSeen] = useState(item);
+  if (seen !== item) {
+    setSeen(item);
+    setWish(followItem(wish, seen, item));
+  }
   const lineWith = (choices: string[]): ChosenLine | undefined =>
     findLine(opened ? [opened, ...lines] : lines, item.id, choices);
   const alike = lineWith(wish.choices);
