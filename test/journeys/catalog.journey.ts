@@ -239,4 +239,9 @@ test('shop day: 200 products in 14 families get their allergens, their order and
       weekdays: [4],
     });
   });
+
+  await test.step('a product that has a namesake says which it is', async () => {
+    await addProduct(world, shop.id, { name: 'Rôti', family: 'Porc', pricePerKgCents: 1490 });
+    await expect(row(page, 'Rôti')).toContainText('Veau · Seulement le jeudi');
+  });
 });

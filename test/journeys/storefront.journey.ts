@@ -109,7 +109,7 @@ test('a product opens with all about it, and two lines of it differ by their cho
   await tap(sheet(page), 'Close');
 
   await button(page, 'See Rosbif').click({ position: { x: 30, y: 30 } });
-  await expect(sheet(page)).toContainText(/barded and tied.Origin: AubracAllergens: mustard/);
+  await expect(sheet(page)).toContainText(/Bœuf · €30.00.*barded and tied.Origin: AubracAllergens: mustard/);
   await choose(page, 'Barded');
   await page.getByRole('checkbox', { name: 'Vacuum-packed' }).click();
   await choose(page, 'Plain');

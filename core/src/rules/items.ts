@@ -31,9 +31,15 @@ const limitsOf = (id: string, { occasions = [], stocks = [] }: Catalog): Season 
   stocks: stocks.filter(({ itemId }) => itemId === id),
 });
 
+/** The names that several products bear, each in its own family. */
+export function sharedNamesOf(products: readonly Product[]): Set<string> {
+  const [met, shared] = [new Set<string>(), new Set<string>()];
+  for (const { name } of products) (met.has(name) ? shared : met).add(name);
+  return shared;
+}
+
 export function itemsOf(catalog: Catalog): Item[] {
-  const counts = new Map<string, number>();
-  for (const { name } of catalog.products) counts.set(name, (counts.get(name) ?? 0) + 1);
+  const sharedNames = sharedNamesOf(catalog.products);
   return [
     ...catalog.boxes.map((box): Item => ({
       ...box,
@@ -45,7 +51,7 @@ export function itemsOf(catalog: Catalog): Item[] {
     })),
     ...catalog.products.map((product) => ({
       ...product,
-      ...offerOfProduct({ ...product, hasNamesake: counts.get(product.name) !== 1 }),
+      ...offerOfProduct({ ...product, hasNamesake: sharedNames.has(product.name) }),
       ...limitsOf(product.id, catalog),
       usualQuantity: firstQuantityOf(product),
     })),

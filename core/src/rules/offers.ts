@@ -57,6 +57,10 @@ export const offerOfProduct = (product: Product & { hasNamesake?: boolean }): Of
   ...rangeOf(product),
 });
 
+/** The family to name beside "Haché" or "Noix", away from their heading. Null if the label has it already. */
+export const familyBeside = ({ label, family }: Pick<Offer, 'label' | 'family'>): string | null =>
+  family !== null && !label.endsWith(`(${family})`) ? family : null;
+
 const MODEST_GRAMS = [500, 250, 100];
 const MODEST_CENTS = 2000;
 

@@ -2,6 +2,7 @@ import { describePrice, storefrontText } from '@butcher/core/locales/customer/st
 import { drawingOf } from '@butcher/core/look/drawings';
 import { canStillBeOrdered } from '@butcher/core/rules/availability';
 import type { Item } from '@butcher/core/rules/items';
+import { familyBeside } from '@butcher/core/rules/offers';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -119,6 +120,7 @@ export const ItemRow = memo(function ItemRow({
 }: ItemRowProps): ReactNode {
   const styles = useStyles();
   const say = useText(storefrontText);
+  const family = namesFamily ? familyBeside(item) : null;
   const [line, ...otherLines] = useBasket(
     useShallow(({ lines }) => lines.filter(({ itemId }) => itemId === item.id)),
   );
@@ -141,7 +143,7 @@ export const ItemRow = memo(function ItemRow({
             <Text variant="strong">{item.label}</Text>
             <Icon glyph={ChevronRight} color="muted" />
           </Row>
-          {namesFamily && item.family !== null && <Text variant="detail">{item.family}</Text>}
+          {family !== null && <Text variant="detail">{family}</Text>}
           {item.allergens?.length !== 0 && <AllergenLine allergens={item.allergens} />}
           {item.choices.length > 0 && (
             <Text variant="detail" numberOfLines={1}>

@@ -3,7 +3,7 @@ import { drawingOf } from '@butcher/core/look/drawings';
 import { canStillBeOrdered } from '@butcher/core/rules/availability';
 import type { Item } from '@butcher/core/rules/items';
 import { LIMITS } from '@butcher/core/rules/limits';
-import { measureOf } from '@butcher/core/rules/offers';
+import { familyBeside, measureOf } from '@butcher/core/rules/offers';
 import { priceLine } from '@butcher/core/rules/pricing';
 import { useState, type ReactNode } from 'react';
 import { ChoiceChips } from '../../common/catalog/ChoiceChips';
@@ -34,7 +34,7 @@ function Presentation({ item, today }: { item: Item; today: string }): ReactNode
         size={item.photoUrl === null ? 112 : 240}
       />
       <Stack gap="xs">
-        <Text variant="strong">{[price, detail].filter(Boolean).join(' · ')}</Text>
+        <Text variant="strong">{[familyBeside(item), price, detail].filter(Boolean).join(' · ')}</Text>
         {item.description !== null && <Text>{item.description}</Text>}
         {item.origin !== null && <Text variant="detail">{say.origin(item.origin)}</Text>}
         <AllergenLine allergens={item.allergens} />

@@ -1,4 +1,5 @@
 import { catalogListText } from '@butcher/core/locales/butcher/catalog-list';
+import { sharedNamesOf } from '@butcher/core/rules/items';
 import { useNavigation } from '@react-navigation/native';
 import Beef from 'lucide-react-native/icons/beef';
 import Plus from 'lucide-react-native/icons/plus';
@@ -88,6 +89,7 @@ export function CatalogList({ catalog }: { catalog: Catalog }): ReactNode {
       ),
     [entries, families, language],
   );
+  const sharedNames = useMemo(() => sharedNamesOf(products), [products]);
   const found = useItemSearch(listed, sought);
   // The next person or shop starts from a clean view.
   useEffect(() => () => showSection('everyday'), []);
@@ -149,7 +151,15 @@ export function CatalogList({ catalog }: { catalog: Catalog }): ReactNode {
         data={rows}
         renderItem={({ item: { entry, title } }) => {
           const lines = entry.soldOutOn === today ? soldOut.data?.lines : undefined;
-          const row = <CatalogRow entry={entry} today={today} occasions={occasions} soldOutLines={lines} />;
+          const row = (
+            <CatalogRow
+              entry={entry}
+              hasNamesake={sharedNames.has(entry.name)}
+              today={today}
+              occasions={occasions}
+              soldOutLines={lines}
+            />
+          );
           return families.length > 0 ? <InGroup title={title}>{row}</InGroup> : row;
         }}
         ListHeaderComponent={isTablet ? undefined : filters}

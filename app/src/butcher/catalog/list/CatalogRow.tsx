@@ -17,7 +17,7 @@ import { Tappable } from '../../../ui/Tappable';
 import { Text } from '../../../ui/Text';
 import { useTextWidth } from '../../../ui/text-width';
 import { space, themedStyles, width } from '../../../ui/theme';
-import { isBox, offerOf, sectionOf } from '../entries';
+import { familyOf, isBox, offerOf, sectionOf } from '../entries';
 import { Availability } from './Availability';
 import { PriceField } from './PriceField';
 import { TouchedOrders } from './TouchedOrders';
@@ -35,6 +35,8 @@ const useStyles = themedStyles(({ colors }) => ({
 
 interface CatalogRowProps {
   entry: CatalogEntry;
+  /** It then names its family, whose title may have scrolled away. */
+  hasNamesake: boolean;
   today: string;
   occasions: Occasion[];
   soldOutLines: SoldOutLine[] | undefined;
@@ -43,6 +45,7 @@ interface CatalogRowProps {
 /** One line on a tablet, two on a phone. A refresh keeps unchanged entries, so an edit redraws one row. */
 export const CatalogRow = memo(function CatalogRow({
   entry,
+  hasNamesake,
   today,
   occasions,
   soldOutLines,
@@ -60,6 +63,7 @@ export const CatalogRow = memo(function CatalogRow({
   const orderCount = new Set(ownLines.map((line) => line.orderId)).size;
   const { onlyFor } = seasonOf(entry.id, occasions);
   const details = [
+    hasNamesake && familyOf(entry),
     ...describeConditions({ ...entry, onlyFor }, language),
     offer.code && say.code(offer.code),
     offer.pieceGrams && say.piece(format.weight(offer.pieceGrams)),
