@@ -162,6 +162,9 @@ test('shop day: 200 products in 14 families get their allergens, their order and
     await expect(page.getByRole('group', { name: /^Morceau/ }).nth(9)).toBeInViewport({ ratio: 1 });
     await expect(text(page, /Épuisé/)).toHaveCount(0);
     await inspect(page, 'catalog-tablet');
+    await page.setViewportSize({ width: 1024, height: 600 });
+    await expect(button(page, /200 à préciser/)).toBeInViewport({ ratio: 1 });
+    await page.setViewportSize(TABLET.viewport);
   });
 
   await test.step('the exceptions are ticked, and the rest of the family has none', async () => {

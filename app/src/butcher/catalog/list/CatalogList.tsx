@@ -113,9 +113,6 @@ export function CatalogList({ catalog }: { catalog: Catalog }): ReactNode {
       <SearchField label={say.search} value={query} onChangeText={searchCatalog} />
       {!sought && (
         <>
-          <SectionTabs entries={entries} />
-          {familiesHere.length > 0 && <FamilyChips families={familiesHere} chosen={family} />}
-          {section === 'gift' && <NewBox />}
           {unstated > 0 && (
             <Button
               label={say.unstated(unstated)}
@@ -124,6 +121,9 @@ export function CatalogList({ catalog }: { catalog: Catalog }): ReactNode {
               onPress={() => navigation.navigate('Allergens')}
             />
           )}
+          <SectionTabs entries={entries} />
+          {familiesHere.length > 0 && <FamilyChips families={familiesHere} chosen={family} />}
+          {section === 'gift' && <NewBox />}
         </>
       )}
     </Stack>
