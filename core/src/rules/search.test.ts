@@ -41,3 +41,9 @@ test('a name outranks a family, and a family a description', () => {
   expect(search('veau').map(([name]) => name)).toEqual(['Rôti de veau', 'Épaule', 'Farce']);
   expect(search('épaules de veau')).toEqual([['Épaule', 'Veau', null]]);
 });
+
+test('a name that begins with the word outranks one that only has it', () => {
+  const search = searchAmong(['Crêpe jambon-fromage', 'Jambon blanc'], (name) => [name]);
+  expect(search('jambons')).toEqual(['Jambon blanc', 'Crêpe jambon-fromage']);
+  expect(search('')).toEqual(['Crêpe jambon-fromage', 'Jambon blanc']);
+});

@@ -41,7 +41,10 @@ export function matcherFor(query: string): (text: string) => boolean {
   return (text) => matches(fold(text));
 }
 
-/** A search that ranks by `textsOf`: what the first text alone answers comes first, then the first two, and so on. */
+/**
+ * A search that ranks by `textsOf`: what the first text alone answers comes first, then the first two, and so on.
+ * Among equals, what begins as the query does comes first.
+ */
 export function searchAmong<Thing>(
   things: readonly Thing[],
   textsOf: (thing: Thing) => (string | null)[],
@@ -53,10 +56,16 @@ export function searchAmong<Thing>(
       return { thing, texts: folded.map((_, rank) => folded.slice(0, rank + 1).join(' ')) };
     });
     const matches = foldedMatcherFor(query);
+    const [firstWord = ''] = fold(query).split(' ');
+    const opening = patternFor(firstWord);
     return index
-      .map(({ thing, texts }) => ({ thing, rank: texts.findIndex(matches) }))
+      .map(({ thing, texts }) => ({
+        thing,
+        rank: texts.findIndex(matches),
+        opens: texts[0]?.search(opening) === 0,
+      }))
       .filter(({ rank }) => rank >= 0)
-      .sort((a, b) => a.rank - b.rank)
+      .sort((a, b) => a.rank - b.rank || Number(b.opens) - Number(a.opens))
       .map(({ thing }) => thing);
   };
 }
