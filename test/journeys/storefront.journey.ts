@@ -65,6 +65,8 @@ test('any of 14 families is two taps away among 2,000 products, and search stays
   await expect(row(page, 'Saucisse de Toulouse')).toBeInViewport();
   await search(page).fill('traiteur cassoulet');
   await expect(page.getByRole('group')).toHaveText([/^Cassoulet/]);
+  await search(page).fill('casoulet');
+  await expect(page.getByRole('main')).toContainText(/Cherchiez-vous ceci\s\?Cassoulet/);
 
   await search(page).fill('kangourou');
   await expect(button(page, 'Demander une proposition')).toHaveCount(2);

@@ -3,7 +3,7 @@ import type { Occasion, Stock } from '../contract/occasions.ts';
 import type { Offer } from '../contract/order-lines.ts';
 import type { Availability } from './availability.ts';
 import { firstQuantityOf, offerOfBox, offerOfProduct, stepOf } from './offers.ts';
-import { searchAmong } from './search.ts';
+import { searchAmong, type Search } from './search.ts';
 import { seasonOf, type Season } from './special-days.ts';
 
 /** A product or a box, as anything that lists both sees it. */
@@ -61,9 +61,7 @@ export function itemsOf(catalog: Catalog): Item[] {
 export type SearchedItem = Pick<Item, 'label' | 'family' | 'description' | 'code'>;
 
 /** Names outrank families, and families descriptions. */
-export const searchAmongItems = <Found extends SearchedItem>(
-  items: readonly Found[],
-): ((query: string) => Found[]) =>
+export const searchAmongItems = <Found extends SearchedItem>(items: readonly Found[]): Search<Found> =>
   searchAmong(items, ({ label, family, description }) => [label, family, description]);
 
 /** Where a stepper's two buttons lead. Below the least comes none, and from none an item's usual portion. */

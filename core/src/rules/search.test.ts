@@ -47,3 +47,18 @@ test('a name that begins with the word outranks one that only has it', () => {
   expect(search('jambons')).toEqual(['Jambon blanc', 'Crêpe jambon-fromage']);
   expect(search('')).toEqual(['Crêpe jambon-fromage', 'Jambon blanc']);
 });
+
+test.for([
+  ['steack haché', ['Steak haché']],
+  ['entrecotte', ['Entrecôte']],
+  ['rumsteak', ['Rumsteck']],
+  ['mergez', ['Merguez']],
+  ['chippolata', ['Chipolatas']],
+  ['beau', []],
+  ['merlu', []],
+] as const)('with a slip forgiven, "%s" finds %j', ([query, found]) => {
+  const names = ['Steak haché', 'Entrecôte', 'Rumsteck', 'Merguez', 'Chipolatas', 'Foie de veau'];
+  const search = searchAmong(names, (name) => [name]);
+  expect(search(query)).toEqual([]);
+  expect(search(query, { forgivesSlips: true })).toEqual(found);
+});

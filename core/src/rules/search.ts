@@ -26,11 +26,25 @@ function patternFor(word: string, wordBefore = ''): RegExp {
   return new RegExp(`(^| )(${wordBefore})?(${starts.join('|')})${inside}`);
 }
 
-function foldedMatcherFor(query: string): (folded: string) => boolean {
+/** A shorter word with one letter changed is another word. */
+const LETTERS_FOR_A_SLIP = 5;
+
+/** Also takes the word with a letter wrong, missing or too many, other than its first. */
+function forgivingPatternFor(word: string, wordBefore = ''): RegExp {
+  const exact = patternFor(word, wordBefore);
+  if (word.length < LETTERS_FOR_A_SLIP) return exact;
+  const slips = word
+    .slice(1)
+    .split('')
+    .map((letter, at) => `${word.slice(0, at + 1)}\\S?${letter}?${word.slice(at + 2)}`);
+  return new RegExp(`${exact.source}|(^| )(${slips.join('|')})[sx]?( |$)`);
+}
+
+function foldedMatcherFor(query: string, patternOf = patternFor): (folded: string) => boolean {
   const words = fold(query).split(' ');
   // The last word may be the start of a longer one.
   const patterns = words.flatMap((word, index) =>
-    LITTLE_WORD.test(word) && index < words.length - 1 ? [] : patternFor(word, words[index - 1]),
+    LITTLE_WORD.test(word) && index < words.length - 1 ? [] : patternOf(word, words[index - 1]),
   );
   return (folded) => patterns.every((pattern) => pattern.test(folded));
 }
@@ -41,6 +55,8 @@ export function matcherFor(query: string): (text: string) => boolean {
   return (text) => matches(fold(text));
 }
 
+export type Search<Thing> = (query: string, options?: { forgivesSlips: boolean }) => Thing[];
+
 /**
  * A search that ranks by `textsOf`: what the first text alone answers comes first, then the first two, and so on.
  * Among equals, what begins as the query does comes first.
@@ -48,14 +64,14 @@ export function matcherFor(query: string): (text: string) => boolean {
 export function searchAmong<Thing>(
   things: readonly Thing[],
   textsOf: (thing: Thing) => (string | null)[],
-): (query: string) => Thing[] {
+): Search<Thing> {
   let index: { thing: Thing; texts: string[] }[] | undefined;
-  return (query) => {
+  return (query, options) => {
     index ??= things.map((thing) => {
       const folded = textsOf(thing).map((text) => fold(text ?? ''));
       return { thing, texts: folded.map((_, rank) => folded.slice(0, rank + 1).join(' ')) };
     });
-    const matches = foldedMatcherFor(query);
+    const matches = foldedMatcherFor(query, options?.forgivesSlips ? forgivingPatternFor : patternFor);
     const [firstWord = ''] = fold(query).split(' ');
     const opening = patternFor(firstWord);
     return index

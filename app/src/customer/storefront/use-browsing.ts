@@ -1,6 +1,7 @@
 import { storefrontText } from '@butcher/core/locales/customer/storefront';
 import type { Section } from '@butcher/core/rules/catalog';
 import { searchAmongItems, type Item } from '@butcher/core/rules/items';
+import type { Search } from '@butcher/core/rules/search';
 import { firstSectionOf, headedShelves, shelvesOf, type Shelf } from '@butcher/core/rules/shelves';
 import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useText } from '../../device/language';
@@ -44,9 +45,17 @@ const inRowsOf = (columns: number, items: Item[]): ShelvesRow[] =>
     index % columns === 0 ? { key: id, kind: 'items', items: items.slice(index, index + columns) } : [],
   );
 
+/** If nothing is spelled so, what nearly is, under a heading that says so. */
+function rowsFound(find: Search<Item>, query: string, columns: number, heading: string): ShelvesRow[] {
+  const found = find(query);
+  if (found.length > 0) return inRowsOf(columns, found);
+  const near = inRowsOf(columns, find(query, { forgivesSlips: true }));
+  return near.length > 0 ? [{ key: 'near', kind: 'heading', heading }, ...near] : [];
+}
+
 /** Where a customer is among a shop's products, and the ways to go elsewhere. */
 export function useBrowsing({ items, families }: ShopPage, columns: number): Browsing {
-  const { otherProducts } = useText(storefrontText);
+  const { otherProducts, didYouMean } = useText(storefrontText);
   const shelves = useMemo(() => shelvesOf(items, families), [items, families]);
   const find = useMemo(() => searchAmongItems(items), [items]);
   const [query, setQuery] = useState('');
@@ -62,14 +71,14 @@ export function useBrowsing({ items, families }: ShopPage, columns: number): Bro
 
   const rows = useMemo((): ShelvesRow[] => {
     const products = sought
-      ? inRowsOf(columns, find(sought))
+      ? rowsFound(find, sought, columns, didYouMean)
       : headedShelves(shelves, section, otherProducts).flatMap(({ key, heading, ...shelf }) => [
           ...(heading === null ? [] : [{ key, kind: 'heading', heading } as const]),
           ...inRowsOf(columns, shelf.items),
         ]);
     const frame = ['header', 'bar', !pinsTabs && 'tabs', products.length === 0 && 'nothing'] as const;
     return [...frame.flatMap((kind) => (kind ? { key: kind, kind } : [])), ...products];
-  }, [sought, find, shelves, section, otherProducts, columns, pinsTabs]);
+  }, [sought, find, shelves, section, otherProducts, didYouMean, columns, pinsTabs]);
 
   const list = useJumpingList(rows);
   const pinsBar = barHeight <= TALLEST_PINNED.bar;
