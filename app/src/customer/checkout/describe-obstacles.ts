@@ -1,10 +1,9 @@
 import { ApiError } from '@butcher/core/contract/errors';
-import { catalogText } from '@butcher/core/locales/common/catalog';
+import { catalogText, describeWeekdays } from '@butcher/core/locales/common/catalog';
 import { describeSeason, describeStock } from '@butcher/core/locales/common/special-days';
 import { checkoutText } from '@butcher/core/locales/customer/checkout';
 import { describeStanding } from '@butcher/core/locales/customer/shop-standing';
 import { describeError } from '@butcher/core/locales/errors';
-import { formats, MONDAY_FIRST } from '@butcher/core/locales/formats';
 import type { Language } from '@butcher/core/locales/text';
 import type { Obstacle, Unavailability } from './obstacles';
 
@@ -12,12 +11,11 @@ function describeCondition(unavailability: Unavailability, language: Language): 
   const { kind, item } = unavailability;
   if (kind === 'few_left') return describeStock(unavailability.stock, language);
   const say = catalogText[language];
-  const weekdays = MONDAY_FIRST.filter((weekday) => item.weekdays?.includes(weekday));
   return {
     sold_out: say.soldOut,
     season: describeSeason(item, language) ?? '',
     notice: say.notice(item.noticeHours ?? 0),
-    weekday: say.onlyOn(weekdays.map(formats[language].weekday)),
+    weekday: describeWeekdays(item.weekdays ?? [], language),
   }[kind];
 }
 

@@ -4,8 +4,11 @@ import type { Allergen } from '../../rules/catalog.ts';
 import type { Season } from '../../rules/special-days.ts';
 import { isRunningOut } from '../../rules/stocks.ts';
 import { formats, MONDAY_FIRST } from '../formats.ts';
-import { defineText, type Language } from '../text.ts';
+import { countEn, countFr, defineText, type Language } from '../text.ts';
 import { describeSeason, describeStock } from './special-days.ts';
+
+/** People say "48 h", but not "120 h". */
+const isSaidInDays = (hours: number): boolean => hours > 48 && hours % 24 === 0;
 
 export const catalogText = defineText({
   fr: {
@@ -43,7 +46,9 @@ export const catalogText = defineText({
     soldOut: 'Épuisé aujourd’hui',
     pickOne: 'Au choix',
     ticks: 'Si vous le souhaitez',
-    notice: (hours: number) => `À commander ${hours} h à l’avance`,
+    notice: (hours: number) =>
+      `À commander ${isSaidInDays(hours) ? countFr(hours / 24, 'jour') : `${hours} h`} à l’avance`,
+    onlyFromTo: (first: string, last: string) => `Seulement du ${first} au ${last}`,
     onlyOn: (days: string[]) => `Seulement le ${days.join(', le ').replace(/,([^,]*)$/, ' et$1')}`,
     alcohol: 'Alcool : 18 ans et plus',
   },
@@ -82,7 +87,8 @@ export const catalogText = defineText({
     soldOut: 'Sold out today',
     pickOne: 'Your choice',
     ticks: 'If you wish',
-    notice: (hours) => `Order ${hours} h ahead`,
+    notice: (hours) => `Order ${isSaidInDays(hours) ? countEn(hours / 24, 'day') : `${hours} h`} ahead`,
+    onlyFromTo: (first, last) => `Only from ${first} to ${last}`,
     onlyOn: (days) => `Only on ${days.join('s, ').replace(/,([^,]*)$/, ' and$1')}s`,
     alcohol: 'Alcohol: 18 or over',
   },
@@ -97,6 +103,14 @@ export function listAllergens(allergens: readonly Allergen[] | null, language: L
 export const describeAllergens = (allergens: readonly Allergen[] | null, language: Language): string =>
   catalogText[language].containing(listAllergens(allergens, language));
 
+export function describeWeekdays(weekdays: readonly number[], language: Language): string {
+  const say = catalogText[language];
+  const days = MONDAY_FIRST.filter((day) => weekdays.includes(day));
+  const names = days.map(formats[language].weekday);
+  const isRun = days.length > 2 && MONDAY_FIRST.join().includes(days.join());
+  return isRun ? say.onlyFromTo(names[0] ?? '', names.at(-1) ?? '') : say.onlyOn(names);
+}
+
 /** When an item can be had, and by whom: a phrase for each condition that it has. */
 export function describeConditions(
   item: Omit<Availability, 'soldOutOn'> & { alcohol: boolean } & Partial<Season & { stocks: Stock[] }>,
@@ -104,12 +118,11 @@ export function describeConditions(
 ): string[] {
   const { noticeHours, weekdays, alcohol, onlyFor = [], stocks = [] } = item;
   const say = catalogText[language];
-  const days = MONDAY_FIRST.filter((day) => weekdays?.includes(day)).map(formats[language].weekday);
   const isPastCutOff = onlyFor.length > 0 && onlyFor.every(({ isClosed }) => isClosed);
   return [
     describeSeason(item, language),
     ...stocks.filter(isRunningOut).map((stock) => describeStock(stock, language, onlyFor)),
-    days.length > 0 && onlyFor.length === 0 && say.onlyOn(days),
+    weekdays && onlyFor.length === 0 && describeWeekdays(weekdays, language),
     !isPastCutOff && noticeHours && say.notice(noticeHours),
     alcohol && say.alcohol,
   ].filter((phrase) => typeof phrase === 'string');
