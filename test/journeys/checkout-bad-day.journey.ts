@@ -277,7 +277,7 @@ test('lines differ by their choices, an item names the days that it rules out, a
   shop,
   customer,
 }) => {
-  await addProduct(world, shop.id, {
+  const sauerkraut = await addProduct(world, shop.id, {
     name: 'Choucroute',
     unitPriceCents: 900,
     weekdays: [2, 4],
@@ -314,4 +314,11 @@ test('lines differ by their choices, an item names the days that it rules out, a
   const [{ id: orderId }] = await ordersOf(customer);
   const { lines } = await customer.call('get_order', { orderId });
   expect(lines.map((line) => line.choices)).toEqual([['Fine'], [], [], ['Épaisse']]);
+
+  await setProduct(world, sauerkraut, `weekdays = '{4}', notice_hours = 72`);
+  await page.goto(`/s/${shop.qrSlug}`);
+  await tap(page, 'Add Choucroute');
+  await tap(page, /^Basket/);
+  await tap(page, 'Choose a pickup time');
+  await expectText(page, 'Choucroute: it is too late for the slots on offer. Come back in a few days');
 });

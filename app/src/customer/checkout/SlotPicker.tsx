@@ -9,7 +9,7 @@ import { Choices } from '../../ui/Choices';
 import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Pending, shownData } from '../../ui/states';
-import { describeUnavailability } from './describe-obstacles';
+import { describeLackOfSlots, describeUnavailability } from './describe-obstacles';
 import { runningOutOn, unavailableAt, type Contents, type Intent } from './obstacles';
 
 const NOTHING_YET: Contents = { intent: { wanted: [] }, items: [] };
@@ -97,7 +97,7 @@ export function SlotPicker({
       )}
       {limits.size > 0 && <Notice text={[...limits].join('\n')} />}
       {!firstFree && (against.length > 0 || week.reopensOn === null) && (
-        <Notice tone="warn" text={against.length > 0 ? say.noSlotsForItems : say.noSlots} />
+        <Notice tone="warn" text={describeLackOfSlots(against, language)} />
       )}
       {(day ?? firstFree) &&
         rows

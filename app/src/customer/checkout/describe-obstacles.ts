@@ -27,6 +27,14 @@ export function describeUnavailability(unavailability: Unavailability, language:
   );
 }
 
+/** A Thursday's dish that needs notice has no slot on a Wednesday, and is on offer again two days later. */
+export function describeLackOfSlots(against: readonly Unavailability[], language: Language): string {
+  const say = checkoutText[language];
+  const late = against.find(({ kind }) => kind === 'notice')?.item;
+  if (late && against.every(({ item }) => item === late)) return say.noSlotsYetFor(late.label);
+  return against.length > 0 ? say.noSlotsForItems : say.noSlots;
+}
+
 export function describeObstacle(obstacle: Obstacle, language: Language): string {
   const say = checkoutText[language];
   switch (obstacle.kind) {

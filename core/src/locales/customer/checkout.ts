@@ -19,6 +19,8 @@ export const checkoutText = defineText({
     comingDays: 'Ces prochains jours',
     full: 'Complet',
     noSlots: 'Aucun créneau libre dans les 7 prochains jours. Réessayez demain ou appelez la boucherie.',
+    noSlotsYetFor: (label: string) =>
+      `${label} : il est trop tard pour les créneaux proposés. Revenez dans quelques jours, enlevez cet article ou appelez la boucherie.`,
     noSlotsForItems:
       'Aucun créneau proposé ne convient à tous ces articles. Enlevez-en un, ou appelez la boucherie.',
     reopens: (day: string) => `Fermeture exceptionnelle : la boucherie rouvre ${day}.`,
@@ -71,6 +73,8 @@ export const checkoutText = defineText({
     comingDays: 'The coming days',
     full: 'Full',
     noSlots: 'No free slot in the next 7 days. Try again tomorrow or call the shop.',
+    noSlotsYetFor: (label) =>
+      `${label}: it is too late for the slots on offer. Come back in a few days, remove it or call the shop.`,
     noSlotsForItems: 'No slot on offer suits all of these items. Remove one, or call the shop.',
     reopens: (day) => `Temporary closure: the shop reopens ${day}.`,
     slotMissing: 'Choose a pickup time.',
