@@ -13,6 +13,7 @@ import {
   text,
 } from '../support/gestures.ts';
 import { inspect, TABLET, test } from '../support/journey.ts';
+import { loseReply } from '../support/network.ts';
 import { fillShelves } from '../support/shelves.ts';
 
 /** What a colleague does to the beef, on another device. */
@@ -138,6 +139,8 @@ test('bad day: an old list or editor undoes no newer change, and keeps what was 
     await expectText(page, 'Changed meanwhile: allergens, price (€33.00/kg).');
     await expect(field(page, 'Price per kilo, with VAT')).toHaveValue('33.00');
     await inspect(page, 'editor-changed');
+    // Its own save is not taken for a colleague's.
+    await loseReply(page, 'save_product');
     await tap(page, 'Save');
     await expect(field(page, 'Price: Bavette')).toHaveValue('33.00');
     expect(await other.read()).toMatchObject({ description: 'À saisir', allergens: ['milk', 'mustard'] });
@@ -193,10 +196,15 @@ test('bad day: "none" from an old grid wipes no allergen that a colleague has st
   await other.state(['mustard']);
   await tap(page, 'Save (5)');
   await expect(row(page, 'Bavette')).toContainText('Mustard');
+  await loseReply(page, 'set_allergens');
   await tap(page, 'Save (4)');
   await expect(button(page, 'Save')).toBeDisabled();
   const { products } = await shop.owner.call('get_catalog', { shopId: shop.id });
   expect(products.map(({ allergens }) => allergens)).toEqual([['mustard'], [], ['sulphites'], [], []]);
+  await checkbox(page, 'Eggs').check();
+  await expect(button(page, 'Save (1)')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await checkbox(page, 'Eggs').uncheck();
 
   await test.step('of 2,000 products only those near are drawn, under their family’s name', async () => {
     await fillShelves(world, shop.id, 1995);

@@ -15,6 +15,7 @@ import {
   text,
 } from '../support/gestures.ts';
 import { FRENCH, inspect, TABLET, test } from '../support/journey.ts';
+import { loseReply } from '../support/network.ts';
 import { placeOrder } from '../support/ordering.ts';
 import { picture } from '../support/photos.ts';
 import { addProduct, hireStaff } from '../support/shops.ts';
@@ -205,7 +206,9 @@ test('shop day: 200 products in 14 families get their allergens, their order and
     await tap(page, 'Monter Bœuf');
     await tap(page, 'Renommer Abats');
     await field(page, 'Nom de la famille').fill('Triperie');
+    await loseReply(page, 'rename_family');
     await tap(sheet(page), 'Renommer');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
     await expect(row(page, 'Triperie')).toContainText(/15\sproduits/);
     expect((await catalog()).families.slice(0, 3)).toEqual(['Bœuf', 'Triperie', 'Agneau']);
     await inspect(page, 'families');

@@ -1,6 +1,8 @@
 import { allergenGridText } from '@butcher/core/locales/butcher/catalog-allergens';
+import { isSameStatement } from '@butcher/core/rules/allergens';
 import { useMemo, type ReactNode } from 'react';
 import { useWrite } from '../../../api/hooks';
+import { isOnlyReplyLost } from '../../../api/lost-reply';
 import { useLanguage, useText } from '../../../device/language';
 import { useWorkplace } from '../../../navigation/workplace';
 import { Button } from '../../../ui/Button';
@@ -32,6 +34,10 @@ function AllergenGrid({ families, products, boxes }: Catalog): ReactNode {
       showToast(say.saved);
     },
   });
+  const wentThrough = isOnlyReplyLost(saving, ({ items }) => {
+    const stored = new Map(entries.map(({ id, allergens }) => [id, allergens]));
+    return items.every(({ id, allergens }) => isSameStatement(stored.get(id) ?? null, allergens));
+  });
   const left = entries.filter(isLeft).length;
 
   return (
@@ -42,7 +48,7 @@ function AllergenGrid({ families, products, boxes }: Catalog): ReactNode {
       footer={
         entries.length > 0 && (
           <>
-            {unsaved.length > 0 && <Failure error={saving.error} />}
+            {unsaved.length > 0 && !wentThrough && <Failure error={saving.error} />}
             <Row wrap spread>
               <Text role="status" variant="label" color={left > 0 ? 'warn' : 'good'}>
                 {say.left(left)}

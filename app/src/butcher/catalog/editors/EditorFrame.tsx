@@ -6,9 +6,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
 import { useWrite, type Write } from '../../../api/hooks';
+import { isOnlyReplyLost } from '../../../api/lost-reply';
 import { useFormats, useLanguage, useText } from '../../../device/language';
 import { Button } from '../../../ui/Button';
 import { ConfirmButton, ConfirmSheet, UnsavedGuard, type Question } from '../../../ui/confirm';
+import { isAsSent, useLostReply } from '../../../ui/followed-form';
 import type { Form } from '../../../ui/form';
 import { TwoPanes } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
@@ -36,6 +38,14 @@ function ChangeNotice({ stored, changed }: { stored: CatalogEntry; changed: stri
   const parts = new Set(changed.flatMap((name) => words[name] ?? []));
   return <Notice tone="warn" text={say.changedMeanwhile([...parts].join(', '))} />;
 }
+
+const isStoredAs = (sent: Item['key'], stored: CatalogEntry): boolean =>
+  isAsSent(sent, {
+    ...stored,
+    shopId: sent.shopId,
+    version: sent.version,
+    priceCents: offerOf(stored).priceCents,
+  });
 
 interface EditorFrameProps<Typed extends FieldValues, Valid> {
   kind: ItemRef['kind'];
@@ -69,9 +79,15 @@ export function EditorFrame<Typed extends FieldValues, Valid>({
   const changed = Object.keys(saved).filter((field) => !isSameValue(opened[field], saved[field]));
   const ref = { kind, shopId: key.shopId, id: key.id };
   const deletion = useWrite('delete_item');
-  const outcome = deletion.isSuccess
-    ? say.deleted(stored?.name ?? '')
-    : saving.data && say.saved(saving.data.name);
+  const hasDeleted = deletion.isSuccess || isOnlyReplyLost(deletion, () => isDeleted);
+  const [savedUnanswered, setSavedUnanswered] = useState<CatalogEntry>();
+  const wentThrough =
+    stored !== undefined &&
+    !isDeleted &&
+    isOnlyReplyLost<Item['key']>(saving, (sent) => isStoredAs(sent, stored));
+  useLostReply(form, wentThrough, () => setSavedUnanswered(stored));
+  const kept = saving.data ?? savedUnanswered;
+  const outcome = hasDeleted ? say.deleted(stored?.name ?? '') : kept && say.saved(kept.name);
   const isDone = outcome !== undefined;
 
   useEffect(() => {

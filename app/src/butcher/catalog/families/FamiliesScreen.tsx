@@ -56,6 +56,8 @@ function FamilyList({ families, products }: Catalog): ReactNode {
   const textWidth = useTextWidth();
   const { order, move } = useFamilyOrder(families);
   const [renamed, setRenamed] = useState<string>();
+  // A colleague has renamed it, or this device has and its reply was lost.
+  if (renamed !== undefined && !order.includes(renamed)) setRenamed(undefined);
   return (
     <>
       <Text variant="detail">{say.explanation}</Text>
