@@ -220,7 +220,6 @@ test('shop day: 200 products in 14 families get their allergens, their order and
     await tap(page, 'Nouveau produit');
     await field(page, 'Nom').fill('Rôti');
     await field(page, 'Prix au kilo, TTC').fill('32');
-    await field(page, 'Portion habituelle (facultatif)').fill('1,2');
     await tap(page, /^Plus de réglages/);
     await tap(page, 'Ajouter un choix');
     await field(page, 'Option 1').fill('Bardé');
@@ -233,6 +232,10 @@ test('shop day: 200 products in 14 families get their allergens, their order and
     await tap(page, 'Enregistrer');
     await expectText(page, 'Une option figure deux fois.');
     await field(page, 'Option 2').fill('Sans barde');
+    await field(page, 'Portion habituelle (facultatif)').fill('1230');
+    await tap(page, 'Enregistrer');
+    await expectText(page, /^Indiquez un multiple de 50\sg/);
+    await field(page, 'Portion habituelle (facultatif)').fill('1,2');
     await inspect(page, 'product-editor-tablet');
     await tap(page, 'Enregistrer');
     await expect(page.getByRole('tab', { name: '201 Quotidien' })).toBeVisible();

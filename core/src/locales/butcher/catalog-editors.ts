@@ -41,6 +41,9 @@ export const catalogEditorText = defineText({
     usualQuantity: 'Portion habituelle (facultatif)',
     usualGramsHint:
       'Le poids proposé d’abord au client, par pas de 50 g. À défaut : votre minimum, sinon 500\u00a0g, ou moins si le produit est cher.',
+    usualGramsRefused: 'Indiquez un multiple de 50 g, au moins égal à la commande minimale.',
+    usualPiecesRefused:
+      'Indiquez un nombre de pièces qui se commande : ni sous votre minimum, ni trop lourd.',
     usualPiecesHint: 'Le nombre de pièces proposé d’abord au client.',
     alcohol: 'Boisson alcoolisée',
     alcoholDetail: 'Vente réservée aux 18 ans et plus.',
@@ -152,6 +155,9 @@ export const catalogEditorText = defineText({
     usualQuantity: 'Usual portion (optional)',
     usualGramsHint:
       'The weight that a customer is offered first, in steps of 50 g. Left empty: your minimum, or else 500\u00a0g, or less of a costly product.',
+    usualGramsRefused: 'Give a multiple of 50 g, and no less than the minimum order.',
+    usualPiecesRefused:
+      'Give a number of pieces that can be ordered: neither under your minimum, nor too heavy.',
     usualPiecesHint: 'The number of pieces that a customer is offered first.',
     alcohol: 'Alcoholic drink',
     alcoholDetail: 'Sold only to people of 18 or over.',

@@ -33,7 +33,14 @@ function ProductForm({ item }: { item: EditedItem<Product> }): ReactNode {
   const { control } = form;
   const section = useController({ control, name: 'section' }).field;
   const sale = useController({ control, name: 'sale' }).field;
-  const saving = useWrite('save_product', { onSuccess: reveal, onError: form.showRefusal });
+  const saving = useWrite('save_product', {
+    onSuccess: reveal,
+    onError(error) {
+      form.showRefusal(error);
+      const message = sale.value === 'weight' ? say.usualGramsRefused : say.usualPiecesRefused;
+      if (error.details.fields?.usualQuantity) form.setError('usualQuantity', { message });
+    },
+  });
   const weight = { control, unit: 'g', inputMode: 'decimal' } as const;
 
   return (
