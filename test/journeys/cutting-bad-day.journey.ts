@@ -3,7 +3,7 @@ import { doubleTap, expectText, field, sheet, tap, text } from '../support/gestu
 import { FRENCH, inspect, test } from '../support/journey.ts';
 import { loseReply } from '../support/network.ts';
 import { fromCatalog, takeOrder } from '../support/order-book.ts';
-import { atCounter, grams } from '../support/ordering.ts';
+import { about, atCounter, grams } from '../support/ordering.ts';
 import { ean13, goToWeighing, scanWithKeys } from '../support/scanner.ts';
 
 test('order book: ticking, teaching and scanning survive a double tap, a lost reply, a cut network and a reload', async ({
@@ -67,4 +67,25 @@ test('order book: ticking, teaching and scanning survive a double tap, a lost re
       .poll(() => atCounter(shop, order))
       .toMatchObject({ lines: [{ finalGrams: 830 }, { finalGrams: 1040 }] });
   });
+});
+
+test('bad day: a tick that was refused says so, and is no unsent work once its order has left the list', async ({
+  open,
+  shop,
+}) => {
+  const order = await takeOrder(shop);
+  const page = await open(shop.owner, '/counter/cutting-list', FRENCH);
+  await page.route('/api/tick_portion', (route) =>
+    route.continue({ postData: { ...route.request().postDataJSON(), orderId: crypto.randomUUID() } }),
+  );
+  await page.getByRole('checkbox').click();
+  await expect(page.getByRole('group', { name: 'Bavette' }).getByRole('alert')).toBeVisible();
+  await expect(page.getByRole('checkbox')).not.toBeChecked();
+  await inspect(page, 'tick-refused');
+
+  await shop.owner.call('cancel_order', { ...about(order), side: 'shop', reason: 'Ne vient plus' });
+  await expectText(page, 'Rien à découper');
+  await page.goto('/counter/account');
+  await tap(page, 'Me déconnecter');
+  await expect(page).not.toHaveURL(/counter/);
 });

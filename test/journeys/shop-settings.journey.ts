@@ -10,11 +10,11 @@ import {
   tap,
   tapAndConfirm,
 } from '../support/gestures.ts';
-import { test } from '../support/journey.ts';
-import { placeOrder } from '../support/ordering.ts';
+import { FRENCH, inspect, test } from '../support/journey.ts';
+import { freeSlots, placeOrder } from '../support/ordering.ts';
 import { tapToPrint } from '../support/printing.ts';
 import { readQrCode } from '../support/qr-codes.ts';
-import { openShop } from '../support/shops.ts';
+import { offerOnly, openShop } from '../support/shops.ts';
 
 const scan = (page) => readQrCode(page, 'The shop’s QR code');
 
@@ -88,4 +88,35 @@ test('shop day: a butcher who helps at a second shop switches between them, then
   await openTab(page, 'Shop');
   await expect(heading(page, 'Maison Vernay')).toBeVisible();
   await expect(page.getByRole('radio')).toHaveCount(0);
+});
+
+test('a shop with no slot to give tells both sides, and offers nothing to add', async ({
+  open,
+  shop,
+  customer,
+}) => {
+  await offerOnly(shop, { weekday: 4, start: '09:00', end: '09:30' });
+  await placeOrder(customer, shop, { slotStart: (await freeSlots(customer, shop))[0] });
+  const page = await open(null, `/s/${shop.qrSlug}`, FRENCH);
+  await expectText(page, 'Aucun créneau de retrait n’est libre');
+  await expect(button(page, /^Ajouter /)).toHaveCount(0);
+  await inspect(page, 'shop-full');
+
+  const counter = await open(shop.owner, '/counter', FRENCH);
+  await expectText(counter, 'sont complets ou fermés');
+  await inspect(counter, 'board-full');
+
+  const hours = [{ weekday: 4, start: '15:00', end: '19:00' }];
+  await shop.owner.call('save_opening_hours', { shopId: shop.id, hours });
+  await expectText(counter, 'aucun créneau de retrait n’est proposé');
+  await tap(counter, 'Voir les créneaux');
+  await expect(counter).toHaveURL(/slots$/);
+  await inspect(counter, 'slots-outside-hours');
+  await page.reload();
+  await expectText(page, 'ne prend pas de nouvelles commandes');
+  await expect(button(page, /^Ajouter /)).toHaveCount(0);
+
+  await offerOnly(shop, hours[0]);
+  await page.reload();
+  await expect(button(page, 'Ajouter Bavette')).toBeVisible();
 });

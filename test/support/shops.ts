@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { OpeningPeriod } from '@butcher/core/contract/shops';
 import type { SampleBox, SampleProduct } from '@butcher/dev/samples/products';
 import { addSampleShops } from '@butcher/dev/samples/shops';
 import { openDatabase } from '@butcher/server/platform/db/database';
@@ -121,6 +122,13 @@ export async function openShop(
     }),
   };
 }
+
+/** Replaces the shop's slots by those of one period a week, each of half an hour and for one order. */
+export const offerOnly = (shop: TestShop, period: OpeningPeriod) =>
+  shop.owner.call('save_slot_templates', {
+    shopId: shop.id,
+    templates: [{ ...period, lengthMin: 30, capacity: 1 }],
+  });
 
 /** The shops that `npm run dev` opens with. */
 export async function openSampleShops(world: World): Promise<void> {

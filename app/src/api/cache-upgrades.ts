@@ -61,4 +61,5 @@ export const CACHE_UPGRADES: Upgrade[] = [
     unitPriceCents: () => ({ usualQuantity: null }),
     pricingMode: () => ({ family: null, choices: [], code: null, alcohol: false }),
   }),
+  withDefaults({ takesOrders: () => ({ hasFreeSlot: true }), stepsLeft: () => ({ hasFreeSlot: true }) }),
 ];

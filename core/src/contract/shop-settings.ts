@@ -14,6 +14,8 @@ const ShopStanding = v.object({
   paused: v.boolean(),
   /** The shop has no account with the provider that can take cards. */
   awaitsPaymentAccount: v.boolean(),
+  /** Some slot that can be booked now has room. */
+  hasFreeSlot: v.boolean(),
   stepsLeft: v.array(v.picklist(SET_UP_STEPS)),
   /** Products and boxes whose allergens are not stated. */
   unstatedAllergens: Count,

@@ -41,6 +41,8 @@ const Storefront = v.object({
   /** Set while a closure takes the shop's next usual day. */
   reopensOn: v.nullable(ParisDate),
   takesOrders: v.boolean(),
+  /** While it takes orders: false once every slot that can be booked now is full or closed. */
+  hasFreeSlot: v.boolean(),
   announcements: v.array(Announcement),
 });
 

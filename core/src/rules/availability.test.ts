@@ -33,11 +33,18 @@ const feastUntil = (orderUntil: string) => [{ name: 'Noël', dates: CHRISTMAS, o
 test.for([
   ['that is open', {}, true],
   ['that is paused', { takesOrders: false, announcements: feastUntil('2027-12-20') }, false],
+  ['that has no free slot', { hasFreeSlot: false, announcements: feastUntil('2027-12-20') }, false],
   ['that reopens in six days', { reopensOn: '2027-12-07' }, true],
   ['that reopens in seven', { reopensOn: '2027-12-08' }, false],
   ['away, before a cut-off', { reopensOn: '2027-12-20', announcements: feastUntil('2027-12-01') }, true],
   ['away, after a cut-off', { reopensOn: '2027-12-20', announcements: feastUntil('2027-11-30') }, false],
 ] as const)('ordering from a shop %s', ([, standing, expected]) => {
-  const shop = { takesOrders: true, reopensOn: null, announcements: [], ...standing };
+  const shop = { takesOrders: true, hasFreeSlot: true, reopensOn: null, announcements: [], ...standing };
   expect(canOrderFrom(shop, '2027-12-01')).toBe(expected);
+});
+
+test('an answer kept from another day says nothing of free slots', () => {
+  expect(
+    canOrderFrom({ takesOrders: true, hasFreeSlot: false, reopensOn: null, announcements: [] }, ''),
+  ).toBe(true);
 });

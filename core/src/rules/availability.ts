@@ -11,14 +11,20 @@ const HOUR_MS = 3_600_000;
 /** The first day from which a reopening can be booked at any hour. */
 export const orderingResumesOn = (reopensOn: string): string => addDays(reopensOn, 1 - LIMITS.daysAhead);
 
-/** False while a shop is paused, or away for longer than can be booked ahead. `today` is blank in an old answer. */
-export function canOrderFrom(
-  { takesOrders, reopensOn, announcements }: Pick<Shop, 'takesOrders' | 'reopensOn' | 'announcements'>,
+/** Whether a shop is away for longer than can be booked ahead, and has no special days to order for. */
+export const isLongAway = (
+  { reopensOn, announcements }: Pick<Shop, 'reopensOn' | 'announcements'>,
   today: string,
-): boolean {
-  const isLongAway = today !== '' && reopensOn !== null && today < orderingResumesOn(reopensOn);
-  return takesOrders && (!isLongAway || announcements.some(({ orderUntil }) => orderUntil >= today));
-}
+): boolean =>
+  reopensOn !== null &&
+  today < orderingResumesOn(reopensOn) &&
+  announcements.every(({ orderUntil }) => orderUntil < today);
+
+/** False while a shop is paused, long away or without a free slot. `today` is blank in an old answer. */
+export const canOrderFrom = (
+  shop: Pick<Shop, 'takesOrders' | 'hasFreeSlot' | 'reopensOn' | 'announcements'>,
+  today: string,
+): boolean => shop.takesOrders && (today === '' || (shop.hasFreeSlot && !isLongAway(shop, today)));
 
 /** When a product or a box can be had. */
 export type Availability = Pick<Product, 'soldOutOn' | 'noticeHours' | 'weekdays'>;

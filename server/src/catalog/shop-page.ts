@@ -16,41 +16,49 @@ import { hoursOn, reopeningDate } from '../slots/calendar.ts';
 import { announcementsOf, isInSight, occasionOf, OCCASION_COLUMNS } from '../slots/occasions.ts';
 import { limitsFrom, stocksOn } from '../slots/quantities.ts';
 import { specialDaysWith } from '../slots/schedule.ts';
+import { periodWithRoomOn, readSlotSupply, sampleDateFrom } from '../slots/supply.ts';
 import { readItemsOnSale } from './items-on-sale.ts';
 
-const selectShop = precompile(({ qrSlug, today }: { qrSlug: string; today: string }) =>
-  query
-    .selectFrom('shops')
-    .select([
-      ...new Set([...STOREFRONT_COLUMNS, ...SELLER_COLUMNS]),
-      'hours',
-      ...OPENNESS_COLUMNS,
-      'catalogStamp',
-      sql<boolean>`exists (select from slot_templates where shop_id = shops.id offset 0)`.as('hasTemplate'),
-    ])
-    .select(
-      sql<string[]>`array(
+const selectShop = precompile(
+  ({ qrSlug, today, sampleDate }: Record<'qrSlug' | 'today' | 'sampleDate', string>) =>
+    query
+      .selectFrom('shops')
+      .select([
+        ...new Set([...STOREFRONT_COLUMNS, ...SELLER_COLUMNS]),
+        'hours',
+        ...OPENNESS_COLUMNS,
+        'catalogStamp',
+        periodWithRoomOn(sampleDate).as('periodWithRoom'),
+      ])
+      .select(
+        sql<string[]>`array(
         select date::text from slot_closures where shop_id = shops.id and date >= ${today} order by date
       )`.as('closedDates'),
-    )
-    .select([specialDaysWith(...OCCASION_COLUMNS, 'ordering'), limitsFrom(today)])
-    .where('qrSlug', '=', qrSlug)
-    .where(IS_APPROVED),
+      )
+      .select([specialDaysWith(...OCCASION_COLUMNS, 'ordering'), limitsFrom(today)])
+      .where('qrSlug', '=', qrSlug)
+      .where(IS_APPROVED),
 );
 
 /** Reads as a visitor, since everybody is shown the same. */
 export const getShop: Handler<'get_shop'> = async ({ qrSlug }, context) => {
   const { db, clock, gateway } = context;
   const today = parisDate(clock.now());
-  const [row] = await db.asUser(null).run(selectShop({ qrSlug, today }));
+  const sampleDate = sampleDateFrom(today);
+  const [row] = await db.asUser(null).run(selectShop({ qrSlug, today, sampleDate }));
   if (!row) throw new ApiError('shop_unavailable');
-  const { closedDates, specialDays, limits, paused, paymentAccount, catalogStamp, hasTemplate, ...shop } =
+  const { closedDates, specialDays, limits, paused, paymentAccount, catalogStamp, periodWithRoom, ...shop } =
     row;
   const schedule = { hours: shop.hours, closedDates, specialDays };
   const occasions = specialDays
     .filter((special) => isInSight(special, today))
     .map((special) => ({ ...occasionOf(special), isClosed: (special.ordering?.until ?? today) < today }));
-  const offersSlots = (hasTemplate && shop.hours.length > 0) || occasions.some(({ isClosed }) => !isClosed);
+  const { offersSlots, hasFreeSlot } = await readSlotSupply(context, {
+    shopId: shop.id,
+    date: sampleDate,
+    periodWithRoom,
+    schedule,
+  });
   const closed = occasions.filter(({ isClosed }) => isClosed).flatMap(({ dates }) => dates);
   const outOfSeason = specialDays
     .flatMap(({ onlyItemIds }) => onlyItemIds)
@@ -68,6 +76,7 @@ export const getShop: Handler<'get_shop'> = async ({ qrSlug }, context) => {
       reopensOn: reopeningDate(schedule, today),
       announcements: announcementsOf(schedule, today),
       takesOrders: offersSlots && takesOrders({ paused, paymentAccount }, gateway),
+      hasFreeSlot,
     },
     families,
     products,

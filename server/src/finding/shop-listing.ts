@@ -4,14 +4,7 @@ import { query } from '../platform/db/statements.ts';
 import type { Handlers } from '../platform/http/handlers.ts';
 import { parisDate } from '../platform/time/paris.ts';
 import { IS_APPROVED, OPENNESS_COLUMNS, STOREFRONT_COLUMNS, takesOrders } from '../shops/storefront.ts';
-import {
-  bookableDates,
-  hoursOn,
-  bookableSlots,
-  bookingDates,
-  isFull,
-  reopeningDate,
-} from '../slots/calendar.ts';
+import { bookableDates, hoursOn, bookingDates, firstFreeSlot, reopeningDate } from '../slots/calendar.ts';
 import { announcementsOf } from '../slots/occasions.ts';
 import { placesTakenAhead, SCHEDULE_COLUMNS } from '../slots/schedule.ts';
 
@@ -45,16 +38,17 @@ export const shopHandlers: Handlers<typeof shopOperations> = {
 
       function listingOf(row: InferResult<typeof listings>[number]): ShopListing {
         const { hours, templates, closedDates, specialDays, taken, paused, paymentAccount, ...shop } = row;
-        const schedule = { hours, templates, closedDates, specialDays };
+        const schedule = { hours, templates, closedDates, specialDays, taken };
         const isTakingOrders = takesOrders({ paused, paymentAccount }, gateway);
-        const slots = bookableSlots(schedule, now, isTakingOrders ? bookableDates(schedule, now, week) : []);
+        const next = firstFreeSlot(schedule, now, isTakingOrders ? bookableDates(schedule, now, week) : []);
         return {
           ...shop,
           todayHours: hoursOn(today, schedule),
           reopensOn: reopeningDate(schedule, today),
           announcements: announcementsOf(schedule, today),
           takesOrders: isTakingOrders,
-          nextSlot: slots.find((slot) => !isFull(slot, taken))?.moment ?? null,
+          hasFreeSlot: next !== undefined,
+          nextSlot: next?.moment ?? null,
         };
       }
 

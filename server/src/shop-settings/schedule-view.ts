@@ -1,6 +1,6 @@
 import type { Closure, ShopSchedule, StrandedBooking } from '@butcher/core/contract/schedule';
 import { SpecialDays } from '@butcher/core/contract/special-days';
-import { addDays, datesBetween } from '@butcher/core/rules/dates';
+import { addDays } from '@butcher/core/rules/dates';
 import { SHOP_LIMITS } from '@butcher/core/rules/shop-limits';
 import { sql } from 'kysely';
 import { keyof } from 'valibot';
@@ -9,19 +9,13 @@ import { CALLER_WORKS_THERE, CUSTOMER_NAME } from '../platform/db/fragments.ts';
 import { firstOrRefuse } from '../platform/db/rows.ts';
 import { query } from '../platform/db/statements.ts';
 import { parisDate, parisInstant, parisMoment } from '../platform/time/paris.ts';
-import { slotsOn, type Schedule } from '../slots/calendar.ts';
+import { slotCountsOf, slotsOn, type Schedule } from '../slots/calendar.ts';
 import { specialDaysWith, WEEK_COLUMNS } from '../slots/schedule.ts';
 
 type Booking = Omit<StrandedBooking, 'reason'>;
 
 export type WholeSchedule = Omit<Schedule, 'specialDays'> &
   Pick<ShopSchedule, 'today' | 'specialDays' | 'dailyLimits'>;
-
-/** Any week from Sunday to Saturday in which the clocks do not change. */
-const ORDINARY_WEEK = datesBetween('2023-01-01', '2023-01-07');
-
-export const slotCountsOf = (schedule: Schedule): number[] =>
-  ORDINARY_WEEK.map((date) => [...slotsOn(date, schedule)].length);
 
 export const lastClosableDate = (today: string): string => addDays(today, SHOP_LIMITS.closureDaysAhead);
 

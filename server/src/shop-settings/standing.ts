@@ -6,8 +6,8 @@ import { precompile, query } from '../platform/db/statements.ts';
 import type { Handler } from '../platform/http/handlers.ts';
 import type { PaymentGateway } from '../ports/payment-gateway.ts';
 import { takesCards } from '../shops/storefront.ts';
-import { SCHEDULE_COLUMNS } from '../slots/schedule.ts';
-import { slotCountsOf } from './schedule-view.ts';
+import { firstFreeSlot, hasWeeklySlots } from '../slots/calendar.ts';
+import { placesTakenAhead, SCHEDULE_COLUMNS } from '../slots/schedule.ts';
 
 export const HAS_PROFILE = sql<boolean>`num_nulls(lat, phone, email, legal_name, registration_number) = 0`;
 
@@ -28,16 +28,16 @@ export function stepsLeftOf(
   const isDone: Record<SetUpStep, boolean> = {
     profile: shop.hasProfile,
     hours: shop.hours.length > 0,
-    slots: slotCountsOf(shop).some((count) => count > 0),
+    slots: hasWeeklySlots(shop),
     catalog: shop.hasCatalog,
     payments: takesCards(shop, gateway),
   };
   return SET_UP_STEPS.filter((step) => !isDone[step]);
 }
 
-const selectStanding = precompile(({ shopId }: { shopId: string }) =>
+const selectStanding = precompile(({ shopId, now }: { shopId: string; now: Date }) =>
   shopsBeingSetUp
-    .select(['status', 'paused'])
+    .select(['status', 'paused', placesTakenAhead(now).as('taken')])
     .select(
       sql<number>`(select count(*) from products where shop_id = ${shopId} and allergens is null)
         + (select count(*) from boxes where shop_id = ${shopId} and allergens is null)`.as(
@@ -48,14 +48,17 @@ const selectStanding = precompile(({ shopId }: { shopId: string }) =>
     .where(CALLER_WORKS_THERE),
 );
 
-export const getShopStanding: Handler<'get_shop_standing'> = async (input, { db, caller, gateway }) => {
-  const shop = await db.asUser(caller).run(selectStanding(input)).then(firstOrRefuse);
+export const getShopStanding: Handler<'get_shop_standing'> = async ({ shopId }, context) => {
+  const { db, caller, clock, gateway } = context;
+  const now = clock.now();
+  const shop = await db.asUser(caller).run(selectStanding({ shopId, now })).then(firstOrRefuse);
   const { status, paused, unstatedAllergens } = shop;
   const stepsLeft = stepsLeftOf(shop, gateway);
   return {
     status,
     paused,
     awaitsPaymentAccount: stepsLeft.includes('payments'),
+    hasFreeSlot: firstFreeSlot(shop, now) !== undefined,
     stepsLeft,
     unstatedAllergens,
   };

@@ -77,6 +77,15 @@ export function* slotsOn(date: string, schedule: Schedule): Generator<CalendarSl
   }
 }
 
+/** Any week from Sunday to Saturday in which the clocks do not change. */
+const ORDINARY_WEEK = datesBetween('2023-01-01', '2023-01-07');
+
+export const slotCountsOf = (schedule: Schedule): number[] =>
+  ORDINARY_WEEK.map((date) => [...slotsOn(date, schedule)].length);
+
+export const hasWeeklySlots = (schedule: Schedule): boolean =>
+  slotCountsOf(schedule).some((count) => count > 0);
+
 /** The day on which a shop opens again, if a closure takes its next usual day from `date` on. */
 export function reopeningDate(schedule: Omit<Schedule, 'templates'>, date: string): string | null {
   const { closedDates } = schedule;
@@ -130,3 +139,9 @@ export function isFull({ start, end, capacity }: CalendarSlot, taken: readonly P
   const inside = taken.filter(({ slotStart }) => new Date(slotStart) >= start && new Date(slotStart) < end);
   return sum(inside.map(({ places }) => places)) >= capacity;
 }
+
+export const firstFreeSlot = (
+  shop: Schedule & { taken: readonly PlacesTaken[] },
+  now: Date,
+  dates?: string[],
+): CalendarSlot | undefined => bookableSlots(shop, now, dates).find((slot) => !isFull(slot, shop.taken));

@@ -14,12 +14,14 @@ import { useStanding } from './use-standing';
 
 type Reason = keyof typeof shopStatusText.fr.reasons;
 
-function reasonForNoOrders({ status, paused, awaitsPaymentAccount, stepsLeft }: ShopStanding): Reason | null {
+function reasonForNoOrders(standing: ShopStanding): Reason | null {
+  const { status, paused, awaitsPaymentAccount, hasFreeSlot, stepsLeft } = standing;
   if (status === 'pending' && stepsLeft.length > 0) return 'unfinished';
   if (status !== 'approved') return status;
   if (awaitsPaymentAccount) return 'paymentAccount';
   if (paused) return 'paused';
-  return stepsLeft.includes('slots') ? 'noSlots' : null;
+  if (hasFreeSlot) return null;
+  return stepsLeft.includes('slots') ? 'noSlots' : 'noFreeSlot';
 }
 
 export function ContactOperator({ look = 'link' }: Pick<ButtonProps, 'look'>): ReactNode {
@@ -66,7 +68,13 @@ export function ShopStatusNotice({ besideRemedies }: ShopStatusNoticeProps): Rea
   const canSetUp = role === 'owner' && reason !== 'suspended' && standing.stepsLeft.length > 0;
   function wayOn(): ReactNode {
     if (reason === 'paused') return <Resume />;
-    if (!canSetUp) return reason !== 'noSlots' && <ContactOperator />;
+    // A full shop's board needs the room.
+    if (reason === 'noFreeSlot') return null;
+    if (reason === 'noSlots') {
+      const showSlots = (): void => navigation.navigate('Counter', { screen: 'Slots' });
+      return role === 'owner' && <Button label={say.seeSlots} look="link" onPress={showSlots} />;
+    }
+    if (!canSetUp) return <ContactOperator />;
     const showShopTab = (): void => navigation.navigate('Counter', { screen: 'ShopHome' });
     return !besideRemedies && <Button label={say.setUp} look="link" onPress={showShopTab} />;
   }

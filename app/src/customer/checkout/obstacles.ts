@@ -4,7 +4,7 @@ import type { Stock } from '@butcher/core/contract/occasions';
 import type { OutputOf } from '@butcher/core/contract/operations';
 import type { Offer } from '@butcher/core/contract/order-lines';
 import type { Order } from '@butcher/core/contract/orders';
-import { canOrderFrom, canStillBeOrdered, whyUnavailable } from '@butcher/core/rules/availability';
+import { canStillBeOrdered, isLongAway, whyUnavailable } from '@butcher/core/rules/availability';
 import type { Item } from '@butcher/core/rules/items';
 import { itemIdOf, itemIdsOf } from '@butcher/core/rules/offers';
 import { refusalOfEstimate } from '@butcher/core/rules/pricing';
@@ -96,7 +96,8 @@ export function obstaclesTo(
   const { order, slot, wanted, kept = [], estimateCents } = intent;
   const isBroughtForward = order && slot && slot.at < order.slotStart.at;
   if (!shop.takesOrders && (wanted ?? isBroughtForward)) return [{ kind: 'refusal', code: 'shop_paused' }];
-  if (!order && !slot && !canOrderFrom(shop, today)) return [{ kind: 'away', shop, today }];
+  // A full shop is left to the slots to say: its last place may be held by this customer's own challenge.
+  if (!order && !slot && today !== '' && isLongAway(shop, today)) return [{ kind: 'away', shop, today }];
 
   const code = estimateCents === undefined ? undefined : refusalOfEstimate(estimateCents);
   const withdrawn = (wanted ?? []).filter(

@@ -18,6 +18,8 @@ export const storefrontText = defineText({
     closedUntil: (day: string) => `Fermé, réouverture ${day}`,
     orderForReopening: 'Vous pouvez déjà commander pour la réouverture.',
     orderFrom: (day: string) => `Vous pourrez commander dès ${day}.`,
+    noFreeSlot:
+      'Aucun créneau de retrait n’est libre pour le moment. Réessayez demain ou appelez la boucherie.',
     about: 'Horaires et contact',
     call: (phone: string) => `Appeler le ${phone}`,
     soldBy: (seller: string) => `Vendu par ${seller}`,
@@ -64,6 +66,7 @@ export const storefrontText = defineText({
     closedUntil: (day) => `Closed, reopens ${day}`,
     orderForReopening: 'You can already order for the reopening.',
     orderFrom: (day) => `You will be able to order from ${day}.`,
+    noFreeSlot: 'No pickup slot is free at the moment. Try again tomorrow or call the shop.',
     about: 'Hours and contact',
     call: (phone) => `Call ${phone}`,
     soldBy: (seller) => `Sold by ${seller}`,
