@@ -41,6 +41,9 @@ const keysFrom = async (prefix: string): Promise<string[]> =>
 
 const reread = (): void => refresh(({ queryKey }) => queryKey[0] === ANY_OUTBOX);
 
+export const isRefusal = (error: unknown): error is ApiError =>
+  error instanceof ApiError && !error.temporary && error.code !== 'signed_out';
+
 /** Writes that wait on the device until the server has them. The server must know a repeat for what it is. */
 export function createOutbox<Entry extends { id: string }>(
   name: `outbox${string}`,
@@ -89,7 +92,7 @@ export function createOutbox<Entry extends { id: string }>(
         if ((await AsyncStorage.getItem(prefix + id)) !== null) await send();
         await dequeue(id);
       } catch (error) {
-        if (!(error instanceof ApiError) || error.temporary || error.code === 'signed_out') throw error;
+        if (!isRefusal(error)) throw error;
         await setRefusal(id, { code: error.code, limit: error.details.limit });
       }
     },

@@ -1,4 +1,3 @@
-import { ApiError } from '@butcher/core/contract/errors';
 import { cuttingText } from '@butcher/core/locales/butcher/cutting';
 import { describePortion } from '@butcher/core/locales/butcher/portions';
 import { describeError } from '@butcher/core/locales/errors';
@@ -16,7 +15,8 @@ import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { showToast } from '../../ui/toasts';
-import { dequeue, enqueue, type UnsentTick } from './unsent-ticks';
+import { useRefusalOf } from './refused-ticks';
+import { enqueue, type UnsentTick } from './unsent-ticks';
 
 /** On a good line a tick has left by then, and the rows do not jump under the next tap. */
 const PROMPT_DELIVERY_MS = 1000;
@@ -41,9 +41,9 @@ export function PortionRow({ portion, unsent }: PortionRowProps): ReactNode {
   const language = useLanguage();
   const { size, forWhom, instructions, remarks, warnings } = describePortion(portion, language);
   const isCut = portion.status === 'cut';
+  const refusal = useRefusalOf({ orderId: portion.order.id, lineId: portion.line.id, part: portion.part });
 
   async function toggle(): Promise<void> {
-    if (unsent?.refusal) await dequeue(unsent.id);
     const id = randomUUID();
     // Taking back an unsent tick must leave that of a colleague, whom this device cannot see.
     const tickId = isCut ? unsent?.tick.tickId : id;
@@ -74,13 +74,13 @@ export function PortionRow({ portion, unsent }: PortionRowProps): ReactNode {
             )}
             {remarks.length > 0 && <Text variant="detail">{remarks.join('\n')}</Text>}
             {warnings.length > 0 && <Badge tone="warn" text={warnings.join('\n')} />}
-            {unsent?.refusal === null && <UnsentMark />}
+            {unsent && <UnsentMark />}
           </Stack>
         </Row>
       </Tappable>
-      {unsent?.refusal && (
+      {refusal && !unsent && (
         <Stack style={{ paddingBottom: space.s }}>
-          <Notice tone="bad" text={describeError(new ApiError(unsent.refusal.code), language)} />
+          <Notice tone="bad" text={describeError(refusal, language)} />
         </Stack>
       )}
     </>
