@@ -8,6 +8,8 @@ import { SCREEN_LIST } from './Screen';
 import { Failure, Loaded } from './states';
 import { space } from './theme';
 
+const SCREENS_AHEAD = 2;
+
 interface PagedListProps<Page> {
   reading: UseInfiniteQueryResult<{ pages: Page[] }>;
   /** Keyed elements: cards, and any headings between them. Only those in sight are drawn. */
@@ -15,7 +17,7 @@ interface PagedListProps<Page> {
   empty: ReactElement;
 }
 
-/** A screen's list of cards, which asks for the next page on reaching its end. */
+/** A screen's list of cards, which asks for the next page on nearing its end. */
 export function PagedList<Page>({ reading, rowsOf, empty }: PagedListProps<Page>): ReactNode {
   const say = useText(basicText);
   const { fetchNextPage } = reading;
@@ -29,6 +31,7 @@ export function PagedList<Page>({ reading, rowsOf, empty }: PagedListProps<Page>
   const showMore = (): void => {
     if (canAsk) void fetchNextPage();
   };
+  const offer = reading.isFetchNextPageError ? say.retry : say.showMore;
   return (
     <Loaded reading={reading}>
       {({ pages }) => (
@@ -38,19 +41,20 @@ export function PagedList<Page>({ reading, rowsOf, empty }: PagedListProps<Page>
           data={rowsOf(pages)}
           keyExtractor={(row) => String(row.key)}
           renderItem={({ item }) => item}
+          onEndReachedThreshold={SCREENS_AHEAD}
           onEndReached={() => setPagesAtEnd(pages.length)}
           ListEmptyComponent={empty}
           ListFooterComponent={
             <>
-              {reading.isFetchNextPageError && <Failure error={reading.error} />}
               {reading.hasNextPage && (
                 <Button
-                  label={say.showMore}
+                  label={reading.isFetchingNextPage ? say.loading : offer}
                   look="quiet"
                   busy={reading.isFetchingNextPage}
                   onPress={showMore}
                 />
               )}
+              {reading.isFetchNextPageError && <Failure error={reading.error} />}
             </>
           }
         />
