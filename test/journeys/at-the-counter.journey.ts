@@ -75,7 +75,7 @@ test('order book: a telephone order is prepared without a weight, and handed ove
     await field(page, 'Weight: Bavette').fill('550');
     await page.goto('/account');
     await tap(page, 'Sign out');
-    await expectText(sheet(page), 'Whatever has not been sent yet will be lost');
+    await expectText(sheet(page), /not been sent yet:\s• the latest weights$/);
     await page.unroute('/api/save_weights');
     await page.goto(`/counter/orders/${order.id}`);
   });

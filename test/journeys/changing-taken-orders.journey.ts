@@ -47,7 +47,7 @@ test('order book: a correction to an order that has arrived meanwhile undoes not
   await test.step('signing out asks first while it is unfinished', async () => {
     await page.goto('/account');
     await tap(page, 'Sign out');
-    await expectText(sheet(page), 'Whatever has not been sent yet will be lost');
+    await expectText(sheet(page), 'orders left unfinished');
     await page.goto('/counter/new-order');
   });
 

@@ -9,6 +9,7 @@ import {
   goToCheckout,
   heading,
   openTab,
+  sheet,
   signInByCode,
   tap,
   tapAndConfirm,
@@ -227,7 +228,9 @@ test('bad day: a link offers to switch account, and signing out offline ends the
   await expect(button(page, 'Sign out')).toBeVisible();
   await page.context().setOffline(true);
   await expectText(page, /^Offline$/);
-  await tapAndConfirm(page, 'Sign out');
+  await tap(page, 'Sign out');
+  await expectText(sheet(page), 'You are offline.');
+  await tap(sheet(page), 'Sign out');
   await expect(page).toHaveURL('/shops');
   await expectStored(page).not.toContain(order.id);
   await sessionsOf(customer).toHaveLength(2);

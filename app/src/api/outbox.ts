@@ -8,6 +8,16 @@ import { useIsOnline } from './connection';
 import { reportCrash } from './crashes';
 import { refresh } from './refresh';
 
+const OUTBOXES = {
+  orders: 'outbox-orders',
+  drafts: 'outbox-drafts',
+  weights: 'outbox-weights',
+  ticks: 'outbox-ticks',
+  messages: 'outbox',
+} as const;
+type UnsentKind = keyof typeof OUTBOXES;
+type OutboxName = (typeof OUTBOXES)[UnsentKind];
+
 const ANY_OUTBOX = personalKey('outbox');
 const VERSION = 0;
 const REST_MS = 3000;
@@ -46,7 +56,7 @@ export const isRefusal = (error: unknown): error is ApiError =>
 
 /** Writes that wait on the device until the server has them. The server must know a repeat for what it is. */
 export function createOutbox<Entry extends { id: string }>(
-  name: `outbox${string}`,
+  name: OutboxName,
   schema: v.GenericSchema<unknown, Entry>,
 ): Outbox<Entry> {
   // A key for each entry, so that two browser tabs never write over each other's.
@@ -101,7 +111,7 @@ export function createOutbox<Entry extends { id: string }>(
 
 /** For state that is stored elsewhere: a mark among the outboxes says when it holds what the server lacks. */
 export function countAsUnsent<State>(
-  name: `outbox${string}`,
+  name: OutboxName,
   store: StoredState<State>,
   holdsUnsent: (state: State) => boolean,
 ): void {
@@ -112,9 +122,13 @@ export function countAsUnsent<State>(
   });
 }
 
-/** Whether any outbox holds something, those of screens that were never loaded included. */
-export const hasUnsent = async (): Promise<boolean> =>
-  (await keysFrom(ANY_OUTBOX).catch(() => [])).length > 0;
+/** What the outboxes hold, those of screens that were never loaded included. */
+export async function unsentKinds(): Promise<UnsentKind[]> {
+  const keys = await keysFrom(ANY_OUTBOX).catch(() => []);
+  return (Object.keys(OUTBOXES) as UnsentKind[]).filter((kind) =>
+    keys.some((key) => `${key}:`.startsWith(personalKey(`${OUTBOXES[kind]}:`))),
+  );
+}
 
 /** Tries `deliver` whenever the server can be reached, until it succeeds. */
 function useDelivery<Entry>(entry: Entry, deliver: (entry: Entry) => Promise<void>): void {

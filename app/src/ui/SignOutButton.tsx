@@ -2,31 +2,37 @@ import { accountText } from '@butcher/core/locales/common/account';
 import { useState, type ReactNode } from 'react';
 import { signOut } from '../api/call';
 import { useIsOnline } from '../api/connection';
-import { hasUnsent } from '../api/outbox';
+import { unsentKinds } from '../api/outbox';
 import { useText } from '../device/language';
 import { Button, type ButtonProps } from './Button';
 import { ConfirmSheet } from './confirm';
 
-/** Asks first where something typed may not have left the device. */
+/** Asks first if something has not left the device, which it names, or if there is no network to sign in again. */
 export function SignOutButton({
   onSignedOut,
   ...button
 }: Omit<ButtonProps, 'onPress'> & { onSignedOut?: () => void }): ReactNode {
-  const { signOutUnsent } = useText(accountText);
+  const { signOut: confirm, signOutQuestion: say } = useText(accountText);
   const isOnline = useIsOnline();
-  const [isAsking, setAsking] = useState(false);
+  const [warning, setWarning] = useState<string | null>(null);
   const leave = (): void => void signOut().then(onSignedOut);
 
   async function leaveOrAsk(): Promise<void> {
-    if (isOnline && !(await hasUnsent())) leave();
-    else setAsking(true);
+    const unsent = (await unsentKinds()).map((kind) => `• ${say.unsent[kind]}`);
+    if (unsent.length > 0) setWarning([say.willLose, ...unsent].join('\n'));
+    else if (!isOnline) setWarning(say.offline);
+    else leave();
   }
 
   return (
     <>
       <Button look="outline" {...button} onPress={() => void leaveOrAsk()} />
-      {isAsking && (
-        <ConfirmSheet question={signOutUnsent} onConfirm={leave} onClose={() => setAsking(false)} />
+      {warning !== null && (
+        <ConfirmSheet
+          question={{ title: say.title, text: warning, confirm }}
+          onConfirm={leave}
+          onClose={() => setWarning(null)}
+        />
       )}
     </>
   );

@@ -24,5 +24,5 @@ test('signing out asks about whatever is unsent at the moment of the tap', async
   const signOut = await screen.findByRole('button', { name: 'Sign out' });
   await AsyncStorage.setItem('personal:outbox-weights', 'true');
   await userEvent.press(signOut);
-  expect(await screen.findByText(/has not been sent yet will be lost/)).toBeOnTheScreen();
+  expect(await screen.findByText(/has not been sent yet: • the latest weights$/)).toBeOnTheScreen();
 });

@@ -39,10 +39,17 @@ export const accountText = defineText({
       towns: 'Communes et codes postaux',
     },
     signOut: 'Me déconnecter',
-    signOutUnsent: {
+    signOutQuestion: {
       title: 'Vous déconnecter\u00a0?',
-      text: 'Ce qui n’a pas encore été envoyé sera perdu, et vos commandes ne seront plus sur cet appareil.',
-      confirm: 'Me déconnecter',
+      offline: 'Vous êtes hors ligne. Pour revoir vos commandes, il faudra du réseau et vous reconnecter.',
+      willLose: 'Vous perdrez ce qui n’a pas encore été envoyé\u00a0:',
+      unsent: {
+        orders: 'les commandes en attente d’envoi',
+        drafts: 'les saisies de commande à terminer',
+        weights: 'les derniers poids saisis',
+        ticks: 'les dernières coches de découpe',
+        messages: 'vos derniers messages',
+      },
     },
     deleteAccount: 'Supprimer mon compte',
   },
@@ -77,10 +84,17 @@ export const accountText = defineText({
     credits: 'Credits',
     credited: { drawings: 'Product drawings', positions: 'Positions of towns', towns: 'Towns and postcodes' },
     signOut: 'Sign out',
-    signOutUnsent: {
+    signOutQuestion: {
       title: 'Sign out?',
-      text: 'Whatever has not been sent yet will be lost, and your orders will no longer be on this device.',
-      confirm: 'Sign out',
+      offline: 'You are offline. To see your orders again, you will need a network to sign in.',
+      willLose: 'You will lose what has not been sent yet:',
+      unsent: {
+        orders: 'orders waiting to be sent',
+        drafts: 'orders left unfinished',
+        weights: 'the latest weights',
+        ticks: 'the latest ticks on the cutting list',
+        messages: 'your latest messages',
+      },
     },
     deleteAccount: 'Delete my account',
   },
