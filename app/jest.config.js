@@ -28,4 +28,6 @@ module.exports = {
   testTimeout: 120_000,
   // With a limit, even a lone worker is a process of its own, which Jest ends whatever a test leaves open.
   workerIdleMemoryLimit: '2GB',
+  // A worker that has run every file holds over 1 GB, which can take longer to free than Jest's half second.
+  workerGracefulExitTimeout: 10_000,
 };
