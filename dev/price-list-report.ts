@@ -50,7 +50,7 @@ function plainRow({ listed, name, priceCents, pricingMode, details, terms, ...ro
     family: null,
     section: sectionIn(row.family ?? '') ?? null,
     vatRate: null,
-    visible: listed.unread.some(({ column }) => column === 'visible') ? null : true,
+    visible: true,
     origin: null,
     description: null,
     ...Object.fromEntries(given),

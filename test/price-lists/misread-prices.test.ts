@@ -21,7 +21,7 @@ lists('a price for a pack is not for a kilo', {
     Assortiment;kg;5;89 → ?`,
   'in words': `
     Nom;Conditionnement;Prix;Unité
-    Haché;sac de 2 kg;27;kg → ?
+    Haché;le sac de 2 kg;27;kg → ?
     Knacks;x6;4,80;kg → ?
     Gîte;sous vide;16,50;kg → 1650/kg
     Confit;boîte 4/4;12;pièce → 1200/pc`,
@@ -137,6 +137,10 @@ lists('a rate of VAT is found', {
     Libellé;% T.V.A. applicable;Montant TVA;TVA achat;Prix TVA incluse;Unité
     Chinon;20;2,00;5,5;12;U → 1200/pc 20%
     Gratin;10;0,91;5,5;10;U → 1000/pc 10%`,
+  'beside amounts that look like rates': `
+    Nom;Prix;Unité;Montant TVA;Tx taxe
+    Champagne;33;U;5,50;20% → 3300/pc 20%
+    Hampe;23,21;kg;1,21;5,5% → 2321/kg 5.5%`,
   'for taking away': `
     Nom;Prix;Unité;TVA sur place;TVA à emporter
     Quiche;4;U;10;5,5 → 400/pc 5.5%`,

@@ -93,7 +93,7 @@ lists('a row that is off sale stays so', {
     Produit;État;Prix/kg
     Hampe;En vente;24,90 → 2490/kg
     Oie;Archivé;19,90 → 1990/kg hidden
-    Dinde;Noël;17,50 → 1750/kg hidden?`,
+    Dinde;Noël;17,50 → 1750/kg hidden`,
   'by a title that says the opposite': `
     Libellé;PV TTC;UV;Masqué
     Hampe;24,90;KG;non → 2490/kg
@@ -147,7 +147,7 @@ lists('a second price is asked about', {
     Nom;Prix;Unité;Remarque
     Hampe;24,90;kg;passe à 26,90 € lundi → ?
     Onglet;29,90;kg;désormais 31,90 → ?
-    Gîte;16,50;kg;compter 200 g par personne → 1650/kg`,
+    Gîte;16,50;kg;compter 200 g par personne pour un pot-au-feu → 1650/kg`,
   'as a discount': `
     Nom;Prix TTC;Remise (%);Unité
     Hampe;24,90;10;kg → ?

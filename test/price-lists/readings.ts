@@ -12,7 +12,7 @@ export const inShort = ({ priceCents, pricingMode, pieceGrams, vatRate, family, 
     priceCents && pieceGrams && `${pieceGrams}g`,
     vatRate && `${vatRate / 100}%`,
     family,
-    !visible && (visible === null ? 'hidden?' : 'hidden'),
+    !visible && 'hidden',
   ]
     .filter(Boolean)
     .join(' ');

@@ -3,6 +3,7 @@ import type { ColumnRole, Columns, PriceTable } from '@butcher/core/contract/pri
 import { nameKey } from '@butcher/core/rules/item-names';
 import { amountIn, isMoney, vatRateIn } from '@butcher/core/rules/price-lists/amounts';
 import { cellAt } from '@butcher/core/rules/price-lists/cells';
+import { isOnSale } from '@butcher/core/rules/price-lists/details';
 import { isNumber } from '@butcher/core/rules/price-lists/marks';
 import {
   isBesideThePrice,
@@ -55,10 +56,13 @@ export function columnsOf({ titles, lines }: Pick<Table, 'titles' | 'lines'>): C
   }));
 }
 
-export function holdsMostly({ cells }: Column, read: (cell: string) => unknown): boolean {
+function shareOf({ cells }: Column, read: (cell: string) => unknown): number {
   const sample = cells.slice(0, SAMPLE);
-  return sample.length > 0 && sample.filter((cell) => read(cell)).length >= sample.length / 2;
+  return sample.filter((cell) => read(cell)).length / Math.max(sample.length, 1);
 }
+
+export const holdsMostly = (column: Column, read: (cell: string) => unknown): boolean =>
+  shareOf(column, read) >= 0.5;
 
 /** "CR-4", "ART 012" and "saucisson-sec". */
 const isCode = (cell: string): boolean => /^\S*[\d_]\S*$|^[A-Z]{1,4}\.? \d+$|^[a-z]+(?:-[a-z]+)+$/.test(cell);
@@ -81,16 +85,17 @@ const isUnitOfPrice: Test = ({ title, cells }, all) =>
   cells.some((cell) => modeOf(cell) === 'unit') ||
   !all.some((other) => namesWeight(other.title) && other.cells.length > 0);
 
-/** What must be true of a column besides its title, for the roles whose titles can mislead. */
-const FITS: Partial<Record<TitledRole, Test>> = {
-  name: (column) => !holdsMostly(column, isCode),
-  unit: isUnitOfPrice,
-  family: (column) => holdsMostly(column, (cell) => /\D/.test(cell)),
-  section: (column) => holdsMostly(column, sectionIn),
+/** How well a column's cells fit a role whose titles can mislead, from 0 to 1. */
+const FITS: Partial<Record<TitledRole, (column: Column, all: Column[]) => number>> = {
+  name: (column) => 1 - shareOf(column, isCode),
+  unit: (column, all) => Number(isUnitOfPrice(column, all)),
+  family: (column) => shareOf(column, (cell) => /\D/.test(cell)),
+  section: (column) => shareOf(column, sectionIn),
   vatRate: (column) =>
-    !saysBuying(column.title) && holdsMostly(column, (cell) => vatRateIn(cell) ?? !isMoney(cell)),
-  visible: (column) => holdsMostly(column, (cell) => !isNumber(cell)),
-  quantity: (column) => !isBesideThePrice(column) && holdsMostly(column, (cell) => /\d/.test(cell)),
+    shareOf(column, (cell) => !saysBuying(column.title) && (vatRateIn(cell) ?? !isMoney(cell))),
+  visible: (column) =>
+    shareOf(column, (cell) => !isNumber(cell) && isOnSale(cell, column.title) !== undefined),
+  quantity: (column) => (isBesideThePrice(column) ? 0 : shareOf(column, (cell) => /\d/.test(cell))),
 };
 
 /** The roles that need no title. */
@@ -145,10 +150,12 @@ export function guessColumns(table: Table): Columns {
 
   const unpriced = all.filter((column) => !isTitledAsPrice(column));
   for (const role of Object.keys(TITLES) as TitledRole[]) {
-    const titled = TITLES[role].flatMap((pattern) =>
-      unpriced.filter(({ title }) => pattern.test(wordsOf(title))),
+    const fit = (column: Column): number => (isExport ? 1 : (FITS[role]?.(column, all) ?? 1));
+    const fitting = TITLES[role].flatMap((pattern) =>
+      unpriced
+        .filter((column) => pattern.test(wordsOf(column.title)) && fit(column) >= 0.5)
+        .sort((a, b) => fit(b) - fit(a)),
     );
-    const fitting = titled.filter((column) => isExport || (FITS[role]?.(column, all) ?? true));
     const mostVaried =
       role === 'name' ? all.filter(mayHoldNames).sort((a, b) => variety(b) - variety(a)) : [];
     give(role, [...fitting, ...mostVaried].find(isFree));

@@ -32,7 +32,7 @@ export function yesOrNo(cell: string): boolean | undefined {
   return isYes(cell) || /^[✓✔✅]/.test(cell) ? true : undefined;
 }
 
-function isOnSale(cell: string, title: string): boolean | undefined {
+export function isOnSale(cell: string, title: string): boolean | undefined {
   if (saysOnSale(cell) || saysOffSale(cell)) return saysOnSale(cell);
   return namesHiding(title) ? yesOrNo(cell) === false : yesOrNo(cell);
 }

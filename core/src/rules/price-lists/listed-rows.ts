@@ -68,7 +68,9 @@ function readRow(text: RowText): ListedRow {
   const marks = unexplained
     .filter(({ title }) => !(answer.isPriceChosen && namesPrice(title)))
     .map((mark) => ({ ...mark, isOffSale: answer.marks?.find(({ key }) => key === mark.key)?.isOffSale }));
-  if (marks.some(({ isOffSale }) => isOffSale)) details.visible = false;
+  // A status that is not understood must not put a product on sale.
+  if (marks.some(({ isOffSale }) => isOffSale) || unread.some(({ column }) => column === 'visible'))
+    details.visible = false;
 
   const unitKey = terms ? [terms.mode ?? '', terms.doubt?.replace(/\d+[.,]\d\d\b/g, '') ?? ''] : [];
   const isSurelyBeforeVat = prices.every(({ beforeVat = '-' }) => table.titles.includes(beforeVat));

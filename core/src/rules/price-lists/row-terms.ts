@@ -52,7 +52,7 @@ function clueInColumns({ at, titles, sheet }: RowText): Clue | undefined {
 
 /** A sentence is heard only for the units that it names, where a few words may also hint at one. */
 const clueInAside = (text: string): Clue | undefined =>
-  clueInRemark(text) ?? (text.split(' ').length > 4 ? undefined : clueIn(text));
+  clueInRemark(text) ?? (text.split(' ').length > 6 ? undefined : clueIn(text));
 
 const clueInHeading = (text: string): Clue | undefined =>
   familyIn(text) ? clueIn(text) : clueInRemark(text);

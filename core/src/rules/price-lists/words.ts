@@ -55,7 +55,7 @@ export const OFF_SALE =
   '(?:in|des)acti(?:f|ve)|hors (?:vente|ligne|saison)|masque|cache|archived?|supprime|retire|arrete|suspendu|bloque|obsolete|(?:en )?sommeil|brouillon|indispo(?:nible)?|draft|hidden|private|disabled';
 
 export const saysOnSale = saying(new RegExp(`^(?:${ON_SALE}|dispo(?:nible)?|available)e?$`));
-export const saysOffSale = saying(new RegExp(`^(?:${OFF_SALE})e?$`));
+export const saysOffSale = saying(new RegExp(String.raw`^(?:${OFF_SALE})e?\b`));
 
 const SECTION_WORDS: [Section, RegExp][] = [
   ['grill', /\b(?:barbecue|bbq|grill|brochette|plancha)/],
