@@ -176,14 +176,23 @@ test('the butcher says which headings are families, and which products are alcoh
   await tap(page, 'Valider les familles');
   await expect(button(page, 'Importer 4 produits')).toBeDisabled();
 
-  await choose(page, 'Oui, l’indiquer');
-  await tap(sheet(page), /^Épicerie/);
-  await sheet(page).getByRole('switch', { name: 'Morgon' }).click();
-  await inspect(page, 'import-alcohol');
-  await tap(sheet(page), 'Valider');
-  await choose(row(page, 'Morgon'), 'À la pièce');
-  await expect(button(page, 'Importer 4 produits')).toBeEnabled();
+  async function markMorgon() {
+    await choose(page, 'Oui, l’indiquer');
+    await tap(sheet(page), /^Épicerie/);
+    await sheet(page).getByRole('switch', { name: 'Morgon' }).click();
+    await inspect(page, 'import-alcohol');
+    await tap(sheet(page), 'Valider');
+    await choose(row(page, 'Morgon'), 'À la pièce');
+    await expect(button(page, 'Importer 4 produits')).toBeEnabled();
+  }
+  await markMorgon();
 
+  await test.step('a mark that is lost with a row’s other answers is asked again', async () => {
+    await tap(page, /^Corriger\s: Morgon/);
+    await tap(sheet(page), 'Revenir à ce que dit le fichier');
+    await expect(button(page, 'Importer 4 produits')).toBeDisabled();
+    await markMorgon();
+  });
   await test.step('a product that another file adds is asked about too', async () => {
     await giveFile(page, 'Changer de fichier', 'tarif.csv', `${file}\nLentilles;6`);
     await expect(button(page, 'Importer 5 produits')).toBeDisabled();

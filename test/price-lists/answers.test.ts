@@ -1,7 +1,12 @@
 import { keyOf, NO_ANSWERS, withLayoutAnswer, withRowAnswers } from '@butcher/core/rules/price-lists/answers';
 import { detailsAfter } from '@butcher/core/rules/price-lists/imported-products';
 import { correctionOf, outcomeOf, productsOf } from '@butcher/core/rules/price-lists/outcomes';
-import { mayBeAlcohol, moveKey, rowsWithAssumedVat } from '@butcher/core/rules/price-lists/preview';
+import {
+  mayBeAlcohol,
+  modeAnswers,
+  moveKey,
+  rowsWithAssumedVat,
+} from '@butcher/core/rules/price-lists/preview';
 import { priceColumns } from '@butcher/server/catalog/prices';
 import { expect, test } from 'vitest';
 import { previewFile, tablesOf, workbook } from '../support/price-lists.ts';
@@ -195,6 +200,7 @@ test.each([
   ['Date de fin de vente', (index) => `${index + 1}/12/2026`],
   ['Date de fin', () => '2026-12-31'],
   ['Code état', () => 'S'],
+  ['Dispo le dimanche', () => 'oui'],
 ])('the column "%s" is asked about, and can take its rows off sale', async (title, cellOf) => {
   const marked = Array.from({ length: 25 }, (_, index) => `Morceau ${index};20;kg;${cellOf(index)}`);
   const file = [`Nom;Prix;Unité;${title}`, 'Hampe;24,90;kg;', ...marked].join('\n');
@@ -226,14 +232,8 @@ test('VAT is assumed only for a new product that has no rate, and is 20% for alc
   expect(preview.rows.map((row) => outcomeOf(row).details.vatRate)).toEqual([550, 1000, 550, 2000]);
 });
 
-test('whatever its name, a new product may be alcohol unless its rate or its own cell says otherwise', async () => {
-  const lines = [
-    'Onglet;30;kg;;;Bœuf',
-    'Gratin;9;U;10',
-    'Pineau;14;U;;oui',
-    'Le Petit Canon;8;U',
-    'Irancy;15;U;20',
-  ];
+test('whatever its name and its rate, a new product may be alcohol unless its own cell says', async () => {
+  const lines = ['Onglet;30;kg;;;Bœuf', 'Pineau;14;U;;oui', 'Le Petit Canon;8;U', 'Irancy;15;U;5,5'];
   const file = ['Nom;Prix;Unité;TVA;Alcool;Famille', ...lines].join('\n');
   const { rows } = await previewFile(file, NO_ANSWERS, { products: [sold('Onglet', 3000, 'Bœuf')] });
   expect(rows.filter(mayBeAlcohol)).toMatchObject([{ name: 'Le Petit Canon' }, { name: 'Irancy' }]);
@@ -247,7 +247,9 @@ test('alcohol is not sold by the kilo without a question, and its VAT is added a
       await tablesOf(file),
       { vat: 550 },
     );
-  expect((await previewFile(file, await marked())).questions).toEqual(['pricing_mode']);
+  const preview = await previewFile(file, await marked());
+  expect([preview.questions, modeAnswers(preview, () => 'weight')]).toEqual([['pricing_mode'], []]);
+  expect((await previewFile('Nom;Prix au kg;Alcool\nMorgon;12;oui')).questions).toEqual(['pricing_mode']);
   expect(productsOf(await previewFile(file, await marked({ pricingMode: 'unit' })))).toMatchObject([
     { pricingMode: 'unit', priceCents: 1200, vatRate: 2000, alcohol: true },
   ]);
@@ -271,4 +273,13 @@ test('a price for 100 g that becomes a kilo’s takes "les 100 g" out of the nam
   ]);
   for (const existing of [sold('Foie gras', 13_900, 'Fêtes'), sold('Foie gras (les 100 g)', 1390, 'Fêtes')])
     expect((await previewFile(file, answers, { products: [existing] })).rows).toMatchObject([{ existing }]);
+});
+
+test('eggs by the dozen and by the piece are still two products next month', async () => {
+  const file = list('Œufs;4,20;la douzaine;Ferme', 'Œufs;0,40;pièce;Ferme');
+  const products = [sold('Œufs (la douzaine)', 420, 'Ferme'), sold('Œufs', 40, 'Ferme')];
+  const { rows } = await previewFile(file, await answering(file, () => ({ pricingMode: 'unit' })), {
+    products,
+  });
+  expect(rows.map(({ existing }) => existing)).toEqual(products);
 });

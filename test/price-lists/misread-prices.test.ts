@@ -154,7 +154,8 @@ lists('a rate of VAT is found', {
     Nom;Prix;Unité;Note
     Hampe;24,90;kg;TVA 20 % si livré → 2490/kg
     Restaurateurs : tarif HT sur demande
-    Gîte;16,50;kg → 1650/kg
+    BŒUF
+    Gîte;16,50;kg → 1650/kg BŒUF
     Consigne des plats : 10 HT
     TVA 20 % sur les alcools`,
     '--vat',

@@ -22,7 +22,7 @@ lists('a heading ends the one before', {
     Cochonnailles
     Museau;15,90 → ? Cochonnailles
     *** Marée, vendu au kilo ***
-    Arrivage le mardi.
+    Arrivage du mardi
     Bulots;16 → 1600/kg Marée`,
   'whatever it calls a piece': `
     Nom;Prix
@@ -36,14 +36,15 @@ lists('a heading ends the one before', {
     Entrecôte;34,90 € → 3490/kg Le bœuf
     Notre agneau de lait des Pyrénées élevé sous la mère
     Gigot;29,90 € → 2990/kg Notre agneau de lait des Pyrénées élevé sous la mère`,
-  'and a sentence or a page number ends its unit, but not its family': `
+  'whatever it says': `
     Nom;Prix
     Broche (la pièce)
     Coquelet;7,50 → 750/pc Broche
-    Nos volailles sont élevées en plein air.
-    Poulet jaune;12,90 → ? Broche
-    Page 2
-    Pintade;14;pièce → 1400/pc Broche`,
+    NOS PETITS PRIX !
+    Poulet jaune;12,90 → ? NOS PETITS PRIX
+    * selon arrivage
+    FÊTES 2026
+    Pintade;14;pièce → 1400/pc FÊTES 2026`,
   'with no header': `
     AUTRUCHE €/kg
     Pavé;41,00 → 4100/kg AUTRUCHE
@@ -168,18 +169,11 @@ lists('one name in two families is two products', {
     Bête;Nom;Prix/kg
     Veau;Foie;32 → 3200/kg Veau
     Génisse;Foie;14 → 1400/kg Génisse`,
-  'under headings on two levels': `
-    Nom;Prix/kg
-    PORC
-    À griller
-    Côte;11,90 → 1190/kg PORC
-    À rôtir
-    Épaule;9,90 → 990/kg PORC
-    AGNEAU
-    À griller
-    Côte;26,90 → 2690/kg AGNEAU
-    À rôtir
-    Épaule;21,90 → 2190/kg AGNEAU`,
+  'in a column that names each once': `
+    Rayon;Nom;Prix/kg
+    Veau;Quasi;33 → 3300/kg Veau
+    ;Épaule;22 → 2200/kg Veau
+    Porc;Épaule;9,90 → 990/kg Porc`,
   'behind a category that every row is in': `
     Nom;Catégories;Prix/kg
     Jarret;Accueil,Veau;19,90 → 1990/kg Veau
@@ -207,11 +201,14 @@ test('a heading that is too long for a family still ends the one before, and is 
 });
 
 test('a workbook is read whole, and its sheets are families', async () => {
-  const sheet = (price) => [['Nom', 'Prix/kg'], ['À rôtir'], ['Épaule', price]];
+  const sheet = (price) => [
+    ['Nom', 'Prix/kg'],
+    ['Épaule', price],
+  ];
   const file = await workbook({ Veau: sheet(22.9), Notes: [['Appeler Paul']], Porc: sheet(9.9) });
   const { rows, questions } = await report(file);
   expect([rows.map(inShort), questions]).toEqual([['2290/kg Veau', '990/kg Porc'], []]);
-  expect((await report(file, ['--sheet', 'Porc'])).rows.map(inShort)).toEqual(['990/kg À rôtir']);
+  expect((await report(file, ['--sheet', 'Porc'])).rows.map(inShort)).toEqual(['990/kg Porc']);
 });
 
 test.each([

@@ -16,7 +16,7 @@ export const readFamilyOrder = async (tx: Transaction, shopId: string): Promise<
   firstOrRefuse(await tx.run(selectFamilyOrder({ shopId }))).familyOrder;
 
 /** In the shop's order, hidden products' included. */
-export async function readFamilies(tx: Transaction, shopId: string): Promise<string[]> {
+async function readFamilies(tx: Transaction, shopId: string): Promise<string[]> {
   const [products, order] = await Promise.all([
     tx.run(query.selectFrom('products').select('family').distinct().where('shopId', '=', shopId)),
     readFamilyOrder(tx, shopId),

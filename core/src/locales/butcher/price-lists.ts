@@ -179,7 +179,7 @@ export const priceListText = defineText({
     corrected: 'Corrigé',
     correct: (name: string) => `Corriger : ${name}`,
     headings: {
-      hint: 'Touchez ce qui n’en est pas une, comme un produit sans prix.',
+      hint: 'Touchez ce qui n’en est pas une : sous-titre, remarque ou produit sans prix.',
       denied: (heading: string) => `${heading} : pas une famille`,
       all: 'Oui, ce sont mes familles',
       done: 'Valider les familles',
@@ -358,7 +358,7 @@ export const priceListText = defineText({
     corrected: 'Corrected',
     correct: (name) => `Correct: ${name}`,
     headings: {
-      hint: 'Tap any that is not one, such as a product with no price.',
+      hint: 'Tap any that is not one: a sub-title, a remark or a product with no price.',
       denied: (heading) => `${heading}: not a family`,
       all: 'Yes, these are my families',
       done: 'Confirm the families',

@@ -57,9 +57,10 @@ const problemOf = (name: string, listed: ListedRow, answer: RowAnswer): CellProb
 /** "(les 100 g)" would mislead beside a kilo's price, and a dozen's must say so. A name that the catalog has stays. */
 function nameOf({ name, terms }: ListedRow, { pricingMode }: RowAnswer, known: ReadonlySet<string>): string {
   const quantity = terms?.otherQuantity;
-  if (!quantity || !pricingMode || known.has(nameKey(name))) return name;
-  if (pricingMode === 'weight') return withoutTerms(name);
-  return name.includes(quantity) ? name : `${name} (${quantity})`;
+  if (!quantity || !pricingMode) return name;
+  const ofPiece = name.includes(quantity) ? name : `${name} (${quantity})`;
+  const clear = pricingMode === 'weight' ? withoutTerms(name) : ofPiece;
+  return known.has(nameKey(name)) && !known.has(nameKey(clear)) ? name : clear;
 }
 
 export function answered(
@@ -72,8 +73,9 @@ export function answered(
   const corrected = Object.entries<unknown>(answer.details ?? {}).filter(([, value]) => value !== undefined);
   const details: Details = { ...listed.details, ...Object.fromEntries(corrected) };
   const name = answer.name ?? nameOf(listed, answer, knownNames);
-  const { terms } = listed;
-  const isAlcoholByWeight = answer.details?.alcohol && terms?.mode === 'weight';
+  const isBottle = details.alcohol && !listed.id && listed.terms?.mode !== 'unit';
+  const terms =
+    listed.terms && isBottle ? { ...listed.terms, mode: undefined, leaning: 'unit' as const } : listed.terms;
   return {
     listed,
     answer,
@@ -81,7 +83,7 @@ export function answered(
     name,
     family: details.family ?? null,
     terms,
-    pricingMode: answer.pricingMode ?? (isAlcoholByWeight ? null : terms?.mode) ?? null,
+    pricingMode: answer.pricingMode ?? terms?.mode ?? null,
     details,
     unread: listed.unread,
     problem: problemOf(name, listed, answer),

@@ -13,13 +13,14 @@ import { keyOf, layoutKey, sheetKey } from './answers.ts';
 import { cellAt, type CellProblem } from './cells.ts';
 import { readDetails, type Details } from './details.ts';
 import type { Mark } from './marks.ts';
-import { familyIn, outlineOf, settleFamilies } from './outline.ts';
+import { outlineOf } from './outline.ts';
 import { pricesOf } from './row-prices.ts';
 import { termsOf, type Terms } from './row-terms.ts';
 import { rowTextsOf, type OutlinedSheet, type RowText } from './row-text.ts';
 import { vatOf } from './row-vat.ts';
 import { namesPrice } from './titles.ts';
-import { namesWholeList } from './words.ts';
+import { familyIn } from './units.ts';
+import { isDatedOrNumbered, mentionsPrice, namesWholeList } from './words.ts';
 
 export interface ListedRow extends FileLine {
   sheet: string;
@@ -99,29 +100,29 @@ function distinguishKeys(rows: ListedRow[]): void {
       for (const row of group) row.key = keyOf(row.priceKey, row.key);
 }
 
+/** "Veau", but not "Feuil2", "Janvier", or an only sheet's "Export". */
+function familyOfSheet(sheet: string, isOneOfMany: boolean): string {
+  const name = familyIn(sheet);
+  return isDatedOrNumbered(name) || mentionsPrice(name) || (!isOneOfMany && namesWholeList(name)) ? '' : name;
+}
+
 export function readSheets(
   tables: readonly PriceTable[],
   answers: Pick<Answers, 'sheets' | 'layouts'>,
 ): ListedSheet[] {
   const isPriced = ({ cells }: FileLine): boolean => cells.length > 1 && cells.some(amountIn);
   const priced = tables.filter(({ lines }) => lines.some(isPriced));
-  const outlined = tables.map((table) => {
+  const sheets = tables.map((table): ListedSheet => {
     const answer = answers.layouts.find(({ key }) => key === layoutKey(table)) ?? { key: layoutKey(table) };
     const columns = answer.columns ?? table.guessedColumns;
     const chosen = answers.sheets.find(({ key }) => key === sheetKey(table));
     const isLeftOut = tables.length > 1 && (chosen?.isLeftOut ?? !priced.includes(table));
     const read = isLeftOut || missingColumn(columns) ? { ...table, preamble: [], lines: [] } : table;
-    const outline = outlineOf(read, columns, answer);
-    const namesFamily = columns.family === undefined && (priced.length > 1 || !namesWholeList(table.sheet));
-    const parent = namesFamily ? familyIn(table.sheet) : '';
-    for (const line of outline.products) line.parent ||= parent;
-    return { table, answer, columns, isLeftOut, ...outline };
+    const sheet = { table, answer, columns, isLeftOut, ...outlineOf(read, columns, answer) };
+    const family = columns.family === undefined ? familyOfSheet(table.sheet, priced.length > 1) : '';
+    for (const line of sheet.products) line.family ||= family;
+    return { ...sheet, rows: rowTextsOf(sheet).map(readRow) };
   });
-  settleFamilies(outlined.flatMap(({ products }) => products));
-  const sheets = outlined.map((sheet) => ({
-    ...sheet,
-    rows: rowTextsOf(sheet).map(readRow),
-  }));
   distinguishKeys(sheets.flatMap(({ rows }) => rows));
   return sheets;
 }

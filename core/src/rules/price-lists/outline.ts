@@ -7,21 +7,20 @@ import {
   type LayoutAnswer,
   type PriceTable,
 } from '../../contract/price-lists.ts';
-import { groupsOf } from '../groups.ts';
-import { nameKey } from '../item-names.ts';
 import { amountIn, isMoney, pricesIn } from './amounts.ts';
 import { keyOf } from './answers.ts';
 import { cellAt } from './cells.ts';
 import { namesRole } from './titles.ts';
-import { modeOf, unitIn, withoutTerms, withoutUnits } from './units.ts';
-import { isDatedOrNumbered, isTotal, mentionsPrice } from './words.ts';
+import { familyIn, modeOf, unitIn, withoutUnits } from './units.ts';
+import { isTotal, mentionsPrice } from './words.ts';
 
 /** What stands above a line. */
 interface Place {
-  headings: string[];
   family: string;
-  /** The heading over its family, where they stand on two levels. */
-  parent: string;
+  /** The line that names it. */
+  heading: string;
+  /** The other lines that have stood alone since, the nearest first. */
+  remarks: string[];
   /** Those of the nearest header. */
   titles: string[];
 }
@@ -45,23 +44,17 @@ export interface Outline {
   headings: Heading[];
 }
 
-interface SortedLine {
+interface SortedLine extends Heading {
   line: FileLine;
   kind: 'product' | 'alone' | 'header' | 'noise';
   /** What it says as a heading. A header may be one too: "Rôtisserie; Prix à la pièce". */
-  label: string;
+  text: string;
 }
 
-export const textOf = ({ cells }: FileLine): string =>
+const MOST_REMARKS = 50;
+
+const textOf = ({ cells }: FileLine): string =>
   [...new Set(cells.filter((cell) => /\p{L}/u.test(cell)))].join(' ');
-
-/** Nothing for a sentence, a footnote, a word on prices, "Janvier" or "Page 2". */
-export function familyIn(text: string): string {
-  const rest = withoutTerms(text);
-  return /^\*[^*]+$|^\(.*\)$|[^.][.!]$/.test(text) || mentionsPrice(rest) || isDatedOrNumbered(rest)
-    ? ''
-    : rest;
-}
 
 const saysSomething = (cell: string): boolean => /[\p{L}1-9]/u.test(cell);
 
@@ -77,16 +70,26 @@ function kindOf({ cells }: FileLine, titles: string[], columns: Columns): Sorted
   if (!first || isTotal(first)) return 'noise';
   if (prices.some(amountIn) || [first, ...rest].some(isMoney)) return 'product';
   if (rest.length === 0) return 'alone';
-  if (modeOf(at('unit')) && !namesRole(at('unit'), 'unit')) return 'product';
-  if (prices.length > 0) return prices.every(isPriceTitle) ? 'header' : 'product';
+  const unit = at('unit');
+  if (prices.length > 0)
+    return prices.every(isPriceTitle) && (!modeOf(unit) || namesRole(unit, 'unit')) ? 'header' : 'product';
   const mayHead = at('name') ? !at('family') : /\p{Lu}/u.test(first);
-  return mayHead ? 'alone' : 'product';
+  return mayHead && !modeOf(unit) ? 'alone' : 'product';
 }
 
-function sorted(line: FileLine, titles: string[], columns: Columns): SortedLine {
-  const [kind, name] = [kindOf(line, titles, columns), cellAt(line.cells, columns.name)];
-  if (kind !== 'header') return { line, kind, label: name || (line.cells.find(Boolean) ?? '') };
-  return { line, kind, label: namesRole(name, 'name') || namesRole(name, 'description') ? '' : name };
+function sorted(line: FileLine, titles: string[], columns: Columns, answer: LayoutAnswer): SortedLine {
+  const [kind, name, key] = [
+    kindOf(line, titles, columns),
+    cellAt(line.cells, columns.name),
+    keyOf(textOf(line)),
+  ];
+  const ofHeader = namesRole(name, 'name') || namesRole(name, 'description') ? '' : name;
+  const [text, label] =
+    kind === 'header' ? [ofHeader, ofHeader] : [textOf(line), name || line.cells.find(Boolean)];
+  const [isConfirmed = false, isDenied = false] = [answer.headings, answer.notHeadings].map((keys) =>
+    keys?.includes(key),
+  );
+  return { line, kind, text, key, family: familyIn(label ?? ''), isConfirmed, isDenied };
 }
 
 const isHeading = ({ kind }: SortedLine): boolean => kind === 'alone' || kind === 'header';
@@ -100,72 +103,63 @@ function firstHeadings({ preamble, titles }: PriceTable, all: SortedLine[]): Fil
   return depth > 0 ? [...preamble, ...header].slice(-depth) : [];
 }
 
-/** The nearest heading that names a family gives it. The unit of the one before ends, even if that was a header. */
-function placeUnder(above: SortedLine[], before: Place): Place {
-  const named = above.flatMap(({ label }) => familyIn(label) || []);
-  const wasHeader = before.family !== '' && before.titles.map(familyIn).includes(before.family);
-  const titles = wasHeader ? before.titles.map(withoutUnits) : before.titles;
-  return {
-    headings: above.map(({ line, kind, label }) => (kind === 'header' ? label : textOf(line))),
-    family: named.at(-1) ?? before.family,
-    parent: named.at(-2) ?? before.parent,
-    titles: above.find(({ kind }) => kind === 'header')?.line.cells ?? titles,
-  };
+const readsAsRemark = ({ text, family }: SortedLine): boolean =>
+  /^\*[^*]+$|^\(|\.$/.test(text) || mentionsPrice(family);
+
+/** Of lines that stand together, the first names the family, unless only a later one reads as a name. */
+function headingAmong(lines: SortedLine[]): SortedLine | undefined {
+  const possible = lines.filter(({ family, isDenied }) => family && !isDenied);
+  return possible.find((line) => !readsAsRemark(line)) ?? possible[0];
 }
 
-function placed(lines: SortedLine[], titles: string[]): ProductLine[] {
+/** A heading ends all that the one before said, even as a header. A unit alone ends only the unit. */
+function placeUnder(above: SortedLine[], heading: SortedLine | undefined, before: Place): Place {
+  const remarks = above.flatMap((line) => (line === heading ? [] : line.text || [])).reverse();
+  const endsHeader = heading && before.heading && before.titles.includes(before.heading);
+  const header = above.find(({ kind }) => kind === 'header');
+  const titles = header?.line.cells ?? (endsHeader ? before.titles.map(withoutUnits) : before.titles);
+  if (heading) return { family: heading.family, heading: heading.text, remarks, titles };
+  const kept = (text: string): string => (remarks.some(modeOf) ? withoutUnits(text) : text);
+  const all = [...remarks, ...before.remarks.map(kept)].slice(0, MOST_REMARKS);
+  return { family: before.family, heading: kept(before.heading), remarks: all, titles };
+}
+
+function placed(lines: SortedLine[], titles: string[]): Pick<Outline, 'products' | 'headings'> {
   const products: ProductLine[] = [];
-  const above: SortedLine[] = [];
-  let place: Place = { headings: [], family: '', parent: '', titles };
+  const headings: SortedLine[] = [];
+  let above: SortedLine[] = [];
+  let place: Place = { family: '', heading: '', remarks: [], titles };
   for (const each of lines) {
     if (isHeading(each)) above.push(each);
     if (each.kind !== 'product') continue;
     // Rows count from the top again where a list stood beside the one before.
     if (each.line.row <= (products.at(-1)?.row ?? 0))
-      place = { ...place, headings: [], family: '', parent: '' };
-    if (above.length > 0) place = placeUnder(above.splice(0), place);
-    products.push({ ...place, ...each.line });
+      place = { ...place, family: '', heading: '', remarks: [] };
+    const [heading, denied] = [headingAmong(above), above.filter(({ isDenied }) => isDenied)];
+    place = placeUnder(above, heading, place);
+    headings.push(...above.filter((line) => line === heading || line.isDenied));
+    for (const { line } of [...denied, each]) products.push({ ...place, ...line });
+    above = [];
   }
-  return products;
-}
-
-function headingOf({ line, label }: SortedLine, { headings = [], notHeadings = [] }: LayoutAnswer): Heading {
-  const key = keyOf(textOf(line));
-  return {
-    key,
-    family: familyIn(label),
-    isConfirmed: headings.includes(key),
-    isDenied: notHeadings.includes(key),
-  };
+  return { products, headings };
 }
 
 export function outlineOf(table: PriceTable, columns: Columns, answer: LayoutAnswer): Outline {
-  const body = table.lines.map((line) => sorted(line, table.titles, columns));
-  const top = firstHeadings(table, body);
-  const title = table.preamble.filter((line) => !top.includes(line));
-  const lines = [...top.map((line) => sorted(line, table.titles, columns)), ...body];
-  const kinds = lines.map(({ kind }) => kind);
-  const footer = lines.filter(
-    ({ line }, at) => line.row > (lines[kinds.indexOf('product', at)]?.line.row ?? 0),
+  const sort = (line: FileLine): SortedLine => sorted(line, table.titles, columns, answer);
+  const body = table.lines.map(sort);
+  const kinds = body.map(({ kind }) => kind);
+  const footer = body.filter(
+    ({ line }, at) => line.row > (table.lines[kinds.indexOf('product', at)]?.row ?? 0),
   );
   // A plain name that heads nothing is a product that lacks its price.
   for (const last of footer)
-    last.kind = last.kind === 'alone' && familyIn(last.label) === last.label ? 'product' : 'noise';
+    last.kind =
+      last.kind === 'alone' && last.family === last.text && !/[\d:]/.test(last.text) ? 'product' : 'noise';
 
-  const headings = lines.filter((each) => isHeading(each) && familyIn(each.label));
-  const denied = headings.filter((each) => headingOf(each, answer).isDenied);
-  for (const heading of denied) heading.kind = 'product';
-  return {
-    products: placed(lines, table.titles),
-    headings: headings.map((each) => headingOf(each, answer)),
-    skipped: [...title, ...lines.flatMap(({ line, kind }) => (kind === 'product' ? [] : line))],
-    notes: [...title, ...[...footer, ...denied].map(({ line }) => line)].map(textOf),
-  };
-}
-
-/** "À rôtir" under the veal and under the pork is not one family, so each gives way to the heading or sheet above it. */
-export function settleFamilies(lines: ProductLine[]): void {
-  for (const [family, group] of groupsOf(lines, (line) => nameKey(line.family)))
-    if (!family || group.some(({ parent }) => parent !== group[0].parent))
-      for (const line of group) line.family = line.parent || line.family;
+  const top = firstHeadings(table, body);
+  const { products, headings } = placed([...top.map(sort), ...body], table.titles);
+  const rows = new Set(products.map(({ cells }) => cells));
+  const skipped = [...table.preamble, ...table.lines].filter(({ cells }) => !rows.has(cells));
+  const title = table.preamble.filter((line) => !top.includes(line));
+  return { products, headings, skipped, notes: [...title, ...footer.map(({ line }) => line)].map(textOf) };
 }

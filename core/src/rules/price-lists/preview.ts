@@ -227,9 +227,9 @@ export const modeAnswers = ({ rows }: Preview, modeFor: (row: PreviewRow) => Mod
       : [];
   });
 
-/** No name tells a wine from a sausage, so the butcher is shown every new product that its file leaves room for. */
-export const mayBeAlcohol = ({ existing, listed: { details } }: PreviewRow): boolean =>
-  !existing && details.alcohol === undefined && (details.vatRate ?? ALCOHOL_VAT) === ALCOHOL_VAT;
+/** No name tells a wine from a sausage, so the butcher is shown every new product of which the file does not say. */
+export const mayBeAlcohol = ({ existing, listed }: PreviewRow): boolean =>
+  !existing && listed.details.alcohol === undefined;
 
 /** The new products that get their rate neither from the file nor by being alcohol. */
 export const rowsWithAssumedVat = ({ rows }: Preview): PreviewRow[] =>

@@ -4,7 +4,6 @@ import { PieceGrams } from '../../contract/catalog-fields.ts';
 import { amountIn, centsOf, numberOf, pricesIn, weightsIn } from './amounts.ts';
 import { cellAt, isBlank } from './cells.ts';
 import { gramsIn } from './details.ts';
-import { familyIn } from './outline.ts';
 import type { ListedPrice, ListedPrices } from './row-prices.ts';
 import type { RowText } from './row-text.ts';
 import {
@@ -50,28 +49,22 @@ function clueInColumns({ at, titles, sheet }: RowText): Clue | undefined {
   return isBlank(cell) ? undefined : (clueInUnit(cell) ?? { cell });
 }
 
-/** A sentence is heard only for the units that it names, where a few words may also hint at one. */
-const clueInAside = (text: string): Clue | undefined =>
-  clueInRemark(text) ?? (text.split(' ').length > 6 ? undefined : clueIn(text));
-
-const clueInHeading = (text: string): Clue | undefined =>
-  familyIn(text) ? clueIn(text) : clueInRemark(text);
-
 /** A unit that the row only inherits is doubted by any unclear words, and a kilo by a very low price. */
 function doubtOnInherited(
-  { at, headings }: RowText,
+  { at, heading }: RowText,
   { micros, title }: ListedPrice,
   mode: Mode,
 ): string | undefined {
   const isCheap = mode === 'weight' && centsOf(micros) < CHEAP_KILO_CENTS;
-  return isCheap ? at('name') : [at('name'), ...headings, title].find(isUnclear);
+  return isCheap ? at('name') : [at('name'), heading, title].find(isUnclear);
 }
 
 /** A row that states its own unit is an exception to its heading, and either is one to a note on the whole list. */
 function termsOfOnePrice(row: RowText, asides: string[], price: ListedPrice): Terms {
-  const own = [clueIn(row.at('name')), ...asides.map(clueInAside), clueInColumns(row)];
+  const own = [clueIn(row.at('name')), ...asides.map(clueInRemark), clueInColumns(row)];
   const inherits = !own.some(statedBy) && price.unit?.cell !== price.cell;
-  const near = [...own, ...(inherits ? [...row.headings, row.family].map(clueInHeading) : []), price.unit];
+  const above = inherits ? [...row.remarks.map(clueInRemark), clueIn(row.heading), clueIn(row.family)] : [];
+  const near = [...own, ...above, price.unit];
   const notes = row.notes.units.filter((note) => (statedBy(note) ? !near.some(statedBy) : inherits));
   const clues = [...near, ...notes].filter((clue) => clue !== undefined);
 

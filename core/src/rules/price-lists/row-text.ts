@@ -4,8 +4,8 @@ import { groupsOf } from '../groups.ts';
 import { cellAt } from './cells.ts';
 import { yesOrNo } from './details.ts';
 import { marksOf, type Mark } from './marks.ts';
-import { familyIn, textOf, type Outline, type ProductLine } from './outline.ts';
-import { clueInRemark, type Clue } from './units.ts';
+import type { Outline, ProductLine } from './outline.ts';
+import { clueInRemark, unitIn, type Clue } from './units.ts';
 import { isPassingRemark, saysBeforeVat } from './words.ts';
 
 export interface OutlinedSheet extends Outline {
@@ -50,12 +50,12 @@ function inOneFamily(lines: ProductLine[], { code, family }: Columns): ProductLi
 }
 
 export function rowTextsOf(sheet: OutlinedSheet): RowText[] {
-  const { table, columns, products, skipped } = sheet;
+  const { table, columns, products } = sheet;
   const around = [...sheet.notes, table.sheet];
-  const remarks = [...around, ...skipped.map(textOf).filter((text) => !familyIn(text))];
+  const remarks = [...around, ...new Set(products.flatMap((line) => line.remarks))];
   const notes = {
     beforeVat: remarks.find((text) => saysBeforeVat(text) && !isPassingRemark(text)),
-    units: around.flatMap((text) => clueInRemark(text) ?? []),
+    units: around.filter(unitIn).flatMap((text) => clueInRemark(text) ?? []),
   };
   const marks = marksOf({ titles: table.titles, lines: products }, columns);
   return inOneFamily(filledIn(sheet), columns).map((line, index) => {

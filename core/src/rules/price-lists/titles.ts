@@ -28,7 +28,7 @@ export const TITLES = {
   ],
   visible: [
     new RegExp(String.raw`\b(?:${ON_SALE}|${OFF_SALE})r?\b`),
-    /^(?:product )?(?:statut|status|etat|dispo\w*|availab\w*|visibilit[ey])\b/,
+    /^(?:product )?(?:statut|status|etat|dispo\w*|availab\w*|visibilit[ey])(?: \w{1,3})*$/,
   ],
   origin: [/^(?:origines?|provenance|origin)\b/],
   description: [/^(?:short description|description courte)/, /^(?:description|descriptif)\b/],

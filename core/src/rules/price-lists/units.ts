@@ -77,6 +77,9 @@ export const withoutTerms = (text: string): string =>
     .replace(/\(\P{L}*\)/gu, '')
     .replace(/^[^\p{L}\d]+|[^\p{L}\d)]+$/gu, '');
 
+/** Nothing for a text that holds only terms: "Tous nos prix sont au kilo". */
+export const familyIn = (text: string): string => (bareUnit(withoutTerms(text)) ? withoutTerms(text) : '');
+
 /** A till's "unité" may be a kilo or a piece. */
 const leavesAChoice = saying(/\b(?:ou|or|sauf(?! mention| indication)|u|un|(?<!\bl )unite?)\b/);
 
@@ -110,11 +113,13 @@ export function clueIn(cell: string): Clue | undefined {
   return unitIn(cell) ?? (isCounted || saysWhatIsSold ? hintAtPiece(cell) : undefined);
 }
 
-/** A remark settles a unit only if it says nothing else: "Tous nos prix sont au kilo". */
+/** A remark settles a unit only if it says nothing else. A long one is heard only for the units that it names. */
 export function clueInRemark(cell: string): Clue | undefined {
-  const clue = unitIn(cell);
   if (modeOf(cell)) return clueInUnit(cell);
-  return clue?.otherQuantity && mentionsPrice(cell) ? clue : clue && { cell, mode: clue.mode, isHint: true };
+  const isLong = cell.split(' ').length > 6;
+  const clue = isLong ? unitIn(cell) : clueIn(cell);
+  // In a long text, "pour 100 g" may be said of the salt.
+  return clue && { ...(isLong && !mentionsPrice(cell) ? { cell, mode: clue.mode } : clue), isHint: true };
 }
 
 /** Brackets, a comma or figures that give no clue may still say what is sold, in words that are not understood. */

@@ -14,7 +14,7 @@ import { space } from '../../../ui/theme';
 import { Toggle } from '../../../ui/Toggle';
 import { isAlcohol, type AlcoholCheck } from './alcohol-check';
 
-export function AlcoholChoices({ rows, mark, isConfirmed, confirm, setPicking }: AlcoholCheck): ReactNode {
+export function AlcoholChoices({ rows, isConfirmed, confirmNone, setPicking }: AlcoholCheck): ReactNode {
   const { alcohol: say } = useText(priceListText);
   const marked = rows.filter(isAlcohol);
   const answer = marked.length > 0 ? 'some' : 'none';
@@ -28,11 +28,7 @@ export function AlcoholChoices({ rows, mark, isConfirmed, confirm, setPicking }:
         hideLabel
         options={(['none', 'some'] as const).map((value) => ({ value, label: say[value] }))}
         value={isConfirmed ? answer : undefined}
-        onChange={(value) => {
-          if (value === 'some') return setPicking(true);
-          mark(marked, false);
-          confirm();
-        }}
+        onChange={(value) => (value === 'some' ? setPicking(true) : confirmNone())}
       />
     </>
   );

@@ -27,7 +27,7 @@ export function ModesByGroup({ preview, answerRows }: Draft): ReactNode {
   const modes = new Map(preview.rows.map(({ listed, pricingMode }) => [listed.key, pricingMode]));
   return (
     <>
-      {groups.length > 1 && <Button label={say.byGroup} look="link" onPress={() => setShown(groups)} />}
+      {groups.length > 0 && <Button label={say.byGroup} look="link" onPress={() => setShown(groups)} />}
       {shown && (
         <Sheet
           title={say.questions.pricing_mode}
