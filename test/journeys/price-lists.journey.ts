@@ -69,6 +69,7 @@ test('a new shop imports 200 products in 14 families, and next month is asked on
   await giveFile(page, 'Changer de fichier', 'colis.csv', `${exported}\r\n${box}`);
   await expect(heading(page, '1 nouveau colis')).toBeVisible();
   await expect(row(page, 'Colis barbecue')).toContainText(/9,50\s€.*pers.*2 à 12/);
+  await choose(page, /^Non$/);
   await tapAndConfirm(page, 'Importer 200 produits et 1 colis');
   await expectText(page, '200 produits et 1 colis importés');
 });

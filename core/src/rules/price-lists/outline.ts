@@ -78,29 +78,34 @@ function kindOf({ cells }: FileLine, titles: string[], columns: Columns): Sorted
 }
 
 function sorted(line: FileLine, titles: string[], columns: Columns, answer: LayoutAnswer): SortedLine {
-  const [kind, name, key] = [
-    kindOf(line, titles, columns),
-    cellAt(line.cells, columns.name),
-    keyOf(textOf(line)),
-  ];
+  const { headings = [], notHeadings = [] } = answer;
+  const [kind, key] = [kindOf(line, titles, columns), keyOf(textOf(line))];
+  const name = cellAt(line.cells, columns.name);
   const ofHeader = namesRole(name, 'name') || namesRole(name, 'description') ? '' : name;
-  const [text, label] =
-    kind === 'header' ? [ofHeader, ofHeader] : [textOf(line), name || line.cells.find(Boolean)];
-  const [isConfirmed = false, isDenied = false] = [answer.headings, answer.notHeadings].map((keys) =>
-    keys?.includes(key),
-  );
-  return { line, kind, text, key, family: familyIn(label ?? ''), isConfirmed, isDenied };
+  const text = kind === 'header' ? ofHeader : textOf(line);
+  const family = familyIn(text && (name || text));
+  return {
+    line,
+    kind,
+    text,
+    key,
+    family,
+    isConfirmed: headings.includes(key),
+    isDenied: notHeadings.includes(key),
+  };
 }
 
 const isHeading = ({ kind }: SortedLine): boolean => kind === 'alone' || kind === 'header';
 
-/** The first rows are headed by as many lines as the next ones. Whatever stands above those is the list's title. */
-function firstHeadings({ preamble, titles }: PriceTable, all: SortedLine[]): FileLine[] {
-  const lines = all.filter(({ kind }) => kind !== 'noise');
-  const next = lines.findIndex(isHeading);
-  const depth = next > 0 ? lines.slice(next).findIndex(({ kind }) => kind === 'product') : 0;
-  const header = titles.length > 0 ? [{ row: (lines[0]?.line.row ?? 0) - 1, cells: titles }] : [];
-  return depth > 0 ? [...preamble, ...header].slice(-depth) : [];
+/** The first rows are headed as the next ones are, over a header or in it. What stands higher is the list's title. */
+function firstHeadings({ preamble, titles, lines }: PriceTable, body: SortedLine[]): FileLine[] {
+  const kinds = body.flatMap(({ kind }) => (kind === 'noise' ? [] : kind));
+  const start = kinds.findIndex((kind) => kind !== 'product');
+  const next = start > 0 ? kinds.slice(start, kinds.indexOf('product', start)) : [];
+  if (next.length === 0) return [];
+  if (titles.length === 0) return preamble.slice(-next.length);
+  const header = { row: (lines[0]?.row ?? 0) - 1, cells: titles };
+  return [...preamble, header].slice(-1 - Math.max(next.indexOf('header'), 0));
 }
 
 const readsAsRemark = ({ text, family }: SortedLine): boolean =>
