@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
-import { button, expectText, main, openTab, sheet, tap } from '../support/gestures.ts';
+import { button, doubleTap, expectText, main, openTab, sheet, tap } from '../support/gestures.ts';
 import { FRENCH, inspect, TABLET, test } from '../support/journey.ts';
 import { fillShelves } from '../support/shelves.ts';
 import { addProduct, openShop } from '../support/shops.ts';
@@ -250,9 +250,12 @@ test('accessibility: a shop’s page that the app never reaches', async ({ open,
   const page = await open(null, 'about:blank');
   await page.route('**/index-*.js', (route) => route.abort());
   await page.goto(`/s/${shop.qrSlug}`);
-  await tap(page, 'Add Colis barbecue');
+  await doubleTap(page, 'Add Colis barbecue');
   await tap(page, 'More: Colis barbecue');
   await expect(page.getByRole('group')).toContainText(/3\sguests.*6\spieces.*€28\.50/s);
+  await doubleTap(page, 'Less: Colis barbecue');
+  await doubleTap(page, 'More: Colis barbecue');
+  await expect(page.getByRole('group')).toContainText(/4\sguests/);
   await page.evaluate(() => document.getAnimations().forEach((wait) => wait.finish()));
   await expect(page.getByRole('link', { name: 'Reload' })).toBeVisible();
   await inspect(page, 'first-page-alone');

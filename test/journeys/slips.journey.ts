@@ -21,7 +21,7 @@ import { about, makeReady, placeOrder } from '../support/ordering.ts';
 import { codeMailedTo } from '../support/people.ts';
 import { uploadPhoto } from '../support/photos.ts';
 
-test('bad day: a double tap is one tap, except on a stepper', async ({ open, world, shop, customer }) => {
+test('bad day: a double tap is one tap, except on + and −', async ({ open, world, shop, customer }) => {
   const order = await makeReady(shop, await placeOrder(customer, shop));
   world.clock.advance(DAY);
   await shop.owner.call('mark_uncollected', about(order));
@@ -29,10 +29,15 @@ test('bad day: a double tap is one tap, except on a stepper', async ({ open, wor
   const asked: string[] = [];
   page.on('request', (request) => asked.push(...(/request_code|delete_account/.exec(request.url()) ?? [])));
 
-  await doubleTap(page, 'Add Bavette');
-  await expect(button(page, /^Bavette, 100/)).toBeVisible();
+  // The quantity takes the place of the word "Add", and the bin that of the last "−".
+  await button(page, 'Add Bavette').dblclick({ position: { x: 14, y: 24 } });
+  await doubleTap(page, 'More: Bavette');
+  await expect(button(page, 'Bavette, 150 g')).toBeVisible();
+  await tap(page, 'Less: Bavette');
+  await doubleTap(page, 'Less: Bavette');
+  await expect(button(page, 'Bavette, 50 g')).toBeVisible();
   await openTab(page, 'Family meals');
-  await tap(page, 'Add Poulet rôti');
+  await doubleTap(page, 'Add Poulet rôti');
   await tap(page, 'Add Rôti de porc');
   await tap(page, /^Basket/);
   await doubleTap(page, 'Remove Poulet rôti');

@@ -8,6 +8,7 @@ import type { Html } from '@butcher/core/rules/html';
 import { itemsOf, type Item } from '@butcher/core/rules/items';
 import { findLine } from '../customer/basket/selection';
 import { earlyWishesAt, keepEarlyWishes } from '../customer/storefront/early-wishes';
+import { guardSpot } from '../ui/double-tap.web';
 import { basketAfter, basketButton, basketPane, steppers } from './first-page-basket';
 
 /** Long enough for a lifted finger's click to come, and for a flung list to move again. */
@@ -66,10 +67,11 @@ function step(shop: DrawnShop, button: HTMLButtonElement): void {
 
 function answerTaps(shop: DrawnShop): void {
   const { page } = shop;
-  page.addEventListener('click', ({ target, detail: count }) => {
-    const control = target instanceof Element ? target.closest('button, input') : null;
-    // As in the app, only a stepper's + and − take a second quick tap.
-    if (!control || (count > 1 && control.matches('[data-tap]'))) return;
+  page.addEventListener('click', (event) => {
+    const control = event.target instanceof Element ? event.target.closest('button, input') : null;
+    if (!control) return;
+    // The app's own guard, which holds even if the app takes over between the two taps.
+    if (control.matches('button:not([data-repeats])')) guardSpot({ nativeEvent: event });
     // Whoever taps something else has stopped waiting.
     page.querySelector('[aria-busy]')?.removeAttribute('aria-busy');
     if (control.matches('[data-tap]')) control.setAttribute('aria-busy', 'true');

@@ -5,7 +5,7 @@ import type { Language } from '../locales/text.ts';
 import { GLYPHS } from '../look/glyphs.generated.ts';
 import { canStillBeOrdered } from '../rules/availability.ts';
 import { html, type Html } from '../rules/html.ts';
-import { stepsFrom, type Item } from '../rules/items.ts';
+import { repeatingSteps, stepsFrom, type Item } from '../rules/items.ts';
 import { measureOf } from '../rules/offers.ts';
 
 // prettier-ignore
@@ -37,6 +37,7 @@ export function priceAndStepper(item: Item, quantity: number, canOrder: boolean,
   const { label } = item;
   const { price, detail } = describePrice(item, quantity, language);
   const { less, more } = stepsFrom(item, quantity);
+  const repeats = repeatingSteps(item, quantity);
   const shown = formats[language].quantity(measureOf(item), quantity);
   const buttons =
     quantity === 0
@@ -47,6 +48,7 @@ export function priceAndStepper(item: Item, quantity: number, canOrder: boolean,
             name="less"
             value="${less}"
             aria-label="${less === 0 ? say.remove(label) : say.less(label)}"
+            ${repeats.less && 'data-repeats'}
           >
             ${glyph(less === 0 ? 'Trash' : 'Minus', 26)}
           </button>
@@ -57,6 +59,7 @@ export function priceAndStepper(item: Item, quantity: number, canOrder: boolean,
             name="more"
             value="${more}"
             aria-label="${say.more(label)}"
+            ${repeats.more && 'data-repeats'}
             ${quantity >= item.maxQuantity && 'disabled'}
           >
             ${glyph('Plus', 24)}

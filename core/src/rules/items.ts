@@ -72,3 +72,8 @@ export function stepsFrom(offer: Offer | Item, quantity: number): { less: number
     more: quantity === 0 ? first : Math.max(offer.minQuantity, quantity + stepOf(offer)),
   };
 }
+
+/** Which buttons take a second quick tap: not "Add" nor the last "−", since another comes under the finger. */
+export function repeatingSteps(offer: Offer | Item, quantity: number): { less: boolean; more: boolean } {
+  return { less: stepsFrom(offer, quantity).less > offer.minQuantity, more: quantity > 0 };
+}

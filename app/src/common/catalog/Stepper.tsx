@@ -1,6 +1,6 @@
 import type { Offer } from '@butcher/core/contract/order-lines';
 import { catalogText } from '@butcher/core/locales/common/catalog';
-import { stepsFrom, type Item } from '@butcher/core/rules/items';
+import { repeatingSteps, stepsFrom, type Item } from '@butcher/core/rules/items';
 import { measureOf } from '@butcher/core/rules/offers';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -8,6 +8,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useFormats, useText } from '../../device/language';
 import { IconButton } from '../../ui/Button';
+import { noteCorrection } from '../../ui/failure-causes';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { Tappable } from '../../ui/Tappable';
@@ -49,7 +50,14 @@ export function Stepper({ offer, quantity, removable = true, onChange, onChoose 
   const [isChoosing, setChoosing] = useState(false);
   const shown = format.quantity(measureOf(offer), quantity);
   const { less, more } = stepsFrom(offer, quantity);
+  const repeats = repeatingSteps(offer, quantity);
   const removes = less === 0 && removable;
+
+  function step(next: number): void {
+    noteCorrection();
+    onChange(next);
+  }
+
   return (
     <Row gap="none" style={[styles.frame, quantity > 0 && styles.filled]}>
       {quantity > 0 && (
@@ -57,9 +65,9 @@ export function Stepper({ offer, quantity, removable = true, onChange, onChoose 
           <IconButton
             label={removes ? say.remove(label) : say.less(label)}
             glyph={removes ? Trash : Minus}
-            repeats={!removes}
+            repeats={repeats.less}
             disabled={less === 0 && !removable}
-            onPress={() => onChange(less)}
+            onPress={() => step(less)}
           />
           <Tappable
             aria-label={`${label}, ${shown}`}
@@ -85,9 +93,9 @@ export function Stepper({ offer, quantity, removable = true, onChange, onChoose 
       <Tappable
         aria-label={quantity > 0 ? say.more(label) : say.addNamed(label)}
         disabled={quantity >= maxQuantity}
-        repeats
+        repeats={repeats.more}
         style={styles.more}
-        onPress={() => onChange(more)}
+        onPress={() => step(more)}
       >
         {quantity === 0 && (
           <Text variant="strong" color="accent">
