@@ -72,6 +72,22 @@ test('any of 14 families is two taps away among 2,000 products, and search stays
   await expect(button(page, 'Demander une proposition')).toHaveCount(2);
   await button(page, 'Demander une proposition').last().click();
   await expect(page).toHaveURL(/\/request$/);
+
+  await test.step('Back returns to the search, closes a product that it found, then ends it', async () => {
+    await page.goBack();
+    await expect(search(page)).toHaveValue('kangourou');
+    await search(page).fill('cassoulet');
+    await button(page, 'Voir Cassoulet').press('Enter');
+    await expect(sheet(page)).toBeVisible();
+    await page.goBack();
+    await expect(sheet(page)).toHaveCount(0);
+    await expect(search(page)).toHaveValue('cassoulet');
+    await page.goBack();
+    await expect(search(page)).toHaveValue('');
+    await expect(heading(page, FAMILIES[0])).toBeInViewport();
+    await page.goBack();
+    await expect(page).toHaveURL('about:blank');
+  });
 });
 
 test('a product opens with all about it, and two lines of it differ by their choices', async ({

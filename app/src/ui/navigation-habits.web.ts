@@ -24,21 +24,21 @@ export function useArrivalFocus(titleRef: RefObject<HTMLElement | null>): void {
   );
 }
 
-/** How to close each open sheet, the topmost last. */
-const sheets: (() => void)[] = [];
+/** How to close what is open over a screen, the topmost last: a search, then each sheet. */
+const layers: (() => void)[] = [];
 let hasStep = false;
 
 /**
  * React Navigation gives the browser a step for each entry of a navigator's `history`, as it does for an open
- * drawer. While sheets are open they share one such step, so Back has one to take even on a first page.
+ * drawer. While layers are open they share one such step, so Back has one to take even on a first page.
  */
 function matchHistory(): void {
   const state = navigator.getRootState();
-  hasStep = sheets.length > 0;
+  hasStep = layers.length > 0;
   if (state && hasStep !== (state.history !== undefined))
     navigator.resetRoot({
       ...state,
-      history: hasStep ? [...state.routes.map(({ key }) => key), 'sheet'] : undefined,
+      history: hasStep ? [...state.routes.map(({ key }) => key), 'layer'] : undefined,
     });
 }
 
@@ -48,10 +48,19 @@ const matchHistorySoon = (): void => void setTimeout(matchHistory);
 navigator.addListener('state', () => {
   if (hasStep && !navigator.getRootState()?.history) {
     hasStep = false;
-    sheets.at(-1)?.();
+    layers.at(-1)?.();
   }
   matchHistorySoon();
 });
+
+function addLayer(close: () => void): () => void {
+  layers.push(close);
+  matchHistorySoon();
+  return () => {
+    layers.splice(layers.indexOf(close), 1);
+    matchHistorySoon();
+  };
+}
 
 /** The browser's Back closes the sheet and stays on its screen, as Android's does. `onBack` may ask first. */
 export function useBackToClose(onClose: () => void, onBack = onClose): void {
@@ -59,16 +68,17 @@ export function useBackToClose(onClose: () => void, onBack = onClose): void {
   const goBack = useEffectEvent(onBack);
   const leaveScreen = useEffectEvent(onClose);
   useEffect(() => {
-    const close = (): void => goBack();
-    sheets.push(close);
-    matchHistorySoon();
+    const removeLayer = addLayer(() => goBack());
     const stopFollowing = navigation?.addListener('blur', () => leaveScreen());
     return () => {
       stopFollowing?.();
-      sheets.splice(sheets.indexOf(close), 1);
-      matchHistorySoon();
+      removeLayer();
     };
   }, [navigation]);
+}
+
+export function useBackToEnd(when: boolean, onEnd: () => void): void {
+  useFocusEffect(useCallback(() => (when ? addLayer(onEnd) : undefined), [when, onEnd]));
 }
 
 let unsavedForms = 0;

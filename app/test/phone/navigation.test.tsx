@@ -1,7 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
-import { Linking } from 'react-native';
+import { BackHandler, Linking } from 'react-native';
 import { call } from '../../src/api/call';
 import { showNewOrder } from '../../src/customer/checkout/show-new-order';
 import { navigator } from '../../src/navigation/navigator';
@@ -64,6 +64,26 @@ test('a butcher who starts the app from the poster has the counter underneath', 
   expect(stack()).toMatchObject([{ name: 'Counter' }, { name: 'Shop' }]);
   await tap('Back');
   expect(navigator.getCurrentRoute().name).toBe('Board');
+});
+
+test('Android’s Back ends a shop’s search before it leaves the shop', async () => {
+  const handlers = new Set<() => unknown>();
+  const listening = jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
+    handlers.add(handler);
+    return { remove: () => handlers.delete(handler) };
+  });
+  const pressBack = () => act(() => [...handlers].reverse().some((handle) => handle()));
+  await startApp(null, `/s/${shop.qrSlug}`);
+  await userEvent.paste(await screen.findByLabelText(/^Search/), 'kangaroo');
+  await act(() => navigator.navigate('Basket'));
+  await pressBack();
+  expect(navigator.getCurrentRoute().name).toBe('Shop');
+  expect(screen.getByDisplayValue('kangaroo')).toBeOnTheScreen();
+  await pressBack();
+  expect(await screen.findByRole('button', { name: 'Add Bavette' })).toBeOnTheScreen();
+  await pressBack();
+  expect(stack()).toMatchObject([{ name: 'Customer' }]);
+  listening.mockRestore();
 });
 
 test('a change is sent from a shop’s order that was opened on the customer’s side', async () => {

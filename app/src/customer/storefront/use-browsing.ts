@@ -3,8 +3,9 @@ import type { Section } from '@butcher/core/rules/catalog';
 import { searchAmongItems, type Item } from '@butcher/core/rules/items';
 import type { Search } from '@butcher/core/rules/search';
 import { firstSectionOf, headedShelves, shelvesOf, type Shelf } from '@butcher/core/rules/shelves';
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useText } from '../../device/language';
+import { useBackToEnd } from '../../ui/navigation-habits';
 import type { ShopPage } from '../basket/use-shop';
 import { useJumpingList, type JumpingList } from './use-jumping-list';
 
@@ -68,6 +69,8 @@ export function useBrowsing({ items, families }: ShopPage, columns: number): Bro
   // Typing never waits for the results, and clearing the field is not put off.
   const laggingQuery = useDeferredValue(query.trim());
   const sought = query.trim() && laggingQuery;
+  const endSearch = useCallback(() => setQuery(''), []);
+  useBackToEnd(query !== '', endSearch);
 
   const rows = useMemo((): ShelvesRow[] => {
     const products = sought
@@ -86,7 +89,7 @@ export function useBrowsing({ items, families }: ShopPage, columns: number): Bro
   const shown = sought ? [] : shelves.filter((shelf) => shelf.section === section);
 
   function enter(next: Section, shelfKey?: string): void {
-    setQuery('');
+    endSearch();
     setSection(next);
     setShelfSought(shelfKey);
   }
