@@ -177,6 +177,10 @@ test('shop day: 200 products in 14 families get their allergens, their order and
     await expect(button(page, 'Enregistrer (1)')).toBeVisible();
     await expectText(page, '199 à préciser');
     await inspect(page, 'allergen-grid');
+    await page.setViewportSize({ width: 820, height: 1180 });
+    await expect(milkForAll).toBeChecked();
+    await expect.poll(async () => Math.floor((await milkForAll.boundingBox()).width)).toBe(52);
+    await page.setViewportSize(TABLET.viewport);
     await tap(row(page, 'Abats'), 'Rien d’autre pour les 14 restants');
     await expect(button(page, 'Enregistrer (15)')).toBeVisible();
     await milkForAll.click();

@@ -6,7 +6,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import { memo, useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useText } from '../../../device/language';
-import { Stack, useIsTablet } from '../../../ui/layout';
+import { Stack } from '../../../ui/layout';
 import { useMeasuredRows } from '../../../ui/measured-rows';
 import { SCREEN_LIST } from '../../../ui/Screen';
 import { Empty } from '../../../ui/states';
@@ -15,6 +15,7 @@ import { Toggle } from '../../../ui/Toggle';
 import type { Group } from '../entries';
 import { AllergenRow, GridTitles, type RowProps } from './AllergenRows';
 import { FamilyTicks, FamilyTitle, NoneForTheRest } from './FamilyRows';
+import { useAllergenLayout } from './use-allergen-layout';
 import type { StateAllergens, Statements } from './use-statements';
 
 const LIKELY_HEIGHT = 57;
@@ -65,7 +66,7 @@ export function AllergenList({
 }): ReactNode {
   const say = useText(allergenGridText);
   const { empty } = useText(catalogListText);
-  const isTablet = useIsTablet();
+  const isGrid = useAllergenLayout() !== 'folded';
   const [hidesStated, setHidesStated] = useState(false);
   const scrolled = useRef(0);
   const [familyPassed, setFamilyPassed] = useState('');
@@ -96,7 +97,7 @@ export function AllergenList({
     switch (line.kind) {
       case 'header': {
         const filter = <Toggle label={say.hideStated} value={hidesStated} onChange={setHidesStated} />;
-        if (isTablet) return <GridTitles family={familyPassed}>{filter}</GridTitles>;
+        if (isGrid) return <GridTitles family={familyPassed}>{filter}</GridTitles>;
         return (
           <Stack gap="none">
             <Text variant="detail">{say.howTo}</Text>
@@ -145,7 +146,7 @@ export function AllergenList({
       initialNumToRender={14}
       data={lines}
       getItemLayout={getItemLayout}
-      stickyHeaderIndices={isTablet ? [0] : titles.map(({ index }) => index)}
+      stickyHeaderIndices={isGrid ? [0] : titles.map(({ index }) => index)}
       renderItem={({ item: line }) => (
         <View onLayout={({ nativeEvent }) => measure(line.key, nativeEvent.layout.height)}>
           {contentOf(line)}

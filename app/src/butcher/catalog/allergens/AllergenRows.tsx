@@ -10,17 +10,30 @@ import { AllergenPicker } from '../../../common/catalog/AllergenPicker';
 import { useText } from '../../../device/language';
 import { Fold } from '../../../ui/Fold';
 import { Icon } from '../../../ui/Icon';
-import { Row, Stack, useIsTablet } from '../../../ui/layout';
+import { Row, Stack } from '../../../ui/layout';
 import { Tappable } from '../../../ui/Tappable';
 import { Text } from '../../../ui/Text';
 import { useTextWidth } from '../../../ui/text-width';
 import { space, themedStyles } from '../../../ui/theme';
+import { useAllergenLayout } from './use-allergen-layout';
 
 const useStyles = themedStyles(({ colors }) => ({
   row: { alignItems: 'stretch', borderBottomWidth: 1, borderColor: colors.line },
   titles: { backgroundColor: colors.paper },
   name: { width: '24%', justifyContent: 'center', paddingRight: space.s },
   corner: { justifyContent: 'space-between', paddingVertical: space.s },
+  above: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.m,
+    // Far nearer its own ticks than those of the product before.
+    paddingTop: space.l,
+  },
+  band: { width: '100%', flexDirection: 'row-reverse', alignItems: 'center', gap: space.l },
+  half: { flex: 1 },
+  columns: { flexGrow: 1, flexBasis: '76%', alignItems: 'stretch' },
   cell: { flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'center' },
   shaded: { backgroundColor: colors.tint },
   box: {
@@ -51,25 +64,28 @@ export function GridTitles({ family, children }: { family: string; children: Rea
   const styles = useStyles();
   const titleOf = useColumnTitle();
   const length = useTextWidth()(140);
+  const isAbove = useAllergenLayout() === 'namesAbove';
   return (
-    <Row gap="none" style={[styles.row, styles.titles]}>
-      <View style={[styles.name, styles.corner]}>
-        {children}
-        <Text aria-hidden variant="heading" numberOfLines={1}>
+    <Row gap="none" wrap={isAbove} style={[styles.row, styles.titles]}>
+      <View style={isAbove ? styles.band : [styles.name, styles.corner]}>
+        <Stack fill={isAbove}>{children}</Stack>
+        <Text aria-hidden variant="heading" numberOfLines={1} style={isAbove && styles.half}>
           {family}
         </Text>
       </View>
-      {COLUMNS.map((column, index) => (
-        <View
-          key={column}
-          aria-hidden
-          style={[styles.cell, index % 2 === 0 && styles.shaded, { height: length }]}
-        >
-          <Text variant="label" style={[styles.upright, { width: length }]}>
-            {titleOf(column)}
-          </Text>
-        </View>
-      ))}
+      <Row gap="none" style={styles.columns}>
+        {COLUMNS.map((column, index) => (
+          <View
+            key={column}
+            aria-hidden
+            style={[styles.cell, index % 2 === 0 && styles.shaded, { height: length }]}
+          >
+            <Text variant="label" style={[styles.upright, { width: length }]}>
+              {titleOf(column)}
+            </Text>
+          </View>
+        ))}
+      </Row>
     </Row>
   );
 }
@@ -94,9 +110,10 @@ function GridRow({ name, hint, statement, isPartial, onState }: RowProps): React
   const { toConfirm } = useText(allergenGridText);
   const isNone = statement?.length === 0;
   const toggleNone = isNone ? null : [];
+  const isAbove = useAllergenLayout() === 'namesAbove';
   return (
-    <Row gap="none" role="group" aria-label={name} style={styles.row}>
-      <View style={styles.name}>
+    <Row gap="none" wrap={isAbove} role="group" aria-label={name} style={styles.row}>
+      <View style={isAbove ? styles.above : styles.name}>
         <Text variant="label">{name}</Text>
         {(!statement || isPartial) && (
           <Text variant="detail" color={hint ? 'muted' : 'warn'}>
@@ -104,23 +121,25 @@ function GridRow({ name, hint, statement, isPartial, onState }: RowProps): React
           </Text>
         )}
       </View>
-      {COLUMNS.map((column, index) => {
-        const isTicked = column === 'none' ? isNone : (statement?.includes(column) ?? false);
-        return (
-          <Tappable
-            key={column}
-            role="checkbox"
-            aria-label={titleOf(column)}
-            aria-checked={isTicked}
-            style={[styles.cell, index % 2 === 0 && styles.shaded]}
-            onPress={() => onState(column === 'none' ? toggleNone : toggleAllergen(statement, column))}
-          >
-            <View style={[styles.box, isTicked && styles.ticked]}>
-              {isTicked && <Icon glyph={Check} color="onAccent" />}
-            </View>
-          </Tappable>
-        );
-      })}
+      <Row gap="none" style={styles.columns}>
+        {COLUMNS.map((column, index) => {
+          const isTicked = column === 'none' ? isNone : (statement?.includes(column) ?? false);
+          return (
+            <Tappable
+              key={column}
+              role="checkbox"
+              aria-label={titleOf(column)}
+              aria-checked={isTicked}
+              style={[styles.cell, index % 2 === 0 && styles.shaded]}
+              onPress={() => onState(column === 'none' ? toggleNone : toggleAllergen(statement, column))}
+            >
+              <View style={[styles.box, isTicked && styles.ticked]}>
+                {isTicked && <Icon glyph={Check} color="onAccent" />}
+              </View>
+            </Tappable>
+          );
+        })}
+      </Row>
     </Row>
   );
 }
@@ -156,5 +175,5 @@ function FoldedRow({ name, hint, statement, isPartial, onState, isOpen, onFold }
 }
 
 export function AllergenRow(row: RowProps): ReactNode {
-  return useIsTablet() ? <GridRow {...row} /> : <FoldedRow {...row} />;
+  return useAllergenLayout() === 'folded' ? <FoldedRow {...row} /> : <GridRow {...row} />;
 }
