@@ -171,10 +171,19 @@ test('bad day: an old list or editor undoes no newer change, and keeps what was 
     await expect(button(page, /Edit$/)).toHaveText([/^Bavette/]);
   });
 
+  await test.step('a deletion that lost only its reply is not taken for a colleague’s', async () => {
+    await tap(page, /^Bavette.*Edit$/);
+    await loseReply(page, 'delete_item');
+    await tap(page, /^Delete/);
+    await tap(sheet(page), /^Delete/);
+    await expect(page).toHaveURL('/counter/catalog');
+    await expectText(page, 'Deleted: Bavette');
+    await expect(button(page, /Edit$/)).toHaveCount(0);
+  });
+
   await test.step('an address that leads nowhere says why', async () => {
     await page.goto(`/counter/catalog/product/${shop.beef.slice(0, -3)}`);
     await expectText(page, 'This link is incomplete or mistyped.');
-    await other.remove();
     await page.goto(`/counter/catalog/product/${shop.beef}`);
     await expectText(page, 'This item is not in your catalog');
     await tap(page, 'See the catalog');
