@@ -19,13 +19,15 @@ export const limitsFrom = (
   date: string,
   leftOut: Expression<unknown> = sql`'{}'`,
 ): AliasedRawBuilder<Limits, 'limits'> =>
-  sql<Limits>`json_build_object(
-    'daily', shops.daily_limits,
-    'special', array(
-      select json_build_object('name', name, 'days', days, 'limits', limits) from special_days
-      where shop_id = shops.id and limits <> '[]'
-    ),
-    'taken', array(select to_json(taken) from app.quantities_taken(shops.id, ${date}, ${leftOut}) taken)
+  sql<Limits>`(
+    select json_build_object('daily', shops.daily_limits, 'special', coalesce(special, '[]'), 'taken', array(
+      select to_json(taken) from app.quantities_taken(shops.id, ${date}, ${leftOut}) taken
+      where shops.daily_limits <> '[]' or special is not null
+    ))
+    from (
+      select json_agg(json_build_object('name', name, 'days', days, 'limits', limits)) as special
+      from special_days where shop_id = shops.id and limits <> '[]'
+    ) limited
   )`.as('limits');
 
 /** Every stock that a pickup on one of these dates draws on. */
