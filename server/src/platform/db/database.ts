@@ -110,7 +110,8 @@ export function openDatabase(
       max: poolSize,
       // A request sent behind another would wait for its locks, and lose a statement that it failed to prepare.
       max_pipeline: 1,
-      idle_timeout: 10,
+      // A new connection must prepare and plan every statement again, which triples the cost of a checkout.
+      idle_timeout: 120,
       connect_timeout: 10,
       queue_timeout: 10,
       transform: { ...postgres.camel, undefined: null },
