@@ -283,3 +283,16 @@ test('eggs by the dozen and by the piece are still two products next month', asy
   });
   expect(rows.map(({ existing }) => existing)).toEqual(products);
 });
+
+test('a list does not lower the rate of a product that is alcohol', async () => {
+  const products = [{ ...sold('Morgon', 1250, 'Cave'), alcohol: true, vatRate: 2000 }];
+  const file = 'Nom;Prix;Unité;Famille;TVA\nMorgon;12,50;kg;Cave;5,5';
+  const { rows } = await previewFile(file, NO_ANSWERS, { products });
+  expect(outcomeOf(rows[0]).changed).toEqual([]);
+});
+
+test('no answer for all the rest takes a row whose prices contradict its weight', async () => {
+  const preview = await previewFile('Nom;Description;Prix\nBlanquette 500 g;98 €/kg;9,49');
+  expect(preview.questions).toEqual(['pricing_mode']);
+  expect(['weight', 'unit'].flatMap((mode) => modeAnswers(preview, () => mode))).toEqual([]);
+});

@@ -1,5 +1,7 @@
-import { keyOf, NO_ANSWERS, withLayoutAnswer } from '@butcher/core/rules/price-lists/answers';
+import { NO_ANSWERS, withLayoutAnswer } from '@butcher/core/rules/price-lists/answers';
 import { readSheets } from '@butcher/core/rules/price-lists/listed-rows';
+import { headingKey } from '@butcher/core/rules/price-lists/outline';
+import { modeAnswers } from '@butcher/core/rules/price-lists/preview';
 import { expect, test } from 'vitest';
 import { previewFile, tablesOf, workbook } from '../support/price-lists.ts';
 
@@ -11,7 +13,7 @@ async function toConfirm(file, answers = NO_ANSWERS) {
 }
 
 const denying = async (file, ...texts) =>
-  previewFile(file, await answered(file, { notHeadings: texts.map((text) => keyOf(text)) }));
+  previewFile(file, await answered(file, { notHeadings: texts.map(headingKey) }));
 
 test.each([
   'Chapon',
@@ -27,19 +29,38 @@ test.each([
 
 test('next month, only a new heading is to confirm', async () => {
   const file = 'Nom;Prix/kg\nVolaille\nPintade;14';
-  const answers = await answered(file, { headings: [keyOf('Volaille')] });
+  const answers = await answered(file, { headings: [headingKey('Volaille')] });
   expect(await toConfirm(`${file}\nGibier\nLièvre;19`, answers)).toEqual(['Gibier']);
 });
 
-test('a heading that is denied lacks its price, and the family and the unit above it go on', async () => {
-  expect(await denying('Nom;Prix\nVolaille (au kg)\nPintade;14\nChapon\nCanette;13', 'Chapon')).toMatchObject(
-    {
-      questions: [],
-      rows: [{ family: 'Volaille' }, { family: 'Volaille', pricingMode: 'weight' }],
-      problems: [{ name: 'Chapon', problem: { column: 'price' } }],
-    },
-  );
+test('a line that is denied is left out. Its family goes on, and the unit above is only suggested', async () => {
+  const file = 'Nom;Prix\nLAPIN (au kg)\nRâble;19\nLapin\nCuisse;17\nFoie\nVEAU (au kg)\nQuasi;33';
+  const preview = await denying(file, 'Lapin', 'Foie');
+  expect(preview).toMatchObject({
+    rows: [{ priceCents: 1900 }, { family: 'LAPIN', priceCents: null }, { family: 'VEAU', priceCents: 3300 }],
+    leftOut: [
+      { name: 'Lapin', family: 'LAPIN' },
+      { name: 'Foie', family: 'LAPIN' },
+    ],
+    problems: [],
+  });
+  expect(['weight', 'unit'].map((mode) => modeAnswers(preview, () => mode).length)).toEqual([1, 0]);
 });
+
+test('a line that is denied gives no rate of VAT, and is no header', async () => {
+  const file = 'Nom;Prix au kg\nRôti;14\nPied;la pièce\nLard;12\nAlcools : TVA 20 %\nSALAISONS\nJambon;39,90';
+  const { rows } = await denying(file, 'Pied la pièce', 'Alcools : TVA 20 %');
+  expect(rows.at(-1)).toMatchObject({ pricingMode: 'weight', details: { vatRate: undefined } });
+});
+
+test.each(['* prix aux 100 g', '(à la pièce)'])(
+  '"%s" between two families settles no price in either',
+  async (note) => {
+    const file = `Nom;Prix/kg\nFÊTES\nFoie gras;13,90\n${note}\nBŒUF\nOnglet;30\nVEAU\nQuasi;33`;
+    const { rows } = await previewFile(file);
+    expect(rows.filter(({ priceCents }) => priceCents)).toMatchObject([{ name: 'Quasi' }]);
+  },
+);
 
 test('the unit of a heading that is denied is neither believed nor ignored', async () => {
   const { rows } = await denying('Nom;Prix/kg\nRôtis (la pièce)\nPoulet;13', 'Rôtis (la pièce)');
@@ -59,20 +80,20 @@ test('a sub-title for 100 g is still heard once it is denied', async () => {
   expect(problems.at(-1)).toMatchObject({ name: 'Mi-cuit', centsByMode: { weight: 13_900 } });
 });
 
-test('a heading’s terms outlast a denied remark and a repeated header', async () => {
-  const rows = ['Poulet;13,50', 'Sur commande.', 'Pintade;16,50', 'Nom;Prix', 'Canette;17'];
-  const file = ['Nom;Prix', 'RÔTISSERIE (à la pièce, TVA 10 %)', ...rows, 'Tous nos prix sont au kilo'].join(
+test('a heading’s unit outlasts a repeated header, and a note does not replace it after a remark', async () => {
+  const rows = ['Poulet;13,50', 'Nom;Prix', 'Pintade;16,50', 'Sur commande.', 'Canette;17'];
+  const file = ['Nom;Prix', 'RÔTISSERIE (TVA 10 %, à la pièce)', ...rows, 'Tous nos prix sont au kilo'].join(
     '\n',
   );
   const roast = { family: 'RÔTISSERIE', pricingMode: 'unit', details: { vatRate: 1000 } };
-  expect((await denying(file, 'Sur commande.')).rows).toMatchObject([roast, roast, roast]);
+  expect((await denying(file, 'Sur commande.')).rows).toMatchObject([roast, roast, { pricingMode: null }]);
 });
 
-test('the headings to confirm are the families that the rows get, on two levels too', async () => {
+test('headings on two levels are all shown at once, and the lesser ones can be denied', async () => {
   const file =
     'Nom;Prix/kg\nPORC\nÀ griller\nCôte;12\nÀ mijoter\nÉpaule;10\nVEAU\nCôte;29\nÀ mijoter\nÉpaule;18';
-  expect(await toConfirm(file)).toEqual(['PORC', 'À mijoter', 'VEAU', 'À mijoter']);
-  const { rows } = await denying(file, 'À mijoter');
+  expect(await toConfirm(file)).toEqual(['PORC', 'À griller', 'À mijoter', 'VEAU', 'À mijoter']);
+  const { rows } = await denying(file, 'À griller', 'À mijoter');
   expect(rows.map(({ family }) => family)).toEqual(['PORC', 'PORC', 'VEAU', 'VEAU']);
 });
 

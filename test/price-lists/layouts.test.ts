@@ -89,6 +89,7 @@ describe('money is never guessed', () => {
     ['the unit of a quantity', 'Nom;Quantité;Unité;Prix\nCaissette;5;kg;60', 'pricing_mode'],
     ['"HT" in the title', 'Nom;P.V. H.T.;Unité\nMerguez;14;kg', 'vat'],
     ['"HT" in an earlier header', 'Nom;Prix HT\nRÔTISSERIE;la pièce\nCaille;9', 'vat'],
+    ['"HT" under the header', 'Nom;Prix;UV\nNB : prix HT\nBŒUF\nGîte;15;kg\nVEAU\nQuasi;30;kg', 'vat'],
     ['"HT" in the price', 'Nom;Prix\nMerguez;14 € HT/kg', 'vat'],
     ['"hors taxes" in a footer', 'Nom;Prix/kg\nMerguez;14\nTous nos prix sont hors taxes', 'vat'],
   ])('%s raises a question', async (_, file, question) => {

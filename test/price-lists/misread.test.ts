@@ -22,8 +22,8 @@ lists('a heading ends the one before', {
     Cochonnailles
     Museau;15,90 → ? Cochonnailles
     *** Marée, vendu au kilo ***
-    Arrivage du mardi
-    Bulots;16 → 1600/kg Marée`,
+    Coquillages
+    Bulots;16 → 1600/kg Coquillages`,
   'whatever it calls a piece': `
     Nom;Prix
     Plats du jour - la portion
@@ -76,6 +76,17 @@ lists('a heading ends the one before', {
     2;Diot;14,50 → ? Saucisserie
     30;FUMOIR (le kg);;nouveau
     3;Lard;18 → 1800/kg FUMOIR`,
+  'with the header or the unit that stood under it': `
+    RÔTISSERIE
+    À la pièce
+    Poulet;13,50 → 1350/pc RÔTISSERIE
+    SALAISONS
+    Jambon;39,90 → ? SALAISONS
+    FEUILLETÉS
+    Nom;Prix à la pièce
+    Friand;2,90 → 290/pc FEUILLETÉS
+    PÂTÉS
+    Campagne;16 → ? PÂTÉS`,
   'when the first one is the header': `
     Broche;Prix à la pièce
     Coquelet;7,50 → 750/pc Broche

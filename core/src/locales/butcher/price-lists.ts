@@ -179,11 +179,10 @@ export const priceListText = defineText({
     corrected: 'Corrigé',
     correct: (name: string) => `Corriger : ${name}`,
     headings: {
-      hint: 'Touchez ce qui n’en est pas une : sous-titre, remarque ou produit sans prix.',
-      denied: (heading: string) => `${heading} : pas une famille`,
+      hint: 'Touchez pour écarter ce qui n’en est pas une : sous-titre, remarque ou produit sans prix.',
       all: 'Oui, ce sont mes familles',
       done: 'Valider les familles',
-      count: (count: number) => countFr(count, 'famille'),
+      count: (count: number) => countFr(count, 'titre retenu', 'titres retenus'),
     },
     editor: {
       source: (cells: string) => `Dans le fichier : ${cells}`,
@@ -358,11 +357,10 @@ export const priceListText = defineText({
     corrected: 'Corrected',
     correct: (name) => `Correct: ${name}`,
     headings: {
-      hint: 'Tap any that is not one: a sub-title, a remark or a product with no price.',
-      denied: (heading) => `${heading}: not a family`,
+      hint: 'Tap to untick any that is not one: a sub-title, a remark or a product with no price.',
       all: 'Yes, these are my families',
       done: 'Confirm the families',
-      count: (count) => countEn(count, 'family', 'families'),
+      count: (count) => `${countEn(count, 'heading')} kept`,
     },
     editor: {
       source: (cells) => `In the file: ${cells}`,

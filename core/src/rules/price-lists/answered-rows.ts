@@ -66,7 +66,7 @@ function nameOf({ name, terms }: ListedRow, { pricingMode }: RowAnswer, known: R
 export function answered(
   listed: ListedRow,
   knownNames: ReadonlySet<string>,
-  given: RowAnswer = { key: listed.key },
+  given: RowAnswer = { key: listed.key, ...(listed.isDenied && { isLeftOut: true }) },
 ): AnsweredRow {
   const isOutdated = given.price && given.price.replaces !== listed.priceKey;
   const answer = isOutdated ? { ...given, price: undefined, pricingMode: undefined } : given;

@@ -29,6 +29,8 @@ export interface ListedRow extends FileLine {
   /** From the catalog's own export. */
   id: string;
   name: string;
+  /** A heading that was denied, which is left out unless the butcher asks for it. */
+  isDenied: boolean;
   /** Its amounts as the file gives them, to tell whether a correction still stands. */
   priceKey: string;
   /** Undefined where its price has a problem. */
@@ -55,7 +57,7 @@ export function missingColumn(columns: Columns): 'name_column' | 'price_column' 
 }
 
 function readRow(text: RowText): ListedRow {
-  const { row, cells, at } = text;
+  const { row, cells, at, isDenied } = text;
   const { table, columns, answer } = text.sheet;
   const [name, id, vatCell] = [at('name'), at('id'), at('vatRate')];
   const { details, unread } = readDetails((detail) => {
@@ -82,6 +84,7 @@ function readRow(text: RowText): ListedRow {
     key: keyOf(details.family ?? '', name, id, vatCell, ...unitKey),
     id,
     name,
+    isDenied,
     priceKey: problem ? keyOf(problem.cell) : keyOf(...prices.map(({ micros }) => `${micros}`)),
     terms,
     problem,

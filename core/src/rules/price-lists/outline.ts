@@ -8,7 +8,6 @@ import {
   type PriceTable,
 } from '../../contract/price-lists.ts';
 import { amountIn, isMoney, pricesIn } from './amounts.ts';
-import { keyOf } from './answers.ts';
 import { cellAt } from './cells.ts';
 import { namesRole } from './titles.ts';
 import { familyIn, modeOf, unitIn, withoutUnits } from './units.ts';
@@ -17,15 +16,20 @@ import { isTotal, mentionsPrice } from './words.ts';
 /** What stands above a line. */
 interface Place {
   family: string;
-  /** The line that names it. */
-  heading: string;
-  /** The other lines that have stood alone since, the nearest first. */
+  /** The lines just above its block of rows, the nearest first. Only their terms are believed. */
+  headings: string[];
+  /** The lines that were denied, and those that headed the earlier blocks of its family. */
   remarks: string[];
   /** Those of the nearest header. */
   titles: string[];
+  /** That header stood in or under its heading, so its unit ends with the family. */
+  hasOwnHeader?: boolean;
 }
 
-export type ProductLine = FileLine & Place;
+export interface ProductLine extends FileLine, Place {
+  /** It stands as a heading does, and the butcher has said that it is none. */
+  isDenied: boolean;
+}
 
 /** A line that names a family. A product that lacks its price stands just so, and only the butcher can tell. */
 export interface Heading {
@@ -46,15 +50,20 @@ export interface Outline {
 
 interface SortedLine extends Heading {
   line: FileLine;
-  kind: 'product' | 'alone' | 'header' | 'noise';
+  /** A footnote holds only terms and has no row just under it, so it may speak of the rows on either side. */
+  kind: 'product' | 'alone' | 'header' | 'footnote' | 'noise';
   /** What it says as a heading. A header may be one too: "Rôtisserie; Prix à la pièce". */
   text: string;
 }
 
-const MOST_REMARKS = 50;
+/** How many lines above it a row hears, so that a list of unpriced products stays quick to read. */
+const MOST_HEARD = 50;
 
 const textOf = ({ cells }: FileLine): string =>
   [...new Set(cells.filter((cell) => /\p{L}/u.test(cell)))].join(' ');
+
+/** It keeps its case, since "LAPIN" may head a "Lapin" that lacks its price. */
+export const headingKey = (text: string): string => (text.match(/[\p{L}\d]/gu) ?? []).slice(0, 100).join('');
 
 const saysSomething = (cell: string): boolean => /[\p{L}1-9]/u.test(cell);
 
@@ -67,7 +76,7 @@ function kindOf({ cells }: FileLine, titles: string[], columns: Columns): Sorted
   const prices = PRICE_ROLES.map(at).filter(saysSomething);
   if (cells.join() === titles.join()) return 'header';
   if (at('id')) return 'product';
-  if (!first || isTotal(first)) return 'noise';
+  if (!first || (isTotal(first) && cells.some(amountIn))) return 'noise';
   if (prices.some(amountIn) || [first, ...rest].some(isMoney)) return 'product';
   if (rest.length === 0) return 'alone';
   const unit = at('unit');
@@ -79,7 +88,7 @@ function kindOf({ cells }: FileLine, titles: string[], columns: Columns): Sorted
 
 function sorted(line: FileLine, titles: string[], columns: Columns, answer: LayoutAnswer): SortedLine {
   const { headings = [], notHeadings = [] } = answer;
-  const [kind, key] = [kindOf(line, titles, columns), keyOf(textOf(line))];
+  const [kind, key] = [kindOf(line, titles, columns), headingKey(textOf(line))];
   const name = cellAt(line.cells, columns.name);
   const ofHeader = namesRole(name, 'name') || namesRole(name, 'description') ? '' : name;
   const text = kind === 'header' ? ofHeader : textOf(line);
@@ -91,62 +100,56 @@ function sorted(line: FileLine, titles: string[], columns: Columns, answer: Layo
     key,
     family,
     isConfirmed: headings.includes(key),
-    isDenied: notHeadings.includes(key),
+    isDenied: kind !== 'product' && notHeadings.includes(key),
   };
 }
 
 const isHeading = ({ kind }: SortedLine): boolean => kind === 'alone' || kind === 'header';
 
-/** The first rows are headed as the next ones are, over a header or in it. What stands higher is the list's title. */
-function firstHeadings({ preamble, titles, lines }: PriceTable, body: SortedLine[]): FileLine[] {
-  const kinds = body.flatMap(({ kind }) => (kind === 'noise' ? [] : kind));
-  const start = kinds.findIndex((kind) => kind !== 'product');
-  const next = start > 0 ? kinds.slice(start, kinds.indexOf('product', start)) : [];
-  if (next.length === 0) return [];
-  if (titles.length === 0) return preamble.slice(-next.length);
-  const header = { row: (lines[0]?.row ?? 0) - 1, cells: titles };
-  return [...preamble, header].slice(-1 - Math.max(next.indexOf('header'), 0));
+const isBelieved = (line: SortedLine): boolean => isHeading(line) && !line.isDenied;
+
+/** What stands over the first rows is the list's title, unless later rows are headed in the same way. */
+function firstHeadings(preamble: SortedLine[], header: SortedLine, body: SortedLine[]): SortedLine[] {
+  const [first, ...later] = body.filter(({ kind }) => kind !== 'noise');
+  if (first?.kind !== 'product' || !later.some((line) => isHeading(line) && line.family)) return [];
+  if (header.family) return [header];
+  const hasOneHeader = header.line.cells.length > 0 && !later.some(({ kind }) => kind === 'header');
+  if (hasOneHeader) return [];
+  const nearest = preamble.map(({ family, isDenied }) => family !== '' && !isDenied).lastIndexOf(true);
+  return nearest < 0 ? preamble.filter(({ isDenied }) => isDenied) : [...preamble.slice(nearest), header];
 }
 
-const readsAsRemark = ({ text, family }: SortedLine): boolean =>
-  /^\*[^*]+$|^\(|\.$/.test(text) || mentionsPrice(family);
-
-/** Of lines that stand together, the first names the family, unless only a later one reads as a name. */
-function headingAmong(lines: SortedLine[]): SortedLine | undefined {
-  const possible = lines.filter(({ family, isDenied }) => family && !isDenied);
-  return possible.find((line) => !readsAsRemark(line)) ?? possible[0];
-}
-
-/** A heading ends all that the one before said, even as a header. A unit alone ends only the unit. */
-function placeUnder(above: SortedLine[], heading: SortedLine | undefined, before: Place): Place {
-  const remarks = above.flatMap((line) => (line === heading ? [] : line.text || [])).reverse();
-  const endsHeader = heading && before.heading && before.titles.includes(before.heading);
-  const header = above.find(({ kind }) => kind === 'header');
+/** These lines end the terms of those before, even of a header. They end the family if one of them names another. */
+function placeUnder(above: SortedLine[], before: Place): Place {
+  const textsOf = (lines: SortedLine[]): string[] => lines.flatMap(({ text }) => text || []);
+  const believed = above.filter(isBelieved).slice(-MOST_HEARD).reverse();
+  const [headings, others] = [textsOf(believed), textsOf(above.filter((line) => !isBelieved(line)))];
+  const family = believed.find((line) => line.family)?.family;
+  const endsHeader = family && before.hasOwnHeader;
+  const header = believed.find(({ kind }) => kind === 'header');
   const titles = header?.line.cells ?? (endsHeader ? before.titles.map(withoutUnits) : before.titles);
-  if (heading) return { family: heading.family, heading: heading.text, remarks, titles };
-  const kept = (text: string): string => (remarks.some(modeOf) ? withoutUnits(text) : text);
-  const all = [...remarks, ...before.remarks.map(kept)].slice(0, MOST_REMARKS);
-  return { family: before.family, heading: kept(before.heading), remarks: all, titles };
+  if (family) return { family, headings, remarks: others, titles, hasOwnHeader: header === believed[0] };
+  if (textsOf(above).length === 0) return { ...before, titles };
+
+  const earlier = [...before.headings, ...before.remarks].slice(0, MOST_HEARD);
+  const remarks = [...others, ...(headings.some(unitIn) ? earlier.map(withoutUnits) : earlier)];
+  return { ...before, headings, remarks, titles };
 }
 
-function placed(lines: SortedLine[], titles: string[]): Pick<Outline, 'products' | 'headings'> {
+function placed(lines: SortedLine[], titles: string[]): ProductLine[] {
   const products: ProductLine[] = [];
-  const headings: SortedLine[] = [];
-  let above: SortedLine[] = [];
-  let place: Place = { family: '', heading: '', remarks: [], titles };
+  const above: SortedLine[] = [];
+  let place: Place = { family: '', headings: [], remarks: [], titles };
   for (const each of lines) {
-    if (isHeading(each)) above.push(each);
-    if (each.kind !== 'product') continue;
+    const { line, kind, isDenied } = each;
     // Rows count from the top again where a list stood beside the one before.
-    if (each.line.row <= (products.at(-1)?.row ?? 0))
-      place = { ...place, family: '', heading: '', remarks: [] };
-    const [heading, denied] = [headingAmong(above), above.filter(({ isDenied }) => isDenied)];
-    place = placeUnder(above, heading, place);
-    headings.push(...above.filter((line) => line === heading || line.isDenied));
-    for (const { line } of [...denied, each]) products.push({ ...place, ...line });
-    above = [];
+    if (line.row <= (products.at(-1)?.row ?? 0)) place = { ...place, family: '', headings: [], remarks: [] };
+    if (kind === 'footnote') place.remarks.push(each.text);
+    if (kind === 'product') place = placeUnder(above.splice(0), place);
+    else if (kind !== 'noise') above.push(each);
+    if (kind === 'product' || isDenied) products.push({ ...placeUnder(above, place), ...line, isDenied });
   }
-  return { products, headings };
+  return products;
 }
 
 export function outlineOf(table: PriceTable, columns: Columns, answer: LayoutAnswer): Outline {
@@ -160,11 +163,20 @@ export function outlineOf(table: PriceTable, columns: Columns, answer: LayoutAns
   for (const last of footer)
     last.kind =
       last.kind === 'alone' && last.family === last.text && !/[\d:]/.test(last.text) ? 'product' : 'noise';
+  for (const [at, each] of body.entries())
+    if (each.kind === 'alone' && !each.family && kinds[at + 1] !== 'product') each.kind = 'footnote';
 
-  const top = firstHeadings(table, body);
-  const { products, headings } = placed([...top.map(sort), ...body], table.titles);
+  const preamble = table.preamble.map((line): SortedLine => ({ ...sort(line), kind: 'alone' }));
+  const header = sort({ row: (table.lines[0]?.row ?? 0) - 1, cells: table.titles });
+  const lines = [...firstHeadings(preamble, header, body), ...body];
+  const products = placed(lines, table.titles);
   const rows = new Set(products.map(({ cells }) => cells));
-  const skipped = [...table.preamble, ...table.lines].filter(({ cells }) => !rows.has(cells));
-  const title = table.preamble.filter((line) => !top.includes(line));
-  return { products, headings, skipped, notes: [...title, ...footer.map(({ line }) => line)].map(textOf) };
+  return {
+    products,
+    headings: lines.filter((line) => isHeading(line) && line.family),
+    skipped: [...table.preamble, ...table.lines].filter(({ cells }) => !rows.has(cells)),
+    notes: [...preamble.filter((line) => line.isDenied || !lines.includes(line)), ...footer].map(
+      ({ text }) => text,
+    ),
+  };
 }

@@ -6,7 +6,7 @@ import { groupsOf } from '../groups.ts';
 import { nameKey, productKey } from '../item-names.ts';
 import { offerOfProduct } from '../offers.ts';
 import { isSteepMove } from '../price-moves.ts';
-import { ALCOHOL_VAT } from '../vat.ts';
+import { ALCOHOL_VAT, type VatRate } from '../vat.ts';
 import { centsOf } from './amounts.ts';
 import { answered, asBox, problemIn, recognised, settleRepeats, type AnsweredRow } from './answered-rows.ts';
 import { itemOfBox, type ListedItem } from './box-rows.ts';
@@ -79,14 +79,23 @@ function queriesMove(row: Omit<PreviewRow, 'questions'>): boolean {
   );
 }
 
+/** No list lowers the rate of alcohol. Only the butcher does, in the preview or in the export. */
+function rateOf(
+  { listed, answer, details }: AnsweredRow,
+  existing: ListedItem | undefined,
+): VatRate | undefined {
+  const isAlcohol = existing ? existing.alcohol && existing.vatRate === ALCOHOL_VAT : details.alcohol;
+  const typed = listed.id ? details.vatRate : answer.details?.vatRate;
+  return typed ?? (isAlcohol ? ALCOHOL_VAT : details.vatRate);
+}
+
 function againstCatalog(
   row: AnsweredRow,
   existing: ListedItem | undefined,
   namesakes: Product[],
 ): PreviewRow {
   const { listed, answer, terms, pricingMode } = row;
-  const rateOfAlcohol = !existing && row.details.alcohol ? ALCOHOL_VAT : undefined;
-  const details = { ...row.details, vatRate: row.details.vatRate ?? rateOfAlcohol };
+  const details = { ...row.details, vatRate: rateOf(row, existing) };
   const prices =
     terms && !answer.price ? (pricingMode ? [pricingMode] : MODES).map((mode) => terms.prices[mode]) : [];
   const beforeVat = prices.find((price) => price.beforeVat)?.beforeVat;

@@ -34,7 +34,7 @@ export interface Terms {
   /** The cell that raised the doubt, if it was not silence. */
   doubt?: string | undefined;
   /** What the nearest clue points to. An answer for many rows at once never overrules it. */
-  leaning?: Mode | undefined;
+  leaning?: Mode | 'neither' | undefined;
   /** The price is for something else, such as 100 g, so only an answer for this very row will do. */
   otherQuantity?: string | undefined;
   pieceGrams?: number | undefined;
@@ -51,19 +51,22 @@ function clueInColumns({ at, titles, sheet }: RowText): Clue | undefined {
 
 /** A unit that the row only inherits is doubted by any unclear words, and a kilo by a very low price. */
 function doubtOnInherited(
-  { at, heading }: RowText,
+  { at, headings }: RowText,
   { micros, title }: ListedPrice,
   mode: Mode,
 ): string | undefined {
   const isCheap = mode === 'weight' && centsOf(micros) < CHEAP_KILO_CENTS;
-  return isCheap ? at('name') : [at('name'), heading, title].find(isUnclear);
+  return isCheap ? at('name') : [at('name'), ...headings, title].find(isUnclear);
 }
 
 /** A row that states its own unit is an exception to its heading, and either is one to a note on the whole list. */
 function termsOfOnePrice(row: RowText, asides: string[], price: ListedPrice): Terms {
   const own = [clueIn(row.at('name')), ...asides.map(clueInRemark), clueInColumns(row)];
   const inherits = !own.some(statedBy) && price.unit?.cell !== price.cell;
-  const above = inherits ? [...row.remarks.map(clueInRemark), clueIn(row.heading), clueIn(row.family)] : [];
+  const hints = row.remarks
+    .flatMap((text) => clueInRemark(text) ?? [])
+    .map((clue) => ({ ...clue, isHint: true }));
+  const above = inherits ? [...[...row.headings, row.family].map(clueIn), ...hints] : [];
   const near = [...own, ...above, price.unit];
   const notes = row.notes.units.filter((note) => (statedBy(note) ? !near.some(statedBy) : inherits));
   const clues = [...near, ...notes].filter((clue) => clue !== undefined);
@@ -84,9 +87,11 @@ function termsOfOnePrice(row: RowText, asides: string[], price: ListedPrice): Te
 function termsOfTwoPrices({ at }: RowText, texts: string[], prices: Terms['prices']): Terms {
   const inColumns = [at('quantity'), at('pieceGrams')].flatMap((cell) => gramsIn(cell, '') ?? []);
   const implied = (1000 * prices.unit.micros) / prices.weight.micros;
-  const pieceGrams = [...texts.flatMap(weightsIn), ...inColumns].find(
+  const weights = [...texts.flatMap(weightsIn), ...inColumns];
+  const pieceGrams = weights.find(
     (grams) => v.is(PieceGrams, grams) && Math.abs(grams - implied) <= ROUNDING * grams,
   );
+  if (weights.length > 0 && !pieceGrams) return { mode: undefined, prices, leaning: 'neither' };
   const isPacked = modeOf(at('unit')) === 'unit' || texts.some(namesPack);
   const leaning = isPacked && !texts.some(isApproximate) ? 'unit' : 'weight';
   return { mode: pieceGrams && leaning === 'weight' ? leaning : undefined, prices, pieceGrams, leaning };
@@ -112,7 +117,7 @@ export function termsOf(row: RowText, listed: ListedPrices): Terms {
   const third = all.find((price) =>
     [weight, unit].every(({ micros }) => centsOf(micros) !== centsOf(price.micros)),
   );
-  if (third) return { mode: undefined, prices: { weight, unit }, doubt: third.cell };
+  if (third) return { mode: undefined, prices: { weight, unit }, doubt: third.cell, leaning: 'neither' };
   return weight === unit
     ? termsOfOnePrice(row, asides, first)
     : termsOfTwoPrices(row, texts, { weight, unit });

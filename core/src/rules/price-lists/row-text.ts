@@ -5,7 +5,7 @@ import { cellAt } from './cells.ts';
 import { yesOrNo } from './details.ts';
 import { marksOf, type Mark } from './marks.ts';
 import type { Outline, ProductLine } from './outline.ts';
-import { clueInRemark, unitIn, type Clue } from './units.ts';
+import { clueInRemark, familyIn, unitIn, type Clue } from './units.ts';
 import { isPassingRemark, saysBeforeVat } from './words.ts';
 
 export interface OutlinedSheet extends Outline {
@@ -49,14 +49,21 @@ function inOneFamily(lines: ProductLine[], { code, family }: Columns): ProductLi
   return lines;
 }
 
-export function rowTextsOf(sheet: OutlinedSheet): RowText[] {
-  const { table, columns, products } = sheet;
-  const around = [...sheet.notes, table.sheet];
-  const remarks = [...around, ...new Set(products.flatMap((line) => line.remarks))];
-  const notes = {
+/** "HT" counts for the whole list wherever it stands, except in a family's own heading. */
+function notesOf({ table, notes, products }: OutlinedSheet): RowText['notes'] {
+  const around = [...notes, table.sheet];
+  const between = new Set(products.flatMap(({ headings, remarks }) => [...headings, ...remarks]));
+  const families = new Set(products.map(({ family }) => family || undefined));
+  const remarks = [...around, ...[...between].filter((text) => !families.has(familyIn(text)))];
+  return {
     beforeVat: remarks.find((text) => saysBeforeVat(text) && !isPassingRemark(text)),
     units: around.filter(unitIn).flatMap((text) => clueInRemark(text) ?? []),
   };
+}
+
+export function rowTextsOf(sheet: OutlinedSheet): RowText[] {
+  const { table, columns, products } = sheet;
+  const notes = notesOf(sheet);
   const marks = marksOf({ titles: table.titles, lines: products }, columns);
   return inOneFamily(filledIn(sheet), columns).map((line, index) => {
     const at: RowText['at'] = (role) => (role === 'family' ? line.family : cellAt(line.cells, columns[role]));

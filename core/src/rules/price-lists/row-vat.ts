@@ -1,22 +1,20 @@
-// A row's rate of VAT comes from its own cell, a line above it or its two prices, and never from a passing remark.
+// A row's rate of VAT comes from its own cell, its heading or its two prices, and never from a passing remark.
 import { VAT_RATES, type VatRate } from '../vat.ts';
 import { centsOf, microsIn, vatRateIn } from './amounts.ts';
 import { keyOf } from './answers.ts';
 import type { Mark } from './marks.ts';
 import { netPriceOf, type ListedPrice } from './row-prices.ts';
 import type { RowText } from './row-text.ts';
+import { withoutUnits } from './units.ts';
 import { isPassingRemark } from './words.ts';
 
 /** "Cave (TVA 20 %)" */
 const ENDING_RATE = /\b(?:tva|vat) ?([\d.,]+ ?%)\W*$/i;
 
-function statedRate({ at, heading, remarks, sheet }: RowText): VatRate | undefined {
+function statedRate({ at, headings: [heading = ''], sheet }: RowText): VatRate | undefined {
   const cell = at('vatRate');
-  if (!cell)
-    return [...remarks, heading]
-      .filter((text) => !isPassingRemark(text))
-      .map((text) => vatRateIn(ENDING_RATE.exec(text)?.[1] ?? ''))
-      .find(Boolean);
+  if (!cell && isPassingRemark(heading)) return undefined;
+  if (!cell) return vatRateIn(ENDING_RATE.exec(withoutUnits(heading))?.[1] ?? '');
   return vatRateIn(cell) ?? sheet.answer.vatCodes?.find(({ key }) => key === keyOf(cell))?.rate;
 }
 

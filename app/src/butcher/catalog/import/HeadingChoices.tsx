@@ -28,9 +28,8 @@ export function HeadingChoices({ sheets, headings, answerLayout }: Draft): React
           <Chip
             key={key}
             role="checkbox"
-            aria-label={say.denied(family)}
-            label={isDenied ? say.denied(family) : family}
-            chosen={isDenied}
+            label={family}
+            chosen={!isDenied}
             style={{ flexShrink: 1 }}
             onPress={() => toggle(key, isDenied)}
           />

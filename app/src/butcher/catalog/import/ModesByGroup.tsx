@@ -20,7 +20,10 @@ export function ModesByGroup({ preview, answerRows }: Draft): ReactNode {
   const [shown, setShown] = useState<Group[]>();
   const close = (): void => setShown(undefined);
   const waiting = groupsOf(
-    preview.rows.filter(({ pricingMode, terms }) => !pricingMode && (terms?.doubt ?? !terms?.leaning)),
+    preview.rows.filter(
+      ({ pricingMode, terms }) =>
+        !pricingMode && (terms?.doubt ? terms.leaning !== 'neither' : !terms?.leaning),
+    ),
     ({ terms, family }) => (terms?.doubt ? say.doubt(terms.doubt) : (family ?? say.noFamily)),
   );
   const groups = [...waiting].filter(([, rows]) => rows.length > 1);
