@@ -76,12 +76,16 @@ lists('a heading ends the one before', {
     2;Diot;14,50 → ? Saucisserie
     30;FUMOIR (le kg);;nouveau
     3;Lard;18 → 1800/kg FUMOIR`,
-  'with the header or the unit that stood under it': `
+  'with the unit that stood under it': `
     RÔTISSERIE
     À la pièce
     Poulet;13,50 → 1350/pc RÔTISSERIE
     SALAISONS
-    Jambon;39,90 → ? SALAISONS
+    Jambon;39,90 → ? SALAISONS`,
+  'or the header': `
+    Nom;Prix au kg
+    BŒUF
+    Rosbif;27 → 2700/kg BŒUF
     FEUILLETÉS
     Nom;Prix à la pièce
     Friand;2,90 → 290/pc FEUILLETÉS

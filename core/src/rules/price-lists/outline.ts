@@ -22,7 +22,7 @@ interface Place {
   remarks: string[];
   /** Those of the nearest header. */
   titles: string[];
-  /** That header stood in or under its heading, so its unit ends with the family. */
+  /** That header came in or under its heading, so its unit ends with the family. */
   hasOwnHeader?: boolean;
 }
 
@@ -116,7 +116,7 @@ function firstHeadings(preamble: SortedLine[], header: SortedLine, body: SortedL
   const hasOneHeader = header.line.cells.length > 0 && !later.some(({ kind }) => kind === 'header');
   if (hasOneHeader) return [];
   const nearest = preamble.map(({ family, isDenied }) => family !== '' && !isDenied).lastIndexOf(true);
-  return nearest < 0 ? preamble.filter(({ isDenied }) => isDenied) : [...preamble.slice(nearest), header];
+  return nearest < 0 ? preamble.filter(({ isDenied }) => isDenied) : preamble.slice(nearest);
 }
 
 /** These lines end the terms of those before, even of a header. They end the family if one of them names another. */
@@ -128,7 +128,9 @@ function placeUnder(above: SortedLine[], before: Place): Place {
   const endsHeader = family && before.hasOwnHeader;
   const header = believed.find(({ kind }) => kind === 'header');
   const titles = header?.line.cells ?? (endsHeader ? before.titles.map(withoutUnits) : before.titles);
-  if (family) return { family, headings, remarks: others, titles, hasOwnHeader: header === believed[0] };
+  const hasOwnHeader =
+    header === believed[0] && (header?.family !== '' || titles.join() !== before.titles.join());
+  if (family) return { family, headings, remarks: others, titles, hasOwnHeader };
   if (textsOf(above).length === 0) return { ...before, titles };
 
   const earlier = [...before.headings, ...before.remarks].slice(0, MOST_HEARD);
