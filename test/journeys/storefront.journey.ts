@@ -174,6 +174,31 @@ test('a product opens with all about it, and two lines of it differ by their cho
   await expect(heading(page, 'Préparations bouchères')).toBeAttached();
   await expect(heading(page, 'Porc')).not.toBeInViewport();
 
+  await test.step('the keys go on from a family, however far, and so does the scrollbar', async () => {
+    // The second time, its heading is already drawn.
+    for (const family of ['Veau', 'Veau']) {
+      await button(families, family).press('Enter');
+      await expect(page.locator(':focus').getByRole('heading')).toHaveText(family);
+    }
+    await page.keyboard.press('End');
+    await expect(heading(page, 'Cave')).toBeAttached();
+    await expect(heading(page, 'Abats')).not.toBeAttached();
+    await page.keyboard.press('Home');
+    await expect(heading(page, FAMILIES[0])).toBeInViewport();
+
+    await tap(families, 'Porc');
+    // Playwright hides scrollbars. This is what the page hears of one that is dragged.
+    await search(page).evaluate((list: Element) => {
+      while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+      list.dispatchEvent(new MouseEvent('mousedown', { bubbles: true }));
+      list.scrollTop = list.scrollHeight;
+      list.dispatchEvent(new MouseEvent('mouseup', { bubbles: true }));
+    });
+    await expect(heading(page, 'Cave')).toBeAttached();
+    await expect(heading(page, 'Abats')).not.toBeAttached();
+    await expect(heading(page, 'Porc')).not.toBeInViewport();
+  });
+
   await page.setViewportSize({ width: 360, height: 640 });
   await openTab(page, 'Boxes');
   await tap(page, 'Add Colis barbecue');

@@ -7,6 +7,7 @@ import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useText } from '../../device/language';
 import { Button } from '../../ui/Button';
+import { FocusKeepingCell } from '../../ui/FocusKeepingCell';
 import { Row, Stack } from '../../ui/layout';
 import { SCREEN_LIST } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
@@ -79,11 +80,11 @@ function Bar({ browsing, onBrowse }: Pick<ShelvesProps, 'browsing' | 'onBrowse'>
 }
 
 /** After a jump it takes the focus, so that a keyboard or a screen reader goes on from here. */
-function FamilyHeading({ text, isSought }: { text: string; isSought: boolean }): ReactNode {
+function FamilyHeading({ text, jump }: { text: string; jump: Browsing['lastJump'] }): ReactNode {
   const ref = useRef<ComponentRef<typeof View> & Pick<HTMLElement, 'focus'>>(null);
   useEffect(() => {
-    if (isSought) ref.current?.focus({ preventScroll: true });
-  }, [isSought]);
+    if (jump) ref.current?.focus({ preventScroll: true });
+  }, [jump]);
   return (
     <View ref={ref} tabIndex={-1} style={useStyles().heading}>
       <Heading color="accent">{text}</Heading>
@@ -114,7 +115,7 @@ export function Shelves({
   const styles = useStyles();
   const say = useText(storefrontText);
   const { height } = useWindowDimensions();
-  const { rows, columns, list, isSearching } = browsing;
+  const { rows, columns, list, isSearching, lastJump } = browsing;
   const isGrid = columns > 1;
 
   function contentOf(row: ShelvesRow): ReactNode {
@@ -139,7 +140,7 @@ export function Shelves({
           </Empty>
         );
       case 'heading':
-        return <FamilyHeading text={row.heading} isSought={row.key === browsing.shelfSought} />;
+        return <FamilyHeading text={row.heading} jump={row.key === lastJump?.to ? lastJump : undefined} />;
       case 'items': {
         const cells = row.items.map((item) => (
           <ItemRow
@@ -177,6 +178,7 @@ export function Shelves({
         browsing.query !== '' && { minHeight: 1.5 * height },
       ]}
       data={rows}
+      CellRendererComponent={FocusKeepingCell}
       renderItem={({ item: row }) => (
         <View onLayout={({ nativeEvent }) => list.measure(row.key, nativeEvent.layout.height)}>
           {contentOf(row)}

@@ -30,9 +30,10 @@ export interface Browsing {
   query: string;
   isSearching: boolean;
   section: Section;
-  /** The keys of the shelf at the top of the list, and of the one last jumped to. */
+  /** The key of the shelf at the top of the list. */
   shelfInSight: string | undefined;
-  shelfSought: string | undefined;
+  /** A new one each time, even to the same shelf. */
+  lastJump: { to: string } | undefined;
   search: (query: string) => void;
   showSection: (section: Section) => void;
   showShelf: (shelf: Shelf) => void;
@@ -64,7 +65,7 @@ export function useBrowsing({ items, families }: ShopPage, columns: number): Bro
   const [barHeight, setBarHeight] = useState(0);
   const [pinsTabs, setPinsTabs] = useState(true);
   const [shelfPassed, setShelfPassed] = useState<string>();
-  const [shelfSought, setShelfSought] = useState<string>();
+  const [lastJump, setLastJump] = useState<Browsing['lastJump']>();
   const scrolled = useRef(0);
   // Typing never waits for the results, and clearing the field is not put off.
   const laggingQuery = useDeferredValue(query.trim());
@@ -88,10 +89,10 @@ export function useBrowsing({ items, families }: ShopPage, columns: number): Bro
   const covered = pinsBar ? barHeight : 0;
   const shown = sought ? [] : shelves.filter((shelf) => shelf.section === section);
 
-  function enter(next: Section, shelfKey?: string): void {
+  function enter(next: Section, jump?: Browsing['lastJump']): void {
     endSearch();
     setSection(next);
-    setShelfSought(shelfKey);
+    setLastJump(jump);
   }
 
   return {
@@ -105,10 +106,10 @@ export function useBrowsing({ items, families }: ShopPage, columns: number): Bro
     isSearching: sought !== '',
     section,
     shelfInSight: (shown.find(({ key }) => key === shelfPassed) ?? shown[0])?.key,
-    shelfSought,
+    lastJump,
     search(typed) {
       setQuery(typed);
-      setShelfSought(undefined);
+      setLastJump(undefined);
       list.jumpTo('bar', 0);
     },
     showSection(next) {
@@ -117,7 +118,7 @@ export function useBrowsing({ items, families }: ShopPage, columns: number): Bro
       list.jumpTo('bar', Math.max(0, barOffset - scrolled.current));
     },
     showShelf(shelf) {
-      enter(shelf.section, shelf.key);
+      enter(shelf.section, { to: shelf.key });
       if (shelf.key === shelves.find((each) => each.section === shelf.section)?.key) list.jumpTo('bar', 0);
       else list.jumpTo(shelf.key, covered);
     },
