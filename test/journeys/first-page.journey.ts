@@ -94,10 +94,11 @@ test('bad day: on a slow line, taps, scrolling and typing all outlive the app’
   let letAppLoad = await arrive(page, shop);
   await tap(page, 'Add Gigot');
   await expect(page.getByRole('group', { name: 'Gigot' })).toContainText('€24.00');
+  // This waits out the guard against a double tap, and may scroll meanwhile.
+  await button(page, 'More: Gigot').hover();
   const place = await button(page, 'More: Gigot').boundingBox();
 
   // The app arrives under a finger that is still down.
-  await button(page, 'More: Gigot').hover();
   await page.mouse.down();
   letAppLoad();
   await expect(page.locator('#root main').last()).toBeAttached();
