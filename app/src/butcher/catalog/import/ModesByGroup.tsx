@@ -13,18 +13,18 @@ import type { Draft } from './draft';
 
 type Group = [label: string, rows: PreviewRow[]];
 
+/** Not a bottle, nor a row whose own prices lean one way or contradict each other. */
+const mayFollowGroup = ({ pricingMode, terms, details }: PreviewRow): boolean =>
+  !pricingMode && !details.alcohol && (terms?.doubt ? terms.leaning !== 'neither' : !terms?.leaning);
+
 /** "Kilo or piece" for the rows that share a cell, such as a till's code, or else a family. */
 export function ModesByGroup({ preview, answerRows }: Draft): ReactNode {
   const say = useText(priceListText);
   // As they were on opening, so that a group stays in sight once it is answered.
   const [shown, setShown] = useState<Group[]>();
   const close = (): void => setShown(undefined);
-  const waiting = groupsOf(
-    preview.rows.filter(
-      ({ pricingMode, terms }) =>
-        !pricingMode && (terms?.doubt ? terms.leaning !== 'neither' : !terms?.leaning),
-    ),
-    ({ terms, family }) => (terms?.doubt ? say.doubt(terms.doubt) : (family ?? say.noFamily)),
+  const waiting = groupsOf(preview.rows.filter(mayFollowGroup), ({ terms, family }) =>
+    terms?.doubt ? say.doubt(terms.doubt) : (family ?? say.noFamily),
   );
   const groups = [...waiting].filter(([, rows]) => rows.length > 1);
   const modes = new Map(preview.rows.map(({ listed, pricingMode }) => [listed.key, pricingMode]));
