@@ -3,6 +3,7 @@ import { detailsAfter } from '@butcher/core/rules/price-lists/imported-products'
 import { correctionOf, outcomeOf, productsOf } from '@butcher/core/rules/price-lists/outcomes';
 import {
   mayBeAlcohol,
+  mayFollowGroup,
   modeAnswers,
   moveKey,
   rowsWithAssumedVat,
@@ -295,4 +296,10 @@ test('no answer for all the rest takes a row whose prices contradict its weight'
   const preview = await previewFile('Nom;Description;Prix\nBlanquette 500 g;98 €/kg;9,49');
   expect(preview.questions).toEqual(['pricing_mode']);
   expect(['weight', 'unit'].flatMap((mode) => modeAnswers(preview, () => mode))).toEqual([]);
+});
+
+test('a group’s unit is not for a bottle, nor for a row with two prices', async () => {
+  const lines = ['Hampe;24;A', 'Gîte;16', 'Morgon;12;A;oui', 'Escalope;4,50;;;30 €/kg', 'Onglet;30;kg'];
+  const { rows } = await previewFile(['Nom;Prix;Unité;Alcool;Description', ...lines].join('\n'));
+  expect(rows.filter(mayFollowGroup)).toMatchObject([{ name: 'Hampe' }, { name: 'Gîte' }]);
 });

@@ -236,6 +236,10 @@ export const modeAnswers = ({ rows }: Preview, modeFor: (row: PreviewRow) => Mod
       : [];
   });
 
+/** A group's unit is not for a bottle, nor for a row whose own prices lean one way or contradict each other. */
+export const mayFollowGroup = ({ pricingMode, terms, details }: PreviewRow): boolean =>
+  !pricingMode && !details.alcohol && (terms?.doubt ? terms.leaning !== 'neither' : !terms?.leaning);
+
 /** No name tells a wine from a sausage, so the butcher is shown every new product of which the file does not say. */
 export const mayBeAlcohol = ({ existing, listed }: PreviewRow): boolean =>
   !existing && listed.details.alcohol === undefined;

@@ -1,6 +1,6 @@
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import { groupsOf } from '@butcher/core/rules/groups';
-import type { PreviewRow } from '@butcher/core/rules/price-lists/preview';
+import { mayFollowGroup, type PreviewRow } from '@butcher/core/rules/price-lists/preview';
 import { MODES } from '@butcher/core/rules/price-lists/units';
 import { useState, type ReactNode } from 'react';
 import { useText } from '../../../device/language';
@@ -12,10 +12,6 @@ import { Text } from '../../../ui/Text';
 import type { Draft } from './draft';
 
 type Group = [label: string, rows: PreviewRow[]];
-
-/** Not a bottle, nor a row whose own prices lean one way or contradict each other. */
-const mayFollowGroup = ({ pricingMode, terms, details }: PreviewRow): boolean =>
-  !pricingMode && !details.alcohol && (terms?.doubt ? terms.leaning !== 'neither' : !terms?.leaning);
 
 /** "Kilo or piece" for the rows that share a cell, such as a till's code, or else a family. */
 export function ModesByGroup({ preview, answerRows }: Draft): ReactNode {
