@@ -75,12 +75,9 @@ export function searchAmong<Thing>(
     const [firstWord = ''] = fold(query).split(' ');
     const opening = patternFor(firstWord);
     return index
-      .map(({ thing, texts }) => ({
-        thing,
-        rank: texts.findIndex(matches),
-        opens: texts[0]?.search(opening) === 0,
-      }))
+      .map(({ thing, texts }) => ({ thing, texts, rank: texts.findIndex(matches) }))
       .filter(({ rank }) => rank >= 0)
+      .map(({ thing, texts, rank }) => ({ thing, rank, opens: texts[0]?.search(opening) === 0 }))
       .sort((a, b) => a.rank - b.rank || Number(b.opens) - Number(a.opens))
       .map(({ thing }) => thing);
   };

@@ -147,9 +147,13 @@ function placed(lines: SortedLine[], titles: string[]): ProductLine[] {
     // Rows count from the top again where a list stood beside the one before.
     if (line.row <= (products.at(-1)?.row ?? 0)) place = { ...place, family: '', headings: [], remarks: [] };
     if (kind === 'footnote') place.remarks.push(each.text);
-    if (kind === 'product') place = placeUnder(above.splice(0), place);
-    else if (kind !== 'noise') above.push(each);
-    if (kind === 'product' || isDenied) products.push({ ...placeUnder(above, place), ...line, isDenied });
+    if (kind === 'product') {
+      place = placeUnder(above.splice(0), place);
+      products.push({ ...place, ...line, isDenied });
+      continue;
+    }
+    if (kind !== 'noise') above.push(each);
+    if (isDenied) products.push({ ...placeUnder(above, place), ...line, isDenied });
   }
   return products;
 }

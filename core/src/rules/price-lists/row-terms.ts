@@ -49,6 +49,11 @@ function clueInColumns({ at, titles, sheet }: RowText): Clue | undefined {
   return isBlank(cell) ? undefined : (clueInUnit(cell) ?? { cell });
 }
 
+function cluesAbove({ headings, family, remarks }: RowText): (Clue | undefined)[] {
+  const hints = remarks.map(clueInRemark).map((clue) => clue && { ...clue, isHint: true });
+  return [...headings.map(clueIn), clueIn(family), ...hints];
+}
+
 /** A unit that the row only inherits is doubted by any unclear words, and a kilo by a very low price. */
 function doubtOnInherited(
   { at, headings }: RowText,
@@ -63,11 +68,7 @@ function doubtOnInherited(
 function termsOfOnePrice(row: RowText, asides: string[], price: ListedPrice): Terms {
   const own = [clueIn(row.at('name')), ...asides.map(clueInRemark), clueInColumns(row)];
   const inherits = !own.some(statedBy) && price.unit?.cell !== price.cell;
-  const hints = row.remarks
-    .flatMap((text) => clueInRemark(text) ?? [])
-    .map((clue) => ({ ...clue, isHint: true }));
-  const above = inherits ? [...[...row.headings, row.family].map(clueIn), ...hints] : [];
-  const near = [...own, ...above, price.unit];
+  const near = [...own, ...(inherits ? cluesAbove(row) : []), price.unit];
   const notes = row.notes.units.filter((note) => (statedBy(note) ? !near.some(statedBy) : inherits));
   const clues = [...near, ...notes].filter((clue) => clue !== undefined);
 

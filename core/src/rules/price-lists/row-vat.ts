@@ -9,12 +9,14 @@ import { withoutUnits } from './units.ts';
 import { isPassingRemark } from './words.ts';
 
 /** "Cave (TVA 20 %)" */
-const ENDING_RATE = /\b(?:tva|vat) ?([\d.,]+ ?%)\W*$/i;
+function rateInHeading(heading: string): VatRate | undefined {
+  const [, rate] = /\b(?:tva|vat) ?([\d.,]+ ?%)\W*$/i.exec(withoutUnits(heading)) ?? [];
+  return rate && !isPassingRemark(heading) ? vatRateIn(rate) : undefined;
+}
 
 function statedRate({ at, headings: [heading = ''], sheet }: RowText): VatRate | undefined {
   const cell = at('vatRate');
-  if (!cell && isPassingRemark(heading)) return undefined;
-  if (!cell) return vatRateIn(ENDING_RATE.exec(withoutUnits(heading))?.[1] ?? '');
+  if (!cell) return rateInHeading(heading);
   return vatRateIn(cell) ?? sheet.answer.vatCodes?.find(({ key }) => key === keyOf(cell))?.rate;
 }
 

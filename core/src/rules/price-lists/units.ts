@@ -78,7 +78,10 @@ export const withoutTerms = (text: string): string =>
     .replace(/^[^\p{L}\d]+|[^\p{L}\d)]+$/gu, '');
 
 /** Nothing for a text that holds only terms: "Tous nos prix sont au kilo". */
-export const familyIn = (text: string): string => (bareUnit(withoutTerms(text)) ? withoutTerms(text) : '');
+export function familyIn(text: string): string {
+  const rest = withoutTerms(text);
+  return bareUnit(rest) ? rest : '';
+}
 
 /** A till's "unité" may be a kilo or a piece. */
 const leavesAChoice = saying(/\b(?:ou|or|sauf(?! mention| indication)|u|un|(?<!\bl )unite?)\b/);
