@@ -115,7 +115,7 @@ test('accessibility: importing a price list that leaves questions open', async (
   });
   await tap(page, 'Importer 2 produits');
   await expectText(sheet(page), '1 ligne à corriger ne sera pas importée.');
-  await expectText(sheet(page), '1 produit ne sera pas en vente.');
+  await expectText(sheet(page), '1 produit sera importé mais masqué : vos clients ne le verront pas.');
   await tap(sheet(page), 'Non, revenir');
   await row(page, 'Chapon').scrollIntoViewIfNeeded();
   await inspect(page, 'import-preview');
@@ -180,6 +180,7 @@ test('the butcher says which headings are families, and which products are alcoh
   async function markMorgon() {
     await choose(page, 'Oui, l’indiquer');
     await tap(sheet(page), /^Épicerie/);
+    await expect(sheet(page).getByRole('searchbox')).toHaveCount(0);
     await sheet(page).getByRole('switch', { name: 'Morgon' }).click();
     await inspect(page, 'import-alcohol');
     await tap(sheet(page), 'Valider');
@@ -205,6 +206,37 @@ test('the butcher says which headings are families, and which products are alcoh
   await expectText(page, '5 produits importés');
   expect(await named('Canette')).toMatchObject([{ family: 'Volailles', alcohol: false, vatRate: 550 }]);
   expect(await named('Morgon')).toMatchObject([{ unitPriceCents: 1250, alcohol: true, vatRate: 2000 }]);
+});
+
+test('a search finds the wines among 2,000 new products that have no family', async ({ open, world }) => {
+  const { butcher, catalog } = await newButcher(world);
+  const page = await open(butcher, '/counter/catalog/import', FRENCH);
+  const wines = ['Côtes-du-Rhône', 'Vin blanc', 'Vin rouge'];
+  const names = [...Array.from({ length: 1996 }, (_, n) => `Morceau ${n}`), 'Coq au vin', ...wines];
+  const file = ['Nom;Prix TTC;Unité', ...names.map((name) => `${name};12;pièce`)].join('\n');
+  await giveFile(page, 'Choisir un fichier', 'tarif.csv', file);
+  await choose(page, 'Oui, l’indiquer');
+  const search = sheet(page).getByRole('searchbox');
+  const toggle = (name) => sheet(page).getByRole('switch', { name });
+
+  await search.fill('whisky');
+  await expectText(sheet(page), 'Aucun résultat');
+  await search.fill('vins');
+  await toggle('Les 3 produits trouvés').check();
+  await toggle('Coq au vin').uncheck();
+  await inspect(page, 'import-alcohol-search');
+  await search.fill('cotes rhone');
+  await toggle('Côtes-du-Rhône').check();
+  await test.step('what holds no word is no search, so it offers no way to mark everything found', async () => {
+    await search.fill(' -');
+    await expectText(sheet(page), 'Alcool : 3 produits');
+    await expect(toggle(/trouvés/)).toHaveCount(0);
+  });
+  await tap(sheet(page), 'Valider');
+  await tapAndConfirm(page, /^Importer 2\s?000 produits/);
+  await expectText(page, /produits importés/);
+  const marked = (await catalog()).products.filter(({ alcohol }) => alcohol);
+  expect(marked).toMatchObject(wines.map((name) => ({ name, vatRate: 2000 })));
 });
 
 test('bad day: a failed import is not called saved because as many other rows are unchanged', async ({

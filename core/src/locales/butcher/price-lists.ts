@@ -145,6 +145,9 @@ export const priceListText = defineText({
       some: 'Oui, l’indiquer',
       title: 'Quels produits sont de l’alcool ?',
       wholeFamily: 'Toute la famille',
+      search: 'Chercher un produit',
+      allFound: (count: number) => `Les ${count} produits trouvés`,
+      nothingFound: 'Aucun résultat. Essayez un autre mot.',
       marked: (products: string) => `Alcool : ${products}`,
     },
     done: 'Valider',
@@ -201,7 +204,7 @@ export const priceListText = defineText({
     leftOut: (count: number) =>
       `${countFr(count, 'ligne à corriger ne sera pas importée', 'lignes à corriger ne seront pas importées')}.`,
     hidden: (count: number) =>
-      `${countFr(count, 'produit ne sera pas en vente', 'produits ne seront pas en vente')}.`,
+      `${countFr(count, 'produit sera importé mais masqué', 'produits seront importés mais masqués')} : vos clients ne ${count > 1 ? 'les' : 'le'} verront pas.`,
     imported: (items: ItemCounts) => agreed(items, 'importé'),
     catalogFull: `Rien n’a été importé : un catalogue compte ${CATALOG_LIMITS.products} produits et ${CATALOG_LIMITS.boxes} colis au plus.`,
     export: 'Exporter les produits',
@@ -330,6 +333,9 @@ export const priceListText = defineText({
       some: 'Yes, mark it',
       title: 'Which products are alcohol?',
       wholeFamily: 'The whole family',
+      search: 'Search for a product',
+      allFound: (count) => `The ${count} products found`,
+      nothingFound: 'Nothing found. Try another word.',
       marked: (products) => `Alcohol: ${products}`,
     },
     done: 'Done',
@@ -377,7 +383,8 @@ export const priceListText = defineText({
     confirmTitle: 'Put these prices on sale?',
     untouched: 'Photos, your other products and whatever the file does not give stay as they are.',
     leftOut: (count) => `${countEn(count, 'row')} with a problem will be left out.`,
-    hidden: (count) => `${countEn(count, 'product')} will not be on sale.`,
+    hidden: (count) =>
+      `${countEn(count, 'product')} will be imported but hidden: customers will not see ${count > 1 ? 'them' : 'it'}.`,
     imported: (items) => `${itemsEn(items)} imported`,
     catalogFull: `Nothing was imported: a catalog holds at most ${CATALOG_LIMITS.products} products and ${CATALOG_LIMITS.boxes} boxes.`,
     export: 'Export the products',

@@ -1,18 +1,23 @@
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import { groupsOf } from '@butcher/core/rules/groups';
 import type { PreviewRow } from '@butcher/core/rules/price-lists/preview';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { fold, searchAmong } from '@butcher/core/rules/search';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useText } from '../../../device/language';
 import { Button } from '../../../ui/Button';
 import { Choices } from '../../../ui/Choices';
 import { Fold } from '../../../ui/Fold';
 import { Rule, Stack } from '../../../ui/layout';
+import { SearchField } from '../../../ui/SearchField';
 import { Sheet, SHEET_LIST } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
 import { Toggle } from '../../../ui/Toggle';
 import { isAlcohol, type AlcoholCheck } from './alcohol-check';
+
+/** Up to this many products are read sooner than searched. */
+const SHORT_LIST = 20;
 
 export function AlcoholChoices({ rows, isConfirmed, confirmNone, setPicking }: AlcoholCheck): ReactNode {
   const { alcohol: say } = useText(priceListText);
@@ -39,7 +44,33 @@ export function AlcoholSheet({ rows, mark, confirm, setPicking }: AlcoholCheck):
   const { alcohol: say, done, noFamily, products } = useText(priceListText);
   const families = [...groupsOf(rows, ({ family }) => family ?? noFamily)];
   const [unfolded, setUnfolded] = useState(families.length === 1 ? families[0]?.[0] : undefined);
+  const [query, setQuery] = useState('');
+  const search = useMemo(() => searchAmong(rows, ({ name, family }) => [name, family]), [rows]);
+  const found = fold(query) === '' ? undefined : search(query);
 
+  const finder = (
+    <Stack gap="s">
+      <SearchField label={say.search} value={query} onChangeText={setQuery} />
+      {found && found.length > 1 && (
+        <>
+          <Toggle
+            label={say.allFound(found.length)}
+            value={found.every(isAlcohol)}
+            onChange={(is) => mark(found, is)}
+          />
+          <Rule />
+        </>
+      )}
+    </Stack>
+  );
+  const productLine = (row: PreviewRow): ReactElement => (
+    <Toggle
+      label={row.name}
+      detail={found && (row.family ?? undefined)}
+      value={isAlcohol(row)}
+      onChange={(is) => mark([row], is)}
+    />
+  );
   const familyLine = ([family, all]: [string, PreviewRow[]]): ReactElement => (
     <Stack gap="xs">
       <Rule />
@@ -74,15 +105,11 @@ export function AlcoholSheet({ rows, mark, confirm, setPicking }: AlcoholCheck):
         {...SHEET_LIST}
         contentContainerStyle={[SHEET_LIST.contentContainerStyle, { gap: space.xs }]}
         initialNumToRender={30}
-        data={families.flatMap((group) => [group, ...(group[0] === unfolded ? group[1] : [])])}
+        data={found ?? families.flatMap((group) => [group, ...(group[0] === unfolded ? group[1] : [])])}
         keyExtractor={(item) => ('listed' in item ? item.listed.key : item[0])}
-        renderItem={({ item }) =>
-          'listed' in item ? (
-            <Toggle label={item.name} value={isAlcohol(item)} onChange={(is) => mark([item], is)} />
-          ) : (
-            familyLine(item)
-          )
-        }
+        renderItem={({ item }) => ('listed' in item ? productLine(item) : familyLine(item))}
+        ListHeaderComponent={rows.length > SHORT_LIST ? finder : undefined}
+        ListEmptyComponent={<Text color="muted">{say.nothingFound}</Text>}
       />
     </Sheet>
   );
