@@ -13,7 +13,7 @@ import {
   text,
 } from '../support/gestures.ts';
 import { inspect, TABLET, test } from '../support/journey.ts';
-import { loseReply } from '../support/network.ts';
+import { cutLineAt, loseReply } from '../support/network.ts';
 import { fillShelves } from '../support/shelves.ts';
 
 /** What a colleague does to the beef, on another device. */
@@ -227,5 +227,52 @@ test('bad day: "none" from an old grid wipes no allergen that a colleague has st
     await page.setViewportSize(TABLET.viewport);
     await expect(heading(page, 'Agneau')).toBeHidden();
     await expect(text(page, 'Agneau')).toBeInViewport();
+  });
+});
+
+test('bad day: unsaved allergens say so, outlast a closed app, and go only when saved or given up', async ({
+  open,
+  shop,
+}) => {
+  const first = await open(shop.owner, '/counter/catalog/allergens', TABLET);
+  await checkbox(row(first, 'Bavette'), 'Mustard').check();
+  await checkbox(row(first, 'Colis barbecue'), 'None').check();
+  await checkbox(row(first, 'Products: all'), 'Milk').check();
+  await cutLineAt(first, 'set_allergens');
+  await tap(first, 'Save (2)');
+  await expect(first.getByRole('alert').filter({ hasText: 'No connection' })).toBeVisible();
+  await first.close();
+
+  const page = await first.context().newPage();
+  await page.goto('/counter/catalog');
+  await expectText(page, 'The allergens ticked for 6 products are not saved.');
+  await inspect(page, 'catalog-unsaved-allergens');
+  await tap(page, 'Review them');
+  await expect(checkbox(row(page, 'Bavette'), 'Mustard')).toBeChecked();
+  await expect(row(page, 'Bavette')).toContainText('Not saved');
+  await expect(row(page, 'Poulet rôti')).toContainText('To confirm below');
+  await tap(row(page, 'Products'), 'Nothing else for the 4 left');
+  await expect(page.getByRole('status').filter({ hasText: 'Not saved' })).toBeVisible();
+  await inspect(page, 'allergens-unsaved');
+
+  await test.step('a save whose reply is lost ends them, so they undo no later correction', async () => {
+    await loseReply(page, 'set_allergens');
+    await tap(page, 'Save (6)');
+    await expectText(page, 'Allergens saved');
+    await expectText(page, 'Nothing left to state');
+    const items = [{ id: shop.beef, seen: ['milk', 'mustard'], allergens: ['milk'] }];
+    await shop.owner.call('set_allergens', { shopId: shop.id, items });
+    await expect(checkbox(row(page, 'Bavette'), 'Mustard')).not.toBeChecked();
+    await expect(text(page, 'Not saved')).toHaveCount(0);
+  });
+
+  await test.step('Back asks, and leaving gives them up', async () => {
+    await checkbox(row(page, 'Bavette'), 'Eggs').check();
+    await expect(page.getByRole('alert')).toHaveCount(0);
+    await page.goBack();
+    await tap(sheet(page), 'Leave anyway');
+    await tap(page, 'Tools');
+    await tap(sheet(page), /^Allergens/);
+    await expect(checkbox(row(page, 'Bavette'), 'Eggs')).not.toBeChecked();
   });
 });

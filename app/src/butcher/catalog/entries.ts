@@ -35,8 +35,8 @@ export function showChanged(shopId: string, changes: (Partial<CatalogEntry> & { 
 /** Boxes have none. */
 export const familyOf = (entry: CatalogEntry): string | null => (isBox(entry) ? null : entry.family);
 
-export const countUnstated = ({ products, boxes }: Catalog): number =>
-  [...products, ...boxes].filter(({ allergens }) => !allergens).length;
+export const countUnstated = (entries: CatalogEntry[]): number =>
+  entries.filter(({ allergens }) => !allergens).length;
 
 export interface Group {
   /** Also its key in a list, beside its entries' own ids. */

@@ -16,6 +16,7 @@ export const allergenGridText = defineText({
     undoNone: 'Retirer « aucun »',
     left: (count: number) => (count === 0 ? 'Rien à préciser' : `${count} à préciser`),
     save: (count: number) => (count === 0 ? 'Enregistrer' : `Enregistrer (${count})`),
+    unsaved: 'Non enregistré',
     saved: 'Allergènes enregistrés',
   },
   en: {
@@ -31,6 +32,7 @@ export const allergenGridText = defineText({
     undoNone: 'Take back “none”',
     left: (count) => (count === 0 ? 'Nothing left to state' : `${count} left to state`),
     save: (count) => (count === 0 ? 'Save' : `Save (${count})`),
+    unsaved: 'Not saved',
     saved: 'Allergens saved',
   },
 });

@@ -7,6 +7,9 @@ export const catalogListText = defineText({
     sections: 'Rayons',
     wholeSection: 'Tout',
     tools: 'Outils',
+    unsavedAllergens: (count: number) =>
+      `Les allergènes cochés pour ${countFr(count, 'produit')} ne sont pas enregistrés.`,
+    resumeAllergens: 'Reprendre la saisie',
     unstated: (count: number) => `Allergènes : ${count} à préciser`,
     boxes: 'Colis par personne',
     products: 'Produits',
@@ -46,6 +49,8 @@ export const catalogListText = defineText({
     sections: 'Sections',
     wholeSection: 'All',
     tools: 'Tools',
+    unsavedAllergens: (count) => `The allergens ticked for ${countEn(count, 'product')} are not saved.`,
+    resumeAllergens: 'Review them',
     unstated: (count) => `Allergens: ${count} left to state`,
     boxes: 'Boxes per guest',
     products: 'Products',

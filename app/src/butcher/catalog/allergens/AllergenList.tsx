@@ -22,7 +22,7 @@ const LIKELY_HEIGHT = 57;
 
 const styles = StyleSheet.create({ list: { maxWidth: '100%', paddingTop: 0 } });
 
-interface ProductRowProps extends Pick<RowProps, 'statement' | 'isPartial' | 'isOpen'> {
+interface ProductRowProps extends Pick<RowProps, 'statement' | 'caveat' | 'isOpen'> {
   entry: CatalogEntry;
   onState: StateAllergens;
   onFold: (key: string, isOpen: boolean) => void;
@@ -92,6 +92,11 @@ export function AllergenList({
     setFamilyPassed(titles.filter(({ index }) => (offsets[index] ?? 0) < covered).at(-1)?.text ?? '');
   }
 
+  function caveatFor(entry: CatalogEntry): string | undefined {
+    if (statements.isPartial(entry)) return say.toConfirm;
+    return statements.isUnsaved(entry) ? say.unsaved : undefined;
+  }
+
   function contentOf(line: Line): ReactNode {
     const isOpen = unfolded[line.key] ?? false;
     switch (line.kind) {
@@ -129,7 +134,7 @@ export function AllergenList({
           <ProductRow
             entry={line.entry}
             statement={statements.shownFor(line.entry)}
-            isPartial={statements.isPartial(line.entry)}
+            caveat={caveatFor(line.entry)}
             isOpen={isOpen}
             onState={statements.state}
             onFold={fold}

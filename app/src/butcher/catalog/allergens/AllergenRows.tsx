@@ -1,4 +1,3 @@
-import { allergenGridText } from '@butcher/core/locales/butcher/catalog-allergens';
 import { catalogText } from '@butcher/core/locales/common/catalog';
 import { capitalize } from '@butcher/core/locales/formats';
 import { toggleAllergen, type Statement } from '@butcher/core/rules/allergens';
@@ -95,7 +94,8 @@ export interface RowProps {
   /** Stands where a product would be called "not stated". */
   hint?: string;
   statement: Statement;
-  isPartial?: boolean;
+  /** Why the statement is not what customers read. */
+  caveat?: string;
   onState: (statement: Statement) => void;
   /** Only a phone's rows fold. */
   isOpen: boolean;
@@ -103,11 +103,10 @@ export interface RowProps {
 }
 
 /** On a tablet: a tick for "none", and one for each of the fourteen. */
-function GridRow({ name, hint, statement, isPartial, onState }: RowProps): ReactNode {
+function GridRow({ name, hint, statement, caveat, onState }: RowProps): ReactNode {
   const styles = useStyles();
   const titleOf = useColumnTitle();
   const { allergensNotStated } = useText(catalogText);
-  const { toConfirm } = useText(allergenGridText);
   const isNone = statement?.length === 0;
   const toggleNone = isNone ? null : [];
   const isAbove = useAllergenLayout() === 'namesAbove';
@@ -115,9 +114,9 @@ function GridRow({ name, hint, statement, isPartial, onState }: RowProps): React
     <Row gap="none" wrap={isAbove} role="group" aria-label={name} style={styles.row}>
       <View style={isAbove ? styles.above : styles.name}>
         <Text variant="label">{name}</Text>
-        {(!statement || isPartial) && (
+        {(!statement || caveat !== undefined) && (
           <Text variant="detail" color={hint ? 'muted' : 'warn'}>
-            {hint ?? (isPartial ? toConfirm : capitalize(allergensNotStated))}
+            {hint ?? caveat ?? capitalize(allergensNotStated)}
           </Text>
         )}
       </View>
@@ -145,10 +144,9 @@ function GridRow({ name, hint, statement, isPartial, onState }: RowProps): React
 }
 
 /** On a phone, where fifteen columns do not fit: what is stated, which unfolds into the ticks. */
-function FoldedRow({ name, hint, statement, isPartial, onState, isOpen, onFold }: RowProps): ReactNode {
+function FoldedRow({ name, hint, statement, caveat, onState, isOpen, onFold }: RowProps): ReactNode {
   const styles = useStyles();
   const say = useText(catalogText);
-  const { toConfirm } = useText(allergenGridText);
   const listed =
     statement?.map((allergen) => say.allergens[allergen]).join(', ') ?? hint ?? say.allergensNotStated;
   return (
@@ -157,9 +155,9 @@ function FoldedRow({ name, hint, statement, isPartial, onState, isOpen, onFold }
         summary={
           <>
             <Text variant="strong">{name}</Text>
-            <Text variant="detail" color={(statement ?? hint) && !isPartial ? 'muted' : 'warn'}>
+            <Text variant="detail" color={(statement ?? hint) && !caveat ? 'muted' : 'warn'}>
               {capitalize(listed || say.noAllergens)}
-              {isPartial && ` · ${toConfirm}`}
+              {caveat !== undefined && ` · ${caveat}`}
             </Text>
           </>
         }

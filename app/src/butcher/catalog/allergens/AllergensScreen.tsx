@@ -1,6 +1,6 @@
 import { allergenGridText } from '@butcher/core/locales/butcher/catalog-allergens';
 import { isSameStatement } from '@butcher/core/rules/allergens';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useWrite } from '../../../api/hooks';
 import { isOnlyReplyLost } from '../../../api/lost-reply';
 import { useLanguage, useText } from '../../../device/language';
@@ -15,6 +15,7 @@ import { showToast } from '../../../ui/toasts';
 import { groupsOf, showChanged, type Catalog } from '../entries';
 import { useCatalog } from '../use-catalog';
 import { AllergenList } from './AllergenList';
+import { useDiscardOnLeaving } from './use-discard-on-leaving';
 import { useStatements } from './use-statements';
 
 function AllergenGrid({ families, products, boxes }: Catalog): ReactNode {
@@ -23,8 +24,9 @@ function AllergenGrid({ families, products, boxes }: Catalog): ReactNode {
   const { shopId } = useWorkplace();
   const entries = useMemo(() => [...boxes, ...products], [boxes, products]);
   const groups = useMemo(() => groupsOf(entries, families, language), [entries, families, language]);
-  const statements = useStatements(entries);
-  const { isPartial, isLeft, unsaved } = statements;
+  const statements = useStatements(shopId, entries);
+  const { isUnsaved, isLeft, toSave } = statements;
+  useDiscardOnLeaving(shopId);
   const saving = useWrite('set_allergens', {
     onSuccess(_, { items }) {
       showChanged(
@@ -38,7 +40,14 @@ function AllergenGrid({ families, products, boxes }: Catalog): ReactNode {
     const stored = new Map(entries.map(({ id, allergens }) => [id, allergens]));
     return items.every(({ id, allergens }) => isSameStatement(stored.get(id) ?? null, allergens));
   });
+  const { reset } = saving;
+  useEffect(() => {
+    if (!wentThrough) return;
+    reset();
+    showToast(say.saved);
+  }, [wentThrough, reset, say]);
   const left = entries.filter(isLeft).length;
+  const hasUnsaved = entries.some(isUnsaved);
 
   return (
     <Screen
@@ -48,17 +57,17 @@ function AllergenGrid({ families, products, boxes }: Catalog): ReactNode {
       footer={
         entries.length > 0 && (
           <>
-            {unsaved.length > 0 && !wentThrough && <Failure error={saving.error} />}
+            {toSave.length > 0 && !wentThrough && <Failure error={saving.error} />}
             <Row wrap spread>
-              <Text role="status" variant="label" color={left > 0 ? 'warn' : 'good'}>
-                {say.left(left)}
+              <Text role="status" variant="label" color={left > 0 || hasUnsaved ? 'warn' : 'good'}>
+                {left === 0 && hasUnsaved ? say.unsaved : say.left(left)}
               </Text>
               <Button
-                label={say.save(unsaved.length)}
+                label={say.save(toSave.length)}
                 writes
-                disabled={unsaved.length === 0}
+                disabled={toSave.length === 0}
                 busy={saving.isPending}
-                onPress={() => saving.mutate({ shopId, items: unsaved }, { onSuccess: statements.forget })}
+                onPress={() => saving.mutate({ shopId, items: toSave })}
               />
             </Row>
           </>
@@ -66,7 +75,7 @@ function AllergenGrid({ families, products, boxes }: Catalog): ReactNode {
       }
     >
       <AllergenList families={groups} statements={statements} />
-      <UnsavedGuard when={unsaved.length > 0 || entries.some(isPartial)} />
+      <UnsavedGuard when={hasUnsaved} />
     </Screen>
   );
 }

@@ -56,7 +56,7 @@ export function FamilyTicks({
 
 /** It comes once the family has been read, and settles what is left as it is shown, so it never wipes a tick. */
 export function NoneForTheRest({ family, statements }: FamilyProps): ReactNode {
-  const { shownFor, isPartial, isLeft, state } = statements;
+  const { shownFor, isPartial, isLeft, state, settle } = statements;
   const say = useText(allergenGridText);
   const styles = useStyles();
   const left = family.entries.filter(isLeft);
@@ -69,9 +69,7 @@ export function NoneForTheRest({ family, statements }: FamilyProps): ReactNode {
           label={left.some(isPartial) ? say.nothingElse(left.length) : none}
           look="outline"
           glyph={CheckCheck}
-          onPress={() => {
-            for (const entry of left) state([entry], shownFor(entry) ?? []);
-          }}
+          onPress={() => settle(left)}
         />
       )}
       {left.length === 0 && newlyNone.length > 0 && (

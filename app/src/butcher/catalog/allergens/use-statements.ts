@@ -1,55 +1,47 @@
 import type { CatalogEntry } from '@butcher/core/contract/catalog-editing';
 import type { InputOf } from '@butcher/core/contract/operations';
-import {
-  has,
-  isSameStatement,
-  mergeStatements,
-  sharedStatement,
-  toggleAllergen,
-  type Statement,
-} from '@butcher/core/rules/allergens';
+import { has, sharedStatement, toggleAllergen, type Statement } from '@butcher/core/rules/allergens';
 import { ALLERGENS } from '@butcher/core/rules/catalog';
 import { useCallback, useState } from 'react';
 import type { Group } from '../entries';
+import { draftedStatement, isChanged, keepTicks, useDrafts } from './drafts';
 
 export type StateAllergens = (entries: CatalogEntry[], statement: Statement) => void;
 
 export interface Statements {
   /** What the grid shows for an entry, and so what a save would store. */
   shownFor: (entry: CatalogEntry) => Statement;
+  isUnsaved: (entry: CatalogEntry) => boolean;
   /** Its only ticks are its family's, which may not be all that it contains. It is not saved so. */
   isPartial: (entry: CatalogEntry) => boolean;
   isLeft: (entry: CatalogEntry) => boolean;
-  unsaved: InputOf<'set_allergens'>['items'];
+  toSave: InputOf<'set_allergens'>['items'];
   state: StateAllergens;
   /** Changes what a whole family shares, and leaves each product its own ticks. */
   stateForFamily: (family: Group, shared: Statement) => void;
-  /** Drops the ticks that are being saved, and leaves those that come later. */
-  forget: () => void;
+  /** Says that they contain nothing but what is shown. */
+  settle: (entries: CatalogEntry[]) => void;
 }
 
-type Drafts = Partial<Record<string, { seen: Statement; typed: Statement; isPartial: boolean }>>;
-
-/** Ticks wait for Save, so that customers never read half of a product's allergens. They lie over a colleague's changes. */
-export function useStatements(entries: CatalogEntry[]): Statements {
-  const [drafts, setDrafts] = useState<Drafts>({});
+/** Ticks wait for Save, so that customers never read half of a product's allergens. */
+export function useStatements(shopId: string, entries: CatalogEntry[]): Statements {
+  const drafts = useDrafts(shopId, entries);
   // By family and allergen, so that taking back a slip leaves each product what it had.
   const [beforeTick, setBeforeTick] = useState<Partial<Record<string, Map<string, Statement>>>>({});
 
-  function shownFor({ id, allergens }: CatalogEntry): Statement {
-    const draft = drafts[id];
-    if (!draft) return allergens;
-    return draft.seen === allergens ? draft.typed : mergeStatements(draft.seen, draft.typed, allergens);
-  }
-
+  const shownFor = (entry: CatalogEntry): Statement => draftedStatement(entry, drafts);
+  const isUnsaved = (entry: CatalogEntry): boolean => isChanged(entry, drafts);
   const isPartial = ({ id, allergens }: CatalogEntry): boolean => !allergens && !!drafts[id]?.isPartial;
   const isLeft = (entry: CatalogEntry): boolean => !shownFor(entry) || isPartial(entry);
 
-  const state = useCallback((stated: CatalogEntry[], typed: Statement, isUnread = false) => {
-    const draft = { typed, isPartial: isUnread && typed !== null };
-    const added = stated.map(({ id, allergens }) => [id, { seen: allergens, ...draft }] as const);
-    setDrafts((before) => ({ ...before, ...Object.fromEntries(added) }));
-  }, []);
+  const state = useCallback<StateAllergens>(
+    (stated, typed) =>
+      keepTicks(
+        shopId,
+        stated.map((entry) => ({ entry, typed })),
+      ),
+    [shopId],
+  );
 
   function stateForFamily({ id: familyId, entries: members }: Group, shared: Statement): void {
     const unstated = members.filter((entry) => !shownFor(entry));
@@ -62,28 +54,29 @@ export function useStatements(entries: CatalogEntry[]): Statements {
     const earlier = has(shared, allergen) ? undefined : beforeTick[key];
     const now = new Map(members.map((entry) => [entry.id, shownFor(entry)]));
     setBeforeTick({ ...beforeTick, [key]: has(shared, allergen) ? now : undefined });
-    for (const entry of members) {
+    const ticks = members.flatMap((entry) => {
       const [own, former = null] = [shownFor(entry), earlier?.get(entry.id)];
-      if (has(own, allergen) === has(shared, allergen) || has(former, allergen)) continue;
-      state([entry], toggleAllergen(own, allergen) ?? (former?.length === 0 ? [] : null), isLeft(entry));
-    }
+      if (has(own, allergen) === has(shared, allergen) || has(former, allergen)) return [];
+      const typed = toggleAllergen(own, allergen) ?? (former?.length === 0 ? [] : null);
+      return { entry, typed, isPartial: typed !== null && isLeft(entry) };
+    });
+    keepTicks(shopId, ticks);
   }
 
   return {
     shownFor,
+    isUnsaved,
     isPartial,
     isLeft,
-    unsaved: entries
-      .filter((entry) => entry.id in drafts && !isPartial(entry))
-      .filter((entry) => !isSameStatement(entry.allergens, shownFor(entry)))
+    toSave: entries
+      .filter((entry) => isUnsaved(entry) && !isPartial(entry))
       .map((entry) => ({ id: entry.id, seen: entry.allergens, allergens: shownFor(entry) })),
     state,
     stateForFamily,
-    forget: () =>
-      setDrafts((now) =>
-        Object.fromEntries(
-          Object.entries(now).filter(([id, draft]) => draft !== drafts[id] || draft?.isPartial),
-        ),
+    settle: (left) =>
+      keepTicks(
+        shopId,
+        left.map((entry) => ({ entry, typed: shownFor(entry) ?? [] })),
       ),
   };
 }

@@ -4,7 +4,6 @@ import { useNavigation } from '@react-navigation/native';
 import Beef from 'lucide-react-native/icons/beef';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import Wheat from 'lucide-react-native/icons/wheat';
 import { useDeferredValue, useEffect, useMemo, type ReactNode } from 'react';
 import { FlatList, ScrollView } from 'react-native';
 import { useIsOnline } from '../../../api/connection';
@@ -19,8 +18,9 @@ import { Empty, Failure } from '../../../ui/states';
 import { Heading } from '../../../ui/Text';
 import { useTextWidth } from '../../../ui/text-width';
 import { space, themedStyles } from '../../../ui/theme';
+import { AllergensReminder } from '../allergens/AllergensReminder';
 import { searchCatalog, showSection, useCatalogView } from '../catalog-view';
-import { countUnstated, familyOf, groupsOf, offerOf, sectionOf, type Catalog } from '../entries';
+import { familyOf, groupsOf, offerOf, sectionOf, type Catalog } from '../entries';
 import { useItemSearch } from '../use-item-search';
 import { FamilyChips, SectionTabs } from './CatalogFilters';
 import { CatalogRow } from './CatalogRow';
@@ -74,7 +74,6 @@ export function CatalogList({ catalog }: { catalog: Catalog }): ReactNode {
   const say = useText(catalogListText);
   const language = useLanguage();
   const styles = useStyles();
-  const navigation = useNavigation();
   const isTablet = useIsTablet();
   const isOnline = useIsOnline();
   const { shopId } = useWorkplace();
@@ -105,7 +104,6 @@ export function CatalogList({ catalog }: { catalog: Catalog }): ReactNode {
     entry,
     title: title === shown[index - 1]?.title ? undefined : title,
   }));
-  const unstated = countUnstated(catalog);
 
   const filters = (
     <Stack gap="s">
@@ -113,14 +111,7 @@ export function CatalogList({ catalog }: { catalog: Catalog }): ReactNode {
       <SearchField label={say.search} value={query} onChangeText={searchCatalog} />
       {!sought && (
         <>
-          {unstated > 0 && (
-            <Button
-              label={say.unstated(unstated)}
-              look="link"
-              glyph={Wheat}
-              onPress={() => navigation.navigate('Allergens')}
-            />
-          )}
+          <AllergensReminder entries={entries} />
           <SectionTabs entries={entries} />
           {familiesHere.length > 0 && <FamilyChips families={familiesHere} chosen={family} />}
           {section === 'gift' && <NewBox />}

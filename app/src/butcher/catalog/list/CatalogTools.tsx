@@ -34,7 +34,7 @@ export function CatalogTools({ catalog }: { catalog: Catalog }): ReactNode {
           <LinkRow
             glyph={Wheat}
             label={allergens.title}
-            detail={allergens.left(countUnstated(catalog))}
+            detail={allergens.left(countUnstated([...catalog.products, ...catalog.boxes]))}
             onPress={() => goTo('Allergens')}
           />
           <LinkRow
