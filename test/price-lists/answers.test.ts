@@ -266,6 +266,18 @@ test.each(['Escargots;10,50;la douzaine', 'Escargots;10,50 € la douzaine'])(
   },
 );
 
+test.each([
+  ['Colis;89;kg;5', 'weight', 'Colis', 1780],
+  ['Colis;89;kg;5', 'unit', 'Colis (5 kg)', 8900],
+  ['Crépinettes;7,60;pièces;4', 'unit', 'Crépinettes (4 pièces)', 760],
+  ['Farce;5,90;1/2 kg', 'weight', 'Farce', 1180],
+  ['Farce;5,90;la livre', 'weight', 'Farce', 1180],
+])('the pack "%s", taken by %s, is "%s" at %i cents', async (line, pricingMode, name, priceCents) => {
+  const file = `Nom;Prix;Unité;Quantité\n${line}`;
+  const answers = await answering(file, () => ({ pricingMode }));
+  expect(productsOf(await previewFile(file, answers))).toMatchObject([{ name, priceCents, pricingMode }]);
+});
+
 test('a price for 100 g that becomes a kilo’s takes "les 100 g" out of the name, and makes no twin', async () => {
   const file = 'Nom;Prix au kg;Famille\nFoie gras (les 100 g);13,90;Fêtes';
   const answers = await answering(file, () => ({ pricingMode: 'weight' }));

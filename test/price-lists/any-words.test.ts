@@ -11,6 +11,7 @@ const product = fc.record({ name: word, cents: fc.integer({ min: 500, max: 19_99
 const family = fc.record({
   name: word,
   mode: fc.constantFrom('weight', 'unit'),
+  isReversed: fc.boolean(),
   products: distinct(product, { minLength: 2, maxLength: 4 }),
 });
 
@@ -19,25 +20,26 @@ const list = fc.record({
   title: fc.option(word, { freq: 2 }),
   unitIn: fc.constantFrom('column', 'price', 'name', 'heading', 'header'),
   shape: fc.constantFrom('headings', 'column', 'header for each', 'side by side'),
-  isReversed: fc.boolean(),
   separator: fc.constantFrom(';', '\t', '|'),
 });
 
 const UNITS = { weight: 'le kg', unit: 'la pièce' };
 
-function fileOf(
-  { families, title, unitIn, shape, isReversed, separator },
-  unitOf = ({ mode }) => UNITS[mode],
-) {
-  const inOrder = (name, price, unit, familyName) => {
-    const rest = [price, ...(unitIn === 'column' ? [unit] : []), ...(shape === 'column' ? [familyName] : [])];
-    return [name, ...(isReversed ? rest.reverse() : rest)];
-  };
+function fileOf({ families, title, unitIn, shape, separator }, unitOf = ({ mode }) => UNITS[mode]) {
   const blocks = families.map((each, index) => {
+    const hasHeader = index === 0 || unitIn === 'header' || !['headings', 'column'].includes(shape);
+    const { isReversed } = hasHeader ? each : families[0];
+    const inOrder = (name, price, unit, familyName) => {
+      const rest = [
+        price,
+        ...(unitIn === 'column' ? [unit] : []),
+        ...(shape === 'column' ? [familyName] : []),
+      ];
+      return [name, ...(isReversed ? rest.reverse() : rest)];
+    };
     const unit = unitOf(each, index);
     const at = (place, text) => (unitIn === place ? `${text} (${unit})` : text);
     const header = inOrder('Produit', at('header', 'Prix'), 'Unité', 'Famille');
-    const hasHeader = index === 0 || unitIn === 'header' || !['headings', 'column'].includes(shape);
     return [
       ...(hasHeader ? [header] : []),
       ...(shape !== 'column' || unitIn === 'heading' ? [inOrder(at('heading', each.name), '', '', '')] : []),

@@ -1,6 +1,6 @@
 import { NO_ANSWERS, withLayoutAnswer } from '@butcher/core/rules/price-lists/answers';
+import { headingKey } from '@butcher/core/rules/price-lists/lines';
 import { readSheets } from '@butcher/core/rules/price-lists/listed-rows';
-import { headingKey } from '@butcher/core/rules/price-lists/outline';
 import { modeAnswers } from '@butcher/core/rules/price-lists/preview';
 import { expect, test } from 'vitest';
 import { previewFile, tablesOf, workbook } from '../support/price-lists.ts';
@@ -48,9 +48,16 @@ test('a line that is denied is left out. Its family goes on, and the unit above 
 });
 
 test('a line that is denied gives no rate of VAT, and is no header', async () => {
-  const file = 'Nom;Prix au kg\nRôti;14\nPied;la pièce\nLard;12\nAlcools : TVA 20 %\nSALAISONS\nJambon;39,90';
-  const { rows } = await denying(file, 'Pied la pièce', 'Alcools : TVA 20 %');
+  const file =
+    'Nom;Prix/kg\nRôti;14\nPied;prix du jour\nLard;12\nAlcools : TVA 20 %\nSALAISONS\nJambon;39,90';
+  const { rows } = await denying(file, 'Pied prix du jour', 'Alcools : TVA 20 %');
   expect(rows.at(-1)).toMatchObject({ pricingMode: 'weight', details: { vatRate: undefined } });
+});
+
+test('a header that is denied as a family still ends the unit of the one before', async () => {
+  const file = 'Nom;Tarif kg\nCivet;19\nOiseau;Tarif pce\nColvert;13\nFÊTES\nChapon;60';
+  const { rows } = await denying(file, 'Oiseau Tarif pce');
+  expect(rows.map(({ priceCents }) => priceCents)).toEqual([1900, null, null]);
 });
 
 test.each(['* prix aux 100 g', '(à la pièce)'])(

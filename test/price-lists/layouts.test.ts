@@ -83,7 +83,6 @@ describe('money is never guessed', () => {
     ['"P", for poids or pièce', 'Nom;Prix;Unité\nMerguez;14,90;P', 'pricing_mode'],
     ['a code for a unit', 'Nom;Prix/kg;Unité\nMerguez;14,90;A', 'pricing_mode'],
     ['a pack in the title', 'Nom;Prix du lot;Unité\nMerguez;24;kg', 'pricing_mode'],
-    ['half a kilo in the title', 'Nom;Prix demi kg\nGigot;14', 'pricing_mode'],
     ['two units', 'Nom;Prix au kg;Unité\nPoulet;12;pièce', 'pricing_mode'],
     ['a name against its column', 'Nom;Prix au kg\nPoulet rôti (la pièce);12', 'pricing_mode'],
     ['the unit of a quantity', 'Nom;Quantité;Unité;Prix\nCaissette;5;kg;60', 'pricing_mode'],
@@ -117,6 +116,10 @@ describe('money is never guessed', () => {
       'Nom;Prix au kg\nMerguez;14,90\nCharcuterie;Prix les 100 g\nRosette;2,90',
     );
     expect(problems).toEqual(['4 other_quantity']);
+  });
+
+  test('nor are those for half a kilo', async () => {
+    expect((await read('Nom;Prix demi kg\nGigot;14')).problems).toEqual(['2 other_quantity']);
   });
 
   test('a price cut in two by its comma is not read as whole euros', async () => {

@@ -96,6 +96,13 @@ lists('a heading ends the one before', {
     Coquelet;7,50 → 750/pc Broche
     Saucisserie
     Diot;14,50 → ? Saucisserie`,
+  'after a count of its rows, and behind a label': `
+    Code;Libellé;PV TTC
+    Famille : SNACKING (à l’unité)
+    410;Panini;5,50 → 550/pc SNACKING
+    Nombre d’articles : 1
+    Famille : AGNEAU (kg)
+    630;Collier;15,30 → 1530/kg AGNEAU`,
   'beside a title for the whole list': `
     Tous nos prix sont au kilo
     Nom;Prix
@@ -137,6 +144,15 @@ lists('a row that is off sale stays so', {
     productName,priceTTC,saleUnit,vatRate,isActive
     Hampe,24.9,kg,5.5,true → 2490/kg 5.5%
     Oie,19,piece,10,false → 1900/pc 10% hidden`,
+  'by a cross under a refusal': `
+    Nom;Prix/kg;Ne plus vendre
+    Hampe;24,90; → 2490/kg
+    Oie;19,90;x → 1990/kg hidden`,
+  'by either of two columns': `
+    Title,Price per kg,Published,Status
+    Skirt,24.90,true,active → 2490/kg
+    Goose,19.90,true,archived → 1990/kg hidden
+    Capon,27.90,false,active → 2790/kg hidden`,
   'by its words alone': `
     Name,Price per kg,Lifecycle
     Skirt,24.90,active → 2490/kg
@@ -263,7 +279,33 @@ lists('lists side by side are all read', {
   'each with a column of units': `
     Grill;Prix;Unité;;Snack;Prix;Unité
     Hampe;24;kg;;Quiche;3,80;part → 2400/kg Grill, 380/pc Snack`,
-  'but a remark between two prices starts no list': `
+  'with their columns in another order': `
+    Code;Article;Prix;Unité;;Code;Article;Unité;Prix
+    1;Hampe;24;kg;;7;Quiche;pièce;3,80 → 2400/kg, 380/pc`,
+  'with columns that the other lacks': `
+    BOUCHERIE;;;;TRAITEUR
+    Désignation;PV HT/kg;TVA;PV TTC/kg;Article;Prix TTC;Unité
+    Hampe;20;5,5;21,10;Quiche;3,40;pièce → 2110/kg 5.5% BOUCHERIE, 340/pc TRAITEUR
+    ;;;;Gratin;13,50;kg → 1350/kg TRAITEUR`,
+  'under a list that takes the whole width': `
+    Nom;Prix/kg
+    Hampe;24 → 2400/kg
+    Veau;€/kg;Broche;€/pièce
+    Quasi;33;Coquelet;7,50 → 3300/kg Veau, 750/pc Broche`,
+  'or one under another, with their columns moved': `
+    Nom;Prix/kg;Stock
+    Hampe;24,90;12 → 2490/kg
+    Nom;Stock;Prix pièce
+    Coquelet;30;7,50 → 750/pc`,
+  'even if only the last has a header': `
+    Hampe;24,90 €/kg → 2490/kg
+    Gîte;16,50 €/kg → 1650/kg
+    Broche;Prix à la pièce
+    Coquelet;7,50 → 750/pc Broche`,
+  'but a remark and a new price after a gap start no list': `
+    Nom;Prix/kg;;Remarque;Nouveau prix
+    Hampe;24,90;;Hausse du cours;26,10 → ?`,
+  'nor does a remark between two prices': `
     Nom;Prix HT/kg;Conseil;Prix TTC/kg
     Hampe;20,00;Saisir vite;21,10 → 2110/kg 5.5%`,
 });

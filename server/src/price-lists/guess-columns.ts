@@ -17,11 +17,10 @@ import {
 import { clueIn, modeOf } from '@butcher/core/rules/price-lists/units';
 import {
   isPassingRemark,
+  isStatus,
   isTotal,
   saysBeforeVat,
   saysBuying,
-  saysOffSale,
-  saysOnSale,
   saysSelling,
   saysWithVat,
   sectionIn,
@@ -92,7 +91,7 @@ const FITS: Partial<Record<TitledRole, (column: Column, all: Column[]) => number
   family: (column) => shareOf(column, (cell) => /\D/.test(cell)),
   section: (column) => shareOf(column, sectionIn),
   vatRate: (column) =>
-    shareOf(column, (cell) => !saysBuying(column.title) && (vatRateIn(cell) ?? !isMoney(cell))),
+    saysBuying(column.title) ? 0 : Math.max(shareOf(column, vatRateIn), (1 - shareOf(column, isMoney)) / 2),
   visible: (column) =>
     shareOf(column, (cell) => !isNumber(cell) && isOnSale(cell, column.title) !== undefined),
   quantity: (column) => (isBesideThePrice(column) ? 0 : shareOf(column, (cell) => /\d/.test(cell))),
@@ -102,7 +101,7 @@ const FITS: Partial<Record<TitledRole, (column: Column, all: Column[]) => number
 const KNOWN_BY_CELLS: [ColumnRole, Test][] = [
   ['vatRate', ({ cells }) => cells.every(vatRateIn) && /5[.,]50? ?%|0[.,]055/.test(cells.join())],
   ['unit', (column, all) => holdsMostly(column, isUnit) && isUnitOfPrice(column, all)],
-  ['visible', (column) => holdsMostly(column, (cell) => saysOnSale(cell) || saysOffSale(cell))],
+  ['visible', (column) => holdsMostly(column, isStatus)],
 ];
 
 /** Words on every row are families if they tell rows of one name apart. */

@@ -9,6 +9,8 @@ export const HEADER_LINES = 30;
 /** Still too long for any field, so that a cut cell is refused and never saved. */
 const CELL_LENGTH = 2 * CATALOG_LIMITS.descriptionLength;
 
+export const trimmed = (cells: string[]): string[] => cells.slice(0, cells.findLastIndex(Boolean) + 1);
+
 /** Gathers the rows that hold something, and stops at the first that is past a limit. */
 export class Sheet {
   readonly name: string;
@@ -21,10 +23,9 @@ export class Sheet {
 
   addRow(rawCells: string[]): void {
     this.rowCount += 1;
-    const cells = rawCells.map((cell) => cell && unescapeCell(tidyCell(cell).slice(0, CELL_LENGTH)));
-    const width = cells.findLastIndex(Boolean) + 1;
-    if (width > PRICE_LIST_LIMITS.columns) throw new FileRefused('too_many_columns', this.rowCount);
-    if (width > 0) this.lines.push({ row: this.rowCount, cells: cells.slice(0, width) });
+    const cells = trimmed(rawCells.map((cell) => cell && unescapeCell(tidyCell(cell).slice(0, CELL_LENGTH))));
+    if (cells.length > PRICE_LIST_LIMITS.columns) throw new FileRefused('too_many_columns', this.rowCount);
+    if (cells.length > 0) this.lines.push({ row: this.rowCount, cells });
     if (this.lines.length > HEADER_LINES + PRICE_LIST_LIMITS.rows) throw new FileRefused('too_many_rows');
   }
 }

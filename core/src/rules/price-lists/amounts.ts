@@ -28,7 +28,7 @@ export function amountIn(cell: string): Amount | undefined {
   const [, whole = '', fraction = '', suffix = ''] =
     /^(\d{1,3}(?: \d{3})+|\d+)(?:[.,](\d*))?((?:[\p{L} €/(*][\p{L}\d €/().'’*]*)?)$/u.exec(plain) ?? [];
   const parsed = parseDecimal(`${whole}.${fraction.slice(0, DECIMALS)}`, DECIMALS);
-  if ('problem' in parsed || /^\/\d+\//.test(suffix)) return undefined;
+  if ('problem' in parsed || /^\/\d+(?:\/|$)/.test(suffix)) return undefined;
   return { micros: parsed.value, isAmbiguous: /^[12]$/.test(whole) && fraction.length === 3, suffix };
 }
 
@@ -46,7 +46,7 @@ export function vatRateIn(cell: string): VatRate | undefined {
 
 const NUMBER = String.raw`\d{1,6}(?:[.,]\d{1,6})?`;
 const WEIGHT = new RegExp(
-  String.raw`(?:(\d\d?) ?x ?)?(?:(${NUMBER}) ?(?:[-–/àa]|to) ?)?(${NUMBER}) ?(?:(kgs?|kilos?)(\d{3})?|g|grs?|gram(?:me)?s?)(?!\p{L})`,
+  String.raw`(?:(\d\d?) ?x ?)?(?:(${NUMBER}) ?(?:[-–/àa]|to) ?)?(${NUMBER}) ?(?:(kgs?|kilo\p{L}*)(\d{3})?|g|grs?|gram(?:me)?s?)(?!\p{L})`,
   'giu',
 );
 const PER_KILO = String.raw`(?: ?(?:ttc|ht))? ?(?:\/|le|au|du|par|per)? ?k(?:g|ilo)`;
@@ -56,9 +56,15 @@ const PRICE = new RegExp(`((?:prix|price|€)${PER_KILO} ?:? ?)?(${MONEY}|${BARE
 
 export const numberOf = (text: string): number => parseFloat(text.replace(',', '.'));
 
+const withoutFractions = (text: string): string =>
+  text.replace(
+    /(?:\b1\/([24])|½|demi)\W?k\w+|\blivre$/gi,
+    (_, parts?: string) => `${1000 / Number(parts ?? 2)} g`,
+  );
+
 /** In grams: 300 for "2 x 150 g", and the middle of a range. */
 export const weightsIn = (text: string): number[] =>
-  [...text.matchAll(WEIGHT)].map(([, count = 1, from, to = '', kilos, grams = 0]) => {
+  [...withoutFractions(text).matchAll(WEIGHT)].map(([, count = 1, from, to = '', kilos, grams = 0]) => {
     const middle = (numberOf(from ?? to) + numberOf(to)) / 2;
     return Number(count) * Math.round(middle * (kilos ? 1000 : 1) + Number(grams));
   });

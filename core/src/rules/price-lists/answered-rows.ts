@@ -45,7 +45,7 @@ export const problemIn = (reading: object): CellProblem | undefined =>
 function priceProblem({ terms, problem }: ListedRow, answer: RowAnswer): CellProblem | undefined {
   if (answer.price) return undefined;
   if (!terms) return problem;
-  if (terms.otherQuantity && !answer.pricingMode)
+  if (terms.otherQuantity && !terms.leaning && !answer.pricingMode)
     return { column: 'unit', cell: terms.doubt ?? '', problem: 'other_quantity' };
   const { role, cell, micros } = terms.prices[answer.pricingMode ?? terms.mode ?? 'unit'];
   return problemIn(checked(Price, role, cell, centsOf(micros)));

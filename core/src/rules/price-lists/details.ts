@@ -19,7 +19,7 @@ import { fold } from '../search.ts';
 import { numberOf, weightsIn } from './amounts.ts';
 import { checked, isBlank, type CellProblem } from './cells.ts';
 import { namesHiding } from './titles.ts';
-import { saying, saysOffSale, saysOnSale, sectionIn } from './words.ts';
+import { isStatus, saying, saysOffSale, sectionIn } from './words.ts';
 
 /** What is absent was not given. Null, like an empty list of choices, clears what the product has. */
 export type Details = { [Name in Detail]?: Product[Name] | undefined };
@@ -33,7 +33,7 @@ export function yesOrNo(cell: string): boolean | undefined {
 }
 
 export function isOnSale(cell: string, title: string): boolean | undefined {
-  if (saysOnSale(cell) || saysOffSale(cell)) return saysOnSale(cell);
+  if (isStatus(cell)) return !saysOffSale(cell);
   return namesHiding(title) ? yesOrNo(cell) === false : yesOrNo(cell);
 }
 
@@ -106,11 +106,15 @@ export const choicesCell = (groups: readonly ChoiceGroup[]): string =>
 const choicesIn = (cell: string): ChoiceGroup[] =>
   cell.split('|').map((group) => ({ options: group.split(/(?<!\d)\/|\/(?!\d)/) }));
 
+/** A web shop writes "Accueil, Viandes > Bœuf, Promotions". */
+const firstCategory = (cell: string, title: string): string =>
+  /^cat[ée]gories/i.test(title) ? cell.replace(/^(?:accueil|home), ?|,.*/gi, '').replace(/.*> ?/, '') : cell;
+
 const asItIs = (cell: string): string => cell;
 
 /** The VAT rate is not here, since it is read with the price. A reader gives undefined for what it does not understand. */
 const READERS = {
-  family: [Family, asItIs],
+  family: [Family, firstCategory],
   section: [Product.entries.section, sectionIn],
   visible: [v.boolean(), isOnSale],
   origin: [Origin, asItIs],

@@ -20,7 +20,7 @@ import { rowTextsOf, type OutlinedSheet, type RowText } from './row-text.ts';
 import { vatOf } from './row-vat.ts';
 import { namesPrice } from './titles.ts';
 import { familyIn } from './units.ts';
-import { isDatedOrNumbered, mentionsPrice, namesWholeList } from './words.ts';
+import { isDatedOrNumbered, isStatus, mentionsPrice, namesWholeList, saysOffSale } from './words.ts';
 
 export interface ListedRow extends FileLine {
   sheet: string;
@@ -70,7 +70,12 @@ function readRow(text: RowText): ListedRow {
   const { vatRate, unexplained } = vatOf(text, [...prices, ...Object.values(terms?.prices ?? {})]);
   const marks = unexplained
     .filter(({ title }) => !(answer.isPriceChosen && namesPrice(title)))
-    .map((mark) => ({ ...mark, isOffSale: answer.marks?.find(({ key }) => key === mark.key)?.isOffSale }));
+    .map((mark) => ({
+      ...mark,
+      isOffSale:
+        answer.marks?.find(({ key }) => key === mark.key)?.isOffSale ??
+        (isStatus(mark.cell) ? saysOffSale(mark.cell) : undefined),
+    }));
   // A status that is not understood must not put a product on sale.
   if (marks.some(({ isOffSale }) => isOffSale) || unread.some(({ column }) => column === 'visible'))
     details.visible = false;

@@ -1,188 +1,114 @@
-// Structure decides what a line is: one that stands alone above priced rows is a heading, and ends the one before.
-import {
-  PRICE_ROLES,
-  type ColumnRole,
-  type Columns,
-  type FileLine,
-  type LayoutAnswer,
-  type PriceTable,
-} from '../../contract/price-lists.ts';
-import { amountIn, isMoney, pricesIn } from './amounts.ts';
-import { cellAt } from './cells.ts';
-import { namesRole } from './titles.ts';
-import { familyIn, modeOf, unitIn, withoutUnits } from './units.ts';
-import { isTotal, mentionsPrice } from './words.ts';
+// Which lines speak of which rows: a heading of those under it, until the next, and a note of them all.
+import type { Columns, FileLine, LayoutAnswer, PriceTable } from '../../contract/price-lists.ts';
+import { lineOf, type Line } from './lines.ts';
+import { unitIn, withoutUnits } from './units.ts';
 
-/** What stands above a line. */
 interface Place {
   family: string;
-  /** The lines just above its block of rows, the nearest first. Only their terms are believed. */
-  headings: string[];
-  /** The lines that were denied, and those that headed the earlier blocks of its family. */
-  remarks: string[];
+  /** The lines since its family began, the nearest first. */
+  above: Line[];
   /** Those of the nearest header. */
   titles: string[];
-  /** That header came in or under its heading, so its unit ends with the family. */
-  hasOwnHeader?: boolean;
 }
 
-export interface ProductLine extends FileLine, Place {
-  /** It stands as a heading does, and the butcher has said that it is none. */
-  isDenied: boolean;
-}
-
-/** A line that names a family. A product that lacks its price stands just so, and only the butcher can tell. */
-export interface Heading {
-  key: string;
-  family: string;
-  isConfirmed: boolean;
-  isDenied: boolean;
-}
+export type ProductLine = Line & Place;
 
 export interface Outline {
   products: ProductLine[];
   /** Titles, headings, totals and footers. */
-  skipped: FileLine[];
+  skipped: Line[];
   /** What is said of the whole list, above it or below. */
-  notes: string[];
-  headings: Heading[];
-}
-
-interface SortedLine extends Heading {
-  line: FileLine;
-  /** A footnote holds only terms and has no row just under it, so it may speak of the rows on either side. */
-  kind: 'product' | 'alone' | 'header' | 'footnote' | 'noise';
-  /** What it says as a heading. A header may be one too: "Rôtisserie; Prix à la pièce". */
-  text: string;
+  notes: Line[];
+  /** Those that are only for the rows that call them. */
+  starred: Line[];
+  /** The lines that name a family. */
+  headings: Line[];
 }
 
 /** How many lines above it a row hears, so that a list of unpriced products stays quick to read. */
 const MOST_HEARD = 50;
 
-const textOf = ({ cells }: FileLine): string =>
-  [...new Set(cells.filter((cell) => /\p{L}/u.test(cell)))].join(' ');
+const standsOver = ({ kind }: Line): boolean => kind === 'heading' || kind === 'header';
 
-/** It keeps its case, since "LAPIN" may head a "Lapin" that lacks its price. */
-export const headingKey = (text: string): string => (text.match(/[\p{L}\d]/gu) ?? []).slice(0, 100).join('');
+const namesFamily = (line: Line): boolean => standsOver(line) && line.family !== '';
 
-const saysSomething = (cell: string): boolean => /[\p{L}1-9]/u.test(cell);
+export const isBelieved = (line: Line): boolean => standsOver(line) && !line.isDenied;
 
-const isPriceTitle = (cell: string): boolean =>
-  pricesIn(cell).length === 0 && (mentionsPrice(cell) || !!(modeOf(cell) ?? unitIn(cell)));
+/** A cell that ends with "*" or "(1)" calls the lines that begin so. */
+export const calledBy = (cells: string[], lines: Line[]): Line[] =>
+  lines.filter(({ text }) => {
+    const [, star] = /^(\*+|\(\d\))[^*]+$/.exec(text) ?? [];
+    return star && cells.some((cell) => cell.endsWith(star));
+  });
 
-function kindOf({ cells }: FileLine, titles: string[], columns: Columns): SortedLine['kind'] {
-  const at = (role: ColumnRole): string => cellAt(cells, columns[role]);
-  const [first, ...rest] = new Set(cells.filter(saysSomething));
-  const prices = PRICE_ROLES.map(at).filter(saysSomething);
-  if (cells.join() === titles.join()) return 'header';
-  if (at('id')) return 'product';
-  if (!first || (isTotal(first) && cells.some(amountIn))) return 'noise';
-  if (prices.some(amountIn) || [first, ...rest].some(isMoney)) return 'product';
-  if (rest.length === 0) return 'alone';
-  const unit = at('unit');
-  if (prices.length > 0)
-    return prices.every(isPriceTitle) && (!modeOf(unit) || namesRole(unit, 'unit')) ? 'header' : 'product';
-  const mayHead = at('name') ? !at('family') : /\p{Lu}/u.test(first);
-  return mayHead && !modeOf(unit) ? 'alone' : 'product';
+/** What stands over the first rows is the list's title, unless later rows are headed in the same way. */
+function firstHeadings(preamble: Line[], header: Line, body: Line[]): Line[] {
+  if (body[0]?.kind !== 'product' || !body.some(namesFamily)) return [];
+  const hasOneHeader = header.cells.length > 0 && !body.some(({ kind }) => kind === 'header');
+  const top = hasOneHeader ? [header] : [...preamble, header];
+  const nearest = top.findLastIndex((line) => namesFamily(line) && !line.isDenied);
+  return nearest < 0 ? top.filter(({ isDenied }) => isDenied) : top.slice(nearest);
 }
 
-function sorted(line: FileLine, titles: string[], columns: Columns, answer: LayoutAnswer): SortedLine {
-  const { headings = [], notHeadings = [] } = answer;
-  const [kind, key] = [kindOf(line, titles, columns), headingKey(textOf(line))];
-  const name = cellAt(line.cells, columns.name);
-  const ofHeader = namesRole(name, 'name') || namesRole(name, 'description') ? '' : name;
-  const text = kind === 'header' ? ofHeader : textOf(line);
-  const family = familyIn(text && (name || text));
+/** A new family ends all that the one before was told, even by a header in or under its heading. */
+function placeUnder(top: Line[], { family: former, above, titles }: Place): Place {
+  const believed = top.filter(isBelieved);
+  const family = believed.find(namesFamily)?.family;
+  const last = above.find((line) => line.kind === 'header' || isBelieved(line));
+  const endsHeader = family && last?.kind === 'header' && last.cells.some(unitIn);
   return {
-    line,
-    kind,
-    text,
-    key,
-    family,
-    isConfirmed: headings.includes(key),
-    isDenied: kind !== 'product' && notHeadings.includes(key),
+    family: family ?? former,
+    above: [...top, ...(family ? [] : above)].slice(0, MOST_HEARD),
+    titles:
+      believed.find(({ kind }) => kind === 'header')?.cells ??
+      (endsHeader ? titles.map(withoutUnits) : titles),
   };
 }
 
-const isHeading = ({ kind }: SortedLine): boolean => kind === 'alone' || kind === 'header';
-
-const isBelieved = (line: SortedLine): boolean => isHeading(line) && !line.isDenied;
-
-/** What stands over the first rows is the list's title, unless later rows are headed in the same way. */
-function firstHeadings(preamble: SortedLine[], header: SortedLine, body: SortedLine[]): SortedLine[] {
-  const [first, ...later] = body.filter(({ kind }) => kind !== 'noise');
-  if (first?.kind !== 'product' || !later.some((line) => isHeading(line) && line.family)) return [];
-  if (header.family) return [header];
-  const hasOneHeader = header.line.cells.length > 0 && !later.some(({ kind }) => kind === 'header');
-  if (hasOneHeader) return [];
-  const nearest = preamble.map(({ family, isDenied }) => family !== '' && !isDenied).lastIndexOf(true);
-  return nearest < 0 ? preamble.filter(({ isDenied }) => isDenied) : preamble.slice(nearest);
-}
-
-/** These lines end the terms of those before, even of a header. They end the family if one of them names another. */
-function placeUnder(above: SortedLine[], before: Place): Place {
-  const textsOf = (lines: SortedLine[]): string[] => lines.flatMap(({ text }) => text || []);
-  const believed = above.filter(isBelieved).slice(-MOST_HEARD).reverse();
-  const [headings, others] = [textsOf(believed), textsOf(above.filter((line) => !isBelieved(line)))];
-  const family = believed.find((line) => line.family)?.family;
-  const endsHeader = family && before.hasOwnHeader;
-  const header = believed.find(({ kind }) => kind === 'header');
-  const titles = header?.line.cells ?? (endsHeader ? before.titles.map(withoutUnits) : before.titles);
-  const hasOwnHeader =
-    header === believed[0] && (header?.family !== '' || titles.join() !== before.titles.join());
-  if (family) return { family, headings, remarks: others, titles, hasOwnHeader };
-  if (textsOf(above).length === 0) return { ...before, titles };
-
-  const earlier = [...before.headings, ...before.remarks].slice(0, MOST_HEARD);
-  const remarks = [...others, ...(headings.some(unitIn) ? earlier.map(withoutUnits) : earlier)];
-  return { ...before, headings, remarks, titles };
-}
-
-function placed(lines: SortedLine[], titles: string[]): ProductLine[] {
-  const products: ProductLine[] = [];
-  const above: SortedLine[] = [];
-  let place: Place = { family: '', headings: [], remarks: [], titles };
-  for (const each of lines) {
-    const { line, kind, isDenied } = each;
+function placed(lines: Line[], titles: string[]): ProductLine[] {
+  const [products, top]: [ProductLine[], Line[]] = [[], []];
+  let place: Place = { family: '', above: [], titles };
+  for (const line of lines) {
     // Rows count from the top again where a list stood beside the one before.
-    if (line.row <= (products.at(-1)?.row ?? 0)) place = { ...place, family: '', headings: [], remarks: [] };
-    if (kind === 'footnote') place.remarks.push(each.text);
-    if (kind === 'product') {
-      place = placeUnder(above.splice(0), place);
-      products.push({ ...place, ...line, isDenied });
-      continue;
-    }
-    if (kind !== 'noise') above.push(each);
-    if (isDenied) products.push({ ...placeUnder(above, place), ...line, isDenied });
+    if (line.row <= (products.at(-1)?.row ?? 0)) place = { ...place, family: '', above: [] };
+    if (line.kind === 'footnote') place.above.push(line);
+    if (line.kind === 'product') place = top.length > 0 ? placeUnder(top.splice(0), place) : place;
+    else if (line.text || line.cells.join() !== place.titles.join()) top.unshift(line);
+    if (line.kind === 'product') products.push({ ...line, ...place });
+    else if (line.isDenied) products.push({ ...line, ...placeUnder(top, place) });
   }
   return products;
 }
 
 export function outlineOf(table: PriceTable, columns: Columns, answer: LayoutAnswer): Outline {
-  const sort = (line: FileLine): SortedLine => sorted(line, table.titles, columns, answer);
-  const body = table.lines.map(sort);
-  const kinds = body.map(({ kind }) => kind);
-  const footer = body.filter(
-    ({ line }, at) => line.row > (table.lines[kinds.indexOf('product', at)]?.row ?? 0),
+  const read = (line: FileLine): Line => lineOf(line, table.titles, columns, answer);
+  const preamble = table.preamble.map((line): Line => ({ ...read(line), kind: 'heading' }));
+  const header = read({ row: (table.lines[0]?.row ?? 0) - 1, cells: table.titles });
+  const lines = table.lines.map(read);
+  const starred = calledBy(
+    lines.flatMap(({ cells }) => cells),
+    lines,
   );
+  const all = lines.filter((line) => !starred.includes(line));
+  const kinds = all.map(({ kind }) => kind);
+  const footer = all.filter(({ row }, at) => row > (all[kinds.indexOf('product', at)]?.row ?? 0));
   // A plain name that heads nothing is a product that lacks its price.
-  for (const last of footer)
-    last.kind =
-      last.kind === 'alone' && last.family === last.text && !/[\d:]/.test(last.text) ? 'product' : 'noise';
-  for (const [at, each] of body.entries())
-    if (each.kind === 'alone' && !each.family && kinds[at + 1] !== 'product') each.kind = 'footnote';
+  for (const line of footer)
+    line.kind =
+      line.kind === 'heading' && line.family === line.text && !/[\d:]/.test(line.text) ? 'product' : 'noise';
+  // Terms with no row just under them may be meant for the rows on either side.
+  for (const [at, line] of all.entries())
+    if (line.kind === 'heading' && !line.family && kinds[at + 1] !== 'product') line.kind = 'footnote';
 
-  const preamble = table.preamble.map((line): SortedLine => ({ ...sort(line), kind: 'alone' }));
-  const header = sort({ row: (table.lines[0]?.row ?? 0) - 1, cells: table.titles });
-  const lines = [...firstHeadings(preamble, header, body), ...body];
-  const products = placed(lines, table.titles);
+  const body = all.filter(({ kind }) => kind !== 'noise');
+  const first = firstHeadings(preamble, header, body);
+  const products = placed([...first, ...body], table.titles);
   const rows = new Set(products.map(({ cells }) => cells));
   return {
     products,
-    headings: lines.filter((line) => isHeading(line) && line.family),
-    skipped: [...table.preamble, ...table.lines].filter(({ cells }) => !rows.has(cells)),
-    notes: [...preamble.filter((line) => line.isDenied || !lines.includes(line)), ...footer].map(
-      ({ text }) => text,
-    ),
+    headings: [...first, ...body].filter(namesFamily),
+    skipped: [...preamble, ...lines].filter(({ cells }) => !rows.has(cells)),
+    notes: [...preamble.filter((line) => line.isDenied || !first.includes(line)), ...footer],
+    starred,
   };
 }

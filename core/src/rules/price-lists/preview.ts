@@ -220,8 +220,8 @@ export function previewOf(
     problems: wanted.filter(({ problem }) => problem),
     leftOut: previewed.filter(({ answer }) => answer.isLeftOut),
     skipped: sheets.flatMap(({ table: { sheet }, skipped, rows: listed }) =>
-      [...skipped, ...listed.filter((row) => !shown.has(row)).map(({ row, cells }) => ({ row, cells }))]
-        .map((line) => ({ ...line, sheet }))
+      [...skipped, ...listed.filter((row) => !shown.has(row))]
+        .map(({ row, cells }) => ({ row, cells, sheet }))
         .sort((a, b) => a.row - b.row),
     ),
   };

@@ -1,11 +1,12 @@
 // What a row's price is for. Every cell is heard, and the unit is settled only if one states it and none disagrees.
 import * as v from 'valibot';
 import { PieceGrams } from '../../contract/catalog-fields.ts';
-import { amountIn, centsOf, numberOf, pricesIn, weightsIn } from './amounts.ts';
+import { amountIn, centsOf, pricesIn, weightsIn } from './amounts.ts';
 import { cellAt, isBlank } from './cells.ts';
 import { gramsIn } from './details.ts';
 import type { ListedPrice, ListedPrices } from './row-prices.ts';
 import type { RowText } from './row-text.ts';
+import { namesWeight } from './titles.ts';
 import {
   clueIn,
   clueInRemark,
@@ -23,65 +24,59 @@ import {
 /** How far a piece's price may be from its weight at the price of a kilo, since shops round it. */
 const ROUNDING = 0.04;
 
-/** Little but bones costs less than this for a kilo, where many a pot or a slice does. */
-const CHEAP_KILO_CENTS = 500;
-
 export interface Terms {
   /** Undefined where the butcher must say. */
-  mode: Mode | undefined;
+  mode?: Mode | undefined;
   /** The price under each answer. */
   prices: Record<Mode, ListedPrice>;
   /** The cell that raised the doubt, if it was not silence. */
   doubt?: string | undefined;
   /** What the nearest clue points to. An answer for many rows at once never overrules it. */
   leaning?: Mode | 'neither' | undefined;
-  /** The price is for something else, such as 100 g, so only an answer for this very row will do. */
+  /** The price is for something else, such as 100 g. Without a leaning, only an answer for this very row will do. */
   otherQuantity?: string | undefined;
   pieceGrams?: number | undefined;
 }
 
-/** In "Colis; 5; kg; 60 €", the kilo is the unit of the quantity and not of the price. */
-function clueInColumns({ at, titles, sheet }: RowText): Clue | undefined {
-  const [unit, quantity] = [at('unit'), at('quantity')];
-  if (/\d/.test(quantity) && numberOf(quantity) !== 1)
-    return hintAtPiece(`${cellAt(titles, sheet.columns.quantity)} ${quantity} ${unit}`.trim());
-  const cell = unit || quantity.replace(/.*\d.*/, '');
-  return isBlank(cell) ? undefined : (clueInUnit(cell) ?? { cell });
+/** In "Colis; 5; kg; 60 €" the unit is the quantity's, and the price is for both. A weight may be only the parcel's. */
+function cluesInColumns({ at, titles, sheet }: RowText, price: ListedPrice): (Clue | undefined)[] {
+  const [unit, title] = [at('unit'), cellAt(titles, sheet.columns.quantity)];
+  const [pack, isWeight] = [`${at('quantity')} ${unit}`.trim(), namesWeight(title)];
+  const otherQuantity = isWeight || price.unit ? undefined : /^[\d.,]+ ?\p{L}+$/u.exec(pack)?.[0];
+  const quantity = at('quantity').replace(/^1(?:[.,]0+)? ?(?=\p{L}|$)/u, '');
+  if (/\d/.test(quantity) && (otherQuantity ?? modeOf(unit) !== 'unit'))
+    return [{ ...hintAtPiece(`${title} ${pack}`), otherQuantity }];
+  const ofUnit = isBlank(unit) ? undefined : (clueInUnit(unit) ?? { cell: unit });
+  return [ofUnit, isWeight ? undefined : clueInRemark(quantity)];
 }
 
-function cluesAbove({ headings, family, remarks }: RowText): (Clue | undefined)[] {
+/** Of the units that a row inherits, the nearest counts. Any doubt is heard, however far. */
+function inherited({ family, headings, remarks, notes }: RowText, price: ListedPrice): (Clue | undefined)[] {
   const hints = remarks.map(clueInRemark).map((clue) => clue && { ...clue, isHint: true });
-  return [...headings.map(clueIn), clueIn(family), ...hints];
+  const clues = [...[family, ...headings].map(clueIn), ...hints, price.unit, ...notes.units];
+  return clues.filter((clue) => !statedBy(clue) || clue === clues.find(statedBy));
 }
 
-/** A unit that the row only inherits is doubted by any unclear words, and a kilo by a very low price. */
-function doubtOnInherited(
-  { at, headings }: RowText,
-  { micros, title }: ListedPrice,
-  mode: Mode,
-): string | undefined {
-  const isCheap = mode === 'weight' && centsOf(micros) < CHEAP_KILO_CENTS;
-  return isCheap ? at('name') : [at('name'), ...headings, title].find(isUnclear);
-}
-
-/** A row that states its own unit is an exception to its heading, and either is one to a note on the whole list. */
+/** A row that states its own unit is an exception to all but the title of its column. */
 function termsOfOnePrice(row: RowText, asides: string[], price: ListedPrice): Terms {
-  const own = [clueIn(row.at('name')), ...asides.map(clueInRemark), clueInColumns(row)];
+  const name = row.at('name');
+  const own = [clueIn(name), ...asides.map(clueInRemark), ...cluesInColumns(row, price)];
   const inherits = !own.some(statedBy) && price.unit?.cell !== price.cell;
-  const near = [...own, ...(inherits ? cluesAbove(row) : []), price.unit];
-  const notes = row.notes.units.filter((note) => (statedBy(note) ? !near.some(statedBy) : inherits));
-  const clues = [...near, ...notes].filter((clue) => clue !== undefined);
+  const clues = [...own, ...(inherits ? inherited(row, price) : []), price.unit].filter(
+    (clue) => clue !== undefined,
+  );
 
-  const { cell, otherQuantity } = clues.find((clue) => clue.otherQuantity) ?? {};
-  const [grams = 1000] = weightsIn(otherQuantity ?? '').filter(Boolean);
+  const other = clues.find((clue) => clue.otherQuantity);
+  const [grams = 1000] = weightsIn(other?.otherQuantity ?? '').filter(Boolean);
   const prices = { weight: { ...price, micros: Math.round((price.micros * 1000) / grams) }, unit: price };
-  if (otherQuantity) return { mode: undefined, prices, doubt: cell, otherQuantity };
+  if (other) return { prices, doubt: other.cell, leaning: other.mode, otherQuantity: other.otherQuantity };
 
   const mode = clues.find(statedBy)?.mode;
   const objection = clues.find((clue) => !mode || clue.mode !== mode);
-  const doubt = objection?.cell ?? (inherits && mode ? doubtOnInherited(row, price, mode) : undefined);
-  const leaning = near.find((clue) => clue?.mode)?.mode ?? mode;
-  return doubt === undefined ? { mode, prices } : { mode: undefined, prices, doubt, leaning };
+  const unclear = inherits && mode ? [name, ...row.headings, price.title].find(isUnclear) : undefined;
+  const doubt = objection?.cell ?? unclear;
+  const leaning = clues.find((clue) => clue.mode && !row.notes.units.includes(clue))?.mode ?? mode;
+  return doubt === undefined ? { mode, prices } : { prices, doubt, leaning };
 }
 
 /** "Pavé ±150 g; 42 €/kg; 6,30 €" is sold by the piece and priced by weight. A jar gives its price per kilo by law. */
@@ -92,20 +87,20 @@ function termsOfTwoPrices({ at }: RowText, texts: string[], prices: Terms['price
   const pieceGrams = weights.find(
     (grams) => v.is(PieceGrams, grams) && Math.abs(grams - implied) <= ROUNDING * grams,
   );
-  if (weights.length > 0 && !pieceGrams) return { mode: undefined, prices, leaning: 'neither' };
-  const isPacked = modeOf(at('unit')) === 'unit' || texts.some(namesPack);
+  if (weights.length > 0 && !pieceGrams) return { prices, leaning: 'neither' };
+  const isPacked = (modeOf(at('unit')) === 'unit' && !at('pieceGrams')) || texts.some(namesPack);
   const leaning = isPacked && !texts.some(isApproximate) ? 'unit' : 'weight';
   return { mode: pieceGrams && leaning === 'weight' ? leaning : undefined, prices, pieceGrams, leaning };
 }
 
 export function termsOf(row: RowText, listed: ListedPrices): Terms {
-  const { at, marks } = row;
+  const { at } = row;
   const [first] = listed;
   // In the catalog's own export, a name or a description is only text.
   if (at('id') && !first.unit) return { mode: modeOf(at('unit')), prices: { weight: first, unit: first } };
 
   // A bare amount, or the "kg" of a parcel's weight, is a matter for its whole column.
-  const asides = [at('description'), ...marks.map(({ cell }) => cell)].filter(
+  const asides = row.asides.filter(
     (cell) => clueInUnit(amountIn(cell)?.suffix ?? cell) && cell.toLowerCase() !== 'kg',
   );
   const texts = [at('name'), ...asides];
@@ -118,7 +113,7 @@ export function termsOf(row: RowText, listed: ListedPrices): Terms {
   const third = all.find((price) =>
     [weight, unit].every(({ micros }) => centsOf(micros) !== centsOf(price.micros)),
   );
-  if (third) return { mode: undefined, prices: { weight, unit }, doubt: third.cell, leaning: 'neither' };
+  if (third) return { prices: { weight, unit }, doubt: third.cell, leaning: 'neither' };
   return weight === unit
     ? termsOfOnePrice(row, asides, first)
     : termsOfTwoPrices(row, texts, { weight, unit });

@@ -3,9 +3,10 @@ import type { ColumnRole, Columns, LayoutAnswer, PriceTable } from '../../contra
 import { groupsOf } from '../groups.ts';
 import { cellAt } from './cells.ts';
 import { yesOrNo } from './details.ts';
+import type { Line } from './lines.ts';
 import { marksOf, type Mark } from './marks.ts';
-import type { Outline, ProductLine } from './outline.ts';
-import { clueInRemark, familyIn, unitIn, type Clue } from './units.ts';
+import { calledBy, isBelieved, type Outline, type ProductLine } from './outline.ts';
+import { clueInRemark, unitIn, type Clue } from './units.ts';
 import { isPassingRemark, saysBeforeVat } from './words.ts';
 
 export interface OutlinedSheet extends Outline {
@@ -18,26 +19,28 @@ export interface RowText extends ProductLine {
   sheet: OutlinedSheet;
   at: (role: ColumnRole) => string;
   marks: Mark[];
+  /** What it says in passing: in its description, its marks and the notes that it calls. */
+  asides: string[];
+  /** The lines above it that are believed, the nearest first, and those that can only raise a doubt. */
+  headings: string[];
+  remarks: string[];
   notes: { beforeVat: string | undefined; units: Clue[] };
 }
 
-/** A web shop writes "Accueil, Viandes > Bœuf, Promotions". */
-const firstCategory = (cell: string): string =>
-  cell.replace(/^(?:accueil|home), ?|,.*/gi, '').replace(/.*> ?/, '');
+const textsOf = (lines: Line[]): string[] => lines.flatMap(({ text }) => text || []);
 
 /** An empty cell takes a family that is given once for its rows, and means no where the others all say yes. */
-function filledIn({ products, columns: { family, visible, id }, table }: OutlinedSheet): ProductLine[] {
+function filledIn({ products, columns: { family, visible, id } }: OutlinedSheet): ProductLine[] {
   const filled = (column: number | undefined): string[] =>
     products.flatMap(({ cells }) => cellAt(cells, column) || []);
   const isGivenOnce = family === 0 && new Set(filled(family)).size === filled(family).length;
   const isTicked = visible !== undefined && id === undefined && filled(visible).every(yesOrNo);
-  const listsSeveral = /^cat[ée]gories/i.test(cellAt(table.titles, family));
   let above = '';
   return products.map((line) => {
     above = cellAt(line.cells, family) || (isGivenOnce ? above : '');
     const cells = [...line.cells];
     if (isTicked) cells[visible] = cellAt(cells, visible) || '0';
-    return { ...line, cells, family: (listsSeveral ? firstCategory(above) : above) || line.family };
+    return { ...line, cells, family: above || line.family };
   });
 }
 
@@ -51,22 +54,34 @@ function inOneFamily(lines: ProductLine[], { code, family }: Columns): ProductLi
 
 /** "HT" counts for the whole list wherever it stands, except in a family's own heading. */
 function notesOf({ table, notes, products }: OutlinedSheet): RowText['notes'] {
-  const around = [...notes, table.sheet];
-  const between = new Set(products.flatMap(({ headings, remarks }) => [...headings, ...remarks]));
+  const around = [...textsOf(notes), table.sheet];
   const families = new Set(products.map(({ family }) => family || undefined));
-  const remarks = [...around, ...[...between].filter((text) => !families.has(familyIn(text)))];
+  const between = [...new Set(products.flatMap(({ above }) => above))].filter(
+    ({ family }) => !families.has(family),
+  );
   return {
-    beforeVat: remarks.find((text) => saysBeforeVat(text) && !isPassingRemark(text)),
+    beforeVat: [...around, ...textsOf(between)].find((text) => saysBeforeVat(text) && !isPassingRemark(text)),
     units: around.filter(unitIn).flatMap((text) => clueInRemark(text) ?? []),
   };
 }
 
 export function rowTextsOf(sheet: OutlinedSheet): RowText[] {
-  const { table, columns, products } = sheet;
+  const { table, columns, products, starred } = sheet;
   const notes = notesOf(sheet);
-  const marks = marksOf({ titles: table.titles, lines: products }, columns);
+  const allMarks = marksOf({ titles: table.titles, lines: products }, columns);
   return inOneFamily(filledIn(sheet), columns).map((line, index) => {
-    const at: RowText['at'] = (role) => (role === 'family' ? line.family : cellAt(line.cells, columns[role]));
-    return { ...line, sheet, at, notes, marks: marks[index] ?? [] };
+    const { cells, titles, above, family } = line;
+    const at: RowText['at'] = (role) => (role === 'family' ? family : cellAt(cells, columns[role]));
+    const marks = allMarks[index] ?? [];
+    const called = calledBy([...cells, ...titles, ...textsOf(above)], starred);
+    const asides = [at('description'), ...marks.map(({ cell }) => cell), ...textsOf(called)];
+    // A line that was denied may still have ended the terms of those above it.
+    const denied = above.findIndex(({ isDenied }) => isDenied);
+    const believed = (denied < 0 ? above : above.slice(0, denied)).filter(isBelieved);
+    const [headings, remarks] = [
+      textsOf(believed),
+      textsOf(above.filter((each) => !believed.includes(each))),
+    ];
+    return { ...line, sheet, at, notes, marks, asides, headings, remarks };
   });
 }

@@ -3,7 +3,7 @@ import { amountIn } from './amounts.ts';
 import { statedBy, unitIn } from './units.ts';
 import { OFF_SALE, ON_SALE, wordsOf, mentionsPrice, saying, saysBuying } from './words.ts';
 
-const WEIGHT = /\b(?:poids|pds|masse|grammage|weight|grams|contenance)\b/;
+const WEIGHT = /\b(?:poids|pds|pese|masse|grammage|weight|grams)\b/;
 
 /** For each role, the folded titles that name it, the surest first. The roles choose their columns in this order. */
 export const TITLES = {
@@ -13,7 +13,7 @@ export const TITLES = {
   ],
   unit: [
     /^(?:uv|u v|vendu (?:au|a|par|en)|sold by|(?:unite|mode|type) (?:de )?(?:vente|prix|facturation))$/,
-    /^(?:unites?|units?|u|uom|par|per|unite (?:de )?mesure)$/,
+    /^(?:u|uom|par|per|pesee?)$|^unite?s?\b(?!.*(?:poids|achat|stock))/,
   ],
   family: [
     /^(?:libelle |nom |product )?(?:de la )?(?:familles?|categories?|groupe|gamme|category|family)\b/,
@@ -23,7 +23,7 @@ export const TITLES = {
   section: [/^(?:rayons?|sections?)$/],
   vatRate: [
     /\btva\b.*emporter/,
-    /^taux(?: (?:de )?tva)?$/,
+    /^(?:taux|tx)(?: (?:de )?tva)?$/,
     /(?<!etat de la )\b(?:tva|t v a|vat|taxes?|tax)\b(?! status)/,
   ],
   visible: [
@@ -40,7 +40,10 @@ export const TITLES = {
   noticeHours: [/^(?:delai de commande|preavis|notice h)\b/],
   weekdays: [/^(?:jours de (?:retrait|vente)|pickup days)$/],
   alcohol: [/^(?:alcool|alcohol)$/],
-  quantity: [/\b(?:quantite|qte|quantity|qty|nombre|nb|contenance|contenu|colisage)\b/, WEIGHT],
+  quantity: [
+    /\b(?:quantite|qte?|quantity|qty|nombre|nb(?:re)?|contenance|contenu|colisage|conditionnement)\b/,
+    WEIGHT,
+  ],
   code: [/^(?:(?:code |n )?plu|code balance)$/, /^(?:code|ref|reference|sku|ugs)(?: article| produit)?$/],
   guests: [/^(?:convives du colis|guests of a box)$/],
   contents: [/^composition (?:du colis|of a box)\b/],
@@ -52,7 +55,7 @@ export type TitledRole = keyof typeof TITLES;
 export const namesRole = (title: string, role: TitledRole): boolean =>
   TITLES[role].some((pattern) => pattern.test(wordsOf(title)));
 
-const impliesPrice = saying(/^(?:vente|(?:au|le|par|per) (?:kg|kilo)|(?:a la|la|par|per) piece)$/);
+const impliesPrice = saying(/^(?:vente|soit\b.*|(?:au|le|par|per) (?:kg|kilo)|(?:a la|la|par|per) piece)$/);
 
 export const namesPrice = (title: string): boolean =>
   !amountIn(title) && (mentionsPrice(title) || impliesPrice(title));
@@ -65,6 +68,8 @@ export function priceRoleOf(title: string): PriceRole {
 
 export const namesWeight = saying(WEIGHT);
 
+export const namesRemark = saying(/\b(?:descripti|remar[qk]|comment|observation|conseil|motif|notes?\b)/);
+
 /** Under such a title, "oui" takes a product off sale. */
 export const namesHiding = saying(new RegExp(String.raw`\b(?:${OFF_SALE})|^(?:non|pas|plus|not) `));
 
@@ -73,7 +78,7 @@ const namesCode = saying(
 );
 
 const namesBookkeeping = saying(
-  /\b(?:marges?|margin|coeff?|coefficient|stock|inventory|total|gros|pro|ancien|precedent|old|compare at|dlc|tare|images?|photos?)\b/,
+  /\b(?:marges?|margin|coeff?|coefficient|stock|inventory|total|gros|pro|ancien|precedent|old|compare at|ecart|compte|position|dlc|tare|[cm]m|shipping|expedition|poids brut|images?|photos?)\b/,
 );
 
 /** A code that many rows share is no identifier, and may mean anything. */
@@ -84,4 +89,4 @@ const identifies = (title: string, cells: string[]): boolean =>
 export const isBesideThePrice = ({ title, cells }: { title: string; cells: string[] }): boolean =>
   saysBuying(title) ||
   namesBookkeeping(title) ||
-  (!mentionsPrice(title) && (identifies(title, cells) || namesRole(title, 'vatRate')));
+  (!mentionsPrice(title.replace('€', '')) && (identifies(title, cells) || namesRole(title, 'vatRate')));

@@ -14,7 +14,7 @@ export interface Clue {
   /** Enough to doubt the other unit, and never enough to settle this one. */
   isHint?: boolean;
   /** "Les 100 g", "la douzaine": neither a kilo nor a piece. */
-  otherQuantity?: string;
+  otherQuantity?: string | undefined;
 }
 
 export const statedBy = (clue: Clue | undefined): Mode | undefined => (clue?.isHint ? undefined : clue?.mode);
@@ -32,7 +32,7 @@ const UNITS: Record<Mode, RegExp> = {
 };
 
 const FILLER = new RegExp(
-  String.raw`\b(?:prix|prices?|tarifs?|vendue?s?|sold|vente|a|aux?|d[eu]|en|l(?= )|les?|la|par|per|pour|by|the|e|eur|euros?|ttc|t t c|ht|h t|tous|nos|sont|indiques|sauf (?:mention|indication)s? contraires?|all|our|are|${MONTHS}|20[2-9]\d)\b`,
+  String.raw`\b(?:prix|px|prices?|tarifs?|vendue?s?|sold|vente|a|aux?|d[eu]|en|l(?= )|les?|la|par|per|pour|by|the|e|eur|euros?|ttc|t t c|ht|h t|tous|nos|sont|indiques|sauf (?:mention|indication)s? contraires?|all|our|are|${MONTHS}|20[2-9]\d)\b`,
   'g',
 );
 
@@ -51,12 +51,12 @@ export const modeOf = (text: string): Mode | undefined =>
 export function clueInUnit(cell: string): Clue | undefined {
   const unit = bareUnit(cell);
   if (unit === '') return undefined;
-  return /\d|\b(?:g|gr|grammes?|grams?|livre|lbs?|douzaine|dz|dozen|paire|demi)\b/.test(unit)
+  return /\d.|.\d|\b(?:g|gr|grammes?|grams?|livre|lbs?|douzaine|dz|dozen|paire|demi)\b/.test(unit)
     ? { cell, otherQuantity: cell.replace(/^[ €/]+/, '') }
     : { cell, mode: modeOf(unit) };
 }
 
-const PER = String.raw`(?:€ ?|(?<!\d))/ ?|(?<!\p{L})(?:[àa] )?(?:(?:aux?|les?|la|par|per|pour|prix) |l['’])`;
+const PER = String.raw`(?:€ ?|(?<!\d))/ ?|(?<!\p{L})(?:[àa] )?(?:(?:aux?|du|les?|la|par|per|pour|prix) |l['’ ])`;
 /** "Pièce du boucher" is no unit, since a word follows. */
 const LAST = String.raw`(?! (?!ttc|ht|o[ur] |sauf )\p{L})`;
 const LED_UNIT = String.raw`(?:${PER})(?:${KILO}|poids|\d+ ?(?:kg|grs?|grammes|g)|(?:${PIECE}|${PACK})${LAST})`;
@@ -73,9 +73,12 @@ export const withoutUnits = (text: string): string => text.replace(UNIT_PHRASE, 
 /** "RÔTISSERIE" for "— RÔTISSERIE (à la pièce, TTC) —", and nothing for "Au kilo". */
 export const withoutTerms = (text: string): string =>
   withoutUnits(text)
-    .replace(/(?:prix )?\b(?:ttc|ht)\b|\b(?:tva|vat) ?[\d.,]+ ?%|^tarifs? (?=\p{L})/giu, '')
+    .replace(
+      /(?:prix )?\b(?:ttc|ht)\b|\b(?:tva|vat) ?[\d.,]+ ?%|^(?:tarifs?|(?:famille|rayon|cat[ée]gorie) ?:) (?=\p{L})/giu,
+      '',
+    )
     .replace(/\(\P{L}*\)/gu, '')
-    .replace(/^[^\p{L}\d]+|[^\p{L}\d)]+$/gu, '');
+    .replace(/^[^\p{L}\d]+|[^\p{L}\d)%]+$/gu, '');
 
 /** Nothing for a text that holds only terms: "Tous nos prix sont au kilo". */
 export function familyIn(text: string): string {
@@ -127,4 +130,4 @@ export function clueInRemark(cell: string): Clue | undefined {
 
 /** Brackets, a comma or figures that give no clue may still say what is sold, in words that are not understood. */
 export const isUnclear = (text: string): boolean =>
-  /[([,:/].|\d(?![\d ]*%)|\p{L} [-–—] /u.test(text) && bareUnit(text) !== '' && !clueIn(text);
+  /[([,:/].|\d(?![\d ]*%)|\p{L} [-–—] /u.test(familyIn(text)) && !clueIn(text);

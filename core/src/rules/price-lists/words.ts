@@ -28,7 +28,7 @@ export const saysBuying = saying(
   /achat|\b(?:pa|p a|paht|pamp|pmp|revient|couts?|fournisseurs?|grossistes?|costs?|purchases?|buying|supplier|wholesale)\b/,
 );
 
-const saysPrice = saying(/\b(?:prix\w*|tarifs?|prices?|p ?[uv](?:c|ht|ttc)?|eur|euros?)\b/);
+const saysPrice = saying(/\b(?:prix\w*|px|tarifs?|prices?|p ?[uv](?:c|ht|ttc)?|eur|euros?)\b/);
 
 export const mentionsPrice = (text: string): boolean =>
   text.includes('€') || saysPrice(text) || saysWithVat(text) || saysBeforeVat(text);
@@ -52,10 +52,12 @@ export const isPassingRemark = (text: string): boolean =>
 export const ON_SALE =
   'acti(?:f|ve)|en vente|a la vente|a vendre|commercialise|vendable|(?:for|on) sale|publie|publish(?:ed)?|visible|en ligne|online|affiche|enabled';
 export const OFF_SALE =
-  '(?:in|des)acti(?:f|ve)|hors (?:vente|ligne|saison)|masque|cache|archived?|supprime|retire|arrete|suspendu|bloque|obsolete|(?:en )?sommeil|brouillon|indispo(?:nible)?|draft|hidden|private|disabled';
+  '(?:in|des)acti(?:f|ve)|hors (?:vente|ligne|saison)|ne (?:pas|plus) vendre|masque|cache|archived?|supprime|retire|arrete|suspendu|bloque|obsolete|(?:en )?sommeil|brouillon|indispo(?:nible)?|draft|hidden|private|disabled';
 
-export const saysOnSale = saying(new RegExp(`^(?:${ON_SALE}|dispo(?:nible)?|available)e?$`));
-export const saysOffSale = saying(new RegExp(String.raw`^(?:${OFF_SALE})e?\b`));
+const saysOnSale = saying(new RegExp(`^(?:${ON_SALE}|dispo(?:nible)?|available)e?$`));
+export const saysOffSale = saying(new RegExp(`^(?:${OFF_SALE})e?$`));
+
+export const isStatus = (cell: string): boolean => saysOnSale(cell) || saysOffSale(cell);
 
 const SECTION_WORDS: [Section, RegExp][] = [
   ['grill', /\b(?:barbecue|bbq|grill|brochette|plancha)/],

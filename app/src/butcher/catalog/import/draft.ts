@@ -13,9 +13,9 @@ import {
   withRowAnswers,
   withSheetLeftOut,
 } from '@butcher/core/rules/price-lists/answers';
+import type { Line } from '@butcher/core/rules/price-lists/lines';
 import { readSheets, type ListedSheet } from '@butcher/core/rules/price-lists/listed-rows';
 import { inList, listOfFile, lacksFamilies } from '@butcher/core/rules/price-lists/lists';
-import type { Heading } from '@butcher/core/rules/price-lists/outline';
 import {
   previewOf,
   type Catalog,
@@ -43,7 +43,7 @@ export interface Draft {
   spansSheets: boolean;
   preview: Preview;
   /** No file settles these two, so the butcher confirms them once. */
-  headings: Heading[];
+  headings: Line[];
   alcohol: AlcoholCheck;
   /** Nothing is left to answer or to confirm. */
   isReady: boolean;
