@@ -273,7 +273,7 @@ test.each([
   ['Farce;5,90;1/2 kg', 'weight', 'Farce', 1180],
   ['Farce;5,90;la livre', 'weight', 'Farce', 1180],
 ])('the pack "%s", taken by %s, is "%s" at %i cents', async (line, pricingMode, name, priceCents) => {
-  const file = `Nom;Prix;Unité;Quantité\n${line}`;
+  const file = `Nom;Prix;Unité;Quantité par offre\n${line}`;
   const answers = await answering(file, () => ({ pricingMode }));
   expect(productsOf(await previewFile(file, answers))).toMatchObject([{ name, priceCents, pricingMode }]);
 });

@@ -209,6 +209,10 @@ lists('one name in two families is two products', {
     Nom;Catégories;Prix/kg
     Jarret;Accueil,Veau;19,90 → 1990/kg Veau
     Jarret;Accueil,Viandes > Porc,Promotions;8,90 → 890/kg Porc`,
+  'behind a last level that is the same': `
+    Nom;Catégories;Prix/kg
+    Épaule;Boucherie, Veau > À rôtir;22,90 → 2290/kg Veau > À rôtir
+    Épaule;Boucherie, Agneau > À rôtir;22,90 → 2290/kg Agneau > À rôtir`,
   'under a sub-family': `
     Rayon;Sous-famille;Article;Prix/kg
     Boucherie;Veau;Jarret;19,90 → 1990/kg Veau
@@ -284,9 +288,26 @@ lists('lists side by side are all read', {
     1;Hampe;24;kg;;7;Quiche;pièce;3,80 → 2400/kg, 380/pc`,
   'with columns that the other lacks': `
     BOUCHERIE;;;;TRAITEUR
-    Désignation;PV HT/kg;TVA;PV TTC/kg;Article;Prix TTC;Unité
+    Désignation;PV HT/kg;TVA;PV TTC/kg;Désignation;Prix TTC;Unité
     Hampe;20;5,5;21,10;Quiche;3,40;pièce → 2110/kg 5.5% BOUCHERIE, 340/pc TRAITEUR
     ;;;;Gratin;13,50;kg → 1350/kg TRAITEUR`,
+  'with a later header on one side': `
+    BŒUF;Prix/kg;;BROCHE;Prix/pièce
+    Hampe;24,90;;Poulet;13,50 → 2490/kg BŒUF, 1350/pc BROCHE
+    VEAU;Prix/kg;;Coquelet;7,50 → 750/pc BROCHE
+    Quasi;33,00 → 3300/kg VEAU`,
+  'where one gives no unit': `
+    BŒUF;Prix/kg;;BROCHE
+    Hampe;24,90;;Poulet;13,50 → 2490/kg BŒUF, ? BROCHE`,
+  'under headings that run across both': `
+    Nom;Prix;Nom;Prix
+    BŒUF (au kg)
+    Hampe;24,90;Gîte;16,50 → 2490/kg BŒUF, 1650/kg BŒUF
+    BROCHE (à la pièce)
+    Poulet;13,50;Coquelet;7,50 → 1350/pc BROCHE, 750/pc BROCHE`,
+  'where only one has families and ticks': `
+    Famille;Nom;Prix/kg;Dispo;;VEAU;Prix/kg
+    Agneau;Épaule;22,90;x;;Épaule;22,90 → 2290/kg Agneau, 2290/kg VEAU`,
   'under a list that takes the whole width': `
     Nom;Prix/kg
     Hampe;24 → 2400/kg
@@ -305,6 +326,9 @@ lists('lists side by side are all read', {
   'but a remark and a new price after a gap start no list': `
     Nom;Prix/kg;;Remarque;Nouveau prix
     Hampe;24,90;;Hausse du cours;26,10 → ?`,
+  'nor does a second label': `
+    Désignation;Prix/kg;Libellé court;Nouveau prix
+    Hampe de bœuf;24,90;HAMPE;26,10 → ?`,
   'nor does a remark between two prices': `
     Nom;Prix HT/kg;Conseil;Prix TTC/kg
     Hampe;20,00;Saisir vite;21,10 → 2110/kg 5.5%`,

@@ -14,7 +14,7 @@ import {
   TITLES,
   type TitledRole,
 } from '@butcher/core/rules/price-lists/titles';
-import { clueIn, modeOf } from '@butcher/core/rules/price-lists/units';
+import { clueIn, modeOf, unitIn } from '@butcher/core/rules/price-lists/units';
 import {
   isPassingRemark,
   isStatus,
@@ -87,7 +87,7 @@ const isUnitOfPrice: Test = ({ title, cells }, all) =>
 /** How well a column's cells fit a role whose titles can mislead, from 0 to 1. */
 const FITS: Partial<Record<TitledRole, (column: Column, all: Column[]) => number>> = {
   name: (column) => 1 - shareOf(column, isCode),
-  unit: (column, all) => Number(isUnitOfPrice(column, all)),
+  unit: (column, all) => Number(isUnitOfPrice(column, all) && !isBesideThePrice(column)),
   family: (column) => shareOf(column, (cell) => /\D/.test(cell)),
   section: (column) => shareOf(column, sectionIn),
   vatRate: (column) =>
@@ -100,7 +100,10 @@ const FITS: Partial<Record<TitledRole, (column: Column, all: Column[]) => number
 /** The roles that need no title. */
 const KNOWN_BY_CELLS: [ColumnRole, Test][] = [
   ['vatRate', ({ cells }) => cells.every(vatRateIn) && /5[.,]50? ?%|0[.,]055/.test(cells.join())],
-  ['unit', (column, all) => holdsMostly(column, isUnit) && isUnitOfPrice(column, all)],
+  [
+    'unit',
+    (column, all) => holdsMostly(column, isUnit) && column.cells.some(unitIn) && isUnitOfPrice(column, all),
+  ],
   ['visible', (column) => holdsMostly(column, isStatus)],
 ];
 

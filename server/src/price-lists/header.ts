@@ -24,16 +24,17 @@ function withSubtitles(grid: Grid): Grid {
 /** The header is known by its titles or, whatever its words, as the line over the first priced row. */
 export function splitAtHeader(lines: FileLine[]): Grid {
   const wide = lines.slice(0, HEADER_LINES).filter(({ cells }) => new Set(cells.filter(Boolean)).size > 1);
+  const naming = wide.filter(({ cells }) => cells.some((cell) => namesRole(cell, 'name')));
   // One amount above a header may be the cost of delivery, but two are a list.
   const [, second] = wide.filter(({ cells }) => cells.some(isMoney));
-  const top = wide.filter(({ row }) => !second || row <= second.row);
-  const naming = top.filter(({ cells }) => cells.some((cell) => namesRole(cell, 'name')));
-  const overPrices = top.filter((line, index) => !isPriced(line) && isPriced(top[index + 1]));
+  const overPrices = wide.filter(
+    (line, index) => !isPriced(line) && isPriced(wide[index + 1]) && line.row < (second?.row ?? Infinity),
+  );
   const header =
-    top.find((line) => [...naming, ...overPrices].includes(line) && line.cells.some(namesPrice)) ??
+    wide.find((line) => [...naming, ...overPrices].includes(line) && line.cells.some(namesPrice)) ??
     naming[0] ??
-    top[top.findIndex(isPriced) - 1];
-  const first = header ?? top.find(isPriced);
+    wide[wide.findIndex(isPriced) - 1];
+  const first = header ?? wide.find(isPriced);
   const start = first ? lines.indexOf(first) : 0;
   return withSubtitles({
     preamble: lines.slice(0, start),

@@ -1,10 +1,13 @@
 // A sheet laid out for printing holds several lists. They are cut apart, and lined up by what their columns hold.
 import type { FileLine } from '@butcher/core/contract/price-lists';
+import { PRICE_LIST_LIMITS } from '@butcher/core/rules/catalog-limits';
 import { amountIn, isMoney } from '@butcher/core/rules/price-lists/amounts';
 import { cellAt } from '@butcher/core/rules/price-lists/cells';
 import { isBesideThePrice, namesPrice, namesRemark, namesRole } from '@butcher/core/rules/price-lists/titles';
+import { fold } from '@butcher/core/rules/search';
 import { columnsOf, guessColumns, holdsMostly, mayHoldNames, variety, type Column } from './guess-columns.ts';
 import { isPriced, splitAtHeader, type Grid } from './header.ts';
+import { FileRefused } from './refusal.ts';
 import { HEADER_LINES, trimmed } from './sheet.ts';
 
 const holdsPrices = (column: Column): boolean =>
@@ -22,47 +25,54 @@ const isGap = (column?: Column): boolean => column?.title === '' && column.cells
 function listBeside(grid: Grid): number {
   const columns = columnsOf(grid);
   const [names, prices] = [columns.filter(holdsNames), columns.filter(holdsPrices)];
-  function listIn(start: number, end: number): { lead: string; isTitled: boolean } | undefined {
+  function listIn(start: number, end: number): { lead: string; title: string } | undefined {
     const isWithin = ({ index }: Column): boolean => index >= start && index < end;
     const name = names.find(isWithin);
     if (!name || !prices.some(isWithin)) return undefined;
     const lead = columns.slice(start, name.index).map((column) => (isGap(column) ? '' : `${column.title};`));
-    return { lead: lead.join(''), isTitled: namesRole(name.title, 'name') };
+    return { lead: lead.join(''), title: namesRole(name.title, 'name') ? fold(name.title) : '' };
   }
   return columns.findIndex((_, at) => {
     const [left, right] = [listIn(0, at), listIn(at, Infinity)];
     if (!left || !right) return false;
-    return (
-      isGap(columns[at - 1]) || (left.isTitled === right.isTitled && ['', left.lead].includes(right.lead))
+    return isGap(columns[at - 1]) || (left.title === right.title && ['', left.lead].includes(right.lead));
+  });
+}
+
+/** A later header that has its prices in another column. */
+const headerBelow = ({ titles, lines }: Grid): FileLine | undefined =>
+  lines.find((line, at) => {
+    if (at === 0 || isPriced(line) || line.cells.filter(Boolean).length < 2) return false;
+    const priced = lines.slice(at, at + HEADER_LINES).find(isPriced)?.cells ?? [];
+    return line.cells.some(
+      (cell, column) =>
+        namesPrice(cell) && !namesPrice(cellAt(titles, column)) && amountIn(cellAt(priced, column)),
     );
   });
-}
 
-/** The line of a later header that has its prices in other columns. */
-function listBelow({ titles, lines }: Grid): number {
-  const placesOfPrices = (cells: string[]): number[] =>
-    cells.flatMap((cell, at) => (namesPrice(cell) ? at : []));
-  return lines.findIndex((line, at) => {
-    const places = isPriced(line) ? [] : placesOfPrices(line.cells);
-    const headsPrice = (place: number): unknown =>
-      amountIn(lines.slice(at, at + HEADER_LINES).find(isPriced)?.cells[place] ?? '');
-    return places.some(headsPrice) && places.join() !== placesOfPrices(titles).join();
+const filled = (lines: FileLine[]): FileLine[] =>
+  lines.map(({ row, cells }) => ({ row, cells: trimmed(cells) })).filter(({ cells }) => cells.length > 0);
+
+/** A heading that has nothing beside it runs across both lists, if the second goes on just under it. */
+function cutAt(column: number, lines: FileLine[]): FileLine[][] {
+  const left = lines.map(({ row, cells }) => ({ row, cells: cells.slice(0, column) }));
+  const right = lines.map(({ row, cells }, at) => {
+    const runsAcross =
+      cells.length <= column &&
+      cells.filter(Boolean).length === 1 &&
+      lines[at + 1]?.cells.slice(column).some(amountIn);
+    return { row, cells: runsAcross ? cells : cells.slice(column) };
   });
+  return [left, right].map(filled);
 }
 
-const withCells = (lines: FileLine[], pick: (cells: string[]) => string[]): FileLine[] =>
-  lines
-    .map(({ row, cells }) => ({ row, cells: trimmed(pick(cells)) }))
-    .filter(({ cells }) => cells.length > 0);
-
-export function listsIn(lines: FileLine[]): [Grid, ...Grid[]] {
+function listsIn(lines: FileLine[]): Grid[] {
   const grid = splitAtHeader(lines);
-  const below = listBelow(grid) - grid.lines.length;
-  if (below > -grid.lines.length) return [...listsIn(lines.slice(0, below)), ...listsIn(lines.slice(below))];
   const beside = listBeside(grid);
-  const part = (start: number, end?: number): FileLine[] =>
-    withCells(lines, (cells) => cells.slice(start, end));
-  return beside > 0 ? [...listsIn(part(0, beside)), ...listsIn(part(beside))] : [grid];
+  if (beside > 0) return cutAt(beside, lines).flatMap(listsIn);
+  const header = headerBelow(grid);
+  const below = header ? lines.indexOf(header) : 0;
+  return below > 0 ? [lines.slice(0, below), lines.slice(below)].flatMap(listsIn) : [grid];
 }
 
 /** Each column's role, or else its title, numbered where it comes again. A price is one role, whatever it is for. */
@@ -80,16 +90,20 @@ function keysOf(grid: Grid): string[] {
 }
 
 /** Each list goes under the one before, with its header and what stands above that. */
-export function stacked([first, ...others]: [Grid, ...Grid[]]): Grid {
-  const titles = new Map(keysOf(first).map((key, at) => [key, cellAt(first.titles, at)]));
-  const lines = others.flatMap((list) => {
+export function stacked(sheet: FileLine[]): Grid {
+  const titles = new Map<string, string>();
+  const lists = listsIn(sheet);
+  const lines = lists.flatMap((list, index) => {
     const keys = keysOf(list);
     for (const [at, key] of keys.entries()) titles.set(key, titles.get(key) ?? cellAt(list.titles, at));
+    if (titles.size > PRICE_LIST_LIMITS.columns) throw new FileRefused('too_complex');
+    if (index === 0) return list.lines;
     const order = [...titles.keys()].map((key) => keys.indexOf(key));
     const header = { row: (list.lines[0]?.row ?? 1) - 1, cells: list.titles };
-    return withCells([...list.preamble, header, ...list.lines], (cells) =>
-      order.map((at) => cellAt(cells, at)),
-    );
+    return [...list.preamble, header, ...list.lines].map(({ row, cells }) => ({
+      row,
+      cells: order.map((at) => cellAt(cells, at)),
+    }));
   });
-  return { ...first, titles: trimmed([...titles.values()]), lines: [...first.lines, ...lines] };
+  return { preamble: lists[0]?.preamble ?? [], titles: trimmed([...titles.values()]), lines: filled(lines) };
 }

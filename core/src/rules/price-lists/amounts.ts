@@ -58,8 +58,8 @@ export const numberOf = (text: string): number => parseFloat(text.replace(',', '
 
 const withoutFractions = (text: string): string =>
   text.replace(
-    /(?:\b1\/([24])|½|demi)\W?k\w+|\blivre$/gi,
-    (_, parts?: string) => `${1000 / Number(parts ?? 2)} g`,
+    /(?<!\d ?)(?:([13])\/([24])|½|demi)\W?k\w+|(?<!demi.)\blivre$/gi,
+    (_, taken?: string, parts?: string) => `${(1000 * Number(taken ?? 1)) / Number(parts ?? 2)} g`,
   );
 
 /** In grams: 300 for "2 x 150 g", and the middle of a range. */

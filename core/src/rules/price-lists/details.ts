@@ -106,15 +106,11 @@ export const choicesCell = (groups: readonly ChoiceGroup[]): string =>
 const choicesIn = (cell: string): ChoiceGroup[] =>
   cell.split('|').map((group) => ({ options: group.split(/(?<!\d)\/|\/(?!\d)/) }));
 
-/** A web shop writes "Accueil, Viandes > Bœuf, Promotions". */
-const firstCategory = (cell: string, title: string): string =>
-  /^cat[ée]gories/i.test(title) ? cell.replace(/^(?:accueil|home), ?|,.*/gi, '').replace(/.*> ?/, '') : cell;
-
 const asItIs = (cell: string): string => cell;
 
 /** The VAT rate is not here, since it is read with the price. A reader gives undefined for what it does not understand. */
 const READERS = {
-  family: [Family, firstCategory],
+  family: [Family, asItIs],
   section: [Product.entries.section, sectionIn],
   visible: [v.boolean(), isOnSale],
   origin: [Origin, asItIs],

@@ -18,7 +18,7 @@ import { pricesOf } from './row-prices.ts';
 import { termsOf, type Terms } from './row-terms.ts';
 import { rowTextsOf, type OutlinedSheet, type RowText } from './row-text.ts';
 import { vatOf } from './row-vat.ts';
-import { namesPrice } from './titles.ts';
+import { namesPrice, namesRole } from './titles.ts';
 import { familyIn } from './units.ts';
 import { isDatedOrNumbered, isStatus, mentionsPrice, namesWholeList, saysOffSale } from './words.ts';
 
@@ -62,7 +62,9 @@ function readRow(text: RowText): ListedRow {
   const [name, id, vatCell] = [at('name'), at('id'), at('vatRate')];
   const { details, unread } = readDetails((detail) => {
     const [cell, column] = [at(detail), columns[detail]];
-    return cell || column !== undefined ? { cell, title: cellAt(table.titles, column) } : undefined;
+    return cell || column !== undefined
+      ? { cell, title: cellAt(text.titles, column) || cellAt(table.titles, column) }
+      : undefined;
   }, id !== '');
 
   const read = pricesOf(text);
@@ -74,7 +76,7 @@ function readRow(text: RowText): ListedRow {
       ...mark,
       isOffSale:
         answer.marks?.find(({ key }) => key === mark.key)?.isOffSale ??
-        (isStatus(mark.cell) ? saysOffSale(mark.cell) : undefined),
+        (isStatus(mark.cell) && namesRole(mark.title, 'visible') ? saysOffSale(mark.cell) : undefined),
     }));
   // A status that is not understood must not put a product on sale.
   if (marks.some(({ isOffSale }) => isOffSale) || unread.some(({ column }) => column === 'visible'))

@@ -3,6 +3,7 @@ import type { Columns, PriceTable } from '../../contract/price-lists.ts';
 import { amountIn } from './amounts.ts';
 import { cellAt } from './cells.ts';
 import { isBesideThePrice } from './titles.ts';
+import { modeOf } from './units.ts';
 
 /** A column with more different cells than this gets one answer for them all. */
 const MOST_MARKS = 20;
@@ -24,9 +25,9 @@ export function unusedColumns({ lines }: Pick<PriceTable, 'lines'>, columns: Col
   return [...filled].filter((column) => !Object.values(columns).includes(column)).sort((a, b) => a - b);
 }
 
-/** Not 0 or 1, which may be no and yes. */
+/** Not 0 or 1, which may be no and yes, nor "1 kg". */
 export const isNumber = (cell: string): boolean =>
-  !/^[01](?:[.,]0+)?$/.test(cell) && amountIn(cell.replace(/^[+-] ?|%$/g, '')) !== undefined;
+  !/^[01](?:[.,]0+)?$/.test(cell) && !modeOf(cell) && amountIn(cell.replace(/^[+-] ?|%$/g, '')) !== undefined;
 
 /** For each line, its cells in the columns that have no role and are not known to be beside the price. */
 export function marksOf({ lines, titles }: Pick<PriceTable, 'lines' | 'titles'>, columns: Columns): Mark[][] {

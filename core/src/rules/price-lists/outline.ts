@@ -19,8 +19,6 @@ export interface Outline {
   skipped: Line[];
   /** What is said of the whole list, above it or below. */
   notes: Line[];
-  /** Those that are only for the rows that call them. */
-  starred: Line[];
   /** The lines that name a family. */
   headings: Line[];
 }
@@ -34,13 +32,6 @@ const namesFamily = (line: Line): boolean => standsOver(line) && line.family !==
 
 export const isBelieved = (line: Line): boolean => standsOver(line) && !line.isDenied;
 
-/** A cell that ends with "*" or "(1)" calls the lines that begin so. */
-export const calledBy = (cells: string[], lines: Line[]): Line[] =>
-  lines.filter(({ text }) => {
-    const [, star] = /^(\*+|\(\d\))[^*]+$/.exec(text) ?? [];
-    return star && cells.some((cell) => cell.endsWith(star));
-  });
-
 /** What stands over the first rows is the list's title, unless later rows are headed in the same way. */
 function firstHeadings(preamble: Line[], header: Line, body: Line[]): Line[] {
   if (body[0]?.kind !== 'product' || !body.some(namesFamily)) return [];
@@ -51,11 +42,12 @@ function firstHeadings(preamble: Line[], header: Line, body: Line[]): Line[] {
 }
 
 /** A new family ends all that the one before was told, even by a header in or under its heading. */
-function placeUnder(top: Line[], { family: former, above, titles }: Place): Place {
+function placeUnder(top: Line[], { family: former, above, titles }: Place, ofSheet: string[]): Place {
   const believed = top.filter(isBelieved);
   const family = believed.find(namesFamily)?.family;
   const last = above.find((line) => line.kind === 'header' || isBelieved(line));
-  const endsHeader = family && last?.kind === 'header' && last.cells.some(unitIn);
+  const isOwn = last?.kind === 'header' && (last.family || last.cells.join() !== ofSheet.join());
+  const endsHeader = family && isOwn && last.cells.some(unitIn);
   return {
     family: family ?? former,
     above: [...top, ...(family ? [] : above)].slice(0, MOST_HEARD),
@@ -70,12 +62,13 @@ function placed(lines: Line[], titles: string[]): ProductLine[] {
   let place: Place = { family: '', above: [], titles };
   for (const line of lines) {
     // Rows count from the top again where a list stood beside the one before.
-    if (line.row <= (products.at(-1)?.row ?? 0)) place = { ...place, family: '', above: [] };
+    if (line.row <= (products.at(-1)?.row ?? 0))
+      place = { family: '', above: [], titles: titles.map(withoutUnits) };
     if (line.kind === 'footnote') place.above.push(line);
-    if (line.kind === 'product') place = top.length > 0 ? placeUnder(top.splice(0), place) : place;
-    else if (line.text || line.cells.join() !== place.titles.join()) top.unshift(line);
+    if (line.kind !== 'product') top.unshift(line);
+    else if (top.length > 0) place = placeUnder(top.splice(0), place, titles);
     if (line.kind === 'product') products.push({ ...line, ...place });
-    else if (line.isDenied) products.push({ ...line, ...placeUnder(top, place) });
+    else if (line.isDenied) products.push({ ...line, ...placeUnder(top, place, titles) });
   }
   return products;
 }
@@ -84,12 +77,7 @@ export function outlineOf(table: PriceTable, columns: Columns, answer: LayoutAns
   const read = (line: FileLine): Line => lineOf(line, table.titles, columns, answer);
   const preamble = table.preamble.map((line): Line => ({ ...read(line), kind: 'heading' }));
   const header = read({ row: (table.lines[0]?.row ?? 0) - 1, cells: table.titles });
-  const lines = table.lines.map(read);
-  const starred = calledBy(
-    lines.flatMap(({ cells }) => cells),
-    lines,
-  );
-  const all = lines.filter((line) => !starred.includes(line));
+  const all = table.lines.map(read);
   const kinds = all.map(({ kind }) => kind);
   const footer = all.filter(({ row }, at) => row > (all[kinds.indexOf('product', at)]?.row ?? 0));
   // A plain name that heads nothing is a product that lacks its price.
@@ -107,8 +95,7 @@ export function outlineOf(table: PriceTable, columns: Columns, answer: LayoutAns
   return {
     products,
     headings: [...first, ...body].filter(namesFamily),
-    skipped: [...preamble, ...lines].filter(({ cells }) => !rows.has(cells)),
+    skipped: [...preamble, ...all].filter(({ cells }) => !rows.has(cells)),
     notes: [...preamble.filter((line) => line.isDenied || !first.includes(line)), ...footer],
-    starred,
   };
 }

@@ -33,7 +33,7 @@ function unitOfColumn({ titles, sheet }: RowText, column: number, role: PriceRol
 
 /** The nearest words on VAT decide. */
 function beforeVatAt(row: RowText, column: number, suffix: string): string | undefined {
-  const remarks = [row.at('name'), ...row.asides, ...row.headings, ...row.remarks];
+  const remarks = [row.at('name'), ...row.marks.map(({ cell }) => cell), ...row.headings, ...row.remarks];
   const nearest = [
     suffix,
     cellAt(row.titles, column),

@@ -24,6 +24,9 @@ import {
 /** How far a piece's price may be from its weight at the price of a kilo, since shops round it. */
 const ROUNDING = 0.04;
 
+/** Little but bones costs less than this for a kilo, where many a pot or a slice does. */
+const CHEAP_KILO_CENTS = 500;
+
 export interface Terms {
   /** Undefined where the butcher must say. */
   mode?: Mode | undefined;
@@ -39,15 +42,15 @@ export interface Terms {
 }
 
 /** In "Colis; 5; kg; 60 €" the unit is the quantity's, and the price is for both. A weight may be only the parcel's. */
-function cluesInColumns({ at, titles, sheet }: RowText, price: ListedPrice): (Clue | undefined)[] {
-  const [unit, title] = [at('unit'), cellAt(titles, sheet.columns.quantity)];
-  const [pack, isWeight] = [`${at('quantity')} ${unit}`.trim(), namesWeight(title)];
-  const otherQuantity = isWeight || price.unit ? undefined : /^[\d.,]+ ?\p{L}+$/u.exec(pack)?.[0];
-  const quantity = at('quantity').replace(/^1(?:[.,]0+)? ?(?=\p{L}|$)/u, '');
-  if (/\d/.test(quantity) && (otherQuantity ?? modeOf(unit) !== 'unit'))
-    return [{ ...hintAtPiece(`${title} ${pack}`), otherQuantity }];
-  const ofUnit = isBlank(unit) ? undefined : (clueInUnit(unit) ?? { cell: unit });
-  return [ofUnit, isWeight ? undefined : clueInRemark(quantity)];
+function clueInColumns({ at, titles, sheet }: RowText, price: ListedPrice): Clue | undefined {
+  const [unit, quantity, title] = [at('unit'), at('quantity'), cellAt(titles, sheet.columns.quantity)];
+  const pack = `${quantity} ${unit}`.trim();
+  const otherQuantity = namesWeight(title) || price.unit ? undefined : /^[\d.,]+ ?\p{L}+$/u.exec(pack)?.[0];
+  const isNotOne = /\d/.test(quantity.replace(/^1(?:[.,]0+)?/, ''));
+  if (isNotOne && (otherQuantity ?? modeOf(unit) !== 'unit'))
+    return { ...hintAtPiece(`${title} ${pack}`), otherQuantity };
+  const cell = unit || quantity.replace(/.*\d.*/, '');
+  return isBlank(cell) ? undefined : (clueInUnit(cell) ?? { cell });
 }
 
 /** Of the units that a row inherits, the nearest counts. Any doubt is heard, however far. */
@@ -60,11 +63,14 @@ function inherited({ family, headings, remarks, notes }: RowText, price: ListedP
 /** A row that states its own unit is an exception to all but the title of its column. */
 function termsOfOnePrice(row: RowText, asides: string[], price: ListedPrice): Terms {
   const name = row.at('name');
-  const own = [clueIn(name), ...asides.map(clueInRemark), ...cluesInColumns(row, price)];
+  const own = [clueIn(name), clueInColumns(row, price)];
   const inherits = !own.some(statedBy) && price.unit?.cell !== price.cell;
-  const clues = [...own, ...(inherits ? inherited(row, price) : []), price.unit].filter(
-    (clue) => clue !== undefined,
-  );
+  const clues = [
+    ...own,
+    ...asides.map(clueInRemark),
+    ...(inherits ? inherited(row, price) : []),
+    price.unit,
+  ].filter((clue) => clue !== undefined);
 
   const other = clues.find((clue) => clue.otherQuantity);
   const [grams = 1000] = weightsIn(other?.otherQuantity ?? '').filter(Boolean);
@@ -73,7 +79,11 @@ function termsOfOnePrice(row: RowText, asides: string[], price: ListedPrice): Te
 
   const mode = clues.find(statedBy)?.mode;
   const objection = clues.find((clue) => !mode || clue.mode !== mode);
-  const unclear = inherits && mode ? [name, ...row.headings, price.title].find(isUnclear) : undefined;
+  const isCheap = mode === 'weight' && centsOf(price.micros) < CHEAP_KILO_CENTS;
+  const unclear =
+    inherits && mode
+      ? [name, ...row.headings, price.title].find((text) => isCheap || isUnclear(text))
+      : undefined;
   const doubt = objection?.cell ?? unclear;
   const leaning = clues.find((clue) => clue.mode && !row.notes.units.includes(clue))?.mode ?? mode;
   return doubt === undefined ? { mode, prices } : { prices, doubt, leaning };
@@ -94,13 +104,13 @@ function termsOfTwoPrices({ at }: RowText, texts: string[], prices: Terms['price
 }
 
 export function termsOf(row: RowText, listed: ListedPrices): Terms {
-  const { at } = row;
+  const { at, marks } = row;
   const [first] = listed;
   // In the catalog's own export, a name or a description is only text.
   if (at('id') && !first.unit) return { mode: modeOf(at('unit')), prices: { weight: first, unit: first } };
 
   // A bare amount, or the "kg" of a parcel's weight, is a matter for its whole column.
-  const asides = row.asides.filter(
+  const asides = [at('description'), ...marks.map(({ cell }) => cell)].filter(
     (cell) => clueInUnit(amountIn(cell)?.suffix ?? cell) && cell.toLowerCase() !== 'kg',
   );
   const texts = [at('name'), ...asides];

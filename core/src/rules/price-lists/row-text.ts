@@ -5,7 +5,7 @@ import { cellAt } from './cells.ts';
 import { yesOrNo } from './details.ts';
 import type { Line } from './lines.ts';
 import { marksOf, type Mark } from './marks.ts';
-import { calledBy, isBelieved, type Outline, type ProductLine } from './outline.ts';
+import { isBelieved, type Outline, type ProductLine } from './outline.ts';
 import { clueInRemark, unitIn, type Clue } from './units.ts';
 import { isPassingRemark, saysBeforeVat } from './words.ts';
 
@@ -19,8 +19,6 @@ export interface RowText extends ProductLine {
   sheet: OutlinedSheet;
   at: (role: ColumnRole) => string;
   marks: Mark[];
-  /** What it says in passing: in its description, its marks and the notes that it calls. */
-  asides: string[];
   /** The lines above it that are believed, the nearest first, and those that can only raise a doubt. */
   headings: string[];
   remarks: string[];
@@ -29,17 +27,30 @@ export interface RowText extends ProductLine {
 
 const textsOf = (lines: Line[]): string[] => lines.flatMap(({ text }) => text || []);
 
+/** A web shop writes "Accueil, Viandes > Bœuf, Promotions". The last level will do, unless two paths end alike. */
+function familiesOfCategories(cells: string[]): string[] {
+  const paths = cells.map(
+    (cell) => /[^,]*>[^,]*/.exec(cell)?.[0].trim() ?? cell.replace(/^(?:accueil|home), ?|,.*/gi, ''),
+  );
+  const deep = paths.filter((path) => path.includes('>'));
+  const lastLevel = (path: string): string => path.replace(/.*> ?/, '');
+  return new Set(deep.map(lastLevel)).size === new Set(deep).size ? paths.map(lastLevel) : paths;
+}
+
 /** An empty cell takes a family that is given once for its rows, and means no where the others all say yes. */
-function filledIn({ products, columns: { family, visible, id } }: OutlinedSheet): ProductLine[] {
-  const filled = (column: number | undefined): string[] =>
-    products.flatMap(({ cells }) => cellAt(cells, column) || []);
-  const isGivenOnce = family === 0 && new Set(filled(family)).size === filled(family).length;
-  const isTicked = visible !== undefined && id === undefined && filled(visible).every(yesOrNo);
+function filledIn({ products, columns: { family, visible, id }, table }: OutlinedSheet): ProductLine[] {
+  const cellsOf = (column: number | undefined): string[] =>
+    products.map(({ cells }) => cellAt(cells, column));
+  const listsSeveral = /^cat[ée]gories/i.test(cellAt(table.titles, family));
+  const families = listsSeveral ? familiesOfCategories(cellsOf(family)) : cellsOf(family);
+  const isGivenOnce = family === 0 && families.every((cell, at) => !cell || families.indexOf(cell) === at);
+  const isTicked =
+    visible !== undefined && id === undefined && cellsOf(visible).filter(Boolean).every(yesOrNo);
   let above = '';
-  return products.map((line) => {
-    above = cellAt(line.cells, family) || (isGivenOnce ? above : '');
+  return products.map((line, at) => {
+    above = cellAt(families, at) || (isGivenOnce && line.titles[0] === table.titles[0] ? above : '');
     const cells = [...line.cells];
-    if (isTicked) cells[visible] = cellAt(cells, visible) || '0';
+    if (isTicked && line.titles[visible]) cells[visible] = cellAt(cells, visible) || '0';
     return { ...line, cells, family: above || line.family };
   });
 }
@@ -60,28 +71,35 @@ function notesOf({ table, notes, products }: OutlinedSheet): RowText['notes'] {
     ({ family }) => !families.has(family),
   );
   return {
-    beforeVat: [...around, ...textsOf(between)].find((text) => saysBeforeVat(text) && !isPassingRemark(text)),
+    beforeVat: [...around, ...table.preamble.map(({ cells }) => cells.join(' ')), ...textsOf(between)].find(
+      (text) => saysBeforeVat(text) && !isPassingRemark(text),
+    ),
     units: around.filter(unitIn).flatMap((text) => clueInRemark(text) ?? []),
   };
 }
 
+const starsIn = (texts: string[]): string[] => texts.join().match(/\*+|\(\d\)/g) ?? [];
+
 export function rowTextsOf(sheet: OutlinedSheet): RowText[] {
-  const { table, columns, products, starred } = sheet;
-  const notes = notesOf(sheet);
-  const allMarks = marksOf({ titles: table.titles, lines: products }, columns);
+  const { table, columns, products } = sheet;
+  const { beforeVat, units } = notesOf(sheet);
+  const marks = marksOf({ titles: table.titles, lines: products }, columns);
+  const stars = new Set(products.flatMap(({ cells }) => starsIn(cells)));
+  // A note that begins with a star is a remark for the rows that have the same.
+  const starOf = (text: string): string | undefined =>
+    starsIn([text]).find((star) => text.startsWith(star) && stars.has(star));
+  const starred = new Set(units.map(({ cell }) => cell).filter(starOf));
+  const notes = { beforeVat, units: units.filter(({ cell }) => !starred.has(cell)) };
   return inOneFamily(filledIn(sheet), columns).map((line, index) => {
     const { cells, titles, above, family } = line;
     const at: RowText['at'] = (role) => (role === 'family' ? family : cellAt(cells, columns[role]));
-    const marks = allMarks[index] ?? [];
-    const called = calledBy([...cells, ...titles, ...textsOf(above)], starred);
-    const asides = [at('description'), ...marks.map(({ cell }) => cell), ...textsOf(called)];
     // A line that was denied may still have ended the terms of those above it.
     const denied = above.findIndex(({ isDenied }) => isDenied);
-    const believed = (denied < 0 ? above : above.slice(0, denied)).filter(isBelieved);
-    const [headings, remarks] = [
-      textsOf(believed),
-      textsOf(above.filter((each) => !believed.includes(each))),
-    ];
-    return { ...line, sheet, at, notes, marks, asides, headings, remarks };
+    const headings = textsOf((denied < 0 ? above : above.slice(0, denied)).filter(isBelieved));
+    const own = [undefined, ...starsIn([...cells, ...titles, ...headings])];
+    const remarks = [...textsOf(above), ...starred].filter(
+      (text) => !headings.includes(text) && own.includes(starOf(text)),
+    );
+    return { ...line, sheet, at, marks: marks[index] ?? [], headings, remarks, notes };
   });
 }

@@ -14,9 +14,9 @@ function rateInHeading(heading: string): VatRate | undefined {
   return rate && !isPassingRemark(heading) ? vatRateIn(rate) : undefined;
 }
 
-function statedRate({ at, headings, sheet }: RowText): VatRate | undefined {
+function statedRate({ at, headings: [heading = ''], sheet }: RowText): VatRate | undefined {
   const cell = at('vatRate');
-  if (!cell) return headings.map(rateInHeading).find(Boolean);
+  if (!cell) return rateInHeading(heading);
   return vatRateIn(cell) ?? sheet.answer.vatCodes?.find(({ key }) => key === keyOf(cell))?.rate;
 }
 

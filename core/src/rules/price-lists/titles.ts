@@ -28,7 +28,7 @@ export const TITLES = {
   ],
   visible: [
     new RegExp(String.raw`\b(?:${ON_SALE}|${OFF_SALE})r?\b`),
-    /^(?:product )?(?:statut|status|etat|dispo\w*|availab\w*|visibilit[ey])(?: \w{1,3})*$/,
+    /^(?:product )?(?:statut|status|etat|dispo\w*|availab\w*)(?: \w{1,3})*$|^visibilit[ey]/,
   ],
   origin: [/^(?:origines?|provenance|origin)\b/],
   description: [/^(?:short description|description courte)/, /^(?:description|descriptif)\b/],
@@ -41,7 +41,7 @@ export const TITLES = {
   weekdays: [/^(?:jours de (?:retrait|vente)|pickup days)$/],
   alcohol: [/^(?:alcool|alcohol)$/],
   quantity: [
-    /\b(?:quantite|qte?|quantity|qty|nombre|nb(?:re)?|contenance|contenu|colisage|conditionnement)\b/,
+    /\b(?:(?:quantit[ey]|qt[ey]|nombre|nb) (?:p[ae]r|vendue)|contenance|contenu|colisage)\b/,
     WEIGHT,
   ],
   code: [/^(?:(?:code |n )?plu|code balance)$/, /^(?:code|ref|reference|sku|ugs)(?: article| produit)?$/],
@@ -78,7 +78,7 @@ const namesCode = saying(
 );
 
 const namesBookkeeping = saying(
-  /\b(?:marges?|margin|coeff?|coefficient|stock|inventory|total|gros|pro|ancien|precedent|old|compare at|ecart|compte|position|dlc|tare|[cm]m|shipping|expedition|poids brut|images?|photos?)\b/,
+  /\b(?:marges?|margin|coeff?|coefficient|stock|inventory|total|gros|pro|ancien|precedent|old|compare at|ecart|compte|position|dlc|tare|[cm]m|shipping|expedition|images?|photos?)\b/,
 );
 
 /** A code that many rows share is no identifier, and may mean anything. */

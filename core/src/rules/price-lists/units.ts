@@ -56,7 +56,7 @@ export function clueInUnit(cell: string): Clue | undefined {
     : { cell, mode: modeOf(unit) };
 }
 
-const PER = String.raw`(?:€ ?|(?<!\d))/ ?|(?<!\p{L})(?:[àa] )?(?:(?:aux?|du|les?|la|par|per|pour|prix) |l['’ ])`;
+const PER = String.raw`(?:€ ?|(?<!\d))/ ?|(?<!\p{L})(?:[àa] )?(?:(?:aux?|du(?= k)|les?|la|par|per|pour|prix) |l['’ ])`;
 /** "Pièce du boucher" is no unit, since a word follows. */
 const LAST = String.raw`(?! (?!ttc|ht|o[ur] |sauf )\p{L})`;
 const LED_UNIT = String.raw`(?:${PER})(?:${KILO}|poids|\d+ ?(?:kg|grs?|grammes|g)|(?:${PIECE}|${PACK})${LAST})`;
@@ -77,7 +77,7 @@ export const withoutTerms = (text: string): string =>
       /(?:prix )?\b(?:ttc|ht)\b|\b(?:tva|vat) ?[\d.,]+ ?%|^(?:tarifs?|(?:famille|rayon|cat[ée]gorie) ?:) (?=\p{L})/giu,
       '',
     )
-    .replace(/\(\P{L}*\)/gu, '')
+    .replace(/\([^\p{L}\d]*\)/gu, '')
     .replace(/^[^\p{L}\d]+|[^\p{L}\d)%]+$/gu, '');
 
 /** Nothing for a text that holds only terms: "Tous nos prix sont au kilo". */
