@@ -44,9 +44,9 @@ const beef = { family: 'Bœuf', origin: 'Né, élevé et abattu en France' };
 const lamb = { family: 'Agneau', origin: 'Agneau de Sisteron' };
 const pork = { family: 'Porc', origin: 'Porc fermier d’Auvergne' };
 const veal = { family: 'Veau', origin: 'Veau du Limousin' };
-const poultry = { family: 'Volaille' };
-const sausage = { family: 'Saucisses' };
-const cured = { family: 'Charcuterie' };
+const poultry = { family: 'Volaille', origin: 'Volaille élevée en plein air dans l’Ain' };
+const sausage = { ...pork, family: 'Saucisses' };
+const cured = { ...pork, family: 'Charcuterie' };
 const cooked = { family: 'Traiteur' };
 const grocery = { family: 'Épicerie' };
 const wine: Partial<SampleProduct> = {
@@ -65,17 +65,11 @@ const containing = (...allergens: Allergen[]): Partial<SampleProduct> => ({ alle
 
 export const SAMPLE_PRODUCTS: SampleProduct[] = [
   ...inSection('everyday', [
-    byKilo('Steak haché', 1890, { ...beef, pieceGrams: 125, description: 'Haché à la commande.' }),
+    byKilo('Steak haché', 1890, { ...beef, pieceGrams: 125 }),
     byKilo('Bavette d’aloyau', 3000, { ...beef, minGrams: 150 }),
     byKilo('Faux-filet', 3450, { ...beef, ...offering(VACUUM), pieceGrams: 220 }),
     byKilo('Escalope de veau', 3390, { ...veal, ...offering(['Fine', 'Épaisse'], VACUUM), pieceGrams: 140 }),
-    byKilo('Jambon blanc à l’os', 2490, {
-      ...pork,
-      ...cured,
-      ...offering(THICKNESS),
-      pieceGrams: 60,
-      description: 'Cuit au torchon, à la tranche.',
-    }),
+    byKilo('Jambon blanc à l’os', 2490, { ...cured, ...offering(THICKNESS), pieceGrams: 60 }),
     byKilo('Blanc de poulet fermier', 2290, { ...poultry, pieceGrams: 170 }),
     byKilo('Côte de porc échine', 1450, { ...pork, pieceGrams: 200 }),
     byKilo('Salade de crabe', 2990, {
@@ -86,12 +80,19 @@ export const SAMPLE_PRODUCTS: SampleProduct[] = [
       weekdays: [5, 6],
     }),
     byPiece('Crêpes, lot de 6', 480, { ...cooked, ...containing('gluten', 'eggs', 'milk') }),
+    byKilo('Tartare au couteau', 2890, {
+      ...beef,
+      ...containing('eggs', 'mustard'),
+      ...offering(['Doux', 'Relevé']),
+      minGrams: 150,
+      usualQuantity: 350,
+    }),
     byKilo('Onglet', 3190, { ...beef, minGrams: 150, usualQuantity: 350 }),
     byKilo('Pavé de rumsteck', 3290, { ...beef, pieceGrams: 180 }),
     byKilo('Tournedos dans le filet', 5690, { ...beef, pieceGrams: 170 }),
     byKilo('Foie de veau', 3690, { ...veal, pieceGrams: 130 }),
     byKilo('Escalope de dinde', 1790, { ...poultry, pieceGrams: 150 }),
-    byKilo('Lardons fumés', 1690, { ...pork, ...cured, minGrams: 100, usualQuantity: 200 }),
+    byKilo('Lardons fumés', 1690, { ...cured, minGrams: 100, usualQuantity: 200 }),
     byKilo('Terrine de campagne', 1990, {
       ...containing('eggs', 'milk'),
       ...cured,
@@ -102,23 +103,18 @@ export const SAMPLE_PRODUCTS: SampleProduct[] = [
     byPiece('Cordon bleu maison', 450, { ...containing('gluten', 'eggs', 'milk'), ...cooked }),
     byPiece('Quenelle de volaille', 240, { ...containing('gluten', 'eggs', 'milk'), ...cooked }),
     byPiece('Œufs fermiers, boîte de 6', 320, { ...containing('eggs'), ...grocery }),
-    byKilo('Tartare au couteau', 2890, { ...beef, minGrams: 150, usualQuantity: 350 }),
     byKilo('Rillettes de porc', 2150, { ...cured, minGrams: 100, usualQuantity: 150 }),
   ]),
   ...inSection('grill', [
-    byKilo('Côte de bœuf', 3990, {
-      ...beef,
-      pieceGrams: 1200,
-      description: 'Charolaise, maturée trois semaines.',
-    }),
+    byKilo('Côte de bœuf', 3990, { ...beef, pieceGrams: 1200 }),
     byKilo('Merguez', 1590, {
       ...sausage,
       ...offering(['Douce', 'Piquante']),
+      origin: 'Bœuf et agneau de France',
       pieceGrams: 60,
-      description: 'Bœuf et agneau, boyau naturel.',
     }),
     byKilo('Côtelette d’agneau', 2990, { ...lamb, pieceGrams: 90 }),
-    byKilo('Chipolata', 1490, { ...pork, ...sausage, pieceGrams: 60 }),
+    byKilo('Chipolata', 1490, { ...sausage, pieceGrams: 60 }),
     byKilo('Entrecôte', 3690, { ...beef, ...offering(VACUUM), pieceGrams: 280 }),
     byKilo('Travers de porc marinés', 1690, {
       ...containing('soy', 'mustard'),
@@ -130,7 +126,7 @@ export const SAMPLE_PRODUCTS: SampleProduct[] = [
     byPiece('Brochette de poulet au citron', 390, poultry),
     byKilo('Magret de canard', 2790, { ...poultry, pieceGrams: 380 }),
     byKilo('Andouillette', 2190, { ...containing('mustard', 'sulphites'), ...sausage, pieceGrams: 160 }),
-    byKilo('Saucisse de Toulouse', 1450, { ...pork, ...sausage, minGrams: 250, usualQuantity: 500 }),
+    byKilo('Saucisse de Toulouse', 1450, { ...sausage, minGrams: 250, usualQuantity: 500 }),
     byKilo('Tranche de gigot', 3190, { ...lamb, pieceGrams: 200 }),
     byKilo('Poitrine de porc en tranches', 1290, {
       ...pork,
@@ -150,14 +146,9 @@ export const SAMPLE_PRODUCTS: SampleProduct[] = [
       ...poultry,
       ...offering(['Entier', 'En morceaux', 'En crapaudine'], ['Avec les abats']),
       pieceGrams: 1600,
-      origin: 'Élevé en plein air dans l’Ain',
     }),
     byKilo('Bœuf à bourguignon', 1790, { ...beef, minGrams: 500, usualQuantity: 1000 }),
-    byPiece('Poulet rôti', 1590, {
-      ...poultry,
-      vatRate: 1000,
-      description: 'Chaud, à la sortie de la broche.',
-    }),
+    byPiece('Poulet rôti', 1590, { ...poultry, vatRate: 1000 }),
     byKilo('Rôti de bœuf', 3090, {
       ...beef,
       ...offering(['Bardé', 'Sans barde'], VACUUM),
@@ -176,15 +167,9 @@ export const SAMPLE_PRODUCTS: SampleProduct[] = [
       ...containing('gluten', 'celery'),
       weekdays: [4],
       noticeHours: 24,
-      description: 'Agneau, poulet et merguez, semoule à part.',
     }),
     byKilo('Épaule d’agneau', 2450, { ...lamb, pieceGrams: 1300 }),
-    byKilo('Pot-au-feu', 1490, {
-      ...beef,
-      minGrams: 800,
-      description: 'Paleron, gîte et plat de côtes.',
-      usualQuantity: 1500,
-    }),
+    byKilo('Pot-au-feu', 1490, { ...beef, minGrams: 800, usualQuantity: 1500 }),
     byKilo('Filet mignon de porc', 2390, { ...pork, pieceGrams: 550 }),
     byKilo('Paupiette de veau', 2490, { ...containing('eggs'), ...veal, pieceGrams: 170 }),
     byKilo('Rôti de porc', 1590, { ...pork, minGrams: 600, usualQuantity: 1000 }),
@@ -198,11 +183,7 @@ export const SAMPLE_PRODUCTS: SampleProduct[] = [
     byKilo('Saucisson à cuire pistaché', 1990, { ...containing('nuts'), ...cured, pieceGrams: 500 }),
   ]),
   ...inSection('gift', [
-    byPiece('Coffret du charcutier', 3900, {
-      ...containing('milk', 'nuts'),
-      ...cured,
-      description: 'Rosette, jésus et deux terrines.',
-    }),
+    byPiece('Coffret du charcutier', 3900, { ...containing('milk', 'nuts'), ...cured }),
     byPiece('Côtes-du-rhône, 75 cl', 1150, wine),
     byPiece('Foie gras mi-cuit, 180 g', 3200, { ...containing('sulphites'), ...grocery }),
     byPiece('Morgon, 75 cl', 1450, wine),
@@ -220,6 +201,7 @@ export const SAMPLE_BOXES: SampleBox[] = [
     pricePerGuestCents: 950,
     minGuests: 2,
     maxGuests: 20,
+    origin: 'Porc, bœuf et agneau de France',
     allergens: ['mustard'],
     contents: contents(
       ['Merguez', 1, 'pieces'],
@@ -233,6 +215,7 @@ export const SAMPLE_BOXES: SampleBox[] = [
     pricePerGuestCents: 1090,
     minGuests: 2,
     maxGuests: 12,
+    origin: pork.origin,
     allergens: ['milk'],
     noticeHours: 24,
     contents: contents(

@@ -3,6 +3,7 @@ import { SECTIONS } from '@butcher/core/rules/catalog';
 import type { Transaction } from '@butcher/server/platform/db/database';
 import { firstOrRefuse } from '@butcher/server/platform/db/rows';
 import { takeLock, query } from '@butcher/server/platform/db/statements';
+import { DESCRIPTIONS } from './descriptions.ts';
 import { SAMPLE_BOXES, SAMPLE_FAMILIES, SAMPLE_PRODUCTS, type SampleProduct } from './products.ts';
 
 const on = (weekdays: number[], start: string, end: string): OpeningPeriod[] =>
@@ -87,6 +88,7 @@ function catalogOf(range: number, extraCents: number): SampleProduct[] {
     return products.slice(0, Math.ceil(products.length * range));
   }).map((product) => ({
     ...product,
+    description: DESCRIPTIONS[product.name],
     code: String(101 + SAMPLE_PRODUCTS.indexOf(product)),
     pricePerKgCents: product.pricePerKgCents && product.pricePerKgCents + extraCents,
   }));

@@ -16,6 +16,7 @@ const CAPON: SampleProduct = {
   pricingMode: 'weight',
   pricePerKgCents: 2490,
   pieceGrams: 3200,
+  origin: 'Volaille de Bresse',
   allergens: [],
   description: 'Pour 8 personnes, préparé et bridé.',
 };
