@@ -11,6 +11,8 @@ import { sql } from 'kysely';
 import { createDatabaseIfMissing, DATABASE_URL } from './databases.ts';
 import { runExpo } from './expo.ts';
 import { addSampleOrders } from './samples/orders.ts';
+import { signInAsOwner } from './samples/people.ts';
+import { addSamplePhotos, selectShopsWithoutPhotos } from './samples/photos/upload.ts';
 import { addSampleShops, ownerEmailOf, SAMPLE_SHOPS } from './samples/shops.ts';
 import { addSampleSpecialDays } from './samples/special-days.ts';
 import { localSettings, randomSecret } from './settings.ts';
@@ -67,6 +69,7 @@ await db.asDatabaseOwner().transaction((tx) => addSampleSpecialDays(tx, parisDat
 await db.asDatabaseOwner().run(sql`
   update shops set payment_account = 'acct_' || id
   where payment_account is null and email = any (${SAMPLE_SHOPS.map(ownerEmailOf)})`);
+const shopsWithoutPhotos = await db.asDatabaseOwner().run(selectShopsWithoutPhotos);
 await db.close();
 
 const standIns = Fastify({ forceCloseConnections: true });
@@ -76,8 +79,16 @@ serveMailbox(standIns, mailer);
 await Promise.all([server.http.listen({ host, port }), standIns.listen({ host, port: standInPort })]).catch(
   (error: unknown) => stopWith(`Cannot listen (${(error as Error).message}). Free the port, or set PORT.`),
 );
-if (isFirstRun) await addSampleOrders({ server, mailer, url: urlOf(port) });
+const local = { server, mailer, url: urlOf(port) };
+if (isFirstRun) await addSampleOrders(local);
 server.startJobs();
+
+// The photos take some seconds, so they arrive while Expo starts.
+const owners = await Promise.all(shopsWithoutPhotos.map((shop) => signInAsOwner(local, shop)));
+const stopping = new AbortController();
+const photosEnded = addSamplePhotos(owners, stopping.signal).catch((error: unknown) => {
+  if (!stopping.signal.aborted) console.error('Some sample photos could not be added.', error);
+});
 
 const expo = runExpo(['start', '--port', String(appPort), host === 'localhost' ? '--localhost' : '--lan'], {
   EXPO_PUBLIC_SERVER_URL: urlOf(port),
@@ -99,6 +110,8 @@ ${SAMPLE_SHOPS.map((shop) => `    ${shop.name.padEnd(28)}${ownerEmailOf(shop)}`)
 const expoEnded = once(expo, 'exit');
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
 await expoEnded;
+stopping.abort();
+await photosEnded;
 await Promise.all([server.close(), standIns.close()]);
 await records.close();
 process.exitCode = expo.exitCode ?? 0;

@@ -1,6 +1,7 @@
 // Makes the README's strip from the real app: a Saturday morning at the first sample shop.
 import { join } from 'node:path';
 import { addSampleOrders } from '@butcher/dev/samples/orders';
+import { addSamplePhotos } from '@butcher/dev/samples/photos/upload';
 import { SAMPLE_SHOPS } from '@butcher/dev/samples/shops';
 import { chromium, expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
@@ -41,6 +42,7 @@ async function takePictures(
     owner,
     customers: [customer],
   } = await addSampleOrders(world);
+  await addSamplePhotos([owner]);
   const [order] = (await customer.call('list_orders', {})).orders;
 
   const phone = await open(customer, `/s/${SAMPLE_SHOPS[0].qrSlug}`, PHONE);

@@ -6,8 +6,8 @@ import type { Order } from '@butcher/core/contract/orders';
 import { measureOf, offerOfProduct } from '@butcher/core/rules/offers';
 import { estimateOf, holdFor, priceLine } from '@butcher/core/rules/pricing';
 import { TEST_CARDS } from '../stand-ins/test-cards.ts';
-import { signInByMail, type LocalServer, type Person } from './people.ts';
-import { ownerEmailOf, SAMPLE_SHOPS } from './shops.ts';
+import { signInAsOwner, signInByMail, type LocalServer, type Person } from './people.ts';
+import { SAMPLE_SHOPS } from './shops.ts';
 
 /** Grams or pieces, by the product's name. */
 type Basket = Record<string, number>;
@@ -95,7 +95,7 @@ export async function addSampleOrders(local: LocalServer): Promise<{ owner: Pers
   const shop = SAMPLE_SHOPS[0] ?? assert.fail();
   const signIn = (email: string, displayName: string): Promise<Person> =>
     signInByMail(local, email, { role: 'customer', displayName, language: 'fr' });
-  const owner = await signIn(ownerEmailOf(shop), shop.owner);
+  const owner = await signInAsOwner(local, shop);
   const counter = { owner, page: await owner.call('get_shop', { qrSlug: shop.qrSlug }) };
   const shopId = counter.page.shop.id;
   // The first may be seconds from being too near.
