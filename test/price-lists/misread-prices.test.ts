@@ -153,6 +153,21 @@ lists('a name that says what is sold is heard', {
   ],
 });
 
+lists('a list that names both units settles neither', {
+  'in its title and its footer': `
+    Prix au kilo
+    Nom;Prix
+    Poulet;13,50 → ?
+    Prix à la pièce`,
+});
+
+test.each(['au kg ou à la pièce', 'le kg, la pièce', 'au kg sauf cailles'])(
+  'a heading that says "%s" settles no unit',
+  async (terms) => {
+    expect((await report(`Nom;Prix\nGIBIER (${terms})\nCaille;6`)).questions).toEqual(['pricing_mode']);
+  },
+);
+
 lists('a rate of VAT is found', {
   'under any title that names it': `
     Libellé;% T.V.A. applicable;Montant TVA;TVA achat;Prix TVA incluse;Unité

@@ -82,6 +82,13 @@ lists('a heading ends the one before', {
     Poulet;13,50 → 1350/pc RÔTISSERIE
     SALAISONS
     Jambon;39,90 → ? SALAISONS`,
+  'or above it': `
+    Au kilo
+    Hampe;24,90 → 2490/kg
+    RÔTISSERIE
+    Poulet;13,50 → ? RÔTISSERIE
+    GIBIER (au kg ou à la pièce)
+    Caille;6 → ? GIBIER`,
   'or the header': `
     Nom;Prix au kg
     BŒUF
@@ -318,6 +325,10 @@ lists('lists side by side are all read', {
     Hampe;24,90;12 → 2490/kg
     Nom;Stock;Prix pièce
     Coquelet;30;7,50 → 750/pc`,
+  'even if the first is empty': `
+    Nom;Prix/kg;Stock
+    Nom;Stock;Prix pièce
+    Coquelet;30;7,50 → 750/pc`,
   'even if only the last has a header': `
     Hampe;24,90 €/kg → 2490/kg
     Gîte;16,50 €/kg → 1650/kg
@@ -329,6 +340,11 @@ lists('lists side by side are all read', {
   'nor does a second label': `
     Désignation;Prix/kg;Libellé court;Nouveau prix
     Hampe de bœuf;24,90;HAMPE;26,10 → ?`,
+  'nor does a heading that speaks of prices over a column of codes': `
+    PLU;Prix;Désignation
+    11;23,90 €/kg;Andouille → 2390/kg
+    ENTRÉES (€/pièce)
+    21;6,90;Coquille → 690/pc ENTRÉES`,
   'nor does a remark between two prices': `
     Nom;Prix HT/kg;Conseil;Prix TTC/kg
     Hampe;20,00;Saisir vite;21,10 → 2110/kg 5.5%`,

@@ -39,7 +39,7 @@ export interface Column {
 type Test = (column: Column, all: Column[]) => boolean;
 
 /** Enough cells to tell what a column holds. */
-const SAMPLE = 100;
+export const SAMPLE = 100;
 
 /** Headings, remarks, totals and later headers say nothing of what a column holds. */
 export function columnsOf({ titles, lines }: Pick<Table, 'titles' | 'lines'>): Column[] {

@@ -5,7 +5,15 @@ import { amountIn, isMoney } from '@butcher/core/rules/price-lists/amounts';
 import { cellAt } from '@butcher/core/rules/price-lists/cells';
 import { isBesideThePrice, namesPrice, namesRemark, namesRole } from '@butcher/core/rules/price-lists/titles';
 import { fold } from '@butcher/core/rules/search';
-import { columnsOf, guessColumns, holdsMostly, mayHoldNames, variety, type Column } from './guess-columns.ts';
+import {
+  columnsOf,
+  guessColumns,
+  holdsMostly,
+  mayHoldNames,
+  SAMPLE,
+  variety,
+  type Column,
+} from './guess-columns.ts';
 import { isPriced, splitAtHeader, type Grid } from './header.ts';
 import { FileRefused } from './refusal.ts';
 import { HEADER_LINES, trimmed } from './sheet.ts';
@@ -22,8 +30,8 @@ const holdsNames = (column: Column): boolean =>
 const isGap = (column?: Column): boolean => column?.title === '' && column.cells.length === 0;
 
 /** The column where names and prices come again: after a gap, or titled as the first ones are. */
-function listBeside(grid: Grid): number {
-  const columns = columnsOf(grid);
+function listBeside({ titles, lines }: Grid): number {
+  const columns = columnsOf({ titles, lines: lines.slice(0, SAMPLE) });
   const [names, prices] = [columns.filter(holdsNames), columns.filter(holdsPrices)];
   function listIn(start: number, end: number): { lead: string; title: string } | undefined {
     const isWithin = ({ index }: Column): boolean => index >= start && index < end;
@@ -42,7 +50,10 @@ function listBeside(grid: Grid): number {
 /** A later header that has its prices in another column. */
 const headerBelow = ({ titles, lines }: Grid): FileLine | undefined =>
   lines.find((line, at) => {
-    if (at === 0 || isPriced(line) || line.cells.filter(Boolean).length < 2) return false;
+    // Just under the header, it may be the header's second row.
+    const mayBeHeader =
+      at > 0 ? line.cells.filter(Boolean).length > 1 : line.cells.some((cell) => namesRole(cell, 'name'));
+    if (!mayBeHeader || isPriced(line)) return false;
     const priced = lines.slice(at, at + HEADER_LINES).find(isPriced)?.cells ?? [];
     return line.cells.some(
       (cell, column) =>

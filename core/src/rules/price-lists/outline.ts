@@ -1,7 +1,8 @@
 // Which lines speak of which rows: a heading of those under it, until the next, and a note of them all.
 import type { Columns, FileLine, LayoutAnswer, PriceTable } from '../../contract/price-lists.ts';
 import { lineOf, type Line } from './lines.ts';
-import { unitIn, withoutUnits } from './units.ts';
+import { modeOf, unitIn, withoutUnits } from './units.ts';
+import { mentionsPrice } from './words.ts';
 
 interface Place {
   family: string;
@@ -23,8 +24,8 @@ export interface Outline {
   headings: Line[];
 }
 
-/** How many lines above it a row hears, so that a list of unpriced products stays quick to read. */
-const MOST_HEARD = 50;
+/** How many lines a row hears, above it or by a star, so that a list of unpriced lines stays quick to read. */
+export const MOST_HEARD = 50;
 
 const standsOver = ({ kind }: Line): boolean => kind === 'heading' || kind === 'header';
 
@@ -89,7 +90,9 @@ export function outlineOf(table: PriceTable, columns: Columns, answer: LayoutAns
     if (line.kind === 'heading' && !line.family && kinds[at + 1] !== 'product') line.kind = 'footnote';
 
   const body = all.filter(({ kind }) => kind !== 'noise');
-  const first = firstHeadings(preamble, header, body);
+  // "Prix au kilo" speaks of the whole list, but "Au kilo" only of what follows.
+  const units = preamble.filter(({ text }) => modeOf(text) && !mentionsPrice(text));
+  const first = [...new Set([...units, ...firstHeadings(preamble, header, body)])];
   const products = placed([...first, ...body], table.titles);
   const rows = new Set(products.map(({ cells }) => cells));
   return {

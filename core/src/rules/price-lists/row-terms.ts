@@ -53,17 +53,23 @@ function clueInColumns({ at, titles, sheet }: RowText, price: ListedPrice): Clue
   return isBlank(cell) ? undefined : (clueInUnit(cell) ?? { cell });
 }
 
-/** Of the units that a row inherits, the nearest counts. Any doubt is heard, however far. */
+/** Of the units that a row inherits, the nearest counts, and no note is nearer than another. Any doubt is heard. */
 function inherited({ family, headings, remarks, notes }: RowText, price: ListedPrice): (Clue | undefined)[] {
   const hints = remarks.map(clueInRemark).map((clue) => clue && { ...clue, isHint: true });
-  const clues = [...[family, ...headings].map(clueIn), ...hints, price.unit, ...notes.units];
-  return clues.filter((clue) => !statedBy(clue) || clue === clues.find(statedBy));
+  const above = [...[family, ...headings].map(clueIn), ...hints, price.unit];
+  const nearest = above.find(statedBy);
+  return [...above, ...notes.units].filter((clue) => !nearest || clue === nearest || !statedBy(clue));
+}
+
+/** A unit that the row only inherits is doubted by any unclear words, and a kilo by a very low price. */
+function doubtOnInherited({ at, headings }: RowText, price: ListedPrice, mode: Mode): string | undefined {
+  const isCheap = mode === 'weight' && centsOf(price.micros) < CHEAP_KILO_CENTS;
+  return isCheap ? at('name') : [at('name'), ...headings, price.title].find(isUnclear);
 }
 
 /** A row that states its own unit is an exception to all but the title of its column. */
 function termsOfOnePrice(row: RowText, asides: string[], price: ListedPrice): Terms {
-  const name = row.at('name');
-  const own = [clueIn(name), clueInColumns(row, price)];
+  const own = [clueIn(row.at('name')), clueInColumns(row, price)];
   const inherits = !own.some(statedBy) && price.unit?.cell !== price.cell;
   const clues = [
     ...own,
@@ -79,12 +85,7 @@ function termsOfOnePrice(row: RowText, asides: string[], price: ListedPrice): Te
 
   const mode = clues.find(statedBy)?.mode;
   const objection = clues.find((clue) => !mode || clue.mode !== mode);
-  const isCheap = mode === 'weight' && centsOf(price.micros) < CHEAP_KILO_CENTS;
-  const unclear =
-    inherits && mode
-      ? [name, ...row.headings, price.title].find((text) => isCheap || isUnclear(text))
-      : undefined;
-  const doubt = objection?.cell ?? unclear;
+  const doubt = objection?.cell ?? (inherits && mode ? doubtOnInherited(row, price, mode) : undefined);
   const leaning = clues.find((clue) => clue.mode && !row.notes.units.includes(clue))?.mode ?? mode;
   return doubt === undefined ? { mode, prices } : { prices, doubt, leaning };
 }

@@ -5,7 +5,7 @@ import { cellAt } from './cells.ts';
 import { yesOrNo } from './details.ts';
 import type { Line } from './lines.ts';
 import { marksOf, type Mark } from './marks.ts';
-import { isBelieved, type Outline, type ProductLine } from './outline.ts';
+import { isBelieved, MOST_HEARD, type Outline, type ProductLine } from './outline.ts';
 import { clueInRemark, unitIn, type Clue } from './units.ts';
 import { isPassingRemark, saysBeforeVat } from './words.ts';
 
@@ -88,7 +88,12 @@ export function rowTextsOf(sheet: OutlinedSheet): RowText[] {
   // A note that begins with a star is a remark for the rows that have the same.
   const starOf = (text: string): string | undefined =>
     starsIn([text]).find((star) => text.startsWith(star) && stars.has(star));
-  const starred = new Set(units.map(({ cell }) => cell).filter(starOf));
+  const starred = new Set(
+    units
+      .map(({ cell }) => cell)
+      .filter(starOf)
+      .slice(0, MOST_HEARD),
+  );
   const notes = { beforeVat, units: units.filter(({ cell }) => !starred.has(cell)) };
   return inOneFamily(filledIn(sheet), columns).map((line, index) => {
     const { cells, titles, above, family } = line;

@@ -77,7 +77,7 @@ export const withoutTerms = (text: string): string =>
       /(?:prix )?\b(?:ttc|ht)\b|\b(?:tva|vat) ?[\d.,]+ ?%|^(?:tarifs?|(?:famille|rayon|cat[ée]gorie) ?:) (?=\p{L})/giu,
       '',
     )
-    .replace(/\([^\p{L}\d]*\)/gu, '')
+    .replace(/\((?:[^\p{L}\d)]|o[ur])*\)/gu, '')
     .replace(/^[^\p{L}\d]+|[^\p{L}\d)%]+$/gu, '');
 
 /** Nothing for a text that holds only terms: "Tous nos prix sont au kilo". */
