@@ -1,8 +1,8 @@
+import { mayBeAlcohol } from '@butcher/core/rules/price-lists/alcohol';
 import { keyOf, NO_ANSWERS, withLayoutAnswer, withRowAnswers } from '@butcher/core/rules/price-lists/answers';
 import { detailsAfter } from '@butcher/core/rules/price-lists/imported-products';
 import { correctionOf, outcomeOf, productsOf } from '@butcher/core/rules/price-lists/outcomes';
 import {
-  mayBeAlcohol,
   mayFollowGroup,
   modeAnswers,
   moveKey,

@@ -10,6 +10,7 @@ import {
 } from '../../contract/price-lists.ts';
 import { groupsOf } from '../groups.ts';
 import { nameKey, productKey } from '../item-names.ts';
+import { termsOfBottle } from './alcohol.ts';
 import { centsOf } from './amounts.ts';
 import { boxPartsIn, DETAILS_OF_ANY_BOX } from './box-rows.ts';
 import { cellAt, checked, type CellProblem } from './cells.ts';
@@ -73,9 +74,7 @@ export function answered(
   const corrected = Object.entries<unknown>(answer.details ?? {}).filter(([, value]) => value !== undefined);
   const details: Details = { ...listed.details, ...Object.fromEntries(corrected) };
   const name = answer.name ?? nameOf(listed, answer, knownNames);
-  const isBottle = details.alcohol && !listed.id && listed.terms?.mode !== 'unit';
-  const terms =
-    listed.terms && isBottle ? { ...listed.terms, mode: undefined, leaning: 'unit' as const } : listed.terms;
+  const terms = details.alcohol ? termsOfBottle(listed) : listed.terms;
   return {
     listed,
     answer,

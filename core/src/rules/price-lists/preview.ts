@@ -6,7 +6,7 @@ import { groupsOf } from '../groups.ts';
 import { nameKey, productKey } from '../item-names.ts';
 import { offerOfProduct } from '../offers.ts';
 import { isSteepMove } from '../price-moves.ts';
-import { ALCOHOL_VAT, type VatRate } from '../vat.ts';
+import { rateOf } from './alcohol.ts';
 import { centsOf } from './amounts.ts';
 import { answered, asBox, problemIn, recognised, settleRepeats, type AnsweredRow } from './answered-rows.ts';
 import { itemOfBox, type ListedItem } from './box-rows.ts';
@@ -77,16 +77,6 @@ function queriesMove(row: Omit<PreviewRow, 'questions'>): boolean {
     existing.pricingMode !== pricingMode ||
     (answer.price ? former !== priceCents : isSteepMove(former, priceCents))
   );
-}
-
-/** No list lowers the rate of alcohol. Only the butcher does, in the preview or in the export. */
-function rateOf(
-  { listed, answer, details }: AnsweredRow,
-  existing: ListedItem | undefined,
-): VatRate | undefined {
-  const isAlcohol = existing ? existing.alcohol && existing.vatRate === ALCOHOL_VAT : details.alcohol;
-  const typed = listed.id ? details.vatRate : answer.details?.vatRate;
-  return typed ?? (isAlcohol ? ALCOHOL_VAT : details.vatRate);
 }
 
 function againstCatalog(
@@ -239,10 +229,6 @@ export const modeAnswers = ({ rows }: Preview, modeFor: (row: PreviewRow) => Mod
 /** A group's unit is not for a bottle, nor for a row whose own prices lean one way or contradict each other. */
 export const mayFollowGroup = ({ pricingMode, terms, details }: PreviewRow): boolean =>
   !pricingMode && !details.alcohol && (terms?.doubt ? terms.leaning !== 'neither' : !terms?.leaning);
-
-/** No name tells a wine from a sausage, so the butcher is shown every new product of which the file does not say. */
-export const mayBeAlcohol = ({ existing, listed }: PreviewRow): boolean =>
-  !existing && listed.details.alcohol === undefined;
 
 /** The new products that get their rate neither from the file nor by being alcohol. */
 export const rowsWithAssumedVat = ({ rows }: Preview): PreviewRow[] =>

@@ -1,5 +1,6 @@
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import { groupsOf } from '@butcher/core/rules/groups';
+import { isAlcohol } from '@butcher/core/rules/price-lists/alcohol';
 import type { PreviewRow } from '@butcher/core/rules/price-lists/preview';
 import { fold, searchAmong } from '@butcher/core/rules/search';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
@@ -14,7 +15,7 @@ import { Sheet, SHEET_LIST } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
 import { Toggle } from '../../../ui/Toggle';
-import { isAlcohol, type AlcoholCheck } from './alcohol-check';
+import type { AlcoholCheck } from './alcohol-check';
 
 /** Up to this many products are read sooner than searched. */
 const SHORT_LIST = 20;

@@ -1,6 +1,6 @@
 import type { RowAnswer } from '@butcher/core/contract/price-lists';
-import { mayBeAlcohol, type Preview, type PreviewRow } from '@butcher/core/rules/price-lists/preview';
-import { ALCOHOL_VAT } from '@butcher/core/rules/vat';
+import { alcoholAnswer, isAlcohol, mayBeAlcohol } from '@butcher/core/rules/price-lists/alcohol';
+import type { Preview, PreviewRow } from '@butcher/core/rules/price-lists/preview';
 import { useState } from 'react';
 
 export interface AlcoholCheck {
@@ -14,15 +14,6 @@ export interface AlcoholCheck {
   setPicking: (isPicking: boolean) => void;
 }
 
-export const isAlcohol = ({ details }: PreviewRow): boolean => details.alcohol === true;
-
-/** A kilo that was answered for many rows at once is asked again of a bottle. */
-const marking = ({ listed, answer }: PreviewRow, alcohol: boolean): RowAnswer => ({
-  key: listed.key,
-  details: { ...answer.details, alcohol, vatRate: alcohol ? ALCOHOL_VAT : undefined },
-  ...(alcohol && answer.pricingMode === 'weight' && { pricingMode: undefined }),
-});
-
 export function useAlcoholCheck(
   { rows, problems }: Preview,
   answerRows: (answers: RowAnswer[]) => void,
@@ -34,7 +25,7 @@ export function useAlcoholCheck(
   // So that correcting a problem does not ask again.
   const shown = [...asked, ...problems.filter((row) => row.name && mayBeAlcohol(row))];
   const mark: AlcoholCheck['mark'] = (chosen, alcohol) =>
-    answerRows(chosen.filter((row) => isAlcohol(row) !== alcohol).map((row) => marking(row, alcohol)));
+    answerRows(chosen.filter((row) => isAlcohol(row) !== alcohol).map((row) => alcoholAnswer(row, alcohol)));
   function confirmAs(isMarked: (row: PreviewRow) => boolean): void {
     setConfirmed(new Map(shown.map((row) => [row.listed.key, isMarked(row)])));
     setPicking(false);
