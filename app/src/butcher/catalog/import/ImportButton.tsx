@@ -32,10 +32,10 @@ export function ImportButton({
   const unrated = rowsWithAssumedVat(preview).filter(({ details }) => !details.vatRate).length;
   const hidden = [...groups.created, ...groups.changed].filter(({ details }) => details.visible === false);
   const text = [
+    `${effect}. ${say.untouched}`,
     problems.length > 0 && say.leftOut(problems.length),
     hidden.length > 0 && say.hidden(hidden.length),
     unrated > 0 && say.assumedVat.count(unrated),
-    `${effect}. ${say.untouched}`,
   ]
     .filter(Boolean)
     .join('\n\n');
