@@ -1,8 +1,11 @@
 import { TEST_CARDS } from '@butcher/dev/stand-ins/test-cards';
-import { expect } from '@playwright/test';
-import { button, field, heading, PAY, tabTo } from '../support/gestures.ts';
+import { expect, type Locator } from '@playwright/test';
+import { copyOrder } from '../support/copied-orders.ts';
+import { button, field, heading, PAY, sheet, tabTo, tap } from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';
+import { placeOrder } from '../support/ordering.ts';
 import { codeMailedTo } from '../support/people.ts';
+import { fillShelves } from '../support/shelves.ts';
 
 test('accessibility: an order is placed by keyboard alone', async ({ open, world, shop }) => {
   const page = await open(null, '/', { viewport: { width: 1280, height: 800 } });
@@ -31,4 +34,46 @@ test('accessibility: an order is placed by keyboard alone', async ({ open, world
 
   await expect(heading(page, 'Confirmed')).toBeVisible();
   expect(await world.paymentsAt(shop)).toMatchObject([{ status: 'authorized', amount: 1725 }]);
+});
+
+/** A list never drops its first rows, 14 at most, nor those within 10 screens. This goes past both. */
+async function expectKeysToScroll(rows: Locator) {
+  const { keyboard } = rows.page();
+  await expect(async () => {
+    const drawn = await rows.count();
+    await rows.last().focus();
+    expect(drawn).toBeGreaterThan(14);
+  }).toPass({ intervals: [100] });
+  const list = await rows.first().evaluateHandle((box: Element) => {
+    while (getComputedStyle(box).overflowY !== 'auto') box = box.parentElement;
+    return box;
+  });
+  const screensDown = () => list.evaluate((box) => box.scrollTop / box.clientHeight);
+  const start = await screensDown();
+  await expect
+    .poll(() => keyboard.press('PageDown').then(screensDown), { intervals: [100], timeout: 30_000 })
+    .toBeGreaterThan(start + 14);
+}
+
+test('accessibility: Page Down goes on far past the row that has the focus', async ({
+  open,
+  world,
+  shop,
+  customer,
+}) => {
+  const small = { viewport: { width: 360, height: 640 } };
+  const order = await placeOrder(customer, shop);
+  await copyOrder(world, order, 120);
+  await fillShelves(world, shop.id, 300);
+
+  const counter = await open(shop.owner, '/counter', small);
+  await test.step('the board', () => expectKeysToScroll(button(counter, /Bavette/)));
+  await counter.goto('/counter/catalog');
+  await test.step('the catalog', () => expectKeysToScroll(button(counter, /^Morceau/)));
+
+  const page = await open(customer, '/orders', small);
+  await test.step('a list in pages', () => expectKeysToScroll(button(page, /Bavette/)));
+  await page.goto(`/orders/${order.id}/edit`);
+  await tap(page, 'Add a product');
+  await test.step('a list in a sheet', () => expectKeysToScroll(button(sheet(page), /^Add Morceau/)));
 });

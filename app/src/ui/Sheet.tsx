@@ -9,6 +9,7 @@ import { Button, IconButton } from './Button';
 import { Footer } from './Footer';
 import { Row, Stack } from './layout';
 import { useAskBeforeReload, useBackToClose } from './navigation-habits';
+import { SHEET_SCROLLING } from './scroll-views';
 import { Scroller } from './Scroller';
 import { SetAside } from './set-aside';
 import { MovingView, useSheetMotion } from './sheet-motion';
@@ -49,6 +50,7 @@ const useStyles = themedStyles(({ colors }) => ({
 
 /** Spread on a list that does a sheet's scrolling itself. */
 export const SHEET_LIST = {
+  ...SHEET_SCROLLING,
   contentContainerStyle: { gap: space.l, padding: 20, paddingTop: space.xs },
   keyboardShouldPersistTaps: 'handled',
 } as const;

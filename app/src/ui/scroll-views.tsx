@@ -83,3 +83,6 @@ export function ScreenScrollView({ ref, ...props }: Props): ReactNode {
 export const SCREEN_SCROLLING: Pick<FlatListProps<unknown>, 'renderScrollComponent'> = {
   renderScrollComponent: (props) => <ScreenScrollView {...props} />,
 };
+
+/** Spread on a list in a sheet. Only a browser's needs anything. */
+export const SHEET_SCROLLING = {};

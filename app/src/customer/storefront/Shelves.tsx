@@ -7,7 +7,6 @@ import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useText } from '../../device/language';
 import { Button } from '../../ui/Button';
-import { FocusKeepingCell } from '../../ui/FocusKeepingCell';
 import { Row, Stack } from '../../ui/layout';
 import { SCREEN_LIST } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
@@ -178,7 +177,6 @@ export function Shelves({
         browsing.query !== '' && { minHeight: 1.5 * height },
       ]}
       data={rows}
-      CellRendererComponent={FocusKeepingCell}
       renderItem={({ item: row }) => (
         <View onLayout={({ nativeEvent }) => list.measure(row.key, nativeEvent.layout.height)}>
           {contentOf(row)}
