@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { keepBusy } from '../support/device.ts';
 import {
   button,
@@ -12,7 +12,7 @@ import {
   tap,
 } from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';
-import { placeOrder } from '../support/ordering.ts';
+import { about, placeOrder } from '../support/ordering.ts';
 import { codeMailedTo } from '../support/people.ts';
 
 test('Back, reload and the focus follow a visitor to the checkout', async ({ open, world, shop }) => {
@@ -66,6 +66,88 @@ test('bad day: Back after paying passes over the basket, after a reload too', as
   await page.goBack();
   await expect(button(page, 'Add Bavette')).toBeVisible();
   await expect(page).toHaveURL(`/s/${shop.qrSlug}`);
+});
+
+/** The app's addresses that Back leads through, the present one last. */
+const expectSteps = (page: Page, paths: string[]) =>
+  expect
+    .poll(() =>
+      page.evaluate(() =>
+        navigation
+          .entries()
+          .slice(0, navigation.currentEntry.index + 1)
+          .map(({ url }) => new URL(url).pathname),
+      ),
+    )
+    .toEqual(paths);
+
+test('bad day: a reload leaves no step at which Back would do nothing', async ({ open, shop }) => {
+  const shopPath = `/s/${shop.qrSlug}`;
+  const page = await open(null, '/shops');
+  await tap(page, new RegExp(shop.name));
+
+  async function reloadAt(path: string) {
+    await expectSteps(page, ['/shops', shopPath, path]);
+    await page.reload();
+    await expect(page.locator('#first-page')).toHaveCount(0);
+  }
+
+  await test.step('during a search', async () => {
+    await page.getByRole('searchbox').fill('bavette');
+    await reloadAt(shopPath);
+    await expectSteps(page, ['/shops', shopPath]);
+  });
+
+  await test.step('nor after Forward', async () => {
+    await page.goForward();
+    await expectSteps(page, ['/shops', shopPath]);
+  });
+
+  await test.step('under a sheet', async () => {
+    await button(page, 'See Bavette').press('Enter');
+    await reloadAt(shopPath);
+    await expectSteps(page, ['/shops', shopPath]);
+  });
+
+  await test.step('on a screen that is then left by its own arrow', async () => {
+    await tap(page, 'Request a proposal');
+    await reloadAt(`${shopPath}/request`);
+    await tap(page, 'Back');
+    await expectSteps(page, ['/shops', shopPath]);
+  });
+
+  await page.goBack();
+  await expect(heading(page, 'Shops')).toBeVisible();
+});
+
+test('bad day: an order that was begun from the list, then reloaded, shows once it is paid', async ({
+  open,
+  shop,
+  customer,
+}) => {
+  await customer.call('cancel_order', about(await placeOrder(customer, shop)));
+  const page = await open(customer, '/orders');
+  await tap(page, 'Order again');
+  await expect(page).toHaveURL('/basket');
+  await page.reload();
+  await tap(page, 'Choose a pickup time');
+  await choose(page, '10:00');
+  await tap(page, PAY);
+  // On its way to the order, the app steps back off a repeat of the list. A browser may be slow to do so.
+  await page.evaluate(() => {
+    const { traverseTo } = navigation;
+    navigation.traverseTo = (...args) => {
+      window.stepBack = () => Promise.allSettled([(navigation.traverseTo = traverseTo)(...args).committed]);
+      return {};
+    };
+  });
+  await payWith(page, 'approve');
+  await expect(page).toHaveURL(/orders\/./);
+  await page.evaluate(() => window.stepBack());
+  await expect(heading(page, 'Confirmed')).toBeVisible();
+  await page.goBack();
+  await expect(heading(page, 'Orders')).toBeVisible();
+  await expectSteps(page, ['/orders']);
 });
 
 test('a pasted link to a chat leads back to its order, then to the orders', async ({

@@ -3,10 +3,10 @@ import type { BrowserContext, Page } from '@playwright/test';
 /** What is used of the page's window, which Node's types know nothing of. */
 declare const window: {
   history: { go: (steps: number) => void };
-  navigation: EventTarget;
+  navigation: EventTarget & { traverseTo: (...args: unknown[]) => { finished: Promise<unknown> } };
   scheduler: { postTask: (task: () => void, options: { priority: 'background' }) => Promise<void> };
   requestAnimationFrame: (draw: (time: number) => void) => void;
-  lastStep?: Promise<Event>;
+  lastStep?: Promise<unknown>;
 };
 
 function followHistorySteps(): void {
@@ -15,6 +15,12 @@ function followHistorySteps(): void {
   history.go = (steps) => {
     window.lastStep = new Promise((arrive) => navigation.addEventListener('currententrychange', arrive));
     go(steps);
+  };
+  const traverseTo = navigation.traverseTo.bind(navigation);
+  navigation.traverseTo = (...args) => {
+    const step = traverseTo(...args);
+    window.lastStep = Promise.allSettled([step.finished]);
+    return step;
   };
 }
 

@@ -1,6 +1,7 @@
 import { NavigationContext, useFocusEffect } from '@react-navigation/native';
 import { use, useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react';
 import { navigator } from '../navigation/navigator';
+import { leaveRepeatedSteps } from './repeated-steps.web';
 
 /** Gives the focus to a new screen's title and, on the way back, to the button that led away. */
 export function useArrivalFocus(titleRef: RefObject<HTMLElement | null>): void {
@@ -52,6 +53,8 @@ navigator.addListener('state', () => {
   }
   matchHistorySoon();
 });
+
+leaveRepeatedSteps();
 
 function addLayer(close: () => void): () => void {
   layers.push(close);
