@@ -35,13 +35,22 @@ export const operationQuery = <Name extends OperationName>(
   meta: freshness,
 });
 
+interface ReadOptions extends Freshness {
+  /** For an answer that changes with no event to say so. */
+  rereadEveryMs?: number;
+}
+
 /** Reads for a screen. A screen that is out of sight asks nothing, and catches up when it is shown again. */
 export function useRead<Name extends OperationName>(
   name: Name,
   input: InputOf<Name>,
-  freshness?: Freshness,
+  { rereadEveryMs, ...freshness }: ReadOptions = {},
 ): UseQueryResult<OutputOf<Name>> {
-  return useQuery({ ...operationQuery(name, input, freshness), subscribed: useIsFocused() });
+  return useQuery({
+    ...operationQuery(name, input, freshness),
+    subscribed: useIsFocused(),
+    refetchInterval: rereadEveryMs,
+  });
 }
 
 type PagedRead = 'list_orders' | 'list_messages' | 'list_notifications';
