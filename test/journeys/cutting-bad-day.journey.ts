@@ -1,3 +1,4 @@
+import { termsOf } from '@butcher/core/rules/cutting';
 import { expect } from '@playwright/test';
 import { doubleTap, expectText, field, sheet, tap, text } from '../support/gestures.ts';
 import { FRENCH, inspect, test } from '../support/journey.ts';
@@ -88,4 +89,29 @@ test('bad day: a tick that was refused says so, and is no unsent work once its o
   await page.goto('/counter/account');
   await tap(page, 'Me déconnecter');
   await expect(page).not.toHaveURL(/counter/);
+});
+
+test('bad day: a refused tick that an earlier release stored is dropped unsent, and holds up no other', async ({
+  open,
+  shop,
+}) => {
+  const order = await takeOrder(shop, {
+    lines: [grams(shop.beef, 800), grams(shop.pork, 600)].map((line) => fromCatalog(line)),
+  });
+  const stored = order.lines.map((line, position) => ({
+    id: crypto.randomUUID(),
+    tick: { orderId: order.id, lineId: line.id, part: 0, terms: termsOf(line, 0), isCut: true },
+    position,
+    refusal: position === 0 ? { code: 'not_allowed' } : null,
+  }));
+  const page = await open(shop.owner, '/counter/cutting-list');
+  await page.evaluate((ticks) => {
+    for (const tick of ticks) localStorage.setItem(`personal:outbox-ticks:${tick.id}`, JSON.stringify(tick));
+  }, stored);
+  await page.reload();
+
+  await expect
+    .poll(() => page.evaluate(() => Object.keys(localStorage).join()))
+    .not.toContain('outbox-ticks');
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/^600\sg/]);
 });

@@ -1,4 +1,5 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type Route } from '@playwright/test';
+import { copyOrder } from '../support/copied-orders.ts';
 import { enlargeText } from '../support/device.ts';
 import { button, expectText, heading, sheet, tap } from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';
@@ -126,6 +127,40 @@ test('one’s own shops come first, the others in pages, and a basket can be tak
   await typePlace(page, '69003\n');
   await tap(page, 'More shops');
   await expect(button(page, 'Étal 22 bis')).toBeInViewport();
+});
+
+test('bad day: a list says that its next page is loading, or offers to retry above the reason', async ({
+  open,
+  world,
+  shop,
+  customer,
+}) => {
+  await copyOrder(world, await placeOrder(customer, shop), 20);
+  await world.sql(`update orders set state = 'declined'`);
+  const page = await open(customer, 'about:blank');
+  const nextPages: Route[] = [];
+  await page.route('**/api/list_orders', (route) =>
+    route.request().postDataJSON().before ? nextPages.push(route) : route.fallback(),
+  );
+  await page.goto('/orders');
+  await expect(async () => {
+    await button(page, /Bavette/)
+      .last()
+      .scrollIntoViewIfNeeded();
+    expect(nextPages).toHaveLength(1);
+  }).toPass();
+  await expect(button(page, 'Loading')).toBeDisabled();
+
+  await nextPages[0].fulfill({ status: 503, json: { error: { code: 'busy' } } });
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
+  await expect(button(page, 'Retry').or(page.getByRole('alert'))).toHaveText(['Retry', /try again/i]);
+  await inspect(page, 'next-page-failed');
+
+  await tap(page, 'Retry');
+  await expect.poll(() => nextPages).toHaveLength(2);
+  await expect(button(page, 'Loading')).toBeDisabled();
+  await nextPages[1].fallback();
+  await expect(button(page, /^(Loading|Retry|Show more)$/).or(page.getByRole('alert'))).toHaveCount(0);
 });
 
 test('accessibility: the list, the map and the town search, in French', async ({ open, world }) => {
