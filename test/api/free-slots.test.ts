@@ -46,6 +46,22 @@ test.for([1, 4])(
   },
 );
 
+test('a booking made under shorter slots fills the one in which it now falls', async ({
+  world,
+  shop,
+  customer,
+}) => {
+  const period = { weekday: 1, start: '09:00', end: '09:30' };
+  await shop.owner.call('save_slot_templates', {
+    shopId: shop.id,
+    templates: [{ ...period, lengthMin: 15, capacity: 1 }],
+  });
+  await placeOrder(customer, shop, { slotStart: (await freeSlots(customer, shop)).at(-1) });
+  expect(await standingOf(world, shop)).toEqual(OPEN);
+  await offerOnly(shop, period);
+  expect(await standingOf(world, shop)).toEqual(NONE_FREE);
+});
+
 test('no slot is free when the one day that has any is closed', async ({ world, shop }) => {
   await offerOnly(shop, { weekday: 1, start: '09:00', end: '10:00' });
   await shop.owner.call('close_dates', { shopId: shop.id, from: '2027-01-18', to: '2027-01-18' });

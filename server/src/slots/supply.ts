@@ -23,6 +23,10 @@ interface Sample {
   schedule: Omit<Schedule, 'templates'>;
 }
 
+/**
+ * A shortcut that can only say yes: it counts a whole hour, and no slot is longer, so `isFull` would agree.
+ * Fetching even one slot's bookings for `isFull` costs the database more.
+ */
 function isFree({ date, periodWithRoom, schedule }: Sample): boolean {
   if (!periodWithRoom || schedule.specialDays.flatMap(datesOf).includes(date)) return false;
   const [first] = slotsOn(date, { ...schedule, templates: [periodWithRoom] });
