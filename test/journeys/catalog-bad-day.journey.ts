@@ -244,6 +244,9 @@ test('bad day: unsaved allergens say so, outlast a closed app, and go only when 
   await first.close();
 
   const page = await first.context().newPage();
+  await page.goto('/account');
+  await tap(page, 'Sign out');
+  await expectText(sheet(page), 'allergens that were ticked but not saved');
   await page.goto('/counter/catalog');
   await expectText(page, 'The allergens ticked for 6 products are not saved.');
   await inspect(page, 'catalog-unsaved-allergens');

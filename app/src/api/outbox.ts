@@ -13,6 +13,7 @@ const OUTBOXES = {
   drafts: 'outbox-drafts',
   weights: 'outbox-weights',
   ticks: 'outbox-ticks',
+  allergens: 'outbox-allergens',
   messages: 'outbox',
 } as const;
 type UnsentKind = keyof typeof OUTBOXES;

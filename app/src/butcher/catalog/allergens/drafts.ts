@@ -3,6 +3,7 @@ import type { CatalogEntry } from '@butcher/core/contract/catalog-editing';
 import { isSameStatement, mergeStatements, type Statement } from '@butcher/core/rules/allergens';
 import { use, useEffect } from 'react';
 import * as v from 'valibot';
+import { countAsUnsent } from '../../../api/outbox';
 import { createStoredState, personalKey } from '../../../device/stored-state';
 
 const Draft = v.object({ seen: Allergens, typed: Allergens, isPartial: v.boolean() });
@@ -15,6 +16,10 @@ const useStored = createStoredState(
   personalKey('allergen-drafts'),
   v.record(v.string(), v.optional(Drafts)),
   {},
+);
+
+countAsUnsent('outbox-allergens', useStored, (shops) =>
+  Object.values(shops).some((drafts = {}) => Object.keys(drafts).length > 0),
 );
 
 interface Ticks {
