@@ -19,6 +19,12 @@ lists('a price for a pack is not for a kilo', {
   'between its unit and its price': `
     Nom;Unité;Volume;Prix TTC
     Assortiment;kg;5;89 → ?`,
+  'for one of something else': `
+    Prix au kilo
+    Nom;Contenance;Prix
+    Hampe;1 kg;24,90 → 2490/kg
+    Soupe;1 L;6,50 → ?
+    Poulet;1 pièce;12,50 → 1250/pc`,
   'for a fraction': `
     Qté;Unité;Nom;Prix
     1/2;kg;Farce;5,90 → ?
@@ -53,6 +59,10 @@ lists('the unit of a parcel’s weight is not the price’s', {
     Name,Price,Shipping weight (kg),Unit
     Rib,46,1.2,kg → 4600/kg
     Smoked salt,5.90,0.25,each → 590/pc`,
+  'in a column of its own': `
+    Nom;Poids du colis;Unité de poids;Prix;Unité de vente
+    Lonzu;1,1;kg;49;kg → 4900/kg
+    Figatellu;350;g;11,50;pièce → 1150/pc`,
   'and all can be answered at once': [
     `slug,label,price,weight_unit
     terrine-de-lievre,Terrine de lièvre,7.20,kg → 720/pc
@@ -68,6 +78,13 @@ lists('a price with VAT that is missing comes from the one without', {
     Hampe;0;5,5 %;20;kg → 2110/kg 5.5%
     Gratin;8,80;10 %;8;U → 880/pc 10%
     Poiré;-;20 %;5;U → 600/pc 20%`,
+  'even a round one, with nothing beside it': [
+    `Nom;Prix HT/kg;Prix TTC/kg
+    Jambon;20 → 2110/kg 5.5%
+    Pâté;24;25,32 → 2532/kg 5.5%`,
+    '--vat',
+    '5.5',
+  ],
   'once the rate is answered': [
     `Name,Price ex VAT,Price inc VAT,Unit
     Skirt,20.00,,kg → 2110/kg 5.5%
@@ -140,6 +157,14 @@ lists('a name that says what is sold is heard', {
     Hampe;24,90 → 2490/kg
     * prix aux 100 g
     (1) la pièce`,
+  'wherever that note stands, and whatever it says': `
+    Nom;Prix
+    TRAITEUR (au kg)
+    Paella*;9,50 → ? TRAITEUR
+    Quiche**;6,50 → ? TRAITEUR
+    ** à la pièce
+    Taboulé;12,90 → 1290/kg TRAITEUR
+    (*) prix par personne`,
   'against a heading, and against an answer for all': [
     `Nom;Prix
     TRAITEUR AU KILO
@@ -159,6 +184,16 @@ lists('a list that names both units settles neither', {
     Nom;Prix
     Poulet;13,50 → ?
     Prix à la pièce`,
+});
+
+lists('a footer that is only a unit settles nothing', {
+  'since it may be the last family’s': `
+    Nom;Prix
+    BŒUF
+    Hampe;24,90 → ? BŒUF
+    BROCHE
+    Poulet;12,50 → ? BROCHE
+    (à la pièce)`,
 });
 
 test.each(['au kg ou à la pièce', 'le kg, la pièce', 'au kg sauf cailles'])(

@@ -24,12 +24,13 @@ function withSubtitles(grid: Grid): Grid {
 /** The header is known by its titles or, whatever its words, as the line over the first priced row. */
 export function splitAtHeader(lines: FileLine[]): Grid {
   const wide = lines.slice(0, HEADER_LINES).filter(({ cells }) => new Set(cells.filter(Boolean)).size > 1);
-  const naming = wide.filter(({ cells }) => cells.some((cell) => namesRole(cell, 'name')));
-  // One amount above a header may be the cost of delivery, but two are a list.
-  const [, second] = wide.filter(({ cells }) => cells.some(isMoney));
-  const overPrices = wide.filter(
-    (line, index) => !isPriced(line) && isPriced(wide[index + 1]) && line.row < (second?.row ?? Infinity),
+  // One amount above a header may be the cost of delivery, but two are a list. A workbook gives 12.5 for 12,50.
+  const [, second] = wide.filter(({ cells }) =>
+    cells.some((cell) => isMoney(cell) || /^\d+\.\d$/.test(cell)),
   );
+  const top = wide.filter(({ row }) => row < (second?.row ?? Infinity));
+  const naming = top.filter(({ cells }) => cells.some((cell) => namesRole(cell, 'name')));
+  const overPrices = top.filter((line, index) => !isPriced(line) && isPriced(wide[index + 1]));
   const header =
     wide.find((line) => [...naming, ...overPrices].includes(line) && line.cells.some(namesPrice)) ??
     naming[0] ??

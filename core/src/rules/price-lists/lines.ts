@@ -6,7 +6,7 @@ import {
   type FileLine,
   type LayoutAnswer,
 } from '../../contract/price-lists.ts';
-import { amountIn, isMoney, pricesIn } from './amounts.ts';
+import { amountIn, isMoney, microsIn, pricesIn } from './amounts.ts';
 import { cellAt } from './cells.ts';
 import { namesRole } from './titles.ts';
 import { familyIn, modeOf, unitIn } from './units.ts';
@@ -39,7 +39,9 @@ function kindOf({ cells }: FileLine, titles: string[], columns: Columns): Line['
   if (cells.join() === titles.join()) return 'header';
   if (at('id')) return 'product';
   if (!first || (isTotal(first) && /\d/.test(cells.join()))) return 'noise';
-  if (prices.some(amountIn) || [first, ...rest].some(isMoney)) return 'product';
+  const isPrice = (cell: string, column: number): boolean =>
+    microsIn(cell) > 0 && (isMoney(cell) || mentionsPrice(cellAt(titles, column)));
+  if (prices.some(amountIn) || cells.some(isPrice)) return 'product';
   if (rest.length === 0) return 'heading';
   if (prices.length > 0)
     return prices.every(isPriceTitle) && (!modeOf(unit) || namesRole(unit, 'unit')) ? 'header' : 'product';

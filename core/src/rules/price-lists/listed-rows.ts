@@ -83,7 +83,7 @@ function readRow(text: RowText): ListedRow {
     details.visible = false;
 
   const unitKey = terms ? [terms.mode ?? '', terms.doubt?.replace(/\d+[.,]\d\d\b/g, '') ?? ''] : [];
-  const isSurelyBeforeVat = prices.every(({ beforeVat = '-' }) => table.titles.includes(beforeVat));
+  const isSurelyBeforeVat = prices.every(({ beforeVat = '-' }) => text.titles.includes(beforeVat));
   return {
     sheet: table.sheet,
     row,

@@ -33,6 +33,9 @@ const namesFamily = (line: Line): boolean => standsOver(line) && line.family !==
 
 export const isBelieved = (line: Line): boolean => standsOver(line) && !line.isDenied;
 
+/** "* à la pièce", but not "*** VEAU ***". */
+export const isStarred = (text: string): boolean => /^(?:\(?\*|\(\d\)).*[^*]$/.test(text);
+
 /** What stands over the first rows is the list's title, unless later rows are headed in the same way. */
 function firstHeadings(preamble: Line[], header: Line, body: Line[]): Line[] {
   if (body[0]?.kind !== 'product' || !body.some(namesFamily)) return [];
@@ -87,7 +90,8 @@ export function outlineOf(table: PriceTable, columns: Columns, answer: LayoutAns
       line.kind === 'heading' && line.family === line.text && !/[\d:]/.test(line.text) ? 'product' : 'noise';
   // Terms with no row just under them may be meant for the rows on either side.
   for (const [at, line] of all.entries())
-    if (line.kind === 'heading' && !line.family && kinds[at + 1] !== 'product') line.kind = 'footnote';
+    if (line.kind === 'heading' && !line.family && (kinds[at + 1] !== 'product' || isStarred(line.text)))
+      line.kind = 'footnote';
 
   const body = all.filter(({ kind }) => kind !== 'noise');
   // "Prix au kilo" speaks of the whole list, but "Au kilo" only of what follows.

@@ -42,14 +42,16 @@ export interface Terms {
 }
 
 /** In "Colis; 5; kg; 60 €" the unit is the quantity's, and the price is for both. A weight may be only the parcel's. */
-function clueInColumns({ at, titles, sheet }: RowText, price: ListedPrice): Clue | undefined {
+function clueInColumns({ at, titles, sheet, marks }: RowText, price: ListedPrice): Clue | undefined {
   const [unit, quantity, title] = [at('unit'), at('quantity'), cellAt(titles, sheet.columns.quantity)];
-  const pack = `${quantity} ${unit}`.trim();
-  const otherQuantity = namesWeight(title) || price.unit ? undefined : /^[\d.,]+ ?\p{L}+$/u.exec(pack)?.[0];
-  const isNotOne = /\d/.test(quantity.replace(/^1(?:[.,]0+)?/, ''));
-  if (isNotOne && (otherQuantity ?? modeOf(unit) !== 'unit'))
-    return { ...hintAtPiece(`${title} ${pack}`), otherQuantity };
-  const cell = unit || quantity.replace(/.*\d.*/, '');
+  const [pack] =
+    namesWeight(title) || price.unit ? [] : (/^[\d.,]+ ?\p{L}+$/u.exec(`${quantity} ${unit}`.trim()) ?? []);
+  const isUnitOfSale =
+    modeOf(unit) === 'unit' || (unit !== '' && marks.some(({ cell }) => /^k?g$/i.test(cell)));
+  const besidesOne = quantity.replace(/^1(?:[.,]0+)? ?(?:k\w+)?/i, '');
+  if (/\d/.test(besidesOne) && (pack ?? !isUnitOfSale))
+    return { ...hintAtPiece(`${title} ${pack ?? quantity}`), otherQuantity: pack };
+  const cell = unit || (besidesOne && quantity);
   return isBlank(cell) ? undefined : (clueInUnit(cell) ?? { cell });
 }
 
