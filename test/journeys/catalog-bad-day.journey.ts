@@ -1,5 +1,6 @@
 import { KNOWN_PARTS_HEADER } from '@butcher/core/contract/answer-parts';
 import { expect } from '@playwright/test';
+import { storedOn } from '../support/device.ts';
 import {
   button,
   checkbox,
@@ -278,4 +279,23 @@ test('bad day: unsaved allergens say so, outlast a closed app, and go only when 
     await tap(sheet(page), /^Allergens/);
     await expect(checkbox(row(page, 'Bavette'), 'Eggs')).not.toBeChecked();
   });
+});
+
+test('bad day: the ticks of a product that was deleted meanwhile are no unsaved work', async ({
+  open,
+  world,
+  shop,
+}) => {
+  const first = await open(shop.owner, '/counter/catalog/allergens', TABLET);
+  await checkbox(row(first, 'Bavette'), 'Mustard').check();
+  await expect.poll(() => storedOn(first)).toContain('outbox-allergens');
+  await first.close();
+  await world.sql('delete from products where id = $1', [shop.beef]);
+
+  const page = await first.context().newPage();
+  await page.goto('/counter/catalog');
+  await expect.poll(() => storedOn(page)).not.toContain('outbox-allergens');
+  await page.goto('/account');
+  await tap(page, 'Sign out');
+  await expect(button(page, 'Sign out')).toHaveCount(0);
 });

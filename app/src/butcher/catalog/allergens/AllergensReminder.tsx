@@ -14,7 +14,7 @@ import { isChanged, useDrafts } from './drafts';
 export function AllergensReminder({ entries }: { entries: CatalogEntry[] }): ReactNode {
   const say = useText(catalogListText);
   const navigation = useNavigation();
-  const drafts = useDrafts(useWorkplace().shopId, entries);
+  const drafts = useDrafts(useWorkplace().shopId);
   const unsaved = entries.filter((entry) => isChanged(entry, drafts)).length;
   const unstated = countUnstated(entries);
   const link = { look: 'link', onPress: () => navigation.navigate('Allergens') } as const;

@@ -5,6 +5,8 @@ import { use, useEffect } from 'react';
 import * as v from 'valibot';
 import { countAsUnsent } from '../../../api/outbox';
 import { createStoredState, personalKey } from '../../../device/stored-state';
+import type { Catalog } from '../entries';
+import { useCatalog } from '../use-catalog';
 
 const Draft = v.object({ seen: Allergens, typed: Allergens, isPartial: v.boolean() });
 /** By product or box. */
@@ -49,16 +51,23 @@ export function draftedStatement({ id, allergens }: CatalogEntry, drafts: Drafts
 export const isChanged = (entry: CatalogEntry, drafts: Drafts): boolean =>
   entry.id in drafts && !isSameStatement(entry.allergens, draftedStatement(entry, drafts));
 
-/** A draft ends once the catalog says the same, whether or not its save was answered. */
-function forgetSaved(shopId: string, entries: CatalogEntry[]): void {
+/**
+ * A draft ends once the catalog says the same, whether or not its save was answered, or once its item is deleted.
+ * A stale catalog may only be older than the item.
+ */
+function forgetEnded(shopId: string, { products, boxes }: Catalog, isStale: boolean): void {
   const drafts = useStored.getState()[shopId] ?? {};
-  const saved = new Set(entries.filter((entry) => !isChanged(entry, drafts)).map(({ id }) => id));
-  const kept = Object.entries(drafts).filter(([id]) => !saved.has(id));
+  const entries = new Map([...products, ...boxes].map((entry) => [entry.id, entry]));
+  const kept = Object.entries(drafts).filter(([id]) => {
+    const entry = entries.get(id);
+    return entry ? isChanged(entry, drafts) : isStale;
+  });
   if (kept.length < Object.keys(drafts).length) useStored.setState({ [shopId]: Object.fromEntries(kept) });
 }
 
-export function useDrafts(shopId: string, entries: CatalogEntry[]): Drafts {
+export function useDrafts(shopId: string): Drafts {
   use(useStored.restored);
-  useEffect(() => forgetSaved(shopId, entries), [shopId, entries]);
+  const { data: catalog, isStale } = useCatalog(shopId);
+  useEffect(() => catalog && forgetEnded(shopId, catalog, isStale), [shopId, catalog, isStale]);
   return useStored((shops) => shops[shopId]) ?? {};
 }

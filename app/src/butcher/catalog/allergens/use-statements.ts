@@ -25,7 +25,7 @@ export interface Statements {
 
 /** Ticks wait for Save, so that customers never read half of a product's allergens. */
 export function useStatements(shopId: string, entries: CatalogEntry[]): Statements {
-  const drafts = useDrafts(shopId, entries);
+  const drafts = useDrafts(shopId);
   // By family and allergen, so that taking back a slip leaves each product what it had.
   const [beforeTick, setBeforeTick] = useState<Partial<Record<string, Map<string, Statement>>>>({});
 
