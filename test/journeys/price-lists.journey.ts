@@ -269,3 +269,27 @@ test('bad day: a failed import is not called saved because as many other rows ar
   await tapAndConfirm(page, 'Import 2 products');
   await expectText(page, '2 products imported');
 });
+
+test('the preview names every column that gives a price, and has no card without an answer', async ({
+  open,
+  world,
+}) => {
+  const { butcher } = await newButcher(world);
+  const page = await open(butcher, '/counter/catalog/import', FRENCH);
+  const filled = 'Nom;Unité;Prix HT;TVA;TTC\nPâté;kg;24,00;5,5;25,32';
+  await giveFile(page, 'Choisir un fichier', 'tarif.csv', filled);
+  await expectText(page, /^Non importé\s: Prix HT$/);
+
+  await giveFile(page, 'Changer de fichier', 'tarif.csv', `${filled}\nJambon;kg;20,00;5,5;`);
+  await expectText(page, /^Prix lus dans\s: TTC, Prix HT$/);
+  await expect(page.getByText('Non importé')).toHaveCount(0);
+  await inspect(page, 'import-two-price-columns');
+
+  await test.step('rows whose prices contradict each other are answered only one by one', async () => {
+    const file = 'Nom;Description;Prix\nPavé ±150 g;42,00 €/kg;7,30\nGrenadin ±200 g;18,50 €/kg;4,70';
+    await giveFile(page, 'Changer de fichier', 'tarif.csv', file);
+    await expect(heading(page, '2 produits à vérifier')).toBeVisible();
+    await expect(heading(page, /^Au kilo ou à la pièce/)).toHaveCount(0);
+    await inspect(page, 'import-contradictions');
+  });
+});

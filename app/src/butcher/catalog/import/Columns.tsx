@@ -119,6 +119,13 @@ export function PriceColumnChoice({ draft, sheet }: SheetProps): ReactNode {
   );
 }
 
+/** A column of prices before VAT has no role, yet stands in wherever the price with VAT is empty. */
+const standsIn = ({ table, rows }: ListedSheet, column: number): boolean =>
+  rows.some(({ terms, cells }) => {
+    const price = terms?.prices.unit;
+    return price?.beforeVat && price.title === table.titles[column] && price.cell === cells[column];
+  });
+
 export function ColumnSummary({ sheets }: Draft): ReactNode {
   const say = useText(priceListText);
   const labelOf = useColumnLabel();
@@ -130,8 +137,12 @@ export function ColumnSummary({ sheets }: Draft): ReactNode {
         ),
       ),
     ].join(', ');
-  const prices = labels(({ columns }) => PRICE_ROLES.flatMap((role) => columns[role] ?? []));
-  const unused = labels(({ table, columns }) => unusedColumns(table, columns));
+  const withoutRole = ({ table, columns }: ListedSheet): number[] => unusedColumns(table, columns);
+  const prices = labels((sheet) => [
+    ...PRICE_ROLES.flatMap((role) => sheet.columns[role] ?? []),
+    ...withoutRole(sheet).filter((column) => standsIn(sheet, column)),
+  ]);
+  const unused = labels((sheet) => withoutRole(sheet).filter((column) => !standsIn(sheet, column)));
   return (
     <>
       {prices !== '' && <Text variant="detail">{say.pricesFrom(prices)}</Text>}

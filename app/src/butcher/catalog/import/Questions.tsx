@@ -164,22 +164,21 @@ function QuestionForTheRest({
     price_move: () => [['accept', forAll((row) => ({ acceptedMove: moveKey(row) }))]],
     unread_cell: () => [['skip', forAll(() => ({ skipsUnreadCells: true }))]],
   };
+  const offered = options[about]().filter(([, answers]) => answers.length > 0);
+  if (offered.length === 0) return null;
   return (
     <Question about={about}>
       <Text variant="detail">{say.hints[about](waiting.length)}</Text>
       <Row wrap gap="s">
-        {options[about]().map(
-          ([option, answers]) =>
-            answers.length > 0 && (
-              <Chip
-                key={option}
-                label={say.forTheRest[option]}
-                detail={say.products(answers.length)}
-                style={{ flexGrow: 1 }}
-                onPress={() => answerRows(answers)}
-              />
-            ),
-        )}
+        {offered.map(([option, answers]) => (
+          <Chip
+            key={option}
+            label={say.forTheRest[option]}
+            detail={say.products(answers.length)}
+            style={{ flexGrow: 1 }}
+            onPress={() => answerRows(answers)}
+          />
+        ))}
       </Row>
     </Question>
   );
