@@ -1,7 +1,7 @@
 import { TEST_CARDS } from '@butcher/dev/stand-ins/test-cards';
 import { expect, type Locator } from '@playwright/test';
 import { copyOrder } from '../support/copied-orders.ts';
-import { button, field, heading, PAY, sheet, tabTo, tap } from '../support/gestures.ts';
+import { button, field, heading, openTab, PAY, sheet, tabTo, tap } from '../support/gestures.ts';
 import { inspect, test } from '../support/journey.ts';
 import { placeOrder } from '../support/ordering.ts';
 import { codeMailedTo } from '../support/people.ts';
@@ -76,4 +76,27 @@ test('accessibility: Page Down goes on far past the row that has the focus', asy
   await page.goto(`/orders/${order.id}/edit`);
   await tap(page, 'Add a product');
   await test.step('a list in a sheet', () => expectKeysToScroll(button(sheet(page), /^Add Morceau/)));
+});
+
+test('accessibility: the page keys scroll a screen as soon as it opens', async ({ open, world, shop }) => {
+  await fillShelves(world, shop.id, 60);
+  const page = await open(shop.owner, '/counter');
+
+  async function expectKeysToPass(top: Locator) {
+    await expect(top).toBeInViewport();
+    await expect(async () => {
+      await page.keyboard.press('PageDown');
+      await expect(top).not.toBeInViewport({ timeout: 500 });
+    }).toPass();
+    await expect(async () => {
+      await page.keyboard.press('PageUp');
+      await expect(top).toBeInViewport({ timeout: 500 });
+    }).toPass();
+  }
+
+  await openTab(page, 'Catalog');
+  await test.step('from its tab', () => expectKeysToPass(button(page, /^Allergens/)));
+  await tap(page, /^Allergens/);
+  await expect(heading(page, 'Allergens')).toBeFocused();
+  await test.step('from its title', () => expectKeysToPass(page.getByRole('switch')));
 });

@@ -1,6 +1,7 @@
 import { NavigationContext, useFocusEffect } from '@react-navigation/native';
 import { use, useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react';
 import { navigator } from '../navigation/navigator';
+import { lendPageKeys } from './page-keys.web';
 import { leaveRepeatedSteps } from './repeated-steps.web';
 
 /** Gives the focus to a new screen's title and, on the way back, to the button that led away. */
@@ -55,6 +56,7 @@ navigator.addListener('state', () => {
 });
 
 leaveRepeatedSteps();
+lendPageKeys();
 
 function addLayer(close: () => void): () => void {
   layers.push(close);
