@@ -29,6 +29,9 @@ test('a new shop imports 200 products in 14 families, and next month is asked on
   };
 
   await importWholeShop(page);
+  await expect(button(page, /^Étape suivante/)).toBeInViewport();
+  await expect(page.getByRole('switch').nth(9)).toBeInViewport({ ratio: 1 });
+  await inspect(page, 'catalog-imported');
   const { families } = await catalog();
   expect([families.length, families[0], families[13]]).toEqual([14, 'BŒUF', 'CAVE']);
   expect(await named('Épaule')).toHaveLength(3);

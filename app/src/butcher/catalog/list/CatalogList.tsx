@@ -68,8 +68,8 @@ function InGroup({ title, children }: { title: string | undefined; children: Rea
   );
 }
 
-/** A tablet has the search and the filters at its side, which leaves its whole height to the rows. */
-export function CatalogList({ catalog }: { catalog: Catalog }): ReactNode {
+/** A tablet has `aside`, the search and the filters at its side, which leaves its whole height to the rows. */
+export function CatalogList({ catalog, aside }: { catalog: Catalog; aside: ReactNode }): ReactNode {
   const { today, families, products, boxes, occasions } = catalog;
   const say = useText(catalogListText);
   const language = useLanguage();
@@ -124,7 +124,10 @@ export function CatalogList({ catalog }: { catalog: Catalog }): ReactNode {
     <Row fill gap="none" style={styles.panes}>
       {isTablet && (
         <ScrollView {...SCREEN_LIST} style={styles.aside}>
-          {filters}
+          <Stack gap="s">
+            {aside}
+            {filters}
+          </Stack>
         </ScrollView>
       )}
       <FlatList

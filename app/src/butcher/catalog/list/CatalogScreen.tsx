@@ -48,9 +48,7 @@ export function CatalogScreen(): ReactNode {
         )
       }
       footer={
-        isTablet ? (
-          goOn
-        ) : (
+        !isTablet && (
           <>
             {newProduct}
             {goOn}
@@ -61,7 +59,7 @@ export function CatalogScreen(): ReactNode {
       <Loaded reading={reading}>
         {(catalog) =>
           hasItems(catalog) ? (
-            <CatalogList catalog={catalog} />
+            <CatalogList catalog={catalog} aside={goOn} />
           ) : (
             <ScrollView {...SCREEN_LIST}>
               <Empty glyph={Beef} {...say.empty}>
