@@ -8,6 +8,7 @@ import {
   moveKey,
   rowsWithAssumedVat,
 } from '@butcher/core/rules/price-lists/preview';
+import { possibleModes } from '@butcher/core/rules/price-lists/row-terms';
 import { priceColumns } from '@butcher/server/catalog/prices';
 import { expect, test } from 'vitest';
 import { previewFile, tablesOf, workbook } from '../support/price-lists.ts';
@@ -269,13 +270,20 @@ test.each(['Escargots;10,50;la douzaine', 'Escargots;10,50 € la douzaine'])(
 test.each([
   ['Colis;89;kg;5', 'weight', 'Colis', 1780],
   ['Colis;89;kg;5', 'unit', 'Colis (5 kg)', 8900],
-  ['Crépinettes;7,60;pièces;4', 'unit', 'Crépinettes (4 pièces)', 760],
+  ['Crépinettes;7,60;pièces;4', 'unit', 'Crépinettes (lot de 4)', 760],
   ['Farce;5,90;1/2 kg', 'weight', 'Farce', 1180],
   ['Farce;5,90;la livre', 'weight', 'Farce', 1180],
 ])('the pack "%s", taken by %s, is "%s" at %i cents', async (line, pricingMode, name, priceCents) => {
   const file = `Nom;Prix;Unité;Quantité par offre\n${line}`;
   const answers = await answering(file, () => ({ pricingMode }));
   expect(productsOf(await previewFile(file, answers))).toMatchObject([{ name, priceCents, pricingMode }]);
+});
+
+test('a kilo is offered for a pack only if its weight is known', async () => {
+  const { rows } = await previewFile(
+    'Nom;Prix;Unité;Quantité par offre\nColis;89;kg;5\nCrépinettes;7,60;pièce;4',
+  );
+  expect(rows.map(({ terms }) => possibleModes(terms))).toEqual([['weight', 'unit'], ['unit']]);
 });
 
 test('a price for 100 g that becomes a kilo’s takes "les 100 g" out of the name, and makes no twin', async () => {

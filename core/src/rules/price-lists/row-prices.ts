@@ -14,6 +14,7 @@ const MODE_OF_ROLE = { price: undefined, kiloPrice: 'weight', piecePrice: 'unit'
 
 export interface ListedPrice {
   role: PriceRole;
+  column: number;
   title: string;
   cell: string;
   micros: number;
@@ -60,7 +61,7 @@ function priceAt(row: RowText, column: number, role: PriceRole): ListedPrice | C
     return { column: role, cell, problem: { rule: 'too_many_decimals' } };
   const ownUnit = clueInUnit(amount.suffix);
   const unit = ownUnit ? { ...ownUnit, cell } : unitOfColumn(row, column, role);
-  return { role, title, cell, micros, beforeVat, unit };
+  return { role, column, title, cell, micros, beforeVat, unit };
 }
 
 export type ListedPrices = [ListedPrice, ...ListedPrice[]];

@@ -15,6 +15,7 @@ import {
   isApproximate,
   isUnclear,
   modeOf,
+  MODES,
   namesPack,
   statedBy,
   type Clue,
@@ -41,6 +42,10 @@ export interface Terms {
   pieceGrams?: number | undefined;
 }
 
+/** The price of a dozen says nothing of a kilo's. */
+export const possibleModes = (terms: Terms | undefined): readonly Mode[] =>
+  terms?.otherQuantity && weightsIn(terms.otherQuantity).length === 0 ? ['unit'] : MODES;
+
 /** In "Colis; 5; kg; 60 €" the unit is the quantity's, and the price is for both. A weight may be only the parcel's. */
 function clueInColumns({ at, titles, sheet, marks }: RowText, price: ListedPrice): Clue | undefined {
   const [unit, quantity, title] = [at('unit'), at('quantity'), cellAt(titles, sheet.columns.quantity)];
@@ -50,7 +55,10 @@ function clueInColumns({ at, titles, sheet, marks }: RowText, price: ListedPrice
     modeOf(unit) === 'unit' || (unit !== '' && marks.some(({ cell }) => /^k?g$/i.test(cell)));
   const besidesOne = quantity.replace(/^1(?:[.,]0+)? ?(?:k\w+)?/i, '');
   if (/\d/.test(besidesOne) && (pack ?? !isUnitOfSale))
-    return { ...hintAtPiece(`${title} ${pack ?? quantity}`), otherQuantity: pack };
+    return {
+      ...hintAtPiece(`${title} ${pack ?? quantity}`),
+      otherQuantity: pack && modeOf(unit) === 'unit' ? `lot de ${quantity}` : pack,
+    };
   const cell = unit || (besidesOne && quantity);
   return isBlank(cell) ? undefined : (clueInUnit(cell) ?? { cell });
 }

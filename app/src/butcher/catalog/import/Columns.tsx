@@ -120,11 +120,8 @@ export function PriceColumnChoice({ draft, sheet }: SheetProps): ReactNode {
 }
 
 /** A column of prices before VAT has no role, yet stands in wherever the price with VAT is empty. */
-const standsIn = ({ table, rows }: ListedSheet, column: number): boolean =>
-  rows.some(({ terms, cells }) => {
-    const price = terms?.prices.unit;
-    return price?.beforeVat && price.title === table.titles[column] && price.cell === cells[column];
-  });
+const standsIn = ({ rows }: ListedSheet, column: number): boolean =>
+  rows.some(({ terms }) => terms?.prices.unit.column === column);
 
 export function ColumnSummary({ sheets }: Draft): ReactNode {
   const say = useText(priceListText);

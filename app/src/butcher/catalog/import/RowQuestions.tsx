@@ -3,7 +3,7 @@ import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import { nameKey } from '@butcher/core/rules/item-names';
 import { offerOfProduct } from '@butcher/core/rules/offers';
 import { moveKey, type PreviewRow, type RowQuestion } from '@butcher/core/rules/price-lists/preview';
-import { MODES } from '@butcher/core/rules/price-lists/units';
+import { possibleModes } from '@butcher/core/rules/price-lists/row-terms';
 import type { ReactNode } from 'react';
 import { useFormats, useLanguage, useText } from '../../../device/language';
 import { Choices } from '../../../ui/Choices';
@@ -54,7 +54,7 @@ function KiloOrPiece({ row, draft }: RowProps): ReactNode {
       <Choices
         label={say.questions.pricing_mode}
         hideLabel
-        options={MODES.map((value) => ({
+        options={possibleModes(terms).map((value) => ({
           value,
           label: say.modes[value],
           detail: centsByMode && format.euros(centsByMode[value]),
