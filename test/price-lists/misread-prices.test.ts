@@ -8,6 +8,7 @@ lists('a price for a pack is not for a kilo', {
     2,5;Assortiment fondue;62;kg → ?
     180;Mousse de foie;4,10;g → ?
     1;Gîte;16,50;kg → 1650/kg
+    75;Morgon;12;bouteille → 1200/pc
     1;Caille;3,90;pce → 390/pc`,
     '--unit',
     'kg',

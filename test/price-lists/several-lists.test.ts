@@ -35,6 +35,10 @@ lists('lists side by side are all read', {
     Hampe;24,90;;Poulet;13,50 → 2490/kg BŒUF, 1350/pc BROCHE
     VEAU;Prix/kg;;Coquelet;7,50 → 750/pc BROCHE
     Quasi;33,00 → 3300/kg VEAU`,
+  'with a footer under the second alone': `
+    Nom;Prix;;Nom;Prix
+    Hampe;24,90;;Poulet;13,50 → ?, ?
+    ;;;Prix à la pièce`,
   'where one gives no unit': `
     BŒUF;Prix/kg;;BROCHE
     Hampe;24,90;;Poulet;13,50 → 2490/kg BŒUF, ? BROCHE`,

@@ -77,20 +77,29 @@ function placed(lines: Line[], titles: string[]): ProductLine[] {
   return products;
 }
 
+/** The lines that have no row under them. Terms under a list that stands beside the first are that list's alone. */
+function footerOf(lines: Line[]): Line[] {
+  const kinds = lines.map(({ kind }) => kind);
+  const beside = lines.findIndex(({ row }, at) => row <= (lines[at - 1]?.row ?? 0));
+  return lines.filter(({ row, kind, family }, at) => {
+    const isOfOneList = beside > 0 && at > beside && kind === 'heading' && !family;
+    return !isOfOneList && row > (lines[kinds.indexOf('product', at)]?.row ?? 0);
+  });
+}
+
 export function outlineOf(table: PriceTable, columns: Columns, answer: LayoutAnswer): Outline {
   const read = (line: FileLine): Line => lineOf(line, table.titles, columns, answer);
   const preamble = table.preamble.map((line): Line => ({ ...read(line), kind: 'heading' }));
   const header = read({ row: (table.lines[0]?.row ?? 0) - 1, cells: table.titles });
   const all = table.lines.map(read);
-  const kinds = all.map(({ kind }) => kind);
-  const footer = all.filter(({ row }, at) => row > (all[kinds.indexOf('product', at)]?.row ?? 0));
+  const footer = footerOf(all);
   // A plain name that heads nothing is a product that lacks its price.
   for (const line of footer)
     line.kind =
       line.kind === 'heading' && line.family === line.text && !/[\d:]/.test(line.text) ? 'product' : 'noise';
   // Terms with no row just under them may be meant for the rows on either side.
   for (const [at, line] of all.entries())
-    if (line.kind === 'heading' && !line.family && (kinds[at + 1] !== 'product' || isStarred(line.text)))
+    if (line.kind === 'heading' && !line.family && (all[at + 1]?.kind !== 'product' || isStarred(line.text)))
       line.kind = 'footnote';
 
   const body = all.filter(({ kind }) => kind !== 'noise');

@@ -6,7 +6,7 @@ import { cellAt, isBlank } from './cells.ts';
 import { gramsIn } from './details.ts';
 import type { ListedPrice, ListedPrices } from './row-prices.ts';
 import type { RowText } from './row-text.ts';
-import { namesWeight } from './titles.ts';
+import { namesSize, namesWeight } from './titles.ts';
 import {
   clueIn,
   clueInRemark,
@@ -46,21 +46,26 @@ export interface Terms {
 export const possibleModes = (terms: Terms | undefined): readonly Mode[] =>
   terms?.otherQuantity && weightsIn(terms.otherQuantity).length === 0 ? ['unit'] : MODES;
 
-/** In "Colis; 5; kg; 60 €" the unit is the quantity's, and the price is for both. A weight may be only the parcel's. */
-function clueInColumns({ at, titles, sheet, marks }: RowText, price: ListedPrice): Clue | undefined {
+/** The doubt that a quantity other than one raises. In "Colis; 5; kg; 60 €" the price is for all five. */
+function clueInPack({ at, titles, sheet, marks }: RowText, price: ListedPrice): Clue | undefined {
   const [unit, quantity, title] = [at('unit'), at('quantity'), cellAt(titles, sheet.columns.quantity)];
-  const [pack] =
-    namesWeight(title) || price.unit ? [] : (/^[\d.,]+ ?\p{L}+$/u.exec(`${quantity} ${unit}`.trim()) ?? []);
-  const isUnitOfSale =
-    modeOf(unit) === 'unit' || (unit !== '' && marks.some(({ cell }) => /^k?g$/i.test(cell)));
-  const besidesOne = quantity.replace(/^1(?:[.,]0+)? ?(?:k\w+)?/i, '');
-  if (/\d/.test(besidesOne) && (pack ?? !isUnitOfSale))
-    return {
-      ...hintAtPiece(`${title} ${pack ?? quantity}`),
-      otherQuantity: pack && modeOf(unit) === 'unit' ? `lot de ${quantity}` : pack,
-    };
-  const cell = unit || (besidesOne && quantity);
-  return isBlank(cell) ? undefined : (clueInUnit(cell) ?? { cell });
+  const hint = hintAtPiece(`${title} ${quantity}`);
+  if (modeOf(unit) === 'unit') {
+    const isCount = /^\d+$/.test(quantity) && !namesSize(title) && !price.unit;
+    return isCount ? { ...hint, otherQuantity: `lot de ${quantity}` } : undefined;
+  }
+  // A parcel's weight that has a column for its own unit says nothing against the unit of sale.
+  if (unit && marks.some(({ cell }) => /^k?g$/i.test(cell))) return undefined;
+  const pack = `${quantity} ${unit}`.trim();
+  const isPricedWhole = /^[\d.,]+ ?\p{L}+$/u.test(pack) && !namesWeight(title) && !price.unit;
+  return isPricedWhole ? { ...hint, cell: `${title} ${pack}`, otherQuantity: pack } : hint;
+}
+
+function clueInColumns(row: RowText, price: ListedPrice): Clue | undefined {
+  const besidesOne = row.at('quantity').replace(/^1(?:[.,]0+)? ?(?:k\w+)?/i, '');
+  const cell = row.at('unit') || (besidesOne && row.at('quantity'));
+  const pack = /\d/.test(besidesOne) ? clueInPack(row, price) : undefined;
+  return pack ?? (isBlank(cell) ? undefined : (clueInUnit(cell) ?? { cell }));
 }
 
 /** Of the units that a row inherits, the nearest counts, and no note is nearer than another. Any doubt is heard. */

@@ -68,6 +68,8 @@ export function priceRoleOf(title: string): PriceRole {
 
 export const namesWeight = saying(WEIGHT);
 
+export const namesSize = (title: string): boolean => namesWeight(title) || /contenance/i.test(title);
+
 export const namesRemark = saying(/\b(?:descripti|remar[qk]|comment|observation|conseil|motif|notes?\b)/);
 
 /** Under such a title, "oui" takes a product off sale. */
