@@ -13,8 +13,12 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    // A journey's page lives for seconds, which repays none of V8's work in the background.
-    launchOptions: chromiumOptions('--js-flags=--no-turbofan --no-maglev --single-threaded-gc --max-lazy'),
+    launchOptions: chromiumOptions(
+      // A journey's page lives for seconds, which repays none of V8's work in the background.
+      '--js-flags=--no-turbofan --no-maglev --single-threaded-gc --max-lazy',
+      // A key that is pressed while the last one's scroll still glides may stop short.
+      '--disable-smooth-scrolling',
+    ),
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
