@@ -15,7 +15,7 @@ import { mentionsPrice } from '@butcher/core/rules/price-lists/words';
 import { fold } from '@butcher/core/rules/search';
 import { columnsOf, holdsMostly, mayHoldNames, SAMPLE, variety, type Column } from './guess-columns.ts';
 import { isPriced, splitAtHeader, type Grid } from './header.ts';
-import { HEADER_LINES, trimmed } from './sheet.ts';
+import { HEADER_LINES, withoutBlanks } from './sheet.ts';
 
 const holdsPrices = (column: Column): boolean =>
   !isBesideThePrice(column) &&
@@ -69,9 +69,6 @@ const headerBelow = ({ titles, lines }: Grid): FileLine | undefined =>
       )
     );
   });
-
-export const withoutBlanks = (lines: FileLine[]): FileLine[] =>
-  lines.map(({ row, cells }) => ({ row, cells: trimmed(cells) })).filter(({ cells }) => cells.length > 0);
 
 /** A heading that has nothing beside it runs across both lists, if the second goes on in the next priced row. */
 function cutAt(column: number, lines: FileLine[]): FileLine[][] {

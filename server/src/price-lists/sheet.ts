@@ -11,6 +11,9 @@ const CELL_LENGTH = 2 * CATALOG_LIMITS.descriptionLength;
 
 export const trimmed = (cells: string[]): string[] => cells.slice(0, cells.findLastIndex(Boolean) + 1);
 
+export const withoutBlanks = (lines: FileLine[]): FileLine[] =>
+  lines.map(({ row, cells }) => ({ row, cells: trimmed(cells) })).filter(({ cells }) => cells.length > 0);
+
 /** Gathers the rows that hold something, and stops at the first that is past a limit. */
 export class Sheet {
   readonly name: string;

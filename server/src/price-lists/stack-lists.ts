@@ -4,8 +4,7 @@ import { cellAt } from '@butcher/core/rules/price-lists/cells';
 import { guessColumns } from './guess-columns.ts';
 import type { Grid } from './header.ts';
 import { FileRefused } from './refusal.ts';
-import { withoutBlanks } from './several-lists.ts';
-import { trimmed } from './sheet.ts';
+import { trimmed, withoutBlanks } from './sheet.ts';
 
 /** Each column's role, or else its title, numbered where it comes again. A price is one role, whatever it is for. */
 function keysOf(grid: Grid): string[] {
@@ -23,6 +22,8 @@ function keysOf(grid: Grid): string[] {
 
 /** Each list goes under the one before, with its header and what stands above that. */
 export function stacked(lists: Grid[]): Grid {
+  const [first, second] = lists;
+  if (first && !second) return first;
   const titles = new Map<string, string>();
   const lines = lists.flatMap((list, index) => {
     const alike = lists.find(
@@ -44,7 +45,7 @@ export function stacked(lists: Grid[]): Grid {
     }));
   });
   return {
-    preamble: lists[0]?.preamble ?? [],
+    preamble: first?.preamble ?? [],
     titles: trimmed([...titles.values()]),
     lines: withoutBlanks(lines),
   };

@@ -51,8 +51,10 @@ function kindOf({ cells }: FileLine, titles: string[], columns: Columns): Line['
 
 export function lineOf(line: FileLine, titles: string[], columns: Columns, answer: LayoutAnswer): Line {
   const kind = kindOf(line, titles, columns);
+  if (kind === 'product')
+    return { ...line, kind, text: '', family: '', key: '', isConfirmed: false, isDenied: false };
   const words = [...new Set(line.cells.filter((cell) => /\p{L}/u.test(cell)))].join(' ');
-  const key = kind === 'product' ? '' : headingKey(words);
+  const key = headingKey(words);
   const isConfirmed = answer.headings?.includes(key) ?? false;
   const isDenied = answer.notHeadings?.includes(key) ?? false;
   const name = cellAt(line.cells, columns.name);

@@ -14,7 +14,7 @@ export interface Clue {
   /** Enough to doubt the other unit, and never enough to settle this one. */
   isHint?: boolean;
   /** "Les 100 g", "la douzaine": neither a kilo nor a piece. */
-  otherQuantity?: string | undefined;
+  otherQuantity?: string;
 }
 
 export const statedBy = (clue: Clue | undefined): Mode | undefined => (clue?.isHint ? undefined : clue?.mode);
