@@ -55,6 +55,10 @@ lists('lists side by side are all read', {
     BROCHE (à la pièce)
     Nom;Prix;;Nom;Prix
     Poulet;13,50;;Coquelet;7,50 → 1350/pc BROCHE, 750/pc BROCHE`,
+  'with a cell that only the second has': `
+    Nom;Prix/kg;;Nom;Prix/kg
+    Hampe;24,90;;Poulet;13,50;la pièce → 2490/kg, ?
+    Gîte;16,50;;Dinde;15,90 → 1650/kg, 1590/kg`,
   'with words after each price': `
     BŒUF;Prix/kg;Race;;PORC;Prix/kg;Race
     Hampe;24,90;Salers;;Échine;12,90;Duroc → 2490/kg BŒUF, 1290/kg PORC`,

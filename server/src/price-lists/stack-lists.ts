@@ -1,4 +1,5 @@
 // Makes one table of a sheet's lists, lined up by what their columns hold.
+import type { Columns } from '@butcher/core/contract/price-lists';
 import { PRICE_LIST_LIMITS } from '@butcher/core/rules/catalog-limits';
 import { cellAt } from '@butcher/core/rules/price-lists/cells';
 import { guessColumns } from './guess-columns.ts';
@@ -7,8 +8,8 @@ import { FileRefused } from './refusal.ts';
 import { trimmed, withoutBlanks } from './sheet.ts';
 
 /** Each column's role, or else its title, numbered where it comes again. A price is one role, whatever it is for. */
-function keysOf(grid: Grid): string[] {
-  const roles = Object.entries(guessColumns({ sheet: '', ...grid }));
+function keysOf(grid: Grid, columns: Columns): string[] {
+  const roles = Object.entries(columns);
   const length = Math.max(
     grid.titles.length,
     ...[...grid.preamble, ...grid.lines].map(({ cells }) => cells.length),
@@ -25,11 +26,13 @@ export function stacked(lists: Grid[]): Grid {
   const [first, second] = lists;
   if (first && !second) return first;
   const titles = new Map<string, string>();
+  const guessed = new Map<string, Columns>();
   const lines = lists.flatMap((list, index) => {
-    const alike = lists.find(
-      (other) => other.titles.length > 0 && other.titles.join() === list.titles.join(),
-    );
-    const keys = keysOf(alike ?? list);
+    // Lists with the same header have the same columns.
+    const wording = list.titles.join();
+    const columns = guessed.get(wording) ?? guessColumns({ sheet: '', ...list });
+    if (wording) guessed.set(wording, columns);
+    const keys = keysOf(list, columns);
     for (const [at, key] of keys.entries()) {
       // Over a first list that has no ticks, their title would hide every row. Untitled, they are asked about.
       const title = index > 0 && key.startsWith('visible') ? '' : cellAt(list.titles, at);
