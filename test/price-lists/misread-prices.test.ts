@@ -26,6 +26,9 @@ lists('a price for a pack is not for a kilo', {
     Hampe;1 kg;24,90 → 2490/kg
     Soupe;1 L;6,50 → ?
     Poulet;1 pièce;12,50 → 1250/pc`,
+  'beside a unit of sale': `
+    Nom;Quantité par offre;Mesure;Unité de vente;Prix
+    Assortiment;5;kg;kg;89 → ?`,
   'for a fraction': `
     Qté;Unité;Nom;Prix
     1/2;kg;Farce;5,90 → ?

@@ -55,7 +55,7 @@ function clueInPack({ at, titles, sheet, marks }: RowText, price: ListedPrice): 
     return isCount ? { ...hint, otherQuantity: `lot de ${quantity}` } : undefined;
   }
   // A parcel's weight that has a column for its own unit says nothing against the unit of sale.
-  if (unit && marks.some(({ cell }) => /^k?g$/i.test(cell))) return undefined;
+  if (unit && namesWeight(title) && marks.some(({ cell }) => /^k?g$/i.test(cell))) return undefined;
   const pack = `${quantity} ${unit}`.trim();
   const isPricedWhole = /^[\d.,]+ ?\p{L}+$/u.test(pack) && !namesWeight(title) && !price.unit;
   return isPricedWhole ? { ...hint, cell: `${title} ${pack}`, otherQuantity: pack } : hint;
