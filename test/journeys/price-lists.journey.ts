@@ -174,6 +174,15 @@ test('the butcher says which headings are families, and which products are alcoh
     await expect(row(page, 'Pigeon')).toContainText(/9,80\s€.*pièce/);
   });
 
+  await test.step('a group of counted packs is not offered by the kilo', async () => {
+    const packs = 'Nom;Prix;Unité;Quantité par offre\nCrépinettes;7,60;pièce;4\nCaillettes;9,20;pièce;4';
+    await giveFile(page, 'Changer de fichier', 'lots.csv', packs);
+    await tap(page, 'Choisir kilo ou pièce par groupe');
+    await expect(sheet(page).getByRole('radio')).toHaveText(['À la pièce']);
+    await inspect(page, 'import-counted-packs');
+    await tap(sheet(page), 'Valider');
+  });
+
   await giveFile(page, 'Changer de fichier', 'tarif.csv', file);
   await page.getByRole('checkbox', { name: 'Chapon' }).click();
   await inspect(page, 'import-families');

@@ -1,6 +1,7 @@
 import { priceListText } from '@butcher/core/locales/butcher/price-lists';
 import { groupsOf } from '@butcher/core/rules/groups';
 import { mayFollowGroup, type PreviewRow } from '@butcher/core/rules/price-lists/preview';
+import { possibleModes } from '@butcher/core/rules/price-lists/row-terms';
 import { MODES } from '@butcher/core/rules/price-lists/units';
 import { useState, type ReactNode } from 'react';
 import { useText } from '../../../device/language';
@@ -42,7 +43,7 @@ export function ModesByGroup({ preview, answerRows }: Draft): ReactNode {
               <Choices
                 label={label}
                 hideLabel
-                options={MODES.map((value) => ({ value, label: say.modes[value] }))}
+                options={possibleModes(rows[0]?.terms).map((value) => ({ value, label: say.modes[value] }))}
                 value={MODES.find((mode) => rows.every(({ listed }) => modes.get(listed.key) === mode))}
                 onChange={(pricingMode) =>
                   answerRows(rows.map(({ listed }) => ({ key: listed.key, pricingMode, price: undefined })))
